@@ -1,0 +1,81 @@
+// This module imports no schema library, so that the launch path can read it at no cost.
+
+/** The only valid profile id. */
+export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+
+export const TRACKERS = ['medication', 'weight', 'water', 'food', 'movement', 'wellbeing'] as const;
+export const THEME_PREFERENCES = ['system', 'light', 'dark', 'highContrast'] as const;
+export const TEXT_SIZES = [1, 2, 3, 4] as const;
+export const WEIGHT_UNITS = ['kg', 'stLb'] as const;
+export const VOLUME_UNITS = ['ml', 'flOz'] as const;
+export const MEDICINE_FORMS = ['injection', 'tablet'] as const;
+export const DOSE_STATUSES = ['taken', 'skipped'] as const;
+export const ENTRY_SOURCES = ['app', 'watch', 'import'] as const;
+export const INJECTION_SITES = [
+  'stomachLeft',
+  'stomachRight',
+  'thighLeft',
+  'thighRight',
+  'armLeft',
+  'armRight',
+] as const;
+export const MEASUREMENT_KINDS = [
+  'weight',
+  'bodyFat',
+  'muscleMass',
+  'leanMass',
+  'waist',
+  'bmi',
+] as const;
+export const IMPORT_KINDS = [...MEASUREMENT_KINDS, 'workout'] as const;
+export const IMPORT_BATCH_STATUSES = ['active', 'undone'] as const;
+export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export const WORKOUT_TYPES = ['run', 'walk', 'ride'] as const;
+export const SYMPTOMS = [
+  'nausea',
+  'constipation',
+  'fatigue',
+  'headache',
+  'vomiting',
+  'diarrhoea',
+  'heartburn',
+  'other',
+] as const;
+export const REMINDER_KINDS = ['water', 'weighIn', 'checkIn'] as const;
+
+export type Tracker = (typeof TRACKERS)[number];
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type TextSize = (typeof TEXT_SIZES)[number];
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+export type MedicineForm = (typeof MEDICINE_FORMS)[number];
+export type InjectionSite = (typeof INJECTION_SITES)[number];
+export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+export type Meal = (typeof MEALS)[number];
+export type WorkoutType = (typeof WORKOUT_TYPES)[number];
+export type Symptom = (typeof SYMPTOMS)[number];
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+/** Storage unit and inclusive range of each measurement kind. */
+export const MEASUREMENT_RANGES = {
+  weight: { unit: 'kg', min: 25, max: 350 },
+  bodyFat: { unit: '%', min: 1, max: 80 },
+  muscleMass: { unit: 'kg', min: 5, max: 200 },
+  leanMass: { unit: 'kg', min: 10, max: 250 },
+  waist: { unit: 'cm', min: 30, max: 300 },
+  bmi: { unit: 'kg/m2', min: 8, max: 150 },
+} as const satisfies Record<MeasurementKind, { unit: string; min: number; max: number }>;
+
+export const DRINK_ML_RANGE = { min: 1, max: 5000 } as const;
+export const WATER_GOAL_ML_RANGE = { min: 250, max: 6000 } as const;
+export const HEIGHT_CM_RANGE = { min: 90, max: 250 } as const;
+export const PORTION_GRAMS_RANGE = { min: 1, max: 5000 } as const;
+export const INTERVAL_DAYS_RANGE = { min: 1, max: 90 } as const;
+export const MAX_DOSE_MG = 100;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_SKIP_REASON_LENGTH = 300;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_SAVED_MEAL_ITEM_COUNT = 50;
+export const MAX_ROUTE_POINT_COUNT = 20_000;

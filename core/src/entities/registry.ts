@@ -1,0 +1,164 @@
+import type * as z from 'zod';
+import { HOUR_MS, toLocalDate, type LocalDate, type Timestamp } from '../time';
+import {
+  customFoodSchema,
+  foodEntrySchema,
+  savedMealSchema,
+  type CustomFood,
+  type FoodEntry,
+  type SavedMeal,
+} from './schemas/food';
+import { importBatchSchema, type ImportBatch } from './schemas/importBatch';
+import {
+  sourceSettingSchema,
+  weightReadingSchema,
+  type SourceSetting,
+  type WeightReading,
+} from './schemas/measurement';
+import {
+  doseEntrySchema,
+  medicationPlanSchema,
+  type DoseEntry,
+  type MedicationPlan,
+} from './schemas/medication';
+import { profileSchema, type Profile } from './schemas/profile';
+import { reminderSettingSchema, type ReminderSetting } from './schemas/reminder';
+import { supplyPackSchema, type SupplyPack } from './schemas/supply';
+import { waterEntrySchema, type WaterEntry } from './schemas/water';
+import { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
+import {
+  workoutRouteSchema,
+  workoutSchema,
+  type Workout,
+  type WorkoutRoute,
+} from './schemas/workout';
+
+interface EntityRecordMap {
+  profile: Profile;
+  medicationPlan: MedicationPlan;
+  importBatch: ImportBatch;
+  doseEntry: DoseEntry;
+  supplyPack: SupplyPack;
+  weightReading: WeightReading;
+  sourceSetting: SourceSetting;
+  waterEntry: WaterEntry;
+  foodEntry: FoodEntry;
+  customFood: CustomFood;
+  savedMeal: SavedMeal;
+  workout: Workout;
+  workoutRoute: WorkoutRoute;
+  wellbeingCheckin: WellbeingCheckin;
+  reminderSetting: ReminderSetting;
+}
+
+export type EntityName = keyof EntityRecordMap;
+export type EntityRecord<Name extends EntityName = EntityName> = EntityRecordMap[Name];
+/** The fields that a caller supplies; the local store assigns `id` and `updatedAt`. */
+export type EntityFields<Name extends EntityName> = Omit<EntityRecord<Name>, 'id' | 'updatedAt'>;
+
+export interface EntityDefinition<Name extends EntityName> {
+  /** REST collection name. */
+  path: string;
+  /** A function, so that the app evaluates no schema before it first validates a record. */
+  getSchema: () => z.ZodType<EntityRecord<Name>>;
+  /** `lastWriteWins` is for ids that derive from a date or a setting and are therefore reused. */
+  deletePolicy: 'final' | 'lastWriteWins';
+  /** Present on log entities, which the device sorts by this value and partitions by month. */
+  getTimestamp?: (record: EntityRecord<Name>) => Timestamp;
+  /** The device stores each record under its own key and reads it only on request. */
+  isLarge?: true;
+  /** Records carry `importBatchId` and are deleted when that batch is undone. */
+  isImportable?: true;
+}
+
+/** Drives the local store, the REST routes, the change feed, export and account deletion. */
+export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = {
+  profile: { path: 'profiles', getSchema: () => profileSchema, deletePolicy: 'lastWriteWins' },
+  medicationPlan: {
+    path: 'medication-plans',
+    getSchema: () => medicationPlanSchema,
+    deletePolicy: 'final',
+  },
+  importBatch: {
+    path: 'import-batches',
+    getSchema: () => importBatchSchema,
+    deletePolicy: 'final',
+  },
+  doseEntry: {
+    path: 'dose-entries',
+    getSchema: () => doseEntrySchema,
+    deletePolicy: 'final',
+    getTimestamp: (dose) => dose.takenAt,
+    isImportable: true,
+  },
+  supplyPack: { path: 'supply-packs', getSchema: () => supplyPackSchema, deletePolicy: 'final' },
+  weightReading: {
+    path: 'weight-readings',
+    getSchema: () => weightReadingSchema,
+    deletePolicy: 'final',
+    getTimestamp: (reading) => reading.measuredAt,
+    isImportable: true,
+  },
+  sourceSetting: {
+    path: 'source-settings',
+    getSchema: () => sourceSettingSchema,
+    deletePolicy: 'lastWriteWins',
+  },
+  waterEntry: {
+    path: 'water-entries',
+    getSchema: () => waterEntrySchema,
+    deletePolicy: 'final',
+    getTimestamp: (entry) => entry.at,
+  },
+  foodEntry: {
+    path: 'food-entries',
+    getSchema: () => foodEntrySchema,
+    deletePolicy: 'final',
+    getTimestamp: (entry) => entry.at,
+  },
+  customFood: { path: 'custom-foods', getSchema: () => customFoodSchema, deletePolicy: 'final' },
+  savedMeal: { path: 'saved-meals', getSchema: () => savedMealSchema, deletePolicy: 'final' },
+  workout: {
+    path: 'workouts',
+    getSchema: () => workoutSchema,
+    deletePolicy: 'final',
+    getTimestamp: (workout) => workout.start,
+  },
+  workoutRoute: {
+    path: 'workout-routes',
+    getSchema: () => workoutRouteSchema,
+    deletePolicy: 'final',
+    isLarge: true,
+  },
+  wellbeingCheckin: {
+    path: 'wellbeing-checkins',
+    getSchema: () => wellbeingCheckinSchema,
+    deletePolicy: 'lastWriteWins',
+    getTimestamp: (checkin) => Date.parse(checkin.date) + 12 * HOUR_MS,
+  },
+  reminderSetting: {
+    path: 'reminder-settings',
+    getSchema: () => reminderSettingSchema,
+    deletePolicy: 'lastWriteWins',
+  },
+};
+
+export function isEntityName(name: string): name is EntityName {
+  return Object.hasOwn(entityRegistry, name);
+}
+
+export const ENTITY_NAMES: readonly EntityName[] = Object.keys(entityRegistry).filter(isEntityName);
+
+/** Returns the calendar date of a log record at the place where it was made. */
+export function getRecordDate<Name extends EntityName>(
+  entity: Name,
+  record: EntityRecord<Name>,
+): LocalDate {
+  const { getTimestamp } = entityRegistry[entity];
+  if (!getTimestamp) throw new TypeError(`entity=${entity} is not a log entity`);
+  const anyRecord: EntityRecord = record;
+  return toLocalDate(
+    getTimestamp(record),
+    'utcOffsetMinutes' in anyRecord ? anyRecord.utcOffsetMinutes : 0,
+  );
+}

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import {
+  DOSE_STATUSES,
+  ENTRY_SOURCES,
+  INJECTION_SITES,
+  INTERVAL_DAYS_RANGE,
+  MAX_DOSE_MG,
+  MAX_NAME_LENGTH,
+  MAX_SKIP_REASON_LENGTH,
+  MEDICINE_FORMS,
+} from '../constants';
+import {
+  createRangeSchema,
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  recordShape,
+  timestampSchema,
+  utcOffsetMinutesSchema,
+} from '../fields';
+
+const medicineShape = {
+  drugName: createTextSchema(MAX_NAME_LENGTH, 'Enter the name of your medicine.'),
+  doseMg: z.number().positive().max(MAX_DOSE_MG),
+};
+
+export const medicationPlanSchema = z.object({
+  ...recordShape,
+  ...medicineShape,
+  form: z.enum(MEDICINE_FORMS),
+  intervalDays: createRangeSchema(INTERVAL_DAYS_RANGE).int(),
+  startDate: localDateSchema,
+  doseTime: localTimeSchema,
+  remindersOn: z.boolean(),
+  active: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type MedicationPlan = z.infer<typeof medicationPlanSchema>;
+
+export const doseEntrySchema = z.object({
+  ...recordShape,
+  ...medicineShape,
+  planId: idSchema.nullable(),
+  takenAt: timestampSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+  /** False when only the date is known; `takenAt` is then local noon. */
+  hasTime: z.boolean(),
+  status: z.enum(DOSE_STATUSES),
+  skipReason: createTextSchema(MAX_SKIP_REASON_LENGTH).nullable(),
+  injectionSite: z.enum(INJECTION_SITES).nullable(),
+  source: z.enum(ENTRY_SOURCES),
+  importBatchId: idSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type DoseEntry = z.infer<typeof doseEntrySchema>;

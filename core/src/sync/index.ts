@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './cursor';
+export * from './limits';
+export * from './merge';

@@ -1,0 +1,3 @@
+export const MAX_BATCH_WRITE_COUNT = 500;
+export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_CHANGE_PAGE_SIZE = 2000;

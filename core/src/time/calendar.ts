@@ -1,0 +1,66 @@
+import dayjs from 'dayjs';
+
+/** Milliseconds since the Unix epoch. */
+export type Timestamp = number;
+/** Calendar date, `YYYY-MM-DD`. String order equals date order. */
+export type LocalDate = string;
+/** Wall-clock time, `HH:mm`. */
+export type LocalTime = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the device zone's offset east of UTC at `timestamp`. */
+export function getUtcOffsetMinutes(timestamp: Timestamp): number {
+  // Subtraction from 0 avoids the negative zero that negation yields in GMT.
+  return 0 - Math.round(new Date(timestamp).getTimezoneOffset());
+}
+
+function toWallClockIsoString(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return new Date(timestamp + utcOffsetMinutes * MINUTE_MS).toISOString();
+}
+
+/** Pass an entry's own `utcOffsetMinutes`, so that its date does not change with travel. */
+export function toLocalDate(
+  timestamp: Timestamp,
+  utcOffsetMinutes: number = getUtcOffsetMinutes(timestamp),
+): LocalDate {
+  return toWallClockIsoString(timestamp, utcOffsetMinutes).slice(0, 10);
+}
+
+/** Pass an entry's own `utcOffsetMinutes`, so that its time does not change with travel. */
+export function toLocalTime(
+  timestamp: Timestamp,
+  utcOffsetMinutes: number = getUtcOffsetMinutes(timestamp),
+): LocalTime {
+  return toWallClockIsoString(timestamp, utcOffsetMinutes).slice(11, 16);
+}
+
+/**
+ * Resolves `date` and `time` in the device's zone. A time in the missing spring hour moves forward
+ * one hour; a time in the repeated autumn hour resolves to its first occurrence.
+ */
+export function toTimestamp(date: LocalDate, time: LocalTime = '00:00'): Timestamp {
+  return dayjs(`${date}T${time}`).valueOf();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(Date.parse(date) + dayCount * DAY_MS, 0);
+}
+
+/** Returns the number of calendar days from `startDate` to `endDate`; negative if reversed. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns the ISO weekday of `date`: 1 is Monday and 7 is Sunday. */
+export function getIsoWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, 1 - getIsoWeekday(date));
+}

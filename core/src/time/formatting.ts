@@ -1,0 +1,40 @@
+import dayjs from 'dayjs';
+import {
+  countDaysBetween,
+  toLocalDate,
+  toLocalTime,
+  type LocalDate,
+  type Timestamp,
+} from './calendar';
+
+const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Returns "8 March", with the year appended when it differs from the year of `today`. */
+export function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
+  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
+}
+
+/** Returns "Monday". */
+export function formatWeekday(date: LocalDate): string {
+  return dayjs(date).format('dddd');
+}
+
+/** Returns "Monday 8 March". */
+export function formatFullDate(date: LocalDate, today: LocalDate): string {
+  return `${formatWeekday(date)} ${formatDayAndMonth(date, today)}`;
+}
+
+/** Returns "Yesterday", "Today", "Tomorrow" or "Monday 8 March". */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatFullDate(date, today);
+}
+
+/** Returns "Today, 09:00" or "Monday 8 March, 09:00". */
+export function formatRelativeDateTime(
+  timestamp: Timestamp,
+  today: LocalDate,
+  utcOffsetMinutes?: number,
+): string {
+  const date = toLocalDate(timestamp, utcOffsetMinutes);
+  return `${formatRelativeDate(date, today)}, ${toLocalTime(timestamp, utcOffsetMinutes)}`;
+}
