@@ -1,0 +1,111 @@
+import {
+  entityRegistry,
+  type EntityName,
+  type EntityRecord,
+  type Profile,
+  type Tracker,
+} from '@cairnwell/core/entities';
+import type { LocalDate } from '@cairnwell/core/time';
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { StoreClosedError } from '../store/localStore';
+import {
+  filterByDateRange,
+  listPartitionKeys,
+  selectDeviceValue,
+  selectProfile,
+  type DateRange,
+} from '../store/queries';
+import { getRecordPrefix } from '../store/storageKeys';
+import { getItems, type StoreState } from '../store/storeState';
+import { useActiveSession, useStoreState } from './useSession';
+
+export interface RecordsResult<Name extends EntityName> {
+  /** Log entities are in ascending time order. The array changes identity only with its data. */
+  records: readonly EntityRecord<Name>[];
+  /** Older months are still being read; `records` already holds the newest ones. */
+  isLoading: boolean;
+}
+
+/** Subscribes to the selected partitions and loads them. A read failure goes to the error boundary. */
+function usePartitions<Item>(selectKeys: (state: StoreState) => readonly string[]): {
+  partitions: (readonly Item[])[];
+  isLoading: boolean;
+} {
+  const { store } = useActiveSession();
+  const keys = useStoreState(useShallow(selectKeys));
+  const partitions = useStoreState(
+    useShallow((state) => keys.map((key) => getItems<Item>(state.documents, key))),
+  );
+  const [loadFailure, setLoadFailure] = useState<{ error: unknown } | null>(null);
+  // A stored partition is never empty, so an empty one has not been read yet.
+  const isLoading = partitions.some((partition) => partition.length === 0);
+
+  useEffect(() => {
+    if (!isLoading) return;
+    store.loadDocuments(keys).catch((error: unknown) => {
+      if (!(error instanceof StoreClosedError)) setLoadFailure({ error });
+    });
+  }, [store, keys, isLoading]);
+
+  if (loadFailure) throw loadFailure.error;
+  return { partitions, isLoading };
+}
+
+/** Returns the records of `entity` in the date range, or all of them. Prefer the smallest range. */
+export function useRecords<Name extends EntityName>(
+  entity: Name,
+  { startDate, endDate }: DateRange = {},
+): RecordsResult<Name> {
+  const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) =>
+    listPartitionKeys(state, entity, { startDate, endDate }),
+  );
+  const records = useMemo(
+    () =>
+      filterByDateRange(
+        entity,
+        partitions.flatMap((partition) => partition),
+        { startDate, endDate },
+      ),
+    [entity, partitions, startDate, endDate],
+  );
+  return { records, isLoading };
+}
+
+export function useDayRecords<Name extends EntityName>(
+  entity: Name,
+  date: LocalDate,
+): RecordsResult<Name> {
+  return useRecords(entity, { startDate: date, endDate: date });
+}
+
+export function useRecord<Name extends EntityName>(
+  entity: Name,
+  id: string | undefined,
+): { record: EntityRecord<Name> | undefined; isLoading: boolean } {
+  const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) => {
+    if (!id) return [];
+    const keys = listPartitionKeys(state, entity);
+    return entityRegistry[entity].isLarge
+      ? keys.filter((key) => key === getRecordPrefix(entity) + id)
+      : keys;
+  });
+  const record = useMemo(
+    () => partitions.flatMap((partition) => partition).find((item) => item.id === id),
+    [partitions, id],
+  );
+  return { record, isLoading: isLoading && !record };
+}
+
+export function useProfile(): Profile {
+  return useStoreState(selectProfile);
+}
+
+export function useIsTrackerEnabled(tracker: Tracker): boolean {
+  return useStoreState((state) => selectProfile(state).enabledFeatures.includes(tracker));
+}
+
+/** Returns an unsynchronised value that was committed through `deviceValues`. */
+export function useDeviceValue<Value>(name: string): Value | undefined {
+  return useStoreState((state) => selectDeviceValue<Value>(state, name));
+}

@@ -1,0 +1,49 @@
+export type { ApiClient } from './api/apiClient';
+export { ApiError, ConnectionError, hasErrorCode } from './api/apiError';
+export { subscribeToResume } from './appLifecycle';
+export { subscribeToClock, useNow, useToday } from './hooks/useClock';
+export {
+  useDayRecords,
+  useDeviceValue,
+  useIsTrackerEnabled,
+  useProfile,
+  useRecord,
+  useRecords,
+} from './hooks/useRecords';
+export {
+  ActiveSessionContext,
+  SessionManagerContext,
+  useActiveSession,
+  useApi,
+  useSession,
+  useSessionManager,
+  useStoreState,
+} from './hooks/useSession';
+export { useSyncStatus, type SyncStatus } from './hooks/useSyncStatus';
+export { SessionManager, type ActiveSession, type Session } from './session/sessionManager';
+export {
+  commitChanges,
+  invertChanges,
+  RecordDeletedError,
+  type CommitOptions,
+} from './store/commitChanges';
+export { selectPullPosition } from './store/cursor';
+export { StoreClosedError, type LocalStore } from './store/localStore';
+export type { RejectedWrite } from './store/outbox';
+export {
+  readRecords,
+  selectDeviceValue,
+  selectProfile,
+  subscribeToRecords,
+  type DateRange,
+} from './store/queries';
+export {
+  createRecord,
+  deleteRecord,
+  insertRecord,
+  patchRecord,
+  putRecord,
+  undoImportBatch,
+  type RecordChange,
+} from './store/recordChanges';
+export { createTaskQueue } from './taskQueue';

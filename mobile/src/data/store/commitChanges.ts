@@ -1,0 +1,151 @@
+import { groupBy } from '@cairnwell/core/collections';
+import { ENTITY_NAMES, entityRegistry, type EntityName } from '@cairnwell/core/entities';
+import {
+  getImportBatchId,
+  isFinalTombstone,
+  isUndoneImportBatch,
+  shouldReplaceVersion,
+  type RecordVersion,
+} from '@cairnwell/core/sync';
+import type { LocalStore } from './localStore';
+import { enqueueWrites, removeRejectedWrite, type RejectedWrite } from './outbox';
+import { deleteRecord, type RecordChange } from './recordChanges';
+import { findVersions, listVersions, writeVersions } from './recordVersions';
+import { DEVICE_VALUE_PREFIX } from './storageKeys';
+import type { Transaction } from './transaction';
+
+export interface AppliedChange {
+  previous: RecordVersion | undefined;
+  next: RecordVersion;
+}
+
+export interface CommitOptions {
+  /** Small unsynchronised values to store atomically with the records. `undefined` removes one. */
+  deviceValues?: Record<string, unknown>;
+  /** The rejected write that these changes retry or discard. */
+  resolvedRejection?: RejectedWrite;
+}
+
+/** The record was deleted, usually on another device, before this edit was committed. */
+export class RecordDeletedError extends Error {
+  override readonly name = 'RecordDeletedError';
+}
+
+function buildNextVersion(
+  change: RecordChange,
+  id: string,
+  previous: RecordVersion | undefined,
+  now: number,
+): RecordVersion | null {
+  const { entity } = change;
+  if (change.type === 'insert' && previous) return null;
+  // An inserted record has the lowest `updatedAt`, so that it loses to any edit on the server.
+  const updatedAt = change.type === 'insert' ? 0 : Math.max(now, (previous?.updatedAt ?? 0) + 1);
+  if (change.type === 'delete') return { entity, id, updatedAt, record: null };
+  if (change.type === 'patch' ? !previous?.record : previous && isFinalTombstone(previous)) {
+    throw new RecordDeletedError(`entity=${entity} id=${id} does not exist`);
+  }
+  const baseFields = change.type === 'patch' ? previous?.record : null;
+  const record = entityRegistry[entity]
+    .getSchema()
+    .parse({ ...baseFields, ...change.fields, id, updatedAt });
+  return { entity, id, updatedAt, record };
+}
+
+async function applyEntityChanges(
+  transaction: Transaction,
+  entity: EntityName,
+  changes: readonly RecordChange[],
+  now: number,
+  createId: () => string,
+): Promise<AppliedChange[]> {
+  const storedVersions = await findVersions(
+    transaction,
+    entity,
+    changes.flatMap((change) => (change.type === 'create' ? [] : change.id)),
+  );
+  const appliedChanges = new Map<string, AppliedChange>();
+  for (const change of changes) {
+    const id = change.id ?? createId();
+    const current = appliedChanges.get(id)?.next ?? storedVersions.get(id);
+    const next = buildNextVersion(change, id, current, now);
+    if (next && shouldReplaceVersion(current, next))
+      appliedChanges.set(id, { previous: storedVersions.get(id), next });
+  }
+  const updates = [...appliedChanges.values()];
+  await writeVersions(transaction, entity, updates);
+  return updates;
+}
+
+async function listImportDeletions(
+  transaction: Transaction,
+  appliedChanges: readonly AppliedChange[],
+): Promise<RecordChange[]> {
+  const batchIds = new Set<string | null>(
+    appliedChanges
+      .filter(({ next }) => isUndoneImportBatch(next.record))
+      .map(({ next }) => next.id),
+  );
+  const deletions: RecordChange[] = [];
+  if (batchIds.size === 0) return deletions;
+  for (const entity of ENTITY_NAMES.filter((name) => entityRegistry[name].isImportable)) {
+    for (const { id, record } of await listVersions(transaction, entity)) {
+      if (batchIds.has(getImportBatchId(record))) deletions.push(deleteRecord(entity, id));
+    }
+  }
+  return deletions;
+}
+
+/**
+ * Validates `changes` and stores them with their outbox entry in one atomic write. New records of
+ * one commit share their `updatedAt`. Resolves, once they are on disk, with the effective changes.
+ */
+export function commitChanges(
+  store: LocalStore,
+  changes: readonly RecordChange[],
+  { deviceValues = {}, resolvedRejection }: CommitOptions = {},
+): Promise<AppliedChange[]> {
+  return store.runTransaction(async (transaction) => {
+    const now = store.options.getNow();
+
+    async function applyChanges(recordChanges: readonly RecordChange[]): Promise<AppliedChange[]> {
+      const results: AppliedChange[][] = [];
+      for (const [entity, entityChanges] of groupBy(recordChanges, (change) => change.entity)) {
+        results.push(
+          await applyEntityChanges(transaction, entity, entityChanges, now, store.options.createId),
+        );
+      }
+      return results.flat();
+    }
+
+    const appliedChanges = await applyChanges(changes);
+    enqueueWrites(
+      transaction,
+      appliedChanges.map(({ next }) => next),
+    );
+    // The server deletes an undone batch's records itself, so these deletions are not queued.
+    await applyChanges(await listImportDeletions(transaction, appliedChanges));
+    for (const [name, value] of Object.entries(deviceValues))
+      transaction.setValue(DEVICE_VALUE_PREFIX + name, value);
+    if (resolvedRejection) removeRejectedWrite(transaction, resolvedRejection);
+    return appliedChanges;
+  });
+}
+
+/**
+ * Returns the changes that undo `appliedChanges`. A finally deleted record returns under a new id;
+ * records that shared an id, such as a workout and its route, share the new one.
+ */
+export function invertChanges(
+  appliedChanges: readonly AppliedChange[],
+  createId: () => string,
+): RecordChange[] {
+  const newIds = new Map(appliedChanges.map(({ next }) => [next.id, createId()]));
+  return appliedChanges.flatMap(({ previous, next }): RecordChange | [] => {
+    const { entity, id } = next;
+    if (!previous?.record) return next.record ? deleteRecord(entity, id) : [];
+    return isFinalTombstone(next)
+      ? { type: 'create', entity, id: newIds.get(id), fields: previous.record }
+      : { type: 'put', entity, id, fields: previous.record };
+  });
+}

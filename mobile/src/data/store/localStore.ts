@@ -1,0 +1,132 @@
+import { splitIntoChunks } from '@cairnwell/core/collections';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueDatabase } from '@/services';
+import { createTaskQueue } from '../taskQueue';
+import { rewindCursor } from './cursor';
+import { DocumentDatabase, type StoredDocument } from './documentDatabase';
+import { listLaunchKeys } from './launchKeys';
+import { migrateSchema } from './migrations';
+import { QUARANTINE_PREFIX } from './storageKeys';
+import { applyDocuments, isLoaded, type StoreState } from './storeState';
+import { Transaction } from './transaction';
+
+/** Documents parsed per task, so that a save never waits for a whole history to load. */
+const LOAD_CHUNK_SIZE = 24;
+
+export interface LocalStoreOptions {
+  database: KeyValueDatabase;
+  createId: () => string;
+  getNow: () => number;
+  reportError: (error: unknown) => void;
+}
+
+export class StoreClosedError extends Error {
+  override readonly name = 'StoreClosedError';
+}
+
+/** One user's data on this device. Reads and transactions run one at a time, in call order. */
+export class LocalStore {
+  readonly state: StoreApi<StoreState>;
+  private readonly enqueueTask = createTaskQueue();
+  private isClosed = false;
+
+  private constructor(
+    private readonly database: DocumentDatabase,
+    readonly options: LocalStoreOptions,
+  ) {
+    this.state = createStore<StoreState>(() => ({
+      keysByPrefix: database.listKeysByPrefix(),
+      documents: new Map(),
+    }));
+  }
+
+  /** Resolves once the documents that Home needs are in memory. Older months load on request. */
+  static async open(options: LocalStoreOptions): Promise<LocalStore> {
+    const store = new LocalStore(
+      await DocumentDatabase.open(options.database, options.reportError),
+      options,
+    );
+    await store.readDocuments(listLaunchKeys(store.state.getState(), options.getNow()));
+    await store.runTransaction(migrateSchema);
+    return store;
+  }
+
+  /** Loads `keys`, newest month first. */
+  async loadDocuments(keys: readonly string[]): Promise<void> {
+    for (const chunk of splitIntoChunks(this.listUnloadedKeys(keys).reverse(), LOAD_CHUNK_SIZE)) {
+      await this.runExclusively(() => this.readDocuments(chunk));
+    }
+  }
+
+  /**
+   * Runs `callback` and commits its writes atomically. They reach the screen before the disk; if
+   * the disk write fails they are reverted and the promise rejects.
+   */
+  runTransaction<Result>(
+    callback: (transaction: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.runExclusively(async () => {
+      const transaction = new Transaction(this.state.getState, (keys) => this.readDocuments(keys));
+      const result = await callback(transaction);
+      if (transaction.changedDocuments.size === 0) return result;
+      const previousState = this.state.getState();
+      this.state.setState(applyDocuments(previousState, transaction.changedDocuments));
+      try {
+        await this.database.writeDocuments(transaction.changedDocuments);
+      } catch (error) {
+        this.state.setState(previousState);
+        throw error;
+      }
+      return result;
+    });
+  }
+
+  /** Resolves after queued work has finished. Later calls reject with `StoreClosedError`. */
+  close(): Promise<void> {
+    return this.enqueueTask(() => {
+      this.isClosed = true;
+    });
+  }
+
+  private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.enqueueTask(() => {
+      if (this.isClosed) throw new StoreClosedError('the local store is closed');
+      return task();
+    });
+  }
+
+  private listUnloadedKeys(keys: readonly string[]): string[] {
+    const state = this.state.getState();
+    return [...new Set(keys)].filter((key) => !isLoaded(state, key));
+  }
+
+  /** An unreadable page is moved to quarantine, and the cursor is rewound to pull its records. */
+  private async readDocuments(keys: readonly string[]): Promise<void> {
+    const unloadedKeys = this.listUnloadedKeys(keys);
+    if (unloadedKeys.length === 0) return;
+    const results = await this.database.readDocuments(unloadedKeys);
+    const documents = new Map<string, StoredDocument>();
+    results.forEach(({ items }, key) => documents.set(key, items));
+    let state = applyDocuments(this.state.getState(), documents);
+
+    const repair = new Transaction(
+      () => state,
+      () => Promise.resolve(),
+    );
+    for (const [key, { items, unreadablePages }] of results) {
+      if (unreadablePages.length === 0) continue;
+      this.options.reportError(new SyntaxError(`document key=${key} is unreadable`));
+      repair.setItems(
+        QUARANTINE_PREFIX + this.options.createId(),
+        unreadablePages.map((text) => ({ key, text })),
+      );
+      repair.changedDocuments.set(key, items);
+      rewindCursor(repair);
+    }
+    if (repair.changedDocuments.size > 0) {
+      await this.database.writeDocuments(repair.changedDocuments);
+      state = applyDocuments(state, repair.changedDocuments);
+    }
+    this.state.setState(state);
+  }
+}

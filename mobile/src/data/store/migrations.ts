@@ -1,0 +1,16 @@
+import { SCHEMA_VERSION_KEY } from './storageKeys';
+import type { Transaction } from './transaction';
+
+/** The entry at index `n` upgrades a database, outbox included, from version `n + 1` to `n + 2`. */
+const MIGRATIONS: readonly ((transaction: Transaction) => Promise<void>)[] = [];
+
+const SCHEMA_VERSION = MIGRATIONS.length + 1;
+
+export async function migrateSchema(transaction: Transaction): Promise<void> {
+  const storedVersion = transaction.getValue<number>(SCHEMA_VERSION_KEY) ?? SCHEMA_VERSION;
+  if (storedVersion > SCHEMA_VERSION) {
+    throw new RangeError(`schemaVersion=${storedVersion} exceeds SCHEMA_VERSION=${SCHEMA_VERSION}`);
+  }
+  for (const runMigration of MIGRATIONS.slice(storedVersion - 1)) await runMigration(transaction);
+  transaction.setValue(SCHEMA_VERSION_KEY, SCHEMA_VERSION);
+}

@@ -1,0 +1,107 @@
+import {
+  DEFAULT_PROFILE,
+  entityRegistry,
+  getRecordDate,
+  type EntityName,
+  type EntityRecord,
+  type Profile,
+} from '@cairnwell/core/entities';
+import { DAY_MS, type LocalDate } from '@cairnwell/core/time';
+import type { LocalStore } from './localStore';
+import { DEVICE_VALUE_PREFIX, getMonthKey, getRecordPrefix } from './storageKeys';
+import { getItems, getValue, listKeys, type StoreState } from './storeState';
+
+/** Inclusive range of the records' own calendar dates. An absent bound is open. */
+export interface DateRange {
+  startDate?: LocalDate;
+  endDate?: LocalDate;
+}
+
+/** Bounds that contain the range in every UTC offset. */
+function getTimestampBounds({ startDate, endDate }: DateRange): [number, number] {
+  return [
+    startDate ? Date.parse(startDate) - DAY_MS : -Infinity,
+    endDate ? Date.parse(endDate) + 2 * DAY_MS : Infinity,
+  ];
+}
+
+export function listPartitionKeys(
+  state: StoreState,
+  entity: EntityName,
+  range: DateRange = {},
+): readonly string[] {
+  const keys = listKeys(state, getRecordPrefix(entity));
+  if (!range.startDate && !range.endDate) return keys;
+  const [lowerBound, upperBound] = getTimestampBounds(range);
+  const firstKey = range.startDate && getMonthKey(entity, lowerBound);
+  const lastKey = range.endDate && getMonthKey(entity, upperBound);
+  return keys.filter((key) => (!firstKey || key >= firstKey) && (!lastKey || key <= lastKey));
+}
+
+export function filterByDateRange<Name extends EntityName>(
+  entity: Name,
+  records: EntityRecord<Name>[],
+  range: DateRange,
+): EntityRecord<Name>[] {
+  const { getTimestamp } = entityRegistry[entity];
+  const { startDate, endDate } = range;
+  if (!getTimestamp || (!startDate && !endDate)) return records;
+  const [lowerBound, upperBound] = getTimestampBounds(range);
+  return records.filter((record) => {
+    // Only records within a day of a bound need their calendar date computed.
+    const timestamp = getTimestamp(record);
+    if (timestamp < lowerBound || timestamp > upperBound) return false;
+    if (timestamp > lowerBound + 2 * DAY_MS && timestamp < upperBound - 2 * DAY_MS) return true;
+    const date = getRecordDate(entity, record);
+    return (!startDate || date >= startDate) && (!endDate || date <= endDate);
+  });
+}
+
+/** Returns the loaded records of `entity` in `range`; log entities are in ascending time order. */
+export function selectRecords<Name extends EntityName>(
+  state: StoreState,
+  entity: Name,
+  range: DateRange = {},
+): EntityRecord<Name>[] {
+  const records = listPartitionKeys(state, entity, range).flatMap((key) =>
+    getItems<EntityRecord<Name>>(state.documents, key),
+  );
+  return filterByDateRange(entity, records, range);
+}
+
+/** Loads and returns the records of `entity` in `range`, for code outside React. */
+export async function readRecords<Name extends EntityName>(
+  store: LocalStore,
+  entity: Name,
+  range: DateRange = {},
+): Promise<EntityRecord<Name>[]> {
+  await store.loadDocuments(listPartitionKeys(store.state.getState(), entity, range));
+  return selectRecords(store.state.getState(), entity, range);
+}
+
+/** Calls `listener` when records of any of `entities` change or load. */
+export function subscribeToRecords(
+  store: LocalStore,
+  entities: readonly EntityName[],
+  listener: () => void,
+): () => void {
+  return store.state.subscribe((state, previousState) => {
+    const hasChanged = entities.some((entity) => {
+      const keys = listPartitionKeys(state, entity);
+      return (
+        keys !== listPartitionKeys(previousState, entity) ||
+        keys.some((key) => state.documents.get(key) !== previousState.documents.get(key))
+      );
+    });
+    if (hasChanged) listener();
+  });
+}
+
+/** Returns the stored profile, or `DEFAULT_PROFILE` itself before the Feature Picker creates one. */
+export function selectProfile(state: StoreState): Profile {
+  return selectRecords(state, 'profile')[0] ?? DEFAULT_PROFILE;
+}
+
+export function selectDeviceValue<Value>(state: StoreState, name: string): Value | undefined {
+  return getValue<Value>(state.documents, DEVICE_VALUE_PREFIX + name);
+}

@@ -1,0 +1,130 @@
+import { groupBy } from '@cairnwell/core/collections';
+import { entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import type { RecordVersion } from '@cairnwell/core/sync';
+import { getRecordKey, getRecordPrefix, getTombstoneKey, getTombstonePrefix } from './storageKeys';
+import type { Transaction } from './transaction';
+
+interface Tombstone {
+  id: string;
+  updatedAt: number;
+}
+
+/** Replaces `previous` with `next`. Without `next` the id is removed and leaves no tombstone. */
+export interface VersionUpdate {
+  previous: RecordVersion | undefined;
+  next: RecordVersion | undefined;
+}
+
+export function toRecordVersion(entity: EntityName, record: EntityRecord): RecordVersion {
+  return { entity, id: record.id, updatedAt: record.updatedAt, record };
+}
+
+function getVersionKey({ entity, id, record }: RecordVersion): string {
+  return record ? getRecordKey(entity, record) : getTombstoneKey(entity, id);
+}
+
+/** Returns the stored version of each of `ids`. Older months load only if an id is not in memory. */
+export async function findVersions(
+  transaction: Transaction,
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<Map<string, RecordVersion>> {
+  const versions = new Map<string, RecordVersion>();
+  const remainingIds = new Set(ids);
+  const prefix = getRecordPrefix(entity);
+
+  async function searchDocuments<Item extends Tombstone>(
+    keys: readonly string[],
+    toVersion: (item: Item) => RecordVersion,
+  ): Promise<void> {
+    if (remainingIds.size === 0) return;
+    await transaction.loadDocuments(keys);
+    for (const key of [...new Set(keys)].reverse()) {
+      for (const item of transaction.getItems<Item>(key)) {
+        if (remainingIds.delete(item.id)) versions.set(item.id, toVersion(item));
+      }
+      if (remainingIds.size === 0) return;
+    }
+  }
+
+  const searchRecords = (keys: readonly string[]): Promise<void> =>
+    searchDocuments<EntityRecord>(keys, (record) => toRecordVersion(entity, record));
+  await searchRecords(transaction.listLoadedKeys(prefix));
+  await searchDocuments(
+    [...remainingIds].map((id) => getTombstoneKey(entity, id)),
+    (tombstone) => ({ entity, ...tombstone, record: null }),
+  );
+  await searchRecords(
+    entityRegistry[entity].isLarge
+      ? [...remainingIds].map((id) => prefix + id)
+      : transaction.listKeys(prefix),
+  );
+  return versions;
+}
+
+/** Returns every record and tombstone of `entity`. */
+export async function listVersions(
+  transaction: Transaction,
+  entity: EntityName,
+): Promise<RecordVersion[]> {
+  const recordKeys = transaction.listKeys(getRecordPrefix(entity));
+  const tombstoneKeys = transaction.listKeys(getTombstonePrefix(entity));
+  await transaction.loadDocuments([...recordKeys, ...tombstoneKeys]);
+  const records = recordKeys.flatMap((key) => transaction.getItems<EntityRecord>(key));
+  const tombstones = tombstoneKeys.flatMap((key) => transaction.getItems<Tombstone>(key));
+  return [
+    ...records.map((record) => toRecordVersion(entity, record)),
+    ...tombstones.map((tombstone) => ({ entity, ...tombstone, record: null })),
+  ];
+}
+
+function sortRecords<Name extends EntityName>(entity: Name, records: EntityRecord<Name>[]): void {
+  const { getTimestamp } = entityRegistry[entity];
+  if (getTimestamp) records.sort((left, right) => getTimestamp(left) - getTimestamp(right));
+}
+
+/** Applies `updates`, which hold at most one entry per id. Equal timestamps keep insertion order. */
+export async function writeVersions(
+  transaction: Transaction,
+  entity: EntityName,
+  updates: readonly VersionUpdate[],
+): Promise<void> {
+  const removals = groupBy(
+    updates.flatMap(({ previous }) => previous ?? []),
+    getVersionKey,
+  );
+  const additions = groupBy(
+    updates.flatMap(({ next }) => next ?? []),
+    getVersionKey,
+  );
+  const keys = [...new Set([...removals.keys(), ...additions.keys()])];
+  await transaction.loadDocuments(keys);
+
+  function mergeItems<Item extends Tombstone>(key: string, addedItems: readonly Item[]): Item[] {
+    const itemsById = new Map<string, Item | null>();
+    for (const item of transaction.getItems<Item>(key)) itemsById.set(item.id, item);
+    for (const { id } of removals.get(key) ?? []) itemsById.set(id, null);
+    for (const item of addedItems) itemsById.set(item.id, item);
+    return [...itemsById.values()].filter((item) => item !== null);
+  }
+
+  for (const key of keys) {
+    const versions = additions.get(key) ?? [];
+    if (key.startsWith(getTombstonePrefix(entity))) {
+      transaction.setItems(
+        key,
+        mergeItems(
+          key,
+          versions.map(({ id, updatedAt }) => ({ id, updatedAt })),
+        ),
+      );
+    } else {
+      const records = mergeItems(
+        key,
+        versions.flatMap(({ record }) => record ?? []),
+      );
+      sortRecords(entity, records);
+      transaction.setItems(key, records);
+    }
+  }
+}

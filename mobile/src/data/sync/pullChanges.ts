@@ -1,0 +1,33 @@
+import { listChangesEndpoint } from '@cairnwell/core/sync';
+import type { ApiClient } from '../api/apiClient';
+import { getPullPosition, updatePullPosition } from '../store/cursor';
+import type { LocalStore } from '../store/localStore';
+import { adoptVersions } from './adoptVersions';
+import { SYNC_REQUEST_OPTIONS } from './requestOptions';
+
+/** Reads the change feed to its end. Each page is stored atomically with its cursor. */
+export async function pullChanges(store: LocalStore, api: ApiClient): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const { cursor } = await store.runTransaction(getPullPosition);
+    const page = await api.sendRequest(
+      listChangesEndpoint,
+      { query: { cursor } },
+      SYNC_REQUEST_OPTIONS,
+    );
+    hasMore = await store.runTransaction(async (transaction) => {
+      await adoptVersions(
+        transaction,
+        page.changes.map((stored) => ({ entity: stored.entity, id: stored.id, stored })),
+      );
+      const position = getPullPosition(transaction);
+      // The cursor was rewound while this page was in flight, so the feed restarts from there.
+      if (position.cursor !== cursor) return true;
+      updatePullPosition(transaction, {
+        cursor: page.cursor,
+        hasCompletedPull: position.hasCompletedPull || !page.hasMore,
+      });
+      return page.hasMore;
+    });
+  }
+}

@@ -1,0 +1,39 @@
+import { ENTITY_NAMES } from '@cairnwell/core/entities';
+import type { ApiClient } from '../api/apiClient';
+import { hasErrorCode } from '../api/apiError';
+import { getPullPosition, updatePullPosition } from '../store/cursor';
+import type { LocalStore } from '../store/localStore';
+import { enqueueWrites } from '../store/outbox';
+import { listVersions } from '../store/recordVersions';
+import { pullChanges } from './pullChanges';
+import { pushOutbox } from './pushOutbox';
+
+/**
+ * Queues everything that this device holds, to return what a restored database lacks. The cursor
+ * is cleared last, so that an interrupted run starts again; repeated writes are no-ops.
+ */
+async function enqueueAllVersions(store: LocalStore): Promise<void> {
+  for (const entity of ENTITY_NAMES) {
+    await store.runTransaction(async (transaction) =>
+      enqueueWrites(transaction, await listVersions(transaction, entity)),
+    );
+  }
+  await store.runTransaction((transaction) =>
+    updatePullPosition(transaction, { cursor: undefined }),
+  );
+}
+
+/** Runs one push and one pull. Calls for one store must not overlap. */
+export async function synchronizeStore(store: LocalStore, api: ApiClient): Promise<void> {
+  // The epoch must be known before a write is acknowledged, or a restore would go undetected.
+  const { cursor } = await store.runTransaction(getPullPosition);
+  if (!cursor) await pullChanges(store, api);
+  await pushOutbox(store, api);
+  try {
+    await pullChanges(store, api);
+  } catch (error) {
+    if (!hasErrorCode(error, 'epoch_changed')) throw error;
+    await enqueueAllVersions(store);
+    await synchronizeStore(store, api);
+  }
+}

@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+import type { KeyValueDatabase, SecureStorage } from './storage';
+import type { CrashReporter, DateTimePicker, NetworkService, SystemService } from './system';
+
+/** Everything that the app needs from the device. An entry point constructs it and passes it in. */
+export interface AppServices {
+  openDatabase(name: string): KeyValueDatabase;
+  secureStorage: SecureStorage;
+  network: NetworkService;
+  system: SystemService;
+  crashReporter: CrashReporter;
+  DateTimePicker: DateTimePicker;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,3 @@
+export * from './appServices';
+export type * from './storage';
+export type * from './system';
