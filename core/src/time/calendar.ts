@@ -64,3 +64,13 @@ export function getIsoWeekday(date: LocalDate): number {
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, 1 - getIsoWeekday(date));
 }
+
+/** When an entry was made, and the UTC offset in force there. */
+export interface EntryTime {
+  timestamp: Timestamp;
+  utcOffsetMinutes: number;
+}
+
+export function createEntryTime(timestamp: Timestamp): EntryTime {
+  return { timestamp, utcOffsetMinutes: getUtcOffsetMinutes(timestamp) };
+}

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { createTextSchema, utcOffsetMinutesSchema } from '../entities';
+import { parseTypedNumber } from '../numbers';
+import { createEntryTime, type EntryTime, type Timestamp } from '../time';
+
+/** Parses typed text and checks it with `valueSchema`. Every failure shows `message`. */
+export function createTypedNumberSchema(
+  valueSchema: z.ZodType<number, number>,
+  message: string,
+): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const result = valueSchema.safeParse(parseTypedNumber(text));
+    if (result.success) return result.data;
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
+}
+
+/** Makes a text input optional: blank text becomes null. */
+export function allowBlank<Value>(
+  schema: z.ZodType<Value, string>,
+): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? null : text))
+    .pipe(schema.nullable());
+}
+
+export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
+  return allowBlank(createTextSchema(maxLength));
+}
+
+/** Resolves null, which means "now", when the form is submitted, and refuses a future time. */
+export function createEntryTimeSchema(
+  getNow: () => Timestamp,
+): z.ZodType<EntryTime, EntryTime | null> {
+  return z
+    .object({ timestamp: z.number(), utcOffsetMinutes: utcOffsetMinutesSchema })
+    .nullable()
+    .transform((entryTime) => entryTime ?? createEntryTime(getNow()))
+    .refine(({ timestamp }) => timestamp >= 0, 'Choose a more recent date.')
+    .refine(({ timestamp }) => timestamp <= getNow(), 'Choose a time that is not in the future.');
+}

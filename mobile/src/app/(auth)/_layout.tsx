@@ -1,0 +1,3 @@
+export { SignedOutLayout as default } from '@/features/shell';
+
+export const unstable_settings = { anchor: 'welcome' };

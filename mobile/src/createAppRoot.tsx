@@ -1,0 +1,48 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
+import { SessionManager, SessionManagerContext, useSession, useSessionManager } from '@/data';
+import { loadFonts } from '@/design';
+import { AppThemeProvider, FailureView, useBackgroundTasks } from '@/features/shell';
+import { commonText } from '@/i18n/common';
+import { shellText } from '@/i18n/shell';
+import { ServicesContext, type AppServices } from '@/services';
+
+const routeContext = require.context('./app');
+
+function SessionRouter(): ReactElement | null {
+  const sessionManager = useSessionManager();
+  const { status } = useSession();
+  useBackgroundTasks();
+  if (status === 'loading') return null;
+  if (status !== 'failed') return <ExpoRoot context={routeContext} />;
+  return (
+    <FailureView
+      {...shellText.storageFailure}
+      action={{ label: commonText.retry, onPress: () => sessionManager.restoreSession() }}
+    />
+  );
+}
+
+/** Returns the root component. The splash screen stays until the fonts and the store have loaded. */
+export function createAppRoot(services: AppServices): ComponentType {
+  const sessionManager = new SessionManager(services);
+  const fontsLoadedStore = createStore(() => false);
+  void sessionManager.restoreSession();
+  void loadFonts()
+    .catch((error: unknown) => services.crashReporter.reportError(error))
+    .then(() => fontsLoadedStore.setState(true));
+
+  return function AppRoot(): ReactElement | null {
+    if (!useStore(fontsLoadedStore)) return null;
+    return (
+      <ServicesContext value={services}>
+        <SessionManagerContext value={sessionManager}>
+          <AppThemeProvider>
+            <SessionRouter />
+          </AppThemeProvider>
+        </SessionManagerContext>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../palettes';
+import { useTheme } from '../theme';
+import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { IconBadge } from './IconBadge';
+import { PressTarget } from './PressTarget';
+import { Typography } from './Typography';
+
+interface CardHeaderProps {
+  title: string;
+  icon?: LucideIcon;
+  color?: ColorName;
+  /** Replaces the chevron. It must not be a control when `onPress` is set. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function CardHeader({
+  title,
+  icon,
+  color,
+  trailing,
+  onPress,
+}: CardHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {icon && <IconBadge icon={icon} color={color} />}
+      <Typography variant="label" role={onPress ? undefined : 'heading'} style={styles.title}>
+        {title}
+      </Typography>
+      {trailing ?? (onPress && <ChevronRight size={18} color={colors.textSecondary} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <PressTarget label={title} onPress={onPress} style={[styles.row, styles.target]}>
+      {content}
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The negative margin keeps the 32 pt look while the target is 44 pt.
+  target: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
+  title: { flexGrow: 1 },
+});

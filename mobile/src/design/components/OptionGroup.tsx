@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, useIsStackedLayout } from '../theme';
+import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
+import { Chip, WrapRow } from './Chip';
+import { PressTarget } from './PressTarget';
+import { Typography } from './Typography';
+
+export interface OptionGroupProps<Value> {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => unknown;
+  /** `segments` suits two to four short labels, and turns into chips when they would not fit. */
+  appearance?: 'chips' | 'segments';
+}
+
+/** A choice of one option. */
+export function OptionGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  appearance = 'chips',
+}: OptionGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  if (useIsStackedLayout() || appearance === 'chips') {
+    return (
+      <WrapRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </WrapRow>
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressTarget
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Typography
+              variant={options.length > 3 ? 'captionStrong' : 'label'}
+              color={isSelected ? 'onAccent' : 'textSecondary'}
+              isCentered
+            >
+              {option.label}
+            </Typography>
+          </PressTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: radii.pill,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../palettes';
+import { spacing } from '../tokens';
+import { IconBadge } from './IconBadge';
+import { Typography } from './Typography';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  color?: ColorName;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+}
+
+/** The icon and text that `MenuRow` and `SwitchRow` share. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  color,
+  children,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon && <IconBadge icon={icon} color={color} />}
+      <View style={rowStyles.text}>
+        <Typography color={color === 'error' ? 'error' : 'text'}>{title}</Typography>
+        {subtitle ? <Typography variant="caption">{subtitle}</Typography> : null}
+        {children}
+      </View>
+    </>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { navigateBack } from '../navigateBack';
+import { ToastOutlet } from '../overlays/ToastOutlet';
+import { createThemedStyles, useTheme } from '../theme';
+import { spacing } from '../tokens';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ScreenLayoutProps {
+  /** Omit it when the content draws its own heading. */
+  title?: string;
+  /** Defaults to going back, except on a tab. Null hides the Back button. */
+  onBack?: (() => unknown) | null;
+  headerTrailing?: ReactNode;
+  /** A tab screen: the tab bar, not this screen, clears the home indicator. */
+  isTab?: boolean;
+  /** Fills the status bar area with the `header` colour. */
+  hasColoredHeader?: boolean;
+  /** False when a child, such as a `VirtualList`, scrolls by itself. */
+  isScrollable?: boolean;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  /** The main actions, pinned at the bottom above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Mounted screens stay in the navigator, so only the focused one sets these. */
+function FocusedOverlays({
+  hasLightStatusBar,
+}: {
+  hasLightStatusBar: boolean;
+}): ReactElement | null {
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <StatusBar style={hasLightStatusBar ? 'light' : 'dark'} />
+      <ToastOutlet />
+    </>
+  );
+}
+
+export function ScreenLayout({
+  title,
+  onBack,
+  headerTrailing,
+  isTab = false,
+  hasColoredHeader = false,
+  isScrollable = true,
+  onRefresh,
+  isRefreshing = false,
+  footer,
+  children,
+}: ScreenLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { name, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const defaultOnBack = isTab ? null : navigateBack;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[{ height: insets.top }, hasColoredHeader && styles.coloredStatusBar]} />
+      {title ? (
+        <ScreenHeader
+          title={title}
+          onBack={onBack === undefined ? defaultOnBack : onBack}
+          trailing={headerTrailing}
+        />
+      ) : null}
+      <View style={styles.body}>
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={onRefresh}
+                  tintColor={colors.accent}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <FocusedOverlays hasLightStatusBar={hasColoredHeader || name === 'dark'} />
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={{ height: bottomInset }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  coloredStatusBar: { backgroundColor: colors.header },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+}));

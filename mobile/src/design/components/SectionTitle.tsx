@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../tokens';
+import { Typography } from './Typography';
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Typography variant="label" role="heading" color="textSecondary" style={styles.title}>
+      {children}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+});

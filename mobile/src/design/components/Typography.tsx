@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../palettes';
+import { createThemedStyles, getFontStyle } from '../theme';
+import type { TextVariant } from '../tokens';
+
+interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `textSecondary` for captions and to `text` otherwise. */
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Typography({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  ...textProps
+}: TypographyProps): ReactElement {
+  const styles = useStyles();
+  const colorStyles = useColorStyles();
+  const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.base,
+        styles[variant],
+        colorStyles[colorName],
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  base: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  display: getFontStyle(theme, 'display'),
+  title: getFontStyle(theme, 'title'),
+  label: getFontStyle(theme, 'label'),
+  body: getFontStyle(theme, 'body'),
+  captionStrong: getFontStyle(theme, 'captionStrong'),
+  caption: getFontStyle(theme, 'caption'),
+}));
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

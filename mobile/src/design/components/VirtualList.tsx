@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme';
+import { radii, spacing } from '../tokens';
+import { Divider } from './Divider';
+
+interface VirtualListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** `rows` joins the items into one card; `cards` separates items that are cards themselves. */
+  appearance?: 'rows' | 'cards';
+  /** Scrolls with the list, above the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyContent?: ReactElement;
+  onEndReached?: () => void;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+/** Fills a `ScreenLayout` whose `isScrollable` is false. */
+export function VirtualList<Item>({
+  items,
+  getKey,
+  renderItem,
+  appearance = 'rows',
+  header,
+  footer,
+  emptyContent,
+  onEndReached,
+  onRefresh,
+  isRefreshing = false,
+}: VirtualListProps<Item>): ReactElement {
+  const styles = useStyles();
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    if (appearance === 'cards') return <View style={styles.card}>{renderItem(item, index)}</View>;
+    return (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === items.length - 1 && styles.lastRow,
+        ]}
+      >
+        {index > 0 && <Divider />}
+        {renderItem(item, index)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderCell}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={emptyContent}
+      onEndReached={onEndReached}
+      onRefresh={onRefresh}
+      refreshing={isRefreshing}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ name, colors, borderWidth }) => {
+  const edgeWidth = name === 'light' ? 0 : borderWidth;
+  return {
+    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+    header: { gap: spacing.md, paddingBottom: spacing.md },
+    footer: { gap: spacing.md, paddingTop: spacing.md },
+    card: { paddingBottom: spacing.md },
+    row: {
+      paddingHorizontal: spacing.lg,
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderLeftWidth: edgeWidth,
+      borderRightWidth: edgeWidth,
+    },
+    firstRow: {
+      paddingTop: spacing.xs,
+      borderTopWidth: edgeWidth,
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+    },
+    lastRow: {
+      paddingBottom: spacing.xs,
+      borderBottomWidth: edgeWidth,
+      borderBottomLeftRadius: radii.card,
+      borderBottomRightRadius: radii.card,
+    },
+  };
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { Typography } from '../components/Typography';
+import { createThemedStyles } from '../theme';
+import { radii, spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
+
+/** Connects a field to the form value at `name`, which must have type `Value`. */
+export interface FormFieldProps<Values extends FieldValues, Output, Value> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+interface FieldFrameProps {
+  label?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A field's label, with its error or hint below. */
+export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+  const styles = useFieldStyles();
+  useAnnouncement(error);
+  return (
+    <View style={styles.frame}>
+      {label ? <Typography variant="label">{label}</Typography> : null}
+      {children}
+      {error ? (
+        <Typography role="alert" variant="captionStrong" color="error">
+          {error}
+        </Typography>
+      ) : null}
+      {hint && !error ? <Typography variant="caption">{hint}</Typography> : null}
+    </View>
+  );
+}
+
+export const useFieldStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  frame: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    borderWidth,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+}));

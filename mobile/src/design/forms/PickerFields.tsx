@@ -1,0 +1,88 @@
+import {
+  formatRelativeDate,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+  type LocalDate,
+  type LocalTime,
+} from '@cairnwell/core/time';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonText } from '@/i18n/common';
+import { Typography } from '../components/Typography';
+import { useTheme } from '../theme';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { PickerTarget, type PickerProps } from './PickerTarget';
+
+/** A date without a clock change, on which every time of day exists once. */
+const TIME_PICKER_DATE = '2020-01-15';
+
+interface FieldText {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): ReactElement {
+  const styles = useFieldStyles();
+  const { colors } = useTheme();
+  const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
+  return (
+    <FieldFrame label={pickerProps.label} hint={hint} error={error}>
+      <PickerTarget {...pickerProps} style={[styles.box, Boolean(error) && styles.invalidBox]}>
+        <View>
+          <Icon size={18} color={colors.textSecondary} />
+        </View>
+        <Typography>{pickerProps.valueText}</Typography>
+      </PickerTarget>
+    </FieldFrame>
+  );
+}
+
+interface DatePickerFieldProps extends FieldText {
+  value: LocalDate | null;
+  today: LocalDate;
+  maximumDate?: LocalDate;
+  onChange: (date: LocalDate) => void;
+}
+
+export function DatePickerField({
+  value,
+  today,
+  onChange,
+  ...fieldProps
+}: DatePickerFieldProps): ReactElement {
+  return (
+    <PickerField
+      {...fieldProps}
+      mode="date"
+      valueText={value ? formatRelativeDate(value, today) : commonText.choose}
+      getTimestamp={() => toTimestamp(value ?? today, '12:00')}
+      onChange={(timestamp) => onChange(toLocalDate(timestamp))}
+    />
+  );
+}
+
+interface TimePickerFieldProps extends FieldText {
+  /** Null shows "Now". */
+  value: LocalTime | null;
+  onChange: (time: LocalTime) => void;
+}
+
+export function TimePickerField({
+  value,
+  onChange,
+  ...fieldProps
+}: TimePickerFieldProps): ReactElement {
+  return (
+    <PickerField
+      {...fieldProps}
+      mode="time"
+      valueText={value ?? commonText.now}
+      getTimestamp={() => toTimestamp(TIME_PICKER_DATE, value ?? toLocalTime(Date.now()))}
+      onChange={(timestamp) => onChange(toLocalTime(timestamp))}
+    />
+  );
+}

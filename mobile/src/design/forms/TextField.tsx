@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Typography } from '../components/Typography';
+import { createThemedStyles, getFontStyle, useTheme } from '../theme';
+import { spacing } from '../tokens';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` as the accessible name only, as a search box does. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: LucideIcon;
+  unit?: string;
+  trailing?: ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon: Icon,
+  unit,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const { name, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          Boolean(error) && fieldStyles.invalidBox,
+        ]}
+      >
+        {Icon && <Icon size={20} color={colors.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? unit}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          keyboardAppearance={name === 'dark' ? 'dark' : 'light'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {unit ? (
+          <Typography color="textSecondary" style={styles.unit}>
+            {unit}
+          </Typography>
+        ) : null}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => {
+  // A line height misaligns a single-line input on iOS.
+  const { fontFamily, fontSize } = getFontStyle(theme, 'body');
+  return {
+    input: {
+      flex: 1,
+      minWidth: 0,
+      paddingVertical: spacing.md,
+      fontFamily,
+      fontSize,
+      color: theme.colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: { minHeight: 104, textAlignVertical: 'top' },
+    unit: { flexShrink: 0 },
+  };
+});

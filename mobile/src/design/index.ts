@@ -1,0 +1,49 @@
+export { ActionButton } from './components/ActionButton';
+export { AdaptiveRow } from './components/AdaptiveRow';
+export { CairnMark } from './components/CairnMark';
+export { CardHeader } from './components/CardHeader';
+export { Chip, WrapRow } from './components/Chip';
+export { DayNavigator } from './components/DayNavigator';
+export { Divider } from './components/Divider';
+export { IconBadge } from './components/IconBadge';
+export { IconButton } from './components/IconButton';
+export { LoadingIndicator } from './components/LoadingIndicator';
+export { MenuRow } from './components/MenuRow';
+export { NoticeBanner, type LabelledAction } from './components/NoticeBanner';
+export { OptionGroup } from './components/OptionGroup';
+export { PressTarget } from './components/PressTarget';
+export { ProgressBar } from './components/ProgressBar';
+export { RowGroup } from './components/RowGroup';
+export { ScreenLayout } from './components/ScreenLayout';
+export { SectionTitle } from './components/SectionTitle';
+export { StatusMessage } from './components/StatusMessage';
+export { SurfaceCard } from './components/SurfaceCard';
+export { SwitchRow } from './components/SwitchRow';
+export { Tag } from './components/Tag';
+export { Typography } from './components/Typography';
+export { VirtualList } from './components/VirtualList';
+export { loadFonts } from './fonts';
+export { FieldFrame, type FormFieldProps } from './forms/FieldFrame';
+export { FormEntryTimeField } from './forms/FormEntryTimeField';
+export { FormOptionField } from './forms/FormOptionField';
+export { FormTextField } from './forms/FormTextField';
+export { DatePickerField, TimePickerField } from './forms/PickerFields';
+export { TextField } from './forms/TextField';
+export { navigateBack } from './navigateBack';
+export { BottomSheet } from './overlays/BottomSheet';
+export { requestConfirmation, settleConfirmation } from './overlays/confirmation';
+export { ConfirmationOutlet } from './overlays/ConfirmationOutlet';
+export { dismissToast, showToast } from './overlays/toast';
+export { applyOpacity, palettes, type ColorName } from './palettes';
+export {
+  createTheme,
+  createThemedStyles,
+  getFontStyle,
+  ThemeContext,
+  useIsStackedLayout,
+  useTheme,
+  type Theme,
+} from './theme';
+export { fontFamilies, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+export { trackerIcons } from './trackerIcons';
+export { useAnnouncement } from './useAnnouncement';

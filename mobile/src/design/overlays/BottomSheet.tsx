@@ -1,0 +1,79 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '@/i18n/common';
+import { IconButton } from '../components/IconButton';
+import { Typography } from '../components/Typography';
+import { createThemedStyles } from '../theme';
+import { radii, spacing } from '../tokens';
+import { ConfirmationOutlet } from './ConfirmationOutlet';
+import { ToastOutlet } from './ToastOutlet';
+
+interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal sheet that is open while mounted. */
+export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.toastArea, { width }]}>
+          <ToastOutlet />
+        </View>
+        <View style={[styles.sheet, { width, paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Typography variant="title" role="heading">
+              {title}
+            </Typography>
+            <IconButton label={commonText.close} icon={X} color="textSecondary" onPress={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <ConfirmationOutlet />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  toastArea: { flexGrow: 1, minHeight: spacing.xl, pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

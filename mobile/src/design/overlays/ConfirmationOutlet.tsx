@@ -1,0 +1,78 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { commonText } from '@/i18n/common';
+import { ActionButton } from '../components/ActionButton';
+import { SurfaceCard } from '../components/SurfaceCard';
+import { Typography } from '../components/Typography';
+import { createThemedStyles } from '../theme';
+import { spacing } from '../tokens';
+import { confirmationStore, settleConfirmation } from './confirmation';
+
+/** Only the innermost outlet draws the dialog, because iOS presents a modal from the topmost one. */
+export function ConfirmationOutlet(): ReactElement | null {
+  const styles = useStyles();
+  const outletId = useId();
+  const request = useStore(confirmationStore, (state) =>
+    state.outletIds.at(-1) === outletId ? state.request : null,
+  );
+
+  useEffect(() => {
+    confirmationStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, outletId] }));
+    return () =>
+      confirmationStore.setState(({ outletIds }) => ({
+        outletIds: outletIds.filter((id) => id !== outletId),
+      }));
+  }, [outletId]);
+
+  if (!request) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={request.title}
+      onRequestClose={() => settleConfirmation(false)}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <SurfaceCard style={styles.dialog}>
+          <Typography variant="title" role="heading">
+            {request.title}
+          </Typography>
+          {request.message ? (
+            <Typography color="textSecondary">{request.message}</Typography>
+          ) : null}
+          <View style={styles.actions}>
+            <ActionButton
+              label={request.confirmLabel}
+              variant={request.isDestructive ? 'destructive' : 'filled'}
+              onPress={() => settleConfirmation(true)}
+            />
+            <ActionButton
+              label={request.cancelLabel ?? commonText.cancel}
+              variant="tonal"
+              onPress={() => settleConfirmation(false)}
+            />
+          </View>
+        </SurfaceCard>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 2 * spacing.xxl,
+  },
+  dialog: { width: '100%', maxWidth: 350, padding: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+}));

@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonText } from '@/i18n/common';
+import { IconButton } from '../components/IconButton';
+import { PressTarget } from '../components/PressTarget';
+import { Typography } from '../components/Typography';
+import { createThemedStyles } from '../theme';
+import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
+import { dismissToast, useToastStore } from './toast';
+
+/** Draws the current toast at the bottom of its parent. */
+export function ToastOutlet(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+  const { message, action } = toast;
+
+  function handleAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Typography color="onInverseSurface" style={styles.message}>
+        {message}
+      </Typography>
+      <View style={styles.actions}>
+        {action && (
+          <PressTarget label={action.label} onPress={handleAction} style={styles.action}>
+            <Typography variant="label" color="inverseAccent">
+              {action.label}
+            </Typography>
+          </PressTarget>
+        )}
+        <IconButton
+          label={commonText.dismiss}
+          icon={X}
+          color="onInverseSurface"
+          onPress={dismissToast}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.field,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flexGrow: 1, flexBasis: 140 * textScale, paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row' },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
+}));

@@ -1,0 +1,33 @@
+import { createStore } from 'zustand';
+
+export interface ConfirmationRequest {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationState {
+  request: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
+  /** Mounted outlets, innermost last. */
+  outletIds: readonly string[];
+}
+
+export const confirmationStore = createStore<ConfirmationState>(() => ({
+  request: null,
+  outletIds: [],
+}));
+
+export function settleConfirmation(isConfirmed: boolean): void {
+  const { request } = confirmationStore.getState();
+  confirmationStore.setState({ request: null });
+  request?.resolve(isConfirmed);
+}
+
+/** Opens the app's dialog and resolves with the user's choice. An earlier request is cancelled. */
+export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  settleConfirmation(false);
+  return new Promise((resolve) => confirmationStore.setState({ request: { ...request, resolve } }));
+}

@@ -1,0 +1,34 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActionButton, PressTarget, SurfaceCard, Typography, type LabelledAction } from '@/design';
+
+interface SimpleTrackerCardProps {
+  title: string;
+  value: string;
+  detail?: string;
+  href: Href;
+  action: LabelledAction;
+}
+
+/** A card of the simple Home: one figure and one large button. */
+export function SimpleTrackerCard({
+  title,
+  value,
+  detail,
+  href,
+  action,
+}: SimpleTrackerCardProps): ReactElement {
+  return (
+    <SurfaceCard role="group" aria-label={title}>
+      <PressTarget
+        label={[title, value, detail].filter(Boolean).join(', ')}
+        onPress={() => router.navigate(href)}
+      >
+        <Typography variant="title">{title}</Typography>
+        <Typography variant="display">{value}</Typography>
+        {detail ? <Typography>{detail}</Typography> : null}
+      </PressTarget>
+      <ActionButton {...action} size="large" />
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,98 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { createThemedStyles, fontFamilies, PressTarget, radii, spacing, useTheme } from '@/design';
+import { shellText } from '@/i18n/shell';
+
+const TABS = [
+  { routeName: 'index', label: shellText.tabs.home, Icon: House },
+  { routeName: 'progress', label: shellText.tabs.progress, Icon: ChartLine },
+  { routeName: 'log', label: shellText.tabs.log, Icon: Plus, isRaised: true },
+  { routeName: 'ask', label: shellText.tabs.ask, Icon: MessageCircle },
+  { routeName: 'settings', label: shellText.tabs.settings, Icon: Settings },
+];
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {TABS.map(({ routeName, label, Icon, isRaised }) => {
+        const route = state.routes.find(({ name }) => name === routeName);
+        if (!route) return null;
+        const isSelected = state.routes[state.index] === route;
+        const iconColor = isSelected ? colors.accent : colors.textSecondary;
+        return (
+          <PressTarget
+            key={routeName}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => navigateToTab(route.key)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            style={styles.tab}
+          >
+            <View
+              style={
+                isRaised ? styles.raisedIcon : [styles.icon, isSelected && styles.selectedIcon]
+              }
+            >
+              <Icon size={isRaised ? 26 : 22} color={isRaised ? colors.onAccent : iconColor} />
+            </View>
+            <Text
+              maxFontSizeMultiplier={1.15}
+              numberOfLines={1}
+              style={[styles.label, isSelected && styles.selectedLabel]}
+            >
+              {label}
+            </Text>
+          </PressTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth, containerBorder }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, height: 62 },
+  icon: {
+    width: 54,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selectedIcon: { backgroundColor: colors.accentContainer, ...containerBorder },
+  raisedIcon: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  // Five labels share the width, so they do not follow the text size setting.
+  label: {
+    flexShrink: 0,
+    fontFamily: fontFamilies.semibold,
+    fontSize: 12,
+    lineHeight: 18,
+    color: colors.textSecondary,
+  },
+  selectedLabel: { fontFamily: fontFamilies.bold, color: colors.accent },
+}));

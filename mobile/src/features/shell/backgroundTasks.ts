@@ -1,0 +1,7 @@
+import type { BackgroundTask } from '@/features/common';
+import { syncTask } from './syncTask';
+
+/** A function, so that the tasks' modules are evaluated after the first screen has painted. */
+export function listBackgroundTasks(): readonly BackgroundTask[] {
+  return [syncTask];
+}

@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { createTaskQueue, useSession } from '@/data';
+import { dismissToast, settleConfirmation } from '@/design';
+import { useServices, type AppServices, type Unsubscribe } from '@/services';
+import { listBackgroundTasks } from './backgroundTasks';
+
+/** Long enough for the first screen to paint. */
+const START_DELAY_MS = 100;
+/** Names the account whose data is in reminders, widgets and the watch. */
+const OWNER_KEY = 'backgroundDataOwner';
+
+const enqueueTask = createTaskQueue();
+
+/** Erases the previous owner's data. The owner is stored last, so an interrupted run is repeated. */
+async function transferOwnership(services: AppServices, accountId: string): Promise<void> {
+  const database = services.openDatabase('cairnwell-device');
+  const ownerId = (await database.getMany([OWNER_KEY]))[OWNER_KEY];
+  if (ownerId === accountId) return;
+  if (ownerId)
+    await Promise.all(listBackgroundTasks().map(async (task) => task.clearUserData?.(services)));
+  await database.setMany({ [OWNER_KEY]: accountId });
+}
+
+/** Runs the background tasks of the signed-in user, and erases their traces when the user changes. */
+export function useBackgroundTasks(): void {
+  const session = useSession();
+  const services = useServices();
+  const accountId = session.status === 'active' ? session.account.id : '';
+
+  useEffect(
+    () => () => {
+      if (!accountId) return;
+      dismissToast();
+      settleConfirmation(false);
+    },
+    [accountId],
+  );
+
+  useEffect(() => {
+    if (session.status === 'loading' || session.status === 'failed') return;
+    const reportError = (error: unknown): void => services.crashReporter.reportError(error);
+    const stopFunctions: Unsubscribe[] = [];
+    let isCancelled = false;
+    const timer = setTimeout(() => {
+      enqueueTask(() => transferOwnership(services, accountId)).catch(reportError);
+      if (session.status !== 'active') return;
+      for (const task of listBackgroundTasks()) {
+        enqueueTask(
+          () => isCancelled || stopFunctions.push(task.startTask(session, services)),
+        ).catch(reportError);
+      }
+    }, START_DELAY_MS);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+      stopFunctions.forEach((stopTask) => stopTask());
+    };
+  }, [session, services, accountId]);
+}

@@ -1,0 +1,50 @@
+import type { Tracker } from '@cairnwell/core/entities';
+import { formatNumber } from '@cairnwell/core/numbers';
+
+export const commonText = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  save: 'Save',
+  remove: 'Remove',
+  retry: 'Try again',
+  undo: 'Undo',
+  undone: 'Undone',
+  loading: 'Loading',
+  date: 'Date',
+  time: 'Time',
+  now: 'Now',
+  choose: 'Choose',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  chooseDay: 'Choose a day',
+  openSettings: 'Open settings',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  errors: {
+    offline: 'You’re offline, or Cairnwell can’t be reached. Check your connection and try again.',
+    timeout: 'That took too long. Check your connection and try again.',
+    unexpected: 'Something went wrong. Please try again.',
+    saveFailed: 'Couldn’t save that. Check that your phone has free storage, then try again.',
+    recordDeleted: 'That entry has already been removed.',
+  },
+};
+
+export const trackerNames: Record<Tracker, string> = {
+  medication: 'Medication',
+  weight: 'Weight',
+  water: 'Water',
+  food: 'Food',
+  movement: 'Movement',
+  wellbeing: 'Wellbeing',
+};
+
+/** Returns "1 dose" or "1,200 doses". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count, 2)} ${count === 1 ? singular : plural}`;
+}

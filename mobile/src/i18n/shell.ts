@@ -1,0 +1,14 @@
+export const shellText = {
+  tabs: { home: 'Home', progress: 'Progress', log: 'Log', ask: 'Ask', settings: 'Settings' },
+  storageFailure: {
+    title: 'Cairnwell couldn’t open your records',
+    message:
+      'Nothing has been lost. Check that your phone has free storage and that the app is up to date, then try again.',
+  },
+  notFound: {
+    title: 'Page not found',
+    heading: 'That link doesn’t lead anywhere',
+    message: 'It may be out of date.',
+  },
+  goHome: 'Go to Home',
+};
