@@ -6,6 +6,7 @@ export {
   useDayRecords,
   useDeviceValue,
   useIsTrackerEnabled,
+  useLatestRecords,
   useProfile,
   useRecord,
   useRecords,
@@ -31,6 +32,7 @@ export { selectPullPosition } from './store/cursor';
 export { StoreClosedError, type LocalStore } from './store/localStore';
 export type { RejectedWrite } from './store/outbox';
 export {
+  readLatestRecords,
   readRecords,
   selectDeviceValue,
   selectProfile,

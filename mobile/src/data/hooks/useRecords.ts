@@ -11,6 +11,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { StoreClosedError } from '../store/localStore';
 import {
   filterByDateRange,
+  listNewestLoadedKeys,
+  listNextOlderKeys,
   listPartitionKeys,
   selectDeviceValue,
   selectProfile,
@@ -68,6 +70,22 @@ export function useRecords<Name extends EntityName>(
         { startDate, endDate },
       ),
     [entity, partitions, startDate, endDate],
+  );
+  return { records, isLoading };
+}
+
+/** Like `readLatestRecords`. `isLoading` is true while `isSufficient` is unmet and more can load. */
+export function useLatestRecords<Name extends EntityName>(
+  entity: Name,
+  isSufficient: (records: readonly EntityRecord<Name>[]) => boolean,
+): RecordsResult<Name> {
+  const { partitions } = usePartitions<EntityRecord<Name>>((state) =>
+    listNewestLoadedKeys(state, entity),
+  );
+  const records = useMemo(() => partitions.flatMap((partition) => partition), [partitions]);
+  const hasEnoughRecords = isSufficient(records);
+  const { isLoading } = usePartitions((state) =>
+    hasEnoughRecords ? [] : listNextOlderKeys(state, entity),
   );
   return { records, isLoading };
 }

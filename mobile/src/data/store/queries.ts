@@ -11,6 +11,8 @@ import type { LocalStore } from './localStore';
 import { DEVICE_VALUE_PREFIX, getMonthKey, getRecordPrefix } from './storageKeys';
 import { getItems, getValue, listKeys, type StoreState } from './storeState';
 
+const OLDER_PARTITION_BATCH_SIZE = 12;
+
 /** Inclusive range of the records' own calendar dates. An absent bound is open. */
 export interface DateRange {
   startDate?: LocalDate;
@@ -77,6 +79,36 @@ export async function readRecords<Name extends EntityName>(
 ): Promise<EntityRecord<Name>[]> {
   await store.loadDocuments(listPartitionKeys(store.state.getState(), entity, range));
   return selectRecords(store.state.getState(), entity, range);
+}
+
+/** Returns the newest partitions up to the first that has not been loaded. */
+export function listNewestLoadedKeys(state: StoreState, entity: EntityName): readonly string[] {
+  const keys = listPartitionKeys(state, entity);
+  return keys.slice(keys.findLastIndex((key) => !state.documents.has(key)) + 1);
+}
+
+/** Returns the partitions to load next when the newest ones are not enough. */
+export function listNextOlderKeys(state: StoreState, entity: EntityName): readonly string[] {
+  return listPartitionKeys(state, entity)
+    .filter((key) => !state.documents.has(key))
+    .slice(-OLDER_PARTITION_BATCH_SIZE);
+}
+
+/** Returns every record after some instant, going back until `isSufficient` accepts them or none remain. */
+export async function readLatestRecords<Name extends EntityName>(
+  store: LocalStore,
+  entity: Name,
+  isSufficient: (records: readonly EntityRecord<Name>[]) => boolean,
+): Promise<EntityRecord<Name>[]> {
+  for (;;) {
+    const state = store.state.getState();
+    const records = listNewestLoadedKeys(state, entity).flatMap((key) =>
+      getItems<EntityRecord<Name>>(state.documents, key),
+    );
+    const olderKeys = listNextOlderKeys(state, entity);
+    if (olderKeys.length === 0 || isSufficient(records)) return records;
+    await store.loadDocuments(olderKeys);
+  }
 }
 
 /** Calls `listener` when records of any of `entities` change or load. */
