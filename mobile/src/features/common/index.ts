@@ -7,3 +7,4 @@ export { useSaveOnce } from './useSaveOnce';
 export { useUpdateProfile } from './useUpdateProfile';
 export { SimpleTrackerCard } from './SimpleTrackerCard';
 export { TrackerCard } from './TrackerCard';
+export { FormWeightField } from './FormWeightField';

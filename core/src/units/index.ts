@@ -1,0 +1,4 @@
+export * from './length';
+export * from './volume';
+export * from './weight';
+export * from './weightInput';

@@ -1,0 +1,4 @@
+export const weightFieldText = {
+  formatStonesLabel: (label: string): string => `${label}, stones`,
+  formatPoundsLabel: (label: string): string => `${label}, pounds`,
+};
