@@ -1,0 +1,36 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+process.env.TZ = 'Europe/London';
+
+/** Name prefixes of the packages that publish ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>', '<rootDir>/../dev'],
+  testMatch: ['**/{mobile,dev/fakes,dev/preview}/**/__tests__/**/*.test.{ts,tsx}'],
+  // Vitest runs src/data, which needs no React Native runtime.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/data/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // The first test transforms React Native when the cache is empty.
+  testTimeout: 120_000,
+};
