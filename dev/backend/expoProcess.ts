@@ -1,0 +1,35 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import type { Backend } from './startBackend';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+const EXPO_TARGETS = {
+  preview: {
+    directory: '../preview',
+    flags: ['--web', '--localhost'],
+    environment: { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+  },
+  device: { directory: '../../mobile', flags: ['--dev-client', '--lan'], environment: {} },
+};
+
+export function spawnExpo(
+  target: keyof typeof EXPO_TARGETS,
+  port: number,
+  backend: Backend,
+): ChildProcess {
+  const { directory, flags, environment } = EXPO_TARGETS[target];
+  return spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...flags, '--port', String(port)], {
+    cwd: fileURLToPath(new URL(directory, import.meta.url)),
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      ...environment,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: backend.apiUrl,
+      EXPO_PUBLIC_INBOX_URL: backend.inboxUrl,
+    },
+  });
+}

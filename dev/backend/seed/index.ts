@@ -1,0 +1,21 @@
+import type { RecordVersion } from '@cairnwell/core/sync';
+import type { Timestamp } from '@cairnwell/core/time';
+import { createSeedContext, type SeedGenerator } from './context';
+import { generateMedication } from './medication';
+import { generateProfile } from './profile';
+import { generateWater } from './water';
+import { generateWeight } from './weight';
+
+const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
+  medication: generateMedication,
+  water: generateWater,
+  weight: generateWeight,
+};
+
+/** Deterministic for equal arguments. A `dayCount` of 0 yields only the profile. */
+export function generateSeedVersions(dayCount: number, now: Timestamp): RecordVersion[] {
+  const generators = { profile: generateProfile, ...(dayCount > 0 && HISTORY_GENERATORS) };
+  return Object.entries(generators).flatMap(([namespace, generateVersions]) =>
+    generateVersions(createSeedContext(namespace, dayCount, now)),
+  );
+}

@@ -1,0 +1,69 @@
+import { INJECTION_SITES } from '@cairnwell/core/entities';
+import type { RecordVersion } from '@cairnwell/core/sync';
+import {
+  addDays,
+  getUtcOffsetMinutes,
+  MINUTE_MS,
+  toLocalDate,
+  toTimestamp,
+} from '@cairnwell/core/time';
+import { createVersion, type SeedContext } from './context';
+
+const DRUG_NAME = 'Mounjaro';
+const DOSE_TIME = '20:00';
+const INTERVAL_DAYS = 7;
+const SKIPPED_DOSE_INDEX = 17;
+
+function getDoseMg(doseIndex: number): number {
+  if (doseIndex < 4) return 2.5;
+  return doseIndex < 12 ? 5 : 7.5;
+}
+
+/** A weekly plan whose next dose is due today. */
+export function generateMedication({
+  dayCount,
+  now,
+  createId,
+  random,
+}: SeedContext): RecordVersion[] {
+  const doseCount = Math.floor(dayCount / INTERVAL_DAYS);
+  const startDate = addDays(toLocalDate(now), -doseCount * INTERVAL_DAYS);
+  const createdAt = toTimestamp(startDate);
+  const plan = createVersion('medicationPlan', {
+    id: createId(),
+    updatedAt: createdAt,
+    createdAt,
+    drugName: DRUG_NAME,
+    doseMg: getDoseMg(doseCount),
+    form: 'injection',
+    intervalDays: INTERVAL_DAYS,
+    startDate,
+    doseTime: DOSE_TIME,
+    remindersOn: true,
+    active: true,
+  });
+
+  const doses = Array.from({ length: doseCount }, (_, doseIndex) => {
+    const dueAt = toTimestamp(addDays(startDate, doseIndex * INTERVAL_DAYS), DOSE_TIME);
+    const takenAt = dueAt + Math.floor(random() * 35) * MINUTE_MS;
+    const isSkipped = doseIndex === SKIPPED_DOSE_INDEX && doseIndex < doseCount - 1;
+    const injectionSite = INJECTION_SITES[doseIndex % INJECTION_SITES.length] ?? null;
+    return createVersion('doseEntry', {
+      id: createId(),
+      updatedAt: takenAt,
+      createdAt: takenAt,
+      planId: plan.id,
+      drugName: DRUG_NAME,
+      doseMg: getDoseMg(doseIndex),
+      takenAt,
+      utcOffsetMinutes: getUtcOffsetMinutes(takenAt),
+      hasTime: true,
+      status: isSkipped ? 'skipped' : 'taken',
+      skipReason: isSkipped ? 'Away from home' : null,
+      injectionSite: isSkipped ? null : injectionSite,
+      source: 'app',
+      importBatchId: null,
+    });
+  });
+  return [plan, ...doses];
+}

@@ -1,0 +1,19 @@
+import { DEFAULT_PROFILE } from '@cairnwell/core/entities';
+import type { RecordVersion } from '@cairnwell/core/sync';
+import { DAY_MS } from '@cairnwell/core/time';
+import { createVersion, type SeedContext } from './context';
+
+export function generateProfile({ dayCount, now }: SeedContext): RecordVersion[] {
+  return [
+    createVersion('profile', {
+      ...DEFAULT_PROFILE,
+      updatedAt: now - dayCount * DAY_MS,
+      displayName: 'Sam',
+      heightCm: 170,
+      goalWeightKg: 76.2,
+      proteinGoalG: 90,
+      fibreGoalG: 30,
+      weightUnit: 'stLb',
+    }),
+  ];
+}

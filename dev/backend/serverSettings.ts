@@ -1,0 +1,10 @@
+/** Server environment variables for development and tests. */
+export const DEV_SERVER_SETTINGS = {
+  AUTH_SECRET: 'development-only-secret-0123456789',
+  MAIL_FROM: 'hello@cairnwell.test',
+  DATABASE_POOL_SIZE: '5',
+  LOG_LEVEL: 'warn',
+  // Every local client shares the loopback address.
+  SIGN_IN_LIMIT_PER_ADDRESS: '100000',
+  MAIL_LIMIT_PER_ADDRESS: '100000',
+} as const;

@@ -1,0 +1,58 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { AppDependencies } from './dependencies';
+import { handleError } from './http/errorHandler';
+import { createNotFoundError } from './http/httpError';
+import { logSerializers } from './http/logSerializers';
+import { registerOpenApi } from './http/openApi';
+import { compileValidator } from './http/validation';
+import { registerAccountRoutes } from './modules/accounts/accountRoutes';
+import { registerAuthRoutes } from './modules/accounts/authRoutes';
+import { createAuthenticator } from './modules/accounts/sessions';
+import { registerHealthRoutes } from './modules/health/routes';
+import { registerSyncRoutes } from './modules/sync/routes';
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
+  const { config, database, logStream } = dependencies;
+  const app = fastify({
+    logger: { level: config.LOG_LEVEL, serializers: logSerializers, stream: logStream },
+    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // Requests on open connections are served during shutdown; the pool closes after them.
+    return503OnClosing: false,
+  });
+  // pg emits `error` on a cut connection, which ends the process unless it has a listener.
+  const logConnectionError = (error: Error): void =>
+    app.log.warn({ err: error }, 'database connection lost');
+  database.$client.on('error', logConnectionError);
+  database.$client.on('connect', (client) => client.on('error', logConnectionError));
+
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
+  app.decorate('authenticateRequest', createAuthenticator(dependencies));
+  app.decorateRequest('session', null);
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: config.CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await registerOpenApi(app);
+
+  registerHealthRoutes(app, dependencies);
+  registerAuthRoutes(app, dependencies);
+  registerAccountRoutes(app, dependencies);
+  registerSyncRoutes(app, dependencies);
+  return app;
+}

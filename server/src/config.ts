@@ -1,0 +1,58 @@
+import * as z from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10;
+
+const countSchema = z.coerce.number().int().positive();
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_POOL_SIZE: countSchema.default(10),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.email('must be an email address'),
+  AUTH_SECRET: z
+    .string()
+    .refine(
+      (secret) =>
+        secret.length >= MIN_SECRET_LENGTH &&
+        new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTER_COUNT,
+      `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -base64 32)`,
+    ),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  CORS_ORIGINS: createListSchema(
+    z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
+  ),
+  TRUSTED_PROXIES: createListSchema(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or CIDR range'),
+  ),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  SIGN_IN_LIMIT_PER_ACCOUNT: countSchema.default(10),
+  SIGN_IN_LIMIT_PER_ADDRESS: countSchema.default(200),
+  MAIL_LIMIT_PER_ADDRESS: countSchema.default(30),
+});
+
+export type ServerConfig = z.output<typeof environmentSchema>;
+
+export class ConfigError extends Error {
+  override readonly name = 'ConfigError';
+}
+
+/** Throws a `ConfigError` that names each invalid variable and never its value. */
+export function parseConfig(environment: Record<string, string | undefined>): ServerConfig {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
+  throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+}

@@ -1,0 +1,36 @@
+import {
+  bigint,
+  index,
+  primaryKey,
+  text,
+  uuid,
+  type ExtraConfigColumn,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core';
+import { timestampMs } from './columns';
+import { users } from './schema/accounts';
+
+/** Columns of every synchronised table. The others are named after the record's fields. */
+export const recordColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  id: uuid().notNull(),
+  revision: bigint({ mode: 'number' }).notNull(),
+  updatedAt: timestampMs().notNull(),
+};
+
+export const provenanceColumns = {
+  source: text().notNull(),
+  sourceLabel: text(),
+  externalId: text(),
+};
+
+export function createRecordKeys(
+  table: Record<keyof typeof recordColumns, ExtraConfigColumn>,
+): PgTableExtraConfigValue[] {
+  return [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.userId, table.revision),
+  ];
+}

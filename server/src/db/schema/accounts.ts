@@ -1,0 +1,81 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { timestampMs } from '../columns';
+
+export const identityProviderEnum = pgEnum('identity_provider', ['email', 'apple', 'google']);
+export const challengePurposeEnum = pgEnum('challenge_purpose', [
+  'registration',
+  'passwordReset',
+  'accountDeletion',
+]);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Verified and normalised. Null when an identity provider withholds it. */
+    email: text().unique(),
+    dob: date(),
+    consentedAt: timestampMs(),
+    createdAt: timestampMs().notNull(),
+    /** The greatest revision among this user's records and tombstones. */
+    revision: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  (table) => [
+    check('consent_requires_dob', sql`${table.consentedAt} is null or ${table.dob} is not null`),
+  ],
+);
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: identityProviderEnum().notNull(),
+    /** The normalised email for the `email` provider; otherwise the OpenID `sub` claim. */
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    passwordHash: text(),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    /** Null once the account is deleted, so that its other devices get `account_deleted`. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: timestampMs().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+export const challenges = pgTable('challenges', {
+  id: uuid().primaryKey(),
+  purpose: challengePurposeEnum().notNull(),
+  email: text().notNull(),
+  passwordHash: text(),
+  /** Null when the mail held no code; every attempt is then incorrect. */
+  codeHash: text(),
+  attemptCount: integer().notNull(),
+  expiresAt: timestampMs().notNull(),
+});
+
+/** One row per mail sent for a challenge; the resend gap and the daily cap count these. */
+export const codeDeliveries = pgTable(
+  'code_deliveries',
+  { emailHash: text().notNull(), sentAt: timestampMs().notNull() },
+  (table) => [primaryKey({ columns: [table.emailHash, table.sentAt] })],
+);

@@ -1,0 +1,93 @@
+import {
+  DOSE_STATUSES,
+  INJECTION_SITES,
+  INTERVAL_DAYS_RANGE,
+  MAX_DOSE_MG,
+  MEDICINE_FORMS,
+} from '@cairnwell/core/entities';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  time,
+  uuid,
+  type CheckBuilder,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
+import { checkNonNegative, checkPositive, checkRange, timestampMs } from '../columns';
+import { createRecordKeys, recordColumns } from '../recordColumns';
+import { entrySourceEnum } from './imports';
+
+export const medicineFormEnum = pgEnum('medicine_form', MEDICINE_FORMS);
+export const doseStatusEnum = pgEnum('dose_status', DOSE_STATUSES);
+export const injectionSiteEnum = pgEnum('injection_site', INJECTION_SITES);
+
+const medicineColumns = { drugName: text().notNull(), doseMg: doublePrecision().notNull() };
+
+function checkDoseRange(column: PgColumn): CheckBuilder {
+  return check('dose_mg_range', sql`${column} > 0 and ${column} <= ${sql.raw(`${MAX_DOSE_MG}`)}`);
+}
+
+export const medicationPlans = pgTable(
+  'medication_plans',
+  {
+    ...recordColumns,
+    ...medicineColumns,
+    form: medicineFormEnum().notNull(),
+    intervalDays: integer().notNull(),
+    startDate: date().notNull(),
+    doseTime: time().notNull(),
+    remindersOn: boolean().notNull(),
+    active: boolean().notNull(),
+    createdAt: timestampMs().notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    checkDoseRange(table.doseMg),
+    checkRange(table.intervalDays, INTERVAL_DAYS_RANGE),
+  ],
+);
+
+/** `planId` and `importBatchId` are not foreign keys, because records sync in any order. */
+export const doseEntries = pgTable(
+  'dose_entries',
+  {
+    ...recordColumns,
+    ...medicineColumns,
+    planId: uuid(),
+    takenAt: timestampMs().notNull(),
+    utcOffsetMinutes: integer().notNull(),
+    hasTime: boolean().notNull(),
+    status: doseStatusEnum().notNull(),
+    skipReason: text(),
+    injectionSite: injectionSiteEnum(),
+    source: entrySourceEnum().notNull(),
+    importBatchId: uuid(),
+    createdAt: timestampMs().notNull(),
+  },
+  (table) => [...createRecordKeys(table), checkDoseRange(table.doseMg)],
+);
+
+export const supplyPacks = pgTable(
+  'supply_packs',
+  {
+    ...recordColumns,
+    drugName: text().notNull(),
+    doseCount: integer().notNull(),
+    openedDate: date().notNull(),
+    useByDate: date(),
+    reorderLeadDays: integer(),
+    createdAt: timestampMs().notNull(),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    checkPositive(table.doseCount),
+    checkNonNegative(table.reorderLeadDays),
+  ],
+);

@@ -1,0 +1,17 @@
+import { DRINK_ML_RANGE } from '@cairnwell/core/entities';
+import { integer, pgTable } from 'drizzle-orm/pg-core';
+import { checkRange, timestampMs } from '../columns';
+import { createRecordKeys, recordColumns } from '../recordColumns';
+import { entrySourceEnum } from './imports';
+
+export const waterEntries = pgTable(
+  'water_entries',
+  {
+    ...recordColumns,
+    ml: integer().notNull(),
+    at: timestampMs().notNull(),
+    utcOffsetMinutes: integer().notNull(),
+    source: entrySourceEnum().notNull(),
+  },
+  (table) => [...createRecordKeys(table), checkRange(table.ml, DRINK_ML_RANGE)],
+);

@@ -1,0 +1,68 @@
+import { errorResponseSchema, type Endpoint, type EndpointResponse } from '@cairnwell/core/api';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type * as z from 'zod';
+import type { Authenticator, Session } from '../modules/accounts/sessions';
+import { HttpError } from './httpError';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    authenticateRequest: Authenticator;
+  }
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
+type SessionFor<Access> = Access extends 'public' ? null : Session;
+
+type EndpointHandler<Contract extends Endpoint> = (context: {
+  params: z.output<Contract['params']>;
+  query: z.output<Contract['query']>;
+  body: z.output<Contract['body']>;
+  session: SessionFor<Contract['access']>;
+  request: FastifyRequest;
+}) => Promise<EndpointResponse<Contract>>;
+
+type EndpointOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'logLevel'>;
+
+/** Adds the route of `endpoint`, with its access check, validation and OpenAPI description. */
+export function registerEndpoint<Contract extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: Contract,
+  handler: EndpointHandler<Contract>,
+  options?: EndpointOptions,
+): void;
+export function registerEndpoint(
+  app: FastifyInstance,
+  endpoint: Endpoint,
+  handler: EndpointHandler<Endpoint>,
+  options: EndpointOptions = {},
+): void {
+  app.route({
+    ...options,
+    method: endpoint.method,
+    url: endpoint.path,
+    schema: {
+      summary: endpoint.summary,
+      tags: endpoint.path.split('/').slice(1, 2),
+      security: endpoint.access === 'public' ? [] : [{ bearerToken: [] }],
+      ...(endpoint.params && { params: endpoint.params }),
+      ...(endpoint.query && { querystring: endpoint.query }),
+      ...(endpoint.body && { body: endpoint.body }),
+      response: { 200: endpoint.response, default: errorResponseSchema },
+    },
+    // `onRequest` precedes body parsing, so an unauthenticated upload is never read.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (endpoint.access === 'public') return;
+      request.session = await app.authenticateRequest(request.headers.authorization);
+      if (endpoint.access === 'active' && request.session.account.stage !== 'active') {
+        throw new HttpError(403, 'account_pending', 'Finish setting up your account first.');
+      }
+    },
+    handler(request) {
+      const { params, query, body, session } = request;
+      return handler({ params, query, body, session, request });
+    },
+  });
+}

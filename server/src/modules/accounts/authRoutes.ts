@@ -1,0 +1,64 @@
+import {
+  loginEndpoint,
+  logoutEndpoint,
+  registerEndpoint as registrationEndpoint,
+  resendCodeEndpoint,
+  verifyCodeEndpoint,
+} from '@cairnwell/core/accounts';
+import type { FastifyInstance } from 'fastify';
+import type { AppDependencies } from '../../dependencies';
+import { HttpError } from '../../http/httpError';
+import { registerEndpoint } from '../../http/registerEndpoint';
+import { createChallengeService } from './challengeService';
+import { verifyPassword } from './passwords';
+import { createAuthRateLimiters } from './rateLimiters';
+import { createSession, revokeSession } from './sessions';
+import { createUser, findIdentity } from './userQueries';
+
+export function registerAuthRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
+  const { database, getNow } = dependencies;
+  const challengeService = createChallengeService(dependencies);
+  const limiters = createAuthRateLimiters(dependencies);
+
+  registerEndpoint(app, registrationEndpoint, ({ body, request }) =>
+    challengeService.startChallenge(request, { ...body, purpose: 'registration' }),
+  );
+
+  registerEndpoint(app, resendCodeEndpoint, ({ body, request }) =>
+    challengeService.resendCode(request, body.challengeId),
+  );
+
+  registerEndpoint(app, verifyCodeEndpoint, async ({ body, request }) => {
+    const { email, passwordHash } = await challengeService.redeemCode(request, {
+      ...body,
+      purpose: 'registration',
+    });
+    const user = await createUser(
+      database,
+      { email, createdAt: getNow() },
+      { provider: 'email', subject: email, passwordHash },
+    );
+    // The caller has proved that they own the mailbox, so this reply reveals nothing.
+    if (!user) {
+      throw new HttpError(409, 'account_exists', 'You already have an account. Sign in instead.');
+    }
+    return createSession(database, user, getNow());
+  });
+
+  registerEndpoint(app, loginEndpoint, async ({ body: { email, password }, request }) => {
+    await limiters.signInByAddress.consumeAttempt(request.ip);
+    await limiters.signInByAccount.consumeAttempt(email);
+    const match = await findIdentity(database, 'email', email);
+    const isPasswordCorrect = await verifyPassword(password, match?.identity.passwordHash);
+    if (!match || !isPasswordCorrect) {
+      throw new HttpError(401, 'invalid_credentials', 'That email or password isn’t right.');
+    }
+    await limiters.signInByAccount.resetAttempts(email);
+    return createSession(database, match.user, getNow());
+  });
+
+  registerEndpoint(app, logoutEndpoint, async ({ session }) => {
+    await revokeSession(database, session.tokenHash);
+    return {};
+  });
+}

@@ -1,0 +1,39 @@
+import type { EntityName } from '@cairnwell/core/entities';
+import type { RecordVersion } from '@cairnwell/core/sync';
+import type { Timestamp } from '@cairnwell/core/time';
+import type { Database } from '../../db/database';
+import { createNotFoundError, HttpError } from '../../http/httpError';
+import { applyWrites } from './applyWrites';
+import type { Write } from './validateWrite';
+import { readWriteSnapshot } from './writeQueries';
+
+/** Throws a 400 `HttpError` when the record is rejected. */
+export async function applySingleWrite(
+  database: Database,
+  userId: string,
+  entity: EntityName,
+  write: Write,
+): Promise<{ stored: RecordVersion }> {
+  const [result] = await applyWrites(database, userId, entity, [write]);
+  if (result?.error) {
+    const { code, message, fields } = result.error;
+    throw new HttpError(400, code, message, { fields });
+  }
+  if (!result?.stored) throw new Error(`accepted write to entity=${entity} has no stored version`);
+  return { stored: result.stored };
+}
+
+export async function undoImportBatch(
+  database: Database,
+  userId: string,
+  id: string,
+  now: Timestamp,
+): Promise<{ stored: RecordVersion }> {
+  const entity = 'importBatch';
+  const snapshot = await readWriteSnapshot({ client: database.$client, userId, entity }, [id]);
+  const batch = snapshot?.versions[0]?.record;
+  if (!batch) throw createNotFoundError();
+  const updatedAt = Math.max(now, batch.updatedAt + 1);
+  const record = { ...batch, updatedAt, status: 'undone' };
+  return applySingleWrite(database, userId, entity, { id, updatedAt, record });
+}
