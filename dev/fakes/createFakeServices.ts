@@ -1,0 +1,43 @@
+import type { AppServices, NetworkService } from '@/services';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
+import { createFakeDatabases, type FakeDatabases } from './databases';
+import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeSecureStorage } from './secureStorage';
+import type { StateStorage } from './stateStorage';
+import { createFakeSystem, type FakeSystem } from './system';
+
+/** What differs between the browser preview and an in-memory test. */
+export interface FakeEnvironment
+  extends
+    Pick<AppServices, 'openDatabase' | 'DateTimePicker'>,
+    Pick<NetworkService, 'apiUrl' | 'fetch'> {
+  storage: StateStorage;
+  onError?: (error: unknown) => void;
+  onOpenUrl?: (url: string) => void;
+}
+
+/** The app's services, with the controls that the preview panel and tests use. */
+export interface FakeServices extends AppServices {
+  crashReporter: FakeCrashReporter;
+  databases: FakeDatabases;
+  network: FakeNetwork;
+  permissions: FakePermissions;
+  system: FakeSystem;
+}
+
+export function createFakeServices(environment: FakeEnvironment): FakeServices {
+  const { storage } = environment;
+  const databases = createFakeDatabases(environment.openDatabase);
+  const permissions = createFakePermissions(storage);
+  return {
+    crashReporter: createFakeCrashReporter(environment.onError),
+    databases,
+    DateTimePicker: environment.DateTimePicker,
+    network: createFakeNetwork(storage, environment),
+    openDatabase: databases.openDatabase,
+    permissions,
+    secureStorage: createFakeSecureStorage(storage),
+    system: createFakeSystem(environment.onOpenUrl),
+  };
+}

@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { BrowserDateTimePicker } from '../fakes/BrowserDateTimePicker';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { API_URL } from './addresses';
+
+export function createPreviewServices(): FakeServices {
+  const services = createFakeServices({
+    storage: window.localStorage,
+    openDatabase: createAsyncStorage,
+    apiUrl: API_URL,
+    fetch: (url, init) => window.fetch(url, init),
+    DateTimePicker: BrowserDateTimePicker,
+    onError: (error) => console.error(error),
+    onOpenUrl: (url) => window.open(url, '_blank', 'noopener'),
+  });
+
+  function updateConnectivity(): void {
+    services.network.state.setState({ isHostOnline: navigator.onLine });
+  }
+  updateConnectivity();
+  window.addEventListener('online', updateConnectivity);
+  window.addEventListener('offline', updateConnectivity);
+  return services;
+}

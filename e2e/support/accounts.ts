@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { credentialsSchema, type Credentials } from '@cairnwell/core/accounts';
+import { splitIntoChunks } from '@cairnwell/core/collections';
+import {
+  ENTITY_NAMES,
+  entityRegistry,
+  type EntityFields,
+  type EntityName,
+  type EntityRecord,
+} from '@cairnwell/core/entities';
+import {
+  getBatchWriteEndpoint,
+  getRecordEndpoints,
+  MAX_BATCH_WRITE_COUNT,
+} from '@cairnwell/core/sync';
+import type { Timestamp } from '@cairnwell/core/time';
+import { createApiClient, type ApiClient } from '@/data/api/apiClient';
+import { API_URL, PREVIEW_URL, SEED_PATH } from './environment';
+
+/** A Monday. */
+const DEFAULT_NOW = '2027-03-08T11:00';
+
+export interface AccountOptions {
+  /** The end of the seeded history and the start of the browser's clock. Text is London time. */
+  now?: string | Timestamp;
+  /** Days of demo history. The default, 0, seeds only the demo profile. */
+  dayCount?: number;
+  profile?: Partial<EntityFields<'profile'>>;
+  records?: SeedRecords;
+  email?: string;
+  password?: string;
+}
+
+type SeedRecords = {
+  [Name in EntityName]?: readonly (EntityFields<Name> & { id?: string; updatedAt?: Timestamp })[];
+};
+
+export interface TestAccount {
+  email: string;
+  password: string;
+  now: Timestamp;
+  credentials: Credentials;
+  api: ApiClient;
+  /** Returns the server's records, least recently written first. */
+  listRecords<Name extends EntityName>(entity: Name): Promise<EntityRecord<Name>[]>;
+  /** Writes to the server, as another device would. */
+  putRecords(records: SeedRecords): Promise<void>;
+}
+
+async function listRecords<Name extends EntityName>(
+  api: ApiClient,
+  entity: Name,
+  cursor?: string,
+): Promise<EntityRecord<Name>[]> {
+  const page = await api.sendRequest(getRecordEndpoints(entity).list, { query: { cursor } });
+  const records = page.records.map((record) => entityRegistry[entity].getSchema().parse(record));
+  return page.hasMore ? [...records, ...(await listRecords(api, entity, page.cursor))] : records;
+}
+
+async function putRecords(api: ApiClient, records: SeedRecords, now: Timestamp): Promise<void> {
+  for (const entity of ENTITY_NAMES) {
+    const allWrites = (records[entity] ?? []).map((fields) => {
+      const record = { id: randomUUID(), updatedAt: now, ...fields };
+      return { id: record.id, updatedAt: record.updatedAt, record };
+    });
+    for (const writes of splitIntoChunks(allWrites, MAX_BATCH_WRITE_COUNT)) {
+      const { results } = await api.sendRequest(getBatchWriteEndpoint(entity), {
+        body: { writes },
+      });
+      const error = results.find((result) => result.error)?.error;
+      if (error) throw new Error(`server rejected entity=${entity}: ${JSON.stringify(error)}`);
+    }
+  }
+}
+
+/** Returns a new session, after creating and seeding the account if `email` has none. */
+export async function requestCredentials(
+  { email, password, now }: Pick<TestAccount, 'email' | 'password' | 'now'>,
+  dayCount = 0,
+): Promise<Credentials> {
+  const body = JSON.stringify({ email, password, now, dayCount });
+  const response = await fetch(PREVIEW_URL + SEED_PATH, { method: 'POST', body });
+  if (!response.ok) throw new Error(`seeding email=${email} failed: ${await response.text()}`);
+  return credentialsSchema.parse(await response.json());
+}
+
+export function createEmailAddress(): string {
+  return `user-${randomUUID().slice(0, 8)}@cairnwell.test`;
+}
+
+/** Creates an account that has passed the age gate and consent. It opens no browser. */
+export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
+  const { email = createEmailAddress(), password = 'e2e-test-password' } = options;
+  const now = new Date(options.now ?? DEFAULT_NOW).getTime();
+  const credentials = await requestCredentials({ email, password, now }, options.dayCount);
+  const api = createApiClient({ network: { apiUrl: API_URL, fetch }, token: credentials.token });
+  if (options.profile) {
+    const profile = (await listRecords(api, 'profile')).map((seeded) => ({
+      ...seeded,
+      ...options.profile,
+      updatedAt: seeded.updatedAt + 1,
+    }));
+    await putRecords(api, { profile }, now);
+  }
+  await putRecords(api, options.records ?? {}, now);
+  return {
+    email,
+    password,
+    now,
+    credentials,
+    api,
+    listRecords: (entity) => listRecords(api, entity),
+    putRecords: (records) => putRecords(api, records, now),
+  };
+}

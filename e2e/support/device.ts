@@ -1,0 +1,24 @@
+import type { LocalDate, LocalTime } from '@cairnwell/core/time';
+import type { Page } from '@playwright/test';
+
+/** Disconnects the app from the API. The setting survives a reload, which is an offline launch. */
+export function goOffline(page: Page): Promise<void> {
+  return page.evaluate(() => window.cairnwellPreview.network.setOffline(true));
+}
+
+export function goOnline(page: Page): Promise<void> {
+  return page.evaluate(() => window.cairnwellPreview.network.setOffline(false));
+}
+
+/** Signals a return to the foreground; react-native-web derives `AppState` from this event. */
+export async function resumeApp(page: Page): Promise<void> {
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Enters `value` (`2027-03-01` or `09:00`) in the open date or time picker and confirms it. */
+export async function choosePickerValue(page: Page, value: LocalDate | LocalTime): Promise<void> {
+  const input = page.getByTestId('date-time-input');
+  await input.fill(value);
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await input.waitFor({ state: 'detached' });
+}

@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+import * as z from 'zod';
+import { INBOX_URL } from './environment';
+
+const inboxSchema = z.array(
+  z.object({
+    to: z.array(z.object({ address: z.string() })),
+    time: z.coerce.date(),
+    text: z.string(),
+  }),
+);
+
+/** Returns the text of each message to `email`, oldest first. */
+export async function listEmails(email: string): Promise<string[]> {
+  const response = await fetch(`${INBOX_URL}/api/email`);
+  return inboxSchema
+    .parse(await response.json())
+    .filter(({ to }) => to.some(({ address }) => address === email))
+    .sort((first, second) => first.time.getTime() - second.time.getTime())
+    .map(({ text }) => text);
+}
+
+/** Waits until `email` has received `messageCount` messages, then returns the newest one's code. */
+export async function readEmailedCode(email: string, messageCount = 1): Promise<string> {
+  await expect
+    .poll(async () => (await listEmails(email)).length, `message count for email=${email}`)
+    .toBeGreaterThanOrEqual(messageCount);
+  const code = (await listEmails(email)).at(-1)?.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`the newest message to email=${email} has no six-digit code`);
+  return code;
+}

@@ -1,0 +1,59 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/preview');
+const OUTPUT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
+const HASH_PATH = join(OUTPUT_DIRECTORY, '.source-hash');
+const SOURCE_PATHS = [
+  'package-lock.json',
+  'patches',
+  'core',
+  'mobile/assets',
+  'mobile/createMetroConfig.js',
+  'mobile/src',
+  'dev/demoAccount.ts',
+  'dev/fakes',
+  'dev/preview',
+];
+const IGNORED_NAME_PATTERN = /^(\..*|__tests__|dist|node_modules|expo-env\.d\.ts|.*\.tsbuildinfo)$/;
+
+function listSourceFiles(relativePath: string): string[] {
+  const path = join(ROOT_DIRECTORY, relativePath);
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats?.isDirectory()) return stats ? [relativePath] : [];
+  return readdirSync(path)
+    .filter((name) => !IGNORED_NAME_PATTERN.test(name))
+    .sort()
+    .flatMap((name) => listSourceFiles(join(relativePath, name)));
+}
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  for (const relativePath of SOURCE_PATHS.flatMap(listSourceFiles)) {
+    hash.update(`\0${relativePath}\0`).update(readFileSync(join(ROOT_DIRECTORY, relativePath)));
+  }
+  return hash.digest('hex');
+}
+
+/** Returns the directory of a production export of the preview, building it if a source changed. */
+export async function exportPreview(): Promise<string> {
+  const sourceHash = hashSources();
+  if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, 'utf8') === sourceHash)
+    return OUTPUT_DIRECTORY;
+
+  console.log('Exporting the preview…');
+  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  await promisify(execFile)(
+    process.execPath,
+    [expoCliPath, 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
+    { cwd: PREVIEW_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  writeFileSync(HASH_PATH, sourceHash);
+  return OUTPUT_DIRECTORY;
+}

@@ -1,0 +1,37 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './e2e/support/browser';
+import { PREVIEW_URL } from './e2e/support/environment';
+
+// Tests and seeds compute local times in the same zone as the browser.
+process.env.TZ = PHONE_CONTEXT_OPTIONS.timezoneId;
+
+const isCi = Boolean(process.env.CI);
+const isScratchNamed = process.argv.slice(2).some((argument) => argument.includes('scratch'));
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  testIgnore: isScratchNamed ? [] : ['**/e2e/scratch/**'],
+  fullyParallel: true,
+  forbidOnly: isCi,
+  retries: 0,
+  workers: isCi ? 2 : 1,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 7_000 },
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    baseURL: PREVIEW_URL,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 7_000,
+    navigationTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: 'node --import tsx e2e/support/server/main.ts',
+    url: PREVIEW_URL,
+    timeout: 360_000,
+    stdout: 'pipe',
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 3_000 },
+  },
+});
