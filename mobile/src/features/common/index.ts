@@ -8,3 +8,5 @@ export { useUpdateProfile } from './useUpdateProfile';
 export { SimpleTrackerCard } from './SimpleTrackerCard';
 export { TrackerCard } from './TrackerCard';
 export { FormWeightField } from './FormWeightField';
+export { NoTrackersCard } from './NoTrackersCard';
+export { runRefreshListeners, subscribeToRefresh } from './refreshListeners';

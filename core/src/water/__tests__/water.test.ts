@@ -1,0 +1,107 @@
+import { describe, expect, test } from 'vitest';
+import {
+  calculateWaterAverage,
+  createBackdatedDrinkTime,
+  createDrinkFields,
+  createDrinkFormSchema,
+  createWaterGoalFormSchema,
+  findLastWrittenDrink,
+  listDailyWaterTotals,
+} from '..';
+import type { VolumeUnit } from '../../entities';
+import { createEntryTime } from '../../time';
+import { formatVolumeAmount } from '../../units';
+
+const NOW = Date.parse('2027-06-10T15:00+01:00');
+
+function createDrink(ml: number, isoTime: string, updatedAt = Date.parse(isoTime)) {
+  return { id: isoTime, updatedAt, ...createDrinkFields(ml, createEntryTime(Date.parse(isoTime))) };
+}
+
+function parseDrink(amount: string, unit: VolumeUnit, storedMl?: number) {
+  const result = createDrinkFormSchema(unit, () => NOW, storedMl).safeParse({
+    amount,
+    entryTime: null,
+  });
+  return result.data?.amount ?? result.error?.issues[0]?.message;
+}
+
+describe('daily totals', () => {
+  test('count each drink on the date where it was logged', () => {
+    const entries = [
+      createDrink(300, '2027-06-09T23:59+01:00'),
+      createDrink(250, '2027-06-10T00:30+01:00'),
+      { ...createDrink(100, '2027-06-10T01:00+04:00'), utcOffsetMinutes: 240 },
+    ];
+    expect(listDailyWaterTotals(entries, '2027-06-08', 3)).toEqual([
+      { date: '2027-06-08', totalMl: 0 },
+      { date: '2027-06-09', totalMl: 300 },
+      { date: '2027-06-10', totalMl: 350 },
+    ]);
+  });
+
+  test('average only the days that have entries', () => {
+    const entries = [
+      createDrink(1000, '2027-06-05T12:00Z'),
+      createDrink(2000, '2027-06-09T12:00Z'),
+    ];
+    expect(calculateWaterAverage(listDailyWaterTotals(entries, '2027-06-04', 7))).toEqual({
+      averageMl: 1500,
+      loggedDayCount: 2,
+    });
+    expect(calculateWaterAverage(listDailyWaterTotals([], '2027-06-04', 7))).toBeNull();
+  });
+});
+
+test('a drink added to an earlier day has the UTC offset of that day', () => {
+  expect(createBackdatedDrinkTime('2027-03-27')).toEqual({
+    timestamp: Date.parse('2027-03-27T12:00Z'),
+    utcOffsetMinutes: 0,
+  });
+  expect(createBackdatedDrinkTime('2027-03-28')).toEqual({
+    timestamp: Date.parse('2027-03-28T11:00Z'),
+    utcOffsetMinutes: 60,
+  });
+});
+
+test('the last written drink can be backdated or inserted', () => {
+  const backdated = createDrink(100, '2027-06-10T07:00Z', Date.parse('2027-06-10T11:00Z'));
+  const immediate = createDrink(200, '2027-06-10T10:00Z');
+  const inserted = createDrink(300, '2027-06-10T12:00Z', 0);
+  expect(findLastWrittenDrink([backdated, immediate])).toBe(backdated);
+  expect(findLastWrittenDrink([backdated, immediate, inserted])).toBe(inserted);
+  expect(findLastWrittenDrink([])).toBeUndefined();
+});
+
+describe('typed amounts', () => {
+  test.each([
+    ['1,000', 'ml', 1000],
+    [' 330 ', 'ml', 330],
+    ['5000', 'ml', 5000],
+    ['8', 'flOz', 227],
+    ['0,1', 'flOz', 3],
+    ['175.9', 'flOz', 4998],
+  ] as const)('"%s" %s is %i ml', (amount, unit, expectedMl) => {
+    expect(parseDrink(amount, unit)).toBe(expectedMl);
+  });
+
+  test.each(['', '0', '-250', '5,001', '1e3', 'a glass'])('"%s" ml is refused', (amount) => {
+    expect(parseDrink(amount, 'ml')).toBe('Enter an amount from 1 to 5,000 ml.');
+  });
+
+  test('the range is stated in fluid ounces', () => {
+    expect(parseDrink('176', 'flOz')).toBe('Enter an amount from 0.1 to 175.9 fl oz.');
+  });
+
+  test.each([1, 200, 300, 5000])('an unchanged amount in fluid ounces keeps %i ml', (storedMl) => {
+    expect(parseDrink(formatVolumeAmount(storedMl, 'flOz'), 'flOz', storedMl)).toBe(storedMl);
+  });
+
+  test('the goal has its own range', () => {
+    const schema = createWaterGoalFormSchema('ml', 2000);
+    expect(schema.parse({ amount: '6,000' })).toEqual({ amount: 6000 });
+    expect(schema.safeParse({ amount: '2' }).error?.issues[0]?.message).toBe(
+      'Enter an amount from 250 to 6,000 ml.',
+    );
+  });
+});

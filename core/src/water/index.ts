@@ -1,0 +1,3 @@
+export * from './drinks';
+export * from './forms';
+export * from './totals';

@@ -1,0 +1,1 @@
+export { DrinkEntryScreen as default } from '@/features/water';

@@ -1,0 +1,1 @@
+export { WaterGoalScreen as default } from '@/features/water';

@@ -1,0 +1,1 @@
+export { WaterDayScreen as default } from '@/features/water';

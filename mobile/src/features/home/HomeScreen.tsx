@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useProfile } from '@/data';
+import { ScreenLayout } from '@/design';
+import { NoTrackersCard, runRefreshListeners } from '@/features/common';
+import { homeText } from '@/i18n/home';
+import { useServices } from '@/services';
+import { CardGrid } from './CardGrid';
+import { FirstLogPrompt } from './FirstLogPrompt';
+import { SIMPLE_CARDS, STANDARD_CARDS } from './homeCards';
+import { HomeHeader, SimpleHomeHeader } from './HomeHeader';
+
+/** Subscribes to the profile only. Each card reads its own records, so a log renders one card. */
+export function HomeScreen(): ReactElement {
+  const { simpleHome, enabledFeatures, displayName } = useProfile();
+  const { crashReporter } = useServices();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const cards = (simpleHome ? SIMPLE_CARDS : STANDARD_CARDS).filter(({ tracker }) =>
+    enabledFeatures.includes(tracker),
+  );
+  const hasHiddenTrackers = simpleHome && enabledFeatures.length > 0;
+
+  async function refreshData(): Promise<void> {
+    setIsRefreshing(true);
+    await runRefreshListeners(crashReporter);
+    setIsRefreshing(false);
+  }
+
+  return (
+    <ScreenLayout
+      isTab
+      hasColoredHeader={!simpleHome}
+      onRefresh={refreshData}
+      isRefreshing={isRefreshing}
+    >
+      {simpleHome ? <SimpleHomeHeader /> : <HomeHeader displayName={displayName} />}
+      {cards.length === 0 ? (
+        <NoTrackersCard text={hasHiddenTrackers ? homeText.noSimpleTrackers : undefined} />
+      ) : (
+        <>
+          <FirstLogPrompt />
+          <CardGrid cards={cards} />
+        </>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,56 @@
+import type { LocalDate } from '@cairnwell/core/time';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { deleteRecord, putRecord, useProfile, type RejectedWrite } from '@/data';
+import { ActionButton, AdaptiveRow, requestConfirmation, SurfaceCard, Typography } from '@/design';
+import { useSaveChanges } from '@/features/common';
+import { commonText } from '@/i18n/common';
+import { entityLabels, syncText } from '@/i18n/sync';
+import { describeRecord } from './describeRecord';
+
+interface RejectedWriteCardProps {
+  rejectedWrite: RejectedWrite;
+  today: LocalDate;
+}
+
+export function RejectedWriteCard({ rejectedWrite, today }: RejectedWriteCardProps): ReactElement {
+  const profile = useProfile();
+  const saveChanges = useSaveChanges();
+  const { entity, id, record } = rejectedWrite.version;
+
+  function retryWrite(): Promise<boolean> {
+    const change = record ? putRecord(entity, id, record) : deleteRecord(entity, id);
+    return saveChanges([change], { resolvedRejection: rejectedWrite });
+  }
+
+  async function discardWrite(): Promise<void> {
+    if (await requestConfirmation({ ...syncText.discard, isDestructive: true }))
+      await saveChanges([], { resolvedRejection: rejectedWrite });
+  }
+
+  return (
+    <SurfaceCard role="group" aria-label={entityLabels[entity]}>
+      <View>
+        <Typography variant="label">{entityLabels[entity]}</Typography>
+        <Typography>
+          {record ? describeRecord(entity, record, profile, today) : syncText.removal}
+        </Typography>
+        <Typography variant="caption">{rejectedWrite.error.message}</Typography>
+      </View>
+      <AdaptiveRow>
+        <ActionButton
+          label={syncText.discard.confirmLabel}
+          variant="outlined"
+          size="compact"
+          onPress={discardWrite}
+        />
+        <ActionButton
+          label={commonText.retry}
+          variant="tonal"
+          size="compact"
+          onPress={retryWrite}
+        />
+      </AdaptiveRow>
+    </SurfaceCard>
+  );
+}

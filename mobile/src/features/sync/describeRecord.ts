@@ -1,0 +1,37 @@
+import {
+  entityRegistry,
+  getRecordDate,
+  type EntityName,
+  type EntityRecord,
+  type Profile,
+} from '@cairnwell/core/entities';
+import { formatNumber } from '@cairnwell/core/numbers';
+import { formatRelativeDate, toLocalDate, type LocalDate } from '@cairnwell/core/time';
+import { formatVolume, formatWeight } from '@cairnwell/core/units';
+
+function describeContent(record: EntityRecord, profile: Profile): string | null {
+  if ('ml' in record) return formatVolume(record.ml, profile.volumeUnit);
+  if ('drugName' in record) return record.drugName;
+  if ('name' in record) return record.name;
+  if ('fileName' in record) return record.fileName;
+  if (!('correctedValue' in record)) return null;
+  const value = record.correctedValue ?? record.value;
+  return record.kind === 'weight'
+    ? formatWeight(value, profile.weightUnit)
+    : `${formatNumber(value, 1)} ${record.unit}`;
+}
+
+/** Returns enough of `record` for the user to recognise it, such as "250 ml · Yesterday". */
+export function describeRecord(
+  entity: EntityName,
+  record: EntityRecord,
+  profile: Profile,
+  today: LocalDate,
+): string {
+  const date = entityRegistry[entity].getTimestamp
+    ? getRecordDate(entity, record)
+    : toLocalDate(record.updatedAt);
+  return [describeContent(record, profile), formatRelativeDate(date, today)]
+    .filter(Boolean)
+    .join(' · ');
+}

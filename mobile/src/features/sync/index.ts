@@ -1,0 +1,3 @@
+export { SyncNotice } from './SyncNotice';
+export { SyncScreen } from './SyncScreen';
+export { SyncStatusRow } from './SyncStatusRow';

@@ -1,0 +1,114 @@
+import type { WaterEntry } from '@cairnwell/core/entities';
+import type { EntryTime, LocalDate } from '@cairnwell/core/time';
+import { formatVolume } from '@cairnwell/core/units';
+import {
+  createBackdatedDrinkTime,
+  createDrinkFields,
+  createDrinkFormSchema,
+  DRINK_PRESETS,
+} from '@cairnwell/core/water';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { createRecord, deleteRecord, patchRecord, useProfile } from '@/data';
+import {
+  ActionButton,
+  FieldFrame,
+  FormEntryTimeField,
+  FormTextField,
+  OptionGroup,
+  ScreenLayout,
+  SurfaceCard,
+} from '@/design';
+import { useSaveAndClose } from '@/features/common';
+import { commonText } from '@/i18n/common';
+import { waterText } from '@/i18n/water';
+import { formatAddedMessage } from './formatting';
+import { formatVolumeInput, getVolumeInputProps } from './volumeInput';
+
+interface DrinkFormProps {
+  /** The drink to edit. Without it the form adds one. */
+  entry: WaterEntry | undefined;
+  earlierDate: LocalDate | undefined;
+  today: LocalDate;
+}
+
+function getInitialTime(
+  entry: WaterEntry | undefined,
+  earlierDate: LocalDate | undefined,
+): EntryTime | null {
+  if (entry) return { timestamp: entry.at, utcOffsetMinutes: entry.utcOffsetMinutes };
+  return earlierDate ? createBackdatedDrinkTime(earlierDate) : null;
+}
+
+export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactElement {
+  const { volumeUnit } = useProfile();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createDrinkFormSchema(volumeUnit, Date.now, entry?.ml)),
+    defaultValues: {
+      amount: entry ? formatVolumeInput(entry.ml, volumeUnit) : '',
+      entryTime: getInitialTime(entry, earlierDate),
+    },
+  });
+  const typedAmount = useWatch({ control, name: 'amount' });
+  const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  const submitForm = handleSubmit(({ amount, entryTime }) => {
+    const fields = createDrinkFields(amount, entryTime, entry?.source);
+    return entry
+      ? saveAndClose([patchRecord('waterEntry', entry.id, fields)], {
+          message: waterText.entry.updated,
+        })
+      : saveAndClose([createRecord('waterEntry', fields)], {
+          message: formatAddedMessage(fields, volumeUnit),
+        });
+  });
+
+  function removeDrink({ id, ml }: WaterEntry): Promise<boolean> {
+    return saveAndClose([deleteRecord('waterEntry', id)], {
+      message: waterText.formatRemoved(formatVolume(ml, volumeUnit)),
+    });
+  }
+
+  return (
+    <ScreenLayout
+      title={entry ? waterText.entry.editTitle : waterText.entry.addTitle}
+      footer={<ActionButton label={commonText.save} onPress={submitForm} />}
+    >
+      <SurfaceCard>
+        <FormTextField
+          control={control}
+          name="amount"
+          label={waterText.entry.amount}
+          {...getVolumeInputProps(volumeUnit)}
+          onSubmitEditing={() => void submitForm()}
+        />
+        <FieldFrame label={waterText.entry.presets}>
+          <OptionGroup
+            label={waterText.entry.presets}
+            options={DRINK_PRESETS.map(({ name, ml }) => ({
+              value: formatVolumeInput(ml, volumeUnit),
+              label: `${waterText.presetNames[name]} ${formatVolume(ml, volumeUnit)}`,
+            }))}
+            value={typedAmount}
+            onChange={(amount) =>
+              setValue('amount', amount, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </FieldFrame>
+      </SurfaceCard>
+      <SurfaceCard>
+        <FormEntryTimeField control={control} name="entryTime" today={today} />
+      </SurfaceCard>
+      {entry && (
+        <ActionButton
+          label={commonText.remove}
+          icon={Trash}
+          variant="destructive"
+          onPress={() => removeDrink(entry)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,75 @@
+import type { LocalDate } from '@cairnwell/core/time';
+import { formatVolume } from '@cairnwell/core/units';
+import { router } from 'expo-router';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+import { useDayRecords, useProfile, useToday } from '@/data';
+import {
+  ActionButton,
+  AdaptiveRow,
+  DayNavigator,
+  LoadingIndicator,
+  MenuRow,
+  RowGroup,
+  ScreenLayout,
+  useIsStackedLayout,
+} from '@/design';
+import { trackerNames } from '@/i18n/common';
+import { waterText } from '@/i18n/water';
+import { DayTotalCard } from './DayTotalCard';
+import { DrinkList } from './DrinkList';
+import { QuickDrinkButton } from './QuickDrinkButton';
+import { WaterWeekCard } from './WaterWeekCard';
+
+function WaterDay({ today }: { today: LocalDate }): ReactElement {
+  const { waterGoalMl, volumeUnit } = useProfile();
+  const isStacked = useIsStackedLayout();
+  const [date, setDate] = useState(today);
+  const { records, isLoading } = useDayRecords('waterEntry', date);
+  const earlierDate = date < today ? date : undefined;
+  const dayNavigator = <DayNavigator date={date} today={today} onChange={setDate} />;
+  return (
+    <ScreenLayout
+      title={trackerNames.water}
+      headerTrailing={!isStacked && dayNavigator}
+      footer={
+        <AdaptiveRow>
+          <ActionButton
+            label={waterText.customAmount}
+            variant="outlined"
+            onPress={() =>
+              router.navigate({ pathname: '/water/entry', params: { date: earlierDate } })
+            }
+          />
+          <QuickDrinkButton isMainAction earlierDate={earlierDate} />
+        </AdaptiveRow>
+      }
+    >
+      {isStacked && dayNavigator}
+      {isLoading ? (
+        <LoadingIndicator />
+      ) : (
+        <>
+          <DayTotalCard entries={records} />
+          <WaterWeekCard selectedDate={date} today={today} />
+          <DrinkList entries={records} date={date} />
+        </>
+      )}
+      <RowGroup>
+        <MenuRow
+          icon={Target}
+          color="water"
+          title={waterText.goal.title}
+          value={formatVolume(waterGoalMl, volumeUnit)}
+          onPress={() => router.navigate('/water/goal')}
+        />
+      </RowGroup>
+    </ScreenLayout>
+  );
+}
+
+/** The key returns the selection to today when the date rolls over. */
+export function WaterDayScreen(): ReactElement {
+  const today = useToday();
+  return <WaterDay key={today} today={today} />;
+}

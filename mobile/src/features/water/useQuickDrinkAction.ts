@@ -1,0 +1,29 @@
+import { createEntryTime, type LocalDate } from '@cairnwell/core/time';
+import { formatVolume } from '@cairnwell/core/units';
+import { createBackdatedDrinkTime, createDrinkFields, QUICK_DRINK_ML } from '@cairnwell/core/water';
+import { createRecord, useProfile } from '@/data';
+import type { LabelledAction } from '@/design';
+import { useSaveChanges } from '@/features/common';
+import { waterText } from '@/i18n/water';
+import { formatAddedMessage } from './formatting';
+
+/** Logs `QUICK_DRINK_ML` at the time of the tap, or on `earlierDate` when it is given. */
+export function useQuickDrinkAction(earlierDate?: LocalDate): LabelledAction {
+  const { volumeUnit } = useProfile();
+  const saveChanges = useSaveChanges();
+
+  function addDrink(): Promise<boolean> {
+    const entryTime = earlierDate
+      ? createBackdatedDrinkTime(earlierDate)
+      : createEntryTime(Date.now());
+    const fields = createDrinkFields(QUICK_DRINK_ML, entryTime);
+    return saveChanges([createRecord('waterEntry', fields)], {
+      message: formatAddedMessage(fields, volumeUnit),
+    });
+  }
+
+  return {
+    label: waterText.formatAdd(formatVolume(QUICK_DRINK_ML, volumeUnit)),
+    onPress: addDrink,
+  };
+}

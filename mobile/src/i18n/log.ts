@@ -1,0 +1,6 @@
+export const logText = {
+  title: 'Log',
+  dose: 'Dose',
+  neverLogged: 'Nothing logged yet',
+  formatLastLogged: (dateTimeText: string): string => `Last logged ${dateTimeText}`,
+};
