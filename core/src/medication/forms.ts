@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import {
+  doseEntrySchema,
+  INTERVAL_DAYS_RANGE,
+  MAX_DOSE_MG,
+  MAX_SKIP_REASON_LENGTH,
+  medicationPlanSchema,
+} from '../entities';
+import { createEntryTimeSchema, createOptionalTextSchema, createTypedNumberSchema } from '../forms';
+import { roundTo } from '../numbers';
+import type { EntryTime, Timestamp } from '../time';
+import type { DoseDetails } from './doses';
+import { DOSE_FRACTION_DIGIT_COUNT } from './medicines';
+import type { PlanSettings } from './plans';
+
+// Schemas are built inside functions, so that importing this module does not evaluate zod.
+
+export interface PlanFormValues extends Omit<PlanSettings, 'doseMg' | 'intervalDays'> {
+  doseMg: string;
+  intervalDays: string;
+}
+
+export interface DoseFormValues extends Pick<DoseDetails, 'status' | 'injectionSite'> {
+  doseMg: string;
+  skipReason: string;
+  /** Null means the time of submission. */
+  entryTime: EntryTime | null;
+}
+
+function createStrengthSchema(): z.ZodType<number, string> {
+  return createTypedNumberSchema(
+    medicationPlanSchema.shape.doseMg,
+    `Enter a number above 0 and no more than ${MAX_DOSE_MG}.`,
+  ).refine(
+    (doseMg) => roundTo(doseMg, DOSE_FRACTION_DIGIT_COUNT) === doseMg,
+    `Use no more than ${DOSE_FRACTION_DIGIT_COUNT} decimal places.`,
+  );
+}
+
+export function createPlanFormSchema(): z.ZodType<PlanSettings, PlanFormValues> {
+  return medicationPlanSchema
+    .pick({ drugName: true, form: true, startDate: true, doseTime: true, remindersOn: true })
+    .extend({
+      doseMg: createStrengthSchema(),
+      intervalDays: createTypedNumberSchema(
+        medicationPlanSchema.shape.intervalDays,
+        `Enter a whole number of days from ${INTERVAL_DAYS_RANGE.min} to ${INTERVAL_DAYS_RANGE.max}.`,
+      ),
+    });
+}
+
+export function createDoseFormSchema(
+  getNow: () => Timestamp,
+): z.ZodType<DoseDetails, DoseFormValues> {
+  return doseEntrySchema
+    .pick({ status: true, injectionSite: true })
+    .extend({
+      doseMg: createStrengthSchema(),
+      skipReason: createOptionalTextSchema(MAX_SKIP_REASON_LENGTH),
+      entryTime: createEntryTimeSchema(getNow),
+    })
+    .refine(({ status, skipReason }) => status === 'taken' || skipReason !== null, {
+      path: ['skipReason'],
+      message: 'Choose a reason or write your own.',
+    });
+}

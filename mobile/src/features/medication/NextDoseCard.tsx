@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AdaptiveRow, Typography } from '@/design';
+import { SimpleTrackerCard, TrackerCard } from '@/features/common';
+import { medicationText } from '@/i18n/medication';
+import { medicineFormIcons } from './medicineFormIcons';
+import { useNextDoseSummary } from './useNextDoseSummary';
+
+/** "Yesterday, 20:00" fits beside the button; a full date needs the card's width. */
+const MAX_INLINE_HEADLINE_LENGTH = 16;
+
+export function NextDoseCard(): ReactElement {
+  const { headline, detail, note, form, action } = useNextDoseSummary();
+  const isHeadlineInline = headline.length <= MAX_INLINE_HEADLINE_LENGTH;
+  const headlineText = <Typography variant="title">{headline}</Typography>;
+  return (
+    <TrackerCard
+      tracker="medication"
+      title={medicationText.schedule.title}
+      icon={form && medicineFormIcons[form]}
+      href="/medication"
+    >
+      <View>
+        {!isHeadlineInline && headlineText}
+        <AdaptiveRow distribution="spread">
+          <View style={styles.text}>
+            {isHeadlineInline && headlineText}
+            <Typography variant="caption">{detail}</Typography>
+          </View>
+          <ActionButton {...action} size="compact" />
+        </AdaptiveRow>
+      </View>
+      {note ? (
+        <Typography variant="caption" color="text">
+          {note}
+        </Typography>
+      ) : null}
+    </TrackerCard>
+  );
+}
+
+export function SimpleNextDoseCard(): ReactElement {
+  const { headline, detail, note, action } = useNextDoseSummary();
+  return (
+    <SimpleTrackerCard
+      title={medicationText.schedule.title}
+      value={headline}
+      detail={note ?? detail}
+      href="/medication"
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

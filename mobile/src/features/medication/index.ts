@@ -1,0 +1,2 @@
+export { describeSchedule } from './describeSchedule';
+export { NextDoseCard, SimpleNextDoseCard } from './NextDoseCard';

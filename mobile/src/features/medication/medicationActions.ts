@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { LabelledAction } from '@/design';
+import { medicationText } from '@/i18n/medication';
+
+export function openPlanEditor(): void {
+  router.navigate('/medication/plan');
+}
+
+export const setUpPlanAction: LabelledAction = {
+  label: medicationText.setUpPlan,
+  onPress: openPlanEditor,
+};
+
+export const logDoseAction: LabelledAction = {
+  label: medicationText.logDose,
+  onPress: () => router.navigate('/medication/dose'),
+};
