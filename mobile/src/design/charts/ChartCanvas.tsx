@@ -1,0 +1,70 @@
+import { Fragment, type ReactElement } from 'react';
+import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { useTheme } from '../theme';
+import type { ChartGeometry } from './chartGeometry';
+import { ChartLabel } from './ChartLabel';
+import { getMarkStyles } from './markStyles';
+
+const BAND_RADIUS = 7;
+
+export function ChartCanvas({ geometry }: { geometry: ChartGeometry }): ReactElement {
+  const marks = getMarkStyles(useTheme());
+  const { width, height, fontSize, plot, valueLabels, goalY, markerPaths, bandRow, timeRow } =
+    geometry;
+  const latestPoint = geometry.pointTargets.at(-1);
+  const createRulePath = (y: number): string => `M${plot.left},${y}H${plot.right}`;
+  const paths = [
+    ['grid', valueLabels.map(({ position }) => createRulePath(position)).join('')],
+    ['goal', goalY === null ? '' : createRulePath(goalY)],
+    ['point', geometry.dotsPath],
+    ['trend', geometry.trendPath],
+    ['marker', markerPaths.filledPath],
+    ['hollowMarker', markerPaths.hollowPath],
+  ] as const;
+  return (
+    <Svg width={width} height={height}>
+      {paths.map(([name, path]) => (path ? <Path key={name} d={path} {...marks[name]} /> : null))}
+      {latestPoint && <Circle cx={latestPoint.x} cy={latestPoint.y} r={5} {...marks.latestPoint} />}
+      {valueLabels.map(({ text, position }) => (
+        <ChartLabel
+          key={text}
+          text={text}
+          x={0}
+          centerY={position}
+          fontSize={fontSize}
+          anchor="start"
+        />
+      ))}
+      {bandRow.bands.map((band) => (
+        <Fragment key={band.x}>
+          <Rect
+            x={band.x}
+            y={bandRow.top}
+            width={band.width}
+            height={bandRow.height}
+            rx={Math.min(BAND_RADIUS, band.width / 2)}
+            {...marks.band}
+          />
+          {band.label ? (
+            <ChartLabel
+              text={band.label}
+              x={band.x + band.width / 2}
+              centerY={bandRow.top + bandRow.height / 2}
+              fontSize={fontSize}
+              isAccented
+            />
+          ) : null}
+        </Fragment>
+      ))}
+      {timeRow.labels.map(({ text, position }) => (
+        <ChartLabel
+          key={position}
+          text={text}
+          x={position}
+          centerY={timeRow.centerY}
+          fontSize={fontSize}
+        />
+      ))}
+    </Svg>
+  );
+}

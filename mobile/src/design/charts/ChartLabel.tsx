@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native-svg';
+import { useTheme } from '../theme';
+import { fontFamilies } from '../tokens';
+
+/** Half of Manrope's cap height. `alignmentBaseline` differs between platforms. */
+const BASELINE_OFFSET_EM = 0.36;
+
+interface ChartLabelProps {
+  text: string;
+  x: number;
+  centerY: number;
+  fontSize: number;
+  anchor?: 'start' | 'middle';
+  isAccented?: boolean;
+}
+
+export function ChartLabel({
+  text,
+  x,
+  centerY,
+  fontSize,
+  anchor = 'middle',
+  isAccented = false,
+}: ChartLabelProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      x={x}
+      y={centerY + fontSize * BASELINE_OFFSET_EM}
+      textAnchor={anchor}
+      fontSize={fontSize}
+      fontFamily={isAccented ? fontFamilies.semibold : fontFamilies.regular}
+      fill={isAccented ? colors.accent : colors.textSecondary}
+    >
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,26 @@
+import type { FillProps, StrokeProps } from 'react-native-svg';
+import type { Theme } from '../theme';
+
+export type LegendMarkName = 'trend' | 'goal' | 'marker' | 'hollowMarker';
+type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
+
+/** The paint of each mark, which the chart and its legend share. */
+export function getMarkStyles({ name, colors }: Theme): Record<MarkName, FillProps & StrokeProps> {
+  const isHighContrast = name === 'highContrast';
+  return {
+    grid: { stroke: colors.track, strokeWidth: 1 },
+    goal: { stroke: colors.textSecondary, strokeWidth: 1.5, strokeDasharray: '5 4' },
+    point: { fill: colors.weight, fillOpacity: isHighContrast ? 0.6 : 0.34 },
+    latestPoint: { fill: colors.weight, stroke: colors.surface, strokeWidth: 2 },
+    trend: {
+      fill: 'none',
+      stroke: colors.weight,
+      strokeWidth: 2.5,
+      strokeLinecap: 'round',
+      strokeLinejoin: 'round',
+    },
+    marker: { fill: colors.accent },
+    hollowMarker: { fill: colors.surface, stroke: colors.accent, strokeWidth: 1.25 },
+    band: { fill: colors.accentContainer, stroke: isHighContrast ? colors.border : 'none' },
+  };
+}

@@ -1,0 +1,1 @@
+export { SimpleWeightCard, WeightCard } from './WeightCard';

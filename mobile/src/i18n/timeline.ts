@@ -1,0 +1,9 @@
+import { formatCount } from './common';
+
+export const timelineText = {
+  weightAndDoses: 'Weight and doses',
+  doses: 'Doses',
+  skippedDose: 'Skipped dose',
+  formatTakenCount: (count: number): string => `${formatCount(count, 'dose')} taken`,
+  formatSkippedCount: (count: number): string => `${count === 0 ? 'None' : count} skipped`,
+};

@@ -1,0 +1,79 @@
+import type { MeasurementKind, WeightReading } from '@cairnwell/core/entities';
+import { formatCount } from './common';
+
+export const measurementNames: Record<MeasurementKind, string> = {
+  weight: 'Weight',
+  bodyFat: 'Body fat',
+  muscleMass: 'Muscle mass',
+  leanMass: 'Lean mass',
+  waist: 'Waist',
+  bmi: 'BMI',
+};
+
+const SOURCE_NAMES = new Map([
+  ['app', 'Entered by you'],
+  ['watch', 'Watch'],
+  ['import', 'CSV import'],
+]);
+
+function getInlineName(kind: MeasurementKind): string {
+  return kind === 'bmi' ? measurementNames.bmi : measurementNames[kind].toLowerCase();
+}
+
+export const weightText = {
+  title: 'Weight & measurements',
+  kind: 'Measurement',
+  readings: 'Readings',
+  estimate: 'Estimate',
+  estimateNotice:
+    'Body composition values are estimates. Which ones you get depends on your scales or provider.',
+  formatAdd: (kind: MeasurementKind): string => `Add ${getInlineName(kind)}`,
+  formatSource: ({ source, sourceLabel }: WeightReading): string =>
+    sourceLabel ?? SOURCE_NAMES.get(source) ?? 'Connected source',
+  formatCorrected: (original: string): string => `Corrected, was ${original}`,
+  card: {
+    empty: 'No weight yet',
+    emptyHint: 'Add one to start your chart.',
+    formatChange: (change: string, dayCount: number): string => `${change} in ${dayCount} days`,
+  },
+  empty: {
+    formatTitle: (kind: MeasurementKind): string => `No ${getInlineName(kind)} readings yet`,
+    message: 'Add your first reading and your chart starts here.',
+  },
+  emptyRange: {
+    title: 'Nothing in this range',
+    message: 'Choose a longer range to see earlier entries.',
+  },
+  chart: {
+    formatGoal: (goal: string): string => `Goal ${goal}`,
+    formatSince: (change: string, date: string): string => `${change} since ${date}`,
+    formatPoint: (value: string, date: string): string => `${value} on ${date}`,
+    formatSummary: (kind: MeasurementKind, count: number, first: string, last: string): string =>
+      `${measurementNames[kind]} chart, ${formatCount(count, 'reading')}: ${count > 1 ? `from ${first} to ${last}` : last}.`,
+  },
+  entry: {
+    correctTitle: 'Correct reading',
+    saveCorrection: 'Save correction',
+    corrected: 'Reading corrected',
+    restore: 'Restore original',
+    restored: 'Original reading restored',
+    delete: 'Delete reading',
+    deleted: 'Reading deleted',
+    deleteTitle: 'Delete this reading?',
+    deleteConfirm: 'Delete',
+    blankReadout: '–',
+    rulerHint: 'Slide the ruler, or type below.',
+    keepsDate: 'An imported reading keeps its original date.',
+    missing: {
+      title: 'This reading has been deleted',
+      message: 'Go back to see your other readings.',
+    },
+    formatSave: (kind: MeasurementKind): string => `Save ${getInlineName(kind)}`,
+    formatSaved: (value: string): string => `${value} saved`,
+    formatRuler: (kind: MeasurementKind): string => `${measurementNames[kind]} ruler`,
+    formatLatest: (value: string, date: string): string => `Last time: ${value} (${date})`,
+    formatOriginal: (value: string): string => `The original, ${value}, is kept.`,
+    formatDeleteMessage: (value: string, time: string, isFromSource: boolean): string =>
+      `${value} · ${time}.${isFromSource ? ' It won’t be imported again.' : ''}`,
+  },
+};
