@@ -84,7 +84,10 @@ export function ScreenLayout({
                 <RefreshControl
                   refreshing={isRefreshing}
                   onRefresh={onRefresh}
-                  tintColor={colors.accent}
+                  tintColor={hasColoredHeader ? colors.onHeader : colors.accent}
+                  colors={[colors.accent]}
+                  progressBackgroundColor={colors.surface}
+                  style={styles.refreshControl}
                 />
               )
             }
@@ -106,6 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   coloredStatusBar: { backgroundColor: colors.header },
   body: { flex: 1 },
+  // iOS otherwise draws the indicator behind a coloured header.
+  refreshControl: { zIndex: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,

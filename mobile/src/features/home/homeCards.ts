@@ -1,5 +1,6 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import type { ComponentType } from 'react';
+import { NextDoseCard, SimpleNextDoseCard } from '@/features/medication';
 import { SimpleWaterCard, WaterCard } from '@/features/water';
 
 export interface HomeCard {
@@ -10,9 +11,11 @@ export interface HomeCard {
 
 /** In display order, with at most one card per tracker. */
 export const STANDARD_CARDS: readonly HomeCard[] = [
+  { tracker: 'medication', width: 'full', Card: NextDoseCard },
   { tracker: 'water', width: 'half', Card: WaterCard },
 ];
 
 export const SIMPLE_CARDS: readonly HomeCard[] = [
+  { tracker: 'medication', width: 'full', Card: SimpleNextDoseCard },
   { tracker: 'water', width: 'full', Card: SimpleWaterCard },
 ];
