@@ -30,7 +30,7 @@ export {
 } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export { StoreClosedError, type LocalStore } from './store/localStore';
-export type { RejectedWrite } from './store/outbox';
+export { selectPendingWriteCount, selectRejectedWrites, type RejectedWrite } from './store/outbox';
 export {
   readLatestRecords,
   readRecords,

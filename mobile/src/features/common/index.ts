@@ -10,3 +10,5 @@ export { TrackerCard } from './TrackerCard';
 export { FormWeightField } from './FormWeightField';
 export { NoTrackersCard } from './NoTrackersCard';
 export { runRefreshListeners, subscribeToRefresh } from './refreshListeners';
+export { SubmitButton } from './SubmitButton';
+export { useOnlineSubmit } from './useOnlineSubmit';

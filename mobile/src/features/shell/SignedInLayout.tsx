@@ -1,14 +1,24 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ActiveSessionContext, useSession } from '@/data';
+import { DEFAULT_PROFILE } from '@cairnwell/core/entities';
+import { useState, type ReactElement } from 'react';
+import { ActiveSessionContext, selectProfile, useSession, useStoreState } from '@/data';
+import { WelcomeRedirect } from '@/features/auth';
+import { ProfileSetup } from '@/features/onboarding';
 import { ScreenStack } from './ScreenStack';
+
+function ProfileGate(): ReactElement {
+  // Selects a boolean, so that saves do not re-render the navigator.
+  const hasProfile = useStoreState((state) => selectProfile(state) !== DEFAULT_PROFILE);
+  return hasProfile ? <ScreenStack /> : <ProfileSetup />;
+}
 
 export function SignedInLayout(): ReactElement {
   const session = useSession();
-  if (session.status !== 'active') return <Redirect href="/welcome" />;
+  // Distinguishes a link opened while signed out from the screen on which a session ended.
+  const [wasOpenedSignedOut] = useState(session.status !== 'active');
+  if (session.status !== 'active') return <WelcomeRedirect shouldDeferLink={wasOpenedSignedOut} />;
   return (
     <ActiveSessionContext key={session.account.id} value={session}>
-      <ScreenStack />
+      <ProfileGate />
     </ActiveSessionContext>
   );
 }

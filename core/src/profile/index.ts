@@ -1,0 +1,2 @@
+export * from './detailsForm';
+export type { HeightInput } from './heightInput';

@@ -1,0 +1,1 @@
+export { ProfileOverviewScreen as default } from '@/features/profile';

@@ -1,0 +1,1 @@
+export { AccountSetupScreen as default } from '@/features/onboarding';

@@ -1,0 +1,75 @@
+import { CODE_LENGTH, CODE_LIFETIME_SECONDS, verifyCodeEndpoint } from '@cairnwell/core/accounts';
+import { useRef, useState, type ReactElement } from 'react';
+import type { OtpInputRef } from 'react-native-otp-entry';
+import { hasErrorCode, useSessionManager } from '@/data';
+import { ActionButton, dismissToast, navigateBack, Typography } from '@/design';
+import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { authText } from '@/i18n/auth';
+import { CodeField } from './CodeField';
+import { clearRegistration, setRegistration, type Registration } from './registration';
+import { ResendCodeButton } from './ResendCodeButton';
+import { StepLayout } from './StepLayout';
+
+/** Returns what the user must do after the server refused the code; null for any other `error`. */
+function getRecoveryAction(error: unknown): 'retype' | 'resend' | 'restart' | null {
+  if (hasErrorCode(error, 'code_incorrect')) return 'retype';
+  if (hasErrorCode(error, 'code_locked') || hasErrorCode(error, 'code_expired')) return 'resend';
+  return hasErrorCode(error, 'challenge_not_found') ? 'restart' : null;
+}
+
+export function CodeEntryForm({ email, challengeId, resendAt }: Registration): ReactElement {
+  const sessionManager = useSessionManager();
+  const inputRef = useRef<OtpInputRef>(null);
+  const [typedCode, setTypedCode] = useState('');
+  const submission = useOnlineSubmit(async (code: string) => {
+    const credentials = await sessionManager.publicApi
+      .sendRequest(verifyCodeEndpoint, { body: { challengeId, code } })
+      .catch((error: unknown) => {
+        if (getRecoveryAction(error)) inputRef.current?.setValue('');
+        throw error;
+      });
+    dismissToast();
+    await sessionManager.signIn(credentials);
+  });
+  const recoveryAction = getRecoveryAction(submission.error);
+  const isCodeUsable = recoveryAction === null || recoveryAction === 'retype';
+
+  const footer =
+    recoveryAction === 'restart' ? (
+      <ActionButton label={authText.code.startAgain} onPress={clearRegistration} />
+    ) : (
+      <>
+        {isCodeUsable && typedCode.length === CODE_LENGTH && (
+          <SubmitButton
+            label={authText.code.confirm}
+            submission={submission}
+            onPress={() => submission.submitRequest(typedCode)}
+          />
+        )}
+        <ResendCodeButton
+          challengeId={challengeId}
+          resendAt={resendAt}
+          variant={isCodeUsable ? 'plain' : 'filled'}
+          onResent={(challenge) => setRegistration(email, challenge)}
+        />
+      </>
+    );
+
+  return (
+    <StepLayout
+      title={authText.code.title}
+      introduction={authText.code.formatIntroduction(email, CODE_LIFETIME_SECONDS / 60)}
+      onBack={navigateBack}
+      footer={footer}
+    >
+      <CodeField
+        ref={inputRef}
+        error={recoveryAction ? submission.errorMessage : undefined}
+        isDisabled={!isCodeUsable}
+        onChange={setTypedCode}
+        onFilled={(code) => void submission.submitRequest(code)}
+      />
+      <Typography variant="caption">{authText.code.help}</Typography>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useActiveSession } from '@/data';
+import { navigateBack } from '@/design';
+import { authText } from '@/i18n/auth';
+import { SignInForm } from './SignInForm';
+import { useAutoClose } from './useAutoClose';
+
+/** Replaces an expired token without clearing the store, and closes once the session is valid. */
+export function SignInAgainScreen(): ReactElement {
+  const { account, isExpired } = useActiveSession();
+  useAutoClose(!isExpired);
+  return <SignInForm {...authText.expired} defaultEmail={account.email} onBack={navigateBack} />;
+}

@@ -1,0 +1,46 @@
+import { loginEndpoint } from '@cairnwell/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSessionManager } from '@/data';
+import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { authText } from '@/i18n/auth';
+import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
+import { StepLayout, type StepLayoutProps } from './StepLayout';
+
+interface SignInFormProps extends Omit<StepLayoutProps, 'footer' | 'children'> {
+  defaultEmail?: string | null;
+}
+
+/** Starts a session. The layouts react to it, so the form does not navigate. */
+export function SignInForm({ defaultEmail, ...layoutProps }: SignInFormProps): ReactElement {
+  const sessionManager = useSessionManager();
+  const form = useForm({
+    resolver: zodResolver(loginEndpoint.body),
+    defaultValues: { email: defaultEmail ?? '', password: '' },
+  });
+  const submission = useOnlineSubmit(async (body: EmailCredentials) => {
+    await sessionManager.signIn(
+      await sessionManager.publicApi.sendRequest(loginEndpoint, { body }),
+    );
+  }, form);
+  const submitForm = form.handleSubmit(submission.submitRequest);
+
+  return (
+    <StepLayout
+      {...layoutProps}
+      footer={<SubmitButton label={authText.signIn} submission={submission} onPress={submitForm} />}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        onSubmitEditing={() => void submitForm()}
+      />
+    </StepLayout>
+  );
+}

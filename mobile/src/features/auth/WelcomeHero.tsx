@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { CairnMark, createThemedStyles, spacing, Typography, useTheme } from '@/design';
+import { authText } from '@/i18n/auth';
+
+const MARK_SIZE = 116;
+const HALO_SIZE = 232;
+const HILLS_HEIGHT = 130;
+/** Height of the nearest hill at its centre, where the mark stands. */
+const SUMMIT_HEIGHT = 68;
+
+/** Farthest first, in a 400 by `HILLS_HEIGHT` view box. */
+const HILLS = [
+  { path: 'M0 28C50 -2 100 12 160 48S290 50 335 26S385 8 400 14V130H0Z', opacity: 0.07 },
+  { path: 'M0 70C50 44 110 56 180 80S330 40 400 58V130H0Z', opacity: 0.13 },
+  { path: 'M0 112C80 96 130 62 200 62S320 92 400 104V130H0Z', opacity: 0.24 },
+];
+
+/** The name, above a cairn on a hilltop. It fills the height that the screen has to spare. */
+export function WelcomeHero(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.hero}>
+      <View style={styles.heading}>
+        <Typography
+          variant="display"
+          role="heading"
+          color="onHeader"
+          maxFontSizeMultiplier={1.3}
+          isCentered
+          style={styles.name}
+        >
+          {authText.welcome.appName}
+        </Typography>
+        <Typography color="onHeader" isCentered>
+          {authText.welcome.tagline}
+        </Typography>
+      </View>
+      <View aria-hidden style={styles.illustration}>
+        <View style={styles.halo}>
+          <Svg width={HALO_SIZE} height={HALO_SIZE} viewBox="-1 -1 2 2">
+            <Circle r={1} fill={colors.onHeader} opacity={0.05} />
+            <Circle r={0.74} fill={colors.onHeader} opacity={0.06} />
+          </Svg>
+        </View>
+        <View style={styles.hills}>
+          <Svg
+            width="100%"
+            height={HILLS_HEIGHT}
+            viewBox={`0 0 400 ${HILLS_HEIGHT}`}
+            preserveAspectRatio="none"
+          >
+            {HILLS.flatMap(({ path, opacity }) => [
+              <Path key={`base-${opacity}`} d={path} fill={colors.header} />,
+              <Path key={`tint-${opacity}`} d={path} fill={colors.onHeader} opacity={opacity} />,
+            ])}
+          </Svg>
+        </View>
+        <View>
+          <CairnMark size={MARK_SIZE} color="onHeader" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hero: {
+    flexGrow: 1,
+    marginTop: -spacing.xs,
+    marginHorizontal: -spacing.lg,
+    borderBottomLeftRadius: spacing.xxl,
+    borderBottomRightRadius: spacing.xxl,
+    overflow: 'hidden',
+    backgroundColor: colors.header,
+  },
+  heading: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xxl, padding: spacing.lg },
+  name: { fontSize: 40, lineHeight: 52, letterSpacing: -0.8 },
+  illustration: { alignItems: 'center', paddingTop: 44, paddingBottom: SUMMIT_HEIGHT - spacing.sm },
+  halo: { position: 'absolute', top: 0 },
+  hills: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+}));

@@ -1,0 +1,74 @@
+import {
+  ageGateEndpoint,
+  calculateAge,
+  createDateOfBirthSchema,
+  MINIMUM_AGE_YEARS,
+} from '@cairnwell/core/accounts';
+import type { LocalDate } from '@cairnwell/core/time';
+import { zodResolver } from '@hookform/resolvers/zod';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { hasErrorCode, useSessionManager, useToday, type ApiClient } from '@/data';
+import { requestConfirmation } from '@/design';
+import { SignOutButton, StepLayout } from '@/features/auth';
+import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { onboardingText } from '@/i18n/onboarding';
+import { DateOfBirthField } from './DateOfBirthField';
+
+/** An under-age date deletes the account, so a typing mistake must not reach the server. */
+async function confirmDateOfBirth(dob: LocalDate, today: LocalDate): Promise<boolean> {
+  if (calculateAge(dob, today) >= MINIMUM_AGE_YEARS) return true;
+  const { formatConfirmationTitle, confirmation } = onboardingText.ageGate;
+  return requestConfirmation({
+    ...confirmation,
+    title: formatConfirmationTitle(dayjs(dob).format('D MMMM YYYY')),
+  });
+}
+
+export function AgeGateStep({ api }: { api: ApiClient }): ReactElement {
+  const sessionManager = useSessionManager();
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(z.object({ dob: createDateOfBirthSchema(today) })),
+    defaultValues: { dob: { day: '', month: '', year: '' } },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'dob' });
+  const submission = useOnlineSubmit(
+    (dob: LocalDate) =>
+      api.sendRequest(ageGateEndpoint, { body: { dob } }).then(
+        (account) => sessionManager.updateAccount(account),
+        (error: unknown) => {
+          if (!hasErrorCode(error, 'under_age')) throw error;
+          return sessionManager.clearSession('underAge');
+        },
+      ),
+    form,
+  );
+  const submitForm = form.handleSubmit(async ({ dob }) => {
+    if (await confirmDateOfBirth(dob, today)) await submission.submitRequest(dob);
+  });
+
+  return (
+    <StepLayout
+      title={onboardingText.ageGate.title}
+      introduction={onboardingText.ageGate.introduction}
+      headerTrailing={<SignOutButton />}
+      footer={
+        <SubmitButton
+          label={onboardingText.continue}
+          submission={submission}
+          onPress={submitForm}
+        />
+      }
+    >
+      <DateOfBirthField
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+        onSubmit={() => void submitForm()}
+      />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,59 @@
+import { consentEndpoint, deleteAccountEndpoint } from '@cairnwell/core/accounts';
+import Hand from 'lucide-react-native/icons/hand';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useSessionManager, type ApiClient } from '@/data';
+import { MenuRow, requestConfirmation, RowGroup, Typography } from '@/design';
+import { SignOutButton, StepLayout } from '@/features/auth';
+import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { onboardingText } from '@/i18n/onboarding';
+
+export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
+  const text = onboardingText.consent;
+  const sessionManager = useSessionManager();
+  const consent = useOnlineSubmit(async () => {
+    await sessionManager.updateAccount(await api.sendRequest(consentEndpoint, {}));
+  });
+  const deletion = useOnlineSubmit(async () => {
+    await api.sendRequest(deleteAccountEndpoint, {});
+    await sessionManager.clearSession('accountDeleted');
+  });
+
+  async function declineConsent(): Promise<void> {
+    if (await requestConfirmation({ ...text.confirmation, isDestructive: true }))
+      await deletion.submitRequest();
+  }
+
+  return (
+    <StepLayout
+      title={text.title}
+      introduction={text.introduction}
+      headerTrailing={<SignOutButton />}
+      footer={
+        <>
+          <SubmitButton
+            label={text.agree}
+            submission={consent}
+            isDisabled={deletion.isPending}
+            onPress={consent.submitRequest}
+          />
+          <SubmitButton
+            label={text.decline}
+            variant="outlined"
+            submission={deletion}
+            isDisabled={consent.isPending}
+            onPress={declineConsent}
+          />
+        </>
+      }
+    >
+      <RowGroup>
+        <MenuRow icon={NotebookText} {...text.points.content} />
+        <MenuRow icon={ShieldCheck} {...text.points.purpose} />
+        <MenuRow icon={Hand} {...text.points.control} />
+      </RowGroup>
+      <Typography variant="label">{text.statement}</Typography>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,66 @@
+import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '@cairnwell/core/entities';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { putRecord } from '@/data';
+import { ActionButton } from '@/design';
+import { StepLayout } from '@/features/auth';
+import { useSaveOnce } from '@/features/common';
+import { ProfileDetailsFields, useProfileDetailsForm } from '@/features/profile';
+import { onboardingText } from '@/i18n/onboarding';
+import { useServices } from '@/services';
+import { FeaturePickerStep } from './FeaturePickerStep';
+
+/** The Feature Picker, then the optional details. The profile is stored once, at the end. */
+export function NewProfileSteps(): ReactElement {
+  const { title, introduction, finish, skip } = onboardingText.details;
+  const { system } = useServices();
+  const saveOnce = useSaveOnce();
+  const [profile, setProfile] = useState<Profile>(() => ({
+    ...DEFAULT_PROFILE,
+    ...system.getDefaultUnits(),
+  }));
+  const [step, setStep] = useState<'features' | 'details'>('features');
+  const form = useProfileDetailsForm(profile);
+
+  // The steps are not routes, so no navigator handles Android's back button for them.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step !== 'details') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep('features');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
+
+  function createProfile(details: Partial<Profile>): Promise<boolean> {
+    return saveOnce([putRecord('profile', PROFILE_ID, { ...profile, ...details })]);
+  }
+
+  if (step === 'features') {
+    return (
+      <FeaturePickerStep
+        value={profile.enabledFeatures}
+        onChange={(enabledFeatures) => setProfile({ ...profile, enabledFeatures })}
+        onContinue={() => setStep('details')}
+      />
+    );
+  }
+  return (
+    <StepLayout
+      title={title}
+      introduction={introduction}
+      onBack={() => setStep('features')}
+      headerTrailing={
+        <ActionButton
+          label={skip}
+          variant="plain"
+          size="compact"
+          onPress={() => createProfile({})}
+        />
+      }
+      footer={<ActionButton label={finish} onPress={form.handleSubmit(createProfile)} />}
+    >
+      <ProfileDetailsFields form={form} />
+    </StepLayout>
+  );
+}

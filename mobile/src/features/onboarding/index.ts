@@ -1,0 +1,2 @@
+export { AccountSetupScreen } from './AccountSetupScreen';
+export { ProfileSetup } from './ProfileSetup';

@@ -1,0 +1,53 @@
+import { formatHeight, formatWeight } from '@cairnwell/core/units';
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Ruler from 'lucide-react-native/icons/ruler';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useActiveSession, useProfile } from '@/data';
+import { MenuRow, RowGroup, ScreenLayout } from '@/design';
+import { SignOutButton } from '@/features/auth';
+import { profileText } from '@/i18n/profile';
+
+function openDetails(): void {
+  router.navigate('/profile/details');
+}
+
+export function ProfileOverviewScreen(): ReactElement {
+  const { email } = useActiveSession().account;
+  const { displayName, heightCm, goalWeightKg, weightUnit } = useProfile();
+  const height = heightCm === null ? profileText.notSet : formatHeight(heightCm, weightUnit);
+  const goalWeight =
+    goalWeightKg === null ? profileText.notSet : formatWeight(goalWeightKg, weightUnit);
+  return (
+    <ScreenLayout
+      title={profileText.title}
+      footer={<SignOutButton variant="outlined" size="regular" icon={LogOut} />}
+    >
+      <RowGroup title={profileText.details}>
+        <MenuRow
+          icon={UserRound}
+          title={profileText.name}
+          subtitle={displayName ?? profileText.notSet}
+          onPress={openDetails}
+        />
+        <MenuRow icon={Ruler} title={profileText.height} subtitle={height} onPress={openDetails} />
+        <MenuRow
+          icon={Flag}
+          title={profileText.goalWeight}
+          subtitle={goalWeight}
+          onPress={openDetails}
+        />
+      </RowGroup>
+      <RowGroup title={profileText.account}>
+        <MenuRow
+          icon={Mail}
+          title={profileText.email}
+          subtitle={email ?? profileText.emailWithheld}
+        />
+      </RowGroup>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { RowGroup, ScreenLayout } from '@/design';
+import { ProfileRow } from '@/features/profile';
+import { SyncStatusRow } from '@/features/sync';
+import { settingsText } from '@/i18n/settings';
+import { AppearanceRow, SimpleHomeRow, TrackersRow, UnitsRow } from './PreferenceRows';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <ScreenLayout title={settingsText.title} isTab>
+      <RowGroup>
+        <ProfileRow />
+      </RowGroup>
+      <RowGroup title={settingsText.sections.preferences}>
+        <TrackersRow />
+        <AppearanceRow />
+        <UnitsRow />
+        <SimpleHomeRow />
+      </RowGroup>
+      <RowGroup title={settingsText.sections.data}>
+        <SyncStatusRow />
+      </RowGroup>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,4 @@
+export { AppearanceScreen } from './AppearanceScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { TrackersScreen } from './TrackersScreen';
+export { UnitsScreen } from './UnitsScreen';

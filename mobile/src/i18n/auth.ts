@@ -1,0 +1,60 @@
+import { formatCount } from './common';
+
+export const authText = {
+  email: 'Email',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  welcome: {
+    appName: 'Cairnwell',
+    tagline: 'Small steps, steadily stacked.',
+    benefits: {
+      medication: 'Know when your next dose is due',
+      weight: 'See your progress in stones or kilos',
+      water: 'Log water, food and mood in seconds',
+    },
+    note: 'For adults aged 18 and over. Cairnwell records and reminds. It doesn’t give medical advice.',
+    accountDeleted: 'Your account has been deleted, and nothing from it is left on this phone.',
+  },
+  signUp: {
+    title: 'Create your account',
+    introduction: 'An account keeps your records safe if you change or lose your phone.',
+    emailHint: 'We’ll send a six-digit code to confirm it.',
+    formatPasswordHint: (minLength: number): string =>
+      `At least ${minLength} characters. Three random words work well.`,
+  },
+  returning: {
+    title: 'Welcome back',
+    introduction: 'Sign in to pick up where you left off.',
+  },
+  expired: {
+    title: 'Sign in again',
+    introduction:
+      'Your entries are safe on this phone. Sign in to the same account and they will sync.',
+  },
+  code: {
+    title: 'Check your email',
+    formatIntroduction: (email: string, minuteCount: number): string =>
+      `Enter the six-digit code we sent to ${email}. It works for ${minuteCount} minutes.`,
+    label: 'Six-digit code',
+    confirm: 'Confirm',
+    resend: 'Send a new code',
+    formatResendCountdown: (secondCount: number): string => `Send a new code in ${secondCount} s`,
+    resent: 'New code sent',
+    help: 'No code? Check your junk folder. If this address already has an account, the email asks you to sign in instead.',
+    startAgain: 'Start again',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your records stay in your account, and are removed from this phone until you sign in again.',
+    unsyncedTitle: 'Some changes haven’t synced',
+    formatUnsyncedMessage: (changeCount: number): string =>
+      `${formatCount(changeCount, 'change is', 'changes are')} only on this phone, and will be lost if you sign out now.`,
+    confirmUnsynced: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+};

@@ -1,0 +1,70 @@
+export const onboardingText = {
+  continue: 'Continue',
+  ageGate: {
+    title: 'When were you born?',
+    introduction: 'We ask everyone, to check that Cairnwell is right for you.',
+    label: 'Date of birth',
+    hint: 'For example, 27 3 1975',
+    parts: { day: 'Day', month: 'Month', year: 'Year' },
+    formatConfirmationTitle: (date: string): string => `Were you born on ${date}?`,
+    confirmation: {
+      message: 'If so, you can’t use Cairnwell yet, and we’ll delete the account you started.',
+      confirmLabel: 'Yes, that’s right',
+      cancelLabel: 'Change the date',
+    },
+  },
+  underAge: {
+    title: 'Cairnwell is for adults',
+    introduction:
+      'Sorry, you need to be 18 or over. We’ve deleted the account you started and haven’t kept your date of birth.',
+    supportTitle: 'If you’d like to talk',
+    support:
+      'A GP, a school nurse or an adult you trust can help with questions about food, weight or how you feel. Childline is free and confidential on 0800 1111.',
+  },
+  consent: {
+    title: 'Your health information',
+    introduction: 'What you log is health information, so we need your permission to keep it.',
+    points: {
+      content: {
+        title: 'What we keep',
+        subtitle:
+          'The medication, body measurements, food, water, movement and wellbeing that you log or import.',
+      },
+      purpose: {
+        title: 'What it’s for',
+        subtitle:
+          'Showing your records and keeping your devices in step. It’s never sold or used for adverts.',
+      },
+      control: {
+        title: 'You stay in control',
+        subtitle: 'You can withdraw your permission at any time by deleting your account.',
+      },
+    },
+    statement: 'Do you agree to Cairnwell storing and using your health information in this way?',
+    agree: 'I agree',
+    decline: 'I don’t agree',
+    confirmation: {
+      title: 'Delete your new account?',
+      message:
+        'Cairnwell can’t work without this permission. You’re welcome to sign up again later.',
+      confirmLabel: 'Delete account',
+      cancelLabel: 'Go back',
+    },
+  },
+  firstSync: {
+    title: 'Fetching your records',
+    message: 'This should only take a moment.',
+    failureTitle: 'We couldn’t fetch your records',
+  },
+  featurePicker: {
+    title: 'What would you like to track?',
+    introduction: 'Keep what’s useful. You can change this at any time in Settings.',
+    emptySelection: 'Choose at least one to get started.',
+  },
+  details: {
+    title: 'A little about you',
+    introduction: 'All of this is optional. You can add it later in Profile.',
+    finish: 'Finish',
+    skip: 'Skip for now',
+  },
+};

@@ -1,0 +1,35 @@
+import type { Tracker, WeightUnit } from '@cairnwell/core/entities';
+
+export const profileText = {
+  title: 'Profile',
+  details: 'Your details',
+  account: 'Account',
+  email: 'Email',
+  emailWithheld: 'Not shared',
+  notSet: 'Not set',
+  name: 'Name',
+  height: 'Height',
+  heightParts: {
+    cm: { label: 'Height', unit: 'cm' },
+    feet: { label: 'Height, feet', unit: 'ft' },
+    inches: { label: 'Height, inches', unit: 'in' },
+  },
+  units: 'Units',
+  goalWeight: 'Goal weight',
+  saved: 'Details saved',
+};
+
+/** The weight unit also decides how lengths are shown. */
+export const bodyUnitOptions: readonly { value: WeightUnit; label: string }[] = [
+  { value: 'stLb', label: 'Stones and feet' },
+  { value: 'kg', label: 'Kilos and cm' },
+];
+
+export const trackerDescriptions: Record<Tracker, string> = {
+  medication: 'Your prescribed plan and doses',
+  weight: 'Weigh-ins and measurements',
+  water: 'Drinks and a daily goal',
+  food: 'Meals, calories and protein',
+  movement: 'Walks, runs and rides',
+  wellbeing: 'Mood, energy and symptoms',
+};
