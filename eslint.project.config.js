@@ -10,7 +10,7 @@ export default defineConfig(
   {
     languageOptions: {
       parserOptions: {
-        project: ['{core,server,mobile,dev/preview}/tsconfig.json', 'tsconfig.json'],
+        project: ['{core,server,mobile,dev/backend,dev/preview}/tsconfig.json', 'tsconfig.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },

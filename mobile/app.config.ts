@@ -1,0 +1,18 @@
+// Expo transpiles only this file; the hook lets it import other TypeScript modules.
+import 'tsx/cjs';
+import deepmerge from 'deepmerge';
+import type { ExpoConfig } from 'expo/config';
+import { appearanceConfig } from './config/appearance';
+import { baseConfig } from './config/base';
+import { crashReportingConfig } from './config/crashReporting';
+import { notificationsConfig } from './config/notifications';
+import { storageConfig } from './config/storage';
+
+// Objects merge and arrays concatenate, so each area declares only its own plugins and permissions.
+export default deepmerge.all<ExpoConfig>([
+  baseConfig,
+  appearanceConfig,
+  crashReportingConfig,
+  notificationsConfig,
+  storageConfig,
+]);
