@@ -7,6 +7,7 @@ import {
 } from '@cairnwell/core/accounts';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
+import { getClientNetwork } from '../../http/clientNetwork';
 import { HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { createChallengeService } from './challengeService';
@@ -46,7 +47,7 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: AppDepend
   });
 
   registerEndpoint(app, loginEndpoint, async ({ body: { email, password }, request }) => {
-    await limiters.signInByAddress.consumeAttempt(request.ip);
+    await limiters.signInByAddress.consumeAttempt(getClientNetwork(request));
     await limiters.signInByAccount.consumeAttempt(email);
     const match = await findIdentity(database, 'email', email);
     const isPasswordCorrect = await verifyPassword(password, match?.identity.passwordHash);

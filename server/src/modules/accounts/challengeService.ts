@@ -9,6 +9,7 @@ import {
 import { SECOND_MS } from '@cairnwell/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
+import { getClientNetwork } from '../../http/clientNetwork';
 import { HttpError } from '../../http/httpError';
 import { computeKeyedHash } from '../../keyedHash';
 import { composeAccountStatusMail, composeCodeMail } from './challengeMail';
@@ -91,20 +92,20 @@ export function createChallengeService(dependencies: AppDependencies): Challenge
 
   return {
     async startChallenge(request, { purpose, email, password }) {
-      await limiters.mailByAddress.consumeAttempt(request.ip);
+      await limiters.mailByAddress.consumeAttempt(getClientNetwork(request));
       const passwordHash = password === undefined ? null : await hashPassword(password);
       return issueCode(request, { id: randomUUID(), purpose, email, passwordHash });
     },
 
     async resendCode(request, challengeId) {
-      await limiters.mailByAddress.consumeAttempt(request.ip);
+      await limiters.mailByAddress.consumeAttempt(getClientNetwork(request));
       const challenge = await findChallenge(database, challengeId);
       if (!challenge) throw createChallengeNotFoundError();
       return issueCode(request, challenge);
     },
 
     async redeemCode(request, { purpose, challengeId, code }) {
-      await limiters.signInByAddress.consumeAttempt(request.ip);
+      await limiters.signInByAddress.consumeAttempt(getClientNetwork(request));
       const challenge = await incrementAttemptCount(database, challengeId, purpose);
       if (!challenge) throw createChallengeNotFoundError();
       const remainingCount = MAX_CODE_ATTEMPT_COUNT - challenge.attemptCount;

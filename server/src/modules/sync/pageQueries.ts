@@ -56,7 +56,8 @@ function buildPageSql(sources: readonly PageSource[]): string {
   );
   return `
     with candidates as (
-      ${candidateQueries.join(' union all ')} order by revision limit $3 + 1
+      select * from (${candidateQueries.join(' union all ')}) as revisions
+      order by revision limit $3 + 1
     ), offsets as (
       select revision, row_number() over (order by revision) as row_count,
         sum(byte_count) over (order by revision) - byte_count as byte_offset

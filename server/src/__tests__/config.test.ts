@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { parseConfig } from '../config';
+
+const VALID_ENVIRONMENT = {
+  DATABASE_URL: 'postgres://db.example.test/cairnwell',
+  SMTP_URL: 'smtps://user:password@mail.example.test',
+  MAIL_FROM: 'hello@example.test',
+  AUTH_SECRET: 'abcdefghijklmnopqrstuvwxyz0123456789',
+};
+
+it('trusts no proxy and no origin by default', () => {
+  expect(parseConfig({ ...VALID_ENVIRONMENT, PORT: '' })).toMatchObject({
+    PORT: 3000,
+    CORS_ORIGINS: [],
+    TRUSTED_PROXIES: [],
+  });
+});
+
+it.each(Object.keys(VALID_ENVIRONMENT))('requires %s', (name) => {
+  expect(() => parseConfig({ ...VALID_ENVIRONMENT, [name]: undefined })).toThrow(name);
+});
+
+it.each([
+  ['AUTH_SECRET', 'changeme'],
+  ['AUTH_SECRET', 'ab'.repeat(32)],
+  ['SMTP_URL', 'https://mail.example.test'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['CORS_ORIGINS', '*'],
+  ['PORT', 'eighty'],
+])('refuses %s=%s without quoting the value', (name, value) => {
+  const parseInvalidConfig = () => parseConfig({ ...VALID_ENVIRONMENT, [name]: value });
+  expect(parseInvalidConfig).toThrow(name);
+  expect(parseInvalidConfig).not.toThrow(value);
+});
