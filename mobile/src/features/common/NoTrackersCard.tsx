@@ -15,7 +15,10 @@ export function NoTrackersCard({ text = homeText.noTrackers }: NoTrackersCardPro
       <StatusMessage
         icon={LayoutGrid}
         {...text}
-        action={{ label: homeText.chooseTrackers, onPress: () => router.navigate('/settings') }}
+        action={{
+          label: homeText.chooseTrackers,
+          onPress: () => router.navigate('/settings/trackers'),
+        }}
       />
     </SurfaceCard>
   );

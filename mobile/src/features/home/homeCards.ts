@@ -2,6 +2,7 @@ import type { Tracker } from '@cairnwell/core/entities';
 import type { ComponentType } from 'react';
 import { NextDoseCard, SimpleNextDoseCard } from '@/features/medication';
 import { SimpleWaterCard, WaterCard } from '@/features/water';
+import { SimpleWeightCard, WeightCard } from '@/features/weight';
 
 export interface HomeCard {
   tracker: Tracker;
@@ -13,9 +14,11 @@ export interface HomeCard {
 export const STANDARD_CARDS: readonly HomeCard[] = [
   { tracker: 'medication', width: 'full', Card: NextDoseCard },
   { tracker: 'water', width: 'half', Card: WaterCard },
+  { tracker: 'weight', width: 'half', Card: WeightCard },
 ];
 
 export const SIMPLE_CARDS: readonly HomeCard[] = [
   { tracker: 'medication', width: 'full', Card: SimpleNextDoseCard },
   { tracker: 'water', width: 'full', Card: SimpleWaterCard },
+  { tracker: 'weight', width: 'full', Card: SimpleWeightCard },
 ];
