@@ -1,2 +1,5 @@
 export { describeSchedule } from './describeSchedule';
 export { NextDoseCard, SimpleNextDoseCard } from './NextDoseCard';
+export { DoseEntryScreen } from './dose/DoseEntryScreen';
+export { MedicationOverviewScreen } from './overview/MedicationOverviewScreen';
+export { PlanEditorScreen } from './plan/PlanEditorScreen';

@@ -1,0 +1,187 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import type { DoseEntry } from '../../entities';
+import {
+  calculateNextDoseAt,
+  calculateSchedule,
+  findUnloggedDoseTime,
+  getDoseDate,
+  getScheduleStatus,
+  listReminderTimes,
+} from '..';
+import { createDose, createImportedDose, createPlan, createSkip, parseTime } from './fixtures';
+
+const weeklyPlan = createPlan();
+const firstDose = createDose('2027-03-01T09:00');
+
+function formatUtc(timestamp: number) {
+  return `${new Date(timestamp).toISOString().slice(0, 16)}Z`;
+}
+
+function getNextDose(doses: DoseEntry[], plan = weeklyPlan) {
+  return formatUtc(calculateNextDoseAt(plan, doses));
+}
+
+function getReminders(doses: DoseEntry[], now: string, count: number, plan = weeklyPlan) {
+  return listReminderTimes(calculateSchedule(plan, doses), parseTime(now), count).map(formatUtc);
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('next dose', () => {
+  it('is the start date before any dose', () => {
+    expect(getNextDose([])).toBe('2027-03-01T09:00Z');
+  });
+
+  it.each([
+    ['2027-03-01T09:00', '2027-03-08T09:00Z'],
+    ['2027-03-09T14:00', '2027-03-16T09:00Z'],
+    ['2027-06-10T00:30', '2027-06-17T08:00Z'],
+    ['2027-02-10T09:00', '2027-02-17T09:00Z'],
+  ])('after a dose at %s is %s', (takenAt, expected) => {
+    expect(getNextDose([createDose(takenAt)])).toBe(expected);
+  });
+
+  it('stays on Monday when the medicine changes on Tuesday', () => {
+    const plan = createPlan({ id: 'plan-2', drugName: 'Wegovy', startDate: '2027-03-02' });
+    expect(getNextDose([firstDose], plan)).toBe('2027-03-08T09:00Z');
+  });
+
+  it('is held to the start date when the last dose belongs to another plan', () => {
+    const plan = createPlan({ id: 'plan-2', startDate: '2027-03-20' });
+    expect(getNextDose([firstDose], plan)).toBe('2027-03-20T09:00Z');
+  });
+
+  it('is unchanged by 16 doses backdated after the latest', () => {
+    const earlierDoses = Array.from({ length: 16 }, (_, index) =>
+      createDose(`2027-01-${10 + index}T09:00`, { createdAt: 2 + index }),
+    );
+    expect(getNextDose([firstDose, ...earlierDoses])).toBe('2027-03-08T09:00Z');
+  });
+
+  it.each([
+    ['TIRZEPATIDE', '2027-03-10T09:00Z'],
+    ['Wegovy', '2027-03-08T09:00Z'],
+  ])('after an imported dose of %s is %s', (drugName, expected) => {
+    expect(getNextDose([firstDose, createImportedDose('2027-03-03T12:00', drugName)])).toBe(
+      expected,
+    );
+  });
+
+  it('counts from the London date of a 22:00 dose when viewed in Dubai', () => {
+    const dose = createDose('2027-03-01T22:00');
+    vi.stubEnv('TZ', 'Asia/Dubai');
+    expect(getDoseDate(dose)).toBe('2027-03-01');
+    expect(getNextDose([dose])).toBe('2027-03-08T05:00Z');
+  });
+});
+
+describe('status', () => {
+  it.each([
+    ['2027-03-08T08:59:59', 'upcoming'],
+    ['2027-03-08T09:00:00', 'due'],
+    ['2027-03-09T09:00:00', 'due'],
+    ['2027-03-09T09:00:01', 'overdue'],
+  ])('at %s is %s', (now, expected) => {
+    expect(getScheduleStatus(calculateSchedule(weeklyPlan, [firstDose]), parseTime(now))).toBe(
+      expected,
+    );
+  });
+
+  it.each([
+    ['2027-03-10T09:00', 'skipped'],
+    ['2027-03-15T08:59', 'skipped'],
+    ['2027-03-15T09:00', 'due'],
+    ['2027-03-16T09:01', 'overdue'],
+  ])('after a skip on 8 March, at %s is %s', (now, expected) => {
+    const schedule = calculateSchedule(weeklyPlan, [firstDose, createSkip('2027-03-08T10:00')]);
+    expect(getScheduleStatus(schedule, parseTime(now))).toBe(expected);
+  });
+});
+
+describe('skips', () => {
+  it('do not enter the next-dose formula', () => {
+    expect(getNextDose([firstDose, createSkip('2027-03-08T10:00')])).toBe('2027-03-08T09:00Z');
+  });
+
+  it.each([
+    [['08'], '2027-03-15T09:00Z'],
+    [['06'], '2027-03-15T09:00Z'],
+    [['13'], '2027-03-15T09:00Z'],
+    [['07', '08'], '2027-03-15T09:00Z'],
+    [['09', '09'], '2027-03-15T09:00Z'],
+    [['08', '14'], '2027-03-22T09:00Z'],
+    [['15', '08'], '2027-03-22T09:00Z'],
+    [['16'], '2027-03-22T09:00Z'],
+  ])('on %j March move the reminder to %s', (days, expected) => {
+    const skips = days.map((day) => createSkip(`2027-03-${day}T08:00`));
+    expect(getReminders([firstDose, ...skips], '2027-03-06T09:00', 1)).toEqual([expected]);
+  });
+
+  it('end with the next taken dose', () => {
+    const doses = [firstDose, createSkip('2027-03-08T09:00'), createDose('2027-03-08T18:00')];
+    expect(calculateSchedule(weeklyPlan, doses)).toMatchObject({
+      dueAt: parseTime('2027-03-15T09:00Z'),
+      skippedDate: null,
+    });
+  });
+
+  it('under an earlier plan do not cancel the first dose of a new one', () => {
+    const plan = createPlan({ id: 'plan-2', startDate: '2027-03-10' });
+    expect(
+      getReminders([firstDose, createSkip('2027-03-08T09:00')], '2027-03-09T09:00', 1, plan),
+    ).toEqual(['2027-03-10T09:00Z']);
+  });
+
+  it.each([
+    ['2027-03-02T21:00', undefined],
+    ['2027-03-03T08:00', parseTime('2027-03-02T22:00Z')],
+    ['2027-03-05T22:30', parseTime('2027-03-05T22:00Z')],
+  ])('at %s refer to the latest unlogged dose', (now, expected) => {
+    const schedule = calculateSchedule(createPlan({ intervalDays: 1, doseTime: '22:00' }), [
+      firstDose,
+    ]);
+    expect(findUnloggedDoseTime(schedule, parseTime(now))).toBe(expected);
+  });
+});
+
+describe('reminders', () => {
+  it('stay at 20:00 across the spring clock change', () => {
+    const plan = createPlan({ doseTime: '20:00' });
+    const doses = [createDose('2027-03-22T20:00')];
+    expect(getNextDose(doses, plan)).toBe('2027-03-29T19:00Z');
+    expect(getReminders(doses, '2027-03-23T09:00', 1, plan)).toEqual(['2027-03-29T19:00Z']);
+  });
+
+  it.each([
+    ['2027-03-27', ['2027-03-27T01:30Z', '2027-03-28T01:30Z', '2027-03-29T00:30Z']],
+    ['2027-10-30', ['2027-10-30T00:30Z', '2027-10-31T00:30Z', '2027-11-01T01:30Z']],
+  ])('occur once a day at 01:30 from %s', (startDate, expected) => {
+    const plan = createPlan({ intervalDays: 1, doseTime: '01:30', startDate });
+    expect(getReminders([], `${startDate}T00:00`, 3, plan)).toEqual(expected);
+  });
+
+  it('do not repeat in the repeated autumn hour', () => {
+    const plan = createPlan({ intervalDays: 1, doseTime: '01:30' });
+    expect(getReminders([], '2027-10-31T01:10Z', 1, plan)).toEqual(['2027-11-01T01:30Z']);
+  });
+
+  it('drop the former time when a dose is logged 30 minutes early', () => {
+    expect(
+      getReminders([firstDose, createDose('2027-03-08T08:30')], '2027-03-08T08:31', 2),
+    ).toEqual(['2027-03-15T09:00Z', '2027-03-22T09:00Z']);
+  });
+
+  it('follow a changed dose time', () => {
+    expect(
+      getReminders([firstDose], '2027-03-08T08:00', 2, createPlan({ doseTime: '18:00' })),
+    ).toEqual(['2027-03-08T18:00Z', '2027-03-15T18:00Z']);
+  });
+
+  it('continue at the interval while overdue', () => {
+    expect(getReminders([firstDose], '2027-03-17T09:00', 1)).toEqual(['2027-03-22T09:00Z']);
+  });
+
+  it('are absent when switched off', () => {
+    expect(getReminders([], '2027-02-01T09:00', 3, createPlan({ remindersOn: false }))).toEqual([]);
+  });
+});

@@ -1,0 +1,1 @@
+export { DoseEntryScreen as default } from '@/features/medication';

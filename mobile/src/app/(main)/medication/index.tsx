@@ -1,0 +1,1 @@
+export { MedicationOverviewScreen as default } from '@/features/medication';

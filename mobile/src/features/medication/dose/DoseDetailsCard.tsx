@@ -1,0 +1,75 @@
+import type { DoseEntry } from '@cairnwell/core/entities';
+import { formatMedicine } from '@cairnwell/core/medication';
+import { parseTypedNumber } from '@cairnwell/core/numbers';
+import { formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '@/data';
+import {
+  ActionButton,
+  AdaptiveRow,
+  Divider,
+  FormEntryTimeField,
+  SurfaceCard,
+  Typography,
+  useIsStackedLayout,
+} from '@/design';
+import { medicationText } from '@/i18n/medication';
+import { formatDoseTime } from '../formatDoseTime';
+import { StrengthField } from '../StrengthField';
+import type { DoseFormControl } from './useDoseForm';
+
+interface DoseDetailsCardProps {
+  control: DoseFormControl;
+  drugName: string;
+  /** The stored dose, when one is being edited. */
+  dose: DoseEntry | undefined;
+}
+
+/** Summarises the strength and time, and expands into their fields. */
+export function DoseDetailsCard({ control, drugName, dose }: DoseDetailsCardProps): ReactElement {
+  const now = useNow();
+  const today = toLocalDate(now);
+  const isStacked = useIsStackedLayout();
+  const [doseText, entryTime] = useWatch({ control, name: ['doseMg', 'entryTime'] });
+  const { errors } = useFormState({ control });
+  const [isExpanded, setIsExpanded] = useState(dose !== undefined);
+  if (!isExpanded && (errors.doseMg || errors.entryTime)) setIsExpanded(true);
+
+  const doseMg = parseTypedNumber(doseText);
+  const timeText =
+    dose && dose.takenAt === entryTime?.timestamp
+      ? formatDoseTime(dose, today)
+      : formatRelativeDateTime(entryTime?.timestamp ?? now, today, entryTime?.utcOffsetMinutes);
+  return (
+    <SurfaceCard>
+      <AdaptiveRow distribution="spread">
+        <View style={styles.summary}>
+          <Typography variant="title">
+            {doseMg ? formatMedicine({ drugName, doseMg }) : drugName}
+          </Typography>
+          <Typography variant="caption">{timeText}</Typography>
+        </View>
+        {!isExpanded && (
+          <ActionButton
+            label={medicationText.dose.change}
+            accessibilityLabel={medicationText.dose.changeLabel}
+            variant={isStacked ? 'tonal' : 'plain'}
+            size="compact"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </AdaptiveRow>
+      {isExpanded && (
+        <>
+          <Divider />
+          <FormEntryTimeField control={control} name="entryTime" today={today} />
+          <StrengthField control={control} name="doseMg" drugName={drugName} />
+        </>
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexShrink: 1 } });

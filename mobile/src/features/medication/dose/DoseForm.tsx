@@ -1,0 +1,80 @@
+import {
+  MAX_SKIP_REASON_LENGTH,
+  type MedicationPlan,
+  type MedicineForm,
+} from '@cairnwell/core/entities';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import {
+  ActionButton,
+  IconButton,
+  NoticeBanner,
+  ScreenLayout,
+  SurfaceCard,
+  useIsStackedLayout,
+} from '@/design';
+import { medicationText } from '@/i18n/medication';
+import { ShortcutTextField } from '../ShortcutTextField';
+import { DoseDetailsCard } from './DoseDetailsCard';
+import { InjectionSiteCard } from './InjectionSiteCard';
+import { useDoseForm, type DoseSubject } from './useDoseForm';
+
+const text = medicationText.dose;
+
+interface DoseFormProps {
+  subject: DoseSubject;
+  /** Absent for an imported dose. */
+  plan: MedicationPlan | undefined;
+  medicineForm: MedicineForm;
+}
+
+export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactElement {
+  const { control, doseId, drugName, status, isLoading, changeStatus, submitForm, removeDose } =
+    useDoseForm(subject, plan);
+  // With large text, two pinned buttons and the keyboard would leave no room for the fields.
+  const isStacked = useIsStackedLayout();
+  const otherStatus = status === 'taken' ? 'skipped' : 'taken';
+  const statusButton = (
+    <ActionButton
+      label={text.statusLabels[otherStatus]}
+      variant="outlined"
+      onPress={() => changeStatus(otherStatus)}
+    />
+  );
+  return (
+    <ScreenLayout
+      title={subject.dose ? text.editTitle : text.titles[status]}
+      headerTrailing={
+        subject.dose && (
+          <IconButton label={text.remove} icon={Trash} color="error" onPress={removeDose} />
+        )
+      }
+      footer={
+        <>
+          <ActionButton label={text.saveLabels[status]} isBusy={isLoading} onPress={submitForm} />
+          {!isStacked && statusButton}
+        </>
+      }
+    >
+      <NoticeBanner message={medicationText.clinicianBanner} />
+      <DoseDetailsCard control={control} drugName={drugName} dose={subject.dose} />
+      {status === 'taken' && medicineForm === 'injection' && (
+        <InjectionSiteCard control={control} doseId={doseId} />
+      )}
+      {status === 'skipped' && (
+        <SurfaceCard>
+          <ShortcutTextField
+            control={control}
+            name="skipReason"
+            label={text.reason}
+            placeholder={text.reasonPlaceholder}
+            maxLength={MAX_SKIP_REASON_LENGTH}
+            shortcutsLabel={text.reasonShortcuts}
+            shortcuts={text.reasons.map((reason) => ({ value: reason, label: reason }))}
+          />
+        </SurfaceCard>
+      )}
+      {isStacked && statusButton}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,103 @@
+import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
+import {
+  buildDoseFields,
+  buildDosePatch,
+  createDoseFormSchema,
+  findUnloggedDoseTime,
+  type DoseDetails,
+  type DoseFormValues,
+  type DoseSchedule,
+} from '@cairnwell/core/medication';
+import { createEntryTime, type Timestamp } from '@cairnwell/core/time';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { createRecord, deleteRecord, patchRecord } from '@/data';
+import { useSaveAndClose } from '@/features/common';
+import { medicationText } from '@/i18n/medication';
+import { useServices } from '@/services';
+import { confirmStrength } from '../confirmStrength';
+import { useNearbyDoseCheck } from './useNearbyDoseCheck';
+
+const text = medicationText.dose;
+
+/** The stored dose to edit, or the schedule for which a new dose is logged. */
+export type DoseSubject =
+  { dose: DoseEntry; schedule?: undefined } | { dose?: undefined; schedule: DoseSchedule };
+
+export type DoseFormControl = Control<DoseFormValues, unknown, DoseDetails>;
+
+interface DoseFormState {
+  control: DoseFormControl;
+  doseId: string;
+  drugName: string;
+  status: DoseEntry['status'];
+  isLoading: boolean;
+  changeStatus: (status: DoseEntry['status']) => void;
+  submitForm: () => Promise<void>;
+  removeDose: () => Promise<boolean>;
+}
+
+export function useDoseForm(
+  { dose, schedule }: DoseSubject,
+  plan: MedicationPlan | undefined,
+): DoseFormState {
+  const { system } = useServices();
+  // A new dose has its id from the start, so that a repeated tap does not report it as nearby.
+  const [doseId] = useState(() => dose?.id ?? system.createId());
+  const [suggestedSkipTime, setSuggestedSkipTime] = useState<Timestamp>();
+  const medicine = dose ? dose : schedule.plan;
+  const { control, formState, handleSubmit, setValue } = useForm<
+    DoseFormValues,
+    unknown,
+    DoseDetails
+  >({
+    resolver: zodResolver(createDoseFormSchema(Date.now)),
+    defaultValues: {
+      doseMg: String(medicine.doseMg),
+      entryTime: dose ? { timestamp: dose.takenAt, utcOffsetMinutes: dose.utcOffsetMinutes } : null,
+      status: dose?.status ?? 'taken',
+      skipReason: dose?.skipReason ?? '',
+      injectionSite: dose?.injectionSite ?? null,
+    },
+  });
+  const [status, entryTime] = useWatch({ control, name: ['status', 'entryTime'] });
+  const { isLoading, confirmDoseTime } = useNearbyDoseCheck(plan, doseId, entryTime);
+  const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  /** A late skip is dated at the dose that it refers to, so that it does not cancel the next one. */
+  function changeStatus(nextStatus: DoseEntry['status'], now: Timestamp): void {
+    setValue('status', nextStatus, { shouldDirty: dose !== undefined });
+    const hasChosenTime = entryTime?.timestamp !== suggestedSkipTime;
+    if (!schedule || hasChosenTime) return;
+    const skipTime = nextStatus === 'skipped' ? findUnloggedDoseTime(schedule, now) : undefined;
+    setSuggestedSkipTime(skipTime);
+    setValue('entryTime', skipTime === undefined ? null : createEntryTime(skipTime));
+  }
+
+  async function saveDose(details: DoseDetails, now: Timestamp): Promise<void> {
+    const { timestamp } = details.entryTime;
+    const isTimeAccepted =
+      details.status === 'skipped' || (dose?.status === 'taken' && dose.takenAt === timestamp);
+    if (!(await confirmStrength({ drugName: medicine.drugName, doseMg: details.doseMg }, medicine)))
+      return;
+    if (!isTimeAccepted && !(await confirmDoseTime(timestamp))) return;
+    const change = dose
+      ? patchRecord('doseEntry', doseId, buildDosePatch(dose, details))
+      : createRecord('doseEntry', buildDoseFields(schedule.plan, details, now), doseId);
+    await saveAndClose([change], {
+      message: dose ? text.updated : text.savedMessages[details.status],
+    });
+  }
+
+  return {
+    control,
+    doseId,
+    drugName: medicine.drugName,
+    status,
+    isLoading,
+    changeStatus: (nextStatus) => changeStatus(nextStatus, Date.now()),
+    submitForm: () => handleSubmit((details) => saveDose(details, Date.now()))(),
+    removeDose: () => saveAndClose([deleteRecord('doseEntry', doseId)], { message: text.removed }),
+  };
+}
