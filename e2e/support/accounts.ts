@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { credentialsSchema, type Credentials } from '@cairnwell/core/accounts';
+import type { Endpoint } from '@cairnwell/core/api';
 import { splitIntoChunks } from '@cairnwell/core/collections';
 import {
   ENTITY_NAMES,
@@ -14,7 +15,6 @@ import {
   MAX_BATCH_WRITE_COUNT,
 } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
-import { createApiClient, type ApiClient } from '@/data/api/apiClient';
 import { API_URL, PREVIEW_URL, SEED_PATH } from './environment';
 
 /** A Monday. */
@@ -35,38 +35,59 @@ type SeedRecords = {
   [Name in EntityName]?: readonly (EntityFields<Name> & { id?: string; updatedAt?: Timestamp })[];
 };
 
+type RequestSender = (method: Endpoint['method'], path: string, body?: unknown) => Promise<unknown>;
+
 export interface TestAccount {
   email: string;
   password: string;
   now: Timestamp;
   credentials: Credentials;
-  api: ApiClient;
+  /** Calls the API with this account's token. Rejects unless the status is 2xx. */
+  sendRequest: RequestSender;
   /** Returns the server's records, least recently written first. */
   listRecords<Name extends EntityName>(entity: Name): Promise<EntityRecord<Name>[]>;
   /** Writes to the server, as another device would. */
   putRecords(records: SeedRecords): Promise<void>;
 }
 
+function createRequestSender(token: string): RequestSender {
+  return async (method, path, body) => {
+    const headers = new Headers({ authorization: `Bearer ${token}` });
+    if (body !== undefined) headers.set('content-type', 'application/json');
+    const response = await fetch(API_URL + path, { method, headers, body: JSON.stringify(body) });
+    if (!response.ok) throw new Error(`${method} ${path} failed: ${await response.text()}`);
+    const payload: unknown = await response.json();
+    return payload;
+  };
+}
+
 async function listRecords<Name extends EntityName>(
-  api: ApiClient,
+  sendRequest: RequestSender,
   entity: Name,
   cursor?: string,
 ): Promise<EntityRecord<Name>[]> {
-  const page = await api.sendRequest(getRecordEndpoints(entity).list, { query: { cursor } });
+  const { method, path, response } = getRecordEndpoints(entity).list;
+  const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+  const page = response.parse(await sendRequest(method, path + query));
   const records = page.records.map((record) => entityRegistry[entity].getSchema().parse(record));
-  return page.hasMore ? [...records, ...(await listRecords(api, entity, page.cursor))] : records;
+  return page.hasMore
+    ? [...records, ...(await listRecords(sendRequest, entity, page.cursor))]
+    : records;
 }
 
-async function putRecords(api: ApiClient, records: SeedRecords, now: Timestamp): Promise<void> {
+async function putRecords(
+  sendRequest: RequestSender,
+  records: SeedRecords,
+  now: Timestamp,
+): Promise<void> {
   for (const entity of ENTITY_NAMES) {
     const allWrites = (records[entity] ?? []).map((fields) => {
       const record = { id: randomUUID(), updatedAt: now, ...fields };
       return { id: record.id, updatedAt: record.updatedAt, record };
     });
     for (const writes of splitIntoChunks(allWrites, MAX_BATCH_WRITE_COUNT)) {
-      const { results } = await api.sendRequest(getBatchWriteEndpoint(entity), {
-        body: { writes },
-      });
+      const { method, path, response } = getBatchWriteEndpoint(entity);
+      const { results } = response.parse(await sendRequest(method, path, { writes }));
       const error = results.find((result) => result.error)?.error;
       if (error) throw new Error(`server rejected entity=${entity}: ${JSON.stringify(error)}`);
     }
@@ -93,23 +114,23 @@ export async function createAccount(options: AccountOptions = {}): Promise<TestA
   const { email = createEmailAddress(), password = 'e2e-test-password' } = options;
   const now = new Date(options.now ?? DEFAULT_NOW).getTime();
   const credentials = await requestCredentials({ email, password, now }, options.dayCount);
-  const api = createApiClient({ network: { apiUrl: API_URL, fetch }, token: credentials.token });
+  const sendRequest = createRequestSender(credentials.token);
   if (options.profile) {
-    const profile = (await listRecords(api, 'profile')).map((seeded) => ({
+    const profile = (await listRecords(sendRequest, 'profile')).map((seeded) => ({
       ...seeded,
       ...options.profile,
       updatedAt: seeded.updatedAt + 1,
     }));
-    await putRecords(api, { profile }, now);
+    await putRecords(sendRequest, { profile }, now);
   }
-  await putRecords(api, options.records ?? {}, now);
+  await putRecords(sendRequest, options.records ?? {}, now);
   return {
     email,
     password,
     now,
     credentials,
-    api,
-    listRecords: (entity) => listRecords(api, entity),
-    putRecords: (records) => putRecords(api, records, now),
+    sendRequest,
+    listRecords: (entity) => listRecords(sendRequest, entity),
+    putRecords: (records) => putRecords(sendRequest, records, now),
   };
 }

@@ -1,6 +1,5 @@
 import type { Credentials } from '@cairnwell/core/accounts';
 import { expect, type Page } from '@playwright/test';
-import { CURSOR_KEY } from '@/data/store/storageKeys';
 import { SECURE_KEY_PREFIX } from '../../dev/fakes/secureStorage';
 import type { TestAccount } from './accounts';
 import { PREVIEW_URL } from './environment';
@@ -28,7 +27,7 @@ function readStoredCursor(page: Page, accountId: string): Promise<string> {
   return page.evaluate(
     async ({ databaseName, key }) =>
       (await window.cairnwellPreview.openDatabase(databaseName).getMany([key]))[key] ?? '',
-    { databaseName: `cairnwell-user-${accountId}`, key: CURSOR_KEY },
+    { databaseName: `cairnwell-user-${accountId}`, key: 'cursor' },
   );
 }
 

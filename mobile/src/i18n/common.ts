@@ -4,6 +4,7 @@ import { formatNumber } from '@cairnwell/core/numbers';
 export const commonText = {
   back: 'Back',
   cancel: 'Cancel',
+  done: 'Done',
   close: 'Close',
   dismiss: 'Dismiss',
   save: 'Save',
