@@ -29,6 +29,9 @@ function serializeError(error: unknown, depth = 0): SerializedError {
 
 /** An allowlist: a request is logged by route pattern, without URL, headers, address or body. */
 export const logSerializers = {
-  req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
+  req: (request: FastifyRequest): { method: string; url?: string } => ({
+    method: request.method,
+    url: request.routeOptions.url,
+  }),
   err: (error: unknown): SerializedError => serializeError(error),
 };

@@ -25,7 +25,7 @@ async function attemptWrites(
 ): Promise<WriteResult[] | undefined> {
   const ids = writes.map((write) => write.id);
   const batchIds = writes.flatMap(({ version }) => getImportBatchId(version?.record ?? null) ?? []);
-  const snapshot = await readWriteSnapshot(scope, ids, [...new Set(batchIds)]);
+  const snapshot = await readWriteSnapshot(scope, ids, batchIds);
   if (!snapshot) throw createAccountDeletedError();
 
   const storedById = new Map(snapshot.versions.map((version) => [version.id, version]));

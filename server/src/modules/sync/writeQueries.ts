@@ -24,23 +24,31 @@ interface WriteSnapshot {
   undoneBatchIds: string[];
 }
 
+// Ids are bound as JSON: with an array parameter, PostgreSQL plans again on every execution.
 const getSnapshotStatement = defineEntityStatement(
   'read_snapshot',
   (entity) => `
     select json_build_object(
       'revision', revision,
       'versions', array(
-        select ${buildRecordVersionExpression(entity)} from ${getEntityTableName(entity)}
-        where user_id = $1 and id = any($2::uuid[])
-        union all
-        select ${buildVersionExpression('entity')} from tombstones
-        where user_id = $1 and entity = '${entity}' and id = any($2::uuid[])),
+        select version from json_array_elements_text($2) as record_id, lateral (
+          select ${buildRecordVersionExpression(entity)} as version
+          from ${getEntityTableName(entity)} where user_id = $1 and id = record_id::uuid
+          union all
+          select ${buildVersionExpression('entity')}
+          from tombstones where user_id = $1 and entity = '${entity}' and id = record_id::uuid
+          limit 1
+        ) as stored),
       'undoneBatchIds', array(
-        select id from import_batches
-        where user_id = $1 and id = any($3::uuid[]) and status = 'undone')
+        select id from import_batches where user_id = $1 and status = 'undone'
+          and id in (select json_array_elements_text($3)::uuid))
     ) as snapshot
     from users where id = $1`,
 );
+
+function serializeUniqueIds(ids: readonly string[]): string {
+  return JSON.stringify([...new Set(ids)]);
+}
 
 /** Reads all that a merge depends on. Returns undefined when the user does not exist. */
 export async function readWriteSnapshot(
@@ -50,7 +58,7 @@ export async function readWriteSnapshot(
 ): Promise<WriteSnapshot | undefined> {
   const { rows } = await client.query<{ snapshot: WriteSnapshot }>({
     ...getSnapshotStatement(entity),
-    values: [userId, ids, importBatchIds],
+    values: [userId, serializeUniqueIds(ids), serializeUniqueIds(importBatchIds)],
   });
   return rows[0]?.snapshot;
 }
