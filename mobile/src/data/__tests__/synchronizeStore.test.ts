@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@cairnwell/core/time';
+import { expect, test } from 'vitest';
+import { createTestServer } from '../../../../server/src/__tests__/harness';
+import { createApiClient } from '../api/apiClient';
+import { commitChanges } from '../store/commitChanges';
+import { enqueueWrites, selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
+import { readRecords } from '../store/queries';
+import {
+  createRecord,
+  deleteRecord,
+  insertRecord,
+  patchRecord,
+  undoImportBatch,
+} from '../store/recordChanges';
+import { synchronizeStore } from '../sync/synchronizeStore';
+import {
+  createDevice,
+  createInjectingFetch,
+  createWaterFields,
+  createWeightFields,
+  NOW,
+} from './support';
+
+const server = await createTestServer();
+const fetchFromServer = createInjectingFetch(server.app);
+
+async function createClient(token: string) {
+  const device = await createDevice();
+  const network = { apiUrl: 'https://api.cairnwell.test', fetch: fetchFromServer };
+  const api = createApiClient({ network, token });
+  const syncStore = (store = device.store) => synchronizeStore(store, api);
+  await syncStore();
+  return {
+    ...device,
+    network,
+    syncStore,
+    saveChanges: (...changes) => commitChanges(device.store, changes),
+  };
+}
+
+async function createClientPair() {
+  const user = await server.createActiveUser();
+  const clients = [await createClient(user.token), await createClient(user.token)];
+  async function readConvergedRecords(entity) {
+    for (const client of [...clients, ...clients]) await client.syncStore();
+    const [first, second] = await Promise.all(
+      clients.map(({ store }) => readRecords(store, entity)),
+    );
+    expect(second).toEqual(first);
+    return first;
+  }
+  return { user, phone: clients[0], tablet: clients[1], readConvergedRecords };
+}
+
+test('a write whose reply was lost is stored once', async () => {
+  const { phone, readConvergedRecords } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  phone.network.fetch = async (...request) => {
+    await fetchFromServer(...request);
+    throw new TypeError('Network request failed');
+  };
+  await expect(phone.syncStore()).rejects.toThrow('unreachable');
+  phone.network.fetch = fetchFromServer;
+  expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250 }]);
+});
+
+test.each([200, 400, 404, 413, 429, 503])(
+  'a proxy page with status %i drops nothing',
+  async (status) => {
+    const { phone } = await createClientPair();
+    await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+    phone.network.fetch = async () => new Response('<html></html>', { status });
+    await expect(phone.syncStore()).rejects.toThrow('invalidResponse');
+    expect(selectPendingWriteCount(phone.store.state.getState())).toBe(1);
+  },
+);
+
+test('a rejected record is listed and does not block later writes', async () => {
+  const { phone, readConvergedRecords } = await createClientPair();
+  const record = { ...createWaterFields(-1), id: randomUUID(), updatedAt: NOW };
+  await phone.store.runTransaction((transaction) =>
+    enqueueWrites(transaction, [{ entity: 'waterEntry', id: record.id, updatedAt: NOW, record }]),
+  );
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250 }]);
+  expect(selectRejectedWrites(phone.store.state.getState())).toMatchObject([
+    { version: { record: { ml: -1 } } },
+  ]);
+});
+
+test('a deletion wins over a later edit from another device', async () => {
+  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  const [{ id }] = await readConvergedRecords('waterEntry');
+  phone.clock.now += DAY_MS;
+  await phone.saveChanges(patchRecord('waterEntry', id, { ml: 500 }));
+  await tablet.saveChanges(deleteRecord('waterEntry', id));
+  expect(await readConvergedRecords('waterEntry')).toEqual([]);
+});
+
+test('a sample imported again on another device keeps its correction', async () => {
+  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  const id = randomUUID();
+  const sample = insertRecord('weightReading', id, createWeightFields(90));
+  await phone.saveChanges(sample, patchRecord('weightReading', id, { correctedValue: 89 }));
+  tablet.clock.now += DAY_MS;
+  await tablet.saveChanges(sample);
+  expect(await readConvergedRecords('weightReading')).toMatchObject([
+    { value: 90, correctedValue: 89 },
+  ]);
+});
+
+test('undoing a batch removes its rows everywhere, edited ones included', async () => {
+  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  const importBatchId = randomUUID();
+  await phone.saveChanges(
+    createRecord(
+      'importBatch',
+      { fileName: 'a.csv', createdAt: NOW, rowsImported: 1, rowsSkipped: 0, status: 'active' },
+      importBatchId,
+    ),
+    createRecord(
+      'weightReading',
+      createWeightFields(95, { importBatchId, measuredAt: NOW - DAY_MS }),
+    ),
+    createRecord('weightReading', createWeightFields(90)),
+  );
+  const [imported] = await readConvergedRecords('weightReading');
+  await phone.saveChanges(undoImportBatch(importBatchId));
+  expect(await readRecords(phone.store, 'weightReading')).toMatchObject([{ value: 90 }]);
+  await tablet.saveChanges(patchRecord('weightReading', imported.id, { correctedValue: 94 }));
+  expect(await readConvergedRecords('weightReading')).toMatchObject([{ value: 90 }]);
+});
+
+test('an unreadable month is quarantined and pulled again', async () => {
+  const { phone } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  await phone.syncStore();
+  await phone.database.setMany({ 'records/waterEntry/2027-06': '[{"id":' });
+  const reopened = await phone.openStore();
+  await phone.syncStore(reopened);
+  expect(await readRecords(reopened, 'waterEntry')).toMatchObject([{ ml: 250 }]);
+  expect(await phone.database.getAllKeys()).toContainEqual(expect.stringMatching(/^quarantine\//));
+  expect(phone.reportedErrors).toHaveLength(1);
+});
+
+test('after an epoch change the device returns what the database lacks', async () => {
+  const { user, phone, readConvergedRecords } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  await phone.syncStore();
+  await server.queryRows('delete from water_entries where user_id = $1', user.id);
+  await server.queryRows('update sync_state set epoch = gen_random_uuid()');
+  expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250 }]);
+});
