@@ -38,3 +38,14 @@ export function formatRelativeDateTime(
   const date = toLocalDate(timestamp, utcOffsetMinutes);
   return `${formatRelativeDate(date, today)}, ${toLocalTime(timestamp, utcOffsetMinutes)}`;
 }
+
+/** Returns the date and time where an entry was made, or only the date when it has no time. */
+export function formatEntryTime(
+  timestamp: Timestamp,
+  { utcOffsetMinutes, hasTime }: { utcOffsetMinutes: number; hasTime: boolean },
+  today: LocalDate,
+): string {
+  return hasTime
+    ? formatRelativeDateTime(timestamp, today, utcOffsetMinutes)
+    : formatRelativeDate(toLocalDate(timestamp, utcOffsetMinutes), today);
+}

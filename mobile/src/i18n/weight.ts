@@ -40,10 +40,6 @@ export const weightText = {
     formatTitle: (kind: MeasurementKind): string => `No ${getInlineName(kind)} readings yet`,
     message: 'Add your first reading and your chart starts here.',
   },
-  emptyRange: {
-    title: 'Nothing in this range',
-    message: 'Choose a longer range to see earlier entries.',
-  },
   chart: {
     formatGoal: (goal: string): string => `Goal ${goal}`,
     formatSince: (change: string, date: string): string => `${change} since ${date}`,
@@ -61,7 +57,7 @@ export const weightText = {
     deleted: 'Reading deleted',
     deleteTitle: 'Delete this reading?',
     deleteConfirm: 'Delete',
-    blankReadout: '–',
+    blankReadout: 'Not set',
     rulerHint: 'Slide the ruler, or type below.',
     keepsDate: 'An imported reading keeps its original date.',
     missing: {

@@ -6,11 +6,16 @@ export function toChartTimestamp(timestamp: Timestamp, utcOffsetMinutes: number)
   return timestamp + utcOffsetMinutes * MINUTE_MS;
 }
 
+export interface ChartDescription {
+  title: string;
+  detail: string;
+}
+
 /** Something that a touch can select. */
 export interface ChartItem {
   timestamp: Timestamp;
   /** Called only for the selected item. */
-  getDescription: () => { title: string; detail: string };
+  getDescription: () => ChartDescription;
 }
 
 export type ChartPoint = ChartItem & SeriesPoint;

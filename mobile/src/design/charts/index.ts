@@ -1,10 +1,13 @@
 export {
   toChartTimestamp,
   type ChartBand,
+  type ChartDescription,
   type ChartMarker,
   type ChartSeries,
   type ValueAxisFormat,
 } from './chartData';
+export { ChartHeadline } from './ChartHeadline';
+export { EmptyRangeMessage } from './EmptyRangeMessage';
 export { RangeSelector } from './RangeSelector';
 export { Sparkline } from './Sparkline';
 export { TimeSeriesChart } from './TimeSeriesChart';

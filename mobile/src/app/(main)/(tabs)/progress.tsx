@@ -1,0 +1,1 @@
+export { ProgressOverviewScreen as default } from '@/features/progress';

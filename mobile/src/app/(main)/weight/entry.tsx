@@ -1,0 +1,1 @@
+export { MeasurementEntryScreen as default } from '@/features/weight';

@@ -1,0 +1,2 @@
+export { RulerSlider } from './RulerSlider';
+export type { RulerScale } from './RulerTicks';

@@ -1,0 +1,39 @@
+import type { Tracker } from '@cairnwell/core/entities';
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactElement } from 'react';
+import { useProfile } from '@/data';
+import { StatusMessage, SurfaceCard, type LabelledAction } from '@/design';
+import { progressText } from '@/i18n/progress';
+import { weightText } from '@/i18n/weight';
+
+function getNextStep(trackers: readonly Tracker[]): { message: string; action?: LabelledAction } {
+  const text = progressText.empty;
+  if (trackers.includes('weight')) {
+    return {
+      message: text.weightMessage,
+      action: {
+        label: weightText.formatAdd('weight'),
+        onPress: () => router.navigate('/weight/entry'),
+      },
+    };
+  }
+  if (!trackers.includes('medication')) return { message: text.disabledMessage };
+  return {
+    message: text.doseMessage,
+    action: { label: text.doseAction, onPress: () => router.navigate('/medication') },
+  };
+}
+
+export function ProgressEmptyState(): ReactElement {
+  const { enabledFeatures } = useProfile();
+  return (
+    <SurfaceCard>
+      <StatusMessage
+        icon={ChartLine}
+        title={progressText.empty.title}
+        {...getNextStep(enabledFeatures)}
+      />
+    </SurfaceCard>
+  );
+}

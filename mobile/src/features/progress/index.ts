@@ -1,0 +1,1 @@
+export { ProgressOverviewScreen } from './ProgressOverviewScreen';

@@ -1,0 +1,2 @@
+export { useTimelineContent } from './useTimelineContent';
+export { WeightTimelineCard } from './WeightTimelineCard';

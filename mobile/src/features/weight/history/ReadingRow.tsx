@@ -1,0 +1,48 @@
+import type { WeightReading, WeightUnit } from '@cairnwell/core/entities';
+import { formatMeasurement } from '@cairnwell/core/measurements';
+import { formatEntryTime, type LocalDate } from '@cairnwell/core/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { weightText } from '@/i18n/weight';
+import { formatReadingValue } from '../measurementSeries';
+
+interface ReadingRowProps {
+  reading: WeightReading;
+  weightUnit: WeightUnit;
+  today: LocalDate;
+}
+
+export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): ReactElement {
+  const value = formatReadingValue(reading, weightUnit);
+  const time = formatEntryTime(reading.measuredAt, reading, today);
+  const source = weightText.formatSource(reading);
+  const estimate = reading.isEstimate ? weightText.estimate : null;
+  const correction =
+    reading.correctedValue === null
+      ? null
+      : weightText.formatCorrected(formatMeasurement(reading.kind, reading.value, weightUnit));
+  return (
+    <MenuRow
+      title={time}
+      subtitle={source}
+      value={value}
+      accessibilityLabel={[value, time, source, estimate, correction].filter(Boolean).join(', ')}
+      onPress={() => router.navigate({ pathname: '/weight/entry', params: { id: reading.id } })}
+    >
+      {correction ? (
+        <Typography variant="captionStrong" color="accent">
+          {correction}
+        </Typography>
+      ) : null}
+      {estimate ? (
+        <WrapRow style={styles.tags}>
+          <Tag label={estimate} />
+        </WrapRow>
+      ) : null}
+    </MenuRow>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { marginTop: spacing.xs } });

@@ -1,0 +1,1 @@
+export const rulerText = { decrease: 'Decrease', increase: 'Increase' };
