@@ -11,6 +11,7 @@ import {
   SurfaceCard,
   VirtualList,
 } from '@/design';
+import { WeightTimelineCard } from '@/features/timeline';
 import { trackerNames } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { logDoseAction, setUpPlanAction } from '../medicationActions';
@@ -38,6 +39,7 @@ export function MedicationOverviewScreen(): ReactElement {
         <NoticeBanner message={text.doubleNotice} />
       )}
       {plan && <PlanCard plan={plan} today={today} />}
+      {hasDoses && <WeightTimelineCard />}
       {(hasDoses || plan) && <SectionTitle>{text.title}</SectionTitle>}
     </>
   );
