@@ -1,7 +1,6 @@
 import type { TextSize } from '@cairnwell/core/entities';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { palettes, type Palette, type ThemeName } from './palettes';
 import { textScales, textVariants, type TextVariant } from './tokens';
 
@@ -65,7 +64,6 @@ export function createThemedStyles<Styles extends Parameters<typeof StyleSheet.c
 
 /** True on a narrow screen or with large text, where rows should become columns. */
 export function useIsStackedLayout(): boolean {
-  const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return width / (useTheme().textScale * fontScale) < MIN_COLUMN_LAYOUT_WIDTH;
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
@@ -21,7 +21,6 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useSafeAreaFrame();
   return (
     <Modal
       transparent
@@ -37,10 +36,10 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
         style={[styles.scrim, { paddingTop: insets.top }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.toastArea, { width }]}>
+        <View style={styles.toastArea}>
           <ToastOutlet />
         </View>
-        <View style={[styles.sheet, { width, paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Typography variant="title" role="heading">
               {title}
@@ -59,7 +58,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   toastArea: { flexGrow: 1, minHeight: spacing.xl, pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
