@@ -12,6 +12,7 @@ export const fontFamilies = {
 } as const;
 
 export const textVariants = {
+  figure: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 46 },
   display: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 29 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22 },

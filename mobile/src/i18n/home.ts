@@ -11,7 +11,7 @@ export const homeText = {
     displayName ? `${getGreeting(hour)}, ${displayName}` : getGreeting(hour),
   firstLog: {
     title: 'Log your first entry',
-    message: 'Start with any card below. It only takes a tap or two.',
+    message: 'Start with any card below.',
   },
   firstLogSaved: { title: 'First entry saved', message: 'Tap any card to see more.' },
   noTrackers: {

@@ -34,7 +34,7 @@ export const waterText = {
     title: 'Last 7 days',
     formatEarlierTitle: (endDate: string): string => `7 days to ${endDate}`,
     formatAverage: (amount: string, dayCount: number): string =>
-      `${amount} a day, over ${formatCount(dayCount, 'day')} logged`,
+      `Average ${amount} over ${formatCount(dayCount, 'logged day')}`,
     empty: 'Nothing logged on these days',
   },
 };

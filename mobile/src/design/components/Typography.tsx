@@ -38,6 +38,7 @@ export function Typography({
 const useStyles = createThemedStyles((theme) => ({
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  figure: getFontStyle(theme, 'figure'),
   display: getFontStyle(theme, 'display'),
   title: getFontStyle(theme, 'title'),
   label: getFontStyle(theme, 'label'),

@@ -1,6 +1,13 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActionButton, PressTarget, SurfaceCard, Typography, type LabelledAction } from '@/design';
+import {
+  ActionButton,
+  PressTarget,
+  SurfaceCard,
+  Typography,
+  useIsStackedLayout,
+  type LabelledAction,
+} from '@/design';
 
 interface SimpleTrackerCardProps {
   title: string;
@@ -18,6 +25,7 @@ export function SimpleTrackerCard({
   href,
   action,
 }: SimpleTrackerCardProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <SurfaceCard role="group" aria-label={title}>
       <PressTarget
@@ -25,7 +33,7 @@ export function SimpleTrackerCard({
         onPress={() => router.navigate(href)}
       >
         <Typography variant="title">{title}</Typography>
-        <Typography variant="display">{value}</Typography>
+        <Typography variant={isStacked ? 'display' : 'figure'}>{value}</Typography>
         {detail ? <Typography>{detail}</Typography> : null}
       </PressTarget>
       <ActionButton {...action} size="large" />
