@@ -104,7 +104,8 @@ test('with every tracker off, Home and Log lead to the setting', async ({ page, 
   await expect(page.getByRole('heading', { name: 'All trackers are off' })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Log' }).click();
-  await page.getByRole('button', { name: 'Choose trackers' }).click();
+  await expect(page.getByRole('heading', { name: 'Log', exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Choose trackers' }).last().click();
   await expect(page.getByRole('switch', { name: 'Water' })).not.toBeChecked();
 });
 

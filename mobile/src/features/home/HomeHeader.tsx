@@ -75,6 +75,7 @@ const useStyles = createThemedStyles(({ name, colors }) => {
     position: 'absolute',
     left: -spacing.lg,
     right: -spacing.lg,
+    zIndex: -1,
     pointerEvents: 'none',
   } as const;
   return {

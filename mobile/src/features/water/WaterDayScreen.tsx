@@ -12,7 +12,6 @@ import {
   MenuRow,
   RowGroup,
   ScreenLayout,
-  useIsStackedLayout,
 } from '@/design';
 import { trackerNames } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
@@ -23,15 +22,12 @@ import { WaterWeekCard } from './WaterWeekCard';
 
 function WaterDay({ today }: { today: LocalDate }): ReactElement {
   const { waterGoalMl, volumeUnit } = useProfile();
-  const isStacked = useIsStackedLayout();
   const [date, setDate] = useState(today);
   const { records, isLoading } = useDayRecords('waterEntry', date);
   const earlierDate = date < today ? date : undefined;
-  const dayNavigator = <DayNavigator date={date} today={today} onChange={setDate} />;
   return (
     <ScreenLayout
       title={trackerNames.water}
-      headerTrailing={!isStacked && dayNavigator}
       footer={
         <AdaptiveRow>
           <ActionButton
@@ -45,7 +41,8 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
         </AdaptiveRow>
       }
     >
-      {isStacked && dayNavigator}
+      {/* At full width its arrows stay in place as the date's length changes. */}
+      <DayNavigator date={date} today={today} onChange={setDate} />
       {isLoading ? (
         <LoadingIndicator />
       ) : (
