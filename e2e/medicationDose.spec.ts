@@ -91,6 +91,7 @@ test('a dose is edited, removed and restored by Undo', async ({ page, openApp })
   await page.getByRole('radio', { name: 'Upper arm, left' }).click();
   await page.getByRole('button', { name: 'Save dose' }).click();
   await expect(getNextDoseCard(page)).toContainText('Tomorrow, 09:00');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
 
   const row = page.getByRole('button', {
     name: 'Tuesday 2 March, 09:00, Mounjaro 7.5 mg, Upper arm, left',
