@@ -18,8 +18,8 @@ export function BrowserDateTimePicker({
 
   function confirmValue(): void {
     if (!inputRef.current?.reportValidity()) return;
-    const { date, time } = { ...initialParts, [mode]: inputRef.current.value };
-    onConfirm(new Date(toTimestamp(date, time)));
+    const parts = { ...initialParts, [mode]: inputRef.current.value };
+    onConfirm(new Date(toTimestamp(parts.date, parts.time)));
   }
 
   return (

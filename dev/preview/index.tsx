@@ -2,8 +2,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createAppRoot } from '@/createAppRoot';
 import { createPreviewServices } from './createPreviewServices';
-import { mountPanelToggle } from './panel/mountPanelToggle';
 import { FramedPreview } from './panel/FramedPreview';
+import { PanelToggle } from './panel/PanelToggle';
 
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 
@@ -14,6 +14,11 @@ if (isTopWindow && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
 } else {
   const services = createPreviewServices();
   window.cairnwellPreview = services;
-  registerRootComponent(createAppRoot(services));
-  if (isTopWindow) mountPanelToggle(services);
+  const AppRoot = createAppRoot(services);
+  registerRootComponent(() => (
+    <>
+      <AppRoot />
+      {isTopWindow && <PanelToggle services={services} />}
+    </>
+  ));
 }

@@ -1,3 +1,7 @@
+/**
+ * This environment resolves Sentry's CommonJS build, which needs no transform.
+ * @jest-environment node
+ */
 import * as Sentry from '@sentry/react-native';
 import { createCrashReporter } from '../crashReporter';
 
@@ -6,7 +10,10 @@ const mockSend = jest.fn();
 
 // The real SDK builds each event; only its transport and native layer are replaced.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval when it loads, which would keep Jest from exiting.
+  jest.useFakeTimers();
   const sentry = jest.requireActual<typeof Sentry>('@sentry/react-native');
+  jest.useRealTimers();
   return {
     ...sentry,
     init: jest.fn((options: Sentry.ReactNativeOptions) =>
@@ -30,6 +37,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   mockSend.mockResolvedValue({});
 });
+
+afterEach(() => Sentry.flush());
 
 test('does not start Sentry without a DSN', () => {
   createCrashReporter(undefined).reportError(new Error('failure'));
