@@ -67,7 +67,7 @@ export const weightText = {
     formatSave: (kind: MeasurementKind): string => `Save ${getInlineName(kind)}`,
     formatSaved: (value: string): string => `${value} saved`,
     formatRuler: (kind: MeasurementKind): string => `${measurementNames[kind]} ruler`,
-    formatLatest: (value: string, date: string): string => `Last time: ${value} (${date})`,
+    formatLatest: (value: string, date: string): string => `Last time: ${value} on ${date}`,
     formatOriginal: (value: string): string => `The original, ${value}, is kept.`,
     formatDeleteMessage: (value: string, time: string, isFromSource: boolean): string =>
       `${value} · ${time}.${isFromSource ? ' It won’t be imported again.' : ''}`,

@@ -12,7 +12,7 @@ import { createValueAxis } from './valueAxis';
 const MAX_VALUE_TICK_COUNT = 6;
 /** The plot is this many label heights tall, which keeps `MAX_VALUE_TICK_COUNT` labels apart. */
 const PLOT_HEIGHT_EM = 10;
-const MIN_PLOT_HEIGHT = 164;
+const MIN_PLOT_HEIGHT = 190;
 /** Room for a dot or a selection ring at the edge. */
 const EDGE_INSET = 7;
 const ROW_GAP = 6;

@@ -7,7 +7,6 @@ import { estimateTextWidth } from './textMetrics';
 const MARKER_RADIUS_RANGE = { min: 1.5, max: 4.5 };
 const MIN_HOLLOW_MARKER_RADIUS = 2.75;
 const BAND_GAP = 2;
-const BAND_LABEL_PADDING = 4;
 
 type TimeScale = (timestamp: Timestamp) => number;
 
@@ -56,9 +55,7 @@ export function createBandGeometry(
     const x = scaleX(start);
     const width = scaleX(end) - x - BAND_GAP;
     if (width < BAND_GAP) return [];
-    const label = labels.find(
-      (text) => estimateTextWidth(text, fontSize) + BAND_LABEL_PADDING <= width,
-    );
+    const label = labels.find((text) => estimateTextWidth(text, fontSize) <= width);
     return [{ x, width, label }];
   });
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
 import { spacing } from '../tokens';
 
@@ -18,10 +17,9 @@ interface ChartMetrics {
 
 /** Until it is measured, `width` is that of a full-width card's content, so the first render can draw. */
 export function useChartMetrics(): ChartMetrics {
-  const frame = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { textScale } = useTheme();
-  const [width, setWidth] = useState(Math.round(frame.width) - CARD_CONTENT_INSET);
+  const [width, setWidth] = useState(Math.round(windowWidth) - CARD_CONTENT_INSET);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen measures as 0.

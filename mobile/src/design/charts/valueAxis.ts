@@ -45,8 +45,10 @@ export function createValueAxis(series: ChartSeries, maxTickCount: number): Valu
   let axis: ValueAxis = { min: 0, max: 1, ticks: [] };
   if (series.points.length === 0) return axis;
   const [min, max] = getExtent(series);
-  for (const step of series.axisFormat.steps) {
-    const padding = (max - min) * PADDING_RATIO || step;
+  const { steps } = series.axisFormat;
+  // The axis spans at least two of the finest steps, so that a tiny change looks tiny.
+  const padding = Math.max((max - min) * PADDING_RATIO, (steps[0] ?? 1) - (max - min) / 2);
+  for (const step of steps) {
     axis = fitTicks(Math.max(0, min - padding), max + padding, step);
     if (axis.ticks.length <= maxTickCount) break;
   }

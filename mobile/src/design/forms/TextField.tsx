@@ -12,6 +12,8 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Outlines one part of a field whose error is shown by the enclosing `FieldFrame`. */
+  isInvalid?: boolean;
   icon?: LucideIcon;
   unit?: string;
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid,
   icon: Icon,
   unit,
   trailing,
@@ -41,7 +44,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
-          Boolean(error) && fieldStyles.invalidBox,
+          (isInvalid ?? Boolean(error)) && fieldStyles.invalidBox,
         ]}
       >
         {Icon && <Icon size={20} color={colors.textSecondary} />}

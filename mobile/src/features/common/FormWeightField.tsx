@@ -61,6 +61,7 @@ export function FormWeightField<Values extends FieldValues, Output>({
             ref={ref}
             label={weightFieldText.formatStonesLabel(label)}
             isLabelHidden
+            isInvalid={Boolean(error)}
             unit="st"
           />
         </View>
@@ -69,6 +70,7 @@ export function FormWeightField<Values extends FieldValues, Output>({
             {...getInputProps('pounds')}
             label={weightFieldText.formatPoundsLabel(label)}
             isLabelHidden
+            isInvalid={Boolean(error)}
             unit="lb"
           />
         </View>

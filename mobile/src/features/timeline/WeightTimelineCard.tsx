@@ -16,7 +16,7 @@ import { TimelineChart } from './TimelineChart';
 import { useTimelineContent } from './useTimelineContent';
 
 /** About the height of the headline and chart, so that the cards below do not jump. */
-const PLACEHOLDER_HEIGHT = 330;
+const PLACEHOLDER_HEIGHT = 360;
 
 /** Weights and doses on one time axis. Renders nothing until an enabled tracker has an entry. */
 export function WeightTimelineCard({ range = 'all' }: { range?: ChartRange }): ReactElement | null {

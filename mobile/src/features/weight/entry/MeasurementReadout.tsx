@@ -1,39 +1,41 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import { createThemedStyles, getFontStyle, Typography, useIsStackedLayout } from '@/design';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Typography } from '@/design';
 
-const FIGURE_SCALE = 1.6;
-/** Captures the figures, which `split` then returns at odd indexes. */
-const FIGURE_PATTERN = /([\d.]+)/;
+/** Larger than the display style at any text size, so it does not scale with that setting. */
+const FIGURE_FONT = { fontSize: 44, lineHeight: 56 };
 
 /** Shows a formatted measurement with large figures and small units. */
 export function MeasurementReadout({ text }: { text: string }): ReactElement {
-  const styles = useStyles();
-  const isStacked = useIsStackedLayout();
   return (
     <View aria-hidden style={styles.readout}>
-      <Typography variant="label" color="textSecondary" isCentered style={styles.line}>
-        {text.split(FIGURE_PATTERN).map((part, index) => (
-          <Text
-            key={index}
-            style={index % 2 === 1 && [styles.figure, !isStacked && styles.largeFigure]}
-          >
-            {part}
-          </Text>
-        ))}
-      </Typography>
+      <View style={styles.line}>
+        {text.split(' ').map((word, index) => {
+          const isFigure = /\d/.test(word);
+          return (
+            <Typography
+              key={index}
+              variant={isFigure ? 'display' : 'label'}
+              color={isFigure ? 'text' : 'textSecondary'}
+              style={isFigure && styles.figure}
+            >
+              {word}
+            </Typography>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((theme) => {
-  const { fontFamily, fontSize, lineHeight } = getFontStyle(theme, 'display');
-  const largeLineHeight = Math.round(lineHeight * FIGURE_SCALE);
-  return {
-    // Mixed font sizes make a line taller than its line height, so a blank readout would be shorter.
-    readout: { minHeight: largeLineHeight * 1.25, justifyContent: 'center' },
-    line: { lineHeight: largeLineHeight },
-    figure: { fontFamily, fontSize, color: theme.colors.text, fontVariant: ['tabular-nums'] },
-    largeFigure: { fontSize: Math.round((fontSize / theme.textScale) * FIGURE_SCALE) },
-  };
+const styles = StyleSheet.create({
+  readout: { minHeight: FIGURE_FONT.lineHeight + spacing.sm, justifyContent: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  figure: FIGURE_FONT,
 });
