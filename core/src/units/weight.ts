@@ -7,6 +7,8 @@ export const POUNDS_PER_STONE = 14;
 
 /** Holds a hundredth of a pound (0.004536 kg) exactly. */
 const KG_FRACTION_DIGIT_COUNT = 6;
+/** 14 lb exceeds 1 st by 0.0001 kg, so a difference across a whole stone is short by 0.00022 lb. */
+const FACTOR_MISMATCH_POUNDS = 0.0003;
 
 export function convertPoundsToKg(pounds: number): number {
   return roundTo(pounds * KG_PER_POUND, KG_FRACTION_DIGIT_COUNT);
@@ -28,7 +30,8 @@ export function splitIntoStonesAndPounds(kg: number): { stones: number; pounds: 
   const stones = Math.floor(kg / KG_PER_STONE);
   const remainder = convertKgToPounds(kg - stones * KG_PER_STONE);
   const isExactInHundredths = roundTo(remainder, 2) === roundTo(remainder, 8);
-  const pounds = roundTo(remainder, isExactInHundredths ? 2 : 1);
+  const isQuarter = Math.abs(remainder - Math.round(remainder * 4) / 4) < FACTOR_MISMATCH_POUNDS;
+  const pounds = roundTo(remainder, isExactInHundredths || isQuarter ? 2 : 1);
   return pounds < POUNDS_PER_STONE ? { stones, pounds } : { stones: stones + 1, pounds: 0 };
 }
 

@@ -55,6 +55,7 @@ describe('weight', () => {
     [-1.8144, 'stLb', '4 lb down'],
     [-18.5974, 'stLb', '2 st 13 lb down'],
     [-6.3503, 'stLb', '1 st down'],
+    [86.7497 - 88.9042, 'stLb', '4.75 lb down'],
     [1.84, 'kg', '1.8 kg up'],
     [-0.04, 'kg', 'No change'],
     [0.01, 'stLb', 'No change'],
