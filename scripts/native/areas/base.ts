@@ -6,7 +6,17 @@ import {
 } from '../expectations';
 
 export const baseExpectations: NativeExpectations = {
-  bundledSources: { shared: ['index.ts', 'src/app/_layout.tsx'] },
+  bundledSources: {
+    shared: [
+      'index.ts',
+      'src/app/_layout.tsx',
+      'src/adapters/crashReporter.ts',
+      'src/adapters/createDeviceServices.ts',
+      'src/adapters/DeviceDateTimePicker.tsx',
+      'src/adapters/network.ts',
+      'src/adapters/system.ts',
+    ],
+  },
   androidPermissions: ['android.permission.INTERNET', 'android.permission.VIBRATE'],
   // Added by expo-dev-client, whose build phase removes it from release builds.
   iosUsageDescriptions: ['NSLocalNetworkUsageDescription'],
