@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AdaptiveRow, Typography } from '@/design';
+import { ActionButton, AdaptiveRow, spacing, Typography } from '@/design';
 import { SimpleTrackerCard, TrackerCard } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { medicineFormIcons } from './medicineFormIcons';
@@ -20,7 +20,7 @@ export function NextDoseCard(): ReactElement {
       icon={form && medicineFormIcons[form]}
       href="/medication"
     >
-      <View>
+      <View style={styles.summary}>
         {!isHeadlineInline && headlineText}
         <AdaptiveRow distribution="spread">
           <View style={styles.text}>
@@ -52,4 +52,4 @@ export function SimpleNextDoseCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ summary: { gap: spacing.xs }, text: { flexShrink: 1 } });

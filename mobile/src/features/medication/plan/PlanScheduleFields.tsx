@@ -1,7 +1,7 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { AdaptiveRow, DatePickerField, SurfaceCard, SwitchRow, TimePickerField } from '@/design';
+import { DatePickerField, SurfaceCard, SwitchRow, TimePickerField } from '@/design';
 import { formatInterval, medicationText } from '@/i18n/medication';
 import { ShortcutTextField } from '../ShortcutTextField';
 import type { PlanFormControl } from './usePlanForm';
@@ -38,20 +38,18 @@ export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps):
           label: formatInterval(dayCount),
         }))}
       />
-      <AdaptiveRow>
-        <DatePickerField
-          label={text.startDate}
-          value={startDate.field.value}
-          error={startDate.fieldState.error?.message}
-          today={today}
-          onChange={changeStartDate}
-        />
-        <TimePickerField
-          label={text.doseTime}
-          value={doseTime.field.value}
-          onChange={doseTime.field.onChange}
-        />
-      </AdaptiveRow>
+      <DatePickerField
+        label={text.startDate}
+        value={startDate.field.value}
+        error={startDate.fieldState.error?.message}
+        today={today}
+        onChange={changeStartDate}
+      />
+      <TimePickerField
+        label={text.doseTime}
+        value={doseTime.field.value}
+        onChange={doseTime.field.onChange}
+      />
       <SwitchRow
         title={text.reminders}
         subtitle={text.remindersHint}
