@@ -18,10 +18,14 @@ const { light, dark } = palettes;
 
 /** Keeps the mark inside the 66 dp circle that every Android launcher shows of a 108 dp layer. */
 const adaptiveLayer = { sizePx: 1024, markScale: 0.42, color: light.onHeader };
-const tile = { color: light.onHeader, backgroundColor: light.header };
 
 const ICONS_BY_PATH: Record<string, IconOptions> = {
-  'mobile/assets/icon.png': { ...tile, sizePx: 1024, markScale: 0.66 },
+  'mobile/assets/icon.png': {
+    sizePx: 1024,
+    markScale: 0.66,
+    color: light.onHeader,
+    backgroundColor: light.header,
+  },
   'mobile/assets/adaptive-icon.png': adaptiveLayer,
   'mobile/assets/monochrome-icon.png': { ...adaptiveLayer, isMask: true },
   'mobile/assets/splash-light.png': { sizePx: 512, markScale: 1, color: light.accent },
@@ -32,7 +36,6 @@ const ICONS_BY_PATH: Record<string, IconOptions> = {
     color: '#FFFFFF',
     isMask: true,
   },
-  'dev/preview/favicon.png': { ...tile, sizePx: 48, markScale: 0.8 },
 };
 
 function createEllipse(attributes: object): string {
