@@ -1,4 +1,4 @@
-import type { AppServices, KeyValueDatabase } from '@/services';
+import type { AppServices } from '@/services';
 
 type OpenDatabase = AppServices['openDatabase'];
 
