@@ -21,6 +21,13 @@ export {
   useStoreState,
 } from './hooks/useSession';
 export { useSyncStatus, type SyncStatus } from './hooks/useSyncStatus';
+export {
+  getEndpointKey,
+  useEndpointMutation,
+  useEndpointQuery,
+  useInfiniteEndpointQuery,
+} from './online/endpointHooks';
+export { useUserQueryClient } from './online/useUserQueryClient';
 export { SessionManager, type ActiveSession, type Session } from './session/sessionManager';
 export {
   commitChanges,

@@ -12,3 +12,4 @@ export { NoTrackersCard } from './NoTrackersCard';
 export { runRefreshListeners, subscribeToRefresh } from './refreshListeners';
 export { SubmitButton } from './SubmitButton';
 export { useOnlineSubmit } from './useOnlineSubmit';
+export { QueryStatus } from './QueryStatus';
