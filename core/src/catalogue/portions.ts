@@ -1,0 +1,56 @@
+import type { FoodItem } from '../entities';
+import { PORTION_GRAMS_RANGE } from '../entities/constants';
+import { formatNumber, roundTo } from '../numbers';
+import type { Food, PortionSelection } from './types';
+
+const FRACTION_SYMBOLS = new Map([
+  [0.25, '¼'],
+  [0.5, '½'],
+  [0.75, '¾'],
+]);
+
+/** Returns a selection of `grams` g, or ml for a drink. */
+export function createMetricSelection(
+  food: Pick<Food, 'isDrink'>,
+  grams: number,
+): PortionSelection {
+  return { portion: { label: food.isDrink ? 'ml' : 'g', grams: 1 }, count: grams };
+}
+
+export function getSelectionGrams({ portion, count }: PortionSelection): number {
+  return roundTo(portion.grams * count, 1);
+}
+
+export function isSelectionInRange(selection: PortionSelection): boolean {
+  const grams = getSelectionGrams(selection);
+  return grams >= PORTION_GRAMS_RANGE.min && grams <= PORTION_GRAMS_RANGE.max;
+}
+
+/** Returns "2 biscuits", "½ tin" or "220 ml". */
+export function formatSelection({ portion, count }: PortionSelection): string {
+  if (!portion.pluralLabel) return `${formatNumber(count, 1)} ${portion.label}`;
+  const fractionSymbol = FRACTION_SYMBOLS.get(count % 1);
+  const countText = fractionSymbol
+    ? `${Math.floor(count) || ''}${fractionSymbol}`
+    : formatNumber(count, 2);
+  return `${countText} ${count > 1 ? portion.pluralLabel : portion.label}`;
+}
+
+/** Scales the nutrients of `food` to `selection`. Check `isSelectionInRange` before saving. */
+export function buildFoodItem(food: Food, selection: PortionSelection): FoodItem {
+  const grams = getSelectionGrams(selection);
+  const scaleNutrient = (amountPer100g: number | null): number | null =>
+    amountPer100g === null ? null : roundTo((amountPer100g * grams) / 100, 1);
+  return {
+    foodRef: food.id,
+    name: food.name,
+    grams,
+    portionLabel: formatSelection(selection),
+    kcal: Math.round((food.kcalPer100g * grams) / 100),
+    proteinG: scaleNutrient(food.proteinPer100g),
+    fibreG: scaleNutrient(food.fibrePer100g),
+    carbohydrateG: scaleNutrient(food.carbohydratePer100g),
+    fatG: scaleNutrient(food.fatPer100g),
+    isEstimate: food.isEstimate,
+  };
+}

@@ -1,0 +1,44 @@
+import type { CustomFood } from '../entities';
+
+/** A household measure. `label` has no count or article: "slice", "small glass". */
+export interface Portion {
+  label: string;
+  /** Absent for a unit symbol, which has no plural. */
+  pluralLabel?: string;
+  /** Edible weight. For a drink, 1 g stands for 1 ml. */
+  grams: number;
+}
+
+/** An amount of a food: `count` times `portion`. */
+export interface PortionSelection {
+  portion: Portion;
+  count: number;
+}
+
+export interface Food {
+  /** Stored in `FoodItem.foodRef`, so it never changes. */
+  id: string;
+  name: string;
+  aliases: readonly string[];
+  portions: readonly Portion[];
+  defaultSelection: PortionSelection;
+  /** From 1 (rare) to 5 (staple); ranks foods that match a query equally well. */
+  commonness: number;
+  kcalPer100g: number;
+  /** A null nutrient is unknown, which differs from zero. */
+  proteinPer100g: number | null;
+  fibrePer100g: number | null;
+  carbohydratePer100g: number | null;
+  fatPer100g: number | null;
+  cofidCode?: string;
+  isEstimate: boolean;
+  /** Measured in ml. */
+  isDrink: boolean;
+}
+
+/** The user's own data, which search and the meal parser rank first. */
+export interface FoodHistory {
+  customFoods?: readonly CustomFood[];
+  /** Number of entries by `Food.id`. */
+  usageCounts?: ReadonlyMap<string, number>;
+}

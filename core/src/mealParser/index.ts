@@ -1,0 +1,2 @@
+export { parseMeal } from './parseMeal';
+export type * from './types';

@@ -1,0 +1,5 @@
+import { listFoods, type Food } from '@cairnwell/core/catalogue';
+
+export function evaluateCase(): { foods: readonly Food[] } {
+  return { foods: listFoods() };
+}
