@@ -60,18 +60,18 @@ function listSkipDates(
 
 /**
  * A skip cancels the latest dose planned on or before its date or, when none is outstanding, the
- * coming one. A repeated skip of one dose has no further effect. `doses` may be in any order.
+ * one due within half an interval. A repeated skip of one dose therefore has no further effect.
+ * `doses` may be in any order.
  */
 export function calculateSchedule(plan: MedicationPlan, doses: readonly DoseEntry[]): DoseSchedule {
   const lastTakenDose = findLastTakenDose(plan, doses);
   let dueDate = calculateNextDoseDate(plan, lastTakenDose);
-  let firstEffectiveDate = addDays(dueDate, -plan.intervalDays);
+
   let skippedDate: LocalDate | null = null;
   for (const date of listSkipDates(plan, doses, lastTakenDose?.takenAt ?? -Infinity)) {
-    if (date < firstEffectiveDate || date === skippedDate) continue;
+    if (countDaysBetween(date, dueDate) > plan.intervalDays / 2 || date === skippedDate) continue;
     const cancelledDate = addDays(dueDate, countIntervals(plan, dueDate, date) * plan.intervalDays);
     dueDate = addDays(cancelledDate, plan.intervalDays);
-    firstEffectiveDate = addDays(cancelledDate, 1);
     skippedDate = date;
   }
   const dueAt = toTimestamp(dueDate, plan.doseTime);

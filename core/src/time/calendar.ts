@@ -74,3 +74,14 @@ export interface EntryTime {
 export function createEntryTime(timestamp: Timestamp): EntryTime {
   return { timestamp, utcOffsetMinutes: getUtcOffsetMinutes(timestamp) };
 }
+
+/** Moves `entryTime` to `date` and `time`. An entry made in another zone stays in that zone. */
+export function moveEntryTime(entryTime: EntryTime, date: LocalDate, time: LocalTime): EntryTime {
+  const { timestamp, utcOffsetMinutes } = entryTime;
+  if (utcOffsetMinutes === getUtcOffsetMinutes(timestamp))
+    return createEntryTime(toTimestamp(date, time));
+  return {
+    timestamp: Date.parse(`${date}T${time}Z`) - utcOffsetMinutes * MINUTE_MS,
+    utcOffsetMinutes,
+  };
+}

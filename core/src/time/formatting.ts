@@ -49,3 +49,9 @@ export function formatEntryTime(
     ? formatRelativeDateTime(timestamp, today, utcOffsetMinutes)
     : formatRelativeDate(toLocalDate(timestamp, utcOffsetMinutes), today);
 }
+
+/** Returns "Today", "Mon 8 Mar" or "8 Mar 2026", for a narrow field. */
+export function formatCompactDate(date: LocalDate, today: LocalDate): string {
+  const pattern = date.slice(0, 4) === today.slice(0, 4) ? 'ddd D MMM' : 'D MMM YYYY';
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? dayjs(date).format(pattern);
+}

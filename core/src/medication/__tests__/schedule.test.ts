@@ -185,3 +185,14 @@ describe('reminders', () => {
     expect(getReminders([], '2027-02-01T09:00', 3, createPlan({ remindersOn: false }))).toEqual([]);
   });
 });
+
+describe('a skip more than half an interval before the next dose', () => {
+  it.each(['taken', 'skipped'] as const)('does not cancel it after a %s dose', (status) => {
+    const doses = [
+      firstDose,
+      createDose('2027-03-08T09:00', { status }),
+      createDose('2027-03-09T09:05', { status: 'skipped' }),
+    ];
+    expect(getReminders(doses, '2027-03-09T10:00', 1)).toEqual(['2027-03-15T09:00Z']);
+  });
+});

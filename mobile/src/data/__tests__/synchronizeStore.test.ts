@@ -153,3 +153,11 @@ test('after an epoch change the device returns what the database lacks', async (
   await server.queryRows('update sync_state set epoch = gen_random_uuid()');
   expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250 }]);
 });
+
+test('records behind an unreadable outbox item still reach the server', async () => {
+  const { user, phone } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  await phone.database.setMany({ 'outbox/000000000001': '[{"entity' });
+  await phone.syncStore(await phone.openStore());
+  expect((await user.pullChanges()).changes).toMatchObject([{ record: { ml: 250 } }]);
+});

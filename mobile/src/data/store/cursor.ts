@@ -8,6 +8,8 @@ export interface PullPosition {
   cursor?: string;
   /** True once this device has read the change feed to its end. */
   hasCompletedPull: boolean;
+  /** The server may lack records that are in no outbox item, so every record must be sent again. */
+  needsFullPush?: boolean;
 }
 
 const INITIAL_PULL_POSITION: PullPosition = { hasCompletedPull: false };

@@ -2,7 +2,7 @@ import { splitIntoChunks } from '@cairnwell/core/collections';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueDatabase } from '@/services';
 import { createTaskQueue } from '../taskQueue';
-import { rewindCursor } from './cursor';
+import { rewindCursor, updatePullPosition } from './cursor';
 import { DocumentDatabase, type StoredDocument } from './documentDatabase';
 import { listLaunchKeys } from './launchKeys';
 import { migrateSchema } from './migrations';
@@ -100,7 +100,7 @@ export class LocalStore {
     return [...new Set(keys)].filter((key) => !isLoaded(state, key));
   }
 
-  /** An unreadable page is moved to quarantine, and the cursor is rewound to pull its records. */
+  /** An unreadable page is moved to quarantine, and the next sync pushes and pulls everything. */
   private async readDocuments(keys: readonly string[]): Promise<void> {
     const unloadedKeys = this.listUnloadedKeys(keys);
     if (unloadedKeys.length === 0) return;
@@ -122,6 +122,7 @@ export class LocalStore {
       );
       repair.changedDocuments.set(key, items);
       rewindCursor(repair);
+      updatePullPosition(repair, { needsFullPush: true });
     }
     if (repair.changedDocuments.size > 0) {
       await this.database.writeDocuments(repair.changedDocuments);

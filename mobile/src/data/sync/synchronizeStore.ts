@@ -9,8 +9,8 @@ import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 
 /**
- * Queues everything that this device holds, to return what a restored database lacks. The cursor
- * is cleared last, so that an interrupted run starts again; repeated writes are no-ops.
+ * Queues everything that this device holds, to return what the server lacks. The cursor and
+ * flag are cleared last, so that an interrupted run starts again; repeated writes are no-ops.
  */
 async function enqueueAllVersions(store: LocalStore): Promise<void> {
   for (const entity of ENTITY_NAMES) {
@@ -19,12 +19,13 @@ async function enqueueAllVersions(store: LocalStore): Promise<void> {
     );
   }
   await store.runTransaction((transaction) =>
-    updatePullPosition(transaction, { cursor: undefined }),
+    updatePullPosition(transaction, { cursor: undefined, needsFullPush: undefined }),
   );
 }
 
 /** Runs one push and one pull. Calls for one store must not overlap. */
 export async function synchronizeStore(store: LocalStore, api: ApiClient): Promise<void> {
+  if ((await store.runTransaction(getPullPosition)).needsFullPush) await enqueueAllVersions(store);
   // The epoch must be known before a write is acknowledged, or a restore would go undetected.
   const { cursor } = await store.runTransaction(getPullPosition);
   if (!cursor) await pullChanges(store, api);

@@ -2,7 +2,7 @@ import {
   createEntryTime,
   toLocalDate,
   toLocalTime,
-  toTimestamp,
+  moveEntryTime,
   type EntryTime,
   type LocalDate,
   type LocalTime,
@@ -14,8 +14,13 @@ import { AdaptiveRow } from '../components/AdaptiveRow';
 import { FieldFrame, type FormFieldProps } from './FieldFrame';
 import { DatePickerField, TimePickerField } from './PickerFields';
 
-function resolveEntryTime(date: LocalDate, time: LocalTime | null): EntryTime {
-  return createEntryTime(toTimestamp(date, time ?? toLocalTime(Date.now())));
+function resolveEntryTime(
+  entryTime: EntryTime | null,
+  date: LocalDate,
+  time: LocalTime | null,
+): EntryTime {
+  const now = Date.now();
+  return moveEntryTime(entryTime ?? createEntryTime(now), date, time ?? toLocalTime(now));
 }
 
 /** When an entry happened. Null means "now"; `createEntryTimeSchema` resolves it on submit. */
@@ -36,12 +41,12 @@ export function FormEntryTimeField<Values extends FieldValues, Output>({
           value={date}
           today={today}
           maximumDate={today}
-          onChange={(nextDate) => field.onChange(resolveEntryTime(nextDate, time))}
+          onChange={(nextDate) => field.onChange(resolveEntryTime(entryTime, nextDate, time))}
         />
         <TimePickerField
           label={commonText.time}
           value={time}
-          onChange={(nextTime) => field.onChange(resolveEntryTime(date, nextTime))}
+          onChange={(nextTime) => field.onChange(resolveEntryTime(entryTime, date, nextTime))}
         />
       </AdaptiveRow>
     </FieldFrame>

@@ -1,4 +1,5 @@
 import {
+  formatCompactDate,
   formatRelativeDate,
   toLocalDate,
   toLocalTime,
@@ -25,7 +26,12 @@ interface FieldText {
   error?: string;
 }
 
-function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): ReactElement {
+function PickerField({
+  hint,
+  error,
+  compactText,
+  ...pickerProps
+}: PickerProps & FieldText & { compactText?: string | null }): ReactElement {
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
@@ -35,7 +41,7 @@ function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): 
         <View>
           <Icon size={18} color={colors.textSecondary} />
         </View>
-        <Typography>{pickerProps.valueText}</Typography>
+        <Typography>{compactText ?? pickerProps.valueText}</Typography>
       </PickerTarget>
     </FieldFrame>
   );
@@ -58,6 +64,7 @@ export function DatePickerField({
     <PickerField
       {...fieldProps}
       mode="date"
+      compactText={value && formatCompactDate(value, today)}
       valueText={value ? formatRelativeDate(value, today) : commonText.choose}
       getTimestamp={() => toTimestamp(value ?? today, '12:00')}
       onChange={(timestamp) => onChange(toLocalDate(timestamp))}

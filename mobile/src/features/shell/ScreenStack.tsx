@@ -7,7 +7,12 @@ export function ScreenStack(): ReactElement {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // iOS otherwise treats a drag along a chart or ruler as a swipe back.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     />
   );
 }

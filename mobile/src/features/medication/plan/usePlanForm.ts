@@ -11,6 +11,7 @@ import {
 } from '@cairnwell/core/medication';
 import type { LocalDate } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { createRecord, patchRecord, useRecords } from '@/data';
 import { useSaveAndClose } from '@/features/common';
@@ -56,11 +57,13 @@ export function usePlanForm(today: LocalDate): PlanForm {
   const { isDirty, isSubmitted, touchedFields } = formState;
   const [drugName, form] = useWatch({ control, name: ['drugName', 'form'] });
   const saveAndClose = useSaveAndClose(isDirty);
+  // The last recognised name, because a half-typed one matches no medicine.
+  const [previousMedicine, setPreviousMedicine] = useState(() => findMedicineByBrand(drugName));
 
   function applyMedicineDefaults(nextDrugName: string): void {
     const medicine = findMedicineByBrand(nextDrugName);
-    const previousMedicine = findMedicineByBrand(drugName);
     if (medicine && medicine !== previousMedicine) {
+      setPreviousMedicine(medicine);
       setValue('form', medicine.form);
       setValue('intervalDays', String(medicine.intervalDays), { shouldValidate: isSubmitted });
       // Strengths are not comparable between medicines.
