@@ -27,17 +27,15 @@ export const onboardingText = {
     points: {
       content: {
         title: 'What we keep',
-        subtitle:
-          'The medication, body measurements, food, water, movement and wellbeing that you log or import.',
+        body: 'The medication, body measurements, food, water, movement and wellbeing that you log or import.',
       },
       purpose: {
         title: 'What it’s for',
-        subtitle:
-          'Showing your records and keeping your devices in step. It’s never sold or used for adverts.',
+        body: 'Showing your records and keeping your devices in step. It’s never sold or used for adverts.',
       },
       control: {
         title: 'You stay in control',
-        subtitle: 'You can withdraw your permission at any time by deleting your account.',
+        body: 'You can withdraw your permission at any time by deleting your account.',
       },
     },
     statement: 'Do you agree to Cairnwell storing and using your health information in this way?',

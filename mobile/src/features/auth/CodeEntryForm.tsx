@@ -49,7 +49,7 @@ export function CodeEntryForm({ email, challengeId, resendAt }: Registration): R
         <ResendCodeButton
           challengeId={challengeId}
           resendAt={resendAt}
-          variant={isCodeUsable ? 'plain' : 'filled'}
+          variant={isCodeUsable ? 'tonal' : 'filled'}
           onResent={(challenge) => setRegistration(email, challenge)}
         />
       </>

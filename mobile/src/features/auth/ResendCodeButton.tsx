@@ -1,15 +1,16 @@
 import { resendCodeEndpoint, type CodeChallenge } from '@cairnwell/core/accounts';
 import { SECOND_MS, type Timestamp } from '@cairnwell/core/time';
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSessionManager } from '@/data';
-import { showToast } from '@/design';
+import { showToast, spacing, Typography } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
 
 interface ResendCodeButtonProps {
   challengeId: string;
   resendAt: Timestamp;
-  variant: 'filled' | 'plain';
+  variant: 'filled' | 'tonal';
   onResent: (challenge: CodeChallenge) => void;
 }
 
@@ -36,17 +37,23 @@ export function ResendCodeButton({
     onResent(await publicApi.sendRequest(resendCodeEndpoint, { body: { challengeId } }));
     showToast({ message: authText.code.resent });
   });
+  if (remainingSeconds > 0) {
+    return (
+      <Typography color="textSecondary" isCentered style={styles.countdown}>
+        {authText.code.formatResendCountdown(remainingSeconds)}
+      </Typography>
+    );
+  }
   return (
     <SubmitButton
-      label={
-        remainingSeconds > 0
-          ? authText.code.formatResendCountdown(remainingSeconds)
-          : authText.code.resend
-      }
+      label={authText.code.resend}
       variant={variant}
-      isDisabled={remainingSeconds > 0}
       submission={submission}
       onPress={submission.submitRequest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

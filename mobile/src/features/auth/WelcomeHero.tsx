@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { CairnMark, createThemedStyles, spacing, Typography, useTheme } from '@/design';
 import { authText } from '@/i18n/auth';
@@ -7,8 +7,12 @@ import { authText } from '@/i18n/auth';
 const MARK_SIZE = 116;
 const HALO_SIZE = 232;
 const HILLS_HEIGHT = 130;
-/** Height of the nearest hill at its centre, where the mark stands. */
-const SUMMIT_HEIGHT = 68;
+/** Offset at which the mark stands on the nearest hill. */
+const MARK_BOTTOM_OFFSET = 60;
+const MARK_TOP_OFFSET = 44;
+/** Below this window height the illustration shrinks, to leave room for the text under it. */
+const COMPACT_WINDOW_HEIGHT = 760;
+const COMPACT_SCALE = 0.55;
 
 /** Farthest first, in a 400 by `HILLS_HEIGHT` view box. */
 const HILLS = [
@@ -21,6 +25,7 @@ const HILLS = [
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
   return (
     <View style={styles.hero}>
       <View style={styles.heading}>
@@ -40,7 +45,7 @@ export function WelcomeHero(): ReactElement {
       </View>
       <View aria-hidden style={styles.illustration}>
         <View style={styles.halo}>
-          <Svg width={HALO_SIZE} height={HALO_SIZE} viewBox="-1 -1 2 2">
+          <Svg width={HALO_SIZE * scale} height={HALO_SIZE * scale} viewBox="-1 -1 2 2">
             <Circle r={1} fill={colors.onHeader} opacity={0.05} />
             <Circle r={0.74} fill={colors.onHeader} opacity={0.06} />
           </Svg>
@@ -48,7 +53,7 @@ export function WelcomeHero(): ReactElement {
         <View style={styles.hills}>
           <Svg
             width="100%"
-            height={HILLS_HEIGHT}
+            height={HILLS_HEIGHT * scale}
             viewBox={`0 0 400 ${HILLS_HEIGHT}`}
             preserveAspectRatio="none"
           >
@@ -58,8 +63,10 @@ export function WelcomeHero(): ReactElement {
             ])}
           </Svg>
         </View>
-        <View>
-          <CairnMark size={MARK_SIZE} color="onHeader" />
+        <View
+          style={{ marginTop: MARK_TOP_OFFSET * scale, marginBottom: MARK_BOTTOM_OFFSET * scale }}
+        >
+          <CairnMark size={MARK_SIZE * scale} color="onHeader" />
         </View>
       </View>
     </View>
@@ -76,9 +83,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.header,
   },
-  heading: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xxl, padding: spacing.lg },
+  heading: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm, paddingTop: spacing.lg },
   name: { fontSize: 40, lineHeight: 52, letterSpacing: -0.8 },
-  illustration: { alignItems: 'center', paddingTop: 44, paddingBottom: SUMMIT_HEIGHT - spacing.sm },
+  illustration: { alignItems: 'center' },
   halo: { position: 'absolute', top: 0 },
   hills: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

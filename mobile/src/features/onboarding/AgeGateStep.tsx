@@ -23,7 +23,7 @@ async function confirmDateOfBirth(dob: LocalDate, today: LocalDate): Promise<boo
   const { formatConfirmationTitle, confirmation } = onboardingText.ageGate;
   return requestConfirmation({
     ...confirmation,
-    title: formatConfirmationTitle(dayjs(dob).format('D MMMM YYYY')),
+    title: formatConfirmationTitle(dayjs(dob).format('D\u00A0MMMM YYYY')),
   });
 }
 

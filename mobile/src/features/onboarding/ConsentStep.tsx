@@ -3,11 +3,18 @@ import Hand from 'lucide-react-native/icons/hand';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSessionManager, type ApiClient } from '@/data';
-import { MenuRow, requestConfirmation, RowGroup, Typography } from '@/design';
+import { CardHeader, requestConfirmation, spacing, SurfaceCard, Typography } from '@/design';
 import { SignOutButton, StepLayout } from '@/features/auth';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { onboardingText } from '@/i18n/onboarding';
+
+const POINTS = [
+  { icon: NotebookText, ...onboardingText.consent.points.content },
+  { icon: ShieldCheck, ...onboardingText.consent.points.purpose },
+  { icon: Hand, ...onboardingText.consent.points.control },
+];
 
 export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
   const text = onboardingText.consent;
@@ -48,12 +55,20 @@ export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
         </>
       }
     >
-      <RowGroup>
-        <MenuRow icon={NotebookText} {...text.points.content} />
-        <MenuRow icon={ShieldCheck} {...text.points.purpose} />
-        <MenuRow icon={Hand} {...text.points.control} />
-      </RowGroup>
+      <SurfaceCard style={styles.card}>
+        {POINTS.map(({ icon, title, body }) => (
+          <View key={title} style={styles.point}>
+            <CardHeader icon={icon} title={title} />
+            <Typography color="textSecondary">{body}</Typography>
+          </View>
+        ))}
+      </SurfaceCard>
       <Typography variant="label">{text.statement}</Typography>
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  point: { gap: spacing.sm },
+});
