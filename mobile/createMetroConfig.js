@@ -1,5 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Expo's dev server, which loads this file, calls this on every rebuild. Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return { promise, ...resolvers };
+};
+
 /**
  * Expo's configuration with inline requires: a module is evaluated on first use, not at launch.
  * @param {string} projectRoot
