@@ -1,6 +1,7 @@
 import type { AppServices, NetworkService } from '@/services';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { createFakeDatabases, type FakeDatabases } from './databases';
+import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
@@ -21,6 +22,7 @@ export interface FakeEnvironment
 export interface FakeServices extends AppServices {
   crashReporter: FakeCrashReporter;
   databases: FakeDatabases;
+  healthStore: FakeHealthStore;
   network: FakeNetwork;
   permissions: FakePermissions;
   system: FakeSystem;
@@ -30,14 +32,16 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const { storage } = environment;
   const databases = createFakeDatabases(environment.openDatabase);
   const permissions = createFakePermissions(storage);
+  const system = createFakeSystem(environment.onOpenUrl);
   return {
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,
     DateTimePicker: environment.DateTimePicker,
     network: createFakeNetwork(storage, environment),
+    healthStore: createFakeHealthStore(storage, permissions, system),
     openDatabase: databases.openDatabase,
     permissions,
     secureStorage: createFakeSecureStorage(storage),
-    system: createFakeSystem(environment.onOpenUrl),
+    system,
   };
 }

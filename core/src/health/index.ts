@@ -1,0 +1,2 @@
+export * from './activitySummary';
+export * from './samples';

@@ -1,0 +1,49 @@
+import type { MeasurementKind, RoutePoint, WorkoutType } from '../entities';
+import type { Timestamp } from '../time';
+
+/** The phone app's bundle id. The watch app's id extends it. */
+export const OWN_SOURCE_ID = 'uk.cairnwell.app';
+
+export interface SampleOrigin {
+  /** The sample's id in the health store. */
+  externalId: string;
+  /** Bundle id or package name of the app that wrote the sample. */
+  source: string;
+  sourceLabel: string;
+  /** Absent when the health store does not know where the sample was taken. */
+  utcOffsetMinutes?: number;
+}
+
+export interface MeasurementSample extends SampleOrigin {
+  kind: MeasurementKind;
+  /** In the storage unit of `kind`. */
+  value: number;
+  measuredAt: Timestamp;
+}
+
+export interface TimeInterval {
+  start: Timestamp;
+  end: Timestamp;
+}
+
+export interface WorkoutSample extends SampleOrigin, TimeInterval {
+  kind: 'workout';
+  type: WorkoutType;
+  pausedSec: number;
+  distanceM: number | null;
+}
+
+export type HealthSample = MeasurementSample | WorkoutSample;
+
+/** A workout that this app made. `pauses` are ascending and do not overlap. */
+export interface CompletedWorkout extends TimeInterval {
+  id: string;
+  type: WorkoutType;
+  pauses: readonly TimeInterval[];
+  distanceM: number | null;
+  route: readonly RoutePoint[];
+}
+
+export function isOwnSource(source: string): boolean {
+  return source === OWN_SOURCE_ID || source.startsWith(`${OWN_SOURCE_ID}.`);
+}

@@ -1,0 +1,86 @@
+import { sumBy } from '@cairnwell/core/collections';
+import type { RoutePoint } from '@cairnwell/core/entities';
+import { OWN_SOURCE_ID, type ActivityTotals, type HealthSample } from '@cairnwell/core/health';
+import { SECOND_MS } from '@cairnwell/core/time';
+import type { StoreApi } from 'zustand/vanilla';
+import type { HealthStore, SystemService } from '@/services';
+import type { FakePermissions } from './permissions';
+import { createPersistedStore, type StateStorage } from './stateStorage';
+
+const PAGE_SIZE = 200;
+
+interface HealthStoreState {
+  /** In insertion order. A saved workout's `externalId` is its id in the app. */
+  samples: HealthSample[];
+  /** By the workout's `externalId`. */
+  routes: Record<string, RoutePoint[]>;
+  activityTotals: ActivityTotals;
+  /** As in Health Connect, where each route of another app needs a prompt. */
+  isRouteConsentRequired: boolean;
+}
+
+export interface FakeHealthStore extends HealthStore {
+  state: StoreApi<HealthStoreState>;
+  addSamples(samples: readonly HealthSample[]): void;
+  setRoute(externalId: string, points: readonly RoutePoint[]): void;
+}
+
+export function createFakeHealthStore(
+  storage: StateStorage,
+  permissions: FakePermissions,
+  system: SystemService,
+): FakeHealthStore {
+  const state = createPersistedStore<HealthStoreState>(storage, 'healthStore', {
+    samples: [],
+    routes: {},
+    activityTotals: { steps: 4180, activeKcal: 212 },
+    isRouteConsentRequired: false,
+  });
+  const isGranted = (): boolean => permissions.getStatus('health') === 'granted';
+  const getRoute = (externalId: string): RoutePoint[] =>
+    isGranted() ? (state.getState().routes[externalId] ?? []) : [];
+
+  function addSamples(addedSamples: readonly HealthSample[]): void {
+    state.setState(({ samples }) => ({ samples: samples.concat(addedSamples) }));
+  }
+
+  function setRoute(externalId: string, points: readonly RoutePoint[]): void {
+    state.setState(({ routes }) => ({ routes: { ...routes, [externalId]: [...points] } }));
+  }
+
+  return {
+    state,
+    addSamples,
+    setRoute,
+    provider: 'appleHealth',
+    kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout'],
+    getAccess: async () => permissions.getStatus('health'),
+    requestAccess: async () => permissions.requestPermission('health'),
+    openSettings: () => system.openAppSettings(),
+    async readSamples(kind, cursor) {
+      const offset = Number(cursor ?? 0);
+      const samples = (isGranted() ? state.getState().samples : [])
+        .filter((sample) => sample.kind === kind)
+        .slice(offset, offset + PAGE_SIZE);
+      const hasMore = samples.length > 0;
+      return { samples, cursor: hasMore ? String(offset + samples.length) : cursor, hasMore };
+    },
+    readActivityTotals: async () =>
+      isGranted() ? state.getState().activityTotals : { steps: null, activeKcal: null },
+    async readRoute(externalId) {
+      const points = getRoute(externalId);
+      return points.length > 0 && state.getState().isRouteConsentRequired
+        ? 'consentRequired'
+        : points;
+    },
+    requestRoute: async (externalId) => getRoute(externalId),
+    async saveWorkout({ id, type, start, end, pauses, distanceM, route }) {
+      if (!isGranted()) return false;
+      const pausedSec = Math.floor(sumBy(pauses, (pause) => pause.end - pause.start) / SECOND_MS);
+      const origin = { externalId: id, source: OWN_SOURCE_ID, sourceLabel: 'Cairnwell' };
+      if (route.length > 0) setRoute(id, route);
+      addSamples([{ ...origin, kind: 'workout', type, start, end, pausedSec, distanceM }]);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { ImportKind, RoutePoint } from '@cairnwell/core/entities';
+import type {
+  ActivityTotals,
+  CompletedWorkout,
+  HealthSample,
+  TimeInterval,
+} from '@cairnwell/core/health';
+import type { PermissionStatus } from './system';
+
+export type HealthAccess = PermissionStatus | 'unavailable';
+
+export interface SamplePage {
+  samples: HealthSample[];
+  /** Opaque. Equal to the requested cursor when the store has not changed. */
+  cursor: string | undefined;
+  hasMore: boolean;
+}
+
+/** Apple Health or Health Connect. */
+export interface HealthStore {
+  provider: 'appleHealth' | 'healthConnect';
+  /** The kinds that this provider stores. */
+  kinds: readonly ImportKind[];
+  /** `granted` when at least one kind of data is readable. */
+  getAccess(): Promise<HealthAccess>;
+  /** Shows the system prompt if the system still allows it. */
+  requestAccess(): Promise<HealthAccess>;
+  /** Opens the system screen where the user changes this app's access. */
+  openSettings(): Promise<void>;
+  /** Reads the samples added after `cursor`. A kind without permission yields an empty page. */
+  readSamples(kind: ImportKind, cursor: string | undefined): Promise<SamplePage>;
+  readActivityTotals(interval: TimeInterval): Promise<ActivityTotals>;
+  /** Empty when the workout is unknown or has no route yet. */
+  readRoute(externalId: string): Promise<RoutePoint[] | 'consentRequired'>;
+  /** Prompts for one route, so call it from a tap. Empty when the user refuses. */
+  requestRoute(externalId: string): Promise<RoutePoint[]>;
+  /** Writes under this app's source id. Resolves with false when writing is not permitted. */
+  saveWorkout(workout: CompletedWorkout): Promise<boolean>;
+}
