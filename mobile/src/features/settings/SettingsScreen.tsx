@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowGroup, ScreenLayout } from '@/design';
+import { HelpRow } from '@/features/help';
 import { ProfileRow } from '@/features/profile';
 import { SyncStatusRow } from '@/features/sync';
 import { settingsText } from '@/i18n/settings';
@@ -19,6 +20,9 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <RowGroup title={settingsText.sections.data}>
         <SyncStatusRow />
+      </RowGroup>
+      <RowGroup>
+        <HelpRow />
       </RowGroup>
     </ScreenLayout>
   );
