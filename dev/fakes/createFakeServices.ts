@@ -1,7 +1,8 @@
-import type { AppServices, NetworkService } from '@/services';
+import type { AppServices, NetworkService, SharedFile } from '@/services';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
+import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
@@ -11,11 +12,12 @@ import { createFakeSystem, type FakeSystem } from './system';
 /** What differs between the browser preview and an in-memory test. */
 export interface FakeEnvironment
   extends
-    Pick<AppServices, 'openDatabase' | 'DateTimePicker'>,
+    Pick<AppServices, 'authBrowser' | 'openDatabase' | 'DateTimePicker'>,
     Pick<NetworkService, 'apiUrl' | 'fetch'> {
   storage: StateStorage;
   onError?: (error: unknown) => void;
   onOpenUrl?: (url: string) => void;
+  onShareFile?: (file: SharedFile) => void;
 }
 
 /** The app's services, with the controls that the preview panel and tests use. */
@@ -23,6 +25,7 @@ export interface FakeServices extends AppServices {
   crashReporter: FakeCrashReporter;
   databases: FakeDatabases;
   healthStore: FakeHealthStore;
+  fileSharing: FakeFileSharing;
   network: FakeNetwork;
   permissions: FakePermissions;
   system: FakeSystem;
@@ -34,9 +37,11 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const permissions = createFakePermissions(storage);
   const system = createFakeSystem(environment.onOpenUrl);
   return {
+    authBrowser: environment.authBrowser,
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,
     DateTimePicker: environment.DateTimePicker,
+    fileSharing: createFakeFileSharing(environment.onShareFile),
     network: createFakeNetwork(storage, environment),
     healthStore: createFakeHealthStore(storage, permissions, system),
     openDatabase: databases.openDatabase,

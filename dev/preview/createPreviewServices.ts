@@ -1,7 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { authBrowser } from '@/adapters/authBrowser';
 import { BrowserDateTimePicker } from '../fakes/BrowserDateTimePicker';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { API_URL } from './addresses';
+import { downloadFile } from './downloadFile';
 
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices({
@@ -10,6 +12,8 @@ export function createPreviewServices(): FakeServices {
     apiUrl: API_URL,
     fetch: (url, init) => window.fetch(url, init),
     DateTimePicker: BrowserDateTimePicker,
+    authBrowser,
+    onShareFile: downloadFile,
     onError: (error) => console.error(error),
     onOpenUrl: (url) => window.open(url, '_blank', 'noopener'),
   });

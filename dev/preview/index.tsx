@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
+import { AUTH_RETURN_PATH } from '@cairnwell/core/accounts';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createAppRoot } from '@/createAppRoot';
 import { createPreviewServices } from './createPreviewServices';
 import { FramedPreview } from './panel/FramedPreview';
@@ -7,9 +9,12 @@ import { PanelToggle } from './panel/PanelToggle';
 
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 
-// A wide window loads this same page in a phone-sized iframe, where the other branch runs.
+// A wide window loads this same page in a phone-sized iframe, where the last branch runs.
 const isTopWindow = window.self === window.top;
-if (isTopWindow && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
+if (window.location.pathname === AUTH_RETURN_PATH) {
+  // This window is the sign-in popup; its opener receives the address and closes it.
+  maybeCompleteAuthSession();
+} else if (isTopWindow && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
   registerRootComponent(FramedPreview);
 } else {
   const services = createPreviewServices();

@@ -99,13 +99,22 @@ export const ageGateEndpoint = {
   response: accountSchema,
 } satisfies Endpoint;
 
-/** Idempotent. To decline, delete the account. */
+/** Idempotent. */
 export const consentEndpoint = {
   method: 'POST',
   path: '/account/consent',
   summary: 'Consent to the processing of health data',
   access: 'pending',
   response: accountSchema,
+} satisfies Endpoint;
+
+/** `account` is null after the deletion. An account that is already active is kept and returned. */
+export const declineConsentEndpoint = {
+  method: 'POST',
+  path: '/account/decline-consent',
+  summary: 'Decline consent, which deletes a pending account',
+  access: 'pending',
+  response: z.object({ account: accountSchema.nullable() }),
 } satisfies Endpoint;
 
 export const deleteAccountEndpoint = {

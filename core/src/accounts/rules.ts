@@ -7,6 +7,24 @@ export const CODE_RESEND_GAP_SECONDS = 60;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
+export const PENDING_ACCOUNT_LIFETIME_DAYS = 7;
+export const SESSION_LIFETIME_DAYS = 180;
+export const DELETION_KEYWORD = 'DELETE';
+/** The path of the Universal Link and App Link that ends an Apple or Google sign-in. */
+export const AUTH_RETURN_PATH = '/auth/return';
+
+export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
+export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
+
+export const SIGN_IN_METHODS = ['email', ...IDENTITY_PROVIDERS] as const;
+export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
+
+/** Each completes the phrase "sign in with". */
+export const SIGN_IN_METHOD_NAMES: Record<SignInMethod, string> = {
+  email: 'your email and password',
+  apple: 'Apple',
+  google: 'Google',
+};
 
 /** Returns completed years on `today`. A 29 February birthday falls on 1 March in common years. */
 export function calculateAge(dateOfBirth: LocalDate, today: LocalDate): number {

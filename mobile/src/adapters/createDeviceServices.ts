@@ -1,20 +1,24 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '@/services';
+import { authBrowser } from './authBrowser';
 import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { fileSharing } from './fileSharing';
 import { createNetworkService } from './network';
-import { secureStorage } from './secureStorage';
+import { createSecureStorage } from './secureStorage';
 import { createSystemService } from './system';
 
 export function createDeviceServices(): AppServices {
   // First, so that a failure in any other adapter is reported.
   const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
   return {
+    authBrowser,
     crashReporter,
     DateTimePicker: DeviceDateTimePicker,
+    fileSharing,
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
     openDatabase: createAsyncStorage,
-    secureStorage,
+    secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
     system: createSystemService(crashReporter),
   };
 }

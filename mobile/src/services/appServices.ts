@@ -1,4 +1,6 @@
 import { createContext, useContext } from 'react';
+import type { AuthBrowserService } from './authBrowser';
+import type { FileSharingService } from './fileSharing';
 import type { KeyValueDatabase, SecureStorage } from './storage';
 import type { CrashReporter, DateTimePicker, NetworkService, SystemService } from './system';
 
@@ -9,6 +11,8 @@ export interface AppServices {
   network: NetworkService;
   system: SystemService;
   crashReporter: CrashReporter;
+  authBrowser: AuthBrowserService;
+  fileSharing: FileSharingService;
   DateTimePicker: DateTimePicker;
 }
 

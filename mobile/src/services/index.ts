@@ -1,4 +1,6 @@
 export * from './appServices';
+export type * from './authBrowser';
+export type * from './fileSharing';
 export type * from './storage';
 export type * from './system';
 export type * from './healthStore';
