@@ -6,6 +6,7 @@ export interface DevPorts {
   api: number;
   inbox: number;
   smtp: number;
+  coachModel: number;
 }
 
 /** Returns consecutive ports above `CAIRNWELL_PORT_BASE`, or above `defaultBase` if it is unset. */
@@ -15,7 +16,13 @@ export function getPorts(defaultBase = DEFAULT_PORT_BASE): DevPorts {
   if (!Number.isInteger(base) || base < 1024 || base > MAX_PORT_BASE) {
     throw new RangeError(`CAIRNWELL_PORT_BASE=${setting} must be from 1024 to ${MAX_PORT_BASE}`);
   }
-  return { preview: base + 1, api: base + 2, inbox: base + 3, smtp: base + 4 };
+  return {
+    preview: base + 1,
+    api: base + 2,
+    inbox: base + 3,
+    smtp: base + 4,
+    coachModel: base + 5,
+  };
 }
 
 export function getDatabaseName(defaultName = 'cairnwell_dev'): string {

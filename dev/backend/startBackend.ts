@@ -1,6 +1,7 @@
 import { parseConfig } from '@cairnwell/server/config';
 import { startServer } from '@cairnwell/server/server';
 import { DEMO_ACCOUNT } from '../demoAccount';
+import { startCannedModel } from './cannedModel';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
 import { getDatabaseName, getPorts, type DevPorts } from './environment';
 import { startMailServer } from './mailServer';
@@ -51,8 +52,11 @@ export async function startBackend({
   try {
     const mailServer = await startMailServer(ports);
     cleanupTasks.push(mailServer.stop);
+    const cannedModel = await startCannedModel(ports.coachModel);
+    cleanupTasks.push(cannedModel.stop);
     const config = parseConfig({
       ...DEV_SERVER_SETTINGS,
+      ...cannedModel.settings,
       DATABASE_URL: databaseUrl,
       SMTP_URL: mailServer.smtpUrl,
       HOST: apiHost,

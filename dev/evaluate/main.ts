@@ -8,6 +8,7 @@ interface Suite {
 
 const suiteLoaders = new Map<string, () => Promise<Suite>>([
   ['catalog', () => import('./catalog')],
+  ['coach', () => import('./coach')],
   ['food', () => import('./food')],
   ['meal', () => import('./meal')],
 ]);

@@ -11,6 +11,7 @@ import { compileValidator } from './http/validation';
 import { registerAccountRoutes } from './modules/accounts/accountRoutes';
 import { registerAuthRoutes } from './modules/accounts/authRoutes';
 import { createAuthenticator } from './modules/accounts/sessions';
+import { registerCoachRoutes } from './modules/coach/routes';
 import { registerHealthRoutes } from './modules/health/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
 
@@ -54,5 +55,6 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   registerAuthRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
+  registerCoachRoutes(app, dependencies);
   return app;
 }

@@ -6,6 +6,7 @@ import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { AppDependencies } from './dependencies';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel';
 import { deleteExpiredRows } from './modules/accounts/retention';
 
 /** Builds the real adapters, migrates and listens. Closing the returned app releases them all. */
@@ -18,6 +19,7 @@ export async function startServer(
     config,
     database,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    coachModel: createOpenAiCoachModel(config),
     getNow: Date.now,
     ...overrides,
   };

@@ -49,6 +49,7 @@ export async function createTestServer({
     config,
     database,
     mailer: { sendMail: async (recipient, mail) => void sentMails.push({ recipient, ...mail }) },
+    coachModel: null,
     getNow: () => clock.now,
     logStream: { write: (line) => logLines.push(line) },
     ...overrides,

@@ -1,5 +1,8 @@
 CREATE TYPE "public"."challenge_purpose" AS ENUM('registration', 'passwordReset', 'accountDeletion');--> statement-breakpoint
 CREATE TYPE "public"."identity_provider" AS ENUM('email', 'apple', 'google');--> statement-breakpoint
+CREATE TYPE "public"."chat_role" AS ENUM('user', 'assistant');--> statement-breakpoint
+CREATE TYPE "public"."reply_kind" AS ENUM('urgent', 'crisis', 'dosing', 'medical', 'records', 'replaced', 'model');--> statement-breakpoint
+CREATE TYPE "public"."reply_report_reason" AS ENUM('medicalAdvice', 'harmful', 'incorrect', 'other');--> statement-breakpoint
 CREATE TYPE "public"."meal" AS ENUM('breakfast', 'lunch', 'dinner', 'snack');--> statement-breakpoint
 CREATE TYPE "public"."entry_source" AS ENUM('app', 'watch', 'import');--> statement-breakpoint
 CREATE TYPE "public"."import_batch_status" AS ENUM('active', 'undone');--> statement-breakpoint
@@ -54,6 +57,30 @@ CREATE TABLE "users" (
 	"revision" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "consent_requires_dob" CHECK ("users"."consented_at" is null or "users"."dob" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chat_messages_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"role" "chat_role" NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"question_id" uuid,
+	"reply_kind" "reply_kind" NOT NULL,
+	CONSTRAINT "chat_messages_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "reply_has_question" CHECK (("chat_messages"."role" = 'assistant') = ("chat_messages"."question_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "coach_reports" (
+	"user_id" uuid NOT NULL,
+	"reply_id" uuid NOT NULL,
+	"reason" "reply_report_reason" NOT NULL,
+	"question_text" text NOT NULL,
+	"reply_text" text NOT NULL,
+	"reply_kind" "reply_kind" NOT NULL,
+	"reported_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "coach_reports_user_id_reply_id_pk" PRIMARY KEY("user_id","reply_id")
 );
 --> statement-breakpoint
 CREATE TABLE "custom_foods" (
@@ -347,6 +374,8 @@ CREATE TABLE "wellbeing_checkins" (
 --> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_reports" ADD CONSTRAINT "coach_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_entries" ADD CONSTRAINT "food_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_meals" ADD CONSTRAINT "saved_meals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -366,6 +395,8 @@ ALTER TABLE "wellbeing_checkins" ADD CONSTRAINT "wellbeing_checkins_user_id_user
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_user_id_question_id_index" ON "chat_messages" USING btree ("user_id","question_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_id_sequence_number_index" ON "chat_messages" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "custom_foods_user_id_revision_index" ON "custom_foods" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "food_entries_user_id_revision_index" ON "food_entries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "saved_meals_user_id_revision_index" ON "saved_meals" USING btree ("user_id","revision");--> statement-breakpoint

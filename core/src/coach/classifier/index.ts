@@ -1,0 +1,3 @@
+export { classifyMessage } from './classifyMessage';
+export { findRecordTopic, type RecordTopic } from './findRecordTopic';
+export { hasDosingInstruction } from './hasDosingInstruction';

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import type { CoachExchange, ReportReason } from '@cairnwell/core/coach';
+import type { Timestamp } from '@cairnwell/core/time';
+import { and, desc, eq, gte, isNotNull, lt } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../../db/database';
+import { chatMessages, coachReports } from '../../db/schema/coach';
+import { profiles } from '../../db/schema/settings';
+
+export type GeneratedReply = Pick<CoachExchange['reply'], 'kind' | 'text'>;
+
+interface ExchangeFilter {
+  limit: number;
+  questionId?: string;
+  replyId?: string;
+  replyKind?: GeneratedReply['kind'];
+  since?: Timestamp;
+  /** The cursor of an exchange; selects those before it. */
+  cursor?: string;
+}
+
+const questions = alias(chatMessages, 'questions');
+const replies = chatMessages;
+
+/** Newest first. */
+export async function listExchanges(
+  database: Database,
+  userId: string,
+  { limit, questionId, replyId, replyKind, since, cursor }: ExchangeFilter,
+): Promise<(CoachExchange & { cursor: string })[]> {
+  const rows = await database
+    .select({
+      question: { id: questions.id, text: questions.text, at: questions.at },
+      reply: { id: replies.id, text: replies.text, at: replies.at, kind: replies.replyKind },
+      sequenceNumber: replies.sequenceNumber,
+      reportReason: coachReports.reason,
+    })
+    .from(replies)
+    .innerJoin(questions, and(eq(questions.userId, userId), eq(questions.id, replies.questionId)))
+    .leftJoin(
+      coachReports,
+      and(eq(coachReports.userId, userId), eq(coachReports.replyId, replies.id)),
+    )
+    .where(
+      and(
+        eq(replies.userId, userId),
+        questionId ? eq(replies.questionId, questionId) : undefined,
+        replyId ? eq(replies.id, replyId) : undefined,
+        replyKind ? eq(replies.replyKind, replyKind) : undefined,
+        since ? gte(replies.at, since) : undefined,
+        cursor ? lt(replies.sequenceNumber, Number(cursor)) : undefined,
+      ),
+    )
+    .orderBy(desc(replies.sequenceNumber))
+    .limit(limit);
+  return rows.map(({ question, reply, sequenceNumber, reportReason }) => ({
+    question,
+    reply: { ...reply, isReported: reportReason !== null },
+    cursor: String(sequenceNumber),
+  }));
+}
+
+export function createExchange(
+  question: CoachExchange['question'],
+  reply: GeneratedReply,
+): CoachExchange {
+  return { question, reply: { ...reply, id: randomUUID(), at: question.at, isReported: false } };
+}
+
+/** Stores nothing and returns false when the user already has a message with `question.id`. */
+export function insertExchange(
+  database: Database,
+  userId: string,
+  { question, reply }: CoachExchange,
+): Promise<boolean> {
+  const { id, text, at, kind: replyKind } = reply;
+  return database.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .insert(chatMessages)
+      .values({ ...question, userId, role: 'user', replyKind })
+      .onConflictDoNothing();
+    if (rowCount === 0) return false;
+    await transaction
+      .insert(chatMessages)
+      .values({ id, text, at, userId, role: 'assistant', replyKind, questionId: question.id });
+    return true;
+  });
+}
+
+export async function deleteMessages(database: Database, userId: string): Promise<void> {
+  await database.delete(chatMessages).where(eq(chatMessages.userId, userId));
+}
+
+export async function upsertReport(
+  database: Database,
+  { question, reply }: CoachExchange,
+  report: { userId: string; reason: ReportReason; reportedAt: Timestamp },
+): Promise<void> {
+  await database
+    .insert(coachReports)
+    .values({
+      ...report,
+      replyId: reply.id,
+      questionText: question.text,
+      replyText: reply.text,
+      replyKind: reply.kind,
+    })
+    .onConflictDoUpdate({
+      target: [coachReports.userId, coachReports.replyId],
+      set: { reason: report.reason },
+    });
+}
+
+export async function hasCoachConsent(database: Database, userId: string): Promise<boolean> {
+  const filter = and(eq(profiles.userId, userId), isNotNull(profiles.coachConsentAt));
+  return (await database.$count(profiles, filter)) > 0;
+}
