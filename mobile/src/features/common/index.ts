@@ -13,3 +13,4 @@ export { runRefreshListeners, subscribeToRefresh } from './refreshListeners';
 export { SubmitButton } from './SubmitButton';
 export { useOnlineSubmit } from './useOnlineSubmit';
 export { QueryStatus } from './QueryStatus';
+export { useRecoveryAction } from './useRecoveryAction';

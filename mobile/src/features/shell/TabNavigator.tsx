@@ -9,6 +9,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="index" />
       <Tabs.Screen name="progress" />
       <Tabs.Screen name="log" />
+      <Tabs.Screen name="ask" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );

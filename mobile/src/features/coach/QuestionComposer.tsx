@@ -1,0 +1,68 @@
+import { coachMessageTextSchema } from '@cairnwell/core/coach';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  createThemedStyles,
+  getFontStyle,
+  PressTarget,
+  radii,
+  spacing,
+  TextField,
+  useTheme,
+} from '@/design';
+import { coachText } from '@/i18n/coach';
+import type { QuestionDraft } from './useQuestionDraft';
+
+const SEND_BUTTON_SIZE = 52;
+const MAX_INPUT_HEIGHT = 96;
+
+export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // A multiline input does not always shrink when its text is cleared.
+  const singleLineHeight = getFontStyle(theme, 'body').lineHeight * fontScale + 2 * spacing.md;
+  const isPending = draft.pendingText !== null;
+  const text = draft.text.trim() === draft.pendingText ? '' : draft.text;
+  const { data: validText, error } = coachMessageTextSchema.safeParse(text);
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          label={coachText.composer.label}
+          isLabelHidden
+          placeholder={coachText.composer.placeholder}
+          multiline
+          value={text}
+          onChangeText={draft.setText}
+          readOnly={isPending}
+          error={text.trim() ? error?.issues[0]?.message : undefined}
+          style={[styles.input, !text && { height: singleLineHeight }]}
+        />
+      </View>
+      <PressTarget
+        label={coachText.composer.send}
+        disabled={isPending || !validText}
+        onPress={() => validText && draft.sendQuestion(validText)}
+        style={styles.sendButton}
+      >
+        <ArrowUp size={24} color={theme.colors.onAccent} />
+      </PressTarget>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { minHeight: 0, maxHeight: MAX_INPUT_HEIGHT },
+  sendButton: {
+    width: SEND_BUTTON_SIZE,
+    height: SEND_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: theme.colors.accent,
+  },
+}));
