@@ -4,6 +4,7 @@ import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
 import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
 import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
 import type { StateStorage } from './stateStorage';
@@ -27,6 +28,7 @@ export interface FakeServices extends AppServices {
   healthStore: FakeHealthStore;
   fileSharing: FakeFileSharing;
   network: FakeNetwork;
+  notifications: FakeNotifications;
   permissions: FakePermissions;
   system: FakeSystem;
 }
@@ -44,6 +46,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     fileSharing: createFakeFileSharing(environment.onShareFile),
     network: createFakeNetwork(storage, environment),
     healthStore: createFakeHealthStore(storage, permissions, system),
+    notifications: createFakeNotifications(storage, permissions),
     openDatabase: databases.openDatabase,
     permissions,
     secureStorage: createFakeSecureStorage(storage),

@@ -1,1 +1,3 @@
 export * from './reminderId';
+export * from './schedule';
+export * from './settings';

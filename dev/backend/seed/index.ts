@@ -3,13 +3,17 @@ import type { Timestamp } from '@cairnwell/core/time';
 import { createSeedContext, type SeedGenerator } from './context';
 import { generateMedication } from './medication';
 import { generateProfile } from './profile';
+import { generateSupply } from './supply';
 import { generateWater } from './water';
 import { generateWeight } from './weight';
+import { generateWellbeing } from './wellbeing';
 
 const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
   medication: generateMedication,
+  supply: generateSupply,
   water: generateWater,
   weight: generateWeight,
+  wellbeing: generateWellbeing,
 };
 
 /** Deterministic for equal arguments. A `dayCount` of 0 yields only the profile. */

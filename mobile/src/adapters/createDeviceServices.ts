@@ -5,6 +5,7 @@ import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { fileSharing } from './fileSharing';
 import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
 import { createSystemService } from './system';
 
@@ -17,6 +18,7 @@ export function createDeviceServices(): AppServices {
     DateTimePicker: DeviceDateTimePicker,
     fileSharing,
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
+    notifications: createNotificationService(),
     openDatabase: createAsyncStorage,
     secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
     system: createSystemService(crashReporter),

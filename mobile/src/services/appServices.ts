@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
+import type { NotificationService } from './notifications';
 import type { KeyValueDatabase, SecureStorage } from './storage';
 import type { CrashReporter, DateTimePicker, NetworkService, SystemService } from './system';
 
@@ -9,6 +10,7 @@ export interface AppServices {
   openDatabase(name: string): KeyValueDatabase;
   secureStorage: SecureStorage;
   network: NetworkService;
+  notifications: NotificationService;
   system: SystemService;
   crashReporter: CrashReporter;
   authBrowser: AuthBrowserService;

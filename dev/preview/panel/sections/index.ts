@@ -2,10 +2,12 @@ import type { ComponentType } from 'react';
 import { AccountSection } from './AccountSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
+import { RemindersSection } from './RemindersSection';
 import type { SectionProps } from './sectionProps';
 
 export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<SectionProps> }[] = [
   { title: 'Account', Section: AccountSection },
   { title: 'Network', Section: NetworkSection },
   { title: 'Permissions', Section: PermissionsSection },
+  { title: 'Reminders', Section: RemindersSection },
 ];

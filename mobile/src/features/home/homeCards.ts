@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { NextDoseCard, SimpleNextDoseCard } from '@/features/medication';
 import { SimpleWaterCard, WaterCard } from '@/features/water';
 import { SimpleWeightCard, WeightCard } from '@/features/weight';
+import { WellbeingCard } from '@/features/wellbeing';
 
 export interface HomeCard {
   tracker: Tracker;
@@ -15,6 +16,7 @@ export const STANDARD_CARDS: readonly HomeCard[] = [
   { tracker: 'medication', width: 'full', Card: NextDoseCard },
   { tracker: 'water', width: 'half', Card: WaterCard },
   { tracker: 'weight', width: 'half', Card: WeightCard },
+  { tracker: 'wellbeing', width: 'half', Card: WellbeingCard },
 ];
 
 export const SIMPLE_CARDS: readonly HomeCard[] = [

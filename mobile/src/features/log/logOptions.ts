@@ -41,4 +41,10 @@ export const LOG_OPTIONS: readonly LogOption[] = [
     entity: 'weightReading',
     isCounted: (record) => 'kind' in record && record.kind === 'weight',
   },
+  {
+    tracker: 'wellbeing',
+    title: trackerNames.wellbeing,
+    href: '/wellbeing/check-in',
+    entity: 'wellbeingCheckin',
+  },
 ];

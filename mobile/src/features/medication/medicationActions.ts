@@ -6,6 +6,10 @@ export function openPlanEditor(): void {
   router.navigate('/medication/plan');
 }
 
+export function openPackEditor(): void {
+  router.navigate('/medication/supply');
+}
+
 export const setUpPlanAction: LabelledAction = {
   label: medicationText.setUpPlan,
   onPress: openPlanEditor,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { RowGroup, ScreenLayout } from '@/design';
 import { HelpRow } from '@/features/help';
 import { ProfileRow } from '@/features/profile';
+import { RemindersRow } from '@/features/reminders';
 import { SyncStatusRow } from '@/features/sync';
 import { settingsText } from '@/i18n/settings';
 import { AppearanceRow, SimpleHomeRow, TrackersRow, UnitsRow } from './PreferenceRows';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <RowGroup title={settingsText.sections.preferences}>
         <TrackersRow />
+        <RemindersRow />
         <AppearanceRow />
         <UnitsRow />
         <SimpleHomeRow />

@@ -1,7 +1,8 @@
 import type { BackgroundTask } from '@/features/common';
+import { reminderTask } from '@/features/reminders';
 import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
 export function listBackgroundTasks(): readonly BackgroundTask[] {
-  return [syncTask];
+  return [syncTask, reminderTask];
 }

@@ -25,10 +25,17 @@ interface DoseDetailsCardProps {
   drugName: string;
   /** The stored dose, when one is being edited. */
   dose: DoseEntry | undefined;
+  /** The dose's position in its pen or pack. */
+  positionText: string | undefined;
 }
 
 /** Summarises the strength and time, and expands into their fields. */
-export function DoseDetailsCard({ control, drugName, dose }: DoseDetailsCardProps): ReactElement {
+export function DoseDetailsCard({
+  control,
+  drugName,
+  dose,
+  positionText,
+}: DoseDetailsCardProps): ReactElement {
   const now = useNow();
   const today = toLocalDate(now);
   const isStacked = useIsStackedLayout();
@@ -49,7 +56,9 @@ export function DoseDetailsCard({ control, drugName, dose }: DoseDetailsCardProp
           <Typography variant="title">
             {doseMg ? formatMedicine({ drugName, doseMg }) : drugName}
           </Typography>
-          <Typography variant="caption">{timeText}</Typography>
+          <Typography variant="caption">
+            {[timeText, positionText].filter(Boolean).join(' · ')}
+          </Typography>
         </View>
         {!isExpanded && (
           <ActionButton

@@ -5,6 +5,7 @@ import {
 } from '@cairnwell/core/entities';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   ActionButton,
   IconButton,
@@ -15,6 +16,7 @@ import {
 } from '@/design';
 import { medicationText } from '@/i18n/medication';
 import { ShortcutTextField } from '../ShortcutTextField';
+import { useDoseSupply } from '../supply/useDoseSupply';
 import { DoseDetailsCard } from './DoseDetailsCard';
 import { InjectionSiteCard } from './InjectionSiteCard';
 import { useDoseForm, type DoseSubject } from './useDoseForm';
@@ -31,6 +33,8 @@ interface DoseFormProps {
 export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactElement {
   const { control, doseId, drugName, status, isLoading, changeStatus, submitForm, removeDose } =
     useDoseForm(subject, plan);
+  const entryTime = useWatch({ control, name: 'entryTime' });
+  const supply = useDoseSupply({ doseId, drugName, form: medicineForm, entryTime });
   // With large text, two pinned buttons and the keyboard would leave no room for the fields.
   const isStacked = useIsStackedLayout();
   const otherStatus = status === 'taken' ? 'skipped' : 'taken';
@@ -57,7 +61,13 @@ export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactE
       }
     >
       <NoticeBanner message={medicationText.clinicianBanner} />
-      <DoseDetailsCard control={control} drugName={drugName} dose={subject.dose} />
+      <DoseDetailsCard
+        control={control}
+        drugName={drugName}
+        dose={subject.dose}
+        positionText={status === 'taken' ? supply.positionText : undefined}
+      />
+      {status === 'taken' && !subject.dose && supply.notice && <NoticeBanner {...supply.notice} />}
       {status === 'taken' && medicineForm === 'injection' && (
         <InjectionSiteCard control={control} doseId={doseId} />
       )}

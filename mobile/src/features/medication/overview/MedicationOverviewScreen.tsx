@@ -17,6 +17,7 @@ import { medicationText } from '@/i18n/medication';
 import { logDoseAction, setUpPlanAction } from '../medicationActions';
 import { medicineFormIcons } from '../medicineFormIcons';
 import { NoPlanMessage } from '../NoPlanMessage';
+import { SupplySection } from '../supply/SupplySection';
 import { DoseRow } from './DoseRow';
 import { PlanCard } from './PlanCard';
 import { ScheduleCard } from './ScheduleCard';
@@ -38,6 +39,7 @@ export function MedicationOverviewScreen(): ReactElement {
       {lastTakenDose && doubleDoseIds.has(lastTakenDose.id) && (
         <NoticeBanner message={text.doubleNotice} />
       )}
+      {plan && <SupplySection plan={plan} />}
       {plan && <PlanCard plan={plan} today={today} />}
       {hasDoses && <WeightTimelineCard />}
       {(hasDoses || plan) && <SectionTitle>{text.title}</SectionTitle>}

@@ -13,6 +13,7 @@ import {
   Typography,
 } from '@/design';
 import { useSaveChanges } from '@/features/common';
+import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText, medicineFormNames } from '@/i18n/medication';
 import { openPlanEditor } from '../medicationActions';
 
@@ -59,6 +60,7 @@ export function PlanCard({
           )}
         </Typography>
       </View>
+      {plan.remindersOn && <NotificationAccessNotice />}
       <AdaptiveRow>
         <ActionButton label={text.edit} variant="tonal" size="compact" onPress={openPlanEditor} />
         <ActionButton label={text.stop} variant="outlined" size="compact" onPress={stopPlan} />

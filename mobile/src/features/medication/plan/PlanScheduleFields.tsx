@@ -2,6 +2,7 @@ import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DatePickerField, SurfaceCard, SwitchRow, TimePickerField } from '@/design';
+import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText } from '@/i18n/medication';
 import { ShortcutTextField } from '../ShortcutTextField';
 import type { PlanFormControl } from './usePlanForm';
@@ -56,6 +57,7 @@ export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps):
         value={remindersOn.field.value}
         onChange={remindersOn.field.onChange}
       />
+      {remindersOn.field.value && <NotificationAccessNotice isUnsaved />}
     </SurfaceCard>
   );
 }

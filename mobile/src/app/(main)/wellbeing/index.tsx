@@ -1,0 +1,1 @@
+export { WellbeingScreen as default } from '@/features/wellbeing';

@@ -1,0 +1,68 @@
+import type { MedicationPlan, SupplyPack } from '@cairnwell/core/entities';
+import {
+  createPackFormSchema,
+  listMedicinePacks,
+  type PackFormValues,
+  type PackSettings,
+} from '@cairnwell/core/supply';
+import type { LocalDate, Timestamp } from '@cairnwell/core/time';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { createRecord, deleteRecord, patchRecord, useRecords } from '@/data';
+import { useSaveAndClose } from '@/features/common';
+import { supplyText } from '@/i18n/supply';
+
+/** Weekly injections are usually dispensed four doses at a time. Other pack sizes vary. */
+const WEEKLY_PACK_DOSE_COUNT = 4;
+const DEFAULT_REORDER_LEAD_DAYS = 7;
+
+interface PackFormState {
+  control: Control<PackFormValues, unknown, PackSettings>;
+  isEditing: boolean;
+  submitForm: () => Promise<unknown>;
+  /** Removes every pack of the medicine, so that a finished one does not become current again. */
+  stopTracking: () => Promise<boolean>;
+}
+
+function buildDefaultValues(
+  plan: MedicationPlan,
+  pack: SupplyPack | undefined,
+  today: LocalDate,
+): PackFormValues {
+  return {
+    doseCount: String(pack?.doseCount ?? (plan.intervalDays === 7 ? WEEKLY_PACK_DOSE_COUNT : '')),
+    openedDate: pack?.openedDate ?? today,
+    useByDate: pack?.useByDate ?? null,
+    reorderLeadDays: pack ? pack.reorderLeadDays : DEFAULT_REORDER_LEAD_DAYS,
+  };
+}
+
+export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormState {
+  const packs = listMedicinePacks(useRecords('supplyPack').records, plan.drugName);
+  // Fixed at opening, so that the values are not saved to a newer pack that arrives by sync.
+  const [pack] = useState(packs.at(-1));
+  const { control, formState, handleSubmit } = useForm<PackFormValues, unknown, PackSettings>({
+    resolver: zodResolver(createPackFormSchema()),
+    defaultValues: buildDefaultValues(plan, pack, today),
+  });
+  const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  function savePack(settings: PackSettings, now: Timestamp): Promise<boolean> {
+    const change = pack
+      ? patchRecord('supplyPack', pack.id, settings)
+      : createRecord('supplyPack', { ...settings, drugName: plan.drugName, createdAt: now });
+    return saveAndClose([change], { message: supplyText.saved });
+  }
+
+  return {
+    control,
+    isEditing: pack !== undefined,
+    submitForm: () => handleSubmit((settings) => savePack(settings, Date.now()))(),
+    stopTracking: () =>
+      saveAndClose(
+        packs.map(({ id }) => deleteRecord('supplyPack', id)),
+        { message: supplyText.stopped },
+      ),
+  };
+}

@@ -1,0 +1,80 @@
+import type { MedicationPlan } from '@cairnwell/core/entities';
+import { formatMedicine } from '@cairnwell/core/medication';
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { patchRecord, useProfile } from '@/data';
+import { MenuRow, RowGroup, SwitchRow, trackerIcons, useIsStackedLayout } from '@/design';
+import { useSaveChanges, useUpdateProfile } from '@/features/common';
+import { formatInterval } from '@/i18n/medication';
+import { remindersText as text } from '@/i18n/reminders';
+import { supplyText } from '@/i18n/supply';
+import { describeReminder } from './describeReminder';
+import { NotificationPreview } from './NotificationPreview';
+
+interface MedicationReminderCardProps {
+  plan: MedicationPlan | undefined;
+  reorderLeadDays: number | null;
+}
+
+export function MedicationReminderCard({
+  plan,
+  reorderLeadDays,
+}: MedicationReminderCardProps): ReactElement {
+  const { showMedicineInReminders } = useProfile();
+  const saveChanges = useSaveChanges();
+  const updateProfile = useUpdateProfile();
+  const isStacked = useIsStackedLayout();
+  if (!plan) {
+    return (
+      <RowGroup>
+        <MenuRow
+          icon={trackerIcons.medication}
+          title={text.dose}
+          subtitle={text.noPlan}
+          onPress={() => router.navigate('/medication/plan')}
+        />
+      </RowGroup>
+    );
+  }
+  const medicine = showMedicineInReminders ? formatMedicine(plan) : undefined;
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={isStacked ? undefined : trackerIcons.medication}
+        title={text.dose}
+        subtitle={
+          plan.remindersOn
+            ? text.formatDoseRoutine(formatInterval(plan.intervalDays), plan.doseTime)
+            : text.off
+        }
+        value={plan.remindersOn}
+        onChange={(remindersOn) =>
+          saveChanges([patchRecord('medicationPlan', plan.id, { remindersOn })])
+        }
+      />
+      <MenuRow
+        icon={isStacked ? undefined : Package}
+        title={text.reorder}
+        subtitle={
+          reorderLeadDays === null
+            ? text.off
+            : text.formatReorderRoutine(supplyText.formatLeadTime(reorderLeadDays))
+        }
+        onPress={() => router.navigate('/medication/supply')}
+      />
+      <View>
+        <SwitchRow
+          icon={isStacked ? undefined : Eye}
+          title={text.showMedicine}
+          subtitle={text.showMedicineHint}
+          value={showMedicineInReminders}
+          onChange={(isShown) => updateProfile({ showMedicineInReminders: isShown })}
+        />
+        <NotificationPreview {...describeReminder({ topic: 'dose', medicine })} />
+      </View>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,56 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { NoticeBanner, showToast } from '@/design';
+import { commonText } from '@/i18n/common';
+import { remindersText } from '@/i18n/reminders';
+import { useServices } from '@/services';
+import { useNotificationAccess } from './useNotificationAccess';
+
+const text = remindersText.access;
+
+interface NotificationAccessNoticeProps {
+  /** In a form, shows only a denial: the system prompt follows the save. */
+  isUnsaved?: boolean;
+}
+
+/** Says why reminders would not arrive on time, with the remedy. Render it where one is on. */
+export function NotificationAccessNotice({
+  isUnsaved = false,
+}: NotificationAccessNoticeProps): ReactElement | null {
+  const { notifications, system, crashReporter } = useServices();
+  const access = useNotificationAccess();
+  if (!access || (access.status === 'granted' && access.hasExactTiming)) return null;
+  if (isUnsaved && access.status !== 'denied') return null;
+
+  const { message, label, requestAccess } = {
+    denied: {
+      message: text.denied,
+      label: commonText.openSettings,
+      requestAccess: () => system.openAppSettings(),
+    },
+    undetermined: {
+      message: text.undetermined,
+      label: text.allow,
+      requestAccess: () => notifications.requestPermission(),
+    },
+    granted: {
+      message: text.inexact,
+      label: text.allowExact,
+      requestAccess: () => notifications.requestExactTiming(),
+    },
+  }[access.status];
+
+  function reportFailure(error: unknown): void {
+    crashReporter.reportError(error);
+    showToast({ message: commonText.errors.unexpected });
+  }
+
+  return (
+    <NoticeBanner
+      icon={access.status === 'granted' ? AlarmClock : BellOff}
+      message={message}
+      action={{ label, onPress: () => requestAccess().catch(reportFailure) }}
+    />
+  );
+}

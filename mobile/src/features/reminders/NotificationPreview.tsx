@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  CairnMark,
+  createThemedStyles,
+  radii,
+  spacing,
+  Typography,
+  useIsStackedLayout,
+} from '@/design';
+import { remindersText } from '@/i18n/reminders';
+import type { NotificationText } from '@/services';
+
+export function NotificationPreview({ title, body }: NotificationText): ReactElement {
+  const styles = useStyles();
+  const isStacked = useIsStackedLayout();
+  return (
+    <View role="group" aria-label={remindersText.preview} style={styles.notification}>
+      {!isStacked && <CairnMark size={28} />}
+      <View style={styles.text}>
+        <Typography variant="captionStrong">{title}</Typography>
+        <Typography variant="caption">{body}</Typography>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
+  notification: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+    ...containerBorder,
+  },
+  text: { flex: 1 },
+}));

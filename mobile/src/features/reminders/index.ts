@@ -1,0 +1,4 @@
+export { NotificationAccessNotice } from './NotificationAccessNotice';
+export { RemindersRow } from './RemindersRow';
+export { RemindersScreen } from './RemindersScreen';
+export { reminderTask } from './reminderTask';

@@ -1,0 +1,32 @@
+import type { MedicationPlan } from '@cairnwell/core/entities';
+import { findCurrentPlan } from '@cairnwell/core/medication';
+import { listHabitSettings, type HabitSetting } from '@cairnwell/core/reminders';
+import { findPack } from '@cairnwell/core/supply';
+import { useProfile, useRecords } from '@/data';
+import { habitNames, remindersText } from '@/i18n/reminders';
+
+interface ReminderSettings {
+  isMedicationEnabled: boolean;
+  plan: MedicationPlan | undefined;
+  reorderLeadDays: number | null;
+  habitSettings: HabitSetting[];
+  /** Names of the reminders that are on. */
+  enabledNames: string[];
+}
+
+/** Omits the reminders of trackers that are switched off. */
+export function useReminderSettings(): ReminderSettings {
+  const { enabledFeatures } = useProfile();
+  const plans = useRecords('medicationPlan').records;
+  const packs = useRecords('supplyPack').records;
+  const habitSettings = listHabitSettings(useRecords('reminderSetting').records, enabledFeatures);
+  const isMedicationEnabled = enabledFeatures.includes('medication');
+  const plan = isMedicationEnabled ? findCurrentPlan(plans) : undefined;
+  const reorderLeadDays = (plan && findPack(packs, plan.drugName))?.reorderLeadDays ?? null;
+  const enabledNames = [
+    ...(plan?.remindersOn ? [remindersText.dose] : []),
+    ...(reorderLeadDays === null ? [] : [remindersText.reorder]),
+    ...habitSettings.filter(({ enabled }) => enabled).map(({ kind }) => habitNames[kind]),
+  ];
+  return { isMedicationEnabled, plan, reorderLeadDays, habitSettings, enabledNames };
+}

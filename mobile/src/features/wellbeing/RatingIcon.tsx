@@ -1,0 +1,66 @@
+import type { CheckinScale } from '@cairnwell/core/wellbeing';
+import type { ReactElement } from 'react';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { useTheme, type ColorName } from '@/design';
+
+/** One per rating, on the 24-unit grid of the app's other icons. */
+const MOUTH_PATHS = [
+  'M8 17Q12 11.5 16 17',
+  'M8.5 16Q12 13.5 15.5 16',
+  'M8.5 15H15.5',
+  'M8 14.2Q12 18 16 14.2',
+  'M7.5 13.5H16.5A4.5 4.5 0 0 1 7.5 13.5Z',
+];
+const CHARGE_WIDTH_PER_RATING = 2.8;
+
+interface RatingIconProps {
+  scale: CheckinScale;
+  rating: number;
+  size: number;
+  color?: ColorName;
+}
+
+/** A face for mood and a battery for energy. The shape, not the colour, shows the rating. */
+export function RatingIcon({
+  scale,
+  rating,
+  size,
+  color = 'wellbeing',
+}: RatingIconProps): ReactElement {
+  const tint = useTheme().colors[color];
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke={tint}
+      strokeWidth={1.6}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      aria-hidden
+    >
+      {scale === 'mood' ? (
+        <>
+          <Circle cx={12} cy={12} r={10} />
+          <Path d="M9 8.8V10M15 8.8V10" />
+          <Path d={MOUTH_PATHS[rating - 1]} />
+        </>
+      ) : (
+        <>
+          <Rect x={1.5} y={6} width={19} height={12} rx={3} />
+          <Path d="M23 10.5V13.5" />
+          <Rect
+            x={4}
+            y={8.5}
+            width={rating * CHARGE_WIDTH_PER_RATING}
+            height={7}
+            rx={1}
+            fill={tint}
+            stroke="none"
+          />
+        </>
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,45 @@
+import type { CheckinScale } from '@cairnwell/core/wellbeing';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDayRecords, useToday } from '@/data';
+import { ActionButton, spacing, Typography } from '@/design';
+import { TrackerCard } from '@/features/common';
+import { formatRatingPhrase, wellbeingText } from '@/i18n/wellbeing';
+import { openCheckin } from './openCheckin';
+import { RatingIcon } from './RatingIcon';
+
+function RatingLine({ scale, rating }: { scale: CheckinScale; rating: number }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <RatingIcon scale={scale} rating={rating} size={20} />
+      <Typography variant="captionStrong">{formatRatingPhrase(scale, rating)}</Typography>
+    </View>
+  );
+}
+
+export function WellbeingCard(): ReactElement {
+  const [checkin] = useDayRecords('wellbeingCheckin', useToday()).records;
+  return (
+    // At half width the title leaves no room for the chevron.
+    <TrackerCard tracker="wellbeing" href="/wellbeing" trailing={false}>
+      {checkin ? (
+        <View style={styles.lines}>
+          <RatingLine scale="mood" rating={checkin.mood} />
+          <RatingLine scale="energy" rating={checkin.energy} />
+        </View>
+      ) : (
+        <ActionButton
+          label={wellbeingText.checkIn}
+          variant="tonal"
+          size="compact"
+          onPress={() => openCheckin()}
+        />
+      )}
+    </TrackerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import type { WellbeingCheckin } from '@cairnwell/core/entities';
+import { formatRelativeDate, type LocalDate } from '@cairnwell/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { formatRatings, symptomNames } from '@/i18n/wellbeing';
+import { openCheckin } from '../openCheckin';
+
+interface CheckinRowProps {
+  checkin: WellbeingCheckin;
+  today: LocalDate;
+}
+
+export function CheckinRow({ checkin, today }: CheckinRowProps): ReactElement {
+  const title = formatRelativeDate(checkin.date, today);
+  const ratings = formatRatings(checkin);
+  const symptoms = checkin.symptoms.map((symptom) => symptomNames[symptom]);
+  return (
+    <MenuRow
+      title={title}
+      subtitle={ratings}
+      accessibilityLabel={[title, ratings, ...symptoms, checkin.note].filter(Boolean).join(', ')}
+      onPress={() => openCheckin(checkin.date)}
+    >
+      {symptoms.length > 0 && (
+        <WrapRow style={styles.detail}>
+          {symptoms.map((symptom) => (
+            <Tag key={symptom} label={symptom} />
+          ))}
+        </WrapRow>
+      )}
+      {checkin.note ? (
+        <Typography variant="caption" color="text" numberOfLines={2} style={styles.detail}>
+          {checkin.note}
+        </Typography>
+      ) : null}
+    </MenuRow>
+  );
+}
+
+const styles = StyleSheet.create({ detail: { gap: spacing.xs, marginTop: spacing.xs } });

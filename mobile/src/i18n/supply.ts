@@ -1,0 +1,53 @@
+import type { MedicineForm } from '@cairnwell/core/entities';
+import { formatCount } from './common';
+
+const PACK_NAMES: Record<MedicineForm, string> = { injection: 'pen', tablet: 'pack' };
+
+export const supplyText = {
+  formatTitle: (form: MedicineForm): string => `Your ${PACK_NAMES[form]}`,
+  formatTrack: (form: MedicineForm): string => `Track your ${PACK_NAMES[form]}`,
+  trackHint: 'See doses left and get a reminder to reorder',
+  formatRemaining: (count: number): string =>
+    count === 0 ? 'No doses left' : `${formatCount(count, 'dose')} left`,
+  formatUsed: (usedCount: number, doseCount: number): string => `${usedCount} of ${doseCount} used`,
+  formatOpened: (date: string, isOpen: boolean): string =>
+    `${isOpen ? 'Opened' : 'Counting from'} ${date}`,
+  formatUseBy: (date: string): string => `Use by ${date}`,
+  formatRunOut: (form: MedicineForm, date: string): string =>
+    `Next ${PACK_NAMES[form]} needed for ${date}`,
+  formatReorderReminder: (date: string): string => `Reorder reminder on ${date}`,
+  reorderDue: 'Time to reorder, if you haven’t already.',
+  formatUseByNotice: (form: MedicineForm, date: string, dose: 'next' | 'current'): string =>
+    `This ${PACK_NAMES[form]}’s use-by date, ${date}, is before ${dose === 'next' ? 'your next' : 'this'} dose. Check the leaflet or ask your pharmacist.`,
+  formatDoseNumber: (form: MedicineForm, doseNumber: number, doseCount: number): string =>
+    `dose ${doseNumber} of ${doseCount} in this ${PACK_NAMES[form]}`,
+  formatFinished: (form: MedicineForm): string =>
+    `Every dose in your last ${PACK_NAMES[form]} is logged.`,
+  formatStartNext: (form: MedicineForm): string => `Start next ${PACK_NAMES[form]}`,
+  formatStarted: (form: MedicineForm): string => `New ${PACK_NAMES[form]} started`,
+  formatUnfinished: (form: MedicineForm, count: number): string =>
+    `This ${PACK_NAMES[form]} has ${formatCount(count, 'dose')} left`,
+  unfinishedMessage: 'Cairnwell will count your next doses from the new one instead.',
+  formatEdit: (form: MedicineForm): string => `Edit ${PACK_NAMES[form]}`,
+  formatSave: (form: MedicineForm): string => `Save ${PACK_NAMES[form]}`,
+  saved: 'Supply saved',
+  stop: 'Stop tracking supply',
+  stopped: 'Supply is no longer tracked',
+  title: 'Supply',
+  doseCount: 'Doses when new',
+  doseCountHints: {
+    injection: 'As on the label. For single-use pens, count the pens in the box.',
+    tablet: 'As on the label.',
+  } satisfies Record<MedicineForm, string>,
+  openedDate: 'Opened',
+  openedDateHint: 'Doses logged on or after this date are counted.',
+  useByDate: 'Use by',
+  useByDateHint: 'Optional. The leaflet says how long it keeps once opened.',
+  clearUseByDate: 'Clear use-by date',
+  reorder: 'Remind me to reorder',
+  reorderHint: 'How long before you need the next one.',
+  formatLeadTime(dayCount: number | null): string {
+    if (dayCount === null) return 'Off';
+    return dayCount % 7 === 0 ? formatCount(dayCount / 7, 'week') : formatCount(dayCount, 'day');
+  },
+};
