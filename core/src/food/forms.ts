@@ -1,0 +1,128 @@
+import * as z from 'zod';
+import { isSelectionInRange, type Portion, type PortionSelection } from '../catalogue';
+import {
+  createTextSchema,
+  customFoodSchema,
+  foodItemSchema,
+  MAX_NAME_LENGTH,
+  MAX_SAVED_MEAL_ITEM_COUNT,
+  MEALS,
+  PORTION_GRAMS_RANGE,
+  profileSchema,
+  type EntityFields,
+  type FoodItem,
+  type Meal,
+  type Profile,
+} from '../entities';
+import {
+  allowBlank,
+  createEntryTimeSchema,
+  createOptionalTextSchema,
+  createTypedNumberSchema,
+} from '../forms';
+import { formatNumber } from '../numbers';
+import type { EntryTime, Timestamp } from '../time';
+
+const MAX_QUICK_ADD_KCAL = 10_000;
+const MAX_QUICK_ADD_NUTRIENT_GRAMS = 500;
+
+/** A schema whose every input is typed text. */
+type TextFormSchema<Output> = z.ZodType<Output, Record<keyof Output, string>>;
+
+/** Parses typed text with `valueSchema`, whose bounds the error message states. */
+function createAmountSchema(valueSchema: z.ZodNumber, unit: string): z.ZodType<number, string> {
+  const [min, max] = [valueSchema.minValue, valueSchema.maxValue].map((bound) =>
+    formatNumber(bound ?? 0),
+  );
+  const noun = valueSchema.format === 'safeint' ? 'a whole number' : 'an amount';
+  return createTypedNumberSchema(valueSchema, `Enter ${noun} from ${min} to ${max} ${unit}.`);
+}
+
+export function formatPortionRangeMessage(): string {
+  const { min, max } = PORTION_GRAMS_RANGE;
+  return `Choose a portion from ${min} to ${formatNumber(max)} g or ml.`;
+}
+
+export function isPortionInRange(item: FoodItem): boolean {
+  return foodItemSchema.shape.grams.safeParse(item.grams).success;
+}
+
+export interface PortionFormValues {
+  count: string;
+  portionLabel: string;
+}
+
+export function createPortionFormSchema(
+  portions: readonly Portion[],
+): z.ZodType<PortionSelection, PortionFormValues> {
+  return z
+    .object({
+      count: createTypedNumberSchema(z.number(), 'Enter an amount, such as 2 or 0.5.'),
+      portionLabel: z.string(),
+    })
+    .transform(({ count, portionLabel }, context) => {
+      const portion = portions.find(({ label }) => label === portionLabel);
+      if (portion && isSelectionInRange({ portion, count })) return { portion, count };
+      context.addIssue({ code: 'custom', path: ['count'], message: formatPortionRangeMessage() });
+      return z.NEVER;
+    });
+}
+
+export function createQuickAddFormSchema(): TextFormSchema<
+  Pick<FoodItem, 'kcal' | 'proteinG' | 'fibreG'> & { name: string | null }
+> {
+  const gramsSchema = allowBlank(
+    createAmountSchema(z.number().min(0).max(MAX_QUICK_ADD_NUTRIENT_GRAMS), 'g'),
+  );
+  return z.object({
+    name: createOptionalTextSchema(MAX_NAME_LENGTH),
+    kcal: createAmountSchema(z.number().min(0).max(MAX_QUICK_ADD_KCAL), 'kcal'),
+    proteinG: gramsSchema,
+    fibreG: gramsSchema,
+  });
+}
+
+export function createCustomFoodFormSchema(): TextFormSchema<EntityFields<'customFood'>> {
+  const { servingGrams, kcalPer100g, proteinPer100g } = customFoodSchema.shape;
+  const nutrientSchema = allowBlank(createAmountSchema(proteinPer100g.unwrap(), 'g'));
+  return z.object({
+    name: createTextSchema(MAX_NAME_LENGTH, 'Enter a name.'),
+    servingGrams: createAmountSchema(servingGrams, 'g'),
+    kcalPer100g: createAmountSchema(kcalPer100g, 'kcal'),
+    proteinPer100g: nutrientSchema,
+    fibrePer100g: nutrientSchema,
+    carbohydratePer100g: nutrientSchema,
+    fatPer100g: nutrientSchema,
+  });
+}
+
+export function createSavedMealFormSchema(): z.ZodType<
+  EntityFields<'savedMeal'>,
+  EntityFields<'savedMeal'>
+> {
+  const itemCountMessage = `A saved meal holds from 1 to ${MAX_SAVED_MEAL_ITEM_COUNT} foods.`;
+  return z.object({
+    name: createTextSchema(MAX_NAME_LENGTH, 'Enter a name.'),
+    items: z
+      .array(foodItemSchema)
+      .min(1, itemCountMessage)
+      .max(MAX_SAVED_MEAL_ITEM_COUNT, itemCountMessage),
+  });
+}
+
+export function createFoodGoalsFormSchema(): TextFormSchema<
+  Pick<Profile, 'kcalGoal' | 'proteinGoalG' | 'fibreGoalG'>
+> {
+  const { kcalGoal, proteinGoalG, fibreGoalG } = profileSchema.shape;
+  return z.object({
+    kcalGoal: allowBlank(createAmountSchema(kcalGoal.unwrap(), 'kcal')),
+    proteinGoalG: allowBlank(createAmountSchema(proteinGoalG.unwrap(), 'g')),
+    fibreGoalG: allowBlank(createAmountSchema(fibreGoalG.unwrap(), 'g')),
+  });
+}
+
+export function createMealTimeFormSchema(
+  getNow: () => Timestamp,
+): z.ZodType<{ meal: Meal; entryTime: EntryTime }, { meal: Meal; entryTime: EntryTime | null }> {
+  return z.object({ meal: z.enum(MEALS), entryTime: createEntryTimeSchema(getNow) });
+}

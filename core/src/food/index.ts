@@ -1,0 +1,5 @@
+export * from './forms';
+export * from './history';
+export * from './meals';
+export * from './portionEditing';
+export * from './totals';

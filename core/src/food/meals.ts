@@ -1,0 +1,71 @@
+import type { EntityFields, FoodEntry, FoodItem, Meal } from '../entities';
+import {
+  getUtcOffsetMinutes,
+  SECOND_MS,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+  type LocalDate,
+  type LocalTime,
+  type Timestamp,
+} from '../time';
+
+/** The time given to entries that are added to an earlier day. */
+const BACKDATED_MEAL_TIMES: Record<Meal, LocalTime> = {
+  breakfast: '08:00',
+  lunch: '12:30',
+  snack: '15:30',
+  dinner: '18:30',
+};
+
+/** The meal that new entries join. */
+export interface MealTarget {
+  meal: Meal;
+  /** Defaults to the day on which the entries are saved. */
+  date?: LocalDate;
+}
+
+export function getMealAt(timestamp: Timestamp): Meal {
+  const time = toLocalTime(timestamp);
+  if (time >= '04:00' && time < '11:00') return 'breakfast';
+  if (time >= '11:00' && time < '15:00') return 'lunch';
+  return time >= '17:00' && time < '22:00' ? 'dinner' : 'snack';
+}
+
+export function toFoodItem(entry: FoodEntry): FoodItem {
+  const { id, updatedAt, meal, at, utcOffsetMinutes, viaVoice, ...item } = entry;
+  return item;
+}
+
+/** Entries are 1 ms apart, within one second, so that they keep their order and share a date. */
+export function createMealEntries(
+  items: readonly FoodItem[],
+  { meal, date }: MealTarget,
+  now: Timestamp,
+  viaVoice = false,
+): EntityFields<'foodEntry'>[] {
+  const firstTimestamp =
+    date && date < toLocalDate(now)
+      ? toTimestamp(date, BACKDATED_MEAL_TIMES[meal])
+      : now - (now % SECOND_MS);
+  return items.map((item, index) => ({
+    ...item,
+    meal,
+    at: firstTimestamp + index,
+    utcOffsetMinutes: getUtcOffsetMinutes(firstTimestamp),
+    viaVoice,
+  }));
+}
+
+/** Returns `items` without the last item of the same food for each of `removedItems`. */
+export function subtractItems(
+  items: readonly FoodItem[],
+  removedItems: readonly FoodItem[],
+): FoodItem[] {
+  const reversedItems = [...items].reverse();
+  for (const { foodRef, name } of removedItems) {
+    const index = reversedItems.findIndex((item) => item.foodRef === foodRef && item.name === name);
+    if (index >= 0) reversedItems.splice(index, 1);
+  }
+  return reversedItems.reverse();
+}

@@ -1,0 +1,97 @@
+import {
+  buildFoodItem,
+  createMetricSelection,
+  findFoodById,
+  formatSelection,
+  getSelectionGrams,
+  isSelectionInRange,
+  toFood,
+  type Food,
+  type Portion,
+  type PortionSelection,
+} from '../catalogue';
+import type { CustomFood, FoodItem } from '../entities';
+import { roundTo } from '../numbers';
+
+const METRIC_STEP = 10;
+const FRACTIONAL_COUNTS = [0.25, 0.5, 1, 1.5];
+
+export type WeighedFoodItem = FoodItem & { grams: number };
+
+export function hasWeight(item: FoodItem): item is WeighedFoodItem {
+  return item.grams !== null;
+}
+
+export function isMetricPortion(portion: Portion): boolean {
+  return portion.pluralLabel === undefined;
+}
+
+export function findFood(foodRef: string, customFoods: readonly CustomFood[]): Food | undefined {
+  const customFood = customFoods.find(({ id }) => id === foodRef);
+  return customFood ? toFood(customFood) : findFoodById(foodRef);
+}
+
+/** Returns the food of `item`. A recipe or a removed custom food is derived from `item` itself. */
+export function resolveFood(item: WeighedFoodItem, customFoods: readonly CustomFood[]): Food {
+  const scaleTo100g = (amount: number | null): number | null =>
+    amount === null ? null : (amount * 100) / item.grams;
+  const portion = { label: 'portion', pluralLabel: 'portions', grams: item.grams };
+  return (
+    findFood(item.foodRef, customFoods) ?? {
+      id: item.foodRef,
+      name: item.name,
+      aliases: [],
+      portions: [portion],
+      defaultSelection: { portion, count: 1 },
+      commonness: 1,
+      kcalPer100g: (item.kcal * 100) / item.grams,
+      proteinPer100g: scaleTo100g(item.proteinG),
+      fibrePer100g: scaleTo100g(item.fibreG),
+      carbohydratePer100g: scaleTo100g(item.carbohydrateG),
+      fatPer100g: scaleTo100g(item.fatG),
+      isEstimate: item.isEstimate,
+      isDrink: false,
+    }
+  );
+}
+
+/** Recovers the household measure of `item`, or its weight if `food` has no such measure. */
+export function restoreSelection(food: Food, item: WeighedFoodItem): PortionSelection {
+  return (
+    food.portions
+      .map((portion) => ({ portion, count: roundTo(item.grams / portion.grams, 2) }))
+      .find((selection) => formatSelection(selection) === item.portionLabel) ??
+    createMetricSelection(food, item.grams)
+  );
+}
+
+/** Returns `food` with its current nutrients, in the portion of `lastItem` or else its default. */
+export function buildSuggestedItem(food: Food, lastItem?: FoodItem): FoodItem {
+  return buildFoodItem(
+    food,
+    lastItem && hasWeight(lastItem) ? restoreSelection(food, lastItem) : food.defaultSelection,
+  );
+}
+
+/** Returns the household measures of `food`, then g or ml. */
+export function listPortions(food: Food): Portion[] {
+  return [...food.portions, createMetricSelection(food, 1).portion];
+}
+
+/** Returns the count to show when the measure of `selection` changes to `portion`. */
+export function convertCount(selection: PortionSelection, portion: Portion): number {
+  if (isMetricPortion(portion)) return getSelectionGrams(selection);
+  return isMetricPortion(selection.portion) ? 1 : selection.count;
+}
+
+/** Returns the next round count above or below, or the same count at either end of the range. */
+export function stepCount({ portion, count }: PortionSelection, direction: 1 | -1): number {
+  const step = isMetricPortion(portion) ? METRIC_STEP : 1;
+  const nearestCount = Math.round(count / step) * step;
+  const candidates = [nearestCount - step, nearestCount, nearestCount + step]
+    .concat(isMetricPortion(portion) ? [] : FRACTIONAL_COUNTS)
+    .filter((candidate) => Math.sign(candidate - count) === direction)
+    .filter((candidate) => isSelectionInRange({ portion, count: candidate }));
+  if (candidates.length === 0) return count;
+  return direction === 1 ? Math.min(...candidates) : Math.max(...candidates);
+}

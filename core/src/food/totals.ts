@@ -1,0 +1,23 @@
+import { sumBy } from '../collections';
+import type { FoodItem } from '../entities';
+
+export interface NutrientTotal {
+  /** Null when no item states the nutrient. */
+  grams: number | null;
+  /** Some items do not state the nutrient, so `grams` is a lower bound. */
+  isPartial: boolean;
+}
+
+export function sumKcal(items: readonly FoodItem[]): number {
+  return sumBy(items, (item) => item.kcal);
+}
+
+export function sumNutrient(
+  items: readonly FoodItem[],
+  nutrient: 'proteinG' | 'fibreG',
+): NutrientTotal {
+  const unknownCount = items.filter((item) => item[nutrient] === null).length;
+  const grams = sumBy(items, (item) => item[nutrient] ?? 0);
+  if (unknownCount > 0 && unknownCount === items.length) return { grams: null, isPartial: false };
+  return { grams, isPartial: unknownCount > 0 };
+}

@@ -1,0 +1,1 @@
+export { FoodGoalsScreen as default } from '@/features/food';

@@ -1,0 +1,1 @@
+export { FoodLibraryScreen as default } from '@/features/food';

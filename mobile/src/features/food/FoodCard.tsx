@@ -1,0 +1,27 @@
+import { sumKcal } from '@cairnwell/core/food';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDayRecords, useToday } from '@/data';
+import { spacing, Typography } from '@/design';
+import { TrackerCard } from '@/features/common';
+import { AddFoodButtons } from './AddFoodButtons';
+import { formatKcal } from './formatting';
+import { NutrientMeters } from './NutrientMeters';
+
+export function FoodCard(): ReactElement {
+  const { records } = useDayRecords('foodEntry', useToday());
+  return (
+    <TrackerCard
+      tracker="food"
+      href="/food"
+      trailing={<Typography variant="label">{formatKcal(sumKcal(records))}</Typography>}
+    >
+      <View style={styles.meters}>
+        <NutrientMeters items={records} />
+      </View>
+      <AddFoodButtons />
+    </TrackerCard>
+  );
+}
+
+const styles = StyleSheet.create({ meters: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });

@@ -1,0 +1,35 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { formatNumber } from '@cairnwell/core/numbers';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Divider, MenuRow, useIsStackedLayout } from '@/design';
+import { formatItemDetails, formatKcal } from './formatting';
+
+interface FoodItemRowsProps<Item> {
+  items: readonly Item[];
+  onPress?: (item: Item, index: number) => void;
+}
+
+export function FoodItemRows<Item extends FoodItem>({
+  items,
+  onPress,
+}: FoodItemRowsProps<Item>): ReactElement {
+  const isStacked = useIsStackedLayout();
+  return (
+    <View>
+      {items.map((item, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <MenuRow
+            title={item.name}
+            subtitle={formatItemDetails(item)}
+            value={isStacked ? formatKcal(item.kcal) : formatNumber(item.kcal)}
+            accessibilityLabel={`${item.name}, ${formatItemDetails(item)}, ${formatKcal(item.kcal)}`}
+            trailing={false}
+            onPress={onPress && (() => onPress(item, index))}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}

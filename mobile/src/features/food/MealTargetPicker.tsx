@@ -1,0 +1,76 @@
+import { localDateSchema, MEALS } from '@cairnwell/core/entities';
+import { getMealAt, type MealTarget } from '@cairnwell/core/food';
+import { formatCompactDate } from '@cairnwell/core/time';
+import { useLocalSearchParams } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useToday } from '@/data';
+import { ActionButton, BottomSheet, DayNavigator, FieldFrame, OptionGroup } from '@/design';
+import { commonText } from '@/i18n/common';
+import { foodText, mealNames } from '@/i18n/food';
+import { joinDetails } from './formatting';
+import { MEAL_OPTIONS } from './mealOptions';
+
+/** Starts from the route's `meal` and `date` parameters, or else from the time of day. */
+export function useMealTarget(): [MealTarget, (target: MealTarget) => void] {
+  const params = useLocalSearchParams<{ meal?: string; date?: string }>();
+  return useState<MealTarget>(() => ({
+    meal: MEALS.find((meal) => meal === params.meal) ?? getMealAt(Date.now()),
+    date: params.date ? localDateSchema.safeParse(params.date).data : undefined,
+  }));
+}
+
+interface MealTargetPickerProps {
+  target: MealTarget;
+  onChange: (target: MealTarget) => void;
+}
+
+/** A pill that names the meal and opens a sheet to change it or its day. */
+export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): ReactElement {
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const date = target.date && target.date < today ? target.date : today;
+  const label = joinDetails(mealNames[target.meal], date < today && formatCompactDate(date, today));
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <ActionButton
+        label={label}
+        accessibilityLabel={`${foodText.target.title}: ${label}`}
+        icon={ChevronDown}
+        variant="tonal"
+        size="compact"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet
+          title={foodText.target.title}
+          onClose={closeSheet}
+          footer={<ActionButton label={commonText.done} onPress={closeSheet} />}
+        >
+          <FieldFrame label={foodText.target.day}>
+            <DayNavigator
+              date={date}
+              today={today}
+              onChange={(nextDate) =>
+                onChange({ ...target, date: nextDate < today ? nextDate : undefined })
+              }
+            />
+          </FieldFrame>
+          <FieldFrame label={foodText.target.meal}>
+            <OptionGroup
+              label={foodText.target.meal}
+              appearance="segments"
+              options={MEAL_OPTIONS}
+              value={target.meal}
+              onChange={(meal) => {
+                onChange({ ...target, meal });
+                closeSheet();
+              }}
+            />
+          </FieldFrame>
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { sumNutrient, type NutrientTotal } from '@cairnwell/core/food';
+import { formatNumber } from '@cairnwell/core/numbers';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '@/data';
+import { AdaptiveRow, ProgressBar, spacing, Typography } from '@/design';
+import { foodText } from '@/i18n/food';
+
+interface NutrientMeterProps {
+  name: string;
+  total: NutrientTotal;
+  goalGrams: number | null;
+}
+
+function formatTotal({ grams, isPartial }: NutrientTotal, goalGrams: number | null): string {
+  if (grams === null) return foodText.unknown;
+  return `${formatNumber(grams)}${isPartial ? '+' : ''}${goalGrams ? ` / ${goalGrams}` : ''} g`;
+}
+
+function NutrientMeter({ name, total, goalGrams }: NutrientMeterProps): ReactElement {
+  return (
+    <View style={styles.meter}>
+      <View accessible style={[styles.labels, goalGrams !== null && styles.spreadLabels]}>
+        <Typography variant="caption">{name}</Typography>
+        <Typography variant="captionStrong">{formatTotal(total, goalGrams)}</Typography>
+      </View>
+      {goalGrams !== null && (
+        <ProgressBar label={name} fraction={(total.grams ?? 0) / goalGrams} color="food" />
+      )}
+    </View>
+  );
+}
+
+/** Protein and fibre totals, each with a bar if the user has set its goal. */
+export function NutrientMeters({ items }: { items: readonly FoodItem[] }): ReactElement {
+  const { proteinGoalG, fibreGoalG } = useProfile();
+  return (
+    <AdaptiveRow>
+      <NutrientMeter
+        name={foodText.nutrients.proteinG}
+        total={sumNutrient(items, 'proteinG')}
+        goalGrams={proteinGoalG}
+      />
+      <NutrientMeter
+        name={foodText.nutrients.fibreG}
+        total={sumNutrient(items, 'fibreG')}
+        goalGrams={fibreGoalG}
+      />
+    </AdaptiveRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.xs },
+  labels: { flexDirection: 'row', gap: spacing.sm },
+  spreadLabels: { justifyContent: 'space-between' },
+});

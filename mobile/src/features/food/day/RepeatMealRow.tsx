@@ -1,0 +1,39 @@
+import type { FoodEntry } from '@cairnwell/core/entities';
+import { toFoodItem, type MealTarget } from '@cairnwell/core/food';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AdaptiveRow, spacing, Typography } from '@/design';
+import { useSaveOnce } from '@/features/common';
+import { foodText, mealNames } from '@/i18n/food';
+import { formatItemNames } from '../formatting';
+import { logFoodItems } from '../logFoodItems';
+
+interface RepeatMealRowProps {
+  target: MealTarget;
+  /** The entries of the same meal on the day before. */
+  previousEntries: readonly FoodEntry[];
+}
+
+/** Saves once per mount, and is mounted only while its meal is empty. */
+export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): ReactElement {
+  const saveOnce = useSaveOnce();
+  const label = target.date ? foodText.day.repeatEarlier : foodText.day.repeat;
+  return (
+    <View style={styles.row}>
+      <AdaptiveRow distribution="spread">
+        <Typography variant="caption" numberOfLines={2}>
+          {formatItemNames(previousEntries)}
+        </Typography>
+        <ActionButton
+          label={label}
+          accessibilityLabel={`${mealNames[target.meal]}: ${label}`}
+          variant="tonal"
+          size="compact"
+          onPress={() => logFoodItems(saveOnce, previousEntries.map(toFoodItem), target)}
+        />
+      </AdaptiveRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: spacing.xs } });

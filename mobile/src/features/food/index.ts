@@ -1,0 +1,13 @@
+export { SpeakButton } from './AddFoodButtons';
+export { FoodDayScreen } from './day/FoodDayScreen';
+export { FoodCard } from './FoodCard';
+export { FoodGoalsScreen } from './FoodGoalsScreen';
+export { formatItemNutrition, formatItemsSummary } from './formatting';
+export { FoodLibraryScreen } from './library/FoodLibraryScreen';
+export { logFoodItems } from './logFoodItems';
+export { MealTargetPicker, useMealTarget } from './MealTargetPicker';
+export { FoodItemList } from './portion/FoodItemList';
+export { FoodItemSheet } from './portion/FoodItemSheet';
+export { FoodSearchList } from './search/FoodSearchList';
+export { FoodSearchScreen } from './search/FoodSearchScreen';
+export { useFoodHistory } from './search/useFoodHistory';

@@ -1,0 +1,68 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { createSavedMealFormSchema } from '@cairnwell/core/food';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { createRecord, deleteRecord, patchRecord, type RecordChange } from '@/data';
+import { FieldFrame, FormTextField } from '@/design';
+import { useSaveOnce } from '@/features/common';
+import { foodText } from '@/i18n/food';
+import { formatItemsSummary } from '../formatting';
+import { FormSheet } from '../FormSheet';
+import { FoodItemList } from '../portion/FoodItemList';
+
+interface SavedMealSheetProps {
+  /** Without an `id` the form creates a saved meal. */
+  savedMeal: { id?: string; name: string; items: FoodItem[] };
+  onClose: () => void;
+}
+
+export function SavedMealSheet({
+  savedMeal: { id, name, items },
+  onClose,
+}: SavedMealSheetProps): ReactElement {
+  const saveOnce = useSaveOnce();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createSavedMealFormSchema()),
+    defaultValues: { name, items },
+  });
+  const {
+    field: { value: editedItems, onChange: setEditedItems },
+    fieldState,
+  } = useController({ control, name: 'items' });
+
+  async function saveChange(change: RecordChange, message: string): Promise<void> {
+    if (await saveOnce([change], { message })) onClose();
+  }
+
+  const saveMeal = handleSubmit((fields) =>
+    saveChange(
+      id ? patchRecord('savedMeal', id, fields) : createRecord('savedMeal', fields),
+      foodText.formatSaved(fields.name),
+    ),
+  );
+
+  return (
+    <FormSheet
+      title={foodText.library.savedMeal}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={saveMeal}
+      onRemove={
+        id
+          ? () => saveChange(deleteRecord('savedMeal', id), foodText.formatRemoved(name))
+          : undefined
+      }
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={foodText.name}
+        placeholder={foodText.library.namePlaceholder}
+      />
+      <FieldFrame label={formatItemsSummary(editedItems)} error={fieldState.error?.message}>
+        <FoodItemList items={editedItems} onChange={setEditedItems} />
+      </FieldFrame>
+    </FormSheet>
+  );
+}

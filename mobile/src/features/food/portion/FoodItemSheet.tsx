@@ -1,0 +1,20 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { hasWeight, resolveFood } from '@cairnwell/core/food';
+import type { ReactElement } from 'react';
+import { useRecords } from '@/data';
+import type { ItemSheetProps } from './itemSheetProps';
+import { PortionSheet } from './PortionSheet';
+import { QuickAddSheet } from './QuickAddSheet';
+
+/** The portion picker. An item without a weight has its figures edited instead. */
+export function FoodItemSheet({
+  item,
+  ...sheetProps
+}: ItemSheetProps & { item: FoodItem }): ReactElement {
+  const customFoods = useRecords('customFood').records;
+  return hasWeight(item) ? (
+    <PortionSheet {...sheetProps} item={item} food={resolveFood(item, customFoods)} />
+  ) : (
+    <QuickAddSheet {...sheetProps} item={item} />
+  );
+}

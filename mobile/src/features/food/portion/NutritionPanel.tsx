@@ -1,0 +1,48 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { formatNumber } from '@cairnwell/core/numbers';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, spacing, Tag, Typography } from '@/design';
+import { foodText } from '@/i18n/food';
+import { formatKcal } from '../formatting';
+
+const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
+const NO_VALUE = '–';
+
+function formatGrams(grams: number | null): string {
+  return grams === null ? foodText.unknown : `${formatNumber(grams, 1)} g`;
+}
+
+/** `item` is absent while the typed amount is invalid. */
+export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <View style={styles.row}>
+        <Typography variant="title" aria-live="polite">
+          {item ? formatKcal(item.kcal) : NO_VALUE}
+        </Typography>
+        {item?.isEstimate && <Tag label={foodText.estimate} tone="accent" />}
+      </View>
+      <View style={styles.row}>
+        {NUTRIENTS.map((nutrient) => (
+          <View key={nutrient} accessible>
+            <Typography variant="caption">{foodText.nutrients[nutrient]}</Typography>
+            <Typography variant="label">{item ? formatGrams(item[nutrient]) : NO_VALUE}</Typography>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
+  panel: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+    ...containerBorder,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+}));

@@ -1,0 +1,169 @@
+import { MAX_NAME_LENGTH, type FoodItem, type Meal } from '@cairnwell/core/entities';
+import { buildSuggestedItem } from '@cairnwell/core/food';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { ActionButton, IconButton, RowGroup, StatusMessage, TextField } from '@/design';
+import { commonText } from '@/i18n/common';
+import { foodText } from '@/i18n/food';
+import { formatKcal, joinDetails } from '../formatting';
+import { CustomFoodSheet } from '../library/CustomFoodSheet';
+import type { FoodItemListProps } from '../portion/FoodItemList';
+import { FoodItemSheet } from '../portion/FoodItemSheet';
+import { QuickAddSheet } from '../portion/QuickAddSheet';
+import { ManualEntryRows, type ManualEntryForm } from './ManualEntryRows';
+import { SavedMealRows } from './SavedMealRows';
+import { SuggestionRow } from './SuggestionRow';
+import { listRecentSuggestions, listSearchSuggestions } from './suggestions';
+import { useFoodHistory } from './useFoodHistory';
+
+/** About as many rows as fit above the keyboard. */
+const INITIAL_ROW_LIMIT = 6;
+const ROW_LIMIT_INCREMENT = 20;
+
+interface FoodSearchListProps extends FoodItemListProps {
+  /** Recent foods of this meal come first. */
+  meal?: Meal;
+  /** Replaces the recent foods while the search box is empty. */
+  initialSuggestions?: { title: string; items: readonly FoodItem[] };
+  autoFocus?: boolean;
+}
+
+/** A search box with every way to add to `items`. Its parent scrolls and spaces its children. */
+export function FoodSearchList({
+  items,
+  onChange,
+  meal,
+  initialSuggestions,
+  autoFocus,
+}: FoodSearchListProps): ReactElement {
+  const history = useFoodHistory();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [inputText, setInputText] = useState('');
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [editedItem, setEditedItem] = useState<FoodItem | null>(null);
+  const [openForm, setOpenForm] = useState<ManualEntryForm | null>(null);
+  const query = inputText.trim();
+  // One more than is shown tells whether there are more.
+  const suggestions = useMemo(
+    () =>
+      query
+        ? listSearchSuggestions(query, history, rowLimit + 1)
+        : (initialSuggestions?.items ?? listRecentSuggestions(meal, history, rowLimit + 1)),
+    [query, history, rowLimit, meal, initialSuggestions],
+  );
+
+  function changeText(text: string): void {
+    setInputText(text);
+    setRowLimit(INITIAL_ROW_LIMIT);
+  }
+
+  function clearSearch(): void {
+    changeText('');
+    inputRef.current?.focus();
+  }
+
+  function closeSheet(): void {
+    setEditedItem(null);
+    setOpenForm(null);
+  }
+
+  function changeItems(nextItems: FoodItem[]): void {
+    if (query && nextItems.length >= items.length) clearSearch();
+    closeSheet();
+    onChange(nextItems);
+  }
+
+  const addItem = (item: FoodItem): void => changeItems([...items, item]);
+  const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
+  const text = foodText.search;
+  return (
+    <>
+      <TextField
+        ref={inputRef}
+        label={text.label}
+        isLabelHidden
+        placeholder={text.placeholder}
+        icon={Search}
+        value={inputText}
+        onChangeText={changeText}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        enterKeyHint="search"
+        trailing={
+          inputText !== '' && (
+            <IconButton label={text.clear} icon={X} color="textSecondary" onPress={clearSearch} />
+          )
+        }
+      />
+      {(query !== '' || !initialSuggestions) && (
+        <SavedMealRows query={query} items={items} onChange={changeItems} />
+      )}
+      <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
+        {suggestions.slice(0, rowLimit).map((suggestion, index) => {
+          const addedItem = items.find(({ foodRef }) => foodRef === suggestion.foodRef);
+          const item = addedItem ?? suggestion;
+          return (
+            // Keyed by position, so that a keystroke changes text instead of mounting rows.
+            <SuggestionRow
+              key={index}
+              name={item.name}
+              details={joinDetails(
+                item.portionLabel,
+                formatKcal(item.kcal),
+                item.isEstimate && foodText.estimate,
+              )}
+              isAdded={addedItem !== undefined}
+              onPress={() => setEditedItem(item)}
+              onToggle={() =>
+                addedItem
+                  ? changeItems(items.filter((other) => other !== addedItem))
+                  : addItem(item)
+              }
+            />
+          );
+        })}
+        {suggestions.length > rowLimit && (
+          <ActionButton
+            label={text.showMore}
+            variant="plain"
+            onPress={() => setRowLimit(rowLimit + ROW_LIMIT_INCREMENT)}
+          />
+        )}
+      </RowGroup>
+      {suggestions.length === 0 && (
+        <StatusMessage icon={Search} color="food" {...(query ? text.noResults : text.firstUse)} />
+      )}
+      <ManualEntryRows onOpen={setOpenForm} />
+      {editedItem && (
+        <FoodItemSheet
+          item={editedItem}
+          submitLabel={isEditedItemAdded ? commonText.done : foodText.add}
+          onSubmit={(item) =>
+            isEditedItemAdded
+              ? changeItems(items.map((other) => (other === editedItem ? item : other)))
+              : addItem(item)
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {openForm === 'quickAdd' && (
+        <QuickAddSheet
+          initialName={query}
+          submitLabel={foodText.add}
+          onSubmit={addItem}
+          onClose={closeSheet}
+        />
+      )}
+      {openForm === 'customFood' && (
+        <CustomFoodSheet
+          initialName={query}
+          onSaved={(food) => addItem(buildSuggestedItem(food))}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

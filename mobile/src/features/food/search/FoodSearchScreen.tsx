@@ -1,0 +1,41 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { useState, type ReactElement } from 'react';
+import { ScreenLayout } from '@/design';
+import { useSaveAndClose } from '@/features/common';
+import { foodText } from '@/i18n/food';
+import { useServices } from '@/services';
+import { logFoodItems } from '../logFoodItems';
+import { MealTargetPicker, useMealTarget } from '../MealTargetPicker';
+import { BasketBar } from './BasketBar';
+import { FoodSearchList } from './FoodSearchList';
+
+export function FoodSearchScreen(): ReactElement {
+  const { system } = useServices();
+  const [target, setTarget] = useMealTarget();
+  const [items, setItems] = useState<FoodItem[]>([]);
+  const saveAndClose = useSaveAndClose(items.length > 0);
+
+  function changeItems(nextItems: FoodItem[]): void {
+    system.playHaptic('selection');
+    setItems(nextItems);
+  }
+
+  return (
+    <ScreenLayout
+      title={foodText.search.title}
+      headerTrailing={<MealTargetPicker target={target} onChange={setTarget} />}
+      footer={
+        items.length > 0 && (
+          <BasketBar
+            items={items}
+            meal={target.meal}
+            onChange={changeItems}
+            onSave={() => logFoodItems(saveAndClose, items, target)}
+          />
+        )
+      }
+    >
+      <FoodSearchList items={items} onChange={changeItems} meal={target.meal} autoFocus />
+    </ScreenLayout>
+  );
+}

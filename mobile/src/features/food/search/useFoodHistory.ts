@@ -1,0 +1,35 @@
+import { warmFoodIndex } from '@cairnwell/core/catalogue';
+import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
+import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
+import { addDays } from '@cairnwell/core/time';
+import { useEffect, useMemo } from 'react';
+import { useRecords, useToday } from '@/data';
+
+/** Bounds the entries that rank foods and supply last portions. */
+const HISTORY_DAY_COUNT = 120;
+
+export interface RecentFoodHistory extends FoodUsage {
+  entries: readonly FoodEntry[];
+  customFoods: readonly CustomFood[];
+}
+
+/** Builds the search index one slice per task, so that input is handled between slices. */
+function startIndexWarmUp(): () => void {
+  let timer = setTimeout(indexNextSlice);
+  function indexNextSlice(): void {
+    if (!warmFoodIndex()) timer = setTimeout(indexNextSlice);
+  }
+  return () => clearTimeout(timer);
+}
+
+/** Returns the user's data that search and the meal parser rank first, and prepares their index. */
+export function useFoodHistory(): RecentFoodHistory {
+  const startDate = addDays(useToday(), -HISTORY_DAY_COUNT);
+  const entries = useRecords('foodEntry', { startDate }).records;
+  const customFoods = useRecords('customFood').records;
+  useEffect(() => startIndexWarmUp(), []);
+  return useMemo(
+    () => ({ entries, customFoods, ...summarizeFoodUsage(entries) }),
+    [entries, customFoods],
+  );
+}

@@ -1,0 +1,119 @@
+import type { Meal } from '@cairnwell/core/entities';
+import { formatCount } from './common';
+
+export const mealNames: Record<Meal, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  dinner: 'Dinner',
+  snack: 'Snacks',
+};
+
+const formatMeal = (meal: Meal): string => mealNames[meal].toLowerCase();
+
+export const foodText = {
+  add: 'Add',
+  name: 'Name',
+  estimate: 'estimate',
+  unknown: 'Unknown',
+  optional: 'Optional',
+  recipes: 'Recipes',
+  nutrients: {
+    kcal: 'Calories',
+    proteinG: 'Protein',
+    fibreG: 'Fibre',
+    carbohydrateG: 'Carbohydrate',
+    fatG: 'Fat',
+  },
+  formatFoodCount: (count: number): string => formatCount(count, 'food'),
+  formatAdd: (name: string): string => `Add ${name}`,
+  formatRemove: (name: string): string => `Remove ${name}`,
+  formatSaved: (name: string): string => `Saved ${name}`,
+  formatRemoved: (name: string): string => `Removed ${name}`,
+  formatSaveTo: (meal: Meal): string => `Save to ${formatMeal(meal)}`,
+  formatLogged: (foods: string, meal: Meal, earlierDay: string | undefined): string =>
+    `Added ${foods} to ${formatMeal(meal)}${earlierDay ? ` on ${earlierDay}` : ''}`,
+  actions: {
+    search: 'Search',
+    searchLabel: 'Search foods',
+    speak: 'Speak',
+    speakLabel: 'Speak a meal',
+  },
+  day: {
+    totals: 'Totals',
+    unknownProtein: 'protein unknown',
+    partialTotal: '+ means that some foods don’t list this, so the total may be higher.',
+    empty: 'Nothing logged yet. Search for a food, or say what you had.',
+    repeat: 'Same as yesterday',
+    repeatEarlier: 'Same as day before',
+    formatProtein: (grams: string): string => `${grams} protein`,
+    formatKcalGoal: (goal: string): string => `of ${goal}`,
+    formatAddTo: (meal: Meal): string => `Add to ${formatMeal(meal)}`,
+    formatSaveMeal: (meal: Meal): string => `Keep ${formatMeal(meal)} as a saved meal`,
+  },
+  target: {
+    title: 'Meal and day',
+    meal: 'Meal',
+    day: 'Day',
+  },
+  search: {
+    title: 'Add food',
+    label: 'Search foods',
+    placeholder: 'Search foods and drinks',
+    clear: 'Clear search',
+    results: 'Results',
+    recent: 'Recent',
+    showMore: 'Show more',
+    firstUse: {
+      title: 'What did you have?',
+      message: 'Type a food or drink. Those that you log will be waiting here next time.',
+    },
+    noResults: {
+      title: 'No foods found',
+      message: 'Try a simpler name, or add it yourself below.',
+    },
+  },
+  basket: {
+    hint: 'Tap a food to change its portion or remove it.',
+    formatReview: (summary: string): string => `Review ${summary}`,
+  },
+  portion: {
+    amount: 'Amount',
+    measure: 'Measure',
+    decrease: 'Smaller amount',
+    increase: 'Larger amount',
+  },
+  quickAdd: {
+    title: 'Quick add',
+    subtitle: 'Just the calories and protein',
+  },
+  customFood: {
+    createTitle: 'Create a food',
+    editTitle: 'Edit food',
+    subtitle: 'From the label on the pack',
+    serving: 'One serving',
+    servingUnit: 'g or ml',
+    labelHeading: 'Per 100 g or 100 ml',
+    labelHint: 'Leave a figure blank if the label doesn’t give it.',
+  },
+  library: {
+    title: 'My foods and meals',
+    customFoods: 'My foods',
+    savedMeals: 'Saved meals',
+    savedMeal: 'Saved meal',
+    namePlaceholder: 'Such as “Usual breakfast”',
+    formatKcalPer100g: (kcal: string): string => `${kcal} kcal per 100 g`,
+    noCustomFoods: {
+      title: 'No foods of your own yet',
+      subtitle: 'Create one from the label on its pack, then find it by search or by voice.',
+    },
+    noSavedMeals: {
+      title: 'No saved meals yet',
+      subtitle: 'Tap the bookmark on a meal in your food log to keep it for another day.',
+    },
+  },
+  goals: {
+    title: 'Daily goals',
+    hint: 'Goals are optional, and yours to choose. Leave one blank to see only its total.',
+    updated: 'Goals updated',
+  },
+};
