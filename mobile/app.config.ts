@@ -6,6 +6,7 @@ import { appearanceConfig } from './config/appearance';
 import { baseConfig } from './config/base';
 import { crashReportingConfig } from './config/crashReporting';
 import { notificationsConfig } from './config/notifications';
+import { speechConfig } from './config/speech';
 import { storageConfig } from './config/storage';
 
 // Objects merge and arrays concatenate, so each area declares only its own plugins and permissions.
@@ -14,5 +15,6 @@ export default deepmerge.all<ExpoConfig>([
   appearanceConfig,
   crashReportingConfig,
   notificationsConfig,
+  speechConfig,
   storageConfig,
 ]);

@@ -7,6 +7,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
+import { createFakeSpeech, type FakeSpeech } from './speech';
 import type { StateStorage } from './stateStorage';
 import { createFakeSystem, type FakeSystem } from './system';
 
@@ -30,6 +31,7 @@ export interface FakeServices extends AppServices {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  speech: FakeSpeech;
   system: FakeSystem;
 }
 
@@ -50,6 +52,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     openDatabase: databases.openDatabase,
     permissions,
     secureStorage: createFakeSecureStorage(storage),
+    speech: createFakeSpeech(storage, permissions),
     system,
   };
 }

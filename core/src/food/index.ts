@@ -1,5 +1,6 @@
 export * from './forms';
 export * from './history';
 export * from './meals';
+export * from './phraseReview';
 export * from './portionEditing';
 export * from './totals';

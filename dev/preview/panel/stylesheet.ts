@@ -53,7 +53,7 @@ export const PANEL_STYLESHEET = `
     background: ${getColor('surface')};
   }
   .row { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
-  button, select, input {
+  button, select, input, textarea {
     padding: 8px 12px;
     border: 1px solid ${getColor('border')};
     border-radius: 10px;

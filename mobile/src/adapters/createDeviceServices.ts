@@ -7,6 +7,7 @@ import { fileSharing } from './fileSharing';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
+import { createSpeechService } from './speech';
 import { createSystemService } from './system';
 
 export function createDeviceServices(): AppServices {
@@ -21,6 +22,7 @@ export function createDeviceServices(): AppServices {
     notifications: createNotificationService(),
     openDatabase: createAsyncStorage,
     secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
+    speech: createSpeechService(crashReporter),
     system: createSystemService(crashReporter),
   };
 }

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
 import type { NotificationService } from './notifications';
+import type { SpeechService } from './speech';
 import type { KeyValueDatabase, SecureStorage } from './storage';
 import type { CrashReporter, DateTimePicker, NetworkService, SystemService } from './system';
 
@@ -11,6 +12,7 @@ export interface AppServices {
   secureStorage: SecureStorage;
   network: NetworkService;
   notifications: NotificationService;
+  speech: SpeechService;
   system: SystemService;
   crashReporter: CrashReporter;
   authBrowser: AuthBrowserService;

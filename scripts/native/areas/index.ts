@@ -3,6 +3,7 @@ import { appearanceExpectations } from './appearance';
 import { baseExpectations } from './base';
 import { locationExpectations } from './location';
 import { notificationsExpectations } from './notifications';
+import { speechExpectations } from './speech';
 import { storageExpectations } from './storage';
 
 export const NATIVE_AREAS: NativeExpectations[] = [
@@ -10,5 +11,6 @@ export const NATIVE_AREAS: NativeExpectations[] = [
   baseExpectations,
   locationExpectations,
   notificationsExpectations,
+  speechExpectations,
   storageExpectations,
 ];

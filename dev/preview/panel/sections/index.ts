@@ -4,10 +4,12 @@ import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { RemindersSection } from './RemindersSection';
 import type { SectionProps } from './sectionProps';
+import { SpeechSection } from './SpeechSection';
 
 export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<SectionProps> }[] = [
   { title: 'Account', Section: AccountSection },
   { title: 'Network', Section: NetworkSection },
   { title: 'Permissions', Section: PermissionsSection },
   { title: 'Reminders', Section: RemindersSection },
+  { title: 'Speech', Section: SpeechSection },
 ];

@@ -1,5 +1,6 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import type { ComponentType } from 'react';
+import { FoodCard } from '@/features/food';
 import { NextDoseCard, SimpleNextDoseCard } from '@/features/medication';
 import { SimpleWaterCard, WaterCard } from '@/features/water';
 import { SimpleWeightCard, WeightCard } from '@/features/weight';
@@ -16,6 +17,7 @@ export const STANDARD_CARDS: readonly HomeCard[] = [
   { tracker: 'medication', width: 'full', Card: NextDoseCard },
   { tracker: 'water', width: 'half', Card: WaterCard },
   { tracker: 'weight', width: 'half', Card: WeightCard },
+  { tracker: 'food', width: 'full', Card: FoodCard },
   { tracker: 'wellbeing', width: 'half', Card: WellbeingCard },
 ];
 

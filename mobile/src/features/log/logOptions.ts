@@ -1,6 +1,7 @@
 import type { EntityName, EntityRecord, Tracker } from '@cairnwell/core/entities';
 import type { Href } from 'expo-router';
 import type { ComponentType } from 'react';
+import { SpeakButton } from '@/features/food';
 import { QuickDrinkButton } from '@/features/water';
 import { trackerNames } from '@/i18n/common';
 import { logText } from '@/i18n/log';
@@ -40,6 +41,13 @@ export const LOG_OPTIONS: readonly LogOption[] = [
     href: '/weight/entry',
     entity: 'weightReading',
     isCounted: (record) => 'kind' in record && record.kind === 'weight',
+  },
+  {
+    tracker: 'food',
+    title: trackerNames.food,
+    href: '/food/search',
+    entity: 'foodEntry',
+    Shortcut: SpeakButton,
   },
   {
     tracker: 'wellbeing',

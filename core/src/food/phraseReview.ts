@@ -1,0 +1,39 @@
+import { buildFoodItem } from '../catalogue';
+import { groupBy } from '../collections';
+import type { FoodItem } from '../entities';
+import type { FoodMatch, MealPhrase } from '../mealParser';
+import { isPortionInRange } from './forms';
+
+/** A phrase of a transcript and what the user has made of it. */
+export interface PhraseReview {
+  text: string;
+  /** Null while no food has been matched or chosen; empty once the user has removed the phrase. */
+  items: FoodItem[] | null;
+  /** The parser's match and its alternatives, best first. */
+  candidates: FoodItem[];
+}
+
+function buildMatchedItem({ food, selection }: FoodMatch): FoodItem {
+  return buildFoodItem(food, selection);
+}
+
+/** A phrase whose text is unchanged keeps its review, so editing the transcript loses no correction. */
+export function mergePhraseReviews(
+  phrases: readonly MealPhrase[],
+  previousReviews: readonly PhraseReview[],
+): PhraseReview[] {
+  const reviewsByText = groupBy(previousReviews, (review) => review.text);
+  return phrases.map(({ text, match, alternatives }) => {
+    const items = match && [buildMatchedItem(match)];
+    const candidates = [...(items ?? []), ...alternatives.map(buildMatchedItem)];
+    return reviewsByText.get(text)?.shift() ?? { text, items, candidates };
+  });
+}
+
+export function isPhraseResolved({ items }: PhraseReview): boolean {
+  return items !== null && items.every(isPortionInRange);
+}
+
+export function listReviewedItems(reviews: readonly PhraseReview[]): FoodItem[] {
+  return reviews.flatMap(({ items }) => items ?? []);
+}

@@ -1,0 +1,40 @@
+import type { FoodItem, Meal } from '@cairnwell/core/entities';
+import { isPhraseResolved, listReviewedItems, type PhraseReview } from '@cairnwell/core/food';
+import type { ReactElement } from 'react';
+import { ActionButton, Typography } from '@/design';
+import { formatItemsSummary } from '@/features/food';
+import { foodText } from '@/i18n/food';
+import { speakText } from '@/i18n/speak';
+
+interface ConfirmMealFooterProps {
+  reviews: readonly PhraseReview[];
+  meal: Meal;
+  onConfirm: (items: FoodItem[]) => unknown;
+}
+
+export function ConfirmMealFooter({
+  reviews,
+  meal,
+  onConfirm,
+}: ConfirmMealFooterProps): ReactElement {
+  const items = listReviewedItems(reviews);
+  const unresolvedCount = reviews.filter((review) => !isPhraseResolved(review)).length;
+  const isBlocked = unresolvedCount > 0;
+  return (
+    <>
+      <Typography
+        variant="captionStrong"
+        color={isBlocked ? 'error' : 'textSecondary'}
+        isCentered
+        aria-live="polite"
+      >
+        {isBlocked ? speakText.review.formatUnresolved(unresolvedCount) : formatItemsSummary(items)}
+      </Typography>
+      <ActionButton
+        label={foodText.formatSaveTo(meal)}
+        isDisabled={isBlocked}
+        onPress={() => onConfirm(items)}
+      />
+    </>
+  );
+}

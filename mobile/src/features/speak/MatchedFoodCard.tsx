@@ -1,0 +1,66 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { formatPortionRangeMessage, isPortionInRange } from '@cairnwell/core/food';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/design';
+import { FoodItemSheet, formatItemNutrition } from '@/features/food';
+import { commonText } from '@/i18n/common';
+import { speakText } from '@/i18n/speak';
+import { PhraseCard } from './PhraseCard';
+
+interface MatchedFoodCardProps {
+  item: FoodItem;
+  onChangePortion: (item: FoodItem) => void;
+  onChangeFood: () => void;
+  onRemove: () => void;
+}
+
+export function MatchedFoodCard({
+  item,
+  onChangePortion,
+  onChangeFood,
+  onRemove,
+}: MatchedFoodCardProps): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const text = speakText.review;
+  const portionLabel = item.portionLabel ?? text.editFigures;
+  return (
+    <PhraseCard
+      title={item.name}
+      details={formatItemNutrition(item)}
+      error={isPortionInRange(item) ? undefined : formatPortionRangeMessage()}
+      onRemove={onRemove}
+    >
+      <ActionButton
+        label={portionLabel}
+        accessibilityLabel={text.formatPortion(portionLabel, item.name)}
+        icon={Pencil}
+        variant="tonal"
+        size="compact"
+        onPress={() => setIsEditing(true)}
+        style={styles.portion}
+      />
+      <ActionButton
+        label={text.change}
+        accessibilityLabel={text.formatChange(item.name)}
+        variant="plain"
+        size="compact"
+        onPress={onChangeFood}
+      />
+      {isEditing && (
+        <FoodItemSheet
+          item={item}
+          submitLabel={commonText.done}
+          onSubmit={(editedItem) => {
+            setIsEditing(false);
+            onChangePortion(editedItem);
+          }}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </PhraseCard>
+  );
+}
+
+const styles = StyleSheet.create({ portion: { maxWidth: '100%' } });

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { LoadingIndicator, ScreenLayout } from '@/design';
+import { speakText } from '@/i18n/speak';
+import { PermissionExplainer } from './permissionViews';
+import { SpokenMealForm, type ListeningSheetState } from './SpokenMealForm';
+import { useSpeechPermission, type SpeechPermission } from './useSpeechPermission';
+
+function SpeakFlow({ permission }: { permission: SpeechPermission }): ReactElement {
+  const [isExplaining, setIsExplaining] = useState(permission.status === 'undetermined');
+  const [sheetState, setSheetState] = useState<ListeningSheetState>(
+    permission.status === 'granted' ? 'listening' : 'closed',
+  );
+
+  async function requestPermission(): Promise<void> {
+    if ((await permission.requestPermission()) === 'granted') setSheetState('ready');
+    setIsExplaining(false);
+  }
+
+  return isExplaining ? (
+    <PermissionExplainer
+      onContinue={requestPermission}
+      onTypeInstead={() => setIsExplaining(false)}
+    />
+  ) : (
+    <SpokenMealForm permission={permission} initialSheetState={sheetState} />
+  );
+}
+
+export function SpeakScreen(): ReactElement {
+  const permission = useSpeechPermission();
+  if (permission.status !== null) return <SpeakFlow permission={permission} />;
+  return (
+    <ScreenLayout title={speakText.title}>
+      <LoadingIndicator />
+    </ScreenLayout>
+  );
+}

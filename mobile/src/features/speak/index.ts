@@ -1,0 +1,1 @@
+export { SpeakScreen } from './SpeakScreen';

@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useState } from 'react';
+import { subscribeToResume } from '@/data';
+import { useServices, type PermissionStatus } from '@/services';
+
+export interface SpeechPermission {
+  /** Null until it has been read. */
+  status: PermissionStatus | null;
+  refreshStatus: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
+}
+
+/** Reads the permission again on resume, since the user may have changed it in the settings. */
+export function useSpeechPermission(): SpeechPermission {
+  const { speech, crashReporter } = useServices();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  const adoptStatus = useCallback(
+    (pendingStatus: Promise<PermissionStatus>) =>
+      pendingStatus
+        .catch((error: unknown): PermissionStatus => {
+          crashReporter.reportError(error);
+          return 'denied';
+        })
+        .then((nextStatus) => {
+          // Android's prompt causes a resume, on which a first refusal reads as undetermined.
+          setStatus((current) =>
+            current === 'denied' && nextStatus === 'undetermined' ? current : nextStatus,
+          );
+          return nextStatus;
+        }),
+    [crashReporter],
+  );
+  const refreshStatus = useCallback(
+    () => adoptStatus(speech.getPermission()),
+    [adoptStatus, speech],
+  );
+
+  useEffect(() => {
+    void refreshStatus();
+    return subscribeToResume(() => void refreshStatus());
+  }, [refreshStatus]);
+
+  return {
+    status,
+    refreshStatus,
+    requestPermission: () => adoptStatus(speech.requestPermission()),
+  };
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+import { useServices, type SpeechErrorCode, type SpeechSession } from '@/services';
+
+/** One level per bar of the indicator. */
+const SILENT_LEVELS: readonly number[] = Array.from({ length: 25 }, () => 0);
+
+interface SpeechSessionState {
+  transcript: string;
+  /** The latest volume levels, oldest first. A store, so that only the indicator re-renders. */
+  levelStore: StoreApi<readonly number[]>;
+  stopListening: () => void;
+}
+
+/** Listens while `isListening` is true and the component is mounted. */
+export function useSpeechSession(
+  isListening: boolean,
+  onEnd: (transcript: string, errorCode: SpeechErrorCode | null) => void,
+): SpeechSessionState {
+  const { speech } = useServices();
+  const [transcript, setTranscript] = useState('');
+  const [levelStore] = useState(() => createStore(() => SILENT_LEVELS));
+  const sessionRef = useRef<SpeechSession>(null);
+  const handleEnd = useEffectEvent(onEnd);
+
+  useEffect(() => {
+    if (!isListening) return;
+    let latestTranscript = '';
+    const session = speech.startListening({
+      onTranscript(text) {
+        latestTranscript = text;
+        setTranscript(text);
+      },
+      onLevel: (level) => levelStore.setState((levels) => [...levels.slice(1), level], true),
+      onEnd: (errorCode) => handleEnd(latestTranscript, errorCode),
+    });
+    sessionRef.current = session;
+    return () => {
+      session.cancel();
+      levelStore.setState(SILENT_LEVELS, true);
+    };
+  }, [isListening, speech, levelStore]);
+
+  return { transcript, levelStore, stopListening: () => sessionRef.current?.stop() };
+}
