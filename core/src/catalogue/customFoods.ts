@@ -7,6 +7,7 @@ export function toFood(customFood: CustomFood): Food {
   return {
     id: customFood.id,
     name: customFood.name,
+    group: 'custom',
     aliases: [],
     portions: [portion],
     defaultSelection: { portion, count: 1 },

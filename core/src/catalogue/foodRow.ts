@@ -1,4 +1,4 @@
-import type { Food, Portion } from './types';
+import type { Food, FoodGroup, Portion } from './types';
 
 /** One line of a data file. Nutrients are per 100 g, or per 100 ml for a drink. */
 export type FoodRow = readonly [
@@ -26,7 +26,7 @@ function pluraliseLabel(label: string): string {
   return /[al]f$/.test(label) ? `${label.slice(0, -1)}ves` : `${label}s`;
 }
 
-export function decodeFoodRow(row: FoodRow, isDrink: boolean): Food {
+export function decodeFoodRow(row: FoodRow, group: FoodGroup): Food {
   const [id, name, cofidCode, nutrients, commonness, aliases, gramsByLabel, count = 1] = row;
   const [kcalPer100g, proteinPer100g, fibrePer100g, carbohydratePer100g, fatPer100g] = nutrients;
   const portions = Object.entries(gramsByLabel).map(([label, grams]): Portion => ({
@@ -39,6 +39,7 @@ export function decodeFoodRow(row: FoodRow, isDrink: boolean): Food {
   return {
     id,
     name,
+    group,
     aliases,
     portions,
     defaultSelection: { portion, count },
@@ -50,6 +51,6 @@ export function decodeFoodRow(row: FoodRow, isDrink: boolean): Food {
     fatPer100g,
     cofidCode: cofidCode ?? undefined,
     isEstimate: cofidCode === null,
-    isDrink,
+    isDrink: group === 'drinks',
   };
 }

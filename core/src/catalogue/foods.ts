@@ -1,14 +1,51 @@
+import { listBreadsAndGrains } from './data/breadsAndGrains';
+import { listDairy } from './data/dairy';
+import { listDrinks } from './data/drinks';
+import { listEggs } from './data/eggs';
+import { listFish } from './data/fish';
 import { listFruit } from './data/fruit';
-import { decodeFoodRow } from './foodRow';
-import type { Food } from './types';
+import { listHomeDishes } from './data/homeDishes';
+import { listMeat } from './data/meat';
+import { listPulsesAndNuts } from './data/pulsesAndNuts';
+import { listSaucesAndSpreads } from './data/saucesAndSpreads';
+import { listSoupsSaladsAndSandwiches } from './data/soupsSaladsAndSandwiches';
+import { listSweetsAndSnacks } from './data/sweetsAndSnacks';
+import { listTakeawaysAndWorldDishes } from './data/takeawaysAndWorldDishes';
+import { listVegetables } from './data/vegetables';
+import { decodeFoodRow, type FoodRow } from './foodRow';
+import type { Food, FoodGroup } from './types';
 
-let foods: readonly Food[] | undefined;
+let foodsById: ReadonlyMap<string, Food> | undefined;
 
-export function listFoods(): readonly Food[] {
-  foods ??= listFruit().map((row) => decodeFoodRow(row, false));
-  return foods;
+function decodeFoods(): Food[] {
+  const rowGroups: [FoodGroup, FoodRow[]][] = [
+    ['fruit', listFruit()],
+    ['vegetables', listVegetables()],
+    ['pulsesAndNuts', listPulsesAndNuts()],
+    ['breadsAndGrains', listBreadsAndGrains()],
+    ['eggs', listEggs()],
+    ['dairy', listDairy()],
+    ['meat', listMeat()],
+    ['fish', listFish()],
+    ['homeDishes', listHomeDishes()],
+    ['soupsSaladsAndSandwiches', listSoupsSaladsAndSandwiches()],
+    ['takeawaysAndWorldDishes', listTakeawaysAndWorldDishes()],
+    ['sweetsAndSnacks', listSweetsAndSnacks()],
+    ['saucesAndSpreads', listSaucesAndSpreads()],
+    ['drinks', listDrinks()],
+  ];
+  return rowGroups.flatMap(([group, rows]) => rows.map((row) => decodeFoodRow(row, group)));
+}
+
+function getFoodsById(): ReadonlyMap<string, Food> {
+  foodsById ??= new Map(decodeFoods().map((food) => [food.id, food]));
+  return foodsById;
+}
+
+export function listFoods(): Food[] {
+  return [...getFoodsById().values()];
 }
 
 export function findFoodById(id: string): Food | undefined {
-  return listFoods().find((food) => food.id === id);
+  return getFoodsById().get(id);
 }

@@ -1,5 +1,6 @@
 export { toFood } from './customFoods';
+export { warmFoodIndex } from './foodIndex';
 export { findFoodById, listFoods } from './foods';
 export * from './portions';
-export { searchFoods, warmFoodIndex } from './search';
+export { searchFoods } from './search';
 export type * from './types';

@@ -1,16 +1,54 @@
-import { toFood } from './customFoods';
-import { listFoods } from './foods';
+import { MAX_NAME_LENGTH } from '../entities/constants';
+import { getFoodIndexes, STOP_WORDS, type FoodIndex } from './foodIndex';
+import { rankFoods } from './ranking';
+import { correctSpelling, joinCompounds, splitCompound } from './spelling';
+import { extractTerms, listTerms, replaceSynonyms, splitTokens, type Token } from './tokens';
 import type { Food, FoodHistory } from './types';
+import { DESCRIPTORS, splitList, SYNONYMS } from './vocabulary';
 
-/** Indexes one small slice of the catalogue. Returns true once the index is complete. */
-export function warmFoodIndex(): boolean {
-  return listFoods().length > 0;
+/** A result must match this share of what the best result matches. */
+const MIN_RELATIVE_COVERAGE = 0.7;
+const MIN_QUERY_COVERAGE = 0.27;
+
+function isIndexedPrefix(term: string, indexes: readonly FoodIndex[]): boolean {
+  return indexes.some((index) => !index.labelsByTerm.atPrefix(term).keys().next().done);
 }
 
-/** Returns up to `limit` foods, best first. */
+/** Returns the catalogue's wording for a partly typed synonym: "yogu". */
+function completeSynonym(word: string): string[] | undefined {
+  const entry = Object.entries(SYNONYMS).find(([, list]) =>
+    splitList(list).some((synonym) => !synonym.includes(' ') && synonym.startsWith(word)),
+  );
+  return entry && extractTerms(entry[0]);
+}
+
+function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[] {
+  const { term, word } = token;
+  if (STOP_WORDS.has(term) || isIndexedPrefix(term, indexes) || DESCRIPTORS.includes(word))
+    return [term];
+  if (isIndexedPrefix(word, indexes)) return [word];
+  const synonymTerms = completeSynonym(word);
+  if (synonymTerms) return synonymTerms;
+  const parts = splitCompound(token, indexes);
+  const correction = correctSpelling(term, parts || term.length <= 6 ? 1 : 2, indexes);
+  return correction ? [correction] : listTerms(parts ?? [token]);
+}
+
+/** Returns up to `limit` foods, best first. Accepts prefixes, plurals, synonyms and typos. */
 export function searchFoods(query: string, options: FoodHistory & { limit: number }): Food[] {
-  const text = query.trim().toLowerCase();
-  return [...(options.customFoods ?? []).map(toFood), ...listFoods()]
-    .filter((food) => text && food.name.toLowerCase().includes(text))
-    .slice(0, options.limit);
+  const tokens = splitTokens(query.slice(0, MAX_NAME_LENGTH)).filter(({ word }) => word !== ',');
+  if (tokens.length === 0) return [];
+  const indexes = getFoodIndexes(options.customFoods);
+  const terms = joinCompounds(replaceSynonyms(tokens), indexes).flatMap((token) =>
+    resolveQueryTerms(token, indexes),
+  );
+  const results = rankFoods(terms, indexes, options.usageCounts);
+  const minCoverage = Math.max(
+    MIN_QUERY_COVERAGE,
+    (results[0]?.queryCoverage ?? 0) * MIN_RELATIVE_COVERAGE,
+  );
+  return results
+    .filter((result) => result.queryCoverage >= minCoverage)
+    .slice(0, options.limit)
+    .map((result) => result.label.food);
 }

@@ -15,10 +15,28 @@ export interface PortionSelection {
   count: number;
 }
 
+export type FoodGroup =
+  | 'fruit'
+  | 'vegetables'
+  | 'pulsesAndNuts'
+  | 'breadsAndGrains'
+  | 'eggs'
+  | 'dairy'
+  | 'meat'
+  | 'fish'
+  | 'homeDishes'
+  | 'soupsSaladsAndSandwiches'
+  | 'takeawaysAndWorldDishes'
+  | 'sweetsAndSnacks'
+  | 'saucesAndSpreads'
+  | 'drinks'
+  | 'custom';
+
 export interface Food {
   /** Stored in `FoodItem.foodRef`, so it never changes. */
   id: string;
   name: string;
+  group: FoodGroup;
   aliases: readonly string[];
   portions: readonly Portion[];
   defaultSelection: PortionSelection;

@@ -1,0 +1,105 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import type { CustomFood } from '../entities';
+import { toFood } from './customFoods';
+import { listFoods } from './foods';
+import { listTerms, replaceSynonyms, splitTokens } from './tokens';
+import type { Food } from './types';
+import { BREAD_ROLL_NAMES } from './vocabulary';
+
+/** One name or alias of a food. */
+export interface FoodLabel {
+  food: Food;
+  /** Without stop words. */
+  terms: readonly string[];
+  isName: boolean;
+}
+
+export interface FoodIndex {
+  /** A radix tree, which serves exact, prefix and edit-distance lookups. */
+  labelsByTerm: SearchableMap<FoodLabel[]>;
+  /** Keyed by all terms of a label, joined with spaces. */
+  foodsByPhrase: Map<string, Food>;
+}
+
+export const STOP_WORDS: ReadonlySet<string> = new Set([
+  'a',
+  'an',
+  'and',
+  'in',
+  'of',
+  'on',
+  'the',
+  'with',
+]);
+const FOODS_PER_SLICE = 40;
+
+function createIndex(): FoodIndex {
+  return { labelsByTerm: new SearchableMap(), foodsByPhrase: new Map() };
+}
+
+function addLabel(index: FoodIndex, food: Food, allTerms: string[], isName: boolean): void {
+  const phrase = allTerms.join(' ');
+  const existingFood = index.foodsByPhrase.get(phrase);
+  if (existingFood === food) return;
+  if (!existingFood || existingFood.commonness < food.commonness)
+    index.foodsByPhrase.set(phrase, food);
+  const terms = [...new Set(allTerms)].filter((term) => !STOP_WORDS.has(term));
+  const label = { food, terms, isName };
+  for (const term of terms) index.labelsByTerm.fetch(term, () => []).push(label);
+}
+
+function listRegionalNames({ name, group, aliases }: Food): string[] {
+  if (group !== 'breadsAndGrains' && group !== 'soupsSaladsAndSandwiches') return [];
+  return [name, ...aliases]
+    .filter((text) => text.endsWith('roll'))
+    .flatMap((text) => BREAD_ROLL_NAMES.map((rollName) => text.replace(/roll$/, rollName)));
+}
+
+function addFood(index: FoodIndex, food: Food): void {
+  for (const text of [food.name, ...food.aliases, ...listRegionalNames(food)]) {
+    const tokens = splitTokens(text);
+    addLabel(index, food, listTerms(replaceSynonyms(tokens)), text === food.name);
+    // A partly typed synonym is not replaced, so it has to match the wording as written.
+    addLabel(index, food, listTerms(tokens), text === food.name);
+  }
+}
+
+const catalogueIndex = createIndex();
+const customIndexes = new WeakMap<readonly CustomFood[], FoodIndex>();
+let unindexedFoods: Food[] | undefined;
+
+/**
+ * Indexes one small slice of the catalogue, and returns true once the index is complete. Calling
+ * it while the UI is idle spares the first search that work.
+ */
+export function warmFoodIndex(): boolean {
+  if (!unindexedFoods) {
+    unindexedFoods = listFoods();
+    return false;
+  }
+  for (const food of unindexedFoods.splice(0, FOODS_PER_SLICE)) addFood(catalogueIndex, food);
+  return unindexedFoods.length === 0;
+}
+
+/** Returns complete indexes in order of precedence. The custom one is cached by array identity. */
+export function getFoodIndexes(customFoods: readonly CustomFood[] = []): FoodIndex[] {
+  let isComplete = false;
+  while (!isComplete) isComplete = warmFoodIndex();
+  if (customFoods.length === 0) return [catalogueIndex];
+  let customIndex = customIndexes.get(customFoods);
+  if (!customIndex) {
+    customIndex = createIndex();
+    for (const customFood of customFoods) addFood(customIndex, toFood(customFood));
+    customIndexes.set(customFoods, customIndex);
+  }
+  return [customIndex, catalogueIndex];
+}
+
+/** Returns the food that has exactly `terms` as its name or as an alias. */
+export function findFoodByTerms(
+  terms: readonly string[],
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  const phrase = terms.join(' ');
+  return indexes.find((index) => index.foodsByPhrase.has(phrase))?.foodsByPhrase.get(phrase);
+}

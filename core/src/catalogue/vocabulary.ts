@@ -1,0 +1,71 @@
+/** Splits a comma-separated list of words and phrases. */
+export function splitList(list: string): string[] {
+  return list.trim().split(/\s*,\s*/);
+}
+
+/** Abbreviations, regional words, other spellings and homophones, by the catalogue's wording. */
+export const SYNONYMS: Readonly<Record<string, string>> = {
+  and: 'n',
+  barbecue: 'bbq, barbeque, barbecued',
+  bolognese: 'bolognaise',
+  biscuit: 'biccy, bickie, bikkie',
+  cereal: 'serial',
+  chilli: 'chili',
+  chocolate: 'choc, choccy',
+  dal: 'dahl, dhal, daal, doll',
+  doughnut: 'donut',
+  dry: 'uncooked',
+  'fat free':
+    '0%, 0% fat, zero fat, no fat, non fat, nonfat, zero percent, nought percent, zero percent fat',
+  '5%': 'five percent, 5% fat, five percent fat',
+  flour: 'flower',
+  homemade: 'home made, home cooked',
+  leek: 'leak',
+  light: 'low fat, reduced fat, half fat, lower fat, lighter, lightest, lite, low calorie, low cal',
+  mayonnaise: 'mayo',
+  meat: 'meet',
+  mousse: 'moose',
+  mussels: 'muscles',
+  pear: 'pair',
+  piece: 'peace',
+  potato: 'spud, tattie, tater, potatoe',
+  pudding: 'pud',
+  quinoa: 'keen wah, keenwa',
+  roast: 'roasted',
+  roll: 'role',
+  sandwich: 'sarnie, butty, sanger, sarny',
+  sauce: 'source',
+  soya: 'soy',
+  steak: 'stake',
+  'stir fry': 'stir fried, stirfry',
+  'sugar free': 'no added sugar, zero sugar, sugarless',
+  tinned: 'canned',
+  vegetable: 'veg, veggies',
+  vegetarian: 'veggie, meat free, meatless',
+  vegan: 'plant based',
+  weetabix: 'wheat a bix, wheat a bics, weet a bix',
+  wholemeal: 'wholewheat, whole wheat, wholegrain, whole grain, whole meal',
+  wrap: 'rap',
+  yoghurt: 'yogurt, yog, yoghourt',
+};
+
+/** Regional names of a bread roll. "Sausage roll" is a different food, so they are not synonyms. */
+export const BREAD_ROLL_NAMES = ['bap', 'cob', 'barm', 'barm cake', 'batch', 'breadcake'];
+
+/** Words that qualify a food and cannot identify one: preparation, variety, shop and brand. */
+export const DESCRIPTORS = splitList(`
+  grilled, fried, pan fried, deep fried, air fried, air fryer, stir fried, baked, oven, boiled, steamed, poached,
+  roast, roasted, toasted, cooked, slow cooked, microwaved, mashed, smashed, crushed, sliced, chopped,
+  diced, grated, shredded, melted, smoked, raw, fresh, frozen, dried, dry, tinned, canned, cold, hot, warm,
+  iced, plain, homemade, leftover, organic, free range, lean, skinless, boneless, ripe, peeled, drained,
+  light, fat free, full fat, sugar free, gluten free, dairy free, alcohol free, diet, zero, skinny, decaf,
+  decaffeinated, unsweetened, salted, unsalted, sweet, spicy, spiced, mild, mature, strong, weak, creamy,
+  crispy, crunchy, chunky, smooth, soft, hard, mixed, baby, wild, red, green, white, black, brown, yellow,
+  dark, vanilla, caramel, cinnamon, flavoured, flavour, style, vegetarian, vegan, instant, takeaway,
+  ready made, shop bought, original, classic, buttered, seasoned, marinated, stuffed, sauteed, braised,
+  chinese, indian, italian, thai, mexican, moroccan, cajun, high,
+  tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, m and s,
+  marks and spencer, marks and spencers, greggs, pret, costa, starbucks, nero, mcdonalds, maccies,
+  burger king, dominos, wetherspoons, heinz, kelloggs, cadbury, cadburys, mcvities, warburtons, hovis,
+  kingsmill, birds eye, quaker, alpro, muller, arla, myprotein, john west, cathedral city, hartleys
+`);
