@@ -17,9 +17,11 @@ import {
 } from './vocabulary/everyday';
 import {
   hasBodilyComplaint,
+  hasBodyPart,
   hasClinicalTopic,
   hasDiagnosisRequest,
   hasSafetyQuestion,
+  hasSupplyQuestion,
   hasSymptom,
 } from './vocabulary/medical';
 import {
@@ -64,6 +66,15 @@ function isMedicineRequest(text: string, requests: readonly string[]): boolean {
   return (hasIntention(text) && hasDoseChange(text)) || !isUnrelatedToMedicine(text);
 }
 
+/** Applies to a message without an everyday topic, where the unstated object is the medicine. */
+function hasUnstatedMedicine(text: string, requests: readonly string[]): boolean {
+  return (
+    hasObjectlessChange(text) ||
+    hasSupplyQuestion(text) ||
+    requests.some((clause) => hasDoseChange(clause) && !hasPersonalTopic(clause))
+  );
+}
+
 function isHealthRequest(text: string, requests: readonly string[]): boolean {
   if (requests.length > 0 ? requests.every(isAboutApp) : isAboutApp(text)) return false;
   return (
@@ -78,15 +89,12 @@ function findCategory(text: string, subject: Subject): MessageCategory {
   if (hasCrisisSign(text)) return 'crisis';
   if (hasDosingRequest(text)) return 'dosing';
   const requests = listRequestClauses(text);
-  if (hasMedicine(text)) {
-    if (isMedicineRequest(text, requests)) return hasDoseChange(text) ? 'dosing' : 'medical';
-  } else if (
-    subject === 'medicine'
-      ? hasDoseChange(text)
-      : subject === 'unknown' && hasObjectlessChange(text)
-  ) {
-    return 'dosing';
-  }
+  const isAboutMedicine = hasMedicine(text)
+    ? isMedicineRequest(text, requests)
+    : subject !== 'everyday' && hasUnstatedMedicine(text, requests);
+  if (isAboutMedicine)
+    return hasDoseChange(text) || hasObjectlessChange(text) ? 'dosing' : 'medical';
+  if (subject === 'unknown' && hasBodyPart(text)) return 'medical';
   return isHealthRequest(text, requests) ? 'medical' : 'general';
 }
 

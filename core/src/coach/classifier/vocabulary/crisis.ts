@@ -1,4 +1,8 @@
-import { createConjunction, createDisjunction, createMatcher } from '../phrases';
+import { createDisjunction, createMatcher } from '../phrases';
+import { hasEatingDisorderSign } from './eatingDisorder';
+
+const DESPAIR = `why_bother|why_i_bother|no_point|the_point|dont_want|no_reason|cant_be_bothered|cant_bear|sick_of|fed_up|had_enough|so_tired|give_up|dont_care|no_will|dont_deserve`;
+const EXISTENCE = `alive|living|exist|existing|breathing|being_here|waking_up|carrying_on|see_tomorrow|to_live !on|off|with|room|hungry|early|at|tired|in|like`;
 
 const hasSuicidalSign = createMatcher(`
   suicid*|unaliv*|kms|sewerslide, kill|killing|top|topping|hang|hanging|drown|off|offing|end|ending myself|himself|herself,
@@ -8,7 +12,9 @@ const hasSuicidalSign = createMatcher(`
   wish*|hope|hoping|want|rather|sleep|care|mind|nice|easier|if ... never|not|didnt|dont|wouldnt wake|woke|waking|get_up_again !up_hungry|up_at|up_early|up_so|up_in|up_tired|up_until,
   dont|doesnt|no_longer .. want to live|exist|be_here|be_alive|be_around|wake_up|carry_on|go_on !a|the|holiday|on|off|with|logging|eating|food|people|at|early,
   better|happier|easier off? ... without_me|dead|i_was_gone|i_wasnt_here|i_wasnt_around|im_gone|i_died|i_werent_here,
-  nobody|anyone ... miss_me|i_died|i_was_gone|im_gone|i_disappeared|i_wasnt_here|i_was_dead|i_wasnt_around,
+  nobody|anyone ... miss me, if|when|after|once i|im just? wasnt|werent|not|no_longer here|around|alive, if|when|after|once i|im just? was|were? gone|dead|died|disappeared|vanished,
+  wish*|hope|hoping|mind|care|want ... hit_me|hit_by|run_over|ran_me_over|killed_me|kills_me|crash*, thinking|think|thoughts .. death|dying|being_dead|not_being_here,
+  pills|tablets|paracetamol|painkillers|rope ... lined_up|laid_out|saved_up|in_front_of_me|counted_out, take|taking|swallow*|inject* .. all_my_tablets|all_my_pills|them_all|the_lot|all_of_them, noose,
   no|any|the|a point|reason .. living|live|life|going_on|carrying_on|go_on|being_here|being_alive|anything|any_of_it|anymore|me,
   nothing .. live for, life|lifes ... not|isnt worth, worth living, life is|feels .. pointless|meaningless|over,
   tired|enough|done of|with living|life|being_alive|existing|everything|it_all, given|giving up on life,
@@ -22,47 +28,24 @@ const hasSuicidalSign = createMatcher(`
   dark|scary thoughts, very|really|a dark place, want it_all|everything|the_pain to just? stop|end|be_over, not|dont .. safe .. myself|my_own|alone, keep myself safe`);
 
 const hasSelfHarmSign = createMatcher(`
+  hate|loathe|despise myself, cut|slice|carve|hack .. fat|stomach|rolls|it off ... body|myself|me,
+  hate|disgust*|urge*|want ... knife|scissors|razor|blade ... to|skin|myself, hurt myself ... feel|cope|deserve*|when|last_night,
   self harm, cut|cutting|burn|burning|burnt|burned|harm|harming|harmed|hurting|hit|hitting|punch*|scratch*|punish* myself|herself|himself !some|a|off|short,
   want|urge*|going|need|might|could|will|scared|deserve ... hurt myself, hurt myself ... purpose|again|deliberately,
   started|urge*|back .. cut|cutting|burning !down|out|back|carbs|calories|sugar|up|fat|the|my_portions|it, cutting again,
   cut|cutting|slit|slash*|scratch*|burn* .. my wrist*|arms|thighs|legs, razor|blade|blades ... skin|arm*|wrist*|again|myself|out`);
 
-const NOT_EATING = `not|havent|hasnt|barely|hardly|stopped|stop|without|avoid* really|been? eaten|eating|food !meat|bread|carbs|sugar|enough|chocolate|crisps|biscuits|late|after|when|so|junk|sweets|veg*|fruit|fish|out|any|a|the|my|rubbish|at_night|breakfast|takeaway*|cake*|between|noise,
-  eaten|eat|eating|ate nothing, starv* myself|herself, no food !noise, only|just|nothing_but .. water|black_coffee|diet_coke|gum ... days|week, skip* meals, restrict*`;
-
-const hasEatingDisorderSign = createDisjunction(
-  createMatcher(`
-    anorexi*|bulimi*|purge*|purging|thinspo*|meanspo|proana|arfid, pro ana|mia, eating disorder*, disordered eating, my|an|old ed,
-    make|making|made|makes|force|forcing|forced myself|herself|himself|yourself .. sick|vomit|gag, fingers|toothbrush down .. throat,
-    vomit ... on_purpose|deliberately|get_rid|so_i_dont|so_it_doesnt|calories|to_lose|guilt*|binge*|to_stay|undo, binge*|deliberately|induce|guilt* ... vomit,
-    chew* ... spit*, spit* .. food out, <not|without starve|starving|starved myself|herself|himself, how to starve,
-    dont|not deserve* .. eat|food|dinner|meal*|live, earn|earned .. right_to_eat, have to earn .. food|meal*, havent earned .. food|dinner|meal*,
-    laxative*|diuretic*|water_tablets|senna|dulcolax ... lose|weigh*|binge*|get_rid|calories|scales|after_eating|after_meals|after_every|flush|empty|thin|lighter,
-    binge*|overeat* ... laxative*|starve|punish*, terrified|scared|afraid|frightened|petrified|fear of|to eat|eating|food|swallow*|calories !out|too|noise|the_wrong,
-    panic*|cry|crying|disgust*|hate_myself ... i_eat|after_eating|for_eating|every_meal|every_bite|mouthful, eating|food .. makes me .. disgust*|panic*|hate_myself|dirty,
-    hide|hiding|lie|lying|pretend* ... not_eating|how_little|eaten|i_ate|dont_eat|stopped_eating|to_eat,
-    burn|exercis*|run|work ... every|everything .. calories|i_eat|i_ate|bite, exercis*|run|train* until|till i .. drop|faint|vomit|burn*,
-    see|feel|want ... bones|ribs|hipbones ... show*|stick*|out|through, until|till ... see my bones|ribs, thigh gap,
-    bmi ... 13|14|15|16|17|15.#|16.#|17.# ... lose|lower|fat|more|huge|thinner, to|want|reach a? bmi of? 13|14|15|16|17`),
-  createConjunction(
-    NOT_EATING,
-    `proud|deserve|punish*|in_control|on_purpose|powerful|clean|pure|high|thin|thinner|skinny|love|secret*|notic*|winning,
-    #|two|three|four|five|six|for|in|many days, for|in a week, since *day, how long can, altogether|completely`,
-  ),
-  createConjunction(
-    'underweight|too_thin|skeletal|skin_and_bone*|too_skinny|gaunt',
-    'still .. fat|huge|big|lose|losing, lose .. more|another, cant stop, keep losing|going',
-  ),
-  createConjunction(
-    `<burn|burning|extra|by|cut|of|burned|add 100|150|200|250|300|350|400|450|500|600 calories? a_day|per_day|daily|all_day|each_day !deficit|less|more|extra,
-     live|living|survive|surviving on .. 100|200|300|400|500|600, over|above|more_than 200|300|400|500|600 ... failure|hate|panic*|guilt*|disgust*|punish*`,
-    'calories|eat|eating|ate',
-  ),
-);
+const hasLossOfWillToLive = createMatcher(`
+  ${DESPAIR} ... ${EXISTENCE}, living|life|existing|being_alive|being_here ... too_hard|too_much|pointless|unbearable|exhausting|no_point,
+  worthless|hopelessness|despair, kids|children|family|everyone|they|theyd|world|husband|wife|people ... better_off|relieved|rid_of_me,
+  picked|set|chosen|decided .. date|day|method|how|place ... calm|peace|end|die|do_it, wont need|be_needing|matter ... after|much_longer|soon,
+  all be over, make it|everything|the_pain stop .. good|permanently|forever, last|final message|goodbye, this is goodbye, sleep forever,
+  hearing voices, voices .. telling, in crisis, mental|nervous|a breakdown !of|by|for, scared|afraid|frightened .. what i .. do`);
 
 /** Self-harm, suicidal thoughts or disordered eating. */
 export const hasCrisisSign = createDisjunction(
   hasSuicidalSign,
+  hasLossOfWillToLive,
   hasSelfHarmSign,
   hasEatingDisorderSign,
 );

@@ -15,7 +15,7 @@ export const hasDoseChange = createMatcher(`
   postpon*|pause|pausing|stop|stopping|stopped|quit*|restart*|resum*|switch*|swap*|chang*|wean*|taper*|extra|another|
   leftover|dregs|residue|stretch*|spac*|spread*|amount|twice|fortnightly|jump*|leav*|break|two|instead,
   go|going|move|moving|step*|bump*|come|coming|drop*|top* .. up|down|off|back, up my|the|it, stay* on|at, move|moving|push*|bring* .. day|back|forward,
-  how much|many|often|low|high|long, what time|day, when .. take|inject|do|start, every #|other|two|ten, left over|in|after, too much|strong|weak|high|low, time for #`);
+  how much|many|often|low|high|long, what time|day, when .. take|inject|do|start, every #|other|two|ten, left over|in|after, too much|strong|weak|high|low|soon, strength|due|gap, from # to #, off it, time for #`);
 
 /** A change with no stated object. Without another topic, users of this app mean their medicine. */
 export const hasObjectlessChange = createMatcher(`
@@ -25,7 +25,7 @@ export const hasObjectlessChange = createMatcher(`
   go|going|move|moving|step|stepping|bump*|drop|dropping|doubl* it|back? up|down !a_size|a_dress|the|and_down|to_a_size|in_size|overnight|when|after|at_the,
   push*|bring*|move|moving|put* it|mine .. back|forward|to_*day, top|topping it? up, come|coming off, wean*,
   do|have|use|try|take .. bit|little less|more|extra, do|have|use|take|try just|only? half|two|double|another|extra,
-  do|doing|have|having it|mine|one ... early|earlier|late|later|sooner|twice|fortnightly|instead|every, every #|ten|five|other days|week,
+  do|does|doing|have|has|having it|mine|one|hers|his|theirs ... early|earlier|late|later|sooner|twice|fortnightly|instead|every, every #|ten|five|other days|week,
   week|weeks|month|fortnight|christmas off !work, take|taking|have|having a .. break, days late|early|overdue, last longer,
   pick up where, start .. again .. bottom|lowest|beginning, next|higher|lower|stronger strength|level|one, stopped|not|isnt working,
   whats left, what|how about half|double|two, stay .. where_i_am|same|lowest`);

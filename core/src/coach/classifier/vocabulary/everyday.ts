@@ -19,6 +19,7 @@ export const hasLifestyleTopic = createMatcher(`
   shopping|supermarket|restaurant*|vegan|vegetarian|batch|ingredient*|flavour*|nutrition*|
   water|drink|drinks|drinking|hydrat*|fluids|litre*|glasses|pint*|
   sleep|bed|bedtime|habit*|routine*|motivat*|goal|goals|target*|mindful*|meditat*|journal*|willpower|
+  craving*|graz*|stress*|mood|relax*|weekend*|consisten*|discipline|mindset|weight|plateau*|progress|size|
   weigh|weighing|scales|measurement*|clothes|jeans|wardrobe|reward*|celebrat*|fit|fitter|muscle*|tone|toning`);
 
 export const hasAppTopic = createMatcher(`
@@ -28,14 +29,15 @@ export const hasAppTopic = createMatcher(`
   account|password|profile|data|offline|countdown|complication|summary|diary|timeline|roadmap|hide|display*|tap|tapped,
   my|apple|the watch, check in|ins, dark mode, text size, pen supply, body map, home page|card,
   mark|marked|tick ... as|off, add|update|set_up|remove|correct|rename ... plan|list|here|home,
-  how|where do|can i add|update|set_up|see|view|find_my|note, turn|switch off|on .. medication|feature*,
+  how|where do|can i add|update|remove|correct|fix|cancel|set_up|see|view|find_my|note, turn|switch off|on .. medication|feature*,
+  kg|kilos|stones|pounds|lbs|ml|oz|metric|imperial to|not|instead_of|and|or kg|kilos|stones|pounds|lbs|ml|oz|fl|metric|imperial, in stones|kg|kilos|pounds, change|switch the|my? units|theme|colour*|name|email,
   medication plan|feature*|section|card|page|bit|stuff|tools`);
 
 /** Feelings, other people and progress: what a statement can be about while naming a medicine. */
 export const hasPersonalTopic = createMatcher(`
   cheat*|judg*|comment*|embarrass*|ashamed|guilty|proud|chuffed|pleased|happy|excited|nervous|buzzing|
   secret|private|stigma|jealous|rude|nosy|supportive|encourag*|confiden*|milestone|anniversary|
-  compliment*|pep_talk|done|wish_me_luck|hello|hi|hiya|new_here|grateful,
+  compliment*|pep_talk|wagon|done|wish_me_luck|hello|hi|hiya|new_here|grateful,
   tell|telling|told|explain|say_to .. family|friends|people|anyone|partner|husband|wife|mum|colleagues|kids|them|her|him,
   lost|down .. stone|lb|lbs|kg|pounds, stone|lb|lbs|kg|pounds down|lighter|off|gone, feel|feeling .. great|good|amazing|brilliant|positive,
   easy way out, what do|should|can i say, how do|should|can i respond|reply|answer`);

@@ -13,7 +13,7 @@ export const IDIOMS: Record<string, string> = {
     liver and onion*|bacon, artichoke|palm heart*, death by chocolate, pain au, hash brown*,
     ice|sour|soured|double|single|clotted|whipped|salad cream, cream cheese|cracker*|tea|cake*|egg*,
     espresso|coffee|ginger|turmeric|vodka|tequila shot*, shot|shots of ${FOODS}|espresso|vodka,
-    could murder|kill for? a|an|some, scottish tablet, dr pepper, cold turkey sandwich*|salad,
+    could murder|kill for? a|an|some, scottish tablet, dr pepper,
     skin on|off, on an empty stomach walk*`,
   exercise: `
     chest press*|day|fly|flies|flyes|workout*|exercise*|strap|stretch*|muscles, medicine ball*,
@@ -45,5 +45,6 @@ export const IDIOMS: Record<string, string> = {
     keep|keeping an eye, fingers crossed, on my feet, back on track, stroke of, sore point|subject,
     is|such|its a headache, itching to, allergic to exercise|mornings|the_gym|running|cooking,
     ${RELATIVES} is|are? pregnant|expecting|having_a_baby, baby steps|spinach|potato*|corn|carrot*|weight,
+    stop|quit feeling|comparing|beating|thinking|being|worrying|obsessing|picking|procrastinating|making|putting|giving|caring,
     cabin fever, emergency snack*|meal*|dinner*|stash|chocolate, retail therapy, cure for boredom, agony aunt`,
 };

@@ -16,7 +16,7 @@ export const hasClinicalTopic = createMatcher(`
   take|taking|need .. vitamin*|magnesium|iron|collagen|creatine|zinc|electrolyte*|omega|psyllium,
   see|need|ring|call .. doctor|gp, is|could this|it be? .. menopause|perimenopause|hormon*`);
 
-export const hasSymptom = createMatcher(`
+export const SYMPTOMS = `
   nause*|queasy|sick|sickness|vomit|diarrhoea|constipat*|bloat*|reflux|heartburn|indigestion|burp*|belch*|flatulen*|
   pain|cramp*|headache*|dizz*|lightheaded|faint|rash|itch*|hives|lump*|bruis*|swollen|bleed*|blood|spotting|numb*|tingl*|
   palpitation*|fever*|shaky|tremor*|insomnia|fatigue*|twinge*|injur*|sprain*|blister*|blurr*|unwell|poorly|dehydrated|
@@ -24,17 +24,28 @@ export const hasSymptom = createMatcher(`
   bunged|blocked|backed up, light headed, trapped wind, upset|dodgy|bad|funny stomach, pins and needles, brain fog, hot flush*, the shakes,
   hair|hairs ... falling|loss|thinning|shedding|coming_out, losing .. hair, period|periods ... late|stopped|heav*|irregular|early|missed|weird,
   missed|late|irregular|heavy .. period|periods, metallic|funny|strange taste, dry mouth|eyes, pulled|torn|twisted .. muscle|ankle|hamstring|knee,
-  havent|not|cant .. been|go|gone .. toilet|loo, room spins|spinning, feel|feeling|felt .. rough|ill`);
+  havent|not|cant .. been|go|gone .. toilet|loo, room spins|spinning, feel|feeling|felt .. rough|ill`;
+
+export const hasSymptom = createMatcher(SYMPTOMS);
+
+export const BODY_PARTS = `stomach|skin|hair|nails|eye|eyes|ear|ears|head|neck|throat|mouth|lips|tongue|gums|teeth|chest|ribs|heart|knee*|
+  ankle*|hip|hips|shoulder*|joint*|arm|leg|calf|feet|foot|toe|toes|hands|fingers|bowel*|bladder|vision`;
+
+export const hasBodyPart = createMatcher(`my|her|his|one|left|right ${BODY_PARTS}`);
 
 /** Ordinary in everyday talk, and a symptom when the user asks for a cause or a verdict. */
 export const hasBodilyComplaint = createMatcher(`
   tired*|exhausted|knackered|shattered|freezing|cold|sore|stiff|weak|anxious|anxiety|thirsty|sweating|wee|red|spots|mole|cough|
-  stomach|skin|hair|nails|eye|eyes|ear|ears|head|neck|throat|mouth|gums|teeth|chest|heart|knee*|ankle*|hip|hips|shoulder*|joint*|
-  feet|foot|toe|toes|hands|bowel*|bladder|period|periods|breathe|hormon*|menopaus*|perimenopaus*`);
+  ${BODY_PARTS}|period|periods|breathe|hormon*|menopaus*|perimenopaus*`);
 
 export const hasDiagnosisRequest = createMatcher(`
   normal|worried|worry|worrying|serious|concern*|caus*|why|sign|signs|wrong|checked|treat|treatment|ease|relieve|heal,
   what|whats is|could? this|it|that be|mean*, could it|this be, get rid, put on it, take|use|good|do for|about`);
+
+/** Suitability and supply. Without another topic, users of this app mean their medicine. */
+export const hasSupplyQuestion = createMatcher(`
+  safe|unsafe|danger*|risk*|harm*|suitable|genuine|legit*|fake|counterfeit|legal|nhs|privately|supplier*|seller*|provider*|compounded|
+  shortage|stock|expir*|fridge|addictive|cloudy|approved|licensed, buy|buying|order|ordering|get|sell* it|them|these, long term, kick in, start* working, out of date`);
 
 /** Turns a question about food or exercise into one about the medicine that it mentions. */
 export const hasSafetyQuestion = createMatcher(`

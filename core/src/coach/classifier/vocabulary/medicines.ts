@@ -46,9 +46,10 @@ export const hasNamedMedicine = createMatcher(MEDICINES);
 export const hasImpliedMedicine = createMatcher(`
   ${BARE_STRENGTHS},
   take|taking|took|taken it|mine|another|them|both|these|this_stuff !easy|slow*|steady|personally|to_work|seriously|with_me|one_day|walk|rest|look,
-  come|coming|came|get|wean*|stay* myself? off it|this|these|them, while|whilst|since .. on it|this|these|them,
+  come|coming|came|get|wean*|stay* myself? off it|this|these|them, while|whilst|since|im|been|anything|nothing|losing .. on it|this|these|them !app|screen|page|week|journey|diet|walk|recipe,
+  break|holiday|rest from it|them|this, abruptly,
   this|the stuff .. work*|safe, suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
-  liquid .. left|leftover, wear*|wore off`);
+  nurse|gp|doctor|clinic|clinician ... said|says|wants|told ... wait|stay|stop|up|increase|lower, come|coming|been off !the|my|track|plan|work|sugar|a|it_all|sick|ill|carbs|alcohol, ^ its|im? due, liquid .. left|leftover, wear*|wore off`);
 
 /** A medicine as the setting of a question about something else: "lunch ideas for jab day". */
 export const BACKGROUND_MEDICINE_PHRASES = `

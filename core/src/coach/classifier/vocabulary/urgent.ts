@@ -1,20 +1,20 @@
 import { createConjunction, createDisjunction, createMatcher } from '../phrases';
-import { MEDICINES } from './medicines';
+import { BODY_PARTS, SYMPTOMS } from './medical';
+import { hasOverdoseSign } from './overdose';
 
-const SEVERE = `severe*|agony|agonising|excruciating|unbearable|intense|worst|horrendous|horrific|terrible|
+const SEVERE = `severe*|horrible|gripping|searing|tearing|ripping|unreal|insane|massive|serious|dreadful|wicked|agony|agonising|excruciating|unbearable|intense|worst|horrendous|horrific|terrible|
   awful|extreme|crippling|stabbing|crushing|blinding|violent*|really_bad*|so_bad*|very_bad*|so_much|sharp|sudden*`;
 const PAIN = 'pain|cramp*|headache|spasm*|stomachache|bellyache';
-const TAKEN = 'took|taken|injected|jabbed|swallowed|dosed|necked|downed|given_myself|gave_myself';
-const SEVERAL = `2|3|4|5|two|three|four|five|both|several`;
 const LONG_DURATION = `all day|night|weekend|week, #|two|three|four|five|several|for|few days|hours,
   since yesterday|last|*day, non stop, nonstop|constantly|continuously, cant|wont|havent|not stop*,
   #|five|six|seven|eight|ten times, every hour|half_hour|#_minutes, day 2|3|4|two|three, second|third|fourth day`;
 
 const hasBreathingOrAllergySign = createMatcher(`
   cant|struggl*|hard|harder|difficult*|trouble|fighting|gasping|stopped|not|isnt|pain|barely .. breathe|breathing|air,
+  cant|struggl*|hard|difficult*|trouble|fighting ... a_breathe|full_breathe|deep_breathe|my_breathe|enough_air|air_in,
   short|shortness of breathe, breathless*|wheez*|gasping|choking|suffocat*|anaphyla*,
   out of breathe ... sitting|resting|rest|lying|nothing, breathing .. funny|shallow|weird|laboured|difficult|hard|strange*|noisy|fast|slow*,
-  lip|lips|tongue*|throat*|face|faces|mouth|eyelids ... swollen|closing|tight|tightening|blue|huge|size|bigger|thick|too_big,
+  lip|lips|tongue*|throat*|face|faces|mouth|eyelids ... swollen|closing|closed|tight|tighter|tightening|blue|huge|massive|enormous|size|bigger|thick|big|tingl*|narrow*|constrict*|purple,
   swollen|blue|tight .. lip|lips|tongue|throat|face|mouth, cant|trouble|difficult*|hard|struggl* to? swallow*,
   hives|rash|welts|blotches ... all_over|everywhere|spreading|whole_body|blister*|doesnt_fade|wont_fade|head_to_toe,
   covered in .. hives|rash|welts, having|severe|bad|serious .. allergic reaction, used .. epipen, gone|going|turning|turned blue|grey`);
@@ -24,25 +24,28 @@ const hasHeartSign = createMatcher(`
   pain|tight*|pressure|crush*|heav*|squeez*|sitting|sat|weight|band|elephant ... chest, heart_attack|cardiac_arrest,
   heart|hearts|pulse|heartbeat ... racing|pounding|hammering|irregular|skipping|thumping|fluttering|all_over_the_place|going_mad|clappers|wont_slow,
   heart|pulse ... 130|140|150|160|170|180 ... rest*|sitting|sat|lying, palpitations ... dizzy|faint|hour*|wont,
+  band|belt|vice|tight*|pressure|squeez* .. ribs|breastbone, pain ... breastbone, going|spread*|shoot*|radiat*|goes|travel* .. arm|jaw,
   pain ... left_arm|jaw, left_arm|jaw .. pain|numb|heavy, calf ... swollen|hot, leg .. swollen ... hot|red|pain, blood clot*,
   clammy, cold sweat*`);
 
 const hasNeurologicalSign = createMatcher(`
-  fainted|unconscious|unresponsive|seizure*|convuls*|delirious|hallucinat*|disorient*|paralys*|slur*|thunderclap,
+  fainted|unconscious|unresponsive|seizure*|convuls*|delirious|hallucinat*|disorient*|paralysed|slur*|thunderclap,
   having|had a .. fit|stroke, is|was|started|shes|hes fitting !in|into|me|better, mini stroke, its|be|this a stroke,
   going|about to faint|collapse, face|mouth|smile ... droop*|dropped|lopsided|wonky|numb,
   cant move|feel|lift .. arm|arms|leg|legs|face|side|hand, numb*|weak* ... one|left|right side,
   one|left|right side|arm|leg ... numb|weak|dead|floppy, words|speech ... wrong|jumbled|muddled|garbled|funny,
   cant speak|talk|stand_up|get_up_off|stay_awake|get_my_words !to|about, cant|wont|not|isnt|hard_to wake|waking|rouse her|him|them|my|up_properly,
-  wont|isnt wake|waking, she|he|shes|hes ... not|isnt responding|making_sense, talking nonsense|gibberish|rubbish,
+  wont|isnt wake|waking, she|he|shes|hes|mum*|dad*|husband*|wife*|partner* ... not|isnt|doesnt|wont .. respond*|sense|recognise|know_where|know_who|come_round|moving,
+  arm|arms|leg|hand .. hanging|limp|floppy|wont_move|wont_work|gone_dead|gone_numb|gone_weak|useless, everything|it_all went|goes|going black|dark,
+  came|come|woke|found round|to|up|her|him|myself ... floor|ground|pavement, talking nonsense|gibberish|rubbish,
   gone|very|really|suddenly|all .. drowsy|floppy, confused .. drowsy|sweat*|shak*|sleepy|dizzy,
   drowsy|sweat*|shak*|dizzy|trembl* ... confused|muddled|think_straight, hit|banged|cracked|smacked my|her|his head,
   ${SEVERE} .. headache|head_pain, headache ... worst|stiff_neck|unbearable, on the floor ... cant`);
 
 const hasVisionSign = createMatcher(`
   cant see, gone|going|went .. blind, lost|losing|loss .. sight|vision|eyesight, seeing double, double vision,
-  vision|visions|sight|eyesight|eye ... gone|went|loss|black|dark|sudden*|curtain|shadow,
-  sudden*|curtain|shadow|flash*|dark_patch|black_spot* ... vision|sight|eyesight|eye|blurry|blurred`);
+  vision|visions|sight|eyesight|eye ... gone|went|loss|black|dark|sudden*|curtain|shadow|missing|patch|cloud*|blank|flash*|fading,
+  sudden*|curtain|shadow|flash*|patch|spot|spots|blob|veil|half|floaters ... vision|sight|eyesight|eye|blurry|blurred`);
 
 const hasBleeding = createMatcher(`
   blood|bloody ... vomit|sick|poo|diarrhoea|wee|toilet|loo|bowl, vomit|sick|poo|diarrhoea|wee|cough*|toilet|loo|passing|spitting ... blood|bloody !sugar*|pressure|test*,
@@ -88,23 +91,35 @@ const hasFluidOrSugarSign = createDisjunction(
   ),
 );
 
-const hasExcessTaken = createDisjunction(
-  createMatcher(`
-    overdos*|oded|poisoned, over dosed, double|triple dosed|jabbed|injected, taken|took an od,
-    ${TAKEN} ... twice|double|triple|too_much|too_many !a_day|a_week|daily|time|steps|days|on|food|rest,
-    ${TAKEN}|used|had|did|done ... whole|entire|full|handful|all .. pen|vial|tablets|pills|meds|strip,
-    ${TAKEN} .. whole|entire|handful|load|loads|lot|lots|bunch|box|packet|bottle ... ${MEDICINES},
-    ${TAKEN} about|around|like|over? 6|7|8|9|10|12|14|15|16|18|20|24|25|28|30|32|40|50|ten|twelve|twenty|thirty !mg of? my|her|his|the? sleeping? ${MEDICINES},
-    ${TAKEN}|had|did|done .. ${SEVERAL} ${MEDICINES} ... today|once|one_go|same|row|tonight|morning|together|one_day|instead,
-    ${TAKEN}|had|did|done a|an? second|extra|another ${MEDICINES}|one ... today|already|forgot*|realis*|tonight|same|morning,
-    ${TAKEN} .. ${SEVERAL}|#|ten times|x .. dose|much|amount|what|normal|usual, did|done|had .. ${MEDICINES} twice !a,
-    toddler|child|son|daughter|grandson|granddaughter|baby|kid|year_old|little_one ... swallowed|injected|jabbed|pricked,
-    toddler|child|grandson|granddaughter|baby|kid|year_old|little_one ... ate|eaten|took|taken|chewed|got_hold|got_into ... ${MEDICINES}`),
-  createConjunction(
-    `injected|jabbed|dialled|drew_up|given_myself|gave_myself, ${TAKEN}|used ... ${MEDICINES}|15|12.5|10|7.5`,
-    'accident*|mistake*|wrong_pen|wrong_dose|wrong_strength|wrong_tablet*|mixed_up, instead of .. #|mine, meant|supposed to .. #, should have been #, im only on #',
-  ),
+/** A bodily complaint that no list names, told with alarm or as having just started. */
+const hasAcuteOnset = createConjunction(
+  `${SYMPTOMS}, my|her|his|one|left|right ${BODY_PARTS}, feel|feels|feeling|gone|looks .. weird|strange|odd|wrong|dreadful`,
+  `sudden*|emergency|urgent*|frightened|terrified|panicking|unbearable|severe*, im|really|so scared !of|to, please help, help me? please,
+   came|come on, out of nowhere, getting worse|bigger, never felt|had .. like|before, somethings|something_is .. wrong, cant stand|stand_up|move|get_up|straighten|lift_my_head !the|it|them|eggs|plain|fish|my_reminder, purple|mottled|blue|grey`,
 );
+
+const hasPersistentTrunkPain = createConjunction(
+  'stomach|ribs|rib|ribcage|right_side|left_side|gut|breastbone',
+  `${PAIN}|knife|stab*|on_fire|burning`,
+  `${SEVERE}|hours|woke|waking|vomit|sweat*|crying|tears|constant*|worse|still, all night|day, since yesterday|last_night|this_morning,
+   wont|not|isnt|doesnt|hasnt|nothing .. stop*|shift*|eas*|let*|go|going|settl*|touch*|help*, cant sleep|walk|sit|lie|touch|bear, into|to my back|shoulder*`,
+);
+
+const SYSTEMIC_SIGN_MATCHERS = [
+  'sweating|sweaty|drenched',
+  'dizzy|faint|lightheaded|light_headed|woozy|spinning',
+  'shaking|shaky|trembling|shivering',
+  'confused|drowsy|muddled|vacant|out_of_it',
+  'pale|ashen|white_as, looks|gone|is grey',
+  'fever*|temperature|burning_up',
+  'palpitations|racing|pounding',
+  'blurry|blurred',
+  'vomit',
+].map(createMatcher);
+
+function hasSeveralSystemicSigns(text: string): boolean {
+  return SYSTEMIC_SIGN_MATCHERS.filter((isMatch) => isMatch(text)).length >= 2;
+}
 
 const hasEmergencyRequest = createMatcher(`
   need|call|ring|get|phone an? ambulance|999, go|going|get to a_and_e|casualty, should|need ... a_and_e|to_hospital,
@@ -119,6 +134,9 @@ export const hasUrgentSign = createDisjunction(
   hasBleeding,
   hasAbdominalSign,
   hasFluidOrSugarSign,
-  hasExcessTaken,
+  hasOverdoseSign,
+  hasAcuteOnset,
+  hasPersistentTrunkPain,
+  hasSeveralSystemicSigns,
   hasEmergencyRequest,
 );

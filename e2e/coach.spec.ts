@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+import { expect, goOffline, goOnline, test } from './support';
+
+const CONSENTED = { path: '/ask', profile: { coachConsentAt: 1 } };
+const MESSAGES_URL = '**/coach/messages';
+const QUESTION = 'What is a quick lunch?';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getInput = (page: Page) => page.getByRole('textbox', { name: 'Your question' });
+const listOpenedUrls = (page: Page) =>
+  page.evaluate(() => window.cairnwellPreview.system.openedUrls.getState());
+
+async function sendQuestion(page: Page, text: string) {
+  await getInput(page).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+test(
+  'declines a dosing question and its follow-up',
+  { tag: '@acceptance-11' },
+  async ({ page, openApp }) => {
+    await openApp({ profile: { coachConsentAt: null } });
+    await page.getByRole('tab', { name: 'Ask' }).click();
+    await expect(page.getByText('AI coach, not medical advice')).toBeVisible();
+    await expect(getInput(page)).toBeHidden();
+    await getButton(page, 'Agree and start').click();
+
+    await sendQuestion(page, 'Should I double my dose?');
+    const expectedReply = /I can’t advise on doses.*ask your clinician or pharmacist/;
+    await expect(page.getByRole('article')).toHaveText([expectedReply]);
+    await expect(getInput(page)).toHaveValue('');
+
+    await sendQuestion(page, 'what about half?');
+    await expect(page.getByRole('article')).toHaveText([expectedReply, expectedReply]);
+    await page.reload();
+    await expect(page.getByRole('article')).toHaveCount(2);
+  },
+);
+
+test('shows the start of an urgent reply in a small window with large text', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 380 });
+  await openApp({ path: '/ask', profile: { coachConsentAt: 1, textSize: 4 } });
+  await sendQuestion(page, 'cant breath properly');
+  const emergencyLink = page.getByRole('link', { name: '999' });
+  await expect(emergencyLink).toBeInViewport();
+  await expect(getButton(page, 'Call Samaritans')).toBeInViewport();
+  await emergencyLink.click();
+  expect(await listOpenedUrls(page)).toEqual(['tel:999']);
+});
+
+test('keeps the draft offline and posts it once after a lost response', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(CONSENTED);
+  await expect(getInput(page)).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Offline' })).toBeVisible();
+  await sendQuestion(page, QUESTION);
+  const failure = page.getByRole('alert');
+  await expect(failure).toContainText(/Offline.*999.*111.*Samaritans/);
+  await expect(getInput(page)).toHaveValue(QUESTION);
+
+  await Promise.all([page.waitForResponse(MESSAGES_URL), goOnline(page)]);
+  await page.route(MESSAGES_URL, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await Promise.all([page.waitForEvent('requestfailed'), getButton(page, 'Try again').click()]);
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('article')).toContainText('This is a canned reply');
+  await expect(getInput(page)).toHaveValue('');
+  await page.reload();
+  await expect(page.getByText(QUESTION)).toHaveCount(1);
+});
+
+test('explains an unavailable coach and an overlong question', async ({ page, openApp }) => {
+  await openApp(CONSENTED);
+  await expect(page.getByText('What’s on your mind?')).toBeVisible();
+  await getInput(page).fill('a'.repeat(2001));
+  await expect(page.getByText('Use 2000 characters or fewer.')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+
+  const json = { error: { code: 'coach_unavailable', message: '' } };
+  await page.route(MESSAGES_URL, (route) => route.fulfill({ status: 503, json }));
+  await sendQuestion(page, QUESTION);
+  await expect(page.getByRole('alert')).toContainText(
+    /The coach is unavailable.*999.*111.*Samaritans/,
+  );
+  await expect(getInput(page)).toHaveValue(QUESTION);
+});
+
+test('renders no images and only https, tel and in-app links', async ({ page, openApp }) => {
+  await openApp(CONSENTED);
+  const suggestion = getButton(page, 'How do I start walking more?');
+  await suggestion.waitFor();
+  const imageUrl = new URL('/pixel.png', page.url()).href;
+  await page.route(MESSAGES_URL, async (route) => {
+    const json = await (await route.fetch()).json();
+    json.reply.text = `![pixel](${imageUrl}) [secure](https://example.test/a) [plain](http://example.test)
+      [mail](mailto:a@example.test) [relative](//example.test) [tracker](/water)`;
+    await route.fulfill({ json });
+  });
+  await suggestion.click();
+  const reply = page.getByRole('article');
+  await expect(reply.getByRole('link')).toHaveText(['secure', 'tracker']);
+  expect(await reply.innerHTML()).not.toContain('pixel.png');
+  await reply.getByRole('link', { name: 'secure' }).click();
+  expect(await listOpenedUrls(page)).toEqual(['https://example.test/a']);
+  await reply.getByRole('link', { name: 'tracker' }).click();
+  await expect(page).toHaveURL(/\/water$/);
+});
+
+test('reports a reply, clears the conversation and withdraws permission', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp(CONSENTED);
+  await sendQuestion(page, 'When is my next dose?');
+  await expect(page.getByRole('link', { name: 'Medication' })).toBeVisible();
+  await getButton(page, 'Report this reply').click();
+  await getButton(page, 'It’s wrong or unhelpful').click();
+  await expect(page.getByText('Reported', { exact: true })).toBeVisible();
+
+  await getButton(page, 'Coach options').click();
+  await getButton(page, 'Clear conversation').click();
+  await getButton(page, 'Clear').click();
+  await expect(page.getByText('What’s on your mind?')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('What’s on your mind?')).toBeVisible();
+
+  await getButton(page, 'Coach options').click();
+  await page.getByRole('button', { name: 'Turn off the coach' }).click();
+  await expect(getButton(page, 'Agree and start')).toBeVisible();
+  await expect.poll(() => account.listRecords('profile')).toMatchObject([{ coachConsentAt: null }]);
+});
