@@ -40,6 +40,7 @@ export function resolveFood(item: WeighedFoodItem, customFoods: readonly CustomF
     findFood(item.foodRef, customFoods) ?? {
       id: item.foodRef,
       name: item.name,
+      group: 'custom',
       aliases: [],
       portions: [portion],
       defaultSelection: { portion, count: 1 },

@@ -1,6 +1,7 @@
 import type { RecordVersion } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
 import { createSeedContext, type SeedGenerator } from './context';
+import { generateFood } from './food';
 import { generateMedication } from './medication';
 import { generateProfile } from './profile';
 import { generateSupply } from './supply';
@@ -9,6 +10,7 @@ import { generateWeight } from './weight';
 import { generateWellbeing } from './wellbeing';
 
 const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
+  food: generateFood,
   medication: generateMedication,
   supply: generateSupply,
   water: generateWater,

@@ -1,0 +1,68 @@
+import { findFoodById } from '@cairnwell/core/catalogue';
+import { MEALS, type FoodItem, type Meal } from '@cairnwell/core/entities';
+import { buildSuggestedItem, createMealEntries } from '@cairnwell/core/food';
+import type { RecordVersion } from '@cairnwell/core/sync';
+import { MINUTE_MS, toTimestamp, type LocalTime } from '@cairnwell/core/time';
+import { createVersion, listSeedDates, type SeedContext } from './context';
+
+/** Each day has one of a meal's `menus`, which list catalogue ids. */
+const MEAL_PLANS: Record<Meal, { time: LocalTime; menus: string[][] }> = {
+  breakfast: {
+    time: '07:20',
+    menus: [
+      ['weetabix', 'semi-skimmed-milk', 'banana'],
+      ['porridge-with-milk', 'blueberries'],
+      ['scrambled-eggs', 'wholemeal-toast'],
+      ['greek-style-yoghurt', 'blueberries'],
+    ],
+  },
+  lunch: {
+    time: '12:20',
+    menus: [
+      ['chicken-wrap'],
+      ['lentil-soup', 'wholemeal-roll'],
+      ['jacket-potato', 'tuna-in-brine'],
+      ['jacket-potato', 'baked-beans'],
+    ],
+  },
+  dinner: {
+    time: '18:15',
+    menus: [
+      ['salmon-fillet', 'new-potatoes', 'broccoli'],
+      ['chilli-con-carne', 'brown-rice'],
+      ['chicken-stir-fry'],
+      ['cottage-pie', 'peas'],
+    ],
+  },
+  snack: { time: '15:30', menus: [['protein-shake'], ['almonds'], ['apple'], ['latte'], []] },
+};
+const MAX_DELAY_MINUTES = 40;
+const VOICE_PROBABILITY = 0.4;
+
+function buildCatalogueItem(id: string): FoodItem {
+  const food = findFoodById(id);
+  if (!food) throw new RangeError(`Food id=${id} is not in the catalogue`);
+  return buildSuggestedItem(food);
+}
+
+export function generateFood(context: SeedContext): RecordVersion[] {
+  const { now, createId, random } = context;
+  return listSeedDates(context)
+    .flatMap((date) =>
+      MEALS.flatMap((meal) => {
+        const { time, menus } = MEAL_PLANS[meal];
+        const foodIds = menus[Math.floor(random() * menus.length)] ?? [];
+        const at = toTimestamp(date, time) + Math.floor(random() * MAX_DELAY_MINUTES) * MINUTE_MS;
+        return createMealEntries(
+          foodIds.map(buildCatalogueItem),
+          { meal },
+          at,
+          random() < VOICE_PROBABILITY,
+        );
+      }),
+    )
+    .filter(({ at }) => at <= now)
+    .map((fields) =>
+      createVersion('foodEntry', { ...fields, id: createId(), updatedAt: fields.at }),
+    );
+}

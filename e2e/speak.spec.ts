@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import { expect, resumeApp, test } from './support';
+import { expectServerFoods, getButton, getSearchField, startTapCounter } from './support/food';
+
+function getTranscriptField(page: Page) {
+  return page.getByRole('textbox', { name: 'What you had' });
+}
+
+/** Grants the permission and sets what the next session hears. */
+function prepareSpeech(
+  page: Page,
+  phrase: string,
+  errorCode: 'noSpeech' | 'network' | null = null,
+) {
+  return page.evaluate(
+    (script) => {
+      window.cairnwellPreview.permissions.setStatus('microphone', 'granted');
+      window.cairnwellPreview.speech.script.setState(script);
+    },
+    { phrase, errorCode },
+  );
+}
+
+test(
+  'a denied microphone gives an explainer, a settings link and typing',
+  { tag: '@acceptance-08' },
+  async ({ page, openApp }) => {
+    const account = await openApp();
+    await page.evaluate(() => window.cairnwellPreview.permissions.setNextAnswer('denied'));
+    await getButton(page, 'Speak a meal').click();
+    await expect(page.getByText('Cairnwell needs the microphone')).toBeVisible();
+    await getButton(page, 'Continue').click();
+
+    await expect(page.getByRole('heading', { name: 'Microphone access is off' })).toBeVisible();
+    await getButton(page, 'Open settings').click();
+    expect(await page.evaluate(() => window.cairnwellPreview.system.openedUrls.getState())).toEqual(
+      ['app-settings:'],
+    );
+    await getTranscriptField(page).fill('a banana');
+    await getButton(page, 'Find foods').click();
+
+    await prepareSpeech(page, '');
+    await resumeApp(page);
+    await expect(getButton(page, 'Say more')).toBeVisible();
+    await getButton(page, 'Save to lunch').click();
+    await expectServerFoods(account, [{ name: 'Banana', viaVoice: false }]);
+  },
+);
+
+test('a spoken three-item meal is saved within five taps of Home, also on first use', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ now: '2027-03-08T08:00' });
+  const readTapCount = await startTapCounter(page);
+  await getButton(page, 'Speak a meal').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start').click();
+  await expect(page.getByRole('meter', { name: 'Microphone level' })).not.toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
+  await expect(page.getByRole('dialog')).toContainText(
+    'two Weetabix with semi-skimmed milk and a banana',
+  );
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Save to breakfast').click();
+
+  await expectServerFoods(account, [
+    { name: 'Weetabix', portionLabel: '2 biscuits', meal: 'breakfast', viaVoice: true },
+    { name: 'Semi-skimmed milk', viaVoice: true },
+    { name: 'Banana', viaVoice: true },
+  ]);
+  expect(await readTapCount()).toBeLessThanOrEqual(5);
+});
+
+test('recogniser errors and Cancel keep what was said', async ({ page, openApp }) => {
+  await openApp();
+  await prepareSpeech(page, '', 'noSpeech');
+  await getButton(page, 'Speak a meal').click();
+  await expect(page.getByRole('alert')).toContainText('We didn’t hear anything');
+
+  await prepareSpeech(page, 'a banana', 'network');
+  await getButton(page, 'Start').click();
+  await expect(page.getByRole('alert')).toContainText('needs a connection');
+  await expect(getTranscriptField(page)).toHaveValue('a banana');
+
+  await prepareSpeech(page, 'an apple');
+  await getButton(page, 'Say more').click();
+  await expect(page.getByRole('dialog')).toContainText('an apple');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Keep it').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getTranscriptField(page)).toHaveValue('a banana, an apple');
+});
+
+test('an empty, overlong or unmatched transcript and an oversized portion lose nothing', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/food/speak' });
+  await getButton(page, 'Type instead').click();
+
+  async function findFoods(transcript: string) {
+    await getTranscriptField(page).fill(transcript);
+    await page.clock.runFor(200);
+    await getButton(page, 'Find foods').click();
+    await expect(getTranscriptField(page)).toHaveValue(transcript);
+  }
+
+  await findFoods(' ');
+  await expect(page.getByRole('alert')).toHaveText('Say or type at least one food.');
+  await findFoods('rice '.repeat(2000));
+  await expect(page.getByRole('alert')).toContainText('That is 10,000 characters.');
+  await findFoods('zorblat, 900 bananas');
+  await expect(page.getByRole('alert')).toHaveText([
+    'No match. Choose a food for this, or remove it.',
+    'Choose a portion from 1 to 5,000 g or ml.',
+  ]);
+  await expect(getButton(page, 'Save to lunch')).toBeDisabled();
+
+  await getButton(page, 'Choose a food for zorblat').click();
+  await getSearchField(page).fill('apple');
+  await getButton(page, 'Add Apple').click();
+  await getButton(page, /^Portion of Banana/).click();
+  await page.getByRole('radio', { name: 'g', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('90');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save to lunch').click();
+  await expectServerFoods(account, [{ name: 'Apple' }, { name: 'Banana', grams: 90 }]);
+});

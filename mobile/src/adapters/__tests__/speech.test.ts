@@ -1,0 +1,142 @@
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { createSpeechService } from '../speech';
+
+const mockListeners = new Map<string, (event: unknown) => void>();
+const mockGetPermissions = jest.fn();
+
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: {
+    addListener(name: string, listener: (event: unknown) => void) {
+      mockListeners.set(name, listener);
+      return { remove: () => mockListeners.delete(name) };
+    },
+    getPermissionsAsync: () => mockGetPermissions(),
+    abort: jest.fn(),
+    getSupportedLocales: jest.fn(),
+    isRecognitionAvailable: jest.fn(),
+    start: jest.fn(),
+    stop: jest.fn(),
+    supportsOnDeviceRecognition: () => true,
+  },
+}));
+
+const recognizer = jest.mocked(ExpoSpeechRecognitionModule);
+const speech = createSpeechService({ reportError: jest.fn() });
+const listener = { onTranscript: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
+
+function emitEvent(name: string, event: unknown = null) {
+  mockListeners.get(name)?.(event);
+}
+
+function emitResult(transcript: string, isFinal: boolean) {
+  emitEvent('result', { isFinal, results: [{ transcript }] });
+}
+
+async function startSession() {
+  const session = speech.startListening(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  emitEvent('start');
+  return session;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  recognizer.isRecognitionAvailable.mockReturnValue(true);
+  recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-GB'], installedLocales: [] });
+});
+
+test.each([
+  ['en-GB', true],
+  ['en-US', false],
+])('with %s installed, requiresOnDeviceRecognition=%p', async (locale, expected) => {
+  recognizer.getSupportedLocales.mockResolvedValue({
+    locales: ['en-GB'],
+    installedLocales: [locale],
+  });
+  await startSession();
+  expect(recognizer.start.mock.lastCall?.[0]).toMatchObject({
+    lang: 'en-GB',
+    requiresOnDeviceRecognition: expected,
+    volumeChangeEventOptions: { enabled: true },
+  });
+});
+
+test('joins final segments and delivers the result that follows stop', async () => {
+  const session = await startSession();
+  emitResult('to eggs', false);
+  emitResult('two eggs', true);
+  session.stop();
+  emitResult(' and toast', true);
+  emitEvent('end');
+  expect(listener.onTranscript.mock.calls.flat()).toEqual([
+    'to eggs',
+    'two eggs',
+    'two eggs and toast',
+  ]);
+  expect(listener.onEnd.mock.calls).toEqual([[null]]);
+  expect(mockListeners.size).toBe(0);
+});
+
+test('scales and clamps volume events', async () => {
+  await startSession();
+  for (const value of [-2, 5, 14]) emitEvent('volumechange', { value });
+  expect(listener.onLevel.mock.calls.flat()).toEqual([0, 0.5, 1]);
+});
+
+test.each([
+  ['not-allowed', 'permissionDenied'],
+  ['service-not-allowed', 'unavailable'],
+  ['speech-timeout', 'noSpeech'],
+  ['aborted', 'interrupted'],
+  ['bad-grammar', 'unknown'],
+])('ends once for error=%s with errorCode=%s', async (error, expected) => {
+  await startSession();
+  emitEvent('error', { error });
+  emitEvent('end');
+  expect(listener.onEnd.mock.calls).toEqual([[expected]]);
+});
+
+test('treats silence after speech as a normal end', async () => {
+  await startSession();
+  emitResult('a banana', true);
+  emitEvent('error', { error: 'no-speech' });
+  expect(listener.onEnd.mock.calls).toEqual([[null]]);
+});
+
+test('ignores the closing events of a previous session', async () => {
+  (await startSession()).cancel();
+  speech.startListening(listener);
+  emitEvent('error', { error: 'aborted' });
+  emitEvent('end');
+  expect(recognizer.abort).toHaveBeenCalledTimes(1);
+  expect(listener.onEnd).not.toHaveBeenCalled();
+});
+
+test('does not open the microphone after an early cancel', async () => {
+  speech.startListening(listener).cancel();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(recognizer.start).not.toHaveBeenCalled();
+});
+
+test('aborts a recogniser that does not answer stop', async () => {
+  (await startSession()).stop();
+  jest.advanceTimersByTime(3000);
+  expect(recognizer.abort).toHaveBeenCalledTimes(1);
+  expect(listener.onEnd.mock.calls).toEqual([[null]]);
+});
+
+test('reports a device without a recogniser', async () => {
+  recognizer.isRecognitionAvailable.mockReturnValue(false);
+  await startSession();
+  expect(listener.onEnd.mock.calls).toEqual([['unavailable']]);
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reads permission %j as %s', async (response, expected) => {
+  mockGetPermissions.mockResolvedValue(response);
+  expect(await speech.getPermission()).toBe(expected);
+});
