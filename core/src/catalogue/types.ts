@@ -36,7 +36,7 @@ export interface Food {
   /** Stored in `FoodItem.foodRef`, so it never changes. */
   id: string;
   name: string;
-  group: FoodGroup;
+  group?: FoodGroup;
   aliases: readonly string[];
   portions: readonly Portion[];
   defaultSelection: PortionSelection;

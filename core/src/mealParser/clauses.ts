@@ -1,0 +1,140 @@
+import type { Food } from '../catalogue';
+import type { Token } from '../catalogue/tokens';
+import { isQuantityStated, readQuantity, type Quantity } from './quantity';
+import type { Segment } from './segments';
+
+/** How a clause relates to the one before it, from weakest to strongest. */
+const LINKS = [
+  'adjacent',
+  'of',
+  'comma',
+  'or',
+  'and',
+  'on',
+  'with',
+  'no',
+  'negation',
+  'correction',
+  'deletion',
+] as const;
+type Link = (typeof LINKS)[number];
+
+/** At most one quantity and one food name. Either can be missing until clauses are combined. */
+export interface Clause {
+  link: Link;
+  quantity: Quantity;
+  /** The food's name with the descriptors and unknown words before it. */
+  nameTokens: Token[];
+  /** The food whose name or alias ends `nameTokens`. */
+  food?: Food;
+  hasUnknownWord: boolean;
+  /** Offsets into the transcript. */
+  start: number;
+  end: number;
+}
+
+const NAME_KINDS: readonly Segment['kind'][] = ['food', 'descriptor', 'unknown'];
+
+function isName({ kind }: Segment): boolean {
+  return NAME_KINDS.includes(kind);
+}
+
+function combineLinks(current: Link, next: Link): Link {
+  // "And actually a biscuit" and "oh wait, and a biscuit" add a food.
+  const links = [current, next];
+  if (links.includes('and') && links.includes('correction')) return 'and';
+  if (current === 'no' && next === 'comma') return 'correction';
+  if (next === 'and' && (current === 'no' || current === 'negation')) return 'and';
+  return LINKS.indexOf(next) > LINKS.indexOf(current) ? next : current;
+}
+
+function createClause(link: Link, segments: readonly Segment[]): Clause {
+  return {
+    link,
+    quantity: readQuantity(segments),
+    nameTokens: segments.filter(isName).flatMap((segment) => segment.tokens),
+    food: segments.find((segment) => segment.kind === 'food')?.food,
+    hasUnknownWord: segments.some((segment) => segment.kind === 'unknown'),
+    start: segments[0]?.tokens[0]?.start ?? 0,
+    end: segments.at(-1)?.tokens.at(-1)?.end ?? 0,
+  };
+}
+
+/** Removes the place or time after "from" or "at": "from the bakery", "at 8". */
+function removeLocations(segments: readonly Segment[]): Segment[] {
+  let isInLocation = false;
+  return segments.filter(({ kind }, index) => {
+    const isFirstWord = segments[index - 1]?.kind === 'location';
+    const isSkipped =
+      isInLocation &&
+      (kind === 'unknown' ||
+        (isFirstWord && ['article', 'determiner', 'number', 'descriptor'].includes(kind)));
+    isInLocation = isSkipped || kind === 'location';
+    return !isSkipped;
+  });
+}
+
+/** A measure straight after a food is part of its name ("cod fillets"), unless "of" follows. */
+function isNameSuffix({ kind }: Segment, next: Segment | undefined): boolean {
+  if (kind === 'extraHalf')
+    return !next || !(isName(next) || next.kind === 'of' || next.kind === 'measure');
+  return kind === 'measure' && next?.kind !== 'of';
+}
+
+export function splitClauses(allSegments: readonly Segment[]): Clause[] {
+  const segments = removeLocations(allSegments);
+  const clauses: Clause[] = [];
+  let link: Link = 'and';
+  let pending: Segment[] = [];
+
+  const closeClause = (): void => {
+    const clause = createClause(link, pending);
+    pending = [];
+    if (clause.nameTokens.length === 0 && !isQuantityStated(clause.quantity)) return;
+    clauses.push(clause);
+    link = 'adjacent';
+  };
+  const addLink = (nextLink: Link): void => {
+    closeClause();
+    link = combineLinks(link, nextLink);
+  };
+
+  segments.forEach((segment, index) => {
+    const { kind, tokens } = segment;
+    const hasName = pending.some(isName);
+    const hasFood = pending.some((item) => item.kind === 'food');
+    const hasNoun = hasFood || pending.some((item) => item.kind === 'unknown');
+    const segmentLink = LINKS.find((candidate) => candidate === kind);
+    if (kind === 'deletion') {
+      closeClause();
+      clauses.push(createClause('deletion', [segment]));
+      link = 'and';
+    } else if ((kind === 'of' || kind === 'or') && !hasNoun && pending.length > 0) {
+      pending.push(segment);
+    } else if (segmentLink) {
+      addLink(segmentLink);
+    } else if (kind === 'filler' || kind === 'location' || kind === 'determiner') {
+      if (hasNoun) addLink('comma');
+    } else if (hasFood && isNameSuffix(segment, segments[index + 1])) {
+      const isCounted = pending.some((item) =>
+        ['number', 'couple', 'few', 'article'].includes(item.kind),
+      );
+      const hasMeasure = pending.some((item) => item.kind === 'measure');
+      pending.push(
+        kind === 'extraHalf' || (isCounted && !hasMeasure) ? segment : { kind: 'filler', tokens },
+      );
+    } else if (kind === 'extraHalf' && hasName) {
+      addLink('and');
+      pending.push({ kind: 'number', value: 0.5, tokens: tokens.slice(1) });
+    } else {
+      if (hasFood || (hasNoun && !isName(segment))) closeClause();
+      pending.push(segment);
+    }
+  });
+  closeClause();
+  return clauses;
+}
+
+export function getHeadTerm(clause: Clause): string {
+  return clause.nameTokens.at(-1)?.term ?? '';
+}

@@ -1,0 +1,116 @@
+import type { Food, FoodHistory } from '../catalogue';
+import { findFoodByTerms, STOP_WORDS, type FoodIndex } from '../catalogue/foodIndex';
+import { rankFoods, type RankedFood } from '../catalogue/ranking';
+import { correctSpelling, isIndexedTerm } from '../catalogue/spelling';
+import { extractTerms, listTerms } from '../catalogue/tokens';
+import type { Clause } from './clauses';
+
+const MAX_ALTERNATIVE_COUNT = 5;
+const MAX_SUGGESTION_COST = 2;
+/** Entries needed before a variety counts as the user's usual one. */
+const MIN_HABIT_USAGE_COUNT = 2;
+/** Words that choose a variety and leave the food the same, unlike "peanut" before "butter". */
+const VARIETY_TERMS = extractTerms(
+  'semi skimmed whole oat soya almond black white brown wholemeal seeded granary greek light fat free diet skinny red',
+);
+
+type UsageCounts = FoodHistory['usageCounts'];
+
+/** Finds a label that uses more of the spoken words than `food` does: "light cheddar". */
+function findSpecificFood(
+  food: Food,
+  terms: readonly string[],
+  ranking: readonly RankedFood[],
+): Food {
+  const ownMatch = ranking.find(({ label }) => label.food === food);
+  if (!ownMatch) return food;
+  const specificMatch = ranking.find(
+    ({ label }) =>
+      label.terms.length > ownMatch.matchedTermCount &&
+      label.terms.includes(terms.at(-1) ?? '') &&
+      label.terms.every((term) => terms.includes(term)),
+  );
+  return specificMatch?.label.food ?? food;
+}
+
+/** Finds the variety that the user logs most: oat milk for "milk". */
+function findUsualVariety(
+  food: Food,
+  terms: readonly string[],
+  ranking: readonly RankedFood[],
+  usageCounts: UsageCounts,
+): Food {
+  const getUsageCount = ({ id }: Food): number => usageCounts?.get(id) ?? 0;
+  return ranking
+    .filter(
+      ({ label }) =>
+        label.food.group === food.group &&
+        getUsageCount(label.food) >= MIN_HABIT_USAGE_COUNT &&
+        terms.every((term) => label.terms.includes(term)) &&
+        label.terms.every((term) => terms.includes(term) || VARIETY_TERMS.includes(term)),
+    )
+    .reduce(
+      (usual, { label }) => (getUsageCount(label.food) > getUsageCount(usual) ? label.food : usual),
+      food,
+    );
+}
+
+/** Accepts part of a name when it is most of a label, or when the measure fits: "a glass of red". */
+function findPartlyNamedFood(
+  { quantity }: Clause,
+  terms: readonly string[],
+  ranking: readonly RankedFood[],
+): Food | undefined {
+  return ranking.find(
+    ({ label }) =>
+      terms.every((term) => label.terms.includes(term)) &&
+      (terms.length * 2 > label.terms.length ||
+        label.food.group === 'custom' ||
+        label.food.defaultSelection.portion.label === quantity.measure?.labels[0]),
+  )?.label.food;
+}
+
+function listNameTerms(clause: Clause): string[] {
+  return listTerms(clause.nameTokens).filter((term) => !STOP_WORDS.has(term));
+}
+
+/** Returns the food that all the words of `clause` name, or undefined when that would be a guess. */
+export function matchFood(
+  clause: Clause,
+  indexes: readonly FoodIndex[],
+  usageCounts: UsageCounts,
+): Food | undefined {
+  const terms = listNameTerms(clause);
+  const ranking = rankFoods(terms, indexes);
+  if (!clause.food) return findPartlyNamedFood(clause, terms, ranking);
+  // "Slices of turkey" are the deli meat, which the catalogue calls "turkey slices".
+  const slicedFood =
+    clause.quantity.measure?.labels[0] === 'slice' && findFoodByTerms([...terms, 'slice'], indexes);
+  if (slicedFood && slicedFood.group === 'meat') return slicedFood;
+  return findUsualVariety(
+    findSpecificFood(clause.food, terms, ranking),
+    terms,
+    ranking,
+    usageCounts,
+  );
+}
+
+/** Returns other foods that `clause` could mean, best first. */
+export function listAlternatives(
+  clause: Clause,
+  indexes: readonly FoodIndex[],
+  usageCounts: UsageCounts,
+): Food[] {
+  const spokenTerms = listNameTerms(clause).map((term) =>
+    isIndexedTerm(term, indexes)
+      ? term
+      : (correctSpelling(term, MAX_SUGGESTION_COST, indexes) ?? term),
+  );
+  // A nickname such as "cuppa" shares no word with related foods, but the food's name does.
+  const foods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
+    rankFoods(terms, indexes, usageCounts)
+      .slice(0, MAX_ALTERNATIVE_COUNT + 1)
+      .map(({ label }) => label.food),
+  );
+  return [...new Set(foods)].filter((food) => food !== clause.food).slice(0, MAX_ALTERNATIVE_COUNT);
+}

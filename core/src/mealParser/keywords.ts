@@ -1,0 +1,94 @@
+import { DESCRIPTORS, splitList } from '../catalogue/vocabulary';
+
+const MEAL_NAMES = splitList(
+  'breakfast, brekkie, brunch, lunch, dinner, tea, supper, pudding, dessert, afters, snack, starter, main, elevenses',
+);
+/** These also name a food, which "from" or "at" rules out. */
+const RESTAURANTS = ['kfc', 'nandos', 'subway', 'the chip shop', 'the coffee shop'];
+
+const FILLERS = `
+  um, umm, uh, uhh, er, erm, err, ah, oh, ooh, hmm, mm, eh, ok, okay, right, so, well, yeah, yes, hi, please,
+  thanks, thank you, like, just, only, about, around, roughly, approximately, nearly, almost, maybe, perhaps,
+  probably, basically, literally, really, very, quite, pretty, ish, or so, sort of, kind of, you know, let me see,
+  let me think, lets see, i, ive, im, id, ill, we, weve, me, you, it, its, that, thats, this, these, those, them, they,
+  there, which, what, was, wasnt, were, is, are, be, been, had, have, having, has, ate, eat, eaten, eating, drank,
+  drink, drunk, drinking, got, get, grabbed, made, did, do, went, took, bought, ordered, managed, manage, finished,
+  snacked, nibbled, picked, fancied, treated, myself, shared, think, guess, reckon, suppose, say, could, couldnt,
+  would, can you, can i, log, add, added, record, put, down, up, out, off, to, too, for, as, as well, by, all, each,
+  again, today, todays, yesterday, tonight, morning, mid, afternoon, evening, night, last, earlier, later, now, first,
+  finally, before, after, afterwards, during, while, when, because, time, lunchtime, teatime, tea time, dinnertime, bed,
+  bedtime, oclock, am, pm, meal, meal deal, food, hungry, not hungry, not very hungry, not much, much, full, sick, nauseous,
+  feel, feeling, felt, better, appetite, no appetite, nice, lovely, tasty, delicious, quick, good, usual, proper, cheeky, extra, more, else,
+  nothing, thing, things, stuff, ones, whole, entire, level, size, sized, worth, total, altogether, on top, on the side,
+  on it, in it, on the go, on the way, mixed in, home, work, desk, gym, pub, cafe, canteen, restaurant, chippy, car, train, husband, wife,
+  partner, kids, family, friend, friends, mum, mums, dad, x, times, medium, regular, normal, standard, average, day, throughout,
+  though, still, both, even, left, if, any, dipped, dunked, honestly, anyway, been, rest
+`;
+
+const KEYWORD_LISTS = {
+  descriptor: DESCRIPTORS,
+  filler: [
+    ...splitList(FILLERS),
+    ...MEAL_NAMES.filter((name) => name !== 'tea'),
+    ...MEAL_NAMES.flatMap((name) => [
+      `for ${name}`,
+      `for my ${name}`,
+      `for me ${name}`,
+      `for our ${name}`,
+      `after ${name}`,
+      `${name} was`,
+    ]),
+    ...RESTAURANTS.flatMap((name) => [`from ${name}`, `at ${name}`]),
+  ],
+  article: splitList('a, an, another'),
+  determiner: splitList('the, my, our, his, her, their, some'),
+  of: ['of'],
+  and: splitList(
+    'and, then, plus, also, but, followed by, as well as, after that, washed down with, and a side of',
+  ),
+  or: ['or'],
+  comma: [','],
+  with: splitList(
+    'with, w, along with, served with, topped with, made with, filled with, cooked in, fried in, in',
+  ),
+  on: splitList('on, onto, over, on top of'),
+  location: splitList('from, at'),
+  no: ['no'],
+  negation:
+    splitList(`without, with no, not, minus, hold the, instead of, rather than, skipped, left the,
+    didnt have, didnt eat, did not have, did not eat, never had, except, apart from`),
+  correction:
+    splitList(`i mean, i meant, sorry, actually, wait, no wait, hang on, make that, make it, or rather,
+    correction, change that to, no it was, oops, or was it`),
+  deletion: splitList(
+    'scratch that, scrap that, cancel that, delete that, forget that, ignore that, never mind',
+  ),
+  small: splitList(
+    'small, little, tiny, wee, thin, smallish, mini, fun size, bit, little bit, touch, childs, tall',
+  ),
+  large: splitList(
+    'large, big, huge, massive, thick, generous, heaped, jumbo, king size, lots, loads, lot, plenty, venti',
+  ),
+  couple: splitList('couple, twice'),
+  few: splitList('few, several'),
+  most: ['most'],
+  extraHalf: ['and a half'],
+} satisfies Record<string, readonly string[]>;
+
+export type KeywordKind = keyof typeof KEYWORD_LISTS;
+
+function isKeywordKind(name: string): name is KeywordKind {
+  return name in KEYWORD_LISTS;
+}
+
+/** Keyed by unstemmed words, which keeps the adjective "green" apart from the food "greens". */
+export const KEYWORDS: ReadonlyMap<string, KeywordKind> = new Map(
+  Object.keys(KEYWORD_LISTS)
+    .filter(isKeywordKind)
+    .flatMap((kind) => KEYWORD_LISTS[kind].map((words) => [words, kind] as const)),
+);
+
+/** What a recogniser writes for a number that it takes for another word. */
+export const NUMBER_HOMOPHONES: ReadonlyMap<string, number> = new Map(
+  Object.entries({ to: 2, too: 2, free: 3, tree: 3, for: 4, fore: 4 }),
+);

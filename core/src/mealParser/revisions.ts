@@ -1,0 +1,144 @@
+import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { getHeadTerm, type Clause } from './clauses';
+import { isQuantityStated, reviseQuantity, type Quantity } from './quantity';
+
+function isSameKind(first: Clause, second: Clause): boolean {
+  return (!!first.food && first.food === second.food) || getHeadTerm(first) === getHeadTerm(second);
+}
+
+/** "No" corrects in "a latte no a mocha" and "rice no brown rice", and negates in "no sugar". */
+function isCorrection(clause: Clause, previous: Clause): boolean {
+  if (clause.link !== 'no') return clause.link === 'correction';
+  return (
+    isQuantityStated(clause.quantity) ||
+    !!clause.quantity.hasArticle ||
+    isSameKind(clause, previous)
+  );
+}
+
+/** Switches "tea" to the catalogue's "tea without milk", where it has such an alias. */
+export function removeIngredient(
+  clause: Clause,
+  ingredientTerm: string,
+  indexes: readonly FoodIndex[],
+): void {
+  const dishTerm = getHeadTerm(clause);
+  if (clause.food !== findFoodByTerms([dishTerm], indexes)) return;
+  clause.food = findFoodByTerms([dishTerm, 'without', ingredientTerm], indexes) ?? clause.food;
+}
+
+function applyCorrection(clauses: readonly Clause[], previous: Clause, correction: Clause): void {
+  const target = clauses.filter((clause) => isSameKind(clause, correction)).at(-1) ?? previous;
+  target.quantity = reviseQuantity(target.quantity, correction.quantity);
+  if (target === previous) target.end = correction.end;
+  if (correction.food || correction.hasUnknownWord) {
+    target.food = correction.food;
+    target.nameTokens = correction.nameTokens;
+    target.hasUnknownWord = correction.hasUnknownWord;
+  } else if (correction.nameTokens.length > 0) {
+    // Only the descriptor changes: "white toast, sorry, brown".
+    target.nameTokens = [...correction.nameTokens, ...target.nameTokens.slice(-1)];
+  }
+}
+
+/**
+ * Gives `quantity` to the clause at `index`. In "chicken 150 g rice 100 g" each quantity was read
+ * with the following food, so each moves back by one clause.
+ */
+function applyTrailingQuantity(
+  clauses: readonly Clause[],
+  index: number,
+  quantity: Quantity,
+): void {
+  const [clause, previous] = [clauses[index], clauses[index - 1]];
+  if (!clause) return;
+  const isMeasured = (candidate: Quantity): boolean =>
+    candidate.grams !== undefined || !!candidate.measure;
+  if (
+    previous &&
+    clause.link === 'adjacent' &&
+    isMeasured(clause.quantity) &&
+    isMeasured(quantity)
+  ) {
+    applyTrailingQuantity(clauses, index - 1, clause.quantity);
+    clause.start = previous.end = clause.nameTokens[0]?.start ?? clause.start;
+    clause.quantity = quantity;
+  } else {
+    clause.quantity = reviseQuantity(clause.quantity, quantity);
+  }
+}
+
+/** A measure can stand for its usual food ("a pint"), unless it measures the previous one. */
+function findImpliedFood(
+  clause: Clause,
+  previous: Clause | undefined,
+  indexes: readonly FoodIndex[],
+): Clause['food'] {
+  const [measureName] = clause.quantity.measure?.labels ?? [];
+  if (!measureName || clause.nameTokens.length > 0) return undefined;
+  const isPreviousMeasure =
+    previous?.food?.isDrink === true ||
+    previous?.food?.portions.some(({ label }) => label === measureName);
+  return isPreviousMeasure && clause.link !== 'and'
+    ? undefined
+    : findFoodByTerms([measureName], indexes);
+}
+
+/** Applies negations, self-corrections and afterthoughts, leaving one clause for each food. */
+export function applyRevisions(
+  clauses: readonly Clause[],
+  indexes: readonly FoodIndex[],
+): Clause[] {
+  let result: Clause[] = [];
+  let isNegated = false;
+  for (const original of clauses) {
+    const previous = result.at(-1);
+    const clause = {
+      ...original,
+      food: original.food ?? findImpliedFood(original, previous, indexes),
+    };
+    const { link, food, hasUnknownWord, nameTokens, quantity } = clause;
+    const isCorrecting = !!previous && isCorrection(clause, previous);
+    isNegated =
+      !isCorrecting && (link === 'no' || link === 'negation' || (isNegated && link === 'or'));
+    const isAfterthought =
+      !food && !hasUnknownWord && (nameTokens.length === 0 || !quantity.measure);
+    // "Curry and rice, but only half the rice".
+    const partlyEaten =
+      food &&
+      (quantity.count ?? 1) < 1 &&
+      !quantity.hasArticle &&
+      result.find((other) => isSameKind(other, clause));
+    if (link === 'deletion') {
+      result.pop();
+    } else if (previous && isCorrecting) {
+      applyCorrection(result, previous, clause);
+    } else if (isNegated) {
+      result = result.filter(
+        (other) => !food || other.food !== food || getHeadTerm(other) !== getHeadTerm(clause),
+      );
+      for (const other of result.slice(-2)) removeIngredient(other, getHeadTerm(clause), indexes);
+    } else if (partlyEaten) {
+      partlyEaten.quantity = reviseQuantity(partlyEaten.quantity, quantity);
+    } else if (previous && isAfterthought) {
+      applyTrailingQuantity(result, result.length - 1, quantity);
+      previous.nameTokens = [...nameTokens, ...previous.nameTokens];
+      previous.end = clause.end;
+    } else if (
+      previous &&
+      !previous.food &&
+      !previous.hasUnknownWord &&
+      !(previous.quantity.measure && link === 'and')
+    ) {
+      // A pause separated a quantity or descriptor from its food: "two, um, eggs".
+      result.splice(-1, 1, {
+        ...clause,
+        start: previous.start,
+        quantity: isQuantityStated(quantity) || quantity.hasArticle ? quantity : previous.quantity,
+      });
+    } else {
+      result.push(clause);
+    }
+  }
+  return result;
+}

@@ -1,0 +1,122 @@
+import type { Food } from '../catalogue';
+import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import {
+  correctSpelling,
+  isIndexedTerm,
+  joinCompounds,
+  splitCompound,
+} from '../catalogue/spelling';
+import {
+  joinWords,
+  listTerms,
+  replaceSynonyms,
+  splitTokens,
+  type Token,
+} from '../catalogue/tokens';
+import { KEYWORDS, NUMBER_HOMOPHONES, type KeywordKind } from './keywords';
+import { MEASURES, type Measure } from './measures';
+import { readNumber } from './numberWords';
+
+/** A run of tokens with one grammatical role. */
+export type Segment = { tokens: Token[] } & (
+  | { kind: 'food'; food: Food }
+  | { kind: 'number'; value: number }
+  | { kind: 'measure'; measure: Measure }
+  | { kind: KeywordKind | 'unknown' }
+);
+
+const MAX_SEGMENT_TOKEN_COUNT = 10;
+const VERBS_WITH_PREPOSITION = [
+  'went',
+  'out',
+  'go',
+  'opted',
+  'asked',
+  'stopped',
+  'switched',
+  'myself',
+];
+const grammarWords = new Set(
+  [...KEYWORDS.keys(), ...MEASURES.keys(), 'point'].flatMap((words) => words.split(' ')),
+);
+
+export function isPlural(tokens: readonly Token[]): boolean {
+  return /[^su]s$/.test(tokens.at(-1)?.word ?? '');
+}
+
+/** Stricter than search, because most unindexed words in a sentence are not misspelt foods. */
+function correctToken(token: Token, indexes: readonly FoodIndex[]): Token[] {
+  const { word, term } = token;
+  const isKnown =
+    grammarWords.has(word) ||
+    grammarWords.has(term) ||
+    isIndexedTerm(term, indexes) ||
+    readNumber([word]);
+  if (isKnown || word.length < 5) return [token];
+  const correction = correctSpelling(term, term.length >= 6 ? 1 : 0.5, indexes);
+  if (correction) return [{ ...token, term: correction }];
+  const parts = splitCompound(token, indexes);
+  return parts && findFoodByTerms(listTerms(parts), indexes) ? parts : [token];
+}
+
+function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment | undefined {
+  const kind = KEYWORDS.get(joinWords(tokens));
+  if (kind) return { kind, tokens };
+  const terms = tokens.map((token) => token.term);
+  const measure = MEASURES.get(terms.join(' '));
+  if (measure) return { kind: 'measure', measure, tokens };
+  const number = readNumber(tokens.map((token) => token.word));
+  if (number?.wordCount === tokens.length) return { kind: 'number', value: number.value, tokens };
+  const food = findFoodByTerms(terms, indexes);
+  if (food) return { kind: 'food', food, tokens };
+  return tokens.length === 1 ? { kind: 'unknown', tokens } : undefined;
+}
+
+interface SegmentPath {
+  score: number;
+  segment: Segment;
+  next: SegmentPath | undefined;
+}
+
+/**
+ * Maximises the sum of squared segment lengths, so "fish and chips" stays one food. A tie keeps
+ * the longer segment on the right, where the head noun is.
+ */
+function findBestSegments(tokens: readonly Token[], indexes: readonly FoodIndex[]): Segment[] {
+  const paths = new Map<number, SegmentPath>();
+  for (let start = tokens.length - 1; start >= 0; start--) {
+    const maxLength = Math.min(MAX_SEGMENT_TOKEN_COUNT, tokens.length - start);
+    for (let length = 1; length <= maxLength; length++) {
+      const segment = classifyTokens(tokens.slice(start, start + length), indexes);
+      if (!segment) continue;
+      const next = paths.get(start + length);
+      const score = (segment.kind === 'unknown' ? 0 : length ** 2) + (next?.score ?? 0);
+      if (score > (paths.get(start)?.score ?? -1)) paths.set(start, { score, segment, next });
+    }
+  }
+  const segments: Segment[] = [];
+  for (let path = paths.get(0); path; path = path.next) segments.push(path.segment);
+  return segments;
+}
+
+/** Reads "to eggs" as two eggs, but leaves "went for chips". */
+function restoreNumber(segment: Segment, index: number, segments: readonly Segment[]): Segment {
+  const value = NUMBER_HOMOPHONES.get(joinWords(segment.tokens));
+  if (value === undefined) return segment;
+  const previousWords = joinWords(segments[index - 1]?.tokens ?? []);
+  const noun = segments
+    .slice(index + 1)
+    .find(({ kind }) => !['descriptor', 'small', 'large'].includes(kind));
+  const isCounted = (noun?.kind === 'food' || noun?.kind === 'measure') && isPlural(noun.tokens);
+  return isCounted && !VERBS_WITH_PREPOSITION.includes(previousWords)
+    ? { kind: 'number', value, tokens: segment.tokens }
+    : segment;
+}
+
+export function segmentTranscript(transcript: string, indexes: readonly FoodIndex[]): Segment[] {
+  const tokens = joinCompounds(replaceSynonyms(splitTokens(transcript)), indexes)
+    // A stutter repeats a word; a repeated number can be a name ("50 50 bread").
+    .filter(({ word }, index, allTokens) => word !== allTokens[index - 1]?.word || /\d/.test(word))
+    .flatMap((token) => correctToken(token, indexes));
+  return findBestSegments(tokens, indexes).map(restoreNumber);
+}
