@@ -9,6 +9,7 @@ interface Suite {
 const suiteLoaders = new Map<string, () => Promise<Suite>>([
   ['catalog', () => import('./catalog')],
   ['coach', () => import('./coach')],
+  ['csv', () => import('./csv')],
   ['food', () => import('./food')],
   ['meal', () => import('./meal')],
 ]);

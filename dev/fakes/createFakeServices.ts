@@ -14,7 +14,7 @@ import { createFakeSystem, type FakeSystem } from './system';
 /** What differs between the browser preview and an in-memory test. */
 export interface FakeEnvironment
   extends
-    Pick<AppServices, 'authBrowser' | 'openDatabase' | 'DateTimePicker'>,
+    Pick<AppServices, 'authBrowser' | 'openDatabase' | 'DateTimePicker' | 'filePicker'>,
     Pick<NetworkService, 'apiUrl' | 'fetch'> {
   storage: StateStorage;
   onError?: (error: unknown) => void;
@@ -45,6 +45,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,
     DateTimePicker: environment.DateTimePicker,
+    filePicker: environment.filePicker,
     fileSharing: createFakeFileSharing(environment.onShareFile),
     network: createFakeNetwork(storage, environment),
     healthStore: createFakeHealthStore(storage, permissions, system),

@@ -14,6 +14,7 @@ export function createMemoryServices(overrides: Partial<FakeEnvironment> = {}): 
     apiUrl: 'https://api.cairnwell.test',
     fetch: (url) => Promise.reject(new TypeError(`overrides.fetch is required for url=${url}`)),
     DateTimePicker,
+    filePicker: { pickTextFile: () => Promise.resolve(null) },
     authBrowser: { requestIdentityProof: async () => null },
     ...overrides,
   });

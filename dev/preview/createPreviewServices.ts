@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { authBrowser } from '@/adapters/authBrowser';
 import { BrowserDateTimePicker } from '../fakes/BrowserDateTimePicker';
+import { browserFilePicker } from '../fakes/browserFilePicker';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { API_URL } from './addresses';
 import { downloadFile } from './downloadFile';
@@ -12,6 +13,7 @@ export function createPreviewServices(): FakeServices {
     apiUrl: API_URL,
     fetch: (url, init) => window.fetch(url, init),
     DateTimePicker: BrowserDateTimePicker,
+    filePicker: browserFilePicker,
     authBrowser,
     onShareFile: downloadFile,
     onError: (error) => console.error(error),

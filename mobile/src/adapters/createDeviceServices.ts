@@ -4,6 +4,7 @@ import { authBrowser } from './authBrowser';
 import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { fileSharing } from './fileSharing';
+import { filePicker } from './filePicker';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
@@ -17,6 +18,7 @@ export function createDeviceServices(): AppServices {
     authBrowser,
     crashReporter,
     DateTimePicker: DeviceDateTimePicker,
+    filePicker,
     fileSharing,
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
     notifications: createNotificationService(),

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { FilePicker } from './filePicker';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
 import type { NotificationService } from './notifications';
@@ -18,6 +19,7 @@ export interface AppServices {
   authBrowser: AuthBrowserService;
   fileSharing: FileSharingService;
   DateTimePicker: DateTimePicker;
+  filePicker: FilePicker;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

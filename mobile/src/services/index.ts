@@ -6,3 +6,4 @@ export type * from './speech';
 export type * from './storage';
 export type * from './system';
 export type * from './healthStore';
+export type * from './filePicker';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { RowGroup, ScreenLayout } from '@/design';
 import { HelpRow } from '@/features/help';
+import { ImportHistoryRow } from '@/features/import';
 import { ProfileRow } from '@/features/profile';
 import { RemindersRow } from '@/features/reminders';
 import { SyncStatusRow } from '@/features/sync';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <RowGroup title={settingsText.sections.data}>
         <SyncStatusRow />
+        <ImportHistoryRow />
       </RowGroup>
       <RowGroup>
         <HelpRow />

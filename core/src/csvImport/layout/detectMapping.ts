@@ -1,0 +1,109 @@
+import { parseBoolean, parseStatusWord } from '../cells/status';
+import type { ColumnMapping, CsvSection, CsvTable } from '../types';
+import { hasHeader, hasMostly, listColumns, type Column } from './columns';
+import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
+import { detectValueColumns, isMedicineColumn } from './detectValueColumns';
+import { isSynonym } from './synonyms';
+
+const MAX_ADDITIONAL_MAPPING_COUNT = 8;
+
+function findStatusColumn(columns: readonly Column[]): Column | undefined {
+  const isStatus = (cell: string): boolean =>
+    (parseStatusWord(cell) ?? parseBoolean(cell)) !== undefined || /^x$/i.test(cell);
+  return (
+    columns.find(
+      (column) => hasHeader(column, 'status', 'taken', 'skipped') && column.samples.some(isStatus),
+    ) ??
+    columns.find(
+      (column) =>
+        !hasHeader(column, 'notes') &&
+        hasMostly(column, (cell) => cell.split(' ').length <= 2 && parseStatusWord(cell)),
+    ) ??
+    columns.find(
+      (column) =>
+        hasHeader(column, 'dose', 'doseDay') &&
+        hasMostly(column, (cell) => /\D/.test(cell) && isStatus(cell)),
+    )
+  );
+}
+
+function detectDoseDetailColumns(
+  unusedColumns: readonly Column[],
+  valueColumn: Column | undefined,
+  unitColumn: Column | undefined,
+): ColumnMapping {
+  const namesTablets = (cell: string): boolean => isSynonym(cell.toLowerCase(), 'tablet');
+  const tabletCount = unusedColumns.find(
+    (column) =>
+      hasHeader(column, 'count') &&
+      !hasHeader(column, 'derived') &&
+      hasMostly(column, (cell) => /^\d(\D|$)/.test(cell)) &&
+      [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(namesTablets),
+  );
+  return {
+    // A report may put a dose's status where a measurement has its value.
+    status: findStatusColumn(valueColumn ? [...unusedColumns, valueColumn] : unusedColumns)?.index,
+    tabletCount: tabletCount?.index,
+    notes: unusedColumns.find((column) => hasHeader(column, 'notes'))?.index,
+  };
+}
+
+/** Proposes a role for each column from its header and its cells. */
+export function detectMapping(section: CsvSection): ColumnMapping {
+  const columns = listColumns(section).filter(({ samples }) => samples.length > 0);
+  const mapping = detectValueColumns(
+    columns.filter((column) => !isDateColumn(column)),
+    section.lines,
+  );
+  const getColumn = (index: number | undefined): Column | undefined =>
+    columns.find((column) => column.index === index);
+  const listUnusedColumns = (): Column[] =>
+    columns.filter(({ index }) => !Object.values(mapping).includes(index));
+
+  Object.assign(mapping, detectDateColumns(listUnusedColumns(), mapping));
+  Object.assign(mapping, detectTimeColumns(listUnusedColumns(), mapping, section.lines));
+  if ((mapping.dose ?? mapping.drugName ?? mapping.type) !== undefined) {
+    Object.assign(
+      mapping,
+      detectDoseDetailColumns(
+        listUnusedColumns(),
+        getColumn(mapping.value),
+        getColumn(mapping.unit),
+      ),
+    );
+  }
+  mapping.deleted = columns.find((column) => hasHeader(column, 'deleted'))?.index;
+  const nonPersonPattern = mapping.drugName === undefined ? /product|item/ : /product|item|nick/;
+  mapping.person = listUnusedColumns().find(
+    (column) =>
+      hasHeader(column, 'person') ||
+      (hasHeader(column, 'name') &&
+        !nonPersonPattern.test(column.label) &&
+        !hasMostly(column, (cell) => /\d/.test(cell))),
+  )?.index;
+  return mapping;
+}
+
+/** Returns a mapping for each further series: another medicine, or an evening weight. */
+export function listAdditionalMappings(table: CsvTable): ColumnMapping[] {
+  const { date, month, year, person, deleted, time, doseTime } = table.mapping;
+  const sharedMapping = { date, month, year, person, deleted };
+  return listColumns(table)
+    .flatMap((column): ColumnMapping | [] => {
+      if (Object.values(table.mapping).includes(column.index)) return [];
+      if (isMedicineColumn(column))
+        return { ...sharedMapping, time: doseTime ?? time, dose: column.index };
+      const isWeightSeries =
+        hasHeader(column, 'weight') && hasHeader(column, 'timeOfDay') && column.samples.length > 0;
+      return isWeightSeries ? { ...sharedMapping, weight: column.index } : [];
+    })
+    .slice(0, MAX_ADDITIONAL_MAPPING_COUNT);
+}
+
+/** Returns what `mapping` lacks before any row can be read. */
+export function findMissingRole(mapping: ColumnMapping): 'date' | 'value' | null {
+  if (mapping.date === undefined) return 'date';
+  return (mapping.value ?? mapping.weight ?? mapping.dose ?? mapping.drugName) === undefined
+    ? 'value'
+    : null;
+}

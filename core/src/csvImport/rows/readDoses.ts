@@ -1,0 +1,136 @@
+import { doseEntrySchema } from '../../entities';
+import { DOSE_FRACTION_DIGIT_COUNT } from '../../medication';
+import { roundTo } from '../../numbers';
+import {
+  cleanDrugName,
+  DOSE_SEPARATOR,
+  findDoseUnit,
+  findDrugNameInDose,
+  listKnownMedicines,
+  parseDoseAmount,
+  parseDoseUnit,
+} from '../cells/dose';
+import { findPreambleDrugName } from '../layout/preamble';
+import { normalizeLabel } from '../layout/synonyms';
+import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
+import {
+  getCell,
+  getHeader,
+  isSplitNumber,
+  joinCells,
+  memoizeByText,
+  type LineEntry,
+  type RequestOption,
+} from './context';
+import { createStatusReader } from './readStatus';
+
+const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
+const MICROGRAMS_PER_MG = 1000;
+
+function splitJoinedDoses(table: CsvTable, line: CsvLine): CsvLine[] {
+  const doseCells = (getCell(table, line, 'dose') || getCell(table, line, 'drugName')).split(
+    DOSE_SEPARATOR,
+  );
+  if (doseCells.length === 1) return [line];
+  return doseCells.map((_, index) => ({
+    ...line,
+    cells: line.cells.map((cell) =>
+      cell.includes(DOSE_SEPARATOR) ? (cell.split(DOSE_SEPARATOR)[index] ?? '').trim() : cell,
+    ),
+  }));
+}
+
+/** Returns a function that reads the doses of a line that has at least one, in file order. */
+export function createDoseReader(
+  table: CsvTable,
+  requestOption: RequestOption,
+): (line: CsvLine) => LineEntry<DoseValue>[] {
+  const { mapping } = table;
+  const readStatus = createStatusReader(table);
+  const parseAmount = memoizeByText(parseDoseAmount);
+  const findLabelUnit = memoizeByText((text) => findDoseUnit(normalizeLabel(text)));
+  const readNameCell = memoizeByText(cleanDrugName);
+  const findNameInDose = memoizeByText(findDrugNameInDose);
+  const findNameInLabel = memoizeByText((text) => listKnownMedicines(text)[0]);
+  const isValidName = memoizeByText(
+    (name) => doseEntrySchema.shape.drugName.safeParse(name).success,
+  );
+  const tableDrugName = findPreambleDrugName([getHeader(table, 'dose'), ...table.preamble]);
+  /** A sheet may name the medicine only where it changes. */
+  let nameAbove = '';
+
+  function readMilligrams(line: CsvLine, role: ColumnRole): number | RowProblem {
+    const parsed = isSplitNumber(table, line, role)
+      ? null
+      : parseAmount(getCell(table, line, role));
+    if (!parsed) return INVALID_DOSE;
+    const unit =
+      parsed.unit ??
+      findLabelUnit(getHeader(table, role)) ??
+      parseDoseUnit(getCell(table, line, 'unit')) ??
+      findLabelUnit(getCell(table, line, 'type'));
+    if (unit === 'unknown') return { field: 'dose', code: 'unknown_unit' };
+    const tabletCount = parseAmount(getCell(table, line, 'tabletCount') || '1')?.amount ?? 0;
+    const doseMg = roundTo(
+      (parsed.amount * tabletCount) / (unit === 'mcg' ? MICROGRAMS_PER_MG : 1),
+      DOSE_FRACTION_DIGIT_COUNT,
+    );
+    return doseEntrySchema.shape.doseMg.safeParse(doseMg).success ? doseMg : INVALID_DOSE;
+  }
+
+  function getAmountRole(line: CsvLine): ColumnRole {
+    const role =
+      getCell(table, line, 'dose') || mapping.value === mapping.status ? 'dose' : 'value';
+    const amountCell = joinCells(getCell(table, line, role), getCell(table, line, 'unit'));
+    // "1 pen" of "Mounjaro 5 mg" is a count, and the name holds the amount.
+    const isSingleItem =
+      /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|x)\D*)?$/i.test(amountCell) &&
+      !findLabelUnit(getHeader(table, role));
+    const isInName =
+      !getCell(table, line, role) ||
+      (isSingleItem && parseAmount(getCell(table, line, 'drugName')));
+    return isInName ? 'drugName' : role;
+  }
+
+  function readDose(line: CsvLine, role: ColumnRole): LineEntry<DoseValue>['result'] {
+    const doseMg = readMilligrams(line, role);
+    if (typeof doseMg !== 'number') return doseMg;
+    const amountCell = getCell(table, line, role);
+    const status = readStatus(line, getCell(table, line, 'status'), amountCell);
+    if (!status) return { field: 'status', code: 'invalid_value' };
+    const nameCell = getCell(table, line, 'drugName');
+    // A strength that is not this dose's is part of the product's name.
+    const hasOtherStrength =
+      role === 'value' && (parseAmount(nameCell)?.amount ?? doseMg) !== doseMg;
+    const drugName =
+      (hasOtherStrength ? nameCell : readNameCell(nameCell)) ||
+      findNameInDose(amountCell) ||
+      findNameInLabel(getCell(table, line, 'type')) ||
+      (mapping.type === undefined && readNameCell(nameAbove)) ||
+      tableDrugName ||
+      requestOption('drugName', amountCell)?.trim();
+    if (!drugName) return null;
+    return isValidName(drugName)
+      ? { type: 'dose', drugName, doseMg, status }
+      : { field: 'drugName', code: 'invalid_value' };
+  }
+
+  return (joinedLine) =>
+    splitJoinedDoses(table, joinedLine).map((line) => {
+      nameAbove =
+        getCell(table, line, 'drugName') ||
+        findNameInLabel(getCell(table, line, 'dose')) ||
+        nameAbove;
+      const role = getAmountRole(line);
+      const amountCell = role === 'drugName' ? '' : getCell(table, line, role);
+      const unitCell = /\d$/.test(amountCell) ? getCell(table, line, 'unit') : '';
+      return {
+        originalValue: joinCells(getCell(table, line, 'drugName'), amountCell, unitCell),
+        timeCell:
+          getCell(table, line, 'doseTime') ||
+          getCell(table, line, 'time') ||
+          getCell(table, line, 'scheduledTime'),
+        result: readDose(line, role),
+      };
+    });
+}

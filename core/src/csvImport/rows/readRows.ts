@@ -1,0 +1,171 @@
+import { toLocalDate, type Timestamp } from '../../time';
+import { parseDate } from '../cells/date';
+import { parseTime } from '../cells/time';
+import type {
+  CsvDocument,
+  CsvLine,
+  CsvTable,
+  DoseValue,
+  ImportOptionName,
+  ImportOptions,
+  ImportRow,
+  RowError,
+  WeightValue,
+} from '../types';
+import { classifyLines } from './classifyLines';
+import { completeYears } from './completeYears';
+import { getCell, getHeader, joinCells, type LineEntry, type RequestOption } from './context';
+import { detectDateOrder } from './dateOrder';
+import { createDoseReader } from './readDoses';
+import { getDateCell, readTime, type TimeContext } from './readTime';
+import { readWeights } from './readWeight';
+
+export interface ReadResult {
+  /** What the file does not state, each with the first cell that needs it, answered or not. */
+  questions: Map<ImportOptionName, string>;
+  /** The distinct values of the person column. */
+  people: string[];
+  /** In file order, a line's doses before its weight. A row that awaits an answer is left out. */
+  rows: ImportRow[];
+  errors: RowError[];
+  /** Lines that gave no row and no error: totals, other measurements and other people. */
+  ignoredLineCount: number;
+}
+
+function countLines(items: readonly { lineNumber: number }[]): number {
+  return new Set(items.map(({ lineNumber }) => lineNumber)).size;
+}
+
+function listPeople({ tables }: CsvDocument): string[] {
+  const names = tables.flatMap((table) =>
+    table.lines.map((line) => getCell(table, line, 'person')),
+  );
+  return [...new Map(names.filter(Boolean).map((name) => [name.toLowerCase(), name])).values()];
+}
+
+/** A blank person cell continues the person above it. */
+function filterByPerson(table: CsvTable, person: string | undefined): CsvTable {
+  if (!person || table.mapping.person === undefined) return table;
+  let currentPerson = '';
+  const lines = table.lines.filter((line) => {
+    currentPerson = getCell(table, line, 'person') || currentPerson;
+    return currentPerson.toLowerCase() === person.toLowerCase();
+  });
+  return { ...table, lines };
+}
+
+function appendTable(
+  result: ReadResult,
+  table: CsvTable,
+  timeContext: TimeContext,
+  requestOption: RequestOption,
+): void {
+  const lines = classifyLines(table);
+  const readDoses = createDoseReader(table, requestOption);
+  const weights = readWeights(
+    table,
+    lines.filter(({ hasWeight }) => hasWeight).map(({ line }) => line),
+    requestOption,
+  );
+  /** A date alone on its line applies to the timed lines below it. */
+  let headingDate = '';
+
+  function appendEntry(
+    { lineNumber }: CsvLine,
+    dateCell: string,
+    entry: LineEntry<DoseValue | WeightValue>,
+  ): void {
+    const isUnderHeading = headingDate !== '' && parseTime(dateCell || entry.timeCell) !== null;
+    const [date, timeCell] = isUnderHeading
+      ? [headingDate, dateCell || entry.timeCell]
+      : [dateCell, entry.timeCell];
+    const source = {
+      lineNumber,
+      originalDate: joinCells(date, timeCell),
+      originalValue: entry.originalValue,
+    };
+    const time = readTime(date, timeCell, timeContext);
+    if (time && 'code' in time) {
+      const previous = result.errors.at(-1);
+      const isReported = previous?.lineNumber === lineNumber && previous.code === time.code;
+      if (!isReported) result.errors.push({ ...source, ...time });
+    } else if (entry.result && 'code' in entry.result)
+      result.errors.push({ ...source, ...entry.result });
+    else if (time && entry.result) result.rows.push({ ...source, ...time, ...entry.result });
+  }
+
+  for (const { line, hasDose } of lines) {
+    const dateCell = getDateCell(table, line);
+    const weight = weights.get(line);
+    if (hasDose) for (const dose of readDoses(line)) appendEntry(line, dateCell, dose);
+    if (weight) {
+      appendEntry(
+        line,
+        table.mapping.weightDate === undefined ? dateCell : getCell(table, line, 'weightDate'),
+        weight,
+      );
+    }
+    if (line.cells.filter(Boolean).length === 1 && parseDate(dateCell)) headingDate = dateCell;
+    else if (headingDate && dateCell && !/^\d+:/.test(dateCell) && !parseTime(dateCell))
+      headingDate = '';
+  }
+}
+
+/** Reads every table of `document` through its mapping. */
+export function readRows(
+  document: CsvDocument,
+  options: ImportOptions,
+  now: Timestamp,
+): ReadResult {
+  const result: ReadResult = {
+    questions: new Map(),
+    people: listPeople(document),
+    rows: [],
+    errors: [],
+    ignoredLineCount: 0,
+  };
+  const requestOption: RequestOption = (name, example) => {
+    if (!result.questions.has(name)) result.questions.set(name, example);
+    return options[name];
+  };
+  const person = result.people.length > 1 ? requestOption('person', '') : undefined;
+  const dateOrder = detectDateOrder(document);
+  for (const table of document.tables) {
+    const timeContext: TimeContext = {
+      now,
+      today: toLocalDate(now),
+      isUtc: /(utc|gmt)(?![a-z/+-])/i.test(
+        joinCells(getHeader(table, 'date'), getHeader(table, 'time')),
+      ),
+      getDateOrder: (dateCell) => dateOrder ?? requestOption('dateOrder', dateCell),
+    };
+    appendTable(
+      result,
+      completeYears(filterByPerson(table, person), requestOption),
+      timeContext,
+      requestOption,
+    );
+  }
+
+  if (document.tables.length > 1) {
+    result.rows.sort(
+      (first, second) =>
+        first.lineNumber - second.lineNumber ||
+        Number(second.type === 'dose') - Number(first.type === 'dose'),
+    );
+    result.errors.sort((first, second) => first.lineNumber - second.lineNumber);
+  }
+  result.ignoredLineCount =
+    countLines(document.tables.flatMap(({ lines }) => lines)) -
+    countLines([...result.rows, ...result.errors]);
+  return result;
+}
+
+export function listUnansweredOptions(
+  { questions, people }: ReadResult,
+  options: ImportOptions,
+): ImportOptionName[] {
+  return [...questions.keys()].filter((name) =>
+    name === 'person' ? !people.includes(options.person ?? '') : !options[name]?.trim(),
+  );
+}

@@ -1,0 +1,44 @@
+import { isSkippedDoseNote, parseBoolean, parseStatusWord, type DoseStatus } from '../cells/status';
+import { isSynonym, normalizeLabel } from '../layout/synonyms';
+import type { ColumnRole, CsvLine, CsvTable } from '../types';
+import { getCell, getHeader } from './context';
+
+/** Returns null when the file's word says neither taken nor skipped. */
+type StatusReader = (line: CsvLine, statusCell: string, doseCell: string) => DoseStatus | null;
+
+export function createStatusReader(table: CsvTable): StatusReader {
+  const label = normalizeLabel(getHeader(table, 'status'));
+  const isInverted = isSynonym(label, 'skipped') && !isSynonym(label, 'taken');
+  // An "x" is a cross beside ticks, and otherwise a tick.
+  const hasTicks = table.lines.some((line) => parseBoolean(getCell(table, line, 'status')));
+  const isTickColumn =
+    !isInverted && (isSynonym(label, 'taken') || (hasTicks && !isSynonym(label, 'status')));
+
+  function isOnlyScheduled(
+    line: CsvLine,
+    scheduledRole: ColumnRole,
+    actualRole: ColumnRole,
+  ): boolean {
+    return (
+      getCell(table, line, scheduledRole) !== '' &&
+      table.mapping[actualRole] !== undefined &&
+      getCell(table, line, actualRole) === '' &&
+      isSynonym(normalizeLabel(getHeader(table, scheduledRole)), 'scheduled')
+    );
+  }
+
+  return (line, statusCell, doseCell) => {
+    if (statusCell) {
+      const flag = /^x$/i.test(statusCell) ? !hasTicks : parseBoolean(statusCell);
+      if (flag === undefined) return parseStatusWord(statusCell) ?? null;
+      return flag === isInverted ? 'skipped' : 'taken';
+    }
+    const isSkipped =
+      isTickColumn ||
+      isOnlyScheduled(line, 'scheduledDate', 'date') ||
+      isOnlyScheduled(line, 'scheduledTime', 'time') ||
+      parseStatusWord(`${getCell(table, line, 'type')} ${doseCell}`) === 'skipped' ||
+      isSkippedDoseNote(getCell(table, line, 'notes'));
+    return isSkipped ? 'skipped' : 'taken';
+  };
+}

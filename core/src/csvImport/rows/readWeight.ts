@@ -1,0 +1,115 @@
+import { MEASUREMENT_RANGES } from '../../entities';
+import {
+  convertWeightCell,
+  findWeightUnit,
+  parseWeightCell,
+  parseWeightUnit,
+  type WeightCell,
+} from '../cells/weight';
+import { findPreambleWeightUnit } from '../layout/preamble';
+import { normalizeLabel } from '../layout/synonyms';
+import type { CsvLine, CsvTable, RowProblem, SourceWeightUnit, WeightValue } from '../types';
+import {
+  getCell,
+  getHeader,
+  isSplitNumber,
+  joinCells,
+  memoizeByText,
+  type LineEntry,
+  type RequestOption,
+} from './context';
+
+const INVALID_WEIGHT: RowProblem = { field: 'weight', code: 'invalid_value' };
+
+interface StatedWeight {
+  line: CsvLine;
+  text: string;
+  cell: WeightCell | null;
+  unit: WeightCell['unit'];
+}
+
+function convertWeight(
+  cell: WeightCell,
+  unit: SourceWeightUnit | 'unknown',
+): WeightValue | RowProblem {
+  if (unit === 'unknown') return { field: 'weight', code: 'unknown_unit' };
+  const weightKg = convertWeightCell(cell, unit);
+  if (weightKg === null) return INVALID_WEIGHT;
+  const { min, max } = MEASUREMENT_RANGES.weight;
+  return weightKg >= min && weightKg <= max
+    ? { type: 'weight', weightKg }
+    : { field: 'weight', code: 'weight_out_of_range' };
+}
+
+function listStatedWeights(table: CsvTable, lines: readonly CsvLine[]): StatedWeight[] {
+  const findLabelUnit = memoizeByText((text) => findWeightUnit(normalizeLabel(text)));
+  const parseUnitCell = memoizeByText(parseWeightUnit);
+  const preambleUnit = findPreambleWeightUnit(table.preamble);
+  return lines.map((line) => {
+    const role =
+      getCell(table, line, 'weight') || getCell(table, line, 'pounds') ? 'weight' : 'value';
+    const valueCell = getCell(table, line, role);
+    const text =
+      role === 'weight' && table.mapping.pounds !== undefined
+        ? joinCells(
+            valueCell.replace(/^(\d+)([.,]0+)?$/, '$1').replace(/\d$/, '$& st') || '? st',
+            getCell(table, line, 'pounds').replace(/[^a-z.]$/i, '$& lb'),
+          )
+        : valueCell;
+    const cell = isSplitNumber(table, line, role) ? null : parseWeightCell(text);
+    // Beside a dose, the general unit column describes the dose.
+    const hasOwnUnitColumn =
+      table.mapping.weightUnit !== undefined ||
+      (role === 'weight' && table.mapping.dose !== undefined);
+    const unit =
+      cell?.unit ??
+      findLabelUnit(getHeader(table, role)) ??
+      parseUnitCell(getCell(table, line, hasOwnUnitColumn ? 'weightUnit' : 'unit')) ??
+      findLabelUnit(getCell(table, line, 'unit')) ??
+      findLabelUnit(getCell(table, line, 'type')) ??
+      preambleUnit;
+    return { line, text, cell, unit };
+  });
+}
+
+/** True for stones such as 15.2, 14.13, 14.11, whose fractions are more likely pounds. */
+function hasAmbiguousStones(weights: readonly StatedWeight[]): boolean {
+  const fractions = weights.flatMap(
+    ({ cell, unit }) => (unit === 'st' && cell?.numberText.split(/[.,]/)[1]) || [],
+  );
+  return (
+    fractions.some((text) => /^1[1-3]$/.test(text)) && fractions.every((text) => Number(text) <= 13)
+  );
+}
+
+/** Reads the weight of each of `lines`, all of which have one. */
+export function readWeights(
+  table: CsvTable,
+  lines: readonly CsvLine[],
+  requestOption: RequestOption,
+): Map<CsvLine, LineEntry<WeightValue>> {
+  const weights = listStatedWeights(table, lines);
+  const statedUnits = new Set(
+    weights.flatMap(({ unit }) => (unit && unit !== 'unknown' ? unit : [])),
+  );
+  const [commonUnit] = statedUnits.size === 1 ? statedUnits : [];
+  const isStonesAmbiguous = hasAmbiguousStones(weights);
+
+  function readEntry({ line, text, cell, unit: statedUnit }: StatedWeight): LineEntry<WeightValue> {
+    const timeCell = getCell(table, line, 'weightTime') || getCell(table, line, 'time');
+    if (!cell) return { originalValue: text, timeCell, result: INVALID_WEIGHT };
+    const knownUnit = statedUnit ?? commonUnit;
+    const isAmbiguous = knownUnit === 'st' && isStonesAmbiguous && cell.poundsText === undefined;
+    const unit = !knownUnit || isAmbiguous ? requestOption('weightUnit', text) : knownUnit;
+    const unitText =
+      unit === 'unknown'
+        ? getCell(table, line, 'weightUnit') || getCell(table, line, 'unit')
+        : unit?.replace('stLb', 'st lb');
+    return {
+      originalValue: cell.unit ? text : joinCells(text, unitText),
+      timeCell,
+      result: unit ? convertWeight(cell, unit) : null,
+    };
+  }
+  return new Map(weights.map((weight) => [weight.line, readEntry(weight)]));
+}

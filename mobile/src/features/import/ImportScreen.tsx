@@ -1,0 +1,53 @@
+import { excludeDrugNames, readRows } from '@cairnwell/core/csvImport';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useDiscardGuard } from '@/features/common';
+import type { ImportDraft } from './importDraft';
+import { MappingStep } from './mapping/MappingStep';
+import { PickFileStep } from './PickFileStep';
+import { ResultStep } from './ResultStep';
+import { ReviewStep } from './review/ReviewStep';
+
+interface DraftStepsProps {
+  draft: ImportDraft;
+  onChange: (draft: ImportDraft | null) => void;
+  onImported: (rowCount: number) => void;
+}
+
+function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElement {
+  const { document, options, pickedAt, excludedDrugNames, fileName } = draft;
+  const [isReviewing, setIsReviewing] = useState(false);
+  const result = useMemo(
+    () => readRows(document, options, pickedAt),
+    [document, options, pickedAt],
+  );
+  const rows = useMemo(
+    () => excludeDrugNames(result.rows, excludedDrugNames),
+    [result, excludedDrugNames],
+  );
+  useDiscardGuard(true);
+
+  return isReviewing ? (
+    <ReviewStep
+      fileName={fileName}
+      result={{ ...result, rows }}
+      onBack={() => setIsReviewing(false)}
+      onImported={onImported}
+    />
+  ) : (
+    <MappingStep
+      draft={draft}
+      result={result}
+      onChange={onChange}
+      onBack={() => onChange(null)}
+      onContinue={() => setIsReviewing(true)}
+    />
+  );
+}
+
+export function ImportScreen(): ReactElement {
+  const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const [importedRowCount, setImportedRowCount] = useState<number | null>(null);
+  if (importedRowCount !== null) return <ResultStep rowCount={importedRowCount} />;
+  if (!draft) return <PickFileStep onPicked={setDraft} />;
+  return <DraftSteps draft={draft} onChange={setDraft} onImported={setImportedRowCount} />;
+}

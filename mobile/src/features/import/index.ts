@@ -1,0 +1,3 @@
+export { BatchesScreen } from './batches/BatchesScreen';
+export { ImportHistoryRow } from './ImportHistoryRow';
+export { ImportScreen } from './ImportScreen';

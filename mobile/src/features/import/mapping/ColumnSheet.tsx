@@ -1,0 +1,81 @@
+import type { Column } from '@cairnwell/core/csvImport';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet, PressTarget, spacing, Typography, useTheme } from '@/design';
+import { importText } from '@/i18n/import';
+
+interface ColumnSheetProps {
+  title: string;
+  columns: readonly Column[];
+  selectedIndex: number | undefined;
+  onSelect: (index: number | undefined) => void;
+  onClose: () => void;
+}
+
+export function formatColumnName(column: Column | undefined): string {
+  if (!column) return importText.mapping.notUsed;
+  return column.header || importText.mapping.formatColumnName(column.index + 1);
+}
+
+export function formatSamples({ samples }: Column): string {
+  return [...new Set(samples)].slice(0, 2).join(' · ');
+}
+
+export function ColumnSheet({
+  title,
+  columns,
+  selectedIndex,
+  onSelect,
+  onClose,
+}: ColumnSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const choices = [
+    ...columns.filter(({ header, samples }) => header || samples.length > 0),
+    undefined,
+  ];
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
+        {choices.map((column) => {
+          const isSelected = column?.index === selectedIndex;
+          const Icon = isSelected ? CircleCheck : Circle;
+          return (
+            <PressTarget
+              key={column?.index ?? 'none'}
+              role="radio"
+              aria-checked={isSelected}
+              label={formatColumnName(column)}
+              onPress={() => onSelect(column?.index)}
+              style={styles.row}
+            >
+              <Icon size={24} color={isSelected ? colors.accent : colors.outline} />
+              <View style={styles.text}>
+                <Typography variant={isSelected ? 'label' : 'body'}>
+                  {formatColumnName(column)}
+                </Typography>
+                {column && (
+                  <Typography variant="caption" numberOfLines={2}>
+                    {formatSamples(column)}
+                  </Typography>
+                )}
+              </View>
+            </PressTarget>
+          );
+        })}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+});

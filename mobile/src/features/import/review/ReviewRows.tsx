@@ -1,0 +1,92 @@
+import type { ImportRow, RowError, RowSource } from '@cairnwell/core/csvImport';
+import type { WeightUnit } from '@cairnwell/core/entities';
+import { formatMedicine } from '@cairnwell/core/medication';
+import { formatDayAndMonth, toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
+import { formatWeight } from '@cairnwell/core/units';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  MenuRow,
+  spacing,
+  SwitchRow,
+  Tag,
+  trackerIcons,
+  Typography,
+  useIsStackedLayout,
+} from '@/design';
+import { describeRowProblem, importText } from '@/i18n/import';
+import type { RowItem } from './useReviewItems';
+
+interface EntryRowProps {
+  item: RowItem;
+  weightUnit: WeightUnit;
+  today: LocalDate;
+  onChange: (isSelected: boolean) => void;
+}
+
+function formatSource({ lineNumber, originalDate, originalValue }: RowSource): string {
+  return importText.review.formatOriginal(lineNumber, [originalDate, originalValue]);
+}
+
+function formatValue(row: ImportRow, weightUnit: WeightUnit): string {
+  if (row.type === 'dose') {
+    return row.status === 'taken'
+      ? formatMedicine(row)
+      : importText.review.formatNotTaken(formatMedicine(row));
+  }
+  const kilograms = formatWeight(row.weightKg, 'kg');
+  return weightUnit === 'kg'
+    ? kilograms
+    : `${kilograms} (${formatWeight(row.weightKg, weightUnit)})`;
+}
+
+function formatTime({ timestamp, utcOffsetMinutes, hasTime }: ImportRow, today: LocalDate): string {
+  const date = formatDayAndMonth(toLocalDate(timestamp, utcOffsetMinutes), today);
+  return hasTime ? `${date}, ${toLocalTime(timestamp, utcOffsetMinutes)}` : date;
+}
+
+export function EntryRow({
+  item: { row, match, isSelected },
+  weightUnit,
+  today,
+  onChange,
+}: EntryRowProps): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const tracker = row.type === 'dose' ? 'medication' : 'weight';
+  const value = formatValue(row, weightUnit);
+  const time = formatTime(row, today);
+  const matchText = match && importText.review.matches[match];
+  return (
+    <SwitchRow
+      icon={isStacked ? undefined : trackerIcons[tracker]}
+      color={tracker}
+      title={value}
+      accessibilityLabel={[value, time, matchText, formatSource(row)].filter(Boolean).join(', ')}
+      value={isSelected}
+      onChange={onChange}
+    >
+      <Typography variant="captionStrong">{time}</Typography>
+      <Typography variant="caption">{formatSource(row)}</Typography>
+      {matchText ? (
+        <View style={styles.tag}>
+          <Tag label={matchText} tone="accent" />
+        </View>
+      ) : null}
+    </SwitchRow>
+  );
+}
+
+export function ProblemRow({ error }: { error: RowError }): ReactElement {
+  const isStacked = useIsStackedLayout();
+  return (
+    <MenuRow
+      icon={isStacked ? undefined : CircleAlert}
+      color="error"
+      title={describeRowProblem(error)}
+      subtitle={formatSource(error)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tag: { marginTop: spacing.xs } });

@@ -1,0 +1,206 @@
+import {
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  type ColumnRole,
+  type FileProblem,
+  type RowProblem,
+} from '@cairnwell/core/csvImport';
+import { MAX_DOSE_MG, MEASUREMENT_RANGES } from '@cairnwell/core/entities';
+import { formatNumber } from '@cairnwell/core/numbers';
+import { formatCount } from './common';
+
+const formatEntries = (count: number): string => formatCount(count, 'entry', 'entries');
+
+export const importText = {
+  title: 'Import history',
+  settingsRow: { title: 'Import history from CSV', subtitle: 'Doses and weights from another app' },
+  formatStep: (stepNumber: number): string => `Step ${stepNumber} of 3`,
+  pick: {
+    title: 'Bring your history with you',
+    message: 'Add past doses and weights from another app, your scales or your own spreadsheet.',
+    exportStep: {
+      title: 'Save it as a CSV file',
+      subtitle: 'Look for Export in the other app, or Save As in your spreadsheet.',
+    },
+    reviewStep: {
+      title: 'Check every row first',
+      subtitle: 'Anything you have already logged is skipped.',
+    },
+    undoStep: { title: 'Undo it at any time', subtitle: 'Your medication plan stays as it is.' },
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+  },
+  mapping: {
+    title: 'Check columns',
+    columns: 'Columns',
+    formatTableTitle: (tableNumber: number): string => `Columns, part ${tableNumber}`,
+    formatColumnName: (columnNumber: number): string => `Column ${columnNumber}`,
+    notUsed: 'Not in this file',
+    showAll: 'More kinds of column',
+    continue: 'Review rows',
+    missingRole: {
+      date: 'Choose the column that holds the date.',
+      value: 'Choose the column that holds your weights or doses.',
+    },
+    unanswered: 'Answer each question to carry on.',
+  },
+  questions: {
+    needsAnswer: 'Choose an answer.',
+    formatDateOrder: (example: string): string => `Which date is ${example}?`,
+    dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first' },
+    formatWeightUnit: (example: string): string => `Which unit is ${example} in?`,
+    weightUnits: [
+      { value: 'kg', label: 'Kilograms' },
+      { value: 'lb', label: 'Pounds' },
+      { value: 'stLb', label: 'Stones and pounds' },
+      { value: 'st', label: 'Decimal stones' },
+    ] as const,
+    weightUnitHint: '15.5 is 15 st 5 lb in stones and pounds, and 15 st 7 lb in decimal stones.',
+    drugName: 'Which medicine are these doses of?',
+    drugNameField: 'Medicine name',
+    person: 'Whose entries are yours?',
+    formatFirstYear: (example: string): string => `Which year is the first date, ${example}, in?`,
+    medicines: 'Which medicines do you want to import?',
+  },
+  review: {
+    title: 'Review',
+    formatSelected: (doseCount: number, weightCount: number): string =>
+      [
+        doseCount > 0 && formatCount(doseCount, 'dose'),
+        weightCount > 0 && formatCount(weightCount, 'weight'),
+      ]
+        .filter(Boolean)
+        .join(' and ') || 'Nothing to import',
+    formatCounts: (newCount: number, skippedCount: number, errorCount: number): string =>
+      `${formatNumber(newCount)} new · ${formatNumber(skippedCount)} skipped` +
+      (errorCount > 0 ? ` · ${formatCount(errorCount, 'problem')}` : ''),
+    formatIgnored: (count: number): string =>
+      `${formatCount(count, 'other line')} had no dose or weight of yours.`,
+    problemHint: 'Rows with a problem are left out. You can correct the file and import it again.',
+    filterLabel: 'Show',
+    filters: [
+      { value: 'all', label: 'All' },
+      { value: 'new', label: 'New' },
+      { value: 'matched', label: 'Matches' },
+      { value: 'problem', label: 'Problems' },
+    ] as const,
+    formatOriginal: (lineNumber: number, cells: readonly string[]): string =>
+      `Line ${lineNumber}: ${cells.filter(Boolean).join(' · ')}`,
+    matches: { existing: 'Already logged', repeat: 'Repeated in this file' },
+    formatNotTaken: (medicine: string): string => `${medicine}, not taken`,
+    empty: {
+      title: 'No doses or weights found',
+      message: 'Go back and check which columns hold them.',
+    },
+    formatConfirm: (count: number): string => `Import ${formatEntries(count)}`,
+  },
+  result: {
+    formatTitle: (count: number): string => `${formatEntries(count)} imported`,
+    message: 'They are in your charts now. Your medication plan has not changed.',
+    syncLabel: 'Saving to your account',
+    formatProgress: (savedCount: number, count: number): string =>
+      `Saving to your account: ${formatNumber(savedCount)} of ${formatNumber(count)}`,
+    synced: 'Saved to your account',
+    waiting: 'Saved on this phone, and waiting to sync',
+    openProgress: 'See your progress',
+  },
+  batches: {
+    title: 'Past imports',
+    subtitle: 'See or undo an import',
+    empty: {
+      title: 'No imports yet',
+      message: 'Each file that you import is listed here, so that you can undo it.',
+    },
+    formatCounts: (importedCount: number, skippedCount: number): string =>
+      `${formatNumber(importedCount)} imported · ${formatNumber(skippedCount)} skipped`,
+    undo: 'Undo import',
+    formatUndo: (fileName: string): string => `Undo import of ${fileName}`,
+    formatConfirmTitle: (count: number): string => `Remove ${formatEntries(count)}?`,
+    formatConfirmMessage: (editedCount: number): string =>
+      editedCount > 0
+        ? `You have edited ${formatEntries(editedCount)} since this import. Edited entries are removed too, and your edits will be lost.`
+        : 'Everything from this import is removed. To bring it back, import the file again.',
+    undone: 'Import undone',
+  },
+};
+
+export const columnRoleNames: Record<ColumnRole, string> = {
+  date: 'Date',
+  time: 'Time',
+  type: 'Type (dose or weight)',
+  value: 'Value',
+  unit: 'Unit',
+  weight: 'Weight',
+  pounds: 'Pounds, beside stones',
+  dose: 'Dose',
+  drugName: 'Medicine name',
+  status: 'Taken or skipped',
+  weightUnit: 'Unit of the weight',
+  weightDate: 'Date of the weight',
+  weightTime: 'Time of the weight',
+  doseTime: 'Time of the dose',
+  scheduledDate: 'Scheduled date',
+  scheduledTime: 'Scheduled time',
+  month: 'Month',
+  year: 'Year',
+  tabletCount: 'Number of tablets',
+  notes: 'Note of a missed dose',
+  person: 'Person',
+  deleted: 'Marked as deleted',
+};
+
+export function describeFileProblem(problem: FileProblem): { title: string; message: string } {
+  const splitAdvice = 'Export a shorter period, or split the file.';
+  switch (problem.code) {
+    case 'too_many_rows':
+      return {
+        title: `This file has ${formatCount(problem.rowCount, 'row')}`,
+        message: `You can import up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} at a time. ${splitAdvice}`,
+      };
+    case 'too_large':
+      return {
+        title: `This file is over ${MAX_IMPORT_BYTE_COUNT / 1024 ** 2} MB`,
+        message: splitAdvice,
+      };
+    case 'archive':
+      return {
+        title: 'This is a zip file',
+        message: 'Open it in your Files app to unzip it, then choose the CSV file inside.',
+      };
+    case 'spreadsheet':
+      return {
+        title: 'This is a spreadsheet file',
+        message: 'Open it in Excel, Numbers or Sheets, save a copy as CSV, then choose that copy.',
+      };
+    case 'not_text':
+      return {
+        title: 'This file can’t be read as CSV',
+        message: 'Export it again as CSV. In Excel, choose Save As, then CSV UTF-8.',
+      };
+    case 'no_rows':
+      return {
+        title: 'This file has no entries',
+        message: 'Check that the export covers the dates you want, then try again.',
+      };
+    case 'unreadable':
+      return {
+        title: 'Couldn’t open that file',
+        message: 'If it is in cloud storage, download it to your phone and try again.',
+      };
+  }
+}
+
+export function describeRowProblem({ field, code }: RowProblem): string {
+  const { min, max } = MEASUREMENT_RANGES.weight;
+  if (code === 'future_date') return 'The date is in the future';
+  if (code === 'weight_out_of_range') return `The weight is outside ${min} to ${max} kg`;
+  if (code === 'unknown_unit')
+    return field === 'dose' ? 'The dose is not in mg' : 'The unit is not kg, lb or st';
+  return {
+    date: 'The date or time can’t be read',
+    weight: 'The weight can’t be read',
+    dose: `The dose needs one amount, above 0 and up to ${MAX_DOSE_MG} mg`,
+    drugName: 'The medicine name can’t be saved',
+    status: 'It isn’t clear whether this dose was taken',
+  }[field];
+}
