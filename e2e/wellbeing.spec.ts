@@ -1,0 +1,111 @@
+import type { WellbeingCheckin } from '@cairnwell/core/entities';
+import { getCheckinId } from '@cairnwell/core/wellbeing';
+import type { Locator, Page } from '@playwright/test';
+import { choosePickerValue, expect, goOffline, goOnline, resumeApp, test } from './support';
+import { pressButton } from './support/accountSteps';
+
+const SATURDAY_CHECKIN: WellbeingCheckin = {
+  id: getCheckinId('2027-03-06'),
+  updatedAt: 1,
+  date: '2027-03-06',
+  mood: 2,
+  energy: 1,
+  symptoms: ['headache'],
+  note: 'Slept badly',
+};
+const records = { wellbeingCheckin: [SATURDAY_CHECKIN] };
+
+function getRating(page: Page, scale: string, rating: number): Locator {
+  return page
+    .getByRole('radiogroup', { name: scale })
+    .getByRole('radio', { name: `${rating} of 5` });
+}
+
+async function chooseRatings(page: Page, mood: number, energy: number): Promise<void> {
+  await getRating(page, 'Mood', mood).click();
+  await getRating(page, 'Energy', energy).click();
+}
+
+test('a check-in takes four taps from Home and one per symptom', async ({ page, openApp }) => {
+  const account = await openApp();
+  await pressButton(page, 'Check in');
+  await chooseRatings(page, 4, 2);
+  await page.getByRole('checkbox', { name: 'Heartburn' }).click();
+  await pressButton(page, 'Save check-in');
+  await expect(page.getByRole('group', { name: 'Wellbeing' })).toContainText('Good moodLow energy');
+  await expect
+    .poll(() => account.listRecords('wellbeingCheckin'))
+    .toMatchObject([
+      { date: '2027-03-08', mood: 4, energy: 2, symptoms: ['heartburn'], note: null },
+    ]);
+});
+
+test('a check-in is edited, removed and restored from the history', async ({ page, openApp }) => {
+  await openApp({ records, path: '/wellbeing' });
+  const row = page.getByRole('button', { name: /^Saturday 6 March, / });
+  await row.click();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Slept badly');
+  await getRating(page, 'Mood', 3).click();
+  await pressButton(page, 'Save check-in');
+  await expect(row).toContainText('OK mood · Very low energy');
+
+  await row.click();
+  await pressButton(page, 'Remove check-in');
+  await expect(page.getByText('No check-ins yet')).toBeVisible();
+  await pressButton(page, 'Undo');
+  await expect(row).toContainText('Headache');
+});
+
+test('answers move to an empty earlier day but never over a stored one', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ records, path: '/wellbeing/check-in?date=2072-01-01' });
+  await page.getByRole('textbox', { name: 'Note' }).fill('Long walk');
+  await pressButton(page, 'Save check-in');
+  await expect(page.getByText('Choose your mood.')).toBeVisible();
+  await chooseRatings(page, 5, 5);
+  await pressButton(page, 'Previous day');
+  await page.getByRole('button', { name: 'Choose a day, Yesterday' }).click();
+  await choosePickerValue(page, '2027-03-06');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save check-in');
+  await expect
+    .poll(() => account.listRecords('wellbeingCheckin'))
+    .toMatchObject([SATURDAY_CHECKIN, { date: '2027-03-07', mood: 5, note: 'Long walk' }]);
+});
+
+test('two devices that check in on one day leave one check-in', async ({
+  page,
+  openApp,
+  openSecondBrowser,
+}) => {
+  const account = await openApp();
+  const secondPage = await openSecondBrowser(account);
+  await goOffline(secondPage);
+  await secondPage.clock.fastForward('10:00');
+  for (const [devicePage, mood] of [
+    [page, 2],
+    [secondPage, 5],
+  ] as const) {
+    await pressButton(devicePage, 'Check in');
+    await chooseRatings(devicePage, mood, 3);
+    await pressButton(devicePage, 'Save check-in');
+  }
+  await goOnline(secondPage);
+  await expect.poll(() => account.listRecords('wellbeingCheckin')).toMatchObject([{ mood: 5 }]);
+});
+
+test('an untouched form follows the date and a started one keeps it', async ({ page, openApp }) => {
+  const account = await openApp({ path: '/wellbeing/check-in' });
+  await expect(getRating(page, 'Mood', 1)).toBeVisible();
+  await page.clock.setSystemTime('2027-03-10T23:58Z');
+  await resumeApp(page);
+  await chooseRatings(page, 3, 3);
+  await page.clock.setSystemTime('2027-03-11T00:01Z');
+  await resumeApp(page);
+  await pressButton(page, 'Save check-in');
+  await expect
+    .poll(() => account.listRecords('wellbeingCheckin'))
+    .toMatchObject([{ date: '2027-03-10' }]);
+});
