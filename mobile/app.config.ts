@@ -5,6 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 import { appearanceConfig } from './config/appearance';
 import { baseConfig } from './config/base';
 import { crashReportingConfig } from './config/crashReporting';
+import { healthConfig } from './config/health';
+import { locationConfig } from './config/location';
 import { notificationsConfig } from './config/notifications';
 import { speechConfig } from './config/speech';
 import { storageConfig } from './config/storage';
@@ -14,6 +16,8 @@ export default deepmerge.all<ExpoConfig>([
   baseConfig,
   appearanceConfig,
   crashReportingConfig,
+  healthConfig,
+  locationConfig,
   notificationsConfig,
   speechConfig,
   storageConfig,

@@ -3,9 +3,11 @@ import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
 import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
+import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeMap, type FakeMap } from './routeMap';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech, type FakeSpeech } from './speech';
 import type { StateStorage } from './stateStorage';
@@ -17,6 +19,7 @@ export interface FakeEnvironment
     Pick<AppServices, 'authBrowser' | 'openDatabase' | 'DateTimePicker' | 'filePicker'>,
     Pick<NetworkService, 'apiUrl' | 'fetch'> {
   storage: StateStorage;
+  RouteDrawing?: AppServices['RouteMapView'];
   onError?: (error: unknown) => void;
   onOpenUrl?: (url: string) => void;
   onShareFile?: (file: SharedFile) => void;
@@ -28,6 +31,8 @@ export interface FakeServices extends AppServices {
   databases: FakeDatabases;
   healthStore: FakeHealthStore;
   fileSharing: FakeFileSharing;
+  location: FakeLocation;
+  map: FakeMap;
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
@@ -38,6 +43,7 @@ export interface FakeServices extends AppServices {
 export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const { storage } = environment;
   const databases = createFakeDatabases(environment.openDatabase);
+  const map = createFakeMap(storage, environment.RouteDrawing);
   const permissions = createFakePermissions(storage);
   const system = createFakeSystem(environment.onOpenUrl);
   return {
@@ -47,11 +53,14 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     DateTimePicker: environment.DateTimePicker,
     filePicker: environment.filePicker,
     fileSharing: createFakeFileSharing(environment.onShareFile),
+    location: createFakeLocation(storage, permissions),
+    map,
     network: createFakeNetwork(storage, environment),
     healthStore: createFakeHealthStore(storage, permissions, system),
     notifications: createFakeNotifications(storage, permissions),
     openDatabase: databases.openDatabase,
     permissions,
+    RouteMapView: map.RouteMapView,
     secureStorage: createFakeSecureStorage(storage),
     speech: createFakeSpeech(storage, permissions),
     system,

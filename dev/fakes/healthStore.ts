@@ -1,7 +1,6 @@
-import { sumBy } from '@cairnwell/core/collections';
 import type { RoutePoint } from '@cairnwell/core/entities';
 import { OWN_SOURCE_ID, type ActivityTotals, type HealthSample } from '@cairnwell/core/health';
-import { SECOND_MS } from '@cairnwell/core/time';
+import { sumPausedSec } from '@cairnwell/core/movement';
 import type { StoreApi } from 'zustand/vanilla';
 import type { HealthStore, SystemService } from '@/services';
 import type { FakePermissions } from './permissions';
@@ -67,16 +66,16 @@ export function createFakeHealthStore(
     },
     readActivityTotals: async () =>
       isGranted() ? state.getState().activityTotals : { steps: null, activeKcal: null },
-    async readRoute(externalId) {
+    async readRoutePoints(externalId) {
       const points = getRoute(externalId);
       return points.length > 0 && state.getState().isRouteConsentRequired
         ? 'consentRequired'
         : points;
     },
-    requestRoute: async (externalId) => getRoute(externalId),
+    requestRoutePoints: async (externalId) => getRoute(externalId),
     async saveWorkout({ id, type, start, end, pauses, distanceM, route }) {
       if (!isGranted()) return false;
-      const pausedSec = Math.floor(sumBy(pauses, (pause) => pause.end - pause.start) / SECOND_MS);
+      const pausedSec = sumPausedSec(pauses);
       const origin = { externalId: id, source: OWN_SOURCE_ID, sourceLabel: 'Cairnwell' };
       if (route.length > 0) setRoute(id, route);
       addSamples([{ ...origin, kind: 'workout', type, start, end, pausedSec, distanceM }]);

@@ -2,9 +2,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { authBrowser } from '@/adapters/authBrowser';
 import { BrowserDateTimePicker } from '../fakes/BrowserDateTimePicker';
 import { browserFilePicker } from '../fakes/browserFilePicker';
+import { BrowserRouteDrawing } from '../fakes/BrowserRouteDrawing';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { API_URL } from './addresses';
 import { downloadFile } from './downloadFile';
+import { resumeOnHealthChange } from './resumeOnHealthChange';
 
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices({
@@ -13,6 +15,7 @@ export function createPreviewServices(): FakeServices {
     apiUrl: API_URL,
     fetch: (url, init) => window.fetch(url, init),
     DateTimePicker: BrowserDateTimePicker,
+    RouteDrawing: BrowserRouteDrawing,
     filePicker: browserFilePicker,
     authBrowser,
     onShareFile: downloadFile,
@@ -26,5 +29,6 @@ export function createPreviewServices(): FakeServices {
   updateConnectivity();
   window.addEventListener('online', updateConnectivity);
   window.addEventListener('offline', updateConnectivity);
+  resumeOnHealthChange(services);
   return services;
 }

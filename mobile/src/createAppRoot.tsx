@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import { SessionManager, SessionManagerContext, useSession, useSessionManager } from '@/data';
 import { loadFonts } from '@/design';
+import { getWorkoutRecorder } from '@/features/movement';
 import { AppThemeProvider, FailureView, useBackgroundTasks } from '@/features/shell';
 import { commonText } from '@/i18n/common';
 import { shellText } from '@/i18n/shell';
@@ -28,6 +29,7 @@ function SessionRouter(): ReactElement | null {
 export function createAppRoot(services: AppServices): ComponentType {
   const sessionManager = new SessionManager(services);
   const fontsLoadedStore = createStore(() => false);
+  services.location.setFixHandler((fixes) => getWorkoutRecorder(services).addFixes(fixes));
   void sessionManager.restoreSession();
   void loadFonts()
     .catch((error: unknown) => services.crashReporter.reportError(error))

@@ -1,2 +1,4 @@
 export * from './activitySummary';
+export * from './importPlan';
 export * from './samples';
+export * from './sources';

@@ -26,14 +26,14 @@ export interface TimeInterval {
   end: Timestamp;
 }
 
-export interface WorkoutSample extends SampleOrigin, TimeInterval {
+export interface ExerciseSample extends SampleOrigin, TimeInterval {
   kind: 'workout';
   type: WorkoutType;
   pausedSec: number;
   distanceM: number | null;
 }
 
-export type HealthSample = MeasurementSample | WorkoutSample;
+export type HealthSample = MeasurementSample | ExerciseSample;
 
 /** A workout that this app made. `pauses` are ascending and do not overlap. */
 export interface CompletedWorkout extends TimeInterval {

@@ -3,6 +3,7 @@ import type { Timestamp } from '@cairnwell/core/time';
 import { createSeedContext, type SeedGenerator } from './context';
 import { generateFood } from './food';
 import { generateMedication } from './medication';
+import { generateMovement } from './movement';
 import { generateProfile } from './profile';
 import { generateSupply } from './supply';
 import { generateWater } from './water';
@@ -13,6 +14,7 @@ const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
   food: generateFood,
   medication: generateMedication,
   supply: generateSupply,
+  movement: generateMovement,
   water: generateWater,
   weight: generateWeight,
   wellbeing: generateWellbeing,

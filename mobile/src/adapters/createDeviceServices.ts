@@ -5,6 +5,9 @@ import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { fileSharing } from './fileSharing';
 import { filePicker } from './filePicker';
+import { GoogleRouteMap } from './GoogleRouteMap';
+import { deviceHealthStore } from './health/deviceHealthStore';
+import { createLocationService } from './location';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
@@ -20,9 +23,12 @@ export function createDeviceServices(): AppServices {
     DateTimePicker: DeviceDateTimePicker,
     filePicker,
     fileSharing,
+    healthStore: deviceHealthStore,
+    location: createLocationService(crashReporter),
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
     notifications: createNotificationService(),
     openDatabase: createAsyncStorage,
+    RouteMapView: GoogleRouteMap,
     secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
     speech: createSpeechService(crashReporter),
     system: createSystemService(crashReporter),

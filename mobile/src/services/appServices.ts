@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 import type { FilePicker } from './filePicker';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
+import type { HealthStore } from './healthStore';
+import type { LocationService, RouteMapView } from './location';
 import type { NotificationService } from './notifications';
 import type { SpeechService } from './speech';
 import type { KeyValueDatabase, SecureStorage } from './storage';
@@ -18,7 +20,10 @@ export interface AppServices {
   crashReporter: CrashReporter;
   authBrowser: AuthBrowserService;
   fileSharing: FileSharingService;
+  healthStore: HealthStore;
+  location: LocationService;
   DateTimePicker: DateTimePicker;
+  RouteMapView: RouteMapView;
   filePicker: FilePicker;
 }
 

@@ -31,9 +31,9 @@ export interface HealthStore {
   readSamples(kind: ImportKind, cursor: string | undefined): Promise<SamplePage>;
   readActivityTotals(interval: TimeInterval): Promise<ActivityTotals>;
   /** Empty when the workout is unknown or has no route yet. */
-  readRoute(externalId: string): Promise<RoutePoint[] | 'consentRequired'>;
+  readRoutePoints(externalId: string): Promise<RoutePoint[] | 'consentRequired'>;
   /** Prompts for one route, so call it from a tap. Empty when the user refuses. */
-  requestRoute(externalId: string): Promise<RoutePoint[]>;
+  requestRoutePoints(externalId: string): Promise<RoutePoint[]>;
   /** Writes under this app's source id. Resolves with false when writing is not permitted. */
   saveWorkout(workout: CompletedWorkout): Promise<boolean>;
 }

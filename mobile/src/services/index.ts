@@ -7,3 +7,4 @@ export type * from './storage';
 export type * from './system';
 export type * from './healthStore';
 export type * from './filePicker';
+export type * from './location';

@@ -1,6 +1,7 @@
 import type { NativeExpectations } from '../expectations';
 import { appearanceExpectations } from './appearance';
 import { baseExpectations } from './base';
+import { healthExpectations } from './health';
 import { locationExpectations } from './location';
 import { notificationsExpectations } from './notifications';
 import { speechExpectations } from './speech';
@@ -9,6 +10,7 @@ import { storageExpectations } from './storage';
 export const NATIVE_AREAS: NativeExpectations[] = [
   appearanceExpectations,
   baseExpectations,
+  healthExpectations,
   locationExpectations,
   notificationsExpectations,
   speechExpectations,

@@ -1,15 +1,15 @@
-import type { NativeExpectations } from '../expectations';
+import { INFO_PLIST_PATH, type NativeExpectations } from '../expectations';
 
-// Prebuild applies the expo-location plugin whenever the package is installed.
 export const locationExpectations: NativeExpectations = {
+  bundledSources: { shared: ['src/adapters/location.ts', 'src/adapters/GoogleRouteMap.tsx'] },
   androidPermissions: [
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_LOCATION',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
   ],
-  iosUsageDescriptions: [
-    'NSLocationAlwaysAndWhenInUseUsageDescription',
-    'NSLocationAlwaysUsageDescription',
-    'NSLocationWhenInUseUsageDescription',
-    'NSMotionUsageDescription',
-  ],
+  iosUsageDescriptions: ['NSLocationWhenInUseUsageDescription'],
+  generatedFiles: { [INFO_PLIST_PATH]: ['UIBackgroundModes', '<string>location</string>'] },
 };

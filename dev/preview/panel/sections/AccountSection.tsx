@@ -3,17 +3,17 @@ import { useActionState, type ReactElement } from 'react';
 import { createApiClient } from '@/data/api/apiClient';
 import { writeCredentials } from '@/data/session/credentialStorage';
 import { describeError } from '@/features/common';
-import type { AppServices } from '@/services';
+import { writeHealthStoreOwner } from '@/features/health';
 import { DEMO_ACCOUNT } from '../../../demoAccount';
 import { INBOX_URL } from '../../addresses';
 import type { SectionProps } from './sectionProps';
 
-async function signInToDemo({ network, secureStorage }: AppServices): Promise<void> {
-  const api = createApiClient({ network });
-  await writeCredentials(
-    secureStorage,
-    await api.sendRequest(loginEndpoint, { body: DEMO_ACCOUNT }),
-  );
+async function signInToDemo(services: SectionProps['services']): Promise<void> {
+  const api = createApiClient({ network: services.network });
+  const credentials = await api.sendRequest(loginEndpoint, { body: DEMO_ACCOUNT });
+  await writeCredentials(services.secureStorage, credentials);
+  await writeHealthStoreOwner(services, credentials.account.id);
+  services.permissions.requestPermission('health');
   window.location.assign('/');
 }
 

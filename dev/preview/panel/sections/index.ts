@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { AccountSection } from './AccountSection';
+import { HealthStoreSection } from './HealthStoreSection';
+import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { RemindersSection } from './RemindersSection';
@@ -10,6 +12,8 @@ export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<Se
   { title: 'Account', Section: AccountSection },
   { title: 'Network', Section: NetworkSection },
   { title: 'Permissions', Section: PermissionsSection },
+  { title: 'Health samples', Section: HealthStoreSection },
+  { title: 'Routes and maps', Section: LocationSection },
   { title: 'Reminders', Section: RemindersSection },
   { title: 'Speech', Section: SpeechSection },
 ];

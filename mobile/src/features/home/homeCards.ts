@@ -2,6 +2,7 @@ import type { Tracker } from '@cairnwell/core/entities';
 import type { ComponentType } from 'react';
 import { FoodCard } from '@/features/food';
 import { NextDoseCard, SimpleNextDoseCard } from '@/features/medication';
+import { MovementCard } from '@/features/movement';
 import { SimpleWaterCard, WaterCard } from '@/features/water';
 import { SimpleWeightCard, WeightCard } from '@/features/weight';
 import { WellbeingCard } from '@/features/wellbeing';
@@ -18,6 +19,7 @@ export const STANDARD_CARDS: readonly HomeCard[] = [
   { tracker: 'water', width: 'half', Card: WaterCard },
   { tracker: 'weight', width: 'half', Card: WeightCard },
   { tracker: 'food', width: 'full', Card: FoodCard },
+  { tracker: 'movement', width: 'half', Card: MovementCard },
   { tracker: 'wellbeing', width: 'half', Card: WellbeingCard },
 ];
 

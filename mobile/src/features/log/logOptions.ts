@@ -2,6 +2,7 @@ import type { EntityName, EntityRecord, Tracker } from '@cairnwell/core/entities
 import type { Href } from 'expo-router';
 import type { ComponentType } from 'react';
 import { SpeakButton } from '@/features/food';
+import { RecordButton } from '@/features/movement';
 import { QuickDrinkButton } from '@/features/water';
 import { trackerNames } from '@/i18n/common';
 import { logText } from '@/i18n/log';
@@ -48,6 +49,13 @@ export const LOG_OPTIONS: readonly LogOption[] = [
     href: '/food/search',
     entity: 'foodEntry',
     Shortcut: SpeakButton,
+  },
+  {
+    tracker: 'movement',
+    title: trackerNames.movement,
+    href: '/movement/entry',
+    entity: 'workout',
+    Shortcut: RecordButton,
   },
   {
     tracker: 'wellbeing',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowGroup, ScreenLayout } from '@/design';
+import { ConnectedSourcesRow } from '@/features/health';
 import { HelpRow } from '@/features/help';
 import { ImportHistoryRow } from '@/features/import';
 import { ProfileRow } from '@/features/profile';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
         <SimpleHomeRow />
       </RowGroup>
       <RowGroup title={settingsText.sections.data}>
+        <ConnectedSourcesRow />
         <SyncStatusRow />
         <ImportHistoryRow />
       </RowGroup>

@@ -1,8 +1,10 @@
 import type { BackgroundTask } from '@/features/common';
+import { healthTask } from '@/features/health';
+import { recordingTask } from '@/features/movement';
 import { reminderTask } from '@/features/reminders';
 import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
 export function listBackgroundTasks(): readonly BackgroundTask[] {
-  return [syncTask, reminderTask];
+  return [syncTask, reminderTask, healthTask, recordingTask];
 }

@@ -11,6 +11,7 @@ import {
   ActionButton,
   LoadingIndicator,
   NoticeBanner,
+  RowGroup,
   ScreenLayout,
   SectionTitle,
   StatusMessage,
@@ -19,6 +20,7 @@ import {
   VirtualList,
 } from '@/design';
 import { RangeSelector } from '@/design/charts';
+import { ConnectedSourcesRow } from '@/features/health';
 import { weightText } from '@/i18n/weight';
 import { parseKindParam } from '../parseKindParam';
 import { KindSwitcher } from './KindSwitcher';
@@ -49,9 +51,12 @@ export function MeasurementsScreen(): ReactElement {
             startDate={startDate}
             today={today}
           />
-          <SectionTitle>{weightText.readings}</SectionTitle>
         </>
       )}
+      <RowGroup>
+        <ConnectedSourcesRow />
+      </RowGroup>
+      {readings.length > 0 && <SectionTitle>{weightText.readings}</SectionTitle>}
     </>
   );
   const emptyMessage = (

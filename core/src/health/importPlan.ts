@@ -1,0 +1,94 @@
+import {
+  deriveRecordId,
+  MAX_ROUTE_POINT_COUNT,
+  MEASUREMENT_RANGES,
+  routePointSchema,
+  weightReadingSchema,
+  workoutSchema,
+  type RoutePoint,
+  type SourceSetting,
+  type WeightReading,
+  type Workout,
+} from '../entities';
+import { isEstimatedKind } from '../measurements';
+import { downsampleRoute } from '../movement/route';
+import { roundTo } from '../numbers';
+import { getUtcOffsetMinutes } from '../time';
+import {
+  isOwnSource,
+  type HealthSample,
+  type MeasurementSample,
+  type ExerciseSample,
+} from './samples';
+import { isImportEnabled } from './sources';
+
+export interface SampleImportPlan {
+  readings: WeightReading[];
+  workouts: Workout[];
+  /** Samples that fail validation, such as a weight outside the allowed range. */
+  skippedCount: number;
+}
+
+/** The id is equal on every device, so that a sample is stored once and its tombstone holds. */
+function createRecordIdentity({
+  source,
+  kind,
+  externalId,
+  sourceLabel,
+}: HealthSample): Pick<Workout, 'id' | 'updatedAt' | 'sourceLabel'> {
+  return {
+    id: deriveRecordId(source, kind, externalId),
+    updatedAt: 0,
+    sourceLabel: sourceLabel.trim() || source,
+  };
+}
+
+function parseMeasurementSample(sample: MeasurementSample): WeightReading | undefined {
+  return weightReadingSchema.safeParse({
+    ...sample,
+    ...createRecordIdentity(sample),
+    value: roundTo(sample.value, 3),
+    correctedValue: null,
+    unit: MEASUREMENT_RANGES[sample.kind].unit,
+    utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.measuredAt),
+    hasTime: true,
+    isEstimate: isEstimatedKind(sample.kind),
+    importBatchId: null,
+  } satisfies WeightReading).data;
+}
+
+function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
+  return workoutSchema.safeParse({
+    ...sample,
+    ...createRecordIdentity(sample),
+    utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.start),
+    savedToHealth: true,
+  } satisfies Workout).data;
+}
+
+/** Converts `samples` to records, omitting this app's own and those of a disabled source. */
+export function planSampleImport(
+  samples: readonly HealthSample[],
+  settings: readonly SourceSetting[],
+): SampleImportPlan {
+  const plan: SampleImportPlan = { readings: [], workouts: [], skippedCount: 0 };
+  for (const sample of samples) {
+    if (isOwnSource(sample.source) || !isImportEnabled(settings, sample.source, sample.kind))
+      continue;
+    const record =
+      sample.kind === 'workout' ? parseWorkoutSample(sample) : parseMeasurementSample(sample);
+    if (!record) plan.skippedCount += 1;
+    else if ('kind' in record) plan.readings.push(record);
+    else plan.workouts.push(record);
+  }
+  return plan;
+}
+
+/** Returns the valid points of an imported route in time order, within the stored size limit. */
+export function normalizeRoute(points: readonly RoutePoint[]): RoutePoint[] {
+  const validPoints = points.filter((point) => routePointSchema.safeParse(point).success);
+  return downsampleRoute(
+    validPoints.sort((first, second) => first[2] - second[2]),
+    MAX_ROUTE_POINT_COUNT,
+  );
+}

@@ -1,0 +1,5 @@
+export * from './display';
+export * from './form';
+export * from './recording';
+export * from './route';
+export * from './workouts';

@@ -1,0 +1,81 @@
+import { groupBy, sumBy } from '../collections';
+import type { EntityFields, Workout } from '../entities';
+import type { CompletedWorkout, TimeInterval } from '../health/samples';
+import { getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
+
+export interface WorkoutTotals {
+  workoutCount: number;
+  durationSec: number;
+  /** Null when no workout has a known distance. */
+  distanceM: number | null;
+}
+
+export interface WorkoutWeek {
+  weekStart: LocalDate;
+  /** Newest first. */
+  workouts: Workout[];
+}
+
+/** Excludes pauses. */
+export function getWorkoutDurationSec({
+  start,
+  end,
+  pausedSec,
+}: Pick<Workout, 'start' | 'end' | 'pausedSec'>): number {
+  return Math.floor((end - start) / SECOND_MS) - pausedSec;
+}
+
+export function getWorkoutDate(workout: Workout): LocalDate {
+  return toLocalDate(workout.start, workout.utcOffsetMinutes);
+}
+
+export function sumPausedSec(pauses: readonly TimeInterval[]): number {
+  return Math.floor(sumBy(pauses, ({ start, end }) => end - start) / SECOND_MS);
+}
+
+/** Returns the non-empty intervals between `pauses`. */
+export function listActiveIntervals({
+  start,
+  end,
+  pauses,
+}: Pick<CompletedWorkout, 'start' | 'end' | 'pauses'>): TimeInterval[] {
+  return [start, ...pauses.map((pause) => pause.end)]
+    .map((intervalStart, index) => ({ start: intervalStart, end: pauses[index]?.start ?? end }))
+    .filter((interval) => interval.end > interval.start);
+}
+
+export function calculateWorkoutTotals(workouts: readonly Workout[]): WorkoutTotals {
+  return {
+    workoutCount: workouts.length,
+    durationSec: sumBy(workouts, getWorkoutDurationSec),
+    distanceM: workouts.some(({ distanceM }) => distanceM !== null)
+      ? sumBy(workouts, ({ distanceM }) => distanceM ?? 0)
+      : null,
+  };
+}
+
+/** Weeks start on Monday; the newest comes first. `workouts` are in ascending time order. */
+export function groupWorkoutsByWeek(workouts: readonly Workout[]): WorkoutWeek[] {
+  const groups = groupBy([...workouts].reverse(), (workout) =>
+    getWeekStart(getWorkoutDate(workout)),
+  );
+  return [...groups].map(([weekStart, weekWorkouts]) => ({ weekStart, workouts: weekWorkouts }));
+}
+
+export function createWorkoutFields(
+  { type, start, end, pauses, distanceM }: Omit<CompletedWorkout, 'id' | 'route'>,
+  utcOffsetMinutes: number,
+): EntityFields<'workout'> {
+  return {
+    type,
+    start,
+    end,
+    utcOffsetMinutes,
+    pausedSec: sumPausedSec(pauses),
+    distanceM,
+    savedToHealth: false,
+    source: 'app',
+    sourceLabel: null,
+    externalId: null,
+  };
+}

@@ -1,0 +1,66 @@
+import type { ActivityTotals, TimeInterval } from '@cairnwell/core/health';
+import {
+  aggregateRecord,
+  openHealthConnectSettings,
+  requestPermission,
+} from 'react-native-health-connect';
+import type { HealthAccess, HealthStore } from '@/services';
+import { hasPermission, readPermissions, toIsoInterval } from './healthConnectClient';
+import { readSamples } from './healthConnectSamples';
+import { readRoutePoints, requestRoutePoints, saveWorkout } from './healthConnectWorkouts';
+
+const PERMISSIONS: Parameters<typeof requestPermission>[0] = [
+  { accessType: 'read', recordType: 'Weight' },
+  { accessType: 'read', recordType: 'BodyFat' },
+  { accessType: 'read', recordType: 'LeanBodyMass' },
+  { accessType: 'read', recordType: 'Steps' },
+  { accessType: 'read', recordType: 'ActiveCaloriesBurned' },
+  { accessType: 'read', recordType: 'ExerciseSession' },
+  { accessType: 'read', recordType: 'Distance' },
+  { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+  { accessType: 'write', recordType: 'ExerciseSession' },
+  { accessType: 'write', recordType: 'ExerciseRoute' },
+  { accessType: 'write', recordType: 'Distance' },
+];
+
+/** Health Connect does not report whether a missing permission was refused or never requested. */
+async function getAccess(): Promise<HealthAccess> {
+  const permissions = await readPermissions();
+  if (!permissions) return 'unavailable';
+  return permissions.some(({ accessType }) => accessType === 'read') ? 'granted' : 'undetermined';
+}
+
+async function requestAccess(): Promise<HealthAccess> {
+  if (!(await readPermissions())) return 'unavailable';
+  await requestPermission(PERMISSIONS);
+  return (await getAccess()) === 'granted' ? 'granted' : 'denied';
+}
+
+/** The library reports a missing aggregate as zero with no `dataOrigins`. */
+async function readActivityTotals(interval: TimeInterval): Promise<ActivityTotals> {
+  const timeRangeFilter = { operator: 'between', ...toIsoInterval(interval) } as const;
+  const totals: ActivityTotals = { steps: null, activeKcal: null };
+  if (await hasPermission('read', 'Steps')) {
+    const result = await aggregateRecord({ recordType: 'Steps', timeRangeFilter });
+    if (result.COUNT_TOTAL > 0 || result.dataOrigins.length > 0) totals.steps = result.COUNT_TOTAL;
+  }
+  if (await hasPermission('read', 'ActiveCaloriesBurned')) {
+    const result = await aggregateRecord({ recordType: 'ActiveCaloriesBurned', timeRangeFilter });
+    const activeKcal = Math.round(result.ACTIVE_CALORIES_TOTAL.inKilocalories);
+    if (activeKcal > 0 || result.dataOrigins.length > 0) totals.activeKcal = activeKcal;
+  }
+  return totals;
+}
+
+export const healthConnectStore: HealthStore = {
+  provider: 'healthConnect',
+  kinds: ['weight', 'bodyFat', 'leanMass', 'workout'],
+  getAccess,
+  requestAccess,
+  openSettings: async () => openHealthConnectSettings(),
+  readSamples,
+  readActivityTotals,
+  readRoutePoints,
+  requestRoutePoints,
+  saveWorkout,
+};

@@ -1,0 +1,129 @@
+import type { ImportKind } from '@cairnwell/core/entities';
+import type { HealthSample, TimeInterval } from '@cairnwell/core/health';
+import {
+  AuthorizationRequestStatus,
+  getRequestStatusForAuthorization,
+  isHealthDataAvailable,
+  queryQuantitySamples,
+  queryQuantitySamplesWithAnchor,
+  queryStatisticsForQuantity,
+  queryWorkoutSamples,
+  queryWorkoutSamplesWithAnchor,
+  requestAuthorization,
+} from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+import type { HealthAccess, HealthStore, SamplePage } from '@/services';
+import {
+  getSampleOrigin,
+  readRoutePoints,
+  ROUTE_IDENTIFIER,
+  saveWorkout,
+  toExerciseSample,
+  WORKOUT_IDENTIFIER,
+} from './healthKitWorkouts';
+
+const PAGE_SIZE = 200;
+const STEPS_IDENTIFIER = 'HKQuantityTypeIdentifierStepCount';
+const ENERGY_IDENTIFIER = 'HKQuantityTypeIdentifierActiveEnergyBurned';
+
+/** `unit` is always passed, because the default follows the user's preference. */
+const QUANTITY_TYPES = {
+  weight: { identifier: 'HKQuantityTypeIdentifierBodyMass', unit: 'kg', factor: 1 },
+  // HealthKit's percent unit runs from 0 to 1.
+  bodyFat: { identifier: 'HKQuantityTypeIdentifierBodyFatPercentage', unit: '%', factor: 100 },
+  leanMass: { identifier: 'HKQuantityTypeIdentifierLeanBodyMass', unit: 'kg', factor: 1 },
+  waist: { identifier: 'HKQuantityTypeIdentifierWaistCircumference', unit: 'cm', factor: 1 },
+  bmi: { identifier: 'HKQuantityTypeIdentifierBodyMassIndex', unit: 'count', factor: 1 },
+} as const;
+
+const QUANTITY_IDENTIFIERS = [
+  STEPS_IDENTIFIER,
+  ENERGY_IDENTIFIER,
+  ...Object.values(QUANTITY_TYPES).map(({ identifier }) => identifier),
+] as const;
+const AUTHORIZATION = {
+  toRead: [...QUANTITY_IDENTIFIERS, WORKOUT_IDENTIFIER, ROUTE_IDENTIFIER],
+  toShare: [WORKOUT_IDENTIFIER, ROUTE_IDENTIFIER],
+} as const;
+
+/** HealthKit makes a refused read look like an empty store, so only readable data proves access. */
+async function getAccess(): Promise<HealthAccess> {
+  if (!isHealthDataAvailable()) return 'unavailable';
+  const requestStatus = await getRequestStatusForAuthorization(AUTHORIZATION);
+  if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'undetermined';
+  for (const identifier of QUANTITY_IDENTIFIERS) {
+    if ((await queryQuantitySamples(identifier, { limit: 1 })).length > 0) return 'granted';
+  }
+  return (await queryWorkoutSamples({ limit: 1 })).length > 0 ? 'granted' : 'denied';
+}
+
+/** `changeCount` includes deletions and unsupported workouts, which also fill a page. */
+function createPage(
+  samples: HealthSample[],
+  changeCount: number,
+  anchor: string | undefined,
+  newAnchor: string,
+): SamplePage {
+  return { samples, cursor: changeCount > 0 ? newAnchor : anchor, hasMore: changeCount > 0 };
+}
+
+async function readSamples(kind: ImportKind, anchor: string | undefined): Promise<SamplePage> {
+  if (kind === 'muscleMass') throw new RangeError(`HealthKit has no kind=${kind}`);
+  if (kind === 'workout') {
+    const { workouts, deletedSamples, newAnchor } = await queryWorkoutSamplesWithAnchor({
+      anchor,
+      limit: PAGE_SIZE,
+    });
+    const samples = workouts.flatMap((workout) => toExerciseSample(workout) ?? []);
+    return createPage(samples, workouts.length + deletedSamples.length, anchor, newAnchor);
+  }
+  const { identifier, unit, factor } = QUANTITY_TYPES[kind];
+  const response = await queryQuantitySamplesWithAnchor(identifier, {
+    anchor,
+    unit,
+    limit: PAGE_SIZE,
+  });
+  const samples = response.samples.map((sample) => ({
+    ...getSampleOrigin(sample),
+    kind,
+    value: sample.quantity * factor,
+    measuredAt: sample.startDate.getTime(),
+  }));
+  return createPage(
+    samples,
+    samples.length + response.deletedSamples.length,
+    anchor,
+    response.newAnchor,
+  );
+}
+
+async function readTotal(
+  identifier: typeof STEPS_IDENTIFIER | typeof ENERGY_IDENTIFIER,
+  unit: 'count' | 'kcal',
+  { start, end }: TimeInterval,
+): Promise<number | null> {
+  const { sumQuantity } = await queryStatisticsForQuantity(identifier, ['cumulativeSum'], {
+    unit,
+    filter: { date: { startDate: new Date(start), endDate: new Date(end), strictStartDate: true } },
+  });
+  return sumQuantity ? Math.round(sumQuantity.quantity) : null;
+}
+
+export const healthKitStore: HealthStore = {
+  provider: 'appleHealth',
+  kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout'],
+  getAccess,
+  async requestAccess() {
+    if (isHealthDataAvailable()) await requestAuthorization(AUTHORIZATION);
+    return getAccess();
+  },
+  openSettings: () => Linking.openURL('x-apple-health://'),
+  readSamples,
+  readActivityTotals: async (interval) => ({
+    steps: await readTotal(STEPS_IDENTIFIER, 'count', interval),
+    activeKcal: await readTotal(ENERGY_IDENTIFIER, 'kcal', interval),
+  }),
+  readRoutePoints,
+  requestRoutePoints: readRoutePoints,
+  saveWorkout: async (workout) => isHealthDataAvailable() && saveWorkout(workout),
+};

@@ -1,0 +1,1 @@
+export { WorkoutEntryScreen as default } from '@/features/movement';

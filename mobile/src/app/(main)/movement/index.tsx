@@ -1,0 +1,1 @@
+export { MovementOverviewScreen as default } from '@/features/movement';

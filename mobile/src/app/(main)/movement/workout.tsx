@@ -1,0 +1,1 @@
+export { WorkoutDetailsScreen as default } from '@/features/movement';

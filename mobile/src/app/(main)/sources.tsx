@@ -1,0 +1,1 @@
+export { ConnectedSourcesScreen as default } from '@/features/health';

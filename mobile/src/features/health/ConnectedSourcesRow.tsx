@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactElement } from 'react';
+import { MenuRow } from '@/design';
+import { healthText } from '@/i18n/health';
+import { useHealthStatus } from './healthAccess';
+import { useHealthActions } from './useHealthActions';
+
+export function ConnectedSourcesRow(): ReactElement {
+  const access = useHealthStatus((status) => status.access);
+  const { storeName } = useHealthActions();
+  return (
+    <MenuRow
+      icon={HeartPulse}
+      title={healthText.title}
+      subtitle={access ? `${storeName} · ${healthText.accessNames[access]}` : storeName}
+      onPress={() => router.navigate('/sources')}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactElement } from 'react';
+import { ActionButton, CardHeader, SurfaceCard, Typography } from '@/design';
+import { healthText } from '@/i18n/health';
+import { useHealthStatus } from './healthAccess';
+import { useHealthActions } from './useHealthActions';
+
+/** Renders only while access can still be granted. */
+export function HealthAccessPrompt(): ReactElement | null {
+  const access = useHealthStatus((status) => status.access);
+  const { storeName, grantAccess } = useHealthActions();
+  if (access !== 'undetermined' && access !== 'denied') return null;
+  return (
+    <SurfaceCard>
+      <CardHeader icon={HeartPulse} title={healthText.formatPromptTitle(storeName)} />
+      <Typography variant="caption">
+        {access === 'denied' ? healthText.formatDeniedMessage(storeName) : healthText.promptMessage}
+      </Typography>
+      <ActionButton
+        label={healthText.grantAccess}
+        variant="tonal"
+        size="compact"
+        onPress={grantAccess}
+      />
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,46 @@
+import { create } from 'zustand';
+import type { AppServices, HealthAccess } from '@/services';
+
+const HEALTH_DATABASE_NAME = 'cairnwell-health-store';
+const OWNER_KEY = 'ownerId';
+
+interface HealthStatus {
+  /** Null until the health store has answered. */
+  access: HealthAccess | null;
+  isImporting: boolean;
+  hasImportFailed: boolean;
+}
+
+export const useHealthStatus = create<HealthStatus>(() => ({
+  access: null,
+  isImporting: false,
+  hasImportFailed: false,
+}));
+
+export function writeHealthStoreOwner(services: AppServices, accountId: string): Promise<void> {
+  return services.openDatabase(HEALTH_DATABASE_NAME).setMany({ [OWNER_KEY]: accountId });
+}
+
+/**
+ * The system grants access to the app, not to an account. The first account to use the grant owns
+ * it, so that another user of the phone imports nothing until they choose "Grant access".
+ */
+export async function claimHealthStore(services: AppServices, accountId: string): Promise<boolean> {
+  const ownerId = (await services.openDatabase(HEALTH_DATABASE_NAME).getMany([OWNER_KEY]))[
+    OWNER_KEY
+  ];
+  if (ownerId) return ownerId === accountId;
+  await writeHealthStoreOwner(services, accountId);
+  return true;
+}
+
+export async function refreshHealthAccess(
+  services: AppServices,
+  accountId: string,
+): Promise<HealthAccess> {
+  let access = await services.healthStore.getAccess();
+  if (access === 'granted' && !(await claimHealthStore(services, accountId)))
+    access = 'undetermined';
+  useHealthStatus.setState({ access });
+  return access;
+}

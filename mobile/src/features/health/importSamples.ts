@@ -1,0 +1,102 @@
+import type { ImportKind, RoutePoint } from '@cairnwell/core/entities';
+import { normalizeRoute, planSampleImport } from '@cairnwell/core/health';
+import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
+import {
+  commitChanges,
+  insertRecord,
+  readRecords,
+  selectDeviceValue,
+  type LocalStore,
+} from '@/data';
+import type { HealthStore, SamplePage } from '@/services';
+
+export const SKIPPED_COUNT_KEY = 'skippedSampleCount';
+const PENDING_ROUTES_KEY = 'pendingRoutes';
+/** An older workout's route is read when the workout is opened. */
+const ROUTE_IMPORT_WINDOW_MS = 30 * DAY_MS;
+/** A watch may deliver a route this long after its workout. */
+const ROUTE_RETRY_WINDOW_MS = 2 * DAY_MS;
+
+interface PendingRoute {
+  id: string;
+  externalId: string;
+  end: Timestamp;
+}
+
+function getCursorKey(kind: ImportKind): string {
+  return `healthCursor.${kind}`;
+}
+
+function listPendingRoutes(store: LocalStore): PendingRoute[] {
+  return selectDeviceValue<PendingRoute[]>(store.state.getState(), PENDING_ROUTES_KEY) ?? [];
+}
+
+/** The cursor is committed with its page, so that an interruption neither skips nor repeats it. */
+async function commitPage(store: LocalStore, kind: ImportKind, page: SamplePage): Promise<void> {
+  const settings = await readRecords(store, 'sourceSetting');
+  const { readings, workouts, skippedCount } = planSampleImport(page.samples, settings);
+  const deviceValues: Record<string, unknown> = { [getCursorKey(kind)]: page.cursor };
+  if (skippedCount > 0) {
+    deviceValues[SKIPPED_COUNT_KEY] =
+      (selectDeviceValue<number>(store.state.getState(), SKIPPED_COUNT_KEY) ?? 0) + skippedCount;
+  }
+  const pendingRoutes = workouts.flatMap(({ id, externalId, end }) =>
+    externalId && store.options.getNow() - end < ROUTE_IMPORT_WINDOW_MS
+      ? { id, externalId, end }
+      : [],
+  );
+  if (pendingRoutes.length > 0)
+    deviceValues[PENDING_ROUTES_KEY] = [...listPendingRoutes(store), ...pendingRoutes];
+  await commitChanges(
+    store,
+    [
+      ...readings.map((reading) => insertRecord('weightReading', reading.id, reading)),
+      ...workouts.map((workout) => insertRecord('workout', workout.id, workout)),
+    ],
+    { deviceValues },
+  );
+}
+
+export async function importSamples(
+  store: LocalStore,
+  healthStore: HealthStore,
+  kind: ImportKind,
+): Promise<void> {
+  for (;;) {
+    const cursor = selectDeviceValue<string>(store.state.getState(), getCursorKey(kind));
+    const page = await healthStore.readSamples(kind, cursor);
+    if (page.cursor !== cursor) await commitPage(store, kind, page);
+    if (!page.hasMore) return;
+    // Lets input and rendering run between pages.
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+}
+
+/** Has no effect once the workout is deleted, because its route then has a tombstone too. */
+export async function saveImportedRoute(
+  store: LocalStore,
+  workoutId: string,
+  route: readonly RoutePoint[],
+): Promise<void> {
+  const points = normalizeRoute(route);
+  if (points.length > 0)
+    await commitChanges(store, [insertRecord('workoutRoute', workoutId, { points })]);
+}
+
+export async function importPendingRoutes(
+  store: LocalStore,
+  healthStore: HealthStore,
+): Promise<void> {
+  const pendingRoutes = listPendingRoutes(store);
+  const remainingRoutes: PendingRoute[] = [];
+  for (const pendingRoute of pendingRoutes) {
+    const route = await healthStore.readRoutePoints(pendingRoute.externalId);
+    if (route === 'consentRequired') continue;
+    if (route.length > 0) await saveImportedRoute(store, pendingRoute.id, route);
+    else if (store.options.getNow() - pendingRoute.end < ROUTE_RETRY_WINDOW_MS)
+      remainingRoutes.push(pendingRoute);
+  }
+  if (remainingRoutes.length < pendingRoutes.length) {
+    await commitChanges(store, [], { deviceValues: { [PENDING_ROUTES_KEY]: remainingRoutes } });
+  }
+}

@@ -1,0 +1,100 @@
+import type { Workout } from '@cairnwell/core/entities';
+import {
+  calculateWorkoutTotals,
+  formatDistance,
+  formatDuration,
+  getWorkoutDate,
+  getWorkoutDurationSec,
+  type DistanceUnit,
+  type WorkoutWeek,
+} from '@cairnwell/core/movement';
+import {
+  addDays,
+  formatCompactDate,
+  formatDayAndMonth,
+  getWeekStart,
+  toLocalTime,
+  type LocalDate,
+} from '@cairnwell/core/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MenuRow, RowGroup, spacing, Typography, useIsStackedLayout } from '@/design';
+import { movementText, workoutNames } from '@/i18n/movement';
+import { workoutIcons } from '../workoutTypes';
+import { WeekBars } from './WeekBars';
+
+interface DisplayProps {
+  unit: DistanceUnit;
+  today: LocalDate;
+}
+
+function joinDetails(...details: (string | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function formatWeekTitle(weekStart: LocalDate, today: LocalDate): string {
+  if (weekStart === getWeekStart(today)) return movementText.thisWeek;
+  if (addDays(weekStart, 7) === getWeekStart(today)) return movementText.lastWeek;
+  return movementText.formatWeekTitle(formatDayAndMonth(weekStart, today));
+}
+
+function WorkoutListItem({
+  workout,
+  unit,
+  today,
+}: DisplayProps & { workout: Workout }): ReactElement {
+  const { id, type, start, utcOffsetMinutes, distanceM, sourceLabel } = workout;
+  const time = `${formatCompactDate(getWorkoutDate(workout), today)}, ${toLocalTime(start, utcOffsetMinutes)}`;
+  return (
+    <MenuRow
+      icon={workoutIcons[type]}
+      color="movement"
+      title={joinDetails(workoutNames[type], distanceM ? formatDistance(distanceM, unit) : null)}
+      subtitle={joinDetails(time, sourceLabel)}
+      value={formatDuration(getWorkoutDurationSec(workout))}
+      onPress={() => router.navigate({ pathname: '/movement/workout', params: { id } })}
+    />
+  );
+}
+
+export function WeekCard({
+  week,
+  unit,
+  today,
+}: DisplayProps & { week: WorkoutWeek }): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const { workoutCount, durationSec, distanceM } = calculateWorkoutTotals(week.workouts);
+  return (
+    <RowGroup>
+      <View style={styles.header}>
+        <View style={styles.headerText}>
+          <Typography variant="label" role="heading">
+            {formatWeekTitle(week.weekStart, today)}
+          </Typography>
+          <Typography variant="caption">
+            {joinDetails(
+              movementText.formatWorkoutCount(workoutCount),
+              formatDuration(durationSec),
+              distanceM ? formatDistance(distanceM, unit, 1) : null,
+            )}
+          </Typography>
+        </View>
+        {!isStacked && <WeekBars {...week} />}
+      </View>
+      {week.workouts.map((workout) => (
+        <WorkoutListItem key={workout.id} workout={workout} unit={unit} today={today} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  headerText: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { completeRecording, createWorkoutFields, type Recording } from '@cairnwell/core/movement';
+import { router } from 'expo-router';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { insertRecord, useActiveSession } from '@/data';
+import {
+  ActionButton,
+  navigateBack,
+  NoticeBanner,
+  requestConfirmation,
+  ScreenLayout,
+} from '@/design';
+import { useSaveOnce } from '@/features/common';
+import { exportWorkout } from '@/features/health';
+import { movementText, recordingText, workoutNames } from '@/i18n/movement';
+import { useServices } from '@/services';
+import { RouteMapCard } from '../RouteMapCard';
+import { LocationNotice } from './LocationNotice';
+import { RecordingReadout } from './RecordingReadout';
+import { useRecorderCommand } from './useRecorder';
+
+export function ActiveRecordingView({ recording }: { recording: Recording }): ReactElement {
+  const session = useActiveSession();
+  const services = useServices();
+  const runCommand = useRecorderCommand();
+  const saveOnce = useSaveOnce();
+  const { id, type, points, wasInterrupted } = recording;
+  const isPaused = recording.pausedAt !== null;
+
+  async function finishWorkout(): Promise<void> {
+    const workout = completeRecording(recording, Date.now());
+    // The recording's id makes this idempotent if the app ends before the recording is cleared.
+    const changes = [
+      insertRecord('workout', id, createWorkoutFields(workout, recording.utcOffsetMinutes)),
+    ];
+    if (workout.route.length > 0)
+      changes.push(insertRecord('workoutRoute', id, { points: [...workout.route] }));
+    if (!(await saveOnce(changes, { message: movementText.formatSaved(type), canUndo: false })))
+      return;
+    router.replace({ pathname: '/movement/workout', params: { id } });
+    await runCommand((recorder) => recorder.clearWorkout());
+    await exportWorkout(session, services, workout);
+  }
+
+  async function discardWorkout(): Promise<void> {
+    if (!(await requestConfirmation({ ...recordingText.discard, isDestructive: true }))) return;
+    navigateBack();
+    await runCommand((recorder) => recorder.clearWorkout());
+  }
+
+  // Resume takes the position of Pause, so that a double tap cannot finish the workout.
+  const footer = (
+    <>
+      {isPaused && (
+        <ActionButton label={recordingText.finish} variant="outlined" onPress={finishWorkout} />
+      )}
+      <ActionButton
+        label={isPaused ? recordingText.resume : recordingText.pause}
+        icon={isPaused ? Play : Pause}
+        onPress={() =>
+          runCommand((recorder) => (isPaused ? recorder.resumeWorkout() : recorder.pauseWorkout()))
+        }
+      />
+    </>
+  );
+  return (
+    <ScreenLayout title={workoutNames[type]} footer={footer}>
+      {wasInterrupted && <NoticeBanner message={recordingText.interrupted} />}
+      <RecordingReadout recording={recording} />
+      <LocationNotice />
+      {isPaused && points.length > 1 && <RouteMapCard points={points} />}
+      {isPaused && (
+        <ActionButton
+          label={recordingText.discardWorkout}
+          variant="destructive"
+          onPress={discardWorkout}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

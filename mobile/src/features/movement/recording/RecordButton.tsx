@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/design';
+import { movementText, recordingText } from '@/i18n/movement';
+import { useRecordingStatusText } from './useRecorder';
+
+export function RecordButton(): ReactElement {
+  const isInProgress = useRecordingStatusText() !== null;
+  return (
+    <ActionButton
+      label={isInProgress ? recordingText.open : movementText.record}
+      accessibilityLabel={isInProgress ? recordingText.openWorkout : movementText.recordWorkout}
+      variant={isInProgress ? 'filled' : 'tonal'}
+      size="compact"
+      onPress={() => router.navigate('/movement/record')}
+    />
+  );
+}

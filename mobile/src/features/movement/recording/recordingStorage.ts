@@ -1,0 +1,74 @@
+import { splitIntoChunks } from '@cairnwell/core/collections';
+import type { RoutePoint } from '@cairnwell/core/entities';
+import type { Recording } from '@cairnwell/core/movement';
+import type { AppServices, KeyValueDatabase } from '@/services';
+
+/** Holds only the owner's id, by which the location task finds the recording without a session. */
+const INDEX_DATABASE_NAME = 'cairnwell-recording';
+const OWNER_KEY = 'ownerId';
+const HEADER_KEY = 'header';
+/** A location update rewrites only the last chunk, so its cost does not grow with the route. */
+const CHUNK_SIZE = 200;
+
+type Storage = Pick<AppServices, 'openDatabase'>;
+type RecordingHeader = Omit<Recording, 'points'> & { pointCount: number };
+
+export interface OwnedRecording {
+  ownerId: string;
+  recording: Recording;
+}
+
+function openRecordingDatabase(storage: Storage, ownerId: string): KeyValueDatabase {
+  return storage.openDatabase(`${INDEX_DATABASE_NAME}-${ownerId}`);
+}
+
+function getChunkKey(chunkIndex: number): string {
+  return `points/${chunkIndex}`;
+}
+
+async function readOwnerId(storage: Storage): Promise<string | null> {
+  return (await storage.openDatabase(INDEX_DATABASE_NAME).getMany([OWNER_KEY]))[OWNER_KEY] ?? null;
+}
+
+export async function readRecording(storage: Storage): Promise<OwnedRecording | null> {
+  const ownerId = await readOwnerId(storage);
+  if (!ownerId) return null;
+  const database = openRecordingDatabase(storage, ownerId);
+  const headerText = (await database.getMany([HEADER_KEY]))[HEADER_KEY];
+  if (!headerText) return null;
+  // Only `writeRecording` writes these keys, atomically, so the key determines each value's type.
+  const { pointCount, ...fields } = JSON.parse(headerText) as RecordingHeader;
+  const keys = Array.from({ length: Math.ceil(pointCount / CHUNK_SIZE) }, (_, index) =>
+    getChunkKey(index),
+  );
+  const chunks = await database.getMany(keys);
+  const points = keys.flatMap((key) => JSON.parse(chunks[key] ?? '[]') as RoutePoint[]);
+  return { ownerId, recording: { ...fields, points } };
+}
+
+/** `storedPointCount` is the number of points on disk, or null before the first write. */
+export async function writeRecording(
+  storage: Storage,
+  { ownerId, recording }: OwnedRecording,
+  storedPointCount: number | null,
+): Promise<void> {
+  if (storedPointCount === null)
+    await storage.openDatabase(INDEX_DATABASE_NAME).setMany({ [OWNER_KEY]: ownerId });
+  const { points, ...fields } = recording;
+  const header: RecordingHeader = { ...fields, pointCount: points.length };
+  const entries: Record<string, string> = { [HEADER_KEY]: JSON.stringify(header) };
+  const firstChunkIndex = Math.floor((storedPointCount ?? 0) / CHUNK_SIZE);
+  splitIntoChunks(points.slice(firstChunkIndex * CHUNK_SIZE), CHUNK_SIZE).forEach(
+    (chunk, index) => {
+      entries[getChunkKey(firstChunkIndex + index)] = JSON.stringify(chunk);
+    },
+  );
+  await openRecordingDatabase(storage, ownerId).setMany(entries);
+}
+
+export async function eraseRecording(storage: Storage): Promise<void> {
+  const ownerId = await readOwnerId(storage);
+  if (!ownerId) return;
+  await openRecordingDatabase(storage, ownerId).clear();
+  await storage.openDatabase(INDEX_DATABASE_NAME).clear();
+}
