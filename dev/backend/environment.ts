@@ -7,6 +7,7 @@ export interface DevPorts {
   inbox: number;
   smtp: number;
   coachModel: number;
+  identity: number;
 }
 
 /** Returns consecutive ports above `CAIRNWELL_PORT_BASE`, or above `defaultBase` if it is unset. */
@@ -22,6 +23,7 @@ export function getPorts(defaultBase = DEFAULT_PORT_BASE): DevPorts {
     inbox: base + 3,
     smtp: base + 4,
     coachModel: base + 5,
+    identity: base + 6,
   };
 }
 

@@ -29,7 +29,6 @@ export function spawnExpo(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: backend.apiUrl,
-      EXPO_PUBLIC_INBOX_URL: backend.inboxUrl,
     },
   });
 }

@@ -44,6 +44,7 @@ async function startDevelopment(): Promise<void> {
   const backend = await startBackend({
     ports,
     apiHost: flags.device ? getLanAddress() : undefined,
+    previewHost: 'localhost',
     recreateDatabase: flags.reset,
     seedDemoAccount: true,
   });

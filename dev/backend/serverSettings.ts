@@ -2,6 +2,10 @@
 export const DEV_SERVER_SETTINGS = {
   AUTH_SECRET: 'development-only-secret-0123456789',
   MAIL_FROM: 'hello@cairnwell.test',
+  PUBLIC_URL: 'https://api.cairnwell.test',
+  OPERATOR_NAME: 'Example Operator Ltd',
+  OPERATOR_ADDRESS: '1 Example Street, Leeds',
+  OPERATOR_EMAIL: 'privacy@cairnwell.test',
   DATABASE_POOL_SIZE: '5',
   LOG_LEVEL: 'warn',
   // Every local client shares the loopback address.

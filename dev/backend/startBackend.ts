@@ -4,6 +4,7 @@ import { DEMO_ACCOUNT } from '../demoAccount';
 import { startCannedModel } from './cannedModel';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
 import { getDatabaseName, getPorts, type DevPorts } from './environment';
+import { startIdentityServer } from './identity/identityServer';
 import { startMailServer } from './mailServer';
 import { DEMO_DAY_COUNT } from './seed/context';
 import { seedAccount } from './seed/seedAccount';
@@ -15,6 +16,8 @@ interface BackendOptions {
   ports?: DevPorts;
   /** The address that the API listens on. Stand-ins always listen on loopback. */
   apiHost?: string;
+  /** The host name under which the browser opens the preview, and to which sign-in returns. */
+  previewHost?: string;
   /** Drops the database first. */
   recreateDatabase?: boolean;
   seedDemoAccount?: boolean;
@@ -35,6 +38,7 @@ export async function startBackend({
   databaseName = getDatabaseName(),
   ports = getPorts(),
   apiHost = '127.0.0.1',
+  previewHost = '127.0.0.1',
   recreateDatabase = false,
   seedDemoAccount = false,
   settings,
@@ -54,8 +58,14 @@ export async function startBackend({
     cleanupTasks.push(mailServer.stop);
     const cannedModel = await startCannedModel(ports.coachModel);
     cleanupTasks.push(cannedModel.stop);
+    const identityServer = await startIdentityServer(ports.identity);
+    cleanupTasks.push(identityServer.stop);
     const config = parseConfig({
       ...DEV_SERVER_SETTINGS,
+      PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
+      APP_LINK_URL: `http://${previewHost}:${ports.preview}`,
+      // A phone cannot reach the loopback issuers, so it gets no Apple or Google button.
+      ...(apiHost === '127.0.0.1' && identityServer.settings),
       ...cannedModel.settings,
       DATABASE_URL: databaseUrl,
       SMTP_URL: mailServer.smtpUrl,

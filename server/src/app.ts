@@ -10,9 +10,13 @@ import { registerOpenApi } from './http/openApi';
 import { compileValidator } from './http/validation';
 import { registerAccountRoutes } from './modules/accounts/accountRoutes';
 import { registerAuthRoutes } from './modules/accounts/authRoutes';
+import { registerPasswordRoutes } from './modules/accounts/passwordRoutes';
 import { createAuthenticator } from './modules/accounts/sessions';
 import { registerCoachRoutes } from './modules/coach/routes';
+import { registerExportRoutes } from './modules/export/routes';
 import { registerHealthRoutes } from './modules/health/routes';
+import { registerIdentityRoutes } from './modules/identity/routes';
+import { registerLegalRoutes } from './modules/legal/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -53,7 +57,11 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
 
   registerHealthRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
+  registerIdentityRoutes(app, dependencies);
+  registerPasswordRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
+  registerExportRoutes(app, dependencies);
+  registerLegalRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerCoachRoutes(app, dependencies);
   return app;

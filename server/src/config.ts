@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { checkAppleSettings, identitySettingsShape } from './modules/identity/settings';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10;
@@ -26,6 +27,13 @@ const environmentSchema = z.object({
         new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTER_COUNT,
       `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -base64 32)`,
     ),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_ADDRESS: z.string(),
+  OPERATOR_EMAIL: z.email('must be an email address'),
+  ...identitySettingsShape,
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
+    z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be a SHA-256 fingerprint'),
+  ),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   CORS_ORIGINS: createListSchema(
@@ -55,9 +63,11 @@ export class ConfigError extends Error {
 /** Throws a `ConfigError` that names each invalid variable and never its value. */
 export function parseConfig(environment: Record<string, string | undefined>): ServerConfig {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
-  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
+  const result = environmentSchema
+    .superRefine(checkAppleSettings)
+    .safeParse(Object.fromEntries(nonEmptyEntries), {
+      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+    });
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
   throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));

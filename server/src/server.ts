@@ -1,13 +1,13 @@
-import { HOUR_MS } from '@cairnwell/core/time';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import type { ServerConfig } from './config';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { AppDependencies } from './dependencies';
+import { createJobHandlers } from './jobs/jobHandlers';
+import { JobQueue } from './jobs/jobQueue';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel';
-import { deleteExpiredRows } from './modules/accounts/retention';
 
 /** Builds the real adapters, migrates and listens. Closing the returned app releases them all. */
 export async function startServer(
@@ -18,24 +18,21 @@ export async function startServer(
   const dependencies: AppDependencies = {
     config,
     database,
+    jobQueue: new JobQueue(config.DATABASE_URL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     coachModel: createOpenAiCoachModel(config),
     getNow: Date.now,
     ...overrides,
   };
   const app = await buildApp(dependencies);
-  const retentionTimer = setInterval(() => {
-    deleteExpiredRows(database, dependencies.getNow()).catch((error: unknown) =>
-      app.log.error({ err: error }, 'deleting expired rows failed'),
-    );
-  }, HOUR_MS);
   app.addHook('onClose', async () => {
-    clearInterval(retentionTimer);
+    await dependencies.jobQueue.close();
     await database.$client.end();
   });
 
   try {
     await migrateDatabase(database);
+    await dependencies.jobQueue.startWorkers(createJobHandlers(dependencies), app.log);
     await app.listen({ host: config.HOST, port: config.PORT });
   } catch (error) {
     await app.close();

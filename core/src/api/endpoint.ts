@@ -12,6 +12,8 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;
+  /** Media type of a response that the server streams and the caller receives as text. */
+  fileType?: string;
 }
 
 type RequestPart = 'params' | 'query' | 'body';

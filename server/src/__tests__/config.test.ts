@@ -6,6 +6,10 @@ const VALID_ENVIRONMENT = {
   SMTP_URL: 'smtps://user:password@mail.example.test',
   MAIL_FROM: 'hello@example.test',
   AUTH_SECRET: 'abcdefghijklmnopqrstuvwxyz0123456789',
+  PUBLIC_URL: 'https://api.example.test',
+  OPERATOR_NAME: 'Example Ltd',
+  OPERATOR_ADDRESS: '1 Example Street, Leeds',
+  OPERATOR_EMAIL: 'privacy@example.test',
 };
 
 it('trusts no proxy and no origin by default', () => {
@@ -27,6 +31,10 @@ it.each([
   ['TRUSTED_PROXIES', 'true'],
   ['CORS_ORIGINS', '*'],
   ['PORT', 'eighty'],
+  ['PUBLIC_URL', 'http://api.example.test'],
+  ['APP_LINK_URL', 'cairnwell://auth'],
+  ['APPLE_CLIENT_ID', 'uk.example.service'],
+  ['APPLE_PRIVATE_KEY', 'not-a-key'],
 ])('refuses %s=%s without quoting the value', (name, value) => {
   const parseInvalidConfig = () => parseConfig({ ...VALID_ENVIRONMENT, [name]: value });
   expect(parseInvalidConfig).toThrow(name);

@@ -14,6 +14,7 @@ import { parseConfig } from '../config';
 import { openDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import type { AppDependencies } from '../dependencies';
+import { JobQueue } from '../jobs/jobQueue';
 import { createSession } from '../modules/accounts/sessions';
 import { createUser } from '../modules/accounts/userQueries';
 
@@ -48,6 +49,7 @@ export async function createTestServer({
   const dependencies: AppDependencies = {
     config,
     database,
+    jobQueue: new JobQueue(config.DATABASE_URL),
     mailer: { sendMail: async (recipient, mail) => void sentMails.push({ recipient, ...mail }) },
     coachModel: null,
     getNow: () => clock.now,
@@ -57,6 +59,7 @@ export async function createTestServer({
   const app = await buildApp(dependencies);
   afterAll(async () => {
     await app.close();
+    await dependencies.jobQueue.close();
     await database.$client.end();
     await dropDatabase(databaseName);
   });

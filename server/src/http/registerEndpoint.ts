@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { errorResponseSchema, type Endpoint, type EndpointResponse } from '@cairnwell/core/api';
 import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type * as z from 'zod';
@@ -21,7 +22,7 @@ type EndpointHandler<Contract extends Endpoint> = (context: {
   body: z.output<Contract['body']>;
   session: SessionFor<Contract['access']>;
   request: FastifyRequest;
-}) => Promise<EndpointResponse<Contract>>;
+}) => Promise<Contract extends { fileType: string } ? Readable : EndpointResponse<Contract>>;
 
 type EndpointOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'logLevel'>;
 
@@ -60,9 +61,11 @@ export function registerEndpoint(
         throw new HttpError(403, 'account_pending', 'Finish setting up your account first.');
       }
     },
-    handler(request) {
+    async handler(request, reply) {
       const { params, query, body, session } = request;
-      return handler({ params, query, body, session, request });
+      const response = await handler({ params, query, body, session, request });
+      if (endpoint.fileType) reply.type(`${endpoint.fileType}; charset=utf-8`);
+      return response;
     },
   });
 }

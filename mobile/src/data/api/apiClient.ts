@@ -49,8 +49,14 @@ function buildPath(template: string, { params, query }: RequestInput): string {
   return queryString ? `${path}?${queryString}` : path;
 }
 
+/** A file of another media type, such as a captive portal's page, reads as undefined. */
+async function readPayload(response: Response, { fileType }: Endpoint): Promise<unknown> {
+  if (!fileType || response.status >= 400) return response.json();
+  return response.headers.get('content-type')?.startsWith(fileType) ? response.text() : undefined;
+}
+
 export function createApiClient({ network, token, onUnauthorized }: ApiClientOptions): ApiClient {
-  async function fetchJson(
+  async function fetchPayload(
     endpoint: Endpoint,
     input: RequestInput,
     timeoutMs: number,
@@ -69,7 +75,7 @@ export function createApiClient({ network, token, onUnauthorized }: ApiClientOpt
         signal: controller.signal,
       });
       status = response.status;
-      return { status, payload: await response.json() };
+      return { status, payload: await readPayload(response, endpoint) };
     } catch {
       if (controller.signal.aborted) throw new ConnectionError('timeout');
       throw new ConnectionError(status === undefined ? 'unreachable' : 'invalidResponse', status);
@@ -84,7 +90,7 @@ export function createApiClient({ network, token, onUnauthorized }: ApiClientOpt
       input: EndpointInput<Contract>,
       { timeoutMs = REQUEST_TIMEOUT_MS } = {},
     ) {
-      const { status, payload } = await fetchJson(endpoint, input, timeoutMs);
+      const { status, payload } = await fetchPayload(endpoint, input, timeoutMs);
       if (status < 400) {
         const responseSchema: Contract['response'] = endpoint.response;
         const response = responseSchema.safeParse(payload);

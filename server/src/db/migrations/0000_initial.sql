@@ -39,6 +39,7 @@ CREATE TABLE "identities" (
 	"subject" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"password_hash" text,
+	"encrypted_refresh_token" text,
 	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
 --> statement-breakpoint
@@ -48,12 +49,18 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "used_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
 	"dob" date,
 	"consented_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
 	"revision" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "consent_requires_dob" CHECK ("users"."consented_at" is null or "users"."dob" is not null)
@@ -395,6 +402,8 @@ ALTER TABLE "wellbeing_checkins" ADD CONSTRAINT "wellbeing_checkins_user_id_user
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_deleted_at_index" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "users_created_at_index" ON "users" USING btree ("created_at") WHERE "users"."consented_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_user_id_question_id_index" ON "chat_messages" USING btree ("user_id","question_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_sequence_number_index" ON "chat_messages" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "custom_foods_user_id_revision_index" ON "custom_foods" USING btree ("user_id","revision");--> statement-breakpoint

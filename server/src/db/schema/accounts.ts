@@ -1,3 +1,4 @@
+import { SIGN_IN_METHODS } from '@cairnwell/core/accounts';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -13,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { timestampMs } from '../columns';
 
-export const identityProviderEnum = pgEnum('identity_provider', ['email', 'apple', 'google']);
+export const identityProviderEnum = pgEnum('identity_provider', SIGN_IN_METHODS);
 export const challengePurposeEnum = pgEnum('challenge_purpose', [
   'registration',
   'passwordReset',
@@ -24,16 +25,24 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Verified and normalised. Null when an identity provider withholds it. */
+    /** Verified and normalised. Null when an identity provider withholds it, and once deleted. */
     email: text().unique(),
     dob: date(),
     consentedAt: timestampMs(),
     createdAt: timestampMs().notNull(),
+    /** Set while the removal of the user's rows is queued. */
+    deletedAt: timestampMs(),
     /** The greatest revision among this user's records and tombstones. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
   },
   (table) => [
     check('consent_requires_dob', sql`${table.consentedAt} is null or ${table.dob} is not null`),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
+    index()
+      .on(table.createdAt)
+      .where(sql`${table.consentedAt} is null`),
   ],
 );
 
@@ -47,6 +56,8 @@ export const identities = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     passwordHash: text(),
+    /** Apple's refresh token as a JWE, kept only to revoke it on deletion. */
+    encryptedRefreshToken: text(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
@@ -79,3 +90,9 @@ export const codeDeliveries = pgTable(
   { emailHash: text().notNull(), sentAt: timestampMs().notNull() },
   (table) => [primaryKey({ columns: [table.emailHash, table.sentAt] })],
 );
+
+/** The nonce of each accepted identity token, kept until that token expires. */
+export const usedNonces = pgTable('used_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: timestampMs().notNull(),
+});

@@ -1,6 +1,8 @@
 import {
+  accountDetailsEndpoint,
   ageGateEndpoint,
   consentEndpoint,
+  declineConsentEndpoint,
   deleteAccountEndpoint,
   type Account,
 } from '@cairnwell/core/accounts';
@@ -9,14 +11,21 @@ import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { applyAgeGate } from './ageGate';
-import { deleteUser, updatePendingUser } from './userQueries';
+import { deleteAccount, deletePendingAccount } from './deletion';
+import { createAccountDeletedError } from './sessions';
+import { findIdentityByUserId, toAccount, updatePendingUser } from './userQueries';
 
-export function registerAccountRoutes(
-  app: FastifyInstance,
-  { database, getNow }: AppDependencies,
-): void {
+export function registerAccountRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
+  const { database, getNow } = dependencies;
+
+  registerEndpoint(app, accountDetailsEndpoint, async ({ session }) => {
+    const match = await findIdentityByUserId(database, session.userId);
+    if (!match) throw createAccountDeletedError();
+    return { signInMethod: match.identity.provider, consentedAt: match.user.consentedAt };
+  });
+
   registerEndpoint(app, ageGateEndpoint, ({ body, session }) =>
-    applyAgeGate(database, session.account, body.dob, getNow()),
+    applyAgeGate(dependencies, session.account, body.dob),
   );
 
   registerEndpoint(app, consentEndpoint, async ({ session }): Promise<Account> => {
@@ -27,8 +36,13 @@ export function registerAccountRoutes(
     return { ...session.account, stage: 'active' };
   });
 
+  registerEndpoint(app, declineConsentEndpoint, async ({ session }) => {
+    const activeUser = await deletePendingAccount(dependencies, session.userId);
+    return { account: activeUser ? toAccount(activeUser) : null };
+  });
+
   registerEndpoint(app, deleteAccountEndpoint, async ({ session }) => {
-    await deleteUser(database, session.userId);
+    await deleteAccount(dependencies, session.userId);
     return {};
   });
 }

@@ -1,5 +1,6 @@
 import {
   loginEndpoint,
+  logoutAllEndpoint,
   logoutEndpoint,
   registerEndpoint as registrationEndpoint,
   resendCodeEndpoint,
@@ -11,10 +12,10 @@ import { getClientNetwork } from '../../http/clientNetwork';
 import { HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { createChallengeService } from './challengeService';
-import { verifyPassword } from './passwords';
+import { runWithPassword } from './passwordCheck';
 import { createAuthRateLimiters } from './rateLimiters';
-import { createSession, revokeSession } from './sessions';
-import { createUser, findIdentity } from './userQueries';
+import { createSession, revokeSession, revokeUserSessions } from './sessions';
+import { createUser } from './userQueries';
 
 export function registerAuthRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { database, getNow } = dependencies;
@@ -46,16 +47,21 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: AppDepend
     return createSession(database, user, getNow());
   });
 
-  registerEndpoint(app, loginEndpoint, async ({ body: { email, password }, request }) => {
+  registerEndpoint(app, loginEndpoint, async ({ body, request }) => {
     await limiters.signInByAddress.consumeAttempt(getClientNetwork(request));
-    await limiters.signInByAccount.consumeAttempt(email);
-    const match = await findIdentity(database, 'email', email);
-    const isPasswordCorrect = await verifyPassword(password, match?.identity.passwordHash);
-    if (!match || !isPasswordCorrect) {
-      throw new HttpError(401, 'invalid_credentials', 'That email or password isn’t right.');
-    }
-    await limiters.signInByAccount.resetAttempts(email);
-    return createSession(database, match.user, getNow());
+    const credentials = await runWithPassword(
+      database,
+      limiters.signInByAccount,
+      body,
+      (transaction, user) => createSession(transaction, user, getNow()),
+    );
+    if (credentials) return credentials;
+    throw new HttpError(401, 'invalid_credentials', 'That email or password isn’t right.');
+  });
+
+  registerEndpoint(app, logoutAllEndpoint, async ({ session }) => {
+    await revokeUserSessions(database, session.userId);
+    return {};
   });
 
   registerEndpoint(app, logoutEndpoint, async ({ session }) => {

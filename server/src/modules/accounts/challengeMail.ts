@@ -1,4 +1,8 @@
-import { CODE_LIFETIME_SECONDS } from '@cairnwell/core/accounts';
+import {
+  CODE_LIFETIME_SECONDS,
+  SIGN_IN_METHOD_NAMES,
+  type SignInMethod,
+} from '@cairnwell/core/accounts';
 import type { MailContent } from '../../mail/mailer';
 import type { ChallengePurpose } from './challengeQueries';
 
@@ -23,11 +27,11 @@ export function composeCodeMail(purpose: ChallengePurpose, code: string): MailCo
 }
 
 /** Sent instead of a code, so that only the mailbox's owner learns whether it has an account. */
-export function composeAccountStatusMail(hasAccount: boolean): MailContent {
-  return hasAccount
+export function composeAccountStatusMail(method: SignInMethod | undefined): MailContent {
+  return method
     ? composeMail(
         'You already have a Cairnwell account',
-        'This email address already has an account, so you don’t need a code. Open Cairnwell and sign in.',
+        `This email address already has an account, so you don’t need a code. Open Cairnwell and sign in with ${SIGN_IN_METHOD_NAMES[method]}.`,
       )
     : composeMail(
         'We couldn’t find your Cairnwell account',

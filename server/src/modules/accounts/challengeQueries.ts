@@ -49,3 +49,10 @@ export async function deleteChallenge(
   const { rowCount } = await executor.delete(challenges).where(eq(challenges.id, challengeId));
   return rowCount === 1;
 }
+
+export async function deleteChallengesByEmail(
+  executor: QueryExecutor,
+  email: string,
+): Promise<void> {
+  await executor.delete(challenges).where(eq(challenges.email, email));
+}

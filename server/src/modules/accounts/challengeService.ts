@@ -5,6 +5,7 @@ import {
   CODE_RESEND_GAP_SECONDS,
   MAX_CODE_ATTEMPT_COUNT,
   type CodeChallenge,
+  type SignInMethod,
 } from '@cairnwell/core/accounts';
 import { SECOND_MS } from '@cairnwell/core/time';
 import type { FastifyRequest } from 'fastify';
@@ -24,7 +25,7 @@ import {
 import { releaseDelivery, reserveDelivery } from './deliveryQuota';
 import { hashPassword } from './passwords';
 import { createAuthRateLimiters } from './rateLimiters';
-import { findUserByEmail } from './userQueries';
+import { findIdentityByEmail } from './userQueries';
 
 /** Emailed codes. Replies and work done are the same whether or not the email has an account. */
 interface ChallengeService {
@@ -53,6 +54,12 @@ function createAttemptError(remainingCount: number): HttpError {
   return new HttpError(400, 'code_incorrect', `That code isn’t right. You have ${attempts} left.`);
 }
 
+/** `method` is undefined when the email has no account. */
+function isEligibleForCode(purpose: ChallengePurpose, method: SignInMethod | undefined): boolean {
+  if (purpose === 'registration') return method === undefined;
+  return purpose === 'passwordReset' ? method === 'email' : method !== undefined;
+}
+
 export function createChallengeService(dependencies: AppDependencies): ChallengeService {
   const { config, database, mailer, getNow } = dependencies;
   const limiters = createAuthRateLimiters(dependencies);
@@ -64,10 +71,10 @@ export function createChallengeService(dependencies: AppDependencies): Challenge
     challenge: Pick<Challenge, 'id' | 'purpose' | 'email' | 'passwordHash'>,
   ): Promise<CodeChallenge> {
     const { id, purpose, email } = challenge;
-    const hasAccount = (await findUserByEmail(database, email)) !== undefined;
-    const isEligible = purpose === 'registration' ? !hasAccount : hasAccount;
+    const method = (await findIdentityByEmail(database, email))?.identity.provider;
+    const isEligible = isEligibleForCode(purpose, method);
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-    const mail = isEligible ? composeCodeMail(purpose, code) : composeAccountStatusMail(hasAccount);
+    const mail = isEligible ? composeCodeMail(purpose, code) : composeAccountStatusMail(method);
 
     const now = getNow();
     const emailHash = computeKeyedHash(config.AUTH_SECRET, 'email', email);

@@ -1,13 +1,14 @@
 import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
 import { lte } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
-import { challenges, codeDeliveries, sessions } from '../../db/schema/accounts';
+import { challenges, codeDeliveries, sessions, usedNonces } from '../../db/schema/accounts';
 import { rateLimits } from '../../db/schema/rateLimits';
 
-/** Idempotent, so every replica may run it. An expired challenge can be resent for one day. */
+/** An expired challenge can be resent for one day. */
 export async function deleteExpiredRows(executor: QueryExecutor, now: Timestamp): Promise<void> {
   await executor.delete(sessions).where(lte(sessions.expiresAt, now));
   await executor.delete(challenges).where(lte(challenges.expiresAt, now - DAY_MS));
   await executor.delete(codeDeliveries).where(lte(codeDeliveries.sentAt, now - DAY_MS));
+  await executor.delete(usedNonces).where(lte(usedNonces.expiresAt, now));
   await executor.delete(rateLimits).where(lte(rateLimits.expire, now));
 }

@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Account, Credentials } from '@cairnwell/core/accounts';
+import { SESSION_LIFETIME_DAYS, type Account, type Credentials } from '@cairnwell/core/accounts';
 import type { Cursor } from '@cairnwell/core/sync';
 import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { sessions, users } from '../../db/schema/accounts';
 import { syncState } from '../../db/schema/sync';
@@ -10,7 +10,7 @@ import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import { toAccount, type User } from './userQueries';
 
-const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
 /** The expiry slides at most this often, so that most requests write nothing. */
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
@@ -55,6 +55,16 @@ export async function revokeSession(executor: QueryExecutor, tokenHash: string):
   await executor.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+export async function revokeUserSessions(
+  executor: QueryExecutor,
+  userId: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await executor
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, keptTokenHash)));
+}
+
 export function createAuthenticator({ database, getNow }: AppDependencies): Authenticator {
   const sessionQuery = database
     .select({
@@ -74,7 +84,7 @@ export function createAuthenticator({ database, getNow }: AppDependencies): Auth
     const [row] = await sessionQuery.execute({ tokenHash });
     const now = getNow();
     if (!row || row.expiresAt <= now) throw createUnauthorizedError();
-    if (!row.user) throw createAccountDeletedError();
+    if (!row.user || row.user.deletedAt !== null) throw createAccountDeletedError();
 
     const expiresAt = now + SESSION_LIFETIME_MS;
     if (expiresAt - row.expiresAt >= SESSION_RENEWAL_INTERVAL_MS) {

@@ -1,10 +1,15 @@
-import type { Account } from '@cairnwell/core/accounts';
-import { and, eq, isNull } from 'drizzle-orm';
+import type { Account, SignInMethod } from '@cairnwell/core/accounts';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
-import { challenges, identities, users } from '../../db/schema/accounts';
+import { identities, users } from '../../db/schema/accounts';
 
 export type User = typeof users.$inferSelect;
-type Identity = typeof identities.$inferSelect;
+
+/** An account has exactly one identity. */
+interface IdentityMatch {
+  identity: typeof identities.$inferSelect;
+  user: User;
+}
 
 export function toAccount({ id, email, dob, consentedAt }: User): Account {
   if (dob === null) return { id, email, stage: 'ageGate' };
@@ -19,17 +24,54 @@ export async function findUserByEmail(
   return user;
 }
 
-export async function findIdentity(
+async function findIdentityWhere(
   executor: QueryExecutor,
-  provider: Identity['provider'],
-  subject: string,
-): Promise<{ identity: Identity; user: User } | undefined> {
+  condition: SQL | undefined,
+): Promise<IdentityMatch | undefined> {
   const [row] = await executor
     .select({ identity: identities, user: users })
     .from(identities)
     .innerJoin(users, eq(users.id, identities.userId))
-    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+    .where(condition);
   return row;
+}
+
+export function findIdentity(
+  executor: QueryExecutor,
+  provider: SignInMethod,
+  subject: string,
+): Promise<IdentityMatch | undefined> {
+  return findIdentityWhere(
+    executor,
+    and(eq(identities.provider, provider), eq(identities.subject, subject)),
+  );
+}
+
+export function findIdentityByEmail(
+  executor: QueryExecutor,
+  email: string,
+): Promise<IdentityMatch | undefined> {
+  return findIdentityWhere(executor, eq(users.email, email));
+}
+
+export function findIdentityByUserId(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<IdentityMatch | undefined> {
+  return findIdentityWhere(executor, eq(users.id, userId));
+}
+
+/** Serialises changes to the account until `transaction` ends. Returns undefined once deleted. */
+export async function lockUser(
+  transaction: QueryExecutor,
+  userId: string,
+): Promise<User | undefined> {
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('no key update');
+  return user;
 }
 
 /** Returns undefined when `values.email` already has an account. */
@@ -58,9 +100,6 @@ export async function updatePendingUser(
 }
 
 /** Foreign keys delete the user's rows and unlink their sessions. */
-export function deleteUser(executor: QueryExecutor, userId: string): Promise<void> {
-  return executor.transaction(async (transaction) => {
-    const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
-    if (user?.email) await transaction.delete(challenges).where(eq(challenges.email, user.email));
-  });
+export async function deleteUser(executor: QueryExecutor, userId: string): Promise<void> {
+  await executor.delete(users).where(eq(users.id, userId));
 }

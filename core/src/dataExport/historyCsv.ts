@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+import type { DoseEntry, WeightReading } from '../entities';
+import { getReadingValue } from '../measurements';
+import { MINUTE_MS, toLocalDate, toLocalTime, type Timestamp } from '../time';
+
+export const HISTORY_CSV_HEADER = 'date,type,value,unit,medication,status\r\n';
+
+/** The first characters that make a spreadsheet evaluate a cell. Such a cell gets an apostrophe. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+function formatDateCell(
+  timestamp: Timestamp,
+  { hasTime, utcOffsetMinutes }: Pick<DoseEntry, 'hasTime' | 'utcOffsetMinutes'>,
+): string {
+  const date = toLocalDate(timestamp, utcOffsetMinutes);
+  if (!hasTime) return date;
+  const offset = toLocalTime(Math.abs(utcOffsetMinutes) * MINUTE_MS, 0);
+  return `${date}T${toLocalTime(timestamp, utcOffsetMinutes)}:00${utcOffsetMinutes < 0 ? '-' : '+'}${offset}`;
+}
+
+function formatRows(rows: (string | number)[][]): string {
+  if (rows.length === 0) return '';
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+export function formatDoseRows(doses: readonly DoseEntry[]): string {
+  return formatRows(
+    doses.map((dose) => [
+      formatDateCell(dose.takenAt, dose),
+      'dose',
+      dose.doseMg,
+      'mg',
+      dose.drugName,
+      dose.status,
+    ]),
+  );
+}
+
+/** Omits other measurement kinds, and writes the corrected value of a corrected reading. */
+export function formatWeightRows(readings: readonly WeightReading[]): string {
+  return formatRows(
+    readings
+      .filter((reading) => reading.kind === 'weight')
+      .map((reading) => [
+        formatDateCell(reading.measuredAt, reading),
+        'weight',
+        getReadingValue(reading),
+        'kg',
+        '',
+        '',
+      ]),
+  );
+}

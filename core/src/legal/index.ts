@@ -1,0 +1,3 @@
+export * from './documents';
+export type * from './legalDocument';
+export * from './operator';

@@ -1,0 +1,78 @@
+import {
+  MINIMUM_AGE_YEARS,
+  PENDING_ACCOUNT_LIFETIME_DAYS,
+  SESSION_LIFETIME_DAYS,
+} from '../accounts';
+import type { LegalDocument } from './legalDocument';
+
+export const privacyPolicy: LegalDocument = {
+  title: 'Privacy policy',
+  summary:
+    'We keep what you log so that you can see it on your devices. We never sell it or use it for adverts. You can take a copy or delete it at any time.',
+  updatedOn: '7 January 2027',
+  sections: [
+    {
+      heading: 'What we keep',
+      blocks: [
+        [
+          'Your account: email address, date of birth, when you joined and gave consent, and either a one-way hash of your password or the identifier that Apple or Google gives us.',
+          'Your health records: medication plans, doses and supplies, body measurements, food, water, workouts and their routes, and wellbeing check-ins with their notes.',
+          'Your settings, reminders and the profile details you choose to add.',
+          'The name of each file you import, and the rows you confirm. The file itself stays on your phone.',
+          'Your conversation with the coach, and any reply you report.',
+          'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
+        ],
+        'Your records are stored on your phone and on our server. Signing out removes them from the phone.',
+      ],
+    },
+    {
+      heading: 'Why we may keep it',
+      blocks: [
+        `We need your account details to provide the service you asked for, and to check that you are ${MINIMUM_AGE_YEARS} or over. We keep health information only with your explicit consent.`,
+        'We have a legitimate interest in keeping Cairnwell safe and working. To limit abuse, we count requests against a one-way hash of your account, email or network address for about a day. Our server’s log holds no health information, email addresses or network addresses.',
+        'There are no adverts, analytics or tracking in the app.',
+      ],
+    },
+    {
+      heading: 'Apple Health and Health Connect',
+      blocks: [
+        'If you allow it, Cairnwell reads body measurements, workouts, routes, steps and active energy, and saves the workouts you record. Imported measurements and workouts become part of your records. We use them only to show them to you, and never for advertising.',
+        'You can stop future imports from any source, or take back access in your phone’s settings.',
+      ],
+    },
+    {
+      heading: 'Microphone and location',
+      blocks: [
+        'When you speak a meal, your phone’s speech service turns it into text, and may send the audio to Apple or Google to do so. We never receive the audio.',
+        'Your location is used only while you record a workout, to draw its route.',
+      ],
+    },
+    {
+      heading: 'Who else handles it',
+      blocks: [
+        [
+          'Our hosting provider stores our database, and our email provider delivers your codes.',
+          'If you agree to use the coach, our AI provider receives the conversation. It is not sent your account details or anything you have logged.',
+          'Sentry receives crash reports: the kind of error, where in the app’s code it happened, and the app and phone versions. They hold nothing that you typed or logged.',
+          'Google supplies the map behind a workout route, so it learns which area is on screen.',
+          'If you sign in with Apple or Google, they know that you use Cairnwell. They receive none of your records.',
+          'Other users see the recipes and ideas you share, with your name only if you choose to show it. Our moderators see shared and reported content, and not your health records.',
+        ],
+      ],
+    },
+    {
+      heading: 'How long we keep it',
+      blocks: [
+        'We keep your records until you remove them or delete your account. Deleting your account signs out every device at once. Your data is normally erased within minutes, and always within 30 days. Recipes and ideas that you shared stay, with no link to you.',
+        `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use.`,
+      ],
+    },
+    {
+      heading: 'Your rights',
+      blocks: [
+        'You can correct any entry in the app. Under Profile, then Legal & policies, you can export your data, withdraw your consent or delete your account.',
+        'You can also ask us to restrict how we use your information, object to its use, or ask where our providers hold it. If you are unhappy with our answer, you can complain to the Information Commissioner’s Office at ico.org.uk.',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,90 @@
+import { MINUTE_MS } from '@cairnwell/core/time';
+import { expect, it } from 'vitest';
+import { createEmail, createTestServer, PASSWORD } from '../../../__tests__/harness';
+import { createUser } from '../userQueries';
+
+const NEW_PASSWORD = 'a different long password';
+
+const server = await createTestServer();
+
+const submitLogin = (email, password) =>
+  server.sendRequest('POST', '/auth/login', { email, password });
+const submitReset = (body) => server.sendRequest('POST', '/auth/reset-password', body);
+const getTokenStatus = async (token) =>
+  (await server.createClient(token)('GET', '/account')).status;
+
+async function createUserWithTwoTokens() {
+  const user = await server.createPendingUser();
+  await user.sendRequest('POST', '/account/age-gate', { dob: '1976-05-14' });
+  await user.sendRequest('POST', '/account/consent');
+  return { ...user, otherToken: (await submitLogin(user.email, PASSWORD)).body.token };
+}
+
+async function startReset(email, password = NEW_PASSWORD) {
+  server.clock.now += MINUTE_MS;
+  const { status, body } = await server.sendRequest('POST', '/auth/forgot-password', {
+    email,
+    password,
+  });
+  expect(status).toBe(200);
+  return { challengeId: body.challengeId, code: server.readLatestCode(email) };
+}
+
+it('resets a password with its code, once, and revokes every earlier token', async () => {
+  const user = await createUserWithTwoTokens();
+  const challenge = await startReset(user.email);
+  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(401);
+
+  const { body } = await submitReset(challenge);
+  expect(await Promise.all([body.token, user.token, user.otherToken].map(getTokenStatus))).toEqual([
+    200, 401, 401,
+  ]);
+  expect((await submitLogin(user.email, PASSWORD)).status).toBe(401);
+  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(200);
+  expect((await submitReset(challenge)).errorCode).toBe('challenge_not_found');
+});
+
+it('locks a reset code after five wrong attempts', async () => {
+  const challenge = await startReset((await server.createActiveUser()).email);
+  const code = challenge.code === '000000' ? '000001' : '000000';
+  for (let count = 0; count < 5; count += 1) await submitReset({ ...challenge, code });
+  expect((await submitReset(challenge)).errorCode).toBe('code_locked');
+});
+
+it('revokes other reset codes when one is used', async () => {
+  const { email } = await server.createActiveUser();
+  const earlierChallenge = await startReset(email, 'an earlier password');
+  await submitReset(await startReset(email));
+  expect((await submitReset(earlierChallenge)).errorCode).toBe('challenge_not_found');
+});
+
+it('sends no reset code to an unknown email or a Google account', async () => {
+  const email = createEmail();
+  await createUser(server.database, { email, createdAt: 0 }, { provider: 'google', subject: '1' });
+  expect((await startReset(createEmail())).code).toBeUndefined();
+  expect((await startReset(email)).code).toBeUndefined();
+  expect(server.listMails(email)[0].text).toContain('sign in with Google');
+});
+
+it('changes a password only with the current one, and revokes the other tokens', async () => {
+  const user = await createUserWithTwoTokens();
+  const changePassword = (currentPassword) =>
+    user.sendRequest('POST', '/account/password', { currentPassword, newPassword: NEW_PASSWORD });
+  expect((await changePassword('incorrect')).body.error.fields).toEqual({
+    currentPassword: 'That password isn’t right.',
+  });
+  expect(await getTokenStatus(user.otherToken)).toBe(200);
+
+  await changePassword(PASSWORD);
+  expect(await Promise.all([user.token, user.otherToken].map(getTokenStatus))).toEqual([200, 401]);
+  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(200);
+});
+
+it('signs out every device of one user', async () => {
+  const user = await createUserWithTwoTokens();
+  const otherUser = await server.createActiveUser();
+  await user.sendRequest('POST', '/auth/logout-all');
+  expect(
+    await Promise.all([user.token, user.otherToken, otherUser.token].map(getTokenStatus)),
+  ).toEqual([401, 401, 200]);
+});

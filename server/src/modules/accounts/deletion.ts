@@ -1,0 +1,75 @@
+import { PENDING_ACCOUNT_LIFETIME_DAYS } from '@cairnwell/core/accounts';
+import { DAY_MS } from '@cairnwell/core/time';
+import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/database';
+import { identities, sessions, users } from '../../db/schema/accounts';
+import type { AppDependencies } from '../../dependencies';
+import type { JobQueue } from '../../jobs/jobQueue';
+import { deleteChallengesByEmail } from './challengeQueries';
+import { deleteUser, lockUser, type User } from './userQueries';
+
+/** Revokes every way into the account. An unlinked token is answered with `account_deleted`. */
+async function revokeAccess(
+  transaction: QueryExecutor,
+  jobQueue: JobQueue,
+  user: User,
+): Promise<void> {
+  await transaction.update(sessions).set({ userId: null }).where(eq(sessions.userId, user.id));
+  if (user.email) await deleteChallengesByEmail(transaction, user.email);
+  const deletedIdentities = await transaction
+    .delete(identities)
+    .where(eq(identities.userId, user.id))
+    .returning();
+  for (const { encryptedRefreshToken } of deletedIdentities) {
+    if (encryptedRefreshToken)
+      await jobQueue.enqueueJob(transaction, 'revokeAppleToken', { encryptedRefreshToken });
+  }
+}
+
+/** Ends access, frees the email for a new registration and queues the removal of the user's rows. */
+export function deleteAccount(
+  { database, jobQueue, getNow }: AppDependencies,
+  userId: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (!user) return;
+    await revokeAccess(transaction, jobQueue, user);
+    await transaction
+      .update(users)
+      .set({ email: null, deletedAt: getNow() })
+      .where(eq(users.id, userId));
+    await jobQueue.enqueueJob(transaction, 'removeDeletedAccounts', {});
+  });
+}
+
+/** Removes an account that has not consented, and so has no records. Returns a user that it kept. */
+export function deletePendingAccount(
+  { database, jobQueue }: AppDependencies,
+  userId: string,
+): Promise<User | undefined> {
+  return database.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (user?.consentedAt !== null) return user;
+    await revokeAccess(transaction, jobQueue, user);
+    await deleteUser(transaction, userId);
+    return undefined;
+  });
+}
+
+export async function removeDeletedAccounts(executor: QueryExecutor): Promise<void> {
+  const rows = await executor
+    .select({ id: users.id })
+    .from(users)
+    .where(isNotNull(users.deletedAt));
+  for (const { id } of rows) await deleteUser(executor, id);
+}
+
+export async function deleteAbandonedAccounts(dependencies: AppDependencies): Promise<void> {
+  const cutoff = dependencies.getNow() - PENDING_ACCOUNT_LIFETIME_DAYS * DAY_MS;
+  const rows = await dependencies.database
+    .select({ id: users.id })
+    .from(users)
+    .where(and(isNull(users.consentedAt), lte(users.createdAt, cutoff)));
+  for (const { id } of rows) await deletePendingAccount(dependencies, id);
+}

@@ -1,0 +1,132 @@
+import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
+import { SignJWT } from 'jose';
+import { afterAll, describe, expect, it } from 'vitest';
+import { startIdentityServer } from '../../../../../dev/backend/identity/identityServer';
+import { CLIENT_ID } from '../../../../../dev/backend/identity/openIdProvider';
+import { createEmail, createTestServer } from '../../../__tests__/harness';
+import { createJobHandlers } from '../../../jobs/jobHandlers';
+
+const { providers, settings, signingKey, stop } = await startIdentityServer(0);
+afterAll(stop);
+const server = await createTestServer({
+  settings: { ...settings, PUBLIC_URL: 'http://127.0.0.1' },
+});
+const otherKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
+const nowSeconds = server.clock.now / 1000;
+
+async function issueAppleCode(accountId) {
+  const { AuthorizationCode, Client, Grant } = providers.apple;
+  const grant = new Grant({ accountId, clientId: CLIENT_ID });
+  grant.addOIDCScope('openid');
+  return new AuthorizationCode({
+    accountId,
+    client: await Client.find(CLIENT_ID),
+    grantId: await grant.save(),
+    scope: 'openid',
+    redirectUri: 'http://127.0.0.1/auth/apple/callback',
+  }).save();
+}
+
+async function createProof(provider, overrides = {}, key = signingKey) {
+  const nonce = randomUUID();
+  const claims = {
+    iss: providers[provider].issuer,
+    aud: CLIENT_ID,
+    sub: randomUUID(),
+    exp: nowSeconds + 600,
+    nonce: createHash('sha256').update(nonce).digest('hex'),
+    ...overrides,
+  };
+  const idToken = await new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).sign(key);
+  return { idToken, nonce, code: await issueAppleCode(claims.sub) };
+}
+
+const submitProof = (provider, proof) => server.sendRequest('POST', `/auth/${provider}`, proof);
+const submitClaims = async (provider, claims, key) =>
+  submitProof(provider, await createProof(provider, claims, key));
+
+describe.each(['apple', 'google'])('%s', (provider) => {
+  it('starts a new subject at the age gate, and finds it again without an email', async () => {
+    const claims = { sub: randomUUID(), email: createEmail(), email_verified: 'true' };
+    const { account } = (await submitClaims(provider, claims)).body;
+    expect(account).toMatchObject({ email: claims.email, stage: 'ageGate' });
+    expect((await submitClaims(provider, { sub: claims.sub })).body.account).toEqual(account);
+  });
+
+  it.each([
+    ['signature', {}, otherKey],
+    ['issuer', { iss: 'https://issuer.example.test' }, signingKey],
+    ['audience', { aud: 'another-client' }, signingKey],
+    ['expiry', { exp: nowSeconds - 60 }, signingKey],
+    ['or missing expiry', { exp: undefined }, signingKey],
+    ['nonce', { nonce: 'another-nonce' }, signingKey],
+    ['or missing nonce', { nonce: undefined }, signingKey],
+  ])('refuses a wrong %s', async (_, claims, key) => {
+    expect((await submitClaims(provider, claims, key)).errorCode).toBe('invalid_identity_token');
+  });
+
+  it('accepts a token only once, also in parallel', async () => {
+    const proof = await createProof(provider);
+    const responses = await Promise.all([
+      submitProof(provider, proof),
+      submitProof(provider, proof),
+    ]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+  });
+
+  it('never merges on email, and ignores an unverified one', async () => {
+    const { email } = await server.createActiveUser();
+    expect((await submitClaims(provider, { email, email_verified: true })).body.error.message).toBe(
+      'This email address already has an account. Sign in with your email and password instead.',
+    );
+    expect(
+      (await submitClaims(provider, { email, email_verified: 'false' })).body.account.email,
+    ).toBeNull();
+  });
+});
+
+it('accepts Google’s issuer without its scheme', async () => {
+  const iss = providers.google.issuer.replace('http://', '');
+  expect((await submitClaims('google', { iss })).status).toBe(200);
+});
+
+it('refuses an Apple code that belongs to another subject', async () => {
+  const proof = { ...(await createProof('apple')), code: await issueAppleCode('another-subject') };
+  expect((await submitProof('apple', proof)).errorCode).toBe('invalid_identity_token');
+});
+
+it('relays only known fields, in the fragment of the configured address', async () => {
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/auth/apple/callback',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    payload: 'state=a%0D%0Ab&id_token=token&user=name',
+  });
+  expect(response.headers.location).toBe(
+    'http://127.0.0.1/auth/return#state=a%0D%0Ab&id_token=token',
+  );
+});
+
+it('associates the return link with the app', async () => {
+  const { body } = await server.sendRequest('GET', '/.well-known/apple-app-site-association');
+  expect(body.applinks.details).toEqual([
+    { appIDs: ['DEVTEAM001.uk.cairnwell.app'], components: [{ '/': '/auth/return' }] },
+  ]);
+});
+
+it('stores Apple’s refresh token encrypted and revokes it on deletion', async () => {
+  let refreshToken;
+  providers.apple.once('refresh_token.saved', (token) => (refreshToken = token.jti));
+  const { token } = (await submitClaims('apple', {})).body;
+  expect(await providers.apple.RefreshToken.find(refreshToken)).toBeDefined();
+  expect(JSON.stringify(await server.queryRows('select * from identities'))).not.toContain(
+    refreshToken,
+  );
+
+  await server.createClient(token)('DELETE', '/account');
+  const jobs = await server.queryRows(
+    `select data from pgboss.job where name = 'revokeAppleToken'`,
+  );
+  for (const { data } of jobs) await createJobHandlers(server).revokeAppleToken(data);
+  expect(await providers.apple.RefreshToken.find(refreshToken)).toBeUndefined();
+});

@@ -1,0 +1,17 @@
+/** Markup in which every interpolated string has been escaped. */
+export interface Html {
+  markup: string;
+}
+
+type HtmlValue = string | Html | readonly Html[];
+
+function renderValue(value: HtmlValue): string {
+  if (typeof value === 'string')
+    return value.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return 'markup' in value ? value.markup : value.map(renderValue).join('');
+}
+
+/** A template tag. Prettier and editors recognise HTML by this name. */
+export function html(strings: TemplateStringsArray, ...values: readonly HtmlValue[]): Html {
+  return { markup: String.raw({ raw: strings }, ...values.map(renderValue)) };
+}
