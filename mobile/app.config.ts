@@ -10,6 +10,8 @@ import { locationConfig } from './config/location';
 import { notificationsConfig } from './config/notifications';
 import { speechConfig } from './config/speech';
 import { storageConfig } from './config/storage';
+import { watchConfig } from './config/watch';
+import { widgetsConfig } from './config/widgets';
 
 // Objects merge and arrays concatenate, so each area declares only its own plugins and permissions.
 export default deepmerge.all<ExpoConfig>([
@@ -21,4 +23,6 @@ export default deepmerge.all<ExpoConfig>([
   notificationsConfig,
   speechConfig,
   storageConfig,
+  widgetsConfig,
+  watchConfig,
 ]);

@@ -26,6 +26,13 @@ const ICONS_BY_PATH: Record<string, IconOptions> = {
     color: light.onHeader,
     backgroundColor: light.header,
   },
+  // watchOS masks its icon with a circle.
+  'mobile/assets/watch-icon.png': {
+    sizePx: 1024,
+    markScale: 0.58,
+    color: light.onHeader,
+    backgroundColor: light.header,
+  },
   'mobile/assets/adaptive-icon.png': adaptiveLayer,
   'mobile/assets/monochrome-icon.png': { ...adaptiveLayer, isMask: true },
   'mobile/assets/splash-light.png': { sizePx: 512, markScale: 1, color: light.accent },

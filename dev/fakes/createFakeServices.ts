@@ -12,6 +12,8 @@ import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech, type FakeSpeech } from './speech';
 import type { StateStorage } from './stateStorage';
 import { createFakeSystem, type FakeSystem } from './system';
+import { createFakeWatch, type FakeWatch } from './watch';
+import { createFakeWidgets, type FakeWidgets } from './widgets';
 
 /** What differs between the browser preview and an in-memory test. */
 export interface FakeEnvironment
@@ -38,6 +40,8 @@ export interface FakeServices extends AppServices {
   permissions: FakePermissions;
   speech: FakeSpeech;
   system: FakeSystem;
+  watch: FakeWatch;
+  widgets: FakeWidgets;
 }
 
 export function createFakeServices(environment: FakeEnvironment): FakeServices {
@@ -46,6 +50,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const map = createFakeMap(storage, environment.RouteDrawing);
   const permissions = createFakePermissions(storage);
   const system = createFakeSystem(environment.onOpenUrl);
+  const healthStore = createFakeHealthStore(storage, permissions, system);
   return {
     authBrowser: environment.authBrowser,
     crashReporter: createFakeCrashReporter(environment.onError),
@@ -56,7 +61,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     location: createFakeLocation(storage, permissions),
     map,
     network: createFakeNetwork(storage, environment),
-    healthStore: createFakeHealthStore(storage, permissions, system),
+    healthStore,
     notifications: createFakeNotifications(storage, permissions),
     openDatabase: databases.openDatabase,
     permissions,
@@ -64,5 +69,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     secureStorage: createFakeSecureStorage(storage),
     speech: createFakeSpeech(storage, permissions),
     system,
+    watch: createFakeWatch(storage, permissions, healthStore),
+    widgets: createFakeWidgets(storage),
   };
 }

@@ -4,6 +4,8 @@ import configPlugins from '@expo/config-plugins';
 import plist from 'plist';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runExpoCommand } from '../expoCli';
 import { BUILD_ENVIRONMENT, OUTPUT_DIRECTORY } from './buildSettings';
+import { checkEmbedding } from './checkEmbedding';
+import { checkSwiftSyntax } from './checkSwiftSyntax';
 import {
   ANDROID_MANIFEST_PATH,
   ENTITLEMENTS_PATH,
@@ -87,6 +89,8 @@ export async function checkPrebuild(areas: NativeExpectations[]): Promise<string
     ...compareNames(areas, 'androidPermissions', await listAndroidPermissions()),
     ...compareNames(areas, 'iosUsageDescriptions', usageKeys),
     ...compareNames(areas, 'iosEntitlements', listPlistKeys(ENTITLEMENTS_PATH)),
+    ...checkEmbedding(areas, PROJECT_DIRECTORY),
+    ...(await checkSwiftSyntax()),
     ...areas
       .flatMap((area) => Object.entries(area.generatedFiles ?? {}))
       .flatMap(([relativePath, patterns]) => checkGeneratedFile(relativePath, patterns)),

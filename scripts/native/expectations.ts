@@ -12,6 +12,8 @@ export interface NativeExpectations {
   iosUsageDescriptions?: string[];
   /** The app target must have these entitlements, and none that no area lists. */
   iosEntitlements?: string[];
+  /** Each named Xcode target must embed these products, and none that no area lists. */
+  iosEmbeddedProducts?: Record<string, string[]>;
   /** Text that each generated file must contain, by path under mobile/. `[]` asserts existence. */
   generatedFiles?: Record<string, (string | RegExp)[]>;
 }

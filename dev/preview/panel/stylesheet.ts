@@ -1,6 +1,6 @@
 import { palettes, type ColorName } from '@/design';
 
-function getColor(name: ColorName): string {
+export function getColor(name: ColorName): string {
   return `light-dark(${palettes.light[name]}, ${palettes.dark[name]})`;
 }
 

@@ -13,6 +13,8 @@ import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
 import { createSpeechService } from './speech';
 import { createSystemService } from './system';
+import { createWatchService } from './watch';
+import { createWidgetService } from './widgets';
 
 export function createDeviceServices(): AppServices {
   // First, so that a failure in any other adapter is reported.
@@ -32,5 +34,7 @@ export function createDeviceServices(): AppServices {
     secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
     speech: createSpeechService(crashReporter),
     system: createSystemService(crashReporter),
+    watch: createWatchService(),
+    widgets: createWidgetService(),
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { WatchService, WidgetService } from './companion';
 import type { FilePicker } from './filePicker';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
@@ -25,6 +26,8 @@ export interface AppServices {
   DateTimePicker: DateTimePicker;
   RouteMapView: RouteMapView;
   filePicker: FilePicker;
+  watch: WatchService;
+  widgets: WidgetService;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

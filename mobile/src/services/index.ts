@@ -1,4 +1,5 @@
 export * from './appServices';
+export type * from './companion';
 export type * from './authBrowser';
 export type * from './fileSharing';
 export type * from './notifications';

@@ -6,6 +6,8 @@ import { locationExpectations } from './location';
 import { notificationsExpectations } from './notifications';
 import { speechExpectations } from './speech';
 import { storageExpectations } from './storage';
+import { watchExpectations } from './watch';
+import { widgetsExpectations } from './widgets';
 
 export const NATIVE_AREAS: NativeExpectations[] = [
   appearanceExpectations,
@@ -15,4 +17,6 @@ export const NATIVE_AREAS: NativeExpectations[] = [
   notificationsExpectations,
   speechExpectations,
   storageExpectations,
+  watchExpectations,
+  widgetsExpectations,
 ];

@@ -7,10 +7,14 @@ import { PermissionsSection } from './PermissionsSection';
 import { RemindersSection } from './RemindersSection';
 import type { SectionProps } from './sectionProps';
 import { SpeechSection } from './SpeechSection';
+import { WatchSection } from './WatchSection';
+import { WidgetsSection } from './WidgetsSection';
 
 export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<SectionProps> }[] = [
   { title: 'Account', Section: AccountSection },
   { title: 'Network', Section: NetworkSection },
+  { title: 'Watch', Section: WatchSection },
+  { title: 'Widgets', Section: WidgetsSection },
   { title: 'Permissions', Section: PermissionsSection },
   { title: 'Health samples', Section: HealthStoreSection },
   { title: 'Routes and maps', Section: LocationSection },

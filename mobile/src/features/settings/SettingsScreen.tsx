@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowGroup, ScreenLayout } from '@/design';
+import { CompanionRow } from '@/features/companion';
 import { ConnectedSourcesRow } from '@/features/health';
 import { HelpRow } from '@/features/help';
 import { ImportHistoryRow } from '@/features/import';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         <RemindersRow />
         <AppearanceRow />
         <UnitsRow />
+        <CompanionRow />
         <SimpleHomeRow />
       </RowGroup>
       <RowGroup title={settingsText.sections.data}>

@@ -1,4 +1,5 @@
 import type { BackgroundTask } from '@/features/common';
+import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
 import { recordingTask } from '@/features/movement';
 import { reminderTask } from '@/features/reminders';
@@ -6,5 +7,5 @@ import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
 export function listBackgroundTasks(): readonly BackgroundTask[] {
-  return [syncTask, reminderTask, healthTask, recordingTask];
+  return [syncTask, reminderTask, healthTask, recordingTask, companionTask];
 }

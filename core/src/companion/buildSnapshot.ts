@@ -1,0 +1,116 @@
+import {
+  getRecordDate,
+  type DoseEntry,
+  type MedicationPlan,
+  type Profile,
+  type WaterEntry,
+  type WeightReading,
+} from '../entities';
+import { getReadingDate, summarizeWeight } from '../measurements';
+import { findCurrentPlan } from '../medication';
+import { getDistanceUnit } from '../movement';
+import { toLocalDate, type Timestamp } from '../time';
+import { QUICK_DRINK_ML } from '../water';
+import { buildMedicationSection } from './medicationSection';
+import {
+  canUndoEntry,
+  COMPANION_SCHEMA_VERSION,
+  getEntryTimestamp,
+  getFirstRecentDate,
+} from './protocol';
+import type { CompanionSnapshot, SnapshotHeader, UndoTarget } from './snapshot';
+
+/** Log records are in ascending time order, and need to reach back only as far as Home's do. */
+export interface SnapshotSource extends Pick<
+  CompanionSnapshot,
+  'activity' | 'acknowledgedEventIds'
+> {
+  accountId: string;
+  profile: Profile;
+  plans: readonly MedicationPlan[];
+  doses: readonly DoseEntry[];
+  drinks: readonly WaterEntry[];
+  readings: readonly WeightReading[];
+}
+
+function buildWaterSection(
+  { profile, drinks }: SnapshotSource,
+  now: Timestamp,
+): CompanionSnapshot['water'] {
+  const firstDate = getFirstRecentDate(now);
+  return {
+    unit: profile.volumeUnit,
+    goalMl: profile.waterGoalMl,
+    quickDrinkMl: QUICK_DRINK_ML,
+    drinks: drinks
+      .map((drink) => ({ id: drink.id, ml: drink.ml, date: getRecordDate('waterEntry', drink) }))
+      .filter(({ date }) => date >= firstDate),
+  };
+}
+
+function buildWeightSection(
+  { profile, readings }: SnapshotSource,
+  now: Timestamp,
+): CompanionSnapshot['weight'] {
+  const summary = summarizeWeight(readings, toLocalDate(now));
+  if (!summary) return null;
+  const { latestKg, latestReading, changeKg } = summary;
+  return {
+    unit: profile.weightUnit,
+    latestKg,
+    latestDate: getReadingDate(latestReading),
+    changeKg,
+  };
+}
+
+function listUndoTargets(
+  entity: UndoTarget['entity'],
+  entries: readonly (WaterEntry | DoseEntry)[],
+  now: Timestamp,
+): UndoTarget[] {
+  return entries
+    .filter((entry) => canUndoEntry(entry, now))
+    .map((entry) => ({ id: entry.id, entity, occurredAt: getEntryTimestamp(entry) }));
+}
+
+/** The snapshot of a device on which nobody is signed in. */
+export function buildEmptySnapshot(header: SnapshotHeader): CompanionSnapshot {
+  return {
+    ...header,
+    schemaVersion: COMPANION_SCHEMA_VERSION,
+    accountId: null,
+    enabledFeatures: [],
+    distanceUnit: 'km',
+    medication: null,
+    water: null,
+    weight: null,
+    activity: null,
+    undoTargets: [],
+    acknowledgedEventIds: [],
+  };
+}
+
+export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): CompanionSnapshot {
+  const { accountId, profile, doses, drinks, activity, acknowledgedEventIds } = source;
+  const { enabledFeatures } = profile;
+  const now = header.generatedAt;
+  const plan = enabledFeatures.includes('medication') ? findCurrentPlan(source.plans) : undefined;
+  const water = enabledFeatures.includes('water') ? buildWaterSection(source, now) : null;
+  const hasActivity = activity !== null && (activity.steps ?? activity.activeKcal) !== null;
+  return {
+    ...header,
+    schemaVersion: COMPANION_SCHEMA_VERSION,
+    accountId,
+    enabledFeatures,
+    distanceUnit: getDistanceUnit(profile.weightUnit),
+    medication: plan ? buildMedicationSection(plan, doses, profile, now) : null,
+    water,
+    weight: enabledFeatures.includes('weight') ? buildWeightSection(source, now) : null,
+    activity: enabledFeatures.includes('movement') && hasActivity ? activity : null,
+    undoTargets: [
+      ...listUndoTargets('waterEntry', water ? drinks : [], now),
+      ...listUndoTargets('doseEntry', plan ? doses : [], now),
+    ],
+    acknowledgedEventIds,
+  };
+}

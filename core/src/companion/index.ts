@@ -1,0 +1,4 @@
+export * from './buildSnapshot';
+export * from './protocol';
+export * from './snapshot';
+export * from './watchEvent';

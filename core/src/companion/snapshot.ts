@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import {
+  idSchema,
+  localDateSchema,
+  timestampSchema,
+  TRACKERS,
+  VOLUME_UNITS,
+  WEIGHT_UNITS,
+} from '../entities';
+import { COMPANION_SCHEMA_VERSION, UNDOABLE_ENTITIES } from './protocol';
+
+// mobile/targets/watch/Model/CompanionSnapshot.swift declares the same fields.
+
+const doseTimesSchema = z.object({
+  dueAt: timestampSchema,
+  overdueAt: timestampSchema,
+  skippedDate: localDateSchema.nullable(),
+  lastTakenAt: timestampSchema.nullable(),
+  /** Empty when the plan's reminders are off. */
+  reminderTimes: z.array(timestampSchema),
+});
+export type DoseTimes = z.infer<typeof doseTimesSchema>;
+
+const medicationSectionSchema = z.object({
+  planId: idSchema,
+  drugName: z.string(),
+  doseMg: z.number(),
+  medicineLabel: z.string(),
+  /** Whether widgets and the complication, which others can see, may show `medicineLabel`. */
+  isMedicineVisible: z.boolean(),
+  /** A second dose less than this long after `lastTakenAt` gets a warning. */
+  nearbyDoseWindowMs: z.int(),
+  times: doseTimesSchema,
+  /** What `times` becomes if the watch logs a dose on that date. */
+  timesByLogDate: z.record(localDateSchema, doseTimesSchema),
+  /** Doses taken since yesterday, any of which the watch may have undone. */
+  recentDoses: z.array(z.object({ id: idSchema, takenAt: timestampSchema, date: localDateSchema })),
+  timesWithoutRecentDoses: doseTimesSchema,
+});
+export type MedicationSection = z.infer<typeof medicationSectionSchema>;
+
+export const undoTargetSchema = z.object({
+  id: idSchema,
+  entity: z.enum(UNDOABLE_ENTITIES),
+  occurredAt: timestampSchema,
+});
+export type UndoTarget = z.infer<typeof undoTargetSchema>;
+
+/** What widgets and the watch know. A section is null when its tracker is off or has no data. */
+export const companionSnapshotSchema = z.object({
+  schemaVersion: z.literal(COMPANION_SCHEMA_VERSION),
+  installationId: idSchema,
+  /** Increases with each snapshot of one installation, whatever the clock does. */
+  revision: z.int(),
+  generatedAt: timestampSchema,
+  /** Null when nobody is signed in. */
+  accountId: idSchema.nullable(),
+  enabledFeatures: z.array(z.enum(TRACKERS)),
+  distanceUnit: z.enum(['mi', 'km']),
+  medication: medicationSectionSchema.nullable(),
+  water: z
+    .object({
+      unit: z.enum(VOLUME_UNITS),
+      goalMl: z.int(),
+      quickDrinkMl: z.int(),
+      drinks: z.array(z.object({ id: idSchema, ml: z.int(), date: localDateSchema })),
+    })
+    .nullable(),
+  weight: z
+    .object({
+      unit: z.enum(WEIGHT_UNITS),
+      latestKg: z.number(),
+      latestDate: localDateSchema,
+      /** Over the 30 days before `generatedAt`. */
+      changeKg: z.number().nullable(),
+    })
+    .nullable(),
+  activity: z
+    .object({
+      date: localDateSchema,
+      steps: z.number().nullable(),
+      activeKcal: z.number().nullable(),
+    })
+    .nullable(),
+  undoTargets: z.array(undoTargetSchema),
+  acknowledgedEventIds: z.array(z.string()),
+});
+export type CompanionSnapshot = z.infer<typeof companionSnapshotSchema>;
+
+export type SnapshotHeader = Pick<CompanionSnapshot, 'installationId' | 'revision' | 'generatedAt'>;

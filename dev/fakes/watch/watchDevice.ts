@@ -1,0 +1,81 @@
+import {
+  COMPANION_SCHEMA_VERSION,
+  companionSnapshotSchema,
+  type WatchEvent,
+  type WatchWorkout,
+} from '@cairnwell/core/companion';
+import { getUtcOffsetMinutes } from '@cairnwell/core/time';
+import type { StoreApi } from 'zustand/vanilla';
+import { createPersistedStore, type StateStorage } from '../stateStorage';
+import { applySnapshot, findUndoTarget, getDoseTimes, type WatchState } from './watchState';
+
+type EventHeader = Omit<WatchEvent, 'type'>;
+
+/** Stands in for the watch app's `WatchStore`. */
+export interface WatchDevice {
+  state: StoreApi<WatchState>;
+  receiveSnapshot(json: string): void;
+  resendOutbox(): void;
+  addWater(): void;
+  logDose(): void;
+  undoLastEntry(): void;
+  saveWorkout(id: string, workout: WatchWorkout): void;
+}
+
+export function createWatchDevice(
+  storage: StateStorage,
+  sendEvent: (event: WatchEvent) => void,
+): WatchDevice {
+  const state = createPersistedStore<WatchState>(storage, 'watch', { snapshot: null, outbox: [] });
+
+  function addReminderTimes(event: WatchEvent): WatchEvent {
+    const isDoseUndo = event.type === 'undoEntry' && event.target.entity === 'doseEntry';
+    if (event.type !== 'logDose' && !isDoseUndo) return event;
+    const { snapshot, outbox } = state.getState();
+    const times = getDoseTimes({ snapshot, outbox: [...outbox, event] });
+    return { ...event, reminderTimes: times?.reminderTimes };
+  }
+
+  function recordEvent(createEvent: (header: EventHeader) => WatchEvent): void {
+    const { snapshot, outbox } = state.getState();
+    if (!snapshot?.accountId) return;
+    const occurredAt = Date.now();
+    const event = addReminderTimes(
+      createEvent({
+        schemaVersion: COMPANION_SCHEMA_VERSION,
+        id: crypto.randomUUID(),
+        accountId: snapshot.accountId,
+        occurredAt,
+        utcOffsetMinutes: getUtcOffsetMinutes(occurredAt),
+      }),
+    );
+    state.setState({ outbox: [...outbox, event] });
+    sendEvent(event);
+  }
+
+  return {
+    state,
+    receiveSnapshot(json) {
+      state.setState(
+        applySnapshot(state.getState(), companionSnapshotSchema.parse(JSON.parse(json))),
+      );
+    },
+    resendOutbox: () => state.getState().outbox.forEach((event) => sendEvent(event)),
+    addWater() {
+      const water = state.getState().snapshot?.water;
+      if (water) recordEvent((header) => ({ ...header, type: 'addWater', ml: water.quickDrinkMl }));
+    },
+    logDose() {
+      const medication = state.getState().snapshot?.medication;
+      if (!medication) return;
+      const { planId, drugName, doseMg } = medication;
+      recordEvent((header) => ({ ...header, type: 'logDose', planId, drugName, doseMg }));
+    },
+    undoLastEntry() {
+      const target = findUndoTarget(state.getState(), Date.now());
+      if (target) recordEvent((header) => ({ ...header, type: 'undoEntry', target }));
+    },
+    saveWorkout: (id, workout) =>
+      recordEvent((header) => ({ ...header, id, type: 'saveWorkout', workout })),
+  };
+}

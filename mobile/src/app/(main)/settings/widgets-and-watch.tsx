@@ -1,0 +1,1 @@
+export { CompanionSettingsScreen as default } from '@/features/companion';

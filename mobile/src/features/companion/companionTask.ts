@@ -1,0 +1,76 @@
+import type { EntityName } from '@cairnwell/core/entities';
+import { ACTIVITY_SUMMARY_KEY } from '@cairnwell/core/health';
+import { AppState } from 'react-native';
+import { createTaskQueue, selectDeviceValue, StoreClosedError, subscribeToRecords } from '@/data';
+import type { BackgroundTask } from '@/features/common';
+import { drainInbox } from './drainInbox';
+import { publishEmptySnapshot, publishSnapshot } from './publishSnapshot';
+
+/** Lets a save and its screen transition finish first, and merges quick successive changes. */
+const REFRESH_DELAY_MS = 700;
+const SNAPSHOT_ENTITIES: readonly EntityName[] = [
+  'profile',
+  'medicationPlan',
+  'doseEntry',
+  'waterEntry',
+  'weightReading',
+];
+
+/** Shared by all sessions, so that a snapshot in progress cannot follow the sign-out's empty one. */
+const enqueueTask = createTaskQueue();
+
+/** Applies the watch's events, and keeps the widgets and the watch up to date. */
+export const companionTask: BackgroundTask = {
+  startTask({ store, account, syncEngine }, services) {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isQueued = false;
+    let isStopped = false;
+
+    function refreshCompanions(): void {
+      clearTimeout(timer);
+      if (isQueued) return;
+      isQueued = true;
+      enqueueTask(async () => {
+        isQueued = false;
+        if (isStopped) return;
+        await drainInbox(store, account.id, services);
+        await publishSnapshot(store, account.id, services);
+      }).catch((error: unknown) => {
+        if (!(error instanceof StoreClosedError)) services.crashReporter.reportError(error);
+      });
+    }
+
+    function scheduleRefresh(): void {
+      clearTimeout(timer);
+      timer = setTimeout(refreshCompanions, REFRESH_DELAY_MS);
+    }
+
+    scheduleRefresh();
+    // Without delay, because timers stop in the background, which is when widgets are seen.
+    const appStateSubscription = AppState.addEventListener('change', refreshCompanions);
+    const unsubscribeFunctions = [
+      services.watch.subscribeToInbox(refreshCompanions),
+      subscribeToRecords(store, SNAPSHOT_ENTITIES, scheduleRefresh),
+      store.state.subscribe((state, previousState) => {
+        const summary = selectDeviceValue(state, ACTIVITY_SUMMARY_KEY);
+        if (summary !== selectDeviceValue(previousState, ACTIVITY_SUMMARY_KEY)) scheduleRefresh();
+      }),
+      syncEngine.state.subscribe(({ lastSyncedAt }, previousState) => {
+        if (lastSyncedAt !== previousState.lastSyncedAt) scheduleRefresh();
+      }),
+    ];
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      appStateSubscription.remove();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    };
+  },
+
+  clearUserData: (services) =>
+    enqueueTask(async () => {
+      await publishEmptySnapshot(services);
+      for (const { name } of await services.watch.listInboxMessages())
+        await services.watch.removeInboxMessage(name);
+    }),
+};

@@ -1,0 +1,20 @@
+export const companionText = {
+  setUp: 'Open to set up',
+  trackerOff: 'Switched off',
+  trackerOffHint: 'Turn it on in Settings',
+  due: 'Due, not logged yet',
+  overdueNote: 'Not logged. Check your leaflet or ask your clinician.',
+  formatUpdated: (time: string): string => `Updated ${time}`,
+  settings: {
+    title: 'Widgets and watch',
+    widgetsTitle: 'Home Screen widgets',
+    widgetsHelp:
+      'Touch and hold your Home Screen, open the list of widgets and choose Cairnwell. There is one each for your next dose, water and weight.',
+    widgetsNote: 'Widgets refresh when you open Cairnwell, and show when that was.',
+    watchTitle: 'Apple Watch',
+    paired: 'Your watch is paired',
+    unpaired: 'No watch is paired',
+    watchHelp:
+      'With an iPhone and an Apple Watch, you can log doses and water and record workouts away from your phone. Install Cairnwell from the Watch app.',
+  },
+};
