@@ -5,7 +5,8 @@ import {
   CODE_LIFETIME_SECONDS,
   CODE_RESEND_GAP_SECONDS,
   consentEndpoint,
-  deleteAccountEndpoint,
+  declineConsentEndpoint,
+  listProvidersEndpoint,
   loginEndpoint,
   logoutEndpoint,
   MAX_CODE_ATTEMPT_COUNT,
@@ -132,6 +133,13 @@ export function createFakeAccountsApi(): FakeAccountsApi {
     return user;
   }
 
+  function declineConsent(request: FakeRequest): { account: Account | null } {
+    const user = getUser(request);
+    if (user.stage === 'active') return { account: user };
+    users.delete(user.id);
+    return { account: null };
+  }
+
   return {
     createAccount,
     sentCodes,
@@ -147,7 +155,8 @@ export function createFakeAccountsApi(): FakeAccountsApi {
       [logoutEndpoint, ({ token }) => void userIdsByToken.delete(token)],
       [ageGateEndpoint, applyAgeGate],
       [consentEndpoint, recordConsent],
-      [deleteAccountEndpoint, (request) => void users.delete(getUser(request).id)],
+      [declineConsentEndpoint, declineConsent],
+      [listProvidersEndpoint, () => ({ providers: [] })],
     ]),
   };
 }

@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { SessionManager, SessionManagerContext, useSession, useSessionManager } from '@/data';
 import { loadFonts } from '@/design';
 import { getWorkoutRecorder } from '@/features/movement';
-import { AppThemeProvider, FailureView, useBackgroundTasks } from '@/features/shell';
+import { AppThemeProvider, CrashBoundary, FailureView, useBackgroundTasks } from '@/features/shell';
 import { commonText } from '@/i18n/common';
 import { shellText } from '@/i18n/shell';
 import { ServicesContext, type AppServices } from '@/services';
@@ -41,7 +41,9 @@ export function createAppRoot(services: AppServices): ComponentType {
       <ServicesContext value={services}>
         <SessionManagerContext value={sessionManager}>
           <AppThemeProvider>
-            <SessionRouter />
+            <CrashBoundary>
+              <SessionRouter />
+            </CrashBoundary>
           </AppThemeProvider>
         </SessionManagerContext>
       </ServicesContext>

@@ -28,7 +28,9 @@ export {
   useInfiniteEndpointQuery,
 } from './online/endpointHooks';
 export { useUserQueryClient } from './online/useUserQueryClient';
+export { flushOutbox } from './session/flushOutbox';
 export { SessionManager, type ActiveSession, type Session } from './session/sessionManager';
+export { usePublicQuery } from './session/usePublicQuery';
 export {
   commitChanges,
   invertChanges,

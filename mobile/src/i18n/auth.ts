@@ -7,6 +7,15 @@ export const authText = {
   hidePassword: 'Hide password',
   createAccount: 'Create account',
   signIn: 'Sign in',
+  formatProviderLabel: (providerName: string): string => `Continue with ${providerName}`,
+  newPassword: 'New password',
+  forgotPassword: 'Forgotten your password?',
+  passwordChanged: 'Password changed. Other devices are signed out.',
+  passwordReset: {
+    title: 'Reset your password',
+    introduction: 'Choose a new password. We’ll email you a code to check that it’s you.',
+    sendCode: 'Email me a code',
+  },
   welcome: {
     appName: 'Cairnwell',
     tagline: 'Small steps, steadily stacked.',
@@ -15,12 +24,13 @@ export const authText = {
       weight: 'See your progress in stones or kilos',
       water: 'Log water, food and mood in seconds',
     },
-    note: 'For adults aged 18 and over. Cairnwell records and reminds. It doesn’t give medical advice.',
+    note: 'For adults aged 18 and over. Cairnwell records and reminds. It doesn’t give medical advice. By continuing, you agree to our terms.',
     accountDeleted: 'Your account has been deleted, and nothing from it is left on this phone.',
   },
   signUp: {
     title: 'Create your account',
     introduction: 'An account keeps your records safe if you change or lose your phone.',
+    termsNote: 'By creating an account, you agree to our terms.',
     emailHint: 'We’ll send a six-digit code to confirm it.',
     formatPasswordHint: (minLength: number): string =>
       `At least ${minLength} characters. Three random words work well.`,
@@ -43,7 +53,12 @@ export const authText = {
     resend: 'Send a new code',
     formatResendCountdown: (secondCount: number): string => `Send a new code in ${secondCount} s`,
     resent: 'New code sent',
-    help: 'No code? Check your junk folder. If this address already has an account, the email asks you to sign in instead.',
+    help: {
+      registration:
+        'No code? Check your junk folder. If this address already has an account, the email asks you to sign in instead.',
+      passwordReset:
+        'No code? Check your junk folder. If you signed up with Apple or Google, the email says so instead.',
+    },
     startAgain: 'Start again',
   },
   signOut: {

@@ -35,10 +35,11 @@ export const onboardingText = {
       },
       control: {
         title: 'You stay in control',
-        body: 'You can withdraw your permission at any time by deleting your account.',
+        body: 'You can withdraw your permission at any time. We’ll offer you a copy of your data, then delete your account.',
       },
     },
     statement: 'Do you agree to Cairnwell storing and using your health information in this way?',
+    alreadyGiven: 'You already agreed on another device, so your account was kept.',
     agree: 'I agree',
     decline: 'I don’t agree',
     confirmation: {

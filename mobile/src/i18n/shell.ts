@@ -5,6 +5,10 @@ export const shellText = {
     message:
       'Nothing has been lost. Check that your phone has free storage and that the app is up to date, then try again.',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Cairnwell couldn’t show this screen. Everything you have saved is safe.',
+  },
   notFound: {
     title: 'Page not found',
     heading: 'That link doesn’t lead anywhere',

@@ -1,14 +1,33 @@
-import { CODE_LENGTH, CODE_LIFETIME_SECONDS, verifyCodeEndpoint } from '@cairnwell/core/accounts';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_SECONDS,
+  resetPasswordEndpoint,
+  verifyCodeEndpoint,
+} from '@cairnwell/core/accounts';
 import { useRef, useState, type ReactElement } from 'react';
 import type { OtpInputRef } from 'react-native-otp-entry';
 import { hasErrorCode, useSessionManager } from '@/data';
-import { ActionButton, dismissToast, navigateBack, Typography } from '@/design';
+import { ActionButton, dismissToast, Typography } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
+import { useServices } from '@/services';
 import { CodeField } from './CodeField';
-import { clearRegistration, setRegistration, type Registration } from './registration';
+import {
+  clearPendingChallenge,
+  setPendingChallenge,
+  type PendingChallenge,
+} from './pendingChallenge';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepLayout } from './StepLayout';
+
+const CODE_ENDPOINTS = { registration: verifyCodeEndpoint, passwordReset: resetPasswordEndpoint };
+
+interface CodeEntryFormProps {
+  challenge: PendingChallenge;
+  onBack: () => void;
+  /** Called after the new session has started. */
+  onVerified?: () => void;
+}
 
 /** Returns what the user must do after the server refused the code; null for any other `error`. */
 function getRecoveryAction(error: unknown): 'retype' | 'resend' | 'restart' | null {
@@ -17,26 +36,33 @@ function getRecoveryAction(error: unknown): 'retype' | 'resend' | 'restart' | nu
   return hasErrorCode(error, 'challenge_not_found') ? 'restart' : null;
 }
 
-export function CodeEntryForm({ email, challengeId, resendAt }: Registration): ReactElement {
+export function CodeEntryForm({ challenge, onBack, onVerified }: CodeEntryFormProps): ReactElement {
+  const { purpose, email, challengeId, resendAt } = challenge;
+  const services = useServices();
   const sessionManager = useSessionManager();
   const inputRef = useRef<OtpInputRef>(null);
   const [typedCode, setTypedCode] = useState('');
   const submission = useOnlineSubmit(async (code: string) => {
     const credentials = await sessionManager.publicApi
-      .sendRequest(verifyCodeEndpoint, { body: { challengeId, code } })
+      .sendRequest(CODE_ENDPOINTS[purpose], { body: { challengeId, code } })
       .catch((error: unknown) => {
         if (getRecoveryAction(error)) inputRef.current?.setValue('');
         throw error;
       });
     dismissToast();
     await sessionManager.signIn(credentials);
+    clearPendingChallenge(services);
+    onVerified?.();
   });
   const recoveryAction = getRecoveryAction(submission.error);
   const isCodeUsable = recoveryAction === null || recoveryAction === 'retype';
 
   const footer =
     recoveryAction === 'restart' ? (
-      <ActionButton label={authText.code.startAgain} onPress={clearRegistration} />
+      <ActionButton
+        label={authText.code.startAgain}
+        onPress={() => clearPendingChallenge(services)}
+      />
     ) : (
       <>
         {isCodeUsable && typedCode.length === CODE_LENGTH && (
@@ -50,7 +76,7 @@ export function CodeEntryForm({ email, challengeId, resendAt }: Registration): R
           challengeId={challengeId}
           resendAt={resendAt}
           variant={isCodeUsable ? 'tonal' : 'filled'}
-          onResent={(challenge) => setRegistration(email, challenge)}
+          onResent={(response) => setPendingChallenge(services, challenge, response)}
         />
       </>
     );
@@ -59,7 +85,7 @@ export function CodeEntryForm({ email, challengeId, resendAt }: Registration): R
     <StepLayout
       title={authText.code.title}
       introduction={authText.code.formatIntroduction(email, CODE_LIFETIME_SECONDS / 60)}
-      onBack={navigateBack}
+      onBack={onBack}
       footer={footer}
     >
       <CodeField
@@ -69,7 +95,7 @@ export function CodeEntryForm({ email, challengeId, resendAt }: Registration): R
         onChange={setTypedCode}
         onFilled={(code) => void submission.submitRequest(code)}
       />
-      <Typography variant="caption">{authText.code.help}</Typography>
+      <Typography variant="caption">{authText.code.help[purpose]}</Typography>
     </StepLayout>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useActiveSession } from '@/data';
 import { navigateBack } from '@/design';
 import { authText } from '@/i18n/auth';
+import { ProviderButtons } from './ProviderButtons';
 import { SignInForm } from './SignInForm';
 import { useAutoClose } from './useAutoClose';
 
@@ -9,5 +10,9 @@ import { useAutoClose } from './useAutoClose';
 export function SignInAgainScreen(): ReactElement {
   const { account, isExpired } = useActiveSession();
   useAutoClose(!isExpired);
-  return <SignInForm {...authText.expired} defaultEmail={account.email} onBack={navigateBack} />;
+  return (
+    <SignInForm {...authText.expired} defaultEmail={account.email} onBack={navigateBack}>
+      <ProviderButtons />
+    </SignInForm>
+  );
 }

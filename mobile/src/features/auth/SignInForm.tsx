@@ -1,20 +1,27 @@
 import { loginEndpoint } from '@cairnwell/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSessionManager } from '@/data';
+import { useSession, useSessionManager } from '@/data';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { StepLayout, type StepLayoutProps } from './StepLayout';
 
-interface SignInFormProps extends Omit<StepLayoutProps, 'footer' | 'children'> {
+interface SignInFormProps extends Omit<StepLayoutProps, 'footer'> {
   defaultEmail?: string | null;
 }
 
 /** Starts a session. The layouts react to it, so the form does not navigate. */
-export function SignInForm({ defaultEmail, ...layoutProps }: SignInFormProps): ReactElement {
+export function SignInForm({
+  defaultEmail,
+  children,
+  ...layoutProps
+}: SignInFormProps): ReactElement {
   const sessionManager = useSessionManager();
+  const pathname = useSession().status === 'active' ? '/profile/reset-password' : '/reset-password';
   const form = useForm({
     resolver: zodResolver(loginEndpoint.body),
     defaultValues: { email: defaultEmail ?? '', password: '' },
@@ -41,6 +48,10 @@ export function SignInForm({ defaultEmail, ...layoutProps }: SignInFormProps): R
         name="password"
         onSubmitEditing={() => void submitForm()}
       />
+      <ForgotPasswordButton
+        onPress={() => router.navigate({ pathname, params: { email: form.getValues('email') } })}
+      />
+      {children}
     </StepLayout>
   );
 }

@@ -1,51 +1,9 @@
-import { SECOND_MS } from '@cairnwell/core/time';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import {
-  selectPendingWriteCount,
-  selectRejectedWrites,
-  useSession,
-  useSessionManager,
-  type ActiveSession,
-} from '@/data';
-import { ActionButton, requestConfirmation } from '@/design';
+import { flushOutbox, useSession, useSessionManager } from '@/data';
+import { ActionButton } from '@/design';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
-
-const FINAL_SYNC_TIMEOUT_MS = 5 * SECOND_MS;
-
-/** Tries to empty the outbox. Resolves with the number of writes that the server still lacks. */
-async function flushOutbox({ store, syncEngine }: ActiveSession): Promise<number> {
-  if (selectPendingWriteCount(store.state.getState()) > 0) {
-    await new Promise<void>((resolve) => {
-      const timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS);
-      void syncEngine.requestSync().then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
-    });
-  }
-  const state = store.state.getState();
-  return selectPendingWriteCount(state) + selectRejectedWrites(state).length;
-}
-
-function confirmSignOut(unsyncedCount: number): Promise<boolean> {
-  const text = authText.signOut;
-  if (unsyncedCount === 0) {
-    return requestConfirmation({
-      title: text.title,
-      message: text.message,
-      confirmLabel: text.label,
-      cancelLabel: text.cancel,
-    });
-  }
-  return requestConfirmation({
-    title: text.unsyncedTitle,
-    message: text.formatUnsyncedMessage(unsyncedCount),
-    confirmLabel: text.confirmUnsynced,
-    cancelLabel: text.cancel,
-    isDestructive: true,
-  });
-}
+import { confirmSignOut } from './confirmSignOut';
 
 /** Signs out, after a confirmation unless the account is pending and so has no records. */
 export function SignOutButton(

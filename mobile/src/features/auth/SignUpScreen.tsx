@@ -6,15 +6,22 @@ import { useForm } from 'react-hook-form';
 import { useSessionManager } from '@/data';
 import { navigateBack } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { LegalLinks } from '@/features/legal';
 import { authText } from '@/i18n/auth';
+import { useServices } from '@/services';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
-import { clearRegistration, setRegistration, useRegistration } from './registration';
+import {
+  clearPendingChallenge,
+  setPendingChallenge,
+  usePendingChallenge,
+} from './pendingChallenge';
 import { StepLayout } from './StepLayout';
 
 export function SignUpScreen(): ReactElement {
   const { publicApi } = useSessionManager();
   const navigation = useNavigation();
-  const registration = useRegistration();
+  const services = useServices();
+  const challenge = usePendingChallenge();
   const [registeredPassword, setRegisteredPassword] = useState<string>();
   const form = useForm({
     resolver: zodResolver(registerEndpoint.body),
@@ -22,15 +29,16 @@ export function SignUpScreen(): ReactElement {
   });
   const submission = useOnlineSubmit(async (body: EmailCredentials) => {
     // Unchanged details return to the code already sent; the resend gap would refuse another.
-    if (body.email !== registration?.email || body.password !== registeredPassword) {
-      setRegistration(body.email, await publicApi.sendRequest(registerEndpoint, { body }));
+    if (body.email !== challenge?.email || body.password !== registeredPassword) {
+      const response = await publicApi.sendRequest(registerEndpoint, { body });
+      setPendingChallenge(services, { purpose: 'registration', email: body.email }, response);
       setRegisteredPassword(body.password);
     }
     if (navigation.isFocused()) router.navigate('/verify-code');
   }, form);
   const submitForm = form.handleSubmit(submission.submitRequest);
 
-  useEffect(() => clearRegistration, []);
+  useEffect(() => () => clearPendingChallenge(services), [services]);
 
   return (
     <StepLayout
@@ -53,6 +61,7 @@ export function SignUpScreen(): ReactElement {
         isNew
         onSubmitEditing={() => void submitForm()}
       />
+      <LegalLinks note={authText.signUp.termsNote} />
     </StepLayout>
   );
 }

@@ -1,4 +1,9 @@
 export { CodeEntryScreen } from './CodeEntryScreen';
+export { confirmSignOut } from './confirmSignOut';
+export { PasswordField } from './CredentialFields';
+export { ForgotPasswordButton } from './ForgotPasswordButton';
+export { PasswordResetScreen } from './PasswordResetScreen';
+export { redirectSystemPath } from './redirectSystemPath';
 export { ResumeRedirect, WelcomeRedirect } from './redirects';
 export { SignInAgainScreen } from './SignInAgainScreen';
 export { SignInForm } from './SignInForm';

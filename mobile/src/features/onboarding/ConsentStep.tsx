@@ -1,13 +1,21 @@
-import { consentEndpoint, deleteAccountEndpoint } from '@cairnwell/core/accounts';
+import { consentEndpoint, declineConsentEndpoint } from '@cairnwell/core/accounts';
 import Hand from 'lucide-react-native/icons/hand';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSessionManager, type ApiClient } from '@/data';
-import { CardHeader, requestConfirmation, spacing, SurfaceCard, Typography } from '@/design';
+import {
+  CardHeader,
+  requestConfirmation,
+  showToast,
+  spacing,
+  SurfaceCard,
+  Typography,
+} from '@/design';
 import { SignOutButton, StepLayout } from '@/features/auth';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { LegalLinks } from '@/features/legal';
 import { onboardingText } from '@/i18n/onboarding';
 
 const POINTS = [
@@ -23,8 +31,12 @@ export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
     await sessionManager.updateAccount(await api.sendRequest(consentEndpoint, {}));
   });
   const deletion = useOnlineSubmit(async () => {
-    await api.sendRequest(deleteAccountEndpoint, {});
-    await sessionManager.clearSession('accountDeleted');
+    const { account } = await api.sendRequest(declineConsentEndpoint, {});
+    // The server keeps an account that has consented on another device since.
+    if (account) {
+      await sessionManager.updateAccount(account);
+      showToast({ message: text.alreadyGiven });
+    } else await sessionManager.clearSession('accountDeleted');
   });
 
   async function declineConsent(): Promise<void> {
@@ -64,6 +76,7 @@ export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
         ))}
       </SurfaceCard>
       <Typography variant="label">{text.statement}</Typography>
+      <LegalLinks />
     </StepLayout>
   );
 }

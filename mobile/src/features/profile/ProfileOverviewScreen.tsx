@@ -1,14 +1,18 @@
 import { formatHeight, formatWeight } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Ruler from 'lucide-react-native/icons/ruler';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useActiveSession, useProfile } from '@/data';
 import { MenuRow, RowGroup, ScreenLayout } from '@/design';
 import { SignOutButton } from '@/features/auth';
+import { accountText } from '@/i18n/account';
+import { legalText } from '@/i18n/legal';
 import { profileText } from '@/i18n/profile';
 
 function openDetails(): void {
@@ -46,6 +50,17 @@ export function ProfileOverviewScreen(): ReactElement {
           icon={Mail}
           title={profileText.email}
           subtitle={email ?? profileText.emailWithheld}
+        />
+        <MenuRow
+          icon={KeyRound}
+          title={accountText.security.title}
+          onPress={() => router.navigate('/profile/security')}
+        />
+        <MenuRow
+          icon={ShieldCheck}
+          title={legalText.title}
+          subtitle={legalText.subtitle}
+          onPress={() => router.navigate('/profile/legal')}
         />
       </RowGroup>
     </ScreenLayout>

@@ -1,12 +1,17 @@
+import { router } from 'expo-router';
 import { Stack } from 'expo-router/stack';
 import type { ReactElement } from 'react';
 import { useTheme } from '@/design';
+import { CrashBoundary } from './CrashBoundary';
 
 /** A native stack without its header; each screen draws its own through `ScreenLayout`. */
 export function ScreenStack(): ReactElement {
   const { colors } = useTheme();
   return (
     <Stack
+      screenLayout={({ children }) => (
+        <CrashBoundary onGoHome={() => router.dismissTo('/')}>{children}</CrashBoundary>
+      )}
       screenOptions={{
         headerShown: false,
         // iOS otherwise treats a drag along a chart or ruler as a swipe back.

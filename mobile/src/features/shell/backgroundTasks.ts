@@ -1,3 +1,4 @@
+import { sharedFilesTask } from '@/features/account';
 import type { BackgroundTask } from '@/features/common';
 import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
@@ -7,5 +8,5 @@ import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
 export function listBackgroundTasks(): readonly BackgroundTask[] {
-  return [syncTask, reminderTask, healthTask, recordingTask, companionTask];
+  return [syncTask, reminderTask, healthTask, recordingTask, companionTask, sharedFilesTask];
 }

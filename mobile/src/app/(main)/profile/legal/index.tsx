@@ -1,0 +1,1 @@
+export { LegalOverviewScreen as default } from '@/features/legal';

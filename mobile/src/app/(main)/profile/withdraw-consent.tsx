@@ -1,0 +1,1 @@
+export { ConsentWithdrawalScreen as default } from '@/features/account';

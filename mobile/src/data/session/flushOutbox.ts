@@ -1,0 +1,20 @@
+import { SECOND_MS } from '@cairnwell/core/time';
+import { selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
+import type { ActiveSession } from './sessionManager';
+
+const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Tries to empty the outbox. Resolves with the number of writes that the server still lacks. */
+export async function flushOutbox({ store, syncEngine }: ActiveSession): Promise<number> {
+  if (selectPendingWriteCount(store.state.getState()) > 0) {
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      void syncEngine.requestSync().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+  const state = store.state.getState();
+  return selectPendingWriteCount(state) + selectRejectedWrites(state).length;
+}

@@ -1,0 +1,91 @@
+import {
+  listProvidersEndpoint,
+  providerSignInEndpoints,
+  SIGN_IN_METHOD_NAMES,
+  type IdentityProvider,
+  type ProviderSettings,
+} from '@cairnwell/core/accounts';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { usePublicQuery, useSessionManager } from '@/data';
+import {
+  createThemedStyles,
+  NoticeBanner,
+  PressTarget,
+  radii,
+  spacing,
+  Typography,
+  useTheme,
+} from '@/design';
+import { useOnlineSubmit } from '@/features/common';
+import { authText } from '@/i18n/auth';
+import { useServices } from '@/services';
+import { ProviderLogo } from './ProviderLogo';
+
+/** One button per provider that the server has configured. The layouts react to the new session. */
+export function ProviderButtons(): ReactElement | null {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { authBrowser } = useServices();
+  const sessionManager = useSessionManager();
+  const providers = usePublicQuery(listProvidersEndpoint, {})?.providers ?? [];
+  const [selectedProvider, setSelectedProvider] = useState<IdentityProvider>();
+  const { isPending, errorMessage, submitRequest } = useOnlineSubmit(
+    async (settings: ProviderSettings) => {
+      setSelectedProvider(settings.provider);
+      const body = await authBrowser.requestIdentityProof(settings);
+      if (!body) return;
+      const endpoint = providerSignInEndpoints[settings.provider];
+      await sessionManager.signIn(await sessionManager.publicApi.sendRequest(endpoint, { body }));
+    },
+  );
+
+  if (providers.length === 0) return null;
+  return (
+    <View style={styles.buttons}>
+      {errorMessage ? <NoticeBanner tone="error" message={errorMessage} /> : null}
+      {providers.map((settings) => {
+        const { provider } = settings;
+        const label = authText.formatProviderLabel(SIGN_IN_METHOD_NAMES[provider]);
+        return (
+          <PressTarget
+            key={provider}
+            label={label}
+            disabled={isPending}
+            onPress={() => submitRequest(settings)}
+            style={styles.button}
+          >
+            <View aria-hidden>
+              {isPending && provider === selectedProvider ? (
+                <ActivityIndicator color={colors.text} />
+              ) : (
+                <ProviderLogo provider={provider} color={colors.text} />
+              )}
+            </View>
+            <Typography variant="label" isCentered>
+              {label}
+            </Typography>
+          </PressTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+// Both providers' brand rules require a neutral button, so this is not an `ActionButton`.
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  buttons: { gap: spacing.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,52 @@
+import { CODE_LIFETIME_SECONDS, type CodeChallenge } from '@cairnwell/core/accounts';
+import { SECOND_MS } from '@cairnwell/core/time';
+import * as z from 'zod';
+import { create } from 'zustand';
+import type { AppServices } from '@/services';
+
+const STORAGE_KEY = 'pendingChallenge';
+
+const pendingChallengeSchema = z.object({
+  purpose: z.enum(['registration', 'passwordReset']),
+  email: z.string(),
+  challengeId: z.string(),
+  resendAt: z.number(),
+  expiresAt: z.number(),
+});
+export type PendingChallenge = z.infer<typeof pendingChallengeSchema>;
+
+type ChallengeServices = Pick<AppServices, 'secureStorage' | 'crashReporter'>;
+
+/** The request that awaits its code. It is not in route parameters, so a link cannot supply one. */
+export const usePendingChallenge = create<PendingChallenge | null>(() => null);
+
+/** Also stores it, because the system may end the app while the user reads their mail. */
+export function setPendingChallenge(
+  { secureStorage, crashReporter }: ChallengeServices,
+  { purpose, email }: Pick<PendingChallenge, 'purpose' | 'email'>,
+  { challengeId, resendAfterSeconds }: CodeChallenge,
+): void {
+  const resendAt = Date.now() + resendAfterSeconds * SECOND_MS;
+  const expiresAt = Date.now() + CODE_LIFETIME_SECONDS * SECOND_MS;
+  const challenge = { purpose, email, challengeId, resendAt, expiresAt };
+  usePendingChallenge.setState(challenge, true);
+  secureStorage
+    .setItem(STORAGE_KEY, JSON.stringify(challenge))
+    .catch((error: unknown) => crashReporter.reportError(error));
+}
+
+export function clearPendingChallenge({ secureStorage, crashReporter }: ChallengeServices): void {
+  usePendingChallenge.setState(null, true);
+  secureStorage.removeItem(STORAGE_KEY).catch((error: unknown) => crashReporter.reportError(error));
+}
+
+/** Resolves with true if an earlier launch left a challenge that has not expired. */
+export async function restorePendingChallenge(services: ChallengeServices): Promise<boolean> {
+  const text = await services.secureStorage.getItem(STORAGE_KEY);
+  if (!text || usePendingChallenge.getState()) return false;
+  const challenge = pendingChallengeSchema.parse(JSON.parse(text));
+  const isValid = challenge.expiresAt > Date.now();
+  if (isValid) usePendingChallenge.setState(challenge, true);
+  else clearPendingChallenge(services);
+  return isValid;
+}

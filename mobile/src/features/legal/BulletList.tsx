@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Typography } from '@/design';
+
+export function BulletList({ items }: { items: readonly string[] }): ReactElement {
+  return (
+    <View role="list" style={styles.list}>
+      {items.map((item) => (
+        <View key={item} role="listitem" style={styles.item}>
+          <Typography aria-hidden color="accent" style={styles.bullet}>
+            •
+          </Typography>
+          <Typography selectable>{item}</Typography>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  item: { flexDirection: 'row', gap: spacing.sm },
+  bullet: { flexShrink: 0 },
+});
