@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
+import { listAdditionalSeries } from './layout/additionalSeries';
 import { countColumns } from './layout/columns';
-import { listAdditionalMappings } from './layout/detectMapping';
 import { findTables } from './layout/findTables';
 import { splitLines } from './layout/splitLines';
 import {
@@ -52,9 +52,6 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   if (rowCount > MAX_IMPORT_ROW_COUNT) return { code: 'too_many_rows', rowCount };
   return {
     lines,
-    tables: tables.flatMap((table) => [
-      table,
-      ...listAdditionalMappings(table).map((mapping) => ({ ...table, mapping })),
-    ]),
+    tables: tables.flatMap((table) => [table, ...listAdditionalSeries(table)]),
   };
 }

@@ -1,11 +1,9 @@
 import { parseBoolean, parseStatusWord } from '../cells/status';
-import type { ColumnMapping, CsvSection, CsvTable } from '../types';
+import type { ColumnMapping, CsvSection } from '../types';
 import { hasHeader, hasMostly, listColumns, type Column } from './columns';
 import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
-import { detectValueColumns, isMedicineColumn } from './detectValueColumns';
+import { detectValueColumns } from './detectValueColumns';
 import { isSynonym } from './synonyms';
-
-const MAX_ADDITIONAL_MAPPING_COUNT = 8;
 
 function findStatusColumn(columns: readonly Column[]): Column | undefined {
   const isStatus = (cell: string): boolean =>
@@ -82,22 +80,6 @@ export function detectMapping(section: CsvSection): ColumnMapping {
         !hasMostly(column, (cell) => /\d/.test(cell))),
   )?.index;
   return mapping;
-}
-
-/** Returns a mapping for each further series: another medicine, or an evening weight. */
-export function listAdditionalMappings(table: CsvTable): ColumnMapping[] {
-  const { date, month, year, person, deleted, time, doseTime } = table.mapping;
-  const sharedMapping = { date, month, year, person, deleted };
-  return listColumns(table)
-    .flatMap((column): ColumnMapping | [] => {
-      if (Object.values(table.mapping).includes(column.index)) return [];
-      if (isMedicineColumn(column))
-        return { ...sharedMapping, time: doseTime ?? time, dose: column.index };
-      const isWeightSeries =
-        hasHeader(column, 'weight') && hasHeader(column, 'timeOfDay') && column.samples.length > 0;
-      return isWeightSeries ? { ...sharedMapping, weight: column.index } : [];
-    })
-    .slice(0, MAX_ADDITIONAL_MAPPING_COUNT);
 }
 
 /** Returns what `mapping` lacks before any row can be read. */

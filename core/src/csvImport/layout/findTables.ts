@@ -24,6 +24,8 @@ const hasValue = ({ cells }: CsvLine): boolean =>
   cells.some(
     (cell) => /^[-+]?\d[^a-z]*([a-z]{1,3}(\b|\d)[^a-z]*)*$/i.test(cell) && !/day|avg/i.test(cell),
   ) || cells.some(parseWrittenDate);
+const isDataLine = (line: CsvLine): boolean =>
+  hasDate(line) || (countFilledCells(line) > 1 && /^\d/.test(line.cells[0] ?? ''));
 
 /** True for the second line of a header such as "Date, Weight, , Dose" over ", st, lb, mg". */
 function isUnitLine({ cells }: CsvLine): boolean {
@@ -114,7 +116,7 @@ function describeLines(lines: readonly CsvLine[]): string[] {
 
 function createTable(block: Block, fileLines: readonly CsvLine[]): CsvTable {
   const skippedLineCount =
-    block.headers.length > 0 ? 0 : Math.max(block.lines.findIndex(hasDate), 0);
+    block.headers.length > 0 ? 0 : Math.max(block.lines.findIndex(isDataLine), 0);
   const titleLine = fileLines[block.startIndex - 1];
   const titleLines = titleLine && countFilledCells(titleLine) === 1 ? [titleLine] : [];
   const section: CsvSection = {

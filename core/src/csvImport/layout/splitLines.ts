@@ -74,5 +74,12 @@ function detectDelimiter(text: string): string {
 /** Returns the non-blank lines of `fileText`. */
 export function splitLines(fileText: string): CsvLine[] {
   const text = fileText.replace(/^\uFEFF+/, '').replace(/\r{1,2}\n|\r/g, '\n');
-  return splitByDelimiter(text, detectDelimiter(text));
+  const lines = splitByDelimiter(text, detectDelimiter(text));
+  if (lines.some(({ cells }) => cells.length > 1)) return lines;
+  // A spreadsheet that opened the file as one column saves each line as one quoted cell.
+  const delimiter = detectDelimiter(lines.map(({ cells }) => cells.join()).join('\n'));
+  return lines.map((line) => ({
+    ...line,
+    cells: splitPhysicalLine(line.cells.join(), delimiter).map(cleanCell),
+  }));
 }

@@ -14,6 +14,7 @@ const DOSE_DETAIL =
   /site|location|note|pain|cost|price|effect|insulin|concentration|volume|mg ml|#|\b(no|num(ber)?|count|id|batch|lot|week|day|total|stock)\b/;
 const UNRELATED_DATE =
   /birth|expir|\b(dob|next|goal|target|order(ed)?|deliver(y|ed)|export(ed)?|opened)\b/;
+const DATE_OR_TIME = /^(date|time)\b|\b(date|time)$/;
 const DURATION = /zone|offset|sleep|\bbed|wake|active|duration|interval|fasting|exercise/;
 
 /** Patterns apply to the result of `normalizeLabel`. */
@@ -48,7 +49,7 @@ const SYNONYMS = {
   weight: {
     include:
       /weigh|wieght|body ?mass|gewicht|\b(wt|wgt|poids|peso|waga|vikt)\b|^(mass|scales?)\b|^((total|in) )*(kgs?|kilos?|kilograms?|lbs?|pounds|st|stones?)( (and )?(lbs?|pounds))?( total| only)?$/,
-    exclude: [DERIVED, OTHER_MEASUREMENT],
+    exclude: [DERIVED, OTHER_MEASUREMENT, DATE_OR_TIME],
   },
   /** A day's summary, used only when a file has no single readings. */
   dailyWeight: { include: /^(average|avg|mean) weight/, exclude: [/loss|change|gain|lost/] },
@@ -56,8 +57,9 @@ const SYNONYMS = {
   /** Marks a training log, whose weights are lifted. */
   repetitions: { include: /\b(reps|repetitions)\b/ },
   dose: {
-    include: /dos(e|age|is)|strength|inject|\b(mg|mcg|jabs?|jags?|shots?|pen|amount)\b/,
-    exclude: [DERIVED, DOSE_DETAIL],
+    include:
+      /dos(e|age|is)|strength|inject|\b(mgs?|milligrams|mcg|jabs?|jags?|shots?|pen|amount)\b/,
+    exclude: [DERIVED, DOSE_DETAIL, DATE_OR_TIME],
   },
   nutrient: {
     include: /sodium|cholesterol|potassium|calcium|magnesium|zinc|iron|caffeine|vitamin|\bdl\b/,
@@ -66,6 +68,7 @@ const SYNONYMS = {
   doseAmount: { include: /dos(e|age|is)|amount/ },
   container: { include: /\b(pen|vial)\b/ },
   tablet: { include: /\b(tablets?|pills?|capsules?|tabs?)\b/ },
+  administration: { include: /^(oral|sub ?[cq]\w*|taken?|took|skip(ped)?|missed)$/ },
   count: { include: /\b(quantity|qty|count|dose|dosage|amount|tablets|pills)\b/ },
   drugName: {
     include:
@@ -90,7 +93,7 @@ const SYNONYMS = {
   otherMeasurement: { include: OTHER_MEASUREMENT },
   summary: {
     include:
-      /total|average|summary|overall|\b(avg|mean|median|sum|count|goal|target|lost|loss|change|difference|min(imum)?|max(imum)?|lowest|highest|to go|remaining|bmi|height)\b/,
+      /total|average|trend|(start(ing)?|current|latest) weight|summary|overall|\b(avg|mean|median|sum|count|goal|target|lost|loss|change|difference|min(imum)?|max(imum)?|lowest|highest|to go|remaining|bmi|height)\b/,
   },
 } satisfies Record<string, Synonyms>;
 
@@ -125,7 +128,7 @@ export function classifyEntryType(cell: string): EntryType {
   const label = normalizeLabel(cell);
   if (isUnrelatedLabel(label)) return 'unrelated';
   if (isSynonym(label, 'weight')) return 'weight';
-  const concepts: Concept[] = ['dose', 'drugName', 'tablet'];
+  const concepts: Concept[] = ['dose', 'drugName', 'tablet', 'administration'];
   const isDose =
     concepts.some((concept) => isSynonym(label, concept)) || listKnownMedicines(cell).length > 0;
   return isDose ? 'dose' : 'unknown';

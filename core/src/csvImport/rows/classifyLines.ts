@@ -71,8 +71,8 @@ export function classifyLines(table: CsvTable): ClassifiedLine[] {
     if (statedType !== 'unknown') return statedType;
     // Under a general type such as "Measurement", the name says what was measured.
     const nameType = classifyCell(getCell(table, line, 'drugName'));
-    if (typeCell || nameType === 'weight')
-      return nameType === 'dose' && !/take|skip|miss|oral/i.test(typeCell) ? 'unknown' : nameType;
+    if (nameType === 'weight') return nameType;
+    if (typeCell) return 'unknown';
     return mapping.value === undefined ? 'dose' : inferValueType(table, line);
   }
 

@@ -18,6 +18,8 @@ import {
 import { describeRowProblem, importText } from '@/i18n/import';
 import type { RowItem } from './useReviewItems';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface EntryRowProps {
   item: RowItem;
   weightUnit: WeightUnit;
@@ -36,9 +38,8 @@ function formatValue(row: ImportRow, weightUnit: WeightUnit): string {
       : importText.review.formatNotTaken(formatMedicine(row));
   }
   const kilograms = formatWeight(row.weightKg, 'kg');
-  return weightUnit === 'kg'
-    ? kilograms
-    : `${kilograms} (${formatWeight(row.weightKg, weightUnit)})`;
+  if (weightUnit === 'kg') return kilograms;
+  return `${kilograms} (${formatWeight(row.weightKg, weightUnit).replace(/ /g, NO_BREAK_SPACE)})`;
 }
 
 function formatTime({ timestamp, utcOffsetMinutes, hasTime }: ImportRow, today: LocalDate): string {

@@ -1,12 +1,10 @@
 import type { ReadResult } from '@cairnwell/core/csvImport';
 import FileSearch from 'lucide-react-native/icons/file-search';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProfile, useToday } from '@/data';
 import {
   ActionButton,
-  CardHeader,
   LoadingIndicator,
   OptionGroup,
   ScreenLayout,
@@ -16,6 +14,7 @@ import {
   VirtualList,
 } from '@/design';
 import { importText } from '@/i18n/import';
+import { FileNameHeader } from '../FileNameHeader';
 import { StepCounter } from '../StepCounter';
 import { EntryRow, ProblemRow } from './ReviewRows';
 import { useReviewItems, type ReviewItem } from './useReviewItems';
@@ -58,7 +57,7 @@ export function ReviewStep({
   const header = (
     <>
       <SurfaceCard>
-        <CardHeader title={fileName} icon={FileSpreadsheet} />
+        <FileNameHeader fileName={fileName} />
         <View>
           <Typography variant="title">
             {text.formatSelected(doseCount, selectedCount - doseCount)}

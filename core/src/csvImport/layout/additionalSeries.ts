@@ -1,0 +1,86 @@
+import type { CsvTable } from '../types';
+import { hasHeader, listColumns, type Column } from './columns';
+import { isMedicineColumn } from './detectDoseColumns';
+import { isDateColumn } from './detectTimeColumns';
+import { findPoundsColumn } from './detectWeightColumns';
+
+const MAX_ADDITIONAL_SERIES_COUNT = 24;
+
+/** Returns what is left of a weight header without its unit, such as a person's name. */
+function getQualifier({ label }: Column): string {
+  return label.replace(/\b(weight|in|and|total|kgs?|kilo\w*|lbs?|pounds|st|stones?)\b| /g, '');
+}
+
+function createWeightSeries(
+  table: CsvTable,
+  columns: readonly Column[],
+  column: Column,
+): CsvTable | null {
+  const { date, month, year, person, deleted, time, weightTime, weightDate, weight } =
+    table.mapping;
+  const mainColumn = columns[weight ?? -1];
+  const mainDateColumn = columns[weightDate ?? date ?? -1];
+  if (!mainColumn || !mainDateColumn) return null;
+  const pounds = findPoundsColumn(columns, column)?.index;
+  const mapping = {
+    date: mainDateColumn.index,
+    month,
+    year,
+    person,
+    deleted,
+    weight: column.index,
+    pounds,
+  };
+  if (hasHeader(column, 'timeOfDay')) return { ...table, mapping };
+  if (getQualifier(column) !== getQualifier(mainColumn)) return null;
+
+  const dateColumn = columns[column.index - mainColumn.index + mainDateColumn.index];
+  if (dateColumn && isDateColumn(dateColumn)) {
+    // A second block continues the first, unless it covers the same days for someone else.
+    const isContinuation = !dateColumn.samples.some((cell) =>
+      mainDateColumn.samples.includes(cell),
+    );
+    return isContinuation ? { ...table, mapping: { ...mapping, date: dateColumn.index } } : null;
+  }
+  // A column in another unit counts only on the lines where those to its left are blank.
+  const lines = table.lines.filter(
+    ({ cells }) =>
+      !cells[mainColumn.index] &&
+      /[1-9]/.test(cells[column.index] ?? '') &&
+      !columns
+        .slice(0, column.index)
+        .some((other) => cells[other.index] && hasHeader(other, 'weight')),
+  );
+  return lines.length > 0
+    ? { ...table, lines, mapping: { ...mapping, time: weightTime ?? time } }
+    : null;
+}
+
+/** Returns a table for each series that the mapping of `table` leaves out, such as a second medicine. */
+export function listAdditionalSeries(table: CsvTable): CsvTable[] {
+  const columns = listColumns(table);
+  const usedIndices = new Set<number | undefined>(Object.values(table.mapping));
+  const { date, month, year, person, deleted, time, doseTime } = table.mapping;
+  const series: CsvTable[] = [];
+  for (const column of columns) {
+    if (series.length === MAX_ADDITIONAL_SERIES_COUNT) break;
+    if (usedIndices.has(column.index) || column.samples.length === 0) continue;
+    if (isMedicineColumn(column)) {
+      const mapping = {
+        date,
+        month,
+        year,
+        person,
+        deleted,
+        time: doseTime ?? time,
+        dose: column.index,
+      };
+      series.push({ ...table, mapping });
+    } else if (hasHeader(column, 'weight')) {
+      const weightSeries = createWeightSeries(table, columns, column);
+      if (weightSeries) series.push(weightSeries);
+      usedIndices.add(weightSeries?.mapping.pounds);
+    }
+  }
+  return series;
+}
