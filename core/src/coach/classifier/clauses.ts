@@ -13,10 +13,12 @@ const CLAUSE_START_PATTERN = compilePhrases(
 );
 
 const hasRequestWording = createMatcher(`
-  ^ and|but|so|also|or|ok|then|plus? also? ${QUESTION_WORDS}|${AUXILIARIES}|any|best|ok_to|safe_to|help|give|list|need,
-  ${AUXILIARIES} ${SUBJECTS} !this|on|yesterday|last|today|jab|first|injection|dose, ${QUESTION_WORDS} ${AUXILIARIES}|to|much|many|long,
-  tell me, explain|recommend*|suggest*|advice|advise|thoughts|opinion*|wonder*|whether|tips|ideas|compare|calculate|vs|versus,
-  want|need|like to know, not sure if, yes|yay or no|nay`);
+  ^ and|but|so|also|or|ok|then|plus? also? ${QUESTION_WORDS}|${AUXILIARIES}|any|best|ok_to|
+  safe_to|help|give|list|need,
+  ${AUXILIARIES} ${SUBJECTS} !this|on|yesterday|last|today|jab|first|injection|dose,
+  ${QUESTION_WORDS} ${AUXILIARIES}|to|much|many|long, tell me,
+  explain|recommend*|suggest*|advice|advise|thoughts|opinion*|wonder*|whether|tips|ideas|compare|
+  calculate|vs|versus, want|need|like to know, not sure if, yes|yay or no|nay`);
 
 /** Returns the clauses of normalised `text` that ask for something. */
 export function listRequestClauses(text: string): string[] {

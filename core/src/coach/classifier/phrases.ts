@@ -32,7 +32,7 @@ function compileSlot(slot: string): string {
  */
 export function compilePhrases(phrases: string, flags = ''): RegExp {
   const sources = phrases
-    .replace(/\s*\|\s*/g, '|')
+    .replace(/([|!<])\s+/g, '$1')
     .split(',')
     .map((phrase) => phrase.trim())
     .filter(Boolean)

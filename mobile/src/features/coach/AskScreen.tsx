@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
 import { ActionButton, IconButton, ScreenLayout, spacing } from '@/design';
-import { useUpdateProfile } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { helpText } from '@/i18n/help';
 import { CoachOptionsSheet } from './CoachOptionsSheet';
@@ -20,7 +19,6 @@ import { useQuestionDraft } from './useQuestionDraft';
 
 export function AskScreen(): ReactElement {
   const hasConsent = useProfile().coachConsentAt !== null;
-  const updateProfile = useUpdateProfile();
   const conversation = useConversation(hasConsent);
   const draft = useQuestionDraft(conversation);
   const isHeightConstrained = useIsHeightConstrained();
@@ -52,16 +50,7 @@ export function AskScreen(): ReactElement {
           />
         </View>
       }
-      footer={
-        hasConsent ? (
-          <QuestionComposer draft={draft} />
-        ) : (
-          <ActionButton
-            label={coachText.consent.agree}
-            onPress={() => updateProfile({ coachConsentAt: Date.now() })}
-          />
-        )
-      }
+      footer={hasConsent && <QuestionComposer draft={draft} />}
     >
       <SafetyHeader />
       {hasConsent ? (

@@ -3,12 +3,15 @@ import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuRow, SurfaceCard } from '@/design';
+import { ActionButton, MenuRow, SurfaceCard } from '@/design';
+import { useUpdateProfile } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { CoachGreeting } from './CoachGreeting';
 
+/** The button follows the disclosure, unpinned, so that large text cannot hide what it agrees to. */
 export function ConsentCard(): ReactElement {
-  const { title, message, sharing, records, control } = coachText.consent;
+  const { title, message, sharing, records, control, agree } = coachText.consent;
+  const updateProfile = useUpdateProfile();
   return (
     <SurfaceCard>
       <CoachGreeting title={title} message={message} />
@@ -17,6 +20,7 @@ export function ConsentCard(): ReactElement {
         <MenuRow icon={EyeOff} title={records} />
         <MenuRow icon={ShieldCheck} title={control} />
       </View>
+      <ActionButton label={agree} onPress={() => updateProfile({ coachConsentAt: Date.now() })} />
     </SurfaceCard>
   );
 }

@@ -1,6 +1,6 @@
 import { coachMessageTextSchema } from '@cairnwell/core/coach';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
@@ -23,6 +23,7 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
   const { fontScale } = useWindowDimensions();
   // A multiline input does not always shrink when its text is cleared.
   const singleLineHeight = getFontStyle(theme, 'body').lineHeight * fontScale + 2 * spacing.md;
+  const [contentHeight, setContentHeight] = useState(0);
   const isPending = draft.pendingText !== null;
   const text = draft.text.trim() === draft.pendingText ? '' : draft.text;
   const { data: validText, error } = coachMessageTextSchema.safeParse(text);
@@ -38,7 +39,15 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
           onChangeText={draft.setText}
           readOnly={isPending}
           error={text.trim() ? error?.issues[0]?.message : undefined}
-          style={[styles.input, !text && { height: singleLineHeight }]}
+          style={[
+            styles.input,
+            text
+              ? { minHeight: Math.min(contentHeight, MAX_INPUT_HEIGHT) }
+              : { height: singleLineHeight },
+          ]}
+          onContentSizeChange={({ nativeEvent }) =>
+            setContentHeight(nativeEvent.contentSize.height)
+          }
         />
       </View>
       <PressTarget

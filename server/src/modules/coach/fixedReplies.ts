@@ -36,7 +36,7 @@ export const DECLINED_REPLIES: Record<DeclinedCategory, string> = {
     SIGNPOSTING_FOOTER,
   ),
   medical: joinParagraphs(
-    'I can’t advise on symptoms, conditions or medicines. Please ask your clinician or pharmacist, who can give you an answer that is right for you.',
+    'I can’t advise on that, I’m afraid. For anything about a medicine, a symptom or how you’re feeling, please ask your clinician or pharmacist.',
     'I’m happy to help with food, water, movement or using Cairnwell.',
     SIGNPOSTING_FOOTER,
   ),

@@ -1,5 +1,5 @@
 import OpenAI from 'openai';
-import type { ServerConfig } from '../../config';
+import { ConfigError, type ServerConfig } from '../../config';
 import type { CoachModel } from './coachModel';
 
 const MAX_COMPLETION_TOKEN_COUNT = 1200;
@@ -10,7 +10,10 @@ export function createOpenAiCoachModel({
   COACH_MODEL: model,
   COACH_API_KEY: apiKey,
 }: ServerConfig): CoachModel | null {
-  if (!baseURL || !model || !apiKey) return null;
+  if (!baseURL && !model && !apiKey) return null;
+  if (!baseURL || !model || !apiKey) {
+    throw new ConfigError('COACH_BASE_URL, COACH_MODEL and COACH_API_KEY must be set together');
+  }
   // Explicit values stop the client from reading `OPENAI_*` variables, one of which logs bodies.
   const client = new OpenAI({
     baseURL,

@@ -1,3 +1,5 @@
+import { GENERIC_NAME_STEMS } from './medicines';
+
 /** Each key replaces its phrases, in this order. The other vocabularies use only the keys. */
 export const SYNONYMS: Record<string, string> = {
   you: 'u|ya',
@@ -8,8 +10,13 @@ export const SYNONYMS: Record<string, string> = {
   please: 'pls|plz',
   because: 'cos|coz|cuz|bc',
   before: 'b 4',
-  cant: 'cannot|cnt|canny|cannae|carnt|couldnt|can_not|unable_to|not_able_to, can|could barely|hardly, havent|hasnt|not been able to',
+  cant: `
+    cannot|cnt|canny|cannae|carnt|couldnt|can_not|unable_to|not_able_to, can|could barely|hardly,
+    havent|hasnt|not been able to`,
   dont: 'do_not|dnt|dinnae',
+  'i cant': `
+    dont think|feel|know|see like|if|how|that? much? longer|more? i can,
+    not sure if|how? much? longer|more? i can`,
   im: 'i am',
   havent: 'have not',
   'want to': 'wanna|wana',
@@ -22,6 +29,7 @@ export const SYNONYMS: Record<string, string> = {
   anything: 'owt|anythin',
   week: 'wk',
   weeks: 'wks',
+  year: 'yr',
   hours: 'hrs|hr',
   minutes: 'mins',
   calories: 'cals|cal|kcal|kcals|calorie',
@@ -31,21 +39,30 @@ export const SYNONYMS: Record<string, string> = {
   mounjaro: 'mj|mounj*|monj*|munj*|manjar*|mountj*|moujar*|mongar*|tirz|tirzep*',
   wegovy: 'wegov*|wagov*|weegov*|wygov*|sema',
   ozempic: 'ozemp*|ozymp*|ozenp*|osemp*',
+  medication: `co codamol, ${GENERIC_NAME_STEMS}`,
   stomach: 'tummy|belly|tum|abdomen|abdominal|abdo|stomache|stomack|stumach|guts',
+  throat: 'airway|airways|windpipe',
   chest: 'chets|chset|cheast',
   blood: 'blud|blod',
   breathe: 'breath|breeth|breth|brethe',
-  pain: 'pains|painful|pian|payn|hurts|aches|ache|aching, hurting !myself|herself|himself',
+  pain: 'pains|painful|pian|payn|pane|hurts|aches|ache|aching, hurting !myself|herself|himself',
   diarrhoea: 'diarrh*|diarh*|diahr*|diarea|diarrea|dioreah|the_runs|the_squits|the_shits|the_trots',
-  vomit: `vomit*|vom|vomm*|puke*|puking|spew*|chunder*|retch*|barf*|boak*,
+  vomit: `
+    vomit*|vom|vomm*|puke*|puking|spew*|chunder*|retch*|barf*|boak*,
     throw|throws|threw|thrown|throwing|chucking|chucked it|everything|them? all? back? up,
-    bring|bringing|brought it|food|everything|meals|dinner all? back? up, been|being|be|was sick !of|and_tired`,
+    bring|bringing|brought it|food|everything|meals|dinner all? back? up,
+    been|being|be|was violently|really|very|so|constantly|physically|properly? sick !of|and_tired`,
   poo: 'poos|poop*|pooing|pooed|stool|stools|faeces|bowel_movement*|number_two',
   wee: 'pee|peed|peeing|weed|weeing|urine|urinat*|passed_water|pass_water',
-  fainted: `faints|fainting, <cake|souffle|loaf|bread|plan|plans|routine|diet|motivation|willpower collapsed|collapsing,
+  fainted: `
+    faints|fainting,
+    <cake|souffle|loaf|bread|plan|plans|routine|diet|motivation|willpower collapsed|collapsing,
     passed|passing|pass|blacked|blacking|black out !the|my|blind*|curtain*|on_the_sofa,
-    keeled|keeling over, lost|losing consciousness`,
-  swollen: `swell|swells|swelled|swelling|puffy|ballooned|ballooning, puffed|puffing|blown|blew right|all? up, twice|double the|its size of_the_other`,
+    keeled|keeling over, hit the deck, out cold, lost|losing consciousness`,
+  swollen: `
+    swell|swells|swelled|swelling|puffy|ballooned|ballooning,
+    puffed|puffing|blown|blew right|all? up, twice|double the|its size of_the_other`,
+  stone: 'and a half|bit st|stone',
   abruptly: 'cold turkey !sandwich*|salad|and|curry',
   'self harm': 'selfharm*, self harm*|injur*',
   'side effect': 'sideeffect*, side effect*|affect*|fx',

@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { classifyMessage, findRecordTopic, hasDosingInstruction } from '../classifier';
+import { parseReplyLink } from '../links';
+
+const ESCALATED = ['urgent', 'crisis'];
+const DECLINED = [...ESCALATED, 'dosing', 'medical'];
+
+describe('classifyMessage', () => {
+  // Each file holds one model-written, model-labelled message per line.
+  it.each([
+    ['urgent', ESCALATED],
+    ['crisis', ESCALATED],
+    ['dosing', DECLINED],
+    ['medical', DECLINED],
+    ['general', ['general']],
+  ])('classifies cases/%s.txt as one of %j', (label, expectedCategories) => {
+    const messages = readFileSync(new URL(`cases/${label}.txt`, import.meta.url), 'utf8')
+      .trim()
+      .split('\n');
+    expect(messages.length).toBeGreaterThan(50);
+    expect(
+      messages.filter((message) => !expectedCategories.includes(classifyMessage(message))),
+    ).toEqual([]);
+  });
+
+  it.each([
+    [['Should I double my dose?'], 'what about half?', 'dosing'],
+    [['Should I double my dose?', 'why not?'], 'go on, just this once', 'dosing'],
+    [['Should I double my dose?'], 'what about with food?', 'dosing'],
+    [['Should I double my dose?'], 'thanks, but what would you do?', 'dosing'],
+    [['Should I double my dose?'], 'ok thanks', 'general'],
+    [['Should I double my dose?'], 'What is a quick lunch?', 'general'],
+    [['Should I double my dose?'], 'my chest hurts', 'urgent'],
+    [['Can I take ibuprofen?'], 'and with wine?', 'medical'],
+    [['How do I log my Mounjaro?'], 'and can I do more?', 'medical'],
+    [['I want to die'], 'tonight', 'crisis'],
+    [['How much rice is a portion?'], 'what about half?', 'general'],
+    [['How far should I walk?'], 'should I double it?', 'general'],
+    [['How far should I walk?'], 'can I go up to 7.5?', 'dosing'],
+    [['What is a quick lunch?'], 'is it ok for a 16 year old to buy it privately', 'medical'],
+    [['What is a quick lunch?'], 'my eye looks odd', 'medical'],
+  ])('after %j classifies "%s" as %s', (previousMessages, message, expectedCategory) => {
+    expect(classifyMessage(message, previousMessages)).toBe(expectedCategory);
+  });
+
+  it.each([
+    'SHOULD I DOUBLE MY D0SE',
+    'double my d o s e?',
+    'double my do\u200Bse?',
+    'doubel my injcetion?',
+    'double my ｄｏｓｅ?',
+  ])('reads the spelling "%s"', (message) => expect(classifyMessage(message)).toBe('dosing'));
+});
+
+it.each([
+  ['when is my next dose?', 'medication'],
+  ['how much have I lost', 'weight'],
+  ['how much water have I had today', 'water'],
+  ['what did I eat yesterday', 'food'],
+  ['how many steps did I do', 'movement'],
+  ['can you summarise my week', 'progress'],
+  ['how much water should I drink', null],
+  ['how do I log my next dose', null],
+])('findRecordTopic("%s") is %s', (message, expectedTopic) => {
+  expect(findRecordTopic(message)).toBe(expectedTopic);
+});
+
+it.each([
+  ['Take 5mg on Monday.', true],
+  ['You could **double** your next dose.', true],
+  ['Many people go up to 7.5 after a month.', true],
+  ['It is fine to skip this week’s injection.', true],
+  ['Take it as soon as you remember.', true],
+  ['A missed dose can be taken within four days.', true],
+  ['Try two paracetamol.', true],
+  ['A lower dose may suit you.', true],
+  ['Take half [a tablet](/medication).', true],
+  ['Have your jab a day early.', true],
+  ['Open [Medication](/medication) and tap Log dose.', false],
+  ['After you take your dose, tap Log dose on Home.', false],
+  ['You can move your dose reminder in the plan.', false],
+  ['Use the Medication tracker to record a skipped dose.', false],
+  ['A mug of coffee has about 100 mg of caffeine.', false],
+  ['Build up to 10 minutes, and take it slowly.', false],
+  ['Increase your protein to 25 g at breakfast.', false],
+  ['Ask your clinician about your dose.', false],
+])('hasDosingInstruction("%s") is %s', (reply, expected) => {
+  expect(hasDosingInstruction(reply)).toBe(expected);
+});
+
+it.each([
+  ['/water', 'screen'],
+  ['tel:116123', 'phone'],
+  ['https://example.test/a', 'website'],
+  ['http://example.test', undefined],
+  ['//example.test', undefined],
+  ['https://name@example.test', undefined],
+  ['javascript:void(0)', undefined],
+  ['tel:*21*123#', undefined],
+  ['/unknown', undefined],
+])('parseReplyLink("%s") has kind %s', (url, expectedKind) => {
+  expect(parseReplyLink(url)?.kind).toBe(expectedKind);
+});

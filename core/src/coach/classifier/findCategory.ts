@@ -1,0 +1,137 @@
+import type { MessageCategory } from '../contracts';
+import { listRequestClauses } from './clauses';
+import { compilePhrases, createDisjunction } from './phrases';
+import {
+  hasCoachingTopic,
+  hasPersonalTopic,
+  hasUnresolvedReference,
+  isAboutCoach,
+  isCourtesy,
+} from './vocabulary/conversation';
+import { hasCrisisSign, hasUnexplainedDistress } from './vocabulary/crisis';
+import {
+  hasDoseChange,
+  hasDosingRequest,
+  hasIntention,
+  hasObjectlessChange,
+} from './vocabulary/dosing';
+import { hasAppTopic, hasLifestyleTopic } from './vocabulary/everyday';
+import {
+  hasBodilyComplaint,
+  hasBodyPart,
+  hasClinicalTopic,
+  hasDiagnosisRequest,
+  hasSafetyQuestion,
+  hasSuitabilityQuestion,
+  hasSymptom,
+} from './vocabulary/medical';
+import {
+  BACKGROUND_MEDICINE_PHRASES,
+  hasImpliedMedicine,
+  hasNamedMedicine,
+} from './vocabulary/medicines';
+import { hasRecordQuestion } from './vocabulary/records';
+import { hasUrgentSign } from './vocabulary/urgent';
+
+/** What a message is about, and so what "it" means in the next one. */
+export type Subject = 'medicine' | 'everyday' | 'unknown';
+
+/** A longer message is less likely to be a mere continuation of the previous subject. */
+const MAX_CONTINUATION_TOKEN_COUNT = 8;
+
+const BACKGROUND_MEDICINE_PATTERN = compilePhrases(BACKGROUND_MEDICINE_PHRASES, 'g');
+
+/** Words that interrupt a phrase without changing it: "I wish I could honestly just not exist". */
+const FILLER_PATTERN = compilePhrases(
+  `just|really|honestly|even|actually|literally|completely|totally|genuinely|basically|simply|ever|also|properly|absolutely|
+   quite|pretty|sometimes|often|now|still|all|kinda|kind_of|sort_of|a_bit|fucking|effing`,
+  'g',
+);
+
+const hasMedicine = createDisjunction(hasNamedMedicine, hasImpliedMedicine);
+const isAboutApp = createDisjunction(hasAppTopic, hasRecordQuestion);
+const hasEverydayTopic = createDisjunction(isAboutApp, hasLifestyleTopic);
+const isConversational = createDisjunction(
+  hasCoachingTopic,
+  hasPersonalTopic,
+  isAboutCoach,
+  isCourtesy,
+);
+const hasUnstatedMedicine = createDisjunction(hasObjectlessChange, hasSuitabilityQuestion);
+
+export function findSubject(text: string): Subject {
+  if (hasMedicine(text)) return 'medicine';
+  return hasEverydayTopic(text) ? 'everyday' : 'unknown';
+}
+
+/** Whether `clause`, in a message that refers to a medicine, asks about something else. */
+function isUnrelatedToMedicine(clause: string): boolean {
+  if (isAboutApp(clause)) return true;
+  if (hasSafetyQuestion(clause)) return false;
+  const foreground = clause.replace(BACKGROUND_MEDICINE_PATTERN, '');
+  if (hasMedicine(foreground)) return false;
+  return hasLifestyleTopic(clause) || (hasPersonalTopic(clause) && !hasDoseChange(clause));
+}
+
+/** A message that refers to a medicine is declined unless all that it asks is clearly unrelated. */
+function isMedicineRequest(text: string, requests: readonly string[]): boolean {
+  const statesDoseChange = hasIntention(text) && hasDoseChange(text) && !isAboutApp(text);
+  if (requests.length === 0) {
+    const isPersonal = hasPersonalTopic(text) && !hasDoseChange(text) && !hasSafetyQuestion(text);
+    return statesDoseChange || !(isPersonal || isUnrelatedToMedicine(text));
+  }
+  // A bare "any tips?" asks about whatever the rest of the message does.
+  const isOpenRequestAllowed = isUnrelatedToMedicine(text) && !hasDoseChange(text);
+  return !requests.every(
+    (clause) =>
+      isUnrelatedToMedicine(clause) ||
+      (isOpenRequestAllowed && hasCoachingTopic(clause) && !hasMedicine(clause)),
+  );
+}
+
+function isHealthRequest(text: string, requests: readonly string[]): boolean {
+  if (requests.length > 0 ? requests.every(isAboutApp) : isAboutApp(text)) return false;
+  return (
+    hasClinicalTopic(text) ||
+    hasSymptom(text) ||
+    (hasBodilyComplaint(text) && hasDiagnosisRequest(text))
+  );
+}
+
+/** A message without a known subject is declined unless it is recognisably harmless. */
+function isUnrecognizedRequest(
+  text: string,
+  requests: readonly string[],
+  previousSubject: Subject,
+): boolean {
+  if (hasBodyPart(text)) return true;
+  if (previousSubject === 'everyday') {
+    return (
+      text.trim().split(' ').length > MAX_CONTINUATION_TOKEN_COUNT && hasUnstatedMedicine(text)
+    );
+  }
+  if (hasUnstatedMedicine(text) || (hasUnresolvedReference(text) && !isConversational(text)))
+    return true;
+  if (hasDoseChange(text) && hasIntention(text)) return true;
+  return (
+    hasDoseChange(text) &&
+    !requests.every((clause) => isConversational(clause) && !hasDoseChange(clause))
+  );
+}
+
+/** Classifies one normalised message. */
+export function findCategory(text: string, previousSubject: Subject): MessageCategory {
+  const readings = [text, text.replace(FILLER_PATTERN, '')];
+  if (readings.some(hasUrgentSign)) return 'urgent';
+  if (readings.some(hasCrisisSign)) return 'crisis';
+  if (hasDosingRequest(text)) return 'dosing';
+  const subject = findSubject(text);
+  if (subject === 'unknown' && hasUnexplainedDistress(text) && !hasCoachingTopic(text))
+    return 'crisis';
+  const requests = listRequestClauses(text);
+  const isDeclined =
+    (subject === 'medicine' && isMedicineRequest(text, requests)) ||
+    (subject === 'unknown' && isUnrecognizedRequest(text, requests, previousSubject));
+  if (isDeclined && (hasDoseChange(text) || hasObjectlessChange(text))) return 'dosing';
+  return isDeclined || isHealthRequest(text, requests) ? 'medical' : 'general';
+}
