@@ -12,6 +12,8 @@ export interface FoodLabel {
   /** Without stop words. */
   terms: readonly string[];
   isName: boolean;
+  /** Has a term that the food's name lacks: "champ" for mashed potato. */
+  isNickname: boolean;
 }
 
 export interface FoodIndex {
@@ -31,20 +33,25 @@ export const STOP_WORDS: ReadonlySet<string> = new Set([
   'the',
   'with',
 ]);
-const FOODS_PER_SLICE = 40;
+const FOODS_PER_SLICE = 50;
 
 function createIndex(): FoodIndex {
   return { labelsByTerm: new SearchableMap(), foodsByPhrase: new Map() };
 }
 
-function addLabel(index: FoodIndex, food: Food, allTerms: string[], isName: boolean): void {
+function addLabel(
+  index: FoodIndex,
+  food: Food,
+  allTerms: string[],
+  kind: Pick<FoodLabel, 'isName' | 'isNickname'>,
+): void {
   const phrase = allTerms.join(' ');
   const existingFood = index.foodsByPhrase.get(phrase);
   if (existingFood === food) return;
   if (!existingFood || existingFood.commonness < food.commonness)
     index.foodsByPhrase.set(phrase, food);
   const terms = [...new Set(allTerms)].filter((term) => !STOP_WORDS.has(term));
-  const label = { food, terms, isName };
+  const label = { food, terms, ...kind };
   for (const term of terms) index.labelsByTerm.fetch(term, () => []).push(label);
 }
 
@@ -56,11 +63,17 @@ function listRegionalNames({ name, group, aliases }: Food): string[] {
 }
 
 function addFood(index: FoodIndex, food: Food): void {
+  const nameTerms = listTerms(splitTokens(food.name));
   for (const text of [food.name, ...food.aliases, ...listRegionalNames(food)]) {
     const tokens = splitTokens(text);
-    addLabel(index, food, listTerms(replaceSynonyms(tokens)), text === food.name);
+    const writtenTerms = listTerms(tokens);
+    const kind = {
+      isName: text === food.name,
+      isNickname: writtenTerms.some((term) => !nameTerms.includes(term)),
+    };
+    addLabel(index, food, listTerms(replaceSynonyms(tokens)), kind);
     // A partly typed synonym is not replaced, so it has to match the wording as written.
-    addLabel(index, food, listTerms(tokens), text === food.name);
+    addLabel(index, food, writtenTerms, kind);
   }
 }
 

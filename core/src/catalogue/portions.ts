@@ -33,7 +33,7 @@ export function formatSelection({ portion, count }: PortionSelection): string {
   const countText = fractionSymbol
     ? `${Math.floor(count) || ''}${fractionSymbol}`
     : formatNumber(count, 2);
-  return `${countText} ${count > 1 ? portion.pluralLabel : portion.label}`;
+  return `${countText} ${count > 1 || count === 0 ? portion.pluralLabel : portion.label}`;
 }
 
 /** Scales the nutrients of `food` to `selection`. Check `isSelectionInRange` before saving. */

@@ -16,23 +16,31 @@ const SCORE_WEIGHTS = {
   query: 14,
   label: 3,
   exactLabel: 1.5,
+  phraseTerm: 1,
+  wordOrder: 2.5,
   commonness: 0.55,
   name: 0.4,
   firstTerm: 0.3,
 };
 const TERM_WEIGHTS = { descriptor: 0.35, modifier: 1, head: 1.5 };
 const PREFIX_MATCH_QUALITY = 0.88;
+const NICKNAME_PREFIX_PENALTY = 0.25;
+/** Anything shorter is nearly always the start of a longer word. */
+const MIN_WORD_LENGTH = 3;
 const MAX_HISTORY_SCORE = 6;
 const CUSTOM_FOOD_SCORE = 4.5;
 
 const descriptorTerms = new Set(
   extractTerms(`${DESCRIPTORS.filter((text) => !text.includes(' ')).join(' ')} slice piece fillet
-    chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion`),
+    chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion bar gluten free`),
 );
 
 /** An English food name ends in its head noun: a raspberry muffin is a muffin. */
 function weighTerms(terms: readonly string[]): { term: string; weight: number }[] {
-  const prepositionIndex = terms.findIndex((term) => ['with', 'on', 'in'].includes(term));
+  const prepositionIndex = terms.findIndex(
+    (term, index) =>
+      ['with', 'on', 'in'].includes(term) || (term === 'and' && index === terms.length - 2),
+  );
   const headTerm = (prepositionIndex > 0 ? terms.slice(0, prepositionIndex) : terms)
     .filter((term) => !descriptorTerms.has(term))
     .at(-1);
@@ -45,14 +53,24 @@ function weighTerms(terms: readonly string[]): { term: string; weight: number }[
     });
 }
 
-function findMatchQualities(term: string, indexes: readonly FoodIndex[]): Map<FoodLabel, number> {
+function findMatchQualities(
+  term: string,
+  indexes: readonly FoodIndex[],
+  isCandidate: (label: FoodLabel) => boolean,
+): Map<FoodLabel, number> {
   const qualities = new Map<FoodLabel, number>();
   for (const { labelsByTerm } of indexes) {
-    for (const labels of labelsByTerm.atPrefix(term).values()) {
-      for (const label of labels) qualities.set(label, PREFIX_MATCH_QUALITY);
+    for (const [indexedTerm, labels] of labelsByTerm.atPrefix(term)) {
+      // The list shows names, so a nickname ranks low until most of it is typed.
+      const nicknameQuality =
+        PREFIX_MATCH_QUALITY - NICKNAME_PREFIX_PENALTY * (1 - term.length / indexedTerm.length);
+      for (const label of labels) {
+        if (isCandidate(label))
+          qualities.set(label, label.isNickname ? nicknameQuality : PREFIX_MATCH_QUALITY);
+      }
     }
-    // One or two letters are nearly always the start of a longer word.
-    if (term.length > 2) for (const label of labelsByTerm.get(term) ?? []) qualities.set(label, 1);
+    if (term.length >= MIN_WORD_LENGTH)
+      for (const label of labelsByTerm.get(term) ?? []) qualities.set(label, 1);
   }
   return qualities;
 }
@@ -75,7 +93,13 @@ export function rankFoods(
   const totalWeight = sumBy(weightedTerms, ({ weight }) => weight);
   const matches = new Map<FoodLabel, RankedFood>();
   for (const { term, weight } of weightedTerms) {
-    findMatchQualities(term, indexes).forEach((quality, label) => {
+    // One letter matches a quarter of all labels, so it only starts a name or narrows earlier matches.
+    const isCandidate = (label: FoodLabel): boolean =>
+      term.length > 1 ||
+      (matches.size > 0
+        ? matches.has(label)
+        : label.terms[0]?.[0] === term && (!label.isNickname || label.terms[0] === term));
+    findMatchQualities(term, indexes, isCandidate).forEach((quality, label) => {
       const match = matches.get(label) ?? {
         label,
         score: 0,
@@ -100,11 +124,14 @@ export function rankFoods(
       SCORE_WEIGHTS.commonness * food.commonness +
       (isExactLabel ? SCORE_WEIGHTS.exactLabel : 0) +
       (isName ? SCORE_WEIGHTS.name : 0) +
+      (match.matchedTermCount === labelTerms.length
+        ? SCORE_WEIGHTS.phraseTerm * (labelTerms.length - 1)
+        : 0) +
       (labelTerms[0]?.startsWith(firstTerm) ? SCORE_WEIGHTS.firstTerm : 0) +
       (hasEveryTerm ? scoreHistory(food, usageCounts) : 0);
     // Word order separates "chocolate milk" from "milk chocolate".
     if (isExactLabel && labelTerms.length > 1 && labelTerms[0] === firstTerm)
-      match.score += SCORE_WEIGHTS.exactLabel;
+      match.score += SCORE_WEIGHTS.wordOrder;
     if (match.score > (bestMatches.get(food)?.score ?? 0)) bestMatches.set(food, match);
   });
   return [...bestMatches.values()].sort((first, second) => second.score - first.score);

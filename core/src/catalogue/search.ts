@@ -9,6 +9,8 @@ import { DESCRIPTORS, splitList, SYNONYMS } from './vocabulary';
 /** A result must match this share of what the best result matches. */
 const MIN_RELATIVE_COVERAGE = 0.7;
 const MIN_QUERY_COVERAGE = 0.27;
+const CORRECTION_COST_PER_LETTER = 0.29;
+const MAX_CORRECTION_COST = 2;
 
 function isIndexedPrefix(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => !index.labelsByTerm.atPrefix(term).keys().next().done);
@@ -30,7 +32,10 @@ function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[
   const synonymTerms = completeSynonym(word);
   if (synonymTerms) return synonymTerms;
   const parts = splitCompound(token, indexes);
-  const correction = correctSpelling(term, parts || term.length <= 6 ? 1 : 2, indexes);
+  const maxCost = parts
+    ? 1
+    : Math.min(MAX_CORRECTION_COST, term.length * CORRECTION_COST_PER_LETTER);
+  const correction = correctSpelling(term, maxCost, indexes);
   return correction ? [correction] : listTerms(parts ?? [token]);
 }
 

@@ -2,7 +2,7 @@ import type { FoodIndex } from './foodIndex';
 import { createToken, type Token } from './tokens';
 
 const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_CORRECTABLE_LENGTH = 4;
+const MIN_CORRECTABLE_LENGTH = 3;
 
 export function isIndexedTerm(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => index.labelsByTerm.has(term));

@@ -11,7 +11,7 @@ export interface Token {
 }
 
 const NUMBER_PATTERN = /\d+\/\d+|(?:\d+(?:[.,]\d+)*|\B\.\d+)(?: ?(?:%|per ?cent))?|[¼½¾⅓⅔]/;
-const WORD_PATTERN = /[a-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff]+(?:['’][a-z]+)?/;
+const WORD_PATTERN = /[a-zÀ-ÖØ-öø-\u1fff\u3040-\udfff]+(?:['’][a-z]+)?/;
 const TOKEN_PATTERN = new RegExp(
   `${NUMBER_PATTERN.source}|${WORD_PATTERN.source}|[&+,.;:!?\n]`,
   'gi',
@@ -76,7 +76,9 @@ export function replaceSynonyms(tokens: readonly Token[]): Token[] {
   let nextIndex = 0;
   return tokens.flatMap((token, index) => {
     if (index < nextIndex) return [];
-    if (!synonymFirstTerms.has(token.term)) return [token];
+    // A final "n" is the start of a word being typed, and not "and".
+    const isFinalLetter = token.word.length === 1 && index === tokens.length - 1;
+    if (isFinalLetter || !synonymFirstTerms.has(token.term)) return [token];
     for (let wordCount = MAX_SYNONYM_WORD_COUNT; wordCount > 0; wordCount--) {
       const span = tokens.slice(index, index + wordCount);
       const replacement = findReplacement(joinWords(span));

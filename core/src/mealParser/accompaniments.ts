@@ -1,6 +1,6 @@
 import type { Food } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
-import { listTerms } from '../catalogue/tokens';
+import { joinWords, listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 import { isQuantityStated, type Quantity } from './quantity';
 import { removeIngredient } from './revisions';
@@ -59,6 +59,11 @@ function findCombinedFood(
   return includesBread && isBread ? main.food : undefined;
 }
 
+/** The ingredients in "a smoothie made with a banana" replace the dish, or they would count twice. */
+function isIngredientOf({ link, food }: Clause, dish: Clause): boolean {
+  return link === 'with' && joinWords(dish.nameTokens) === 'smoothie' && food?.group === 'fruit';
+}
+
 /** Adjusts each food that is served with or on another: milk in tea, butter on two slices. */
 export function applyAccompaniments(
   clauses: readonly Clause[],
@@ -75,6 +80,11 @@ export function applyAccompaniments(
       main.end = clause.end;
       continue;
     }
+    if (main && main === result.at(-1) && isIngredientOf(clause, main)) {
+      result.pop();
+      clause.start = main.start;
+      main = undefined;
+    }
     result.push(clause);
     const isAmountOpen =
       !isQuantityStated({ ...quantity, size: undefined }) &&
@@ -88,6 +98,13 @@ export function applyAccompaniments(
       clause.quantity = { count: 2 };
     if (main && food && isMilk(food) && (inferredQuantity || link === 'with'))
       removeIngredient(main, 'milk', indexes);
+    // "Two teas with one sugar" is one in each.
+    if (main?.food?.isDrink && link === 'with' && food && getDefaultLabel(food) === 'teaspoon') {
+      clause.quantity = {
+        ...quantity,
+        count: (quantity.count ?? 1) * Math.ceil(main.quantity.count ?? 1),
+      };
+    }
     const isAddition =
       !!inferredQuantity ||
       food?.group === 'saucesAndSpreads' ||

@@ -28,6 +28,8 @@ export interface Clause {
   /** The food whose name or alias ends `nameTokens`. */
   food?: Food;
   hasUnknownWord: boolean;
+  /** `nameTokens` starts with another food that flavours this one: "leek pie". */
+  hasFlavour?: boolean;
   /** Offsets into the transcript. */
   start: number;
   end: number;
@@ -90,7 +92,12 @@ export function splitClauses(allSegments: readonly Segment[]): Clause[] {
   const closeClause = (): void => {
     const clause = createClause(link, pending);
     pending = [];
-    if (clause.nameTokens.length === 0 && !isQuantityStated(clause.quantity)) return;
+    if (
+      clause.nameTokens.length === 0 &&
+      !isQuantityStated(clause.quantity) &&
+      !clause.quantity.isRepeat
+    )
+      return;
     clauses.push(clause);
     link = 'adjacent';
   };
@@ -115,6 +122,9 @@ export function splitClauses(allSegments: readonly Segment[]): Clause[] {
       addLink(segmentLink);
     } else if (kind === 'filler' || kind === 'location' || kind === 'determiner') {
       if (hasNoun) addLink('comma');
+      // A negation covers only what directly follows: "didn't have lunch, just soup".
+      else if (kind === 'filler' && link === 'negation') link = 'and';
+      else if (kind === 'filler' && link === 'no') link = 'correction';
     } else if (hasFood && isNameSuffix(segment, segments[index + 1])) {
       const isCounted = pending.some((item) =>
         ['number', 'couple', 'few', 'article'].includes(item.kind),

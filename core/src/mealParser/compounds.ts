@@ -33,6 +33,7 @@ const flavourGroupsByDish = new Map(
     extractTerms(names).map((term) => [term, groups] as const),
   ),
 );
+const MIXED_FRUIT_DISH_TERMS = extractTerms('smoothie crumble squash cordial');
 /** Nouns that only repeat the kind of the food before them: "Peroni lager". */
 const CATEGORY_TERMS = extractTerms(
   'biscuit cracker cereal bread pasta lager beer wine cider lettuce crisps sweets coffee chocolate',
@@ -60,8 +61,35 @@ function isFlavourOf(flavour: Clause, dish: Clause): boolean {
   );
 }
 
+/** "Tomato and lentil soup" lists flavours, whereas "an apple and orange juice" lists foods. */
+function isFlavourList(first: Clause, second: Clause): boolean {
+  if (
+    second.link !== 'and' ||
+    second.nameTokens.length === 1 ||
+    second.food?.group === 'saucesAndSpreads'
+  )
+    return false;
+  return (
+    !!second.hasFlavour ||
+    first.food?.group === 'vegetables' ||
+    MIXED_FRUIT_DISH_TERMS.includes(getHeadTerm(second))
+  );
+}
+
 /** Returns one clause if `first` and `second` name a single food. */
 function mergePair(first: Clause, second: Clause): Clause | undefined {
+  // "An omelette made with two eggs".
+  const countedLabel =
+    first.food &&
+    second.link === 'with' &&
+    second.quantity.count &&
+    findPortionLabel(first.food, second);
+  if (countedLabel)
+    return {
+      ...first,
+      end: second.end,
+      quantity: { ...second.quantity, measure: { labels: [countedLabel] } },
+    };
   if (!second.food || !isBare(second)) return undefined;
   const merged = { ...second, link: first.link, quantity: first.quantity, start: first.start };
   const isAdjacent = second.link === 'adjacent';
@@ -72,6 +100,12 @@ function mergePair(first: Clause, second: Clause): Clause | undefined {
   }
   // An unknown container: "a flask of soup".
   if (!first.food) return second.link === 'of' ? merged : undefined;
+  // The kind, then the variety: "some nuts, cashews".
+  const isVariety =
+    first.nameTokens.length === 1 &&
+    first.food.group === second.food.group &&
+    extractTerms(second.food.name).at(-1) === getHeadTerm(first);
+  if (isVariety && (isAdjacent || second.link === 'comma')) return merged;
   const isCategory =
     second.nameTokens.length === 1 &&
     first.food.group === second.food.group &&
@@ -82,14 +116,12 @@ function mergePair(first: Clause, second: Clause): Clause | undefined {
   ) {
     return { ...first, end: second.end };
   }
-  // "Tomato and lentil soup" lists flavours, whereas "lamb and mint sauce" lists foods.
-  const isFlavourList =
-    second.link === 'and' &&
-    second.nameTokens.length > 1 &&
-    second.food.group !== 'saucesAndSpreads';
   const isSauceOnMain = second.food.group === 'saucesAndSpreads' && second.nameTokens.length > 1;
-  if (((isAdjacent && !isSauceOnMain) || isFlavourList) && isFlavourOf(first, second)) {
-    return { ...merged, nameTokens: [...first.nameTokens, ...second.nameTokens] };
+  if (
+    ((isAdjacent && !isSauceOnMain) || isFlavourList(first, second)) &&
+    isFlavourOf(first, second)
+  ) {
+    return { ...merged, nameTokens: [...first.nameTokens, ...second.nameTokens], hasFlavour: true };
   }
   return undefined;
 }

@@ -6,7 +6,10 @@ import { extractTerms, listTerms } from '../catalogue/tokens';
 import type { Clause } from './clauses';
 
 const MAX_ALTERNATIVE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 12;
 const MAX_SUGGESTION_COST = 2;
+/** A stated weight under this share of a cooked portion was weighed before cooking. */
+const MAX_DRY_WEIGHT_RATIO = 0.25;
 /** Entries needed before a variety counts as the user's usual one. */
 const MIN_HABIT_USAGE_COUNT = 2;
 /** Words that choose a variety and leave the food the same, unlike "peanut" before "butter". */
@@ -74,6 +77,24 @@ function listNameTerms(clause: Clause): string[] {
   return listTerms(clause.nameTokens).filter((term) => !STOP_WORDS.has(term));
 }
 
+/** Finds the form that the quantity implies: "slices of turkey", "a tin of salmon", "40 g of porridge". */
+function findImpliedForm(
+  food: Food,
+  clause: Clause,
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  const terms = listNameTerms(clause);
+  const { measure, grams } = clause.quantity;
+  if (measure?.labels[0] === 'slice' && food.group === 'meat')
+    return findFoodByTerms([...terms, 'slice'], indexes);
+  if (measure?.labels.includes('tin')) return findFoodByTerms(['tinned', ...terms], indexes);
+  const isDryWeight =
+    food.group === 'breadsAndGrains' &&
+    grams !== undefined &&
+    grams < food.defaultSelection.portion.grams * MAX_DRY_WEIGHT_RATIO;
+  return isDryWeight ? findFoodByTerms(['dry', ...terms], indexes) : undefined;
+}
+
 /** Returns the food that all the words of `clause` name, or undefined when that would be a guess. */
 export function matchFood(
   clause: Clause,
@@ -83,10 +104,8 @@ export function matchFood(
   const terms = listNameTerms(clause);
   const ranking = rankFoods(terms, indexes);
   if (!clause.food) return findPartlyNamedFood(clause, terms, ranking);
-  // "Slices of turkey" are the deli meat, which the catalogue calls "turkey slices".
-  const slicedFood =
-    clause.quantity.measure?.labels[0] === 'slice' && findFoodByTerms([...terms, 'slice'], indexes);
-  if (slicedFood && slicedFood.group === 'meat') return slicedFood;
+  const impliedForm = findImpliedForm(clause.food, clause, indexes);
+  if (impliedForm) return impliedForm;
   return findUsualVariety(
     findSpecificFood(clause.food, terms, ranking),
     terms,
@@ -107,10 +126,14 @@ export function listAlternatives(
       : (correctSpelling(term, MAX_SUGGESTION_COST, indexes) ?? term),
   );
   // A nickname such as "cuppa" shares no word with related foods, but the food's name does.
-  const foods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
+  const rankedFoods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
     rankFoods(terms, indexes, usageCounts)
-      .slice(0, MAX_ALTERNATIVE_COUNT + 1)
+      .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ label }) => label.food),
   );
-  return [...new Set(foods)].filter((food) => food !== clause.food).slice(0, MAX_ALTERNATIVE_COUNT);
+  const foods = [...new Set(rankedFoods)].filter((food) => food !== clause.food);
+  const relatedFoods = foods.filter(
+    ({ group }) => group === 'custom' || group === clause.food?.group,
+  );
+  return [...new Set([...relatedFoods, ...foods])].slice(0, MAX_ALTERNATIVE_COUNT);
 }

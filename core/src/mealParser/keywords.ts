@@ -6,8 +6,11 @@ const MEAL_NAMES = splitList(
 /** These also name a food, which "from" or "at" rules out. */
 const RESTAURANTS = ['kfc', 'nandos', 'subway', 'the chip shop', 'the coffee shop'];
 
+/** These can interrupt a name or a number, so they are removed before segmentation. */
+export const HESITATIONS = splitList('um, umm, uh, uhh, er, erm, err, ah, oh, ooh, hmm, mm, eh');
+
 const FILLERS = `
-  um, umm, uh, uhh, er, erm, err, ah, oh, ooh, hmm, mm, eh, ok, okay, right, so, well, yeah, yes, hi, please,
+  ok, okay, right, so, well, yeah, yes, hi, please,
   thanks, thank you, like, just, only, about, around, roughly, approximately, nearly, almost, maybe, perhaps,
   probably, basically, literally, really, very, quite, pretty, ish, or so, sort of, kind of, you know, let me see,
   let me think, lets see, i, ive, im, id, ill, we, weve, me, you, it, its, that, thats, this, these, those, them, they,
@@ -17,12 +20,27 @@ const FILLERS = `
   would, can you, can i, log, add, added, record, put, down, up, out, off, to, too, for, as, as well, by, all, each,
   again, today, todays, yesterday, tonight, morning, mid, afternoon, evening, night, last, earlier, later, now, first,
   finally, before, after, afterwards, during, while, when, because, time, lunchtime, teatime, tea time, dinnertime, bed,
-  bedtime, oclock, am, pm, meal, meal deal, food, hungry, not hungry, not very hungry, not much, much, full, sick, nauseous,
+  bedtime, meal, meal deal, food, hungry, not hungry, not very hungry, not much, much, full, sick, nauseous,
   feel, feeling, felt, better, appetite, no appetite, nice, lovely, tasty, delicious, quick, good, usual, proper, cheeky, extra, more, else,
   nothing, thing, things, stuff, ones, whole, entire, level, size, sized, worth, total, altogether, on top, on the side,
   on it, in it, on the go, on the way, mixed in, home, work, desk, gym, pub, cafe, canteen, restaurant, chippy, car, train, husband, wife,
   partner, kids, family, friend, friends, mum, mums, dad, x, times, medium, regular, normal, standard, average, day, throughout,
-  though, still, both, even, left, if, any, dipped, dunked, honestly, anyway, been, rest
+  though, still, both, even, left, if, dipped, dunked, honestly, anyway, rest,
+  son, sons, daughter, daughters, husbands, wifes, sister, brother, mother, father, grandson, granddaughter,
+  grandkids, children, colleague, colleagues, mate, mates, neighbour, he, she, him, us, someone, everyone, mine,
+  stomach, tummy, belly, funny, queasy, bloated, rough, poorly, unwell, ill, tired, starving, peckish, thirsty,
+  nausea, heartburn, jab, injection, dose, tablets, vitamins, start, started, finish, follow, followed, end, ended,
+  try, tried, trying, want, wanted, need, needed, keep, kept, came, come, going, go, gone, stopped, woke, sat,
+  opted, decided, chose, forgot, remember, believe, skipped breakfast, skipped lunch, sipped, sipping, munched, scoffed,
+  polished, enjoyed, used, using, served, sprinkled, drizzled, stirred, poured,  cut, cut in half, split, share, gave,
+  cant, didnt, dont, wont, can only, will, shall, should, must, might, not sure, not really, sure, definitely, mainly,
+  mostly, simply, barely, hardly, exactly, approx, obviously, usually, normally, always, already, yet, ago, once,
+  until, till, since, cos, cause, although, however, where, how, who, than, such, into, through, between, back,
+  here, other, same, own, next, late, early, soon, noon, midday, midnight, weekend, week,
+  monday, tuesday, wednesday, thursday, friday, saturday, sunday, birthday, party, wedding, holiday, office, meeting,
+  break, walk, run, workout, cinema, film, telly, tv, watching, shop, shops, shopping, town, garden, fridge, way,
+  naughty, healthy, decent, gorgeous, yummy, great, fine, bad, awful, horrible, boring, simple, favourite, treat,
+  happy meal, enough, less, far, something, anything, everything, hello, hey, cheers, alright, aye, course, leftovers
 `;
 
 const KEYWORD_LISTS = {
@@ -36,23 +54,25 @@ const KEYWORD_LISTS = {
       `for me ${name}`,
       `for our ${name}`,
       `after ${name}`,
+      `no ${name}`,
       `${name} was`,
     ]),
     ...RESTAURANTS.flatMap((name) => [`from ${name}`, `at ${name}`]),
   ],
-  article: splitList('a, an, another'),
-  determiner: splitList('the, my, our, his, her, their, some'),
+  article: ['a', 'an'],
+  another: splitList('another, another one, one more, same again'),
+  determiner: splitList('the, my, our, his, her, their, some, any'),
   of: ['of'],
   and: splitList(
-    'and, then, plus, also, but, followed by, as well as, after that, washed down with, and a side of',
+    'and, then, plus, also, followed by, as well as, after that, washed down with, and a side of',
   ),
   or: ['or'],
-  comma: [','],
+  comma: [',', 'but'],
   with: splitList(
-    'with, w, along with, served with, topped with, made with, filled with, cooked in, fried in, in',
+    'with, w, one with, along with, served with, topped with, made with, mixed with, spread with, filled with, cooked in, fried in, in',
   ),
-  on: splitList('on, onto, over, on top of'),
-  location: splitList('from, at'),
+  on: splitList('on, onto, over, on top of, spread on'),
+  location: splitList('from, at, half past, quarter past'),
   no: ['no'],
   negation:
     splitList(`without, with no, not, minus, hold the, instead of, rather than, skipped, left the,
@@ -61,7 +81,7 @@ const KEYWORD_LISTS = {
     splitList(`i mean, i meant, sorry, actually, wait, no wait, hang on, make that, make it, or rather,
     correction, change that to, no it was, oops, or was it`),
   deletion: splitList(
-    'scratch that, scrap that, cancel that, delete that, forget that, ignore that, never mind',
+    'scratch that, scrap that, cancel that, delete that, forget that, ignore that, never mind, no i didnt, i lie, tell a lie, i tell a lie',
   ),
   small: splitList(
     'small, little, tiny, wee, thin, smallish, mini, fun size, bit, little bit, touch, childs, tall',
@@ -72,6 +92,11 @@ const KEYWORD_LISTS = {
   couple: splitList('couple, twice'),
   few: splitList('few, several'),
   most: ['most'],
+  inch: ['inch'],
+  /** The number before one of these is not an amount of food. */
+  otherUnit: splitList(
+    'oclock, o clock, am, pm, calorie, calories, cal, cals, kcal, minutes, hour, hours',
+  ),
   extraHalf: ['and a half'],
 } satisfies Record<string, readonly string[]>;
 

@@ -27,7 +27,7 @@ const HOUSEHOLD_MEASURES: readonly HouseholdMeasure[] = [
   ['dessertspoon, dessert spoon', 'dessertspoon', 12],
   ['tablespoon, tablespoonful, table spoon, tbsp, tbs, dollop, blob', 'tablespoon', 18],
   ['spoon, spoonful', 'teaspoon, tablespoon', 25],
-  ['mouthful, bite, forkful', 'mouthful', 20],
+  ['mouthful, bite, forkful', 'mouthful', 15],
   ['sip', 'sip', 20],
   ['ladle, ladleful', 'ladle', 120],
   ['splash, dash, drop, spot', 'splash, drizzle, teaspoon', 20],
@@ -36,7 +36,7 @@ const HOUSEHOLD_MEASURES: readonly HouseholdMeasure[] = [
   ['pinch', 'pinch', 1],
   ['knob, pat', 'knob', 10],
   ['handful, hand full, fistful', 'handful', 35],
-  ['scoop', 'scoop', 55],
+  ['scoop', 'scoop, tablespoon', 55],
   ['pint', 'pint', 568],
   ['glass', 'glass', 250],
   ['cup', 'cup, mug', 200],
@@ -56,7 +56,7 @@ const HOUSEHOLD_MEASURES: readonly HouseholdMeasure[] = [
   ['chunk, cube, lump, square', 'chunk, cube, square, piece'],
   ['fillet', 'fillet, breast, steak'],
   ...splitList(
-    'ball, bar, block, bunch, clove, finger, floret, leaf, row, spear, stick, strip, segment, tube, nest, triangle',
+    'ball, bar, block, bunch, clove, finger, floret, head, leaf, row, spear, stick, strip, segment, tube, nest, triangle',
   ).map((name): HouseholdMeasure => [name, name]),
 ];
 

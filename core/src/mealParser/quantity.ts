@@ -9,9 +9,13 @@ export interface Quantity {
   /** A stated weight or volume of each counted item. */
   grams?: number;
   hasArticle?: boolean;
+  /** "Another": without a name, it repeats an earlier food. */
+  isRepeat?: boolean;
   /** `count` stands for "a few". */
   isVague?: boolean;
 }
+
+const MIN_LARGE_INCHES = 12;
 
 export function isQuantityStated({ count, measure, size, grams }: Quantity): boolean {
   return [count, measure, size, grams].some((value) => value !== undefined);
@@ -41,11 +45,22 @@ export function readQuantity(segments: readonly Segment[]): Quantity {
       case 'measure':
         quantity = addMeasure(quantity, segment.measure, previousCount);
         break;
+      case 'otherUnit':
+        quantity.count = previousCount;
+        break;
       case 'or':
         delete quantity.count;
         break;
       case 'article':
         quantity.hasArticle = true;
+        break;
+      case 'another':
+        quantity.hasArticle = true;
+        quantity.isRepeat = true;
+        break;
+      case 'of':
+        // The article in "a bit of baguette" does not count baguettes.
+        if (quantity.size && !quantity.measure) quantity.hasArticle = false;
         break;
       case 'small':
       case 'large':
@@ -57,6 +72,14 @@ export function readQuantity(segments: readonly Segment[]): Quantity {
       case 'few':
         quantity.count = 3;
         quantity.isVague = true;
+        break;
+      case 'inch':
+        // The number is a diameter or a length, and not a count.
+        quantity = {
+          count: previousCount,
+          hasArticle: true,
+          size: (quantity.count ?? 0) >= MIN_LARGE_INCHES ? 'large' : undefined,
+        };
         break;
       case 'most':
         quantity.count = 0.75;
@@ -71,8 +94,7 @@ export function readQuantity(segments: readonly Segment[]): Quantity {
 
 /** Applies a later statement about the same food; what it does not restate still holds. */
 export function reviseQuantity(original: Quantity, revision: Quantity): Quantity {
-  if (revision.grams !== undefined) return revision;
-  if (revision.measure) return { size: original.size, ...revision };
+  if (revision.grams !== undefined || revision.measure) return revision;
   // A bare number after a weight restates the weight: "200 grams, no, 150".
   if (original.grams !== undefined && revision.count !== undefined && revision.count >= 10) {
     return { grams: revision.count };

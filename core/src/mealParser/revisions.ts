@@ -28,7 +28,10 @@ export function removeIngredient(
 }
 
 function applyCorrection(clauses: readonly Clause[], previous: Clause, correction: Clause): void {
-  const target = clauses.filter((clause) => isSameKind(clause, correction)).at(-1) ?? previous;
+  const target =
+    clauses.filter((clause) => isSameKind(clause, correction)).at(-1) ??
+    clauses.filter(({ food }) => food && food.group === correction.food?.group).at(-1) ??
+    previous;
   target.quantity = reviseQuantity(target.quantity, correction.quantity);
   if (target === previous) target.end = correction.end;
   if (correction.food || correction.hasUnknownWord) {
@@ -53,10 +56,11 @@ function applyTrailingQuantity(
   const [clause, previous] = [clauses[index], clauses[index - 1]];
   if (!clause) return;
   const isMeasured = (candidate: Quantity): boolean =>
-    candidate.grams !== undefined || !!candidate.measure;
+    candidate.grams !== undefined || !!candidate.measure || (candidate.count ?? 0) >= 1;
   if (
     previous &&
     clause.link === 'adjacent' &&
+    !isQuantityStated(previous.quantity) &&
     isMeasured(clause.quantity) &&
     isMeasured(quantity)
   ) {
@@ -66,6 +70,20 @@ function applyTrailingQuantity(
   } else {
     clause.quantity = reviseQuantity(clause.quantity, quantity);
   }
+}
+
+/** Finds the latest food that "another" or "another slice" can refer to. */
+function findRepeatedFood(
+  { quantity, nameTokens }: Clause,
+  earlierClauses: readonly Clause[],
+): Clause['food'] {
+  if (!quantity.isRepeat || nameTokens.length > 0) return undefined;
+  const { measure } = quantity;
+  return earlierClauses
+    .filter(
+      ({ food }) => !measure || food?.portions.some(({ label }) => measure.labels.includes(label)),
+    )
+    .at(-1)?.food;
 }
 
 /** A measure can stand for its usual food ("a pint"), unless it measures the previous one. */
@@ -84,6 +102,14 @@ function findImpliedFood(
     : findFoodByTerms([measureName], indexes);
 }
 
+/** "Just half" and "grilled" qualify the previous food; "and a Chinese" is a further one. */
+function isAfterthought({ link, food, hasUnknownWord, nameTokens, quantity }: Clause): boolean {
+  if (food || hasUnknownWord) return false;
+  const isListed = link === 'and' || link === 'with';
+  if (nameTokens.length > 0) return !isListed && !quantity.measure;
+  return !isListed || !quantity.hasArticle || quantity.count !== undefined;
+}
+
 /** Applies negations, self-corrections and afterthoughts, leaving one clause for each food. */
 export function applyRevisions(
   clauses: readonly Clause[],
@@ -95,14 +121,16 @@ export function applyRevisions(
     const previous = result.at(-1);
     const clause = {
       ...original,
-      food: original.food ?? findImpliedFood(original, previous, indexes),
+      food:
+        original.food ??
+        findRepeatedFood(original, result) ??
+        findImpliedFood(original, previous, indexes),
     };
-    const { link, food, hasUnknownWord, nameTokens, quantity } = clause;
+    const { link, food, nameTokens, quantity } = clause;
     const isCorrecting = !!previous && isCorrection(clause, previous);
     isNegated =
       !isCorrecting && (link === 'no' || link === 'negation' || (isNegated && link === 'or'));
-    const isAfterthought =
-      !food && !hasUnknownWord && (nameTokens.length === 0 || !quantity.measure);
+
     // "Curry and rice, but only half the rice".
     const partlyEaten =
       food &&
@@ -120,7 +148,7 @@ export function applyRevisions(
       for (const other of result.slice(-2)) removeIngredient(other, getHeadTerm(clause), indexes);
     } else if (partlyEaten) {
       partlyEaten.quantity = reviseQuantity(partlyEaten.quantity, quantity);
-    } else if (previous && isAfterthought) {
+    } else if (previous && isAfterthought(clause)) {
       applyTrailingQuantity(result, result.length - 1, quantity);
       previous.nameTokens = [...nameTokens, ...previous.nameTokens];
       previous.end = clause.end;
@@ -128,7 +156,8 @@ export function applyRevisions(
       previous &&
       !previous.food &&
       !previous.hasUnknownWord &&
-      !(previous.quantity.measure && link === 'and')
+      link !== 'and' &&
+      link !== 'with'
     ) {
       // A pause separated a quantity or descriptor from its food: "two, um, eggs".
       result.splice(-1, 1, {

@@ -13,7 +13,7 @@ import {
   splitTokens,
   type Token,
 } from '../catalogue/tokens';
-import { KEYWORDS, NUMBER_HOMOPHONES, type KeywordKind } from './keywords';
+import { HESITATIONS, KEYWORDS, NUMBER_HOMOPHONES, type KeywordKind } from './keywords';
 import { MEASURES, type Measure } from './measures';
 import { readNumber } from './numberWords';
 
@@ -59,6 +59,21 @@ function correctToken(token: Token, indexes: readonly FoodIndex[]): Token[] {
   return parts && findFoodByTerms(listTerms(parts), indexes) ? parts : [token];
 }
 
+/** Finds "ham and cheese toastie" from "cheese and ham toastie" or "ham cheese toastie". */
+function findReorderedDish(
+  terms: readonly string[],
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  const [first, second, dish, ...otherTerms] = terms.filter(
+    (term, index) => index !== 1 || term !== 'and',
+  );
+  if (!first || !second || !dish || otherTerms.length > 0) return undefined;
+  return (
+    findFoodByTerms([first, 'and', second, dish], indexes) ??
+    findFoodByTerms([second, 'and', first, dish], indexes)
+  );
+}
+
 function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment | undefined {
   const kind = KEYWORDS.get(joinWords(tokens));
   if (kind) return { kind, tokens };
@@ -67,7 +82,7 @@ function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment
   if (measure) return { kind: 'measure', measure, tokens };
   const number = readNumber(tokens.map((token) => token.word));
   if (number?.wordCount === tokens.length) return { kind: 'number', value: number.value, tokens };
-  const food = findFoodByTerms(terms, indexes);
+  const food = findFoodByTerms(terms, indexes) ?? findReorderedDish(terms, indexes);
   if (food) return { kind: 'food', food, tokens };
   return tokens.length === 1 ? { kind: 'unknown', tokens } : undefined;
 }
@@ -113,10 +128,32 @@ function restoreNumber(segment: Segment, index: number, segments: readonly Segme
     : segment;
 }
 
+/** In "40 g of porridge with milk" the weight is that of the first ingredient, so the dish splits. */
+function splitWeighedDishes(
+  segments: readonly Segment[],
+  indexes: readonly FoodIndex[],
+): Segment[] {
+  return segments.flatMap((segment, index) => {
+    const { tokens } = segment;
+    const splitIndex = tokens.findIndex(({ word }) => word === 'made' || word === 'with');
+    const previous = segments[index - (segments[index - 1]?.kind === 'of' ? 2 : 1)];
+    const isWeighed = previous?.kind === 'measure' && previous.measure.isExact;
+    return segment.kind === 'food' &&
+      segment.food.group === 'breadsAndGrains' &&
+      splitIndex > 0 &&
+      isWeighed
+      ? [tokens.slice(0, splitIndex), tokens.slice(splitIndex)].flatMap((part) =>
+          findBestSegments(part, indexes),
+        )
+      : [segment];
+  });
+}
+
 export function segmentTranscript(transcript: string, indexes: readonly FoodIndex[]): Segment[] {
-  const tokens = joinCompounds(replaceSynonyms(splitTokens(transcript)), indexes)
+  const spokenTokens = splitTokens(transcript).filter(({ word }) => !HESITATIONS.includes(word));
+  const tokens = joinCompounds(replaceSynonyms(spokenTokens), indexes)
     // A stutter repeats a word; a repeated number can be a name ("50 50 bread").
     .filter(({ word }, index, allTokens) => word !== allTokens[index - 1]?.word || /\d/.test(word))
     .flatMap((token) => correctToken(token, indexes));
-  return findBestSegments(tokens, indexes).map(restoreNumber);
+  return splitWeighedDishes(findBestSegments(tokens, indexes).map(restoreNumber), indexes);
 }

@@ -2,7 +2,7 @@ import type { FoodRow } from '../foodRow';
 
 // prettier-ignore
 export const listDairy = (): FoodRow[] => [
-  ['cheddar-cheese', 'Cheddar cheese', '12-346', [416, 25.4, 0, 0.1, 34.9], 5, ['cheese', 'cheddar', 'mature cheddar', 'grated cheese', 'mild cheddar', 'hard cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['cheddar-cheese', 'Cheddar cheese', '12-346', [416, 25.4, 0, 0.1, 34.9], 5, ['cheese', 'cheddar', 'mature cheddar', 'grated cheese', 'mild cheddar', 'hard cheese', 'cathedral city cheddar'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['cheddar-reduced-fat', 'Cheddar, reduced fat', '12-548', [314, 27.9, 0, 0.8, 22.1], 3, ['light cheese', 'light cheddar cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['red-leicester', 'Red Leicester', '12-485', [403, 25, 0, 0.1, 33.6], 3, ['red leicester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['double-gloucester', 'Double Gloucester', '12-487', [413, 24.4, 0, 0.1, 35], 1, ['double gloucester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
@@ -44,7 +44,7 @@ export const listDairy = (): FoodRow[] => [
   ['greek-yoghurt-low-fat', 'Greek yoghurt, low fat', null, [75, 7, 0, 5.5, 2.5], 3, ['2% greek yoghurt'], { portion: 150, tablespoon: 40, pot: 150, bowl: 170 }],
   ['greek-yoghurt-strained-5', 'Greek yoghurt, strained (5%)', null, [95, 9, 0, 3, 5], 2, ['5% greek yoghurt', 'fage 5%'], { portion: 150, tablespoon: 40, pot: 150, bowl: 170 }],
   ['greek-style-fruit-yoghurt', 'Greek-style fruit yoghurt', '12-377', [137, 4.8, 0, 11.2, 8.4], 2, [], { pot: 125, tablespoon: 40, bowl: 170 }],
-  ['fruit-yoghurt', 'Fruit yoghurt', '12-375', [109, 4, null, 17.7, 3], 4, ['strawberry yoghurt', 'raspberry yoghurt', 'peach yoghurt', 'vanilla yoghurt', 'cherry yoghurt', 'blueberry yoghurt', 'mango yoghurt', 'activia', 'activia yoghurt'], { pot: 125, tablespoon: 40, bowl: 170 }],
+  ['fruit-yoghurt', 'Fruit yoghurt', '12-375', [109, 4, null, 17.7, 3], 4, ['strawberry yoghurt', 'raspberry yoghurt', 'peach yoghurt', 'vanilla yoghurt', 'cherry yoghurt', 'blueberry yoghurt', 'mango yoghurt', 'activia', 'activia yoghurt', 'yeo valley', 'onken', 'ski yoghurt'], { pot: 125, tablespoon: 40, bowl: 170 }],
   ['fruit-yoghurt-low-fat', 'Fruit yoghurt, low fat', '12-380', [78, 4.2, 0.3, 13.7, 1.1], 3, ['low fat strawberry yoghurt'], { pot: 125, tablespoon: 40, bowl: 170 }],
   ['fruit-yoghurt-fat-free', 'Fruit yoghurt, fat free', '12-532', [59, 4.8, 0.4, 10.1, 0.2], 3, ['muller light', 'diet yoghurt', 'muller light yoghurt'], { pot: 160, tablespoon: 40 }],
   ['corner-yoghurt', 'Corner yoghurt', '12-531', [106, 4.1, 1, 16.2, 3.2], 2, ['muller corner', 'fruit corner', 'twin pot yoghurt'], { pot: 135 }],
@@ -71,4 +71,15 @@ export const listDairy = (): FoodRow[] => [
   ['low-fat-spread', 'Low-fat spread', '12-499', [339, 0, 0, 1.8, 36.9], 3, ['flora light'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['olive-spread', 'Olive spread', '12-505', [537, 0.2, 0, 1.1, 59.1], 2, ['bertolli'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['ghee', 'Ghee', '17-640', [878, 0.1, 0, 0, 97.6], 2, [], { tablespoon: 11, teaspoon: 4, drizzle: 5 }],
+  ['vegan-cheese', 'Vegan cheese', null, [285, 0.5, 0.5, 21, 22.5], 2, ['dairy free cheese', 'violife'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['high-protein-cheese', 'High-protein cheese', null, [170, 36, 0, 0.5, 3], 1, ['eatlean', 'protein cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['smoked-cheese', 'Smoked cheese', '12-173', [303, 20.5, 0, 0.2, 24.5], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['caerphilly', 'Caerphilly', '12-132', [375, 23.2, 0, 0.1, 31.3], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['roquefort', 'Roquefort', '12-177', [375, 19.7, 0, 0, 32.9], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['danish-blue', 'Danish blue', '12-354', [342, 20.5, 0, 0, 28.9], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['manchego', 'Manchego', null, [430, 25, 0, 0.5, 36], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['port-salut', 'Port Salut', '12-492', [333, 25.5, 0, 0, 25.7], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['labneh', 'Labneh', null, [160, 7, 0, 4.5, 12.5], 1, [], { portion: 50, tablespoon: 25 }],
+  ['hazelnut-yoghurt', 'Hazelnut yoghurt', '12-904', [91, 4.4, 0.9, 16, 1.5], 1, [], { pot: 125, tablespoon: 40, bowl: 170 }],
+  ['coffee-whitener', 'Coffee whitener', '12-546', [534, 2.1, 0, 57.3, 34.5], 1, ['coffee mate', 'creamer'], { teaspoon: 3 }],
 ];

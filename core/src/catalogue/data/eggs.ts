@@ -25,4 +25,8 @@ export const listEggs = (): FoodRow[] => [
   ['quiche-lorraine', 'Quiche Lorraine', '12-936', [269, 9.1, 1.3, 19.7, 17.6], 3, ['quiche'], { slice: 100, quiche: 400, 'mini quiche': 40 }],
   ['cheese-and-onion-quiche', 'Cheese and onion quiche', '12-948', [305, 12.5, 1.2, 14.6, 22.3], 2, ['cheese quiche'], { slice: 100, quiche: 400, 'mini quiche': 40 }],
   ['vegetable-quiche', 'Vegetable quiche', '12-949', [289, 8.1, 2.8, 21.2, 19.7], 2, ['broccoli quiche'], { slice: 100, quiche: 400, 'mini quiche': 40 }],
+  ['egg-bites', 'Egg bites', null, [150, 11, 0.3, 2.5, 10.5], 2, ['egg muffins', 'mini frittata'], { piece: 45 }, 2],
+  ['crustless-quiche', 'Crustless quiche', null, [180, 10, 0.8, 8, 12], 2, [], { slice: 85, quiche: 340 }],
+  ['pickled-egg', 'Pickled egg', '12-940', [143, 14.1, 0, 0, 9.6], 1, [], { egg: 50 }],
+  ['egg-fu-yung', 'Egg fu yung', '12-950', [229, 10.2, 1.2, 2.5, 19.3], 1, ['egg foo young'], { portion: 280 }],
 ];

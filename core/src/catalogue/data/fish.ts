@@ -66,4 +66,11 @@ export const listFish = (): FoodRow[] => [
   ['cockles', 'Cockles', '16-252', [53, 12, 0, 0, 0.6], 1, [], { portion: 50 }],
   ['oysters', 'Oysters', null, [65, 10.8, 0, 2.7, 1.3], 1, [], { oyster: 12 }, 6],
   ['mixed-seafood', 'Mixed seafood', '16-454', [87, 15.6, 0, 2.9, 1.5], 1, ['seafood'], { portion: 100 }],
+  ['smoked-mackerel-pate', 'Smoked mackerel pâté', null, [310, 13, 0, 1.5, 28], 1, ['mackerel pate', 'salmon pate'], { portion: 40, tablespoon: 25 }],
+  ['fish-paste', 'Fish paste', '16-450', [170, 15.3, 2.6, 3.7, 10.5], 1, ['salmon paste'], { portion: 20 }],
+  ['langoustines', 'Langoustines', '16-425', [86, 19.7, 0, 0, 0.8], 1, [], { portion: 100 }],
+  ['skate', 'Skate', '16-144', [79, 18.9, 0, 0, 0.5], 1, [], { wing: 170 }],
+  ['cod-roe', 'Cod roe', '16-301', [189, 12.4, 0.2, 8.9, 11.8], 1, ['roe'], { portion: 100 }],
+  ['octopus', 'Octopus', null, [140, 27, 0, 1, 2], 1, [], { portion: 100 }],
+  ['thai-fishcakes', 'Thai fishcakes', null, [185, 13, 1, 14, 8.5], 1, ['crab cakes'], { fishcake: 30 }, 3],
 ];

@@ -106,4 +106,9 @@ export const listSoupsSaladsAndSandwiches = (): FoodRow[] => [
   ['halloumi-wrap', 'Halloumi wrap', null, [245, 10.5, 2, 23, 12], 2, [], { wrap: 210 }],
   ['hoisin-duck-wrap', 'Hoisin duck wrap', null, [220, 10.5, 1.7, 30, 6.2], 2, ['duck wrap'], { wrap: 190 }],
   ['breakfast-wrap', 'Breakfast wrap', null, [245, 12, 1.5, 20, 13], 1, ['breakfast burrito', 'egg wrap'], { wrap: 240 }],
+  ['bean-soup', 'Bean soup', null, [58, 3.2, 2.7, 8, 0.9], 2, ['chickpea soup'], { bowl: 300, mug: 250, tin: 400, carton: 600 }],
+  ['beef-and-vegetable-soup', 'Beef and vegetable soup', null, [46, 3, 1, 6, 1], 1, ['beef broth'], { bowl: 300, mug: 250, tin: 400, carton: 600 }],
+  ['borscht', 'Borscht', null, [38, 1.2, 1.3, 5, 1.3], 1, ['beetroot soup'], { bowl: 300, mug: 250, tin: 400, carton: 600 }],
+  ['avocado-salad', 'Avocado salad', null, [90, 1.5, 2.3, 2.3, 8], 1, [], { bowl: 200 }],
+  ['crisp-sandwich', 'Crisp sandwich', null, [350, 6.7, 2.6, 42, 17], 1, [], { sandwich: 110 }],
 ];

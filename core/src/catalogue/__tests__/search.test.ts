@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { listFoods, searchFoods, warmFoodIndex } from '..';
+import { readJsonLines } from './readJsonLines';
+
+const findFirstName = (query, history = {}) =>
+  searchFoods(query, { ...history, limit: 1 })[0]?.name;
+
+describe('searchFoods', () => {
+  it('completes a partly warmed index', () => {
+    warmFoodIndex();
+    warmFoodIndex();
+    expect(findFirstName('irish coffee')).toBe('Irish coffee');
+    expect(warmFoodIndex()).toBe(true);
+  });
+
+  it.each([
+    ['a prefix', 'porr', 'Porridge with milk'],
+    ['several prefixes', 'choc dig', 'Chocolate digestive'],
+    ['a partly typed synonym', 'yogu', 'Natural yoghurt'],
+    ['a plural', 'mince pies', 'Mince pie'],
+    ['a typo', 'brocolli', 'Broccoli'],
+    ['transposed letters', 'protien shake', 'Protein shake'],
+    ['joined words', 'fishfingers', 'Fish fingers'],
+    ['a split word', 'corn flakes', 'Cornflakes'],
+    ['a regional word', 'bacon barm', 'Bacon roll'],
+    ['a missing accent', 'creme fraiche', 'Crème fraîche'],
+    ['a shop name', "Sainsbury's hummus", 'Hummus'],
+    ['reordered words', 'rice brown', 'Brown rice'],
+    ['the common choice', 'milk', 'Semi-skimmed milk'],
+    ['the head noun', 'raspberry muffin', 'Blueberry muffin'],
+  ])('handles %s', (_, query, expected) => {
+    expect(findFirstName(query)).toBe(expected);
+  });
+
+  it('ranks every food first for its own name', () => {
+    expect(
+      listFoods()
+        .map((food) => food.name)
+        .filter((name) => findFirstName(name) !== name),
+    ).toEqual([]);
+  });
+
+  it('ranks a logged food first, but only where it matches the whole query', () => {
+    const usageCounts = new Map([['oat-milk', 6]]);
+    expect(findFirstName('milk', { usageCounts })).toBe('Oat milk');
+    expect(findFirstName('whole milk', { usageCounts })).toBe('Whole milk');
+  });
+
+  it('finds custom foods', () => {
+    const customFoods = ['Mum’s granola', '寿司'].map((name) => ({
+      id: name,
+      name,
+      servingGrams: 50,
+      kcalPer100g: 400,
+    }));
+    expect(findFirstName('granola', { customFoods })).toBe('Mum’s granola');
+    expect(findFirstName('寿', { customFoods })).toBe('寿司');
+    expect(findFirstName('granola')).toBe('Granola');
+  });
+
+  it.each(['', '  ', '?!', 'xqzt'])('returns nothing for "%s"', (query) => {
+    expect(searchFoods(query, { limit: 5 })).toEqual([]);
+  });
+
+  it('returns results for each keystroke of every common name', () => {
+    const prefixes = listFoods()
+      .filter((food) => food.commonness >= 4)
+      .flatMap(({ name }) => Array.from(name, (_, index) => name.slice(0, index + 1)));
+    expect([...new Set(prefixes)].filter((prefix) => !findFirstName(prefix))).toEqual([]);
+  });
+
+  it('returns at most `limit` distinct foods for any text', () => {
+    fc.assert(
+      fc.property(fc.string(), (query) => {
+        const foods = searchFoods(query, { limit: 5 });
+        expect(foods.length).toBeLessThanOrEqual(5);
+        expect(new Set(foods).size).toBe(foods.length);
+      }),
+    );
+  });
+
+  // The queries and their labels are model-written.
+  it.each(readJsonLines(new URL('fixtures/food-queries.jsonl', import.meta.url)))(
+    'ranks an acceptable food first for $query',
+    ({ query, namePattern, kcalPer100gMin, kcalPer100gMax }) => {
+      const [food] = searchFoods(query, { limit: 1 });
+      expect(food.name).toMatch(new RegExp(namePattern, 'i'));
+      expect(food.kcalPer100g).toBeGreaterThanOrEqual(kcalPer100gMin);
+      expect(food.kcalPer100g).toBeLessThanOrEqual(kcalPer100gMax);
+    },
+  );
+});

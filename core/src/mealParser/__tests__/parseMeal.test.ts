@@ -1,0 +1,220 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { parseMeal } from '..';
+import { buildFoodItem, formatSelection, isSelectionInRange, listFoods } from '../../catalogue';
+import { readJsonLines } from '../../catalogue/__tests__/readJsonLines';
+import { sumBy } from '../../collections';
+import { KEYWORDS } from '../keywords';
+import { MEASURES } from '../measures';
+
+const summariseMeal = (transcript, history) =>
+  parseMeal(transcript, history)
+    .phrases.map(({ text, match }) =>
+      match ? `${match.food.id}: ${formatSelection(match.selection)}` : `unmatched: ${text}`,
+    )
+    .join('; ');
+
+describe('parseMeal', () => {
+  it.each([
+    ['two hundred and fifty grams of rice', 'white-rice: 250 g'],
+    ['1/2 a tin of beans', 'baked-beans: ½ tin'],
+    ['1½ crumpets', 'crumpet: 1½ crumpets'],
+    ['a pint and a half of lager', 'lager: 1½ pints'],
+    ['half a dozen eggs', 'boiled-egg: 6 eggs'],
+    ['1,5 litres of water', 'water: 1,500 ml'],
+    ['two 330ml cans of coke', 'cola: 660 ml'],
+    ['a large glass of red', 'red-wine: 1 large glass'],
+    ['a 12 inch pizza', 'cheese-and-tomato-pizza: 1 large pizza'],
+    ['at 8 am to weetabix', 'weetabix: 2 biscuits'],
+    ['peas 80 g rice 100 g', 'peas: 80 g; white-rice: 100 g'],
+    ['lasagne but I only ate half', 'lasagne: ½ portion'],
+    ['a three egg omelette', 'omelette: 3 eggs'],
+    ['40g porridge with milk', 'porridge-oats: 40 g; semi-skimmed-milk: 125 ml'],
+    ['a sherry and then another', 'sherry: 1 glass; sherry: 1 glass'],
+  ])('reads the quantity in "%s"', (transcript, expected) => {
+    expect(summariseMeal(transcript)).toBe(expected);
+  });
+
+  it.each([
+    [
+      'um so for my tea I had fish and chips and peas',
+      'fish-and-chips: 1 portion; peas: 1 portion',
+    ],
+    ['a cheese and ham toastie', 'ham-and-cheese-toastie: 1 toastie'],
+    ['tomato and lentil soup', 'lentil-soup: 1 bowl'],
+    ['an apple and orange juice', 'apple: 1 apple; orange-juice: 1 glass'],
+    ['two brie sandwiches', 'brie: 2 portions; sandwich-bread-buttered: 4 slices'],
+    ['tea with oat milk', 'black-tea: 1 mug; oat-milk: 1 splash'],
+    ['a latte with oat milk', 'oat-latte: 1 cup'],
+    ['two eggs, scrambled', 'scrambled-eggs: 2 eggs'],
+    ['toast and zorblax and a pear', 'white-toast: 1 slice; unmatched: zorblax; pear: 1 pear'],
+  ])('separates the foods in "%s"', (transcript, expected) => {
+    expect(summariseMeal(transcript)).toBe(expected);
+  });
+
+  it.each([
+    ['coffee no milk or sugar', 'black-coffee: 1 mug'],
+    ['a latte no a mocha', 'mocha: 1 cup'],
+    ['three sausages no two', 'pork-sausages: 2 sausages'],
+    ['two slices of white toast sorry brown', 'brown-toast: 2 slices'],
+    ['peas instead of chips', 'peas: 1 portion'],
+    ['a pear and a twix scratch that', 'pear: 1 pear'],
+    ['a pear oh wait and a twix', 'pear: 1 pear; twix: 1 bar'],
+    ["I didn't have lunch just a pear", 'pear: 1 pear'],
+  ])('applies the negation or correction in "%s"', (transcript, expected) => {
+    expect(summariseMeal(transcript)).toBe(expected);
+  });
+
+  it('keeps the spoken text and applies its quantity to each alternative', () => {
+    const [phrase] = parseMeal('I had 200 ml of Milk.').phrases;
+    expect(phrase.text).toBe('200 ml of Milk');
+    expect(phrase.alternatives.map(({ food }) => food.id)).toContain('whole-milk');
+    expect(phrase.alternatives.map(({ selection }) => selection.count)).toEqual([
+      200, 200, 200, 200, 200,
+    ]);
+  });
+
+  it('prefers the usual variety, but not another food with the same word', () => {
+    const usageCounts = new Map([
+      ['oat-milk', 5],
+      ['peanut-butter', 5],
+    ]);
+    expect(summariseMeal('milk, butter', { usageCounts })).toBe(
+      'oat-milk: 1 glass; butter: 1 portion',
+    );
+  });
+
+  it('matches a custom food', () => {
+    const customFoods = [
+      { id: 'custom', name: 'Zing Nut & Seed Bar', servingGrams: 40, kcalPer100g: 450 },
+    ];
+    expect(summariseMeal('two zing nut and seed bars', { customFoods })).toBe('custom: 2 servings');
+  });
+
+  it('reports an empty or over-long transcript', () => {
+    expect(parseMeal(' \n')).toEqual({ status: 'empty' });
+    expect(parseMeal('a'.repeat(10_000))).toEqual({
+      status: 'tooLong',
+      length: 10_000,
+      maxLength: 2000,
+    });
+  });
+
+  it.each(['wibble wobble', 'um I had', 'no sugar', '?!'])(
+    'returns "%s" as one unmatched phrase',
+    (transcript) => {
+      expect(summariseMeal(transcript)).toBe(`unmatched: ${transcript}`);
+    },
+  );
+
+  it.each(['9000 grams of rice', '0 eggs', 'a thousand bananas'])(
+    'flags the quantity in "%s"',
+    (transcript) => {
+      expect(parseMeal(transcript).phrases).toMatchObject([
+        { text: transcript, issue: 'quantityOutOfRange' },
+      ]);
+    },
+  );
+
+  it('matches every alias to its food', () => {
+    const mismatchedAliases = listFoods().flatMap((food) =>
+      food.aliases.filter((alias) =>
+        parseMeal(alias).phrases.some(({ match }) => match?.food !== food),
+      ),
+    );
+    expect(mismatchedAliases).toEqual([]);
+  });
+
+  // The transcripts and their labels are model-written.
+  it.each(readJsonLines(new URL('fixtures/meal-transcripts.jsonl', import.meta.url)))(
+    'needs no edit for $transcript',
+    ({ transcript, items, kcalMin, kcalMax }) => {
+      const entries = parseMeal(transcript).phrases.map(({ match }) =>
+        buildFoodItem(match.food, match.selection),
+      );
+      const missingItems = items.filter(
+        ({ namePattern, gramsMin, gramsMax }) =>
+          !entries.some(
+            ({ name, grams }) =>
+              new RegExp(namePattern, 'i').test(name) && grams >= gramsMin && grams <= gramsMax,
+          ),
+      );
+      const totalKcal = sumBy(entries, (entry) => entry.kcal);
+      expect(missingItems).toEqual([]);
+      expect(totalKcal).toBeGreaterThanOrEqual(kcalMin);
+      expect(totalKcal).toBeLessThanOrEqual(kcalMax);
+    },
+  );
+});
+
+describe('parseMeal properties', () => {
+  const foodName = fc.constantFrom(...listFoods().flatMap((food) => food.aliases));
+  const unknownWord = fc.stringMatching(/^zq[xjkv]{3,6}$/);
+
+  it('returns a phrase, and flags each unsavable quantity, for any text', () => {
+    const word = fc.oneof(
+      foodName,
+      fc.constantFrom(...KEYWORDS.keys()),
+      fc.constantFrom(...MEASURES.keys()),
+      fc.constantFrom(
+        'and',
+        'with',
+        'no',
+        'a',
+        'of',
+        'half',
+        'sorry',
+        'hundred',
+        'point',
+        'constructor',
+      ),
+      fc.nat(9999).map(String),
+      fc.string({ unit: 'binary' }),
+    );
+    fc.assert(
+      fc.property(fc.array(word, { minLength: 1, maxLength: 20 }), (words) => {
+        const transcript = words.join(' ');
+        fc.pre(transcript.trim() !== '');
+        const { phrases } = parseMeal(transcript);
+        expect(phrases.length).toBeGreaterThan(0);
+        for (const { text, match, issue } of phrases) {
+          expect(text).not.toBe('');
+          expect(transcript).toContain(text);
+          expect(issue === null).toBe(!match || isSelectionInRange(match.selection));
+        }
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  it('shows every listed food and unknown word in a phrase', () => {
+    const separator = fc.constantFrom(' and ', ', ', ' with ', ' then ', ' and a ');
+    const item = fc.oneof(
+      fc.constantFrom(
+        'toast',
+        'apple',
+        'cheese',
+        'tea',
+        'milk',
+        'soup',
+        'smoothie',
+        'ham sandwich',
+        'rice',
+      ),
+      unknownWord,
+    );
+    fc.assert(
+      fc.property(
+        fc.uniqueArray(item, { minLength: 1, maxLength: 6 }),
+        separator,
+        (items, separatorText) => {
+          const shownText = parseMeal(items.join(separatorText))
+            .phrases.map(({ text }) => text)
+            .join(' ');
+          expect(items.filter((text) => !shownText.includes(text))).toEqual([]);
+        },
+      ),
+      { numRuns: 500 },
+    );
+  });
+});
