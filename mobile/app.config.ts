@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import deepmerge from 'deepmerge';
 import type { ExpoConfig } from 'expo/config';
+import { createAccountsConfig } from './config/accounts';
 import { appearanceConfig } from './config/appearance';
 import { baseConfig } from './config/base';
 import { crashReportingConfig } from './config/crashReporting';
@@ -16,6 +17,8 @@ import { widgetsConfig } from './config/widgets';
 // Objects merge and arrays concatenate, so each area declares only its own plugins and permissions.
 export default deepmerge.all<ExpoConfig>([
   baseConfig,
+  // Manifest changes run in reverse order, and this one edits what `healthConfig` adds.
+  createAccountsConfig(process.env.EXPO_PUBLIC_API_URL),
   appearanceConfig,
   crashReportingConfig,
   healthConfig,

@@ -1,6 +1,5 @@
+import { APP_IDENTIFIER } from '@cairnwell/core/accounts';
 import type { ExpoConfig } from 'expo/config';
-
-const APP_IDENTIFIER = 'uk.cairnwell.app';
 
 export const baseConfig: ExpoConfig = {
   name: 'Cairnwell',

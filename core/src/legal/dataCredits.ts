@@ -8,7 +8,7 @@ export const dataCredits: LegalDocument = {
     {
       heading: 'Food',
       blocks: [
-        'Nutrient values come from McCance and Widdowson’s Composition of Foods Integrated Dataset, published by Public Health England. Contains public sector information licensed under the Open Government Licence v3.0.',
+        'Nutrient values come from McCance and Widdowson’s Composition of Foods Integrated Dataset 2021, published by Public Health England, © Crown copyright 2021. Contains public sector information licensed under the Open Government Licence v3.0.',
         'Portion sizes, and foods marked as estimates, were estimated by an AI model and are not part of that dataset.',
       ],
     },

@@ -1,3 +1,4 @@
+import { HELPLINES } from '../helplines';
 import type { LegalDocument } from './legalDocument';
 
 export const medicalDisclaimer: LegalDocument = {
@@ -10,9 +11,9 @@ export const medicalDisclaimer: LegalDocument = {
       heading: 'If you need help now',
       blocks: [
         [
-          'In an emergency, call 999.',
-          'For urgent advice, call 111. In Northern Ireland, call your GP or out-of-hours service.',
-          'To talk to someone at any hour, call Samaritans on 116 123.',
+          `In an emergency, call ${HELPLINES.emergency.contact}.`,
+          `For urgent advice, call ${HELPLINES.nhs111.contact}. In Northern Ireland, call your GP or out-of-hours service.`,
+          `To talk to someone at any hour, call Samaritans on ${HELPLINES.samaritans.contact}.`,
         ],
         'Nobody monitors what you log or what you write to the coach.',
       ],
@@ -33,7 +34,7 @@ export const medicalDisclaimer: LegalDocument = {
     {
       heading: 'Side effects',
       blocks: [
-        'Tell your clinician or pharmacist about side effects. You can also report them at yellowcard.mhra.gov.uk.',
+        `Tell your clinician or pharmacist about side effects. You can also report them at ${HELPLINES.yellowCard.contact}.`,
       ],
     },
   ],

@@ -10,7 +10,7 @@ export const accountText = {
     passwordNote: 'Changing your password signs you out on your other devices.',
     devicesTitle: 'Lost a phone?',
     devicesMessage:
-      'Sign out everywhere, so that no device can reach your account until you sign in on it again.',
+      'Sign out everywhere, so that no device can reach your account until you sign in on it again. This doesn’t erase the records already on a lost phone.',
     signOutAll: 'Sign out of all devices',
     signOutAllPrompt: {
       title: 'Sign out of all devices?',

@@ -1,4 +1,5 @@
 import type { NativeExpectations } from '../expectations';
+import { accountsExpectations } from './accounts';
 import { appearanceExpectations } from './appearance';
 import { baseExpectations } from './base';
 import { healthExpectations } from './health';
@@ -10,6 +11,7 @@ import { watchExpectations } from './watch';
 import { widgetsExpectations } from './widgets';
 
 export const NATIVE_AREAS: NativeExpectations[] = [
+  accountsExpectations,
   appearanceExpectations,
   baseExpectations,
   healthExpectations,

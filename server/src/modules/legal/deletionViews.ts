@@ -6,7 +6,7 @@ export const CONFIRMATION_PATH = `${DELETION_PAGE_PATH}/confirm`;
 
 export const DELETED_NOTICE = html`<p>
   Every device has been signed out. Your data is normally erased within minutes, and always within
-  30 days. A phone erases its copy the next time it opens Cairnwell online.
+  30 days. A phone that was signed in erases its copy the next time it opens Cairnwell online.
 </p>`;
 
 function renderError(message: string | undefined): Html {
