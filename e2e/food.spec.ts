@@ -61,7 +61,9 @@ test('a basket survives a bad portion, Back and a failed save, and its portion i
   await getButton(page, 'Search foods').click();
   await getSearchField(page).fill('banana');
   await getButton(page, /^Banana, 1 /).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('30');
   await page.getByRole('radio', { name: 'g', exact: true }).click();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('30');
   await page.getByRole('textbox', { name: 'Amount' }).fill('5001');
   await getButton(page, 'Add').click();
   await expect(page.getByRole('alert')).toHaveText('Choose a portion from 1 to 5,000 g or ml.');

@@ -111,7 +111,7 @@ test('an empty, overlong or unmatched transcript and an oversized portion lose n
 
   await findFoods(' ');
   await expect(page.getByRole('alert')).toHaveText('Say or type at least one food.');
-  await findFoods('rice '.repeat(2000));
+  await findFoods('rice,'.repeat(2000));
   await expect(page.getByRole('alert')).toContainText('That is 10,000 characters.');
   await findFoods('zorblat, 900 bananas');
   await expect(page.getByRole('alert')).toHaveText([

@@ -58,7 +58,6 @@ export const foodText = {
   search: {
     title: 'Add food',
     label: 'Search foods',
-    placeholder: 'Search foods and drinks',
     clear: 'Clear search',
     results: 'Results',
     recent: 'Recent',

@@ -1,7 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { ActionButton, NoticeBanner, ScreenLayout, SectionTitle, TextField } from '@/design';
+import { Keyboard } from 'react-native';
+import {
+  ActionButton,
+  createThemedStyles,
+  NoticeBanner,
+  ScreenLayout,
+  SectionTitle,
+  TextField,
+} from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { logFoodItems, MealTargetPicker, useMealTarget } from '@/features/food';
 import { speakText } from '@/i18n/speak';
@@ -25,6 +32,7 @@ export function SpokenMealForm({
   permission,
   initialSheetState,
 }: SpokenMealFormProps): ReactElement {
+  const styles = useStyles();
   const [target, setTarget] = useMealTarget();
   const { transcript, transcriptError, reviews, editTranscript, parseTranscript, setReviews } =
     useMealDraft();
@@ -111,4 +119,6 @@ export function SpokenMealForm({
 }
 
 // The maximum keeps the error of a very long transcript on screen.
-const styles = StyleSheet.create({ transcript: { minHeight: 88, maxHeight: 200 } });
+const useStyles = createThemedStyles(({ textScale }) => ({
+  transcript: { minHeight: 92 * textScale, maxHeight: 200 },
+}));

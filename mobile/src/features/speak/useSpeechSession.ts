@@ -1,7 +1,10 @@
+import { MINUTE_MS } from '@cairnwell/core/time';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { useServices, type SpeechErrorCode, type SpeechSession } from '@/services';
 
+const MAX_LISTENING_DURATION_MS = 2 * MINUTE_MS;
 /** One level per bar of the indicator. */
 const SILENT_LEVELS: readonly number[] = Array.from({ length: 25 }, () => 0);
 
@@ -12,7 +15,7 @@ interface SpeechSessionState {
   stopListening: () => void;
 }
 
-/** Listens while `isListening` is true and the component is mounted. */
+/** Listens while `isListening` is true, the component is mounted and the app is in the foreground. */
 export function useSpeechSession(
   isListening: boolean,
   onEnd: (transcript: string, errorCode: SpeechErrorCode | null) => void,
@@ -35,7 +38,13 @@ export function useSpeechSession(
       onEnd: (errorCode) => handleEnd(latestTranscript, errorCode),
     });
     sessionRef.current = session;
+    const stopTimer = setTimeout(() => session.stop(), MAX_LISTENING_DURATION_MS);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') session.stop();
+    });
     return () => {
+      clearTimeout(stopTimer);
+      subscription.remove();
       session.cancel();
       levelStore.setState(SILENT_LEVELS, true);
     };

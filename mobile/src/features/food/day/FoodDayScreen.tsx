@@ -7,7 +7,14 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayRecords, useToday } from '@/data';
-import { DayNavigator, LoadingIndicator, MenuRow, RowGroup, ScreenLayout } from '@/design';
+import {
+  DayNavigator,
+  LoadingIndicator,
+  MenuRow,
+  RowGroup,
+  ScreenLayout,
+  useIsStackedLayout,
+} from '@/design';
 import { trackerNames } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { AddFoodButtons } from '../AddFoodButtons';
@@ -17,6 +24,7 @@ import { MealCard } from './MealCard';
 
 export function FoodDayScreen(): ReactElement {
   const today = useToday();
+  const isStacked = useIsStackedLayout();
   const [selection, setSelection] = useState<{ date: LocalDate; selectedOn: LocalDate }>();
   const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
   // A selection lapses when the date rolls over, so that new entries go to the new day.
@@ -28,7 +36,7 @@ export function FoodDayScreen(): ReactElement {
     <ScreenLayout
       title={trackerNames.food}
       headerTrailing={
-        <View style={styles.navigator}>
+        <View style={isStacked ? styles.stackedNavigator : styles.navigator}>
           <DayNavigator
             date={date}
             today={today}
@@ -81,5 +89,6 @@ export function FoodDayScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // A width that does not depend on the date keeps the arrows under the thumb.
-  navigator: { flexGrow: 1, flexBasis: 220 },
+  navigator: { width: '68%' },
+  stackedNavigator: { width: '100%' },
 });

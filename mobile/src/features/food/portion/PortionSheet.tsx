@@ -20,7 +20,7 @@ import { parseTypedNumber } from '@cairnwell/core/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -67,6 +67,8 @@ export function PortionSheet({
   });
   const { isDirty, errors } = formState;
   const [count, portionLabel] = useWatch({ control, name: ['count', 'portionLabel'] });
+  // The last count that did not come from the keyboard.
+  const [assignedCount, setAssignedCount] = useState(count);
   const validSelection = schema.safeParse({ count, portionLabel }).data;
   const typedSelection = {
     portion: portions.find(({ label }) => label === portionLabel) ?? initialSelection.portion,
@@ -82,13 +84,15 @@ export function PortionSheet({
   }
 
   function setCount(nextCount: number): void {
+    setAssignedCount(String(nextCount));
     setValue('count', String(nextCount), { shouldDirty: true, shouldValidate: true });
   }
 
   function selectPortion(portion: Portion): void {
     setValue('portionLabel', portion.label, { shouldDirty: true });
-    // A count that is out of range, such as 150 slices, was typed for the measure being chosen.
-    setCount(validSelection ? convertCount(validSelection, portion) : typedSelection.count || 1);
+    // A count that was just typed is meant for the measure being chosen: 30, then "g".
+    const shouldConvert = validSelection && count === assignedCount;
+    setCount(shouldConvert ? convertCount(validSelection, portion) : typedSelection.count || 1);
   }
 
   return (

@@ -84,7 +84,7 @@ export function FoodSearchList({
         ref={inputRef}
         label={text.label}
         isLabelHidden
-        placeholder={text.placeholder}
+        placeholder={text.label}
         icon={Search}
         value={inputText}
         onChangeText={changeText}

@@ -1,6 +1,6 @@
 import type { FoodItem } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
-import { ScreenLayout } from '@/design';
+import { ScreenLayout, useIsStackedLayout } from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
@@ -13,6 +13,8 @@ export function FoodSearchScreen(): ReactElement {
   const { system } = useServices();
   const [target, setTarget] = useMealTarget();
   const [items, setItems] = useState<FoodItem[]>([]);
+  // A header of one line leaves room for results above the keyboard.
+  const title = useIsStackedLayout() ? foodText.add : foodText.search.title;
   const saveAndClose = useSaveAndClose(items.length > 0);
 
   function changeItems(nextItems: FoodItem[]): void {
@@ -22,7 +24,7 @@ export function FoodSearchScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      title={foodText.search.title}
+      title={title}
       headerTrailing={<MealTargetPicker target={target} onChange={setTarget} />}
       footer={
         items.length > 0 && (
