@@ -1,5 +1,6 @@
 import {
   addDays,
+  formatCompactDate,
   formatRelativeDate,
   toLocalDate,
   toTimestamp,
@@ -19,11 +20,18 @@ import { Typography } from './Typography';
 interface DayNavigatorProps {
   date: LocalDate;
   today: LocalDate;
+  /** Abbreviates the date, for a narrow space. */
+  isCompact?: boolean;
   onChange: (date: LocalDate) => void;
 }
 
 /** Steps through days up to `today`; its label opens the date picker. */
-export function DayNavigator({ date, today, onChange }: DayNavigatorProps): ReactElement {
+export function DayNavigator({
+  date,
+  today,
+  isCompact,
+  onChange,
+}: DayNavigatorProps): ReactElement {
   const styles = useStyles();
   const dateText = formatRelativeDate(date, today);
   return (
@@ -43,7 +51,7 @@ export function DayNavigator({ date, today, onChange }: DayNavigatorProps): Reac
         style={styles.date}
       >
         <Typography variant="label" color="accent" isCentered>
-          {dateText}
+          {isCompact ? formatCompactDate(date, today) : dateText}
         </Typography>
       </PickerTarget>
       <IconButton

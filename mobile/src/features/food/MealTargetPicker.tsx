@@ -50,6 +50,7 @@ export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): R
         >
           <FieldFrame label={foodText.target.day}>
             <DayNavigator
+              isCompact
               date={date}
               today={today}
               onChange={(nextDate) =>

@@ -38,6 +38,7 @@ export function FoodDayScreen(): ReactElement {
       headerTrailing={
         <View style={isStacked ? styles.stackedNavigator : styles.navigator}>
           <DayNavigator
+            isCompact
             date={date}
             today={today}
             onChange={(nextDate) => setSelection({ date: nextDate, selectedOn: today })}
@@ -89,6 +90,6 @@ export function FoodDayScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // A width that does not depend on the date keeps the arrows under the thumb.
-  navigator: { width: '68%' },
+  navigator: { width: '58%' },
   stackedNavigator: { width: '100%' },
 });
