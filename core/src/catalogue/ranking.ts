@@ -32,7 +32,7 @@ const CUSTOM_FOOD_SCORE = 4.5;
 
 const descriptorTerms = new Set(
   extractTerms(`${DESCRIPTORS.filter((text) => !text.includes(' ')).join(' ')} slice piece fillet
-    chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion bar gluten free`),
+    chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion bar ring gluten free`),
 );
 
 /** An English food name ends in its head noun: a raspberry muffin is a muffin. */

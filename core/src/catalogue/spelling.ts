@@ -24,7 +24,7 @@ function sortLetters(term: string): string {
 
 function calculateCorrectionCost(term: string, candidate: string, editDistance: number): number {
   const isTransposition = editDistance === 2 && sortLetters(term) === sortLetters(candidate);
-  const cost = isTransposition ? 0.9 : editDistance;
+  const cost = isTransposition ? 1 : editDistance;
   if (getPhoneticKey(term) === getPhoneticKey(candidate)) return cost * 0.45;
   return term[0] === candidate[0] ? cost : cost + 0.7;
 }

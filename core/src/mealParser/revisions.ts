@@ -1,4 +1,5 @@
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 import { isQuantityStated, reviseQuantity, type Quantity } from './quantity';
 
@@ -110,6 +111,16 @@ function isAfterthought({ link, food, hasUnknownWord, nameTokens, quantity }: Cl
   return !isListed || !quantity.hasArticle || quantity.count !== undefined;
 }
 
+/** Finds "teriyaki salmon" from "salmon teriyaki". */
+function findInvertedName(
+  previous: Clause,
+  clause: Clause,
+  indexes: readonly FoodIndex[],
+): Clause['food'] {
+  if (clause.food || !clause.hasUnknownWord || clause.link !== 'adjacent') return undefined;
+  return findFoodByTerms(listTerms([...clause.nameTokens, ...previous.nameTokens]), indexes);
+}
+
 /** Applies negations, self-corrections and afterthoughts, leaving one clause for each food. */
 export function applyRevisions(
   clauses: readonly Clause[],
@@ -137,6 +148,7 @@ export function applyRevisions(
       (quantity.count ?? 1) < 1 &&
       !quantity.hasArticle &&
       result.find((other) => isSameKind(other, clause));
+    const invertedFood = previous && findInvertedName(previous, clause, indexes);
     if (link === 'deletion') {
       result.pop();
     } else if (previous && isCorrecting) {
@@ -146,6 +158,10 @@ export function applyRevisions(
         (other) => !food || other.food !== food || getHeadTerm(other) !== getHeadTerm(clause),
       );
       for (const other of result.slice(-2)) removeIngredient(other, getHeadTerm(clause), indexes);
+    } else if (previous && invertedFood) {
+      previous.food = invertedFood;
+      previous.nameTokens = [...nameTokens, ...previous.nameTokens];
+      previous.end = clause.end;
     } else if (partlyEaten) {
       partlyEaten.quantity = reviseQuantity(partlyEaten.quantity, quantity);
     } else if (previous && isAfterthought(clause)) {

@@ -7,6 +7,7 @@ import {
   splitCompound,
 } from '../catalogue/spelling';
 import {
+  extractTerms,
   joinWords,
   listTerms,
   replaceSynonyms,
@@ -36,6 +37,7 @@ const VERBS_WITH_PREPOSITION = [
   'switched',
   'myself',
 ];
+const FILLED_DISH_TERMS = extractTerms('sandwich toastie panini pizza omelette');
 const grammarWords = new Set(
   [...KEYWORDS.keys(), ...MEASURES.keys(), 'point'].flatMap((words) => words.split(' ')),
 );
@@ -74,6 +76,16 @@ function findReorderedDish(
   );
 }
 
+/** Finds "ham and cheese toastie" from "toastie with ham and cheese". */
+function findFilledDish(terms: readonly string[], indexes: readonly FoodIndex[]): Food | undefined {
+  const [dish = '', preposition, ...fillings] = terms;
+  if (preposition !== 'with' || fillings.length === 0 || !FILLED_DISH_TERMS.includes(dish))
+    return undefined;
+  return (
+    findFoodByTerms([...fillings, dish], indexes) ?? findReorderedDish([...fillings, dish], indexes)
+  );
+}
+
 function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment | undefined {
   const kind = KEYWORDS.get(joinWords(tokens));
   if (kind) return { kind, tokens };
@@ -82,7 +94,10 @@ function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment
   if (measure) return { kind: 'measure', measure, tokens };
   const number = readNumber(tokens.map((token) => token.word));
   if (number?.wordCount === tokens.length) return { kind: 'number', value: number.value, tokens };
-  const food = findFoodByTerms(terms, indexes) ?? findReorderedDish(terms, indexes);
+  const food =
+    findFoodByTerms(terms, indexes) ??
+    findReorderedDish(terms, indexes) ??
+    findFilledDish(terms, indexes);
   if (food) return { kind: 'food', food, tokens };
   return tokens.length === 1 ? { kind: 'unknown', tokens } : undefined;
 }

@@ -9,7 +9,7 @@ export const listMeat = (): FoodRow[] => [
   ['roast-chicken-with-skin', 'Roast chicken with skin', '18-341', [218, 26.3, 0, 0, 12.5], 2, [], { portion: 150, chicken: 750 }],
   ['chicken-thigh-skinless', 'Chicken thigh, skinless', '18-319', [180, 25.6, 0, 0, 8.6], 4, ['chicken thighs', 'chicken thigh fillets'], { thigh: 70 }, 2],
   ['chicken-thigh-with-skin', 'Chicken thigh with skin', '18-317', [233, 21.5, 0, 0, 16.3], 2, [], { thigh: 85 }, 2],
-  ['chicken-drumstick', 'Chicken drumstick', '18-335', [185, 25.8, 0, 0, 9.1], 3, ['drumsticks'], { drumstick: 60 }, 2],
+  ['chicken-drumstick', 'Chicken drumstick', '18-335', [185, 25.8, 0, 0, 9.1], 3, ['drumsticks', 'chicken drummers'], { drumstick: 60 }, 2],
   ['chicken-leg', 'Chicken leg', '18-337', [236, 20.9, 0, 0, 16.9], 3, ['chicken quarter'], { leg: 165 }],
   ['chicken-wings', 'Chicken wings', '18-339', [226, 24.8, 0, 0, 14.1], 3, ['wings', 'buffalo wings', 'hot wings'], { wing: 25 }, 5],
   ['chicken-strips-stir-fried', 'Chicken strips, stir-fried', '18-326', [161, 29.7, 0, 0, 4.6], 2, ['chicken pieces', 'diced chicken', 'chicken mini fillets'], { portion: 120, strip: 20 }],
