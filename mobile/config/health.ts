@@ -30,5 +30,6 @@ export const healthConfig: Partial<ExpoConfig> = {
       },
     ],
     'react-native-health-connect',
+    ['./plugins/withHealthPrivacyLink.ts', { url: 'cairnwell://profile/legal/privacy' }],
   ],
 };

@@ -1,8 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
 export const locationConfig: Partial<ExpoConfig> = {
-  // expo-task-manager delivers fixes through a persisted job, which requires this permission.
-  android: { permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'] },
   plugins: [
     [
       'expo-location',

@@ -13,13 +13,13 @@ export function getDistanceUnit(weightUnit: WeightUnit): DistanceUnit {
   return weightUnit === 'kg' ? 'km' : 'mi';
 }
 
-/** Returns "3.11 mi". */
+/** Returns "3.11 mi", with a no-break space. */
 export function formatDistance(
   distanceM: number,
   unit: DistanceUnit,
   fractionDigitCount = 2,
 ): string {
-  return `${formatNumber(distanceM / METRES_PER_UNIT[unit], fractionDigitCount)} ${unit}`;
+  return `${formatNumber(distanceM / METRES_PER_UNIT[unit], fractionDigitCount)}\u00A0${unit}`;
 }
 
 /** Returns "4:05" or "1:04:05". */

@@ -25,7 +25,10 @@ export function createDeviceServices(): AppServices {
     DateTimePicker: DeviceDateTimePicker,
     filePicker,
     fileSharing,
-    healthStore: deviceHealthStore,
+    // A getter, so that the health library is evaluated after the first screen has painted.
+    get healthStore() {
+      return deviceHealthStore;
+    },
     location: createLocationService(crashReporter),
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
     notifications: createNotificationService(),

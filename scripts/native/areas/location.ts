@@ -8,7 +8,6 @@ export const locationExpectations: NativeExpectations = {
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.POST_NOTIFICATIONS',
-    'android.permission.RECEIVE_BOOT_COMPLETED',
   ],
   iosUsageDescriptions: ['NSLocationWhenInUseUsageDescription'],
   generatedFiles: { [INFO_PLIST_PATH]: ['UIBackgroundModes', '<string>location</string>'] },

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { MenuRow } from '@/design';
 import { healthText } from '@/i18n/health';
 import { useHealthStatus } from './healthAccess';
-import { useHealthActions } from './useHealthActions';
+import { useHealthStoreName } from './useHealthActions';
 
 export function ConnectedSourcesRow(): ReactElement {
   const access = useHealthStatus((status) => status.access);
-  const { storeName } = useHealthActions();
+  const storeName = useHealthStoreName();
   return (
     <MenuRow
       icon={HeartPulse}

@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useDeviceValue } from '@/data';
 import {
   ActionButton,
@@ -19,11 +20,12 @@ import { useHealthStatus } from './healthAccess';
 import { HealthAccessPrompt } from './HealthAccessPrompt';
 import { SKIPPED_COUNT_KEY } from './importSamples';
 import { SourceSwitches } from './SourceSwitches';
-import { useHealthActions } from './useHealthActions';
+import { useHealthActions, useHealthStoreName } from './useHealthActions';
 
 export function ConnectedSourcesScreen(): ReactElement {
   const { access, isImporting, hasImportFailed } = useHealthStatus();
-  const { storeName, openSettings, runImport } = useHealthActions();
+  const storeName = useHealthStoreName();
+  const { openSettings, runImport } = useHealthActions();
   const skippedCount = useDeviceValue<number>(SKIPPED_COUNT_KEY);
 
   async function importAndNotify(): Promise<void> {
@@ -49,7 +51,9 @@ export function ConnectedSourcesScreen(): ReactElement {
           <SurfaceCard>
             <AdaptiveRow distribution="spread">
               <CardHeader icon={HeartPulse} title={storeName} />
-              <Tag label={healthText.accessNames.granted} tone="accent" />
+              <View>
+                <Tag label={healthText.accessNames.granted} tone="accent" />
+              </View>
             </AdaptiveRow>
             {skippedCount ? (
               <Typography variant="caption">{healthText.formatSkipped(skippedCount)}</Typography>

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { ActionButton, CardHeader, SurfaceCard, Typography } from '@/design';
 import { healthText } from '@/i18n/health';
 import { useHealthStatus } from './healthAccess';
-import { useHealthActions } from './useHealthActions';
+import { useHealthActions, useHealthStoreName } from './useHealthActions';
 
 /** Renders only while access can still be granted. */
 export function HealthAccessPrompt(): ReactElement | null {
   const access = useHealthStatus((status) => status.access);
-  const { storeName, grantAccess } = useHealthActions();
+  const storeName = useHealthStoreName();
+  const { grantAccess } = useHealthActions();
   if (access !== 'undetermined' && access !== 'denied') return null;
   return (
     <SurfaceCard>

@@ -90,7 +90,13 @@ export async function importPendingRoutes(
   const pendingRoutes = listPendingRoutes(store);
   const remainingRoutes: PendingRoute[] = [];
   for (const pendingRoute of pendingRoutes) {
-    const route = await healthStore.readRoutePoints(pendingRoute.externalId);
+    // An unreadable route is retried like a missing one, so that it never blocks the others.
+    const route = await healthStore
+      .readRoutePoints(pendingRoute.externalId)
+      .catch((error: unknown) => {
+        store.options.reportError(error);
+        return [];
+      });
     if (route === 'consentRequired') continue;
     if (route.length > 0) await saveImportedRoute(store, pendingRoute.id, route);
     else if (store.options.getNow() - pendingRoute.end < ROUTE_RETRY_WINDOW_MS)

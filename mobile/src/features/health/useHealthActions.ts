@@ -7,36 +7,39 @@ import { useHealthStatus, writeHealthStoreOwner } from './healthAccess';
 import { syncHealthStore } from './healthSync';
 
 interface HealthActions {
-  storeName: string;
   grantAccess: () => Promise<void>;
   openSettings: () => Promise<void>;
   /** Resolves with false if any part of the import failed. */
   runImport: () => Promise<boolean>;
 }
 
+export function useHealthStoreName(): string {
+  return healthStoreNames[useServices().healthStore.provider];
+}
+
+/** Reads `services.healthStore` only inside an action, because Home calls this at launch. */
 export function useHealthActions(): HealthActions {
   const session = useActiveSession();
   const services = useServices();
-  const { healthStore, crashReporter } = services;
+
   const wasDenied = useHealthStatus(({ access }) => access === 'denied');
-  const storeName = healthStoreNames[healthStore.provider];
 
   function handleError(error: unknown): void {
-    crashReporter.reportError(error);
+    services.crashReporter.reportError(error);
     showToast({ message: commonText.errors.unexpected });
   }
 
-  const openSettings = (): Promise<void> => healthStore.openSettings().catch(handleError);
+  const openSettings = (): Promise<void> => services.healthStore.openSettings().catch(handleError);
   const runImport = (): Promise<boolean> => syncHealthStore(session, services);
 
   async function requestAccess(): Promise<void> {
     await writeHealthStoreOwner(services, session.account.id);
-    const access = await healthStore.requestAccess();
+    const access = await services.healthStore.requestAccess();
     // After a refusal the system shows no prompt, so its settings are the only way.
     if (access === 'denied' && wasDenied) await openSettings();
     else if (access === 'denied') {
       showToast({
-        message: healthText.formatNotGranted(storeName),
+        message: healthText.formatNotGranted(healthStoreNames[services.healthStore.provider]),
         action: { label: commonText.openSettings, onPress: openSettings },
       });
     }
@@ -44,7 +47,6 @@ export function useHealthActions(): HealthActions {
   }
 
   return {
-    storeName,
     openSettings,
     runImport,
     grantAccess: () => requestAccess().catch(handleError),

@@ -2,10 +2,12 @@ import { completeRecording, createWorkoutFields, type Recording } from '@cairnwe
 import { router } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { insertRecord, useActiveSession } from '@/data';
 import {
   ActionButton,
+  IconButton,
   navigateBack,
   NoticeBanner,
   requestConfirmation,
@@ -65,18 +67,24 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
     </>
   );
   return (
-    <ScreenLayout title={workoutNames[type]} footer={footer}>
+    <ScreenLayout
+      title={workoutNames[type]}
+      footer={footer}
+      headerTrailing={
+        isPaused && (
+          <IconButton
+            label={recordingText.discardWorkout}
+            icon={Trash}
+            color="error"
+            onPress={discardWorkout}
+          />
+        )
+      }
+    >
       {wasInterrupted && <NoticeBanner message={recordingText.interrupted} />}
       <RecordingReadout recording={recording} />
       <LocationNotice />
       {isPaused && points.length > 1 && <RouteMapCard points={points} />}
-      {isPaused && (
-        <ActionButton
-          label={recordingText.discardWorkout}
-          variant="destructive"
-          onPress={discardWorkout}
-        />
-      )}
     </ScreenLayout>
   );
 }

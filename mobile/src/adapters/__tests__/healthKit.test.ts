@@ -1,0 +1,166 @@
+import { healthKitStore } from '../health/healthKit';
+
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
+  AuthorizationStatus: { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 },
+  WorkoutActivityType: { cycling: 13, hiking: 24, running: 37, walking: 52 },
+  authorizationStatusFor: jest.fn(),
+  getRequestStatusForAuthorization: jest.fn(),
+  isHealthDataAvailable: jest.fn(),
+  queryQuantitySamples: jest.fn(),
+  queryQuantitySamplesWithAnchor: jest.fn(),
+  queryStatisticsForQuantity: jest.fn(),
+  queryWorkoutSamples: jest.fn(),
+  queryWorkoutSamplesWithAnchor: jest.fn(),
+  saveWorkoutSample: jest.fn(),
+}));
+
+const library = jest.requireMock<Record<string, jest.Mock>>('@kingstinct/react-native-healthkit');
+const START = Date.parse('2027-03-08T10:00:00Z');
+const SAMPLE = {
+  uuid: 'UUID-1',
+  startDate: new Date(START),
+  endDate: new Date(START + 600_000),
+  sourceRevision: { source: { name: 'Withings', bundleIdentifier: 'com.withings' } },
+};
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  library.isHealthDataAvailable.mockReturnValue(true);
+  library.queryWorkoutSamples.mockResolvedValue([]);
+});
+
+test('runs no query before authorisation has been requested', async () => {
+  library.getRequestStatusForAuthorization.mockResolvedValue(1);
+  expect(await healthKitStore.getAccess()).toBe('undetermined');
+  expect(library.queryQuantitySamples).not.toHaveBeenCalled();
+});
+
+test.each([
+  [[], 'denied'],
+  [[SAMPLE], 'granted'],
+])('infers access from readable samples (%#)', async (samples, expectedAccess) => {
+  library.getRequestStatusForAuthorization.mockResolvedValue(2);
+  library.queryQuantitySamples.mockResolvedValue(samples);
+  expect(await healthKitStore.getAccess()).toBe(expectedAccess);
+});
+
+test.each([
+  ['weight', 'kg', 88.4, 88.4],
+  ['bodyFat', '%', 0.25, 25],
+  ['waist', 'cm', 96, 96],
+] as const)('reads kind=%s in unit=%s', async (kind, unit, quantity, value) => {
+  library.queryQuantitySamplesWithAnchor.mockResolvedValue({
+    samples: [{ ...SAMPLE, quantity, unit }],
+    deletedSamples: [],
+    newAnchor: 'b',
+  });
+  expect(await healthKitStore.readSamples(kind, 'a')).toEqual({
+    samples: [
+      {
+        externalId: 'UUID-1',
+        source: 'com.withings',
+        sourceLabel: 'Withings',
+        kind,
+        value,
+        measuredAt: START,
+      },
+    ],
+    cursor: 'b',
+    hasMore: true,
+  });
+  expect(library.queryQuantitySamplesWithAnchor).toHaveBeenCalledWith(expect.any(String), {
+    anchor: 'a',
+    unit,
+    limit: 200,
+  });
+});
+
+test('pages past deletions, keeps the anchor on an empty page and propagates errors', async () => {
+  library.queryQuantitySamplesWithAnchor
+    .mockResolvedValueOnce({ samples: [], deletedSamples: [{ uuid: 'x' }], newAnchor: 'b' })
+    .mockResolvedValueOnce({ samples: [], deletedSamples: [], newAnchor: 'c' })
+    .mockRejectedValueOnce(new Error('Protected health data is inaccessible'));
+  expect(await healthKitStore.readSamples('weight', 'a')).toEqual({
+    samples: [],
+    cursor: 'b',
+    hasMore: true,
+  });
+  expect(await healthKitStore.readSamples('weight', 'b')).toEqual({
+    samples: [],
+    cursor: 'b',
+    hasMore: false,
+  });
+  await expect(healthKitStore.readSamples('weight', 'b')).rejects.toThrow('inaccessible');
+});
+
+test('derives pauses from the duration and omits other activities', async () => {
+  const walk = {
+    ...SAMPLE,
+    workoutActivityType: 52,
+    duration: { unit: 's', quantity: 480 },
+    totalDistance: { unit: 'meters', quantity: 700 },
+  };
+  library.queryWorkoutSamplesWithAnchor.mockResolvedValue({
+    workouts: [walk, { ...walk, workoutActivityType: 57 }],
+    deletedSamples: [],
+    newAnchor: 'b',
+  });
+  expect((await healthKitStore.readSamples('workout', undefined)).samples).toMatchObject([
+    { type: 'walk', pausedSec: 120, distanceM: 700 },
+  ]);
+});
+
+test('reads a route that arrives late', async () => {
+  const getWorkoutRoutes = jest
+    .fn()
+    .mockResolvedValueOnce([])
+    .mockResolvedValue([{ locations: [{ latitude: 51, longitude: 0, date: new Date(START) }] }]);
+  library.queryWorkoutSamples.mockResolvedValue([{ ...SAMPLE, getWorkoutRoutes }]);
+  expect(await healthKitStore.readRoutePoints('UUID-1')).toEqual([]);
+  expect(await healthKitStore.readRoutePoints('UUID-1')).toEqual([[51, 0, START]]);
+  expect(await healthKitStore.readRoutePoints('other')).toEqual([]);
+});
+
+test('reads totals from statistics, with null for no data', async () => {
+  library.queryStatisticsForQuantity
+    .mockResolvedValueOnce({ sumQuantity: { unit: 'count', quantity: 4180.4 }, sources: [] })
+    .mockResolvedValueOnce({ sources: [] });
+  expect(await healthKitStore.readActivityTotals({ start: 0, end: START })).toEqual({
+    steps: 4180,
+    activeKcal: null,
+  });
+});
+
+test('writes one workout per active interval, and nothing without permission', async () => {
+  const workout = {
+    id: 'id-1',
+    type: 'walk',
+    start: 0,
+    end: 300_000,
+    pauses: [{ start: 60_000, end: 180_000 }],
+    distanceM: 222,
+    route: [
+      [51, 0, 0],
+      [51.001, 0, 60_000],
+      [51.003, 0, 180_000],
+      [51.004, 0, 300_000],
+    ],
+  };
+  library.authorizationStatusFor.mockReturnValue(1);
+  expect(await healthKitStore.saveWorkout(workout)).toBe(false);
+
+  const saveWorkoutRoute = jest.fn();
+  library.authorizationStatusFor.mockReturnValue(2);
+  library.saveWorkoutSample.mockResolvedValue({ saveWorkoutRoute });
+  expect(await healthKitStore.saveWorkout(workout)).toBe(true);
+  const totalsAndMetadata = [{ distance: expect.closeTo(111.2, 1) }, { HKExternalUUID: 'id-1' }];
+  expect(library.saveWorkoutSample.mock.calls).toEqual([
+    [52, [], new Date(0), new Date(60_000), ...totalsAndMetadata],
+    [52, [], new Date(180_000), new Date(300_000), ...totalsAndMetadata],
+  ]);
+  expect(saveWorkoutRoute.mock.calls).toMatchObject([
+    [[{ latitude: 51 }, { latitude: 51.001 }]],
+    [[{ latitude: 51.003 }, { latitude: 51.004 }]],
+  ]);
+});
