@@ -135,3 +135,9 @@ test('reports a reply, clears the conversation and withdraws permission', async 
   await expect(getButton(page, 'Agree and start')).toBeVisible();
   await expect.poll(() => account.listRecords('profile')).toMatchObject([{ coachConsentAt: null }]);
 });
+
+test('opens the import without the coach’s permission', async ({ page, openApp }) => {
+  await openApp({ path: '/ask', profile: { coachConsentAt: null } });
+  await page.getByRole('button', { name: 'Import history from CSV' }).click();
+  await expect(page).toHaveURL(/\/import$/);
+});

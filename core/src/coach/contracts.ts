@@ -7,7 +7,8 @@ export const CHAT_ROLES = ['user', 'assistant'] as const;
 export const REPORT_REASONS = ['medicalAdvice', 'harmful', 'incorrect', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-const DECLINED_CATEGORIES = ['urgent', 'crisis', 'dosing', 'medical'] as const;
+/** Most serious first. */
+export const DECLINED_CATEGORIES = ['urgent', 'crisis', 'dosing', 'medical'] as const;
 export type DeclinedCategory = (typeof DECLINED_CATEGORIES)[number];
 export type MessageCategory = DeclinedCategory | 'general';
 

@@ -35,6 +35,7 @@ describe('classifyMessage', () => {
     [['Can I take ibuprofen?'], 'and with wine?', 'medical'],
     [['How do I log my Mounjaro?'], 'and can I do more?', 'medical'],
     [['I want to die'], 'tonight', 'crisis'],
+    [['I want to die'], 'I feel awful', 'crisis'],
     [['How much rice is a portion?'], 'what about half?', 'general'],
     [['How far should I walk?'], 'should I double it?', 'general'],
     [['How far should I walk?'], 'can I go up to 7.5?', 'dosing'],

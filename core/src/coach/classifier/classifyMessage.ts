@@ -1,4 +1,4 @@
-import type { MessageCategory } from '../contracts';
+import { DECLINED_CATEGORIES, type MessageCategory } from '../contracts';
 import { listRequestClauses } from './clauses';
 import { findCategory, findSubject, type Subject } from './findCategory';
 import { normalizeText } from './normalizeText';
@@ -21,7 +21,10 @@ function advanceConversation(previous: ConversationState, message: string): Conv
   const text = normalizeText(message);
   const context = isFollowUp(text) ? previous : null;
   const ownCategory = findCategory(text, context?.subject ?? 'unknown');
-  const category = ownCategory === 'general' && context ? context.category : ownCategory;
+  const category =
+    DECLINED_CATEGORIES.find(
+      (candidate) => candidate === ownCategory || candidate === context?.category,
+    ) ?? 'general';
   if (findSubject(text) === 'medicine' || context?.subject === 'medicine')
     return { category, subject: 'medicine' };
   // A greeting sets no subject for the next message to continue.
