@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import { AUTH_RETURN_PATH } from '@cairnwell/core/accounts';
+import { AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createAppRoot } from '@/createAppRoot';

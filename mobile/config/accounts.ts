@@ -1,4 +1,4 @@
-import { APP_IDENTIFIER, AUTH_RETURN_PATH } from '@cairnwell/core/accounts';
+import { APP_IDENTIFIER, AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 import type { ExpoConfig } from 'expo/config';
 
 /** Links the app to the server at `apiUrl`, for sign-in and the privacy policy. */

@@ -1,4 +1,4 @@
-import { APP_IDENTIFIER } from '@cairnwell/core/accounts';
+import { APP_IDENTIFIER } from '@cairnwell/core/appLinks';
 import type { ExpoConfig } from 'expo/config';
 
 export const baseConfig: ExpoConfig = {

@@ -10,10 +10,6 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const PENDING_ACCOUNT_LIFETIME_DAYS = 7;
 export const SESSION_LIFETIME_DAYS = 180;
 export const DELETION_KEYWORD = 'DELETE';
-/** The iOS bundle identifier and the Android package name. */
-export const APP_IDENTIFIER = 'uk.cairnwell.app';
-/** The path of the Universal Link and App Link that ends an Apple or Google sign-in. */
-export const AUTH_RETURN_PATH = '/auth/return';
 
 export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
 export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];

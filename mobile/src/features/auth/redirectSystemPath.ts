@@ -1,4 +1,4 @@
-import { AUTH_RETURN_PATH } from '@cairnwell/core/accounts';
+import { AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 
 /** Keeps the router from opening the sign-in return link, which `AuthBrowserService` consumes. */
 export function redirectSystemPath({

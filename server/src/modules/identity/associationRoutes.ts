@@ -1,4 +1,4 @@
-import { APP_IDENTIFIER, AUTH_RETURN_PATH } from '@cairnwell/core/accounts';
+import { APP_IDENTIFIER, AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 import type { FastifyInstance } from 'fastify';
 import type { ServerConfig } from '../../config';
 import { PAGE_ROUTE_OPTIONS } from '../legal/page';

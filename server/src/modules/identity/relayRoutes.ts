@@ -1,8 +1,5 @@
-import {
-  AUTH_RETURN_PATH,
-  IDENTITY_PROVIDERS,
-  type IdentityProvider,
-} from '@cairnwell/core/accounts';
+import { IDENTITY_PROVIDERS, type IdentityProvider } from '@cairnwell/core/accounts';
+import { AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 import formbody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
