@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { formatDoseRows, formatWeightRows, HISTORY_CSV_HEADER } from '../../dataExport';
 import { doseEntrySchema, importBatchSchema, weightReadingSchema } from '../../entities';
 import { buildBatchRecords, countBatchRecords, matchRows } from '..';
 import { NOW, readText } from './support';
@@ -88,4 +89,17 @@ test('counts the records of a batch and those edited since', () => {
     { ...reading, importBatchId: null },
   ]);
   expect(countBatchRecords(batch, records)).toEqual({ recordCount: 2, editedCount: 1 });
+});
+
+test('an exported history imports unchanged', () => {
+  const lines = [
+    '2026-06-01T22:00:00+04:00,dose,2.5,mg,Mounjaro,taken',
+    `2026-06-08,dose,0.125,mg,"'=Trial, weekly",skipped`,
+    `2026-06-09,dose,1,mg,"'-pen",taken`,
+    '2026-01-05T07:30:00+00:00,weight,97.068901,kg,,',
+    '2026-06-10T23:30:00-03:30,weight,91.171,kg,,',
+  ];
+  const { doses, readings } = storeLines(...lines);
+  expect(HISTORY_CSV_HEADER).toBe('date,type,value,unit,medication,status\r\n');
+  expect(formatDoseRows(doses) + formatWeightRows(readings)).toBe(`${lines.join('\r\n')}\r\n`);
 });

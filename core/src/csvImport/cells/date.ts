@@ -39,31 +39,32 @@ function expandYear(text: string): number {
   return Number(text) + (text.length === 2 ? 2000 : 0);
 }
 
+function parseNumericDate(text: string): DateParts | null {
+  const match = /^(\d{4}|\d\d?)[ ./-](\d\d?)[ ./-](\d{4}|\d\d?)$/.exec(text);
+  if (!match?.[1] || !match[3]) return null;
+  const month = Number(match[2]);
+  if (match[1].length === 4) {
+    return { year: Number(match[1]), month, day: Number(match[3]), isOrderDependent: false };
+  }
+  if (match[3].length === 1) return null;
+  return { year: expandYear(match[3]), month, day: Number(match[1]), isOrderDependent: true };
+}
+
 function parseCalendarDate(text: string): DateParts | null {
   const tokens = /^[a-z\d ./'’–-]+$/.test(text) ? text.match(/\d+|[a-z]+/g) : null;
   if (tokens?.length !== 3) return null;
-  const monthName = tokens.find((token) => token >= 'a');
-  const numbers = tokens.filter((token) => token !== monthName);
-  const isYearFirst = numbers[0]?.length === 4;
-  const yearText = (isYearFirst ? numbers.shift() : numbers.pop()) ?? '';
-  if (!/^(\d\d){1,2}$/.test(yearText) || !numbers.every((token) => /^\d\d?$/.test(token))) {
-    return null;
-  }
-  const year = expandYear(yearText);
-  const [first = 0, second = 0] = numbers.map(Number);
-  if (monthName) {
-    const month = MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1;
-    const isMonth = month > 0 && monthName.length >= 3;
-    return isMonth ? { year, month, day: first, isOrderDependent: false } : null;
-  }
-  return isYearFirst
-    ? { year, month: first, day: second, isOrderDependent: false }
-    : { year, month: second, day: first, isOrderDependent: true };
+  const monthName = tokens.find((token) => /^[a-z]{3}/.test(token));
+  if (!monthName) return parseNumericDate(tokens.join('-'));
+  const month = MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1;
+  const parts = parseNumericDate(tokens.filter((token) => token !== monthName).join(`-${month}-`));
+  return parts && month > 0 ? { ...parts, isOrderDependent: false } : null;
 }
 
 /** Parses a date that is written with separators or a month name, and the time beside it. */
 export function parseWrittenDate(cell: string): DateParts | null {
   if (cell.length < 6 || cell.length > MAX_DATE_LENGTH) return null;
+  const numericParts = parseNumericDate(cell);
+  if (numericParts) return numericParts;
   const text = cell
     .toLowerCase()
     .replace(SAME_DAY_RANGE_PATTERN, '$1$2')
@@ -74,7 +75,7 @@ export function parseWrittenDate(cell: string): DateParts | null {
   const timeMatch = TIME_PATTERN.exec(text);
   if (!timeMatch?.[1]) return parseCalendarDate(text);
   const parts = parseCalendarDate(separateCompactDate(text.replace(timeMatch[0], '')));
-  return parts && { ...parts, clockTime: parseTime(timeMatch[1]) };
+  return parts && Object.assign(parts, { clockTime: parseTime(timeMatch[1]) });
 }
 
 function separateCompactDate(text: string): string {

@@ -36,7 +36,7 @@ export function findWeightUnit(text: string): SourceWeightUnit | undefined {
 /** Parses the cell of a unit column, or the suffix of a number. */
 export function parseWeightUnit(text: string): WeightCell['unit'] {
   if (text === '') return undefined;
-  return (/\/ ?m/i.test(text) ? undefined : findWeightUnit(text)) ?? 'unknown';
+  return (/\/ ?m|[^ -~]/i.test(text) ? undefined : findWeightUnit(text)) ?? 'unknown';
 }
 
 export function parseWeightCell(cell: string): WeightCell | null {

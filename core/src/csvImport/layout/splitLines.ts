@@ -10,7 +10,8 @@ const MAX_CELL_LENGTH = 250;
 const PLACEHOLDER_PATTERN = /^([-–—_?./]+|#?n\/?a|null|nil|none|nan|undefined|tb[cd])$/i;
 
 function cleanCell(cell: string): string {
-  if (cell === '') return cell;
+  // Most cells are empty or a plain number, date or time.
+  if (cell === '' || /^\d[\d./:-]{0,30}$/.test(cell)) return cell;
   const text = cell
     .replace(/[\u200B-\u200F\u202A-\u202E\u2060]/g, '')
     .replace(/[\uFF01-\uFF5E]/g, (fullWidth) => fullWidth.normalize('NFKC'))

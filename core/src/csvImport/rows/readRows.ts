@@ -67,7 +67,7 @@ function appendTable(
     lines.filter(({ hasWeight }) => hasWeight).map(({ line }) => line),
     requestOption,
   );
-  /** A date alone on its line applies to the timed lines below it. */
+  /** A date on a line without entries applies to the timed lines below it. */
   let headingDate = '';
 
   function appendEntry(
@@ -79,19 +79,18 @@ function appendTable(
     const [date, timeCell] = isUnderHeading
       ? [headingDate, dateCell || entry.timeCell]
       : [dateCell, entry.timeCell];
-    const source = {
-      lineNumber,
-      originalDate: joinCells(date, timeCell),
-      originalValue: entry.originalValue,
-    };
+    const { originalValue, result: value } = entry;
+    const source = { lineNumber, originalDate: joinCells(date, timeCell), originalValue };
     const time = readTime(date, timeCell, timeContext);
     if (time && 'code' in time) {
       const previous = result.errors.at(-1);
       const isReported = previous?.lineNumber === lineNumber && previous.code === time.code;
       if (!isReported) result.errors.push({ ...source, ...time });
-    } else if (entry.result && 'code' in entry.result)
-      result.errors.push({ ...source, ...entry.result });
-    else if (time && entry.result) result.rows.push({ ...source, ...time, ...entry.result });
+    } else if (value && 'code' in value) {
+      result.errors.push({ ...source, ...value });
+    } else if (time && value) {
+      result.rows.push(Object.assign(source, time, value));
+    }
   }
 
   for (const { line, hasDose } of lines) {
@@ -105,7 +104,7 @@ function appendTable(
         weight,
       );
     }
-    if (line.cells.filter(Boolean).length === 1 && parseDate(dateCell)) headingDate = dateCell;
+    if (!hasDose && !weight && parseDate(dateCell)) headingDate = dateCell;
     else if (headingDate && dateCell && !/^\d+:/.test(dateCell) && !parseTime(dateCell))
       headingDate = '';
   }

@@ -1,5 +1,5 @@
 import {
-  createEntryTime,
+  getUtcOffsetMinutes,
   MINUTE_MS,
   toTimestamp,
   type LocalDate,
@@ -31,16 +31,21 @@ export function getDateCell(table: CsvTable, line: CsvLine): string {
 }
 
 function createRowTime(date: LocalDate, clockTime: ClockTime | undefined, isUtc: boolean): RowTime {
-  if (!clockTime) return { ...createEntryTime(toTimestamp(date, '12:00')), hasTime: false };
+  if (!clockTime) {
+    const timestamp = toTimestamp(date, '12:00');
+    return { timestamp, utcOffsetMinutes: getUtcOffsetMinutes(timestamp), hasTime: false };
+  }
   const offsetMinutes = clockTime.utcOffsetMinutes ?? (isUtc ? 0 : null);
   const timestamp =
     offsetMinutes === null
       ? toTimestamp(date, clockTime.time)
       : Date.parse(`${date}T${clockTime.time}:00Z`) - offsetMinutes * MINUTE_MS;
   // Exports write UTC wherever the user was, so only a non-zero offset states a place.
-  return offsetMinutes
-    ? { timestamp, utcOffsetMinutes: offsetMinutes, hasTime: true }
-    : { ...createEntryTime(timestamp), hasTime: true };
+  return {
+    timestamp,
+    utcOffsetMinutes: offsetMinutes || getUtcOffsetMinutes(timestamp),
+    hasTime: true,
+  };
 }
 
 /** Returns null until the date order is known. */

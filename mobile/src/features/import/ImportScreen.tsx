@@ -1,5 +1,6 @@
 import { excludeDrugNames, readRows } from '@cairnwell/core/csvImport';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useRecords } from '@/data';
 import { useDiscardGuard } from '@/features/common';
 import type { ImportDraft } from './importDraft';
 import { MappingStep } from './mapping/MappingStep';
@@ -47,6 +48,10 @@ function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElem
 export function ImportScreen(): ReactElement {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [importedRowCount, setImportedRowCount] = useState<number | null>(null);
+  // Loads the history for matching while the user is still choosing a file.
+  useRecords('doseEntry');
+  useRecords('weightReading');
+
   if (importedRowCount !== null) return <ResultStep rowCount={importedRowCount} />;
   if (!draft) return <PickFileStep onPicked={setDraft} />;
   return <DraftSteps draft={draft} onChange={setDraft} onImported={setImportedRowCount} />;

@@ -30,7 +30,11 @@ export function useReviewItems({ rows, errors }: ReadResult): Review {
   const { records: doses, isLoading: areDosesLoading } = useRecords('doseEntry');
   const { records: readings, isLoading: areReadingsLoading } = useRecords('weightReading');
   const [overrides, setOverrides] = useState<Record<string, boolean>>({});
-  const matches = useMemo(() => matchRows(rows, doses, readings), [rows, doses, readings]);
+  const isLoading = areDosesLoading || areReadingsLoading;
+  const matches = useMemo(
+    () => (isLoading ? [] : matchRows(rows, doses, readings)),
+    [isLoading, rows, doses, readings],
+  );
 
   const rowItems = rows.map((row, index): RowItem => {
     const key = `row-${index}`;
@@ -53,7 +57,7 @@ export function useReviewItems({ rows, errors }: ReadResult): Review {
       ...rowItems,
     ],
     selectedRows: rowItems.filter(({ isSelected }) => isSelected).map(({ row }) => row),
-    isLoading: areDosesLoading || areReadingsLoading,
+    isLoading,
     setSelected: (key, isSelected) =>
       setOverrides((current) => ({ ...current, [key]: isSelected })),
   };
