@@ -22,7 +22,7 @@ export const privacyPolicy: LegalDocument = {
           'Your conversation with the coach, and any reply you report.',
           'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
         ],
-        'Your records are stored on your phone and on our server. Signing out removes them from the phone.',
+        'Your records are stored on your phone and on our server. Widgets and the watch app hold a summary. Signing out clears that phone, its widgets and its watch.',
       ],
     },
     {

@@ -11,7 +11,12 @@ export function SignInAgainScreen(): ReactElement {
   const { account, isExpired } = useActiveSession();
   useAutoClose(!isExpired);
   return (
-    <SignInForm {...authText.expired} defaultEmail={account.email} onBack={navigateBack}>
+    <SignInForm
+      {...authText.expired}
+      defaultEmail={account.email}
+      resetPath="/profile/reset-password"
+      onBack={navigateBack}
+    >
       <ProviderButtons />
     </SignInForm>
   );

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSession, useSessionManager } from '@/data';
+import { useSessionManager } from '@/data';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
@@ -12,16 +12,18 @@ import { StepLayout, type StepLayoutProps } from './StepLayout';
 
 interface SignInFormProps extends Omit<StepLayoutProps, 'footer'> {
   defaultEmail?: string | null;
+  /** Omitted where no navigator is mounted to open it. */
+  resetPath?: '/reset-password' | '/profile/reset-password';
 }
 
 /** Starts a session. The layouts react to it, so the form does not navigate. */
 export function SignInForm({
   defaultEmail,
+  resetPath,
   children,
   ...layoutProps
 }: SignInFormProps): ReactElement {
   const sessionManager = useSessionManager();
-  const pathname = useSession().status === 'active' ? '/profile/reset-password' : '/reset-password';
   const form = useForm({
     resolver: zodResolver(loginEndpoint.body),
     defaultValues: { email: defaultEmail ?? '', password: '' },
@@ -48,9 +50,13 @@ export function SignInForm({
         name="password"
         onSubmitEditing={() => void submitForm()}
       />
-      <ForgotPasswordButton
-        onPress={() => router.navigate({ pathname, params: { email: form.getValues('email') } })}
-      />
+      {resetPath && (
+        <ForgotPasswordButton
+          onPress={() =>
+            router.navigate({ pathname: resetPath, params: { email: form.getValues('email') } })
+          }
+        />
+      )}
       {children}
     </StepLayout>
   );

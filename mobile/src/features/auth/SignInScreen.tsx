@@ -4,5 +4,5 @@ import { authText } from '@/i18n/auth';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactElement {
-  return <SignInForm {...authText.returning} onBack={navigateBack} />;
+  return <SignInForm {...authText.returning} resetPath="/reset-password" onBack={navigateBack} />;
 }

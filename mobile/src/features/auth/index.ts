@@ -3,6 +3,7 @@ export { confirmSignOut } from './confirmSignOut';
 export { PasswordField } from './CredentialFields';
 export { ForgotPasswordButton } from './ForgotPasswordButton';
 export { PasswordResetScreen } from './PasswordResetScreen';
+export { ProviderButtons } from './ProviderButtons';
 export { redirectSystemPath } from './redirectSystemPath';
 export { ResumeRedirect, WelcomeRedirect } from './redirects';
 export { SignInAgainScreen } from './SignInAgainScreen';

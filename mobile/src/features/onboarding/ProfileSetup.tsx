@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { selectPullPosition, useActiveSession, useStoreState } from '@/data';
-import { SignInForm, SignOutButton } from '@/features/auth';
+import { ProviderButtons, SignInForm, SignOutButton } from '@/features/auth';
 import { authText } from '@/i18n/auth';
 import { FirstSyncStatus } from './FirstSyncStatus';
 import { NewProfileSteps } from './NewProfileSteps';
@@ -18,7 +18,9 @@ export function ProfileSetup(): ReactElement {
         {...authText.returning}
         defaultEmail={account.email}
         headerTrailing={<SignOutButton />}
-      />
+      >
+        <ProviderButtons />
+      </SignInForm>
     );
   return hasCompletedPull ? <NewProfileSteps /> : <FirstSyncStatus />;
 }
