@@ -127,6 +127,24 @@ test('a tap opens the matching screen, also from a cold start', async ({ page, o
   }
 });
 
+test('logging a dose removes its delivered reminder', async ({ page, openApp }) => {
+  await openApp({ records });
+  await page.evaluate(() =>
+    window.cairnwellPreview.notifications.state.setState({
+      deliveredIds: ['dose-1804496400000', 'water-10:00'],
+      pending: [],
+    }),
+  );
+  const listDeliveredIds = () =>
+    page.evaluate(() => window.cairnwellPreview.notifications.state.getState().deliveredIds);
+  await resumeApp(page);
+  await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
+  expect(await listDeliveredIds()).toHaveLength(2);
+  await pressButton(page, 'Log dose');
+  await pressButton(page, 'Save dose');
+  await expect.poll(listDeliveredIds).toEqual(['water-10:00']);
+});
+
 test('signing out removes every reminder', async ({ page, openApp }) => {
   await openApp({ records, path: '/profile' });
   await expect.poll(() => listReminders(page)).toHaveLength(26);

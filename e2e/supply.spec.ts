@@ -48,8 +48,11 @@ test('a use-by date before the next dose shows a notice until the pen is replace
   await openApp({
     now: '2027-03-03T11:00',
     records: { ...WEEKLY_PLAN_RECORDS, supplyPack: [{ ...PACK, useByDate: '2027-03-07' }] },
-    path: '/medication',
   });
+  await expect(page.getByRole('group', { name: 'Next dose' })).toContainText(
+    'use-by date, 7 March',
+  );
+  await pressButton(page, 'Next dose');
   const card = page.getByRole('group', { name: 'Your pen' });
   await expect(card).toContainText('This pen’s use-by date, 7 March, is before your next dose.');
   await pressButton(card, 'Start next pen');

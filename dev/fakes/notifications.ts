@@ -5,6 +5,7 @@ import { createPersistedStore, type StateStorage } from './stateStorage';
 
 interface NotificationState {
   pending: readonly LocalNotification[];
+  deliveredIds: readonly string[];
   /** A tap that the app has not received. Set it before a launch to simulate a cold start. */
   tappedId: string | null;
   hasExactTiming: boolean;
@@ -21,6 +22,7 @@ export function createFakeNotifications(
 ): FakeNotifications {
   const state = createPersistedStore<NotificationState>(storage, 'notifications', {
     pending: [],
+    deliveredIds: [],
     tappedId: null,
     hasExactTiming: true,
   });
@@ -61,7 +63,13 @@ export function createFakeNotifications(
       state.setState({ pending: [...listOtherNotifications(notification.id), notification] });
     },
     cancelNotification: async (id) => void state.setState({ pending: listOtherNotifications(id) }),
-    clearNotifications: async () => void state.setState({ pending: [], tappedId: null }),
+    async dismissDelivered(isMatch) {
+      state.setState(({ deliveredIds }) => ({
+        deliveredIds: deliveredIds.filter((id) => !isMatch(id)),
+      }));
+    },
+    clearNotifications: async () =>
+      void state.setState({ pending: [], deliveredIds: [], tappedId: null }),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       const { tappedId } = state.getState();

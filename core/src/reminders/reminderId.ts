@@ -1,5 +1,7 @@
 import { REMINDER_KINDS } from '../entities/constants';
+import type { DoseSchedule } from '../medication';
 
+const DOSE_ID_PREFIX = 'dose-';
 const REMINDER_TOPICS = ['dose', 'reorder', ...REMINDER_KINDS] as const;
 export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
 
@@ -8,7 +10,16 @@ export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
  * The native watch bridge uses it to cancel a reminder while the app is closed.
  */
 export function getDoseReminderId(timestamp: number): string {
-  return `dose-${timestamp}`;
+  return `${DOSE_ID_PREFIX}${timestamp}`;
+}
+
+/** True for the reminder of a dose that has been logged or skipped, or whose plan has stopped. */
+export function isObsoleteDoseReminder(
+  reminderId: string,
+  schedule: DoseSchedule | undefined,
+): boolean {
+  if (!reminderId.startsWith(DOSE_ID_PREFIX)) return false;
+  return !schedule || Number(reminderId.slice(DOSE_ID_PREFIX.length)) < schedule.dueAt;
 }
 
 /** An identifier is its topic, a hyphen and its trigger. */

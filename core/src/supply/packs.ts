@@ -75,6 +75,16 @@ export function isPastUseBy(
   return pack.useByDate !== null && pack.useByDate < date;
 }
 
+/** Returns the use-by date of an unfinished pack if it is before the next dose, or before `today`. */
+export function findMissedUseByDate(
+  { pack, remainingCount }: Supply,
+  { dueAt }: DoseSchedule,
+  today: LocalDate,
+): LocalDate | null {
+  const isMissed = isPastUseBy(pack, toLocalDate(dueAt)) || isPastUseBy(pack, today);
+  return remainingCount > 0 && isMissed ? pack.useByDate : null;
+}
+
 /**
  * Returns the successor of `pack`, opened on `date` or, if later, the day after its last dose.
  * Doses logged beyond `pack.doseCount` came from packs of the same size, so the successor opens

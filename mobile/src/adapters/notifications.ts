@@ -6,10 +6,12 @@ import {
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getExactAlarmPermissionsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -132,6 +134,10 @@ export function createNotificationService(): NotificationService {
       confirmedIds.add(id);
     },
     cancelNotification: (id) => cancelScheduledNotificationAsync(id),
+    async dismissDelivered(isMatch) {
+      const ids = (await getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+      await Promise.all(ids.filter(isMatch).map((id) => dismissNotificationAsync(id)));
+    },
     async clearNotifications() {
       clearLastNotificationResponse();
       await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);

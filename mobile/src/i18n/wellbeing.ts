@@ -35,11 +35,12 @@ export function formatRatings({ mood, energy }: Record<CheckinScale, number>): s
 
 export const wellbeingText = {
   checkIn: 'Check in',
+  prompt: 'How are you feeling today?',
   editToday: 'Edit today’s check-in',
   editTitle: 'Edit check-in',
   symptoms: 'Symptoms, if any',
   note: 'Note',
-  notePlaceholder: 'Anything you want to remember (optional)',
+  notePlaceholder: 'Anything to add?',
   save: 'Save check-in',
   saved: 'Check-in saved',
   ratingsMissing: 'A check-in needs both mood and energy.',

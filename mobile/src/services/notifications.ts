@@ -36,6 +36,8 @@ export interface NotificationService {
   /** Replaces a pending notification that has the same id. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  /** Removes the matching delivered notifications from the lock screen and the tray. */
+  dismissDelivered(isMatch: (id: string) => boolean): Promise<void>;
   /** Removes every pending and delivered notification, and any tap not yet reported. */
   clearNotifications(): Promise<void>;
   /** Reports the id of each tapped notification once, including one that launched the app. */

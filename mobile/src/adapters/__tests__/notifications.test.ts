@@ -8,10 +8,12 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getExactAlarmPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -126,6 +128,14 @@ test('reports the launching tap and later taps, and clears each', () => {
   expect(listener.mock.calls).toEqual([['dose-1'], ['water-1']]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
   expect(nativeListeners.size).toBe(0);
+});
+
+test('dismisses only matching delivered notifications', async () => {
+  library.getPresentedNotificationsAsync.mockResolvedValue(
+    ['dose-1', 'water-1'].map((identifier) => ({ request: { identifier } })),
+  );
+  await createNotificationService().dismissDelivered((id) => id === 'dose-1');
+  expect(library.dismissNotificationAsync.mock.calls).toEqual([['dose-1']]);
 });
 
 test('clears delivered notifications as well as pending ones', async () => {

@@ -4,6 +4,7 @@ import { ActionButton, AdaptiveRow, spacing, Typography } from '@/design';
 import { SimpleTrackerCard, TrackerCard } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { medicineFormIcons } from './medicineFormIcons';
+import { ExpiryNotice } from './supply/ExpiryNotice';
 import { useNextDoseSummary } from './useNextDoseSummary';
 
 /** "Yesterday, 20:00" fits beside the button; a full date needs the card's width. */
@@ -35,6 +36,7 @@ export function NextDoseCard(): ReactElement {
           {note}
         </Typography>
       ) : null}
+      <ExpiryNotice />
     </TrackerCard>
   );
 }

@@ -2,6 +2,7 @@ import type { EntityName } from '@cairnwell/core/entities';
 import {
   calculateReminders,
   findReminderTopic,
+  isObsoleteDoseReminder,
   type ReminderTopic,
 } from '@cairnwell/core/reminders';
 import { router, type Href } from 'expo-router';
@@ -55,8 +56,10 @@ async function promptOnce(
   { notifications, system }: AppServices,
 ): Promise<void> {
   if (selectDeviceValue(store.state.getState(), HAS_PROMPTED_KEY)) return;
+  const status = await notifications.requestPermission();
+  // Stored after the answer, so that a prompt interrupted by closing the app is shown again.
   await commitChanges(store, [], { deviceValues: { [HAS_PROMPTED_KEY]: true } });
-  if ((await notifications.requestPermission()) === 'granted') return;
+  if (status === 'granted') return;
   showToast({
     message: remindersText.access.denied,
     action: { label: commonText.openSettings, onPress: () => system.openAppSettings() },
@@ -72,6 +75,7 @@ export const reminderTask: BackgroundTask = {
     const { notifications, crashReporter } = services;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isStopped = false;
+    let hasPrompted = false;
 
     function reportError(error: unknown): void {
       if (!(error instanceof StoreClosedError)) crashReporter.reportError(error);
@@ -79,11 +83,14 @@ export const reminderTask: BackgroundTask = {
 
     async function reconcileReminders(): Promise<void> {
       const { status } = await notifications.getAccess();
-      const reminders = calculateReminders(await readReminderSources(store), Date.now());
+      const sources = await readReminderSources(store);
+      const reminders = calculateReminders(sources, Date.now());
       if (isStopped) return;
-      // Not awaited: the queue must not wait for the user's answer.
-      if (status === 'undetermined' && reminders.length > 0)
+      if (status === 'undetermined' && reminders.length > 0 && !hasPrompted) {
+        hasPrompted = true;
+        // Not awaited: the queue must not wait for the user's answer.
         promptOnce(store, services).catch(reportError);
+      }
       await reconcileNotifications(
         notifications,
         reminders.map(({ id, trigger, ...subject }) => ({
@@ -92,6 +99,9 @@ export const reminderTask: BackgroundTask = {
           ...describeReminder(subject),
         })),
         status === 'granted',
+      );
+      await notifications.dismissDelivered((id) =>
+        isObsoleteDoseReminder(id, sources.doseSchedule),
       );
     }
 

@@ -28,12 +28,15 @@ export function WellbeingCard(): ReactElement {
           <RatingLine scale="energy" rating={checkin.energy} />
         </View>
       ) : (
-        <ActionButton
-          label={wellbeingText.checkIn}
-          variant="tonal"
-          size="compact"
-          onPress={() => openCheckin()}
-        />
+        <>
+          <Typography variant="caption">{wellbeingText.prompt}</Typography>
+          <ActionButton
+            label={wellbeingText.checkIn}
+            variant="tonal"
+            size="compact"
+            onPress={() => openCheckin()}
+          />
+        </>
       )}
     </TrackerCard>
   );

@@ -1,6 +1,6 @@
 import type { DoseSchedule } from '@cairnwell/core/medication';
-import { calculateSupply, isPastUseBy } from '@cairnwell/core/supply';
-import { formatDayAndMonth, toLocalDate, type LocalDate } from '@cairnwell/core/time';
+import { calculateSupply } from '@cairnwell/core/supply';
+import { formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
 import Bell from 'lucide-react-native/icons/bell';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
@@ -20,6 +20,7 @@ import { NotificationAccessNotice } from '@/features/reminders';
 import { supplyText as text } from '@/i18n/supply';
 import { openPackEditor } from '../medicationActions';
 import { DoseMeter } from './DoseMeter';
+import { ExpiryNotice } from './ExpiryNotice';
 import type { PackState } from './usePack';
 
 interface SupplyCardProps {
@@ -36,7 +37,6 @@ export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactEleme
     doses,
     schedule,
   );
-  const dueDate = toLocalDate(schedule.dueAt);
   const isReorderPending = reorderDate !== null && reorderDate > today;
   const formatDate = (date: LocalDate): string => formatDayAndMonth(date, today);
   const details = [
@@ -77,9 +77,7 @@ export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactEleme
       {reorderDate !== null && !isReorderPending && (
         <NoticeBanner icon={Bell} message={text.reorderDue} />
       )}
-      {remainingCount > 0 && isPastUseBy(pack, dueDate > today ? dueDate : today) && (
-        <NoticeBanner message={text.formatUseByNotice(form, formatDate(pack.useByDate), 'next')} />
-      )}
+      <ExpiryNotice />
       {/* With dose reminders on, the plan card shows this notice. */}
       {isReorderPending && !remindersOn && <NotificationAccessNotice />}
       <AdaptiveRow>

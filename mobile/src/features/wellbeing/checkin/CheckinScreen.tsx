@@ -10,13 +10,13 @@ import { CheckinForm } from './CheckinForm';
 export function CheckinScreen(): ReactElement {
   const params = useLocalSearchParams<{ date?: string }>();
   const today = useToday();
-  // Follows midnight only while the form is untouched, so that answers stay with their day.
-  const [defaultDate, setDefaultDate] = useState(today);
-  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
-  if (defaultDate !== today && !hasUnsavedInput) setDefaultDate(today);
-
   const requestedDate = localDateSchema.safeParse(params.date).data;
-  const date = requestedDate && requestedDate <= defaultDate ? requestedDate : defaultDate;
+  const targetDate = requestedDate && requestedDate < today ? requestedDate : today;
+  // Follows midnight or a new link only while the form is untouched, so that no answer is lost.
+  const [date, setDate] = useState(targetDate);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  if (date !== targetDate && !hasUnsavedInput) setDate(targetDate);
+
   const { records, isLoading } = useDayRecords('wellbeingCheckin', date);
   if (isLoading && !hasUnsavedInput) {
     return (

@@ -2,25 +2,38 @@ import { SYMPTOMS } from '@cairnwell/core/entities';
 import { toggleSymptom } from '@cairnwell/core/wellbeing';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Chip, FieldFrame, WrapRow } from '@/design';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip, FieldFrame, useTheme, WrapRow } from '@/design';
 import { symptomNames, wellbeingText } from '@/i18n/wellbeing';
 import type { CheckinFormControl } from './useCheckinForm';
 
+/** Window width, at the default text size, from which two ticked chips fit in a row. */
+const MIN_GRID_WIDTH = 384;
+
 export function SymptomsField({ control }: { control: CheckinFormControl }): ReactElement {
   const { value, onChange } = useController({ control, name: 'symptoms' }).field;
+  const { width, fontScale } = useWindowDimensions();
+  const isGrid = width / (useTheme().textScale * fontScale) >= MIN_GRID_WIDTH;
   return (
     <FieldFrame label={wellbeingText.symptoms}>
       <WrapRow role="group" aria-label={wellbeingText.symptoms}>
         {SYMPTOMS.map((symptom) => (
-          <Chip
-            key={symptom}
-            role="checkbox"
-            label={symptomNames[symptom]}
-            isSelected={value.includes(symptom)}
-            onPress={() => onChange(toggleSymptom(value, symptom))}
-          />
+          <View key={symptom} style={[styles.cell, isGrid && styles.gridCell]}>
+            <Chip
+              role="checkbox"
+              label={symptomNames[symptom]}
+              isSelected={value.includes(symptom)}
+              onPress={() => onChange(toggleSymptom(value, symptom))}
+            />
+          </View>
         ))}
       </WrapRow>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { maxWidth: '100%' },
+  // Equal cells keep the other chips in position when one gains its tick.
+  gridCell: { width: '40%', flexGrow: 1 },
+});
