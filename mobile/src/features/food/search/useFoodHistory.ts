@@ -1,4 +1,4 @@
-import { warmFoodIndex } from '@cairnwell/core/catalogue';
+import { searchFoods, warmFoodIndex } from '@cairnwell/core/catalogue';
 import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
 import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
 import { addDays } from '@cairnwell/core/time';
@@ -13,11 +13,16 @@ export interface RecentFoodHistory extends FoodUsage {
   customFoods: readonly CustomFood[];
 }
 
+/** A discarded search evaluates the ranking modules, which the first keystroke would otherwise do. */
+function loadSearchCode(): void {
+  searchFoods('b', { limit: 1 });
+}
+
 /** Builds the search index one slice per task, so that input is handled between slices. */
 function startIndexWarmUp(): () => void {
   let timer = setTimeout(indexNextSlice);
   function indexNextSlice(): void {
-    if (!warmFoodIndex()) timer = setTimeout(indexNextSlice);
+    timer = setTimeout(warmFoodIndex() ? loadSearchCode : indexNextSlice);
   }
   return () => clearTimeout(timer);
 }
