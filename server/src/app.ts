@@ -17,6 +17,9 @@ import { registerExportRoutes } from './modules/export/routes';
 import { registerHealthRoutes } from './modules/health/routes';
 import { registerIdentityRoutes } from './modules/identity/routes';
 import { registerLegalRoutes } from './modules/legal/routes';
+import { registerModerationRoutes } from './modules/moderation/routes';
+import { registerRecipeRoutes } from './modules/recipes/routes';
+import { registerRoadmapRoutes } from './modules/roadmap/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -64,5 +67,8 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   registerLegalRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerCoachRoutes(app, dependencies);
+  registerRecipeRoutes(app, dependencies);
+  registerRoadmapRoutes(app, dependencies);
+  registerModerationRoutes(app, dependencies);
   return app;
 }

@@ -8,6 +8,7 @@ import { createJobHandlers } from './jobs/jobHandlers';
 import { JobQueue } from './jobs/jobQueue';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel';
+import { installStarterRecipes } from './modules/recipes/installStarterRecipes';
 
 /** Builds the real adapters, migrates and listens. Closing the returned app releases them all. */
 export async function startServer(
@@ -32,6 +33,7 @@ export async function startServer(
 
   try {
     await migrateDatabase(database);
+    await installStarterRecipes(database);
     await dependencies.jobQueue.startWorkers(createJobHandlers(dependencies), app.log);
     await app.listen({ host: config.HOST, port: config.PORT });
   } catch (error) {

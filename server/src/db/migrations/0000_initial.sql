@@ -11,7 +11,9 @@ CREATE TYPE "public"."measurement_kind" AS ENUM('weight', 'bodyFat', 'muscleMass
 CREATE TYPE "public"."dose_status" AS ENUM('taken', 'skipped');--> statement-breakpoint
 CREATE TYPE "public"."injection_site" AS ENUM('stomachLeft', 'stomachRight', 'thighLeft', 'thighRight', 'armLeft', 'armRight');--> statement-breakpoint
 CREATE TYPE "public"."medicine_form" AS ENUM('injection', 'tablet');--> statement-breakpoint
+CREATE TYPE "public"."post_report_reason" AS ENUM('offensive', 'unsafe', 'spam', 'other');--> statement-breakpoint
 CREATE TYPE "public"."workout_type" AS ENUM('run', 'walk', 'ride');--> statement-breakpoint
+CREATE TYPE "public"."roadmap_status" AS ENUM('suggested', 'planned', 'inProgress', 'shipped', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."reminder_kind" AS ENUM('water', 'weighIn', 'checkIn');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark', 'highContrast');--> statement-breakpoint
 CREATE TYPE "public"."tracker" AS ENUM('medication', 'weight', 'water', 'food', 'movement', 'wellbeing');--> statement-breakpoint
@@ -87,6 +89,7 @@ CREATE TABLE "coach_reports" (
 	"reply_text" text NOT NULL,
 	"reply_kind" "reply_kind" NOT NULL,
 	"reported_at" timestamp(3) with time zone NOT NULL,
+	"resolved_at" timestamp(3) with time zone,
 	CONSTRAINT "coach_reports_user_id_reply_id_pk" PRIMARY KEY("user_id","reply_id")
 );
 --> statement-breakpoint
@@ -255,6 +258,26 @@ CREATE TABLE "supply_packs" (
 	CONSTRAINT "reorder_lead_days_non_negative" CHECK ("supply_packs"."reorder_lead_days" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "author_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text,
+	"post_title" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"recipe_id" uuid,
+	"roadmap_item_id" uuid,
+	"reason" "post_report_reason" NOT NULL,
+	"reported_at" timestamp(3) with time zone NOT NULL,
+	"resolved_at" timestamp(3) with time zone,
+	CONSTRAINT "has_one_post" CHECK (num_nonnulls("post_reports"."recipe_id", "post_reports"."roadmap_item_id") = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "workout_routes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -290,6 +313,70 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "recipe_ratings" (
+	"user_id" uuid NOT NULL,
+	"recipe_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"difficulty" smallint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "recipe_ratings_user_id_recipe_id_pk" PRIMARY KEY("user_id","recipe_id"),
+	CONSTRAINT "stars_range" CHECK ("recipe_ratings"."stars" between 1 and 5),
+	CONSTRAINT "difficulty_range" CHECK ("recipe_ratings"."difficulty" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "recipes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "recipes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid,
+	"author_name" text,
+	"is_official" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"serving_count" smallint NOT NULL,
+	"ingredients" jsonb NOT NULL,
+	"steps" text NOT NULL,
+	"kcal_per_serving" integer NOT NULL,
+	"protein_per_serving" double precision,
+	"search_vector" "tsvector" NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"star_total" integer DEFAULT 0 NOT NULL,
+	"difficulty_total" integer DEFAULT 0 NOT NULL,
+	"rating_sort_key" bigint GENERATED ALWAYS AS (coalesce(round(star_total * 10.0 / nullif(rating_count, 0)) * 1e9 + rating_count, 0)) STORED NOT NULL,
+	"ease_sort_key" bigint GENERATED ALWAYS AS (coalesce((50 - round(difficulty_total * 10.0 / nullif(rating_count, 0))) * 1e9 + rating_count, -jsonb_array_length(ingredients))) STORED NOT NULL,
+	"protein_sort_key" bigint GENERATED ALWAYS AS (coalesce(round(protein_per_serving * 10), -1)) STORED NOT NULL,
+	CONSTRAINT "serving_count_range" CHECK ("recipes"."serving_count" between 1 and 20),
+	CONSTRAINT "rating_count_non_negative" CHECK ("recipes"."rating_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "roadmap_follows" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"seen_status" "roadmap_status" NOT NULL,
+	CONSTRAINT "roadmap_follows_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roadmap_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "roadmap_items_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid,
+	"author_name" text,
+	"is_official" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"body" text NOT NULL,
+	"status" "roadmap_status" DEFAULT 'suggested' NOT NULL,
+	"vote_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "vote_count_non_negative" CHECK ("roadmap_items"."vote_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "roadmap_votes" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "roadmap_votes_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -392,8 +479,21 @@ ALTER TABLE "weight_readings" ADD CONSTRAINT "weight_readings_user_id_users_id_f
 ALTER TABLE "dose_entries" ADD CONSTRAINT "dose_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_plans" ADD CONSTRAINT "medication_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supply_packs" ADD CONSTRAINT "supply_packs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reports" ADD CONSTRAINT "post_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reports" ADD CONSTRAINT "post_reports_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reports" ADD CONSTRAINT "post_reports_roadmap_item_id_roadmap_items_id_fk" FOREIGN KEY ("roadmap_item_id") REFERENCES "public"."roadmap_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_routes" ADD CONSTRAINT "workout_routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_ratings" ADD CONSTRAINT "recipe_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_ratings" ADD CONSTRAINT "recipe_ratings_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadmap_follows" ADD CONSTRAINT "roadmap_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadmap_follows" ADD CONSTRAINT "roadmap_follows_item_id_roadmap_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."roadmap_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadmap_items" ADD CONSTRAINT "roadmap_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadmap_votes" ADD CONSTRAINT "roadmap_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadmap_votes" ADD CONSTRAINT "roadmap_votes_item_id_roadmap_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."roadmap_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminder_settings" ADD CONSTRAINT "reminder_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -415,11 +515,46 @@ CREATE INDEX "weight_readings_user_id_revision_index" ON "weight_readings" USING
 CREATE INDEX "dose_entries_user_id_revision_index" ON "dose_entries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "medication_plans_user_id_revision_index" ON "medication_plans" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "supply_packs_user_id_revision_index" ON "supply_packs" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "author_blocks_user_id_author_id_index" ON "author_blocks" USING btree ("user_id","author_id");--> statement-breakpoint
+CREATE INDEX "author_blocks_author_id_index" ON "author_blocks" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "post_reports_recipe_id_user_id_index" ON "post_reports" USING btree ("recipe_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "post_reports_roadmap_item_id_user_id_index" ON "post_reports" USING btree ("roadmap_item_id","user_id");--> statement-breakpoint
+CREATE INDEX "post_reports_user_id_index" ON "post_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "workout_routes_user_id_revision_index" ON "workout_routes" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "workouts_user_id_revision_index" ON "workouts" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "recipe_ratings_recipe_id_index" ON "recipe_ratings" USING btree ("recipe_id");--> statement-breakpoint
+CREATE INDEX "recipes_sequence_number_index" ON "recipes" USING btree ("sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "recipes_rating_sort_key_sequence_number_index" ON "recipes" USING btree ("rating_sort_key","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "recipes_ease_sort_key_sequence_number_index" ON "recipes" USING btree ("ease_sort_key","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "recipes_protein_sort_key_sequence_number_index" ON "recipes" USING btree ("protein_sort_key","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "recipes_search_vector_index" ON "recipes" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "roadmap_follows_item_id_index" ON "roadmap_follows" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "roadmap_items_sequence_number_index" ON "roadmap_items" USING btree ("sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "roadmap_items_vote_count_sequence_number_index" ON "roadmap_items" USING btree ("vote_count","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "roadmap_items_status_sequence_number_index" ON "roadmap_items" USING btree ("status","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "roadmap_items_status_vote_count_sequence_number_index" ON "roadmap_items" USING btree ("status","vote_count","sequence_number") WHERE not hidden;--> statement-breakpoint
+CREATE INDEX "roadmap_items_author_id_index" ON "roadmap_items" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "roadmap_votes_item_id_index" ON "roadmap_votes" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "profiles_user_id_revision_index" ON "profiles" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_user_id_index" ON "profiles" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reminder_settings_user_id_revision_index" ON "reminder_settings" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "tombstones_user_id_revision_index" ON "tombstones" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "water_entries_user_id_revision_index" ON "water_entries" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "wellbeing_checkins_user_id_revision_index" ON "wellbeing_checkins" USING btree ("user_id","revision");
+CREATE INDEX "wellbeing_checkins_user_id_revision_index" ON "wellbeing_checkins" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE VIEW "public"."open_reports" AS (
+  select 'recipe' as kind, post.id as item_id, report.id as report_id, report.reason::text,
+    report.reported_at, post.author_name, post.title, post.steps as body
+  from post_reports report join recipes post on post.id = report.recipe_id
+  where report.resolved_at is null and not post.hidden
+  union all
+  select 'roadmapItem', post.id, report.id, report.reason::text,
+    report.reported_at, post.author_name, post.title, post.body
+  from post_reports report join roadmap_items post on post.id = report.roadmap_item_id
+  where report.resolved_at is null and not post.hidden
+  union all
+  select 'coachReply', reply_id, reply_id, reason::text,
+    reported_at, null, question_text, reply_text
+  from coach_reports
+  where resolved_at is null
+);

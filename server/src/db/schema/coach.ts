@@ -59,6 +59,8 @@ export const coachReports = pgTable(
     replyText: text().notNull(),
     replyKind: replyKindEnum().notNull(),
     reportedAt: timestampMs().notNull(),
+    /** Set by a moderator. */
+    resolvedAt: timestampMs(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.replyId] })],
 );

@@ -5,6 +5,7 @@ import type { QueryExecutor } from '../../db/database';
 import { identities, sessions, users } from '../../db/schema/accounts';
 import type { AppDependencies } from '../../dependencies';
 import type { JobQueue } from '../../jobs/jobQueue';
+import { anonymisePosts } from '../moderation/posts';
 import { deleteChallengesByEmail } from './challengeQueries';
 import { deleteUser, lockUser, type User } from './userQueries';
 
@@ -35,6 +36,7 @@ export function deleteAccount(
     const user = await lockUser(transaction, userId);
     if (!user) return;
     await revokeAccess(transaction, jobQueue, user);
+    await anonymisePosts(transaction, userId);
     await transaction
       .update(users)
       .set({ email: null, deletedAt: getNow() })

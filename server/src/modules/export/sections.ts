@@ -4,6 +4,9 @@ import { toCamelCase } from 'drizzle-orm/casing';
 import type { Database } from '../../db/database';
 import { challenges, identities, sessions, users } from '../../db/schema/accounts';
 import { chatMessages, coachReports } from '../../db/schema/coach';
+import { authorBlocks, postReports } from '../../db/schema/moderation';
+import { recipeRatings, recipes } from '../../db/schema/recipes';
+import { roadmapFollows, roadmapItems, roadmapVotes } from '../../db/schema/roadmap';
 import { tombstones } from '../../db/schema/sync';
 import { getEntityTableName } from '../sync/entitySql';
 import { createTableReader, readRecordPages, type PageReader } from './pageReaders';
@@ -35,4 +38,16 @@ export const exportSections: Record<string, PageReader> = {
   tombstones: createTableReader(tombstones.userId, tombstones.revision),
   chatMessages: createTableReader(chatMessages.userId, chatMessages.sequenceNumber),
   coachReports: createTableReader(coachReports.userId, coachReports.replyId),
+  recipes: createTableReader(recipes.authorId, recipes.sequenceNumber, [
+    recipes.searchVector,
+    recipes.ratingSortKey,
+    recipes.easeSortKey,
+    recipes.proteinSortKey,
+  ]),
+  recipeRatings: createTableReader(recipeRatings.userId, recipeRatings.recipeId),
+  roadmapItems: createTableReader(roadmapItems.authorId, roadmapItems.sequenceNumber),
+  roadmapVotes: createTableReader(roadmapVotes.userId, roadmapVotes.itemId),
+  roadmapFollows: createTableReader(roadmapFollows.userId, roadmapFollows.itemId),
+  postReports: createTableReader(postReports.userId, postReports.id),
+  authorBlocks: createTableReader(authorBlocks.userId, authorBlocks.id),
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ENTITY_NAMES } from '@cairnwell/core/entities';
 import { createSampleRecord } from '../../../__tests__/sampleRecords';
 import { chatMessages, coachReports } from '../../../db/schema/coach';
+import { shareIdea, shareRecipe } from '../../moderation/__tests__/support';
 
 /** Every other table must gain rows from `FILL_FUNCTIONS` and have a section in the export. */
 export const TABLES_WITHOUT_USER_DATA = [
@@ -39,5 +40,19 @@ async function fillCoachTables({ server, user }) {
   });
 }
 
+async function fillPostTables({ user, otherUser }) {
+  const recipe = await shareRecipe(user);
+  await user.sendRequest('PUT', `/recipes/${recipe.id}/rating`, { stars: 4, difficulty: 2 });
+  await shareIdea(user);
+  const reference = { postKind: 'recipe', postId: (await shareRecipe(otherUser)).id };
+  await user.sendRequest('POST', '/reports', { ...reference, reason: 'spam' });
+  await user.sendRequest('POST', '/blocks', reference);
+}
+
 /** Each receives `{ server, user, otherUser }` and stores rows that belong to `user`. */
-export const FILL_FUNCTIONS = [fillEntityTables, fillChallengeTable, fillCoachTables];
+export const FILL_FUNCTIONS = [
+  fillEntityTables,
+  fillChallengeTable,
+  fillCoachTables,
+  fillPostTables,
+];

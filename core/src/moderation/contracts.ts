@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { emptyResponseSchema, type Endpoint } from '../api';
+import { idSchema } from '../entities';
+import { idParamsSchema, POST_KINDS } from './posts';
+
+export const POST_REPORT_REASONS = ['offensive', 'unsafe', 'spam', 'other'] as const;
+export type PostReportReason = (typeof POST_REPORT_REASONS)[number];
+
+const postReferenceSchema = z.object({ postKind: z.enum(POST_KINDS), postId: idSchema });
+export type PostReference = z.infer<typeof postReferenceSchema>;
+
+/** The name and title are those of the post from which the author was blocked. */
+const authorBlockSchema = z.object({
+  id: idSchema,
+  authorName: z.string().nullable(),
+  postTitle: z.string(),
+});
+export type AuthorBlock = z.infer<typeof authorBlockSchema>;
+
+export const reportPostEndpoint = {
+  method: 'POST',
+  path: '/reports',
+  summary: 'Report a recipe or roadmap item; a repeat replaces the earlier report',
+  access: 'active',
+  body: postReferenceSchema.extend({ reason: z.enum(POST_REPORT_REASONS) }),
+  response: emptyResponseSchema,
+} satisfies Endpoint;
+
+/** Error codes: `not_blockable`, `too_many_blocks`. */
+export const blockAuthorEndpoint = {
+  method: 'POST',
+  path: '/blocks',
+  summary: 'Hide from the caller everything by the author of a recipe or roadmap item',
+  access: 'active',
+  body: postReferenceSchema,
+  response: emptyResponseSchema,
+} satisfies Endpoint;
+
+export const listBlocksEndpoint = {
+  method: 'GET',
+  path: '/blocks',
+  summary: 'List blocked authors, newest first',
+  access: 'active',
+  response: z.object({ blocks: z.array(authorBlockSchema) }),
+} satisfies Endpoint;
+
+export const deleteBlockEndpoint = {
+  method: 'DELETE',
+  path: '/blocks/:id',
+  summary: 'Unblock an author',
+  access: 'active',
+  params: idParamsSchema,
+  response: emptyResponseSchema,
+} satisfies Endpoint;

@@ -1,0 +1,56 @@
+import { buildFoodItem, toFood, type Food } from '../catalogue';
+import { sumBy } from '../collections';
+import type { FoodItem } from '../entities';
+import { sumKcal, type WeighedFoodItem } from '../food';
+import { roundTo } from '../numbers';
+
+/** Per serving. A pinch of seasoning that lacks a nutrient does not make the dish's total unknown. */
+const MAX_UNKNOWN_INGREDIENT_GRAMS = 2;
+
+interface RecipeContents {
+  id: string;
+  title: string;
+  servingCount: number;
+  /** Not empty. */
+  ingredients: readonly FoodItem[];
+}
+
+function sumGrams(items: readonly FoodItem[]): number {
+  return sumBy(items, (item) => item.grams ?? 0);
+}
+
+/** Presents a recipe as a food whose one portion is a serving. */
+export function createRecipeFood({ id, title, servingCount, ingredients }: RecipeContents): Food {
+  const exactGrams = sumGrams(ingredients) / servingCount;
+  const servingGrams = Math.max(1, roundTo(exactGrams, 0));
+  const scaleTo100g = (total: number): number => (total * 100) / servingCount / servingGrams;
+
+  function calculateNutrient(
+    nutrient: 'proteinG' | 'fibreG' | 'carbohydrateG' | 'fatG',
+  ): number | null {
+    const unknownGrams = sumGrams(ingredients.filter((item) => item[nutrient] === null));
+    if (unknownGrams / servingCount > Math.min(MAX_UNKNOWN_INGREDIENT_GRAMS, exactGrams / 2))
+      return null;
+    return scaleTo100g(sumBy(ingredients, (item) => item[nutrient] ?? 0));
+  }
+
+  const food = toFood({
+    id: `recipe:${id}`,
+    updatedAt: 0,
+    name: title,
+    servingGrams,
+    kcalPer100g: scaleTo100g(sumKcal(ingredients)),
+    proteinPer100g: calculateNutrient('proteinG'),
+    fibrePer100g: calculateNutrient('fibreG'),
+    carbohydratePer100g: calculateNutrient('carbohydrateG'),
+    fatPer100g: calculateNutrient('fatG'),
+  });
+  return { ...food, isEstimate: ingredients.some((item) => item.isEstimate) };
+}
+
+/** The server, the form's preview and the food log all take a serving's figures from here. */
+export function calculateServing(recipe: RecipeContents): WeighedFoodItem {
+  const food = createRecipeFood(recipe);
+  const selection = food.defaultSelection;
+  return { ...buildFoodItem(food, selection), grams: selection.portion.grams };
+}
