@@ -1,9 +1,10 @@
 import type { DoseEntry, WeightReading } from '../entities';
 import { filterReadingsByKind } from '../measurements';
 import { isSameMedicine } from '../medication';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type EntryTime } from '../time';
+import { HOUR_MS } from '../time';
 import { findIngredient } from './cells/dose';
 import { memoizeByText } from './rows/context';
+import { getDayNumber } from './rows/readTime';
 import type { DoseValue, ImportRow, RowTime, WeightValue } from './types';
 
 /** The addend absorbs binary rounding, as in 90.2 - 90.1. */
@@ -16,10 +17,6 @@ const BUCKETS_PER_DAY = 10_000;
 export type RowMatch = 'existing' | 'repeat' | null;
 
 type Entry = RowTime & (DoseValue | WeightValue);
-
-function getDayNumber({ timestamp, utcOffsetMinutes }: EntryTime): number {
-  return Math.floor((timestamp + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
-}
 
 function isSameEntry(first: Entry, second: Entry): boolean {
   const isSameDay = getDayNumber(first) === getDayNumber(second);

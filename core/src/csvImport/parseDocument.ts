@@ -1,7 +1,7 @@
 import { sumBy } from '../collections';
-import { listAdditionalSeries } from './layout/additionalSeries';
 import { countColumns } from './layout/columns';
 import { findTables } from './layout/findTables';
+import { splitIntoSeries } from './layout/splitIntoSeries';
 import { splitLines } from './layout/splitLines';
 import {
   MAX_IMPORT_BYTE_COUNT,
@@ -52,6 +52,6 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   if (rowCount > MAX_IMPORT_ROW_COUNT) return { code: 'too_many_rows', rowCount };
   return {
     lines,
-    tables: tables.flatMap((table) => [table, ...listAdditionalSeries(table)]),
+    tables: tables.flatMap(splitIntoSeries),
   };
 }

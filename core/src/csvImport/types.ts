@@ -51,6 +51,8 @@ export interface CsvSection {
 
 export interface CsvTable extends CsvSection {
   mapping: ColumnMapping;
+  /** The header of the weight column, in a sheet that has one for each person. */
+  person?: string;
 }
 
 export interface CsvDocument {

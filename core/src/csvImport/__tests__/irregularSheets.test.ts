@@ -128,3 +128,20 @@ testLayout(
   ['Date,Weight (kg)', '19/01/2026,95', '', 'Order date,Price', '12/01/2026,189'],
   ['2026-01-19 95 kg'],
 );
+testLayout(
+  'a weight column for each person',
+  ['Date,Sam st,Sam lb,Alex st,Alex lb', '19/01/2026,11,2,15,4'],
+  ['2026-01-19 97.07 kg'],
+  { person: 'Alex st' },
+);
+testLayout(
+  'a weekly dose filled down a daily log without ticks',
+  ['Date,Mounjaro (mg),Kg', '19/01/2026,5,95', '20/01/2026,5,', '21/01/2026,5,', '28/01/2026,5,'],
+  [
+    '2026-01-19 95 kg',
+    '2026-01-28 Mounjaro 5 mg taken',
+    'line 2 invalid_value',
+    'line 3 invalid_value',
+    'line 4 invalid_value',
+  ],
+);

@@ -1,3 +1,4 @@
+import { findIngredient } from '../cells/dose';
 import { parseBoolean, parseStatusWord } from '../cells/status';
 import type { ColumnMapping, CsvSection } from '../types';
 import { hasHeader, hasMostly, listColumns, type Column } from './columns';
@@ -8,8 +9,12 @@ import { isSynonym } from './synonyms';
 function findStatusColumn(columns: readonly Column[]): Column | undefined {
   const isStatus = (cell: string): boolean =>
     (parseStatusWord(cell) ?? parseBoolean(cell)) !== undefined || /^x$/i.test(cell);
+  // A yes or no under "Exercise done?" or "Dose increased?" says nothing about taking the dose.
+  const doseQuestions = columns.filter(({ label }) =>
+    label.split(' ').every((word) => isSynonym(word, 'statusHeaderWord') || findIngredient(word)),
+  );
   return (
-    columns.find(
+    doseQuestions.find(
       (column) => hasHeader(column, 'status', 'taken', 'skipped') && column.samples.some(isStatus),
     ) ??
     columns.find(
@@ -17,7 +22,7 @@ function findStatusColumn(columns: readonly Column[]): Column | undefined {
         !hasHeader(column, 'notes') &&
         hasMostly(column, (cell) => cell.split(' ').length <= 2 && parseStatusWord(cell)),
     ) ??
-    columns.find(
+    doseQuestions.find(
       (column) =>
         hasHeader(column, 'dose', 'doseDay') &&
         hasMostly(column, (cell) => /\D/.test(cell) && isStatus(cell)),

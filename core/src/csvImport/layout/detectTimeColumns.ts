@@ -108,7 +108,8 @@ export function detectTimeColumns(
     if (hasHeader(column, 'time', 'scheduled')) {
       return column.samples.some((cell) => parseTime(cell) ?? /^\d+:\d+$/.test(cell));
     }
-    const isBesideDate = column.index - 1 === mapping.date && !hasHeader(column, 'duration');
+    const isBesideDate =
+      column.index - 1 === mapping.date && !hasHeader(column, 'duration', 'derived');
     return (column.label === '' || isBesideDate) && hasMostly(column, isWrittenTime);
   });
   const actualTimes = candidates.filter((column) => !hasHeader(column, 'scheduled'));

@@ -77,6 +77,10 @@ const SYNONYMS = {
   },
   name: { include: /^((first|full|nick|product|item) ?)?name$|^product$/ },
   status: { include: /status|\b(state|action|outcome|adherence)\b/ },
+  statusHeaderWord: {
+    include:
+      /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|did|was|is|has|have|not|you|i|it|my|your|the|or|y|n|yes|no)$/,
+  },
   taken: {
     include: /taken|\b(took|done|given|injected|jabbed|administered|completed?)\b/,
     exclude: [/\b(not|by|where|with)\b/],

@@ -16,6 +16,7 @@ import { classifyLines } from './classifyLines';
 import { completeYears } from './completeYears';
 import { getCell, getHeader, joinCells, type LineEntry, type RequestOption } from './context';
 import { detectDateOrder } from './dateOrder';
+import { findFilledDownDoses } from './filledDownDoses';
 import { createDoseReader } from './readDoses';
 import { getDateCell, readTime, type TimeContext } from './readTime';
 import { readWeights } from './readWeight';
@@ -37,14 +38,15 @@ function countLines(items: readonly { lineNumber: number }[]): number {
 }
 
 function listPeople({ tables }: CsvDocument): string[] {
-  const names = tables.flatMap((table) =>
-    table.lines.map((line) => getCell(table, line, 'person')),
+  const names = tables.flatMap(
+    (table) => table.person ?? table.lines.map((line) => getCell(table, line, 'person')),
   );
   return [...new Map(names.filter(Boolean).map((name) => [name.toLowerCase(), name])).values()];
 }
 
 /** A blank person cell continues the person above it. */
 function filterByPerson(table: CsvTable, person: string | undefined): CsvTable {
+  if (person && table.person && table.person !== person) return { ...table, lines: [] };
   if (!person || table.mapping.person === undefined) return table;
   let currentPerson = '';
   const lines = table.lines.filter((line) => {
@@ -67,6 +69,7 @@ function appendTable(
     lines.filter(({ hasWeight }) => hasWeight).map(({ line }) => line),
     requestOption,
   );
+  const rows: ImportRow[] = [];
   /** A date on a line without entries applies to the timed lines below it. */
   let headingDate = '';
 
@@ -89,7 +92,7 @@ function appendTable(
     } else if (value && 'code' in value) {
       result.errors.push({ ...source, ...value });
     } else if (time && value) {
-      result.rows.push(Object.assign(source, time, value));
+      rows.push(Object.assign(source, time, value));
     }
   }
 
@@ -107,6 +110,13 @@ function appendTable(
     if (!hasDose && !weight && parseDate(dateCell)) headingDate = dateCell;
     else if (headingDate && dateCell && !/^\d+:/.test(dateCell) && !parseTime(dateCell))
       headingDate = '';
+  }
+
+  const filledDownDoses = findFilledDownDoses(table, rows);
+  for (const row of rows) {
+    if (filledDownDoses.has(row))
+      result.errors.push({ ...row, field: 'status', code: 'invalid_value' });
+    else result.rows.push(row);
   }
 }
 
@@ -152,8 +162,8 @@ export function readRows(
         first.lineNumber - second.lineNumber ||
         Number(second.type === 'dose') - Number(first.type === 'dose'),
     );
-    result.errors.sort((first, second) => first.lineNumber - second.lineNumber);
   }
+  result.errors.sort((first, second) => first.lineNumber - second.lineNumber);
   result.ignoredLineCount =
     countLines(document.tables.flatMap(({ lines }) => lines)) -
     countLines([...result.rows, ...result.errors]);

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   getUtcOffsetMinutes,
   MINUTE_MS,
   toTimestamp,
@@ -28,6 +29,11 @@ export function getDateCell(table: CsvTable, line: CsvLine): string {
   if (!year) return date;
   const month = getCell(table, line, 'month');
   return month ? `${year}-${month}-${date}` : `${date} ${year}`;
+}
+
+/** Returns the local date as a count of days since the Unix epoch. */
+export function getDayNumber({ timestamp, utcOffsetMinutes }: RowTime): number {
+  return Math.floor((timestamp + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
 }
 
 function createRowTime(date: LocalDate, clockTime: ClockTime | undefined, isUtc: boolean): RowTime {

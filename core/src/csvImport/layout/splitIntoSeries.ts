@@ -1,10 +1,15 @@
+import { groupBy } from '../../collections';
+import { findWeightUnit, parseWeightCell } from '../cells/weight';
 import type { CsvTable } from '../types';
 import { hasHeader, listColumns, type Column } from './columns';
 import { isMedicineColumn } from './detectDoseColumns';
 import { isDateColumn } from './detectTimeColumns';
 import { findPoundsColumn } from './detectWeightColumns';
+import { isUnrelatedLabel } from './synonyms';
 
 const MAX_ADDITIONAL_SERIES_COUNT = 24;
+const IMPERSONAL_QUALIFIER_PATTERN =
+  /^(my|am|pm|g|wt|end|new|net)?$|body|mass|gram|record|scale|current|actual|measure|value|week|day|daily|morning|evening|night|weigh|gewicht|poids|peso/;
 
 /** Returns what is left of a weight header without its unit, such as a person's name. */
 function getQualifier({ label }: Column): string {
@@ -57,7 +62,7 @@ function createWeightSeries(
 }
 
 /** Returns a table for each series that the mapping of `table` leaves out, such as a second medicine. */
-export function listAdditionalSeries(table: CsvTable): CsvTable[] {
+function listAdditionalSeries(table: CsvTable): CsvTable[] {
   const columns = listColumns(table);
   const usedIndices = new Set<number | undefined>(Object.values(table.mapping));
   const { date, month, year, person, deleted, time, doseTime } = table.mapping;
@@ -83,4 +88,34 @@ export function listAdditionalSeries(table: CsvTable): CsvTable[] {
     }
   }
   return series;
+}
+
+/** Returns one table for each series of `table`: by person, by medicine or by time of day. */
+export function splitIntoSeries(table: CsvTable): CsvTable[] {
+  const columns = listColumns(table);
+  const personColumns = columns.filter(
+    (column) =>
+      (hasHeader(column, 'weight') ||
+        (findWeightUnit(column.label) && !isUnrelatedLabel(column.label))) &&
+      column.samples.some(parseWeightCell) &&
+      !IMPERSONAL_QUALIFIER_PATTERN.test(getQualifier(column)),
+  );
+  const firstColumns = [...groupBy(personColumns, getQualifier).values()].flatMap(
+    ([column]) => column ?? [],
+  );
+  if (
+    firstColumns.length < 2 ||
+    !firstColumns.some(({ index }) => index === table.mapping.weight)
+  ) {
+    return [table, ...listAdditionalSeries(table)];
+  }
+  return firstColumns.slice(0, MAX_ADDITIONAL_SERIES_COUNT).map((column) => ({
+    ...table,
+    person: column.header,
+    mapping: {
+      ...table.mapping,
+      weight: column.index,
+      pounds: findPoundsColumn(columns, column)?.index,
+    },
+  }));
 }
