@@ -66,6 +66,10 @@ export const foodText = {
       title: 'What did you have?',
       message: 'Type a food or drink. Those that you log will be waiting here next time.',
     },
+    noCatalogueResults: {
+      title: 'No foods found',
+      message: 'Try a simpler name, or a similar food.',
+    },
     noResults: {
       title: 'No foods found',
       message: 'Try a simpler name, or add it yourself below.',

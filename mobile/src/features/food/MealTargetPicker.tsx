@@ -1,6 +1,6 @@
 import { localDateSchema, MEALS } from '@cairnwell/core/entities';
 import { getMealAt, type MealTarget } from '@cairnwell/core/food';
-import { formatCompactDate } from '@cairnwell/core/time';
+import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
@@ -25,11 +25,49 @@ interface MealTargetPickerProps {
   onChange: (target: MealTarget) => void;
 }
 
+function getTargetDate({ date }: MealTarget, today: LocalDate): LocalDate {
+  return date && date < today ? date : today;
+}
+
+export function MealTargetFields({
+  target,
+  onChange,
+  onMealChosen,
+}: MealTargetPickerProps & { onMealChosen?: () => void }): ReactElement {
+  const today = useToday();
+  return (
+    <>
+      <FieldFrame label={foodText.target.day}>
+        <DayNavigator
+          isCompact
+          date={getTargetDate(target, today)}
+          today={today}
+          onChange={(nextDate) =>
+            onChange({ ...target, date: nextDate < today ? nextDate : undefined })
+          }
+        />
+      </FieldFrame>
+      <FieldFrame label={foodText.target.meal}>
+        <OptionGroup
+          label={foodText.target.meal}
+          appearance="segments"
+          options={MEAL_OPTIONS}
+          value={target.meal}
+          onChange={(meal) => {
+            onChange({ ...target, meal });
+            onMealChosen?.();
+          }}
+        />
+      </FieldFrame>
+    </>
+  );
+}
+
 /** A pill that names the meal and opens a sheet to change it or its day. */
 export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): ReactElement {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const date = target.date && target.date < today ? target.date : today;
+  const date = getTargetDate(target, today);
   const label = joinDetails(mealNames[target.meal], date < today && formatCompactDate(date, today));
   const closeSheet = (): void => setIsOpen(false);
   return (
@@ -48,28 +86,7 @@ export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): R
           onClose={closeSheet}
           footer={<ActionButton label={commonText.done} onPress={closeSheet} />}
         >
-          <FieldFrame label={foodText.target.day}>
-            <DayNavigator
-              isCompact
-              date={date}
-              today={today}
-              onChange={(nextDate) =>
-                onChange({ ...target, date: nextDate < today ? nextDate : undefined })
-              }
-            />
-          </FieldFrame>
-          <FieldFrame label={foodText.target.meal}>
-            <OptionGroup
-              label={foodText.target.meal}
-              appearance="segments"
-              options={MEAL_OPTIONS}
-              value={target.meal}
-              onChange={(meal) => {
-                onChange({ ...target, meal });
-                closeSheet();
-              }}
-            />
-          </FieldFrame>
+          <MealTargetFields target={target} onChange={onChange} onMealChosen={closeSheet} />
         </BottomSheet>
       )}
     </>

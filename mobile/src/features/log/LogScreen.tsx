@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
-import { ScreenLayout } from '@/design';
+import { RowGroup, ScreenLayout } from '@/design';
 import { NoTrackersCard } from '@/features/common';
+import { RecipesRow } from '@/features/recipes';
 import { logText } from '@/i18n/log';
 import { LogOptionCard } from './LogOptionCard';
 import { LOG_OPTIONS } from './logOptions';
@@ -15,6 +16,11 @@ export function LogScreen(): ReactElement {
       {options.map((option) => (
         <LogOptionCard key={option.title} option={option} />
       ))}
+      {enabledFeatures.includes('food') && (
+        <RowGroup>
+          <RecipesRow />
+        </RowGroup>
+      )}
     </ScreenLayout>
   );
 }

@@ -4,9 +4,12 @@ import { CompanionRow } from '@/features/companion';
 import { ConnectedSourcesRow } from '@/features/health';
 import { HelpRow } from '@/features/help';
 import { ImportHistoryRow } from '@/features/import';
+import { BlockedAuthorsRow } from '@/features/moderation';
 import { ProfileRow } from '@/features/profile';
 import { RemindersRow } from '@/features/reminders';
+import { RoadmapRow } from '@/features/roadmap';
 import { SyncStatusRow } from '@/features/sync';
+import { roadmapText } from '@/i18n/roadmap';
 import { settingsText } from '@/i18n/settings';
 import { AppearanceRow, SimpleHomeRow, TrackersRow, UnitsRow } from './PreferenceRows';
 
@@ -28,6 +31,10 @@ export function SettingsScreen(): ReactElement {
         <ConnectedSourcesRow />
         <SyncStatusRow />
         <ImportHistoryRow />
+      </RowGroup>
+      <RowGroup title={roadmapText.section}>
+        <RoadmapRow />
+        <BlockedAuthorsRow />
       </RowGroup>
       <RowGroup>
         <HelpRow />

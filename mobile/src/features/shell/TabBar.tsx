@@ -7,6 +7,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { createThemedStyles, fontFamilies, PressTarget, radii, spacing, useTheme } from '@/design';
+import { useUnreadUpdateCount } from '@/features/roadmap';
+import { roadmapText } from '@/i18n/roadmap';
 import { shellText } from '@/i18n/shell';
 
 const TABS = [
@@ -20,6 +22,7 @@ const TABS = [
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const unreadCount = useUnreadUpdateCount();
   return (
     <View
       role="tablist"
@@ -29,12 +32,13 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
         const route = state.routes.find(({ name }) => name === routeName);
         if (!route) return null;
         const isSelected = state.routes[state.index] === route;
+        const hasBadge = routeName === 'settings' && unreadCount > 0;
         const iconColor = isSelected ? colors.accent : colors.textSecondary;
         return (
           <PressTarget
             key={routeName}
             role="tab"
-            label={label}
+            label={hasBadge ? `${label}, ${roadmapText.formatUpdateCount(unreadCount)}` : label}
             aria-selected={isSelected}
             onPress={() => navigateToTab(route.key)}
             accessibilityShowsLargeContentViewer
@@ -47,6 +51,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               }
             >
               <Icon size={isRaised ? 26 : 22} color={isRaised ? colors.onAccent : iconColor} />
+              {hasBadge && <View style={styles.badge} />}
             </View>
             <Text
               maxFontSizeMultiplier={1.15}
@@ -78,6 +83,15 @@ const useStyles = createThemedStyles(({ colors, borderWidth, containerBorder }) 
     borderRadius: radii.pill,
   },
   selectedIcon: { backgroundColor: colors.accentContainer, ...containerBorder },
+  badge: {
+    position: 'absolute',
+    top: 1,
+    right: 9,
+    width: 9,
+    height: 9,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   raisedIcon: {
     width: 52,
     height: 52,

@@ -4,9 +4,18 @@ import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
 import { recordingTask } from '@/features/movement';
 import { reminderTask } from '@/features/reminders';
+import { roadmapTask } from '@/features/roadmap';
 import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
 export function listBackgroundTasks(): readonly BackgroundTask[] {
-  return [syncTask, reminderTask, healthTask, recordingTask, companionTask, sharedFilesTask];
+  return [
+    syncTask,
+    reminderTask,
+    healthTask,
+    recordingTask,
+    companionTask,
+    sharedFilesTask,
+    roadmapTask,
+  ];
 }

@@ -27,6 +27,8 @@ interface FoodSearchListProps extends FoodItemListProps {
   meal?: Meal;
   /** Replaces the recent foods while the search box is empty. */
   initialSuggestions?: { title: string; items: readonly FoodItem[] };
+  /** Omits custom foods, saved meals and manual entry. Supply `initialSuggestions` with it. */
+  isCatalogueOnly?: boolean;
   autoFocus?: boolean;
 }
 
@@ -36,6 +38,7 @@ export function FoodSearchList({
   onChange,
   meal,
   initialSuggestions,
+  isCatalogueOnly = false,
   autoFocus,
 }: FoodSearchListProps): ReactElement {
   const history = useFoodHistory();
@@ -49,9 +52,13 @@ export function FoodSearchList({
   const suggestions = useMemo(
     () =>
       query
-        ? listSearchSuggestions(query, history, rowLimit + 1)
+        ? listSearchSuggestions(
+            query,
+            isCatalogueOnly ? { ...history, customFoods: [] } : history,
+            rowLimit + 1,
+          )
         : (initialSuggestions?.items ?? listRecentSuggestions(meal, history, rowLimit + 1)),
-    [query, history, rowLimit, meal, initialSuggestions],
+    [query, history, rowLimit, meal, initialSuggestions, isCatalogueOnly],
   );
 
   function changeText(text: string): void {
@@ -78,6 +85,7 @@ export function FoodSearchList({
   const addItem = (item: FoodItem): void => changeItems([...items, item]);
   const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
   const text = foodText.search;
+  const noResultsText = isCatalogueOnly ? text.noCatalogueResults : text.noResults;
   return (
     <>
       <TextField
@@ -98,7 +106,7 @@ export function FoodSearchList({
           )
         }
       />
-      {(query !== '' || !initialSuggestions) && (
+      {!isCatalogueOnly && (query !== '' || !initialSuggestions) && (
         <SavedMealRows query={query} items={items} onChange={changeItems} />
       )}
       <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
@@ -134,9 +142,9 @@ export function FoodSearchList({
         )}
       </RowGroup>
       {suggestions.length === 0 && (
-        <StatusMessage icon={Search} color="food" {...(query ? text.noResults : text.firstUse)} />
+        <StatusMessage icon={Search} color="food" {...(query ? noResultsText : text.firstUse)} />
       )}
-      <ManualEntryRows onOpen={setOpenForm} />
+      {!isCatalogueOnly && <ManualEntryRows onOpen={setOpenForm} />}
       {editedItem && (
         <FoodItemSheet
           item={editedItem}

@@ -1,0 +1,1 @@
+export { RecipeFeedScreen as default } from '@/features/recipes';

@@ -1,0 +1,1 @@
+export { RoadmapItemScreen as default } from '@/features/roadmap';

@@ -1,0 +1,3 @@
+export { BlockedAuthorsRow } from './BlockedAuthorsRow';
+export { BlockedAuthorsScreen } from './BlockedAuthorsScreen';
+export { PostOptionsButton } from './PostOptionsButton';

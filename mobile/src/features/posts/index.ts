@@ -1,0 +1,5 @@
+export { ChipScroller } from './ChipScroller';
+export { PostFeed } from './PostFeed';
+export { PostFormLayout } from './PostFormLayout';
+export { getAvailablePost, PostStatus } from './PostStatus';
+export { useFormDraft, useInitialDraft } from './useFormDraft';

@@ -1,0 +1,88 @@
+import { MAX_POST_TITLE_LENGTH } from '@cairnwell/core/moderation';
+import { listRecipesEndpoint, RECIPE_SORTS, type RecipeSort } from '@cairnwell/core/recipes';
+import { router } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useInfiniteEndpointQuery } from '@/data';
+import { ActionButton, IconButton, ScreenLayout, StatusMessage, TextField } from '@/design';
+import { ChipScroller, PostFeed } from '@/features/posts';
+import { recipeSortNames, recipesText } from '@/i18n/recipes';
+import { RecipeCard } from './RecipeCard';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+export function RecipeFeedScreen(): ReactElement {
+  const [sort, setSort] = useState<RecipeSort>('topRated');
+  const [inputText, setInputText] = useState('');
+  const [search, setSearch] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSearch(inputText.trim()), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [inputText]);
+  const query = useInfiniteEndpointQuery(
+    listRecipesEndpoint,
+    { query: { sort, search } },
+    {
+      keepsPreviousData: true,
+      getNextInput: ({ nextCursor }) =>
+        nextCursor ? { query: { sort, search, cursor: nextCursor } } : null,
+    },
+  );
+
+  return (
+    <ScreenLayout
+      title={recipesText.title}
+      isScrollable={false}
+      headerTrailing={
+        <ActionButton
+          label={recipesText.share}
+          accessibilityLabel={recipesText.shareLabel}
+          icon={Plus}
+          variant="tonal"
+          size="compact"
+          onPress={() => router.navigate('/recipes/editor')}
+        />
+      }
+    >
+      <PostFeed
+        query={query}
+        renderItem={(recipe) => <RecipeCard recipe={recipe} />}
+        emptyContent={<StatusMessage icon={ChefHat} color="food" {...recipesText.empty} />}
+        header={
+          <>
+            <TextField
+              label={recipesText.search}
+              isLabelHidden
+              placeholder={recipesText.search}
+              icon={Search}
+              value={inputText}
+              onChangeText={setInputText}
+              maxLength={MAX_POST_TITLE_LENGTH}
+              enterKeyHint="search"
+              trailing={
+                inputText !== '' && (
+                  <IconButton
+                    label={recipesText.clearSearch}
+                    icon={X}
+                    color="textSecondary"
+                    onPress={() => setInputText('')}
+                  />
+                )
+              }
+            />
+            <ChipScroller
+              label={recipesText.sort}
+              values={RECIPE_SORTS}
+              names={recipeSortNames}
+              selectedValue={sort}
+              onChange={setSort}
+            />
+          </>
+        }
+      />
+    </ScreenLayout>
+  );
+}

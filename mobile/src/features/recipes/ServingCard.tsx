@@ -1,0 +1,23 @@
+import type { WeighedFoodItem } from '@cairnwell/core/food';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactElement } from 'react';
+import { CardHeader, SurfaceCard, Typography } from '@/design';
+import { NutritionPanel } from '@/features/food';
+import { recipesText } from '@/i18n/recipes';
+
+export function ServingCard({ serving }: { serving: WeighedFoodItem }): ReactElement {
+  const text = recipesText.details;
+  return (
+    <SurfaceCard>
+      <CardHeader
+        title={text.perServing}
+        icon={Utensils}
+        color="food"
+        trailing={
+          <Typography variant="caption">{text.formatServingWeight(serving.grams)}</Typography>
+        }
+      />
+      <NutritionPanel item={serving} />
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  rateRecipeEndpoint,
+  recipeRatingSchema,
+  type Recipe,
+  type RecipeRating,
+} from '@cairnwell/core/recipes';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useApi } from '@/data';
+import { CardHeader, showToast, SurfaceCard } from '@/design';
+import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { recipesText } from '@/i18n/recipes';
+import { useCacheRecipe } from '../useCacheRecipe';
+import { ScoreField } from './ScoreField';
+
+/** Below the valid range, so an unanswered field shows its message. */
+const EMPTY_RATING: RecipeRating = { stars: 0, difficulty: 0 };
+
+export function RatingCard({ recipe: { id, ownRating } }: { recipe: Recipe }): ReactElement {
+  const text = recipesText.rating;
+  const api = useApi();
+  const cacheRecipe = useCacheRecipe();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(recipeRatingSchema),
+    values: ownRating ?? EMPTY_RATING,
+  });
+  const submission = useOnlineSubmit(async (body: RecipeRating) => {
+    await cacheRecipe(await api.sendRequest(rateRecipeEndpoint, { params: { id }, body }));
+    showToast({ message: text.saved });
+  });
+  return (
+    <SurfaceCard>
+      <CardHeader title={ownRating ? text.title : text.prompt} icon={Star} color="food" />
+      <ScoreField control={control} name="stars" />
+      <ScoreField control={control} name="difficulty" />
+      <SubmitButton
+        submission={submission}
+        label={ownRating ? text.update : text.save}
+        variant="tonal"
+        isDisabled={ownRating !== null && !isDirty}
+        onPress={handleSubmit(submission.submitRequest)}
+      />
+    </SurfaceCard>
+  );
+}

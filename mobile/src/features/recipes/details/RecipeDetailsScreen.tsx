@@ -1,0 +1,45 @@
+import { calculateServing, getRecipeEndpoint } from '@cairnwell/core/recipes';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useEndpointQuery } from '@/data';
+import { ActionButton, ScreenLayout } from '@/design';
+import { PostOptionsButton } from '@/features/moderation';
+import { getAvailablePost, PostStatus } from '@/features/posts';
+import { recipesText } from '@/i18n/recipes';
+import { ServingCard } from '../ServingCard';
+import { IngredientsCard, MethodCard, RecipeHeaderCard } from './recipeCards';
+import { RatingCard } from './RatingCard';
+import { ServingSheet } from './ServingSheet';
+
+export function RecipeDetailsScreen(): ReactElement {
+  const text = recipesText.details;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useEndpointQuery(getRecipeEndpoint, { params: { id } });
+  const recipe = getAvailablePost(query);
+  const [isLogging, setIsLogging] = useState(false);
+  const editAction = {
+    label: text.edit,
+    onPress: () => router.navigate({ pathname: '/recipes/editor', params: { id } }),
+  };
+  return (
+    <ScreenLayout
+      title={text.title}
+      headerTrailing={
+        recipe && <PostOptionsButton postKind="recipe" post={recipe} editAction={editAction} />
+      }
+      footer={recipe && <ActionButton label={text.logAsFood} onPress={() => setIsLogging(true)} />}
+    >
+      <PostStatus query={query} />
+      {recipe && (
+        <>
+          <RecipeHeaderCard recipe={recipe} />
+          <ServingCard serving={calculateServing(recipe)} />
+          <IngredientsCard recipe={recipe} />
+          <MethodCard recipe={recipe} />
+          <RatingCard recipe={recipe} />
+          {isLogging && <ServingSheet recipe={recipe} onClose={() => setIsLogging(false)} />}
+        </>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,33 @@
+import type { FoodItem } from '@cairnwell/core/entities';
+import { calculateServing, createRecipeFood, type Recipe } from '@cairnwell/core/recipes';
+import type { ReactElement } from 'react';
+import { useSaveOnce } from '@/features/common';
+import { logFoodItems, MealTargetFields, PortionSheet, useMealTarget } from '@/features/food';
+import { recipesText } from '@/i18n/recipes';
+
+export function ServingSheet({
+  recipe,
+  onClose,
+}: {
+  recipe: Recipe;
+  onClose: () => void;
+}): ReactElement {
+  const [target, setTarget] = useMealTarget();
+  const saveOnce = useSaveOnce();
+
+  async function logServings(item: FoodItem): Promise<void> {
+    if (await logFoodItems(saveOnce, [item], target)) onClose();
+  }
+
+  return (
+    <PortionSheet
+      item={calculateServing(recipe)}
+      food={createRecipeFood(recipe)}
+      submitLabel={recipesText.details.log}
+      onSubmit={logServings}
+      onClose={onClose}
+    >
+      <MealTargetFields target={target} onChange={setTarget} />
+    </PortionSheet>
+  );
+}

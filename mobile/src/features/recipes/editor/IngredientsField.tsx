@@ -1,0 +1,58 @@
+import { findFoodById } from '@cairnwell/core/catalogue';
+import type { FoodItem } from '@cairnwell/core/entities';
+import { buildSuggestedItem } from '@cairnwell/core/food';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, BottomSheet, FieldFrame } from '@/design';
+import { FoodItemList, FoodSearchList } from '@/features/food';
+import { recipesText } from '@/i18n/recipes';
+
+const STAPLE_FOOD_IDS = ['egg-raw', 'chicken-breast-raw', 'onion', 'tinned-tomatoes', 'olive-oil'];
+
+interface IngredientsFieldProps {
+  items: readonly FoodItem[];
+  error?: string;
+  onChange: (items: FoodItem[]) => void;
+}
+
+/** Returns the ingredients that were found by search, newest first, and then the staples. */
+function listSuggestions(items: readonly FoodItem[]): FoodItem[] {
+  const staples = STAPLE_FOOD_IDS.flatMap((id) => findFoodById(id) ?? []);
+  return [
+    ...items.filter(({ foodRef }) => !STAPLE_FOOD_IDS.includes(foodRef)).reverse(),
+    ...staples.map((food) => buildSuggestedItem(food)),
+  ];
+}
+
+export function IngredientsField({ items, error, onChange }: IngredientsFieldProps): ReactElement {
+  const text = recipesText.form;
+  const [isSearching, setIsSearching] = useState(false);
+  const closeSheet = (): void => setIsSearching(false);
+  return (
+    <FieldFrame label={recipesText.details.ingredients} error={error}>
+      {items.length > 0 && <FoodItemList items={items} onChange={onChange} />}
+      <ActionButton
+        label={text.addIngredients}
+        icon={Plus}
+        variant="tonal"
+        size="compact"
+        onPress={() => setIsSearching(true)}
+      />
+      {isSearching && (
+        <BottomSheet
+          title={text.addIngredients}
+          onClose={closeSheet}
+          footer={<ActionButton label={text.formatDone(items.length)} onPress={closeSheet} />}
+        >
+          <FoodSearchList
+            isCatalogueOnly
+            autoFocus
+            items={items}
+            onChange={onChange}
+            initialSuggestions={{ title: text.suggestions, items: listSuggestions(items) }}
+          />
+        </BottomSheet>
+      )}
+    </FieldFrame>
+  );
+}

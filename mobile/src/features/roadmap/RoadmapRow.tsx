@@ -1,0 +1,24 @@
+import { router, useFocusEffect } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactElement } from 'react';
+import { MenuRow, Tag } from '@/design';
+import { roadmapText } from '@/i18n/roadmap';
+import { useRefreshUnreadCount } from './unreadCountRefresh';
+import { useUnreadUpdateCount } from './useUnreadUpdateCount';
+
+export function RoadmapRow(): ReactElement {
+  const { title, rowSubtitle, formatUpdateCount } = roadmapText;
+  const unreadCount = useUnreadUpdateCount();
+  const badgeText = unreadCount > 0 ? formatUpdateCount(unreadCount) : undefined;
+  useFocusEffect(useRefreshUnreadCount());
+  return (
+    <MenuRow
+      icon={Signpost}
+      title={title}
+      subtitle={rowSubtitle}
+      accessibilityLabel={`${title}, ${badgeText ?? rowSubtitle}`}
+      trailing={badgeText && <Tag label={badgeText} tone="accent" />}
+      onPress={() => router.navigate('/roadmap')}
+    />
+  );
+}

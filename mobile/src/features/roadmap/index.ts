@@ -1,0 +1,6 @@
+export { RoadmapItemScreen } from './RoadmapItemScreen';
+export { RoadmapRow } from './RoadmapRow';
+export { RoadmapScreen } from './RoadmapScreen';
+export { SuggestionScreen } from './SuggestionScreen';
+export { roadmapTask } from './unreadCountRefresh';
+export { useUnreadUpdateCount } from './useUnreadUpdateCount';

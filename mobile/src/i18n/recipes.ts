@@ -1,0 +1,71 @@
+import { formatNumber } from '@cairnwell/core/numbers';
+import type { RecipeSort } from '@cairnwell/core/recipes';
+import { formatCount } from './common';
+
+const DIFFICULTY_NAMES = ['Very easy', 'Easy', 'Medium', 'Hard', 'Very hard'];
+
+export const recipeSortNames: Record<RecipeSort, string> = {
+  topRated: 'Top rated',
+  newest: 'Newest',
+  easiest: 'Easiest',
+  mostProtein: 'Most protein',
+};
+
+/** `score` is 1 to 5 and may be an average. */
+export function formatDifficulty(score: number): string {
+  return DIFFICULTY_NAMES[Math.round(score) - 1] ?? '';
+}
+
+export const recipesText = {
+  title: 'Recipes',
+  rowSubtitle: 'Small, protein-rich meals to cook and log',
+  share: 'Share',
+  shareLabel: 'Share a recipe',
+  search: 'Search recipes',
+  clearSearch: 'Clear search',
+  sort: 'Sort by',
+  empty: { title: 'No recipes found', message: 'Try another word, or share a recipe of your own.' },
+  unrated: 'Not rated yet',
+  formatRated: (average: string, count: number): string =>
+    `Rated ${average} out of 5, ${formatCount(count, 'rating')}`,
+  formatNutrition: (kcal: number, proteinG: number | null): string =>
+    `${formatNumber(kcal)} kcal · ${proteinG === null ? 'protein unknown' : `${formatNumber(proteinG)} g protein`}`,
+  details: {
+    title: 'Recipe',
+    perServing: 'Per serving',
+    formatServingWeight: (grams: number): string => `About ${formatNumber(grams)} g`,
+    formatAverageDifficulty: (average: string): string => `Difficulty ${average} out of 5`,
+    ingredients: 'Ingredients',
+    formatServes: (count: number): string => `Serves ${count}`,
+    method: 'Method',
+    logAsFood: 'Log as food',
+    log: 'Add to food log',
+    edit: 'Edit recipe',
+  },
+  rating: {
+    prompt: 'Made it? Rate it',
+    title: 'Your rating',
+    stars: 'How good was it?',
+    formatStars: (count: number): string => formatCount(count, 'star'),
+    difficulty: 'How hard was it to make?',
+    difficultyHint: '1 is very easy, 5 is very hard',
+    formatDifficultyLabel: (score: number): string =>
+      `Difficulty ${score}, ${formatDifficulty(score)}`,
+    save: 'Save rating',
+    update: 'Update rating',
+    saved: 'Rating saved',
+  },
+  form: {
+    title: 'Recipe name',
+    servingCount: 'Servings',
+    addIngredients: 'Add ingredients',
+    suggestions: 'Tap a food to set its amount',
+    formatDone: (count: number): string =>
+      count > 0 ? `Done · ${formatCount(count, 'ingredient')}` : 'Done',
+    stepsHint: 'Put each step on its own line.',
+    submit: 'Share recipe',
+    save: 'Save changes',
+    shared: 'Recipe shared',
+    saved: 'Recipe saved',
+  },
+};
