@@ -33,7 +33,7 @@ test(
 
     await weightWidget.click();
     await expect(page).toHaveURL(/\/weight$/);
-    await expect(app.getByText('88.5 kg').first()).toBeVisible();
+    await expect(app.getByRole('button', { name: /^88.5 kg/ })).toBeVisible();
   },
 );
 

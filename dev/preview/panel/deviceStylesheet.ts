@@ -1,4 +1,5 @@
 import { palettes } from '@/design';
+import { fontFamilies } from '@/design/tokens';
 import { getColor } from './stylesheet';
 
 const { dark } = palettes;
@@ -6,8 +7,10 @@ const { dark } = palettes;
 /** The Home Screen and the watch. */
 export const DEVICE_STYLESHEET = `
 .preview-panel :is(.home-screen, .watch) {
-  font-family: ui-rounded, system-ui, sans-serif;
+  font-family: ${fontFamilies.regular}, sans-serif;
+  font-synthesis: none;
   line-height: 1.25;
+  b, strong, h3, time, button { font-family: ${fontFamilies.bold}, sans-serif; }
   strong { display: block; font-size: 20px; }
   progress {
     display: block;
@@ -93,6 +96,6 @@ export const DEVICE_STYLESHEET = `
     background: ${dark.surface};
   }
   button, select { min-height: 44px; border-radius: 22px; font-size: 16px; }
-  button { border: 0; }
+  button { margin-top: 2px; border: 0; }
   button:not(.primary) { color: ${dark.accent}; background: ${dark.accentContainer}; }
 }`;

@@ -28,6 +28,8 @@ interface IosWidgetProps extends WidgetModel, Record<ColorScheme, WidgetColors> 
 function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnvironment): ReactElement {
   'widget';
   const colors = environment.colorScheme === 'dark' ? props.dark : props.light;
+  // A quantity shrinks to fit, so that its unit never wraps onto a line of its own.
+  const valueLineCount = props.kind === 'medication' ? 2 : 1;
   const createTextStyle = (size: number, weight: 'regular' | 'bold', lineCount: number) => [
     font({ size, weight, design: 'rounded' }),
     foregroundStyle(weight === 'bold' ? colors.text : colors.textSecondary),
@@ -52,7 +54,7 @@ function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnvironment):
       </HStack>
       <Spacer minLength={0} />
       <VStack alignment="leading" spacing={3} modifiers={[privacySensitive()]}>
-        <Text modifiers={createTextStyle(22, 'bold', 2)}>{props.value}</Text>
+        <Text modifiers={createTextStyle(22, 'bold', valueLineCount)}>{props.value}</Text>
         {props.detail ? (
           <Text modifiers={createTextStyle(13, 'regular', 3)}>{props.detail}</Text>
         ) : null}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { companionText } from '@/i18n/companion';
 import type { FakeWatch } from '../../../fakes/watch';
-import { DEVICE_STYLESHEET } from '../deviceStylesheet';
+import { DeviceStyles } from '../DeviceStyles';
 import { useDeviceTime } from '../useDeviceTime';
 import { ConfirmDosePage } from '../watch/ConfirmDosePage';
 import { GlancePage } from '../watch/GlancePage';
@@ -39,7 +39,7 @@ export function WatchSection({ services: { watch } }: SectionProps): ReactElemen
   const now = useDeviceTime();
   return (
     <>
-      <style>{DEVICE_STYLESHEET}</style>
+      <DeviceStyles />
       <div className="watch">
         <WatchScreen watch={watch} now={now} />
       </div>

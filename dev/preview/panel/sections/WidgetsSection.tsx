@@ -6,7 +6,7 @@ import { getWidgetColors } from '@/widgets/widgetColors';
 import { createWidgetIconSvg } from '@/widgets/widgetIcons';
 import type { WidgetModel } from '@/widgets/widgetModel';
 import { buildWidgetModel } from '@/widgets/widgetTimeline';
-import { DEVICE_STYLESHEET } from '../deviceStylesheet';
+import { DeviceStyles } from '../DeviceStyles';
 import { useDeviceTime } from '../useDeviceTime';
 import type { SectionProps } from './sectionProps';
 
@@ -37,7 +37,7 @@ export function WidgetsSection({ services }: SectionProps): ReactElement {
   const now = useDeviceTime();
   return (
     <div className="home-screen">
-      <style>{DEVICE_STYLESHEET}</style>
+      <DeviceStyles />
       {WIDGET_KINDS.map((kind) => (
         <WidgetTile key={kind} model={buildWidgetModel(kind, snapshot, now)} />
       ))}
