@@ -1,0 +1,32 @@
+import type { Tracker } from '../entities';
+
+export const REPORT_PERIODS = [30, 90, 365, 'all'] as const;
+/** A number of days, or the whole history. */
+export type ReportPeriod = (typeof REPORT_PERIODS)[number];
+
+const REPORT_SECTION_NAMES = ['plan', 'weight', 'doses', 'symptoms', 'notes'] as const;
+export type ReportSectionName = (typeof REPORT_SECTION_NAMES)[number];
+
+const SECTION_TRACKERS: Record<ReportSectionName, Tracker> = {
+  plan: 'medication',
+  weight: 'weight',
+  doses: 'medication',
+  symptoms: 'wellbeing',
+  notes: 'wellbeing',
+};
+
+export interface ReportOptions {
+  period: ReportPeriod;
+  includedSections: Record<ReportSectionName, boolean>;
+}
+
+/** Notes are a private diary, so they are shared only on request. */
+export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
+  period: 90,
+  includedSections: { plan: true, weight: true, doses: true, symptoms: true, notes: false },
+};
+
+/** Returns the sections of the enabled `trackers`, in document order. */
+export function listAvailableSections(trackers: readonly Tracker[]): ReportSectionName[] {
+  return REPORT_SECTION_NAMES.filter((name) => trackers.includes(SECTION_TRACKERS[name]));
+}

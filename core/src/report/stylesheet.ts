@@ -1,0 +1,34 @@
+import { REPORT_PAGE } from './page';
+
+const FONT_FAMILY = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
+
+/** Uses system fonts and no background fill, so that it renders offline and prints in monochrome. */
+export const REPORT_STYLESHEET = `
+@page {
+  size: A4;
+  margin: ${REPORT_PAGE.margin}pt;
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+    font: 8.5pt ${FONT_FAMILY};
+    color: #526663;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body { font: 10pt/1.35 ${FONT_FAMILY}; color: #10211f; overflow-wrap: anywhere; }
+header { padding-bottom: 10pt; border-bottom: 2pt solid #0f766e; }
+h1 { font-size: 20pt; }
+h2 { margin: 16pt 0 6pt; font-size: 13pt; color: #0f766e; break-after: avoid; }
+.subtitle { margin: 2pt 0 4pt; font-size: 11pt; }
+.notice, dt, .detail, caption { font-size: 9pt; color: #526663; }
+.unbroken, tr { break-inside: avoid; }
+dl { display: flex; gap: 12pt; margin-bottom: 8pt; }
+dl div { flex: 1; padding-left: 8pt; border-left: 2pt solid #dfe8e6; }
+.value { font-size: 13pt; font-weight: 700; }
+svg { display: block; width: 100%; height: auto; margin: 10pt 0; }
+table { break-before: avoid; width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9.5pt; }
+caption { padding-bottom: 2pt; text-align: left; }
+thead { display: table-header-group; break-inside: avoid; break-after: avoid; }
+th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; }
+th { border-bottom: 1pt solid #10211f; }
+td { border-bottom: 0.5pt solid #dfe8e6; white-space: pre-line; }
+`;
