@@ -1,4 +1,4 @@
-import type { AppServices, NetworkService, SharedFile } from '@/services';
+import type { AppServices, NetworkService, PdfSource, SharedFile } from '@/services';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
@@ -6,6 +6,7 @@ import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakePdf, type FakePdf } from './pdf';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeMap, type FakeMap } from './routeMap';
 import { createFakeSecureStorage } from './secureStorage';
@@ -25,6 +26,7 @@ export interface FakeEnvironment
   onError?: (error: unknown) => void;
   onOpenUrl?: (url: string) => void;
   onShareFile?: (file: SharedFile) => void;
+  onSharePdf?: (source: PdfSource) => void;
 }
 
 /** The app's services, with the controls that the preview panel and tests use. */
@@ -37,6 +39,7 @@ export interface FakeServices extends AppServices {
   map: FakeMap;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  pdf: FakePdf;
   permissions: FakePermissions;
   speech: FakeSpeech;
   system: FakeSystem;
@@ -64,6 +67,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     healthStore,
     notifications: createFakeNotifications(storage, permissions),
     openDatabase: databases.openDatabase,
+    pdf: createFakePdf(environment.onSharePdf),
     permissions,
     RouteMapView: map.RouteMapView,
     secureStorage: createFakeSecureStorage(storage),

@@ -6,6 +6,7 @@ import { BrowserRouteDrawing } from '../fakes/BrowserRouteDrawing';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { API_URL } from './addresses';
 import { downloadFile } from './downloadFile';
+import { openPrintDialog } from './openPrintDialog';
 import { resumeOnHealthChange } from './resumeOnHealthChange';
 
 export function createPreviewServices(): FakeServices {
@@ -19,6 +20,7 @@ export function createPreviewServices(): FakeServices {
     filePicker: browserFilePicker,
     authBrowser,
     onShareFile: downloadFile,
+    onSharePdf: openPrintDialog,
     onError: (error) => console.error(error),
     onOpenUrl: (url) => window.open(url, '_blank', 'noopener'),
   });

@@ -7,6 +7,8 @@ export const STRENGTH_PERIOD_EXTENSION_DAY_COUNT = 14;
 
 export interface StrengthPeriod {
   doseMg: number;
+  firstDose: DoseEntry;
+  doseCount: number;
   start: Timestamp;
   end: Timestamp;
 }
@@ -23,18 +25,20 @@ function isSamePeriod(dose: DoseEntry, nextDose: DoseEntry): boolean {
 export function listStrengthPeriods(doses: readonly DoseEntry[]): StrengthPeriod[] {
   const takenDoses = doses.filter((dose) => dose.status === 'taken');
   const periods: StrengthPeriod[] = [];
-  let start: Timestamp | null = null;
+  let startIndex = 0;
   for (const [index, dose] of takenDoses.entries()) {
     const nextDose = takenDoses[index + 1];
-    start ??= dose.takenAt;
     if (nextDose && isSamePeriod(dose, nextDose)) continue;
+    const firstDose = takenDoses[startIndex] ?? dose;
     const latestEnd = dose.takenAt + STRENGTH_PERIOD_EXTENSION_DAY_COUNT * DAY_MS;
     periods.push({
       doseMg: dose.doseMg,
-      start,
+      firstDose,
+      doseCount: index - startIndex + 1,
+      start: firstDose.takenAt,
       end: Math.min(latestEnd, nextDose?.takenAt ?? Infinity),
     });
-    start = null;
+    startIndex = index + 1;
   }
   return periods;
 }

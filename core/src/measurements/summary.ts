@@ -9,7 +9,7 @@ export const CHART_RANGES = [7, 30, 90, 'all'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
 /** The start date is inclusive, so that 7 days hold two weekly weigh-ins. `all` has none. */
-export function getRangeStartDate(range: ChartRange, today: LocalDate): LocalDate | undefined {
+export function getRangeStartDate(range: number | 'all', today: LocalDate): LocalDate | undefined {
   return range === 'all' ? undefined : addDays(today, -range);
 }
 

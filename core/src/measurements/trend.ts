@@ -10,7 +10,10 @@ const MAX_TREND_INTERVAL_COUNT = 90;
 /** The smoothing radius is this many days times the square root of the span in days. */
 const RADIUS_FACTOR = 1.3;
 
-/** Evaluates a tricube-weighted linear regression (LOESS) at `center`, within its neighbours' values. */
+/**
+ * Evaluates a tricube-weighted linear regression (LOESS) at `center`, within the values of
+ * `points`, which lie less than `radiusMs` from it.
+ */
 function smoothPoint(
   points: readonly SeriesPoint[],
   center: SeriesPoint,
@@ -21,8 +24,6 @@ function smoothPoint(
   let max = center.value;
   for (const { timestamp, value } of points) {
     const x = (timestamp - center.timestamp) / radiusMs;
-    if (x <= -1) continue;
-    if (x >= 1) break;
     const weight = (1 - Math.abs(x) ** 3) ** 3;
     sums.weight += weight;
     sums.x += weight * x;
@@ -56,5 +57,13 @@ export function calculateTrend(points: readonly SeriesPoint[]): SeriesPoint[] {
     samples.push(point);
     nextTimestamp = point.timestamp + intervalMs;
   }
-  return [...samples, last].map((sample) => smoothPoint(points, sample, radiusMs));
+  // Both bounds only advance, so the cost is linear in the number of points.
+  const getTimestamp = (index: number): Timestamp => points[index]?.timestamp ?? Infinity;
+  let startIndex = 0;
+  let endIndex = 0;
+  return [...samples, last].map((sample) => {
+    while (getTimestamp(startIndex) <= sample.timestamp - radiusMs) startIndex += 1;
+    while (getTimestamp(endIndex) < sample.timestamp + radiusMs) endIndex += 1;
+    return smoothPoint(points.slice(startIndex, endIndex), sample, radiusMs);
+  });
 }

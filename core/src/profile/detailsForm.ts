@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH, WEIGHT_UNITS, type Profile, type WeightUnit } from '../entities';
 import { createOptionalTextSchema } from '../forms';
-import { createOptionalWeightInputSchema, createWeightInput, type WeightInput } from '../units';
+import { calculateMinGoalWeightKg, isGoalWeightAllowed } from '../progress/goalWeight';
+import {
+  convertKgToPounds,
+  convertStonesToKg,
+  createOptionalWeightInputSchema,
+  createWeightInput,
+  formatWeight,
+  KG_PER_STONE,
+  type WeightInput,
+} from '../units';
 import {
   createHeightInput,
   createOptionalHeightInputSchema,
@@ -30,15 +39,33 @@ export function createProfileDetailsInput(details: ProfileDetails): ProfileDetai
   };
 }
 
+/** Rounds up to 0.1 kg or a whole pound, so that typing the suggested weight is accepted. */
+function formatMinGoalWeight(heightCm: number, unit: WeightUnit): string {
+  const minKg = calculateMinGoalWeightKg(heightCm);
+  if (unit === 'kg') return formatWeight(Math.ceil(minKg * 10) / 10, unit);
+  const pounds = Math.ceil(convertKgToPounds(minKg % KG_PER_STONE));
+  return formatWeight(convertStonesToKg(Math.floor(minKg / KG_PER_STONE), pounds), unit);
+}
+
 export function createProfileDetailsSchema(
   weightUnit: WeightUnit,
 ): z.ZodType<ProfileDetails, ProfileDetailsInput> {
-  return z.object({
-    displayName: createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH),
-    weightUnit: z.enum(WEIGHT_UNITS),
-    heightCm: createOptionalHeightInputSchema(weightUnit),
-    goalWeightKg: createOptionalWeightInputSchema(weightUnit),
-  });
+  return z
+    .object({
+      displayName: createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH),
+      weightUnit: z.enum(WEIGHT_UNITS),
+      heightCm: createOptionalHeightInputSchema(weightUnit),
+      goalWeightKg: createOptionalWeightInputSchema(weightUnit),
+    })
+    .superRefine((details, context) => {
+      if (details.heightCm === null || isGoalWeightAllowed(details)) return;
+      const minWeight = formatMinGoalWeight(details.heightCm, weightUnit);
+      context.addIssue({
+        code: 'custom',
+        path: ['goalWeightKg'],
+        message: `For your height, Cairnwell supports goals of ${minWeight} or more. If you’re not sure what to aim for, your clinician can help.`,
+      });
+    });
 }
 
 /** Carries the typed measurements over to `targetUnit`. Invalid text stays in its own unit. */

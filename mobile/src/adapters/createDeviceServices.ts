@@ -10,6 +10,7 @@ import { deviceHealthStore } from './health/deviceHealthStore';
 import { createLocationService } from './location';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { createPdfService } from './pdf';
 import { createSecureStorage } from './secureStorage';
 import { createSpeechService } from './speech';
 import { createSystemService } from './system';
@@ -33,6 +34,7 @@ export function createDeviceServices(): AppServices {
     network: createNetworkService(process.env.EXPO_PUBLIC_API_URL, crashReporter),
     notifications: createNotificationService(),
     openDatabase: createAsyncStorage,
+    pdf: createPdfService(fileSharing),
     RouteMapView: GoogleRouteMap,
     secureStorage: createSecureStorage(createAsyncStorage('cairnwell-installation')),
     speech: createSpeechService(crashReporter),

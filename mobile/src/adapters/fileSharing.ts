@@ -1,6 +1,16 @@
+import { MINUTE_MS } from '@cairnwell/core/time';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileSharingService } from '@/services';
+
+/** The receiving app may read a file after the share sheet has closed. */
+const RETENTION_MINUTE_COUNT = 5;
+
+const deletionTimersByFileName = new Map<string, ReturnType<typeof setTimeout>>();
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 /** The cache is private to the app and excluded from backups. */
 function getSharingDirectory(): Directory {
@@ -8,19 +18,23 @@ function getSharingDirectory(): Directory {
 }
 
 export const fileSharing: FileSharingService = {
-  // The file outlives the call, because an Android app may read it after the sheet has closed.
   async shareFile({ fileName, mimeType, content }) {
     const directory = getSharingDirectory();
     directory.create({ idempotent: true });
     const file = new File(directory, fileName);
-    if (file.exists) file.delete();
+    clearTimeout(deletionTimersByFileName.get(fileName));
+    deleteIfPresent(file);
     if (typeof content === 'string') await file.write(content);
     else await new File(content.uri).move(file);
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+    try {
+      await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+    } finally {
+      const timer = setTimeout(() => deleteIfPresent(file), RETENTION_MINUTE_COUNT * MINUTE_MS);
+      deletionTimersByFileName.set(fileName, timer);
+    }
   },
 
   async deleteSharedFiles() {
-    const directory = getSharingDirectory();
-    if (directory.exists) directory.delete();
+    deleteIfPresent(getSharingDirectory());
   },
 };

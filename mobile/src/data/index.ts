@@ -14,6 +14,7 @@ export {
 export {
   ActiveSessionContext,
   SessionManagerContext,
+  StorePausedContext,
   useActiveSession,
   useApi,
   useSession,

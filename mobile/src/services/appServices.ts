@@ -6,6 +6,7 @@ import type { FileSharingService } from './fileSharing';
 import type { HealthStore } from './healthStore';
 import type { LocationService, RouteMapView } from './location';
 import type { NotificationService } from './notifications';
+import type { PdfService } from './pdf';
 import type { SpeechService } from './speech';
 import type { KeyValueDatabase, SecureStorage } from './storage';
 import type { CrashReporter, DateTimePicker, NetworkService, SystemService } from './system';
@@ -21,6 +22,7 @@ export interface AppServices {
   crashReporter: CrashReporter;
   authBrowser: AuthBrowserService;
   fileSharing: FileSharingService;
+  pdf: PdfService;
   healthStore: HealthStore;
   location: LocationService;
   DateTimePicker: DateTimePicker;

@@ -9,6 +9,6 @@ export interface SharedFile {
 export interface FileSharingService {
   /** Opens the share sheet. Resolves when it closes, whether or not the user shared the file. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes the copies that `shareFile` keeps for the receiving app to read. */
+  /** Deletes the copies that `shareFile` keeps briefly for the receiving app to read. */
   deleteSharedFiles(): Promise<void>;
 }

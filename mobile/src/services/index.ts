@@ -9,3 +9,4 @@ export type * from './system';
 export type * from './healthStore';
 export type * from './filePicker';
 export type * from './location';
+export type * from './pdf';

@@ -59,3 +59,32 @@ describe('profile details', () => {
     });
   });
 });
+
+describe('goal weight', () => {
+  function listMessages(unit, height, goal) {
+    const result = createProfileDetailsSchema(unit).safeParse({
+      ...blankInput,
+      heightCm: { ...blankInput.heightCm, ...height },
+      goalWeightKg: { ...blankInput.goalWeightKg, ...goal },
+    });
+    return result.error?.issues.map(({ message }) => message) ?? [];
+  }
+
+  it('refuses a BMI below 18.5 and accepts the weight that it names', () => {
+    const imperialHeight = { feet: '5', inches: '6' };
+    expect(listMessages('kg', { cm: '170' }, { kg: '53.4' })[0]).toContain('53.5 kg or more');
+    expect(listMessages('kg', { cm: '170' }, { kg: '53.5' })).toEqual([]);
+    expect(listMessages('kg', { cm: '200' }, { kg: '74' })).toEqual([]);
+    expect(listMessages('stLb', imperialHeight, { stones: '8', pounds: '2' })[0]).toContain(
+      '8 st 3 lb or more',
+    );
+    expect(listMessages('stLb', imperialHeight, { stones: '8', pounds: '3' })).toEqual([]);
+  });
+
+  it('adds no message when the height is blank or invalid', () => {
+    expect(listMessages('kg', {}, { kg: '40' })).toEqual([]);
+    expect(listMessages('kg', { cm: '1.7' }, { kg: '40' })).toEqual([
+      'Enter your height, like 168 cm.',
+    ]);
+  });
+});

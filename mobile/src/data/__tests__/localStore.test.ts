@@ -133,3 +133,25 @@ test('a database from a later release is refused and left unchanged', async () =
   await expect(openStore()).rejects.toThrow('schemaVersion=99');
   expect(await database.getMany(['schemaVersion'])).toEqual({ schemaVersion: '[{"value":99}]' });
 });
+
+test('a long history reaches subscribers once, and keeps a write made while it loads', async () => {
+  const { store, openStore } = await createDevice();
+  const getTimestamp = (monthIndex: number) => NOW - monthIndex * 31 * DAY_MS;
+  await commitChanges(
+    store,
+    Array.from({ length: 100 }, (_, index) => createDrink(index + 1, getTimestamp(index))),
+  );
+  const idleStore = await openStore();
+  let notificationCount = 0;
+  idleStore.state.subscribe(() => (notificationCount += 1));
+  await Promise.all([readAmounts(idleStore), readAmounts(idleStore)]);
+  expect(notificationCount).toBe(1);
+
+  const busyStore = await openStore();
+  const [amounts] = await Promise.all([
+    readAmounts(busyStore),
+    commitChanges(busyStore, [createDrink(500, getTimestamp(99) + 1)]),
+  ]);
+  expect(amounts.slice(0, 3)).toEqual([100, 500, 99]);
+  expect(amounts).toHaveLength(101);
+});

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { ApiClient } from '../api/apiClient';
 import type { ActiveSession, Session, SessionManager } from '../session/sessionManager';
@@ -8,6 +8,9 @@ export const SessionManagerContext = createContext<SessionManager | null>(null);
 
 /** Provided by the signed-in layout, which unmounts its screens when the session ends. */
 export const ActiveSessionContext = createContext<ActiveSession | null>(null);
+
+/** While true, store changes do not render descendants. They catch up when it becomes false. */
+export const StorePausedContext = createContext(false);
 
 export function useSessionManager(): SessionManager {
   const sessionManager = useContext(SessionManagerContext);
@@ -30,7 +33,13 @@ export function useApi(): ApiClient {
   return useActiveSession().api;
 }
 
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
 /** `selector` must return the same reference for the same state. */
 export function useStoreState<Value>(selector: (state: StoreState) => Value): Value {
-  return useStore(useActiveSession().store.state, selector);
+  const { state } = useActiveSession().store;
+  const subscribe = useContext(StorePausedContext) ? skipSubscription : state.subscribe;
+  return useSyncExternalStore(subscribe, () => selector(state.getState()));
 }

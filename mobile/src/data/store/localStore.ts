@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueDatabase } from '@/services';
 import { createTaskQueue } from '../taskQueue';
 import { rewindCursor, updatePullPosition } from './cursor';
-import { DocumentDatabase, type StoredDocument } from './documentDatabase';
+import { DocumentDatabase, type DocumentReadResult, type StoredDocument } from './documentDatabase';
 import { listLaunchKeys } from './launchKeys';
 import { migrateSchema } from './migrations';
 import { QUARANTINE_PREFIX } from './storageKeys';
@@ -28,6 +28,8 @@ export class StoreClosedError extends Error {
 export class LocalStore {
   readonly state: StoreApi<StoreState>;
   private readonly enqueueTask = createTaskQueue();
+  /** Read but not yet in `state`. A document changes only after it is loaded, so these are current. */
+  private readonly bufferedResults = new Map<string, DocumentReadResult>();
   private isClosed = false;
 
   private constructor(
@@ -51,11 +53,14 @@ export class LocalStore {
     return store;
   }
 
-  /** Loads `keys`, newest month first. */
+  /** Reads `keys` in chunks and publishes them together, so that subscribers run once. */
   async loadDocuments(keys: readonly string[]): Promise<void> {
-    for (const chunk of splitIntoChunks(this.listUnloadedKeys(keys).reverse(), LOAD_CHUNK_SIZE)) {
-      await this.runExclusively(() => this.readDocuments(chunk));
+    const unloadedKeys = this.listUnloadedKeys(keys);
+    if (unloadedKeys.length === 0) return;
+    for (const chunk of splitIntoChunks(unloadedKeys, LOAD_CHUNK_SIZE)) {
+      await this.runExclusively(() => this.bufferDocuments(this.listUnloadedKeys(chunk)));
     }
+    await this.runExclusively(() => this.readDocuments(unloadedKeys));
   }
 
   /**
@@ -100,11 +105,24 @@ export class LocalStore {
     return [...new Set(keys)].filter((key) => !isLoaded(state, key));
   }
 
+  private async bufferDocuments(unloadedKeys: readonly string[]): Promise<void> {
+    const unreadKeys = unloadedKeys.filter((key) => !this.bufferedResults.has(key));
+    if (unreadKeys.length === 0) return;
+    const results = await this.database.readDocuments(unreadKeys);
+    results.forEach((result, key) => this.bufferedResults.set(key, result));
+  }
+
   /** An unreadable page is moved to quarantine, and the next sync pushes and pulls everything. */
   private async readDocuments(keys: readonly string[]): Promise<void> {
     const unloadedKeys = this.listUnloadedKeys(keys);
     if (unloadedKeys.length === 0) return;
-    const results = await this.database.readDocuments(unloadedKeys);
+    await this.bufferDocuments(unloadedKeys);
+    const results = new Map<string, DocumentReadResult>();
+    for (const key of unloadedKeys) {
+      const result = this.bufferedResults.get(key);
+      if (result) results.set(key, result);
+      this.bufferedResults.delete(key);
+    }
     const documents = new Map<string, StoredDocument>();
     results.forEach(({ items }, key) => documents.set(key, items));
     let state = applyDocuments(this.state.getState(), documents);

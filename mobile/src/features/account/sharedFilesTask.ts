@@ -1,7 +1,10 @@
 import type { BackgroundTask } from '@/features/common';
 
-/** Erases exported files with the rest of the user's data. */
+/** Erases shared files that an earlier launch left, and erases them with the user's other data. */
 export const sharedFilesTask: BackgroundTask = {
-  startTask: () => () => undefined,
+  startTask(_session, { fileSharing, crashReporter }) {
+    fileSharing.deleteSharedFiles().catch((error: unknown) => crashReporter.reportError(error));
+    return () => undefined;
+  },
   clearUserData: ({ fileSharing }) => fileSharing.deleteSharedFiles(),
 };

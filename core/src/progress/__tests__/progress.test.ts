@@ -1,0 +1,153 @@
+import { describe, expect, it } from 'vitest';
+import { DEFAULT_PROFILE, profileSchema } from '../../entities';
+import { createDose, createPlan, createSkip, parseTime } from '../../medication/__tests__/fixtures';
+import { addDays } from '../../time';
+import { convertStonesToKg } from '../../units';
+import {
+  calculateMilestones,
+  listStrengthChanges,
+  listWeeklyProtein,
+  listWeeklyWater,
+  summarizeDoseCycle,
+} from '..';
+import { createWeight } from './fixtures';
+
+describe('calculateMilestones', () => {
+  function getMilestones(values, profile = {}) {
+    return calculateMilestones(
+      values.map((value, index) => createWeight(addDays('2027-01-01', index), value)),
+      { heightCm: 170, goalWeightKg: 82, weightUnit: 'kg', ...profile },
+    );
+  }
+
+  it.each([
+    [[100], { status: 'towardStone', stoneCount: 0, remainingKg: 5 }],
+    [[100, 103], { status: 'towardStone', stoneCount: 0, remainingKg: 8 }],
+    [[100, 90], { status: 'towardStone', stoneCount: 2, remainingKg: 5 }],
+    [[100, 90, 92], { status: 'towardStone', stoneCount: 2, remainingKg: 7 }],
+    [[100, 84], { status: 'towardGoal', stoneCount: 3, remainingKg: 2 }],
+    [[100, 70], { status: 'maintaining', stoneCount: 3, goalWeightKg: 82 }],
+    [[100, 82, 83.5], { status: 'maintaining', stoneCount: 3, goalWeightKg: 82 }],
+    [[100, 82, 86], { status: 'towardGoal', stoneCount: 3, remainingKg: 4 }],
+    [[100, 53], null],
+    [[80, 74], null],
+    [[], null],
+  ])('summarises %j kg as %j', (values, expected) => {
+    expect(getMilestones(values)).toEqual(expected);
+  });
+
+  it('adds a stone at exactly 14 lb', () => {
+    const getStoneCount = (pounds) =>
+      getMilestones([convertStonesToKg(16, 3), convertStonesToKg(15, pounds)], {
+        weightUnit: 'stLb',
+      }).stoneCount;
+    expect([getStoneCount(3.1), getStoneCount(3)]).toEqual([0, 1]);
+  });
+
+  it('offers no stone without a height and an allowed goal', () => {
+    const expected = { status: 'needsDetails', stoneCount: 0 };
+    expect(getMilestones([100, 90], { heightCm: null })).toEqual(expected);
+    expect(getMilestones([100, 90], { goalWeightKg: null })).toEqual(expected);
+    expect(getMilestones([100, 90], { goalWeightKg: 50 })).toBeNull();
+  });
+});
+
+it('stores no profile whose goal is below a BMI of 18.5', () => {
+  const isValid = (goalWeightKg) =>
+    profileSchema.safeParse({ ...DEFAULT_PROFILE, heightCm: 170, goalWeightKg }).success;
+  expect([isValid(53.4), isValid(53.5)]).toEqual([false, true]);
+});
+
+it('measures each strength between the readings nearest to its ends', () => {
+  const changes = listStrengthChanges(
+    [
+      createDose('2027-01-04T09:00', { doseMg: 2.5 }),
+      createSkip('2027-01-11T09:00'),
+      createDose('2027-01-18T09:00', { doseMg: 2.5 }),
+      createDose('2027-01-25T09:00'),
+      createDose('2027-02-01T09:00', { doseMg: 7.5 }),
+    ],
+    [
+      createWeight('2026-10-01', 110),
+      createWeight('2027-01-02', 100),
+      createWeight('2027-01-24', 97),
+      { ...createWeight('2027-01-31', 69), correctedValue: 96 },
+    ],
+  );
+  expect(
+    changes.map(({ firstDose, doseCount, changeKg }) => [firstDose.doseMg, doseCount, changeKg]),
+  ).toEqual([
+    [2.5, 2, -3],
+    [5, 1, -1],
+    [7.5, 1, null],
+  ]);
+});
+
+describe('weekly values', () => {
+  const createEntry = (dateTime, fields) => ({
+    at: parseTime(dateTime),
+    utcOffsetMinutes: 60,
+    ...fields,
+  });
+
+  it('averages logged days, in weeks that start on the entry’s own Monday', () => {
+    const entries = [
+      createEntry('2027-06-05T10:00', { ml: 1000 }),
+      createEntry('2027-06-06T23:30', { ml: 2000 }),
+      createEntry('2027-06-07T00:30', { ml: 250 }),
+    ];
+    expect(listWeeklyWater(entries, '2027-06-10').slice(-3)).toEqual([
+      { weekStart: '2027-05-24', value: null, loggedDayCount: 0 },
+      { weekStart: '2027-05-31', value: 1500, loggedDayCount: 2 },
+      { weekStart: '2027-06-07', value: 250, loggedDayCount: 1 },
+    ]);
+  });
+
+  it('never counts unknown protein as zero', () => {
+    const entries = [
+      createEntry('2027-06-01T10:00', { proteinG: null }),
+      createEntry('2027-06-08T10:00', { proteinG: 40 }),
+      createEntry('2027-06-08T13:00', { proteinG: null }),
+    ];
+    expect(listWeeklyProtein(entries, '2027-06-10').slice(-2)).toMatchObject([
+      { value: null, loggedDayCount: 1 },
+      { value: 40, isPartial: true },
+    ]);
+  });
+});
+
+describe('summarizeDoseCycle', () => {
+  const doses = [
+    createDose('2027-02-01T20:00'),
+    createDose('2027-02-08T20:00'),
+    createSkip('2027-02-15T20:00'),
+  ];
+  const checkins = [-1, 0, 1, 6, 7, 8, 14, 16].map((dayIndex) => ({
+    date: addDays('2027-02-01', dayIndex),
+    mood: dayIndex === 1 ? 1 : 4,
+    energy: 3,
+    symptoms: dayIndex % 7 === 1 ? ['nausea'] : [],
+  }));
+
+  it('counts from the last taken dose and pools the days after a skip', () => {
+    expect(summarizeDoseCycle([createPlan()], doses, checkins)).toMatchObject({
+      checkinCount: 7,
+      doseCount: 2,
+      days: [
+        { dayOffset: 0, checkinCount: 2, mood: 4, symptoms: [] },
+        { dayOffset: 1, checkinCount: 2, mood: 2.5, symptoms: [{ symptom: 'nausea', count: 2 }] },
+        { dayOffset: 6, checkinCount: 1, includesLaterDays: false },
+        { dayOffset: 7, checkinCount: 2, includesLaterDays: true },
+      ],
+    });
+  });
+
+  it('is null with too little data, on a daily plan and for a former daily plan’s doses', () => {
+    const dailyPlan = createPlan({ intervalDays: 1 });
+    const laterPlan = createPlan({ id: 'plan-2', createdAt: 2 });
+    expect(summarizeDoseCycle([createPlan()], doses, checkins.slice(0, -1))).toBeNull();
+    expect(summarizeDoseCycle([createPlan()], doses.slice(0, 1), checkins)).toBeNull();
+    expect(summarizeDoseCycle([dailyPlan], doses, checkins)).toBeNull();
+    expect(summarizeDoseCycle([dailyPlan, laterPlan], doses, checkins)).toBeNull();
+  });
+});
