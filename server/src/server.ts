@@ -10,26 +10,32 @@ import { createSmtpMailer } from './mail/smtpMailer';
 import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel';
 import { installStarterRecipes } from './modules/recipes/installStarterRecipes';
 
-/** Builds the real adapters, migrates and listens. Closing the returned app releases them all. */
-export async function startServer(
-  config: ServerConfig,
-  overrides: Partial<Omit<AppDependencies, 'config' | 'database'>> = {},
-): Promise<FastifyInstance> {
-  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-  const dependencies: AppDependencies = {
+/** Builds the real adapters, which connect on first use. */
+export function createDependencies(config: ServerConfig): AppDependencies {
+  return {
     config,
-    database,
+    database: openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
     jobQueue: new JobQueue(config.DATABASE_URL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     coachModel: createOpenAiCoachModel(config),
     getNow: Date.now,
-    ...overrides,
   };
+}
+
+export async function closeDependencies({ jobQueue, database }: AppDependencies): Promise<void> {
+  await jobQueue.close();
+  await database.$client.end();
+}
+
+/** Migrates and listens. Closing the returned app releases its dependencies. */
+export async function startServer(
+  config: ServerConfig,
+  overrides: Partial<Omit<AppDependencies, 'config' | 'database'>> = {},
+): Promise<FastifyInstance> {
+  const dependencies: AppDependencies = { ...createDependencies(config), ...overrides };
+  const { database } = dependencies;
   const app = await buildApp(dependencies);
-  app.addHook('onClose', async () => {
-    await dependencies.jobQueue.close();
-    await database.$client.end();
-  });
+  app.addHook('onClose', () => closeDependencies(dependencies));
 
   try {
     await migrateDatabase(database);

@@ -44,6 +44,12 @@ export const authText = {
     introduction:
       'Your entries are safe on this phone. Sign in to the same account and they will sync.',
   },
+  recreateAccount: {
+    link: 'Still can’t sign in?',
+    title: 'Set up your account again',
+    introduction:
+      'If your password is refused and no reset code arrives, your account may need setting up again. Choose a password and confirm your email.',
+  },
   code: {
     title: 'Check your email',
     formatIntroduction: (email: string, minuteCount: number): string =>

@@ -9,14 +9,14 @@ export function createJobHandlers(dependencies: AppDependencies): JobHandlers {
   const { config, database, getNow } = dependencies;
   const appleTokenClient = createAppleTokenClient(config);
   return {
-    removeDeletedAccounts: () => removeDeletedAccounts(database),
+    removeDeletedAccounts: () => removeDeletedAccounts(dependencies),
     revokeAppleToken: ({ encryptedRefreshToken }) =>
       appleTokenClient.revokeToken(encryptedRefreshToken),
     async purgeExpiredData() {
       await deleteExpiredRows(database, getNow());
       await deleteAbandonedAccounts(dependencies);
       // Covers a removal job that has exhausted its retries.
-      await removeDeletedAccounts(database);
+      await removeDeletedAccounts(dependencies);
     },
   };
 }

@@ -65,6 +65,17 @@ test('a write whose reply was lost is stored once', async () => {
   expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250 }]);
 });
 
+test('overlapping runs on one store send every queued write', async () => {
+  const { user, phone } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  await phone.saveChanges(createRecord('weightReading', createWeightFields(90)));
+  await Promise.all([phone.syncStore(), phone.syncStore()]);
+  expect((await user.pullChanges()).changes).toMatchObject([
+    { record: { ml: 250 } },
+    { record: { value: 90 } },
+  ]);
+});
+
 test.each([200, 400, 404, 413, 429, 503])(
   'a proxy page with status %i drops nothing',
   async (status) => {

@@ -4,9 +4,15 @@ import type { AppServices } from '@/services';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import { ApiError, ConnectionError } from '../api/apiError';
 import { LocalStore } from '../store/localStore';
+import { recoverLostStore } from '../sync/recoverLostStore';
 import { SyncEngine } from '../sync/syncEngine';
 import { createTaskQueue } from '../taskQueue';
 import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
+import {
+  addRetainedAccount,
+  listRetainedAccounts,
+  removeRetainedAccount,
+} from './retainedAccounts';
 
 /** An account that has a token and has yet to pass the age gate or consent. */
 export interface PendingSession extends Credentials {
@@ -67,6 +73,9 @@ export class SessionManager {
   /** An expired user's database is kept when another user signs in, for that user's return. */
   signIn(credentials: Credentials): Promise<void> {
     return this.enqueueTask(async () => {
+      const previous = this.state.getState();
+      if (previous.status === 'active' && previous.account.id !== credentials.account.id)
+        await addRetainedAccount(this.services.secureStorage, previous.account);
       await writeCredentials(this.services.secureStorage, credentials);
       await this.replaceSession(await this.openSession(credentials));
     });
@@ -120,9 +129,8 @@ export class SessionManager {
   }
 
   private async openSession({ token, account }: Credentials): Promise<Session> {
-    const { network, system } = this.services;
     const api = createApiClient({
-      network,
+      network: this.services.network,
       token,
       onUnauthorized: (error) => this.handleUnauthorized(token, error),
     });
@@ -131,21 +139,41 @@ export class SessionManager {
     const store =
       previous.status === 'active' && previous.account.id === account.id
         ? previous.store
-        : await LocalStore.open({
-            database: this.services.openDatabase(`cairnwell-user-${account.id}`),
-            createId: () => system.createId(),
-            getNow: () => Date.now(),
-            reportError: this.reportError,
-          });
+        : await this.openStore(account.id);
     return {
       status: 'active',
       token,
       account,
       api,
       store,
-      syncEngine: new SyncEngine(store, api),
+      syncEngine: new SyncEngine(store, api, () => this.recoverLostAccounts(account, store, api)),
       isExpired: false,
     };
+  }
+
+  private openStore(accountId: string): Promise<LocalStore> {
+    return LocalStore.open({
+      database: this.services.openDatabase(`cairnwell-user-${accountId}`),
+      createId: () => this.services.system.createId(),
+      getNow: () => Date.now(),
+      reportError: this.reportError,
+    });
+  }
+
+  /** An email is verified and unique, so another id that had it is the same user's former account. */
+  private async recoverLostAccounts(
+    account: Account,
+    store: LocalStore,
+    api: ApiClient,
+  ): Promise<void> {
+    const { secureStorage } = this.services;
+    for (const { id, email } of await listRetainedAccounts(secureStorage)) {
+      if (id !== account.id) {
+        if (email === null || email !== account.email) continue;
+        await recoverLostStore(await this.openStore(id), store, api);
+      }
+      await removeRetainedAccount(secureStorage, id);
+    }
   }
 
   private handleUnauthorized(token: string, error: ApiError): void {

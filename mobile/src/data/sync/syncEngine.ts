@@ -41,10 +41,13 @@ export class SyncEngine {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isStopped = false;
+  private isStorePrepared = false;
 
   constructor(
     private readonly store: LocalStore,
     private readonly api: ApiClient,
+    /** Precedes each run until it has succeeded once. */
+    private readonly prepareStore: () => Promise<void>,
   ) {
     this.unsubscribe = store.state.subscribe((state, previousState) => {
       if (selectPendingWriteCount(state) > selectPendingWriteCount(previousState))
@@ -77,6 +80,8 @@ export class SyncEngine {
     if (this.isStopped) return;
     this.state.setState({ phase: 'syncing' });
     try {
+      if (!this.isStorePrepared) await this.prepareStore();
+      this.isStorePrepared = true;
       await synchronizeStore(this.store, this.api);
       this.failureCount = 0;
       this.state.setState({ phase: 'idle', lastSyncedAt: this.store.options.getNow() });

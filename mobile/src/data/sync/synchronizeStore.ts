@@ -5,8 +5,11 @@ import { getPullPosition, updatePullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { enqueueWrites } from '../store/outbox';
 import { listVersions } from '../store/recordVersions';
+import { createTaskQueue, type TaskQueue } from '../taskQueue';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
+
+const runQueues = new WeakMap<LocalStore, TaskQueue>();
 
 /**
  * Queues everything that this device holds, to return what the server lacks. The cursor and
@@ -23,8 +26,7 @@ async function enqueueAllVersions(store: LocalStore): Promise<void> {
   );
 }
 
-/** Runs one push and one pull. Calls for one store must not overlap. */
-export async function synchronizeStore(store: LocalStore, api: ApiClient): Promise<void> {
+async function exchangeChanges(store: LocalStore, api: ApiClient): Promise<void> {
   if ((await store.runTransaction(getPullPosition)).needsFullPush) await enqueueAllVersions(store);
   // The epoch must be known before a write is acknowledged, or a restore would go undetected.
   const { cursor } = await store.runTransaction(getPullPosition);
@@ -35,6 +37,17 @@ export async function synchronizeStore(store: LocalStore, api: ApiClient): Promi
   } catch (error) {
     if (!hasErrorCode(error, 'epoch_changed')) throw error;
     await enqueueAllVersions(store);
-    await synchronizeStore(store, api);
+    await exchangeChanges(store, api);
   }
+}
+
+/**
+ * Runs one push and one pull, after any earlier run on `store` has ended. A store outlives its
+ * engine when the user signs in again, and two pushes of one batch would each dequeue it, the
+ * second removing writes that were never sent.
+ */
+export function synchronizeStore(store: LocalStore, api: ApiClient): Promise<void> {
+  const enqueueRun = runQueues.get(store) ?? createTaskQueue();
+  runQueues.set(store, enqueueRun);
+  return enqueueRun(() => exchangeChanges(store, api));
 }

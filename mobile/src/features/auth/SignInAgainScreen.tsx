@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useActiveSession } from '@/data';
-import { navigateBack } from '@/design';
+import { ActionButton, navigateBack } from '@/design';
 import { authText } from '@/i18n/auth';
 import { ProviderButtons } from './ProviderButtons';
 import { SignInForm } from './SignInForm';
@@ -18,6 +19,13 @@ export function SignInAgainScreen(): ReactElement {
       onBack={navigateBack}
     >
       <ProviderButtons />
+      {account.email !== null && (
+        <ActionButton
+          label={authText.recreateAccount.link}
+          variant="plain"
+          onPress={() => router.navigate('/recreate-account')}
+        />
+      )}
     </SignInForm>
   );
 }

@@ -4,6 +4,7 @@ export { PasswordField } from './CredentialFields';
 export { ForgotPasswordButton } from './ForgotPasswordButton';
 export { PasswordResetScreen } from './PasswordResetScreen';
 export { ProviderButtons } from './ProviderButtons';
+export { RecreateAccountScreen } from './RecreateAccountScreen';
 export { redirectSystemPath } from './redirectSystemPath';
 export { ResumeRedirect, WelcomeRedirect } from './redirects';
 export { SignInAgainScreen } from './SignInAgainScreen';

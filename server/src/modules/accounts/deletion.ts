@@ -7,6 +7,7 @@ import type { AppDependencies } from '../../dependencies';
 import type { JobQueue } from '../../jobs/jobQueue';
 import { anonymisePosts } from '../moderation/posts';
 import { deleteChallengesByEmail } from './challengeQueries';
+import { logAccountDeletion } from './deletionLog';
 import { deleteUser, lockUser, type User } from './userQueries';
 
 /** Revokes every way into the account. An unlinked token is answered with `account_deleted`. */
@@ -28,11 +29,9 @@ async function revokeAccess(
 }
 
 /** Ends access, frees the email for a new registration and queues the removal of the user's rows. */
-export function deleteAccount(
-  { database, jobQueue, getNow }: AppDependencies,
-  userId: string,
-): Promise<void> {
-  return database.transaction(async (transaction) => {
+export async function deleteAccount(dependencies: AppDependencies, userId: string): Promise<void> {
+  const { database, jobQueue, getNow } = dependencies;
+  await database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) return;
     await revokeAccess(transaction, jobQueue, user);
@@ -43,28 +42,37 @@ export function deleteAccount(
       .where(eq(users.id, userId));
     await jobQueue.enqueueJob(transaction, 'removeDeletedAccounts', {});
   });
+  logAccountDeletion(dependencies, userId);
 }
 
 /** Removes an account that has not consented, and so has no records. Returns a user that it kept. */
-export function deletePendingAccount(
-  { database, jobQueue }: AppDependencies,
+export async function deletePendingAccount(
+  dependencies: AppDependencies,
   userId: string,
 ): Promise<User | undefined> {
-  return database.transaction(async (transaction) => {
+  const { database, jobQueue } = dependencies;
+  const keptUser = await database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (user?.consentedAt !== null) return user;
     await revokeAccess(transaction, jobQueue, user);
     await deleteUser(transaction, userId);
     return undefined;
   });
+  if (!keptUser) logAccountDeletion(dependencies, userId);
+  return keptUser;
 }
 
-export async function removeDeletedAccounts(executor: QueryExecutor): Promise<void> {
-  const rows = await executor
+export async function removeDeletedAccounts(dependencies: AppDependencies): Promise<void> {
+  const { database } = dependencies;
+  const rows = await database
     .select({ id: users.id })
     .from(users)
     .where(isNotNull(users.deletedAt));
-  for (const { id } of rows) await deleteUser(executor, id);
+  for (const { id } of rows) {
+    // Logged again, because the replica that committed the deletion may have stopped before logging.
+    logAccountDeletion(dependencies, id);
+    await deleteUser(database, id);
+  }
 }
 
 export async function deleteAbandonedAccounts(dependencies: AppDependencies): Promise<void> {

@@ -1,0 +1,1 @@
+export { RecreateAccountScreen as default } from '@/features/auth';

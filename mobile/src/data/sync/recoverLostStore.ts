@@ -1,0 +1,51 @@
+import { ENTITY_NAMES } from '@cairnwell/core/entities';
+import { listChangesEndpoint, parseCursor } from '@cairnwell/core/sync';
+import type { ApiClient } from '../api/apiClient';
+import { getPullPosition } from '../store/cursor';
+import type { LocalStore } from '../store/localStore';
+import { enqueueWrites, selectRejectedWrites } from '../store/outbox';
+import { listVersions } from '../store/recordVersions';
+import { adoptVersions } from './adoptVersions';
+import { SYNC_REQUEST_OPTIONS } from './requestOptions';
+
+async function hasEpochChanged(store: LocalStore, api: ApiClient): Promise<boolean> {
+  const { cursor } = await store.runTransaction(getPullPosition);
+  if (!cursor) return true;
+  const page = await api.sendRequest(
+    listChangesEndpoint,
+    { query: { limit: 1 } },
+    SYNC_REQUEST_OPTIONS,
+  );
+  return parseCursor(page.cursor).epoch !== parseCursor(cursor).epoch;
+}
+
+/**
+ * Moves the records and tombstones of an account that a database restore lost into `store`, which
+ * belongs to the account that now has its email. If the epoch is unchanged, the earlier account was
+ * deleted, not lost, and nothing moves. An interrupted call can be repeated.
+ */
+export async function recoverLostStore(
+  lostStore: LocalStore,
+  store: LocalStore,
+  api: ApiClient,
+): Promise<void> {
+  if (!(await hasEpochChanged(lostStore, api))) return;
+  for (const entity of ENTITY_NAMES) {
+    const versions = await lostStore.runTransaction((source) => listVersions(source, entity));
+    await store.runTransaction(async (transaction) => {
+      await adoptVersions(
+        transaction,
+        versions.map((stored) => ({ entity, id: stored.id, stored })),
+      );
+      enqueueWrites(transaction, versions);
+    });
+  }
+  const rejectedWrites = selectRejectedWrites(lostStore.state.getState());
+  await store.runTransaction((transaction) =>
+    enqueueWrites(
+      transaction,
+      rejectedWrites.map(({ version }) => version),
+    ),
+  );
+  await lostStore.options.database.clear();
+}
