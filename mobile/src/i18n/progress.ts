@@ -1,3 +1,9 @@
+import type { WeightUnit } from '@cairnwell/core/entities';
+import { formatCount } from './common';
+
+const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
+const STEP_NAMES: Record<WeightUnit, string> = { kg: '5 kg', stLb: 'stone' };
+
 export const progressText = {
   title: 'Progress',
   empty: {
@@ -6,5 +12,70 @@ export const progressText = {
     doseMessage: 'Log a dose and it appears on your timeline.',
     doseAction: 'Open Medication',
     disabledMessage: 'Turn on Weight or Medication in Settings to see a timeline.',
+  },
+  milestones: {
+    title: 'Milestones',
+    hide: 'Hide milestones',
+    hidden: 'Hidden until your next milestone',
+    setupTitle: 'Build your cairn',
+    formatSetupMessage: (unit: WeightUnit): string =>
+      `Each ${STEP_NAMES[unit]} towards your goal adds a stone.`,
+    setupAction: 'Add height and goal',
+    formatStones: (count: number): string =>
+      count === 0
+        ? 'Your cairn starts here'
+        : `${COUNT_WORDS[count - 1] ?? count} ${count === 1 ? 'stone' : 'stones'} on your cairn`,
+    formatNextStone: (remaining: string, count: number): string =>
+      `${remaining} to the ${count === 0 ? 'first stone' : 'next one'}`,
+    formatGoalDistance: (remaining: string): string => `${remaining} to your goal`,
+    goalReached: 'You reached your goal',
+    formatMaintenance: (goal: string): string => `Now it’s about keeping steady around ${goal}`,
+  },
+  strengths: {
+    title: 'Change during each dose strength',
+    formatPeriod: (doseCount: number, date: string): string =>
+      `${formatCount(doseCount, 'dose')} from ${date}`,
+    unknownChange: 'Not enough weights to compare',
+    showEarlier: 'Show earlier doses',
+  },
+  weekly: {
+    title: 'Week by week',
+    titles: { water: 'Water', food: 'Protein', movement: 'Activity' },
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    formatWeek: (date: string): string => `Week of ${date}`,
+    formatDailyAverage: (amount: string): string => `${amount} a day`,
+    formatLowerBound: (amount: string): string => `At least ${amount}`,
+    formatLoggedDays: (count: number): string => `${formatCount(count, 'day')} logged`,
+    notLogged: 'Nothing logged',
+    unknown: 'Unknown',
+    formatEmpty: (weekCount: number): string =>
+      `Nothing in the last ${weekCount} weeks. Log an entry to start this chart.`,
+  },
+  doseCycle: {
+    link: 'How you felt after each dose',
+    title: 'How you felt',
+    formatBasis: (checkinCount: number, doseCount: number, dayCount: number): string =>
+      `From ${formatCount(checkinCount, 'check-in')} after ${formatCount(doseCount, 'dose')} in the last ${dayCount} days. It shows what you logged, not what caused it.`,
+    symptoms: 'Symptoms',
+    symptomChoice: 'Symptom',
+    noSymptoms: 'You logged no symptoms in these check-ins.',
+    formatSymptomTotal: (name: string, count: number, checkinCount: number): string =>
+      `${name} in ${count} of ${formatCount(checkinCount, 'check-in')}`,
+    formatShare: (count: number, checkinCount: number): string =>
+      `${count} of ${formatCount(checkinCount, 'check-in')}`,
+    ratings: 'Mood and energy',
+    ratingChoice: 'Rating',
+    formatRatingTotal: (name: string, average: string): string =>
+      `${name} averaged ${average} out of 5`,
+    formatAverage: (average: string, checkinCount: number): string =>
+      `${average} of 5 · ${formatCount(checkinCount, 'check-in')}`,
+    formatDay(dayOffset: number, includesLaterDays: boolean): string {
+      if (includesLaterDays) return `${dayOffset} or more days after`;
+      return dayOffset === 0 ? 'Dose day' : `${formatCount(dayOffset, 'day')} after`;
+    },
+    emptyTitle: 'Nothing to show yet',
+    formatEmptyMessage: (checkinCount: number, doseCount: number): string =>
+      `This page needs ${checkinCount} check-ins across ${doseCount} doses. It isn’t shown for daily plans.`,
   },
 };

@@ -3,27 +3,18 @@ import { Circle, Path, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../theme';
 import type { ChartGeometry } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
+import { BAND_RADIUS, listMarkPaths } from './chartMarks';
 import { getMarkStyles } from './markStyles';
-
-const BAND_RADIUS = 7;
 
 export function ChartCanvas({ geometry }: { geometry: ChartGeometry }): ReactElement {
   const marks = getMarkStyles(useTheme());
-  const { width, height, fontSize, plot, valueLabels, goalY, markerPaths, bandRow, timeRow } =
-    geometry;
+  const { width, height, fontSize, valueLabels, bandRow, timeRow } = geometry;
   const latestPoint = geometry.pointTargets.at(-1);
-  const createRulePath = (y: number): string => `M${plot.left},${y}H${plot.right}`;
-  const paths = [
-    ['grid', valueLabels.map(({ position }) => createRulePath(position)).join('')],
-    ['goal', goalY === null ? '' : createRulePath(goalY)],
-    ['point', geometry.dotsPath],
-    ['trend', geometry.trendPath],
-    ['marker', markerPaths.filledPath],
-    ['hollowMarker', markerPaths.hollowPath],
-  ] as const;
   return (
     <Svg width={width} height={height}>
-      {paths.map(([name, path]) => (path ? <Path key={name} d={path} {...marks[name]} /> : null))}
+      {listMarkPaths(geometry).map(([name, path]) => (
+        <Path key={name} d={path} {...marks[name]} />
+      ))}
       {latestPoint && <Circle cx={latestPoint.x} cy={latestPoint.y} r={5} {...marks.latestPoint} />}
       {valueLabels.map(({ text, position }) => (
         <ChartLabel

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { fontFamilies } from '../tokens';
-
-/** Half of Manrope's cap height. `alignmentBaseline` differs between platforms. */
-const BASELINE_OFFSET_EM = 0.36;
+import { BASELINE_OFFSET_EM } from './textMetrics';
 
 interface ChartLabelProps {
   text: string;

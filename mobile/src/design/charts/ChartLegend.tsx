@@ -4,27 +4,19 @@ import { Path, Svg } from 'react-native-svg';
 import { Typography } from '../components/Typography';
 import { useTheme } from '../theme';
 import { spacing } from '../tokens';
-import { getMarkStyles, type LegendMarkName } from './markStyles';
-import { createDotsPath } from './paths';
-
-export interface LegendEntry {
-  mark: LegendMarkName;
-  label: string;
-}
+import { getLegendSymbol, type LegendEntry } from './chartMarks';
+import { getMarkStyles } from './markStyles';
 
 export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {
   const marks = getMarkStyles(useTheme());
   return (
     <View style={styles.legend}>
       {entries.map(({ mark, label }) => {
-        const isLine = mark === 'trend' || mark === 'goal';
+        const { path, width, height } = getLegendSymbol(mark);
         return (
           <View key={mark} style={styles.entry}>
-            <Svg width={isLine ? 18 : 10} height={10}>
-              <Path
-                d={isLine ? 'M2,5H16' : createDotsPath([{ x: 5, y: 5 }], 3.5)}
-                {...marks[mark]}
-              />
+            <Svg width={width} height={height}>
+              <Path d={path} {...marks[mark]} />
             </Svg>
             <Typography variant="caption">{label}</Typography>
           </View>

@@ -1,31 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chartText } from '@/i18n/charts';
 import { ChartCanvas } from './ChartCanvas';
 import type { ChartData } from './chartData';
-import { createChartGeometry, type ChartGeometry } from './chartGeometry';
-import { ChartLegend, type LegendEntry } from './ChartLegend';
+import { createChartGeometry } from './chartGeometry';
+import { ChartLegend } from './ChartLegend';
+import { listLegendEntries } from './chartMarks';
 import { ChartTooltip } from './ChartTooltip';
 import { useChartMetrics } from './useChartMetrics';
 import { useChartSelection } from './useChartSelection';
 
-interface TimeSeriesChartProps {
+export interface TimeSeriesChartProps {
   data: ChartData;
   /** What a screen reader says in place of the picture. */
   summary: string;
-}
-
-function listLegendEntries(
-  { series: { goal } }: ChartData,
-  geometry: ChartGeometry,
-): LegendEntry[] {
-  const entries: LegendEntry[] = [];
-  if (geometry.trendPath) entries.push({ mark: 'trend', label: chartText.trend });
-  if (goal && geometry.goalY !== null) entries.push({ mark: 'goal', label: goal.label });
-  if (geometry.markerPaths.filledPath) entries.push({ mark: 'marker', label: chartText.marker });
-  if (geometry.markerPaths.hollowPath)
-    entries.push({ mark: 'hollowMarker', label: chartText.hollowMarker });
-  return entries;
 }
 
 /** Readings with their trend, above optional rows of markers and bands on the same time axis. */

@@ -2,7 +2,7 @@ import type { FillProps, StrokeProps } from 'react-native-svg';
 import type { Theme } from '../theme';
 
 export type LegendMarkName = 'trend' | 'goal' | 'marker' | 'hollowMarker';
-type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
+export type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
 
 /** The paint of each mark, which the chart and its legend share. */
 export function getMarkStyles({ name, colors }: Theme): Record<MarkName, FillProps & StrokeProps> {

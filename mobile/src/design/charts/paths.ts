@@ -1,5 +1,7 @@
 import { roundTo } from '@cairnwell/core/numbers';
 
+const MAX_CELL_ROW_COUNT = 4096;
+
 export interface Coordinate {
   x: number;
   y: number;
@@ -16,9 +18,11 @@ export function decimateCoordinates(
   coordinates: readonly Coordinate[],
   cellSize: number,
 ): Coordinate[] {
-  const coordinatesByCell = new Map<string, Coordinate>();
+  const coordinatesByCell = new Map<number, Coordinate>();
   for (const coordinate of coordinates) {
-    const cellKey = `${Math.round(coordinate.x / cellSize)},${Math.round(coordinate.y / cellSize)}`;
+    const cellKey =
+      Math.round(coordinate.x / cellSize) * MAX_CELL_ROW_COUNT +
+      Math.round(coordinate.y / cellSize);
     coordinatesByCell.set(cellKey, coordinate);
   }
   return [...coordinatesByCell.values()];

@@ -1,3 +1,6 @@
+/** Half of Manrope's cap height. `alignmentBaseline` differs between platforms. */
+export const BASELINE_OFFSET_EM = 0.36;
+
 const NARROW_CHARACTERS = ' .,1fijlrt';
 const WIDE_CHARACTERS = '%mMW';
 

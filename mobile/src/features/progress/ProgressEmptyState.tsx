@@ -6,6 +6,7 @@ import { useProfile } from '@/data';
 import { StatusMessage, SurfaceCard, type LabelledAction } from '@/design';
 import { progressText } from '@/i18n/progress';
 import { weightText } from '@/i18n/weight';
+import { hasWeeklyTracker } from './WeeklyCards';
 
 function getNextStep(trackers: readonly Tracker[]): { message: string; action?: LabelledAction } {
   const text = progressText.empty;
@@ -25,15 +26,14 @@ function getNextStep(trackers: readonly Tracker[]): { message: string; action?: 
   };
 }
 
-export function ProgressEmptyState(): ReactElement {
+/** Stands in for the timeline. Someone who uses only the weekly trackers sees those instead. */
+export function ProgressEmptyState(): ReactElement | null {
   const { enabledFeatures } = useProfile();
+  const nextStep = getNextStep(enabledFeatures);
+  if (!nextStep.action && hasWeeklyTracker(enabledFeatures)) return null;
   return (
     <SurfaceCard>
-      <StatusMessage
-        icon={ChartLine}
-        title={progressText.empty.title}
-        {...getNextStep(enabledFeatures)}
-      />
+      <StatusMessage icon={ChartLine} title={progressText.empty.title} {...nextStep} />
     </SurfaceCard>
   );
 }

@@ -1,1 +1,2 @@
+export { DoseCycleScreen } from './doseCycle/DoseCycleScreen';
 export { ProgressOverviewScreen } from './ProgressOverviewScreen';

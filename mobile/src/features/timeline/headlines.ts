@@ -8,6 +8,11 @@ import { formatReadingValue } from '@/features/weight';
 import { timelineText } from '@/i18n/timeline';
 import { weightText } from '@/i18n/weight';
 
+/** Returns the magnitude of `changeKg` relative to `firstReading`, such as "17.4%". */
+export function formatChangePercentage(changeKg: number, firstReading: WeightReading): string {
+  return `${formatNumber((Math.abs(changeKg) / getReadingValue(firstReading)) * 100, 1)}%`;
+}
+
 /** Returns the change across `weights`, the weight itself when there is one, and null for none. */
 export function createWeightHeadline(
   weights: readonly WeightReading[],
@@ -23,11 +28,10 @@ export function createWeightHeadline(
       detail: formatEntryTime(first.measuredAt, first, today),
     };
   }
-  const percentage = (Math.abs(changeKg) / getReadingValue(first)) * 100;
   return {
     title: formatWeightChange(changeKg, weightUnit),
     detail: weightText.chart.formatSince(
-      `${formatNumber(percentage, 1)}%`,
+      formatChangePercentage(changeKg, first),
       formatDayAndMonth(getReadingDate(first), today),
     ),
   };

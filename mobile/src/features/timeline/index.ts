@@ -1,2 +1,9 @@
+export {
+  createTimeline,
+  describeDoses,
+  listDosesInRange,
+  type TimelineSources,
+} from './createTimeline';
+export { formatChangePercentage } from './headlines';
 export { useTimelineContent } from './useTimelineContent';
 export { WeightTimelineCard } from './WeightTimelineCard';

@@ -1,0 +1,1 @@
+export { DoseCycleScreen as default } from '@/features/progress';

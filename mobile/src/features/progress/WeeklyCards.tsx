@@ -1,0 +1,59 @@
+import type { Tracker } from '@cairnwell/core/entities';
+import { formatDuration } from '@cairnwell/core/movement';
+import { formatNumber } from '@cairnwell/core/numbers';
+import {
+  getFirstWeekStart,
+  listWeeklyActivity,
+  listWeeklyProtein,
+  listWeeklyWater,
+} from '@cairnwell/core/progress';
+import { formatVolume } from '@cairnwell/core/units';
+import type { ReactElement } from 'react';
+import { useProfile, useRecords, useToday } from '@/data';
+import { SectionTitle } from '@/design';
+import { progressText } from '@/i18n/progress';
+import { WeeklyCard } from './WeeklyCard';
+
+const WEEKLY_TRACKERS: readonly Tracker[] = ['water', 'food', 'movement'];
+
+export function hasWeeklyTracker(trackers: readonly Tracker[]): boolean {
+  return WEEKLY_TRACKERS.some((tracker) => trackers.includes(tracker));
+}
+
+export function WeeklyCards(): ReactElement | null {
+  const { enabledFeatures, volumeUnit } = useProfile();
+  const today = useToday();
+  const range = { startDate: getFirstWeekStart(today) };
+  const drinks = useRecords('waterEntry', range);
+  const foods = useRecords('foodEntry', range);
+  const workouts = useRecords('workout', range);
+  const isLoading = drinks.isLoading || foods.isLoading || workouts.isLoading;
+  if (isLoading || !hasWeeklyTracker(enabledFeatures)) return null;
+  const text = progressText.weekly;
+  return (
+    <>
+      <SectionTitle>{text.title}</SectionTitle>
+      {enabledFeatures.includes('water') && (
+        <WeeklyCard
+          tracker="water"
+          weeks={listWeeklyWater(drinks.records, today)}
+          formatValue={(ml) => text.formatDailyAverage(formatVolume(ml, volumeUnit))}
+        />
+      )}
+      {enabledFeatures.includes('food') && (
+        <WeeklyCard
+          tracker="food"
+          weeks={listWeeklyProtein(foods.records, today)}
+          formatValue={(grams) => text.formatDailyAverage(`${formatNumber(grams)} g`)}
+        />
+      )}
+      {enabledFeatures.includes('movement') && (
+        <WeeklyCard
+          tracker="movement"
+          weeks={listWeeklyActivity(workouts.records, today)}
+          formatValue={formatDuration}
+        />
+      )}
+    </>
+  );
+}

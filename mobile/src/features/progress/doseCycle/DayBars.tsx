@@ -1,0 +1,49 @@
+import type { DoseCycleDay } from '@cairnwell/core/progress';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, spacing, SurfaceCard, Typography } from '@/design';
+import { progressText } from '@/i18n/progress';
+
+interface DayBarsProps {
+  title: string;
+  days: readonly DoseCycleDay[];
+  getBar: (day: DoseCycleDay) => { fraction: number; text: string };
+}
+
+/** One bar for each day since a dose. */
+export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
+  return (
+    <SurfaceCard>
+      <Typography variant="label">{title}</Typography>
+      {days.map((day) => {
+        const dayName = progressText.doseCycle.formatDay(day.dayOffset, day.includesLaterDays);
+        const { fraction, text } = getBar(day);
+        return (
+          <View
+            key={day.dayOffset}
+            accessible
+            role="img"
+            aria-label={`${dayName}: ${text}`}
+            style={styles.bar}
+          >
+            <View style={styles.labels}>
+              <Typography variant="captionStrong">{dayName}</Typography>
+              <Typography variant="caption">{text}</Typography>
+            </View>
+            <ProgressBar label={dayName} fraction={fraction} color="wellbeing" />
+          </View>
+        );
+      })}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

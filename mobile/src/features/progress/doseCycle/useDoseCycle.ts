@@ -1,0 +1,23 @@
+import { INTERVAL_DAYS_RANGE } from '@cairnwell/core/entities';
+import {
+  DOSE_CYCLE_WINDOW_DAY_COUNT,
+  summarizeDoseCycle,
+  type DoseCycle,
+} from '@cairnwell/core/progress';
+import { addDays } from '@cairnwell/core/time';
+import { useIsTrackerEnabled, useRecords, useToday } from '@/data';
+
+/** `cycle` is null while loading, when either tracker is off, and when there is nothing to show. */
+export function useDoseCycle(): { cycle: DoseCycle | null; isLoading: boolean } {
+  const isMedicationEnabled = useIsTrackerEnabled('medication');
+  const isWellbeingEnabled = useIsTrackerEnabled('wellbeing');
+  const startDate = addDays(useToday(), 1 - DOSE_CYCLE_WINDOW_DAY_COUNT);
+  const plans = useRecords('medicationPlan');
+  const doses = useRecords('doseEntry', {
+    startDate: addDays(startDate, -INTERVAL_DAYS_RANGE.max),
+  });
+  const checkins = useRecords('wellbeingCheckin', { startDate });
+  const isLoading = doses.isLoading || checkins.isLoading;
+  if (isLoading || !isMedicationEnabled || !isWellbeingEnabled) return { cycle: null, isLoading };
+  return { cycle: summarizeDoseCycle(plans.records, doses.records, checkins.records), isLoading };
+}

@@ -1,0 +1,94 @@
+import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
+import {
+  findCurrentPlan,
+  findDoubleDoseIds,
+  findLastTakenDose,
+  formatMedicine,
+  formatStrength,
+  getDoseDate,
+} from '@cairnwell/core/medication';
+import { toLocalTime } from '@cairnwell/core/time';
+import { describeDoses, listDosesInRange } from '@/features/timeline';
+import {
+  formatInterval,
+  injectionSiteNames,
+  medicationText,
+  medicineFormNames,
+} from '@/i18n/medication';
+import { reportText } from '@/i18n/report';
+import { formatReportDate, type ReportSources, type SummarySection } from './sources';
+
+function formatDoseDateTime(dose: DoseEntry): string {
+  const date = formatReportDate(getDoseDate(dose));
+  return dose.hasTime ? `${date}, ${toLocalTime(dose.takenAt, dose.utcOffsetMinutes)}` : date;
+}
+
+function describePlan({ form, intervalDays, doseTime, startDate }: MedicationPlan): string {
+  return reportText.plan.formatDetail(
+    medicationText.plan.formatRoutine(
+      medicineFormNames[form],
+      formatInterval(intervalDays),
+      doseTime,
+    ),
+    formatReportDate(startDate),
+  );
+}
+
+/** The last dose is shown even when it precedes the period. */
+export function createPlanSection({ plans, doses }: ReportSources): SummarySection {
+  const text = reportText.plan;
+  const plan = findCurrentPlan(plans);
+  const lastDose =
+    (plan && findLastTakenDose(plan, doses)) ?? doses.findLast(({ status }) => status === 'taken');
+  return {
+    title: text.title,
+    facts: [
+      {
+        label: text.current,
+        value: plan ? formatMedicine(plan) : text.none,
+        detail: plan && describePlan(plan),
+      },
+      {
+        label: text.lastDose,
+        value: lastDose ? formatMedicine(lastDose) : text.none,
+        detail: lastDose && formatDoseDateTime(lastDose),
+      },
+    ],
+  };
+}
+
+export function createDosesSection(sources: ReportSources): SummarySection {
+  const text = reportText.doses;
+  const doses = listDosesInRange(sources);
+  if (doses.length === 0) return { title: text.title, message: text.empty };
+  const doubleDoseIds = findDoubleDoseIds(sources.plans, doses);
+  const rows = doses.map((dose) => {
+    const details = [
+      dose.skipReason,
+      dose.injectionSite && injectionSiteNames[dose.injectionSite],
+      dose.source === 'import' && medicationText.log.sources.import,
+      doubleDoseIds.has(dose.id) && medicationText.log.double,
+    ];
+    return [
+      formatDoseDateTime(dose),
+      dose.drugName,
+      formatStrength(dose.doseMg),
+      text.statuses[dose.status],
+      details.filter(Boolean).join(' · '),
+    ];
+  });
+  return {
+    title: text.title,
+    table: {
+      caption: describeDoses(doses),
+      columns: [
+        { title: reportText.date, widthPercent: 22 },
+        { title: text.medicine, widthPercent: 22 },
+        { title: text.strength, widthPercent: 13 },
+        { title: text.status, widthPercent: 13 },
+        { title: text.details, widthPercent: 30 },
+      ],
+      rows: rows.reverse(),
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { ReportPeriod, ReportSectionName, WeightSampling } from '@cairnwell/core/report';
+import { formatCount } from './common';
+
+export const reportSectionNames: Record<ReportSectionName, string> = {
+  plan: 'Plan',
+  weight: 'Weight',
+  doses: 'Doses',
+  symptoms: 'Symptoms',
+  notes: 'Notes',
+};
+
+export const reportPeriodNames: Record<ReportPeriod, string> = {
+  30: '30 days',
+  90: '90 days',
+  365: '1 year',
+  all: 'All',
+};
+
+const WEIGHT_CAPTIONS: Record<WeightSampling, string> = {
+  all: 'Every reading',
+  weekly: 'The last reading of each week, and the first of the period',
+  monthly: 'The last reading of each month, and the first of the period',
+};
+
+export const reportText = {
+  link: 'Summary for your clinician',
+  title: 'Clinician summary',
+  period: 'Period',
+  sections: 'Include',
+  preview: 'Preview',
+  share: 'Share PDF',
+  failed: 'Couldn’t make the PDF. Check that your phone has free storage, then try again.',
+  formatShowMore: (count: number): string => `Show ${formatCount(count, 'more row')}`,
+  emptyTitle: 'Nothing to include',
+  noSections: 'Choose at least one section above.',
+  noTrackers: 'Turn on Medication, Weight or Wellbeing in Settings to make a summary.',
+  documentTitle: 'Health summary',
+  formatPeriod: (startDate: string | undefined, endDate: string): string =>
+    `${startDate ?? 'All records'} to ${endDate}`,
+  notice: 'Self-recorded in the Cairnwell app. These records have not been checked by a clinician.',
+  date: 'Date',
+  plan: {
+    title: 'Medication',
+    current: 'Current plan',
+    lastDose: 'Last dose taken',
+    none: 'None recorded',
+    formatDetail: (routine: string, startDate: string): string =>
+      `${routine} · Plan start date ${startDate}`,
+  },
+  weight: {
+    first: 'First in this period',
+    latest: 'Latest',
+    change: 'Change',
+    kg: 'Kilograms',
+    stones: 'Stones and pounds',
+    changeFromFirst: 'Since the first',
+    captions: WEIGHT_CAPTIONS,
+    empty: 'No weights recorded in this period.',
+  },
+  doses: {
+    title: 'Dose history',
+    medicine: 'Medicine',
+    strength: 'Strength',
+    status: 'Status',
+    details: 'Details',
+    statuses: { taken: 'Taken', skipped: 'Skipped' },
+    empty: 'No doses recorded in this period.',
+  },
+  symptoms: {
+    checkins: 'Check-ins',
+    averageMood: 'Average mood',
+    averageEnergy: 'Average energy',
+    formatRating: (average: string): string => `${average} out of 5`,
+    symptom: 'Symptom',
+    count: 'Logged in',
+    lastDate: 'Last logged',
+    none: 'No symptoms logged in these check-ins.',
+    empty: 'No check-ins recorded in this period.',
+  },
+  notes: { title: 'Check-in notes', note: 'Note', empty: 'No notes recorded in this period.' },
+};
