@@ -156,3 +156,29 @@ test('a workout is added by hand, copied to the health store and edited', async 
   await pressButton(page, 'Save');
   await expect(page.getByRole('group', { name: 'Pace, 10:00 /mi' })).toBeVisible();
 });
+
+test('a workout added just before termination is copied once, and an undone one never', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/movement' });
+  await setHealthPermission(page, 'granted');
+  for (const duration of ['30', '45']) {
+    await pressButton(page, 'Add by hand');
+    await page.getByRole('textbox', { name: 'Duration' }).fill(duration);
+    await pressButton(page, 'Save');
+    await expect(page.getByText(`1 workout · ${duration} min`)).toBeVisible();
+    if (duration === '30') await pressButton(page, 'Undo');
+    await page.clock.runFor(1000);
+  }
+  await page.reload();
+  await page.clock.fastForward('00:10');
+  await runHealthImport(page);
+  expect(
+    await page.evaluate(() =>
+      window.cairnwellPreview.healthStore.state
+        .getState()
+        .samples.map((sample) => sample.kind === 'workout' && sample.end - sample.start),
+    ),
+  ).toEqual([2_700_000]);
+});

@@ -74,6 +74,27 @@ test('saving a plan asks for permission, and a denial links to settings', async 
   await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
 });
 
+test('banners ask again for notifications and for exact times', async ({ page, openApp }) => {
+  await openApp({ records, path: '/settings/reminders' });
+  await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
+  // Android resets the permission of an app that has not been used for some months.
+  await page.evaluate(() => {
+    const { notifications, permissions } = window.cairnwellPreview;
+    permissions.setStatus('notifications', 'undetermined');
+    notifications.state.setState({ pending: [], hasExactTiming: false });
+  });
+  await expect(page.getByText('Cairnwell needs your permission')).toBeVisible();
+  await page.clock.runFor(1000);
+  expect(await listReminders(page)).toEqual([]);
+
+  await pressButton(page, 'Allow notifications');
+  await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
+  // Both banners share one button, which ignores an immediate second press.
+  await page.clock.runFor(1000);
+  await pressButton(page, 'Allow exact times');
+  await expect(page.getByText('Reminders may arrive late')).toBeHidden();
+});
+
 test('the medicine is named only after the user turns that on', async ({ page, openApp }) => {
   await openApp({ records, path: '/settings' });
   await pressButton(page, 'Reminders, Dose');
@@ -125,6 +146,18 @@ test('a tap opens the matching screen, also from a cold start', async ({ page, o
     );
     await expect(page).toHaveURL(expectedPath);
   }
+});
+
+test('an open dose form follows a synchronised change of strength', async ({ page, openApp }) => {
+  const account = await openApp({ records, path: '/medication/dose' });
+  await expect(page.getByRole('button', { name: 'Save dose' })).toBeVisible();
+  await account.putRecords({ medicationPlan: [{ ...WEEKLY_PLAN, updatedAt: 2, doseMg: 10 }] });
+  await resumeApp(page);
+  await expect(page.getByText('Mounjaro 10 mg', { exact: true })).toBeVisible();
+  await pressButton(page, 'Save dose');
+  await expect
+    .poll(() => account.listRecords('doseEntry'))
+    .toContainEqual(expect.objectContaining({ doseMg: 10 }));
 });
 
 test('logging a dose removes its delivered reminder', async ({ page, openApp }) => {

@@ -7,14 +7,19 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { API_URL } from './addresses';
 import { downloadFile } from './downloadFile';
 import { openPrintDialog } from './openPrintDialog';
+import { grantDemoHealthAccess } from './grantDemoHealthAccess';
 import { resumeOnHealthChange } from './resumeOnHealthChange';
 
 export function createPreviewServices(): FakeServices {
-  const services = createFakeServices({
+  const services: FakeServices = createFakeServices({
     storage: window.localStorage,
     openDatabase: createAsyncStorage,
     apiUrl: API_URL,
-    fetch: (url, init) => window.fetch(url, init),
+    async fetch(url, init) {
+      const response = await window.fetch(url, init);
+      await grantDemoHealthAccess(services, response);
+      return response;
+    },
     DateTimePicker: BrowserDateTimePicker,
     RouteDrawing: BrowserRouteDrawing,
     filePicker: browserFilePicker,

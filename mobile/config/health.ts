@@ -30,6 +30,5 @@ export const healthConfig: Partial<ExpoConfig> = {
       },
     ],
     'react-native-health-connect',
-    ['./plugins/withHealthPrivacyLink.ts', { url: 'cairnwell://profile/legal/privacy' }],
   ],
 };

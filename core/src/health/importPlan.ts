@@ -34,10 +34,11 @@ function createRecordIdentity({
   source,
   kind,
   externalId,
+  stableId,
   sourceLabel,
 }: HealthSample): Pick<Workout, 'id' | 'updatedAt' | 'sourceLabel'> {
   return {
-    id: deriveRecordId(source, kind, externalId),
+    id: deriveRecordId(source, kind, stableId || externalId),
     updatedAt: 0,
     sourceLabel: sourceLabel.trim() || source,
   };

@@ -1,12 +1,15 @@
+import { APP_IDENTIFIER } from '../appLinks';
 import type { MeasurementKind, RoutePoint, WorkoutType } from '../entities';
 import type { Timestamp } from '../time';
 
 /** The phone app's bundle id. The watch app's id extends it. */
-export const OWN_SOURCE_ID = 'uk.cairnwell.app';
+export const OWN_SOURCE_ID = APP_IDENTIFIER;
 
 export interface SampleOrigin {
   /** The sample's id in the health store. */
   externalId: string;
+  /** The source's own id. Unlike `externalId`, it survives a rewrite and is equal on every phone. */
+  stableId?: string;
   /** Bundle id or package name of the app that wrote the sample. */
   source: string;
   sourceLabel: string;

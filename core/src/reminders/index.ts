@@ -1,3 +1,4 @@
 export * from './reminderId';
+export * from './reorder';
 export * from './schedule';
 export * from './settings';

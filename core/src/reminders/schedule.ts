@@ -1,7 +1,8 @@
 import type { Profile } from '../entities';
 import { formatMedicine, listReminderTimes, type DoseSchedule } from '../medication';
-import { toTimestamp, type LocalDate, type LocalTime, type Timestamp } from '../time';
+import type { LocalDate, LocalTime, Timestamp } from '../time';
 import { getDoseReminderId, type ReminderTopic } from './reminderId';
+import { getReorderTime } from './reorder';
 import { ISO_WEEKDAYS, listHabitSettings, type HabitSetting } from './settings';
 
 /** iOS discards pending notifications beyond this count. */
@@ -9,7 +10,6 @@ const MAX_PENDING_COUNT = 64;
 /** Six weeks of a daily plan. It leaves room for every habit routine that the app can set. */
 const MAX_DOSE_REMINDER_COUNT = 42;
 const DOSE_HORIZON_DAYS = 182;
-const REORDER_TIME = '10:00';
 
 /** `weekday` is ISO: 1 is Monday. Daily and weekly triggers repeat without the app running. */
 export type ReminderTrigger =
@@ -47,7 +47,7 @@ function listMedicationReminders(
     trigger: { type: 'date', timestamp },
     medicine: isNamed ? formatMedicine(plan) : undefined,
   }));
-  const reorderAt = reorderDate ? toTimestamp(reorderDate, REORDER_TIME) : undefined;
+  const reorderAt = reorderDate ? getReorderTime(reorderDate) : undefined;
   if (reorderAt !== undefined && reorderAt > now) {
     reminders.push({
       id: `reorder-${reorderAt}`,

@@ -14,6 +14,8 @@ export interface SamplePage {
   /** Opaque. Equal to the requested cursor when the store has not changed. */
   cursor: string | undefined;
   hasMore: boolean;
+  /** The requested cursor had expired, so this page starts again from the first sample. */
+  isRestart?: boolean;
 }
 
 /** Apple Health or Health Connect. */

@@ -24,9 +24,6 @@ export const healthExpectations: NativeExpectations = {
   iosUsageDescriptions: ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'],
   iosEntitlements: ['com.apple.developer.healthkit'],
   generatedFiles: {
-    'android/app/src/main/java/uk/cairnwell/app/MainActivity.kt': [
-      'cairnwell://profile/legal/privacy',
-    ],
     [ANDROID_MANIFEST_PATH]: [
       'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
       'android.intent.action.VIEW_PERMISSION_USAGE',

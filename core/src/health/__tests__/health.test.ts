@@ -58,6 +58,18 @@ it('derives the id from source, kind and externalId only', () => {
   ]);
 });
 
+it('gives a sample that its source rewrote the same id', () => {
+  const { workouts } = planSampleImport(
+    [
+      { ...WALK, stableId: 'walk-1' },
+      { ...WALK, stableId: 'walk-1', externalId: 'b' },
+      { ...WALK, stableId: 'walk-2', externalId: 'c' },
+    ],
+    [],
+  );
+  expect(workouts.map(({ id }) => id === workouts[0]?.id)).toEqual([true, true, false]);
+});
+
 it('counts invalid samples and imports the rest', () => {
   const plan = planSampleImport(
     [{ ...WEIGHT, value: 4 }, { ...WEIGHT, value: NaN }, { ...WALK, end: 0 }, WEIGHT],

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import {
   addReminderTime,
   calculateReminders,
+  calculateReorderReminderDate,
   findReminderTopic,
   toggleWeekday,
   type HabitSetting,
@@ -118,4 +119,29 @@ it('keeps at least one weekday and adds an unused time', () => {
   expect(toggleWeekday([3], 3)).toEqual([3]);
   expect(addReminderTime(['16:30'])).toEqual(['16:30', '17:00']);
   expect(addReminderTime(['08:00', '22:00'])).toEqual(['08:00', '22:00', '09:00']);
+});
+
+it.each([
+  ['on time', '2027-03-22T09:00', '2027-03-22'],
+  ['after the notification', '2027-03-22T11:00', '2027-03-22'],
+  ['the evening before', '2027-03-21T20:00', '2027-03-22'],
+  ['three mornings before', '2027-03-19T08:00', '2027-03-19'],
+  ['three evenings before', '2027-03-19T20:00', '2027-03-20'],
+])('keeps one reorder reminder when the last dose is logged %s', (_, dateTime, expectedDate) => {
+  const pack = {
+    id: 'pack-1',
+    updatedAt: 1,
+    createdAt: 1,
+    drugName: 'Mounjaro',
+    doseCount: 4,
+    openedDate: '2027-03-01',
+    useByDate: null,
+    reorderLeadDays: 7,
+  };
+  const doses = ['2027-03-01T09:00', '2027-03-08T09:00', '2027-03-15T09:00', dateTime].map((time) =>
+    createDose(time, { createdAt: parseTime(time) }),
+  );
+  expect(calculateReorderReminderDate(pack, doses, calculateSchedule(createPlan(), doses))).toBe(
+    expectedDate,
+  );
 });

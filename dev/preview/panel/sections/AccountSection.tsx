@@ -3,7 +3,6 @@ import { useActionState, type ReactElement } from 'react';
 import { createApiClient } from '@/data/api/apiClient';
 import { writeCredentials } from '@/data/session/credentialStorage';
 import { describeError } from '@/features/common';
-import { writeHealthStoreOwner } from '@/features/health';
 import { DEMO_ACCOUNT } from '../../../demoAccount';
 import { INBOX_URL } from '../../addresses';
 import type { SectionProps } from './sectionProps';
@@ -12,8 +11,6 @@ async function signInToDemo(services: SectionProps['services']): Promise<void> {
   const api = createApiClient({ network: services.network });
   const credentials = await api.sendRequest(loginEndpoint, { body: DEMO_ACCOUNT });
   await writeCredentials(services.secureStorage, credentials);
-  await writeHealthStoreOwner(services, credentials.account.id);
-  services.permissions.requestPermission('health');
   window.location.assign('/');
 }
 

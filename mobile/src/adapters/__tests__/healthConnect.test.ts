@@ -16,7 +16,11 @@ jest.mock('react-native-health-connect', () => ({
 
 const library = jest.requireMock<Record<string, jest.Mock>>('react-native-health-connect');
 const START = Date.parse('2027-03-08T10:00:00Z');
-const metadata = { id: 'record-1', dataOrigin: 'com.withings.wiscale2' };
+const metadata = {
+  id: 'record-1',
+  clientRecordId: 'client-1',
+  dataOrigin: 'com.withings.wiscale2',
+};
 const WEIGHT = {
   metadata,
   time: '2027-03-08T10:00:00Z',
@@ -65,6 +69,7 @@ test('backfills in pages, then follows the changes token taken before the backfi
         value: 88.4,
         sourceLabel: 'Withings',
         externalId: 'record-1',
+        stableId: 'client-1',
         measuredAt: START,
       },
     ],
@@ -102,6 +107,7 @@ test('backfills again after the changes token expires', async () => {
   ).toMatchObject({
     samples: [{ value: 88.4 }],
     cursor: '{"changesToken":"token-1"}',
+    isRestart: true,
     hasMore: false,
   });
 });

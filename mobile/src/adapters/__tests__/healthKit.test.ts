@@ -22,6 +22,11 @@ const SAMPLE = {
   startDate: new Date(START),
   endDate: new Date(START + 600_000),
   sourceRevision: { source: { name: 'Withings', bundleIdentifier: 'com.withings' } },
+  metadata: {},
+};
+const OWN_SAMPLE = {
+  ...SAMPLE,
+  sourceRevision: { source: { name: 'Cairnwell', bundleIdentifier: 'uk.cairnwell.app' } },
 };
 
 beforeEach(() => {
@@ -38,10 +43,12 @@ test('runs no query before authorisation has been requested', async () => {
 
 test.each([
   [[], 'denied'],
+  [[OWN_SAMPLE], 'denied'],
   [[SAMPLE], 'granted'],
 ])('infers access from readable samples (%#)', async (samples, expectedAccess) => {
   library.getRequestStatusForAuthorization.mockResolvedValue(2);
   library.queryQuantitySamples.mockResolvedValue(samples);
+  library.queryWorkoutSamples.mockResolvedValue(samples);
   expect(await healthKitStore.getAccess()).toBe(expectedAccess);
 });
 
@@ -97,6 +104,7 @@ test('pages past deletions, keeps the anchor on an empty page and propagates err
 test('derives pauses from the duration and omits other activities', async () => {
   const walk = {
     ...SAMPLE,
+    metadata: { HKMetadataKeySyncIdentifier: 'walk-1' },
     workoutActivityType: 52,
     duration: { unit: 's', quantity: 480 },
     totalDistance: { unit: 'meters', quantity: 700 },
@@ -107,8 +115,21 @@ test('derives pauses from the duration and omits other activities', async () => 
     newAnchor: 'b',
   });
   expect((await healthKitStore.readSamples('workout', undefined)).samples).toMatchObject([
-    { type: 'walk', pausedSec: 120, distanceM: 700 },
+    { type: 'walk', pausedSec: 120, distanceM: 700, externalId: 'UUID-1', stableId: 'walk-1' },
   ]);
+});
+
+test('keeps the workout anchor while only own workouts are readable', async () => {
+  library.queryWorkoutSamplesWithAnchor.mockResolvedValue({
+    workouts: [OWN_SAMPLE],
+    deletedSamples: [],
+    newAnchor: 'b',
+  });
+  expect(await healthKitStore.readSamples('workout', 'a')).toEqual({
+    samples: [],
+    cursor: 'a',
+    hasMore: false,
+  });
 });
 
 test('reads a route that arrives late', async () => {

@@ -63,6 +63,7 @@ function getSampleOrigin(
   const source = metadata?.dataOrigin ?? '';
   return {
     externalId: metadata?.id ?? '',
+    stableId: metadata?.clientRecordId ?? undefined,
     source,
     sourceLabel: androidSourceNames.get(source) ?? source,
     utcOffsetMinutes: zoneOffset ? Math.round(zoneOffset.totalSeconds / 60) : undefined,
@@ -162,7 +163,7 @@ export async function readSamples(
   if (!cursor || cursor.pageToken) return readBackfillPage(reader, cursor);
 
   const changes = await getChanges({ changesToken: cursor.changesToken });
-  if (changes.changesTokenExpired) return readBackfillPage(reader);
+  if (changes.changesTokenExpired) return { ...(await readBackfillPage(reader)), isRestart: true };
   if (changes.upsertionChanges.length + changes.deletionChanges.length === 0 && !changes.hasMore)
     return emptyPage;
   const records = changes.upsertionChanges.flatMap(({ record }) =>

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@cairnwell/core/entities';
-import type { HealthSample, TimeInterval } from '@cairnwell/core/health';
+import { isOwnSource, type HealthSample, type TimeInterval } from '@cairnwell/core/health';
 import {
   AuthorizationRequestStatus,
   getRequestStatusForAuthorization,
@@ -10,6 +10,7 @@ import {
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
   requestAuthorization,
+  type BaseSample,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore, SamplePage } from '@/services';
@@ -46,15 +47,20 @@ const AUTHORIZATION = {
   toShare: [WORKOUT_IDENTIFIER, ROUTE_IDENTIFIER],
 } as const;
 
+/** HealthKit returns this app's own samples even when reading is refused. */
+function hasForeignSample(samples: readonly Pick<BaseSample, 'sourceRevision'>[]): boolean {
+  return samples.some(({ sourceRevision }) => !isOwnSource(sourceRevision.source.bundleIdentifier));
+}
+
 /** HealthKit makes a refused read look like an empty store, so only readable data proves access. */
 async function getAccess(): Promise<HealthAccess> {
   if (!isHealthDataAvailable()) return 'unavailable';
   const requestStatus = await getRequestStatusForAuthorization(AUTHORIZATION);
   if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'undetermined';
   for (const identifier of QUANTITY_IDENTIFIERS) {
-    if ((await queryQuantitySamples(identifier, { limit: 1 })).length > 0) return 'granted';
+    if (hasForeignSample(await queryQuantitySamples(identifier, { limit: 1 }))) return 'granted';
   }
-  return (await queryWorkoutSamples({ limit: 1 })).length > 0 ? 'granted' : 'denied';
+  return hasForeignSample(await queryWorkoutSamples({ limit: PAGE_SIZE })) ? 'granted' : 'denied';
 }
 
 /** `changeCount` includes deletions and unsupported workouts, which also fill a page. */
@@ -74,8 +80,12 @@ async function readSamples(kind: ImportKind, anchor: string | undefined): Promis
       anchor,
       limit: PAGE_SIZE,
     });
+    const changeCount = workouts.length + deletedSamples.length;
+    // Reading may be refused. `newAnchor` would then skip the hidden workouts after a later grant.
+    if (workouts.length > 0 && changeCount < PAGE_SIZE && !hasForeignSample(workouts))
+      return { samples: [], cursor: anchor, hasMore: false };
     const samples = workouts.flatMap((workout) => toExerciseSample(workout) ?? []);
-    return createPage(samples, workouts.length + deletedSamples.length, anchor, newAnchor);
+    return createPage(samples, changeCount, anchor, newAnchor);
   }
   const { identifier, unit, factor } = QUANTITY_TYPES[kind];
   const response = await queryQuantitySamplesWithAnchor(identifier, {

@@ -34,9 +34,18 @@ const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutType>> = {
 
 export function getSampleOrigin({
   uuid,
+  metadata,
   sourceRevision: { source },
-}: Pick<BaseSample, 'uuid' | 'sourceRevision'>): SampleOrigin {
-  return { externalId: uuid, source: source.bundleIdentifier, sourceLabel: source.name };
+}: Pick<BaseSample, 'uuid' | 'metadata' | 'sourceRevision'>): SampleOrigin {
+  // A sample saved again under its sync identifier replaces the first and has a new `uuid`.
+  // The library's Swift and its types spell the key differently.
+  const syncIdentifier = metadata.HKMetadataKeySyncIdentifier ?? metadata.HKSyncIdentifier;
+  return {
+    externalId: uuid,
+    stableId: typeof syncIdentifier === 'string' ? syncIdentifier : undefined,
+    source: source.bundleIdentifier,
+    sourceLabel: source.name,
+  };
 }
 
 /** Returns undefined for an activity other than a run, walk or ride. */

@@ -1,3 +1,4 @@
+import { sumBy } from '@cairnwell/core/collections';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ import { commonText } from '@/i18n/common';
 import { healthText } from '@/i18n/health';
 import { useHealthStatus } from './healthAccess';
 import { HealthAccessPrompt } from './HealthAccessPrompt';
-import { SKIPPED_COUNT_KEY } from './importSamples';
+import { SKIPPED_COUNTS_KEY, type SkippedCounts } from './importSamples';
 import { SourceSwitches } from './SourceSwitches';
 import { useHealthActions, useHealthStoreName } from './useHealthActions';
 
@@ -26,7 +27,8 @@ export function ConnectedSourcesScreen(): ReactElement {
   const { access, isImporting, hasImportFailed } = useHealthStatus();
   const storeName = useHealthStoreName();
   const { openSettings, runImport } = useHealthActions();
-  const skippedCount = useDeviceValue<number>(SKIPPED_COUNT_KEY);
+  const skippedCounts = useDeviceValue<SkippedCounts>(SKIPPED_COUNTS_KEY) ?? {};
+  const skippedCount = sumBy(Object.values(skippedCounts), (count) => count);
 
   async function importAndNotify(): Promise<void> {
     if (await runImport()) showToast({ message: healthText.importFinished });

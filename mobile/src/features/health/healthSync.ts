@@ -15,6 +15,7 @@ import {
 import type { AppServices, HealthStore } from '@/services';
 import { refreshHealthAccess, useHealthStatus } from './healthAccess';
 import { importPendingRoutes, importSamples } from './importSamples';
+import { exportDueWorkouts } from './pendingExports';
 
 const enqueueTask = createTaskQueue();
 
@@ -58,10 +59,8 @@ async function updateActivitySummary(
   await commitChanges(store, [], { deviceValues: { [ACTIVITY_SUMMARY_KEY]: summary } });
 }
 
-async function runHealthSync(
-  { account, store, syncEngine }: ActiveSession,
-  services: AppServices,
-): Promise<boolean> {
+async function runHealthSync(session: ActiveSession, services: AppServices): Promise<boolean> {
+  const { account, store, syncEngine } = session;
   const { healthStore, crashReporter } = services;
   const errors: unknown[] = [];
   function handleError(error: unknown): void {
@@ -73,6 +72,7 @@ async function runHealthSync(
   const access = await refreshHealthAccess(services, account.id).catch(handleError);
   if (access)
     await updateActivitySummary(store, healthStore, access === 'granted').catch(handleError);
+  await exportDueWorkouts(session, services);
   if (access === 'granted') {
     useHealthStatus.setState({ isImporting: true });
     // Brings source switches from other devices. Offline, the stored ones apply.

@@ -10,12 +10,14 @@ import {
 } from '@/data';
 import type { HealthStore, SamplePage } from '@/services';
 
-export const SKIPPED_COUNT_KEY = 'skippedSampleCount';
+export const SKIPPED_COUNTS_KEY = 'skippedSampleCounts';
 const PENDING_ROUTES_KEY = 'pendingRoutes';
 /** An older workout's route is read when the workout is opened. */
 const ROUTE_IMPORT_WINDOW_MS = 30 * DAY_MS;
 /** A watch may deliver a route this long after its workout. */
 const ROUTE_RETRY_WINDOW_MS = 2 * DAY_MS;
+
+export type SkippedCounts = Partial<Record<ImportKind, number>>;
 
 interface PendingRoute {
   id: string;
@@ -36,9 +38,10 @@ async function commitPage(store: LocalStore, kind: ImportKind, page: SamplePage)
   const settings = await readRecords(store, 'sourceSetting');
   const { readings, workouts, skippedCount } = planSampleImport(page.samples, settings);
   const deviceValues: Record<string, unknown> = { [getCursorKey(kind)]: page.cursor };
-  if (skippedCount > 0) {
-    deviceValues[SKIPPED_COUNT_KEY] =
-      (selectDeviceValue<number>(store.state.getState(), SKIPPED_COUNT_KEY) ?? 0) + skippedCount;
+  if (skippedCount > 0 || page.isRestart) {
+    const counts = selectDeviceValue<SkippedCounts>(store.state.getState(), SKIPPED_COUNTS_KEY);
+    const previousCount = page.isRestart ? 0 : (counts?.[kind] ?? 0);
+    deviceValues[SKIPPED_COUNTS_KEY] = { ...counts, [kind]: previousCount + skippedCount };
   }
   const pendingRoutes = workouts.flatMap(({ id, externalId, end }) =>
     externalId && store.options.getNow() - end < ROUTE_IMPORT_WINDOW_MS

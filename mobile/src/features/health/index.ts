@@ -5,5 +5,6 @@ export { useHealthStatus, writeHealthStoreOwner } from './healthAccess';
 export { HealthAccessPrompt } from './HealthAccessPrompt';
 export { healthTask } from './healthTask';
 export { saveImportedRoute } from './importSamples';
+export { scheduleWorkoutExport } from './pendingExports';
 export { useActivitySummary } from './useActivitySummary';
 export { useHealthActions } from './useHealthActions';

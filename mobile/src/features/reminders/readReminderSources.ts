@@ -1,6 +1,6 @@
 import { calculateSchedule, findCurrentPlan, findLastTakenDose } from '@cairnwell/core/medication';
-import type { ReminderSources } from '@cairnwell/core/reminders';
-import { calculateSupply, findPack } from '@cairnwell/core/supply';
+import { calculateReorderReminderDate, type ReminderSources } from '@cairnwell/core/reminders';
+import { findPack } from '@cairnwell/core/supply';
 import { readLatestRecords, readRecords, selectProfile, type LocalStore } from '@/data';
 
 /** Reads doses back to the last taken one and to the current pack's opened date only. */
@@ -20,6 +20,6 @@ export async function readReminderSources(store: LocalStore): Promise<ReminderSo
   if (!pack) return { profile, habitSettings, doseSchedule };
 
   const packDoses = await readRecords(store, 'doseEntry', { startDate: pack.openedDate });
-  const { reorderDate } = calculateSupply(pack, packDoses, doseSchedule);
+  const reorderDate = calculateReorderReminderDate(pack, packDoses, doseSchedule);
   return { profile, habitSettings, doseSchedule, reorderDate };
 }

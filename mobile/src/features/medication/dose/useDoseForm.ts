@@ -10,7 +10,7 @@ import {
 } from '@cairnwell/core/medication';
 import { createEntryTime, type Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord } from '@/data';
 import { useSaveAndClose } from '@/features/common';
@@ -47,7 +47,7 @@ export function useDoseForm(
   const [doseId] = useState(() => dose?.id ?? system.createId());
   const [suggestedSkipTime, setSuggestedSkipTime] = useState<Timestamp>();
   const medicine = dose ? dose : schedule.plan;
-  const { control, formState, handleSubmit, setValue } = useForm<
+  const { control, formState, getFieldState, handleSubmit, setValue } = useForm<
     DoseFormValues,
     unknown,
     DoseDetails
@@ -64,6 +64,12 @@ export function useDoseForm(
   const [status, entryTime] = useWatch({ control, name: ['status', 'entryTime'] });
   const { isLoading, confirmDoseTime } = useNearbyDoseCheck(plan, doseId, entryTime);
   const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  // A reminder opens this form before the first sync, which may change the plan's strength.
+  const defaultDoseMg = medicine.doseMg;
+  useEffect(() => {
+    if (!getFieldState('doseMg').isDirty) setValue('doseMg', String(defaultDoseMg));
+  }, [defaultDoseMg, getFieldState, setValue]);
 
   /** A late skip is dated at the dose that it refers to, so that it does not cancel the next one. */
   function changeStatus(nextStatus: DoseEntry['status'], now: Timestamp): void {

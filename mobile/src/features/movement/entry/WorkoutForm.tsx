@@ -20,12 +20,12 @@ import {
   Typography,
 } from '@/design';
 import { useSaveAndClose } from '@/features/common';
+import { scheduleWorkoutExport } from '@/features/health';
 import { commonText } from '@/i18n/common';
 import { movementText } from '@/i18n/movement';
 import { useServices } from '@/services';
 import { useDistanceUnit } from '../useDistanceUnit';
 import { WORKOUT_TYPE_OPTIONS } from '../workoutTypes';
-import { scheduleExport } from './scheduleExport';
 
 export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
   const text = movementText.entry;
@@ -51,7 +51,7 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
     const isSaved = await saveAndClose([change], {
       message: movementText.formatSaved(fields.type),
     });
-    if (isSaved && !workout) scheduleExport(session, services, id);
+    if (isSaved && !workout) await scheduleWorkoutExport(session, services, id);
   });
 
   return (

@@ -1,0 +1,74 @@
+import type { Timestamp } from '@cairnwell/core/time';
+import {
+  commitChanges,
+  createTaskQueue,
+  readLatestRecords,
+  selectDeviceValue,
+  StoreClosedError,
+  type ActiveSession,
+  type LocalStore,
+} from '@/data';
+import type { AppServices } from '@/services';
+import { exportWorkout } from './exportWorkout';
+
+const PENDING_EXPORTS_KEY = 'pendingWorkoutExports';
+/** Longer than the Undo toast shows, so that an undone workout never reaches the health store. */
+const EXPORT_DELAY_MS = 8000;
+
+interface PendingExport {
+  id: string;
+  dueAt: Timestamp;
+}
+
+const enqueueTask = createTaskQueue();
+
+function runExclusively(store: LocalStore, task: () => Promise<void>): Promise<void> {
+  return enqueueTask(task).catch((error: unknown) => {
+    if (!(error instanceof StoreClosedError)) store.options.reportError(error);
+  });
+}
+
+function listPendingExports(store: LocalStore): PendingExport[] {
+  return selectDeviceValue<PendingExport[]>(store.state.getState(), PENDING_EXPORTS_KEY) ?? [];
+}
+
+async function writePendingExports(store: LocalStore, entries: PendingExport[]): Promise<void> {
+  await commitChanges(store, [], { deviceValues: { [PENDING_EXPORTS_KEY]: entries } });
+}
+
+/** Never rejects. An entry is removed before its copy, so that an interruption cannot repeat it. */
+export function exportDueWorkouts(session: ActiveSession, services: AppServices): Promise<void> {
+  const { store } = session;
+  return runExclusively(store, async () => {
+    for (const { id, dueAt } of listPendingExports(store)) {
+      if (dueAt > store.options.getNow()) continue;
+      const isMatch = (candidate: { id: string }): boolean => candidate.id === id;
+      const workouts = await readLatestRecords(store, 'workout', (records) =>
+        records.some(isMatch),
+      );
+      const workout = workouts.find(isMatch);
+      await writePendingExports(
+        store,
+        listPendingExports(store).filter((entry) => !isMatch(entry)),
+      );
+      if (workout) await exportWorkout(session, services, { ...workout, pauses: [], route: [] });
+    }
+  });
+}
+
+/**
+ * Copies a manually added workout to the health store if it still exists after the delay. If the
+ * app is terminated first, the next import copies it. Never rejects.
+ */
+export function scheduleWorkoutExport(
+  session: ActiveSession,
+  services: AppServices,
+  id: string,
+): Promise<void> {
+  const { store } = session;
+  return runExclusively(store, async () => {
+    const dueAt = store.options.getNow() + EXPORT_DELAY_MS;
+    await writePendingExports(store, [...listPendingExports(store), { id, dueAt }]);
+    setTimeout(() => void exportDueWorkouts(session, services), EXPORT_DELAY_MS);
+  });
+}
