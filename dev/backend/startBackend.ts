@@ -6,6 +6,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databas
 import { getDatabaseName, getPorts, type DevPorts } from './environment';
 import { startIdentityServer } from './identity/identityServer';
 import { startMailServer } from './mailServer';
+import { seedCommunity } from './seed/community';
 import { DEMO_DAY_COUNT } from './seed/context';
 import { seedAccount } from './seed/seedAccount';
 import { DEV_SERVER_SETTINGS } from './serverSettings';
@@ -77,7 +78,9 @@ export async function startBackend({
     const app = await startServer(config, { getNow });
     cleanupTasks.push(() => app.close());
     if (seedDemoAccount) {
-      await seedAccount(databaseUrl, { ...DEMO_ACCOUNT, dayCount: DEMO_DAY_COUNT, now: getNow() });
+      const seedOptions = { ...DEMO_ACCOUNT, dayCount: DEMO_DAY_COUNT, now: getNow() };
+      const { account } = await seedAccount(databaseUrl, seedOptions);
+      await seedCommunity(databaseUrl, account.id, seedOptions.now);
     }
     return {
       apiUrl: app.listeningOrigin,

@@ -15,7 +15,7 @@ const ingredientInputSchema = foodItemSchema.pick({
   grams: true,
   portionLabel: true,
 });
-export type IngredientInput = z.infer<typeof ingredientInputSchema>;
+type IngredientInput = z.infer<typeof ingredientInputSchema>;
 
 /**
  * Takes names and nutrients from the catalogue, and omits an input that is not in it. A

@@ -33,7 +33,7 @@ export const recipesText = {
   details: {
     title: 'Recipe',
     perServing: 'Per serving',
-    formatServingWeight: (grams: number): string => `About ${formatNumber(grams)} g`,
+    formatWeight: (grams: number): string => `${formatNumber(grams)}\u00A0g`,
     formatAverageDifficulty: (average: string): string => `Difficulty ${average} out of 5`,
     ingredients: 'Ingredients',
     formatServes: (count: number): string => `Serves ${count}`,
@@ -53,7 +53,7 @@ export const recipesText = {
       `Difficulty ${score}, ${formatDifficulty(score)}`,
     save: 'Save rating',
     update: 'Update rating',
-    saved: 'Rating saved',
+    saved: 'Rating saved. You can change it at any time.',
   },
   form: {
     title: 'Recipe name',

@@ -21,7 +21,7 @@ export const roadmapSortNames: Record<RoadmapSort, string> = {
 export const roadmapText = {
   title: 'Roadmap',
   section: 'Community',
-  rowSubtitle: 'Suggest ideas and vote on what’s next',
+  rowSubtitle: 'Suggest and vote on ideas',
   formatUpdateCount: (count: number): string => formatCount(count, 'update'),
   formatUpdateNotice: (count: number): string =>
     count === 1 ? 'An idea you follow has an update.' : `${count} ideas you follow have updates.`,

@@ -1,4 +1,3 @@
-export { ChipScroller } from './ChipScroller';
 export { PostFeed } from './PostFeed';
 export { PostFormLayout } from './PostFormLayout';
 export { getAvailablePost, PostStatus } from './PostStatus';

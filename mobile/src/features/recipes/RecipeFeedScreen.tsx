@@ -7,12 +7,20 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useInfiniteEndpointQuery } from '@/data';
-import { ActionButton, IconButton, ScreenLayout, StatusMessage, TextField } from '@/design';
-import { ChipScroller, PostFeed } from '@/features/posts';
+import {
+  ActionButton,
+  IconButton,
+  OptionGroup,
+  ScreenLayout,
+  StatusMessage,
+  TextField,
+} from '@/design';
+import { PostFeed } from '@/features/posts';
 import { recipeSortNames, recipesText } from '@/i18n/recipes';
 import { RecipeCard } from './RecipeCard';
 
 const SEARCH_DEBOUNCE_MS = 200;
+const SORT_OPTIONS = RECIPE_SORTS.map((value) => ({ value, label: recipeSortNames[value] }));
 
 export function RecipeFeedScreen(): ReactElement {
   const [sort, setSort] = useState<RecipeSort>('topRated');
@@ -73,11 +81,11 @@ export function RecipeFeedScreen(): ReactElement {
                 )
               }
             />
-            <ChipScroller
+            <OptionGroup
               label={recipesText.sort}
-              values={RECIPE_SORTS}
-              names={recipeSortNames}
-              selectedValue={sort}
+              appearance="segments"
+              options={SORT_OPTIONS}
+              value={sort}
               onChange={setSort}
             />
           </>

@@ -13,9 +13,7 @@ export function ServingCard({ serving }: { serving: WeighedFoodItem }): ReactEle
         title={text.perServing}
         icon={Utensils}
         color="food"
-        trailing={
-          <Typography variant="caption">{text.formatServingWeight(serving.grams)}</Typography>
-        }
+        trailing={<Typography variant="caption">{text.formatWeight(serving.grams)}</Typography>}
       />
       <NutritionPanel item={serving} />
     </SurfaceCard>

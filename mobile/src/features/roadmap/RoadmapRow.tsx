@@ -15,10 +15,11 @@ export function RoadmapRow(): ReactElement {
     <MenuRow
       icon={Signpost}
       title={title}
-      subtitle={rowSubtitle}
+      subtitle={badgeText ? undefined : rowSubtitle}
       accessibilityLabel={`${title}, ${badgeText ?? rowSubtitle}`}
-      trailing={badgeText && <Tag label={badgeText} tone="accent" />}
       onPress={() => router.navigate('/roadmap')}
-    />
+    >
+      {badgeText && <Tag label={badgeText} tone="accent" />}
+    </MenuRow>
   );
 }

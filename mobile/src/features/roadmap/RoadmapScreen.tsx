@@ -8,11 +8,12 @@ import {
 import { router, useFocusEffect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useInfiniteEndpointQuery } from '@/data';
 import { ActionButton, NoticeBanner, OptionGroup, ScreenLayout, StatusMessage } from '@/design';
-import { ChipScroller, PostFeed } from '@/features/posts';
+import { PostFeed } from '@/features/posts';
 import { roadmapFilterNames, roadmapSortNames, roadmapText } from '@/i18n/roadmap';
+import { ChipScroller } from './ChipScroller';
 import { RoadmapCard } from './RoadmapCard';
 import { useRefreshUnreadCount } from './unreadCountRefresh';
 import { useUnreadUpdateCount } from './useUnreadUpdateCount';
@@ -38,6 +39,11 @@ export function RoadmapScreen(): ReactElement {
         nextCursor ? { query: { filter, sort, cursor: nextCursor } } : null,
     },
   );
+  // A recently cached list can lack an update that the count announces.
+  const { refetch } = query;
+  useEffect(() => {
+    if (unreadCount > 0) void refetch({ cancelRefetch: false });
+  }, [unreadCount, refetch]);
   const filters = ROADMAP_FILTERS.filter((value) => value !== 'unread' || value === filter);
 
   return (

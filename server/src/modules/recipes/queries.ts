@@ -14,7 +14,7 @@ import { recipeRatings, recipes } from '../../db/schema/recipes';
 import { createNotFoundError } from '../../http/httpError';
 import { createPagination, type PostPage } from '../moderation/keysetPagination';
 import { isVisibleTo, runWithLockedPost, toPost, type PostAccess } from '../moderation/posts';
-import { buildSearchCondition, buildSearchVector } from './search';
+import { buildSearchConditions, buildSearchVector } from './search';
 
 const MAIN_INGREDIENT_COUNT = 5;
 const SORT_KEY_NAMES = {
@@ -64,14 +64,22 @@ export async function listRecipes(
   { sort, search, cursor }: RecipeQuery,
 ): Promise<PostPage<RecipeSummary>> {
   const pagination = createPagination(recipes, SORT_KEY_NAMES[sort], cursor);
-  const searchCondition = search ? buildSearchCondition(search) : undefined;
-  const rows = await database
-    .select({ post: recipes })
-    .from(recipes)
-    .where(and(isVisibleTo(recipes, userId), searchCondition, pagination.cursorCondition))
-    .orderBy(...pagination.order)
-    .limit(pagination.rowLimit);
-  return pagination.buildPage(rows, ({ post }) => toSummary(post, userId));
+  const feedCondition = and(isVisibleTo(recipes, userId), pagination.cursorCondition);
+
+  async function readPage(condition: SQL | undefined): Promise<PostPage<RecipeSummary>> {
+    const rows = await database
+      .select({ post: recipes })
+      .from(recipes)
+      .where(condition)
+      .orderBy(...pagination.order)
+      .limit(pagination.rowLimit);
+    return pagination.buildPage(rows, ({ post }) => toSummary(post, userId));
+  }
+
+  if (!search) return readPage(feedCondition);
+  const conditions = buildSearchConditions(search, { ...pagination, feedCondition });
+  const windowPage = await readPage(conditions.withinWindow);
+  return windowPage.nextCursor ? windowPage : readPage(conditions.bySearchIndex);
 }
 
 /** Throws a 404 `HttpError` unless the recipe is visible to the user. */

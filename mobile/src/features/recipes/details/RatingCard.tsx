@@ -5,11 +5,13 @@ import {
   type RecipeRating,
 } from '@cairnwell/core/recipes';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { useApi } from '@/data';
-import { CardHeader, showToast, SurfaceCard } from '@/design';
+import { CardHeader, NoticeBanner, SurfaceCard } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { recipesText } from '@/i18n/recipes';
 import { useCacheRecipe } from '../useCacheRecipe';
@@ -32,20 +34,23 @@ export function RatingCard({ recipe: { id, ownRating } }: { recipe: Recipe }): R
   });
   const submission = useOnlineSubmit(async (body: RecipeRating) => {
     await cacheRecipe(await api.sendRequest(rateRecipeEndpoint, { params: { id }, body }));
-    showToast({ message: text.saved });
+    AccessibilityInfo.announceForAccessibility(text.saved);
   });
   return (
     <SurfaceCard>
       <CardHeader title={ownRating ? text.title : text.prompt} icon={Star} color="food" />
       <ScoreField control={control} name="stars" />
       <ScoreField control={control} name="difficulty" />
-      <SubmitButton
-        submission={submission}
-        label={ownRating ? text.update : text.save}
-        variant="tonal"
-        isDisabled={ownRating !== null && !isDirty}
-        onPress={handleSubmit(submission.submitRequest)}
-      />
+      {ownRating && !isDirty ? (
+        <NoticeBanner icon={Check} message={text.saved} />
+      ) : (
+        <SubmitButton
+          submission={submission}
+          label={ownRating ? text.update : text.save}
+          variant="tonal"
+          onPress={handleSubmit(submission.submitRequest)}
+        />
+      )}
     </SurfaceCard>
   );
 }

@@ -1,4 +1,5 @@
-import { splitSteps, type Recipe } from '@cairnwell/core/recipes';
+import type { FoodItem } from '@cairnwell/core/entities';
+import { resolveIngredients, splitSteps, type Recipe } from '@cairnwell/core/recipes';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { Fragment, type ReactElement } from 'react';
@@ -42,22 +43,26 @@ export function RecipeHeaderCard({ recipe }: { recipe: Recipe }): ReactElement {
   );
 }
 
+/** Gives the weight too when the author chose a household measure, such as "1 portion". */
+function describeAmount({ foodRef, grams, portionLabel }: FoodItem): {
+  value?: string;
+  subtitle?: string;
+} {
+  const metricLabel = resolveIngredients([{ foodRef, grams, portionLabel: null }])[0]?.portionLabel;
+  const subtitle = portionLabel === metricLabel ? null : portionLabel;
+  return { value: metricLabel ?? undefined, subtitle: subtitle ?? undefined };
+}
+
 export function IngredientsCard({ recipe }: { recipe: Recipe }): ReactElement {
   return (
     <SurfaceCard>
-      <CardHeader
-        title={text.ingredients}
-        icon={ShoppingBasket}
-        color="food"
-        trailing={
-          <Typography variant="caption">{text.formatServes(recipe.servingCount)}</Typography>
-        }
-      />
+      <CardHeader title={text.ingredients} icon={ShoppingBasket} color="food" />
       <View>
-        {recipe.ingredients.map(({ name, portionLabel }, index) => (
+        <Typography variant="caption">{text.formatServes(recipe.servingCount)}</Typography>
+        {recipe.ingredients.map((ingredient, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            <MenuRow title={name} value={portionLabel ?? undefined} />
+            <MenuRow title={ingredient.name} {...describeAmount(ingredient)} />
           </Fragment>
         ))}
       </View>
