@@ -21,6 +21,7 @@ test('three foods are saved by search, offline, within seven taps of Home', asyn
   const readTapCount = await startTapCounter(page);
   await getButton(page, 'Search foods').click();
   await expect(getSearchField(page)).toBeFocused();
+  await expect(page.getByText('under the Open Government Licence v3.0')).toBeVisible();
   for (const name of ['Weetabix', 'Banana', 'Apple']) {
     await page.keyboard.type(name.slice(0, 5));
     await getButton(page, `Add ${name}`).click();

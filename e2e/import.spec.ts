@@ -194,3 +194,32 @@ test('a file that cannot be imported gets a message that says what to do', async
     await expect(page.getByRole('alert')).toContainText(expected);
   }
 });
+
+test('the review shows unread lines and an unlikely weight, and keeps its switches', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ profile, path: '/import' });
+  const fileName = `${'WeightHistoryExport'.repeat(4)}.csv`;
+  await chooseImportFile(
+    page,
+    fileName,
+    [
+      'Date,Weight (kg),Notes',
+      '2026-03-01,98.2,',
+      '2026-03-08,79.5,',
+      '2026-03-15,96.9,first 5mg jab',
+      'Total lost,1.3,',
+    ].join('\n'),
+  );
+  await page.getByRole('button', { name: 'Review rows' }).click();
+  await expect(page.getByText('2 lines to check')).toBeVisible();
+  await expect(page.getByRole('heading', { name: fileName })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Line 4: 2026-03-15 · 96.9 · first 5mg jab')).toBeVisible();
+  await expect(page.getByText('Line 5: Total lost · 1.3')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Unlike the weights around it' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Review rows' }).click();
+  await expect(page.getByRole('button', { name: 'Import 2 entries' })).toBeVisible();
+});

@@ -36,14 +36,14 @@ test(
     expect(await page.evaluate(() => window.cairnwellPreview.system.openedUrls.getState())).toEqual(
       ['app-settings:'],
     );
-    await getTranscriptField(page).fill('a banana');
+    await getTranscriptField(page).fill('a banana for breakfast');
     await getButton(page, 'Find foods').click();
 
     await prepareSpeech(page, '');
     await resumeApp(page);
     await expect(getButton(page, 'Say more')).toBeVisible();
-    await getButton(page, 'Save to lunch').click();
-    await expectServerFoods(account, [{ name: 'Banana', viaVoice: false }]);
+    await getButton(page, 'Save to breakfast').click();
+    await expectServerFoods(account, [{ name: 'Banana', meal: 'breakfast', viaVoice: false }]);
   },
 );
 

@@ -66,10 +66,13 @@ export const DESCRIPTORS = splitList(`
   ready made, shop bought, original, classic, buttered, seasoned, marinated, stuffed, sauteed, braised,
   scrambled, battered, breaded, pickled, seared, wilted, stewed, glazed, chargrilled, griddled, reheated,
   rare, well done, runny, chilled, diluted, squeezed, freshly, seedless, salty, savoury, cheesy, herby,
-  natural, wholemeal, seeded, milky, fizzy, unsmoked, trimmed, extra lean, thinly, lightly, own brand,
+  natural, wholemeal, seeded, milky, fizzy, unsmoked, streaky, trimmed, extra lean, thinly, lightly, own brand,
   chinese, indian, italian, thai, mexican, moroccan, cajun, high,
   tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, m and s,
   marks and spencer, marks and spencers, greggs, pret, costa, starbucks, nero, mcdonalds, maccies,
   burger king, dominos, wetherspoons, heinz, kelloggs, cadbury, cadburys, mcvities, warburtons, hovis,
-  kingsmill, birds eye, quaker, alpro, muller, arla, myprotein, john west, cathedral city, hartleys
+  kingsmill, birds eye, quaker, alpro, muller, arla, myprotein, john west, cathedral city, hartleys,
+  richmond, walls, heck, youngs, mccain, aunt bessies, baxters, batchelors, princes, tilda, uncle bens, dolmio,
+  ginsters, mr kipling, foxs, jacobs, nairns, nestle, nescafe, kenco, twinings, tetley, tropicana, robinsons,
+  yeo valley, danone, fage, onken, hellmanns, lindt, leon, wagamama, slimming world, weight watchers
 `);

@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { countColumns } from './layout/columns';
-import { findTables } from './layout/findTables';
+import { findTables, orientLines } from './layout/findTables';
 import { splitIntoSeries } from './layout/splitIntoSeries';
 import { splitLines } from './layout/splitLines';
 import {
@@ -43,7 +43,8 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   if (lines.length > MAX_LINE_COUNT) return { code: 'too_many_rows', rowCount: lines.length - 1 };
   if (countColumns({ headers: [], lines }) > MAX_COLUMN_COUNT) return { code: 'not_text' };
 
-  const tables = findTables(lines);
+  const orientedLines = orientLines(lines);
+  const tables = findTables(orientedLines);
   const rowCount = sumBy(
     tables,
     (table) => table.lines.filter(({ cells }) => cells.some((cell) => /\d/.test(cell))).length,
@@ -51,7 +52,7 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   if (rowCount === 0) return { code: 'no_rows' };
   if (rowCount > MAX_IMPORT_ROW_COUNT) return { code: 'too_many_rows', rowCount };
   return {
-    lines,
+    lines: orientedLines,
     tables: tables.flatMap(splitIntoSeries),
   };
 }

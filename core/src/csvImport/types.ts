@@ -104,5 +104,5 @@ export type RowProblem =
   | { field: 'date'; code: 'invalid_date' | 'future_date' }
   | { field: 'weight'; code: 'invalid_value' | 'unknown_unit' | 'weight_out_of_range' }
   | { field: 'dose'; code: 'invalid_value' | 'unknown_unit' }
-  | { field: 'drugName' | 'status'; code: 'invalid_value' };
+  | { field: 'drugName' | 'status' | 'remark'; code: 'invalid_value' };
 export type RowError = RowSource & RowProblem;

@@ -17,16 +17,22 @@ function buildMatchedItem({ food, selection }: FoodMatch): FoodItem {
   return buildFoodItem(food, selection);
 }
 
-/** A phrase whose text is unchanged keeps its review, so editing the transcript loses no correction. */
+/** Includes the match, since words outside a phrase can change it: "tea", then "no milk". */
+function getReviewKey({ text, candidates: [candidate] }: PhraseReview): string {
+  return JSON.stringify([text, candidate?.foodRef, candidate?.grams]);
+}
+
+/** A phrase that parses as before keeps its review, so editing the transcript loses no correction. */
 export function mergePhraseReviews(
   phrases: readonly MealPhrase[],
   previousReviews: readonly PhraseReview[],
 ): PhraseReview[] {
-  const reviewsByText = groupBy(previousReviews, (review) => review.text);
+  const reviewsByKey = groupBy(previousReviews, getReviewKey);
   return phrases.map(({ text, match, alternatives }) => {
     const items = match && [buildMatchedItem(match)];
     const candidates = [...(items ?? []), ...alternatives.map(buildMatchedItem)];
-    return reviewsByText.get(text)?.shift() ?? { text, items, candidates };
+    const review = { text, items, candidates };
+    return reviewsByKey.get(getReviewKey(review))?.shift() ?? review;
   });
 }
 

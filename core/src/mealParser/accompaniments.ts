@@ -1,6 +1,6 @@
 import type { Food } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
-import { joinWords, listTerms } from '../catalogue/tokens';
+import { listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 import { isQuantityStated, type Quantity } from './quantity';
 import { removeIngredient } from './revisions';
@@ -59,11 +59,6 @@ function findCombinedFood(
   return includesBread && isBread ? main.food : undefined;
 }
 
-/** The ingredients in "a smoothie made with a banana" replace the dish, or they would count twice. */
-function isIngredientOf({ link, food }: Clause, dish: Clause): boolean {
-  return link === 'with' && joinWords(dish.nameTokens) === 'smoothie' && food?.group === 'fruit';
-}
-
 /** Adjusts each food that is served with or on another: milk in tea, butter on two slices. */
 export function applyAccompaniments(
   clauses: readonly Clause[],
@@ -79,11 +74,6 @@ export function applyAccompaniments(
       main.food = combinedFood;
       main.end = clause.end;
       continue;
-    }
-    if (main && main === result.at(-1) && isIngredientOf(clause, main)) {
-      result.pop();
-      clause.start = main.start;
-      main = undefined;
     }
     result.push(clause);
     const isAmountOpen =

@@ -27,7 +27,8 @@ export interface Clause {
   nameTokens: Token[];
   /** The food whose name or alias ends `nameTokens`. */
   food?: Food;
-  hasUnknownWord: boolean;
+  /** Those of `nameTokens` that are neither a food nor a descriptor. */
+  unknownTokens: Token[];
   /** `nameTokens` starts with another food that flavours this one: "leek pie". */
   hasFlavour?: boolean;
   /** Offsets into the transcript. */
@@ -56,7 +57,7 @@ function createClause(link: Link, segments: readonly Segment[]): Clause {
     quantity: readQuantity(segments),
     nameTokens: segments.filter(isName).flatMap((segment) => segment.tokens),
     food: segments.find((segment) => segment.kind === 'food')?.food,
-    hasUnknownWord: segments.some((segment) => segment.kind === 'unknown'),
+    unknownTokens: segments.flatMap(({ kind, tokens }) => (kind === 'unknown' ? tokens : [])),
     start: segments[0]?.tokens[0]?.start ?? 0,
     end: segments.at(-1)?.tokens.at(-1)?.end ?? 0,
   };

@@ -22,8 +22,10 @@ const DISH_FLAVOURS: [dishNames: string, flavourGroups: FoodGroup[]][] = [
     'madras bhuna balti jalfrezi fry mein fajitas burrito tacos kebab samosa gyoza ravioli fishcake',
     SAVOURY_GROUPS,
   ],
+  ['chilli bolognese', ['meat']],
   ['pie tart sauce chutney dressing', [...SAVOURY_GROUPS, 'fruit']],
   ['cake muffin cheesecake cookie flapjack brownie mousse milkshake shake bar', SWEET_GROUPS],
+  ['toastie', ['dairy', 'vegetables']],
   ['smoothie juice', ['fruit', 'vegetables']],
   ['crumble squash cordial jam jelly sorbet compote cider', ['fruit']],
 ];
@@ -121,7 +123,12 @@ function mergePair(first: Clause, second: Clause): Clause | undefined {
     ((isAdjacent && !isSauceOnMain) || isFlavourList(first, second)) &&
     isFlavourOf(first, second)
   ) {
-    return { ...merged, nameTokens: [...first.nameTokens, ...second.nameTokens], hasFlavour: true };
+    return {
+      ...merged,
+      nameTokens: [...first.nameTokens, ...second.nameTokens],
+      unknownTokens: [...first.unknownTokens, ...second.unknownTokens],
+      hasFlavour: true,
+    };
   }
   return undefined;
 }

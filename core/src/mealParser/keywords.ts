@@ -41,7 +41,7 @@ const FILLERS = `
   break, walk, run, workout, cinema, film, telly, tv, watching, shop, shops, shopping, town, garden, fridge, way,
   naughty, healthy, decent, gorgeous, yummy, great, fine, bad, awful, horrible, boring, simple, favourite, treat,
   happy meal, enough, less, far, something, anything, everything, hello, hey, cheers, alright, aye, course, leftovers,
-  face, nibbles, snacks, drinks, matchbox, palm, fist, thumb
+  face, nibbles, snacks, drinks, matchbox, palm, fist, thumb, consisting of, consisted of
 `;
 
 const KEYWORD_LISTS = {
@@ -70,7 +70,7 @@ const KEYWORD_LISTS = {
   or: ['or'],
   comma: [',', 'but'],
   with: splitList(
-    'with, w, one with, along with, served with, topped with, made with, mixed with, spread with, filled with, stuffed with, wrapped in, cooked in, in',
+    'with, w, one with, along with, served with, topped with, made with, made from, made of, mixed with, spread with, filled with, stuffed with, wrapped in, cooked in, in',
   ),
   on: splitList('on, onto, over, on top of, spread on'),
   location: splitList('from, at, half past, quarter past'),

@@ -4,6 +4,8 @@ import { applyAccompaniments } from './accompaniments';
 import { splitClauses } from './clauses';
 import { mergeCompounds } from './compounds';
 import { listAlternatives, matchFood } from './foodMatching';
+import { removeItemisedDishes } from './itemisedDishes';
+import { separateButter, separateUnknownWords } from './modifiers';
 import { selectPortion } from './portionSelection';
 import { applyRevisions } from './revisions';
 import { segmentTranscript } from './segments';
@@ -29,7 +31,9 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
     ...clause,
     food: matchFood(clause, indexes, history.usageCounts),
   }));
-  const phrases = applyAccompaniments(matchedClauses, indexes).map((clause): MealPhrase => {
+  const eatenClauses = removeItemisedDishes(matchedClauses, text).flatMap(separateButter);
+  const clauses = applyAccompaniments(eatenClauses, indexes).flatMap(separateUnknownWords);
+  const phrases = clauses.map((clause): MealPhrase => {
     const createMatch = (food: Food): FoodMatch => ({
       food,
       selection: selectPortion(food, clause),

@@ -3,6 +3,10 @@ import { listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 import { isQuantityStated, reviseQuantity, type Quantity } from './quantity';
 
+function hasNoun({ food, unknownTokens }: Clause): boolean {
+  return !!food || unknownTokens.length > 0;
+}
+
 function isSameKind(first: Clause, second: Clause): boolean {
   return (!!first.food && first.food === second.food) || getHeadTerm(first) === getHeadTerm(second);
 }
@@ -35,10 +39,10 @@ function applyCorrection(clauses: readonly Clause[], previous: Clause, correctio
     previous;
   target.quantity = reviseQuantity(target.quantity, correction.quantity);
   if (target === previous) target.end = correction.end;
-  if (correction.food || correction.hasUnknownWord) {
+  if (hasNoun(correction)) {
     target.food = correction.food;
     target.nameTokens = correction.nameTokens;
-    target.hasUnknownWord = correction.hasUnknownWord;
+    target.unknownTokens = correction.unknownTokens;
   } else if (correction.nameTokens.length > 0) {
     // Only the descriptor changes: "white toast, sorry, brown".
     target.nameTokens = [...correction.nameTokens, ...target.nameTokens.slice(-1)];
@@ -104,8 +108,9 @@ function findImpliedFood(
 }
 
 /** "Just half" and "grilled" qualify the previous food; "and a Chinese" is a further one. */
-function isAfterthought({ link, food, hasUnknownWord, nameTokens, quantity }: Clause): boolean {
-  if (food || hasUnknownWord) return false;
+function isAfterthought(clause: Clause): boolean {
+  if (hasNoun(clause)) return false;
+  const { link, nameTokens, quantity } = clause;
   const isListed = link === 'and' || link === 'with';
   if (nameTokens.length > 0) return !isListed && !quantity.measure;
   return !isListed || !quantity.hasArticle || quantity.count !== undefined;
@@ -117,7 +122,7 @@ function findInvertedName(
   clause: Clause,
   indexes: readonly FoodIndex[],
 ): Clause['food'] {
-  if (clause.food || !clause.hasUnknownWord || clause.link !== 'adjacent') return undefined;
+  if (clause.food || !hasNoun(clause) || clause.link !== 'adjacent') return undefined;
   return findFoodByTerms(listTerms([...clause.nameTokens, ...previous.nameTokens]), indexes);
 }
 
@@ -168,13 +173,7 @@ export function applyRevisions(
       applyTrailingQuantity(result, result.length - 1, quantity);
       previous.nameTokens = [...nameTokens, ...previous.nameTokens];
       previous.end = clause.end;
-    } else if (
-      previous &&
-      !previous.food &&
-      !previous.hasUnknownWord &&
-      link !== 'and' &&
-      link !== 'with'
-    ) {
+    } else if (previous && !hasNoun(previous) && link !== 'and' && link !== 'with') {
       // A pause separated a quantity or descriptor from its food: "two, um, eggs".
       result.splice(-1, 1, {
         ...clause,

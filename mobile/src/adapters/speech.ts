@@ -21,6 +21,7 @@ const VOLUME_INTERVAL_MS = 100;
 const MAX_VOLUME = 10;
 /** After `stop`, the latest transcript is used if no `end` event arrives within this time. */
 const STOP_TIMEOUT_MS = 3000;
+const MIN_RESTART_PAUSE_MS = 1000;
 
 const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechErrorCode>> = {
   aborted: 'interrupted',
@@ -60,10 +61,32 @@ function buildOptions(requiresOnDeviceRecognition: boolean): ExpoSpeechRecogniti
   };
 }
 
+/** Each final result ends a segment, and later results hold only the words after it. */
+function createTranscriptBuilder(): (text: string, isFinal: boolean) => string {
+  const segments: string[] = [];
+  let isSegmentOpen = false;
+  let changedAt = 0;
+  return (text, isFinal) => {
+    const lastSegment = segments.at(-1) ?? '';
+    // A final result that is delivered twice must not double the meal.
+    const isRepeat = text === lastSegment && (isFinal || isSegmentOpen);
+    if (text && !isRepeat) {
+      // On iOS 16 and 17, on-device recognition can restart after a pause without a final result.
+      const hasRestarted =
+        Date.now() - changedAt >= MIN_RESTART_PAUSE_MS && text.length * 2 < lastSegment.length;
+      if (isSegmentOpen && !hasRestarted) segments.pop();
+      segments.push(text);
+      isSegmentOpen = true;
+      changedAt = Date.now();
+    }
+    if (isFinal) isSegmentOpen = false;
+    return segments.join(' ');
+  };
+}
+
 function startSession(listener: SpeechListener, crashReporter: CrashReporter): SpeechSession {
   let phase: 'preparing' | 'starting' | 'listening' | 'stopping' | 'closed' = 'preparing';
-  /** Each final result ends a segment, and later results hold only the words after it. */
-  let finalText = '';
+  const appendResult = createTranscriptBuilder();
   let transcript = '';
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -72,12 +95,10 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
       if (phase === 'starting') phase = 'listening';
     }),
     ExpoSpeechRecognitionModule.addListener('result', ({ isFinal, results }) => {
-      const segment = results[0]?.transcript.trim();
-      if (segment) {
-        transcript = `${finalText} ${segment}`.trim();
-        listener.onTranscript(transcript);
-      }
-      if (isFinal) finalText = transcript;
+      const nextTranscript = appendResult(results[0]?.transcript.trim() ?? '', isFinal);
+      if (nextTranscript === transcript) return;
+      transcript = nextTranscript;
+      listener.onTranscript(transcript);
     }),
     ExpoSpeechRecognitionModule.addListener('volumechange', ({ value }) =>
       listener.onLevel(clampNumber(value / MAX_VOLUME, 0, 1)),

@@ -55,6 +55,8 @@ export const foodText = {
     meal: 'Meal',
     day: 'Day',
   },
+  dataCredit:
+    'Figures not marked as estimates come from McCance and Widdowson’s Composition of Foods, 2021, or from you. Contains public sector information licensed under the Open Government Licence v3.0.',
   search: {
     title: 'Add food',
     label: 'Search foods',

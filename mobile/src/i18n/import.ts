@@ -74,8 +74,13 @@ export const importText = {
     formatCounts: (newCount: number, skippedCount: number, errorCount: number): string =>
       `${formatNumber(newCount)} new · ${formatNumber(skippedCount)} skipped` +
       (errorCount > 0 ? ` · ${formatCount(errorCount, 'problem')}` : ''),
-    formatIgnored: (count: number): string =>
-      `${formatCount(count, 'other line')} had no dose or weight of yours.`,
+    formatUnread: (count: number): string =>
+      `${formatCount(count, 'other line')} left out, listed at the end.`,
+    formatUncertain: (count: number): string =>
+      `${formatCount(count, 'line')} to check, listed first.`,
+    unreadLine: 'No dose or weight found',
+    unreadEntry: 'A dose or weight here was not read',
+    outlier: 'Unlike the weights around it',
     problemHint: 'Rows with a problem are left out. You can correct the file and import it again.',
     filterLabel: 'Show',
     filters: [
@@ -202,5 +207,6 @@ export function describeRowProblem({ field, code }: RowProblem): string {
     dose: `The dose needs one amount, above 0 and up to ${MAX_DOSE_MG} mg`,
     drugName: 'The medicine name can’t be saved',
     status: 'It isn’t clear whether this dose was taken',
+    remark: 'A note on this line may change the dose',
   }[field];
 }

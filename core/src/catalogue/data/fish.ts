@@ -64,7 +64,7 @@ export const listFish = (): FoodRow[] => [
   ['mussels-in-white-wine', 'Mussels in white wine', '16-411', [82, 9.7, 0, 3.7, 3.2], 1, ['moules mariniere'], { portion: 225 }],
   ['scallops', 'Scallops', '16-262', [118, 23.2, 0, 3.4, 1.4], 2, [], { scallop: 22 }, 4],
   ['cockles', 'Cockles', '16-252', [53, 12, 0, 0, 0.6], 1, [], { portion: 50 }],
-  ['oysters', 'Oysters', null, [65, 10.8, 0, 2.7, 1.3], 1, [], { oyster: 12 }, 6],
+  ['oysters', 'Oysters', '16-260', [65, 10.8, 0, 2.7, 1.3], 1, [], { oyster: 12 }, 6],
   ['mixed-seafood', 'Mixed seafood', '16-454', [87, 15.6, 0, 2.9, 1.5], 1, ['seafood'], { portion: 100 }],
   ['smoked-mackerel-pate', 'Smoked mackerel pâté', null, [310, 13, 0, 1.5, 28], 1, ['mackerel pate', 'salmon pate'], { portion: 40, tablespoon: 25 }],
   ['fish-paste', 'Fish paste', '16-450', [170, 15.3, 2.6, 3.7, 10.5], 1, ['salmon paste'], { portion: 20 }],

@@ -16,8 +16,12 @@ const INGREDIENTS = [...new Set(UK_MEDICINES.map(({ ingredient }) => ingredient)
 const CONCENTRATION_PATTERN = /[\d.,]{1,8} ?mg ?\/ ?(?:[1-9][\d.,]{0,4} ?)?ml\b/gi;
 const STRENGTH_PATTERN =
   /(\d{1,8}(?:[.,]\d{1,16})?|\B\.\d{1,8}) ?(mgs?|milligrams?|mcg|[µμu]g|micrograms?)\b(?: ?\/ ?0[.,]\d+ ?ml\b)?/gi;
+/** Words that leave the amount beside them as the dose of that line. */
 const REMARK_PATTERN =
-  /^(.*ed|taken|took|yes|no|done|dose|jab|shot|injection|pen|tablet|pill|new|first|last|start|still|now|only|up|down|left|right|l|r|arm|leg|thigh|stomach|tummy|belly|abdomen|approx|about|late|forgot)$/i;
+  /^(taken|took|yes|done|given|injected|doses?|jab|shot|inj|injection|(kwik)?pen|flextouch|tablets?|tabs?|pills?|oral|compounded|generic|sc|subcut|once|weekly|daily|week|wk|day|new|first|second|third|last|final|start(ed|er|ing)?|restarted|increased?|decreased?|reduced|moved|upped|switched|changed|stayed|same|maintenance|golden|still|now|only|up|down|left|right|upper|lower|side|l|r|arm|leg|thigh|stomach|tummy|belly|abdomen|approx|about|late|early|days|morning|evening|night|am|pm|st|nd|rd|th|a|at|in|on|of|to)$/i;
+/** Words that can precede an amount without being the name of a medicine. */
+const NON_NAME_PATTERN =
+  /^((?!compounded).*ed|no|not|forgot|next|due|order|bought|buy|plan|maybe|stop|need)$/i;
 
 /** Returns the unit that a header, a unit cell or a suffix names. */
 export function findDoseUnit(text: string): DoseUnit | undefined {
@@ -70,11 +74,28 @@ export function cleanDrugName(cell: string): string {
 /** Returns the medicine in the cell of a dose column, where other words may be remarks. */
 export function findDrugNameInDose(cell: string): string | undefined {
   const prefix = cleanDrugName(cell.slice(0, Math.max(cell.search(STRENGTH_PATTERN), 0)));
-  if (/^[a-z][a-z\d-]+$/i.test(prefix) && !REMARK_PATTERN.test(prefix) && /g\)?$/i.test(cell)) {
-    return prefix;
-  }
+  const isName = !REMARK_PATTERN.test(prefix) && !NON_NAME_PATTERN.test(prefix);
+  if (isName && /^[a-z][a-z\d-]+$/i.test(prefix) && /g\)?$/i.test(cell)) return prefix;
   const [knownName] = listKnownMedicines(cell);
   const isFullName =
     knownName && prefix.replace(/^(compounded|oral|generic) /i, '').startsWith(knownName);
   return isFullName ? prefix : knownName;
+}
+
+/**
+ * True when the cell of a dose column holds only an amount, a medicine and known remarks. Any other
+ * word may change what the amount means: "10mg pen, 30 clicks", "5mg next week".
+ */
+export function isPlainDoseCell(cell: string): boolean {
+  const otherText = cell
+    .replace(/(g ?)\([\d.]+ ?(clicks|units|ml)\)$/i, '$1')
+    .replace(CONCENTRATION_PATTERN, ' ')
+    .replace(STRENGTH_PATTERN, ' ');
+  const nameWords = findDrugNameInDose(cell)?.split(/[^a-z]+/i) ?? [];
+  return (otherText.match(/[a-z]+|\?/gi) ?? []).every(
+    (word) =>
+      REMARK_PATTERN.test(word) ||
+      findIngredient(word) !== undefined ||
+      (nameWords.includes(word) && !NON_NAME_PATTERN.test(word)),
+  );
 }

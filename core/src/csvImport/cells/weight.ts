@@ -23,6 +23,8 @@ const FRACTIONS: readonly (readonly [RegExp, string])[] = [
 ];
 const STONES_AND_POUNDS_PATTERN =
   /^(\d\d?)(?: ?(stones?|sts?|s)(?:\.(?= )|[,:]| and| &)? ?| ?[:/'’-] ?| )(\d{0,2}[.,]?\d+)(?::00)? ?(?:((?:st ?[:/]? ?)?[li]bs?|pounds?)\.?|["”])?$/;
+/** A remark in brackets is dropped, unless it says that the number is no reading. */
+const UNMEASURED_PATTERN = /\((goal|target|aim|predicted|projected|forecast)( weight)?\)$/i;
 const QUANTITY_PATTERN = /^(-?\d[\d.,]*(?: \d{3})?) ?([a-z%]*)\.?$/;
 
 /** Returns the one weight unit that `text` names, or undefined when it names none or several. */
@@ -40,6 +42,7 @@ export function parseWeightUnit(text: string): WeightCell['unit'] {
 }
 
 export function parseWeightCell(cell: string): WeightCell | null {
+  if (UNMEASURED_PATTERN.test(cell)) return null;
   const text = FRACTIONS.reduce(
     (result, [pattern, decimal]) => result.replace(pattern, decimal),
     cell

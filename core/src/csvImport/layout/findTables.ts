@@ -85,7 +85,7 @@ function splitIntoBlocks(lines: readonly CsvLine[]): Block[] {
 }
 
 /** Turns a sheet whose dates run along one line into one whose dates run down a column. */
-function orientLines(lines: readonly CsvLine[]): readonly CsvLine[] {
+export function orientLines(lines: readonly CsvLine[]): readonly CsvLine[] {
   const datedLines = lines.length <= MAX_PREAMBLE_LINE_COUNT ? lines.filter(hasDate) : [];
   const [dateLine] = datedLines;
   if (!dateLine || datedLines.length > 1) return lines;
@@ -143,8 +143,7 @@ function isImportable({ mapping, preamble }: CsvTable): boolean {
  * Returns the tables that hold doses or weights, joining those with equal headers. When none is
  * recognised it returns the longest, for the user to map.
  */
-export function findTables(fileLines: readonly CsvLine[]): CsvTable[] {
-  const lines = orientLines(fileLines);
+export function findTables(lines: readonly CsvLine[]): CsvTable[] {
   const blocks = splitIntoBlocks(lines).map((block) => ({
     ...block,
     table: createTable(block, lines),

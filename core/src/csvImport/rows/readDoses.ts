@@ -6,6 +6,7 @@ import {
   DOSE_SEPARATOR,
   findDoseUnit,
   findDrugNameInDose,
+  isPlainDoseCell,
   listKnownMedicines,
   parseDoseAmount,
   parseDoseUnit,
@@ -26,6 +27,8 @@ import { createStatusReader } from './readStatus';
 
 const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
 const MICROGRAMS_PER_MG = 1000;
+const PARTIAL_DOSE_PATTERN =
+  /\b(took|taken|injected) (only )?half\b|\b(half|partial) (a |the )?dose\b/i;
 
 function splitJoinedDoses(table: CsvTable, line: CsvLine): CsvLine[] {
   const doseCells = (getCell(table, line, 'dose') || getCell(table, line, 'drugName')).split(
@@ -49,6 +52,7 @@ export function createDoseReader(
   const readStatus = createStatusReader(table);
   const parseAmount = memoizeByText(parseDoseAmount);
   const findLabelUnit = memoizeByText((text) => findDoseUnit(normalizeLabel(text)));
+  const isPlainCell = memoizeByText(isPlainDoseCell);
   const readNameCell = memoizeByText(cleanDrugName);
   const findNameInDose = memoizeByText(findDrugNameInDose);
   const findNameInLabel = memoizeByText((text) => listKnownMedicines(text)[0]);
@@ -98,6 +102,12 @@ export function createDoseReader(
     const amountCell = getCell(table, line, role);
     const status = readStatus(line, getCell(table, line, 'status'), amountCell);
     if (!status) return { field: 'status', code: 'invalid_value' };
+    const isAmountUncertain =
+      (role !== 'drugName' && !isPlainCell(amountCell)) ||
+      PARTIAL_DOSE_PATTERN.test(
+        joinCells(getCell(table, line, 'status'), getCell(table, line, 'notes')),
+      );
+    if (status === 'taken' && isAmountUncertain) return { field: 'remark', code: 'invalid_value' };
     const nameCell = getCell(table, line, 'drugName');
     // A strength that is not this dose's is part of the product's name.
     const hasOtherStrength =

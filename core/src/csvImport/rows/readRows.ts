@@ -20,6 +20,7 @@ import { findFilledDownDoses } from './filledDownDoses';
 import { createDoseReader } from './readDoses';
 import { getDateCell, readTime, type TimeContext } from './readTime';
 import { readWeights } from './readWeight';
+import { collectLineNumbers, listUnreadLines, type UnreadLine } from './unreadLines';
 
 export interface ReadResult {
   /** What the file does not state, each with the first cell that needs it, answered or not. */
@@ -29,12 +30,8 @@ export interface ReadResult {
   /** In file order, a line's doses before its weight. A row that awaits an answer is left out. */
   rows: ImportRow[];
   errors: RowError[];
-  /** Lines that gave no row and no error: totals, other measurements and other people. */
-  ignoredLineCount: number;
-}
-
-function countLines(items: readonly { lineNumber: number }[]): number {
-  return new Set(items.map(({ lineNumber }) => lineNumber)).size;
+  /** Every other line that holds a number, except those of other people. */
+  unreadLines: UnreadLine[];
 }
 
 function listPeople({ tables }: CsvDocument): string[] {
@@ -54,6 +51,15 @@ function filterByPerson(table: CsvTable, person: string | undefined): CsvTable {
     return currentPerson.toLowerCase() === person.toLowerCase();
   });
   return { ...table, lines };
+}
+
+/** Returns the lines of `document` without those that `ownTables` leave out as someone else's. */
+function listOwnLines(document: CsvDocument, ownTables: readonly CsvTable[]): CsvLine[] {
+  const tableLineNumbers = collectLineNumbers(document.tables.flatMap(({ lines }) => lines));
+  const ownLineNumbers = collectLineNumbers(ownTables.flatMap(({ lines }) => lines));
+  return document.lines.filter(
+    ({ lineNumber }) => ownLineNumbers.has(lineNumber) || !tableLineNumbers.has(lineNumber),
+  );
 }
 
 function appendTable(
@@ -131,7 +137,7 @@ export function readRows(
     people: listPeople(document),
     rows: [],
     errors: [],
-    ignoredLineCount: 0,
+    unreadLines: [],
   };
   const requestOption: RequestOption = (name, example) => {
     if (!result.questions.has(name)) result.questions.set(name, example);
@@ -139,7 +145,8 @@ export function readRows(
   };
   const person = result.people.length > 1 ? requestOption('person', '') : undefined;
   const dateOrder = detectDateOrder(document);
-  for (const table of document.tables) {
+  const ownTables = document.tables.map((table) => filterByPerson(table, person));
+  for (const table of ownTables) {
     const timeContext: TimeContext = {
       now,
       today: toLocalDate(now),
@@ -148,12 +155,7 @@ export function readRows(
       ),
       getDateOrder: (dateCell) => dateOrder ?? requestOption('dateOrder', dateCell),
     };
-    appendTable(
-      result,
-      completeYears(filterByPerson(table, person), requestOption),
-      timeContext,
-      requestOption,
-    );
+    appendTable(result, completeYears(table, requestOption), timeContext, requestOption);
   }
 
   if (document.tables.length > 1) {
@@ -164,9 +166,11 @@ export function readRows(
     );
   }
   result.errors.sort((first, second) => first.lineNumber - second.lineNumber);
-  result.ignoredLineCount =
-    countLines(document.tables.flatMap(({ lines }) => lines)) -
-    countLines([...result.rows, ...result.errors]);
+  result.unreadLines = listUnreadLines(
+    listOwnLines(document, ownTables),
+    result.rows,
+    result.errors,
+  );
   return result;
 }
 

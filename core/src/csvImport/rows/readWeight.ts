@@ -77,8 +77,11 @@ function hasAmbiguousStones(weights: readonly StatedWeight[]): boolean {
   const fractions = weights.flatMap(
     ({ cell, unit }) => (unit === 'st' && cell?.numberText.split(/[.,]/)[1]) || [],
   );
+  // Beside 15.2, the trailing zero of 14.10 was typed as ten pounds.
+  const poundsPattern = fractions.some((text) => text.length === 1) ? /^1[0-3]$/ : /^1[1-3]$/;
   return (
-    fractions.some((text) => /^1[1-3]$/.test(text)) && fractions.every((text) => Number(text) <= 13)
+    fractions.some((text) => poundsPattern.test(text)) &&
+    fractions.every((text) => Number(text) <= 13)
   );
 }
 

@@ -7,6 +7,7 @@ import {
   createMealEntries,
   createPortionFormSchema,
   createQuickAddFormSchema,
+  findSpokenMeal,
   getMealAt,
   isPhraseResolved,
   listPortions,
@@ -20,6 +21,7 @@ import {
 } from '..';
 import { buildFoodItem, toFood } from '../../catalogue';
 import { getRecordDate } from '../../entities';
+import { parseMeal } from '../../mealParser';
 
 const OAT_BAR = toFood({
   id: 'oat-bar',
@@ -220,11 +222,28 @@ describe('phrase reviews', () => {
   });
 
   it('keeps a correction for one occurrence of an unchanged phrase', () => {
-    const correction = { text: 'a bar', items: [createItem(3)], candidates: [] };
+    const correction = { text: 'a bar', items: [createItem(3)], candidates: [createItem(1)] };
     const reviews = mergePhraseReviews(
       [createPhrase('a bar', 1), createPhrase('a bar', 1)],
       [correction],
     );
     expect(reviews.map(({ items }) => items[0].grams)).toEqual([120, 40]);
   });
+
+  it('follows later words that change the match of an unchanged phrase', () => {
+    const reviews = mergePhraseReviews(parseMeal('a coffee').phrases, []);
+    expect(mergePhraseReviews(parseMeal('a coffee, no milk').phrases, reviews)).toMatchObject([
+      { text: 'a coffee', items: [{ foodRef: 'black-coffee' }] },
+    ]);
+  });
+});
+
+it.each([
+  ['For breakfast I had toast', 'breakfast'],
+  ['Lunch was soup', 'lunch'],
+  ['fish for my tea', 'dinner'],
+  ['a roast dinner and a cup of tea', undefined],
+  ['toast for breakfast and soup for lunch', undefined],
+])('"%s" names meal=%s', (transcript, expected) => {
+  expect(findSpokenMeal(transcript)).toBe(expected);
 });

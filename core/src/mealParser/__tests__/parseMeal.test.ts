@@ -46,6 +46,11 @@ describe('parseMeal', () => {
     ['two brie sandwiches', 'brie: 2 portions; sandwich-bread-buttered: 4 slices'],
     ['tea with oat milk', 'black-tea: 1 mug; oat-milk: 1 splash'],
     ['a latte with oat milk', 'oat-latte: 1 cup'],
+    ['two buttered crumpets', 'crumpet: 2 crumpets; butter: 2 portions'],
+    ['buttered toast', 'buttered-toast: 1 slice'],
+    ['zorblax peas', 'unmatched: zorblax; peas: 1 portion'],
+    ['two Richmond sausages', 'pork-sausages: 2 sausages'],
+    ['a cheese and onion toastie', 'cheese-toastie: 1 toastie'],
     ['two eggs, scrambled', 'scrambled-eggs: 2 eggs'],
     ['toast and zorblax and a pear', 'white-toast: 1 slice; unmatched: zorblax; pear: 1 pear'],
   ])('separates the foods in "%s"', (transcript, expected) => {
@@ -63,6 +68,24 @@ describe('parseMeal', () => {
     ["I didn't have lunch just a pear", 'pear: 1 pear'],
   ])('applies the negation or correction in "%s"', (transcript, expected) => {
     expect(summariseMeal(transcript)).toBe(expected);
+  });
+
+  it.each([
+    ['a fry up, two sausages, bacon and beans', 'pork-sausages back-bacon baked-beans'],
+    ['a tuna salad that was tuna and lettuce', 'tuna-in-brine lettuce'],
+    ['a smoothie made from a banana and spinach', 'banana spinach'],
+    ['a fruit salad which was melon and grapes', 'melon grapes'],
+    ['turkey mince chilli', 'turkey-chilli'],
+    ['a salad with lettuce and feta', 'lettuce feta'],
+    ['a curry, chicken jalfrezi', 'chicken-jalfrezi'],
+    ['a roast dinner with peas, carrots and gravy', 'roast-dinner peas carrots gravy'],
+    ['tomato soup which was lovely, feta and a tomato', 'tomato-soup feta tomato'],
+  ])('counts the dish in "%s" once', (transcript, expected) => {
+    expect(
+      parseMeal(transcript)
+        .phrases.map(({ match }) => match.food.id)
+        .join(' '),
+    ).toBe(expected);
   });
 
   it('keeps the spoken text and applies its quantity to each alternative', () => {

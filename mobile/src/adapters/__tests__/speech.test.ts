@@ -140,3 +140,13 @@ test.each([
   mockGetPermissions.mockResolvedValue(response);
   expect(await speech.getPermission()).toBe(expected);
 });
+
+test('keeps the words before a restart that had no final result, and a repeated final result once', async () => {
+  await startSession();
+  emitResult('two slices of toast', false);
+  await jest.advanceTimersByTimeAsync(2000);
+  emitResult('and', false);
+  emitResult('and a pear', true);
+  emitResult(' and a pear', true);
+  expect(listener.onTranscript).toHaveBeenLastCalledWith('two slices of toast and a pear');
+});

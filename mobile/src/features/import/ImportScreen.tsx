@@ -7,6 +7,7 @@ import { MappingStep } from './mapping/MappingStep';
 import { PickFileStep } from './PickFileStep';
 import { ResultStep } from './ResultStep';
 import { ReviewStep } from './review/ReviewStep';
+import type { RowSelections } from './review/useReviewItems';
 
 interface DraftStepsProps {
   draft: ImportDraft;
@@ -17,6 +18,8 @@ interface DraftStepsProps {
 function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElement {
   const { document, options, pickedAt, excludedDrugNames, fileName } = draft;
   const [isReviewing, setIsReviewing] = useState(false);
+  // Held here, so that a look back at the columns keeps the switches.
+  const [selections, setSelections] = useState<RowSelections>(new Map());
   const result = useMemo(
     () => readRows(document, options, pickedAt),
     [document, options, pickedAt],
@@ -31,6 +34,8 @@ function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElem
     <ReviewStep
       fileName={fileName}
       result={{ ...result, rows }}
+      selections={selections}
+      onChangeSelections={setSelections}
       onBack={() => setIsReviewing(false)}
       onImported={onImported}
     />

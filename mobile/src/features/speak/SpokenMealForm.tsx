@@ -1,3 +1,4 @@
+import { findSpokenMeal, type MealTarget } from '@cairnwell/core/food';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -33,12 +34,17 @@ export function SpokenMealForm({
   initialSheetState,
 }: SpokenMealFormProps): ReactElement {
   const styles = useStyles();
-  const [target, setTarget] = useMealTarget();
+  const [initialTarget] = useMealTarget();
+  const [chosenTarget, setChosenTarget] = useState<MealTarget>();
   const { transcript, transcriptError, reviews, editTranscript, parseTranscript, setReviews } =
     useMealDraft();
   const [sheetState, setSheetState] = useState(initialSheetState);
   const [errorCode, setErrorCode] = useState<SpeechErrorCode | null>(null);
   const [viaVoice, setViaVoice] = useState(false);
+  const target = chosenTarget ?? {
+    ...initialTarget,
+    meal: findSpokenMeal(transcript) ?? initialTarget.meal,
+  };
   const hasTranscript = transcript.trim() !== '';
   const saveAndClose = useSaveAndClose(hasTranscript);
   const isDenied = permission.status === 'denied';
@@ -68,7 +74,7 @@ export function SpokenMealForm({
   return (
     <ScreenLayout
       title={speakText.title}
-      headerTrailing={<MealTargetPicker target={target} onChange={setTarget} />}
+      headerTrailing={<MealTargetPicker target={target} onChange={setChosenTarget} />}
       footer={
         reviews ? (
           <ConfirmMealFooter

@@ -1,6 +1,6 @@
 import type { FoodItem } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
-import { ScreenLayout, useIsStackedLayout } from '@/design';
+import { ScreenLayout, Typography, useIsStackedLayout } from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
@@ -38,6 +38,9 @@ export function FoodSearchScreen(): ReactElement {
       }
     >
       <FoodSearchList items={items} onChange={changeItems} meal={target.meal} autoFocus />
+      <Typography variant="caption" isCentered>
+        {foodText.dataCredit}
+      </Typography>
     </ScreenLayout>
   );
 }

@@ -1,12 +1,12 @@
 import type { ImportBatch } from '@cairnwell/core/entities';
 import { formatRelativeDateTime } from '@cairnwell/core/time';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/data';
-import { ActionButton, AdaptiveRow, SurfaceCard, Tag, Typography } from '@/design';
+import { ActionButton, AdaptiveRow, CardHeader, SurfaceCard, Tag, Typography } from '@/design';
 import { commonText } from '@/i18n/common';
 import { importText } from '@/i18n/import';
-import { FileNameHeader } from '../FileNameHeader';
 
 export function BatchCard({
   batch,
@@ -20,7 +20,7 @@ export function BatchCard({
   const isUndone = batch.status === 'undone';
   return (
     <SurfaceCard role="group" aria-label={batch.fileName}>
-      <FileNameHeader fileName={batch.fileName} />
+      <CardHeader icon={FileSpreadsheet} title={batch.fileName} />
       <AdaptiveRow distribution="spread">
         <View style={styles.details}>
           <Typography>{formatRelativeDateTime(batch.createdAt, today)}</Typography>

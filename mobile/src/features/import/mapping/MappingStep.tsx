@@ -5,10 +5,10 @@ import {
   type ColumnMapping,
   type ReadResult,
 } from '@cairnwell/core/csvImport';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, NoticeBanner, ScreenLayout } from '@/design';
+import { ActionButton, CardHeader, NoticeBanner, ScreenLayout } from '@/design';
 import { importText } from '@/i18n/import';
-import { FileNameHeader } from '../FileNameHeader';
 import type { ImportDraft } from '../importDraft';
 import { StepCounter } from '../StepCounter';
 import { ColumnRoleList } from './ColumnRoleList';
@@ -66,7 +66,7 @@ export function MappingStep({
         </>
       }
     >
-      <FileNameHeader fileName={draft.fileName} />
+      <CardHeader icon={FileSpreadsheet} title={draft.fileName} />
       {[...result.questions].map(([name, example]) => (
         <OptionQuestion
           key={name}

@@ -1,9 +1,10 @@
-import type { ImportRow, RowError, RowSource } from '@cairnwell/core/csvImport';
+import type { ImportRow, RowError, RowSource, UnreadLine } from '@cairnwell/core/csvImport';
 import type { WeightUnit } from '@cairnwell/core/entities';
 import { formatMedicine } from '@cairnwell/core/medication';
 import { formatDayAndMonth, toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
 import { formatWeight } from '@cairnwell/core/units';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,6 +19,7 @@ import {
 import { describeRowProblem, importText } from '@/i18n/import';
 import type { RowItem } from './useReviewItems';
 
+const MAX_LINE_TEXT_LENGTH = 300;
 const NO_BREAK_SPACE = '\u00A0';
 
 interface EntryRowProps {
@@ -48,7 +50,7 @@ function formatTime({ timestamp, utcOffsetMinutes, hasTime }: ImportRow, today: 
 }
 
 export function EntryRow({
-  item: { row, match, isSelected },
+  item: { row, match, isOutlier, isSelected },
   weightUnit,
   today,
   onChange,
@@ -57,21 +59,21 @@ export function EntryRow({
   const tracker = row.type === 'dose' ? 'medication' : 'weight';
   const value = formatValue(row, weightUnit);
   const time = formatTime(row, today);
-  const matchText = match && importText.review.matches[match];
+  const tagText = isOutlier ? importText.review.outlier : match && importText.review.matches[match];
   return (
     <SwitchRow
       icon={isStacked ? undefined : trackerIcons[tracker]}
       color={tracker}
       title={value}
-      accessibilityLabel={[value, time, matchText, formatSource(row)].filter(Boolean).join(', ')}
+      accessibilityLabel={[value, time, tagText, formatSource(row)].filter(Boolean).join(', ')}
       value={isSelected}
       onChange={onChange}
     >
       <Typography variant="captionStrong">{time}</Typography>
       <Typography variant="caption">{formatSource(row)}</Typography>
-      {matchText ? (
+      {tagText ? (
         <View style={styles.tag}>
-          <Tag label={matchText} tone="accent" />
+          <Tag label={tagText} tone="accent" />
         </View>
       ) : null}
     </SwitchRow>
@@ -86,6 +88,20 @@ export function ProblemRow({ error }: { error: RowError }): ReactElement {
       color="error"
       title={describeRowProblem(error)}
       subtitle={formatSource(error)}
+    />
+  );
+}
+
+export function UnreadLineRow({ line }: { line: UnreadLine }): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const text = importText.review;
+  const icon = line.hasPlausibleEntry ? CircleAlert : CircleMinus;
+  return (
+    <MenuRow
+      icon={isStacked ? undefined : icon}
+      color={line.hasPlausibleEntry ? 'error' : 'textSecondary'}
+      title={line.hasPlausibleEntry ? text.unreadEntry : text.unreadLine}
+      subtitle={text.formatOriginal(line.lineNumber, line.cells).slice(0, MAX_LINE_TEXT_LENGTH)}
     />
   );
 }

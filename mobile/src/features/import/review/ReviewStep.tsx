@@ -1,10 +1,12 @@
 import type { ReadResult } from '@cairnwell/core/csvImport';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProfile, useToday } from '@/data';
 import {
   ActionButton,
+  CardHeader,
   LoadingIndicator,
   OptionGroup,
   ScreenLayout,
@@ -14,15 +16,16 @@ import {
   VirtualList,
 } from '@/design';
 import { importText } from '@/i18n/import';
-import { FileNameHeader } from '../FileNameHeader';
 import { StepCounter } from '../StepCounter';
-import { EntryRow, ProblemRow } from './ReviewRows';
-import { useReviewItems, type ReviewItem } from './useReviewItems';
+import { EntryRow, ProblemRow, UnreadLineRow } from './ReviewRows';
+import { useReviewItems, type ReviewItem, type RowSelections } from './useReviewItems';
 import { useSaveBatch } from './useSaveBatch';
 
 interface ReviewStepProps {
   fileName: string;
   result: ReadResult;
+  selections: RowSelections;
+  onChangeSelections: (selections: RowSelections) => void;
   onBack: () => void;
   onImported: (rowCount: number) => void;
 }
@@ -30,6 +33,8 @@ interface ReviewStepProps {
 export function ReviewStep({
   fileName,
   result,
+  selections,
+  onChangeSelections,
   onBack,
   onImported,
 }: ReviewStepProps): ReactElement {
@@ -37,7 +42,10 @@ export function ReviewStep({
   const today = useToday();
   const { weightUnit } = useProfile();
   const saveBatch = useSaveBatch(fileName);
-  const { items, selectedRows, isLoading, setSelected } = useReviewItems(result);
+  const { items, selectedRows, uncertainCount, otherLineCount, isLoading } = useReviewItems(
+    result,
+    selections,
+  );
   const [filter, setFilter] = useState<ReviewItem['category'] | 'all'>('all');
   const [isSaving, startSaving] = useTransition();
 
@@ -57,7 +65,7 @@ export function ReviewStep({
   const header = (
     <>
       <SurfaceCard>
-        <FileNameHeader fileName={fileName} />
+        <CardHeader icon={FileSpreadsheet} title={fileName} />
         <View>
           <Typography variant="title">
             {text.formatSelected(doseCount, selectedCount - doseCount)}
@@ -67,8 +75,11 @@ export function ReviewStep({
           </Typography>
         </View>
         {errorCount > 0 && <Typography variant="caption">{text.problemHint}</Typography>}
-        {result.ignoredLineCount > 0 && (
-          <Typography variant="caption">{text.formatIgnored(result.ignoredLineCount)}</Typography>
+        {uncertainCount > 0 && (
+          <Typography variant="captionStrong">{text.formatUncertain(uncertainCount)}</Typography>
+        )}
+        {otherLineCount > 0 && (
+          <Typography variant="caption">{text.formatUnread(otherLineCount)}</Typography>
         )}
       </SurfaceCard>
       {filters.length > 2 && (
@@ -109,14 +120,18 @@ export function ReviewStep({
           getKey={({ key }) => key}
           header={header}
           renderItem={(item) =>
-            item.category === 'problem' ? (
+            'error' in item ? (
               <ProblemRow error={item.error} />
+            ) : 'line' in item ? (
+              <UnreadLineRow line={item.line} />
             ) : (
               <EntryRow
                 item={item}
                 weightUnit={weightUnit}
                 today={today}
-                onChange={(isSelected) => setSelected(item.key, isSelected)}
+                onChange={(isSelected) =>
+                  onChangeSelections(new Map(selections).set(item.row, isSelected))
+                }
               />
             )
           }
