@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The negative margin keeps the 32 pt look while the target is 44 pt.
   target: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
-  title: { flexGrow: 1 },
+  // Without `minWidth`, a browser does not shrink a title that has no spaces.
+  title: { flexGrow: 1, minWidth: 0 },
 });
