@@ -16,8 +16,10 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 /** @type {import('jest').Config} */
-module.exports = {
+const iosProject = {
+  displayName: 'iOS',
   preset: 'jest-expo',
+  rootDir: __dirname,
   roots: ['<rootDir>', '<rootDir>/../dev'],
   testMatch: ['**/{mobile,dev/fakes,dev/preview}/**/__tests__/**/*.test.{ts,tsx}'],
   // Vitest runs src/data, which needs no React Native runtime.
@@ -31,6 +33,19 @@ module.exports = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+};
+
+/** Android resolves other files, in React Native and in src/adapters, so it needs its own run. */
+const androidProject = {
+  ...iosProject,
+  displayName: 'Android',
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/__tests__/*.test.tsx'],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [iosProject, androidProject],
   // The first test transforms React Native when the cache is empty.
   testTimeout: 120_000,
 };

@@ -21,5 +21,6 @@ export function createFakeSystem(onOpenUrl?: (url: string) => void): FakeSystem 
       onOpenUrl?.(url);
     },
     playHaptic: () => undefined,
+    setAppearance: () => undefined,
   };
 }

@@ -17,7 +17,7 @@ export const baseConfig: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     // Health Connect requires API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],

@@ -8,8 +8,7 @@ import { AppThemeProvider, CrashBoundary, FailureView, useBackgroundTasks } from
 import { commonText } from '@/i18n/common';
 import { shellText } from '@/i18n/shell';
 import { ServicesContext, type AppServices } from '@/services';
-
-const routeContext = require.context('./app');
+import { routeContext } from './routeContext';
 
 function SessionRouter(): ReactElement | null {
   const sessionManager = useSessionManager();

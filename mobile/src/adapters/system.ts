@@ -7,7 +7,8 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking, Platform } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Linking, Platform } from 'react-native';
 import type { CrashReporter, SystemService } from '@/services';
 
 /** `HapticFeedbackConstants.CONFIRM` exists from Android 11. */
@@ -34,13 +35,18 @@ function performHaptic(kind: Parameters<SystemService['playHaptic']>[0]): Promis
 }
 
 export function createSystemService(crashReporter: CrashReporter): SystemService {
+  const reportError = (error: unknown): void => crashReporter.reportError(error);
   return {
     createId: () => randomUUID().toLowerCase(),
     getDefaultUnits,
     openAppSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
     playHaptic(kind) {
-      performHaptic(kind).catch((error: unknown) => crashReporter.reportError(error));
+      performHaptic(kind).catch(reportError);
+    },
+    setAppearance(colorScheme, backgroundColor) {
+      Appearance.setColorScheme(colorScheme);
+      setBackgroundColorAsync(backgroundColor).catch(reportError);
     },
   };
 }

@@ -1,5 +1,6 @@
 export { ActionButton } from './components/ActionButton';
 export { AdaptiveRow } from './components/AdaptiveRow';
+export { BackButton } from './components/BackButton';
 export { CairnMark } from './components/CairnMark';
 export { CardHeader } from './components/CardHeader';
 export { Chip, WrapRow } from './components/Chip';

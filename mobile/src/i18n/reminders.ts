@@ -21,7 +21,7 @@ export const remindersText = {
   formatReorderRoutine: (leadTime: string): string => `${leadTime} before you run out`,
   noPlan: 'Set up your plan to get dose reminders',
   showMedicine: 'Name my medicine',
-  showMedicineHint: 'Others may see it on your lock screen',
+  showMedicineHint: 'Others may see it on your lock screen, widgets and watch face',
   preview: 'How it will look',
   days: 'Days',
   addTime: 'Add a time',

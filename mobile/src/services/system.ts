@@ -21,6 +21,8 @@ export interface SystemService {
   /** Opens an `https:`, `tel:` or `mailto:` address outside the app. */
   openUrl(url: string): Promise<void>;
   playHaptic(kind: 'selection' | 'success'): void;
+  /** Themes what the system draws: its bars, dialogs and keyboard, and the root view. */
+  setAppearance(colorScheme: 'light' | 'dark' | 'auto', backgroundColor: string): void;
 }
 
 export interface CrashReporter {

@@ -1,9 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '@/i18n/common';
 import { MIN_TARGET_SIZE, spacing } from '../tokens';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { Typography } from './Typography';
 
 interface ScreenHeaderProps {
@@ -16,9 +14,7 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
   return (
     <View style={styles.header}>
       <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
-        {onBack && (
-          <IconButton label={commonText.back} icon={ChevronLeft} color="text" onPress={onBack} />
-        )}
+        {onBack && <BackButton onPress={onBack} />}
         <Typography role="heading" variant={onBack ? 'title' : 'display'}>
           {title}
         </Typography>

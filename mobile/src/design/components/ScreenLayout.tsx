@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '../forms/FormScrollView';
 import { navigateBack } from '../navigateBack';
 import { ToastOutlet } from '../overlays/ToastOutlet';
 import { createThemedStyles, useTheme } from '../theme';
@@ -76,9 +77,8 @@ export function ScreenLayout({
       ) : null}
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && (
                 <RefreshControl
@@ -93,7 +93,7 @@ export function ScreenLayout({
             }
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

@@ -1,10 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Typography } from '../components/Typography';
 import { createThemedStyles, getFontStyle, useTheme } from '../theme';
 import { spacing } from '../tokens';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { FocusedFieldContext } from './FormScrollView';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -38,9 +47,12 @@ export function TextField({
   const styles = useStyles();
   const { name, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<ComponentRef<typeof View>>(null);
+  const focusedFieldRef = use(FocusedFieldContext);
   return (
     <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
+        ref={boxRef}
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
@@ -57,10 +69,12 @@ export function TextField({
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            focusedFieldRef.current = boxRef.current;
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            if (focusedFieldRef.current === boxRef.current) focusedFieldRef.current = null;
             onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}

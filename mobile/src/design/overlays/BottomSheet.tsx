@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
+import { FormScrollView } from '../forms/FormScrollView';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
 import { ConfirmationOutlet } from './ConfirmationOutlet';
+import { OverlayHost } from './OverlayHost';
 import { ToastOutlet } from './ToastOutlet';
 
 interface BottomSheetProps {
@@ -22,14 +24,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <OverlayHost animationType="fade" label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -46,14 +41,12 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
             </Typography>
             <IconButton label={commonText.close} icon={X} color="textSecondary" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
       <ConfirmationOutlet />
-    </Modal>
+    </OverlayHost>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { commonText } from '@/i18n/common';
 import { ActionButton } from '../components/ActionButton';
@@ -8,8 +8,9 @@ import { Typography } from '../components/Typography';
 import { createThemedStyles } from '../theme';
 import { spacing } from '../tokens';
 import { confirmationStore, settleConfirmation } from './confirmation';
+import { OverlayHost } from './OverlayHost';
 
-/** Only the innermost outlet draws the dialog, because iOS presents a modal from the topmost one. */
+/** Only the innermost outlet draws the dialog, because iOS presents no modal beside an open one. */
 export function ConfirmationOutlet(): ReactElement | null {
   const styles = useStyles();
   const outletId = useId();
@@ -27,13 +28,7 @@ export function ConfirmationOutlet(): ReactElement | null {
 
   if (!request) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.title}
-      onRequestClose={() => settleConfirmation(false)}
-    >
+    <OverlayHost label={request.title} onRequestClose={() => settleConfirmation(false)}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.content}
@@ -60,7 +55,7 @@ export function ConfirmationOutlet(): ReactElement | null {
           </View>
         </SurfaceCard>
       </ScrollView>
-    </Modal>
+    </OverlayHost>
   );
 }
 

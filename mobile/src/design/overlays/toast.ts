@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import type { LabelledAction } from '../components/NoticeBanner';
+import { announceMessage } from '../useAnnouncement';
 
 const TOAST_DURATION_MS = 7000;
 
@@ -23,5 +23,5 @@ export function showToast(toast: Toast): void {
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  announceMessage(toast.message);
 }

@@ -1,15 +1,13 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  BackButton,
   CairnMark,
-  IconButton,
   MIN_TARGET_SIZE,
   ScreenLayout,
   spacing,
   Typography,
 } from '@/design';
-import { commonText } from '@/i18n/common';
 
 export interface StepLayoutProps {
   title: string;
@@ -35,7 +33,7 @@ export function StepLayout({
       <View style={styles.toolbar}>
         {onBack ? (
           <View style={styles.backButton}>
-            <IconButton label={commonText.back} icon={ChevronLeft} color="text" onPress={onBack} />
+            <BackButton onPress={onBack} />
           </View>
         ) : (
           <CairnMark size={32} />

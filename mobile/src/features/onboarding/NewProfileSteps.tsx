@@ -1,6 +1,5 @@
 import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '@cairnwell/core/entities';
-import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { putRecord } from '@/data';
 import { ActionButton } from '@/design';
 import { StepLayout } from '@/features/auth';
@@ -21,16 +20,6 @@ export function NewProfileSteps(): ReactElement {
   }));
   const [step, setStep] = useState<'features' | 'details'>('features');
   const form = useProfileDetailsForm(profile);
-
-  // The steps are not routes, so no navigator handles Android's back button for them.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step !== 'details') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('features');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
 
   function createProfile(details: Partial<Profile>): Promise<boolean> {
     return saveOnce([putRecord('profile', PROFILE_ID, { ...profile, ...details })]);

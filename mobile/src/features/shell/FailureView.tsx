@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
@@ -12,6 +13,7 @@ export function FailureView(props: {
   const styles = useStyles();
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar />
       <StatusMessage icon={CircleAlert} {...props} />
     </ScrollView>
   );

@@ -1,12 +1,19 @@
-import { Slot } from 'expo-router';
+import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ConfirmationOutlet } from '@/design';
+import { ConfirmationOutlet, useTheme } from '@/design';
 
 export function RootLayout(): ReactElement {
+  const { name, colors } = useTheme();
+  // Navigators show this background behind their screens during a transition.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: name === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <ConfirmationOutlet />
       <Slot />
-    </>
+    </ThemeProvider>
   );
 }

@@ -1,0 +1,45 @@
+import { createContext, useRef, type ComponentRef, type ReactElement, type RefObject } from 'react';
+import { Platform, ScrollView, type HostInstance, type ScrollViewProps } from 'react-native';
+
+/** Leaves room for the error or hint below a field. */
+const FIELD_MARGIN = 32;
+
+/** Holds the field that has focus inside the nearest `FormScrollView`. */
+export const FocusedFieldContext = createContext<RefObject<HostInstance | null>>({ current: null });
+
+/** Keeps the focused field visible when the keyboard shortens this view, as Android does itself. */
+export function FormScrollView({
+  children,
+  ...scrollViewProps
+}: Pick<ScrollViewProps, 'children' | 'contentContainerStyle' | 'refreshControl'>): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const focusedFieldRef = useRef<HostInstance>(null);
+  const scrollOffset = useRef(0);
+
+  function revealFocusedField(viewportHeight: number): void {
+    if (Platform.OS !== 'ios' || !focusedFieldRef.current) return;
+    const contentView = scrollViewRef.current?.getInnerViewRef();
+    if (!contentView) return;
+    focusedFieldRef.current.measureLayout(contentView, (_left, top, _width, height) => {
+      const offset = Math.min(top, top + height + FIELD_MARGIN - viewportHeight);
+      if (offset > scrollOffset.current) scrollViewRef.current?.scrollTo({ y: offset });
+    });
+  }
+
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      // iOS has no back button, and its number pads have no key that closes them.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
+    >
+      <FocusedFieldContext value={focusedFieldRef}>{children}</FocusedFieldContext>
+    </ScrollView>
+  );
+}
