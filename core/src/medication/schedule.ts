@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   DAY_MS,
   toLocalDate,
+  toLocalTime,
   toTimestamp,
   type LocalDate,
   type Timestamp,
@@ -84,14 +85,21 @@ export function getScheduleStatus(schedule: DoseSchedule, now: Timestamp): Sched
   return schedule.skippedDate ? 'skipped' : 'upcoming';
 }
 
+/** A clock change that ends at midnight moves `dueAt` past the date on which it was planned. */
+function getPlannedDate({ plan, dueAt }: DoseSchedule): LocalDate {
+  return addDays(toLocalDate(dueAt), toLocalTime(dueAt) < plan.doseTime ? -1 : 0);
+}
+
 /** Occurrence 0 is `dueAt`; the others follow at the plan's interval. */
-function getOccurrenceTime({ plan, dueAt }: DoseSchedule, index: number): Timestamp {
-  return toTimestamp(addDays(toLocalDate(dueAt), index * plan.intervalDays), plan.doseTime);
+function getOccurrenceTime(schedule: DoseSchedule, index: number): Timestamp {
+  const { plan } = schedule;
+  return toTimestamp(addDays(getPlannedDate(schedule), index * plan.intervalDays), plan.doseTime);
 }
 
 function countPastOccurrences(schedule: DoseSchedule, now: Timestamp): number {
-  const index = countIntervals(schedule.plan, toLocalDate(schedule.dueAt), toLocalDate(now));
-  return getOccurrenceTime(schedule, index) <= now ? index + 1 : index;
+  let count = countIntervals(schedule.plan, getPlannedDate(schedule), toLocalDate(now)) + 1;
+  while (count > 0 && getOccurrenceTime(schedule, count - 1) > now) count -= 1;
+  return count;
 }
 
 /** Returns the latest planned time that has passed with nothing logged. */

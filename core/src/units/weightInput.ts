@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { MEASUREMENT_RANGES, type WeightUnit } from '../entities/constants';
-import { formatNumber, parseTypedNumber } from '../numbers';
+import { clampNumber, formatNumber, parseTypedNumber } from '../numbers';
 import {
   convertStonesToKg,
+  KG_PER_POUND,
   KG_PER_STONE,
   POUNDS_PER_STONE,
   splitIntoStonesAndPounds,
 } from './weight';
+
+const MAX_POUND_ROUNDING_KG = 0.05 * KG_PER_POUND;
 
 /** The text of a weight field. Only the parts of the user's unit are read. */
 export interface WeightInput {
@@ -45,7 +48,10 @@ function parseWeightInput(input: WeightInput, unit: WeightUnit): WeightParseResu
   if (stones > 0 && pounds >= POUNDS_PER_STONE) {
     return { message: `Enter fewer than ${POUNDS_PER_STONE} pounds.` };
   }
-  return validateRange(convertStonesToKg(stones, pounds), unit);
+  // A weight at a bound of the range is shown to 0.1 lb, which can lie just outside it.
+  const kg = convertStonesToKg(stones, pounds);
+  const boundedKg = clampNumber(kg, MEASUREMENT_RANGES.weight.min, MEASUREMENT_RANGES.weight.max);
+  return validateRange(Math.abs(boundedKg - kg) <= MAX_POUND_ROUNDING_KG ? boundedKg : kg, unit);
 }
 
 /** Parses a weight field into kg. A blank field becomes null. */

@@ -3,6 +3,9 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Releases the row locks of a replica whose host has failed without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -16,8 +19,14 @@ export function openDatabase(databaseUrl: string, poolSize: number): Database {
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
-  return drizzle(pool, DRIZZLE_OPTIONS);
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle does not release a connection on which `begin` fails, which would drain the pool.
+  database.transaction = (task, config) =>
+    runOnConnection(database, (connection) => connection.transaction(task, config));
+  return database;
 }
 
 /** Runs `task` with exclusive use of one pooled connection. */
