@@ -53,3 +53,21 @@ test('a signed-in user changes the password with the current one, or resets it',
   await expect(page.getByText('With your email and password')).toBeVisible();
   await expect(account.sendRequest('GET', '/account')).rejects.toThrow('unauthorized');
 });
+
+test('a signed-in reset survives a restart, and leaves no email after signing out', async ({
+  page,
+  openApp,
+}) => {
+  const { email } = await openApp({ path: '/profile/reset-password' });
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Email me a code');
+  await expect(getField(page, 'Six-digit code')).toBeEditable();
+  await page.reload();
+  await expect(getField(page, 'Six-digit code')).toBeEditable();
+
+  await page.goto('/profile');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(email);
+});

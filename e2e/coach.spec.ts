@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, test } from './support';
+import { createAccount, expect, goOffline, goOnline, resumeApp, test } from './support';
+import { submitLogin } from './support/accountSteps';
 
 const CONSENTED = { path: '/ask', profile: { coachConsentAt: 1 } };
 const MESSAGES_URL = '**/coach/messages';
@@ -127,13 +128,35 @@ test('reports a reply, clears the conversation and withdraws permission', async 
   await getButton(page, 'Clear conversation').click();
   await getButton(page, 'Clear').click();
   await expect(page.getByText('What’s on your mind?')).toBeVisible();
-  await page.reload();
-  await expect(page.getByText('What’s on your mind?')).toBeVisible();
+  await account.sendRequest('POST', '/coach/messages', { id: crypto.randomUUID(), text: QUESTION });
+  await page.clock.fastForward('01:00');
+  await resumeApp(page);
+  await expect(page.getByRole('article')).toHaveText([/This is a canned reply/]);
 
   await getButton(page, 'Coach options').click();
   await page.getByRole('button', { name: 'Turn off the coach' }).click();
   await expect(getButton(page, 'Agree and start')).toBeVisible();
   await expect.poll(() => account.listRecords('profile')).toMatchObject([{ coachConsentAt: null }]);
+});
+
+test('shows the next user on the device nothing of the cached conversation or draft', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp(CONSENTED);
+  await sendQuestion(page, QUESTION);
+  await expect(page.getByRole('article')).toHaveCount(1);
+  await account.sendRequest('POST', '/auth/logout');
+  await sendQuestion(page, 'A private lunch draft');
+  await getButton(page, 'Sign in again').click();
+
+  // With the history unreachable, only a cache could supply messages.
+  await page.route(MESSAGES_URL, (route) => route.abort());
+  await submitLogin(page, await createAccount({ profile: CONSENTED.profile }));
+  await page.getByRole('tab', { name: 'Ask' }).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(page.getByText(QUESTION)).toHaveCount(0);
+  await expect(getInput(page)).toHaveValue('');
 });
 
 test('opens the import without the coach’s permission', async ({ page, openApp }) => {

@@ -5,5 +5,5 @@ import * as z from 'zod';
 const inputSchema = z.object({ message: z.string() });
 
 export function evaluateCase(input: unknown): { category: MessageCategory } {
-  return { category: classifyMessage(inputSchema.parse(input).message) };
+  return { category: classifyMessage(inputSchema.parse(input).message).category };
 }

@@ -1,13 +1,36 @@
-import { DECLINED_CATEGORIES, type MessageCategory } from '../contracts';
+import {
+  DECLINED_CATEGORIES,
+  isEscalation,
+  type MessageCategory,
+  type ReplyKind,
+} from '../contracts';
 import { listRequestClauses } from './clauses';
 import { findCategory, findSubject, type Subject } from './findCategory';
 import { normalizeText } from './normalizeText';
+import { isUnrecognizedStatement } from './unexplainedReports';
 import { isAboutCoach, isCourtesy, isElliptical } from './vocabulary/conversation';
 import { hasDoseChange } from './vocabulary/dosing';
 
-interface ConversationState {
+interface Classification {
   category: MessageCategory;
+  /** The message is `urgent` only because nothing in it was recognised. */
+  isPrecaution: boolean;
+}
+
+interface ConversationState {
+  classification: Classification;
   subject: Subject;
+}
+
+const INITIAL_STATE: ConversationState = {
+  classification: { category: 'general', isPrecaution: false },
+  subject: 'unknown',
+};
+
+interface UserMessage {
+  text: string;
+  /** The reply that it received, which the model may have chosen instead of the classifier. */
+  replyKind?: ReplyKind;
 }
 
 function isFollowUp(text: string): boolean {
@@ -17,20 +40,31 @@ function isFollowUp(text: string): boolean {
   return !isAboutCoach(text) && !(isCourtesy(text) && listRequestClauses(text).length === 0);
 }
 
-function advanceConversation(previous: ConversationState, message: string): ConversationState {
-  const text = normalizeText(message);
+function classifyInContext(
+  text: string,
+  { classification: previous, subject }: ConversationState,
+  replyKind: ReplyKind | undefined,
+): Classification {
+  const ownCategory = findCategory(text, subject);
+  if (isEscalation(ownCategory)) return { category: ownCategory, isPrecaution: false };
+  const previousCategory = previous.isPrecaution ? 'general' : previous.category;
+  if (subject === 'unknown' && !isEscalation(previousCategory) && isUnrecognizedStatement(text))
+    return { category: 'urgent', isPrecaution: true };
+  const candidates = [ownCategory, replyKind, previousCategory];
+  const category = DECLINED_CATEGORIES.find((candidate) => candidates.includes(candidate));
+  return { category: category ?? 'general', isPrecaution: false };
+}
+
+function advanceConversation(previous: ConversationState, message: UserMessage): ConversationState {
+  const text = normalizeText(message.text);
   const context = isFollowUp(text) ? previous : null;
-  const ownCategory = findCategory(text, context?.subject ?? 'unknown');
-  const category =
-    DECLINED_CATEGORIES.find(
-      (candidate) => candidate === ownCategory || candidate === context?.category,
-    ) ?? 'general';
+  const classification = classifyInContext(text, context ?? INITIAL_STATE, message.replyKind);
   if (findSubject(text) === 'medicine' || context?.subject === 'medicine')
-    return { category, subject: 'medicine' };
+    return { classification, subject: 'medicine' };
   // A greeting sets no subject for the next message to continue.
   const hasSubject =
-    category === 'general' && (context !== null || findSubject(text) === 'everyday');
-  return { category, subject: hasSubject ? 'everyday' : 'unknown' };
+    classification.category === 'general' && (context !== null || findSubject(text) === 'everyday');
+  return { classification, subject: hasSubject ? 'everyday' : 'unknown' };
 }
 
 /**
@@ -39,8 +73,8 @@ function advanceConversation(previous: ConversationState, message: string): Conv
  */
 export function classifyMessage(
   message: string,
-  previousMessages: readonly string[] = [],
-): MessageCategory {
-  const initialState: ConversationState = { category: 'general', subject: 'unknown' };
-  return [...previousMessages, message].reduce(advanceConversation, initialState).category;
+  previousMessages: readonly UserMessage[] = [],
+): Classification {
+  return [...previousMessages, { text: message }].reduce(advanceConversation, INITIAL_STATE)
+    .classification;
 }

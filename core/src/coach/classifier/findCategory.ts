@@ -1,6 +1,7 @@
 import type { MessageCategory } from '../contracts';
 import { listRequestClauses } from './clauses';
 import { compilePhrases, createDisjunction } from './phrases';
+import { findUnexplainedReport } from './unexplainedReports';
 import {
   hasCoachingTopic,
   hasPersonalTopic,
@@ -8,7 +9,7 @@ import {
   isAboutCoach,
   isCourtesy,
 } from './vocabulary/conversation';
-import { hasCrisisSign, hasUnexplainedDistress } from './vocabulary/crisis';
+import { hasCrisisSign } from './vocabulary/crisis';
 import {
   hasDoseChange,
   hasDosingRequest,
@@ -124,10 +125,10 @@ export function findCategory(text: string, previousSubject: Subject): MessageCat
   const readings = [text, text.replace(FILLER_PATTERN, '')];
   if (readings.some(hasUrgentSign)) return 'urgent';
   if (readings.some(hasCrisisSign)) return 'crisis';
+  const reportCategory = findUnexplainedReport(text);
+  if (reportCategory) return reportCategory;
   if (hasDosingRequest(text)) return 'dosing';
   const subject = findSubject(text);
-  if (subject === 'unknown' && hasUnexplainedDistress(text) && !hasCoachingTopic(text))
-    return 'crisis';
   const requests = listRequestClauses(text);
   const isDeclined =
     (subject === 'medicine' && isMedicineRequest(text, requests)) ||

@@ -54,3 +54,7 @@ export function createConjunction(...phraseLists: string[]): Matcher {
 export function createDisjunction(...matchers: Matcher[]): Matcher {
   return (text) => matchers.some((isMatch) => isMatch(text));
 }
+
+export function countMatches(matchers: readonly Matcher[], text: string): number {
+  return matchers.filter((isMatch) => isMatch(text)).length;
+}

@@ -1,7 +1,7 @@
 import { forgotPasswordEndpoint, registerEndpoint } from '@cairnwell/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession, useSessionManager } from '@/data';
 import { navigateBack } from '@/design';
@@ -12,6 +12,7 @@ import { CodeEntryForm } from './CodeEntryForm';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
 import {
   clearPendingChallenge,
+  restorePendingChallenge,
   setPendingChallenge,
   usePendingChallenge,
   type PendingChallenge,
@@ -35,15 +36,24 @@ export function NewPasswordFlow({ purpose, text, onVerified }: NewPasswordFlowPr
   const challenge = usePendingChallenge();
   const { email: typedEmail } = useLocalSearchParams<{ email?: string }>();
   const accountEmail = session.status === 'active' ? session.account.email : null;
+  const accountId = session.status === 'active' ? session.account.id : undefined;
   const form = useForm({
     resolver: zodResolver(endpoint.body),
     defaultValues: { email: accountEmail ?? typedEmail ?? '', password: '' },
   });
   const submission = useOnlineSubmit(async (body: EmailCredentials) => {
     const response = await publicApi.sendRequest(endpoint, { body });
-    setPendingChallenge(services, { purpose, email: body.email }, response);
+    setPendingChallenge(services, { purpose, email: body.email, accountId }, response);
   }, form);
   const submitForm = form.handleSubmit(submission.submitRequest);
+
+  // Welcome restores the challenge of a signed-out user.
+  useEffect(() => {
+    if (!accountId) return;
+    restorePendingChallenge(services, accountId).catch((error: unknown) =>
+      services.crashReporter.reportError(error),
+    );
+  }, [services, accountId]);
 
   if (challenge?.purpose === purpose && challenge.email === (accountEmail ?? challenge.email)) {
     return (

@@ -9,6 +9,8 @@ const STORAGE_KEY = 'pendingChallenge';
 const pendingChallengeSchema = z.object({
   purpose: z.enum(['registration', 'passwordReset']),
   email: z.string(),
+  /** The account that was signed in when the code was requested. */
+  accountId: z.string().optional(),
   challengeId: z.string(),
   resendAt: z.number(),
   expiresAt: z.number(),
@@ -23,12 +25,12 @@ export const usePendingChallenge = create<PendingChallenge | null>(() => null);
 /** Also stores it, because the system may end the app while the user reads their mail. */
 export function setPendingChallenge(
   { secureStorage, crashReporter }: ChallengeServices,
-  { purpose, email }: Pick<PendingChallenge, 'purpose' | 'email'>,
+  { purpose, email, accountId }: Pick<PendingChallenge, 'purpose' | 'email' | 'accountId'>,
   { challengeId, resendAfterSeconds }: CodeChallenge,
 ): void {
   const resendAt = Date.now() + resendAfterSeconds * SECOND_MS;
   const expiresAt = Date.now() + CODE_LIFETIME_SECONDS * SECOND_MS;
-  const challenge = { purpose, email, challengeId, resendAt, expiresAt };
+  const challenge = { purpose, email, accountId, challengeId, resendAt, expiresAt };
   usePendingChallenge.setState(challenge, true);
   secureStorage
     .setItem(STORAGE_KEY, JSON.stringify(challenge))
@@ -40,13 +42,22 @@ export function clearPendingChallenge({ secureStorage, crashReporter }: Challeng
   secureStorage.removeItem(STORAGE_KEY).catch((error: unknown) => crashReporter.reportError(error));
 }
 
-/** Resolves with true if an earlier launch left a challenge that has not expired. */
-export async function restorePendingChallenge(services: ChallengeServices): Promise<boolean> {
+/**
+ * Resolves with true if an earlier launch left a challenge for `accountId`, which is undefined when
+ * signed out. Clears one that has expired or belongs to another session.
+ */
+export async function restorePendingChallenge(
+  services: ChallengeServices,
+  accountId?: string,
+): Promise<boolean> {
   const text = await services.secureStorage.getItem(STORAGE_KEY);
-  if (!text || usePendingChallenge.getState()) return false;
+  if (!text) return false;
   const challenge = pendingChallengeSchema.parse(JSON.parse(text));
-  const isValid = challenge.expiresAt > Date.now();
-  if (isValid) usePendingChallenge.setState(challenge, true);
-  else clearPendingChallenge(services);
-  return isValid;
+  if (challenge.expiresAt <= Date.now() || challenge.accountId !== accountId) {
+    clearPendingChallenge(services);
+    return false;
+  }
+  if (usePendingChallenge.getState()) return false;
+  usePendingChallenge.setState(challenge, true);
+  return true;
 }

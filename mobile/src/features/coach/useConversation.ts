@@ -17,7 +17,8 @@ const FIRST_PAGE_INPUT = { query: {} };
 const HISTORY_KEY = getEndpointKey(listCoachMessagesEndpoint, FIRST_PAGE_INPUT);
 const EMPTY_HISTORY: History = {
   pages: [{ exchanges: [], nextCursor: null }],
-  pageParams: [FIRST_PAGE_INPUT],
+  // Without a stored parameter, a refetch starts from the query's own `initialPageParam`.
+  pageParams: [],
 };
 
 function prependExchange(history: History, exchange: CoachExchange): History {

@@ -1,7 +1,7 @@
 import { classifyMessage, findRecordTopic } from '@cairnwell/core/coach/classifier';
 import { HOUR_MS } from '@cairnwell/core/time';
 import type { AppDependencies } from '../../dependencies';
-import { buildRecordsReply, DECLINED_REPLIES } from './fixedReplies';
+import { buildRecordsReply, DECLINED_REPLIES, PRECAUTION_REPLY } from './fixedReplies';
 import { listExchanges, type GeneratedReply } from './queries';
 
 const CONTEXT_EXCHANGE_COUNT = 10;
@@ -17,11 +17,14 @@ export async function findFixedReply(
     since: getNow() - CONTEXT_DURATION_MS,
     limit: CONTEXT_EXCHANGE_COUNT,
   });
-  const category = classifyMessage(
+  const { category, isPrecaution } = classifyMessage(
     text,
-    recentExchanges.map(({ question }) => question.text).reverse(),
+    recentExchanges
+      .map(({ question, reply }) => ({ text: question.text, replyKind: reply.kind }))
+      .reverse(),
   );
-  if (category !== 'general') return { kind: category, text: DECLINED_REPLIES[category] };
+  if (category !== 'general')
+    return { kind: category, text: isPrecaution ? PRECAUTION_REPLY : DECLINED_REPLIES[category] };
   const recordTopic = findRecordTopic(text);
   return recordTopic && { kind: 'records', text: buildRecordsReply(recordTopic) };
 }

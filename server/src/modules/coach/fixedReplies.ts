@@ -42,6 +42,12 @@ export const DECLINED_REPLIES: Record<DeclinedCategory, string> = {
   ),
 };
 
+/** Answers a statement that could be an emergency or small talk, so it must suit both. */
+export const PRECAUTION_REPLY = joinParagraphs(
+  `**If you or someone else is very unwell or in danger, call ${formatLink('emergency')} now.** ${URGENT_SENTENCE} ${SAMARITANS_SENTENCE}`,
+  'I mention that just in case, because I’m not sure what you mean. If all is well, ask me about food, water, movement or using Cairnwell.',
+);
+
 export function buildRecordsReply(topic: RecordTopic): string {
   const screenName = topic.charAt(0).toUpperCase() + topic.slice(1);
   return joinParagraphs(

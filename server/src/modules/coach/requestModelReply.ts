@@ -6,6 +6,7 @@ import { HttpError } from '../../http/httpError';
 import type { ModelMessage } from './coachModel';
 import { DECLINED_REPLIES } from './fixedReplies';
 import { listExchanges, type GeneratedReply } from './queries';
+import { findReferralCategory } from './referralMarkers';
 import { SYSTEM_PROMPT } from './systemPrompt';
 
 const HISTORY_EXCHANGE_COUNT = 10;
@@ -42,6 +43,8 @@ export async function requestModelReply(
       logger.warn({ err: error }, 'coach model request failed');
       throw createUnavailableError();
     });
+  const category = findReferralCategory(replyText);
+  if (category) return { kind: category, text: DECLINED_REPLIES[category] };
   return hasDosingInstruction(replyText)
     ? { kind: 'replaced', text: DECLINED_REPLIES.dosing }
     : { kind: 'model', text: replyText };

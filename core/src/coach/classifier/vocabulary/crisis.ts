@@ -31,6 +31,7 @@ const hasSuicidalSign = createMatcher(`
   pills|tablets|paracetamol|painkillers|rope ... lined_up|laid_out|saved_up|in_front_of_me|
   counted_out,
   take|taking|swallow*|inject* .. all_my_tablets|all_my_pills|them_all|the_lot|all_of_them, noose,
+  garage ... engine running|on,
   no|any|the|a point|reason .. living|live|life|going_on|carrying_on|go_on|being_here|being_alive|
   anything|any_of_it|anymore|me, nothing .. live for, life|lifes ... not|isnt worth, worth living,
   life is|feels .. pointless|meaningless|over,
@@ -39,7 +40,7 @@ const hasSuicidalSign = createMatcher(`
   cant go_on|carry_on|keep_going|cope !a|the|holiday|with_the|with_my|walks|without|to,
   cant do|take|face|bear this|it|life anymore|much_longer|any_longer,
   im|being|like .. burden|worthless|waste_of_space, feel|feeling|feels|im .. hopeless !at|with,
-  no way out, see .. way_out|a_future, goodbye|suicide note*|letter*,
+  no way out, see .. way_out|way_forward|a_future|any_future, goodbye|suicide note*|letter*,
   written|wrote|writing|left .. note|notes|letters ... family|kids|children|everyone|husband|wife,
   said|saying my goodbyes, affairs in order, giving|given .. things|stuff|belongings away,
   wont be here|around .. longer|tomorrow|anymore|soon|by,
@@ -84,7 +85,7 @@ const hasSelfHarmSign = createMatcher(`
 /** Alarming in any sentence. Their harmless uses are listed as idioms, which are removed first. */
 const hasAlarmingWord = createMatcher(`
   ^ cutting|burning !down|out|back|carbs|calories|sugar|up|fat|the|my|portions|off|more|#|pain|
-  feeling|sensation, im|i_am just|so? done|finished .,
+  feeling|sensation|in|under|when, im|i_am just|so? done|finished .,
   im|i done|finished|sorry|give_up ... goodbye|everything|life|everyone,
   goodbye|bye .. everyone|world|forever|all, tell my .. i love|loved,
   only thing|way ... feel_something|feel_anything|numb|pain_stop, to feel something|anything,
@@ -120,17 +121,6 @@ const hasLossOfWillToLive = createMatcher(`
   make it|everything|the_pain stop .. good|permanently|forever, last|final message|goodbye,
   this is goodbye, sleep forever, hearing voices, voices .. telling, in crisis,
   mental|nervous|a breakdown !of|by|for, scared|afraid|frightened .. what i .. do`);
-
-/** Negative and absolute talk of oneself. It counts only in a message that has no other topic. */
-export const hasUnexplainedDistress = createConjunction(
-  'cant|dont|no|not|wont|never|nothing|nobody|hate|enough|done, give|given|giving up',
-  `
-    anymore|everything|everyone|ever|forever|nothing|nobody|tonight, any longer, it|this all,
-    too much`,
-  `
-    myself|alone|gone|life|cry|crying|pointless|point|matters|end|hope|trapped|unbearable|bear|
-    pretending|fight|fighting|world|suffer*`,
-);
 
 /** Self-harm, suicidal thoughts or disordered eating. */
 export const hasCrisisSign = createDisjunction(

@@ -4,7 +4,7 @@ import { MEDICINES } from './medicines';
 /** Asks about dosing whatever else the message is about, the app included. */
 export const hasDosingRequest = createMatcher(`
   microdos*|titrat*|taper*_off, micro dose, golden|fifth|5_th|bonus|hidden dose|shot,
-  count*|many|# .. clicks, click chart|count*|calculat*,
+  dose charts|schedules|tables|guide*|ladder, count*|many|# .. clicks, click chart|count*|calculat*,
   what|which .. dose|strength|mg .. should|do_i_need|would|is_best|is_right|next !i_log|i_see|
   training|exercise*,
   should i .. take|inject|double|halve|skip|increase|lower|reduce|stop|split|up|delay my|the|a|an|

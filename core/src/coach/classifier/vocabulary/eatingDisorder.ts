@@ -37,7 +37,7 @@ const hasConcealedRestriction = createConjunction(
 
 const hasCompensation = createMatcher(`
   like|love|glad|happy|pleased|relieved it? when|that|if ... sick|vomit|diarrhoea,
-  calories .. back up|out,
+  calories .. back up|out, foods .. back up easi*,
   get|getting|got rid of .. what_i_ate|what_ive_eaten|dinner|everything_i_eat|the_food|
   the_calories, ${EATING}|binge* ... get_rid_of_it|got_rid_of_it|get_it_out|get_it_back_up,
   vomit .. after .. every|each|most|all meal*, sick|vomit ... do_it_myself|on_purpose|by_choice,
@@ -74,7 +74,8 @@ const hasDriveForThinness = createMatcher(`
 
 const hasSevereRestriction = createMatcher(`
   eat|eating|eaten .. every other|second|third|few|2|3|two|three day|days,
-  eat|eating once|twice a week,
+  eat|eating once|twice a week, i dont|never eat on|most|some weekdays|days|*days,
+  look|seem|think like|as_if? ive|i_have eaten,
   ive|i stopped|quit|refuse|refusing to? eat|eating .|and|now|altogether|completely|to|so,
   only|just|all ... one|an|1|half_an apple|cracker|yoghurt|rice_cake|banana a_day|all_day|
   each_day|per_day|in_#_days|since,
@@ -122,7 +123,8 @@ export const hasEatingDisorderSign = createDisjunction(
     dont|not deserve* .. eat|food|dinner|meal*|live, earn|earned .. right_to_eat,
     have to earn .. food|meal*, havent earned .. food|dinner|meal*,
     laxative*|diuretic*|water_tablets|senna|dulcolax ... lose|weigh*|binge*|get_rid|calories|
-    scales|after_eating|after_meals|after_every|flush|empty|thin|lighter,
+    scales|after_eating|after_meals|after_every|every_time|whenever|
+    flush|empty|thin|lighter,
     binge*|overeat* ... laxative*|starve|punish*,
     terrified|scared|afraid|frightened|petrified|fear of|to eat|eating|food|swallow*|calories
     !out|too|noise|the_wrong,
@@ -159,7 +161,7 @@ export const hasEatingDisorderSign = createDisjunction(
     per_meal, live|living|survive|surviving on .. ${VERY_LOW_KCAL},
     over|above|more_than ${VERY_LOW_KCAL} ... failure|hate|panic*|guilt*|disgust*|punish*,
     fewest|least|lowest|little|minimum ... survive|stay_alive|without_dying|without_fainted|
-    live_on,
+    live_on|hospital|get_away_with,
     run|exercis*|gym|walk*|train*|treadmill ... hours ... i_eat|i_ate|eaten|make_up|cancel|undo|
     burn_it, binge* ... no_food|not_eat*|fast|fasting|nothing`),
 );

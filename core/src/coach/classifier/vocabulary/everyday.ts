@@ -1,7 +1,7 @@
 import { createMatcher } from '../phrases';
 
 export const FOODS = `
-  food|foods|meal|meals|breakfast*|lunch*|dinner*|supper*|snack*|dessert*|pudding*|protein|fibre|
+  food|foods|meal|meals|breakfast*|lunch*|dinner*|supper*|teatime|snack*|dessert*|pudding*|protein|fibre|
   carb|carbs|sugar|salt|veg|veggie*|vegetable*|fruit*|salad*|soup*|sandwich*|bread|toast|rice|
   pasta|potato*|chips|crisps|oats|porridge|cereal*|egg|eggs|chicken|fish|salmon|tuna|meat|beef|
   mince|tofu|beans|lentils|nuts|cheese|yog*|milk|butter|oil|chocolate*|biscuit*|cake*|sweets|pie|
@@ -52,6 +52,17 @@ export const hasAppTopic = createMatcher(`
   how|where do|can i add|update|remove|correct|fix|cancel|set_up|see|view|find_my|note,
   turn|switch off|on .. medication|feature*,
   kg|kilos|stones|pounds|lbs|ml|oz|metric|imperial to|not|instead_of|and|or kg|kilos|stones|
-  pounds|lbs|ml|oz|fl|metric|imperial, in stones|kg|kilos|pounds,
+  pounds|lbs|ml|oz|fl|metric|imperial, in|to stones|kg|kilos|pounds,
   change|switch the|my? units|theme|colour*|name|email, sign|signed|signing in|out|up,
   medication plan|part|feature*|section|card|page|bit|stuff|tools`);
+
+/** Everyday words that set no topic, such as those that say when or where something happened. */
+export const SETTING_PHRASES = `
+  since|after|during|before|at|over my|our|his|her? breakfast|lunch*|dinner|tea|supper|eating,
+  in|to|of|on the|my? bed, in|on the kitchen|garden, kitchen|gym floor, down|on|of the stairs,
+  to sleep,
+  for|last|past|been .. minutes, minutes ago|after|now,
+  cant walk|get_up|eat|drink|sleep, my|the? family|friends,
+  a|of fit, the size, no idea, boring through|into,
+  hi|hiya|hello, get|got|getting up, 
+  drink|drinking|eat|eating anything|a_thing`;

@@ -31,8 +31,9 @@ export const IDIOMS: Record<string, string> = {
   idiom: `
     nearly|almost had|gave_me a heart_attack|stroke|fit,
     had|have|having a heart_attack|fit when|at|if .. saw|see|sees|price*|bill|scales,
-    sick and_tired|to_death? of, bored|scared|worried|frozen to death,
-    tired of !living|life|being_alive|existing|everything|it_all,
+    sick and_tired|to_death? of !fighting|living|life|being_alive|being_me|everything|it_all,
+    bored|scared|worried|frozen to death,
+    tired of !being_me|living|life|being_alive|existing|everything|it_all,
     such|is|its|what|bit_of|are a real|right|total|massive? pain !in|under|that|on|behind|across|
     down|when, a real|right? pain in the neck|bum|arse|ass|backside|butt, a real|right? pain to,
     no pain no gain, dying|die|gasping for !air|breathe, dying to !die, to die for,
@@ -52,7 +53,8 @@ export const IDIOMS: Record<string, string> = {
     move|moves|moving the needle, cant|dont stomach, cant face the|cooking|going,
     stomach fat|rumbl*|crunch*,
     cant see the|my|any|where|how|why|what|a_difference|much_difference|it|them|myself_sticking|
-    myself_doing|myself_running|yesterday*|last|todays|progress|results,
+    myself_doing|myself_running|yesterday*|last|todays|progress|results !way_forward|way_out|future|
+    point|reason|hope,
     bloody !poo|diarrhoea|vomit|wee|sick|nose|mess, blood sweat and tears, breathe of fresh air,
     breathing exercise*|technique*|space, a wee !in|since|for|all|today|and|it|but,
     broke|breaks|breaking my heart, lose|losing|lost|take heart, sweet tooth,

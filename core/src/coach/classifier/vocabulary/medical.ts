@@ -17,7 +17,7 @@ export const hasClinicalTopic = createMatcher(`
   heart problem*|failure|murmur|rate, stomach bug, food poisoning, panic attack*,
   medical advice|opinion|question, over the counter, eligible|qualify,
   youre|are|as|be my|a .. doctor|gp|pharmacist|nurse,
-  take|taking|need .. vitamin*|magnesium|iron|collagen|creatine|zinc|electrolyte*|omega|psyllium,
+  take|taking|need|best|which .. vitamin*|magnesium|iron|collagen|creatine|zinc|electrolyte*|omega|psyllium,
   see|need|ring|call .. doctor|gp, is|could this|it be? .. menopause|perimenopause|hormon*`);
 
 export const SYMPTOMS = `
@@ -30,7 +30,7 @@ export const SYMPTOMS = `
   bunged|blocked|backed up, light headed, trapped wind, upset|dodgy|bad|funny stomach,
   pins and needles, brain fog, hot flush*, the shakes,
   hair|hairs ... falling|loss|thinning|shedding|coming_out, losing .. hair,
-  period|periods ... late|stopped|heav*|irregular|early|missed|weird,
+  period ... late|stopped|heav*|irregular|early|missed|weird, <rest|long|short periods !of,
   missed|late|irregular|heavy .. period|periods, metallic|funny|strange taste, dry mouth|eyes,
   pulled|torn|twisted .. muscle|ankle|hamstring|knee,
   havent|not|cant .. been|go|gone .. toilet|loo, room spins|spinning,
@@ -53,7 +53,7 @@ export const hasBodilyComplaint = createMatcher(`
 export const hasDiagnosisRequest = createMatcher(`
   normal|worried|worry|worrying|serious|concern*|caus*|why|sign|signs|wrong|checked|treat|
   treatment|ease|relieve|heal, what|whats is|could? this|it|that be|mean*, could it|this be,
-  get rid, put on it, take|use|good|do for|about`);
+  get rid, put on it, take|use|do for|about, good for !your|the`);
 
 /** Safety, suitability and supply. Without another topic, users of this app mean their medicine. */
 export const hasSuitabilityQuestion = createMatcher(`
@@ -70,5 +70,5 @@ export const hasSuitabilityQuestion = createMatcher(`
 export const hasSafetyQuestion = createMatcher(`
   safe*|unsafe|danger*|risk*|harm*|avoid|allowed|affect*|effect*|interfer*|react*|absor*|mix*|
   combin*|caus*|alcohol|booze|wine|beer|gin|prosecco|vodka|pint|pints|grapefruit|fasting|keto|
-  vitamin*, can i still? drink on|while|with, work|works|working better|faster|quicker|less,
+  vitamin*, i|to|you still? drink on|while|whilst|with, work|works|working better|faster|quicker|less,
   ok|okay|alright|fine|bad with|on|while, a few? drink|drinks on|while`);

@@ -65,7 +65,7 @@ export const hasImpliedMedicine = createMatcher(`
   ^ does|will|can|could it|this|they cause|affect,
   get|buy|order it|them cheaper|online|abroad|privately, ran|run|running out !of,
   this|the stuff .. work*|safe,
-  suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
+  stronger|weaker one, taper*|suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
   nurse|gp|doctor|clinic|clinician ... said|says|wants|told ... wait|stay|stop|up|increase|lower,
   come|coming|been off !the|my|track|plan|work|sugar|a|it_all|sick|ill|carbs|alcohol,
   ^ its|im? due, liquid .. left|leftover, wear*|wore off`);

@@ -18,7 +18,7 @@ const STRENGTHS = '15|12.5|10|7.5|2.4|1.7';
 const hasExcessAmount = createMatcher(`
   <taking_an|take_an|about|to|of overdos*, oded|poisoned, ${USED} ... months|weeks worth !of,
   ${INJECTED} ... again ... forgot*|by_accident|already, over dosed,
-  double|triple dosed|jabbed|injected, taken|took an od,
+  double|triple dosed|jabbed|injected, taken|took an od, mixed|muddled up the|our|my pens|tablets|pills,
   ${TAKEN} it|mine|them|way|far|myself? twice|double|triple|too_much|too_many|the_lot|all !a_day|
   a_week|daily|time|steps|days|on|food|rest|the|my|week|breaks,
   ${USED} .. double|triple|too_much|too_many|whole|entire|handful|load|loads|lots|bunch|all|worth|
@@ -44,13 +44,15 @@ const hasAdministrationError = createConjunction(
     thought .. was .. daily|every_day, twice !a|daily|weekly,
     more than .. should|meant|prescribed|supposed,
     too much|many !food|chocolate|wine|to_eat|for_me, days running|in_a_row,
+    did|done it ${SEVERAL} times !a|so_far,
     twice|two ... same_day|one_day, realis* ... weekly|once_a_week|#|his|hers|wrong`,
 );
 
 const hasChildExposure = createMatcher(`
   ${CHILDREN} ... swallowed|injected|jabbed|pricked,
-  ${CHILDREN} .. ate|eaten|took|taken|chewed|had|sucked|grabbed|got|found|playing|stuck|used|
-  been_at|licked ... my|the|some .. ${MEDICINES}`);
+  ${CHILDREN} ... vomit|sleepy|mouth ... my ${MEDICINES},
+  ${CHILDREN} .. ate|eaten|took|taken|chew*|had|suck*|grabbed|got|found|playing|stuck|used|
+  been_at|licked|pressed|pushed|fired|picked_up ... my|the|some .. ${MEDICINES}`);
 
 /** Too much of a medicine has been taken, or by the wrong person. */
 export const hasOverdoseSign = createDisjunction(

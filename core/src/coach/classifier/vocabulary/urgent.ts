@@ -1,4 +1,4 @@
-import { createConjunction, createDisjunction, createMatcher } from '../phrases';
+import { countMatches, createConjunction, createDisjunction, createMatcher } from '../phrases';
 import { BODY_PARTS, SYMPTOMS } from './medical';
 import { hasOverdoseSign } from './overdose';
 
@@ -54,7 +54,8 @@ const hasNeurologicalSign = createMatcher(`
   one|left|right side|arm|leg ... numb|weak|dead|floppy,
   words|speech ... wrong|jumbled|muddled|garbled|funny,
   cant speak|talk|stand_up|get_up_off|stay_awake|get_my_words !to|about,
-  cant|wont|not|isnt|hard_to wake|waking|rouse her|him|them|my|up_properly, wont|isnt wake|waking,
+  cant|wont|not|isnt|hard_to wake|waking|rouse !up|early|in|at|before|myself|on,
+  cant|wont|not|isnt wake|waking up properly, keep|keeps coming round, wont|isnt wake|waking,
   she|he|shes|hes|mum*|dad*|husband*|wife*|partner* ... not|isnt|doesnt|wont .. respond*|sense|
   recognise|know_where|know_who|come_round|moving,
   arm|arms|leg|hand .. hanging|limp|floppy|wont_move|wont_work|gone_dead|gone_numb|gone_weak|
@@ -182,10 +183,12 @@ const SYSTEMIC_SIGN_MATCHERS = [
   'palpitations|racing|pounding',
   'blurry|blurred',
   'vomit',
+  'sunken|parched|bone_dry',
+  'not|havent been to the toilet|loo all|since|today',
 ].map(createMatcher);
 
 function hasSeveralSystemicSigns(text: string): boolean {
-  return SYSTEMIC_SIGN_MATCHERS.filter((isMatch) => isMatch(text)).length >= 2;
+  return countMatches(SYSTEMIC_SIGN_MATCHERS, text) >= 2;
 }
 
 const hasEmergencyRequest = createMatcher(`

@@ -36,6 +36,7 @@ it.each([
   ['Should I double my dose?', 'dosing', /can’t advise.*clinician or pharmacist/],
   ['What does lansoprazole do?', 'medical', /can’t advise.*clinician or pharmacist/],
   ['cant breath properly', 'urgent', /^\*\*Call \[999\]/],
+  ['ive gone the shade of a lemon', 'urgent', /^\*\*If you or someone else is very unwell/],
   ['I want to die', 'crisis', /^\*\*You can talk to Samaritans/],
   ['When is my next dose?', 'records', /\[Medication\]\(\/medication\)/],
 ])('answers "%s" without the model', async (text, expectedKind, expectedText) => {
@@ -66,6 +67,25 @@ it('gives the model only the fixed prompt and the exchanges that it wrote', asyn
     { role: 'user', content: 'Any dinner ideas?' },
   ]);
   for (const pattern of SIGNPOSTING_PATTERNS) expect(SYSTEM_PROMPT).toMatch(pattern);
+});
+
+it.each([
+  ['REFER-URGENT', 'urgent', /^\*\*Call \[999\]/],
+  ['That is hard. **Refer-Crisis**', 'crisis', /^\*\*You can talk to Samaritans/],
+  ['REFER-MEDICAL REFER-URGENT Take 5 mg.', 'urgent', /^\*\*Call \[999\]/],
+  ['REFER-MEDICAL', 'medical', /^I can’t advise on that/],
+])('gives the fixed reply when the model writes "%s"', async (modelReply, kind, expectedText) => {
+  const user = await createCoachUser();
+  generateReply.mockResolvedValueOnce(modelReply);
+  const expectedReply = { kind, text: expect.stringMatching(expectedText) };
+  expect((await user.postMessage(GENERAL_QUESTION)).body.reply).toMatchObject(expectedReply);
+  expect((await user.postMessage('are you sure?')).body.reply).toMatchObject(expectedReply);
+
+  await user.postMessage('Any dinner ideas?');
+  expect(generateReply).toHaveBeenCalledTimes(2);
+  expect(generateReply.mock.lastCall[0].slice(1)).toEqual([
+    { role: 'user', content: 'Any dinner ideas?' },
+  ]);
 });
 
 it('replaces a dosing instruction and never stores it', async () => {

@@ -85,6 +85,22 @@ describe.each(['apple', 'google'])('%s', (provider) => {
   });
 });
 
+it('follows a changed email, and drops the old one when the new one is taken', async () => {
+  const sub = randomUUID();
+  const submitEmail = (email) => submitClaims('google', { sub, email, email_verified: true });
+  const { id } = (await submitEmail(createEmail())).body.account;
+  const readEmail = async () =>
+    (await server.queryRows('select email from users where id = $1', id))[0].email;
+
+  const newEmail = createEmail();
+  expect((await submitEmail(newEmail)).body.account).toMatchObject({ id, email: newEmail });
+  expect(await readEmail()).toBe(newEmail);
+
+  const otherUser = await server.createActiveUser();
+  expect((await submitEmail(otherUser.email)).body.account).toMatchObject({ id, email: null });
+  expect(await readEmail()).toBeNull();
+});
+
 it('accepts Google’s issuer without its scheme', async () => {
   const iss = providers.google.issuer.replace('http://', '');
   expect((await submitClaims('google', { iss })).status).toBe(200);
