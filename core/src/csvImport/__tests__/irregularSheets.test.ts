@@ -145,3 +145,9 @@ testLayout(
     'line 4 invalid_value',
   ],
 );
+
+testLayout(
+  'a week label before the date, and a date and time in 14 digits',
+  ['Date,Weight (kg)', 'Week 1 - 14/01/2026,90', '20260314091205,88'],
+  ['2026-01-14 90 kg', '2026-03-14T09:12 88 kg'],
+);

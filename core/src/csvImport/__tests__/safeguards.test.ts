@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { findOutlierWeights } from '..';
-import { readText } from './support';
+import { readText, testLayout } from './support';
 
 const listUnread = (lines: string[], options = {}) =>
   readText(lines.join('\n'), options).unreadLines.map(({ lineNumber, hasPlausibleEntry }) => [
@@ -90,3 +90,15 @@ test.each([
   const { rows } = readText(['Date,Weight (kg)', ...lines].join('\n'));
   expect([...findOutlierWeights(rows)]).toMatchObject(expected.map((weightKg) => ({ weightKg })));
 });
+
+testLayout(
+  'an interpolated weight is no reading',
+  ['Date,Weight (kg),Weight Is Interpolated', '2026-05-01,90.2,No', '2026-05-02,90,Yes'],
+  ['2026-05-01 90.2 kg'],
+);
+
+testLayout(
+  'a count of one takes its strength from the name',
+  ['Date,Medication,Dosage,Unit', '2026-03-14,Mounjaro 5mg,1,count'],
+  ['2026-03-14 Mounjaro 5 mg taken'],
+);

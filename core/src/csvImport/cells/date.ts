@@ -31,6 +31,7 @@ const MONTH_NAMES = [
 ];
 const FILLER_PATTERN =
   /\b(?:(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|the|of|at|on|w\/[ce])\b\.?|\([^()]*\)|\[[^[\]]*\]|[,@]/g;
+const WEEK_LABEL_PATTERN = /^(week|wk) ?\d{1,3} ?[:–-] /;
 const SAME_DAY_RANGE_PATTERN = /^(\S{8,} )(\S+) - \1.*$/;
 const TIME_PATTERN =
   /(?:^| )((?:\d{1,2}[:h]\d\d[\d:.]*(?: ?[ap]\.? ?m\b\.?)?|\d{1,2}(?:\.\d\d)? ?[ap]\.?m\b\.?|\d{1,2}\.\d\d$|\d{6}(?=z|$))(?: ?(?:z|utc|gmt|bst))?(?: ?[+-]\d[\d:]*)?)(?= |$)/;
@@ -67,6 +68,8 @@ export function parseWrittenDate(cell: string): DateParts | null {
   if (numericParts) return numericParts;
   const text = cell
     .toLowerCase()
+    .replace(WEEK_LABEL_PATTERN, '')
+    .replace(/^(20\d{6})(\d{6})$/, '$1 $2')
     .replace(SAME_DAY_RANGE_PATTERN, '$1$2')
     .replace(/(\d)(?:t(?=\d)|(?:st|nd|rd|th)\b)/g, '$1 ')
     .replace(FILLER_PATTERN, ' ')

@@ -92,7 +92,8 @@ const SYNONYMS = {
     exclude: [/note|entered|comment/],
   },
   source: { include: /source|device|\bapp\b/ },
-  deleted: { include: /deleted|removed/ },
+  /** Marks a line that is no longer a record, or never was one. */
+  deleted: { include: /deleted|removed|^(weight )?(is )?interpolated$/ },
   derived: { include: DERIVED },
   otherMeasurement: { include: OTHER_MEASUREMENT },
   summary: {

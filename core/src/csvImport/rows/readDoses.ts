@@ -88,7 +88,7 @@ export function createDoseReader(
     const amountCell = joinCells(getCell(table, line, role), getCell(table, line, 'unit'));
     // "1 pen" of "Mounjaro 5 mg" is a count, and the name holds the amount.
     const isSingleItem =
-      /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|x)\D*)?$/i.test(amountCell) &&
+      /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|count|x)\D*)?$/i.test(amountCell) &&
       !findLabelUnit(getHeader(table, role));
     const isInName =
       !getCell(table, line, role) ||
