@@ -19,6 +19,8 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     enableCaptureFailedRequests: false,
     // Native events bypass `beforeSend`, and a native exception's message can quote its arguments.
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
   return { reportError: (error) => void captureException(error) };
 }

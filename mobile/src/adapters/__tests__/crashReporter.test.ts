@@ -86,5 +86,7 @@ test('turns off the native collection that beforeSend cannot filter', () => {
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
 });

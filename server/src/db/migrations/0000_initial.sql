@@ -48,6 +48,7 @@ CREATE TABLE "identities" (
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid,
+	"is_revoked" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -2,6 +2,7 @@ import { SIGN_IN_METHODS } from '@cairnwell/core/accounts';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -68,6 +69,8 @@ export const sessions = pgTable(
     tokenHash: text().primaryKey(),
     /** Null once the account is deleted, so that its other devices get `account_deleted`. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Revoked from another device. The row stays, so that a later deletion still erases this one. */
+    isRevoked: boolean().notNull().default(false),
     expiresAt: timestampMs().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],

@@ -61,7 +61,8 @@ export async function revokeUserSessions(
   keptTokenHash = '',
 ): Promise<void> {
   await executor
-    .delete(sessions)
+    .update(sessions)
+    .set({ isRevoked: true })
     .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, keptTokenHash)));
 }
 
@@ -69,6 +70,7 @@ export function createAuthenticator({ database, getNow }: AppDependencies): Auth
   const sessionQuery = database
     .select({
       expiresAt: sessions.expiresAt,
+      isRevoked: sessions.isRevoked,
       user: users,
       epoch: sql<string>`(select ${syncState.epoch} from ${syncState} limit 1)`,
     })
@@ -85,6 +87,7 @@ export function createAuthenticator({ database, getNow }: AppDependencies): Auth
     const now = getNow();
     if (!row || row.expiresAt <= now) throw createUnauthorizedError();
     if (!row.user || row.user.deletedAt !== null) throw createAccountDeletedError();
+    if (row.isRevoked) throw createUnauthorizedError();
 
     const expiresAt = now + SESSION_LIFETIME_MS;
     if (expiresAt - row.expiresAt >= SESSION_RENEWAL_INTERVAL_MS) {

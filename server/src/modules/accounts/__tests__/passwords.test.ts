@@ -88,3 +88,15 @@ it('signs out every device of one user', async () => {
     await Promise.all([user.token, user.otherToken, otherUser.token].map(getTokenStatus)),
   ).toEqual([401, 401, 200]);
 });
+
+it('tells a device that was signed out remotely when the account is later deleted', async () => {
+  const user = await createUserWithTwoTokens();
+  const readErrorCode = async () =>
+    (await server.createClient(user.otherToken)('GET', '/changes')).errorCode;
+  await user.sendRequest('POST', '/auth/logout-all');
+  expect(await readErrorCode()).toBe('unauthorized');
+
+  const { token } = (await submitLogin(user.email, PASSWORD)).body;
+  await server.createClient(token)('DELETE', '/account');
+  expect(await readErrorCode()).toBe('account_deleted');
+});
