@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@cairnwell/core/entities';
+import type { TrackPoint } from '@cairnwell/core/entities';
 import type { TimeInterval } from '@cairnwell/core/health';
 import { calculateRouteDistanceM } from '@cairnwell/core/movement';
 import { roundTo } from '@cairnwell/core/numbers';
@@ -16,8 +16,8 @@ export function createDemoRoute(
   distanceM: number,
   pointCount: number,
   phase = 0,
-): RoutePoint[] {
-  function createPoints(radiusDegrees: number): RoutePoint[] {
+): TrackPoint[] {
+  function createPoints(radiusDegrees: number): TrackPoint[] {
     return Array.from({ length: pointCount }, (_, index) => {
       const progress = index / (pointCount - 1);
       const angle = progress * 1.9 * Math.PI + phase;

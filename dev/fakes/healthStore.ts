@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@cairnwell/core/entities';
+import type { TrackPoint } from '@cairnwell/core/entities';
 import { OWN_SOURCE_ID, type ActivityTotals, type HealthSample } from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
 import type { StoreApi } from 'zustand/vanilla';
@@ -12,7 +12,7 @@ interface HealthStoreState {
   /** In insertion order. A saved workout's `externalId` is its id in the app. */
   samples: HealthSample[];
   /** By the workout's `externalId`. */
-  routes: Record<string, RoutePoint[]>;
+  routes: Record<string, TrackPoint[]>;
   activityTotals: ActivityTotals;
   /** As in Health Connect, where each route of another app needs a prompt. */
   isRouteConsentRequired: boolean;
@@ -21,7 +21,7 @@ interface HealthStoreState {
 export interface FakeHealthStore extends HealthStore {
   state: StoreApi<HealthStoreState>;
   addSamples(samples: readonly HealthSample[]): void;
-  setRoute(externalId: string, points: readonly RoutePoint[]): void;
+  setRoute(externalId: string, points: readonly TrackPoint[]): void;
 }
 
 export function createFakeHealthStore(
@@ -36,14 +36,14 @@ export function createFakeHealthStore(
     isRouteConsentRequired: false,
   });
   const isGranted = (): boolean => permissions.getStatus('health') === 'granted';
-  const getRoute = (externalId: string): RoutePoint[] =>
+  const getRoute = (externalId: string): TrackPoint[] =>
     isGranted() ? (state.getState().routes[externalId] ?? []) : [];
 
   function addSamples(addedSamples: readonly HealthSample[]): void {
     state.setState(({ samples }) => ({ samples: samples.concat(addedSamples) }));
   }
 
-  function setRoute(externalId: string, points: readonly RoutePoint[]): void {
+  function setRoute(externalId: string, points: readonly TrackPoint[]): void {
     state.setState(({ routes }) => ({ routes: { ...routes, [externalId]: [...points] } }));
   }
 

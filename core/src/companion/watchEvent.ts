@@ -3,7 +3,7 @@ import {
   doseEntrySchema,
   idSchema,
   MAX_ROUTE_POINT_COUNT,
-  routePointSchema,
+  trackPointSchema,
   timestampSchema,
   utcOffsetMinutesSchema,
   waterEntrySchema,
@@ -38,7 +38,7 @@ const watchWorkoutSchema = z
     pausedSec: workoutSchema.shape.pausedSec,
     distanceM: workoutSchema.shape.distanceM.default(null),
     savedToHealth: z.boolean(),
-    route: z.array(routePointSchema).max(MAX_ROUTE_POINT_COUNT),
+    route: z.array(trackPointSchema).max(MAX_ROUTE_POINT_COUNT),
   })
   .refine(({ start, end, pausedSec }) => end - start >= pausedSec * SECOND_MS);
 export type WatchWorkout = z.infer<typeof watchWorkoutSchema>;

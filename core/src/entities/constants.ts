@@ -11,7 +11,7 @@ export const VOLUME_UNITS = ['ml', 'flOz'] as const;
 export const MEDICINE_FORMS = ['injection', 'tablet'] as const;
 export const DOSE_STATUSES = ['taken', 'skipped'] as const;
 export const ENTRY_SOURCES = ['app', 'watch', 'import'] as const;
-export const INJECTION_SITES = [
+export const INJECTION_SITE_IDS = [
   'stomachLeft',
   'stomachRight',
   'thighLeft',
@@ -49,7 +49,7 @@ export type TextSize = (typeof TEXT_SIZES)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type MedicineForm = (typeof MEDICINE_FORMS)[number];
-export type InjectionSite = (typeof INJECTION_SITES)[number];
+export type InjectionSiteId = (typeof INJECTION_SITE_IDS)[number];
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 export type Meal = (typeof MEALS)[number];

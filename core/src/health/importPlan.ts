@@ -2,10 +2,10 @@ import {
   deriveRecordId,
   MAX_ROUTE_POINT_COUNT,
   MEASUREMENT_RANGES,
-  routePointSchema,
+  trackPointSchema,
   weightReadingSchema,
   workoutSchema,
-  type RoutePoint,
+  type TrackPoint,
   type SourceSetting,
   type WeightReading,
   type Workout,
@@ -86,8 +86,8 @@ export function planSampleImport(
 }
 
 /** Returns the valid points of an imported route in time order, within the stored size limit. */
-export function normalizeRoute(points: readonly RoutePoint[]): RoutePoint[] {
-  const validPoints = points.filter((point) => routePointSchema.safeParse(point).success);
+export function normalizeRoute(points: readonly TrackPoint[]): TrackPoint[] {
+  const validPoints = points.filter((point) => trackPointSchema.safeParse(point).success);
   return downsampleRoute(
     validPoints.sort((first, second) => first[2] - second[2]),
     MAX_ROUTE_POINT_COUNT,

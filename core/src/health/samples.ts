@@ -1,5 +1,5 @@
 import { APP_IDENTIFIER } from '../appLinks';
-import type { MeasurementKind, RoutePoint, WorkoutType } from '../entities';
+import type { MeasurementKind, TrackPoint, WorkoutType } from '../entities';
 import type { Timestamp } from '../time';
 
 /** The phone app's bundle id. The watch app's id extends it. */
@@ -44,7 +44,7 @@ export interface CompletedWorkout extends TimeInterval {
   type: WorkoutType;
   pauses: readonly TimeInterval[];
   distanceM: number | null;
-  route: readonly RoutePoint[];
+  route: readonly TrackPoint[];
 }
 
 export function isOwnSource(source: string): boolean {

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_POINT_COUNT, type RoutePoint, type WorkoutType } from '../entities';
+import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutType } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { roundTo } from '../numbers';
 import { getUtcOffsetMinutes, MINUTE_MS, SECOND_MS, type Timestamp } from '../time';
@@ -36,7 +36,7 @@ export interface Recording {
   /** The current pause was caused by termination of the app. */
   wasInterrupted: boolean;
   distanceM: number;
-  points: readonly RoutePoint[];
+  points: readonly TrackPoint[];
 }
 
 export function createRecording(id: string, type: WorkoutType, now: Timestamp): Recording {
@@ -107,7 +107,7 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
     if (!interval) continue;
     lastFixAt = Math.max(timestamp, lastFixAt ?? 0);
     if (fix.accuracyM === null || fix.accuracyM < 0 || fix.accuracyM > MAX_FIX_ACCURACY_M) continue;
-    const point: RoutePoint = [
+    const point: TrackPoint = [
       roundTo(fix.latitude, COORDINATE_DIGIT_COUNT),
       roundTo(fix.longitude, COORDINATE_DIGIT_COUNT),
       timestamp,

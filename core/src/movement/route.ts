@@ -1,4 +1,4 @@
-import type { RoutePoint } from '../entities';
+import type { TrackPoint } from '../entities';
 
 const EARTH_RADIUS_M = 6_371_009;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -12,7 +12,7 @@ export interface RouteBounds {
 }
 
 /** Haversine distance. */
-export function calculateDistanceM(from: RoutePoint, to: RoutePoint): number {
+export function calculateDistanceM(from: TrackPoint, to: TrackPoint): number {
   const haversine =
     Math.sin(((to[0] - from[0]) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(from[0] * RADIANS_PER_DEGREE) *
@@ -21,7 +21,7 @@ export function calculateDistanceM(from: RoutePoint, to: RoutePoint): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
-export function calculateRouteDistanceM(points: readonly RoutePoint[]): number {
+export function calculateRouteDistanceM(points: readonly TrackPoint[]): number {
   return points.reduce(
     (totalM, point, index) => totalM + calculateDistanceM(points[index - 1] ?? point, point),
     0,
@@ -30,15 +30,15 @@ export function calculateRouteDistanceM(points: readonly RoutePoint[]): number {
 
 /** Keeps at most `maxPointCount` evenly spaced points, including the first and the last. */
 export function downsampleRoute(
-  points: readonly RoutePoint[],
+  points: readonly TrackPoint[],
   maxPointCount: number,
-): RoutePoint[] {
+): TrackPoint[] {
   const stride = Math.max(1, Math.ceil((points.length - 1) / (maxPointCount - 1)));
   return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
 }
 
 /** `points` must not be empty. */
-export function calculateRouteBounds(points: readonly RoutePoint[]): RouteBounds {
+export function calculateRouteBounds(points: readonly TrackPoint[]): RouteBounds {
   let [south, north, west, east] = [Infinity, -Infinity, Infinity, -Infinity];
   for (const [latitude, longitude] of points) {
     south = Math.min(south, latitude);

@@ -1,4 +1,4 @@
-import { INJECTION_SITES } from '@cairnwell/core/entities';
+import { INJECTION_SITE_IDS } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import {
   addDays,
@@ -47,7 +47,7 @@ export function generateMedication({
     const dueAt = toTimestamp(addDays(startDate, doseIndex * INTERVAL_DAYS), DOSE_TIME);
     const takenAt = dueAt + Math.floor(random() * 35) * MINUTE_MS;
     const isSkipped = doseIndex === SKIPPED_DOSE_INDEX && doseIndex < doseCount - 1;
-    const injectionSite = INJECTION_SITES[doseIndex % INJECTION_SITES.length] ?? null;
+    const injectionSite = INJECTION_SITE_IDS[doseIndex % INJECTION_SITE_IDS.length] ?? null;
     return createVersion('doseEntry', {
       id: createId(),
       updatedAt: takenAt,

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_POINT_COUNT, type RoutePoint, type WorkoutType } from '@cairnwell/core/entities';
+import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutType } from '@cairnwell/core/entities';
 import type { CompletedWorkout } from '@cairnwell/core/health';
 import {
   completeRecording,
@@ -42,9 +42,9 @@ export interface WatchRecorder {
   discardWorkout(): void;
 }
 
-function buildRoute(workout: CompletedWorkout): RoutePoint[] {
+function buildRoute(workout: CompletedWorkout): TrackPoint[] {
   const stepRadians = (METRES_PER_SECOND[workout.type] * FIX_INTERVAL_SEC) / COURSE.radiusM;
-  const points: RoutePoint[] = [];
+  const points: TrackPoint[] = [];
   for (const { start, end } of listActiveIntervals(workout)) {
     for (let timestamp = start; timestamp < end; timestamp += FIX_INTERVAL_SEC * SECOND_MS) {
       const angle = points.length * stepRadians;

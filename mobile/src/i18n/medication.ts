@@ -1,7 +1,7 @@
-import type { InjectionSite, MedicineForm } from '@cairnwell/core/entities';
+import type { InjectionSiteId, MedicineForm } from '@cairnwell/core/entities';
 import { formatCount } from './common';
 
-export const injectionSiteNames: Record<InjectionSite, string> = {
+export const injectionSiteNames: Record<InjectionSiteId, string> = {
   stomachLeft: 'Stomach, left',
   stomachRight: 'Stomach, right',
   thighLeft: 'Thigh, left',

@@ -1,4 +1,4 @@
-import type { ImportKind, RoutePoint } from '@cairnwell/core/entities';
+import type { ImportKind, TrackPoint } from '@cairnwell/core/entities';
 import type {
   ActivityTotals,
   CompletedWorkout,
@@ -33,9 +33,9 @@ export interface HealthStore {
   readSamples(kind: ImportKind, cursor: string | undefined): Promise<SamplePage>;
   readActivityTotals(interval: TimeInterval): Promise<ActivityTotals>;
   /** Empty when the workout is unknown or has no route yet. */
-  readRoutePoints(externalId: string): Promise<RoutePoint[] | 'consentRequired'>;
+  readRoutePoints(externalId: string): Promise<TrackPoint[] | 'consentRequired'>;
   /** Prompts for one route, so call it from a tap. Empty when the user refuses. */
-  requestRoutePoints(externalId: string): Promise<RoutePoint[]>;
+  requestRoutePoints(externalId: string): Promise<TrackPoint[]>;
   /** Writes under this app's source id. Resolves with false when writing is not permitted. */
   saveWorkout(workout: CompletedWorkout): Promise<boolean>;
 }

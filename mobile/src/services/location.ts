@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@cairnwell/core/entities';
+import type { TrackPoint } from '@cairnwell/core/entities';
 import type { LocationFix } from '@cairnwell/core/movement';
 import type { ComponentType } from 'react';
 import type { PermissionStatus } from './system';
@@ -18,7 +18,7 @@ export interface LocationService {
 
 export interface RouteMapViewProps {
   /** Not empty. */
-  points: readonly RoutePoint[];
+  points: readonly TrackPoint[];
   /** Called when no map can be shown, because the key is missing or tiles do not load. */
   onUnavailable: () => void;
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {
   DOSE_STATUSES,
   ENTRY_SOURCES,
-  INJECTION_SITES,
+  INJECTION_SITE_IDS,
   INTERVAL_DAYS_RANGE,
   MAX_DOSE_MG,
   MAX_NAME_LENGTH,
@@ -48,7 +48,7 @@ export const doseEntrySchema = z.object({
   hasTime: z.boolean(),
   status: z.enum(DOSE_STATUSES),
   skipReason: createTextSchema(MAX_SKIP_REASON_LENGTH).nullable(),
-  injectionSite: z.enum(INJECTION_SITES).nullable(),
+  injectionSite: z.enum(INJECTION_SITE_IDS).nullable(),
   source: z.enum(ENTRY_SOURCES),
   importBatchId: idSchema.nullable(),
   createdAt: timestampSchema,

@@ -26,16 +26,16 @@ export const workoutSchema = z
 export type Workout = z.infer<typeof workoutSchema>;
 
 /** Latitude, longitude and timestamp. */
-export const routePointSchema = z.tuple([
+export const trackPointSchema = z.tuple([
   z.number().min(-90).max(90),
   z.number().min(-180).max(180),
   timestampSchema,
 ]);
-export type RoutePoint = z.infer<typeof routePointSchema>;
+export type TrackPoint = z.infer<typeof trackPointSchema>;
 
 /** Shares its workout's id. It is a separate record so that a workout list loads no routes. */
 export const workoutRouteSchema = z.object({
   ...recordShape,
-  points: z.array(routePointSchema).min(1).max(MAX_ROUTE_POINT_COUNT),
+  points: z.array(trackPointSchema).min(1).max(MAX_ROUTE_POINT_COUNT),
 });
 export type WorkoutRoute = z.infer<typeof workoutRouteSchema>;

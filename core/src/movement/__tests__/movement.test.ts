@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { workoutSchema, type RoutePoint } from '../../entities';
+import { workoutSchema, type TrackPoint } from '../../entities';
 import {
   appendFixes,
   calculateWorkoutTotals,
@@ -102,7 +102,7 @@ it.each([1, 1000, 1001, 1999, 2000, 30_000])(
   'downsamples pointCount=%d and keeps both ends',
   (pointCount) => {
     const points = downsampleRoute(
-      Array.from({ length: pointCount }, (_, index): RoutePoint => [0, 0, index]),
+      Array.from({ length: pointCount }, (_, index): TrackPoint => [0, 0, index]),
       1000,
     );
     expect(points.length).toBeLessThanOrEqual(1000);

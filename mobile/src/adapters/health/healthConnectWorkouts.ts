@@ -1,4 +1,4 @@
-import type { RoutePoint, WorkoutType } from '@cairnwell/core/entities';
+import type { TrackPoint, WorkoutType } from '@cairnwell/core/entities';
 import type { CompletedWorkout } from '@cairnwell/core/health';
 import { downsampleRoute, MAX_FIX_ACCURACY_M } from '@cairnwell/core/movement';
 import {
@@ -21,12 +21,12 @@ const EXERCISE_TYPES: Record<WorkoutType, number> = {
   ride: ExerciseType.BIKING,
 };
 
-function toRoutePoint({ latitude, longitude, time }: RouteLocation): RoutePoint {
+function toTrackPoint({ latitude, longitude, time }: RouteLocation): TrackPoint {
   return [latitude, longitude, Date.parse(time)];
 }
 
 /** The writer throws without an altitude and both accuracies, although they are typed optional. */
-function toLocation([latitude, longitude, timestamp]: RoutePoint): RouteLocation {
+function toLocation([latitude, longitude, timestamp]: TrackPoint): RouteLocation {
   return {
     latitude,
     longitude,
@@ -37,13 +37,13 @@ function toLocation([latitude, longitude, timestamp]: RoutePoint): RouteLocation
   };
 }
 
-export async function readRoutePoints(recordId: string): Promise<RoutePoint[] | 'consentRequired'> {
+export async function readRoutePoints(recordId: string): Promise<TrackPoint[] | 'consentRequired'> {
   if (!(await hasPermission('read', 'ExerciseSession'))) return [];
   try {
     const { exerciseRoute } = await readRecord('ExerciseSession', recordId);
     // `type` is declared as a numeric enum and arrives as the member's name.
     if (String(exerciseRoute?.type) === 'CONSENT_REQUIRED') return 'consentRequired';
-    return exerciseRoute?.route.map(toRoutePoint) ?? [];
+    return exerciseRoute?.route.map(toTrackPoint) ?? [];
   } catch (error) {
     // The client raises RemoteException for a session that was deleted or is on another phone.
     if (error instanceof Error && 'code' in error && error.code === 'UNDERLYING_ERROR') return [];
@@ -51,9 +51,9 @@ export async function readRoutePoints(recordId: string): Promise<RoutePoint[] | 
   }
 }
 
-export async function requestRoutePoints(recordId: string): Promise<RoutePoint[]> {
+export async function requestRoutePoints(recordId: string): Promise<TrackPoint[]> {
   try {
-    return (await requestExerciseRoute(recordId)).map(toRoutePoint);
+    return (await requestExerciseRoute(recordId)).map(toTrackPoint);
   } catch (error) {
     // A refusal has no error code of its own.
     if (error instanceof Error && error.message.includes(ROUTE_REFUSAL_MESSAGE)) return [];

@@ -1,4 +1,4 @@
-import type { RoutePoint, WorkoutType } from '@cairnwell/core/entities';
+import type { TrackPoint, WorkoutType } from '@cairnwell/core/entities';
 import type { CompletedWorkout, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
 import {
   calculateRouteDistanceM,
@@ -66,12 +66,12 @@ export function toExerciseSample(workout: WorkoutProxyTyped): ExerciseSample | u
   };
 }
 
-export async function readRoutePoints(uuid: string): Promise<RoutePoint[]> {
+export async function readRoutePoints(uuid: string): Promise<TrackPoint[]> {
   const [workout] = await queryWorkoutSamples({ filter: { uuid }, limit: 1 });
   // The library drops a filter that is no valid UUID, and then returns any workout.
   const routes = workout?.uuid === uuid ? await workout.getWorkoutRoutes() : [];
   return routes.flatMap(({ locations }) =>
-    locations.map(({ latitude, longitude, date }): RoutePoint => [
+    locations.map(({ latitude, longitude, date }): TrackPoint => [
       latitude,
       longitude,
       date.getTime(),
@@ -80,7 +80,7 @@ export async function readRoutePoints(uuid: string): Promise<RoutePoint[]> {
 }
 
 /** Core Location reads a negative course, speed or accuracy as unknown. */
-function toLocation([latitude, longitude, timestamp]: RoutePoint): LocationForSaving {
+function toLocation([latitude, longitude, timestamp]: TrackPoint): LocationForSaving {
   return {
     latitude,
     longitude,

@@ -1,4 +1,4 @@
-import type { ImportKind, RoutePoint } from '@cairnwell/core/entities';
+import type { ImportKind, TrackPoint } from '@cairnwell/core/entities';
 import { normalizeRoute, planSampleImport } from '@cairnwell/core/health';
 import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
 import {
@@ -79,7 +79,7 @@ export async function importSamples(
 export async function saveImportedRoute(
   store: LocalStore,
   workoutId: string,
-  route: readonly RoutePoint[],
+  route: readonly TrackPoint[],
 ): Promise<void> {
   const points = normalizeRoute(route);
   if (points.length > 0)

@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@cairnwell/core/entities';
+import type { TrackPoint } from '@cairnwell/core/entities';
 import { downsampleRoute } from '@cairnwell/core/movement';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { useServices } from '@/services';
 /** More points than this add no visible detail at the card's size. */
 const MAX_DRAWN_POINT_COUNT = 1000;
 
-export function RouteMapCard({ points }: { points: readonly RoutePoint[] }): ReactElement {
+export function RouteMapCard({ points }: { points: readonly TrackPoint[] }): ReactElement {
   const { RouteMapView, network } = useServices();
   const [isAvailable, setIsAvailable] = useState(true);
   useEffect(() => network.subscribe(setIsAvailable), [network]);

@@ -1,6 +1,6 @@
 import {
   DOSE_STATUSES,
-  INJECTION_SITES,
+  INJECTION_SITE_IDS,
   INTERVAL_DAYS_RANGE,
   MAX_DOSE_MG,
   MEDICINE_FORMS,
@@ -26,7 +26,7 @@ import { entrySourceEnum } from './imports';
 
 export const medicineFormEnum = pgEnum('medicine_form', MEDICINE_FORMS);
 export const doseStatusEnum = pgEnum('dose_status', DOSE_STATUSES);
-export const injectionSiteEnum = pgEnum('injection_site', INJECTION_SITES);
+export const injectionSiteEnum = pgEnum('injection_site', INJECTION_SITE_IDS);
 
 const medicineColumns = { drugName: text().notNull(), doseMg: doublePrecision().notNull() };
 

@@ -1,4 +1,4 @@
-import { WORKOUT_TYPES, type RoutePoint } from '@cairnwell/core/entities';
+import { WORKOUT_TYPES, type TrackPoint } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -38,7 +38,7 @@ export const workoutRoutes = pgTable(
   'workout_routes',
   {
     ...recordColumns,
-    points: json().$type<RoutePoint[]>().notNull(),
+    points: json().$type<TrackPoint[]>().notNull(),
     byteCount: integer().generatedAlwaysAs(sql`octet_length(points::text)`),
   },
   (table) => createRecordKeys(table),

@@ -1,4 +1,4 @@
-import { INJECTION_SITES, type InjectionSite } from '@cairnwell/core/entities';
+import { INJECTION_SITE_IDS, type InjectionSiteId } from '@cairnwell/core/entities';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ const text = medicationText.site;
 const MARKER_SIZE = 26;
 
 /** In points from the top of the centre line. The figure is a mirror image: left is on the left. */
-const SITE_OFFSETS: Record<InjectionSite, { x: number; y: number }> = {
+const SITE_OFFSETS: Record<InjectionSiteId, { x: number; y: number }> = {
   armLeft: { x: -53, y: 101 },
   armRight: { x: 53, y: 101 },
   stomachLeft: { x: -22, y: 148 },
@@ -29,10 +29,10 @@ const SITE_OFFSETS: Record<InjectionSite, { x: number; y: number }> = {
 };
 
 interface InjectionSiteMapProps {
-  selectedSite: InjectionSite | null;
-  previousSite: InjectionSite | null;
+  selectedSite: InjectionSiteId | null;
+  previousSite: InjectionSiteId | null;
   /** Receives null when the selected site is tapped again. */
-  onChange: (site: InjectionSite | null) => void;
+  onChange: (site: InjectionSiteId | null) => void;
 }
 
 export function InjectionSiteMap({
@@ -45,7 +45,7 @@ export function InjectionSiteMap({
   const { system } = useServices();
   const isStacked = useIsStackedLayout();
 
-  function toggleSite(site: InjectionSite): void {
+  function toggleSite(site: InjectionSiteId): void {
     system.playHaptic('selection');
     onChange(site === selectedSite ? null : site);
   }
@@ -54,7 +54,7 @@ export function InjectionSiteMap({
     <View>
       <View role="radiogroup" aria-label={text.title} style={styles.figure}>
         <BodySilhouette />
-        {INJECTION_SITES.map((site) => {
+        {INJECTION_SITE_IDS.map((site) => {
           const { x, y } = SITE_OFFSETS[site];
           const siteName = injectionSiteNames[site];
           const isSelected = site === selectedSite;

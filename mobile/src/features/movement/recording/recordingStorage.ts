@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@cairnwell/core/collections';
-import type { RoutePoint } from '@cairnwell/core/entities';
+import type { TrackPoint } from '@cairnwell/core/entities';
 import type { Recording } from '@cairnwell/core/movement';
 import type { AppServices, KeyValueDatabase } from '@/services';
 
@@ -42,7 +42,7 @@ export async function readRecording(storage: Storage): Promise<OwnedRecording | 
     getChunkKey(index),
   );
   const chunks = await database.getMany(keys);
-  const points = keys.flatMap((key) => JSON.parse(chunks[key] ?? '[]') as RoutePoint[]);
+  const points = keys.flatMap((key) => JSON.parse(chunks[key] ?? '[]') as TrackPoint[]);
   return { ownerId, recording: { ...fields, points } };
 }
 
