@@ -4,11 +4,12 @@ import {
   expect,
   goOffline,
   goOnline,
+  readEmailedCode,
   resumeApp,
   test,
   type TestAccount,
 } from './support';
-import { getField, pressButton, submitLogin } from './support/accountSteps';
+import { getField, pressButton, submitAge, submitLogin } from './support/accountSteps';
 import { queryDatabase } from './support/database';
 
 function listDrinks({ credentials }: TestAccount) {
@@ -132,6 +133,34 @@ test('another user who signs in after expiry receives none of the outbox', async
   await page.goto('/');
   await expect(page.getByRole('heading', { name: /Alex/ })).toBeVisible();
   expect(await listDrinks(otherAccount)).toEqual([]);
+});
+
+test('an account that a restore lost is set up again with its entries', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp();
+  const { id } = account.credentials.account;
+  await openExpiredSignIn(page, account);
+  await queryDatabase('delete from users where id = $1', [id]);
+  // Other tests share the server's epoch, so the device's is changed instead.
+  await page.evaluate((name) => {
+    const value = { cursor: `${crypto.randomUUID()}:1`, hasCompletedPull: true };
+    return window.cairnwellPreview
+      .openDatabase(name)
+      .setMany({ cursor: JSON.stringify([{ value }]) });
+  }, `cairnwell-user-${id}`);
+
+  await pressButton(page, 'Still can’t sign in?');
+  await getField(page, 'New password').fill('three random words');
+  await getField(page, 'New password').press('Enter');
+  await getField(page, 'Six-digit code').fill(await readEmailedCode(account.email));
+  await submitAge(page, 40);
+  await pressButton(page, 'I agree');
+  await expect(page.getByRole('heading', { name: /Sam/ })).toBeVisible();
+  const statement =
+    'select ml from water_entries join users on users.id = user_id where email = $1';
+  await expect.poll(() => queryDatabase(statement, [account.email])).toEqual([{ ml: 250 }]);
 });
 
 test('an account deleted elsewhere is erased here, and Welcome says so', async ({

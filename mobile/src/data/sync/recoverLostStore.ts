@@ -3,8 +3,10 @@ import { listChangesEndpoint, parseCursor } from '@cairnwell/core/sync';
 import type { ApiClient } from '../api/apiClient';
 import { getPullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
-import { enqueueWrites, selectRejectedWrites } from '../store/outbox';
+import { addRejectedWrite, enqueueWrites, selectRejectedWrites } from '../store/outbox';
 import { listVersions } from '../store/recordVersions';
+import { DEVICE_VALUE_PREFIX } from '../store/storageKeys';
+import { getValue, listKeys } from '../store/storeState';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
 
@@ -20,7 +22,7 @@ async function hasEpochChanged(store: LocalStore, api: ApiClient): Promise<boole
 }
 
 /**
- * Moves the records and tombstones of an account that a database restore lost into `store`, which
+ * Moves the contents of `lostStore`, whose account a database restore lost, into `store`, which
  * belongs to the account that now has its email. If the epoch is unchanged, the earlier account was
  * deleted, not lost, and nothing moves. An interrupted call can be repeated.
  */
@@ -40,12 +42,11 @@ export async function recoverLostStore(
       enqueueWrites(transaction, versions);
     });
   }
-  const rejectedWrites = selectRejectedWrites(lostStore.state.getState());
-  await store.runTransaction((transaction) =>
-    enqueueWrites(
-      transaction,
-      rejectedWrites.map(({ version }) => version),
-    ),
-  );
+  const lostState = lostStore.state.getState();
+  await store.runTransaction((transaction) => {
+    for (const write of selectRejectedWrites(lostState)) addRejectedWrite(transaction, write);
+    for (const key of listKeys(lostState, DEVICE_VALUE_PREFIX))
+      transaction.setValue(key, transaction.getValue(key) ?? getValue(lostState.documents, key));
+  });
   await lostStore.options.database.clear();
 }
