@@ -29,6 +29,7 @@ export { FormEntryTimeField } from './forms/FormEntryTimeField';
 export { FormOptionField } from './forms/FormOptionField';
 export { FormTextField } from './forms/FormTextField';
 export { DatePickerField, TimePickerField } from './forms/PickerFields';
+export { SearchField } from './forms/SearchField';
 export { TextField } from './forms/TextField';
 export { navigateBack } from './navigateBack';
 export { BottomSheet } from './overlays/BottomSheet';

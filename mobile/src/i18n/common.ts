@@ -6,6 +6,7 @@ export const commonText = {
   cancel: 'Cancel',
   done: 'Done',
   close: 'Close',
+  clearSearch: 'Clear search',
   dismiss: 'Dismiss',
   save: 'Save',
   remove: 'Remove',

@@ -60,7 +60,6 @@ export const foodText = {
   search: {
     title: 'Add food',
     label: 'Search foods',
-    clear: 'Clear search',
     results: 'Results',
     recent: 'Recent',
     showMore: 'Show more',

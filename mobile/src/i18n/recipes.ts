@@ -22,7 +22,6 @@ export const recipesText = {
   share: 'Share',
   shareLabel: 'Share a recipe',
   search: 'Search recipes',
-  clearSearch: 'Clear search',
   sort: 'Sort by',
   empty: { title: 'No recipes found', message: 'Try another word, or share a recipe of your own.' },
   unrated: 'Not rated yet',

@@ -3,18 +3,9 @@ import { listRecipesEndpoint, RECIPE_SORTS, type RecipeSort } from '@cairnwell/c
 import { router } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useInfiniteEndpointQuery } from '@/data';
-import {
-  ActionButton,
-  IconButton,
-  OptionGroup,
-  ScreenLayout,
-  StatusMessage,
-  TextField,
-} from '@/design';
+import { ActionButton, OptionGroup, ScreenLayout, SearchField, StatusMessage } from '@/design';
 import { PostFeed } from '@/features/posts';
 import { recipeSortNames, recipesText } from '@/i18n/recipes';
 import { RecipeCard } from './RecipeCard';
@@ -61,25 +52,13 @@ export function RecipeFeedScreen(): ReactElement {
         emptyContent={<StatusMessage icon={ChefHat} color="food" {...recipesText.empty} />}
         header={
           <>
-            <TextField
+            <SearchField
               label={recipesText.search}
-              isLabelHidden
-              placeholder={recipesText.search}
-              icon={Search}
+
               value={inputText}
               onChangeText={setInputText}
               maxLength={MAX_POST_TITLE_LENGTH}
-              enterKeyHint="search"
-              trailing={
-                inputText !== '' && (
-                  <IconButton
-                    label={recipesText.clearSearch}
-                    icon={X}
-                    color="textSecondary"
-                    onPress={() => setInputText('')}
-                  />
-                )
-              }
+              onClear={() => setInputText('')}
             />
             <OptionGroup
               label={recipesText.sort}

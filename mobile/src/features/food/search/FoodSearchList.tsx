@@ -1,10 +1,9 @@
 import { MAX_NAME_LENGTH, type FoodItem, type Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { ActionButton, IconButton, RowGroup, StatusMessage, TextField } from '@/design';
+import { ActionButton, RowGroup, SearchField, StatusMessage } from '@/design';
 import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { formatKcal, joinDetails } from '../formatting';
@@ -88,23 +87,16 @@ export function FoodSearchList({
   const noResultsText = isCatalogueOnly ? text.noCatalogueResults : text.noResults;
   return (
     <>
-      <TextField
+      <SearchField
         ref={inputRef}
         label={text.label}
-        isLabelHidden
-        placeholder={text.label}
-        icon={Search}
+
         value={inputText}
         onChangeText={changeText}
         maxLength={MAX_NAME_LENGTH}
         autoFocus={autoFocus}
         autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          inputText !== '' && (
-            <IconButton label={text.clear} icon={X} color="textSecondary" onPress={clearSearch} />
-          )
-        }
+        onClear={clearSearch}
       />
       {!isCatalogueOnly && (query !== '' || !initialSuggestions) && (
         <SavedMealRows query={query} items={items} onChange={changeItems} />
