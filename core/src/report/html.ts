@@ -24,10 +24,9 @@ function renderRow(cellTagName: 'th' | 'td', cells: readonly string[]): string {
   return `<tr>${cells.map((cell) => renderText(cellTagName, cell)).join('')}</tr>`;
 }
 
-function renderTable({ caption, columns, rows }: ReportTable): string {
+function renderTable({ columns, rows }: ReportTable): string {
   const titles = columns.map(({ title }) => title);
   return `<table>
-${renderText('caption', caption)}
 <colgroup>${columns.map(({ widthPercent }) => `<col style="width:${widthPercent}%">`).join('')}</colgroup>
 <thead>${renderRow('th', titles)}</thead>
 <tbody>${rows.map((row) => renderRow('td', row)).join('\n')}</tbody>
@@ -38,6 +37,7 @@ function renderSection<Chart>(
   { title, message, facts, chart, table }: ReportSection<Chart>,
   renderChart: (chart: Chart) => string,
 ): string {
+  // The caption is a paragraph, because a page may break between a `caption` element and its rows.
   const isUnbroken = !chart && (table?.rows.length ?? 0) <= MAX_UNBROKEN_ROW_COUNT;
   return `<section${isUnbroken ? ' class="unbroken"' : ''}>
 <div class="unbroken">
@@ -45,6 +45,7 @@ ${renderText('h2', title)}
 ${facts ? `<dl>${facts.map(renderFact).join('')}</dl>` : ''}
 ${renderText('p', message)}
 ${chart ? renderChart(chart) : ''}
+${renderText('p', table?.caption, 'detail')}
 </div>
 ${table ? renderTable(table) : ''}
 </section>`;

@@ -19,16 +19,16 @@ header { padding-bottom: 10pt; border-bottom: 2pt solid #0f766e; }
 h1 { font-size: 20pt; }
 h2 { margin: 16pt 0 6pt; font-size: 13pt; color: #0f766e; break-after: avoid; }
 .subtitle { margin: 2pt 0 4pt; font-size: 11pt; }
-.notice, dt, .detail, caption { font-size: 9pt; color: #526663; }
+.notice, dt, .detail { font-size: 9pt; color: #526663; }
 .unbroken, tr { break-inside: avoid; }
 dl { display: flex; gap: 12pt; margin-bottom: 8pt; }
 dl div { flex: 1; padding-left: 8pt; border-left: 2pt solid #dfe8e6; }
 .value { font-size: 13pt; font-weight: 700; }
-svg { display: block; width: 100%; height: auto; margin: 10pt 0; }
+svg { display: block; width: 100%; height: auto; margin: 8pt 0; }
 table { break-before: avoid; width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9.5pt; }
-caption { padding-bottom: 2pt; text-align: left; }
+tbody tr:first-child, tbody tr:last-child { break-before: avoid; }
 thead { display: table-header-group; break-inside: avoid; break-after: avoid; }
-th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 2pt 8pt 2pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid #10211f; }
 td { border-bottom: 0.5pt solid #dfe8e6; white-space: pre-line; }
 `;

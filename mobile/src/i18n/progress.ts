@@ -41,7 +41,7 @@ export const progressText = {
   weekly: {
     title: 'Week by week',
     titles: { water: 'Water', food: 'Protein', movement: 'Activity' },
-    thisWeek: 'This week',
+    thisWeek: 'This week so far',
     lastWeek: 'Last week',
     formatWeek: (date: string): string => `Week of ${date}`,
     formatDailyAverage: (amount: string): string => `${amount} a day`,

@@ -6,7 +6,7 @@ import { getMarkStyles } from './markStyles';
 import { BASELINE_OFFSET_EM, estimateTextWidth } from './textMetrics';
 import type { TimeSeriesChartProps } from './TimeSeriesChart';
 
-const WIDTH = 680;
+const WIDTH = 740;
 const FONT_SIZE = 12;
 const LEGEND_HEIGHT = 22;
 const LEGEND_GAP = 6;

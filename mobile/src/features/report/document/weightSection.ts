@@ -33,7 +33,8 @@ export function createWeightSection(sources: ReportSources): SummarySection {
   const getChangeKg = (reading: WeightReading): number =>
     getReadingValue(reading) - getReadingValue(first);
   const changeKg = getChangeKg(latest);
-  const { sampling, readings } = sampleWeights(sources.weights);
+  const chart = createTimeline(sources, { ...sources.profile, weightUnit: 'kg', goalWeightKg: null })?.chart;
+ const { sampling, readings } = sampleWeights(sources.weights);
   return {
     title,
     facts: [
@@ -45,8 +46,8 @@ export function createWeightSection(sources: ReportSources): SummarySection {
         detail: `${formatWeightChange(changeKg, 'stLb')} · ${formatChangePercentage(changeKg, first)}`,
       },
     ],
-    chart: createTimeline(sources, { ...sources.profile, weightUnit: 'kg', goalWeightKg: null })
-      ?.chart,
+    // Without `startDate` the axis begins at the first entry, so a short history fills the width.
+ chart: chart && { ...chart, data: { ...chart.data, startDate: undefined } },
     table: {
       caption: text.captions[sampling],
       columns: [reportText.date, text.kg, text.stones, text.changeFromFirst].map((columnTitle) => ({
