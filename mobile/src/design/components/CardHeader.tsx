@@ -32,7 +32,8 @@ export function CardHeader({
       <Typography variant="label" role={onPress ? undefined : 'heading'} style={styles.title}>
         {title}
       </Typography>
-      {trailing ?? (onPress && <ChevronRight size={18} color={colors.textSecondary} />)}
+      {trailing ??
+        (onPress && <ChevronRight size={18} color={colors.textSecondary} style={styles.chevron} />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -49,4 +50,5 @@ const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
   // Without `minWidth`, a browser does not shrink a title that has no spaces.
   title: { flexGrow: 1, minWidth: 0 },
+  chevron: { flexShrink: 0 },
 });

@@ -5,6 +5,7 @@ import { healthTask } from '@/features/health';
 import { recordingTask } from '@/features/movement';
 import { reminderTask } from '@/features/reminders';
 import { roadmapTask } from '@/features/roadmap';
+import { timelinePreloadTask } from '@/features/timeline';
 import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
@@ -17,5 +18,6 @@ export function listBackgroundTasks(): readonly BackgroundTask[] {
     companionTask,
     sharedFilesTask,
     roadmapTask,
+    timelinePreloadTask,
   ];
 }

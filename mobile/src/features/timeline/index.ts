@@ -5,5 +5,6 @@ export {
   type TimelineSources,
 } from './createTimeline';
 export { formatChangePercentage } from './headlines';
+export { timelinePreloadTask } from './timelinePreloadTask';
 export { useTimelineContent } from './useTimelineContent';
 export { WeightTimelineCard } from './WeightTimelineCard';
