@@ -15,14 +15,14 @@ export const privacyPolicy: LegalDocument = {
       heading: 'What we keep',
       blocks: [
         [
-          'Your account: email address, date of birth, when you joined and gave consent, and either a one-way hash of your password or the identifier that Apple or Google gives us.',
+          'Your account: email address, date of birth, when you joined and gave consent, and either a one-way hash of your password or the identifier that Apple or Google gives us. For Apple we also keep an encrypted token, only to disconnect Cairnwell when you delete your account.',
           'Your health records: medication plans, doses and supplies, body measurements, food, water, workouts and their routes, and wellbeing check-ins with their notes.',
           'Your settings, reminders and the profile details you choose to add.',
           'The name of each file you import, and the rows you confirm. The file itself stays on your phone.',
-          'Your conversation with the coach, and any reply you report.',
+          'Your conversation with the coach, and any reply you report with the question before it. A report stays when you clear the conversation.',
           'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
         ],
-        'Your records are stored on your phone and on our server. Widgets and the watch app hold a summary. Signing out clears that phone, its widgets and its watch.',
+        'Your records are stored on your phone and on our server. Widgets and the watch app hold a summary. Signing out on a phone clears that phone, its widgets and its watch. A phone that is signed out from another device, or through lack of use, keeps its copy.',
       ],
     },
     {
@@ -64,6 +64,7 @@ export const privacyPolicy: LegalDocument = {
       heading: 'How long we keep it',
       blocks: [
         'We keep your records until you remove them or delete your account. Deleting your account signs out every device at once. Your data is normally erased within minutes, and always within 30 days. Recipes and ideas that you shared stay, with no link to you.',
+        'Our log keeps a one-way hash of a deleted account’s identifier, so that we can delete the account again if we ever restore a backup.',
         `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use.`,
       ],
     },

@@ -74,6 +74,12 @@ it('keeps typed and configured text as text on public pages', async () => {
   expect((await server.app.inject('/legal/privacy')).body).toContain('Smith &#38; &#60;Sons&#62;');
 });
 
+it('publishes what outlasts clearing, signing out and deletion', async () => {
+  const { body } = await server.app.inject('/legal/privacy');
+  for (const expectedText of ['A report stays', 'keeps its copy', 'hash of a deleted account'])
+    expect(body).toContain(expectedText);
+});
+
 it('schedules a retry of a failed removal, and records none of its error text', async () => {
   await (await server.createActiveUser()).sendRequest('DELETE', '/account');
   const removeDeletedAccounts = () => Promise.reject(new Error('92.4 kg, Mounjaro, felt dizzy'));
