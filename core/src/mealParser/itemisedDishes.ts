@@ -15,33 +15,54 @@ const CURRY_TERMS = extractTerms(
   'curry jalfrezi korma masala bhuna balti madras vindaloo dhansak josh saag',
 );
 const LEAF_TERMS = extractTerms('lettuce rocket spinach watercress leaves');
+const TRIMMING_TERMS = extractTerms('blankets pudding stuffing haggis');
+const NEXT_COURSE_PATTERN = /\b(then|later|for|after|afterwards|followed|lunch|dinner)\b/i;
 const MIN_PLATE_COMPONENT_COUNT = 3;
 
 function isInGroups({ food }: Clause, groups: readonly FoodGroup[]): boolean {
   return !!food?.group && groups.includes(food.group);
 }
 
-function isItemised(dish: Clause, laterClauses: readonly Clause[], transcript: string): boolean {
-  const [first] = laterClauses;
-  if (!dish.food || !first?.food || first.link === 'and') return false;
+/** Returns the clauses after `dishIndex`, up to a drink, a sweet or the next course. */
+function listComponents(
+  clauses: readonly Clause[],
+  dishIndex: number,
+  transcript: string,
+): Clause[] {
+  const endIndex = clauses.findIndex(
+    (clause, index) =>
+      index > dishIndex &&
+      (isInGroups(clause, NON_COMPONENT_GROUPS) ||
+        NEXT_COURSE_PATTERN.test(transcript.slice(clauses[index - 1]?.end, clause.start))),
+  );
+  return clauses.slice(dishIndex + 1, endIndex < 0 ? undefined : endIndex);
+}
+
+function isItemised(clauses: readonly Clause[], dishIndex: number, transcript: string): boolean {
+  const dish = clauses[dishIndex];
+  const components = listComponents(clauses, dishIndex, transcript);
+  const [first] = components;
+  if (!dish?.food || !first?.food || first.link === 'and') return false;
   const dishName = joinWords(dish.nameTokens);
-  if (dishName === 'curry') return CURRY_TERMS.includes(getHeadTerm(first));
+  if (dishName === 'curry') {
+    const isSideDish = first.link === 'with' || /^ on the side/i.test(transcript.slice(first.end));
+    return !isSideDish && CURRY_TERMS.includes(getHeadTerm(first));
+  }
 
   const isDish = /(smoothie|salad)$/.test(dishName) || isInGroups(dish, DISH_GROUPS);
   if (ITEMISATION_PATTERN.test(transcript.slice(dish.end, first.start)))
-    return laterClauses.length > 1 && isDish;
+    return isDish && clauses.length > dishIndex + 2;
   if (dishName === 'smoothie') return first.link === 'with' && isInGroups(first, ['fruit']);
 
-  const endIndex = laterClauses.findIndex((clause) => isInGroups(clause, NON_COMPONENT_GROUPS));
-  const components = endIndex < 0 ? laterClauses : laterClauses.slice(0, endIndex);
   if (dishName === 'salad')
     return components.some((clause) => LEAF_TERMS.includes(getHeadTerm(clause)));
-  // A shorter list, or one without meat, names extras: "a roast dinner with stuffing and gravy".
+  // A shorter list, or one without the main meat, names extras: "a roast dinner with stuffing and gravy".
   return (
     dish.food.defaultSelection.portion.label === 'plate' &&
     components.length >= MIN_PLATE_COMPONENT_COUNT + Number(first.link === 'with') &&
-    components.some((clause) => isInGroups(clause, ['meat'])) &&
-    !/\b(then|later|for)\b/i.test(transcript.slice(dish.end, components[1]?.start))
+    components.some(
+      (clause) => isInGroups(clause, ['meat']) && !TRIMMING_TERMS.includes(getHeadTerm(clause)),
+    )
   );
 }
 
@@ -50,7 +71,7 @@ export function removeItemisedDishes(clauses: readonly Clause[], transcript: str
   let dish: Clause | undefined;
   return clauses.flatMap((original, index) => {
     const clause = dish ? { ...original, link: dish.link, start: dish.start } : original;
-    dish = isItemised(clause, clauses.slice(index + 1), transcript) ? clause : undefined;
+    dish = isItemised(clauses, index, transcript) ? clause : undefined;
     return dish ? [] : clause;
   });
 }

@@ -76,6 +76,12 @@ describe('parseMeal', () => {
     ['a smoothie made from a banana and spinach', 'banana spinach'],
     ['a fruit salad which was melon and grapes', 'melon grapes'],
     ['turkey mince chilli', 'turkey-chilli'],
+    [
+      'christmas dinner with pigs in blankets, stuffing, peas and gravy',
+      'christmas-dinner pigs-in-blankets stuffing peas gravy',
+    ],
+    ['a salad with feta and then spinach', 'green-salad feta spinach'],
+    ['curry, chicken jalfrezi on the side', 'chicken-curry chicken-jalfrezi'],
     ['a salad with lettuce and feta', 'lettuce feta'],
     ['a curry, chicken jalfrezi', 'chicken-jalfrezi'],
     ['a roast dinner with peas, carrots and gravy', 'roast-dinner peas carrots gravy'],
