@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createAppRoot } from '@/createAppRoot';
 import { createPreviewServices } from './createPreviewServices';
@@ -19,6 +20,7 @@ if (window.location.pathname === AUTH_RETURN_PATH) {
 } else {
   const services = createPreviewServices();
   window.cairnwellPreview = services;
+  window.cairnwellRouter = router;
   const AppRoot = createAppRoot(services);
   registerRootComponent(() => (
     <>
