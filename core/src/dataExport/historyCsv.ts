@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import { splitIntoChunks } from '../collections';
+import { MAX_IMPORT_ROW_COUNT } from '../csvImport';
 import type { DoseEntry, WeightReading } from '../entities';
 import { getReadingValue } from '../measurements';
 import { MINUTE_MS, toLocalDate, toLocalTime, type Timestamp } from '../time';
@@ -50,4 +52,11 @@ export function formatWeightRows(readings: readonly WeightReading[]): string {
         '',
       ]),
   );
+}
+
+/** Splits an export into files that the importer accepts. Returns none if `csv` itself is one. */
+export function listImportableParts(csv: string): string[] {
+  const { data } = Papa.parse<string[]>(csv, { delimiter: ',', skipEmptyLines: true });
+  const chunks = splitIntoChunks(data.slice(1), MAX_IMPORT_ROW_COUNT);
+  return chunks.length > 1 ? chunks.map((rows) => HISTORY_CSV_HEADER + formatRows(rows)) : [];
 }

@@ -30,7 +30,8 @@ export const reportPostEndpoint = {
 export const blockAuthorEndpoint = {
   method: 'POST',
   path: '/blocks',
-  summary: 'Hide from the caller everything by the author of a recipe or roadmap item',
+  summary:
+    'Hide from the caller an author’s named posts, or anonymous ones if this post is anonymous',
   access: 'active',
   body: postReferenceSchema,
   response: emptyResponseSchema,

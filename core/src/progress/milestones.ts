@@ -35,7 +35,9 @@ export function calculateMilestones(
 
   const { stepKg, toleranceKg } = MILESTONE_SCALES[weightUnit];
   const lowestKg = values.reduce((lowest, value) => Math.min(lowest, value));
-  const stoneCount = Math.floor((startKg - Math.max(lowestKg, goalWeightKg) + toleranceKg) / stepKg);
+  const stoneCount = Math.floor(
+    (startKg - Math.max(lowestKg, goalWeightKg) + toleranceKg) / stepKg,
+  );
   if (lowestKg <= goalWeightKg + toleranceKg && latestKg <= goalWeightKg + MAINTENANCE_MARGIN_KG)
     return { status: 'maintaining', stoneCount, goalWeightKg };
   const nextStoneKg = startKg - (stoneCount + 1) * stepKg;
@@ -47,4 +49,16 @@ export function calculateMilestones(
 /** The value that `dismissedMilestoneCount` stores. A reached goal counts as one milestone. */
 export function countMilestones({ status, stoneCount }: Milestones): number {
   return stoneCount + (status === 'maintaining' ? 1 : 0);
+}
+
+/** A gain after the goal lowers the count by one, and must not bring a dismissed card back. */
+export function isMilestoneDismissed(
+  milestones: Milestones,
+  dismissedCount: number | null,
+): boolean {
+  const milestoneCount = countMilestones(milestones);
+  return (
+    dismissedCount === milestoneCount ||
+    (milestones.status === 'towardGoal' && dismissedCount === milestoneCount + 1)
+  );
 }

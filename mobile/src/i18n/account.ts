@@ -33,6 +33,9 @@ export const accountText = {
         action: 'Export as CSV',
       },
     },
+    formatPartsNotice: (maxRowCount: number, partCount: number): string =>
+      `One import takes up to ${formatCount(maxRowCount, 'row')}, and your file has more. To import it back, use these ${partCount} parts.`,
+    formatPartAction: (partNumber: number): string => `Export part ${partNumber}`,
     note: 'These files hold health information and have no password. Take care where you send them.',
     unsyncedTitle: 'Some changes are missing',
     formatUnsyncedMessage: (changeCount: number): string =>

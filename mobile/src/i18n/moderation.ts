@@ -48,7 +48,7 @@ export const moderationText = {
     confirmation: {
       title: 'Block this author?',
       message:
-        'You won’t see their recipes or ideas, and they won’t be told. You can unblock them in Settings.',
+        'You won’t see their recipes or ideas, and they won’t be told. Named and anonymous posts are blocked separately. You can unblock them in Settings.',
       confirmLabel: 'Block',
     },
     done: 'Author blocked',

@@ -3,7 +3,7 @@ import type { TextSize, ThemePreference, VolumeUnit, WeightUnit } from '@cairnwe
 export const settingsText = {
   title: 'Settings',
   sections: { preferences: 'Make it yours', data: 'Your data' },
-  simpleHome: { title: 'Simple Home', subtitle: 'Next dose, water and weight, with large buttons' },
+  simpleHome: { title: 'Simple Home', subtitle: 'Just the essentials, with large buttons' },
   trackers: {
     title: 'Trackers',
     formatSummary: (enabledCount: number, totalCount: number): string =>

@@ -36,7 +36,8 @@ export const syncText = {
   formatWaitingCount: (count: number): string =>
     count === 0 ? 'Nothing' : formatEntryCount(count),
   lastSynced: 'Last synced',
-  notSyncedSinceLaunch: 'Not since you opened the app',
+  lastChangeSynced: 'Last change synced',
+  neverSynced: 'Not yet',
   waiting: 'Waiting to sync',
   syncNow: 'Sync now',
   signInAgain: 'Sign in again',

@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { parseDocument, readRows } from '../../csvImport';
-import { formatDoseRows, formatWeightRows, HISTORY_CSV_HEADER } from '../historyCsv';
+import { DAY_MS } from '../../time';
+import {
+  formatDoseRows,
+  formatWeightRows,
+  HISTORY_CSV_HEADER,
+  listImportableParts,
+} from '../historyCsv';
 
 const NOW = Date.parse('2028-01-01');
 
@@ -63,4 +69,25 @@ it.each([
   const rowText = formatDoseRows([{ ...dose, takenAt: NOW }]);
   expect(rowText).not.toMatch(/,"?[=+@-]/);
   expect(importRows(rowText)).toMatchObject([dose]);
+});
+
+it('splits an export of more than 5,000 rows into parts that each import', () => {
+  const dose = {
+    drugName: '=Pen, blue',
+    doseMg: 5,
+    status: 'taken',
+    utcOffsetMinutes: 0,
+    hasTime: true,
+  };
+  const doses = Array.from({ length: 5001 }, (_, index) => ({
+    ...dose,
+    takenAt: NOW - index * DAY_MS,
+  }));
+  expect(listImportableParts(HISTORY_CSV_HEADER + formatDoseRows(doses.slice(1)))).toEqual([]);
+
+  const parts = listImportableParts(HISTORY_CSV_HEADER + formatDoseRows(doses)).map((part) =>
+    importRows(part.replace(HISTORY_CSV_HEADER, '')),
+  );
+  expect(parts.map((rows) => rows.length)).toEqual([5000, 1]);
+  expect(parts[1]).toMatchObject([{ drugName: '=Pen, blue', timestamp: doses[5000].takenAt }]);
 });

@@ -5,6 +5,8 @@ import { addDays } from '../../time';
 import { convertStonesToKg } from '../../units';
 import {
   calculateMilestones,
+  countMilestones,
+  isMilestoneDismissed,
   listStrengthChanges,
   listWeeklyProtein,
   listWeeklyWater,
@@ -19,6 +21,21 @@ describe('calculateMilestones', () => {
       { heightCm: 170, goalWeightKg: 82, weightUnit: 'kg', ...profile },
     );
   }
+
+  it.each([
+    [[100, 94], 96, true],
+    [[100, 94], 90, false],
+    [[100, 84], 82, false],
+    [[100, 82], 86, true],
+  ])(
+    'after a dismissal at %j kg and a reading of %d kg, isDismissed=%s',
+    (values, nextValue, expected) => {
+      const dismissedCount = countMilestones(getMilestones(values));
+      expect(isMilestoneDismissed(getMilestones([...values, nextValue]), dismissedCount)).toBe(
+        expected,
+      );
+    },
+  );
 
   it.each([
     [[100], { status: 'towardStone', stoneCount: 0, remainingKg: 5 }],

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { createTestServer } from '../../../../server/src/__tests__/harness';
 import { createApiClient } from '../api/apiClient';
 import { commitChanges } from '../store/commitChanges';
+import { selectPullPosition } from '../store/cursor';
 import { enqueueWrites, selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
 import { readRecords } from '../store/queries';
 import {
@@ -171,4 +172,16 @@ test('records behind an unreadable outbox item still reach the server', async ()
   await phone.database.setMany({ 'outbox/000000000001': '[{"entity' });
   await phone.syncStore(await phone.openStore());
   expect((await user.pullChanges()).changes).toMatchObject([{ record: { ml: 250 } }]);
+});
+
+test('the time of the last synced change is stored, and an idle sync leaves it', async () => {
+  const { store, clock, saveChanges, syncStore } = await createClient(
+    (await server.createActiveUser()).token,
+  );
+  clock.now += DAY_MS;
+  await saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  await syncStore();
+  clock.now += DAY_MS;
+  await syncStore();
+  expect(selectPullPosition(store.state.getState()).lastChangeSyncedAt).toBe(NOW + DAY_MS);
 });

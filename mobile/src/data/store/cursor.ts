@@ -10,6 +10,8 @@ export interface PullPosition {
   hasCompletedPull: boolean;
   /** The server may lack records that are in no outbox item, so every record must be sent again. */
   needsFullPush?: boolean;
+  /** When `cursor` last reached the end of a feed that had changed. An idle sync stores nothing. */
+  lastChangeSyncedAt?: number;
 }
 
 const INITIAL_PULL_POSITION: PullPosition = { hasCompletedPull: false };

@@ -23,9 +23,11 @@ export async function pullChanges(store: LocalStore, api: ApiClient): Promise<vo
       const position = getPullPosition(transaction);
       // The cursor was rewound while this page was in flight, so the feed restarts from there.
       if (position.cursor !== cursor) return true;
+      const isLastChangedPage = !page.hasMore && page.cursor !== cursor;
       updatePullPosition(transaction, {
         cursor: page.cursor,
         hasCompletedPull: position.hasCompletedPull || !page.hasMore,
+        ...(isLastChangedPage && { lastChangeSyncedAt: store.options.getNow() }),
       });
       return page.hasMore;
     });

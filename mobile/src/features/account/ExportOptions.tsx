@@ -1,20 +1,23 @@
-import { exportEndpoints, type ExportFormat } from '@cairnwell/core/dataExport';
+import {
+  exportEndpoints,
+  listImportableParts,
+  type ExportFormat,
+} from '@cairnwell/core/dataExport';
 import { MINUTE_MS } from '@cairnwell/core/time';
 import { useNavigation } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Sheet from 'lucide-react-native/icons/sheet';
-import type { ReactElement } from 'react';
-import { flushOutbox, useActiveSession, useToday } from '@/data';
+import { useState, type ReactElement } from 'react';
+import { flushOutbox, useActiveSession } from '@/data';
 import { NoticeBanner, requestConfirmation } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { accountText } from '@/i18n/account';
-import { useServices } from '@/services';
+import { CsvPartButtons } from './CsvPartButtons';
 import { TopicCard } from './TopicCard';
+import { useShareExport } from './useShareExport';
 
 /** Years of workout routes are tens of megabytes. */
 const EXPORT_TIMEOUT_MS = 3 * MINUTE_MS;
-/** Excel reads a CSV file as UTF-8 only when it starts with this. */
-const BYTE_ORDER_MARK = '\uFEFF';
 const FORMAT_ICONS = { json: Archive, csv: Sheet };
 
 function confirmIncompleteExport(unsyncedCount: number): Promise<boolean> {
@@ -29,9 +32,9 @@ function confirmIncompleteExport(unsyncedCount: number): Promise<boolean> {
 function ExportCard({ format }: { format: ExportFormat }): ReactElement {
   const { action, ...cardText } = accountText.dataExport.formats[format];
   const session = useActiveSession();
-  const { fileSharing } = useServices();
+  const shareExport = useShareExport();
   const navigation = useNavigation();
-  const today = useToday();
+  const [csvParts, setCsvParts] = useState<string[]>([]);
   const submission = useOnlineSubmit(async () => {
     const endpoint = exportEndpoints[format];
     const unsyncedCount = await flushOutbox(session);
@@ -39,11 +42,8 @@ function ExportCard({ format }: { format: ExportFormat }): ReactElement {
     // Leaving the screen cancels, so the share sheet never opens over another screen or session.
     if (!navigation.isFocused()) return;
     if (unsyncedCount > 0 && !(await confirmIncompleteExport(unsyncedCount))) return;
-    await fileSharing.shareFile({
-      fileName: `cairnwell-${today}.${format}`,
-      mimeType: endpoint.fileType,
-      content: format === 'csv' ? BYTE_ORDER_MARK + text : text,
-    });
+    if (format === 'csv') setCsvParts(listImportableParts(text));
+    await shareExport(format, text);
   });
   return (
     <TopicCard icon={FORMAT_ICONS[format]} {...cardText}>
@@ -53,6 +53,7 @@ function ExportCard({ format }: { format: ExportFormat }): ReactElement {
         submission={submission}
         onPress={submission.submitRequest}
       />
+      {csvParts.length > 0 && <CsvPartButtons parts={csvParts} />}
     </TopicCard>
   );
 }

@@ -20,9 +20,14 @@ export function ProfileDetailsScreen(): ReactElement {
     const editedFields = Object.fromEntries(
       Object.entries(details).filter(([name]) => name in dirtyFields),
     );
-    return saveAndClose([patchRecord('profile', PROFILE_ID, editedFields)], {
-      message: profileText.saved,
-    });
+    // Milestones are counted towards one goal, so a dismissal does not carry over to the next.
+    const milestoneFields = dirtyFields.goalWeightKg && { dismissedMilestoneCount: null };
+    return saveAndClose(
+      [patchRecord('profile', PROFILE_ID, { ...editedFields, ...milestoneFields })],
+      {
+        message: profileText.saved,
+      },
+    );
   }
 
   return (

@@ -1,5 +1,10 @@
 import { PROFILE_ID, type WeightReading, type WeightUnit } from '@cairnwell/core/entities';
-import { calculateMilestones, countMilestones, type Milestones } from '@cairnwell/core/progress';
+import {
+  calculateMilestones,
+  countMilestones,
+  isMilestoneDismissed,
+  type Milestones,
+} from '@cairnwell/core/progress';
 import { formatWeight, formatWeightDifference } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
@@ -50,9 +55,8 @@ export function MilestoneCard({
   const saveChanges = useSaveChanges();
   const isStacked = useIsStackedLayout();
   const milestones = calculateMilestones(weights, profile);
-  if (!milestones) return null;
+  if (!milestones || isMilestoneDismissed(milestones, profile.dismissedMilestoneCount)) return null;
   const milestoneCount = countMilestones(milestones);
-  if (milestoneCount === profile.dismissedMilestoneCount) return null;
 
   const dismissCard = (): Promise<boolean> =>
     saveChanges([patchRecord('profile', PROFILE_ID, { dismissedMilestoneCount: milestoneCount })], {

@@ -1,7 +1,7 @@
 import { formatRelativeDateTime } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import { useTransition, type ReactElement } from 'react';
-import { useActiveSession, useToday } from '@/data';
+import { selectPullPosition, useActiveSession, useStoreState, useToday } from '@/data';
 import {
   ActionButton,
   MenuRow,
@@ -21,6 +21,8 @@ export function SyncScreen(): ReactElement {
   const { syncEngine } = useActiveSession();
   const today = useToday();
   const { condition, lastSyncedAt, pendingWriteCount, rejectedWrites } = useSyncSummary();
+  const { lastChangeSyncedAt } = useStoreState(selectPullPosition);
+  const syncedAt = lastSyncedAt ?? lastChangeSyncedAt;
   const [isSyncRequested, startSyncRequest] = useTransition();
 
   const summary = (
@@ -30,9 +32,10 @@ export function SyncScreen(): ReactElement {
       </SurfaceCard>
       <RowGroup>
         <MenuRow
-          title={syncText.lastSynced}
-          subtitle={lastSyncedAt === null ? syncText.notSyncedSinceLaunch : undefined}
-          value={lastSyncedAt === null ? undefined : formatRelativeDateTime(lastSyncedAt, today)}
+          title={lastSyncedAt === null ? syncText.lastChangeSynced : syncText.lastSynced}
+          value={
+            syncedAt === undefined ? syncText.neverSynced : formatRelativeDateTime(syncedAt, today)
+          }
         />
         <MenuRow title={syncText.waiting} value={syncText.formatWaitingCount(pendingWriteCount)} />
       </RowGroup>

@@ -516,7 +516,7 @@ CREATE INDEX "weight_readings_user_id_revision_index" ON "weight_readings" USING
 CREATE INDEX "dose_entries_user_id_revision_index" ON "dose_entries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "medication_plans_user_id_revision_index" ON "medication_plans" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "supply_packs_user_id_revision_index" ON "supply_packs" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "author_blocks_user_id_author_id_index" ON "author_blocks" USING btree ("user_id","author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "author_blocks_byline_index" ON "author_blocks" USING btree ("user_id","author_id",(author_name is null));--> statement-breakpoint
 CREATE INDEX "author_blocks_author_id_index" ON "author_blocks" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "post_reports_recipe_id_user_id_index" ON "post_reports" USING btree ("recipe_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "post_reports_roadmap_item_id_user_id_index" ON "post_reports" USING btree ("roadmap_item_id","user_id");--> statement-breakpoint

@@ -54,7 +54,15 @@ export const authorBlocks = pgTable(
     postTitle: text().notNull(),
     createdAt: timestampMs().notNull(),
   },
-  (table) => [uniqueIndex().on(table.userId, table.authorId), index().on(table.authorId)],
+  (table) => [
+    // One block covers an author's named posts and another their anonymous ones; see `isVisibleTo`.
+    uniqueIndex('author_blocks_byline_index').on(
+      table.userId,
+      table.authorId,
+      sql`(author_name is null)`,
+    ),
+    index().on(table.authorId),
+  ],
 );
 
 /** The moderators' queue. It runs with its owner's privileges and names no reporter. */

@@ -28,11 +28,15 @@ export function toPost(row: PostRow, userId: string): Post {
   return { id, title, createdAt, author: { kind: getAuthorKind(row, userId), name: authorName } };
 }
 
-/** The condition of every query for posts: not hidden, and not by an author whom `userId` blocked. */
+/**
+ * The condition of every query for posts: not hidden, and not by an author whom `userId` blocked.
+ * Named and anonymous posts are blocked separately, or a block would reveal an anonymous author.
+ */
 export function isVisibleTo(table: PostTable, userId: string): SQL {
   return sql`not ${table.hidden} and not exists (
     select from ${authorBlocks}
-    where ${authorBlocks.userId} = ${userId} and ${authorBlocks.authorId} = ${table.authorId})`;
+    where ${authorBlocks.userId} = ${userId} and ${authorBlocks.authorId} = ${table.authorId}
+      and (${authorBlocks.authorName} is null) = (${table.authorName} is null))`;
 }
 
 /**

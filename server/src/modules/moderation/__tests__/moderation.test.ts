@@ -57,7 +57,7 @@ describe.each([
   it('is hidden from a blocker only, until unblocked, and identifies no account', async () => {
     const [author, reader] = await createUsers();
     const post = await sharePost(author);
-    const namedPost = await sharePost(author, { authorName: 'Alex' });
+    const otherPost = await sharePost(author);
     const reference = { postKind, postId: post.id };
     const responses = [await readBody(reader, path), await readBody(reader, `${path}/${post.id}`)];
     expect((await author.sendRequest('POST', '/blocks', reference)).errorCode).toBe(
@@ -71,10 +71,24 @@ describe.each([
     );
 
     await author.sendRequest('DELETE', `/blocks/${blocks[0].id}`);
-    expect(await listIds(reader, path)).not.toContain(namedPost.id);
-    expect(await listIds(author, path)).toContain(namedPost.id);
+    expect(await listIds(reader, path)).not.toContain(otherPost.id);
+    expect(await listIds(author, path)).toContain(otherPost.id);
     await reader.sendRequest('DELETE', `/blocks/${blocks[0].id}`);
+    expect(await listIds(reader, path)).toContain(otherPost.id);
+  });
+
+  it('does not link an anonymous post to its author’s name through a block', async () => {
+    const [author, reader] = await createUsers();
+    const anonymousPost = await sharePost(author);
+    const namedPost = await sharePost(author, { authorName: 'Alex' });
+    const renamedPost = await sharePost(author, { authorName: 'Sasha' });
+    await reader.sendRequest('POST', '/blocks', { postKind, postId: anonymousPost.id });
     expect(await listIds(reader, path)).toContain(namedPost.id);
+
+    await reader.sendRequest('POST', '/blocks', { postKind, postId: namedPost.id });
+    expect((await readBody(reader, '/blocks')).blocks).toHaveLength(2);
+    for (const { id } of [anonymousPost, namedPost, renamedPost])
+      expect((await reader.sendRequest('GET', `${path}/${id}`)).status).toBe(404);
   });
 
   it('is anonymised as soon as its author deletes the account', async () => {
