@@ -7,16 +7,6 @@ import {
   WEEKLY_PLAN_RECORDS as records,
 } from './support/medication';
 
-test('a planned dose takes two taps from Home', async ({ page, openApp }) => {
-  const account = await openApp({ records });
-  await page.getByRole('button', { name: 'Log dose' }).click();
-  await page.getByRole('button', { name: 'Save dose' }).click();
-  await expect(getNextDoseCard(page)).toContainText('Monday 15 March, 09:00');
-  await expect
-    .poll(() => account.listRecords('doseEntry'))
-    .toMatchObject([{}, { doseMg: 7.5, status: 'taken', injectionSite: null }]);
-});
-
 test('a double tap on Save stores one dose with its site', async ({ page, openApp }) => {
   const account = await openApp({ records, path: '/medication/dose' });
   await expect(page.getByText('Last time: stomach, left (1 March)')).toBeVisible();

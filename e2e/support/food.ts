@@ -34,16 +34,6 @@ export function getSearchField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Search foods' });
 }
 
-/** Returns a function that reads how many taps the page has received since this call. */
-export async function startTapCounter(page: Page): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    addEventListener('pointerdown', () => state.tapCount++, { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
-}
-
 export function expectServerFoods(
   account: TestAccount,
   expectedEntries: Partial<EntityFields<'foodEntry'>>[],

@@ -5,7 +5,6 @@ export const coachText = {
   title: 'Ask',
   disclaimer: 'AI coach, not medical advice',
   importHistory: 'Import history from CSV',
-  importSubtitle: 'Doses and weights from another app',
   consent: {
     title: 'Meet your coach',
     message: 'Ask about food, water, movement, habits or using Cairnwell.',

@@ -8,13 +8,13 @@ export const companionText = {
   settings: {
     title: 'Widgets and watch',
     widgetsTitle: 'Home Screen widgets',
-    widgetsHelp:
-      'Touch and hold your Home Screen, open the list of widgets and choose Cairnwell. There is one each for your next dose, water and weight.',
+    formatWidgetsHelp: (isMedicationEnabled: boolean): string =>
+      `Touch and hold your Home Screen, open the list of widgets and choose Cairnwell. There is one each for ${isMedicationEnabled ? 'your next dose, ' : ''}water and weight.`,
     widgetsNote: 'Widgets refresh when you open Cairnwell, and show when that was.',
     watchTitle: 'Apple Watch',
     paired: 'Your watch is paired',
     unpaired: 'No watch is paired',
-    watchHelp:
-      'With an iPhone and an Apple Watch, you can log doses and water and record workouts away from your phone. Install Cairnwell from the Watch app.',
+    formatWatchHelp: (isMedicationEnabled: boolean): string =>
+      `With an iPhone and an Apple Watch, you can log ${isMedicationEnabled ? 'doses and ' : ''}water and record workouts away from your phone. Install Cairnwell from the Watch app.`,
   },
 };

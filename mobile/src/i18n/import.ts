@@ -13,7 +13,11 @@ const formatEntries = (count: number): string => formatCount(count, 'entry', 'en
 
 export const importText = {
   title: 'Import history',
-  settingsRow: { title: 'Import history from CSV', subtitle: 'Doses and weights from another app' },
+  settingsRow: {
+    title: 'Import history from CSV',
+    subtitle: 'Doses and weights from another app',
+    neutralSubtitle: 'Your records from another app',
+  },
   formatStep: (stepNumber: number): string => `Step ${stepNumber} of 3`,
   pick: {
     title: 'Bring your history with you',

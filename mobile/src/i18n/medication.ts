@@ -85,6 +85,11 @@ export const medicationText = {
     saveLabels: { taken: 'Save dose', skipped: 'Save as skipped' },
     statusLabels: { taken: 'I took this dose', skipped: 'I skipped this dose' },
     savedMessages: { taken: 'Dose logged', skipped: 'Saved as skipped' },
+    savedWithPlan: 'Dose logged and plan updated',
+    updatePlan: {
+      title: 'Update my plan too',
+      subtitle: 'If this is now your prescribed strength',
+    },
     updated: 'Dose updated',
     remove: 'Remove dose',
     removed: 'Dose removed',

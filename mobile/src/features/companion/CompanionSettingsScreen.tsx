@@ -1,7 +1,7 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Watch from 'lucide-react-native/icons/watch';
 import { useEffect, useState, type ReactElement } from 'react';
-import { subscribeToResume } from '@/data';
+import { subscribeToResume, useIsTrackerEnabled } from '@/data';
 import { CardHeader, ScreenLayout, SurfaceCard, Typography } from '@/design';
 import { companionText } from '@/i18n/companion';
 import { useServices } from '@/services';
@@ -23,11 +23,12 @@ function useIsWatchPaired(): boolean | undefined {
 export function CompanionSettingsScreen(): ReactElement {
   const text = companionText.settings;
   const isPaired = useIsWatchPaired();
+  const isMedicationEnabled = useIsTrackerEnabled('medication');
   return (
     <ScreenLayout title={text.title}>
       <SurfaceCard>
         <CardHeader title={text.widgetsTitle} icon={LayoutDashboard} />
-        <Typography>{text.widgetsHelp}</Typography>
+        <Typography>{text.formatWidgetsHelp(isMedicationEnabled)}</Typography>
         <Typography variant="caption">{text.widgetsNote}</Typography>
       </SurfaceCard>
       <SurfaceCard>
@@ -35,7 +36,7 @@ export function CompanionSettingsScreen(): ReactElement {
         {isPaired !== undefined && (
           <Typography variant="label">{isPaired ? text.paired : text.unpaired}</Typography>
         )}
-        <Typography>{text.watchHelp}</Typography>
+        <Typography>{text.formatWatchHelp(isMedicationEnabled)}</Typography>
       </SurfaceCard>
     </ScreenLayout>
   );

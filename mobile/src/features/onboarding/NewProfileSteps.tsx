@@ -49,7 +49,10 @@ export function NewProfileSteps(): ReactElement {
       }
       footer={<ActionButton label={finish} onPress={form.handleSubmit(createProfile)} />}
     >
-      <ProfileDetailsFields form={form} />
+      <ProfileDetailsFields
+        form={form}
+        isWeightEnabled={profile.enabledFeatures.includes('weight')}
+      />
     </StepLayout>
   );
 }

@@ -1,16 +1,28 @@
 import type { WeightUnit } from '@cairnwell/core/entities';
 import { convertProfileDetailsInput } from '@cairnwell/core/profile';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { FieldFrame, FormTextField, OptionGroup } from '@/design';
 import { FormWeightField } from '@/features/common';
 import { bodyUnitOptions, profileText } from '@/i18n/profile';
 import { HeightField } from './HeightField';
 import type { ProfileDetailsForm } from './useProfileDetailsForm';
 
-export function ProfileDetailsFields({ form }: { form: ProfileDetailsForm }): ReactElement {
+interface ProfileDetailsFieldsProps {
+  form: ProfileDetailsForm;
+  isWeightEnabled: boolean;
+}
+
+export function ProfileDetailsFields({
+  form,
+  isWeightEnabled,
+}: ProfileDetailsFieldsProps): ReactElement {
   const { control } = form;
   const { field: unitField } = useController({ control, name: 'weightUnit' });
+  const { errors } = useFormState({ control });
+  // A new height can invalidate a stored goal, which must then be editable.
+  const [hasGoalFailed, setHasGoalFailed] = useState(false);
+  if (errors.goalWeightKg && !hasGoalFailed) setHasGoalFailed(true);
 
   function changeUnit(weightUnit: WeightUnit): void {
     const { heightCm, goalWeightKg } = convertProfileDetailsInput(form.getValues(), weightUnit);
@@ -40,12 +52,14 @@ export function ProfileDetailsFields({ form }: { form: ProfileDetailsForm }): Re
         />
       </FieldFrame>
       <HeightField control={control} weightUnit={unitField.value} />
-      <FormWeightField
-        control={control}
-        name="goalWeightKg"
-        label={profileText.goalWeight}
-        unit={unitField.value}
-      />
+      {(isWeightEnabled || hasGoalFailed) && (
+        <FormWeightField
+          control={control}
+          name="goalWeightKg"
+          label={profileText.goalWeight}
+          unit={unitField.value}
+        />
+      )}
     </>
   );
 }

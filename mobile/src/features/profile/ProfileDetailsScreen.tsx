@@ -2,7 +2,7 @@ import { PROFILE_ID } from '@cairnwell/core/entities';
 import type { ProfileDetails } from '@cairnwell/core/profile';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { patchRecord, useProfile } from '@/data';
+import { patchRecord, useIsTrackerEnabled, useProfile } from '@/data';
 import { ActionButton, ScreenLayout } from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { commonText } from '@/i18n/common';
@@ -13,6 +13,7 @@ import { useProfileDetailsForm } from './useProfileDetailsForm';
 export function ProfileDetailsScreen(): ReactElement {
   const form = useProfileDetailsForm(useProfile());
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const isWeightEnabled = useIsTrackerEnabled('weight');
   const saveAndClose = useSaveAndClose(isDirty);
 
   function saveDetails(details: ProfileDetails): Promise<boolean> {
@@ -35,7 +36,7 @@ export function ProfileDetailsScreen(): ReactElement {
       title={profileText.details}
       footer={<ActionButton label={commonText.save} onPress={form.handleSubmit(saveDetails)} />}
     >
-      <ProfileDetailsFields form={form} />
+      <ProfileDetailsFields form={form} isWeightEnabled={isWeightEnabled} />
     </ScreenLayout>
   );
 }

@@ -21,7 +21,7 @@ function openDetails(): void {
 
 export function ProfileOverviewScreen(): ReactElement {
   const { email } = useActiveSession().account;
-  const { displayName, heightCm, goalWeightKg, weightUnit } = useProfile();
+  const { displayName, heightCm, goalWeightKg, weightUnit, enabledFeatures } = useProfile();
   const height = heightCm === null ? profileText.notSet : formatHeight(heightCm, weightUnit);
   const goalWeight =
     goalWeightKg === null ? profileText.notSet : formatWeight(goalWeightKg, weightUnit);
@@ -38,12 +38,14 @@ export function ProfileOverviewScreen(): ReactElement {
           onPress={openDetails}
         />
         <MenuRow icon={Ruler} title={profileText.height} subtitle={height} onPress={openDetails} />
-        <MenuRow
-          icon={Flag}
-          title={profileText.goalWeight}
-          subtitle={goalWeight}
-          onPress={openDetails}
-        />
+        {enabledFeatures.includes('weight') && (
+          <MenuRow
+            icon={Flag}
+            title={profileText.goalWeight}
+            subtitle={goalWeight}
+            onPress={openDetails}
+          />
+        )}
       </RowGroup>
       <RowGroup title={profileText.account}>
         <MenuRow

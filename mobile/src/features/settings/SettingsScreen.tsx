@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsTrackerEnabled } from '@/data';
 import { RowGroup, ScreenLayout } from '@/design';
 import { CompanionRow } from '@/features/companion';
 import { ConnectedSourcesRow } from '@/features/health';
@@ -14,6 +15,8 @@ import { settingsText } from '@/i18n/settings';
 import { AppearanceRow, SimpleHomeRow, TrackersRow, UnitsRow } from './PreferenceRows';
 
 export function SettingsScreen(): ReactElement {
+  const isWeightEnabled = useIsTrackerEnabled('weight');
+  const isMovementEnabled = useIsTrackerEnabled('movement');
   return (
     <ScreenLayout title={settingsText.title} isTab>
       <RowGroup>
@@ -28,7 +31,7 @@ export function SettingsScreen(): ReactElement {
         <SimpleHomeRow />
       </RowGroup>
       <RowGroup title={settingsText.sections.data}>
-        <ConnectedSourcesRow />
+        {(isWeightEnabled || isMovementEnabled) && <ConnectedSourcesRow />}
         <SyncStatusRow />
         <ImportHistoryRow />
       </RowGroup>

@@ -10,8 +10,10 @@ import {
   ActionButton,
   IconButton,
   NoticeBanner,
+  RowGroup,
   ScreenLayout,
   SurfaceCard,
+  SwitchRow,
   useIsStackedLayout,
 } from '@/design';
 import { medicationText } from '@/i18n/medication';
@@ -31,8 +33,17 @@ interface DoseFormProps {
 }
 
 export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactElement {
-  const { control, doseId, drugName, status, isLoading, changeStatus, submitForm, removeDose } =
-    useDoseForm(subject, plan);
+  const {
+    control,
+    doseId,
+    drugName,
+    status,
+    isLoading,
+    planUpdate,
+    changeStatus,
+    submitForm,
+    removeDose,
+  } = useDoseForm(subject, plan);
   const entryTime = useWatch({ control, name: 'entryTime' });
   const supply = useDoseSupply({ doseId, drugName, form: medicineForm, entryTime });
   // With large text, two pinned buttons and the keyboard would leave no room for the fields.
@@ -67,6 +78,11 @@ export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactE
         dose={subject.dose}
         positionText={status === 'taken' ? supply.positionText : undefined}
       />
+      {planUpdate && (
+        <RowGroup>
+          <SwitchRow {...text.updatePlan} {...planUpdate} />
+        </RowGroup>
+      )}
       {status === 'taken' && !subject.dose && supply.notice && <NoticeBanner {...supply.notice} />}
       {status === 'taken' && medicineForm === 'injection' && (
         <InjectionSiteCard control={control} doseId={doseId} />

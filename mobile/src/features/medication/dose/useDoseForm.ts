@@ -8,6 +8,7 @@ import {
   type DoseFormValues,
   type DoseSchedule,
 } from '@cairnwell/core/medication';
+import { parseTypedNumber } from '@cairnwell/core/numbers';
 import { createEntryTime, type Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
@@ -33,6 +34,8 @@ interface DoseFormState {
   drugName: string;
   status: DoseEntry['status'];
   isLoading: boolean;
+  /** Present while a new, taken dose has another strength than its plan. */
+  planUpdate?: { value: boolean; onChange: (isRequested: boolean) => void };
   changeStatus: (status: DoseEntry['status']) => void;
   submitForm: () => Promise<void>;
   removeDose: () => Promise<boolean>;
@@ -61,7 +64,13 @@ export function useDoseForm(
       injectionSite: dose?.injectionSite ?? null,
     },
   });
-  const [status, entryTime] = useWatch({ control, name: ['status', 'entryTime'] });
+  const [status, entryTime, doseText] = useWatch({
+    control,
+    name: ['status', 'entryTime', 'doseMg'],
+  });
+  const [isPlanUpdateRequested, setIsPlanUpdateRequested] = useState(false);
+  const canUpdatePlan =
+    !dose && status === 'taken' && parseTypedNumber(doseText) !== medicine.doseMg;
   const { isLoading, confirmDoseTime } = useNearbyDoseCheck(plan, doseId, entryTime);
   const saveAndClose = useSaveAndClose(formState.isDirty);
 
@@ -91,9 +100,16 @@ export function useDoseForm(
     const change = dose
       ? patchRecord('doseEntry', doseId, buildDosePatch(dose, details))
       : createRecord('doseEntry', buildDoseFields(schedule.plan, details, now), doseId);
-    await saveAndClose([change], {
-      message: dose ? text.updated : text.savedMessages[details.status],
-    });
+    if (schedule && canUpdatePlan && isPlanUpdateRequested) {
+      const planChange = patchRecord('medicationPlan', schedule.plan.id, {
+        doseMg: details.doseMg,
+      });
+      await saveAndClose([planChange, change], { message: text.savedWithPlan });
+    } else {
+      await saveAndClose([change], {
+        message: dose ? text.updated : text.savedMessages[details.status],
+      });
+    }
   }
 
   return {
@@ -102,6 +118,9 @@ export function useDoseForm(
     drugName: medicine.drugName,
     status,
     isLoading,
+    planUpdate: canUpdatePlan
+      ? { value: isPlanUpdateRequested, onChange: setIsPlanUpdateRequested }
+      : undefined,
     changeStatus: (nextStatus) => changeStatus(nextStatus, Date.now()),
     submitForm: () => handleSubmit((details) => saveDose(details, Date.now()))(),
     removeDose: () => saveAndClose([deleteRecord('doseEntry', doseId)], { message: text.removed }),
