@@ -59,7 +59,8 @@ it(
         } catch {
           failures.add('unreachable');
         }
-        await sleep(RETRY_DELAY_MS, undefined, { signal: testEnd.signal });
+        testEnd.signal.throwIfAborted();
+        await sleep(RETRY_DELAY_MS);
       }
     }
 

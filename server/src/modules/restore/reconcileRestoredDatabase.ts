@@ -21,7 +21,10 @@ export async function reconcileRestoredDatabase(
     await transaction.update(syncState).set({ epoch: randomUUID() });
     // The backup may hold tokens that were since revoked and codes that were since used.
     await transaction.delete(challenges);
-    const { rowCount } = await transaction.delete(sessions).where(isNotNull(sessions.userId));
+    const { rowCount } = await transaction
+      .update(sessions)
+      .set({ isRevoked: true })
+      .where(isNotNull(sessions.userId));
     return { deletedAccountCount: userIds.length, revokedTokenCount: rowCount ?? 0 };
   });
 }

@@ -16,7 +16,7 @@ import { generateFixtures, listAllVersions, sortVersions } from './generateFixtu
 const FIXTURES_DIRECTORY = path.join(import.meta.dirname, 'fixtures');
 
 const server = await createTestServer();
-const { GENERATE_FORMAT_FIXTURES: newRelease } = process.env;
+const newRelease = process.env.GENERATE_FORMAT_FIXTURES;
 if (newRelease) await generateFixtures(server, path.join(FIXTURES_DIRECTORY, newRelease));
 
 describe.each(await readdir(FIXTURES_DIRECTORY))('data stored by release %s', async (release) => {
