@@ -7,6 +7,7 @@ import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/httpError';
 import { logSerializers } from './http/logSerializers';
 import { registerOpenApi } from './http/openApi';
+import { RequestLogController } from './http/requestLog';
 import { compileValidator } from './http/validation';
 import { registerAccountRoutes } from './modules/accounts/accountRoutes';
 import { registerAuthRoutes } from './modules/accounts/authRoutes';
@@ -30,6 +31,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   const { config, database, logStream } = dependencies;
   const app = fastify({
     logger: { level: config.LOG_LEVEL, serializers: logSerializers, stream: logStream },
+    logController: new RequestLogController(),
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -69,6 +69,14 @@ it('logs a failure without values, tokens or query strings', async () => {
   for (const value of ['private-note', user.email, user.token]) expect(output).not.toContain(value);
 });
 
+it('logs one line per request, with its route pattern and status', async () => {
+  const initialLineCount = server.logLines.length;
+  await user.sendRequest('DELETE', '/workouts/1');
+  expect(server.logLines.slice(initialLineCount).map((line) => JSON.parse(line))).toMatchObject([
+    { req: { method: 'DELETE', url: '/workouts/:id' }, res: { statusCode: 400 } },
+  ]);
+});
+
 it('reports an unreachable database in the health check', async () => {
   vi.spyOn(server.database.$client, 'query').mockRejectedValueOnce(new Error('connection refused'));
   expect((await server.sendRequest('GET', '/health')).status).toBe(503);

@@ -10,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import { runOnConnection, type Database } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { createAccountDeletedError } from '../accounts/sessions';
+import { insertNewRecord } from './insertNewRecord';
 import { validateWrite, type ValidatedWrite, type Write } from './validateWrite';
 import {
   commitVersions,
@@ -17,6 +18,17 @@ import {
   readWriteSnapshot,
   type WriteScope,
 } from './writeQueries';
+
+/** Returns undefined unless `writes` is one new record that no import affects. */
+async function attemptInsert(
+  scope: WriteScope,
+  writes: readonly ValidatedWrite[],
+): Promise<WriteResult[] | undefined> {
+  const version = writes.length === 1 ? writes[0]?.version : undefined;
+  if (!version?.record) return undefined;
+  if (getImportBatchId(version.record) || isUndoneImportBatch(version.record)) return undefined;
+  return (await insertNewRecord(scope, version.record)) ? [{ stored: version }] : undefined;
+}
 
 /** Reads, merges and commits. Returns undefined when another write of the user intervened. */
 async function attemptWrites(
@@ -54,8 +66,9 @@ async function attemptWrites(
  * returns one result per write.
  *
  * Every commit increments the user's revision by compare-and-swap, so a merge never rests on stale
- * rows and revisions become visible in order. An uncontended call takes two statements; after a
- * conflict the call repeats once under the user's row lock, where it cannot conflict again.
+ * rows and revisions become visible in order. One new record, the usual call, takes one statement;
+ * any other call reads, merges and commits. After a conflict it repeats once under the user's row
+ * lock, where it cannot conflict again.
  */
 export async function applyWrites(
   database: Database,
@@ -64,10 +77,9 @@ export async function applyWrites(
   writes: readonly Write[],
 ): Promise<WriteResult[]> {
   const validatedWrites = writes.map((write) => validateWrite(entity, write));
-  const results = await attemptWrites(
-    { client: database.$client, userId, entity },
-    validatedWrites,
-  );
+  const scope = { client: database.$client, userId, entity };
+  const results =
+    (await attemptInsert(scope, validatedWrites)) ?? (await attemptWrites(scope, validatedWrites));
   if (results) return results;
 
   const retryResults = await runOnConnection(database, (connection) =>
@@ -77,7 +89,7 @@ export async function applyWrites(
         .from(users)
         .where(eq(users.id, userId))
         .for('no key update');
-      return attemptWrites({ client: connection.$client, userId, entity }, validatedWrites);
+      return attemptWrites({ ...scope, client: connection.$client }, validatedWrites);
     }),
   );
   if (!retryResults) throw new Error(`revision changed under the row lock for entity=${entity}`);

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestServer } from '../../../__tests__/harness';
 import { createSampleRecord } from '../../../__tests__/sampleRecords';
 import { entityTables } from '../../../db/entityTables';
+import { removeDeletedAccounts } from '../../accounts/deletion';
 
 const server = await createTestServer();
 const pendingUser = await server.createPendingUser();
@@ -77,6 +78,7 @@ describe.each(ENTITY_NAMES)('%s', (entity) => {
     const query = `select from ${getTableName(entityTables[entity])} where user_id = $1`;
     expect(await server.queryRows(query, user.id)).toHaveLength(1);
     await user.sendRequest('DELETE', '/account');
+    await removeDeletedAccounts(server);
     expect(await server.queryRows(query, user.id)).toHaveLength(0);
   });
 });
