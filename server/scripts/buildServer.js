@@ -1,12 +1,18 @@
-import { cp, rm } from 'node:fs/promises';
+import { cp, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import manifest from '../package.json';
 
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../src');
+const MANIFEST_PATH = path.join(import.meta.dirname, '../package.json');
 
-/** Replaces `outputDirectory`, from which the server's dependencies must be resolvable. */
-export async function buildServer(outputDirectory: string): Promise<void> {
+/**
+ * Replaces `outputDirectory`, from which the server's dependencies must be resolvable.
+ *
+ * @param {string} outputDirectory
+ * @returns {Promise<void>}
+ */
+export async function buildServer(outputDirectory) {
+  const manifest = JSON.parse(await readFile(MANIFEST_PATH, 'utf8'));
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     entryPoints: ['main.ts', 'finishRestore.ts'].map((name) => path.join(SOURCE_DIRECTORY, name)),

@@ -1,3 +1,0 @@
-import { buildServer } from './buildServer';
-
-await buildServer('dist');
