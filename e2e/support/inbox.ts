@@ -11,8 +11,8 @@ const inboxSchema = z.array(
 );
 
 /** Returns the text of each message to `email`, oldest first. */
-export async function listEmails(email: string): Promise<string[]> {
-  const response = await fetch(`${INBOX_URL}/api/email`);
+export async function listEmails(email: string, inboxUrl = INBOX_URL): Promise<string[]> {
+  const response = await fetch(`${inboxUrl}/api/email`);
   return inboxSchema
     .parse(await response.json())
     .filter(({ to }) => to.some(({ address }) => address === email))
@@ -21,11 +21,18 @@ export async function listEmails(email: string): Promise<string[]> {
 }
 
 /** Waits until `email` has received `messageCount` messages, then returns the newest one's code. */
-export async function readEmailedCode(email: string, messageCount = 1): Promise<string> {
+export async function readEmailedCode(
+  email: string,
+  messageCount = 1,
+  inboxUrl = INBOX_URL,
+): Promise<string> {
   await expect
-    .poll(async () => (await listEmails(email)).length, `message count for email=${email}`)
+    .poll(
+      async () => (await listEmails(email, inboxUrl)).length,
+      `message count for email=${email}`,
+    )
     .toBeGreaterThanOrEqual(messageCount);
-  const code = (await listEmails(email)).at(-1)?.match(/\b\d{6}\b/)?.[0];
+  const code = (await listEmails(email, inboxUrl)).at(-1)?.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`the newest message to email=${email} has no six-digit code`);
   return code;
 }

@@ -1,46 +1,27 @@
-import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
-import { SignJWT } from 'jose';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
+import {
+  createIdentityProof,
+  issueAppleCode,
+  PROOF_PUBLIC_URL,
+} from '../../../../../dev/backend/identity/identityProof';
 import { startIdentityServer } from '../../../../../dev/backend/identity/identityServer';
-import { CLIENT_ID } from '../../../../../dev/backend/identity/openIdProvider';
 import { createEmail, createTestServer } from '../../../__tests__/harness';
 import { createJobHandlers } from '../../../jobs/jobHandlers';
 
 const { providers, settings, signingKey, stop } = await startIdentityServer(0);
 afterAll(stop);
 const server = await createTestServer({
-  settings: { ...settings, PUBLIC_URL: 'http://127.0.0.1' },
+  settings: { ...settings, PUBLIC_URL: PROOF_PUBLIC_URL },
 });
 const otherKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
 const nowSeconds = server.clock.now / 1000;
 
-async function issueAppleCode(accountId) {
-  const { AuthorizationCode, Client, Grant } = providers.apple;
-  const grant = new Grant({ accountId, clientId: CLIENT_ID });
-  grant.addOIDCScope('openid');
-  return new AuthorizationCode({
-    accountId,
-    client: await Client.find(CLIENT_ID),
-    grantId: await grant.save(),
-    scope: 'openid',
-    redirectUri: 'http://127.0.0.1/auth/apple/callback',
-  }).save();
-}
-
-async function createProof(provider, overrides = {}, key = signingKey) {
-  const nonce = randomUUID();
-  const claims = {
-    iss: providers[provider].issuer,
-    aud: CLIENT_ID,
-    sub: randomUUID(),
+const createProof = (provider, claims = {}, key = signingKey) =>
+  createIdentityProof({ providers, signingKey: key }, provider, {
     exp: nowSeconds + 600,
-    nonce: createHash('sha256').update(nonce).digest('hex'),
-    ...overrides,
-  };
-  const idToken = await new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).sign(key);
-  return { idToken, nonce, code: await issueAppleCode(claims.sub) };
-}
-
+    ...claims,
+  });
 const submitProof = (provider, proof) => server.sendRequest('POST', `/auth/${provider}`, proof);
 const submitClaims = async (provider, claims, key) =>
   submitProof(provider, await createProof(provider, claims, key));
@@ -107,7 +88,10 @@ it('accepts Google’s issuer without its scheme', async () => {
 });
 
 it('refuses an Apple code that belongs to another subject', async () => {
-  const proof = { ...(await createProof('apple')), code: await issueAppleCode('another-subject') };
+  const proof = {
+    ...(await createProof('apple')),
+    code: await issueAppleCode(providers.apple, 'another-subject'),
+  };
   expect((await submitProof('apple', proof)).errorCode).toBe('invalid_identity_token');
 });
 
