@@ -1,3 +1,8 @@
 const { createMetroConfig } = require('@cairnwell/mobile/createMetroConfig');
+const appConfig = require('./app.json');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+// On web, Babel inlines the app config into expo-constants, so a change must invalidate the cache.
+config.cacheVersion = JSON.stringify(appConfig);
+
+module.exports = config;

@@ -12,6 +12,9 @@ const WEIGHT_TOLERANCE_KG = 0.1 + 1e-9;
 const NEIGHBOUR_OFFSETS = [0, -1, 1];
 /** Exceeds the number of weight buckets below the maximum weight. */
 const BUCKETS_PER_DAY = 10_000;
+const NEIGHBOUR_KEY_OFFSETS = NEIGHBOUR_OFFSETS.flatMap((dayOffset) =>
+  NEIGHBOUR_OFFSETS.map((weightOffset) => dayOffset * BUCKETS_PER_DAY + weightOffset),
+);
 
 /** `existing` matches a stored record and `repeat` an earlier row of the file. */
 export type RowMatch = 'existing' | 'repeat' | null;
@@ -41,30 +44,27 @@ class EntryIndex {
   );
 
   addEntry(entry: Entry): void {
-    const key = this.getKey(entry, 0, 0);
+    const key = this.getKey(entry);
     const bucket = this.buckets.get(key);
     if (bucket) bucket.push(entry);
     else this.buckets.set(key, [entry]);
   }
 
   hasMatch(entry: Entry): boolean {
-    const offsets = entry.type === 'weight' ? NEIGHBOUR_OFFSETS : [0];
-    return offsets.some((dayOffset) =>
-      offsets.some((weightOffset) =>
-        this.buckets
-          .get(this.getKey(entry, dayOffset, weightOffset))
-          ?.some((other) => isSameEntry(entry, other)),
-      ),
-    );
+    const key = this.getKey(entry);
+    if (typeof key === 'string') return this.hasMatchInBucket(key, entry);
+    return NEIGHBOUR_KEY_OFFSETS.some((offset) => this.hasMatchInBucket(key + offset, entry));
   }
 
-  private getKey(entry: Entry, dayOffset: number, weightOffset: number): string | number {
-    const dayNumber = getDayNumber(entry) + dayOffset;
+  private hasMatchInBucket(key: string | number, entry: Entry): boolean {
+    return this.buckets.get(key)?.some((other) => isSameEntry(entry, other)) ?? false;
+  }
+
+  private getKey(entry: Entry): string | number {
+    const dayNumber = getDayNumber(entry);
     return entry.type === 'dose'
       ? `${dayNumber} ${entry.status} ${this.getMedicineKey(entry.drugName)}`
-      : dayNumber * BUCKETS_PER_DAY +
-          Math.floor(entry.weightKg / WEIGHT_TOLERANCE_KG) +
-          weightOffset;
+      : dayNumber * BUCKETS_PER_DAY + Math.floor(entry.weightKg / WEIGHT_TOLERANCE_KG);
   }
 }
 
