@@ -16,8 +16,13 @@ async function transferOwnership(services: AppServices, accountId: string): Prom
   const database = services.openDatabase('cairnwell-device');
   const ownerId = (await database.getMany([OWNER_KEY]))[OWNER_KEY];
   if (ownerId === accountId) return;
-  if (ownerId)
-    await Promise.all(listBackgroundTasks().map(async (task) => task.clearUserData?.(services)));
+  const results = await Promise.allSettled(
+    (ownerId ? listBackgroundTasks() : []).map(async (task) => task.clearUserData?.(services)),
+  );
+  const failures = results.filter((result) => result.status === 'rejected');
+  failures.forEach(({ reason }) => services.crashReporter.reportError(reason));
+  // With a user signed in, a retry would erase that user's watch entries and recording.
+  if (failures.length > 0 && !accountId) return;
   await database.setMany({ [OWNER_KEY]: accountId });
 }
 

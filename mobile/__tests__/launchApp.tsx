@@ -1,0 +1,59 @@
+import './nativeModules';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { listChangesEndpoint } from '@cairnwell/core/sync';
+import { configure, render } from '@testing-library/react-native';
+import { AppRegistry, Linking } from 'react-native';
+import { generateSeedVersions } from '../../dev/backend/seed';
+import { createFakeAccountsApi } from '../../dev/fakes/accountsApi';
+import { createContractFetch } from '../../dev/fakes/contractFetch';
+
+export const LOGIN = { email: 'sam@cairnwell.test', password: 'three random words' };
+export const accountsApi = createFakeAccountsApi();
+export const seedVersions = generateSeedVersions(21, Date.now());
+export const routeFiles = readdirSync(path.join(__dirname, '../src/app'), { recursive: true })
+  .filter((file) => /\.tsx?$/.test(file))
+  .map((file) => `./${file}`);
+
+let mockLaunchUrl: string | null = null;
+const mockRouteContext = Object.assign((file: string) => jest.requireActual(`../src/app/${file}`), {
+  keys: () => routeFiles,
+});
+
+// Jest has no `require.context` and no Metro server.
+jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('@/routeContext', () => ({ routeContext: mockRouteContext }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => mockLaunchUrl,
+}));
+
+const fetchChanges = createContractFetch([
+  [
+    listChangesEndpoint,
+    () => ({ changes: seedVersions, cursor: `${seedVersions[0].id}:1`, hasMore: false }),
+  ],
+]);
+
+/** Evaluates index.ts. Every request except those for accounts and the pull fails as if offline. */
+function loadEntry() {
+  process.env.EXPO_PUBLIC_API_URL = 'https://api.cairnwell.test';
+  process.env.EXPO_PUBLIC_SENTRY_DSN = 'https://key@sentry.cairnwell.test/1';
+  globalThis.fetch = (url, init) =>
+    (url.includes(listChangesEndpoint.path) ? fetchChanges : accountsApi.fetch)(url, init);
+  jest.requireActual('../index');
+}
+
+/** Renders the component that the entry registers, as a cold start from `url` does. */
+export async function launchApp(url: string) {
+  // The query cache's timers would otherwise keep Jest from exiting.
+  jest.useFakeTimers();
+  configure({ asyncUtilTimeout: 5000 });
+  mockLaunchUrl = url;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  loadEntry();
+  const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
+  const AppRoot = getComponent();
+  await render(<AppRoot />);
+}

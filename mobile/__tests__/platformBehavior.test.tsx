@@ -1,0 +1,67 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { BottomSheet, requestConfirmation, ScreenLayout, TextField } from '@/design';
+
+const isIos = Platform.OS === 'ios';
+const listHostViews = (type: string) => screen.container.queryAll((node) => node.type === type);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('iOS presents one modal for two nested sheets and a dialog', async () => {
+  await render(
+    <BottomSheet title="Choose a food" onClose={jest.fn()}>
+      <BottomSheet title="Portion" onClose={jest.fn()} />
+    </BottomSheet>,
+  );
+  const handleAnswer = jest.fn();
+  await act(() => {
+    void requestConfirmation({ title: 'Discard?', confirmLabel: 'Discard' }).then(handleAnswer);
+  });
+
+  expect(listHostViews('Modal')).toHaveLength(isIos ? 1 : 3);
+  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(handleAnswer).toHaveBeenCalledWith(true);
+});
+
+test('iOS scrolls to the focused field when the keyboard shortens the form', async () => {
+  jest.spyOn(ScrollView.prototype, 'getInnerViewRef').mockReturnValue({});
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 500, 300, 52));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await render(
+    <BottomSheet title="Quick add" onClose={jest.fn()}>
+      <TextField label="Protein" />
+    </BottomSheet>,
+  );
+
+  await fireEvent(screen.getByLabelText('Protein'), 'focus');
+  const [scrollView] = listHostViews('RCTScrollView');
+  await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+  expect(scrollTo.mock.calls).toEqual(isIos ? [[{ y: 284 }]] : []);
+});
+
+test('the Android back button returns to the previous step, only on the focused screen', async () => {
+  const listeners = new Set<() => unknown>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const pressBack = () => act(() => [...listeners].reverse().some((listener) => listener()));
+  const onBack = jest.fn();
+  await renderRouter({
+    index: () => <ScreenLayout title="Home" />,
+    review: () => <ScreenLayout title="Review" onBack={onBack} />,
+    help: () => <ScreenLayout title="Help" />,
+  });
+  await act(() => router.push('/review'));
+  await act(() => router.push('/help'));
+
+  await pressBack();
+  expect(onBack).not.toHaveBeenCalled();
+  await pressBack();
+  expect(onBack).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
