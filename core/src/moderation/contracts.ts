@@ -13,7 +13,8 @@ export type PostReference = z.infer<typeof postReferenceSchema>;
 const authorBlockSchema = z.object({
   id: idSchema,
   authorName: z.string().nullable(),
-  postTitle: z.string(),
+  /** Null while staff hide the post. */
+  postTitle: z.string().nullable(),
 });
 export type AuthorBlock = z.infer<typeof authorBlockSchema>;
 

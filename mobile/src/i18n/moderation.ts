@@ -56,9 +56,11 @@ export const moderationText = {
   blockList: {
     title: 'Blocked authors',
     anonymous: 'Anonymous member',
-    formatSource: (postTitle: string): string => `Author of “${postTitle}”`,
+    formatSource: (postTitle: string | null): string =>
+      postTitle === null ? 'Author of a removed post' : `Author of “${postTitle}”`,
     unblock: 'Unblock',
-    formatUnblockLabel: (postTitle: string): string => `Unblock the author of ${postTitle}`,
+    formatUnblockLabel: (postTitle: string | null): string =>
+      `Unblock the author of ${postTitle ?? 'a removed post'}`,
     unblocked: 'Author unblocked',
     empty: {
       title: 'No one is blocked',

@@ -30,9 +30,9 @@ function splitPhysicalLine(text: string, delimiter: string): string[] {
 }
 
 function splitByDelimiter(source: string, delimiter: string): CsvLine[] {
-  // A quote opens a cell only directly after the delimiter.
+  // A quote opens a cell only directly after the delimiter. A doubled one before text is an escape.
   const text = source.replace(
-    new RegExp(`(^|[${delimiter}]) {1,8}"(?=[^\n${delimiter}])`, 'gm'),
+    new RegExp(`(^|[${delimiter}]) {1,8}"(?=[^\n${delimiter}])(?!"[^"\n ${delimiter}])`, 'gm'),
     '$1"',
   );
   const lines: CsvLine[] = [];

@@ -57,6 +57,7 @@ it.each([25, 88.904, 88.9042, 350])('reads back %d kg', (value) => {
 it.each([
   'Mounjaro',
   'Siân’s "blue" pen, left',
+  'Pen, "blue" one',
   'Vitamin B12',
   'Wegovy 7.2',
   'Mounjaro (tirzepatide)',

@@ -264,6 +264,7 @@ CREATE TABLE "author_blocks" (
 	"user_id" uuid NOT NULL,
 	"author_id" uuid NOT NULL,
 	"author_name" text,
+	"post_id" uuid NOT NULL,
 	"post_title" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
 );

@@ -51,6 +51,8 @@ export const authorBlocks = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** Copied from the post, so that blocking an anonymous author reveals no name. */
     authorName: text(),
+    /** A recipe or roadmap item. It has no foreign key, because a block outlasts its post. */
+    postId: uuid().notNull(),
     postTitle: text().notNull(),
     createdAt: timestampMs().notNull(),
   },

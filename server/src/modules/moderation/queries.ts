@@ -1,6 +1,6 @@
 import type { AuthorBlock, PostReference, PostReportReason } from '@cairnwell/core/moderation';
 import type { Timestamp } from '@cairnwell/core/time';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { authorBlocks, postReports } from '../../db/schema/moderation';
 import { HttpError } from '../../http/httpError';
@@ -32,7 +32,7 @@ export function upsertReport(
 }
 
 export function insertBlock(database: Database, action: PostAction): Promise<void> {
-  const { postKind, userId, now } = action;
+  const { postKind, postId, userId, now } = action;
   return runWithLockedPost(database, postTables[postKind], action, async (transaction, post) => {
     const { authorId, authorName, title } = post;
     if (authorId === null || authorId === userId)
@@ -45,16 +45,22 @@ export function insertBlock(database: Database, action: PostAction): Promise<voi
     }
     await transaction
       .insert(authorBlocks)
-      .values({ userId, authorId, authorName, postTitle: title, createdAt: now })
+      .values({ userId, authorId, authorName, postId, postTitle: title, createdAt: now })
       .onConflictDoNothing();
   });
 }
 
 export function listBlocks(database: Database, userId: string): Promise<AuthorBlock[]> {
-  const { id, authorName, postTitle } = authorBlocks;
+  const { id, authorName, postId } = authorBlocks;
+  const { recipe, roadmapItem } = postTables;
+  const isHidden = sql`${recipe.hidden} or ${roadmapItem.hidden}`;
+  const postTitle = sql<string | null>`case when ${isHidden} then null
+    else ${authorBlocks.postTitle} end`;
   return database
     .select({ id, authorName, postTitle })
     .from(authorBlocks)
+    .leftJoin(recipe, eq(recipe.id, postId))
+    .leftJoin(roadmapItem, eq(roadmapItem.id, postId))
     .where(eq(authorBlocks.userId, userId))
     .orderBy(desc(authorBlocks.createdAt));
 }

@@ -77,6 +77,14 @@ describe.each([
     expect(await listIds(reader, path)).toContain(otherPost.id);
   });
 
+  it('loses its title in the list of blocks when hidden', async () => {
+    const [author, reader] = await createUsers();
+    const { id: postId } = await sharePost(author);
+    await reader.sendRequest('POST', '/blocks', { postKind, postId });
+    await server.queryRows(`update ${table} set hidden = true where id = $1`, postId);
+    expect((await readBody(reader, '/blocks')).blocks).toMatchObject([{ postTitle: null }]);
+  });
+
   it('does not link an anonymous post to its author’s name through a block', async () => {
     const [author, reader] = await createUsers();
     const anonymousPost = await sharePost(author);
