@@ -116,3 +116,13 @@ test('a screen that crashes is reported and offers a way Home', async ({ page, o
   await pressButton(page, 'Go to Home');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
+
+test('a failure to open the system settings is shown', async ({ page, openApp }) => {
+  await openApp({ path: '/profile/consents' });
+  await page.evaluate(() => {
+    window.cairnwellPreview.system.openAppSettings = () =>
+      Promise.reject(new Error('the settings activity is unavailable'));
+  });
+  await pressButton(page, 'Open settings');
+  await expect(page.getByText('Something went wrong. Please try again.')).toBeVisible();
+});

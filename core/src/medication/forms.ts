@@ -5,10 +5,11 @@ import {
   MAX_DOSE_MG,
   MAX_SKIP_REASON_LENGTH,
   medicationPlanSchema,
+  type MedicationPlan,
 } from '../entities';
 import { createEntryTimeSchema, createOptionalTextSchema, createTypedNumberSchema } from '../forms';
 import { roundTo } from '../numbers';
-import type { EntryTime, Timestamp } from '../time';
+import type { EntryTime, LocalDate, Timestamp } from '../time';
 import type { DoseDetails } from './doses';
 import { DOSE_FRACTION_DIGIT_COUNT } from './medicines';
 import type { PlanSettings } from './plans';
@@ -35,6 +36,22 @@ function createStrengthSchema(): z.ZodType<number, string> {
     (doseMg) => roundTo(doseMg, DOSE_FRACTION_DIGIT_COUNT) === doseMg,
     `Use no more than ${DOSE_FRACTION_DIGIT_COUNT} decimal places.`,
   );
+}
+
+/** A stopped plan supplies the routine but not the strength, which may differ after a break. */
+export function createPlanFormValues(
+  plan: MedicationPlan | undefined,
+  today: LocalDate,
+): PlanFormValues {
+  return {
+    drugName: plan?.drugName ?? '',
+    doseMg: plan?.active ? String(plan.doseMg) : '',
+    form: plan?.form ?? 'injection',
+    intervalDays: String(plan?.intervalDays ?? 7),
+    startDate: plan?.active ? plan.startDate : today,
+    doseTime: plan?.doseTime ?? '09:00',
+    remindersOn: plan?.remindersOn ?? true,
+  };
 }
 
 export function createPlanFormSchema(): z.ZodType<PlanSettings, PlanFormValues> {

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '../collections';
 import type { EntityFields, Workout } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
-import { getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
+import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
 
 export interface WorkoutTotals {
   workoutCount: number;
@@ -78,4 +78,16 @@ export function createWorkoutFields(
     sourceLabel: null,
     externalId: null,
   };
+}
+
+/** Returns the totals of each day of the week, Monday first. */
+export function listDailyWorkoutTotals({
+  weekStart,
+  workouts,
+}: WorkoutWeek): (WorkoutTotals & { date: LocalDate })[] {
+  const workoutsByDate = groupBy(workouts, getWorkoutDate);
+  return Array.from({ length: 7 }, (_, dayIndex) => {
+    const date = addDays(weekStart, dayIndex);
+    return { date, ...calculateWorkoutTotals(workoutsByDate.get(date) ?? []) };
+  });
 }

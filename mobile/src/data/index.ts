@@ -1,6 +1,7 @@
 export type { ApiClient } from './api/apiClient';
-export { ApiError, ConnectionError, hasErrorCode } from './api/apiError';
+export { ApiError, ConnectionError, hasErrorCode, isRequestError } from './api/apiError';
 export { subscribeToResume } from './appLifecycle';
+export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
 export {
   useDayRecords,
@@ -39,7 +40,7 @@ export {
   type CommitOptions,
 } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
-export { StoreClosedError, type LocalStore } from './store/localStore';
+export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export { selectPendingWriteCount, selectRejectedWrites, type RejectedWrite } from './store/outbox';
 export {
   readLatestRecords,

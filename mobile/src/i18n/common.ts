@@ -50,3 +50,15 @@ export const trackerNames: Record<Tracker, string> = {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count, 2)} ${count === 1 ? singular : plural}`;
 }
+
+type OptionalText = string | false | null | undefined;
+
+/** Returns "Walk · 2 km", omitting absent parts. */
+export function joinDetails(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns an accessible name such as "Walk, 2 km", omitting absent parts. */
+export function joinLabelParts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -7,7 +7,7 @@ import {
 } from '@cairnwell/core/csvImport';
 import { MAX_DOSE_MG, MEASUREMENT_RANGES } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
-import { formatCount } from './common';
+import { formatCount, joinDetails } from './common';
 
 const formatEntries = (count: number): string => formatCount(count, 'entry', 'entries');
 
@@ -94,7 +94,7 @@ export const importText = {
       { value: 'problem', label: 'Problems' },
     ] as const,
     formatOriginal: (lineNumber: number, cells: readonly string[]): string =>
-      `Line ${lineNumber}: ${cells.filter(Boolean).join(' · ')}`,
+      `Line ${lineNumber}: ${joinDetails(...cells)}`,
     matches: { existing: 'Already logged', repeat: 'Repeated in this file' },
     formatNotTaken: (medicine: string): string => `${medicine}, not taken`,
     empty: {

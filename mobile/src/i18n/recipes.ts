@@ -1,5 +1,6 @@
 import { formatNumber } from '@cairnwell/core/numbers';
 import type { RecipeSort } from '@cairnwell/core/recipes';
+import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import { formatCount } from './common';
 
 const DIFFICULTY_NAMES = ['Very easy', 'Easy', 'Medium', 'Hard', 'Very hard'];
@@ -28,7 +29,7 @@ export const recipesText = {
   formatRated: (average: string, count: number): string =>
     `Rated ${average} out of 5, ${formatCount(count, 'rating')}`,
   formatNutrition: (kcal: number, proteinG: number | null): string =>
-    `${formatNumber(kcal)} kcal · ${proteinG === null ? 'protein unknown' : `${formatNumber(proteinG)} g protein`}`,
+    `${formatKcal(kcal)} · ${proteinG === null ? 'protein unknown' : `${formatGrams(proteinG)} protein`}`,
   details: {
     title: 'Recipe',
     perServing: 'Per serving',

@@ -40,7 +40,6 @@ export const syncText = {
   neverSynced: 'Not yet',
   waiting: 'Waiting to sync',
   syncNow: 'Sync now',
-  signInAgain: 'Sign in again',
   rejectedTitle: 'Couldn’t save',
   removal: 'Removing this entry',
   discard: {

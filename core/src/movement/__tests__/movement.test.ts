@@ -17,6 +17,7 @@ import {
   getElapsedSec,
   getWorkoutDurationSec,
   groupWorkoutsByWeek,
+  listDailyWorkoutTotals,
   pauseRecording,
   recoverRecording,
   resumeRecording,
@@ -137,6 +138,16 @@ it('totals weeks from local Monday', () => {
     ['2027-06-07', { workoutCount: 2, durationSec: 1800, distanceM: 2000 }],
     ['2027-05-31', { workoutCount: 1, durationSec: 600, distanceM: null }],
   ]);
+});
+
+it('totals each local day of a week', () => {
+  const workouts = [
+    createWorkout('2027-06-06T23:30Z', 1200, 2000, 60),
+    createWorkout('2027-06-07T12:00Z', 300, null, 60),
+    createWorkout('2027-06-13T12:00Z', 600, null, 60),
+  ];
+  const days = listDailyWorkoutTotals({ weekStart: '2027-06-07', workouts });
+  expect(days.map(({ durationSec }) => durationSec)).toEqual([1500, 0, 0, 0, 0, 0, 600]);
 });
 
 describe('form', () => {

@@ -27,3 +27,8 @@ export class ConnectionError extends Error {
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.detail.code === code;
 }
+
+/** True for the failures that any request can have. Any other error is a defect to report. */
+export function isRequestError(error: unknown): error is ApiError | ConnectionError {
+  return error instanceof ApiError || error instanceof ConnectionError;
+}

@@ -2,7 +2,7 @@ import { logoutEndpoint, type Account, type Credentials } from '@cairnwell/core/
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@/services';
 import { createApiClient, type ApiClient } from '../api/apiClient';
-import { ApiError, ConnectionError } from '../api/apiError';
+import { ApiError, isRequestError } from '../api/apiError';
 import { LocalStore } from '../store/localStore';
 import { recoverLostStore } from '../sync/recoverLostStore';
 import { SyncEngine } from '../sync/syncEngine';
@@ -94,7 +94,7 @@ export class SessionManager {
     if (!('api' in session)) return;
     session.api.sendRequest(logoutEndpoint, {}).catch((error: unknown) => {
       // The device no longer holds the token, which expires on the server by itself.
-      if (!(error instanceof ApiError || error instanceof ConnectionError)) this.reportError(error);
+      if (!isRequestError(error)) this.reportError(error);
     });
   }
 

@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@cairnwell/core/api';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/services';
-import { ApiError, ConnectionError } from '../api/apiError';
+import { isRequestError } from '../api/apiError';
 import { subscribeToResume } from '../appLifecycle';
 import { useSessionManager } from '../hooks/useSession';
 
@@ -18,8 +18,7 @@ export function usePublicQuery<Contract extends Endpoint>(
   const [response, setResponse] = useState<EndpointResponse<Contract>>();
   const loadResponse = useEffectEvent(() => {
     publicApi.sendRequest(endpoint, input).then(setResponse, (error: unknown) => {
-      if (!(error instanceof ApiError || error instanceof ConnectionError))
-        crashReporter.reportError(error);
+      if (!isRequestError(error)) crashReporter.reportError(error);
     });
   });
   useEffect(() => network.subscribe(() => loadResponse()), [network]);

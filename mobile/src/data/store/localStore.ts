@@ -24,6 +24,14 @@ export class StoreClosedError extends Error {
   override readonly name = 'StoreClosedError';
 }
 
+/** Reports the failure of background work, except the interruption that a sign-out causes. */
+export function reportTaskError(
+  reporter: Pick<LocalStoreOptions, 'reportError'>,
+  error: unknown,
+): void {
+  if (!(error instanceof StoreClosedError)) reporter.reportError(error);
+}
+
 /** One user's data on this device. Reads and transactions run one at a time, in call order. */
 export class LocalStore {
   readonly state: StoreApi<StoreState>;

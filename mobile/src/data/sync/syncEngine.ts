@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@cairnwell/core/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/apiClient';
-import { ApiError, ConnectionError } from '../api/apiError';
+import { ApiError, ConnectionError, isRequestError } from '../api/apiError';
 import { StoreClosedError, type LocalStore } from '../store/localStore';
 import { selectPendingWriteCount } from '../store/outbox';
 import { synchronizeStore } from './synchronizeStore';
@@ -90,8 +90,7 @@ export class SyncEngine {
       );
     } catch (error) {
       if (error instanceof StoreClosedError) return;
-      if (!(error instanceof ApiError || error instanceof ConnectionError))
-        this.store.options.reportError(error);
+      if (!isRequestError(error)) this.store.options.reportError(error);
       const phase = getFailurePhase(error);
       this.state.setState({ phase });
       // The outbox stays on disk; the same user's next sign-in starts a new engine.

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinLabelParts } from '@/i18n/common';
 import { useIsStackedLayout, useTheme } from '../theme';
 import { PressTarget } from './PressTarget';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
@@ -38,8 +39,7 @@ export function MenuRow({
   );
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;
   const label =
-    accessibilityLabel ??
-    [contentProps.title, contentProps.subtitle, value].filter(Boolean).join(', ');
+    accessibilityLabel ?? joinLabelParts(contentProps.title, contentProps.subtitle, value);
   return (
     <PressTarget label={label} onPress={onPress} style={rowStyles.row}>
       {content}

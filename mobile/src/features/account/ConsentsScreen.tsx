@@ -7,7 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useEndpointQuery, useProfile, useToday } from '@/data';
 import { ActionButton, ScreenLayout, showToast, Typography } from '@/design';
-import { useUpdateProfile } from '@/features/common';
+import { openAppSettings, useUpdateProfile } from '@/features/common';
 import { accountText } from '@/i18n/account';
 import { commonText } from '@/i18n/common';
 import { useServices } from '@/services';
@@ -22,7 +22,7 @@ function ConsentDate({ consentedAt }: { consentedAt: Timestamp }): ReactElement 
 
 export function ConsentsScreen(): ReactElement {
   const text = accountText.consents;
-  const { system } = useServices();
+  const services = useServices();
   const { coachConsentAt } = useProfile();
   const updateProfile = useUpdateProfile();
   const consentedAt = useEndpointQuery(accountDetailsEndpoint, {}).data?.consentedAt;
@@ -63,7 +63,7 @@ export function ConsentsScreen(): ReactElement {
         <ActionButton
           label={commonText.openSettings}
           variant="tonal"
-          onPress={() => system.openAppSettings()}
+          onPress={() => openAppSettings(services)}
         />
       </TopicCard>
     </ScreenLayout>

@@ -1,28 +1,16 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Watch from 'lucide-react-native/icons/watch';
-import { useEffect, useState, type ReactElement } from 'react';
-import { subscribeToResume, useIsTrackerEnabled } from '@/data';
+import type { ReactElement } from 'react';
+import { useIsTrackerEnabled } from '@/data';
 import { CardHeader, ScreenLayout, SurfaceCard, Typography } from '@/design';
+import { useDeviceStatus, type DeviceStatusSource } from '@/features/common';
 import { companionText } from '@/i18n/companion';
-import { useServices } from '@/services';
 
-/** Undefined until it is known. Pairing happens in another app, so it is read again on resume. */
-function useIsWatchPaired(): boolean | undefined {
-  const { watch, crashReporter } = useServices();
-  const [isPaired, setIsPaired] = useState<boolean>();
-  useEffect(() => {
-    function readPairing(): void {
-      watch.isPaired().then(setIsPaired, (error: unknown) => crashReporter.reportError(error));
-    }
-    readPairing();
-    return subscribeToResume(readPairing);
-  }, [watch, crashReporter]);
-  return isPaired;
-}
+const PAIRING_SOURCE: DeviceStatusSource<boolean> = { readStatus: ({ watch }) => watch.isPaired() };
 
 export function CompanionSettingsScreen(): ReactElement {
   const text = companionText.settings;
-  const isPaired = useIsWatchPaired();
+  const isPaired = useDeviceStatus(PAIRING_SOURCE);
   const isMedicationEnabled = useIsTrackerEnabled('medication');
   return (
     <ScreenLayout title={text.title}>

@@ -1,7 +1,7 @@
 import type { EntityName } from '@cairnwell/core/entities';
 import { ACTIVITY_SUMMARY_KEY } from '@cairnwell/core/health';
 import { AppState } from 'react-native';
-import { createTaskQueue, selectDeviceValue, StoreClosedError, subscribeToRecords } from '@/data';
+import { createTaskQueue, reportTaskError, selectDeviceValue, subscribeToRecords } from '@/data';
 import type { BackgroundTask } from '@/features/common';
 import { drainInbox } from './drainInbox';
 import { publishEmptySnapshot, publishSnapshot } from './publishSnapshot';
@@ -35,9 +35,7 @@ export const companionTask: BackgroundTask = {
         if (isStopped) return;
         await drainInbox(store, account.id, services);
         await publishSnapshot(store, account.id, services);
-      }).catch((error: unknown) => {
-        if (!(error instanceof StoreClosedError)) services.crashReporter.reportError(error);
-      });
+      }).catch((error: unknown) => reportTaskError(services.crashReporter, error));
     }
 
     function scheduleRefresh(): void {

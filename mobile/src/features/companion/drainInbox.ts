@@ -9,10 +9,10 @@ import {
 import type { AppServices } from '@/services';
 import { resolveWatchEvent } from './resolveWatchEvent';
 
-const ACKNOWLEDGED_IDS_NAME = 'acknowledgedWatchEventIds';
+const ACKNOWLEDGED_IDS_KEY = 'acknowledgedWatchEventIds';
 
 export function getAcknowledgedEventIds(store: LocalStore): string[] {
-  return selectDeviceValue<string[]>(store.state.getState(), ACKNOWLEDGED_IDS_NAME) ?? [];
+  return selectDeviceValue<string[]>(store.state.getState(), ACKNOWLEDGED_IDS_KEY) ?? [];
 }
 
 /** One atomic write, so that no snapshot acknowledges an event whose changes are not stored. */
@@ -22,7 +22,7 @@ async function commitAndAcknowledge(
   eventIds: readonly string[],
 ): Promise<void> {
   const ids = appendAcknowledgements(getAcknowledgedEventIds(store), eventIds);
-  await commitChanges(store, changes, { deviceValues: { [ACKNOWLEDGED_IDS_NAME]: ids } });
+  await commitChanges(store, changes, { deviceValues: { [ACKNOWLEDGED_IDS_KEY]: ids } });
 }
 
 async function applyMessage(store: LocalStore, accountId: string, json: string): Promise<void> {

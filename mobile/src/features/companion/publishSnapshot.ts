@@ -11,6 +11,8 @@ import { hasWeightReading } from '@cairnwell/core/measurements';
 import { findCurrentPlan, findLastTakenDose, getDoseDate } from '@cairnwell/core/medication';
 import type { Timestamp } from '@cairnwell/core/time';
 import {
+  DEVICE_DATABASE_NAME,
+  readDatabaseValue,
   readLatestRecords,
   readRecords,
   selectDeviceValue,
@@ -24,8 +26,8 @@ const HEADER_KEY = 'snapshotHeader';
 
 /** The header outlives accounts, so that the watch can order a sign-out among other snapshots. */
 async function createNextHeader({ openDatabase, system }: AppServices): Promise<SnapshotHeader> {
-  const database = openDatabase('cairnwell-device');
-  const storedJson = (await database.getMany([HEADER_KEY]))[HEADER_KEY];
+  const database = openDatabase(DEVICE_DATABASE_NAME);
+  const storedJson = await readDatabaseValue(database, HEADER_KEY);
   const previous: SnapshotHeader | undefined = storedJson ? JSON.parse(storedJson) : undefined;
   const header = {
     installationId: previous?.installationId ?? system.createId(),

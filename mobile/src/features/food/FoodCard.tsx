@@ -1,11 +1,11 @@
 import { sumKcal } from '@cairnwell/core/food';
+import { formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayRecords, useToday } from '@/data';
 import { spacing, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import { AddFoodButtons } from './AddFoodButtons';
-import { formatKcal } from './formatting';
 import { NutrientMeters } from './NutrientMeters';
 
 export function FoodCard(): ReactElement {

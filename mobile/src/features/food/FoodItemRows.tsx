@@ -1,9 +1,10 @@
 import type { FoodItem } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
+import { formatKcal } from '@cairnwell/core/units';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider, MenuRow, useIsStackedLayout } from '@/design';
-import { formatItemDetails, formatKcal } from './formatting';
+import { formatItemDetails } from './formatting';
 
 interface FoodItemRowsProps<Item> {
   items: readonly Item[];

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
-import { ActionButton, BottomSheet, requestConfirmation } from '@/design';
+import { ActionButton, BottomSheet } from '@/design';
+import { confirmDiscard } from '@/features/common';
 import { commonText } from '@/i18n/common';
 
 export interface FormSheetProps {
@@ -25,9 +26,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   async function requestClose(): Promise<void> {
-    const canClose =
-      !hasUnsavedInput ||
-      (await requestConfirmation({ ...commonText.discard, isDestructive: true }));
+    const canClose = !hasUnsavedInput || (await confirmDiscard());
     if (canClose) onClose();
   }
 

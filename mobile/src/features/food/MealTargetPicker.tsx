@@ -1,24 +1,12 @@
-import { localDateSchema, MEALS } from '@cairnwell/core/entities';
-import { getMealAt, type MealTarget } from '@cairnwell/core/food';
+import type { MealTarget } from '@cairnwell/core/food';
 import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
-import { useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/data';
 import { ActionButton, BottomSheet, DayNavigator, FieldFrame, OptionGroup } from '@/design';
-import { commonText } from '@/i18n/common';
+import { commonText, joinDetails } from '@/i18n/common';
 import { foodText, mealNames } from '@/i18n/food';
-import { joinDetails } from './formatting';
 import { MEAL_OPTIONS } from './mealOptions';
-
-/** Starts from the route's `meal` and `date` parameters, or else from the time of day. */
-export function useMealTarget(): [MealTarget, (target: MealTarget) => void] {
-  const params = useLocalSearchParams<{ meal?: string; date?: string }>();
-  return useState<MealTarget>(() => ({
-    meal: MEALS.find((meal) => meal === params.meal) ?? getMealAt(Date.now()),
-    date: params.date ? localDateSchema.safeParse(params.date).data : undefined,
-  }));
-}
 
 interface MealTargetPickerProps {
   target: MealTarget;

@@ -1,15 +1,8 @@
 import type { FoodItem } from '@cairnwell/core/entities';
 import { sumKcal } from '@cairnwell/core/food';
-import { formatNumber } from '@cairnwell/core/numbers';
+import { formatGrams, formatKcal } from '@cairnwell/core/units';
+import { joinDetails } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
-
-export function joinDetails(...details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-export function formatKcal(kcal: number): string {
-  return `${formatNumber(kcal)} kcal`;
-}
 
 /** Returns the initial text of a number field; an absent value is blank. */
 export function formatAmountInput(amount: number | null | undefined): string {
@@ -19,7 +12,7 @@ export function formatAmountInput(amount: number | null | undefined): string {
 function formatProtein({ proteinG }: FoodItem): string {
   return proteinG === null
     ? foodText.day.unknownProtein
-    : foodText.day.formatProtein(`${formatNumber(proteinG, proteinG < 1 ? 1 : 0)} g`);
+    : foodText.day.formatProtein(formatGrams(proteinG, proteinG < 1 ? 1 : 0));
 }
 
 /** Returns "2 biscuits · 4 g protein". */

@@ -3,7 +3,7 @@ import {
   commitChanges,
   patchRecord,
   RecordDeletedError,
-  StoreClosedError,
+  reportTaskError,
   type ActiveSession,
 } from '@/data';
 import type { AppServices } from '@/services';
@@ -22,7 +22,6 @@ export async function exportWorkout(
     if (isSaved)
       await commitChanges(store, [patchRecord('workout', workout.id, { savedToHealth: true })]);
   } catch (error) {
-    if (!(error instanceof RecordDeletedError || error instanceof StoreClosedError))
-      services.crashReporter.reportError(error);
+    if (!(error instanceof RecordDeletedError)) reportTaskError(services.crashReporter, error);
   }
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { readDatabaseValue } from '@/data';
 import type { AppServices, HealthAccess } from '@/services';
 
 const HEALTH_DATABASE_NAME = 'cairnwell-health-store';
@@ -26,9 +27,7 @@ export function writeHealthStoreOwner(services: AppServices, accountId: string):
  * it, so that another user of the phone imports nothing until they choose "Grant access".
  */
 export async function claimHealthStore(services: AppServices, accountId: string): Promise<boolean> {
-  const ownerId = (await services.openDatabase(HEALTH_DATABASE_NAME).getMany([OWNER_KEY]))[
-    OWNER_KEY
-  ];
+  const ownerId = await readDatabaseValue(services.openDatabase(HEALTH_DATABASE_NAME), OWNER_KEY);
   if (ownerId) return ownerId === accountId;
   await writeHealthStoreOwner(services, accountId);
   return true;

@@ -3,8 +3,8 @@ import {
   commitChanges,
   createTaskQueue,
   readLatestRecords,
+  reportTaskError,
   selectDeviceValue,
-  StoreClosedError,
   type ActiveSession,
   type LocalStore,
 } from '@/data';
@@ -23,9 +23,7 @@ interface PendingExport {
 const enqueueTask = createTaskQueue();
 
 function runExclusively(store: LocalStore, task: () => Promise<void>): Promise<void> {
-  return enqueueTask(task).catch((error: unknown) => {
-    if (!(error instanceof StoreClosedError)) store.options.reportError(error);
-  });
+  return enqueueTask(task).catch((error: unknown) => reportTaskError(store.options, error));
 }
 
 function listPendingExports(store: LocalStore): PendingExport[] {

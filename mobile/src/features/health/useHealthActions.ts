@@ -1,5 +1,6 @@
 import { useActiveSession } from '@/data';
 import { showToast } from '@/design';
+import { reportActionFailure } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { healthStoreNames, healthText } from '@/i18n/health';
 import { useServices } from '@/services';
@@ -24,11 +25,7 @@ export function useHealthActions(): HealthActions {
 
   const wasDenied = useHealthStatus(({ access }) => access === 'denied');
 
-  function handleError(error: unknown): void {
-    services.crashReporter.reportError(error);
-    showToast({ message: commonText.errors.unexpected });
-  }
-
+  const handleError = (error: unknown): void => reportActionFailure(services.crashReporter, error);
   const openSettings = (): Promise<void> => services.healthStore.openSettings().catch(handleError);
   const runImport = (): Promise<boolean> => syncHealthStore(session, services);
 

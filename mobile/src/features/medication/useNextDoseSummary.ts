@@ -2,7 +2,7 @@ import type { MedicineForm } from '@cairnwell/core/entities';
 import { formatMedicine } from '@cairnwell/core/medication';
 import { useNow } from '@/data';
 import type { LabelledAction } from '@/design';
-import { commonText } from '@/i18n/common';
+import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { describeSchedule } from './describeSchedule';
 import { logDoseAction, setUpPlanAction } from './medicationActions';
@@ -27,7 +27,7 @@ export function useNextDoseSummary(): NextDoseSummary {
   const { headline, countdown, note } = describeSchedule(schedule, now);
   return {
     headline,
-    detail: [formatMedicine(schedule.plan), countdown].filter(Boolean).join(' · '),
+    detail: joinDetails(formatMedicine(schedule.plan), countdown),
     note,
     form: schedule.plan.form,
     action: logDoseAction,

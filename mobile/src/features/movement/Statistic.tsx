@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Typography } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { movementText } from '@/i18n/movement';
 
 interface StatisticProps {
@@ -16,7 +17,7 @@ export function Statistic({ label, value, detail, isCentered }: StatisticProps):
     <View
       accessible
       role="group"
-      aria-label={[label, value ?? movementText.unknown, detail].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(label, value ?? movementText.unknown, detail)}
     >
       <Typography variant="caption" isCentered={isCentered}>
         {label}

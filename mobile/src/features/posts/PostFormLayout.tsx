@@ -6,13 +6,12 @@ import {
   FieldFrame,
   navigateBack,
   NoticeBanner,
-  requestConfirmation,
   RowGroup,
   ScreenLayout,
   SwitchRow,
   Typography,
 } from '@/design';
-import { commonText } from '@/i18n/common';
+import { confirmDiscard } from '@/features/common';
 import { moderationText } from '@/i18n/moderation';
 
 interface PostFormLayoutProps {
@@ -42,7 +41,7 @@ export function PostFormLayout({
   const canShowName = (field.value ?? displayName) !== null;
 
   async function discardDraft(): Promise<void> {
-    const isConfirmed = await requestConfirmation({ ...commonText.discard, isDestructive: true });
+    const isConfirmed = await confirmDiscard();
     if (isConfirmed && (await deleteDraft())) navigateBack();
   }
 

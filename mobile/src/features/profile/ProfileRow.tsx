@@ -12,6 +12,7 @@ import {
   useIsStackedLayout,
   useTheme,
 } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { profileText } from '@/i18n/profile';
 
 export function ProfileRow(): ReactElement {
@@ -19,7 +20,7 @@ export function ProfileRow(): ReactElement {
   const isStacked = useIsStackedLayout();
   const { email } = useActiveSession().account;
   const { displayName } = useProfile();
-  const summary = [displayName, email].filter(Boolean).join(' · ') || profileText.details;
+  const summary = joinDetails(displayName, email) || profileText.details;
   return (
     <PressTarget
       label={`${profileText.title}, ${summary}`}

@@ -1,13 +1,12 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import { formatDuration } from '@cairnwell/core/movement';
-import { formatNumber } from '@cairnwell/core/numbers';
 import {
   getFirstWeekStart,
   listWeeklyActivity,
   listWeeklyProtein,
   listWeeklyWater,
 } from '@cairnwell/core/progress';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatGrams, formatVolume } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { useProfile, useRecords, useToday } from '@/data';
 import { SectionTitle } from '@/design';
@@ -44,7 +43,7 @@ export function WeeklyCards(): ReactElement | null {
         <WeeklyCard
           tracker="food"
           weeks={listWeeklyProtein(foods.records, today)}
-          formatValue={(grams) => text.formatDailyAverage(`${formatNumber(grams)} g`)}
+          formatValue={(grams) => text.formatDailyAverage(formatGrams(grams))}
         />
       )}
       {enabledFeatures.includes('movement') && (

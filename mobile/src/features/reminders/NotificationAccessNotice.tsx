@@ -1,7 +1,8 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { NoticeBanner, showToast } from '@/design';
+import { NoticeBanner } from '@/design';
+import { reportActionFailure } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { remindersText } from '@/i18n/reminders';
 import { useServices } from '@/services';
@@ -41,16 +42,15 @@ export function NotificationAccessNotice({
     },
   }[access.status];
 
-  function reportFailure(error: unknown): void {
-    crashReporter.reportError(error);
-    showToast({ message: commonText.errors.unexpected });
-  }
-
   return (
     <NoticeBanner
       icon={access.status === 'granted' ? AlarmClock : BellOff}
       message={message}
-      action={{ label, onPress: () => requestAccess().catch(reportFailure) }}
+      action={{
+        label,
+        onPress: () =>
+          requestAccess().catch((error: unknown) => reportActionFailure(crashReporter, error)),
+      }}
     />
   );
 }

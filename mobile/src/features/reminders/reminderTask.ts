@@ -9,14 +9,14 @@ import { router, type Href } from 'expo-router';
 import {
   commitChanges,
   createTaskQueue,
+  reportTaskError,
   selectDeviceValue,
-  StoreClosedError,
   subscribeToRecords,
   subscribeToResume,
   type LocalStore,
 } from '@/data';
 import { showToast } from '@/design';
-import type { BackgroundTask } from '@/features/common';
+import { openAppSettings, type BackgroundTask } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { remindersText } from '@/i18n/reminders';
 import type { AppServices } from '@/services';
@@ -51,18 +51,15 @@ function openReminder(reminderId: string): void {
 }
 
 /** Prompts once per account and device. After that, only the user's own tap prompts. */
-async function promptOnce(
-  store: LocalStore,
-  { notifications, system }: AppServices,
-): Promise<void> {
+async function promptOnce(store: LocalStore, services: AppServices): Promise<void> {
   if (selectDeviceValue(store.state.getState(), HAS_PROMPTED_KEY)) return;
-  const status = await notifications.requestPermission();
+  const status = await services.notifications.requestPermission();
   // Stored after the answer, so that a prompt interrupted by closing the app is shown again.
   await commitChanges(store, [], { deviceValues: { [HAS_PROMPTED_KEY]: true } });
   if (status === 'granted') return;
   showToast({
     message: remindersText.access.denied,
-    action: { label: commonText.openSettings, onPress: () => system.openAppSettings() },
+    action: { label: commonText.openSettings, onPress: () => openAppSettings(services) },
   });
 }
 
@@ -77,9 +74,7 @@ export const reminderTask: BackgroundTask = {
     let isStopped = false;
     let hasPrompted = false;
 
-    function reportError(error: unknown): void {
-      if (!(error instanceof StoreClosedError)) crashReporter.reportError(error);
-    }
+    const reportError = (error: unknown): void => reportTaskError(crashReporter, error);
 
     async function reconcileReminders(): Promise<void> {
       const { status } = await notifications.getAccess();

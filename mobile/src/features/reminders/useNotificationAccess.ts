@@ -1,23 +1,12 @@
-import { useEffect, useState } from 'react';
-import { subscribeToResume } from '@/data';
-import { useServices, type NotificationAccess } from '@/services';
+import { useDeviceStatus, type DeviceStatusSource } from '@/features/common';
+import type { NotificationAccess } from '@/services';
+
+const ACCESS_SOURCE: DeviceStatusSource<NotificationAccess> = {
+  readStatus: ({ notifications }) => notifications.getAccess(),
+  subscribeToChanges: ({ notifications }, listener) => notifications.subscribeToAccess(listener),
+};
 
 /** Undefined until the system has answered. Follows changes made in the system's settings. */
 export function useNotificationAccess(): NotificationAccess | undefined {
-  const { notifications, crashReporter } = useServices();
-  const [access, setAccess] = useState<NotificationAccess>();
-  useEffect(() => {
-    function refreshAccess(): void {
-      notifications
-        .getAccess()
-        .then(setAccess, (error: unknown) => crashReporter.reportError(error));
-    }
-    refreshAccess();
-    const subscriptions = [
-      subscribeToResume(refreshAccess),
-      notifications.subscribeToAccess(refreshAccess),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [notifications, crashReporter]);
-  return access;
+  return useDeviceStatus(ACCESS_SOURCE);
 }

@@ -2,6 +2,7 @@ import type { ReportTable } from '@cairnwell/core/report';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton, createThemedStyles, spacing, Typography } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { reportText } from '@/i18n/report';
 
 const INITIAL_ROW_COUNT = 4;
@@ -21,7 +22,7 @@ export function PreviewTable({ caption, columns, rows }: ReportTable): ReactElem
         <View key={index} accessible style={styles.row}>
           <Typography variant="captionStrong">{firstCell}</Typography>
           <Typography variant="caption" color="text">
-            {otherCells.filter(Boolean).join(' · ')}
+            {joinDetails(...otherCells)}
           </Typography>
         </View>
       ))}

@@ -20,6 +20,7 @@ import {
   WrapRow,
   type ColorName,
 } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { moderationText } from '@/i18n/moderation';
 import { roadmapFilterNames, roadmapText } from '@/i18n/roadmap';
 import { ItemToggles } from './ItemToggles';
@@ -77,7 +78,7 @@ export function RoadmapCard({ item, isExpanded = false }: RoadmapCardProps): Rea
         content
       ) : (
         <PressTarget
-          label={[item.title, statusName, updateText].filter(Boolean).join(', ')}
+          label={joinLabelParts(item.title, statusName, updateText)}
           onPress={() => router.navigate(`/roadmap/${item.id}`)}
           style={styles.summary}
         >

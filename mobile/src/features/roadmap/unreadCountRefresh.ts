@@ -1,21 +1,17 @@
 import { countUnreadUpdatesEndpoint } from '@cairnwell/core/roadmap';
 import { useCallback } from 'react';
 import {
-  ApiError,
   commitChanges,
-  ConnectionError,
+  isRequestError,
+  reportTaskError,
   selectDeviceValue,
-  StoreClosedError,
   subscribeToResume,
   useActiveSession,
   type ActiveSession,
 } from '@/data';
 import type { BackgroundTask } from '@/features/common';
 import { useServices, type AppServices } from '@/services';
-import { UNREAD_COUNT_NAME } from './useUnreadUpdateCount';
-
-/** After one of these the last count stays until the next refresh. */
-const EXPECTED_ERROR_TYPES = [ApiError, ConnectionError, StoreClosedError];
+import { UNREAD_COUNT_KEY } from './useUnreadUpdateCount';
 
 let latestRequestNumber = 0;
 
@@ -28,12 +24,12 @@ async function refreshUnreadCount(
   const requestNumber = latestRequestNumber;
   try {
     const { unreadCount } = await api.sendRequest(countUnreadUpdatesEndpoint, {});
-    const storedCount = selectDeviceValue<number>(store.state.getState(), UNREAD_COUNT_NAME) ?? 0;
+    const storedCount = selectDeviceValue<number>(store.state.getState(), UNREAD_COUNT_KEY) ?? 0;
     if (requestNumber === latestRequestNumber && unreadCount !== storedCount)
-      await commitChanges(store, [], { deviceValues: { [UNREAD_COUNT_NAME]: unreadCount } });
+      await commitChanges(store, [], { deviceValues: { [UNREAD_COUNT_KEY]: unreadCount } });
   } catch (error) {
-    if (!EXPECTED_ERROR_TYPES.some((ErrorType) => error instanceof ErrorType))
-      crashReporter.reportError(error);
+    // After a failed request the last count stays until the next refresh.
+    if (!isRequestError(error)) reportTaskError(crashReporter, error);
   }
 }
 

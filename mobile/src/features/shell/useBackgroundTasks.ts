@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { createTaskQueue, useSession } from '@/data';
+import { createTaskQueue, DEVICE_DATABASE_NAME, readDatabaseValue, useSession } from '@/data';
 import { dismissToast, settleConfirmation } from '@/design';
 import { useServices, type AppServices, type Unsubscribe } from '@/services';
 import { listBackgroundTasks } from './backgroundTasks';
@@ -13,8 +13,8 @@ const enqueueTask = createTaskQueue();
 
 /** Erases the previous owner's data. The owner is stored last, so an interrupted run is repeated. */
 async function transferOwnership(services: AppServices, accountId: string): Promise<void> {
-  const database = services.openDatabase('cairnwell-device');
-  const ownerId = (await database.getMany([OWNER_KEY]))[OWNER_KEY];
+  const database = services.openDatabase(DEVICE_DATABASE_NAME);
+  const ownerId = await readDatabaseValue(database, OWNER_KEY);
   if (ownerId === accountId) return;
   const results = await Promise.allSettled(
     (ownerId ? listBackgroundTasks() : []).map(async (task) => task.clearUserData?.(services)),

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LoadingIndicator, ScreenLayout } from '@/design';
 import { speakText } from '@/i18n/speak';
-import { PermissionExplainer } from './permissionViews';
+import { PermissionExplainer } from './PermissionExplainer';
 import { SpokenMealForm, type ListeningSheetState } from './SpokenMealForm';
 import { useSpeechPermission, type SpeechPermission } from './useSpeechPermission';
 

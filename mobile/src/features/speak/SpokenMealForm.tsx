@@ -16,7 +16,7 @@ import { speakText } from '@/i18n/speak';
 import type { SpeechErrorCode } from '@/services';
 import { ConfirmMealFooter } from './ConfirmMealFooter';
 import { ListeningSheet } from './ListeningSheet';
-import { PermissionDeniedCard } from './permissionViews';
+import { PermissionDeniedCard } from './PermissionDeniedCard';
 import { PhraseEditor } from './PhraseEditor';
 import { useMealDraft } from './useMealDraft';
 import type { SpeechPermission } from './useSpeechPermission';

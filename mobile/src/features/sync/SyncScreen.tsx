@@ -12,6 +12,7 @@ import {
   SurfaceCard,
   VirtualList,
 } from '@/design';
+import { onlineText } from '@/i18n/online';
 import { syncText } from '@/i18n/sync';
 import { conditionIcons } from './conditionIcons';
 import { RejectedWriteCard } from './RejectedWriteCard';
@@ -50,7 +51,7 @@ export function SyncScreen(): ReactElement {
       footer={
         condition === 'expired' ? (
           <ActionButton
-            label={syncText.signInAgain}
+            label={onlineText.signInAgain}
             onPress={() => router.navigate('/sign-in-again')}
           />
         ) : (

@@ -5,9 +5,11 @@ import {
   type EntityRecord,
   type Profile,
 } from '@cairnwell/core/entities';
+import { getReadingValue } from '@cairnwell/core/measurements';
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatRelativeDate, toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import { formatVolume, formatWeight } from '@cairnwell/core/units';
+import { joinDetails } from '@/i18n/common';
 
 function describeContent(record: EntityRecord, profile: Profile): string | null {
   if ('ml' in record) return formatVolume(record.ml, profile.volumeUnit);
@@ -15,7 +17,7 @@ function describeContent(record: EntityRecord, profile: Profile): string | null 
   if ('name' in record) return record.name;
   if ('fileName' in record) return record.fileName;
   if (!('correctedValue' in record)) return null;
-  const value = record.correctedValue ?? record.value;
+  const value = getReadingValue(record);
   return record.kind === 'weight'
     ? formatWeight(value, profile.weightUnit)
     : `${formatNumber(value, 1)} ${record.unit}`;
@@ -31,7 +33,5 @@ export function describeRecord(
   const date = entityRegistry[entity].getTimestamp
     ? getRecordDate(entity, record)
     : toLocalDate(record.updatedAt);
-  return [describeContent(record, profile), formatRelativeDate(date, today)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(describeContent(record, profile), formatRelativeDate(date, today));
 }

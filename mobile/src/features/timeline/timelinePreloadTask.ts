@@ -1,4 +1,4 @@
-import { readRecords, StoreClosedError } from '@/data';
+import { readRecords, reportTaskError } from '@/data';
 import type { BackgroundTask } from '@/features/common';
 
 /** Lets the other tasks' launch work reach the store first. */
@@ -10,9 +10,7 @@ export const timelinePreloadTask: BackgroundTask = {
     const timer = setTimeout(() => {
       readRecords(store, 'weightReading')
         .then(() => readRecords(store, 'doseEntry'))
-        .catch((error: unknown) => {
-          if (!(error instanceof StoreClosedError)) crashReporter.reportError(error);
-        });
+        .catch((error: unknown) => reportTaskError(crashReporter, error));
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   },

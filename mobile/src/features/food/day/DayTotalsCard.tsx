@@ -1,12 +1,12 @@
 import type { FoodEntry } from '@cairnwell/core/entities';
 import { sumKcal, sumNutrient } from '@cairnwell/core/food';
 import { formatNumber } from '@cairnwell/core/numbers';
+import { formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '@/data';
 import { ProgressBar, SurfaceCard, Typography, WrapRow } from '@/design';
 import { foodText } from '@/i18n/food';
-import { formatKcal } from '../formatting';
 import { NutrientMeters } from '../NutrientMeters';
 
 export function DayTotalsCard({ entries }: { entries: readonly FoodEntry[] }): ReactElement {

@@ -3,7 +3,7 @@ import { createMealTimeFormSchema, toFoodItem } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { deleteRecord, patchRecord, useToday, type RecordChange } from '@/data';
+import { deleteRecord, patchRecord, useToday } from '@/data';
 import { FormEntryTimeField, FormOptionField } from '@/design';
 import { useSaveOnce } from '@/features/common';
 import { foodText } from '@/i18n/food';
@@ -17,7 +17,7 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   const today = useToday();
-  const saveOnce = useSaveOnce();
+  const saveAndClose = useSaveOnce(onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createMealTimeFormSchema(Date.now)),
     defaultValues: {
@@ -26,15 +26,11 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
     },
   });
 
-  async function saveChange(change: RecordChange, message: string): Promise<void> {
-    if (await saveOnce([change], { message })) onClose();
-  }
-
   function saveEntry(item: FoodItem): Promise<unknown> {
     const submitForm = handleSubmit(({ meal, entryTime: { timestamp, utcOffsetMinutes } }) =>
-      saveChange(
-        patchRecord('foodEntry', entry.id, { ...item, meal, at: timestamp, utcOffsetMinutes }),
-        foodText.formatSaved(item.name),
+      saveAndClose(
+        [patchRecord('foodEntry', entry.id, { ...item, meal, at: timestamp, utcOffsetMinutes })],
+        { message: foodText.formatSaved(item.name) },
       ),
     );
     return submitForm();
@@ -46,7 +42,9 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
       hasUnsavedInput={formState.isDirty}
       onSubmit={saveEntry}
       onRemove={() =>
-        saveChange(deleteRecord('foodEntry', entry.id), foodText.formatRemoved(entry.name))
+        saveAndClose([deleteRecord('foodEntry', entry.id)], {
+          message: foodText.formatRemoved(entry.name),
+        })
       }
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import type { FoodEntry, Meal } from '@cairnwell/core/entities';
 import { sumKcal, toFoodItem, type MealTarget } from '@cairnwell/core/food';
+import { formatKcal } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
@@ -20,7 +21,6 @@ import {
 } from '@/design';
 import { foodText, mealNames } from '@/i18n/food';
 import { FoodItemRows } from '../FoodItemRows';
-import { formatKcal } from '../formatting';
 import { SavedMealSheet } from '../library/SavedMealSheet';
 import { RepeatMealRow } from './RepeatMealRow';
 

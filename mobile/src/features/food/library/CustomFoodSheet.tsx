@@ -29,7 +29,7 @@ export function CustomFoodSheet({
   onClose,
 }: CustomFoodSheetProps): ReactElement {
   const { system } = useServices();
-  const saveOnce = useSaveOnce();
+  const saveAndClose = useSaveOnce(onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCustomFoodFormSchema()),
     defaultValues: {
@@ -46,14 +46,13 @@ export function CustomFoodSheet({
   const saveFood = handleSubmit(async (fields) => {
     const id = customFood?.id ?? system.createId();
     const message = foodText.formatSaved(fields.name);
-    if (!(await saveOnce([putRecord('customFood', id, fields)], { message }))) return;
-    onClose();
-    onSaved?.(toFood({ ...fields, id, updatedAt: 0 }));
+    if (await saveAndClose([putRecord('customFood', id, fields)], { message }))
+      onSaved?.(toFood({ ...fields, id, updatedAt: 0 }));
   });
 
-  async function removeFood({ id, name }: CustomFood): Promise<void> {
+  function removeFood({ id, name }: CustomFood): Promise<boolean> {
     const message = foodText.formatRemoved(name);
-    if (await saveOnce([deleteRecord('customFood', id)], { message })) onClose();
+    return saveAndClose([deleteRecord('customFood', id)], { message });
   }
 
   const text = foodText.customFood;

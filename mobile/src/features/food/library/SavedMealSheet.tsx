@@ -3,7 +3,7 @@ import { createSavedMealFormSchema } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord, type RecordChange } from '@/data';
+import { createRecord, deleteRecord, patchRecord } from '@/data';
 import { FieldFrame, FormTextField } from '@/design';
 import { useSaveOnce } from '@/features/common';
 import { foodText } from '@/i18n/food';
@@ -21,7 +21,7 @@ export function SavedMealSheet({
   savedMeal: { id, name, items },
   onClose,
 }: SavedMealSheetProps): ReactElement {
-  const saveOnce = useSaveOnce();
+  const saveAndClose = useSaveOnce(onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createSavedMealFormSchema()),
     defaultValues: { name, items },
@@ -31,27 +31,23 @@ export function SavedMealSheet({
     fieldState,
   } = useController({ control, name: 'items' });
 
-  async function saveChange(change: RecordChange, message: string): Promise<void> {
-    if (await saveOnce([change], { message })) onClose();
-  }
-
   const saveMeal = handleSubmit((fields) =>
-    saveChange(
-      id ? patchRecord('savedMeal', id, fields) : createRecord('savedMeal', fields),
-      foodText.formatSaved(fields.name),
-    ),
+    saveAndClose([id ? patchRecord('savedMeal', id, fields) : createRecord('savedMeal', fields)], {
+      message: foodText.formatSaved(fields.name),
+    }),
   );
+
+  function removeMeal(mealId: string): Promise<boolean> {
+    const message = foodText.formatRemoved(name);
+    return saveAndClose([deleteRecord('savedMeal', mealId)], { message });
+  }
 
   return (
     <FormSheet
       title={foodText.library.savedMeal}
       hasUnsavedInput={formState.isDirty}
       onSubmit={saveMeal}
-      onRemove={
-        id
-          ? () => saveChange(deleteRecord('savedMeal', id), foodText.formatRemoved(name))
-          : undefined
-      }
+      onRemove={id ? () => removeMeal(id) : undefined}
       onClose={onClose}
     >
       <FormTextField

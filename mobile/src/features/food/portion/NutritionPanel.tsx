@@ -1,16 +1,15 @@
 import type { FoodItem } from '@cairnwell/core/entities';
-import { formatNumber } from '@cairnwell/core/numbers';
+import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, Tag, Typography } from '@/design';
 import { foodText } from '@/i18n/food';
-import { formatKcal } from '../formatting';
 
 const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
 const NO_VALUE = '–';
 
-function formatGrams(grams: number | null): string {
-  return grams === null ? foodText.unknown : `${formatNumber(grams, 1)} g`;
+function formatNutrient(grams: number | null): string {
+  return grams === null ? foodText.unknown : formatGrams(grams, 1);
 }
 
 /** `item` is absent while the typed amount is invalid. */
@@ -28,7 +27,9 @@ export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactE
         {NUTRIENTS.map((nutrient) => (
           <View key={nutrient} accessible>
             <Typography variant="caption">{foodText.nutrients[nutrient]}</Typography>
-            <Typography variant="label">{item ? formatGrams(item[nutrient]) : NO_VALUE}</Typography>
+            <Typography variant="label">
+              {item ? formatNutrient(item[nutrient]) : NO_VALUE}
+            </Typography>
           </View>
         ))}
       </View>

@@ -1,12 +1,12 @@
 import { MAX_NAME_LENGTH, type FoodItem, type Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
+import { formatKcal } from '@cairnwell/core/units';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton, RowGroup, SearchField, StatusMessage } from '@/design';
-import { commonText } from '@/i18n/common';
+import { commonText, joinDetails } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
-import { formatKcal, joinDetails } from '../formatting';
 import { CustomFoodSheet } from '../library/CustomFoodSheet';
 import type { FoodItemListProps } from '../portion/FoodItemList';
 import { FoodItemSheet } from '../portion/FoodItemSheet';

@@ -5,7 +5,8 @@ import { useSaveAndClose } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
 import { logFoodItems } from '../logFoodItems';
-import { MealTargetPicker, useMealTarget } from '../MealTargetPicker';
+import { MealTargetPicker } from '../MealTargetPicker';
+import { useMealTarget } from '../useMealTarget';
 import { BasketBar } from './BasketBar';
 import { FoodSearchList } from './FoodSearchList';
 

@@ -8,7 +8,8 @@ import {
 import { useState, type ReactElement } from 'react';
 import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
 import { columnRoleNames, importText } from '@/i18n/import';
-import { ColumnSheet, formatColumnName, formatSamples } from './ColumnSheet';
+import { ColumnSheet } from './ColumnSheet';
+import { formatColumnName, formatSamples } from './formatColumn';
 
 interface ColumnRoleListProps {
   title: string;

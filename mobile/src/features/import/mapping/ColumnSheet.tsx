@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, PressTarget, spacing, Typography, useTheme } from '@/design';
-import { importText } from '@/i18n/import';
+import { formatColumnName, formatSamples } from './formatColumn';
 
 interface ColumnSheetProps {
   title: string;
@@ -12,15 +12,6 @@ interface ColumnSheetProps {
   selectedIndex: number | undefined;
   onSelect: (index: number | undefined) => void;
   onClose: () => void;
-}
-
-export function formatColumnName(column: Column | undefined): string {
-  if (!column) return importText.mapping.notUsed;
-  return column.header || importText.mapping.formatColumnName(column.index + 1);
-}
-
-export function formatSamples({ samples }: Column): string {
-  return [...new Set(samples)].slice(0, 2).join(' · ');
 }
 
 export function ColumnSheet({

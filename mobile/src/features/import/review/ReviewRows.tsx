@@ -16,6 +16,7 @@ import {
   Typography,
   useIsStackedLayout,
 } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { describeRowProblem, importText } from '@/i18n/import';
 import type { RowItem } from './useReviewItems';
 
@@ -65,7 +66,7 @@ export function EntryRow({
       icon={isStacked ? undefined : trackerIcons[tracker]}
       color={tracker}
       title={value}
-      accessibilityLabel={[value, time, tagText, formatSource(row)].filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(value, time, tagText, formatSource(row))}
       value={isSelected}
       onChange={onChange}
     >

@@ -15,6 +15,7 @@ import {
   Typography,
   useIsStackedLayout,
 } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { formatDoseTime } from '../formatDoseTime';
 import { StrengthField } from '../StrengthField';
@@ -56,9 +57,7 @@ export function DoseDetailsCard({
           <Typography variant="title">
             {doseMg ? formatMedicine({ drugName, doseMg }) : drugName}
           </Typography>
-          <Typography variant="caption">
-            {[timeText, positionText].filter(Boolean).join(' · ')}
-          </Typography>
+          <Typography variant="caption">{joinDetails(timeText, positionText)}</Typography>
         </View>
         {!isExpanded && (
           <ActionButton

@@ -1,7 +1,7 @@
-import type { MedicationPlan } from '@cairnwell/core/entities';
 import {
   buildPlanFields,
   createPlanFormSchema,
+  createPlanFormValues,
   findCurrentPlan,
   findMedicineByBrand,
   findNewestPlan,
@@ -30,19 +30,6 @@ interface PlanForm {
   submitForm: () => Promise<void>;
 }
 
-/** A stopped plan supplies the routine but not the strength, which may differ after a break. */
-function buildDefaultValues(plan: MedicationPlan | undefined, today: LocalDate): PlanFormValues {
-  return {
-    drugName: plan?.drugName ?? '',
-    doseMg: plan?.active ? String(plan.doseMg) : '',
-    form: plan?.form ?? 'injection',
-    intervalDays: String(plan?.intervalDays ?? 7),
-    startDate: plan?.active ? plan.startDate : today,
-    doseTime: plan?.doseTime ?? '09:00',
-    remindersOn: plan?.remindersOn ?? true,
-  };
-}
-
 export function usePlanForm(today: LocalDate): PlanForm {
   const plans = useRecords('medicationPlan').records;
   const currentPlan = findCurrentPlan(plans);
@@ -52,7 +39,7 @@ export function usePlanForm(today: LocalDate): PlanForm {
     PlanSettings
   >({
     resolver: zodResolver(createPlanFormSchema()),
-    defaultValues: buildDefaultValues(findNewestPlan(plans), today),
+    defaultValues: createPlanFormValues(findNewestPlan(plans), today),
   });
   const { isDirty, isSubmitted, touchedFields } = formState;
   const [drugName, form] = useWatch({ control, name: ['drugName', 'form'] });

@@ -20,7 +20,7 @@ export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
   const today = useToday();
   const { control, isEditing, submitForm, stopTracking } = usePackForm(plan, today);
   const openedDate = useController({ control, name: 'openedDate' });
-  const expiryDate = useController({ control, name: 'useByDate' });
+  const useByDate = useController({ control, name: 'useByDate' });
   const reorderLeadDays = useWatch({ control, name: 'reorderLeadDays' });
   return (
     <ScreenLayout
@@ -46,17 +46,17 @@ export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
         <DatePickerField
           label={text.useByDate}
           hint={text.useByDateHint}
-          value={expiryDate.field.value}
-          error={expiryDate.fieldState.error?.message}
+          value={useByDate.field.value}
+          error={useByDate.fieldState.error?.message}
           today={today}
-          onChange={expiryDate.field.onChange}
+          onChange={useByDate.field.onChange}
         />
-        {expiryDate.field.value !== null && (
+        {useByDate.field.value !== null && (
           <ActionButton
             label={text.clearUseByDate}
             variant="plain"
             size="compact"
-            onPress={() => expiryDate.field.onChange(null)}
+            onPress={() => useByDate.field.onChange(null)}
           />
         )}
       </SurfaceCard>

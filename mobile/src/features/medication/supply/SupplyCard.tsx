@@ -17,6 +17,7 @@ import {
   Typography,
 } from '@/design';
 import { NotificationAccessNotice } from '@/features/reminders';
+import { joinDetails } from '@/i18n/common';
 import { supplyText as text } from '@/i18n/supply';
 import { openPackEditor } from '../medicationActions';
 import { DoseMeter } from './DoseMeter';
@@ -62,7 +63,7 @@ export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactEleme
       <View style={styles.summary}>
         <Typography variant="title">{text.formatRemaining(remainingCount)}</Typography>
         <DoseMeter doseCount={pack.doseCount} remainingCount={remainingCount} />
-        <Typography variant="caption">{details.filter(Boolean).join(' · ')}</Typography>
+        <Typography variant="caption">{joinDetails(...details)}</Typography>
       </View>
       {!isExceeded && runOutDate >= today && (
         <View>

@@ -1,6 +1,7 @@
-import type { MedicationPlan, SupplyPack } from '@cairnwell/core/entities';
+import type { MedicationPlan } from '@cairnwell/core/entities';
 import {
   createPackFormSchema,
+  createPackFormValues,
   listMedicinePacks,
   type PackFormValues,
   type PackSettings,
@@ -13,10 +14,6 @@ import { createRecord, deleteRecord, patchRecord, useRecords } from '@/data';
 import { useSaveAndClose } from '@/features/common';
 import { supplyText } from '@/i18n/supply';
 
-/** Weekly injections are usually dispensed four doses at a time. Other pack sizes vary. */
-const WEEKLY_PACK_DOSE_COUNT = 4;
-const DEFAULT_REORDER_LEAD_DAYS = 7;
-
 interface PackFormState {
   control: Control<PackFormValues, unknown, PackSettings>;
   isEditing: boolean;
@@ -25,26 +22,13 @@ interface PackFormState {
   stopTracking: () => Promise<boolean>;
 }
 
-function buildDefaultValues(
-  plan: MedicationPlan,
-  pack: SupplyPack | undefined,
-  today: LocalDate,
-): PackFormValues {
-  return {
-    doseCount: String(pack?.doseCount ?? (plan.intervalDays === 7 ? WEEKLY_PACK_DOSE_COUNT : '')),
-    openedDate: pack?.openedDate ?? today,
-    useByDate: pack?.useByDate ?? null,
-    reorderLeadDays: pack ? pack.reorderLeadDays : DEFAULT_REORDER_LEAD_DAYS,
-  };
-}
-
 export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormState {
   const packs = listMedicinePacks(useRecords('supplyPack').records, plan.drugName);
   // Fixed at opening, so that the values are not saved to a newer pack that arrives by sync.
   const [pack] = useState(packs.at(-1));
   const { control, formState, handleSubmit } = useForm<PackFormValues, unknown, PackSettings>({
     resolver: zodResolver(createPackFormSchema()),
-    defaultValues: buildDefaultValues(plan, pack, today),
+    defaultValues: createPackFormValues(plan, pack, today),
   });
   const saveAndClose = useSaveAndClose(formState.isDirty);
 

@@ -2,9 +2,9 @@ import type { Workout } from '@cairnwell/core/entities';
 import Route from 'lucide-react-native/icons/route';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useActiveSession, useRecord } from '@/data';
-import { NoticeBanner, showToast } from '@/design';
+import { NoticeBanner } from '@/design';
+import { reportActionFailure } from '@/features/common';
 import { saveImportedRoute, useHealthStatus } from '@/features/health';
-import { commonText } from '@/i18n/common';
 import { movementText } from '@/i18n/movement';
 import { useServices } from '@/services';
 import { RouteMapCard } from '../RouteMapCard';
@@ -36,10 +36,7 @@ function RouteImporter({
     return healthStore
       .requestRoutePoints(externalId)
       .then((route) => saveImportedRoute(store, id, route))
-      .catch((error: unknown) => {
-        crashReporter.reportError(error);
-        showToast({ message: commonText.errors.unexpected });
-      });
+      .catch((error: unknown) => reportActionFailure(crashReporter, error));
   }
 
   if (!isConsentRequired) return null;

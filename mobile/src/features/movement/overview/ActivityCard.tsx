@@ -1,4 +1,5 @@
 import { formatNumber } from '@cairnwell/core/numbers';
+import { formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { AdaptiveRow, CardHeader, SurfaceCard, trackerIcons } from '@/design';
 import { HealthAccessPrompt, useActivitySummary } from '@/features/health';
@@ -16,7 +17,7 @@ export function ActivityCard(): ReactElement {
         <Statistic label={movementText.steps} value={steps === null ? null : formatNumber(steps)} />
         <Statistic
           label={movementText.activeEnergy}
-          value={activeKcal === null ? null : `${formatNumber(activeKcal)} kcal`}
+          value={activeKcal === null ? null : formatKcal(activeKcal)}
         />
       </AdaptiveRow>
     </SurfaceCard>

@@ -1,10 +1,5 @@
-import {
-  calculateWorkoutTotals,
-  formatDuration,
-  getWorkoutDate,
-  type WorkoutWeek,
-} from '@cairnwell/core/movement';
-import { addDays, formatWeekday } from '@cairnwell/core/time';
+import { formatDuration, listDailyWorkoutTotals, type WorkoutWeek } from '@cairnwell/core/movement';
+import { formatWeekday } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '@/design';
@@ -14,15 +9,9 @@ const BAR_WIDTH = 6;
 /** A full bar is one hour, or the week's longest day if that is longer. */
 const MIN_SCALE_SEC = 3600;
 
-export function WeekBars({ weekStart, workouts }: WorkoutWeek): ReactElement {
+export function WeekBars(week: WorkoutWeek): ReactElement {
   const styles = useStyles();
-  const days = Array.from({ length: 7 }, (_, dayIndex) => {
-    const date = addDays(weekStart, dayIndex);
-    return {
-      date,
-      ...calculateWorkoutTotals(workouts.filter((workout) => getWorkoutDate(workout) === date)),
-    };
-  });
+  const days = listDailyWorkoutTotals(week);
   const scaleSec = Math.max(MIN_SCALE_SEC, ...days.map(({ durationSec }) => durationSec));
   const summary = days
     .filter(({ workoutCount }) => workoutCount > 0)

@@ -20,6 +20,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MenuRow, RowGroup, spacing, Typography, useIsStackedLayout } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { movementText, workoutNames } from '@/i18n/movement';
 import { workoutIcons } from '../workoutTypes';
 import { WeekBars } from './WeekBars';
@@ -27,10 +28,6 @@ import { WeekBars } from './WeekBars';
 interface DisplayProps {
   unit: DistanceUnit;
   today: LocalDate;
-}
-
-function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function formatWeekTitle(weekStart: LocalDate, today: LocalDate): string {

@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '@cairnwell/core/collections';
 import type { TrackPoint } from '@cairnwell/core/entities';
 import type { Recording } from '@cairnwell/core/movement';
+import { readDatabaseValue } from '@/data';
 import type { AppServices, KeyValueDatabase } from '@/services';
 
 /** Holds only the owner's id, by which the location task finds the recording without a session. */
@@ -26,15 +27,15 @@ function getChunkKey(chunkIndex: number): string {
   return `points/${chunkIndex}`;
 }
 
-async function readOwnerId(storage: Storage): Promise<string | null> {
-  return (await storage.openDatabase(INDEX_DATABASE_NAME).getMany([OWNER_KEY]))[OWNER_KEY] ?? null;
+function readOwnerId(storage: Storage): Promise<string | null> {
+  return readDatabaseValue(storage.openDatabase(INDEX_DATABASE_NAME), OWNER_KEY);
 }
 
 export async function readRecording(storage: Storage): Promise<OwnedRecording | null> {
   const ownerId = await readOwnerId(storage);
   if (!ownerId) return null;
   const database = openRecordingDatabase(storage, ownerId);
-  const headerText = (await database.getMany([HEADER_KEY]))[HEADER_KEY];
+  const headerText = await readDatabaseValue(database, HEADER_KEY);
   if (!headerText) return null;
   // Only `writeRecording` writes these keys, atomically, so the key determines each value's type.
   const { pointCount, ...fields } = JSON.parse(headerText) as RecordingHeader;

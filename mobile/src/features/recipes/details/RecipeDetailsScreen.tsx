@@ -7,8 +7,10 @@ import { PostOptionsButton } from '@/features/moderation';
 import { getAvailablePost, PostStatus } from '@/features/posts';
 import { recipesText } from '@/i18n/recipes';
 import { ServingCard } from '../ServingCard';
-import { IngredientsCard, MethodCard, RecipeHeaderCard } from './recipeCards';
+import { IngredientsCard } from './IngredientsCard';
+import { MethodCard } from './MethodCard';
 import { RatingCard } from './RatingCard';
+import { RecipeHeaderCard } from './RecipeHeaderCard';
 import { ServingSheet } from './ServingSheet';
 
 export function RecipeDetailsScreen(): ReactElement {

@@ -1,4 +1,3 @@
-import type { FoodItem } from '@cairnwell/core/entities';
 import { calculateServing, createRecipeFood, type Recipe } from '@cairnwell/core/recipes';
 import type { ReactElement } from 'react';
 import { useSaveOnce } from '@/features/common';
@@ -13,18 +12,14 @@ export function ServingSheet({
   onClose: () => void;
 }): ReactElement {
   const [target, setTarget] = useMealTarget();
-  const saveOnce = useSaveOnce();
-
-  async function logServings(item: FoodItem): Promise<void> {
-    if (await logFoodItems(saveOnce, [item], target)) onClose();
-  }
+  const saveAndClose = useSaveOnce(onClose);
 
   return (
     <PortionSheet
       item={calculateServing(recipe)}
       food={createRecipeFood(recipe)}
       submitLabel={recipesText.details.log}
-      onSubmit={logServings}
+      onSubmit={(item) => logFoodItems(saveAndClose, [item], target)}
       onClose={onClose}
     >
       <MealTargetFields target={target} onChange={setTarget} />

@@ -9,6 +9,7 @@ import {
 } from '@cairnwell/core/medication';
 import { toLocalTime } from '@cairnwell/core/time';
 import { describeDoses, listDosesInRange } from '@/features/timeline';
+import { joinDetails } from '@/i18n/common';
 import {
   formatInterval,
   injectionSiteNames,
@@ -74,7 +75,7 @@ export function createDosesSection(sources: ReportSources): SummarySection {
       dose.drugName,
       formatStrength(dose.doseMg),
       text.statuses[dose.status],
-      details.filter(Boolean).join(' · '),
+      joinDetails(...details),
     ];
   });
   return {

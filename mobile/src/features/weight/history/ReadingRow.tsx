@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 
@@ -28,7 +29,7 @@ export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): Rea
       title={time}
       subtitle={source}
       value={value}
-      accessibilityLabel={[value, time, source, estimate, correction].filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(value, time, source, estimate, correction)}
       onPress={() => router.navigate({ pathname: '/weight/entry', params: { id: reading.id } })}
     >
       {correction ? (

@@ -10,9 +10,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { deleteRecord, putRecord, readRecords, useActiveSession } from '@/data';
-import { requestConfirmation, showToast } from '@/design';
-import { useSaveAndClose } from '@/features/common';
-import { commonText } from '@/i18n/common';
+import { showToast } from '@/design';
+import { confirmDiscard, reportActionFailure, useSaveAndClose } from '@/features/common';
 import { wellbeingText } from '@/i18n/wellbeing';
 import { useServices } from '@/services';
 
@@ -65,18 +64,14 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
       endDate: nextDate,
     });
     if (checkin ?? nextCheckin) {
-      if (isDirty && !(await requestConfirmation({ ...commonText.discard, isDestructive: true })))
-        return;
+      if (isDirty && !(await confirmDiscard())) return;
       reset(buildFormValues(nextCheckin));
     }
     setDay({ date: nextDate, checkin: nextCheckin });
   }
 
   function changeDate(nextDate: LocalDate): void {
-    loadDay(nextDate).catch((error: unknown) => {
-      crashReporter.reportError(error);
-      showToast({ message: commonText.errors.unexpected });
-    });
+    loadDay(nextDate).catch((error: unknown) => reportActionFailure(crashReporter, error));
   }
 
   const submitForm = handleSubmit(

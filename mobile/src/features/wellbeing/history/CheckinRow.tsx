@@ -3,6 +3,7 @@ import { formatRelativeDate, type LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { formatRatings, symptomNames } from '@/i18n/wellbeing';
 import { openCheckin } from '../openCheckin';
 
@@ -19,7 +20,7 @@ export function CheckinRow({ checkin, today }: CheckinRowProps): ReactElement {
     <MenuRow
       title={title}
       subtitle={ratings}
-      accessibilityLabel={[title, ratings, ...symptoms, checkin.note].filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(title, ratings, ...symptoms, checkin.note)}
       onPress={() => openCheckin(checkin.date)}
     >
       {symptoms.length > 0 && (

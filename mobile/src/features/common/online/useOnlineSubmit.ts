@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { ApiError, ConnectionError } from '@/data';
+import { ApiError, isRequestError } from '@/data';
 import { useServices } from '@/services';
 import { describeError } from './describeError';
 
@@ -61,8 +61,7 @@ export function useOnlineSubmit<Input = void, Values extends FieldValues = Field
     const outcome = await sendInput(input).then(
       () => ({}),
       (error: unknown) => {
-        if (!(error instanceof ApiError || error instanceof ConnectionError))
-          crashReporter.reportError(error);
+        if (!isRequestError(error)) crashReporter.reportError(error);
         const isShownByFields = form !== undefined && applyFieldErrors(form, error);
         return { error, errorMessage: isShownByFields ? undefined : describeError(error) };
       },

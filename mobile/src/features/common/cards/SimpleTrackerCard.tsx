@@ -8,6 +8,7 @@ import {
   useIsStackedLayout,
   type LabelledAction,
 } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 
 interface SimpleTrackerCardProps {
   title: string;
@@ -29,7 +30,7 @@ export function SimpleTrackerCard({
   return (
     <SurfaceCard role="group" aria-label={title}>
       <PressTarget
-        label={[title, value, detail].filter(Boolean).join(', ')}
+        label={joinLabelParts(title, value, detail)}
         onPress={() => router.navigate(href)}
       >
         <Typography variant="title">{title}</Typography>

@@ -1,0 +1,30 @@
+import { splitSteps, type Recipe } from '@cairnwell/core/recipes';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardHeader, spacing, SurfaceCard, Typography } from '@/design';
+import { recipesText } from '@/i18n/recipes';
+
+const text = recipesText.details;
+
+export function MethodCard({ recipe }: { recipe: Recipe }): ReactElement {
+  return (
+    <SurfaceCard>
+      <CardHeader title={text.method} icon={CookingPot} color="food" />
+      {splitSteps(recipe.steps).map((step, index) => (
+        <View key={index} accessible style={styles.step}>
+          <Typography variant="label" color="food" isCentered style={styles.stepNumber}>
+            {index + 1}
+          </Typography>
+          <Typography style={styles.stepText}>{step}</Typography>
+        </View>
+      ))}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: spacing.md },
+  stepNumber: { flexShrink: 0, minWidth: spacing.xxl },
+  stepText: { flex: 1 },
+});
