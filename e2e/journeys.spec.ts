@@ -80,7 +80,7 @@ test('a weekly user logs a late dose at a new strength, and loses a stone', asyn
   );
   await pressButton(page, 'Summary for your clinician');
   await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
-    'Last dose takenMounjaro 5 mg16 Mar 2027, 09:00',
+    'Logged at this strength since 9 Mar 2027Last dose takenMounjaro 5 mg16 Mar 2027, 09:00',
   );
 });
 

@@ -48,7 +48,8 @@ export function formatWeightDifference(differenceKg: number, unit: WeightUnit): 
   if (unit === 'stLb') {
     const { stones, pounds } = splitIntoStonesAndPounds(kg);
     if (stones === 0) return `${pounds} lb`;
-    if (pounds === 0) return `${stones} st`;
+    // "1 st down" would read as an ordinal.
+    if (pounds === 0) return `${stones} stone`;
   }
   return formatWeight(kg, unit);
 }

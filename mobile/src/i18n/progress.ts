@@ -26,7 +26,7 @@ export const progressText = {
         ? 'Your cairn starts here'
         : `${COUNT_WORDS[count - 1] ?? count} ${count === 1 ? 'stone' : 'stones'} on your cairn`,
     formatNextStone: (remaining: string, count: number): string =>
-      `${remaining} to the ${count === 0 ? 'first stone' : 'next one'}`,
+      `${remaining} to the ${count === 0 ? 'first milestone' : 'next one'}`,
     formatGoalDistance: (remaining: string): string => `${remaining} to your goal`,
     goalReached: 'You reached your goal',
     formatMaintenance: (goal: string): string => `Now it’s about keeping steady around ${goal}`,

@@ -44,8 +44,8 @@ export const reportText = {
     current: 'Current plan',
     lastDose: 'Last dose taken',
     none: 'None recorded',
-    formatDetail: (routine: string, startDate: string): string =>
-      `${routine} · Plan start date ${startDate}`,
+    formatStrengthStart: (date: string): string => `Logged at this strength since ${date}`,
+    formatStart: (date: string): string => `Starts ${date}`,
   },
   weight: {
     first: 'First in this period',

@@ -54,7 +54,7 @@ describe('weight', () => {
   test.each([
     [-1.8144, 'stLb', '4 lb down'],
     [-18.5974, 'stLb', '2 st 13 lb down'],
-    [-6.3503, 'stLb', '1 st down'],
+    [-6.3503, 'stLb', '1 stone down'],
     [86.7497 - 88.9042, 'stLb', '4.75 lb down'],
     [1.84, 'kg', '1.8 kg up'],
     [-0.04, 'kg', 'No change'],

@@ -1,4 +1,5 @@
 import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
+import { listStrengthPeriods } from '@cairnwell/core/measurements';
 import {
   findCurrentPlan,
   findDoubleDoseIds,
@@ -6,6 +7,7 @@ import {
   formatMedicine,
   formatStrength,
   getDoseDate,
+  isSameMedicine,
 } from '@cairnwell/core/medication';
 import { toLocalTime } from '@cairnwell/core/time';
 import { describeDoses, listDosesInRange } from '@/features/timeline';
@@ -24,19 +26,28 @@ function formatDoseDateTime(dose: DoseEntry): string {
   return dose.hasTime ? `${date}, ${toLocalTime(dose.takenAt, dose.utcOffsetMinutes)}` : date;
 }
 
-function describePlan({ form, intervalDays, doseTime, startDate }: MedicationPlan): string {
-  return reportText.plan.formatDetail(
-    medicationText.plan.formatRoutine(
-      medicineFormNames[form],
-      formatInterval(intervalDays),
-      doseTime,
-    ),
-    formatReportDate(startDate),
+/** A plan keeps `startDate` when its strength is edited, so a past one does not date the strength. */
+function describePlanStart(plan: MedicationPlan, { doses, today }: ReportSources): string | null {
+  if (plan.startDate > today) return reportText.plan.formatStart(formatReportDate(plan.startDate));
+  const firstDose = listStrengthPeriods(
+    doses.filter(({ drugName }) => isSameMedicine(drugName, plan.drugName)),
+  ).at(-1)?.firstDose;
+  if (firstDose?.doseMg !== plan.doseMg) return null;
+  return reportText.plan.formatStrengthStart(formatReportDate(getDoseDate(firstDose)));
+}
+
+function describePlan(plan: MedicationPlan, sources: ReportSources): string {
+  const routine = medicationText.plan.formatRoutine(
+    medicineFormNames[plan.form],
+    formatInterval(plan.intervalDays),
+    plan.doseTime,
   );
+  return [routine, describePlanStart(plan, sources)].filter(Boolean).join(' · ');
 }
 
 /** The last dose is shown even when it precedes the period. */
-export function createPlanSection({ plans, doses }: ReportSources): SummarySection {
+export function createPlanSection(sources: ReportSources): SummarySection {
+  const { plans, doses } = sources;
   const text = reportText.plan;
   const plan = findCurrentPlan(plans);
   const lastDose =
@@ -47,7 +58,7 @@ export function createPlanSection({ plans, doses }: ReportSources): SummarySecti
       {
         label: text.current,
         value: plan ? formatMedicine(plan) : text.none,
-        detail: plan && describePlan(plan),
+        detail: plan && describePlan(plan, sources),
       },
       {
         label: text.lastDose,
