@@ -1,16 +1,15 @@
 import {
   ageGateEndpoint,
-  calculateAge,
   CODE_LENGTH,
   CODE_LIFETIME_SECONDS,
   CODE_RESEND_GAP_SECONDS,
   consentEndpoint,
   declineConsentEndpoint,
+  isUnderAge,
   listProvidersEndpoint,
   loginEndpoint,
   logoutEndpoint,
   MAX_CODE_ATTEMPT_COUNT,
-  MINIMUM_AGE_YEARS,
   registerEndpoint,
   resendCodeEndpoint,
   verifyCodeEndpoint,
@@ -117,7 +116,7 @@ export function createFakeAccountsApi(): FakeAccountsApi {
     const user = getUser(request);
     const { dob } = ageGateEndpoint.body.parse(request.body);
     if (user.stage === 'active') return user;
-    if (calculateAge(dob, toLocalDate(Date.now())) < MINIMUM_AGE_YEARS) {
+    if (isUnderAge(dob, toLocalDate(Date.now()))) {
       users.delete(user.id);
       throw createApiError(403, 'under_age', 'Cairnwell is for adults.');
     }

@@ -29,3 +29,7 @@ export function calculateAge(dateOfBirth: LocalDate, today: LocalDate): number {
   const yearCount = Number(today.slice(0, 4)) - Number(dateOfBirth.slice(0, 4));
   return today.slice(5) < dateOfBirth.slice(5) ? yearCount - 1 : yearCount;
 }
+
+export function isUnderAge(dateOfBirth: LocalDate, today: LocalDate): boolean {
+  return calculateAge(dateOfBirth, today) < MINIMUM_AGE_YEARS;
+}

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { MAX_DISPLAY_NAME_LENGTH, WEIGHT_UNITS, type Profile, type WeightUnit } from '../entities';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  WEIGHT_UNITS,
+  type EntityFields,
+  type Profile,
+  type WeightUnit,
+} from '../entities';
 import { createOptionalTextSchema } from '../forms';
 import { calculateMinGoalWeightKg, isGoalWeightAllowed } from '../progress/goalWeight';
 import {
@@ -97,4 +103,18 @@ export function convertProfileDetailsInput(
       createWeightInput,
     ),
   };
+}
+
+/** Omits the fields that `editedNames` lacks, because their text is rounded from the stored value. */
+export function buildProfilePatch(
+  details: ProfileDetails,
+  editedNames: readonly string[],
+): Partial<EntityFields<'profile'>> {
+  const editedFields = Object.fromEntries(
+    Object.entries(details).filter(([name]) => editedNames.includes(name)),
+  );
+  // Milestones are counted towards one goal, so a dismissal does not apply to the next.
+  return editedNames.includes('goalWeightKg')
+    ? { ...editedFields, dismissedMilestoneCount: null }
+    : editedFields;
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_PROFILE } from '../../entities';
 import {
+  buildProfilePatch,
   convertProfileDetailsInput,
   createProfileDetailsInput,
   createProfileDetailsSchema,
@@ -86,5 +87,19 @@ describe('goal weight', () => {
     expect(listMessages('kg', { cm: '1.7' }, { kg: '40' })).toEqual([
       'Enter your height, like 168 cm.',
     ]);
+  });
+});
+
+it('patches only edited fields, and resets the milestone dismissal for a new goal', () => {
+  const details = {
+    displayName: 'Sam',
+    heightCm: 170,
+    goalWeightKg: 75,
+    weightUnit: 'kg',
+  } as const;
+  expect(buildProfilePatch(details, ['displayName'])).toEqual({ displayName: 'Sam' });
+  expect(buildProfilePatch(details, ['goalWeightKg'])).toEqual({
+    goalWeightKg: 75,
+    dismissedMilestoneCount: null,
   });
 });

@@ -1,9 +1,4 @@
-import {
-  ageGateEndpoint,
-  calculateAge,
-  createDateOfBirthSchema,
-  MINIMUM_AGE_YEARS,
-} from '@cairnwell/core/accounts';
+import { ageGateEndpoint, createDateOfBirthSchema, isUnderAge } from '@cairnwell/core/accounts';
 import type { LocalDate } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
@@ -19,7 +14,7 @@ import { DateOfBirthField } from './DateOfBirthField';
 
 /** An under-age date deletes the account, so a typing mistake must not reach the server. */
 async function confirmDateOfBirth(dob: LocalDate, today: LocalDate): Promise<boolean> {
-  if (calculateAge(dob, today) >= MINIMUM_AGE_YEARS) return true;
+  if (!isUnderAge(dob, today)) return true;
   const { formatConfirmationTitle, confirmation } = onboardingText.ageGate;
   return requestConfirmation({
     ...confirmation,

@@ -1,5 +1,5 @@
 import { PROFILE_ID } from '@cairnwell/core/entities';
-import type { ProfileDetails } from '@cairnwell/core/profile';
+import { buildProfilePatch, type ProfileDetails } from '@cairnwell/core/profile';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { patchRecord, useIsTrackerEnabled, useProfile } from '@/data';
@@ -17,18 +17,10 @@ export function ProfileDetailsScreen(): ReactElement {
   const saveAndClose = useSaveAndClose(isDirty);
 
   function saveDetails(details: ProfileDetails): Promise<boolean> {
-    // An untouched field is left out, because its text is rounded from the stored value.
-    const editedFields = Object.fromEntries(
-      Object.entries(details).filter(([name]) => name in dirtyFields),
-    );
-    // Milestones are counted towards one goal, so a dismissal does not carry over to the next.
-    const milestoneFields = dirtyFields.goalWeightKg && { dismissedMilestoneCount: null };
-    return saveAndClose(
-      [patchRecord('profile', PROFILE_ID, { ...editedFields, ...milestoneFields })],
-      {
-        message: profileText.saved,
-      },
-    );
+    const fields = buildProfilePatch(details, Object.keys(dirtyFields));
+    return saveAndClose([patchRecord('profile', PROFILE_ID, fields)], {
+      message: profileText.saved,
+    });
   }
 
   return (

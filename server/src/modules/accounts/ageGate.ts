@@ -1,4 +1,4 @@
-import { calculateAge, MINIMUM_AGE_YEARS, type Account } from '@cairnwell/core/accounts';
+import { isUnderAge, MINIMUM_AGE_YEARS, type Account } from '@cairnwell/core/accounts';
 import type { LocalDate } from '@cairnwell/core/time';
 import type { AppDependencies } from '../../dependencies';
 import { createValidationError, HttpError } from '../../http/httpError';
@@ -19,7 +19,7 @@ export async function applyAgeGate(
   if (dob > today) {
     throw createValidationError([{ path: ['dob'], message: 'Enter a date in the past.' }]);
   }
-  if (calculateAge(dob, today) < MINIMUM_AGE_YEARS) {
+  if (isUnderAge(dob, today)) {
     const activeUser = await deletePendingAccount(dependencies, account.id);
     if (activeUser) return toAccount(activeUser);
     const message = `Cairnwell is for people aged ${MINIMUM_AGE_YEARS} and over.`;

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { DatePickerField, SurfaceCard, SwitchRow, TimePickerField } from '@/design';
+import { SurfaceCard, SwitchRow, TimePickerField } from '@/design';
+import { FormDateField } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText } from '@/i18n/medication';
 import { ShortcutTextField } from '../ShortcutTextField';
@@ -16,15 +17,8 @@ interface PlanScheduleFieldsProps {
 }
 
 export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps): ReactElement {
-  const startDate = useController({ control, name: 'startDate' });
   const doseTime = useController({ control, name: 'doseTime' });
   const remindersOn = useController({ control, name: 'remindersOn' });
-
-  function changeStartDate(date: LocalDate): void {
-    startDate.field.onChange(date);
-    // Marks the field as touched, so that a later change of medicine keeps the chosen date.
-    startDate.field.onBlur();
-  }
 
   return (
     <SurfaceCard>
@@ -39,13 +33,7 @@ export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps):
           label: formatInterval(dayCount),
         }))}
       />
-      <DatePickerField
-        label={text.startDate}
-        value={startDate.field.value}
-        error={startDate.fieldState.error?.message}
-        today={today}
-        onChange={changeStartDate}
-      />
+      <FormDateField control={control} name="startDate" label={text.startDate} today={today} />
       <TimePickerField
         label={text.doseTime}
         value={doseTime.field.value}

@@ -1,15 +1,9 @@
 import type { MedicationPlan } from '@cairnwell/core/entities';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useToday } from '@/data';
-import {
-  ActionButton,
-  DatePickerField,
-  FormOptionField,
-  FormTextField,
-  ScreenLayout,
-  SurfaceCard,
-} from '@/design';
+import { ActionButton, FormOptionField, FormTextField, ScreenLayout, SurfaceCard } from '@/design';
+import { FormDateField } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { supplyText as text } from '@/i18n/supply';
 import { usePackForm } from './usePackForm';
@@ -18,9 +12,8 @@ const REORDER_LEAD_DAYS = [null, 3, 7, 10, 14, 21];
 
 export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
   const today = useToday();
-  const { control, isEditing, submitForm, stopTracking } = usePackForm(plan, today);
-  const openedDate = useController({ control, name: 'openedDate' });
-  const useByDate = useController({ control, name: 'useByDate' });
+  const { control, isEditing, clearUseByDate, submitForm, stopTracking } = usePackForm(plan, today);
+  const hasUseByDate = useWatch({ control, name: 'useByDate' }) !== null;
   const reorderLeadDays = useWatch({ control, name: 'reorderLeadDays' });
   return (
     <ScreenLayout
@@ -35,28 +28,26 @@ export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
           hint={text.doseCountHints[plan.form]}
           inputMode="numeric"
         />
-        <DatePickerField
+        <FormDateField
+          control={control}
+          name="openedDate"
           label={text.openedDate}
           hint={text.openedDateHint}
-          value={openedDate.field.value}
-          error={openedDate.fieldState.error?.message}
           today={today}
-          onChange={openedDate.field.onChange}
         />
-        <DatePickerField
+        <FormDateField
+          control={control}
+          name="useByDate"
           label={text.useByDate}
           hint={text.useByDateHint}
-          value={useByDate.field.value}
-          error={useByDate.fieldState.error?.message}
           today={today}
-          onChange={useByDate.field.onChange}
         />
-        {useByDate.field.value !== null && (
+        {hasUseByDate && (
           <ActionButton
             label={text.clearUseByDate}
             variant="plain"
             size="compact"
-            onPress={() => useByDate.field.onChange(null)}
+            onPress={clearUseByDate}
           />
         )}
       </SurfaceCard>

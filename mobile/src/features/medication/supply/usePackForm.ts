@@ -17,6 +17,7 @@ import { supplyText } from '@/i18n/supply';
 interface PackFormState {
   control: Control<PackFormValues, unknown, PackSettings>;
   isEditing: boolean;
+  clearUseByDate: () => void;
   submitForm: () => Promise<unknown>;
   /** Removes every pack of the medicine, so that a finished one does not become current again. */
   stopTracking: () => Promise<boolean>;
@@ -26,11 +27,16 @@ export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormSta
   const packs = listMedicinePacks(useRecords('supplyPack').records, plan.drugName);
   // Fixed at opening, so that the values are not saved to a newer pack that arrives by sync.
   const [pack] = useState(packs.at(-1));
-  const { control, formState, handleSubmit } = useForm<PackFormValues, unknown, PackSettings>({
+  const { control, formState, handleSubmit, setValue } = useForm<
+    PackFormValues,
+    unknown,
+    PackSettings
+  >({
     resolver: zodResolver(createPackFormSchema()),
     defaultValues: createPackFormValues(plan, pack, today),
   });
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const { isDirty, isSubmitted } = formState;
+  const saveAndClose = useSaveAndClose(isDirty);
 
   function savePack(settings: PackSettings, now: Timestamp): Promise<boolean> {
     const change = pack
@@ -42,6 +48,8 @@ export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormSta
   return {
     control,
     isEditing: pack !== undefined,
+    clearUseByDate: () =>
+      setValue('useByDate', null, { shouldDirty: true, shouldValidate: isSubmitted }),
     submitForm: () => handleSubmit((settings) => savePack(settings, Date.now()))(),
     stopTracking: () =>
       saveAndClose(

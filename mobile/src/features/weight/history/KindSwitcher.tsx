@@ -1,7 +1,6 @@
 import { MEASUREMENT_KINDS, type MeasurementKind } from '@cairnwell/core/entities';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { OptionGroup, spacing } from '@/design';
+import { ChipScroller } from '@/features/common';
 import { measurementNames, weightText } from '@/i18n/weight';
 
 /** The kinds that people measure by hand come first. */
@@ -14,23 +13,12 @@ interface KindSwitcherProps {
 
 export function KindSwitcher({ value, onChange }: KindSwitcherProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <OptionGroup
-        label={weightText.kind}
-        options={ORDERED_KINDS.map((kind) => ({ value: kind, label: measurementNames[kind] }))}
-        value={value}
-        onChange={onChange}
-      />
-    </ScrollView>
+    <ChipScroller
+      label={weightText.kind}
+      values={ORDERED_KINDS}
+      names={measurementNames}
+      selectedValue={value}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg },
-});

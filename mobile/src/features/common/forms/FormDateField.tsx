@@ -1,0 +1,33 @@
+import type { LocalDate } from '@cairnwell/core/time';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DatePickerField, type FormFieldProps } from '@/design';
+
+interface DateFieldOptions {
+  label: string;
+  hint?: string;
+  today: LocalDate;
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...pickerProps
+}: FormFieldProps<Values, Output, LocalDate | null> & DateFieldOptions): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  function changeDate(date: LocalDate): void {
+    field.onChange(date);
+    // A picker has no blur event, so a selection marks the field as touched.
+    field.onBlur();
+  }
+
+  return (
+    <DatePickerField
+      {...pickerProps}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={changeDate}
+    />
+  );
+}
