@@ -5,7 +5,8 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 interface ExpoCommandOptions {
   projectDirectory?: string;
@@ -19,7 +20,7 @@ export function runExpoCommand(
 ): void {
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    env: { ...process.env, CI: '1', ...EXPO_OFFLINE_ENVIRONMENT, ...environment },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { LOOPBACK_ADDRESS } from './environment';
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
 const MODEL_NAME = 'canned';
 const API_KEY = 'development-only-key';
 

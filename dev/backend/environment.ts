@@ -1,3 +1,5 @@
+export const LOOPBACK_ADDRESS = '127.0.0.1';
+
 const DEFAULT_PORT_BASE = 8080;
 const MAX_PORT_BASE = 65_500;
 

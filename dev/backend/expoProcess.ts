@@ -1,9 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { EXPO_CLI_PATH, EXPO_OFFLINE_ENVIRONMENT } from '../../scripts/expoCli';
 import type { Backend } from './startBackend';
-
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 const EXPO_TARGETS = {
   preview: {
@@ -26,8 +24,7 @@ export function spawnExpo(
     env: {
       ...process.env,
       ...environment,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_OFFLINE_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: backend.apiUrl,
     },
   });

@@ -1,7 +1,5 @@
 import { MailDev } from 'maildev';
-import type { DevPorts } from './environment';
-
-const LOOPBACK_ADDRESS = '127.0.0.1';
+import { LOOPBACK_ADDRESS, type DevPorts } from './environment';
 
 interface MailServer {
   smtpUrl: string;

@@ -3,7 +3,7 @@ import { startServer } from '@cairnwell/server/server';
 import { DEMO_ACCOUNT } from '../demoAccount';
 import { startCannedModel } from './cannedModel';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
-import { getDatabaseName, getPorts, type DevPorts } from './environment';
+import { getDatabaseName, getPorts, LOOPBACK_ADDRESS, type DevPorts } from './environment';
 import { startIdentityServer } from './identity/identityServer';
 import { startMailServer } from './mailServer';
 import { seedCommunity } from './seed/community';
@@ -38,8 +38,8 @@ export interface Backend {
 export async function startBackend({
   databaseName = getDatabaseName(),
   ports = getPorts(),
-  apiHost = '127.0.0.1',
-  previewHost = '127.0.0.1',
+  apiHost = LOOPBACK_ADDRESS,
+  previewHost = LOOPBACK_ADDRESS,
   recreateDatabase = false,
   seedDemoAccount = false,
   settings,
@@ -66,7 +66,7 @@ export async function startBackend({
       PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
       APP_LINK_URL: `http://${previewHost}:${ports.preview}`,
       // A phone cannot reach the loopback issuers, so it gets no Apple or Google button.
-      ...(apiHost === '127.0.0.1' && identityServer.settings),
+      ...(apiHost === LOOPBACK_ADDRESS && identityServer.settings),
       ...cannedModel.settings,
       DATABASE_URL: databaseUrl,
       SMTP_URL: mailServer.smtpUrl,

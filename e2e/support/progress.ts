@@ -4,10 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildDose, WEEKLY_PLAN } from './medication';
 import { createReading } from './weight';
 
-export function createCheckin(
-  date: string,
-  fields: Partial<EntityFields<'wellbeingCheckin'>> = {},
-) {
+function createCheckin(date: string, fields: Partial<EntityFields<'wellbeingCheckin'>> = {}) {
   return { id: getCheckinId(date), date, mood: 4, energy: 3, symptoms: [], note: null, ...fields };
 }
 

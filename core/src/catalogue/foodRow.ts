@@ -20,7 +20,7 @@ export type FoodRow = readonly [
   defaultCount?: number,
 ];
 
-function pluraliseLabel(label: string): string {
+function pluralizeLabel(label: string): string {
   if (/(s|x|ch|sh|ato)$/.test(label)) return `${label}es`;
   if (/[^aeiou]y$/.test(label)) return `${label.slice(0, -1)}ies`;
   return /[al]f$/.test(label) ? `${label.slice(0, -1)}ves` : `${label}s`;
@@ -31,7 +31,7 @@ export function decodeFoodRow(row: FoodRow, group: FoodGroup): Food {
   const [kcalPer100g, proteinPer100g, fibrePer100g, carbohydratePer100g, fatPer100g] = nutrients;
   const portions = Object.entries(gramsByLabel).map(([label, grams]): Portion => ({
     label,
-    pluralLabel: pluraliseLabel(label),
+    pluralLabel: pluralizeLabel(label),
     grams,
   }));
   const [portion] = portions;

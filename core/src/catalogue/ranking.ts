@@ -36,7 +36,7 @@ const descriptorTerms = new Set(
 );
 
 /** An English food name ends in its head noun: a raspberry muffin is a muffin. */
-function weighTerms(terms: readonly string[]): { term: string; weight: number }[] {
+function assignTermWeights(terms: readonly string[]): { term: string; weight: number }[] {
   const prepositionIndex = terms.findIndex(
     (term, index) =>
       ['with', 'on', 'in'].includes(term) || (term === 'and' && index === terms.length - 2),
@@ -89,7 +89,7 @@ export function rankFoods(
   indexes: readonly FoodIndex[],
   usageCounts?: FoodHistory['usageCounts'],
 ): RankedFood[] {
-  const weightedTerms = weighTerms(terms);
+  const weightedTerms = assignTermWeights(terms);
   const totalWeight = sumBy(weightedTerms, ({ weight }) => weight);
   const matches = new Map<FoodLabel, RankedFood>();
   for (const { term, weight } of weightedTerms) {

@@ -32,7 +32,7 @@ export function createToken(word: string, start: number, end: number): Token {
   return { word, term: stemWord(word), start, end };
 }
 
-function normaliseWord(text: string): string {
+function normalizeWord(text: string): string {
   if (/^[a-z]+$/i.test(text)) return text.toLowerCase();
   if (text === '&' || text === '+') return 'and';
   if (/^[,.;:!?\n]$/.test(text)) return ',';
@@ -45,7 +45,7 @@ function normaliseWord(text: string): string {
 
 export function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match) =>
-    createToken(normaliseWord(match[0]), match.index, match.index + match[0].length),
+    createToken(normalizeWord(match[0]), match.index, match.index + match[0].length),
   );
 }
 

@@ -17,6 +17,11 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns the arithmetic mean, which is NaN for empty `items`. */
+export function averageBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return sumBy(items, getValue) / items.length;
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),

@@ -143,7 +143,7 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
   },
 };
 
-export function isEntityName(name: string): name is EntityName {
+function isEntityName(name: string): name is EntityName {
   return Object.hasOwn(entityRegistry, name);
 }
 

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../collections';
+import { averageBy, groupBy } from '../collections';
 import {
   SYMPTOMS,
   type DoseEntry,
@@ -45,8 +45,8 @@ export interface DoseCycle extends CheckinSummary {
 export function summarizeCheckins(checkins: readonly WellbeingCheckin[]): CheckinSummary {
   return {
     checkinCount: checkins.length,
-    mood: sumBy(checkins, ({ mood }) => mood) / checkins.length,
-    energy: sumBy(checkins, ({ energy }) => energy) / checkins.length,
+    mood: averageBy(checkins, ({ mood }) => mood),
+    energy: averageBy(checkins, ({ energy }) => energy),
     symptoms: SYMPTOMS.flatMap((symptom) => {
       const matches = checkins.filter(({ symptoms }) => symptoms.includes(symptom));
       const lastMatch = matches.at(-1);

@@ -1,11 +1,11 @@
-import { groupBy, sumBy } from '../collections';
+import { averageBy, groupBy, sumBy } from '../collections';
 import { getRecordDate, type EntityName, type EntityRecord } from '../entities';
 import { sumNutrient } from '../food/totals';
 import { getWorkoutDurationSec } from '../movement/workouts';
 import { addDays, getWeekStart, type LocalDate } from '../time';
 import { sumWaterMl } from '../water/totals';
 
-export const PROGRESS_WEEK_COUNT = 6;
+const PROGRESS_WEEK_COUNT = 6;
 
 export interface WeeklyValue {
   weekStart: LocalDate;
@@ -44,7 +44,7 @@ export function listWeeklyWater(
   today: LocalDate,
 ): WeeklyValue[] {
   return listWeeklyValues('waterEntry', entries, today, (days) => ({
-    value: sumBy(days, sumWaterMl) / days.length,
+    value: averageBy(days, sumWaterMl),
   }));
 }
 

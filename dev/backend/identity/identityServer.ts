@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { SIGN_IN_METHOD_NAMES, type IdentityProvider } from '@cairnwell/core/accounts';
 import { jwtVerify } from 'jose';
 import type { Provider } from 'oidc-provider';
+import { LOOPBACK_ADDRESS } from '../environment';
 import { CLIENT_ID, createOpenIdProvider } from './openIdProvider';
 import { handleInteraction } from './signInPage';
 
@@ -20,7 +21,7 @@ interface IdentityServer {
 
 /** Starts loopback OpenID issuers that stand in for Apple and Google. Port 0 selects a free port. */
 export async function startIdentityServer(port: number): Promise<IdentityServer> {
-  const server = createServer().listen(port, '127.0.0.1');
+  const server = createServer().listen(port, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   const address = server.address();
   const origin = `http://127.0.0.1:${typeof address === 'object' ? address?.port : port}`;

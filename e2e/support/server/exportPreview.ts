@@ -1,12 +1,10 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { EXPO_CLI_PATH, EXPO_OFFLINE_ENVIRONMENT, ROOT_DIRECTORY } from '../../../scripts/expoCli';
 
-const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/preview');
 const OUTPUT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
 const HASH_PATH = join(OUTPUT_DIRECTORY, '.source-hash');
@@ -18,6 +16,7 @@ const SOURCE_PATHS = [
   'mobile/createMetroConfig.js',
   'mobile/src',
   'dev/demoAccount.ts',
+  'dev/demoHealthData.ts',
   'dev/fakes',
   'dev/preview',
 ];
@@ -48,11 +47,10 @@ export async function exportPreview(): Promise<string> {
     return OUTPUT_DIRECTORY;
 
   console.log('Exporting the preview…');
-  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   await promisify(execFile)(
     process.execPath,
-    [expoCliPath, 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
-    { cwd: PREVIEW_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
+    { cwd: PREVIEW_DIRECTORY, env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT } },
   );
   writeFileSync(HASH_PATH, sourceHash);
   return OUTPUT_DIRECTORY;

@@ -1,4 +1,5 @@
 import type { ErrorDetail } from '@cairnwell/core/api';
+import { SECOND_MS } from '@cairnwell/core/time';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
@@ -37,7 +38,7 @@ export function createTooLargeError(): HttpError {
   return new HttpError(413, 'too_large', 'That is too much to send at once.');
 }
 
-function formatDuration(seconds: number): string {
+function formatRetryDelay(seconds: number): string {
   if (seconds === 1) return '1 second';
   if (seconds <= 90) return `${seconds} seconds`;
   const minutes = Math.ceil(seconds / 60);
@@ -48,7 +49,7 @@ export function createRateLimitError(
   retryAfterMs: number,
   reason = 'Too many attempts.',
 ): HttpError {
-  const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
-  const message = `${reason} Try again in ${formatDuration(retryAfterSeconds)}.`;
+  const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
+  const message = `${reason} Try again in ${formatRetryDelay(retryAfterSeconds)}.`;
   return new HttpError(429, 'rate_limited', message, { retryAfterSeconds });
 }

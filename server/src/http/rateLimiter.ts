@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@cairnwell/core/time';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimits } from '../db/schema/rateLimits';
@@ -15,7 +16,7 @@ interface RateLimitPolicy {
   /** Limiters with the same name share their counters. */
   name: string;
   limit: number;
-  windowSeconds: number;
+  windowMs: number;
   /** First sentence of the message that the user sees. */
   reason?: string;
 }
@@ -23,7 +24,7 @@ interface RateLimitPolicy {
 /** Counters live in PostgreSQL, so replicas share them. Keys are stored as keyed hashes. */
 export function createRateLimiter(
   { config, database }: AppDependencies,
-  { name, limit, windowSeconds, reason }: RateLimitPolicy,
+  { name, limit, windowMs, reason }: RateLimitPolicy,
 ): RateLimiter {
   const limiter = new RateLimiterPostgres({
     storeClient: database.$client,
@@ -33,7 +34,7 @@ export function createRateLimiter(
     clearExpiredByTimeout: false,
     keyPrefix: name,
     points: limit,
-    duration: windowSeconds,
+    duration: windowMs / SECOND_MS,
   });
   const hashKey = (key: string): string => computeKeyedHash(config.AUTH_SECRET, name, key);
   return {

@@ -12,7 +12,7 @@ export function readText(text: string, options: ImportOptions = {}) {
 }
 
 /** Returns "2026-03-01T07:30 96.62 kg" or "2026-03-01 Mounjaro 2.5 mg taken". */
-export function formatRow(row: ImportRow) {
+function formatRow(row: ImportRow) {
   const { timestamp, utcOffsetMinutes } = row;
   const time = row.hasTime ? `T${toLocalTime(timestamp, utcOffsetMinutes)}` : '';
   const value =

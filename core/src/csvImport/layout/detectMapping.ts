@@ -35,13 +35,13 @@ function detectDoseDetailColumns(
   valueColumn: Column | undefined,
   unitColumn: Column | undefined,
 ): ColumnMapping {
-  const namesTablets = (cell: string): boolean => isSynonym(cell.toLowerCase(), 'tablet');
+  const isTabletLabel = (cell: string): boolean => isSynonym(cell.toLowerCase(), 'tablet');
   const tabletCount = unusedColumns.find(
     (column) =>
       hasHeader(column, 'count') &&
       !hasHeader(column, 'derived') &&
       hasMostly(column, (cell) => /^\d(\D|$)/.test(cell)) &&
-      [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(namesTablets),
+      [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(isTabletLabel),
   );
   return {
     // A report may put a dose's status where a measurement has its value.

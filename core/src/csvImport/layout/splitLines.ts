@@ -9,7 +9,7 @@ const DELIMITER_SAMPLE_LENGTH = 8000;
 const MAX_CELL_LENGTH = 250;
 const PLACEHOLDER_PATTERN = /^([-–—_?./]+|#?n\/?a|null|nil|none|nan|undefined|tb[cd])$/i;
 
-function cleanCell(cell: string): string {
+function normalizeCell(cell: string): string {
   // Most cells are empty or a plain number, date or time.
   if (cell === '' || /^\d[\d./:-]{0,30}$/.test(cell)) return cell;
   const text = cell
@@ -49,7 +49,7 @@ function splitByDelimiter(source: string, delimiter: string): CsvLine[] {
           ? physicalLines.map((line) => splitPhysicalLine(line, delimiter))
           : [data];
       records.forEach((record, index) => {
-        const cells = record.map(cleanCell);
+        const cells = record.map(normalizeCell);
         if (cells.some(Boolean)) lines.push({ lineNumber: lineNumber + index, cells });
       });
       lineNumber += physicalLines.length - 1;
@@ -81,6 +81,6 @@ export function splitLines(fileText: string): CsvLine[] {
   const delimiter = detectDelimiter(lines.map(({ cells }) => cells.join()).join('\n'));
   return lines.map((line) => ({
     ...line,
-    cells: splitPhysicalLine(line.cells.join(), delimiter).map(cleanCell),
+    cells: splitPhysicalLine(line.cells.join(), delimiter).map(normalizeCell),
   }));
 }

@@ -8,7 +8,7 @@ const MONTH_COUNT = 12;
 /** A few contrary dates are typing mistakes and become row errors; more make the order unknown. */
 const MIN_EVIDENCE_RATIO = 3;
 
-function provesOrder(
+function isEvidenceOfOrder(
   parts: DateParts,
   dateOrder: DateOrder,
   lineDates: readonly DateParts[],
@@ -26,7 +26,7 @@ function provesOrder(
   );
 }
 
-function weighEvidence(
+function inferMajorityOrder(
   cellsByLine: readonly (readonly string[])[],
 ): DateOrder | 'conflicting' | undefined {
   const counts = { dayFirst: 0, monthFirst: 0 };
@@ -34,7 +34,7 @@ function weighEvidence(
     if (!cells.some((cell) => /(^|[^\d:./-])\d\d?[ ./-]+\d\d?[ ./-]+\d\d/.test(cell))) continue;
     const dates = cells.flatMap((cell) => parseWrittenDate(cell) ?? []);
     for (const dateOrder of DATE_ORDERS) {
-      if (dates.some((parts) => provesOrder(parts, dateOrder, dates))) counts[dateOrder]++;
+      if (dates.some((parts) => isEvidenceOfOrder(parts, dateOrder, dates))) counts[dateOrder]++;
     }
   }
   if (counts.dayFirst + counts.monthFirst === 0) return undefined;
@@ -54,8 +54,8 @@ export function detectDateOrder(document: CsvDocument): DateOrder | undefined {
     table.lines.map((line) => DATE_ROLES.map((role) => getCell(table, line, role))),
   );
   const result =
-    weighEvidence(dateCells) ??
+    inferMajorityOrder(dateCells) ??
     findStatedOrder(document) ??
-    weighEvidence(document.lines.map(({ cells }) => cells));
+    inferMajorityOrder(document.lines.map(({ cells }) => cells));
   return result === 'conflicting' ? undefined : result;
 }

@@ -5,7 +5,7 @@ import type { QueryExecutor } from '../../db/database';
 import { identities, sessions, users } from '../../db/schema/accounts';
 import type { AppDependencies } from '../../dependencies';
 import type { JobQueue } from '../../jobs/jobQueue';
-import { anonymisePosts } from '../moderation/posts';
+import { anonymizePosts } from '../moderation/posts';
 import { deleteChallengesByEmail } from './challengeQueries';
 import { logAccountDeletion } from './deletionLog';
 import { deleteUser, lockUser, type User } from './userQueries';
@@ -35,7 +35,7 @@ export async function deleteAccount(dependencies: AppDependencies, userId: strin
     const user = await lockUser(transaction, userId);
     if (!user) return;
     await revokeAccess(transaction, jobQueue, user);
-    await anonymisePosts(transaction, userId);
+    await anonymizePosts(transaction, userId);
     await transaction
       .update(users)
       .set({ email: null, deletedAt: getNow() })

@@ -1,8 +1,8 @@
+import { HOUR_MS, MINUTE_MS } from '@cairnwell/core/time';
 import type { AppDependencies } from '../../dependencies';
 import { createRateLimiter, type RateLimiter } from '../../http/rateLimiter';
 
-const SIGN_IN_WINDOW_SECONDS = 15 * 60;
-const MAIL_WINDOW_SECONDS = 60 * 60;
+const SIGN_IN_WINDOW_MS = 15 * MINUTE_MS;
 
 type AuthRateLimiters = Record<
   'signInByAccount' | 'signInByAddress' | 'mailByAddress',
@@ -15,17 +15,17 @@ export function createAuthRateLimiters(dependencies: AppDependencies): AuthRateL
     signInByAccount: createRateLimiter(dependencies, {
       name: 'signInByAccount',
       limit: config.SIGN_IN_LIMIT_PER_ACCOUNT,
-      windowSeconds: SIGN_IN_WINDOW_SECONDS,
+      windowMs: SIGN_IN_WINDOW_MS,
     }),
     signInByAddress: createRateLimiter(dependencies, {
       name: 'signInByAddress',
       limit: config.SIGN_IN_LIMIT_PER_ADDRESS,
-      windowSeconds: SIGN_IN_WINDOW_SECONDS,
+      windowMs: SIGN_IN_WINDOW_MS,
     }),
     mailByAddress: createRateLimiter(dependencies, {
       name: 'mailByAddress',
       limit: config.MAIL_LIMIT_PER_ADDRESS,
-      windowSeconds: MAIL_WINDOW_SECONDS,
+      windowMs: HOUR_MS,
     }),
   };
 }

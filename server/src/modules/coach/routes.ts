@@ -6,6 +6,7 @@ import {
   reportCoachReplyEndpoint,
   type CoachExchange,
 } from '@cairnwell/core/coach';
+import { DAY_MS } from '@cairnwell/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
 import { createNotFoundError, HttpError } from '../../http/httpError';
@@ -23,14 +24,13 @@ import {
 import { requestModelReply } from './requestModelReply';
 
 const PAGE_EXCHANGE_COUNT = 15;
-const LIMIT_WINDOW_SECONDS = 24 * 60 * 60;
 
 export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { config, database, getNow } = dependencies;
   const messageLimiter = createRateLimiter(dependencies, {
     name: 'coachMessages',
     limit: config.COACH_DAILY_LIMIT_PER_ACCOUNT,
-    windowSeconds: LIMIT_WINDOW_SECONDS,
+    windowMs: DAY_MS,
     reason: 'You’ve reached the daily limit for questions.',
   });
 

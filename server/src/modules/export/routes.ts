@@ -6,6 +6,7 @@ import {
   HISTORY_CSV_HEADER,
 } from '@cairnwell/core/dataExport';
 import { doseEntrySchema, weightReadingSchema } from '@cairnwell/core/entities';
+import { HOUR_MS } from '@cairnwell/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
 import { createRateLimiter } from '../../http/rateLimiter';
@@ -46,7 +47,7 @@ export function registerExportRoutes(app: FastifyInstance, dependencies: AppDepe
   const limiter = createRateLimiter(dependencies, {
     name: 'exportByUser',
     limit: MAX_HOURLY_EXPORT_COUNT,
-    windowSeconds: 60 * 60,
+    windowMs: HOUR_MS,
     reason: 'You have made a lot of exports.',
   });
   const routes = [

@@ -1,3 +1,5 @@
+import { escapeHtml } from '@cairnwell/core/report';
+
 /** Markup in which every interpolated string has been escaped. */
 export interface Html {
   markup: string;
@@ -6,8 +8,7 @@ export interface Html {
 type HtmlValue = string | Html | readonly Html[];
 
 function renderValue(value: HtmlValue): string {
-  if (typeof value === 'string')
-    return value.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof value === 'string') return escapeHtml(value);
   return 'markup' in value ? value.markup : value.map(renderValue).join('');
 }
 

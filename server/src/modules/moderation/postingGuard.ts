@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@cairnwell/core/time';
 import { eq } from 'drizzle-orm';
 import type { AppDependencies } from '../../dependencies';
 import { createNotFoundError, createValidationError } from '../../http/httpError';
@@ -5,7 +6,6 @@ import { createRateLimiter, type RateLimiter } from '../../http/rateLimiter';
 import type { PostAccess, PostTable } from './posts';
 import { findObjectionableWord } from './wordFilter';
 
-const HOUR_SECONDS = 60 * 60;
 /** Recipes and ideas together. */
 const DAILY_POST_LIMIT = 20;
 /** Saves, ratings, votes, follows, reports and blocks together. */
@@ -18,7 +18,7 @@ export function createActionLimiter(dependencies: AppDependencies): RateLimiter 
   return createRateLimiter(dependencies, {
     name: 'postActions',
     limit: HOURLY_ACTION_LIMIT,
-    windowSeconds: HOUR_SECONDS,
+    windowMs: HOUR_MS,
     reason: 'That’s a lot of changes in a short time.',
   });
 }
@@ -28,7 +28,7 @@ export function createPostingGuard(dependencies: AppDependencies, table: PostTab
   const postLimiter = createRateLimiter(dependencies, {
     name: 'posts',
     limit: DAILY_POST_LIMIT,
-    windowSeconds: 24 * HOUR_SECONDS,
+    windowMs: DAY_MS,
     reason: `You can share up to ${DAILY_POST_LIMIT} recipes and ideas a day.`,
   });
   return async ({ postId, userId }, texts) => {

@@ -64,7 +64,7 @@ export function runWithLockedPost(
 }
 
 /** Unlinks the user's posts, and deletes the blocks that hold a copy of the user's name. */
-export async function anonymisePosts(transaction: QueryExecutor, userId: string): Promise<void> {
+export async function anonymizePosts(transaction: QueryExecutor, userId: string): Promise<void> {
   for (const table of Object.values(postTables))
     await transaction.update(table).set({ authorId: null }).where(eq(table.authorId, userId));
   await transaction.delete(authorBlocks).where(eq(authorBlocks.authorId, userId));
