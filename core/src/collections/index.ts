@@ -22,6 +22,14 @@ export function averageBy<Item>(items: readonly Item[], getValue: (item: Item) =
   return sumBy(items, getValue) / items.length;
 }
 
+/** Orders oldest first. Equal `createdAt` values resolve by id, so that all devices agree. */
+export function compareByCreation<Item extends { id: string; createdAt: number }>(
+  first: Item,
+  second: Item,
+): number {
+  return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),

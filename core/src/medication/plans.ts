@@ -1,3 +1,4 @@
+import { compareByCreation } from '../collections';
 import type { EntityFields, MedicationPlan } from '../entities';
 import type { Timestamp } from '../time';
 import { isSameMedicine } from './medicines';
@@ -5,11 +6,9 @@ import { isSameMedicine } from './medicines';
 /** The fields of a plan that the user chooses. */
 export type PlanSettings = Omit<EntityFields<'medicationPlan'>, 'active' | 'createdAt'>;
 
-/** Includes stopped plans. Equal `createdAt` values resolve by id, so that all devices agree. */
+/** Includes stopped plans. */
 export function findNewestPlan(plans: readonly MedicationPlan[]): MedicationPlan | undefined {
-  return [...plans]
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1))
-    .at(-1);
+  return [...plans].sort(compareByCreation).at(-1);
 }
 
 /** Returns the newest plan unless it is stopped. An older plan never becomes current by that. */

@@ -1,5 +1,5 @@
 import type { DoseEntry, WeightReading } from '../entities';
-import { getReadingValue, listStrengthPeriods } from '../measurements';
+import { calculateChange, listStrengthPeriods } from '../measurements';
 import { DAY_MS, type Timestamp } from '../time';
 
 /** How far outside a period a reading may lie; covers weekly weigh-ins. */
@@ -38,8 +38,7 @@ export function listStrengthChanges(
     );
     const first = findNearestReading(readings, start);
     const last = findNearestReading(readings, end);
-    const changeKg =
-      first && last && first !== last ? getReadingValue(last) - getReadingValue(first) : null;
+    const changeKg = first && last ? calculateChange([first, last]) : null;
     return { firstDose, doseCount, changeKg };
   });
 }

@@ -1,3 +1,4 @@
+import { compareByCreation } from '../collections';
 import type { DoseEntry, EntityFields, SupplyPack } from '../entities';
 import { getDoseDate, isSameMedicine, type DoseSchedule } from '../medication';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../time';
@@ -16,9 +17,7 @@ export interface Supply {
 
 /** Returns the packs of `drugName`, oldest first. Equal `createdAt` values resolve by id. */
 export function listMedicinePacks(packs: readonly SupplyPack[], drugName: string): SupplyPack[] {
-  return packs
-    .filter((pack) => isSameMedicine(pack.drugName, drugName))
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1));
+  return packs.filter((pack) => isSameMedicine(pack.drugName, drugName)).sort(compareByCreation);
 }
 
 /** Returns the newest pack of `drugName`; with `date`, the newest that was open by then. */

@@ -13,7 +13,7 @@ export interface SeedContext {
   now: Timestamp;
   createId: () => string;
   /** Returns a number in [0, 1). */
-  random: () => number;
+  getRandom: () => number;
 }
 
 export type SeedGenerator = (context: SeedContext) => RecordVersion[];
@@ -30,7 +30,7 @@ export function createSeedContext(
     dayCount,
     now,
     createId: () => deriveRecordId('seed', namespace, String(idIndex++)),
-    random: () =>
+    getRandom: () =>
       createHash('sha256').update(`${namespace}:${randomIndex++}`).digest().readUInt32BE() /
       2 ** 32,
   };

@@ -46,18 +46,19 @@ function buildCatalogueItem(id: string): FoodItem {
 }
 
 export function generateFood(context: SeedContext): RecordVersion[] {
-  const { now, createId, random } = context;
+  const { now, createId, getRandom } = context;
   return listSeedDates(context)
     .flatMap((date) =>
       MEALS.flatMap((meal) => {
         const { time, menus } = MEAL_PLANS[meal];
-        const foodIds = menus[Math.floor(random() * menus.length)] ?? [];
-        const at = toTimestamp(date, time) + Math.floor(random() * MAX_DELAY_MINUTES) * MINUTE_MS;
+        const foodIds = menus[Math.floor(getRandom() * menus.length)] ?? [];
+        const at =
+          toTimestamp(date, time) + Math.floor(getRandom() * MAX_DELAY_MINUTES) * MINUTE_MS;
         return createMealEntries(
           foodIds.map(buildCatalogueItem),
           { meal },
           at,
-          random() < VOICE_PROBABILITY,
+          getRandom() < VOICE_PROBABILITY,
         );
       }),
     )

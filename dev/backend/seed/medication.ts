@@ -24,7 +24,7 @@ export function generateMedication({
   dayCount,
   now,
   createId,
-  random,
+  getRandom,
 }: SeedContext): RecordVersion[] {
   const doseCount = Math.floor(dayCount / INTERVAL_DAYS);
   const startDate = addDays(toLocalDate(now), -doseCount * INTERVAL_DAYS);
@@ -45,7 +45,7 @@ export function generateMedication({
 
   const doses = Array.from({ length: doseCount }, (_, doseIndex) => {
     const dueAt = toTimestamp(addDays(startDate, doseIndex * INTERVAL_DAYS), DOSE_TIME);
-    const takenAt = dueAt + Math.floor(random() * 35) * MINUTE_MS;
+    const takenAt = dueAt + Math.floor(getRandom() * 35) * MINUTE_MS;
     const isSkipped = doseIndex === SKIPPED_DOSE_INDEX && doseIndex < doseCount - 1;
     const injectionSite = INJECTION_SITE_IDS[doseIndex % INJECTION_SITE_IDS.length] ?? null;
     return createVersion('doseEntry', {

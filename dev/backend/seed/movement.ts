@@ -40,18 +40,18 @@ const ROUTE_POINT_COUNT = 160;
 const SCALE_WEEKDAY = 7;
 
 function generateWorkout(
-  { now, createId, random }: SeedContext,
+  { now, createId, getRandom }: SeedContext,
   date: LocalDate,
   ageDays: number,
 ): RecordVersion[] {
   const template = WORKOUT_TEMPLATES[getIsoWeekday(date)];
   const isRecent = ageDays <= RECENT_DAY_COUNT;
-  if (!template || (!isRecent && random() >= WORKOUT_PROBABILITY)) return [];
-  const durationSec = Math.round(template.minutes * 60 * (0.85 + random() * 0.4));
-  const start = toTimestamp(date, template.time) + Math.floor(random() * 25) * MINUTE_MS;
+  if (!template || (!isRecent && getRandom() >= WORKOUT_PROBABILITY)) return [];
+  const durationSec = Math.round(template.minutes * 60 * (0.85 + getRandom() * 0.4));
+  const start = toTimestamp(date, template.time) + Math.floor(getRandom() * 25) * MINUTE_MS;
   const end = start + durationSec * SECOND_MS;
   if (end > now) return [];
-  const distanceM = Math.round(durationSec * template.speedMPerSec * (0.95 + random() * 0.1));
+  const distanceM = Math.round(durationSec * template.speedMPerSec * (0.95 + getRandom() * 0.1));
   const identity = { id: createId(), updatedAt: end };
   const workout = createVersion('workout', {
     ...identity,
@@ -67,7 +67,7 @@ function generateWorkout(
 }
 
 function generateScaleReadings(
-  { createId, random }: SeedContext,
+  { createId, getRandom }: SeedContext,
   date: LocalDate,
   ageDays: number,
 ): RecordVersion[] {
@@ -82,7 +82,7 @@ function generateScaleReadings(
     ...SCALE_SOURCE,
     externalId: createId(),
     kind,
-    value: roundTo(value + random() * 0.6, 1),
+    value: roundTo(value + getRandom() * 0.6, 1),
     measuredAt: toTimestamp(date, '08:10'),
   }));
   return planSampleImport(samples, []).readings.map((reading) =>

@@ -16,15 +16,15 @@ const TODAY_DRINK_COUNT = 3;
 const LOG_PROBABILITY = 0.85;
 
 export function generateWater(context: SeedContext): RecordVersion[] {
-  const { now, createId, random } = context;
+  const { now, createId, getRandom } = context;
   const today = toLocalDate(now);
   return listSeedDates(context).flatMap((date) => {
     const drinks =
       date === today
         ? DAILY_DRINKS.slice(0, TODAY_DRINK_COUNT)
-        : DAILY_DRINKS.filter(() => random() < LOG_PROBABILITY);
+        : DAILY_DRINKS.filter(() => getRandom() < LOG_PROBABILITY);
     return drinks.flatMap(({ time, ml }) => {
-      const at = toTimestamp(date, time) + Math.floor(random() * 40) * MINUTE_MS;
+      const at = toTimestamp(date, time) + Math.floor(getRandom() * 40) * MINUTE_MS;
       if (at > now) return [];
       return createVersion('waterEntry', {
         id: createId(),

@@ -20,16 +20,16 @@ function calculateTrendLb(progress: number): number {
  * end of the demo's curve.
  */
 export function generateWeight(context: SeedContext): RecordVersion[] {
-  const { dayCount, createId, random } = context;
+  const { dayCount, createId, getRandom } = context;
   const curveDayCount = Math.max(dayCount, DEMO_DAY_COUNT) - 1;
   const pastDates = listSeedDates(context).slice(0, -1);
   return pastDates.flatMap((date, dayIndex) => {
     const remainingDayCount = pastDates.length - 1 - dayIndex;
     const isFirstOrLast = dayIndex === 0 || remainingDayCount === 0;
-    if (!isFirstOrLast && random() >= LOG_PROBABILITY) return [];
-    const noiseLb = isFirstOrLast ? 0 : (random() - random()) * MAX_NOISE_LB;
+    if (!isFirstOrLast && getRandom() >= LOG_PROBABILITY) return [];
+    const noiseLb = isFirstOrLast ? 0 : (getRandom() - getRandom()) * MAX_NOISE_LB;
     const weightLb = calculateTrendLb(1 - remainingDayCount / curveDayCount) + noiseLb;
-    const measuredAt = toTimestamp(date, '07:00') + Math.floor(random() * 50) * MINUTE_MS;
+    const measuredAt = toTimestamp(date, '07:00') + Math.floor(getRandom() * 50) * MINUTE_MS;
     return createVersion('weightReading', {
       id: createId(),
       updatedAt: measuredAt,

@@ -38,27 +38,27 @@ const OTHER_DAY_PATTERN: DayPattern = {
 
 /** Check-ins on most days before today, with more symptoms on the two days after a dose. */
 export function generateWellbeing(context: SeedContext): RecordVersion[] {
-  const { random } = context;
+  const { getRandom } = context;
   const doseDates = new Set(listTakenDoses(context).map(getDoseDate));
   const sampleRating = (mean: number): number =>
-    clampNumber(Math.round(mean + 2 * random() - 1), 1, 5);
+    clampNumber(Math.round(mean + 2 * getRandom() - 1), 1, 5);
   return listSeedDates(context)
     .slice(0, -1)
-    .filter(() => random() < CHECKIN_PROBABILITY)
+    .filter(() => getRandom() < CHECKIN_PROBABILITY)
     .map((date) => {
       const isAfterDose = doseDates.has(addDays(date, -1)) || doseDates.has(addDays(date, -2));
       const { meanMood, meanEnergy, symptomProbabilities, notes } = isAfterDose
         ? AFTER_DOSE_PATTERN
         : OTHER_DAY_PATTERN;
-      const note = notes[Math.floor(random() * notes.length)] ?? null;
+      const note = notes[Math.floor(getRandom() * notes.length)] ?? null;
       return createVersion('wellbeingCheckin', {
         id: getCheckinId(date),
         updatedAt: toTimestamp(date, '19:00'),
         date,
         mood: sampleRating(meanMood),
         energy: sampleRating(meanEnergy),
-        symptoms: SYMPTOMS.filter((symptom) => random() < (symptomProbabilities[symptom] ?? 0)),
-        note: random() < NOTE_PROBABILITY ? note : null,
+        symptoms: SYMPTOMS.filter((symptom) => getRandom() < (symptomProbabilities[symptom] ?? 0)),
+        note: getRandom() < NOTE_PROBABILITY ? note : null,
       });
     });
 }

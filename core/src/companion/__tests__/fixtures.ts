@@ -1,6 +1,7 @@
-import { DEFAULT_PROFILE, type MedicationPlan } from '../../entities';
+import { DEFAULT_PROFILE } from '../../entities';
 import { createManualReading } from '../../measurements';
 import { buildDoseFields } from '../../medication';
+import { createPlan } from '../../medication/__tests__/fixtures';
 import { createEntryTime } from '../../time';
 import { createDrinkFields } from '../../water';
 import { buildSnapshot, type SnapshotSource } from '../buildSnapshot';
@@ -9,19 +10,11 @@ export const ACCOUNT_ID = '11111111-1111-4111-8111-111111111111';
 export const NOW = Date.parse('2027-03-08T11:00');
 export const HEADER = { installationId: ACCOUNT_ID, revision: 1, generatedAt: NOW };
 
-export const PLAN: MedicationPlan = {
+export const PLAN = createPlan({
   id: '22222222-2222-4222-8222-222222222222',
-  updatedAt: 1,
-  createdAt: 1,
-  drugName: 'Mounjaro',
   doseMg: 7.5,
-  form: 'injection',
-  intervalDays: 7,
-  startDate: '2027-03-01',
   doseTime: '20:00',
-  remindersOn: true,
-  active: true,
-};
+});
 
 const addIdentity = <Fields>(fields: Fields) => ({
   ...fields,

@@ -8,7 +8,7 @@ import {
   findNearbyDose,
   getDoseForm,
 } from '..';
-import { createDose, createImportedDose, createPlan, createSkip, parseTime } from './fixtures';
+import { createDose, createImportedDose, createPlan, createSkip } from './fixtures';
 
 const weeklyPlan = createPlan();
 
@@ -23,7 +23,7 @@ describe('findNearbyDose', () => {
     const nearbyDose = findNearbyDose(
       createPlan({ intervalDays }),
       [createDose('2027-03-08T09:00')],
-      parseTime(takenAt),
+      Date.parse(takenAt),
     );
     expect(nearbyDose !== undefined).toBe(expected);
   });
@@ -35,7 +35,7 @@ describe('findNearbyDose', () => {
       createSkip('2027-03-08T08:00'),
       createImportedDose('2027-03-08T08:30', 'Metformin'),
     ];
-    expect(findNearbyDose(weeklyPlan, doses, parseTime('2027-03-08T09:00'))?.id).toBe(
+    expect(findNearbyDose(weeklyPlan, doses, Date.parse('2027-03-08T09:00'))?.id).toBe(
       '2027-03-07T09:00',
     );
   });
@@ -74,7 +74,7 @@ describe('findLastInjection', () => {
       createDose('2027-03-15T09:00'),
     ];
     expect(findLastInjection(doses)?.injectionSite).toBe('thighRight');
-    expect(findLastInjection(doses, parseTime('2027-03-08T09:00'))?.injectionSite).toBe('armLeft');
+    expect(findLastInjection(doses, Date.parse('2027-03-08T09:00'))?.injectionSite).toBe('armLeft');
   });
 });
 
@@ -117,7 +117,7 @@ describe('dose fields', () => {
   ])('of a date-only dose moved to %s have hasTime=%s', (dateTime, expected) => {
     const dose = createDose('2027-03-01T12:00', { hasTime: false });
     expect(
-      buildDosePatch(dose, { ...dose, entryTime: createEntryTime(parseTime(dateTime)) }).hasTime,
+      buildDosePatch(dose, { ...dose, entryTime: createEntryTime(Date.parse(dateTime)) }).hasTime,
     ).toBe(expected);
   });
 

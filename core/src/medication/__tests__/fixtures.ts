@@ -2,11 +2,6 @@ import type { DoseEntry, MedicationPlan } from '../../entities';
 import { createEntryTime } from '../../time';
 import { buildDoseFields } from '../doses';
 
-/** Parses an ISO date and time; without an offset it is in the process's zone. */
-export function parseTime(dateTime: string): number {
-  return new Date(dateTime).getTime();
-}
-
 export function createPlan(overrides: Partial<MedicationPlan> = {}): MedicationPlan {
   return {
     id: 'plan-1',
@@ -26,7 +21,7 @@ export function createPlan(overrides: Partial<MedicationPlan> = {}): MedicationP
 
 /** The dose's id is `dateTime`. */
 export function createDose(dateTime: string, overrides: Partial<DoseEntry> = {}): DoseEntry {
-  const entryTime = createEntryTime(parseTime(dateTime));
+  const entryTime = createEntryTime(Date.parse(dateTime));
   return {
     ...buildDoseFields(createPlan(), { entryTime }, 1),
     id: dateTime,

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createEntryTime } from '../../time';
 import { createDoseFormSchema, createPlanFormSchema } from '..';
-import { createPlan, parseTime } from './fixtures';
+import { createPlan } from './fixtures';
 
 describe('plan form', () => {
   const values = { ...createPlan(), drugName: ' Trial pen ', doseMg: '2,5', intervalDays: '90' };
@@ -49,7 +49,7 @@ describe('dose form', () => {
   it.each([
     [
       'entryTime',
-      { entryTime: createEntryTime(parseTime('2072-03-01T09:00')) },
+      { entryTime: createEntryTime(Date.parse('2072-03-01T09:00')) },
       'Choose a time that is not in the future.',
     ],
     ['skipReason', { status: 'skipped', skipReason: ' ' }, 'Choose a reason or write your own.'],

@@ -8,7 +8,7 @@ import {
   getScheduleStatus,
   listReminderTimes,
 } from '..';
-import { createDose, createImportedDose, createPlan, createSkip, parseTime } from './fixtures';
+import { createDose, createImportedDose, createPlan, createSkip } from './fixtures';
 
 const weeklyPlan = createPlan();
 const firstDose = createDose('2027-03-01T09:00');
@@ -22,7 +22,7 @@ function getNextDose(doses: DoseEntry[], plan = weeklyPlan) {
 }
 
 function getReminders(doses: DoseEntry[], now: string, count: number, plan = weeklyPlan) {
-  return listReminderTimes(calculateSchedule(plan, doses), parseTime(now), count).map(formatUtc);
+  return listReminderTimes(calculateSchedule(plan, doses), Date.parse(now), count).map(formatUtc);
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -82,7 +82,7 @@ describe('status', () => {
     ['2027-03-09T09:00:00', 'due'],
     ['2027-03-09T09:00:01', 'overdue'],
   ])('at %s is %s', (now, expected) => {
-    expect(getScheduleStatus(calculateSchedule(weeklyPlan, [firstDose]), parseTime(now))).toBe(
+    expect(getScheduleStatus(calculateSchedule(weeklyPlan, [firstDose]), Date.parse(now))).toBe(
       expected,
     );
   });
@@ -94,7 +94,7 @@ describe('status', () => {
     ['2027-03-16T09:01', 'overdue'],
   ])('after a skip on 8 March, at %s is %s', (now, expected) => {
     const schedule = calculateSchedule(weeklyPlan, [firstDose, createSkip('2027-03-08T10:00')]);
-    expect(getScheduleStatus(schedule, parseTime(now))).toBe(expected);
+    expect(getScheduleStatus(schedule, Date.parse(now))).toBe(expected);
   });
 });
 
@@ -120,7 +120,7 @@ describe('skips', () => {
   it('end with the next taken dose', () => {
     const doses = [firstDose, createSkip('2027-03-08T09:00'), createDose('2027-03-08T18:00')];
     expect(calculateSchedule(weeklyPlan, doses)).toMatchObject({
-      dueAt: parseTime('2027-03-15T09:00Z'),
+      dueAt: Date.parse('2027-03-15T09:00Z'),
       skippedDate: null,
     });
   });
@@ -134,13 +134,13 @@ describe('skips', () => {
 
   it.each([
     ['2027-03-02T21:00', undefined],
-    ['2027-03-03T08:00', parseTime('2027-03-02T22:00Z')],
-    ['2027-03-05T22:30', parseTime('2027-03-05T22:00Z')],
+    ['2027-03-03T08:00', Date.parse('2027-03-02T22:00Z')],
+    ['2027-03-05T22:30', Date.parse('2027-03-05T22:00Z')],
   ])('at %s refer to the latest unlogged dose', (now, expected) => {
     const schedule = calculateSchedule(createPlan({ intervalDays: 1, doseTime: '22:00' }), [
       firstDose,
     ]);
-    expect(findUnloggedDoseTime(schedule, parseTime(now))).toBe(expected);
+    expect(findUnloggedDoseTime(schedule, Date.parse(now))).toBe(expected);
   });
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_PROFILE, profileSchema } from '../../entities';
-import { createDose, createPlan, createSkip, parseTime } from '../../medication/__tests__/fixtures';
+import { createDose, createPlan, createSkip } from '../../medication/__tests__/fixtures';
 import { addDays } from '../../time';
 import { convertStonesToKg } from '../../units';
 import {
@@ -102,7 +102,7 @@ it('measures each strength between the readings nearest to its ends', () => {
 
 describe('weekly values', () => {
   const createEntry = (dateTime, fields) => ({
-    at: parseTime(dateTime),
+    at: Date.parse(dateTime),
     utcOffsetMinutes: 60,
     ...fields,
   });

@@ -10,9 +10,9 @@ import {
 } from '..';
 import { DEFAULT_PROFILE, type DoseEntry, type MedicationPlan } from '../../entities';
 import { calculateSchedule } from '../../medication';
-import { createDose, createPlan, createSkip, parseTime } from '../../medication/__tests__/fixtures';
+import { createDose, createPlan, createSkip } from '../../medication/__tests__/fixtures';
 
-const NOW = parseTime('2027-03-01T08:00');
+const NOW = Date.parse('2027-03-01T08:00');
 const SIX_WEEKDAYS = [1, 2, 3, 4, 5, 6];
 const EIGHT_TIMES = ['08:00', '09:00', '10:00', '11:00', '12:00', '13:00', '14:00', '15:00'];
 const LARGEST_SETTINGS: HabitSetting[] = [
@@ -33,7 +33,7 @@ function listDoseTimes(plan: Partial<MedicationPlan>, doses: DoseEntry[], now: s
     habitSettings: [],
     doseSchedule: calculateSchedule(createPlan(plan), doses),
   };
-  return calculateReminders(sources, parseTime(now))
+  return calculateReminders(sources, Date.parse(now))
     .slice(0, 3)
     .map(
       ({ trigger }) =>
@@ -139,7 +139,7 @@ it.each([
     reorderLeadDays: 7,
   };
   const doses = ['2027-03-01T09:00', '2027-03-08T09:00', '2027-03-15T09:00', dateTime].map((time) =>
-    createDose(time, { createdAt: parseTime(time) }),
+    createDose(time, { createdAt: Date.parse(time) }),
   );
   expect(calculateReorderReminderDate(pack, doses, calculateSchedule(createPlan(), doses))).toBe(
     expectedDate,

@@ -14,7 +14,6 @@ import {
   createImportedDose,
   createPlan,
   createSkip,
-  parseTime,
 } from '../../medication/__tests__/fixtures';
 import { addDays } from '../../time';
 
@@ -68,7 +67,7 @@ it.each([
   ['2027-03-08T09:00', '2027-03-09T09:00', 2],
 ])('numbers dose id=%s at %s as %d', (id, dateTime, expectedNumber) => {
   expect(
-    calculateDoseNumber(PACK, createWeeklyDoses(3), { id, takenAt: parseTime(dateTime) }),
+    calculateDoseNumber(PACK, createWeeklyDoses(3), { id, takenAt: Date.parse(dateTime) }),
   ).toBe(expectedNumber);
 });
 
