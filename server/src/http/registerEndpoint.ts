@@ -14,6 +14,14 @@ declare module 'fastify' {
   }
 }
 
+/** Helmet's larger set, which it rebuilds for each request, is for the HTML pages. */
+const RESPONSE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 type SessionFor<Access> = Access extends 'public' ? null : Session;
 
 type EndpointHandler<Contract extends Endpoint> = (context: {
@@ -43,6 +51,7 @@ export function registerEndpoint(
     ...options,
     method: endpoint.method,
     url: endpoint.path,
+    helmet: false,
     schema: {
       summary: endpoint.summary,
       tags: endpoint.path.split('/').slice(1, 2),
@@ -54,7 +63,7 @@ export function registerEndpoint(
     },
     // `onRequest` precedes body parsing, so an unauthenticated upload is never read.
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store');
+      reply.headers(RESPONSE_HEADERS);
       if (endpoint.access === 'public') return;
       request.session = await app.authenticateRequest(request.headers.authorization);
       if (endpoint.access === 'active' && request.session.account.stage !== 'active') {
