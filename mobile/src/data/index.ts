@@ -31,7 +31,7 @@ export {
 } from './online/endpointHooks';
 export { useUserQueryClient } from './online/useUserQueryClient';
 export { flushOutbox } from './session/flushOutbox';
-export { SessionManager, type ActiveSession, type Session } from './session/sessionManager';
+export { SessionManager, type ActiveSession } from './session/sessionManager';
 export { usePublicQuery } from './session/usePublicQuery';
 export {
   commitChanges,
@@ -41,14 +41,13 @@ export {
 } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
-export { selectPendingWriteCount, selectRejectedWrites, type RejectedWrite } from './store/outbox';
+export type { RejectedWrite } from './store/outbox';
 export {
   readLatestRecords,
   readRecords,
   selectDeviceValue,
   selectProfile,
   subscribeToRecords,
-  type DateRange,
 } from './store/queries';
 export {
   createRecord,

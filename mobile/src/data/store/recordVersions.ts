@@ -15,7 +15,7 @@ export interface VersionUpdate {
   next: RecordVersion | undefined;
 }
 
-export function toRecordVersion(entity: EntityName, record: EntityRecord): RecordVersion {
+function toRecordVersion(entity: EntityName, record: EntityRecord): RecordVersion {
   return { entity, id: record.id, updatedAt: record.updatedAt, record };
 }
 

@@ -1,4 +1,3 @@
-export { describeSchedule } from './describeSchedule';
 export { NextDoseCard, SimpleNextDoseCard } from './NextDoseCard';
 export { DoseEntryScreen } from './dose/DoseEntryScreen';
 export { MedicationOverviewScreen } from './overview/MedicationOverviewScreen';
