@@ -105,14 +105,14 @@ test('a screen that crashes is reported and offers a way Home', async ({ page, o
   await openApp({ path: '/medication/plan' });
   await page.evaluate(() => {
     window.cairnwellPreview.DateTimePicker = () => {
-      throw new Error('picker failed to render');
+      throw new Error('simulated picker failure');
     };
   });
   await pressButton(page, /^Start date/);
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   expect(
     await page.evaluate(() => window.cairnwellPreview.crashReporter.reportedErrors.map(String)),
-  ).toEqual(['Error: picker failed to render']);
+  ).toEqual(['Error: simulated picker failure']);
   await pressButton(page, 'Go to Home');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import {
   expect,
   type BrowserContext,
   type BrowserContextOptions,
+  type ConsoleMessage,
   type Page,
 } from '@playwright/test';
 import {
@@ -11,10 +12,16 @@ import {
   type AccountOptions,
   type TestAccount,
 } from './accounts';
+import { PREVIEW_URL } from './environment';
 import { openSession } from './session';
 
+/** Chromium's own log of a refused or aborted request, which the app cannot suppress. */
+const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+/** The report of a fault that the test injected into a fake. */
+const INJECTED_FAULT_PATTERN = /^Error: simulated /;
+
 interface AppFixtures {
-  /** Uncaught errors of every page in the test. Any that remain at its end fail it. */
+  /** Uncaught errors, and console errors and warnings, of every page. Any that remain fail the test. */
   pageErrors: Error[];
   /** Signs `page` in to a new account, waits for its first pull and opens `path`. */
   openApp: (options?: AccountOptions & { path?: string }) => Promise<TestAccount>;
@@ -22,8 +29,24 @@ interface AppFixtures {
   openSecondBrowser: (account: TestAccount, options?: BrowserContextOptions) => Promise<Page>;
 }
 
+function isConsoleFailure(message: ConsoleMessage): boolean {
+  const isFailedBackendRequest =
+    FAILED_REQUEST_PATTERN.test(message.text()) && !message.location().url.startsWith(PREVIEW_URL);
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !isFailedBackendRequest &&
+    !INJECTED_FAULT_PATTERN.test(message.text())
+  );
+}
+
 async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
+  context.on('console', (message) => {
+    if (isConsoleFailure(message))
+      pageErrors.push(
+        new Error(`console.${message.type()}: ${message.text()} (${message.location().url})`),
+      );
+  });
   // The panel's toggle is not part of the app, so screenshots and audits omit it.
   await context.addInitScript(() => {
     const stylesheet = new CSSStyleSheet();
@@ -40,7 +63,7 @@ export const test = baseTest.extend<AppFixtures>({
       await provideFixture(pageErrors);
       expect(
         pageErrors.map((error) => error.stack || error.message),
-        'uncaught page errors',
+        'page errors',
       ).toEqual([]);
     },
     { auto: true },

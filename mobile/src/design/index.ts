@@ -5,6 +5,7 @@ export { CairnMark } from './components/CairnMark';
 export { CardHeader } from './components/CardHeader';
 export { Chip, WrapRow } from './components/Chip';
 export { DayNavigator } from './components/DayNavigator';
+export { DayScreenLayout } from './components/DayScreenLayout';
 export { Divider } from './components/Divider';
 export { IconBadge } from './components/IconBadge';
 export { IconButton } from './components/IconButton';

@@ -104,7 +104,7 @@ export const foodText = {
     customFoods: 'My foods',
     savedMeals: 'Saved meals',
     savedMeal: 'Saved meal',
-    namePlaceholder: 'Such as “Usual breakfast”',
+    namePlaceholder: 'Such as “My usual”',
     formatKcalPer100g: (kcal: string): string => `${kcal} kcal per 100 g`,
     noCustomFoods: {
       title: 'No foods of your own yet',

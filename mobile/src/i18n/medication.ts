@@ -56,7 +56,7 @@ export const medicationText = {
   plan: {
     title: 'Your plan',
     medicineName: 'Medicine name',
-    medicinePlaceholder: 'Choose below or type any name',
+    medicinePlaceholder: 'Choose or type',
     medicineShortcuts: 'UK medicines',
     newPlanHint: 'A different medicine starts a new plan. Your logged doses stay as they are.',
     form: 'Form',
@@ -96,7 +96,7 @@ export const medicationText = {
     change: 'Change',
     changeLabel: 'Change dose, date or time',
     reason: 'Reason',
-    reasonPlaceholder: 'Choose below or write your own',
+    reasonPlaceholder: 'Choose or type',
     reasonShortcuts: 'Common reasons',
     reasons: ['Side effects', 'Forgot', 'Unwell', 'Ran out', 'Travelling', 'Clinician’s advice'],
     missingTitle: 'This dose has been removed',

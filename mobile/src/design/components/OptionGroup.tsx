@@ -40,6 +40,7 @@ export function OptionGroup<Value>({
       </WrapRow>
     );
   }
+  const isDense = options.length > 3;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -51,10 +52,14 @@ export function OptionGroup<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isDense ? styles.fitted : styles.equal,
+              isSelected && styles.selected,
+            ]}
           >
             <Typography
-              variant={options.length > 3 ? 'captionStrong' : 'label'}
+              variant={isDense ? 'captionStrong' : 'label'}
               color={isSelected ? 'onAccent' : 'textSecondary'}
               isCentered
             >
@@ -77,11 +82,12 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.accent },
 }));

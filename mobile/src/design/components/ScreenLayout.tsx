@@ -105,7 +105,7 @@ export function ScreenLayout({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   coloredStatusBar: { backgroundColor: colors.header },
   body: { flex: 1 },
@@ -121,7 +121,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: borderWidth,
+    borderColor: colors.border,
   },
 }));

@@ -5,13 +5,17 @@ import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { PressTarget } from '../components/PressTarget';
 import { Typography } from '../components/Typography';
-import { createThemedStyles } from '../theme';
+import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
 import { dismissToast, useToastStore } from './toast';
 
-/** Draws the current toast at the bottom of its parent. */
+/**
+ * Draws the current toast at the bottom of its parent. A stacked layout puts it at the top, because
+ * there it is tall enough to cover the button under the user's thumb.
+ */
 export function ToastOutlet(): ReactElement | null {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
   const { message, action } = toast;
@@ -22,7 +26,7 @@ export function ToastOutlet(): ReactElement | null {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, isStacked ? styles.top : styles.bottom]}>
       <Typography color="onInverseSurface" style={styles.message}>
         {message}
       </Typography>
@@ -50,7 +54,6 @@ const useStyles = createThemedStyles(({ colors, textScale }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -60,6 +63,8 @@ const useStyles = createThemedStyles(({ colors, textScale }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },
+  top: { top: spacing.xs },
+  bottom: { bottom: spacing.lg },
   message: { flexGrow: 1, flexBasis: 140 * textScale, paddingVertical: spacing.sm },
   actions: { flexDirection: 'row' },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },

@@ -18,24 +18,24 @@ import { useLastLoggedText } from './useLastLoggedText';
 export function LogOptionCard({ option }: { option: LogOption }): ReactElement {
   const { tracker, title, href, Shortcut } = option;
   const { colors } = useTheme();
-  const isStacked = useIsStackedLayout();
+  const isShortcutInline = !useIsStackedLayout() && Shortcut !== undefined;
   const lastLoggedText = useLastLoggedText(option);
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard style={[styles.card, isShortcutInline && styles.inlineCard]}>
       <PressTarget
         label={`${title}, ${lastLoggedText}`}
         onPress={() => router.navigate(href)}
-        style={styles.row}
+        style={[styles.row, isShortcutInline && styles.inlineRow]}
       >
-        <IconBadge icon={trackerIcons[tracker]} color={tracker} isLarge={!isStacked} />
+        <IconBadge icon={trackerIcons[tracker]} color={tracker} />
         <View style={styles.text}>
           <Typography variant="label">{title}</Typography>
           <Typography variant="caption">{lastLoggedText}</Typography>
         </View>
-        <ChevronRight size={18} color={colors.textSecondary} />
+        {!isShortcutInline && <ChevronRight size={18} color={colors.textSecondary} />}
       </PressTarget>
       {Shortcut && (
-        <View style={styles.shortcut}>
+        <View style={isShortcutInline ? styles.inlineShortcut : styles.shortcut}>
           <Shortcut />
         </View>
       )}
@@ -48,4 +48,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   text: { flex: 1 },
   shortcut: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  inlineRow: { flex: 1, paddingRight: spacing.xs },
+  inlineShortcut: { minWidth: 108, marginRight: spacing.md },
 });

@@ -7,11 +7,10 @@ import { useDayRecords, useProfile, useToday } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
-  DayNavigator,
+  DayScreenLayout,
   LoadingIndicator,
   MenuRow,
   RowGroup,
-  ScreenLayout,
 } from '@/design';
 import { trackerNames } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
@@ -26,8 +25,11 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
   const { records, isLoading } = useDayRecords('waterEntry', date);
   const earlierDate = date < today ? date : undefined;
   return (
-    <ScreenLayout
+    <DayScreenLayout
       title={trackerNames.water}
+      date={date}
+      today={today}
+      onDateChange={setDate}
       footer={
         <AdaptiveRow>
           <ActionButton
@@ -41,8 +43,6 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
         </AdaptiveRow>
       }
     >
-      {/* At full width its arrows stay in place as the date's length changes. */}
-      <DayNavigator date={date} today={today} onChange={setDate} />
       {isLoading ? (
         <LoadingIndicator />
       ) : (
@@ -61,7 +61,7 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
           onPress={() => router.navigate('/water/goal')}
         />
       </RowGroup>
-    </ScreenLayout>
+    </DayScreenLayout>
   );
 }
 

@@ -5,16 +5,8 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDayRecords, useToday } from '@/data';
-import {
-  DayNavigator,
-  LoadingIndicator,
-  MenuRow,
-  RowGroup,
-  ScreenLayout,
-  useIsStackedLayout,
-} from '@/design';
+import { DayScreenLayout, LoadingIndicator, MenuRow, RowGroup } from '@/design';
 import { trackerNames } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { AddFoodButtons } from '../AddFoodButtons';
@@ -24,7 +16,6 @@ import { MealCard } from './MealCard';
 
 export function FoodDayScreen(): ReactElement {
   const today = useToday();
-  const isStacked = useIsStackedLayout();
   const [selection, setSelection] = useState<{ date: LocalDate; selectedOn: LocalDate }>();
   const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
   // A selection lapses when the date rolls over, so that new entries go to the new day.
@@ -33,18 +24,11 @@ export function FoodDayScreen(): ReactElement {
   const { records: entries, isLoading } = useDayRecords('foodEntry', date);
   const previousEntries = useDayRecords('foodEntry', addDays(date, -1)).records;
   return (
-    <ScreenLayout
+    <DayScreenLayout
       title={trackerNames.food}
-      headerTrailing={
-        <View style={isStacked ? styles.stackedNavigator : styles.navigator}>
-          <DayNavigator
-            isCompact
-            date={date}
-            today={today}
-            onChange={(nextDate) => setSelection({ date: nextDate, selectedOn: today })}
-          />
-        </View>
-      }
+      date={date}
+      today={today}
+      onDateChange={(nextDate) => setSelection({ date: nextDate, selectedOn: today })}
       footer={<AddFoodButtons isMainAction earlierDate={earlierDate} />}
     >
       {isLoading ? (
@@ -84,12 +68,6 @@ export function FoodDayScreen(): ReactElement {
         />
       </RowGroup>
       {editedEntry && <EntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
-    </ScreenLayout>
+    </DayScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  // A width that does not depend on the date keeps the arrows under the thumb.
-  navigator: { width: '58%' },
-  stackedNavigator: { width: '100%' },
-});

@@ -74,7 +74,7 @@ export function CustomFoodSheet({
       />
       <Divider />
       <View>
-        <Typography variant="label" role="heading" color="food">
+        <Typography variant="label" role="heading" color="textSecondary">
           {text.labelHeading}
         </Typography>
         <Typography variant="caption">{text.labelHint}</Typography>

@@ -2,7 +2,7 @@ import type { FoodItem } from '@cairnwell/core/entities';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Tag, Typography } from '@/design';
+import { createThemedStyles, radii, spacing, Tag, Typography, useIsStackedLayout } from '@/design';
 import { foodText } from '@/i18n/food';
 
 const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
@@ -15,6 +15,7 @@ function formatNutrient(grams: number | null): string {
 /** `item` is absent while the typed amount is invalid. */
 export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.panel}>
       <View style={styles.row}>
@@ -23,9 +24,9 @@ export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactE
         </Typography>
         {item?.isEstimate && <Tag label={foodText.estimate} tone="accent" />}
       </View>
-      <View style={styles.row}>
+      <View style={!isStacked && styles.row}>
         {NUTRIENTS.map((nutrient) => (
-          <View key={nutrient} accessible>
+          <View key={nutrient} accessible style={isStacked && [styles.row, styles.stackedNutrient]}>
             <Typography variant="caption">{foodText.nutrients[nutrient]}</Typography>
             <Typography variant="label">
               {item ? formatNutrient(item[nutrient]) : NO_VALUE}
@@ -46,4 +47,5 @@ const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
     ...containerBorder,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  stackedNutrient: { alignItems: 'baseline' },
 }));

@@ -55,7 +55,8 @@ export function DoseDetailsCard({
       <AdaptiveRow distribution="spread">
         <View style={styles.summary}>
           <Typography variant="title">
-            {doseMg ? formatMedicine({ drugName, doseMg }) : drugName}
+            {/* The no-break space keeps the unit on the same line as its figure. */}
+            {doseMg ? formatMedicine({ drugName, doseMg }).replace(/ mg$/, '\u00A0mg') : drugName}
           </Typography>
           <Typography variant="caption">{joinDetails(timeText, positionText)}</Typography>
         </View>

@@ -65,6 +65,7 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
           name="type"
           label={text.type}
           options={WORKOUT_TYPE_OPTIONS}
+          appearance="segments"
         />
         <AdaptiveRow>
           <FormTextField

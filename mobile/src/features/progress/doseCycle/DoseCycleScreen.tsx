@@ -93,12 +93,17 @@ export function DoseCycleScreen(): ReactElement {
     <ScreenLayout title={text.title}>
       {isLoading && <LoadingIndicator />}
       {!isLoading && !cycle && (
-        <StatusMessage
-          icon={trackerIcons.wellbeing}
-          color="wellbeing"
-          title={text.emptyTitle}
-          message={text.formatEmptyMessage(MIN_DOSE_CYCLE_CHECKIN_COUNT, MIN_DOSE_CYCLE_DOSE_COUNT)}
-        />
+        <SurfaceCard>
+          <StatusMessage
+            icon={trackerIcons.wellbeing}
+            color="wellbeing"
+            title={text.emptyTitle}
+            message={text.formatEmptyMessage(
+              MIN_DOSE_CYCLE_CHECKIN_COUNT,
+              MIN_DOSE_CYCLE_DOSE_COUNT,
+            )}
+          />
+        </SurfaceCard>
       )}
       {cycle && (
         <>

@@ -70,14 +70,11 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
       title={text.correctTitle}
       footer={<ActionButton label={text.saveCorrection} onPress={saveCorrection} />}
     >
-      <MeasurementValueFields
-        form={form}
-        kind={kind}
-        caption={text.formatOriginal(originalValue)}
-      />
-      {isManualReading(reading) && (
-        <FormEntryTimeField control={form.control} name="entryTime" today={today} />
-      )}
+      <MeasurementValueFields form={form} kind={kind} caption={text.formatOriginal(originalValue)}>
+        {isManualReading(reading) && (
+          <FormEntryTimeField control={form.control} name="entryTime" today={today} />
+        )}
+      </MeasurementValueFields>
       <RowGroup>
         {!isManualReading(reading) && (
           <MenuRow title={time} subtitle={weightText.formatSource(reading)}>
@@ -92,8 +89,13 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
             onPress={restoreOriginal}
           />
         )}
-        <MenuRow title={text.delete} icon={Trash} color="error" onPress={deleteReading} />
       </RowGroup>
+      <ActionButton
+        label={text.delete}
+        icon={Trash}
+        variant="destructive"
+        onPress={deleteReading}
+      />
     </ScreenLayout>
   );
 }

@@ -17,7 +17,7 @@ export function MeasurementReadout({ text }: { text: string }): ReactElement {
               key={index}
               variant={isFigure ? 'display' : 'label'}
               color={isFigure ? 'text' : 'textSecondary'}
-              style={isFigure && styles.figure}
+              style={isFigure && [styles.figure, index > 0 && styles.laterFigure]}
             >
               {word}
             </Typography>
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   figure: FIGURE_FONT,
+  laterFigure: { marginLeft: spacing.sm },
 });

@@ -5,7 +5,7 @@ import {
   getDisplayUnit,
   parseMeasurementInput,
 } from '@cairnwell/core/measurements';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useProfile } from '@/data';
 import { FormTextField, SurfaceCard, Typography } from '@/design';
@@ -20,6 +20,8 @@ interface MeasurementValueFieldsProps {
   form: MeasurementForm;
   kind: MeasurementKind;
   caption: string;
+  /** Further fields, which share the typed field's card. */
+  children: ReactNode;
 }
 
 /** The readout, ruler and typed field. The typed text is the form's value; the ruler rewrites it. */
@@ -27,6 +29,7 @@ export function MeasurementValueFields({
   form: { control, setValue },
   kind,
   caption,
+  children,
 }: MeasurementValueFieldsProps): ReactElement {
   const { weightUnit } = useProfile();
   const [weight, amount] = useWatch({ control, name: ['weight', 'amount'] });
@@ -61,18 +64,21 @@ export function MeasurementValueFields({
           {caption}
         </Typography>
       </SurfaceCard>
-      {kind === 'weight' ? (
-        <FormWeightField control={control} name="weight" label={label} unit={weightUnit} />
-      ) : (
-        <FormTextField
-          control={control}
-          name="amount"
-          label={label}
-          unit={unit.symbol}
-          inputMode="decimal"
-          selectTextOnFocus
-        />
-      )}
+      <SurfaceCard>
+        {kind === 'weight' ? (
+          <FormWeightField control={control} name="weight" label={label} unit={weightUnit} />
+        ) : (
+          <FormTextField
+            control={control}
+            name="amount"
+            label={label}
+            unit={unit.symbol}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        )}
+        {children}
+      </SurfaceCard>
     </>
   );
 }

@@ -45,8 +45,9 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
       title={weightText.formatAdd(kind)}
       footer={<ActionButton label={weightText.entry.formatSave(kind)} onPress={saveReading} />}
     >
-      <MeasurementValueFields form={form} kind={kind} caption={caption} />
-      <FormEntryTimeField control={form.control} name="entryTime" today={today} />
+      <MeasurementValueFields form={form} kind={kind} caption={caption}>
+        <FormEntryTimeField control={form.control} name="entryTime" today={today} />
+      </MeasurementValueFields>
     </ScreenLayout>
   );
 }

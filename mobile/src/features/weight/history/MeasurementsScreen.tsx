@@ -39,6 +39,16 @@ export function MeasurementsScreen(): ReactElement {
   const { records: recordsInRange } = useRecords('weightReading', { startDate });
   const readings = isLoading ? [] : filterReadingsByKind(records, kind).reverse();
 
+  const emptyMessage = (
+    <SurfaceCard>
+      <StatusMessage
+        icon={trackerIcons.weight}
+        color="weight"
+        title={weightText.empty.formatTitle(kind)}
+        message={weightText.empty.message}
+      />
+    </SurfaceCard>
+  );
   const header = (
     <>
       <KindSwitcher value={kind} onChange={setKind} />
@@ -53,21 +63,12 @@ export function MeasurementsScreen(): ReactElement {
           />
         </>
       )}
+      {readings.length === 0 && (isLoading ? <LoadingIndicator /> : emptyMessage)}
       <RowGroup>
         <ConnectedSourcesRow />
       </RowGroup>
       {readings.length > 0 && <SectionTitle>{weightText.readings}</SectionTitle>}
     </>
-  );
-  const emptyMessage = (
-    <SurfaceCard>
-      <StatusMessage
-        icon={trackerIcons.weight}
-        color="weight"
-        title={weightText.empty.formatTitle(kind)}
-        message={weightText.empty.message}
-      />
-    </SurfaceCard>
   );
 
   return (
@@ -88,7 +89,6 @@ export function MeasurementsScreen(): ReactElement {
           <ReadingRow reading={reading} weightUnit={weightUnit} today={today} />
         )}
         header={header}
-        emptyContent={isLoading ? <LoadingIndicator /> : emptyMessage}
       />
     </ScreenLayout>
   );

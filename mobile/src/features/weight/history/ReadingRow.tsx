@@ -1,11 +1,16 @@
 import type { WeightReading, WeightUnit } from '@cairnwell/core/entities';
-import { formatMeasurement } from '@cairnwell/core/measurements';
-import { formatEntryTime, type LocalDate } from '@cairnwell/core/time';
+import { formatMeasurement, getReadingDate } from '@cairnwell/core/measurements';
+import {
+  formatEntryTime,
+  formatRelativeDate,
+  toLocalTime,
+  type LocalDate,
+} from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
-import { joinLabelParts } from '@/i18n/common';
+import { joinDetails, joinLabelParts } from '@/i18n/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 
@@ -26,8 +31,11 @@ export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): Rea
       : weightText.formatCorrected(formatMeasurement(reading.kind, reading.value, weightUnit));
   return (
     <MenuRow
-      title={time}
-      subtitle={source}
+      title={formatRelativeDate(getReadingDate(reading), today)}
+      subtitle={joinDetails(
+        reading.hasTime && toLocalTime(reading.measuredAt, reading.utcOffsetMinutes),
+        source,
+      )}
       value={value}
       accessibilityLabel={joinLabelParts(value, time, source, estimate, correction)}
       onPress={() => router.navigate({ pathname: '/weight/entry', params: { id: reading.id } })}
