@@ -69,7 +69,7 @@ test('votes, follows and reads a status update', async ({ page, openApp }) => {
 test('reports an idea, blocks its author and unblocks them', async ({ page, openApp }) => {
   const author = await createAccount();
   const { title } = await sharePost(author, 'roadmap', 'Alex');
-  const otherIdea = await sharePost(author, 'roadmap');
+  const otherIdea = await sharePost(author, 'roadmap', 'Alex');
   await openApp({ path: '/settings' });
   await pressButton(page, /^Roadmap/);
   await page.getByRole('radio', { name: 'Newest' }).click();
