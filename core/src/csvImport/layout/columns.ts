@@ -34,7 +34,10 @@ export function listColumns(section: CsvSection): Column[] {
 }
 
 /** True when at least half of the column's samples satisfy `predicate`. */
-export function hasMostly({ samples }: Column, predicate: (cell: string) => unknown): boolean {
+export function hasMatchingSamples(
+  { samples }: Column,
+  predicate: (cell: string) => unknown,
+): boolean {
   return (
     samples.length > 0 && samples.filter((cell) => predicate(cell)).length * 2 >= samples.length
   );

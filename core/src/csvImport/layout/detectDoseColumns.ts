@@ -1,13 +1,14 @@
 import { findDoseUnit, listKnownMedicines, parseDoseAmount } from '../cells/dose';
 import { parseBoolean, parseStatusWord } from '../cells/status';
-import { findBestColumn, hasHeader, hasMostly, isCounter, type Column } from './columns';
+import { findBestColumn, hasHeader, hasMatchingSamples, isCounter, type Column } from './columns';
 import { isSynonym, isUnrelatedLabel } from './synonyms';
 
 const hasMilligrams = (cell: string): boolean => parseDoseAmount(cell)?.unit === 'mg';
 export const hasKnownMedicine = (cell: string): boolean => listKnownMedicines(cell).length > 0;
 
 function scoreDoseColumn(column: Column): number {
-  const isInMilligrams = findDoseUnit(column.label) === 'mg' || hasMostly(column, hasMilligrams);
+  const isInMilligrams =
+    findDoseUnit(column.label) === 'mg' || hasMatchingSamples(column, hasMilligrams);
   const isAmount = hasHeader(column, 'doseAmount') || hasKnownMedicine(column.header);
   // A pen's strength and an injection's number are not the amount that was taken.
   const isIndirect =
@@ -34,7 +35,8 @@ export function findDoseColumn(columns: readonly Column[]): Column | undefined {
       ? column.samples.some(parseDoseAmount) &&
           (scoreDoseColumn(column) >= 0 ||
             (hasHeader(column, 'doseAmount') && column.samples.length <= 2))
-      : !hasHeader(column, 'notes', 'drugName', 'name') && hasMostly(column, hasMilligrams);
+      : !hasHeader(column, 'notes', 'drugName', 'name') &&
+          hasMatchingSamples(column, hasMilligrams);
   });
   return findBestColumn(candidates, scoreDoseColumn);
 }
@@ -44,7 +46,7 @@ export function findDrugNameColumn(
   isDoseOnly: boolean,
 ): Column | undefined {
   const textual = columns.filter((column) =>
-    hasMostly(
+    hasMatchingSamples(
       column,
       (cell) =>
         /[a-z]{2}/i.test(cell) && parseBoolean(cell) === undefined && !parseStatusWord(cell),
@@ -52,7 +54,9 @@ export function findDrugNameColumn(
   );
   return (
     textual.find((column) => hasHeader(column, 'drugName')) ??
-    textual.find((column) => !hasHeader(column, 'notes') && hasMostly(column, hasKnownMedicine)) ??
+    textual.find(
+      (column) => !hasHeader(column, 'notes') && hasMatchingSamples(column, hasKnownMedicine),
+    ) ??
     textual.find(
       (column) => hasHeader(column, 'name', 'type') && column.samples.some(hasKnownMedicine),
     ) ??

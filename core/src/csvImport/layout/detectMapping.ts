@@ -1,7 +1,7 @@
 import { findIngredient } from '../cells/dose';
 import { parseBoolean, parseStatusWord } from '../cells/status';
 import type { ColumnMapping, CsvSection } from '../types';
-import { hasHeader, hasMostly, listColumns, type Column } from './columns';
+import { hasHeader, hasMatchingSamples, listColumns, type Column } from './columns';
 import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
 import { detectValueColumns } from './detectValueColumns';
 import { isSynonym } from './synonyms';
@@ -20,12 +20,12 @@ function findStatusColumn(columns: readonly Column[]): Column | undefined {
     columns.find(
       (column) =>
         !hasHeader(column, 'notes') &&
-        hasMostly(column, (cell) => cell.split(' ').length <= 2 && parseStatusWord(cell)),
+        hasMatchingSamples(column, (cell) => cell.split(' ').length <= 2 && parseStatusWord(cell)),
     ) ??
     doseQuestions.find(
       (column) =>
         hasHeader(column, 'dose', 'doseDay') &&
-        hasMostly(column, (cell) => /\D/.test(cell) && isStatus(cell)),
+        hasMatchingSamples(column, (cell) => /\D/.test(cell) && isStatus(cell)),
     )
   );
 }
@@ -40,7 +40,7 @@ function detectDoseDetailColumns(
     (column) =>
       hasHeader(column, 'count') &&
       !hasHeader(column, 'derived') &&
-      hasMostly(column, (cell) => /^\d(\D|$)/.test(cell)) &&
+      hasMatchingSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
       [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(isTabletLabel),
   );
   return {
@@ -82,7 +82,7 @@ export function detectMapping(section: CsvSection): ColumnMapping {
       hasHeader(column, 'person') ||
       (hasHeader(column, 'name') &&
         !nonPersonPattern.test(column.label) &&
-        !hasMostly(column, (cell) => /\d/.test(cell))),
+        !hasMatchingSamples(column, (cell) => /\d/.test(cell))),
   )?.index;
   return mapping;
 }

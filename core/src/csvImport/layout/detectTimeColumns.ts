@@ -1,7 +1,7 @@
 import { parseDate, parseWrittenDate } from '../cells/date';
 import { parseTime } from '../cells/time';
 import type { ColumnMapping, CsvLine } from '../types';
-import { findBestColumn, hasHeader, hasMostly, type Column } from './columns';
+import { findBestColumn, hasHeader, hasMatchingSamples, type Column } from './columns';
 
 const WEIGHT_LABEL_PATTERN = /weigh/;
 const DOSE_LABEL_PATTERN = /dose|jab|shot|inject|medic/;
@@ -12,9 +12,11 @@ function isWrittenTime(cell: string): boolean {
 
 export function isDateColumn(column: Column): boolean {
   if (!hasHeader(column, 'date', 'scheduled')) {
-    return !hasHeader(column, 'unrelatedDate', 'notes') && hasMostly(column, parseWrittenDate);
+    return (
+      !hasHeader(column, 'unrelatedDate', 'notes') && hasMatchingSamples(column, parseWrittenDate)
+    );
   }
-  return column.samples.some(parseWrittenDate) || hasMostly(column, parseDate);
+  return column.samples.some(parseWrittenDate) || hasMatchingSamples(column, parseDate);
 }
 
 function scoreDateColumn(column: Column): number {
@@ -24,7 +26,7 @@ function scoreDateColumn(column: Column): number {
 }
 
 function hasTimes(column: Column): boolean {
-  return hasMostly(column, (cell) => parseWrittenDate(cell)?.clockTime);
+  return hasMatchingSamples(column, (cell) => parseWrittenDate(cell)?.clockTime);
 }
 
 /** Identifies the column's days whichever way round day and month are written. */
@@ -110,7 +112,7 @@ export function detectTimeColumns(
     }
     const isBesideDate =
       column.index - 1 === mapping.date && !hasHeader(column, 'duration', 'derived');
-    return (column.label === '' || isBesideDate) && hasMostly(column, isWrittenTime);
+    return (column.label === '' || isBesideDate) && hasMatchingSamples(column, isWrittenTime);
   });
   const actualTimes = candidates.filter((column) => !hasHeader(column, 'scheduled'));
   const times: ColumnMapping = {};

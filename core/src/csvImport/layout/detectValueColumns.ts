@@ -2,7 +2,7 @@ import { findDoseUnit, parseDoseAmount } from '../cells/dose';
 import { parseStatusWord } from '../cells/status';
 import { findWeightUnit } from '../cells/weight';
 import type { ColumnMapping, CsvLine } from '../types';
-import { hasHeader, hasMostly, isCounter, type Column } from './columns';
+import { hasHeader, hasMatchingSamples, isCounter, type Column } from './columns';
 import { findDoseColumn, findDrugNameColumn, hasKnownMedicine } from './detectDoseColumns';
 import {
   findPoundsColumn,
@@ -26,7 +26,7 @@ function findTypeColumn(columns: readonly Column[], lines: readonly CsvLine[]): 
   return candidates.find((column) => {
     if (
       hasHeader(column, 'drugName', 'notes', 'unit', 'source', 'status') ||
-      hasMostly(column, hasDigit)
+      hasMatchingSamples(column, hasDigit)
     )
       return false;
     const isEntryType = (cell: string): boolean =>
@@ -35,7 +35,7 @@ function findTypeColumn(columns: readonly Column[], lines: readonly CsvLine[]): 
       !parseStatusWord(cell) &&
       !isUnitName(cell) &&
       !hasDigit(cell);
-    if (column.label === '') return hasMostly(column, isEntryType);
+    if (column.label === '') return hasMatchingSamples(column, isEntryType);
     // An export sorted by type may have its weights far below the samples.
     const types = [...new Set(lines.map(({ cells }) => cells[column.index] ?? ''))];
     return (
@@ -61,19 +61,19 @@ export function detectValueColumns(
   const type = reserveColumn(findTypeColumn(unusedColumns, lines));
   const units = unusedColumns.filter((column) =>
     hasHeader(column, 'unit')
-      ? !hasMostly(column, hasDigit) && !isUnrelatedLabel(column.label)
-      : !hasHeader(column, 'notes') && hasMostly(column, isUnitName),
+      ? !hasMatchingSamples(column, hasDigit) && !isUnrelatedLabel(column.label)
+      : !hasHeader(column, 'notes') && hasMatchingSamples(column, isUnitName),
   );
   units.forEach(reserveColumn);
   let weight = reserveColumn(findWeightColumn(unusedColumns.filter(({ label }) => !type || label)));
-  const weightUnit = units.find((column) => hasMostly(column, findWeightUnit));
+  const weightUnit = units.find((column) => hasMatchingSamples(column, findWeightUnit));
 
   const isValue = (column: Column): boolean =>
     (hasHeader(column, 'value') && column.samples.some(hasDigit)) ||
     (type !== undefined &&
       !column.label &&
       !isCounter(column) &&
-      hasMostly(column, (cell) => /^\d[^:]*$/.test(cell)));
+      hasMatchingSamples(column, (cell) => /^\d[^:]*$/.test(cell)));
   const isLongLayout =
     type !== undefined || (!weight && units.some(({ samples }) => samples.some(findWeightUnit)));
   let value = isLongLayout ? reserveColumn(unusedColumns.find(isValue)) : undefined;
@@ -85,7 +85,7 @@ export function detectValueColumns(
         (column) =>
           !column.label &&
           column.index === drugName.index + 1 &&
-          hasMostly(column, parseDoseAmount),
+          hasMatchingSamples(column, parseDoseAmount),
       ),
     );
   }

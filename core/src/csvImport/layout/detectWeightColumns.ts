@@ -2,7 +2,7 @@ import { MEASUREMENT_RANGES } from '../../entities';
 import { parseTypedNumber } from '../../numbers';
 import { convertKgToPounds, POUNDS_PER_STONE } from '../../units';
 import { findWeightUnit, parseWeightCell } from '../cells/weight';
-import { hasHeader, hasMostly, isCounter, type Column } from './columns';
+import { hasHeader, hasMatchingSamples, isCounter, type Column } from './columns';
 import { isUnrelatedLabel } from './synonyms';
 
 /** An unlabelled column is offered as weights when it is plausible in some unit. */
@@ -26,7 +26,7 @@ export function findWeightColumn(columns: readonly Column[]): Column | undefined
   return (
     named.find(({ samples }) => samples.length * 2 >= maxSampleCount) ??
     related.find((column) =>
-      hasMostly(column, (cell) => isBodyWeightUnit(parseWeightCell(cell)?.unit)),
+      hasMatchingSamples(column, (cell) => isBodyWeightUnit(parseWeightCell(cell)?.unit)),
     ) ??
     related.find(({ label }) => isBodyWeightUnit(findWeightUnit(label))) ??
     numeric.find((column) => hasHeader(column, 'dailyWeight'))
@@ -39,7 +39,7 @@ export function findUnlabelledWeightColumn(columns: readonly Column[]): Column |
     return amount >= UNLABELLED_WEIGHT_RANGE.min && amount <= UNLABELLED_WEIGHT_RANGE.max;
   };
   return columns.find(
-    (column) => !column.label && !isCounter(column) && hasMostly(column, isPlausible),
+    (column) => !column.label && !isCounter(column) && hasMatchingSamples(column, isPlausible),
   );
 }
 
@@ -49,7 +49,7 @@ export function findPoundsColumn(columns: readonly Column[], stones: Column): Co
   const isPair =
     (findWeightUnit(stones.label) ?? 'st').startsWith('st') &&
     (column.label === '' || findWeightUnit(column.label) === 'lb') &&
-    hasMostly(stones, (cell) => /^[1-3]?\d([.,]0+)?( ?st[a-z]*)?$/i.test(cell)) &&
-    hasMostly(column, (cell) => Number.parseFloat(cell) < POUNDS_PER_STONE);
+    hasMatchingSamples(stones, (cell) => /^[1-3]?\d([.,]0+)?( ?st[a-z]*)?$/i.test(cell)) &&
+    hasMatchingSamples(column, (cell) => Number.parseFloat(cell) < POUNDS_PER_STONE);
   return isPair ? column : undefined;
 }
