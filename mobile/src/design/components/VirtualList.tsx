@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
 import { Divider } from './Divider';
@@ -18,6 +19,15 @@ interface VirtualListProps<Item> {
   onEndReached?: () => void;
   onRefresh?: () => void;
   isRefreshing?: boolean;
+}
+
+/**
+ * A browser gives a covered screen no size. Unless its effects are suspended, FlashList measures
+ * each row as 0 high, mounts them all and loses the scroll position.
+ */
+function CoveredScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+  const hasLayout = useIsFocused() || Platform.OS !== 'web';
+  return <Activity mode={hasLayout ? 'visible' : 'hidden'}>{children}</Activity>;
 }
 
 /** Fills a `ScreenLayout` whose `isScrollable` is false. */
@@ -52,20 +62,22 @@ export function VirtualList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderCell}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={emptyContent}
-      onEndReached={onEndReached}
-      onRefresh={onRefresh}
-      refreshing={isRefreshing}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-    />
+    <CoveredScreenBoundary>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderCell}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        ListEmptyComponent={emptyContent}
+        onEndReached={onEndReached}
+        onRefresh={onRefresh}
+        refreshing={isRefreshing}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </CoveredScreenBoundary>
   );
 }
 
