@@ -80,6 +80,19 @@ export default defineConfig(
     },
   },
   {
+    name: 'a core module is evaluated on first use',
+    files: ['core/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportAllDeclaration',
+          message: 'Name each export: `export *` defeats inline requires and loads zod at launch.',
+        },
+      ],
+    },
+  },
+  {
     name: 'core has no React and no I/O',
     files: ['core/src/**'],
     ignores: TEST_FILES,

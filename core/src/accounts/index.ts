@@ -1,5 +1,51 @@
-export * from './contracts';
-export * from './dateOfBirth';
-export * from './providerContracts';
-export * from './rules';
-export * from './securityContracts';
+export {
+  ageGateEndpoint,
+  codeChallengeSchema,
+  codeSchema,
+  consentEndpoint,
+  credentialsSchema,
+  declineConsentEndpoint,
+  deleteAccountEndpoint,
+  emailSchema,
+  loginEndpoint,
+  logoutEndpoint,
+  registerEndpoint,
+  resendCodeEndpoint,
+  verifyCodeEndpoint,
+  type Account,
+  type CodeChallenge,
+  type Credentials,
+} from './contracts';
+export { createDateOfBirthSchema, type TypedDate } from './dateOfBirth';
+export {
+  listProvidersEndpoint,
+  providerSignInEndpoints,
+  type IdentityProof,
+  type ProviderSettings,
+} from './providerContracts';
+export {
+  calculateAge,
+  CODE_LENGTH,
+  CODE_LIFETIME_SECONDS,
+  CODE_RESEND_GAP_SECONDS,
+  DELETION_KEYWORD,
+  IDENTITY_PROVIDERS,
+  isUnderAge,
+  MAX_CODE_ATTEMPT_COUNT,
+  MIN_PASSWORD_LENGTH,
+  MINIMUM_AGE_YEARS,
+  PENDING_ACCOUNT_LIFETIME_DAYS,
+  SESSION_LIFETIME_DAYS,
+  SIGN_IN_METHOD_NAMES,
+  SIGN_IN_METHODS,
+  type IdentityProvider,
+  type SignInMethod,
+} from './rules';
+export {
+  accountDetailsEndpoint,
+  changePasswordEndpoint,
+  deletionFormSchema,
+  forgotPasswordEndpoint,
+  logoutAllEndpoint,
+  resetPasswordEndpoint,
+} from './securityContracts';

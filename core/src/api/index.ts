@@ -1,2 +1,2 @@
-export * from './endpoint';
-export * from './responses';
+export type { Endpoint, EndpointInput, EndpointResponse } from './endpoint';
+export { emptyResponseSchema, errorResponseSchema, type ErrorDetail } from './responses';

@@ -1,6 +1,12 @@
 export { toFood } from './customFoods';
 export { warmFoodIndex } from './foodIndex';
 export { findFoodById, listFoods } from './foods';
-export * from './portions';
+export {
+  buildFoodItem,
+  createMetricSelection,
+  formatSelection,
+  getSelectionGrams,
+  isSelectionInRange,
+} from './portions';
 export { searchFoods } from './search';
-export type * from './types';
+export type { Food, FoodGroup, FoodHistory, Portion, PortionSelection } from './types';

@@ -1,2 +1,18 @@
-export * from './contracts';
-export * from './links';
+export {
+  CHAT_ROLES,
+  clearCoachMessagesEndpoint,
+  coachMessageTextSchema,
+  DECLINED_CATEGORIES,
+  isEscalation,
+  listCoachMessagesEndpoint,
+  MAX_COACH_MESSAGE_LENGTH,
+  postCoachMessageEndpoint,
+  REPLY_KINDS,
+  REPORT_REASONS,
+  reportCoachReplyEndpoint,
+  type CoachExchange,
+  type DeclinedCategory,
+  type MessageCategory,
+  type ReportReason,
+} from './contracts';
+export { COACH_LINK_PATHS, parseReplyLink, type ReplyLink } from './links';

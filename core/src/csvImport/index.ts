@@ -1,10 +1,26 @@
 export { parseDate, resolveDate } from './cells/date';
 export { listColumns, type Column } from './layout/columns';
 export { findMissingRole } from './layout/detectMapping';
-export * from './matching';
-export * from './outliers';
-export * from './parseDocument';
-export * from './records';
-export * from './rows/readRows';
+export { matchRows, type RowMatch } from './matching';
+export { findOutlierWeights } from './outliers';
+export { findFileNameProblem, parseDocument } from './parseDocument';
+export { buildBatchRecords, countBatchRecords, excludeDrugNames, listDrugNames } from './records';
+export { listUnansweredOptions, readRows, type ReadResult } from './rows/readRows';
 export type { UnreadLine } from './rows/unreadLines';
-export * from './types';
+export {
+  COLUMN_ROLES,
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  type ColumnMapping,
+  type ColumnRole,
+  type CsvDocument,
+  type CsvTable,
+  type DateOrder,
+  type FileProblem,
+  type ImportOptionName,
+  type ImportOptions,
+  type ImportRow,
+  type RowError,
+  type RowProblem,
+  type RowSource,
+} from './types';

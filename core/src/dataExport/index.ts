@@ -1,2 +1,7 @@
-export * from './contracts';
-export * from './historyCsv';
+export { exportEndpoints, type ExportFormat } from './contracts';
+export {
+  formatDoseRows,
+  formatWeightRows,
+  HISTORY_CSV_HEADER,
+  listImportableParts,
+} from './historyCsv';

@@ -1,15 +1,84 @@
-export * from './constants';
-export * from './defaultProfile';
-export * from './derivedId';
-export * from './fields';
-export * from './registry';
-export * from './schemas/food';
-export * from './schemas/importBatch';
-export * from './schemas/measurement';
-export * from './schemas/medication';
-export * from './schemas/profile';
-export * from './schemas/reminder';
-export * from './schemas/supply';
-export * from './schemas/water';
-export * from './schemas/wellbeing';
-export * from './schemas/workout';
+export {
+  DOSE_STATUSES,
+  DRINK_ML_RANGE,
+  ENTRY_SOURCES,
+  HEIGHT_CM_RANGE,
+  IMPORT_BATCH_STATUSES,
+  IMPORT_KINDS,
+  INJECTION_SITE_IDS,
+  INTERVAL_DAYS_RANGE,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_DOSE_MG,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_ROUTE_POINT_COUNT,
+  MAX_SAVED_MEAL_ITEM_COUNT,
+  MAX_SKIP_REASON_LENGTH,
+  MEALS,
+  MEASUREMENT_KINDS,
+  MEASUREMENT_RANGES,
+  MEDICINE_FORMS,
+  PORTION_GRAMS_RANGE,
+  PROFILE_ID,
+  REMINDER_KINDS,
+  SYMPTOMS,
+  TEXT_SIZES,
+  THEME_PREFERENCES,
+  TRACKERS,
+  VOLUME_UNITS,
+  WATER_GOAL_ML_RANGE,
+  WEIGHT_UNITS,
+  WORKOUT_TYPES,
+  type ImportKind,
+  type InjectionSiteId,
+  type Meal,
+  type MeasurementKind,
+  type MedicineForm,
+  type ReminderKind,
+  type Symptom,
+  type TextSize,
+  type ThemePreference,
+  type Tracker,
+  type VolumeUnit,
+  type WeightUnit,
+  type WorkoutType,
+} from './constants';
+export { DEFAULT_PROFILE } from './defaultProfile';
+export { deriveRecordId } from './derivedId';
+export {
+  createRangeSchema,
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  timestampSchema,
+  utcOffsetMinutesSchema,
+} from './fields';
+export {
+  ENTITY_NAMES,
+  entityRegistry,
+  getRecordDate,
+  type EntityFields,
+  type EntityName,
+  type EntityRecord,
+} from './registry';
+export {
+  customFoodSchema,
+  foodItemSchema,
+  type CustomFood,
+  type FoodEntry,
+  type FoodItem,
+  type SavedMeal,
+} from './schemas/food';
+export { importBatchSchema, type ImportBatch } from './schemas/importBatch';
+export { weightReadingSchema, type SourceSetting, type WeightReading } from './schemas/measurement';
+export {
+  doseEntrySchema,
+  medicationPlanSchema,
+  type DoseEntry,
+  type MedicationPlan,
+} from './schemas/medication';
+export { profileSchema, type Profile } from './schemas/profile';
+export { supplyPackSchema, type SupplyPack } from './schemas/supply';
+export { waterEntrySchema, type WaterEntry } from './schemas/water';
+export { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
+export { trackPointSchema, workoutSchema, type TrackPoint, type Workout } from './schemas/workout';

@@ -1,6 +1,38 @@
-export * from './forms';
-export * from './history';
-export * from './meals';
-export * from './phraseReview';
-export * from './portionEditing';
-export * from './totals';
+export {
+  createCustomFoodFormSchema,
+  createFoodGoalsFormSchema,
+  createMealTimeFormSchema,
+  createPortionFormSchema,
+  createQuickAddFormSchema,
+  createSavedMealFormSchema,
+  formatPortionRangeMessage,
+  isPortionInRange,
+} from './forms';
+export { listRecentItems, QUICK_ADD_FOOD_REF, summarizeFoodUsage, type FoodUsage } from './history';
+export {
+  createMealEntries,
+  findSpokenMeal,
+  getMealAt,
+  subtractItems,
+  toFoodItem,
+  type MealTarget,
+} from './meals';
+export {
+  isPhraseResolved,
+  listReviewedItems,
+  mergePhraseReviews,
+  type PhraseReview,
+} from './phraseReview';
+export {
+  buildSuggestedItem,
+  convertCount,
+  findFood,
+  hasWeight,
+  isMetricPortion,
+  listPortions,
+  resolveFood,
+  restoreSelection,
+  stepCount,
+  type WeighedFoodItem,
+} from './portionEditing';
+export { sumKcal, sumNutrient, type NutrientTotal } from './totals';

@@ -1,4 +1,13 @@
-export * from './activitySummary';
-export * from './importPlan';
-export * from './samples';
-export * from './sources';
+export { ACTIVITY_SUMMARY_KEY, type ActivitySummary, type ActivityTotals } from './activitySummary';
+export { normalizeRoute, planSampleImport } from './importPlan';
+export {
+  isOwnSource,
+  OWN_SOURCE_ID,
+  type CompletedWorkout,
+  type ExerciseSample,
+  type HealthSample,
+  type MeasurementSample,
+  type SampleOrigin,
+  type TimeInterval,
+} from './samples';
+export { deriveSourceSettingId, listConnectedSources } from './sources';

@@ -1,3 +1,3 @@
-export * from './documents';
-export type * from './legalDocument';
-export * from './operator';
+export { LEGAL_SLUGS, legalDocuments, type LegalSlug } from './documents';
+export type { LegalSection } from './legalDocument';
+export { buildOperatorSection, operatorEndpoint, type Operator } from './operator';

@@ -1,2 +1,2 @@
 export { parseMeal } from './parseMeal';
-export type * from './types';
+export type { FoodMatch, MealPhrase } from './types';

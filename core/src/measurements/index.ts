@@ -1,6 +1,36 @@
-export * from './display';
-export * from './form';
-export * from './readings';
-export * from './strengthPeriods';
-export * from './summary';
-export * from './trend';
+export {
+  formatAmount,
+  formatMeasurement,
+  formatMeasurementChange,
+  getDisplayUnit,
+  type DisplayUnit,
+} from './display';
+export {
+  createMeasurementFormSchema,
+  createMeasurementInput,
+  getAmountRange,
+  parseMeasurementInput,
+  type MeasurementFormValues,
+} from './form';
+export {
+  createCorrection,
+  createManualReading,
+  filterReadingsByKind,
+  getReadingDate,
+  getReadingValue,
+  isEstimatedKind,
+  isManualReading,
+  type MeasurementEntry,
+} from './readings';
+export { listStrengthPeriods, STRENGTH_PERIOD_EXTENSION_DAY_COUNT } from './strengthPeriods';
+export {
+  calculateChange,
+  CHART_RANGES,
+  getRangeStartDate,
+  hasWeightReading,
+  summarizeWeight,
+  WEIGHT_SUMMARY_DAY_COUNT,
+  type ChartRange,
+  type WeightSummary,
+} from './summary';
+export { calculateTrend, type SeriesPoint } from './trend';

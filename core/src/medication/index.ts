@@ -1,5 +1,42 @@
-export * from './doses';
-export * from './forms';
-export * from './medicines';
-export * from './plans';
-export * from './schedule';
+export {
+  buildDoseFields,
+  buildDosePatch,
+  findDoubleDoseIds,
+  findLastInjection,
+  findLastTakenDose,
+  findNearbyDose,
+  getDoseDate,
+  getDoseForm,
+  type DoseDetails,
+} from './doses';
+export {
+  createDoseFormSchema,
+  createPlanFormSchema,
+  createPlanFormValues,
+  type DoseFormValues,
+  type PlanFormValues,
+} from './forms';
+export {
+  DOSE_FRACTION_DIGIT_COUNT,
+  findMedicineByBrand,
+  formatMedicine,
+  formatStrength,
+  isMarketedStrength,
+  isSameMedicine,
+  UK_MEDICINES,
+} from './medicines';
+export {
+  buildPlanFields,
+  findCurrentPlan,
+  findNewestPlan,
+  isMedicineChange,
+  type PlanSettings,
+} from './plans';
+export {
+  calculateNextDoseAt,
+  calculateSchedule,
+  findUnloggedDoseTime,
+  getScheduleStatus,
+  listReminderTimes,
+  type DoseSchedule,
+} from './schedule';

@@ -1,2 +1,9 @@
-export * from './detailsForm';
+export {
+  buildProfilePatch,
+  convertProfileDetailsInput,
+  createProfileDetailsInput,
+  createProfileDetailsSchema,
+  type ProfileDetails,
+  type ProfileDetailsInput,
+} from './detailsForm';
 export type { HeightInput } from './heightInput';

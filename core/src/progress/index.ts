@@ -1,5 +1,23 @@
-export * from './doseCycle';
-export * from './goalWeight';
-export * from './milestones';
-export * from './strengthChanges';
-export * from './weeklyValues';
+export {
+  DOSE_CYCLE_WINDOW_DAY_COUNT,
+  MIN_DOSE_CYCLE_CHECKIN_COUNT,
+  MIN_DOSE_CYCLE_DOSE_COUNT,
+  summarizeCheckins,
+  summarizeDoseCycle,
+  type DoseCycle,
+  type DoseCycleDay,
+} from './doseCycle';
+export {
+  calculateMilestones,
+  countMilestones,
+  isMilestoneDismissed,
+  type Milestones,
+} from './milestones';
+export { listStrengthChanges } from './strengthChanges';
+export {
+  getFirstWeekStart,
+  listWeeklyActivity,
+  listWeeklyProtein,
+  listWeeklyWater,
+  type WeeklyValue,
+} from './weeklyValues';

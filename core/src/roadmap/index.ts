@@ -1,1 +1,21 @@
-export * from './contracts';
+export {
+  countUnreadUpdatesEndpoint,
+  getRoadmapItemEndpoint,
+  listRoadmapEndpoint,
+  MAX_ROADMAP_BODY_LENGTH,
+  putSuggestionEndpoint,
+  ROADMAP_FILTERS,
+  ROADMAP_SORTS,
+  ROADMAP_STATUSES,
+  setFollowEndpoint,
+  setSeenStatusEndpoint,
+  setVoteEndpoint,
+  suggestionSchema,
+  withdrawSuggestionEndpoint,
+  type RoadmapFilter,
+  type RoadmapItem,
+  type RoadmapQuery,
+  type RoadmapSort,
+  type RoadmapStatus,
+  type Suggestion,
+} from './contracts';

@@ -1,2 +1,15 @@
-export * from './form';
-export * from './packs';
+export {
+  createPackFormSchema,
+  createPackFormValues,
+  type PackFormValues,
+  type PackSettings,
+} from './form';
+export {
+  buildNextPackFields,
+  calculateDoseNumber,
+  calculateSupply,
+  findMissedUseByDate,
+  findPack,
+  isPastUseBy,
+  listMedicinePacks,
+} from './packs';

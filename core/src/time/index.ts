@@ -1,2 +1,29 @@
-export * from './calendar';
-export * from './formatting';
+export {
+  addDays,
+  countDaysBetween,
+  createEntryTime,
+  DAY_MS,
+  getIsoWeekday,
+  getUtcOffsetMinutes,
+  getWeekStart,
+  HOUR_MS,
+  MINUTE_MS,
+  moveEntryTime,
+  SECOND_MS,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+  type EntryTime,
+  type LocalDate,
+  type LocalTime,
+  type Timestamp,
+} from './calendar';
+export {
+  formatCompactDate,
+  formatDayAndMonth,
+  formatEntryTime,
+  formatFullDate,
+  formatRelativeDate,
+  formatRelativeDateTime,
+  formatWeekday,
+} from './formatting';

@@ -1,5 +1,36 @@
-export * from './length';
-export * from './nutrition';
-export * from './volume';
-export * from './weight';
-export * from './weightInput';
+export {
+  convertCmToInches,
+  convertFeetToCm,
+  convertInchesToCm,
+  formatHeight,
+  INCHES_PER_FOOT,
+  splitIntoFeetAndInches,
+} from './length';
+export { formatGrams, formatKcal } from './nutrition';
+export {
+  convertMlToVolume,
+  convertVolumeToMl,
+  formatVolume,
+  formatVolumeAmount,
+  ML_PER_FLUID_OUNCE,
+  VOLUME_UNIT_SYMBOLS,
+} from './volume';
+export {
+  convertKgToPounds,
+  convertPoundsToKg,
+  convertStonesToKg,
+  formatChange,
+  formatWeight,
+  formatWeightChange,
+  formatWeightDifference,
+  KG_PER_POUND,
+  KG_PER_STONE,
+  POUNDS_PER_STONE,
+  splitIntoStonesAndPounds,
+} from './weight';
+export {
+  createOptionalWeightInputSchema,
+  createWeightInput,
+  createWeightInputSchema,
+  type WeightInput,
+} from './weightInput';

@@ -1,1 +1,9 @@
-export * from './checkins';
+export {
+  CHECKIN_RATINGS,
+  createCheckinFormSchema,
+  getCheckinId,
+  toggleSymptom,
+  type CheckinAnswers,
+  type CheckinFormValues,
+  type CheckinScale,
+} from './checkins';
