@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
 import { Divider } from './Divider';
@@ -19,15 +18,6 @@ interface VirtualListProps<Item> {
   onEndReached?: () => void;
   onRefresh?: () => void;
   isRefreshing?: boolean;
-}
-
-/**
- * A browser gives a covered screen no size. Unless its effects are suspended, FlashList measures
- * each row as 0 high, mounts them all and loses the scroll position.
- */
-function CoveredScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  const hasLayout = useIsFocused() || Platform.OS !== 'web';
-  return <Activity mode={hasLayout ? 'visible' : 'hidden'}>{children}</Activity>;
 }
 
 /** Fills a `ScreenLayout` whose `isScrollable` is false. */
@@ -62,22 +52,20 @@ export function VirtualList<Item>({
   }
 
   return (
-    <CoveredScreenBoundary>
-      <FlashList
-        data={items}
-        keyExtractor={getKey}
-        renderItem={renderCell}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-        ListEmptyComponent={emptyContent}
-        onEndReached={onEndReached}
-        onRefresh={onRefresh}
-        refreshing={isRefreshing}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-      />
-    </CoveredScreenBoundary>
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderCell}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={emptyContent}
+      onEndReached={onEndReached}
+      onRefresh={onRefresh}
+      refreshing={isRefreshing}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
