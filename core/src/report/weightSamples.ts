@@ -24,5 +24,8 @@ export function sampleWeights(weights: readonly WeightReading[]): {
   const weeklyReadings = keepFirstAndLastPerKey(weights, getWeekStart);
   return weeklyReadings.length <= MAX_DETAILED_ROW_COUNT
     ? { sampling: 'weekly', readings: weeklyReadings }
-    : { sampling: 'monthly', readings: keepFirstAndLastPerKey(weights, (date) => date.slice(0, 7)) };
+    : {
+        sampling: 'monthly',
+        readings: keepFirstAndLastPerKey(weights, (date) => date.slice(0, 7)),
+      };
 }

@@ -87,14 +87,12 @@ async function insertIdeas(transaction: QueryExecutor, now: Timestamp): Promise<
     await transaction
       .insert(roadmapItems)
       .values({ ...getAuthor(index), id: itemId, title, body, status, createdAt });
-    await transaction
-      .insert(roadmapVotes)
-      .values(
-        Array.from({ length: voteCount }, (_, memberIndex) => ({
-          userId: getMemberId(memberIndex),
-          itemId,
-        })),
-      );
+    await transaction.insert(roadmapVotes).values(
+      Array.from({ length: voteCount }, (_, memberIndex) => ({
+        userId: getMemberId(memberIndex),
+        itemId,
+      })),
+    );
   }
 }
 

@@ -47,11 +47,9 @@ test('accepts a link that arrives after the browser reports dismiss', async () =
 });
 
 test('refuses a response with the state of another request', async () => {
-  jest
-    .mocked(openAuthSessionAsync)
-    .mockResolvedValue({
-      type: 'success',
-      url: `${SETTINGS.returnUrl}#state=other&id_token=token`,
-    });
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({
+    type: 'success',
+    url: `${SETTINGS.returnUrl}#state=other&id_token=token`,
+  });
   await expect(authBrowser.requestIdentityProof(SETTINGS)).rejects.toThrow('state_mismatch');
 });

@@ -13,12 +13,10 @@ jest.mock('expo-file-system', () => ({
 beforeEach(() => {
   jest.clearAllMocks();
   mockCopy.bytes.mockResolvedValue(Uint8Array.of(0xc2, 0xae));
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'weights.csv', uri: 'file:///cache/copy.csv', lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'weights.csv', uri: 'file:///cache/copy.csv', lastModified: 0 }],
+  });
 });
 
 test.each([

@@ -33,8 +33,12 @@ export function createWeightSection(sources: ReportSources): SummarySection {
   const getChangeKg = (reading: WeightReading): number =>
     getReadingValue(reading) - getReadingValue(first);
   const changeKg = getChangeKg(latest);
-  const chart = createTimeline(sources, { ...sources.profile, weightUnit: 'kg', goalWeightKg: null })?.chart;
- const { sampling, readings } = sampleWeights(sources.weights);
+  const chart = createTimeline(sources, {
+    ...sources.profile,
+    weightUnit: 'kg',
+    goalWeightKg: null,
+  })?.chart;
+  const { sampling, readings } = sampleWeights(sources.weights);
   return {
     title,
     facts: [
@@ -47,7 +51,7 @@ export function createWeightSection(sources: ReportSources): SummarySection {
       },
     ],
     // Without `startDate` the axis begins at the first entry, so a short history fills the width.
- chart: chart && { ...chart, data: { ...chart.data, startDate: undefined } },
+    chart: chart && { ...chart, data: { ...chart.data, startDate: undefined } },
     table: {
       caption: text.captions[sampling],
       columns: [reportText.date, text.kg, text.stones, text.changeFromFirst].map((columnTitle) => ({
