@@ -23,7 +23,7 @@ test('a double tap on Save stores one dose with its site', async ({ page, openAp
 
 test('a dose becomes overdue after 24 hours, and a skip clears that', async ({ page, openApp }) => {
   await openApp({ records });
-  await expect(getNextDoseCard(page)).toContainText('due, not logged yet');
+  await expect(getNextDoseCard(page)).toContainText('due, not logged');
   await page.clock.setSystemTime(new Date('2027-03-09T09:01'));
   await resumeApp(page);
   await expect(getNextDoseCard(page)).toContainText('Overdue');

@@ -121,7 +121,7 @@ test('a failure to open the system settings is shown', async ({ page, openApp })
   await openApp({ path: '/profile/consents' });
   await page.evaluate(() => {
     window.cairnwellPreview.system.openAppSettings = () =>
-      Promise.reject(new Error('the settings activity is unavailable'));
+      Promise.reject(new Error('simulated settings failure'));
   });
   await pressButton(page, 'Open settings');
   await expect(page.getByText('Something went wrong. Please try again.')).toBeVisible();

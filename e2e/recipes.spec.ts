@@ -17,11 +17,11 @@ test(
     await expect(page.getByText('Choose how hard it was to make.')).toBeVisible();
     await page.getByRole('radio', { name: 'Difficulty 2' }).click();
     await pressButton(page, 'Save rating');
-    await expect(page.getByRole('img', { name: 'Rated 4.0 out of 5, 1 rating' })).toBeVisible();
+    await expect(page.getByRole('img', { name: '4.0 out of 5 stars, 1 rating' })).toBeVisible();
 
     await page.getByRole('radio', { name: '5 stars' }).click();
     await pressButton(page, 'Update rating');
-    await expect(page.getByRole('img', { name: 'Rated 5.0 out of 5, 1 rating' })).toBeVisible();
+    await expect(page.getByRole('img', { name: '5.0 out of 5 stars, 1 rating' })).toBeVisible();
     await expect(page.getByText('Difficulty 2.0 out of 5')).toBeVisible();
     expect(
       await queryDatabase('select stars, difficulty from recipe_ratings where recipe_id = $1', [
@@ -30,7 +30,7 @@ test(
     ).toEqual([{ stars: 5, difficulty: 2 }]);
     await pressButton(page, 'Back');
     await expect(getPostCard(page, title)).toHaveAccessibleName(
-      /Rated 5.0 out of 5, 1 rating, Easy/,
+      /Easy, 5.0 out of 5 stars, 1 rating/,
     );
   },
 );
@@ -40,7 +40,7 @@ test('finds a starter recipe by an ingredient and logs servings', async ({ page,
   await pressButton(page, /^Recipes/);
   await page.getByRole('radio', { name: 'Most protein' }).click();
   await getField(page, 'Search recipes').fill('pistach');
-  await expect(page.getByRole('button', { name: /By Cairnwell$/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'By Cairnwell' })).toHaveCount(1);
   await getPostCard(page, 'Mango and pistachio quark pot').click();
   await pressButton(page, 'Log as food');
   await getField(page, 'Amount').fill('1,5');
@@ -83,7 +83,7 @@ test('shares a draft that survived going offline, then edits and removes it', as
   await pressButton(page, 'Back');
 
   await goOnline(page);
-  await expect(page.getByRole('button', { name: /By Cairnwell$/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'By Cairnwell' }).first()).toBeVisible();
   await page.reload();
   await pressButton(page, 'Share a recipe');
   await expect(getField(page, 'Method')).toHaveValue('1. Boil.\n2. Peel.');

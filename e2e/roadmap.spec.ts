@@ -50,13 +50,13 @@ test('votes, follows and reads a status update', async ({ page, openApp }) => {
   await expect(page.getByRole('tab', { name: 'Settings, 1 update' })).toBeVisible();
   await pressButton(page, 'Roadmap, 1 update');
   await pressButton(page, 'Show');
-  await pressButton(page, `${title}, Planned, New update`);
+  await getPostCard(page, `Planned, New update, ${title}`).click();
   await expect(page.getByText('Update: this idea is now planned.')).toBeVisible();
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Shipped' }).click();
   await expect(getPostCard(page, title)).toBeHidden();
   await page.getByRole('radio', { name: 'Planned' }).click();
-  await expect(getPostCard(page, title)).toHaveAccessibleName(`${title}, Planned`);
+  await expect(getPostCard(page, title)).toHaveAccessibleName(new RegExp(`^Planned, ${title},`));
 
   await goOffline(page);
   await voteToggle.click();

@@ -9,7 +9,7 @@ export function generateProfile({ dayCount, now }: SeedContext): RecordVersion[]
       ...DEFAULT_PROFILE,
       updatedAt: now - dayCount * DAY_MS,
       displayName: 'Sam',
-      heightCm: 170,
+      heightCm: 170.18,
       goalWeightKg: 76.2,
       proteinGoalG: 90,
       fibreGoalG: 30,

@@ -36,7 +36,7 @@ export const medicationText = {
   },
   schedule: {
     title: 'Next dose',
-    due: 'due, not logged yet',
+    due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',
     formatCountdown: (count: number, unit: 'minute' | 'hour' | 'day'): string =>

@@ -27,7 +27,7 @@ export const recipesText = {
   empty: { title: 'No recipes found', message: 'Try another word, or share a recipe of your own.' },
   unrated: 'Not rated yet',
   formatRated: (average: string, count: number): string =>
-    `Rated ${average} out of 5, ${formatCount(count, 'rating')}`,
+    `${average} out of 5 stars, ${formatCount(count, 'rating')}`,
   formatNutrition: (kcal: number, proteinG: number | null): string =>
     `${formatKcal(kcal)} · ${proteinG === null ? 'protein unknown' : `${formatGrams(proteinG)} protein`}`,
   details: {

@@ -13,7 +13,7 @@ interface CardHeaderProps {
   title: string;
   icon?: LucideIcon;
   color?: ColorName;
-  /** Replaces the chevron. It must not be a control when `onPress` is set. */
+  /** Replaces the chevron. It is outside the target, whose label would hide it from a screen reader. */
   trailing?: ReactNode;
   onPress?: () => unknown;
 }
@@ -32,22 +32,29 @@ export function CardHeader({
       <Typography variant="label" role={onPress ? undefined : 'heading'} style={styles.title}>
         {title}
       </Typography>
-      {trailing ??
-        (onPress && <ChevronRight size={18} color={colors.textSecondary} style={styles.chevron} />)}
+      {onPress && trailing === undefined && (
+        <ChevronRight size={18} color={colors.textSecondary} style={styles.chevron} />
+      )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <PressTarget label={title} onPress={onPress} style={[styles.row, styles.target]}>
-      {content}
-    </PressTarget>
+    <View style={styles.row}>
+      {onPress ? (
+        <PressTarget label={title} onPress={onPress} style={[styles.row, styles.target]}>
+          {content}
+        </PressTarget>
+      ) : (
+        content
+      )}
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The negative margin keeps the 32 pt look while the target is 44 pt.
-  target: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
+  target: { flex: 1, minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
   // Without `minWidth`, a browser does not shrink a title that has no spaces.
   title: { flexGrow: 1, minWidth: 0 },
   chevron: { flexShrink: 0 },

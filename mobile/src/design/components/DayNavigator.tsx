@@ -33,7 +33,7 @@ export function DayNavigator({
   onChange,
 }: DayNavigatorProps): ReactElement {
   const styles = useStyles();
-  const dateText = formatRelativeDate(date, today);
+  const dateText = (isCompact ? formatCompactDate : formatRelativeDate)(date, today);
   return (
     <View style={styles.container}>
       <IconButton
@@ -51,7 +51,7 @@ export function DayNavigator({
         style={styles.date}
       >
         <Typography variant="label" color="accent" isCentered>
-          {isCompact ? formatCompactDate(date, today) : dateText}
+          {dateText}
         </Typography>
       </PickerTarget>
       <IconButton

@@ -8,6 +8,8 @@ import { Typography } from './Typography';
 
 export interface RowContentProps {
   title: string;
+  /** `label` emphasises a title that is a figure. */
+  titleVariant?: 'body' | 'label';
   subtitle?: string;
   icon?: LucideIcon;
   color?: ColorName;
@@ -18,6 +20,7 @@ export interface RowContentProps {
 /** The icon and text that `MenuRow` and `SwitchRow` share. */
 export function RowContent({
   title,
+  titleVariant,
   subtitle,
   icon,
   color,
@@ -27,7 +30,9 @@ export function RowContent({
     <>
       {icon && <IconBadge icon={icon} color={color} />}
       <View style={rowStyles.text}>
-        <Typography color={color === 'error' ? 'error' : 'text'}>{title}</Typography>
+        <Typography variant={titleVariant} color={color === 'error' ? 'error' : 'text'}>
+          {title}
+        </Typography>
         {subtitle ? <Typography variant="caption">{subtitle}</Typography> : null}
         {children}
       </View>

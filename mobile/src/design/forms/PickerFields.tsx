@@ -1,6 +1,5 @@
 import {
   formatCompactDate,
-  formatRelativeDate,
   toLocalDate,
   toLocalTime,
   toTimestamp,
@@ -26,12 +25,7 @@ interface FieldText {
   error?: string;
 }
 
-function PickerField({
-  hint,
-  error,
-  compactText,
-  ...pickerProps
-}: PickerProps & FieldText & { compactText?: string | null }): ReactElement {
+function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): ReactElement {
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
@@ -41,7 +35,7 @@ function PickerField({
         <View>
           <Icon size={18} color={colors.textSecondary} />
         </View>
-        <Typography>{compactText ?? pickerProps.valueText}</Typography>
+        <Typography>{pickerProps.valueText}</Typography>
       </PickerTarget>
     </FieldFrame>
   );
@@ -64,8 +58,7 @@ export function DatePickerField({
     <PickerField
       {...fieldProps}
       mode="date"
-      compactText={value && formatCompactDate(value, today)}
-      valueText={value ? formatRelativeDate(value, today) : commonText.choose}
+      valueText={value ? formatCompactDate(value, today) : commonText.choose}
       getTimestamp={() => toTimestamp(value ?? today, '12:00')}
       onChange={(timestamp) => onChange(toLocalDate(timestamp))}
     />

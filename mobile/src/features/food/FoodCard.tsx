@@ -24,4 +24,4 @@ export function FoodCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ meters: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ meters: { paddingBottom: spacing.xs } });

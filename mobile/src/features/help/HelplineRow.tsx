@@ -3,6 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { IconBadge, MenuRow, Typography } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { helplineText, helpText } from '@/i18n/help';
 import { useOpenContact } from './useOpenContact';
 
@@ -16,7 +17,7 @@ export function HelplineRow({ name }: { name: HelplineName }): ReactElement {
     <MenuRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={`${title}. ${subtitle}. ${formatAction(helpline.contact)}`}
+      accessibilityLabel={formatAction(joinLabelParts(title, subtitle, helpline.contact))}
       trailing={<IconBadge icon={isPhoneLine ? Phone : ExternalLink} />}
       onPress={() => openContact(helpline)}
     >

@@ -18,7 +18,8 @@ export function LegalDocumentView({ slug }: { slug: LegalSlug }): ReactElement {
   const operator = usePublicQuery(operatorEndpoint, {});
   return (
     <View style={styles.document}>
-      <View style={styles.summary}>
+      {/* Focusable, so that a keyboard can scroll a document that has no controls. */}
+      <View tabIndex={0} style={styles.summary}>
         <Typography variant="label">{summary}</Typography>
         <Typography variant="caption" color="text">
           {legalText.formatUpdatedOn(updatedOn)}

@@ -56,7 +56,13 @@ export function BlockedAuthorsScreen(): ReactElement {
         getKey={(block) => block.id}
         renderItem={(block) => <BlockCard key={block.id} block={block} />}
         header={<QueryStatus query={query} />}
-        emptyContent={query.data && <StatusMessage icon={UserX} {...text.empty} />}
+        emptyContent={
+          query.data && (
+            <SurfaceCard>
+              <StatusMessage icon={UserX} {...text.empty} />
+            </SurfaceCard>
+          )
+        }
       />
     </ScreenLayout>
   );

@@ -3,7 +3,7 @@ import { buildProfilePatch, type ProfileDetails } from '@cairnwell/core/profile'
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { patchRecord, useIsTrackerEnabled, useProfile } from '@/data';
-import { ActionButton, ScreenLayout } from '@/design';
+import { ActionButton, ScreenLayout, SurfaceCard } from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { profileText } from '@/i18n/profile';
@@ -28,7 +28,9 @@ export function ProfileDetailsScreen(): ReactElement {
       title={profileText.details}
       footer={<ActionButton label={commonText.save} onPress={form.handleSubmit(saveDetails)} />}
     >
-      <ProfileDetailsFields form={form} isWeightEnabled={isWeightEnabled} />
+      <SurfaceCard>
+        <ProfileDetailsFields form={form} isWeightEnabled={isWeightEnabled} />
+      </SurfaceCard>
     </ScreenLayout>
   );
 }

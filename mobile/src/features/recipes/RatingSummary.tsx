@@ -16,7 +16,7 @@ export function describeRatings({
   ratingCount,
 }: RecipeSummary): string {
   if (averageStars === null || averageDifficulty === null) return recipesText.unrated;
-  return `${recipesText.formatRated(formatAverage(averageStars), ratingCount)}, ${formatDifficulty(averageDifficulty)}`;
+  return `${formatDifficulty(averageDifficulty)}, ${recipesText.formatRated(formatAverage(averageStars), ratingCount)}`;
 }
 
 export function RatingSummary({ recipe }: { recipe: RecipeSummary }): ReactElement {
@@ -26,11 +26,12 @@ export function RatingSummary({ recipe }: { recipe: RecipeSummary }): ReactEleme
     return <Typography variant="caption">{recipesText.unrated}</Typography>;
   return (
     <View accessible role="img" aria-label={describeRatings(recipe)} style={styles.row}>
+      <Typography variant="caption">{`${formatDifficulty(averageDifficulty)} ·`}</Typography>
       <Star size={15 * textScale} color={colors.food} fill={colors.food} />
       <Typography variant="captionStrong" color="text">
         {formatAverage(averageStars)}
       </Typography>
-      <Typography variant="caption">{`(${formatNumber(ratingCount)}) · ${formatDifficulty(averageDifficulty)}`}</Typography>
+      <Typography variant="caption">{`(${formatNumber(ratingCount)})`}</Typography>
     </View>
   );
 }

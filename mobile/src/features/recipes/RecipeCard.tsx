@@ -14,7 +14,7 @@ export function RecipeCard({ recipe }: { recipe: RecipeSummary }): ReactElement 
   const byline = moderationText.formatByline(recipe.author);
   return (
     <PressTarget
-      label={[recipe.title, nutrition, describeRatings(recipe), byline].join(', ')}
+      label={[recipe.title, nutrition, byline, describeRatings(recipe)].join(', ')}
       onPress={() => router.navigate(`/recipes/${recipe.id}`)}
     >
       <SurfaceCard style={[styles.card, !isStacked && styles.row]}>
@@ -24,8 +24,8 @@ export function RecipeCard({ recipe }: { recipe: RecipeSummary }): ReactElement 
           <Typography variant="captionStrong" color="food">
             {nutrition}
           </Typography>
-          {recipe.ratingCount > 0 && <RatingSummary recipe={recipe} />}
           <Typography variant="caption">{byline}</Typography>
+          {recipe.ratingCount > 0 && <RatingSummary recipe={recipe} />}
         </View>
       </SurfaceCard>
     </PressTarget>

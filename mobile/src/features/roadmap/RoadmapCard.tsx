@@ -20,7 +20,7 @@ import {
   WrapRow,
   type ColorName,
 } from '@/design';
-import { joinLabelParts } from '@/i18n/common';
+import { joinDetails, joinLabelParts } from '@/i18n/common';
 import { moderationText } from '@/i18n/moderation';
 import { roadmapFilterNames, roadmapText } from '@/i18n/roadmap';
 import { ItemToggles } from './ItemToggles';
@@ -44,6 +44,7 @@ export function RoadmapCard({ item, isExpanded = false }: RoadmapCardProps): Rea
   const statusName = roadmapFilterNames[item.status];
   const updateText = item.hasUnreadUpdate && roadmapText.item.update;
   const dateText = formatDayAndMonth(toLocalDate(item.createdAt), useToday());
+  const byline = joinDetails(moderationText.formatByline(item.author), dateText);
   const content = (
     <>
       <WrapRow style={styles.statusRow}>
@@ -69,7 +70,7 @@ export function RoadmapCard({ item, isExpanded = false }: RoadmapCardProps): Rea
       >
         {item.body}
       </Typography>
-      <Typography variant="caption">{`${moderationText.formatByline(item.author)} · ${dateText}`}</Typography>
+      <Typography variant="caption">{byline}</Typography>
     </>
   );
   return (
@@ -78,7 +79,7 @@ export function RoadmapCard({ item, isExpanded = false }: RoadmapCardProps): Rea
         content
       ) : (
         <PressTarget
-          label={joinLabelParts(item.title, statusName, updateText)}
+          label={joinLabelParts(statusName, updateText, item.title, item.body, byline)}
           onPress={() => router.navigate(`/roadmap/${item.id}`)}
           style={styles.summary}
         >

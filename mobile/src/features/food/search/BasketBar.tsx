@@ -14,7 +14,7 @@ import {
   useIsStackedLayout,
   useTheme,
 } from '@/design';
-import { commonText } from '@/i18n/common';
+import { commonText, joinLabelParts } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { formatItemNames, formatItemsSummary } from '../formatting';
 import { FoodItemList, type FoodItemListProps } from '../portion/FoodItemList';
@@ -30,6 +30,7 @@ export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): Re
   const isStacked = useIsStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const summary = formatItemsSummary(items);
+  const itemNames = formatItemNames([...items].reverse());
   useAnnouncement(summary);
 
   function saveFromSheet(): void {
@@ -40,7 +41,7 @@ export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): Re
   return (
     <View style={styles.bar}>
       <PressTarget
-        label={foodText.basket.formatReview(summary)}
+        label={foodText.basket.formatReview(joinLabelParts(summary, itemNames))}
         onPress={() => setIsOpen(true)}
         style={styles.summary}
       >
@@ -50,7 +51,7 @@ export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): Re
           </Typography>
           {!isStacked && (
             <Typography variant="caption" numberOfLines={1}>
-              {formatItemNames([...items].reverse())}
+              {itemNames}
             </Typography>
           )}
         </View>

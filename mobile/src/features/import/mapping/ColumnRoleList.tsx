@@ -7,6 +7,7 @@ import {
 } from '@cairnwell/core/csvImport';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
+import { joinLabelParts } from '@/i18n/common';
 import { columnRoleNames, importText } from '@/i18n/import';
 import { ColumnSheet } from './ColumnSheet';
 import { formatColumnName, formatSamples } from './formatColumn';
@@ -43,7 +44,7 @@ export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps):
             <MenuRow
               key={role}
               title={columnRoleNames[role]}
-              accessibilityLabel={`${columnRoleNames[role]}: ${columnName}`}
+              accessibilityLabel={`${columnRoleNames[role]}: ${joinLabelParts(columnName, column && formatSamples(column))}`}
               onPress={() => setEditedRole(role)}
             >
               <Typography variant="caption" numberOfLines={2}>

@@ -22,7 +22,7 @@ describe('describeSchedule', () => {
     ['2027-03-14T08:00', 'Tomorrow, 20:00', 'in 1 day'],
     ['2027-03-15T11:00', 'Today, 20:00', 'in 9 hours'],
     ['2027-03-15T19:59:30', 'Today, 20:00', 'in 1 minute'],
-    ['2027-03-16T08:00', 'Yesterday, 20:00', 'due, not logged yet'],
+    ['2027-03-16T08:00', 'Yesterday, 20:00', 'due, not logged'],
   ])('at %s shows %s, %s', (now, headline, countdown) => {
     expect(describeSchedule(calculateSchedule(plan, []), Date.parse(now))).toEqual({
       headline,

@@ -1,11 +1,6 @@
 import type { WeightReading, WeightUnit } from '@cairnwell/core/entities';
-import { formatMeasurement, getReadingDate } from '@cairnwell/core/measurements';
-import {
-  formatEntryTime,
-  formatRelativeDate,
-  toLocalTime,
-  type LocalDate,
-} from '@cairnwell/core/time';
+import { formatMeasurement } from '@cairnwell/core/measurements';
+import { formatEntryTime, type LocalDate } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,24 +26,21 @@ export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): Rea
       : weightText.formatCorrected(formatMeasurement(reading.kind, reading.value, weightUnit));
   return (
     <MenuRow
-      title={formatRelativeDate(getReadingDate(reading), today)}
-      subtitle={joinDetails(
-        reading.hasTime && toLocalTime(reading.measuredAt, reading.utcOffsetMinutes),
-        source,
-      )}
-      value={value}
+      title={value}
+      titleVariant="label"
+      subtitle={joinDetails(time, source)}
       accessibilityLabel={joinLabelParts(value, time, source, estimate, correction)}
       onPress={() => router.navigate({ pathname: '/weight/entry', params: { id: reading.id } })}
     >
-      {correction ? (
-        <Typography variant="captionStrong" color="accent">
-          {correction}
-        </Typography>
-      ) : null}
       {estimate ? (
         <WrapRow style={styles.tags}>
           <Tag label={estimate} />
         </WrapRow>
+      ) : null}
+      {correction ? (
+        <Typography variant="captionStrong" color="accent">
+          {correction}
+        </Typography>
       ) : null}
     </MenuRow>
   );

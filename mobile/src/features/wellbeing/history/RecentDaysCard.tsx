@@ -39,26 +39,31 @@ export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
         {dates.map((date) => {
           const checkin = records.find((record) => record.date === date);
           return (
-            <PressTarget
-              key={date}
-              label={`${formatRelativeDate(date, today)}: ${checkin ? formatRatings(checkin) : text.noCheckin}`}
-              onPress={() => openCheckin(date)}
-              style={styles.day}
-            >
-              {checkin ? (
-                <View style={[styles.column, styles.filledColumn]}>
-                  <RatingIcon scale="mood" rating={checkin.mood} size={28} />
-                  <RatingIcon scale="energy" rating={checkin.energy} size={26} />
-                </View>
-              ) : (
-                <View style={[styles.column, styles.emptyColumn]}>
-                  <Plus size={20} color={colors.textSecondary} />
-                </View>
-              )}
-              <Typography variant={date === today ? 'captionStrong' : 'caption'} numberOfLines={1}>
+            <View key={date} style={styles.day}>
+              <PressTarget
+                label={`${formatRelativeDate(date, today)}: ${checkin ? formatRatings(checkin) : text.noCheckin}`}
+                onPress={() => openCheckin(date)}
+                style={styles.target}
+              >
+                {checkin ? (
+                  <View style={[styles.column, styles.filledColumn]}>
+                    <RatingIcon scale="mood" rating={checkin.mood} size={28} />
+                    <RatingIcon scale="energy" rating={checkin.energy} size={26} />
+                  </View>
+                ) : (
+                  <View style={[styles.column, styles.emptyColumn]}>
+                    <Plus size={20} color={colors.textSecondary} />
+                  </View>
+                )}
+              </PressTarget>
+              <Typography
+                aria-hidden
+                variant={date === today ? 'captionStrong' : 'caption'}
+                numberOfLines={1}
+              >
                 {formatWeekday(date).slice(0, 3)}
               </Typography>
-            </PressTarget>
+            </View>
           );
         })}
       </View>
@@ -70,6 +75,7 @@ export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   days: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  target: { alignSelf: 'stretch', alignItems: 'center' },
   column: {
     width: 40,
     height: 76,

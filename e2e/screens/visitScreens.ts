@@ -1,0 +1,113 @@
+import type { EntityFields } from '@cairnwell/core/entities';
+import type { Page } from '@playwright/test';
+import { expect, test as appTest } from '../support';
+import { pressButton } from '../support/accountSteps';
+import type { ScreenGroup, ScreenState } from './screenState';
+
+const IDLE_INTERVAL_MS = 120;
+/** A running timer or level indicator never becomes idle. */
+const IDLE_TIMEOUT_MS = 1500;
+
+export type Appearance = Pick<EntityFields<'profile'>, 'theme' | 'textSize'>;
+
+interface ScreenFixtures {
+  /** Opens each state of `group` in turn, and calls `inspectScreen` while it is displayed. */
+  visitScreens: (
+    group: ScreenGroup,
+    appearance: Appearance,
+    inspectScreen: (name: string) => Promise<void>,
+  ) => Promise<void>;
+}
+
+/** Waits until the document has stopped changing and its animations have ended. */
+export function waitUntilIdle(page: Page): Promise<void> {
+  return page.evaluate(
+    async ({ intervalMs, timeoutMs }) => {
+      let hasChanged = true;
+      const observer = new MutationObserver(() => (hasChanged = true));
+      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+      const isAnimating = (): boolean =>
+        document.getAnimations().some(({ playState }) => playState === 'running');
+      for (
+        let elapsedMs = 0;
+        (hasChanged || isAnimating()) && elapsedMs < timeoutMs;
+        elapsedMs += intervalMs
+      ) {
+        hasChanged = false;
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
+      }
+      observer.disconnect();
+    },
+    { intervalMs: IDLE_INTERVAL_MS, timeoutMs: IDLE_TIMEOUT_MS },
+  );
+}
+
+/** Calls `inspectScheme` in both system themes, the current one first to save a render. */
+export async function visitColorSchemes(
+  page: Page,
+  inspectScheme: (colorScheme: 'light' | 'dark') => Promise<void>,
+): Promise<void> {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [currentScheme, otherScheme] = isDark
+    ? (['dark', 'light'] as const)
+    : (['light', 'dark'] as const);
+  await inspectScheme(currentScheme);
+  await page.emulateMedia({ colorScheme: otherScheme });
+  await waitUntilIdle(page);
+  await inspectScheme(otherScheme);
+}
+
+/** Closes every screen above `rootPath`, with its unsaved input and its toast. */
+async function returnToRoot(page: Page, rootPath: string): Promise<void> {
+  const discardButton = page.getByRole('dialog').getByLabel('Discard', { exact: true });
+  await page
+    .getByLabel('Dismiss', { exact: true })
+    .evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
+  // Tabs are siblings, so there is nothing to dismiss between them.
+  const method = (await page.getByRole('tablist').isVisible()) ? 'navigate' : 'dismissTo';
+  await page.evaluate(([name, path]) => window.cairnwellRouter[name](path), [
+    method,
+    rootPath,
+  ] as const);
+  await expect(async () => {
+    if (await discardButton.isVisible()) await discardButton.click();
+    expect(await page.evaluate(() => location.pathname)).toBe(rootPath);
+  }).toPass({ intervals: [50], timeout: 10_000 });
+}
+
+async function openState(page: Page, state: ScreenState, rootPath: string): Promise<void> {
+  if (state.path) {
+    await returnToRoot(page, rootPath);
+    await page.evaluate((path) => window.cairnwellRouter.navigate(path), state.path);
+    await expect(page).toHaveURL(state.path);
+  }
+  for (const step of state.steps ?? []) {
+    await (typeof step === 'function' ? step(page) : pressButton(page, step));
+  }
+  if (state.expectedText) {
+    await expect(page.getByText(state.expectedText).filter({ visible: true })).not.toHaveCount(0);
+  }
+  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
+    0,
+  );
+  await waitUntilIdle(page);
+}
+
+export const test = appTest.extend<ScreenFixtures>({
+  visitScreens: ({ page, openApp }, provideFixture, testInfo) =>
+    provideFixture(async ({ account, states }, appearance, inspectScreen) => {
+      testInfo.setTimeout(testInfo.timeout + states.length * 10_000);
+      if (account) await openApp({ ...account, profile: { ...account.profile, ...appearance } });
+      else await page.goto('/welcome');
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      for (const state of states) {
+        await appTest.step(state.name, async () => {
+          // Soft, so that one unreachable state does not hide the results of the others.
+          await expect
+            .soft(openState(page, state, account ? '/' : '/welcome'), state.name)
+            .resolves.toBeUndefined();
+          await inspectScreen(state.name);
+        });
+      }
+    }),
+});
