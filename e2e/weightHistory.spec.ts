@@ -119,3 +119,23 @@ test('empty Progress leads to the first weight', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Save weight' }).click();
   await expect(page.getByRole('img', { name: '1 reading: 70.5 kg on 8 March' })).toBeVisible();
 });
+
+test('a long history keeps its scroll position and few rows while a reading is open', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ profile, dayCount: 200, path: '/weight' });
+  const rows = page.getByRole('button', { name: /^[\d.]+ kg, /, includeHidden: true });
+  const row = page.getByRole('button', { name: /^[\d.]+ kg, \w+ \d+ February/ }).first();
+  await row.scrollIntoViewIfNeeded();
+  const openedRow = page.getByRole('button', {
+    name: String(await row.getAttribute('aria-label')),
+  });
+
+  await openedRow.click();
+  await expect(page.getByRole('button', { name: 'Save correction' })).toBeVisible();
+  await page.clock.runFor(200);
+  expect(await rows.count()).toBeLessThan(60);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(openedRow).toBeInViewport();
+});

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
 import { Divider } from './Divider';
@@ -34,6 +35,8 @@ export function VirtualList<Item>({
   isRefreshing = false,
 }: VirtualListProps<Item>): ReactElement {
   const styles = useStyles();
+  // A browser gives a covered screen no size, so FlashList would mount every row to fill it.
+  const isMeasurable = useIsFocused() || Platform.OS !== 'web';
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
     if (appearance === 'cards') return <View style={styles.card}>{renderItem(item, index)}</View>;
@@ -53,13 +56,13 @@ export function VirtualList<Item>({
 
   return (
     <FlashList
-      data={items}
+      data={isMeasurable ? items : []}
       keyExtractor={getKey}
       renderItem={renderCell}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={emptyContent}
-      onEndReached={onEndReached}
+      ListEmptyComponent={items.length === 0 ? emptyContent : null}
+      onEndReached={isMeasurable ? onEndReached : null}
       onRefresh={onRefresh}
       refreshing={isRefreshing}
       keyboardShouldPersistTaps="handled"
