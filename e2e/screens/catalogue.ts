@@ -68,7 +68,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
     { name: 'progress', path: '/progress', expectedText: 'Week by week' },
     { name: 'home-overdue', path: '/', steps: [(page) => page.clock.setSystemTime('2027-03-13T09:00'), resumeApp], expectedText: /not logged|overdue/i },
   ] },
-  { name: 'trackers', account: { ...DEMO_ACCOUNT, dayCount: 14, profile: { simpleHome: true } }, states: [
+  { name: 'trackers', account: { ...DEMO_ACCOUNT, profile: { simpleHome: true } }, states: [
     { name: 'home-simple', path: '/' },
     { name: 'water', path: '/water' },
     { name: 'water-entry', path: '/water/entry' },
