@@ -41,6 +41,7 @@ test('a recorded walk excludes its pause and reaches the health store once', asy
   await page.clock.setFixedTime('2027-03-08T12:07:00Z');
   await page.waitForFunction(() => !window.cairnwellPreview.location.isUpdating());
   await pressButton(page, 'Resume');
+  await page.clock.runFor(1000);
   await sendFix(page, '12:07', 600);
   await sendFix(page, '12:12', 1100);
   await pressButton(page, 'Pause');
