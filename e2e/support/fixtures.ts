@@ -17,8 +17,8 @@ import { openSession } from './session';
 
 /** Chromium's own log of a refused or aborted request, which the app cannot suppress. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
-/** The report of a fault that the test injected into a fake. */
-const INJECTED_FAULT_PATTERN = /^Error: simulated /;
+/** A fault injected into a fake, or Playwright's init scripts in the sandboxed print frame. */
+const TEST_INDUCED_PATTERN = /^(Error: simulated |Blocked script execution in 'about:srcdoc')/;
 
 interface AppFixtures {
   /** Uncaught errors, and console errors and warnings, of every page. Any that remain fail the test. */
@@ -35,7 +35,7 @@ function isConsoleFailure(message: ConsoleMessage): boolean {
   return (
     ['error', 'warning'].includes(message.type()) &&
     !isFailedBackendRequest &&
-    !INJECTED_FAULT_PATTERN.test(message.text())
+    !TEST_INDUCED_PATTERN.test(message.text())
   );
 }
 
