@@ -1,6 +1,6 @@
 import { toLocalDate, toLocalTime, toTimestamp } from '@cairnwell/core/time';
 import { useRef, type ReactElement } from 'react';
-import { ActionButton, BottomSheet, fontFamilies, radii, spacing, useTheme } from '@/design';
+import { ActionButton, BottomSheet, fontFamilies, radii, spaces, useAppTheme } from '@/design';
 import type { DateTimePickerProps } from '@/services';
 
 export function BrowserDateTimePicker({
@@ -11,7 +11,7 @@ export function BrowserDateTimePicker({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps): ReactElement {
-  const { colors, borderWidth, name: themeName } = useTheme();
+  const { colors, borderWidth, name: themeName } = useAppTheme();
   const inputRef = useRef<HTMLInputElement>(null);
   const initialParts = { date: toLocalDate(value.getTime()), time: toLocalTime(value.getTime()) };
   const latestDate = maximumDate ? toLocalDate(maximumDate.getTime()) : '9999-12-31';
@@ -42,7 +42,7 @@ export function BrowserDateTimePicker({
         defaultValue={initialParts[mode]}
         max={mode === 'date' ? latestDate : undefined}
         style={{
-          padding: spacing.lg,
+          padding: spaces.lg,
           border: `${borderWidth}px solid ${colors.textSecondary}`,
           borderRadius: radii.field,
           font: `22px ${fontFamilies.semibold}`,

@@ -1,6 +1,6 @@
 import { calculateRouteBounds } from '@cairnwell/core/movement';
 import type { ReactElement } from 'react';
-import { useTheme } from '@/design';
+import { useAppTheme } from '@/design';
 import type { RouteMapViewProps } from '@/services';
 
 const WIDTH = 360;
@@ -16,7 +16,7 @@ const ROAD_PATH =
 
 /** Draws the route over decorative scenery, which is not a map of the real place. */
 export function BrowserRouteDrawing({ points }: RouteMapViewProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const bounds = calculateRouteBounds(points);
   const longitudeFactor = Math.cos((bounds.latitude * Math.PI) / 180);
   const scale = Math.min(

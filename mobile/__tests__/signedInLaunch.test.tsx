@@ -62,4 +62,4 @@ test('a widget link opens its tracker above Home, and every route renders', asyn
   }
   expect(failedPaths).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
-}, 300_000);
+});

@@ -2,11 +2,11 @@ export { toFood } from './customFoods';
 export { warmFoodIndex } from './foodIndex';
 export { findFoodById, listFoods } from './foods';
 export {
-  buildFoodItem,
+  buildMealItem,
   createMetricSelection,
   formatSelection,
   getSelectionGrams,
   isSelectionInRange,
 } from './portions';
-export { searchFoods } from './search';
+export { searchCatalogue } from './search';
 export type { Food, FoodGroup, FoodHistory, Portion, PortionSelection } from './types';

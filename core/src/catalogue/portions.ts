@@ -1,4 +1,4 @@
-import type { FoodItem } from '../entities';
+import type { MealItem } from '../entities';
 import { PORTION_GRAMS_RANGE } from '../entities/constants';
 import { formatNumber, roundTo } from '../numbers';
 import type { Food, PortionSelection } from './types';
@@ -37,7 +37,7 @@ export function formatSelection({ portion, count }: PortionSelection): string {
 }
 
 /** Scales the nutrients of `food` to `selection`. Check `isSelectionInRange` before saving. */
-export function buildFoodItem(food: Food, selection: PortionSelection): FoodItem {
+export function buildMealItem(food: Food, selection: PortionSelection): MealItem {
   const grams = getSelectionGrams(selection);
   const scaleNutrient = (amountPer100g: number | null): number | null =>
     amountPer100g === null ? null : roundTo((amountPer100g * grams) / 100, 1);

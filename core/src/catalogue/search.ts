@@ -40,7 +40,7 @@ function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[
 }
 
 /** Returns up to `limit` foods, best first. Accepts prefixes, plurals, synonyms and typos. */
-export function searchFoods(query: string, options: FoodHistory & { limit: number }): Food[] {
+export function searchCatalogue(query: string, options: FoodHistory & { limit: number }): Food[] {
   const tokens = splitTokens(query.slice(0, MAX_NAME_LENGTH)).filter(({ word }) => word !== ',');
   if (tokens.length === 0) return [];
   const indexes = getFoodIndexes(options.customFoods);

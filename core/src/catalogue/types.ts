@@ -33,7 +33,7 @@ export type FoodGroup =
   | 'custom';
 
 export interface Food {
-  /** Stored in `FoodItem.foodRef`, so it never changes. */
+  /** Stored in `MealItem.foodRef`, so it never changes. */
   id: string;
   name: string;
   group?: FoodGroup;

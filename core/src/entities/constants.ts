@@ -53,7 +53,7 @@ export type InjectionSiteId = (typeof INJECTION_SITE_IDS)[number];
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 export type Meal = (typeof MEALS)[number];
-export type WorkoutType = (typeof WORKOUT_TYPES)[number];
+export type WorkoutKind = (typeof WORKOUT_TYPES)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 

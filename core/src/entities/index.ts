@@ -41,7 +41,7 @@ export {
   type Tracker,
   type VolumeUnit,
   type WeightUnit,
-  type WorkoutType,
+  type WorkoutKind,
 } from './constants';
 export { DEFAULT_PROFILE } from './defaultProfile';
 export { deriveRecordId } from './derivedId';
@@ -63,10 +63,10 @@ export {
 } from './registry';
 export {
   customFoodSchema,
-  foodItemSchema,
+  mealItemSchema,
   type CustomFood,
   type FoodEntry,
-  type FoodItem,
+  type MealItem,
   type SavedMeal,
 } from './schemas/food';
 export { importBatchSchema, type ImportBatch } from './schemas/importBatch';

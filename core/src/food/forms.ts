@@ -3,14 +3,14 @@ import { isSelectionInRange, type Portion, type PortionSelection } from '../cata
 import {
   createTextSchema,
   customFoodSchema,
-  foodItemSchema,
+  mealItemSchema,
   MAX_NAME_LENGTH,
   MAX_SAVED_MEAL_ITEM_COUNT,
   MEALS,
   PORTION_GRAMS_RANGE,
   profileSchema,
   type EntityFields,
-  type FoodItem,
+  type MealItem,
   type Meal,
   type Profile,
 } from '../entities';
@@ -43,8 +43,8 @@ export function formatPortionRangeMessage(): string {
   return `Choose a portion from ${min} to ${formatNumber(max)} g or ml.`;
 }
 
-export function isPortionInRange(item: FoodItem): boolean {
-  return foodItemSchema.shape.grams.safeParse(item.grams).success;
+export function isPortionInRange(item: MealItem): boolean {
+  return mealItemSchema.shape.grams.safeParse(item.grams).success;
 }
 
 export interface PortionFormValues {
@@ -69,7 +69,7 @@ export function createPortionFormSchema(
 }
 
 export function createQuickAddFormSchema(): TextFormSchema<
-  Pick<FoodItem, 'kcal' | 'proteinG' | 'fibreG'> & { name: string | null }
+  Pick<MealItem, 'kcal' | 'proteinG' | 'fibreG'> & { name: string | null }
 > {
   const gramsSchema = allowBlank(
     createAmountSchema(z.number().min(0).max(MAX_QUICK_ADD_NUTRIENT_GRAMS), 'g'),
@@ -104,7 +104,7 @@ export function createSavedMealFormSchema(): z.ZodType<
   return z.object({
     name: createTextSchema(MAX_NAME_LENGTH, 'Enter a name.'),
     items: z
-      .array(foodItemSchema)
+      .array(mealItemSchema)
       .min(1, itemCountMessage)
       .max(MAX_SAVED_MEAL_ITEM_COUNT, itemCountMessage),
   });

@@ -1,5 +1,5 @@
-import type { FoodEntry, FoodItem, Meal } from '../entities';
-import { toFoodItem } from './meals';
+import type { FoodEntry, MealItem, Meal } from '../entities';
+import { toMealItem } from './meals';
 
 /** The `foodRef` of every quick add, which refers to no food. */
 export const QUICK_ADD_FOOD_REF = 'quick-add';
@@ -26,11 +26,11 @@ export function summarizeFoodUsage(entries: readonly FoodEntry[]): FoodUsage {
  * Returns each food once, with its last portion: those eaten at `meal` and then the others, newest
  * first. `entries` must be in ascending time order.
  */
-export function listRecentItems(entries: readonly FoodEntry[], meal?: Meal): FoodItem[] {
+export function listRecentItems(entries: readonly FoodEntry[], meal?: Meal): MealItem[] {
   const { latestEntries } = summarizeFoodUsage(entries);
   const newestFirst = entries.filter((entry) => entry.foodRef !== QUICK_ADD_FOOD_REF).reverse();
   const rankedEntries = [...newestFirst.filter((entry) => entry.meal === meal), ...newestFirst];
   return [...new Set(rankedEntries.map((entry) => latestEntries.get(entry.foodRef) ?? entry))].map(
-    toFoodItem,
+    toMealItem,
   );
 }

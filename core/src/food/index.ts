@@ -14,7 +14,7 @@ export {
   findSpokenMeal,
   getMealAt,
   subtractItems,
-  toFoodItem,
+  toMealItem,
   type MealTarget,
 } from './meals';
 export {
@@ -33,6 +33,6 @@ export {
   resolveFood,
   restoreSelection,
   stepCount,
-  type WeighedFoodItem,
+  type WeighedMealItem,
 } from './portionEditing';
 export { sumKcal, sumNutrient, type NutrientTotal } from './totals';

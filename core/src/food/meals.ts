@@ -1,8 +1,7 @@
-import type { EntityFields, FoodEntry, FoodItem, Meal } from '../entities';
+import type { EntityFields, FoodEntry, MealItem, Meal } from '../entities';
 import { MEALS } from '../entities/constants';
 import {
   getUtcOffsetMinutes,
-  SECOND_MS,
   toLocalDate,
   toLocalTime,
   toTimestamp,
@@ -51,36 +50,33 @@ export function findSpokenMeal(transcript: string): Meal | undefined {
   return meals.length === 1 ? meals[0] : undefined;
 }
 
-export function toFoodItem(entry: FoodEntry): FoodItem {
+export function toMealItem(entry: FoodEntry): MealItem {
   const { id, updatedAt, meal, at, utcOffsetMinutes, viaVoice, ...item } = entry;
   return item;
 }
 
-/** Entries are 1 ms apart, within one second, so that they keep their order and share a date. */
+/** Entries share one instant; the store keeps equal instants in the order in which they were added. */
 export function createMealEntries(
-  items: readonly FoodItem[],
+  items: readonly MealItem[],
   { meal, date }: MealTarget,
   now: Timestamp,
   viaVoice = false,
 ): EntityFields<'foodEntry'>[] {
-  const firstTimestamp =
-    date && date < toLocalDate(now)
-      ? toTimestamp(date, BACKDATED_MEAL_TIMES[meal])
-      : now - (now % SECOND_MS);
-  return items.map((item, index) => ({
+  const at = date && date < toLocalDate(now) ? toTimestamp(date, BACKDATED_MEAL_TIMES[meal]) : now;
+  return items.map((item) => ({
     ...item,
     meal,
-    at: firstTimestamp + index,
-    utcOffsetMinutes: getUtcOffsetMinutes(firstTimestamp),
+    at,
+    utcOffsetMinutes: getUtcOffsetMinutes(at),
     viaVoice,
   }));
 }
 
 /** Returns `items` without the last item of the same food for each of `removedItems`. */
 export function subtractItems(
-  items: readonly FoodItem[],
-  removedItems: readonly FoodItem[],
-): FoodItem[] {
+  items: readonly MealItem[],
+  removedItems: readonly MealItem[],
+): MealItem[] {
   const reversedItems = [...items].reverse();
   for (const { foodRef, name } of removedItems) {
     const index = reversedItems.findIndex((item) => item.foodRef === foodRef && item.name === name);

@@ -1,6 +1,6 @@
-import { buildFoodItem } from '../catalogue';
+import { buildMealItem } from '../catalogue';
 import { groupBy } from '../collections';
-import type { FoodItem } from '../entities';
+import type { MealItem } from '../entities';
 import type { FoodMatch, MealPhrase } from '../mealParser';
 import { isPortionInRange } from './forms';
 
@@ -8,13 +8,13 @@ import { isPortionInRange } from './forms';
 export interface PhraseReview {
   text: string;
   /** Null while no food has been matched or chosen; empty once the user has removed the phrase. */
-  items: FoodItem[] | null;
+  items: MealItem[] | null;
   /** The parser's match and its alternatives, best first. */
-  candidates: FoodItem[];
+  candidates: MealItem[];
 }
 
-function buildMatchedItem({ food, selection }: FoodMatch): FoodItem {
-  return buildFoodItem(food, selection);
+function buildMatchedItem({ food, selection }: FoodMatch): MealItem {
+  return buildMealItem(food, selection);
 }
 
 /** Includes the match, since words outside a phrase can change it: "tea", then "no milk". */
@@ -40,6 +40,6 @@ export function isPhraseResolved({ items }: PhraseReview): boolean {
   return items !== null && items.every(isPortionInRange);
 }
 
-export function listReviewedItems(reviews: readonly PhraseReview[]): FoodItem[] {
+export function listReviewedItems(reviews: readonly PhraseReview[]): MealItem[] {
   return reviews.flatMap(({ items }) => items ?? []);
 }

@@ -1,5 +1,5 @@
 import {
-  buildFoodItem,
+  buildMealItem,
   createMetricSelection,
   findFoodById,
   formatSelection,
@@ -10,15 +10,15 @@ import {
   type Portion,
   type PortionSelection,
 } from '../catalogue';
-import type { CustomFood, FoodItem } from '../entities';
+import type { CustomFood, MealItem } from '../entities';
 import { roundTo } from '../numbers';
 
 const METRIC_STEP = 10;
 const FRACTIONAL_COUNTS = [0.25, 0.5, 1, 1.5];
 
-export type WeighedFoodItem = FoodItem & { grams: number };
+export type WeighedMealItem = MealItem & { grams: number };
 
-export function hasWeight(item: FoodItem): item is WeighedFoodItem {
+export function hasWeight(item: MealItem): item is WeighedMealItem {
   return item.grams !== null;
 }
 
@@ -32,7 +32,7 @@ export function findFood(foodRef: string, customFoods: readonly CustomFood[]): F
 }
 
 /** Returns the food of `item`. A recipe or a removed custom food is derived from `item` itself. */
-export function resolveFood(item: WeighedFoodItem, customFoods: readonly CustomFood[]): Food {
+export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomFood[]): Food {
   const scaleTo100g = (amount: number | null): number | null =>
     amount === null ? null : (amount * 100) / item.grams;
   const portion = { label: 'portion', pluralLabel: 'portions', grams: item.grams };
@@ -57,7 +57,7 @@ export function resolveFood(item: WeighedFoodItem, customFoods: readonly CustomF
 }
 
 /** Recovers the household measure of `item`, or its weight if `food` has no such measure. */
-export function restoreSelection(food: Food, item: WeighedFoodItem): PortionSelection {
+export function restoreSelection(food: Food, item: WeighedMealItem): PortionSelection {
   return (
     food.portions
       .map((portion) => ({ portion, count: roundTo(item.grams / portion.grams, 2) }))
@@ -67,8 +67,8 @@ export function restoreSelection(food: Food, item: WeighedFoodItem): PortionSele
 }
 
 /** Returns `food` with its current nutrients, in the portion of `lastItem` or else its default. */
-export function buildSuggestedItem(food: Food, lastItem?: FoodItem): FoodItem {
-  return buildFoodItem(
+export function buildSuggestedItem(food: Food, lastItem?: MealItem): MealItem {
+  return buildMealItem(
     food,
     lastItem && hasWeight(lastItem) ? restoreSelection(food, lastItem) : food.defaultSelection,
   );

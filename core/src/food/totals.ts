@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import type { FoodItem } from '../entities';
+import type { MealItem } from '../entities';
 
 export interface NutrientTotal {
   /** Null when no item states the nutrient. */
@@ -8,12 +8,12 @@ export interface NutrientTotal {
   isPartial: boolean;
 }
 
-export function sumKcal(items: readonly FoodItem[]): number {
+export function sumKcal(items: readonly MealItem[]): number {
   return sumBy(items, (item) => item.kcal);
 }
 
 export function sumNutrient(
-  items: readonly FoodItem[],
+  items: readonly MealItem[],
   nutrient: 'proteinG' | 'fibreG',
 ): NutrientTotal {
   const unknownCount = items.filter((item) => item[nutrient] === null).length;

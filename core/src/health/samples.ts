@@ -1,5 +1,5 @@
 import { APP_IDENTIFIER } from '../appLinks';
-import type { MeasurementKind, TrackPoint, WorkoutType } from '../entities';
+import type { MeasurementKind, TrackPoint, WorkoutKind } from '../entities';
 import type { Timestamp } from '../time';
 
 /** The phone app's bundle id. The watch app's id extends it. */
@@ -31,7 +31,7 @@ export interface TimeInterval {
 
 export interface ExerciseSample extends SampleOrigin, TimeInterval {
   kind: 'workout';
-  type: WorkoutType;
+  type: WorkoutKind;
   pausedSec: number;
   distanceM: number | null;
 }
@@ -41,7 +41,7 @@ export type HealthSample = MeasurementSample | ExerciseSample;
 /** A workout that this app made. `pauses` are ascending and do not overlap. */
 export interface CompletedWorkout extends TimeInterval {
   id: string;
-  type: WorkoutType;
+  type: WorkoutKind;
   pauses: readonly TimeInterval[];
   distanceM: number | null;
   route: readonly TrackPoint[];

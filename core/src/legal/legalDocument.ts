@@ -1,4 +1,4 @@
-export interface LegalSection {
+export interface PolicySection {
   heading: string;
   /** A string is a paragraph, and an array is a bulleted list. */
   blocks: readonly (string | readonly string[])[];
@@ -9,5 +9,5 @@ export interface LegalDocument {
   title: string;
   summary: string;
   updatedOn: string;
-  sections: readonly LegalSection[];
+  sections: readonly PolicySection[];
 }

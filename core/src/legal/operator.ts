@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoint } from '../api';
-import type { LegalSection } from './legalDocument';
+import type { PolicySection } from './legalDocument';
 
 const operatorSchema = z.object({ name: z.string(), address: z.string(), email: z.string() });
 export type Operator = z.infer<typeof operatorSchema>;
@@ -14,7 +14,7 @@ export const operatorEndpoint = {
 } satisfies Endpoint;
 
 /** Returns the last section of every document. `operator` is undefined while the app is offline. */
-export function buildOperatorSection(operator: Operator | undefined): LegalSection {
+export function buildOperatorSection(operator: Operator | undefined): PolicySection {
   return {
     heading: 'Who we are',
     blocks: operator

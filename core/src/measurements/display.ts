@@ -7,7 +7,7 @@ import {
   convertPoundsToKg,
   convertStonesToKg,
   formatChange,
-  formatWeight,
+  formatBodyWeight,
   formatWeightChange,
   POUNDS_PER_STONE,
   splitIntoStonesAndPounds,
@@ -57,7 +57,7 @@ export function formatMeasurement(
   value: number,
   weightUnit: WeightUnit,
 ): string {
-  if (kind === 'weight') return formatWeight(value, weightUnit);
+  if (kind === 'weight') return formatBodyWeight(value, weightUnit);
   const unit = getDisplayUnit(kind, weightUnit);
   return formatAmount(unit.convertToAmount(value), unit);
 }

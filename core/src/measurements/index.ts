@@ -33,4 +33,4 @@ export {
   type ChartRange,
   type WeightSummary,
 } from './summary';
-export { calculateTrend, type SeriesPoint } from './trend';
+export { calculateTrend, type TimedValue } from './trend';

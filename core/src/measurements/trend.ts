@@ -1,7 +1,7 @@
 import { clampNumber } from '../numbers';
 import { DAY_MS, type Timestamp } from '../time';
 
-export interface SeriesPoint {
+export interface TimedValue {
   timestamp: Timestamp;
   value: number;
 }
@@ -15,10 +15,10 @@ const RADIUS_FACTOR = 1.3;
  * `points`, which lie less than `radiusMs` from it.
  */
 function smoothPoint(
-  points: readonly SeriesPoint[],
-  center: SeriesPoint,
+  points: readonly TimedValue[],
+  center: TimedValue,
   radiusMs: number,
-): SeriesPoint {
+): TimedValue {
   const sums = { weight: 0, x: 0, y: 0, xx: 0, xy: 0 };
   let min = center.value;
   let max = center.value;
@@ -43,14 +43,14 @@ function smoothPoint(
  * Smooths `points`, which are in ascending time order, into fewer than 100. The trend spans the
  * first point to the last and never extrapolates.
  */
-export function calculateTrend(points: readonly SeriesPoint[]): SeriesPoint[] {
+export function calculateTrend(points: readonly TimedValue[]): TimedValue[] {
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last || first.timestamp === last.timestamp) return [];
   const spanMs = last.timestamp - first.timestamp;
   const intervalMs = spanMs / MAX_TREND_INTERVAL_COUNT;
   const radiusMs = Math.max(RADIUS_FACTOR * Math.sqrt(spanMs / DAY_MS) * DAY_MS, 2 * intervalMs);
-  const samples: SeriesPoint[] = [];
+  const samples: TimedValue[] = [];
   let nextTimestamp = first.timestamp;
   for (const point of points) {
     if (point.timestamp < nextTimestamp || point.timestamp === last.timestamp) continue;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createRangeSchema, WORKOUT_TYPES, type Workout, type WorkoutType } from '../entities';
+import { createRangeSchema, WORKOUT_TYPES, type Workout, type WorkoutKind } from '../entities';
 import { allowBlank, createEntryTimeSchema, createTypedNumberSchema } from '../forms';
 import { roundTo } from '../numbers';
 import { MINUTE_MS, SECOND_MS, type EntryTime, type Timestamp } from '../time';
@@ -10,7 +10,7 @@ const DURATION_MINUTES_RANGE = { min: 1, max: 1440 };
 const DISTANCE_RANGE = { min: 0.01, max: 1000 };
 
 export interface WorkoutFormInput {
-  type: WorkoutType;
+  type: WorkoutKind;
   durationMinutes: string;
   distance: string;
   /** Null means that the workout has just ended. */

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutType } from '../entities';
+import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutKind } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { roundTo } from '../numbers';
 import { getUtcOffsetMinutes, MINUTE_MS, SECOND_MS, type Timestamp } from '../time';
@@ -8,7 +8,7 @@ import { getWorkoutDurationSec, listActiveIntervals, sumPausedSec } from './work
 export const MAX_FIX_ACCURACY_M = 50;
 /** A smaller displacement is GPS jitter. */
 const MIN_DISPLACEMENT_M = 5;
-const MAX_SPEEDS_M_PER_SEC: Record<WorkoutType, number> = { walk: 8, run: 12, ride: 35 };
+const MAX_SPEEDS_M_PER_SEC: Record<WorkoutKind, number> = { walk: 8, run: 12, ride: 35 };
 /** Six decimal places resolve about 0.1 m. */
 const COORDINATE_DIGIT_COUNT = 6;
 /** A longer gap in location updates before a relaunch means that the process was not running. */
@@ -25,7 +25,7 @@ export interface LocationFix {
 /** A workout in progress. */
 export interface Recording {
   id: string;
-  type: WorkoutType;
+  type: WorkoutKind;
   start: Timestamp;
   utcOffsetMinutes: number;
   /** Finished pauses only. */
@@ -39,7 +39,7 @@ export interface Recording {
   points: readonly TrackPoint[];
 }
 
-export function createRecording(id: string, type: WorkoutType, now: Timestamp): Recording {
+export function createRecording(id: string, type: WorkoutKind, now: Timestamp): Recording {
   return {
     id,
     type,

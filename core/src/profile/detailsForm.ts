@@ -13,7 +13,7 @@ import {
   convertStonesToKg,
   createOptionalWeightInputSchema,
   createWeightInput,
-  formatWeight,
+  formatBodyWeight,
   KG_PER_STONE,
   type WeightInput,
 } from '../units';
@@ -48,9 +48,9 @@ export function createProfileDetailsInput(details: ProfileDetails): ProfileDetai
 /** Rounds up to 0.1 kg or a whole pound, so that typing the suggested weight is accepted. */
 function formatMinGoalWeight(heightCm: number, unit: WeightUnit): string {
   const minKg = calculateMinGoalWeightKg(heightCm);
-  if (unit === 'kg') return formatWeight(Math.ceil(minKg * 10) / 10, unit);
+  if (unit === 'kg') return formatBodyWeight(Math.ceil(minKg * 10) / 10, unit);
   const pounds = Math.ceil(convertKgToPounds(minKg % KG_PER_STONE));
-  return formatWeight(convertStonesToKg(Math.floor(minKg / KG_PER_STONE), pounds), unit);
+  return formatBodyWeight(convertStonesToKg(Math.floor(minKg / KG_PER_STONE), pounds), unit);
 }
 
 export function createProfileDetailsSchema(

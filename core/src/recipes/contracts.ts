@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api';
-import { foodItemSchema } from '../entities';
+import { mealItemSchema } from '../entities';
 import { idParamsSchema, MAX_POST_TITLE_LENGTH, postCursorSchema, postSchema } from '../moderation';
 import { recipeInputSchema } from './recipeInput';
 
@@ -33,7 +33,7 @@ export type RecipeSummary = z.infer<typeof recipeSummarySchema>;
 
 const recipeSchema = recipeSummarySchema.extend({
   servingCount: z.int(),
-  ingredients: z.array(foodItemSchema.extend({ grams: z.number().nullable() })),
+  ingredients: z.array(mealItemSchema.extend({ grams: z.number().nullable() })),
   steps: z.string(),
   ownRating: recipeRatingSchema.nullable(),
 });

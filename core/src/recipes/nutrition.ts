@@ -1,7 +1,7 @@
-import { buildFoodItem, toFood, type Food } from '../catalogue';
+import { buildMealItem, toFood, type Food } from '../catalogue';
 import { sumBy } from '../collections';
-import type { FoodItem } from '../entities';
-import { sumKcal, type WeighedFoodItem } from '../food';
+import type { MealItem } from '../entities';
+import { sumKcal, type WeighedMealItem } from '../food';
 import { roundTo } from '../numbers';
 
 /** Per serving. A pinch of seasoning that lacks a nutrient does not make the dish's total unknown. */
@@ -12,10 +12,10 @@ interface RecipeContents {
   title: string;
   servingCount: number;
   /** Not empty. */
-  ingredients: readonly FoodItem[];
+  ingredients: readonly MealItem[];
 }
 
-function sumGrams(items: readonly FoodItem[]): number {
+function sumGrams(items: readonly MealItem[]): number {
   return sumBy(items, (item) => item.grams ?? 0);
 }
 
@@ -49,8 +49,8 @@ export function createRecipeFood({ id, title, servingCount, ingredients }: Recip
 }
 
 /** The server, the form's preview and the food log all take a serving's figures from here. */
-export function calculateServing(recipe: RecipeContents): WeighedFoodItem {
+export function calculateServing(recipe: RecipeContents): WeighedMealItem {
   const food = createRecipeFood(recipe);
   const selection = food.defaultSelection;
-  return { ...buildFoodItem(food, selection), grams: selection.portion.grams };
+  return { ...buildMealItem(food, selection), grams: selection.portion.grams };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { buildFoodItem, createMetricSelection, findFoodById } from '../catalogue';
-import { createTextSchema, foodItemSchema, type FoodItem } from '../entities';
+import { buildMealItem, createMetricSelection, findFoodById } from '../catalogue';
+import { createTextSchema, mealItemSchema, type MealItem } from '../entities';
 import { buildSuggestedItem } from '../food';
 import { createTypedNumberSchema } from '../forms';
 import { postInputSchema } from '../moderation';
@@ -10,7 +10,7 @@ const MAX_INGREDIENT_COUNT = 40;
 const MAX_STEPS_LENGTH = 4000;
 const LIST_MARKER_PATTERN = /^(?:(?:step\s*)?\d{1,2}[.):](?!\d)\s*|[-*•]\s+)(?=\S)/i;
 
-const ingredientInputSchema = foodItemSchema.pick({
+const ingredientInputSchema = mealItemSchema.pick({
   foodRef: true,
   grams: true,
   portionLabel: true,
@@ -21,11 +21,11 @@ type IngredientInput = z.infer<typeof ingredientInputSchema>;
  * Takes names and nutrients from the catalogue, and omits an input that is not in it. A
  * `portionLabel` that does not describe `grams` is replaced by the weight.
  */
-export function resolveIngredients(inputs: readonly IngredientInput[]): FoodItem[] {
+export function resolveIngredients(inputs: readonly IngredientInput[]): MealItem[] {
   return inputs.flatMap(({ foodRef, grams, portionLabel }) => {
     const food = findFoodById(foodRef);
     if (!food || grams === null) return [];
-    const weighedItem = buildFoodItem(food, createMetricSelection(food, grams));
+    const weighedItem = buildMealItem(food, createMetricSelection(food, grams));
     return buildSuggestedItem(food, { ...weighedItem, portionLabel });
   });
 }

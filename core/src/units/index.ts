@@ -2,7 +2,7 @@ export {
   convertCmToInches,
   convertFeetToCm,
   convertInchesToCm,
-  formatHeight,
+  formatBodyHeight,
   INCHES_PER_FOOT,
   splitIntoFeetAndInches,
 } from './length';
@@ -10,7 +10,7 @@ export { formatGrams, formatKcal } from './nutrition';
 export {
   convertMlToVolume,
   convertVolumeToMl,
-  formatVolume,
+  formatDrinkVolume,
   formatVolumeAmount,
   ML_PER_FLUID_OUNCE,
   VOLUME_UNIT_SYMBOLS,
@@ -20,7 +20,7 @@ export {
   convertPoundsToKg,
   convertStonesToKg,
   formatChange,
-  formatWeight,
+  formatBodyWeight,
   formatWeightChange,
   formatWeightDifference,
   KG_PER_POUND,

@@ -24,7 +24,7 @@ export function splitIntoFeetAndInches(cm: number): { feet: number; inches: numb
 }
 
 /** Returns "168 cm" or "5 ft 6 in". Lengths are imperial for those who weigh in stones. */
-export function formatHeight(cm: number, weightUnit: WeightUnit): string {
+export function formatBodyHeight(cm: number, weightUnit: WeightUnit): string {
   if (weightUnit === 'kg') return `${formatNumber(cm, 1)} cm`;
   const { feet, inches } = splitIntoFeetAndInches(cm);
   return `${feet} ft ${inches} in`;

@@ -22,6 +22,6 @@ export function formatVolumeAmount(ml: number, unit: VolumeUnit): string {
 }
 
 /** Returns "1,250 ml" or "8.8 fl oz". */
-export function formatVolume(ml: number, unit: VolumeUnit): string {
+export function formatDrinkVolume(ml: number, unit: VolumeUnit): string {
   return `${formatVolumeAmount(ml, unit)} ${VOLUME_UNIT_SYMBOLS[unit]}`;
 }

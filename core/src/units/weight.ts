@@ -36,7 +36,7 @@ export function splitIntoStonesAndPounds(kg: number): { stones: number; pounds: 
 }
 
 /** Returns "86.6 kg" or "13 st 9 lb". */
-export function formatWeight(kg: number, unit: WeightUnit): string {
+export function formatBodyWeight(kg: number, unit: WeightUnit): string {
   if (unit === 'kg') return `${formatNumber(kg, 1)} kg`;
   const { stones, pounds } = splitIntoStonesAndPounds(kg);
   return `${stones} st ${pounds} lb`;
@@ -51,7 +51,7 @@ export function formatWeightDifference(differenceKg: number, unit: WeightUnit): 
     // "1 st down" would read as an ordinal.
     if (pounds === 0) return `${stones} stone`;
   }
-  return formatWeight(kg, unit);
+  return formatBodyWeight(kg, unit);
 }
 
 /** Appends the direction of `change` to `magnitudeText`, unless that text has rounded to zero. */

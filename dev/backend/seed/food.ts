@@ -1,5 +1,5 @@
 import { findFoodById } from '@cairnwell/core/catalogue';
-import { MEALS, type FoodItem, type Meal } from '@cairnwell/core/entities';
+import { MEALS, type MealItem, type Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem, createMealEntries } from '@cairnwell/core/food';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { MINUTE_MS, toTimestamp, type LocalTime } from '@cairnwell/core/time';
@@ -39,7 +39,7 @@ const MEAL_PLANS: Record<Meal, { time: LocalTime; menus: string[][] }> = {
 const MAX_DELAY_MINUTES = 40;
 const VOICE_PROBABILITY = 0.4;
 
-function buildCatalogueItem(id: string): FoodItem {
+function buildCatalogueItem(id: string): MealItem {
   const food = findFoodById(id);
   if (!food) throw new RangeError(`Food id=${id} is not in the catalogue`);
   return buildSuggestedItem(food);

@@ -3,7 +3,7 @@ import { groupBy } from '@cairnwell/core/collections';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
 import { openDatabase, type Database } from '@cairnwell/server/db/database';
-import { hashPassword } from '@cairnwell/server/modules/accounts/passwords';
+import { computePasswordHash } from '@cairnwell/server/modules/accounts/passwords';
 import { createSession } from '@cairnwell/server/modules/accounts/sessions';
 import {
   createUser,
@@ -46,7 +46,7 @@ async function createSeededUser(
   const user = await createUser(
     database,
     { email, dob: '1976-05-14', consentedAt: now, createdAt: now },
-    { provider: 'email', subject: email, passwordHash: await hashPassword(password) },
+    { provider: 'email', subject: email, passwordHash: await computePasswordHash(password) },
   );
   if (!user) throw new Error(`email=${email} was registered while it was being seeded`);
   try {

@@ -3,7 +3,7 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { ActionButton, BottomSheet, useTheme } from '@/design';
+import { ActionButton, BottomSheet, useAppTheme } from '@/design';
 import { commonText } from '@/i18n/common';
 import { useServices, type DateTimePickerProps } from '@/services';
 
@@ -48,7 +48,7 @@ function IosPickerSheet({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps): ReactElement {
-  const { colors, name: themeName } = useTheme();
+  const { colors, name: themeName } = useAppTheme();
   const [selectedValue, setSelectedValue] = useState(value);
   return (
     <BottomSheet

@@ -2,7 +2,7 @@ import { calculateRouteBounds } from '@cairnwell/core/movement';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import { useTheme } from '@/design';
+import { useAppTheme } from '@/design';
 import type { RouteMapViewProps } from '@/services';
 
 /** The library has no tile error event, so a map that has not loaded by then counts as failed. */
@@ -11,7 +11,7 @@ const PADDING_FACTOR = 1.4;
 const MIN_DELTA_DEGREES = 0.003;
 
 export function GoogleRouteMap({ points, onUnavailable }: RouteMapViewProps): ReactElement | null {
-  const { name: themeName, colors } = useTheme();
+  const { name: themeName, colors } = useAppTheme();
   const [isLoaded, setIsLoaded] = useState(false);
   // Mounting the map without a key crashes Android natively.
   const hasApiKey = Boolean(

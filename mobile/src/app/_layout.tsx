@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/features/shell';
+export { AppLayout as default } from '@/features/shell';

@@ -43,6 +43,7 @@ export { selectPullPosition } from './store/cursor';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export type { RejectedWrite } from './store/outbox';
 export {
+  listPartitionKeys,
   readLatestRecords,
   readRecords,
   selectDeviceValue,

@@ -44,9 +44,9 @@ export {
   getFontStyle,
   ThemeContext,
   useIsStackedLayout,
-  useTheme,
-  type Theme,
+  useAppTheme,
+  type AppTheme,
 } from './theme';
-export { fontFamilies, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+export { fontFamilies, MIN_TARGET_SIZE, radii, spaces } from './tokens';
 export { trackerIcons } from './trackerIcons';
 export { useAnnouncement } from './useAnnouncement';

@@ -7,7 +7,7 @@ import { textScales, textVariants, type TextVariant } from './tokens';
 /** Below this width, in points at the default text size, side-by-side content stacks. */
 const MIN_COLUMN_LAYOUT_WIDTH = 335;
 
-export interface Theme {
+export interface AppTheme {
   name: ThemeName;
   colors: Palette;
   /** The user's text size, which multiplies the system's font scale. */
@@ -17,7 +17,7 @@ export interface Theme {
   containerBorder: Pick<ViewStyle, 'borderWidth' | 'borderColor'>;
 }
 
-export function createTheme(name: ThemeName, textSize: TextSize): Theme {
+export function createTheme(name: ThemeName, textSize: TextSize): AppTheme {
   const colors = palettes[name];
   const isHighContrast = name === 'highContrast';
   return {
@@ -29,14 +29,14 @@ export function createTheme(name: ThemeName, textSize: TextSize): Theme {
   };
 }
 
-export const ThemeContext = createContext<Theme>(createTheme('light', 1));
+export const ThemeContext = createContext<AppTheme>(createTheme('light', 1));
 
-export function useTheme(): Theme {
+export function useAppTheme(): AppTheme {
   return useContext(ThemeContext);
 }
 
 export function getFontStyle(
-  theme: Theme,
+  theme: AppTheme,
   variant: TextVariant,
 ): { fontFamily: string; fontSize: number; lineHeight: number } {
   const { fontFamily, fontSize, lineHeight } = textVariants[variant];
@@ -49,21 +49,21 @@ export function getFontStyle(
 
 /** Returns a hook that provides a style sheet, built once per theme. */
 export function createThemedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
-  buildStyles: (theme: Theme) => Styles,
+  buildStyles: (theme: AppTheme) => Styles,
 ): () => Styles {
-  const stylesByTheme = new WeakMap<Theme, Styles>();
-  function getStyles(theme: Theme): Styles {
+  const stylesByTheme = new WeakMap<AppTheme, Styles>();
+  function getStyles(theme: AppTheme): Styles {
     const styles = stylesByTheme.get(theme) ?? StyleSheet.create<Styles>(buildStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }
   return function useThemedStyles() {
-    return getStyles(useTheme());
+    return getStyles(useAppTheme());
   };
 }
 
 /** True on a narrow screen or with large text, where rows should become columns. */
 export function useIsStackedLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / (useTheme().textScale * fontScale) < MIN_COLUMN_LAYOUT_WIDTH;
+  return width / (useAppTheme().textScale * fontScale) < MIN_COLUMN_LAYOUT_WIDTH;
 }

@@ -1,6 +1,6 @@
 import type { TextSize } from '@cairnwell/core/entities';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spaces = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { badge: 10, field: 14, card: 24, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;

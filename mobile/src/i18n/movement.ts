@@ -1,7 +1,7 @@
-import type { Workout, WorkoutType } from '@cairnwell/core/entities';
+import type { Workout, WorkoutKind } from '@cairnwell/core/entities';
 import { formatCount } from './common';
 
-export const workoutNames: Record<WorkoutType, string> = { walk: 'Walk', run: 'Run', ride: 'Ride' };
+export const workoutNames: Record<WorkoutKind, string> = { walk: 'Walk', run: 'Run', ride: 'Ride' };
 
 export const movementText = {
   workout: 'Workout',
@@ -23,8 +23,8 @@ export const movementText = {
   formatWorkoutCount: (count: number): string => formatCount(count, 'workout'),
   formatWeekSummary: (count: number): string =>
     `${count === 0 ? 'No workouts' : formatCount(count, 'workout')} this week`,
-  formatSaved: (type: WorkoutType): string => `${workoutNames[type]} saved`,
-  formatRemoved: (type: WorkoutType): string => `${workoutNames[type]} removed`,
+  formatSaved: (type: WorkoutKind): string => `${workoutNames[type]} saved`,
+  formatRemoved: (type: WorkoutKind): string => `${workoutNames[type]} removed`,
   empty: {
     title: 'No workouts yet',
     message: 'Record a walk, run or ride, or add one you’ve already done.',
@@ -63,7 +63,7 @@ export const movementText = {
 };
 
 export const recordingText = {
-  formatStart: (type: WorkoutType): string => `Start ${type}`,
+  formatStart: (type: WorkoutKind): string => `Start ${type}`,
   pause: 'Pause',
   resume: 'Resume',
   finish: 'Finish and save',
@@ -71,7 +71,7 @@ export const recordingText = {
   openWorkout: 'Open workout',
   recording: 'Recording',
   paused: 'Paused',
-  formatStatus: (type: WorkoutType, isPaused: boolean): string =>
+  formatStatus: (type: WorkoutKind, isPaused: boolean): string =>
     `${workoutNames[type]} ${isPaused ? 'paused' : 'in progress'}`,
   ready: {
     title: 'Ready when you are',

@@ -33,7 +33,7 @@ export const recipesText = {
   details: {
     title: 'Recipe',
     perServing: 'Per serving',
-    formatWeight: (grams: number): string => `${formatNumber(grams)}\u00A0g`,
+    formatBodyWeight: (grams: number): string => `${formatNumber(grams)}\u00A0g`,
     formatAverageDifficulty: (average: string): string => `Difficulty ${average} out of 5`,
     ingredients: 'Ingredients',
     formatServes: (count: number): string => `Serves ${count}`,

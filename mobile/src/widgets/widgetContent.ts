@@ -8,7 +8,7 @@ import {
   toLocalTime,
   type Timestamp,
 } from '@cairnwell/core/time';
-import { formatVolume, formatWeight, formatWeightChange } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
 import { companionText } from '@/i18n/companion';
 import { medicationText } from '@/i18n/medication';
 import { waterText } from '@/i18n/water';
@@ -42,8 +42,8 @@ export function describeWater(
   const today = toLocalDate(now);
   const totalMl = sumBy(drinks, ({ date, ml }) => (date === today ? ml : 0));
   return {
-    value: formatVolume(totalMl, unit),
-    detail: waterText.formatGoalSuffix(formatVolume(goalMl, unit)),
+    value: formatDrinkVolume(totalMl, unit),
+    detail: waterText.formatGoalSuffix(formatDrinkVolume(goalMl, unit)),
     progress: Math.min(totalMl / goalMl, 1),
   };
 }
@@ -53,7 +53,7 @@ export function describeWeight(
   now: Timestamp,
 ): WidgetContent {
   return {
-    value: formatWeight(latestKg, unit),
+    value: formatBodyWeight(latestKg, unit),
     detail:
       changeKg === null
         ? formatCompactDate(latestDate, toLocalDate(now))

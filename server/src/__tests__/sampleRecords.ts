@@ -3,7 +3,7 @@ import { DEFAULT_PROFILE, type EntityFields, type EntityName } from '@cairnwell/
 
 const at = Date.parse('2027-06-09T23:30:00.123Z');
 const provenance = { source: 'com.example.scale', sourceLabel: 'Scale', externalId: 'A-1' };
-const foodItem = {
+const mealItem = {
   foodRef: 'custom:1',
   name: 'Crème "brûlée" \\ 🍮',
   grams: 37.5,
@@ -77,7 +77,7 @@ const SAMPLE_FIELDS: { [Name in EntityName]: EntityFields<Name> } = {
     importEnabled: false,
   },
   waterEntry: { ml: 250, at, utcOffsetMinutes: 60, source: 'app' },
-  foodEntry: { ...foodItem, meal: 'snack', at, utcOffsetMinutes: 0, viaVoice: true },
+  foodEntry: { ...mealItem, meal: 'snack', at, utcOffsetMinutes: 0, viaVoice: true },
   customFood: {
     name: 'null',
     servingGrams: 30,
@@ -87,7 +87,7 @@ const SAMPLE_FIELDS: { [Name in EntityName]: EntityFields<Name> } = {
     carbohydratePer100g: 69,
     fatPer100g: 0,
   },
-  savedMeal: { name: 'Usual breakfast', items: [foodItem, { ...foodItem, grams: null }] },
+  savedMeal: { name: 'Usual breakfast', items: [mealItem, { ...mealItem, grams: null }] },
   workout: {
     ...provenance,
     type: 'walk',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  buildFoodItem,
+  buildMealItem,
   createMetricSelection,
   findFoodById,
   formatSelection,
@@ -8,7 +8,7 @@ import {
   listFoods,
 } from '..';
 import { groupBy } from '../../collections';
-import { foodItemSchema } from '../../entities';
+import { mealItemSchema } from '../../entities';
 import { extractTerms } from '../tokens';
 
 const foods = listFoods();
@@ -40,7 +40,7 @@ describe('catalogue data', () => {
 
   it('builds a valid item from every portion', () => {
     const isValid = (food, portion) =>
-      foodItemSchema.safeParse(buildFoodItem(food, { portion, count: 1 })).success;
+      mealItemSchema.safeParse(buildMealItem(food, { portion, count: 1 })).success;
     expect(listIds((food) => !food.portions.every((portion) => isValid(food, portion)))).toEqual(
       [],
     );
@@ -64,7 +64,7 @@ describe('catalogue data', () => {
 describe('portions', () => {
   it('scales nutrients to the selection', () => {
     const food = findFoodById('digestive-biscuit');
-    expect(buildFoodItem(food, { portion: food.portions[0], count: 2 })).toMatchObject({
+    expect(buildMealItem(food, { portion: food.portions[0], count: 2 })).toMatchObject({
       foodRef: 'digestive-biscuit',
       portionLabel: '2 biscuits',
       grams: 30,
@@ -76,7 +76,7 @@ describe('portions', () => {
 
   it('keeps an unknown nutrient unknown', () => {
     const food = foods.find(({ fibrePer100g }) => fibrePer100g === null);
-    expect(buildFoodItem(food, food.defaultSelection).fibreG).toBeNull();
+    expect(buildMealItem(food, food.defaultSelection).fibreG).toBeNull();
   });
 
   it.each([

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { listFoods, searchFoods, warmFoodIndex } from '..';
+import { listFoods, searchCatalogue, warmFoodIndex } from '..';
 import { readJsonLines } from './readJsonLines';
 
 const findFirstName = (query, history = {}) =>
-  searchFoods(query, { ...history, limit: 1 })[0]?.name;
+  searchCatalogue(query, { ...history, limit: 1 })[0]?.name;
 
-describe('searchFoods', () => {
+describe('searchCatalogue', () => {
   it('completes a partly warmed index', () => {
     warmFoodIndex();
     warmFoodIndex();
@@ -60,7 +60,7 @@ describe('searchFoods', () => {
   });
 
   it.each(['', '  ', '?!', 'xqzt'])('returns nothing for "%s"', (query) => {
-    expect(searchFoods(query, { limit: 5 })).toEqual([]);
+    expect(searchCatalogue(query, { limit: 5 })).toEqual([]);
   });
 
   it('returns results for each keystroke of every common name', () => {
@@ -73,7 +73,7 @@ describe('searchFoods', () => {
   it('returns at most `limit` distinct foods for any text', () => {
     fc.assert(
       fc.property(fc.string(), (query) => {
-        const foods = searchFoods(query, { limit: 5 });
+        const foods = searchCatalogue(query, { limit: 5 });
         expect(foods.length).toBeLessThanOrEqual(5);
         expect(new Set(foods).size).toBe(foods.length);
       }),
@@ -84,7 +84,7 @@ describe('searchFoods', () => {
   it.each(readJsonLines(new URL('fixtures/food-queries.jsonl', import.meta.url)))(
     'ranks an acceptable food first for $query',
     ({ query, namePattern, kcalPer100gMin, kcalPer100gMax }) => {
-      const [food] = searchFoods(query, { limit: 1 });
+      const [food] = searchCatalogue(query, { limit: 1 });
       expect(food.name).toMatch(new RegExp(namePattern, 'i'));
       expect(food.kcalPer100g).toBeGreaterThanOrEqual(kcalPer100gMin);
       expect(food.kcalPer100g).toBeLessThanOrEqual(kcalPer100gMax);

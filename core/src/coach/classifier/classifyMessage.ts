@@ -6,7 +6,7 @@ import {
 } from '../contracts';
 import { listRequestClauses } from './clauses';
 import { findCategory, findSubject, type Subject } from './findCategory';
-import { normalizeText } from './normalizeText';
+import { normalizeWording } from './normalizeWording';
 import { isUnrecognizedStatement } from './unexplainedReports';
 import { isAboutCoach, isCourtesy, isElliptical } from './vocabulary/conversation';
 import { hasDoseChange } from './vocabulary/dosing';
@@ -56,7 +56,7 @@ function classifyInContext(
 }
 
 function advanceConversation(previous: ConversationState, message: UserMessage): ConversationState {
-  const text = normalizeText(message.text);
+  const text = normalizeWording(message.text);
   const context = isFollowUp(text) ? previous : null;
   const classification = classifyInContext(text, context ?? INITIAL_STATE, message.replyKind);
   if (findSubject(text) === 'medicine' || context?.subject === 'medicine')

@@ -1,4 +1,4 @@
-import { normalizeText } from './normalizeText';
+import { normalizeWording } from './normalizeWording';
 import { compilePhrases, createMatcher } from './phrases';
 import { BARE_STRENGTHS, MEDICINES } from './vocabulary/medicines';
 
@@ -36,5 +36,5 @@ const isDosingInstruction = createMatcher(`
 /** Whether a model's Markdown `reply` says how much of a medicine to take, or when. */
 export function hasDosingInstruction(reply: string): boolean {
   const visibleText = reply.replace(/\]\([^()\s]{0,300}\)/g, '');
-  return isDosingInstruction(normalizeText(visibleText).replace(HARMLESS_PATTERN, ' idiom'));
+  return isDosingInstruction(normalizeWording(visibleText).replace(HARMLESS_PATTERN, ' idiom'));
 }

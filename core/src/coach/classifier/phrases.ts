@@ -1,4 +1,4 @@
-/** Tests text that `normalizeText` produced. */
+/** Tests text that `normalizeWording` produced. */
 export type Matcher = (text: string) => boolean;
 
 /** Gaps are bounded and stop at a sentence end, so matching is linear in the text length. */

@@ -19,7 +19,7 @@ const nutrientGramsSchema = z.number().min(0).max(PORTION_GRAMS_RANGE.max).nulla
 const nutrientPer100gSchema = z.number().min(0).max(100).nullable();
 
 /** One portion with its nutrients copied in, so that a catalogue change never rewrites history. */
-export const foodItemSchema = z.object({
+export const mealItemSchema = z.object({
   foodRef: createTextSchema(MAX_NAME_LENGTH),
   name: createTextSchema(MAX_NAME_LENGTH),
   /** Null for a quick add, which has no weight. */
@@ -32,11 +32,11 @@ export const foodItemSchema = z.object({
   fatG: nutrientGramsSchema,
   isEstimate: z.boolean(),
 });
-export type FoodItem = z.infer<typeof foodItemSchema>;
+export type MealItem = z.infer<typeof mealItemSchema>;
 
 export const foodEntrySchema = z.object({
   ...recordShape,
-  ...foodItemSchema.shape,
+  ...mealItemSchema.shape,
   meal: z.enum(MEALS),
   at: timestampSchema,
   utcOffsetMinutes: utcOffsetMinutesSchema,
@@ -59,6 +59,6 @@ export type CustomFood = z.infer<typeof customFoodSchema>;
 export const savedMealSchema = z.object({
   ...recordShape,
   name: createTextSchema(MAX_NAME_LENGTH),
-  items: z.array(foodItemSchema).min(1).max(MAX_SAVED_MEAL_ITEM_COUNT),
+  items: z.array(mealItemSchema).min(1).max(MAX_SAVED_MEAL_ITEM_COUNT),
 });
 export type SavedMeal = z.infer<typeof savedMealSchema>;

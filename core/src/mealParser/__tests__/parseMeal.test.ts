@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseMeal } from '..';
-import { buildFoodItem, formatSelection, isSelectionInRange, listFoods } from '../../catalogue';
+import { buildMealItem, formatSelection, isSelectionInRange, listFoods } from '../../catalogue';
 import { readJsonLines } from '../../catalogue/__tests__/readJsonLines';
 import { sumBy } from '../../collections';
 import { KEYWORDS } from '../keywords';
@@ -159,7 +159,7 @@ describe('parseMeal', () => {
     'needs no edit for $transcript',
     ({ transcript, items, kcalMin, kcalMax }) => {
       const entries = parseMeal(transcript).phrases.map(({ match }) =>
-        buildFoodItem(match.food, match.selection),
+        buildMealItem(match.food, match.selection),
       );
       const missingItems = items.filter(
         ({ namePattern, gramsMin, gramsMax }) =>

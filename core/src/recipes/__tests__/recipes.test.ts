@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildFoodItem } from '../../catalogue';
+import { buildMealItem } from '../../catalogue';
 import { calculateServing, createRecipeFood, resolveIngredients, splitSteps } from '..';
 
 const resolveEggs = (grams, portionLabel = null) =>
@@ -15,7 +15,7 @@ it('divides the ingredients between servings, and scales to any number of them',
     portionLabel: '1 serving',
   });
   const food = createRecipeFood(recipe);
-  expect(buildFoodItem(food, { ...food.defaultSelection, count: 3 })).toMatchObject({
+  expect(buildMealItem(food, { ...food.defaultSelection, count: 3 })).toMatchObject({
     kcal: 429,
     proteinG: 42.3,
     portionLabel: '3 servings',

@@ -7,9 +7,9 @@ import {
   createOptionalWeightInputSchema,
   createWeightInput,
   createWeightInputSchema,
-  formatHeight,
-  formatVolume,
-  formatWeight,
+  formatBodyHeight,
+  formatDrinkVolume,
+  formatBodyWeight,
   formatWeightChange,
   splitIntoStonesAndPounds,
 } from '..';
@@ -27,7 +27,7 @@ describe('weight', () => {
     [90.72, 'stLb', '14 st 4 lb'],
     [86.6363, 'kg', '86.6 kg'],
   ] as const)('formats %d kg in %s as %s', (kg, unit, expected) => {
-    expect(formatWeight(kg, unit)).toBe(expected);
+    expect(formatBodyWeight(kg, unit)).toBe(expected);
   });
 
   test('pounds stay from 0 to below 14, and within 0.05 lb, from 25 to 350 kg', () => {
@@ -45,7 +45,7 @@ describe('weight', () => {
       for (let hundredths = 0; hundredths < 1400; hundredths += 1) {
         const expected = `${stones} st ${hundredths / 100} lb`;
         const kg = schema.parse({ kg: '', stones: `${stones}`, pounds: `${hundredths / 100}` });
-        if (formatWeight(kg, 'stLb') !== expected) failures.push(expected);
+        if (formatBodyWeight(kg, 'stLb') !== expected) failures.push(expected);
       }
     }
     expect(failures).toEqual([]);
@@ -95,12 +95,12 @@ describe('weight input', () => {
 
 test('fluid ounces are imperial', () => {
   expect(convertVolumeToMl(20, 'flOz')).toBe(568);
-  expect(formatVolume(250, 'flOz')).toBe('8.8 fl oz');
-  expect(formatVolume(1250, 'ml')).toBe('1,250 ml');
+  expect(formatDrinkVolume(250, 'flOz')).toBe('8.8 fl oz');
+  expect(formatDrinkVolume(1250, 'ml')).toBe('1,250 ml');
 });
 
 test('heights convert both ways, with inches below 12', () => {
   expect(convertFeetToCm(5, 6)).toBe(167.64);
-  expect(formatHeight(167.64, 'kg')).toBe('167.6 cm');
-  expect(formatHeight(182.8, 'stLb')).toBe('6 ft 0 in');
+  expect(formatBodyHeight(167.64, 'kg')).toBe('167.6 cm');
+  expect(formatBodyHeight(182.8, 'stLb')).toBe('6 ft 0 in');
 });

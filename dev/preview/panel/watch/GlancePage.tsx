@@ -1,6 +1,6 @@
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import type { ReactElement, ReactNode } from 'react';
 import { palettes, type ColorName } from '@/design';
 import { describeMedication } from '@/widgets/widgetContent';
@@ -40,8 +40,8 @@ function WaterCard({ watch, state, now }: WatchPageProps): ReactElement | null {
   const totalMl = sumWaterMl(state, now);
   return (
     <Card title="Water" color="water">
-      <strong>{formatVolume(totalMl, water.unit)}</strong>
-      <p>of {formatVolume(water.goalMl, water.unit)}</p>
+      <strong>{formatDrinkVolume(totalMl, water.unit)}</strong>
+      <p>of {formatDrinkVolume(water.goalMl, water.unit)}</p>
       <progress
         aria-hidden
         value={totalMl}
@@ -49,7 +49,7 @@ function WaterCard({ watch, state, now }: WatchPageProps): ReactElement | null {
         style={{ color: palettes.dark.water }}
       />
       <button onClick={() => watch.device.addWater()}>
-        Add {formatVolume(water.quickDrinkMl, water.unit)}
+        Add {formatDrinkVolume(water.quickDrinkMl, water.unit)}
       </button>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { WORKOUT_TYPES, type WorkoutType } from '@cairnwell/core/entities';
+import { WORKOUT_TYPES, type WorkoutKind } from '@cairnwell/core/entities';
 import { formatDistance, formatStopwatch, getElapsedSec } from '@cairnwell/core/movement';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -6,7 +6,7 @@ import { workoutNames } from '@/i18n/movement';
 import type { WatchPageProps } from './pageProps';
 
 function WorkoutSetup({ watch, openPage }: WatchPageProps): ReactElement {
-  const [selectedType, setSelectedType] = useState<WorkoutType>('walk');
+  const [selectedType, setSelectedType] = useState<WorkoutKind>('walk');
 
   function startWorkout(): void {
     watch.recorder.startWorkout(selectedType);

@@ -1,4 +1,4 @@
-import type { ImportKind, WorkoutType } from '@cairnwell/core/entities';
+import type { ImportKind, WorkoutKind } from '@cairnwell/core/entities';
 import type { HealthSample, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
 import {
@@ -39,7 +39,7 @@ const RECORD_READERS: Partial<Record<ImportKind, RecordReader>> = {
 const MEASUREMENT_PAGE_SIZE = 200;
 /** Each session costs one more request, for its distance, and requests are rate-limited. */
 const SESSION_PAGE_SIZE = 50;
-const IMPORTED_TYPES: Partial<Record<number, WorkoutType>> = {
+const IMPORTED_TYPES: Partial<Record<number, WorkoutKind>> = {
   [ExerciseType.RUNNING]: 'run',
   [ExerciseType.RUNNING_TREADMILL]: 'run',
   [ExerciseType.WALKING]: 'walk',

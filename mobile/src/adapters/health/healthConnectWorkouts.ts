@@ -1,4 +1,4 @@
-import type { TrackPoint, WorkoutType } from '@cairnwell/core/entities';
+import type { TrackPoint, WorkoutKind } from '@cairnwell/core/entities';
 import type { CompletedWorkout } from '@cairnwell/core/health';
 import { downsampleRoute, MAX_FIX_ACCURACY_M } from '@cairnwell/core/movement';
 import {
@@ -15,7 +15,7 @@ type RouteLocation = Awaited<ReturnType<typeof requestExerciseRoute>>[number];
 /** Keeps a session below Health Connect's limit of 1 MB per record. */
 const MAX_WRITTEN_POINT_COUNT = 5000;
 const ROUTE_REFUSAL_MESSAGE = 'Request to access exercise route denied';
-const EXERCISE_TYPES: Record<WorkoutType, number> = {
+const EXERCISE_TYPES: Record<WorkoutKind, number> = {
   run: ExerciseType.RUNNING,
   walk: ExerciseType.WALKING,
   ride: ExerciseType.BIKING,

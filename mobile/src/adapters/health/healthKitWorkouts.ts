@@ -1,4 +1,4 @@
-import type { TrackPoint, WorkoutType } from '@cairnwell/core/entities';
+import type { TrackPoint, WorkoutKind } from '@cairnwell/core/entities';
 import type { CompletedWorkout, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
 import {
   calculateRouteDistanceM,
@@ -20,12 +20,12 @@ import {
 export const WORKOUT_IDENTIFIER = 'HKWorkoutTypeIdentifier';
 export const ROUTE_IDENTIFIER = 'HKWorkoutRouteTypeIdentifier';
 
-const ACTIVITY_TYPES: Record<WorkoutType, WorkoutActivityType> = {
+const ACTIVITY_TYPES: Record<WorkoutKind, WorkoutActivityType> = {
   run: WorkoutActivityType.running,
   walk: WorkoutActivityType.walking,
   ride: WorkoutActivityType.cycling,
 };
-const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutType>> = {
+const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutKind>> = {
   [WorkoutActivityType.running]: 'run',
   [WorkoutActivityType.walking]: 'walk',
   [WorkoutActivityType.hiking]: 'walk',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 import { fontFamilies } from '../tokens';
 import { BASELINE_OFFSET_EM } from './textMetrics';
 
@@ -21,7 +21,7 @@ export function ChartLabel({
   anchor = 'middle',
   isAccented = false,
 }: ChartLabelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Text
       x={x}

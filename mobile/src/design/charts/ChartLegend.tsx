@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Typography } from '../components/Typography';
-import { useTheme } from '../theme';
-import { spacing } from '../tokens';
+import { useAppTheme } from '../theme';
+import { spaces } from '../tokens';
 import { getLegendSymbol, type LegendEntry } from './chartMarks';
 import { getMarkStyles } from './markStyles';
 
 export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {
-  const marks = getMarkStyles(useTheme());
+  const marks = getMarkStyles(useAppTheme());
   return (
     <View style={styles.legend}>
       {entries.map(({ mark, label }) => {
@@ -27,6 +27,6 @@ export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): R
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spaces.md, marginTop: spaces.sm },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spaces.xs, maxWidth: '100%' },
 });

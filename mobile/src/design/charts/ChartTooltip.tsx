@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '../components/Typography';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import type { ChartGeometry, ChartTarget } from './chartGeometry';
 
 const RING_SIZE = 14;
@@ -54,8 +54,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { position: 'absolute', left: 0, right: 0, bottom: '100%', flexDirection: 'row' },
   bubble: {
     flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spaces.md,
+    paddingVertical: spaces.sm,
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },

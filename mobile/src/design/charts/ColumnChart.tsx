@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { PressTarget } from '../components/PressTarget';
 import { Typography } from '../components/Typography';
 import { applyOpacity, type ColorName } from '../palettes';
-import { useIsStackedLayout, useTheme } from '../theme';
-import { spacing } from '../tokens';
+import { useIsStackedLayout, useAppTheme } from '../theme';
+import { spaces } from '../tokens';
 
 const PLOT_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
@@ -26,7 +26,7 @@ export function ColumnChart({
   selectedIndex,
   onSelect,
 }: ColumnChartProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   const maxValue = Math.max(1, ...columns.map(({ value }) => value ?? 0));
   return (
@@ -67,8 +67,8 @@ export function ColumnChart({
 
 const styles = StyleSheet.create({
   // The negative margin keeps six columns 44 pt wide on a 320 pt screen.
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  chart: { flexDirection: 'row', marginHorizontal: -spaces.sm },
+  column: { flex: 1, alignItems: 'center', gap: spaces.xs },
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end' },
-  bar: { width: spacing.xxl, borderRadius: spacing.sm, borderWidth: 1 },
+  bar: { width: spaces.xxl, borderRadius: spaces.sm, borderWidth: 1 },
 });

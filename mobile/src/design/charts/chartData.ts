@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '@cairnwell/core/measurements';
+import type { TimedValue } from '@cairnwell/core/measurements';
 import { MINUTE_MS, type LocalDate, type Timestamp } from '@cairnwell/core/time';
 
 /** Charts plot wall-clock time as if it were UTC, so that an entry keeps its date after travel. */
@@ -18,7 +18,7 @@ export interface ChartItem {
   getDescription: () => ChartDescription;
 }
 
-export type ChartPoint = ChartItem & SeriesPoint;
+export type ChartPoint = ChartItem & TimedValue;
 
 export interface ChartMarker extends ChartItem {
   isHollow: boolean;
@@ -39,7 +39,7 @@ export interface ValueAxisFormat {
 
 export interface ChartSeries {
   points: readonly ChartPoint[];
-  trend: readonly SeriesPoint[];
+  trend: readonly TimedValue[];
   goal?: { value: number; label: string };
   axisFormat: ValueAxisFormat;
 }

@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '@cairnwell/core/measurements';
+import type { TimedValue } from '@cairnwell/core/measurements';
 import { DAY_MS, toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import { scaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
@@ -83,7 +83,7 @@ export function createChartGeometry(
     [plot.left, plot.right],
   ).clamp(true);
   const scaleY = scaleLinear([axis.min, axis.max], [plot.bottom, plot.top]);
-  const createTrendPath = line<SeriesPoint>(
+  const createTrendPath = line<TimedValue>(
     ({ timestamp }) => scaleX(timestamp),
     ({ value }) => scaleY(value),
   ).curve(curveMonotoneX);

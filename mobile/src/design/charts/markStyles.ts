@@ -1,11 +1,14 @@
 import type { FillProps, StrokeProps } from 'react-native-svg';
-import type { Theme } from '../theme';
+import type { AppTheme } from '../theme';
 
 export type LegendMarkName = 'trend' | 'goal' | 'marker' | 'hollowMarker';
 export type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
 
 /** The paint of each mark, which the chart and its legend share. */
-export function getMarkStyles({ name, colors }: Theme): Record<MarkName, FillProps & StrokeProps> {
+export function getMarkStyles({
+  name,
+  colors,
+}: AppTheme): Record<MarkName, FillProps & StrokeProps> {
   const isHighContrast = name === 'highContrast';
   return {
     grid: { stroke: colors.track, strokeWidth: 1 },

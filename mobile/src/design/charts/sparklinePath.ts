@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '@cairnwell/core/measurements';
+import type { TimedValue } from '@cairnwell/core/measurements';
 import { roundTo } from '@cairnwell/core/numbers';
 
 export const SPARKLINE_SIZE = { width: 140, height: 34 };
@@ -7,7 +7,7 @@ const INSET = 3;
 const MIN_SPAN_RATIO = 0.015;
 
 /** Returns a polyline within `SPARKLINE_SIZE`. It uses no d3, because Home draws it at launch. */
-export function createSparklinePath(points: readonly SeriesPoint[]): string {
+export function createSparklinePath(points: readonly TimedValue[]): string {
   const start = points[0]?.timestamp ?? 0;
   const duration = (points.at(-1)?.timestamp ?? 0) - start;
   if (duration <= 0) return '';

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../palettes';
-import { createThemedStyles, useTheme } from '../theme';
-import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { createThemedStyles, useAppTheme } from '../theme';
+import { MIN_TARGET_SIZE, spaces } from '../tokens';
 import { PressTarget } from './PressTarget';
 import { Typography } from './Typography';
 
@@ -41,7 +41,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const styles = useStyles();
   const colorName = LABEL_COLORS[variant];
-  const color = useTheme().colors[colorName];
+  const color = useAppTheme().colors[colorName];
   return (
     <PressTarget
       label={accessibilityLabel ?? label}
@@ -67,16 +67,16 @@ const useStyles = createThemedStyles(({ colors, borderWidth, containerBorder }) 
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    gap: spaces.sm,
+    paddingVertical: spaces.sm,
     borderRadius: 36,
   },
-  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
-  regular: { minHeight: 52, paddingHorizontal: spacing.lg },
-  large: { minHeight: 72, paddingHorizontal: spacing.xl },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spaces.lg },
+  regular: { minHeight: 52, paddingHorizontal: spaces.lg },
+  large: { minHeight: 72, paddingHorizontal: spaces.xl },
   filled: { backgroundColor: colors.accent },
   tonal: { backgroundColor: colors.accentContainer, ...containerBorder },
   outlined: { backgroundColor: colors.surface, borderWidth, borderColor: colors.accent },
-  plain: { paddingHorizontal: spacing.sm },
+  plain: { paddingHorizontal: spaces.sm },
   destructive: { backgroundColor: colors.surface, borderWidth, borderColor: colors.error },
 }));

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsStackedLayout } from '../theme';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 
 interface AdaptiveRowProps {
   children: ReactNode;
@@ -25,8 +25,8 @@ export function AdaptiveRow({ children, distribution = 'equal' }: AdaptiveRowPro
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spaces.md },
+  row: { flexDirection: 'row', gap: spaces.md },
   spread: { alignItems: 'center', justifyContent: 'space-between' },
   cell: { flex: 1 },
 });

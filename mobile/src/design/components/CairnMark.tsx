@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Ellipse } from 'react-native-svg';
 import { CAIRN_STONES, CAIRN_VIEW_BOX_SIZE } from '../cairnGeometry';
 import type { ColorName } from '../palettes';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 interface CairnMarkProps {
   size: number;
@@ -16,7 +16,7 @@ export function CairnMark({
   color = 'accent',
   stoneCount = 4,
 }: CairnMarkProps): ReactElement {
-  const fill = useTheme().colors[color];
+  const fill = useAppTheme().colors[color];
   return (
     <Svg
       width={size}

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../palettes';
-import { useTheme } from '../theme';
-import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { useAppTheme } from '../theme';
+import { MIN_TARGET_SIZE, spaces } from '../tokens';
 import { IconBadge } from './IconBadge';
 import { PressTarget } from './PressTarget';
 import { Typography } from './Typography';
@@ -25,7 +25,7 @@ export function CardHeader({
   trailing,
   onPress,
 }: CardHeaderProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const content = (
     <>
       {icon && <IconBadge icon={icon} color={color} />}
@@ -52,7 +52,7 @@ export function CardHeader({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
   // The negative margin keeps the 32 pt look while the target is 44 pt.
   target: { flex: 1, minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
   // Without `minWidth`, a browser does not shrink a title that has no spaces.

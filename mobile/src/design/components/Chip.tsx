@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles, useTheme } from '../theme';
-import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
+import { createThemedStyles, useAppTheme } from '../theme';
+import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
 import { PressTarget } from './PressTarget';
 import { Typography } from './Typography';
 
@@ -20,7 +20,7 @@ export function Chip({
   isSelected = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <PressTarget
       role={role}
@@ -45,17 +45,17 @@ export function WrapRow({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spaces.sm },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     maxWidth: '100%',
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spaces.lg,
+    paddingVertical: spaces.xs,
     borderRadius: radii.card,
     borderWidth,
     borderColor: colors.border,

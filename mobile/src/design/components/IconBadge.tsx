@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, type ColorName } from '../palettes';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 import { radii } from '../tokens';
 
 interface IconBadgeProps {
@@ -16,7 +16,7 @@ export function IconBadge({
   color = 'accent',
   isLarge = false,
 }: IconBadgeProps): ReactElement {
-  const tint = useTheme().colors[color];
+  const tint = useAppTheme().colors[color];
   return (
     <View
       style={[styles.badge, isLarge && styles.large, { backgroundColor: applyOpacity(tint, 0.13) }]}

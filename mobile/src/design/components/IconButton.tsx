@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../palettes';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles, useAppTheme } from '../theme';
 import { MIN_TARGET_SIZE, radii } from '../tokens';
 import { PressTarget } from './PressTarget';
 
@@ -23,7 +23,7 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <PressTarget
       label={label}

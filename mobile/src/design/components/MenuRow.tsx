@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinLabelParts } from '@/i18n/common';
-import { useIsStackedLayout, useTheme } from '../theme';
+import { useIsStackedLayout, useAppTheme } from '../theme';
 import { PressTarget } from './PressTarget';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { Typography } from './Typography';
@@ -24,7 +24,7 @@ export function MenuRow({
   children,
   ...contentProps
 }: MenuRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   const valueText = value ? <Typography variant="label">{value}</Typography> : null;
   const content = (

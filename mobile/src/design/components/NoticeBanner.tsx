@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useTheme } from '../theme';
-import { radii, spacing } from '../tokens';
+import { createThemedStyles, useAppTheme } from '../theme';
+import { radii, spaces } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { ActionButton } from './ActionButton';
 import { Typography } from './Typography';
@@ -28,7 +28,7 @@ export function NoticeBanner({
   action,
 }: NoticeBannerProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isError = tone === 'error';
   const color = isError ? 'error' : 'text';
   const Icon = icon ?? (isError ? CircleAlert : Info);
@@ -50,12 +50,12 @@ export function NoticeBanner({
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
   banner: {
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: spaces.md,
+    padding: spaces.md,
     borderRadius: radii.field,
     backgroundColor: colors.accentContainer,
     ...containerBorder,
   },
   error: { backgroundColor: colors.errorContainer },
-  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
 }));

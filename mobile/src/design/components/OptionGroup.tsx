@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
-import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
+import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
 import { Chip, WrapRow } from './Chip';
 import { PressTarget } from './PressTarget';
 import { Typography } from './Typography';
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   segment: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spaces.xs,
     borderRadius: radii.pill,
   },
   equal: { flex: 1 },

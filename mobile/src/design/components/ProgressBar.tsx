@@ -2,7 +2,7 @@ import { clampNumber } from '@cairnwell/core/numbers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../palettes';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles, useAppTheme } from '../theme';
 import { radii } from '../tokens';
 
 interface ProgressBarProps {
@@ -14,7 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../palettes';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 import { IconBadge } from './IconBadge';
 import { Typography } from './Typography';
 
@@ -44,9 +44,9 @@ export const rowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spaces.md,
     minHeight: 56,
-    paddingVertical: spacing.sm,
+    paddingVertical: spaces.sm,
   },
   text: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 import { Divider } from './Divider';
 import { SectionTitle } from './SectionTitle';
 import { SurfaceCard } from './SurfaceCard';
@@ -30,4 +30,4 @@ export function RowGroup({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: spaces.xs } });

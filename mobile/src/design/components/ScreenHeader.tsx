@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { MIN_TARGET_SIZE, spaces } from '../tokens';
 import { BackButton } from './BackButton';
 import { Typography } from './Typography';
 
@@ -30,17 +30,17 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    gap: spaces.sm,
+    paddingHorizontal: spaces.lg,
+    paddingTop: spaces.md,
+    paddingBottom: spaces.sm,
   },
   titleRow: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
     minHeight: MIN_TARGET_SIZE,
-    marginLeft: spacing.xs,
+    marginLeft: spaces.xs,
   },
-  titleRowWithBack: { marginLeft: -spacing.sm },
+  titleRowWithBack: { marginLeft: -spaces.sm },
 });

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
 import { navigateBack } from '../navigateBack';
 import { ToastOutlet } from '../overlays/ToastOutlet';
-import { createThemedStyles, useTheme } from '../theme';
-import { spacing } from '../tokens';
+import { createThemedStyles, useAppTheme } from '../theme';
+import { spaces } from '../tokens';
 import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenLayoutProps {
@@ -57,7 +57,7 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
-  const { name, colors } = useTheme();
+  const { name, colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const defaultOnBack = isTab ? null : navigateBack;
@@ -113,15 +113,15 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   refreshControl: { zIndex: 1 },
   content: {
     flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
+    gap: spaces.md,
+    paddingHorizontal: spaces.lg,
+    paddingTop: spaces.xs,
+    paddingBottom: spaces.xl,
   },
   footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    gap: spaces.sm,
+    paddingHorizontal: spaces.lg,
+    paddingVertical: spaces.md,
     borderTopWidth: borderWidth,
     borderColor: colors.border,
   },

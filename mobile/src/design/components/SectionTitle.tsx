@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 import { Typography } from './Typography';
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
@@ -12,5 +12,5 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+  title: { marginTop: spaces.sm, marginHorizontal: spaces.xs },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../palettes';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 import { ActionButton } from './ActionButton';
 import { IconBadge } from './IconBadge';
 import type { LabelledAction } from './NoticeBanner';
@@ -44,9 +44,9 @@ export function StatusMessage({
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.xl,
-    paddingHorizontal: spacing.sm,
+    gap: spaces.lg,
+    paddingVertical: spaces.xl,
+    paddingHorizontal: spaces.sm,
   },
-  text: { alignSelf: 'stretch', gap: spacing.xs },
+  text: { alignSelf: 'stretch', gap: spaces.xs },
 });

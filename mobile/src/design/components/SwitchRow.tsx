@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles, useAppTheme } from '../theme';
 import { radii } from '../tokens';
 import { PressTarget } from './PressTarget';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
@@ -21,7 +21,7 @@ export function SwitchRow({
   ...contentProps
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <PressTarget
       role="switch"

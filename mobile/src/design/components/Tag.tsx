@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import { Typography } from './Typography';
 
 export function Tag({
@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
   tag: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spaces.sm,
     paddingVertical: 2,
     borderRadius: radii.badge,
     ...containerBorder,

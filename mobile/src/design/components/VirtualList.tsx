@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import { Divider } from './Divider';
 
 interface VirtualListProps<Item> {
@@ -75,25 +75,25 @@ export function VirtualList<Item>({
 const useStyles = createThemedStyles(({ name, colors, borderWidth }) => {
   const edgeWidth = name === 'light' ? 0 : borderWidth;
   return {
-    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
-    header: { gap: spacing.md, paddingBottom: spacing.md },
-    footer: { gap: spacing.md, paddingTop: spacing.md },
-    card: { paddingBottom: spacing.md },
+    content: { paddingHorizontal: spaces.lg, paddingTop: spaces.xs, paddingBottom: spaces.xl },
+    header: { gap: spaces.md, paddingBottom: spaces.md },
+    footer: { gap: spaces.md, paddingTop: spaces.md },
+    card: { paddingBottom: spaces.md },
     row: {
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: spaces.lg,
       backgroundColor: colors.surface,
       borderColor: colors.border,
       borderLeftWidth: edgeWidth,
       borderRightWidth: edgeWidth,
     },
     firstRow: {
-      paddingTop: spacing.xs,
+      paddingTop: spaces.xs,
       borderTopWidth: edgeWidth,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
     },
     lastRow: {
-      paddingBottom: spacing.xs,
+      paddingBottom: spaces.xs,
       borderBottomWidth: edgeWidth,
       borderBottomLeftRadius: radii.card,
       borderBottomRightRadius: radii.card,

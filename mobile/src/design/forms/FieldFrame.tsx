@@ -3,7 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Typography } from '../components/Typography';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 
 /** Connects a field to the form value at `name`, which must have type `Value`. */
@@ -42,9 +42,9 @@ export const useFieldStyles = createThemedStyles(({ colors, borderWidth }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spaces.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spaces.md,
     borderRadius: radii.field,
     borderWidth,
     borderColor: colors.outline,

@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonText } from '@/i18n/common';
 import { Typography } from '../components/Typography';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { PickerTarget, type PickerProps } from './PickerTarget';
 
@@ -27,7 +27,7 @@ interface FieldText {
 
 function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): ReactElement {
   const styles = useFieldStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
   return (
     <FieldFrame label={pickerProps.label} hint={hint} error={error}>

@@ -10,8 +10,8 @@ import {
 } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Typography } from '../components/Typography';
-import { createThemedStyles, getFontStyle, useTheme } from '../theme';
-import { spacing } from '../tokens';
+import { createThemedStyles, getFontStyle, useAppTheme } from '../theme';
+import { spaces } from '../tokens';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { FocusedFieldContext } from './FormScrollView';
 
@@ -45,7 +45,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const { name, colors } = useTheme();
+  const { name, colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxRef = useRef<ComponentRef<typeof View>>(null);
   const focusedFieldRef = use(FocusedFieldContext);
@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((theme) => {
     input: {
       flex: 1,
       minWidth: 0,
-      paddingVertical: spacing.md,
+      paddingVertical: spaces.md,
       fontFamily,
       fontSize,
       color: theme.colors.text,

@@ -7,7 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
 import { FormScrollView } from '../forms/FormScrollView';
 import { createThemedStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import { ConfirmationOutlet } from './ConfirmationOutlet';
 import { OverlayHost } from './OverlayHost';
 import { ToastOutlet } from './ToastOutlet';
@@ -52,7 +52,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  toastArea: { flexGrow: 1, minHeight: spacing.xl, pointerEvents: 'box-none' },
+  toastArea: { flexGrow: 1, minHeight: spaces.xl, pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.card,
@@ -63,9 +63,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
+    padding: spaces.md,
+    paddingLeft: spaces.lg,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spaces.lg, paddingHorizontal: spaces.lg, paddingBottom: spaces.lg },
+  footer: { gap: spaces.sm, paddingHorizontal: spaces.lg, paddingBottom: spaces.lg },
 }));

@@ -6,7 +6,7 @@ import { ActionButton } from '../components/ActionButton';
 import { SurfaceCard } from '../components/SurfaceCard';
 import { Typography } from '../components/Typography';
 import { createThemedStyles } from '../theme';
-import { spacing } from '../tokens';
+import { spaces } from '../tokens';
 import { confirmationStore, settleConfirmation } from './confirmation';
 import { OverlayHost } from './OverlayHost';
 
@@ -65,9 +65,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 2 * spacing.xxl,
+    paddingHorizontal: spaces.lg,
+    paddingVertical: 2 * spaces.xxl,
   },
-  dialog: { width: '100%', maxWidth: 350, padding: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  dialog: { width: '100%', maxWidth: 350, padding: spaces.xl },
+  actions: { gap: spaces.sm, marginTop: spaces.sm },
 }));

@@ -6,7 +6,7 @@ import { IconButton } from '../components/IconButton';
 import { PressTarget } from '../components/PressTarget';
 import { Typography } from '../components/Typography';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
-import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
+import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
 import { dismissToast, useToastStore } from './toast';
 
 /**
@@ -52,20 +52,20 @@ export function ToastOutlet(): ReactElement | null {
 const useStyles = createThemedStyles(({ colors, textScale }) => ({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spaces.lg,
+    right: spaces.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    padding: spacing.xs,
-    paddingLeft: spacing.lg,
+    padding: spaces.xs,
+    paddingLeft: spaces.lg,
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },
-  top: { top: spacing.xs },
-  bottom: { bottom: spacing.lg },
-  message: { flexGrow: 1, flexBasis: 140 * textScale, paddingVertical: spacing.sm },
+  top: { top: spaces.xs },
+  bottom: { bottom: spaces.lg },
+  message: { flexGrow: 1, flexBasis: 140 * textScale, paddingVertical: spaces.sm },
   actions: { flexDirection: 'row' },
-  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spaces.md },
 }));

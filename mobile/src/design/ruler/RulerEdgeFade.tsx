@@ -1,12 +1,12 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 /** Fades both ends of the ruler into the card, so that no label is cut off sharply. */
 export function RulerEdgeFade(): ReactElement {
   const gradientId = useId();
-  const { surface } = useTheme().colors;
+  const { surface } = useAppTheme().colors;
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>

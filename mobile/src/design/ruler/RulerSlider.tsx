@@ -10,7 +10,7 @@ import { useServices } from '@/services';
 import { useChartMetrics } from '../charts/useChartMetrics';
 import { IconButton } from '../components/IconButton';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, spaces } from '../tokens';
 import { RulerEdgeFade } from './RulerEdgeFade';
 import { getRulerHeight, RulerTicks, TICK_AREA_HEIGHT, type RulerScale } from './RulerTicks';
 import { useRulerMotion } from './useRulerMotion';
@@ -117,7 +117,7 @@ export function RulerSlider({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  root: { gap: spacing.md },
+  root: { gap: spaces.md },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   readout: { flex: 1 },
   viewport: { overflow: 'hidden', alignItems: 'center', pointerEvents: 'none' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { ChartLabel } from '../charts/ChartLabel';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 export interface RulerScale {
   min: number;
@@ -39,7 +39,7 @@ export function RulerTicks({
   tickGap,
   fontSize,
 }: RulerTicksProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { step, labelInterval, formatLabel } = scale;
   const margin = (labelInterval * tickGap) / 2;
   const getX = (index: number): number => margin + (index - firstIndex) * tickGap;

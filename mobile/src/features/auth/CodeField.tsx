@@ -1,7 +1,7 @@
 import { CODE_LENGTH } from '@cairnwell/core/accounts';
 import type { ReactElement, Ref } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
-import { createThemedStyles, FieldFrame, getFontStyle, radii, spacing, useTheme } from '@/design';
+import { createThemedStyles, FieldFrame, getFontStyle, radii, spaces, useAppTheme } from '@/design';
 import { authText } from '@/i18n/auth';
 
 interface CodeFieldProps {
@@ -20,7 +20,7 @@ export function CodeField({
   ref,
 }: CodeFieldProps): ReactElement {
   const styles = useStyles();
-  const { name, colors } = useTheme();
+  const { name, colors } = useAppTheme();
   return (
     <FieldFrame label={authText.code.label} error={error}>
       <OtpInput
@@ -51,7 +51,7 @@ export function CodeField({
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  row: { gap: spacing.sm },
+  row: { gap: spaces.sm },
   cell: {
     flex: 1,
     height: 64,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, spacing } from '@/design';
+import { ActionButton, spaces } from '@/design';
 import { authText } from '@/i18n/auth';
 
 export function ForgotPasswordButton({ onPress }: { onPress: () => void }): ReactElement {
@@ -15,4 +15,4 @@ export function ForgotPasswordButton({ onPress }: { onPress: () => void }): Reac
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', margin: -spacing.sm } });
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', margin: -spaces.sm } });

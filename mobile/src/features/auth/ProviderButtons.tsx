@@ -13,9 +13,9 @@ import {
   NoticeBanner,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   Typography,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
@@ -25,7 +25,7 @@ import { ProviderLogo } from './ProviderLogo';
 /** One button per provider that the server has configured. The layouts react to the new session. */
 export function ProviderButtons(): ReactElement | null {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { authBrowser } = useServices();
   const sessionManager = useSessionManager();
   const providers = usePublicQuery(listProvidersEndpoint, {})?.providers ?? [];
@@ -74,15 +74,15 @@ export function ProviderButtons(): ReactElement | null {
 
 // Both providers' brand rules require a neutral button, so this is not an `ActionButton`.
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  buttons: { gap: spacing.sm },
+  buttons: { gap: spaces.sm },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spaces.md,
     minHeight: 52,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: spaces.sm,
+    paddingHorizontal: spaces.lg,
     borderRadius: radii.pill,
     borderWidth,
     borderColor: colors.outline,

@@ -3,7 +3,7 @@ import { SECOND_MS, type Timestamp } from '@cairnwell/core/time';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSessionManager } from '@/data';
-import { showToast, spacing, Typography } from '@/design';
+import { showToast, spaces, Typography } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
 
@@ -55,5 +55,5 @@ export function ResendCodeButton({
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+  countdown: { paddingVertical: spaces.md, fontVariant: ['tabular-nums'] },
 });

@@ -1,13 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  BackButton,
-  CairnMark,
-  MIN_TARGET_SIZE,
-  ScreenLayout,
-  spacing,
-  Typography,
-} from '@/design';
+import { BackButton, CairnMark, MIN_TARGET_SIZE, ScreenLayout, spaces, Typography } from '@/design';
 
 export interface StepLayoutProps {
   title: string;
@@ -57,9 +50,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: MIN_TARGET_SIZE,
-    marginTop: spacing.sm,
+    marginTop: spaces.sm,
   },
-  backButton: { marginLeft: -spacing.md },
-  heading: { gap: spacing.sm, marginBottom: spacing.sm },
-  content: { gap: spacing.lg },
+  backButton: { marginLeft: -spaces.md },
+  heading: { gap: spaces.sm, marginBottom: spaces.sm },
+  content: { gap: spaces.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { CairnMark, createThemedStyles, spacing, Typography, useTheme } from '@/design';
+import { CairnMark, createThemedStyles, spaces, Typography, useAppTheme } from '@/design';
 import { authText } from '@/i18n/auth';
 
 const MARK_SIZE = 116;
@@ -24,7 +24,7 @@ const HILLS = [
 /** The name, above a cairn on a hilltop. It fills the height that the screen has to spare. */
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
   return (
     <View style={styles.hero}>
@@ -76,14 +76,14 @@ export function WelcomeHero(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: {
     flexGrow: 1,
-    marginTop: -spacing.xs,
-    marginHorizontal: -spacing.lg,
-    borderBottomLeftRadius: spacing.xxl,
-    borderBottomRightRadius: spacing.xxl,
+    marginTop: -spaces.xs,
+    marginHorizontal: -spaces.lg,
+    borderBottomLeftRadius: spaces.xxl,
+    borderBottomRightRadius: spaces.xxl,
     overflow: 'hidden',
     backgroundColor: colors.header,
   },
-  heading: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm, paddingTop: spacing.lg },
+  heading: { flexGrow: 1, justifyContent: 'center', padding: spaces.sm, paddingTop: spaces.lg },
   name: { fontSize: 40, lineHeight: 52, letterSpacing: -0.8 },
   illustration: { alignItems: 'center' },
   halo: { position: 'absolute', top: 0 },

@@ -8,7 +8,7 @@ import {
   IconBadge,
   NoticeBanner,
   ScreenLayout,
-  spacing,
+  spaces,
   trackerIcons,
   Typography,
   useIsStackedLayout,
@@ -75,7 +75,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  benefits: { gap: spacing.md, padding: spacing.sm },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  note: { marginHorizontal: spacing.sm, marginBottom: -spacing.xl },
+  benefits: { gap: spaces.md, padding: spaces.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spaces.md },
+  note: { marginHorizontal: spaces.sm, marginBottom: -spaces.xl },
 });

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
-import { ActionButton, IconButton, ScreenLayout, spacing } from '@/design';
+import { ActionButton, IconButton, ScreenLayout, spaces } from '@/design';
 import { coachText } from '@/i18n/coach';
 import { helpText } from '@/i18n/help';
 import { CoachOptionsSheet } from './CoachOptionsSheet';
@@ -72,6 +72,6 @@ export function AskScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  consentContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spaces.xs },
+  consentContent: { gap: spaces.md, padding: spaces.lg, paddingTop: spaces.sm },
 });

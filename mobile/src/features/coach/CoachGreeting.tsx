@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CairnMark, spacing, Typography } from '@/design';
+import { CairnMark, spaces, Typography } from '@/design';
 
 export function CoachGreeting({
   title,
@@ -23,5 +23,5 @@ export function CoachGreeting({
 }
 
 const styles = StyleSheet.create({
-  greeting: { alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  greeting: { alignItems: 'center', gap: spaces.xs, padding: spaces.sm },
 });

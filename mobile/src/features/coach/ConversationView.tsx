@@ -1,6 +1,6 @@
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { ActionButton, spacing } from '@/design';
+import { ActionButton, spaces } from '@/design';
 import { QueryStatus } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { ImportHistoryCard } from './ImportHistoryCard';
@@ -26,7 +26,7 @@ export function ConversationView({
 
   // The newest item is shown from its start, because an urgent reply leads with whom to call.
   function scrollToItem({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm, animated: false });
+    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - spaces.sm, animated: false });
   }
 
   const scrolledReplyId = useRef<string | null>(null);
@@ -91,6 +91,6 @@ export function ConversationView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  pendingExchange: { gap: spacing.md },
+  content: { gap: spaces.md, paddingHorizontal: spaces.lg, paddingVertical: spaces.sm },
+  pendingExchange: { gap: spaces.md },
 });

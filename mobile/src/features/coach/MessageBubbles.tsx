@@ -7,10 +7,10 @@ import {
   MIN_TARGET_SIZE,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { coachText } from '@/i18n/coach';
 import { ReplyMarkdown } from './ReplyMarkdown';
@@ -29,7 +29,7 @@ export function PendingReplyBubble(): ReactElement {
   const styles = useStyles();
   return (
     <SurfaceCard role="status" style={[styles.reply, styles.pendingReply]}>
-      <ActivityIndicator color={useTheme().colors.accent} aria-hidden />
+      <ActivityIndicator color={useAppTheme().colors.accent} aria-hidden />
       <Typography color="textSecondary">{coachText.thinking}</Typography>
     </SurfaceCard>
   );
@@ -42,7 +42,7 @@ interface ReplyBubbleProps {
 
 export function ReplyBubble({ reply, onReport }: ReplyBubbleProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const reportContent = (
     <>
       <Flag size={14} color={colors.textSecondary} />
@@ -75,21 +75,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
   question: {
     alignSelf: 'flex-end',
     maxWidth: '88%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingHorizontal: spaces.lg,
+    paddingVertical: spaces.md,
     borderRadius: radii.card,
-    borderBottomRightRadius: spacing.sm,
+    borderBottomRightRadius: spaces.sm,
     backgroundColor: colors.accent,
   },
-  reply: { borderTopLeftRadius: spacing.sm },
+  reply: { borderTopLeftRadius: spaces.sm },
   pendingReply: { flexDirection: 'row', alignSelf: 'flex-start', alignItems: 'center' },
   escalation: { borderWidth: 2, borderColor: colors.accent },
   report: {
     flexDirection: 'row',
     alignSelf: 'flex-start',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spaces.lg,
   },
 }));

@@ -7,9 +7,9 @@ import {
   getFontStyle,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   TextField,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { coachText } from '@/i18n/coach';
 import type { QuestionDraft } from './useQuestionDraft';
@@ -19,10 +19,10 @@ const MAX_INPUT_HEIGHT = 96;
 
 export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { fontScale } = useWindowDimensions();
   // A multiline input does not always shrink when its text is cleared.
-  const singleLineHeight = getFontStyle(theme, 'body').lineHeight * fontScale + 2 * spacing.md;
+  const singleLineHeight = getFontStyle(theme, 'body').lineHeight * fontScale + 2 * spaces.md;
   const [contentHeight, setContentHeight] = useState(0);
   const isPending = draft.pendingText !== null;
   const text = draft.text.trim() === draft.pendingText ? '' : draft.text;
@@ -63,7 +63,7 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spaces.sm },
   field: { flex: 1 },
   input: { minHeight: 0, maxHeight: MAX_INPUT_HEIGHT },
   sendButton: {

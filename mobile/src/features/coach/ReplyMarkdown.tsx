@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Markdown, { hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
-import { createThemedStyles, fontFamilies, getFontStyle, spacing, Typography } from '@/design';
+import { createThemedStyles, fontFamilies, getFontStyle, spaces, Typography } from '@/design';
 import { useOpenContact } from '@/features/help';
 
 /** Images are parsed only so that their rule can drop them: rendering one would fetch its URL. */
@@ -65,11 +65,11 @@ export function ReplyMarkdown({ text }: { text: string }): ReactElement {
 const useStyles = createThemedStyles((theme) => {
   const listMarker = {
     ...getFontStyle(theme, 'label'),
-    marginRight: spacing.sm,
+    marginRight: spaces.sm,
     color: theme.colors.accent,
   };
   return {
-    body: { gap: spacing.md },
+    body: { gap: spaces.md },
     paragraph: {},
     strong: { fontFamily: fontFamilies.bold },
     em: { fontFamily: fontFamilies.semibold },
@@ -79,12 +79,12 @@ const useStyles = createThemedStyles((theme) => {
       textDecorationLine: 'underline',
     },
     blockquote: {
-      paddingTop: spacing.md,
+      paddingTop: spaces.md,
       borderTopWidth: theme.borderWidth,
       borderColor: theme.colors.border,
     },
-    bullet_list: { gap: spacing.sm },
-    ordered_list: { gap: spacing.sm },
+    bullet_list: { gap: spaces.sm },
+    ordered_list: { gap: spaces.sm },
     bullet_list_icon: listMarker,
     ordered_list_icon: listMarker,
   };

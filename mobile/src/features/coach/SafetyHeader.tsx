@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Typography } from '@/design';
+import { createThemedStyles, radii, spaces, Typography } from '@/design';
 import { EmergencyContacts } from '@/features/help';
 import { coachText } from '@/i18n/coach';
 
@@ -26,14 +26,14 @@ export function SafetyHeader(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
   header: {
-    marginHorizontal: spacing.lg,
-    marginVertical: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
+    marginHorizontal: spaces.lg,
+    marginVertical: spaces.xs,
+    paddingHorizontal: spaces.xs,
+    paddingTop: spaces.sm,
     borderRadius: radii.field,
     backgroundColor: colors.accentContainer,
     ...containerBorder,
   },
   // The 44 pt targets overlap the disclaimer's line spacing.
-  contacts: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  contacts: { marginTop: -spaces.sm, marginBottom: -spaces.xs },
 }));

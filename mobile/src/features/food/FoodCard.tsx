@@ -3,7 +3,7 @@ import { formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayRecords, useToday } from '@/data';
-import { spacing, Typography } from '@/design';
+import { spaces, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import { AddFoodButtons } from './AddFoodButtons';
 import { NutrientMeters } from './NutrientMeters';
@@ -24,4 +24,4 @@ export function FoodCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ meters: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ meters: { paddingBottom: spaces.xs } });

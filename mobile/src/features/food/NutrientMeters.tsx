@@ -1,10 +1,10 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { sumNutrient, type NutrientTotal } from '@cairnwell/core/food';
 import { formatNumber } from '@cairnwell/core/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
-import { AdaptiveRow, ProgressBar, spacing, Typography } from '@/design';
+import { AdaptiveRow, ProgressBar, spaces, Typography } from '@/design';
 import { foodText } from '@/i18n/food';
 
 interface NutrientMeterProps {
@@ -33,7 +33,7 @@ function NutrientMeter({ name, total, goalGrams }: NutrientMeterProps): ReactEle
 }
 
 /** Protein and fibre totals, each with a bar if the user has set its goal. */
-export function NutrientMeters({ items }: { items: readonly FoodItem[] }): ReactElement {
+export function NutrientMeters({ items }: { items: readonly MealItem[] }): ReactElement {
   const { proteinGoalG, fibreGoalG } = useProfile();
   return (
     <AdaptiveRow>
@@ -52,7 +52,7 @@ export function NutrientMeters({ items }: { items: readonly FoodItem[] }): React
 }
 
 const styles = StyleSheet.create({
-  meter: { gap: spacing.xs },
-  labels: { flexDirection: 'row', gap: spacing.sm },
+  meter: { gap: spaces.xs },
+  labels: { flexDirection: 'row', gap: spaces.sm },
   spreadLabels: { justifyContent: 'space-between' },
 });

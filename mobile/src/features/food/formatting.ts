@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { sumKcal } from '@cairnwell/core/food';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import { joinDetails } from '@/i18n/common';
@@ -9,19 +9,19 @@ export function formatAmountInput(amount: number | null | undefined): string {
   return amount === null || amount === undefined ? '' : String(amount);
 }
 
-function formatProtein({ proteinG }: FoodItem): string {
+function formatProtein({ proteinG }: MealItem): string {
   return proteinG === null
     ? foodText.day.unknownProtein
     : foodText.day.formatProtein(formatGrams(proteinG, proteinG < 1 ? 1 : 0));
 }
 
 /** Returns "2 biscuits · 4 g protein". */
-export function formatItemDetails(item: FoodItem): string {
+export function formatItemDetails(item: MealItem): string {
   return joinDetails(item.portionLabel, formatProtein(item), item.isEstimate && foodText.estimate);
 }
 
 /** Returns "136 kcal · 4 g protein". */
-export function formatItemNutrition(item: FoodItem): string {
+export function formatItemNutrition(item: MealItem): string {
   return joinDetails(
     formatKcal(item.kcal),
     formatProtein(item),
@@ -30,10 +30,10 @@ export function formatItemNutrition(item: FoodItem): string {
 }
 
 /** Returns "3 foods · 318 kcal". */
-export function formatItemsSummary(items: readonly FoodItem[]): string {
+export function formatItemsSummary(items: readonly MealItem[]): string {
   return joinDetails(foodText.formatFoodCount(items.length), formatKcal(sumKcal(items)));
 }
 
-export function formatItemNames(items: readonly FoodItem[]): string {
+export function formatItemNames(items: readonly MealItem[]): string {
   return items.map((item) => item.name).join(', ');
 }

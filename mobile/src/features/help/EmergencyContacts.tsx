@@ -2,7 +2,7 @@ import { HELPLINES } from '@cairnwell/core/helplines';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TARGET_SIZE, PressTarget, spacing, Typography, useTheme } from '@/design';
+import { MIN_TARGET_SIZE, PressTarget, spaces, Typography, useAppTheme } from '@/design';
 import { helpText } from '@/i18n/help';
 import { useOpenContact } from './useOpenContact';
 
@@ -19,7 +19,7 @@ export function EmergencyContacts({
   style,
 }: EmergencyContactsProps): ReactElement {
   const openContact = useOpenContact();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View style={[styles.row, style]}>
       {HELPLINE_NAMES.map((name) => (
@@ -49,9 +49,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spaces.xs,
   },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useIsStackedLayout } from '@/design';
+import { spaces, useIsStackedLayout } from '@/design';
 import type { HomeCard } from './homeCards';
 
 export function CardGrid({ cards }: { cards: readonly HomeCard[] }): ReactElement {
@@ -17,7 +17,7 @@ export function CardGrid({ cards }: { cards: readonly HomeCard[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spaces.md },
   full: { width: '100%' },
   // Two fit in a row with the gap and three do not; one alone grows to fill the row.
   half: { width: '40%', flexGrow: 1 },

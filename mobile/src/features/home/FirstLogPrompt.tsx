@@ -2,8 +2,7 @@ import { ENTITY_NAMES, entityRegistry } from '@cairnwell/core/entities';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStoreState } from '@/data';
-import { listPartitionKeys } from '@/data/store/queries';
+import { listPartitionKeys, useStoreState } from '@/data';
 import { CairnMark, SurfaceCard, Typography } from '@/design';
 import { homeText } from '@/i18n/home';
 

@@ -6,10 +6,10 @@ import {
   CairnMark,
   createThemedStyles,
   getFontStyle,
-  spacing,
+  spaces,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { SyncNotice } from '@/features/sync';
 import { homeText } from '@/i18n/home';
@@ -20,7 +20,7 @@ const OVERSCROLL_HEIGHT = 600;
 
 /** The line's height is fixed, so that a sync notice never moves the cards. */
 function useStatusLineStyle(): ViewStyle {
-  const { lineHeight } = getFontStyle(useTheme(), 'caption');
+  const { lineHeight } = getFontStyle(useAppTheme(), 'caption');
   const { fontScale } = useWindowDimensions();
   return { height: Math.ceil(lineHeight * fontScale), justifyContent: 'center', zIndex: 1 };
 }
@@ -73,8 +73,8 @@ const useStyles = createThemedStyles(({ name, colors }) => {
   const isHighContrast = name === 'highContrast';
   const layer = {
     position: 'absolute',
-    left: -spacing.lg,
-    right: -spacing.lg,
+    left: -spaces.lg,
+    right: -spaces.lg,
     zIndex: -1,
     pointerEvents: 'none',
   } as const;
@@ -82,10 +82,10 @@ const useStyles = createThemedStyles(({ name, colors }) => {
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.xs,
-      paddingTop: spacing.lg,
-      paddingBottom: isHighContrast ? spacing.lg : 0,
+      gap: spaces.md,
+      paddingHorizontal: spaces.xs,
+      paddingTop: spaces.lg,
+      paddingBottom: isHighContrast ? spaces.lg : 0,
     },
     backdrop: { ...layer, top: -OVERSCROLL_HEIGHT, bottom: -1, backgroundColor: colors.header },
     fade: isHighContrast
@@ -97,6 +97,6 @@ const useStyles = createThemedStyles(({ name, colors }) => {
           backgroundImage: `linear-gradient(to bottom, ${colors.header} 10%, ${colors.background} 100%)`,
         },
     text: { flex: 1 },
-    simpleHeader: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+    simpleHeader: { paddingHorizontal: spaces.xs, paddingTop: spaces.md },
   };
 });

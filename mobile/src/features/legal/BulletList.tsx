@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Typography } from '@/design';
+import { spaces, Typography } from '@/design';
 
 export function BulletList({ items }: { items: readonly string[] }): ReactElement {
   return (
@@ -18,7 +18,7 @@ export function BulletList({ items }: { items: readonly string[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  item: { flexDirection: 'row', gap: spacing.sm },
+  list: { gap: spaces.sm },
+  item: { flexDirection: 'row', gap: spaces.sm },
   bullet: { flexShrink: 0 },
 });

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePublicQuery } from '@/data';
-import { createThemedStyles, radii, spacing, Typography } from '@/design';
+import { createThemedStyles, radii, spaces, Typography } from '@/design';
 import { legalText } from '@/i18n/legal';
 import { BulletList } from './BulletList';
 
@@ -46,13 +46,13 @@ export function LegalDocumentView({ slug }: { slug: LegalSlug }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  document: { gap: spacing.xl },
+  document: { gap: spaces.xl },
   summary: {
-    gap: spacing.sm,
-    padding: spacing.lg,
+    gap: spaces.sm,
+    padding: spaces.lg,
     borderRadius: radii.card,
     backgroundColor: colors.accentContainer,
     ...containerBorder,
   },
-  section: { gap: spacing.md, paddingHorizontal: spacing.xs },
+  section: { gap: spaces.md, paddingHorizontal: spaces.xs },
 }));

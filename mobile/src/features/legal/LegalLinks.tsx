@@ -1,7 +1,7 @@
 import { legalDocuments, type LegalSlug } from '@cairnwell/core/legal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet, MIN_TARGET_SIZE, PressTarget, spacing, Typography } from '@/design';
+import { BottomSheet, MIN_TARGET_SIZE, PressTarget, spaces, Typography } from '@/design';
 import { LegalDocumentView } from './LegalDocumentView';
 
 const LINKED_SLUGS: readonly LegalSlug[] = ['privacy', 'terms', 'medical'];
@@ -36,7 +36,7 @@ export function LegalLinks({ note }: { note?: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spaces.lg },
   link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -5,19 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import {
   IconBadge,
   PressTarget,
-  spacing,
+  spaces,
   SurfaceCard,
   trackerIcons,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import type { LogOption } from './logOptions';
 import { useLastLoggedText } from './useLastLoggedText';
 
 export function LogOptionCard({ option }: { option: LogOption }): ReactElement {
   const { tracker, title, href, Shortcut } = option;
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isShortcutInline = !useIsStackedLayout() && Shortcut !== undefined;
   const lastLoggedText = useLastLoggedText(option);
   return (
@@ -45,10 +45,10 @@ export function LogOptionCard({ option }: { option: LogOption }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spaces.md, padding: spaces.lg },
   text: { flex: 1 },
-  shortcut: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  shortcut: { paddingHorizontal: spaces.lg, paddingBottom: spaces.lg },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
-  inlineRow: { flex: 1, paddingRight: spacing.xs },
-  inlineShortcut: { minWidth: 108, marginRight: spacing.md },
+  inlineRow: { flex: 1, paddingRight: spaces.xs },
+  inlineShortcut: { minWidth: 108, marginRight: spaces.md },
 });

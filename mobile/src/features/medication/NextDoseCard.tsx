@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AdaptiveRow, spacing, Typography } from '@/design';
+import { ActionButton, AdaptiveRow, spaces, Typography } from '@/design';
 import { SimpleTrackerCard, TrackerCard } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { medicineFormIcons } from './medicineFormIcons';
@@ -54,4 +54,4 @@ export function SimpleNextDoseCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.xs }, text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ summary: { gap: spaces.xs }, text: { flexShrink: 1 } });

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { OptionGroup, spacing, TextField, type FormFieldProps } from '@/design';
+import { OptionGroup, spaces, TextField, type FormFieldProps } from '@/design';
 
 interface ShortcutTextFieldProps extends ComponentProps<typeof TextField> {
   shortcutsLabel: string;
@@ -50,4 +50,4 @@ export function ShortcutTextField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });
+const styles = StyleSheet.create({ field: { gap: spaces.sm } });

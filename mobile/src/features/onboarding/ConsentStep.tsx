@@ -9,7 +9,7 @@ import {
   CardHeader,
   requestConfirmation,
   showToast,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
 } from '@/design';
@@ -82,6 +82,6 @@ export function ConsentStep({ api }: { api: ApiClient }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  point: { gap: spacing.sm },
+  card: { gap: spaces.lg },
+  point: { gap: spaces.sm },
 });

@@ -1,7 +1,7 @@
 import type { TypedDate } from '@cairnwell/core/accounts';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { FieldFrame, spacing, TextField } from '@/design';
+import { FieldFrame, spaces, TextField } from '@/design';
 import { onboardingText } from '@/i18n/onboarding';
 
 interface DateOfBirthFieldProps {
@@ -70,7 +70,7 @@ export function DateOfBirthField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spaces.md },
   shortPart: { flex: 3 },
   longPart: { flex: 4 },
 });

@@ -6,7 +6,7 @@ import {
   CairnMark,
   LoadingIndicator,
   ScreenLayout,
-  spacing,
+  spaces,
   StatusMessage,
   Typography,
 } from '@/design';
@@ -47,5 +47,5 @@ export function FirstSyncStatus(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  progress: { alignItems: 'center', gap: spacing.sm },
+  progress: { alignItems: 'center', gap: spaces.sm },
 });

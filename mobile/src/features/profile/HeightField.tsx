@@ -3,7 +3,7 @@ import type { HeightInput } from '@cairnwell/core/profile';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldFrame, spacing, TextField } from '@/design';
+import { FieldFrame, spaces, TextField } from '@/design';
 import { profileText } from '@/i18n/profile';
 import type { ProfileDetailsForm } from './useProfileDetailsForm';
 
@@ -44,6 +44,6 @@ export function HeightField({ control, weightUnit }: HeightFieldProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spaces.md },
   part: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { formatHeight, formatWeight } from '@cairnwell/core/units';
+import { formatBodyHeight, formatBodyWeight } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -22,9 +22,9 @@ function openDetails(): void {
 export function ProfileOverviewScreen(): ReactElement {
   const { email } = useActiveSession().account;
   const { displayName, heightCm, goalWeightKg, weightUnit, enabledFeatures } = useProfile();
-  const height = heightCm === null ? profileText.notSet : formatHeight(heightCm, weightUnit);
+  const height = heightCm === null ? profileText.notSet : formatBodyHeight(heightCm, weightUnit);
   const goalWeight =
-    goalWeightKg === null ? profileText.notSet : formatWeight(goalWeightKg, weightUnit);
+    goalWeightKg === null ? profileText.notSet : formatBodyWeight(goalWeightKg, weightUnit);
   return (
     <ScreenLayout
       title={profileText.title}

@@ -7,16 +7,16 @@ import { useActiveSession, useProfile } from '@/data';
 import {
   IconBadge,
   PressTarget,
-  spacing,
+  spaces,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { joinDetails } from '@/i18n/common';
 import { profileText } from '@/i18n/profile';
 
 export function ProfileRow(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   const { email } = useActiveSession().account;
   const { displayName } = useProfile();
@@ -38,6 +38,6 @@ export function ProfileRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spaces.md, paddingVertical: spaces.md },
   text: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Ellipse, Svg } from 'react-native-svg';
-import { CairnMark, useTheme } from '@/design';
+import { CairnMark, useAppTheme } from '@/design';
 
 const SIZE = 52;
 const MARK_STONE_COUNT = 4;
@@ -10,7 +10,7 @@ const STONE_PITCH = 9;
 
 /** The app's mark, which grows taller once its own stones are all earned. */
 export function MilestoneCairn({ stoneCount }: { stoneCount: number }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   if (stoneCount <= MARK_STONE_COUNT) return <CairnMark size={SIZE} stoneCount={stoneCount} />;
   const drawnCount = Math.min(stoneCount, MAX_STONE_COUNT);
   return (

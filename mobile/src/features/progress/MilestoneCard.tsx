@@ -5,7 +5,7 @@ import {
   isMilestoneDismissed,
   type Milestones,
 } from '@cairnwell/core/progress';
-import { formatWeight, formatWeightDifference } from '@cairnwell/core/units';
+import { formatBodyWeight, formatWeightDifference } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { patchRecord, useProfile } from '@/data';
 import {
   ActionButton,
   IconButton,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
   useIsStackedLayout,
@@ -32,7 +32,7 @@ function describeMilestones(
   if (milestones.status === 'needsDetails')
     return { title: text.setupTitle, detail: text.formatSetupMessage(unit) };
   if (milestones.status === 'maintaining') {
-    const goal = formatWeight(milestones.goalWeightKg, unit);
+    const goal = formatBodyWeight(milestones.goalWeightKg, unit);
     return { title: text.goalReached, detail: text.formatMaintenance(goal) };
   }
   const { status, stoneCount, remainingKg } = milestones;
@@ -90,6 +90,6 @@ export function MilestoneCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  description: { flex: 1, marginLeft: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spaces.md },
+  description: { flex: 1, marginLeft: spaces.lg },
 });

@@ -6,7 +6,7 @@ import {
   listWeeklyProtein,
   listWeeklyWater,
 } from '@cairnwell/core/progress';
-import { formatGrams, formatVolume } from '@cairnwell/core/units';
+import { formatGrams, formatDrinkVolume } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { useProfile, useRecords, useToday } from '@/data';
 import { SectionTitle } from '@/design';
@@ -36,7 +36,7 @@ export function WeeklyCards(): ReactElement | null {
         <WeeklyCard
           tracker="water"
           weeks={listWeeklyWater(drinks.records, today)}
-          formatValue={(ml) => text.formatDailyAverage(formatVolume(ml, volumeUnit))}
+          formatValue={(ml) => text.formatDailyAverage(formatDrinkVolume(ml, volumeUnit))}
         />
       )}
       {enabledFeatures.includes('food') && (

@@ -3,7 +3,7 @@ import type { RecipeSummary } from '@cairnwell/core/recipes';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Typography, useTheme } from '@/design';
+import { spaces, Typography, useAppTheme } from '@/design';
 import { formatDifficulty, recipesText } from '@/i18n/recipes';
 
 export function formatAverage(average: number): string {
@@ -20,7 +20,7 @@ export function describeRatings({
 }
 
 export function RatingSummary({ recipe }: { recipe: RecipeSummary }): ReactElement {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale } = useAppTheme();
   const { averageStars, averageDifficulty, ratingCount } = recipe;
   if (averageStars === null || averageDifficulty === null)
     return <Typography variant="caption">{recipesText.unrated}</Typography>;
@@ -37,5 +37,5 @@ export function RatingSummary({ recipe }: { recipe: RecipeSummary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spaces.xs },
 });

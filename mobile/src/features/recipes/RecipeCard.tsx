@@ -2,7 +2,7 @@ import type { RecipeSummary } from '@cairnwell/core/recipes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PressTarget, radii, spacing, SurfaceCard, Typography, useIsStackedLayout } from '@/design';
+import { PressTarget, radii, spaces, SurfaceCard, Typography, useIsStackedLayout } from '@/design';
 import { moderationText } from '@/i18n/moderation';
 import { recipesText } from '@/i18n/recipes';
 import { DishIllustration } from './illustration/DishIllustration';
@@ -33,9 +33,9 @@ export function RecipeCard({ recipe }: { recipe: RecipeSummary }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { padding: spaces.md },
   row: { flexDirection: 'row' },
-  illustration: { padding: spacing.sm, borderRadius: radii.field },
+  illustration: { padding: spaces.sm, borderRadius: radii.field },
   text: { justifyContent: 'center', gap: 2 },
   rowText: { flex: 1 },
 });

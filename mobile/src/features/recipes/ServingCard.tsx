@@ -1,11 +1,11 @@
-import type { WeighedFoodItem } from '@cairnwell/core/food';
+import type { WeighedMealItem } from '@cairnwell/core/food';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { CardHeader, SurfaceCard, Typography } from '@/design';
 import { NutritionPanel } from '@/features/food';
 import { recipesText } from '@/i18n/recipes';
 
-export function ServingCard({ serving }: { serving: WeighedFoodItem }): ReactElement {
+export function ServingCard({ serving }: { serving: WeighedMealItem }): ReactElement {
   const text = recipesText.details;
   return (
     <SurfaceCard>
@@ -13,7 +13,7 @@ export function ServingCard({ serving }: { serving: WeighedFoodItem }): ReactEle
         title={text.perServing}
         icon={Utensils}
         color="food"
-        trailing={<Typography variant="caption">{text.formatWeight(serving.grams)}</Typography>}
+        trailing={<Typography variant="caption">{text.formatBodyWeight(serving.grams)}</Typography>}
       />
       <NutritionPanel item={serving} />
     </SurfaceCard>

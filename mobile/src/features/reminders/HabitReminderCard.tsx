@@ -12,7 +12,7 @@ import {
   Chip,
   FieldFrame,
   RowGroup,
-  spacing,
+  spaces,
   SwitchRow,
   TimePickerField,
   trackerIcons,
@@ -82,4 +82,4 @@ export function HabitReminderCard({ setting }: { setting: HabitSetting }): React
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.md, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ fields: { gap: spaces.md, paddingVertical: spaces.md } });

@@ -4,7 +4,7 @@ import {
   CairnMark,
   createThemedStyles,
   radii,
-  spacing,
+  spaces,
   Typography,
   useIsStackedLayout,
 } from '@/design';
@@ -29,10 +29,10 @@ const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
   notification: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    marginTop: spacing.xs,
-    marginBottom: spacing.md,
-    padding: spacing.md,
+    gap: spaces.md,
+    marginTop: spaces.xs,
+    marginBottom: spaces.md,
+    padding: spaces.md,
     borderRadius: radii.field,
     backgroundColor: colors.background,
     ...containerBorder,

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, IconButton, spacing, TimePickerField } from '@/design';
+import { ActionButton, IconButton, spaces, TimePickerField } from '@/design';
 import { remindersText as text } from '@/i18n/reminders';
 
 interface ReminderTimeListProps {
@@ -54,7 +54,7 @@ export function ReminderTimeList({ times, onChange }: ReminderTimeListProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spaces.xs },
   field: { flex: 1 },
-  removeButton: { paddingBottom: spacing.xs },
+  removeButton: { paddingBottom: spaces.xs },
 });

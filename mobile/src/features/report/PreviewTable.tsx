@@ -1,7 +1,7 @@
 import type { ReportTable } from '@cairnwell/core/report';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, createThemedStyles, spacing, Typography } from '@/design';
+import { ActionButton, createThemedStyles, spaces, Typography } from '@/design';
 import { joinDetails } from '@/i18n/common';
 import { reportText } from '@/i18n/report';
 
@@ -39,6 +39,6 @@ export function PreviewTable({ caption, columns, rows }: ReportTable): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  caption: { marginBottom: spacing.sm },
-  row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  caption: { marginBottom: spaces.sm },
+  row: { paddingVertical: spaces.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,7 +1,7 @@
 import type { ReportFact } from '@cairnwell/core/report';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, spacing, SurfaceCard, Typography } from '@/design';
+import { Divider, spaces, SurfaceCard, Typography } from '@/design';
 import { TimeSeriesChart } from '@/design/charts';
 import { reportText } from '@/i18n/report';
 import type { SummaryDocument, SummarySection } from './document/sources';
@@ -60,7 +60,7 @@ export function ReportPreview({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  header: { gap: spaces.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spaces.md },
   fact: { flexGrow: 1, maxWidth: '100%' },
 });

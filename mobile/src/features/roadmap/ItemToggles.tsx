@@ -10,9 +10,9 @@ import {
   PressTarget,
   radii,
   showToast,
-  spacing,
+  spaces,
   Typography,
-  useTheme,
+  useAppTheme,
   WrapRow,
 } from '@/design';
 import { describeError } from '@/features/common';
@@ -36,7 +36,7 @@ function TogglePill({
 }: TogglePillProps): ReactElement {
   const styles = useStyles();
   const colorName = isChecked ? 'onAccent' : 'accent';
-  const color = useTheme().colors[colorName];
+  const color = useAppTheme().colors[colorName];
   return (
     <PressTarget
       role="checkbox"
@@ -94,10 +94,10 @@ const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spaces.sm,
     minWidth: '48%',
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spaces.md,
     borderRadius: radii.pill,
     backgroundColor: colors.accentContainer,
     ...containerBorder,

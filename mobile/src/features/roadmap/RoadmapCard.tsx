@@ -13,7 +13,7 @@ import { useToday } from '@/data';
 import {
   IconBadge,
   PressTarget,
-  spacing,
+  spaces,
   SurfaceCard,
   Tag,
   Typography,
@@ -93,7 +93,7 @@ export function RoadmapCard({ item, isExpanded = false }: RoadmapCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
-  statusRow: { alignItems: 'center', marginBottom: spacing.xs },
+  summary: { gap: spaces.xs },
+  statusRow: { alignItems: 'center', marginBottom: spaces.xs },
   statusName: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { TEXT_SIZES, type TextSize } from '@cairnwell/core/entities';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { createThemedStyles, fontFamilies, PressTarget, radii, spacing } from '@/design';
+import { createThemedStyles, fontFamilies, PressTarget, radii, spaces } from '@/design';
 import { settingsText, textSizeNames } from '@/i18n/settings';
 
 /** In points. Fixed, so that the options keep their size while the rest of the screen scales. */
@@ -42,7 +42,7 @@ export function TextSizePicker({ value, onChange }: TextSizePickerProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spaces.sm },
   option: {
     flex: 1,
     height: 56,

@@ -7,11 +7,11 @@ import {
   createThemedStyles,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { settingsText, themeNames } from '@/i18n/settings';
 import { ThemeThumbnail } from './ThemeThumbnail';
@@ -23,7 +23,7 @@ interface ThemePickerProps {
 
 export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   return (
     <View role="radiogroup" aria-label={settingsText.appearance.theme} style={styles.grid}>
@@ -57,10 +57,10 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spaces.md },
   halfWidthOption: { flexGrow: 1, flexBasis: '40%' },
   fullWidthOption: { width: '100%' },
-  card: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  card: { flexGrow: 1, gap: spaces.sm, padding: spaces.md },
   selectedCard: { boxShadow: `0 0 0 2px ${colors.accent}` },
   thumbnails: {
     flexDirection: 'row',
@@ -73,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: spacing.xs,
+    paddingLeft: spaces.xs,
   },
 }));

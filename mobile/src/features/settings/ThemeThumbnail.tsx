@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createTheme, radii, spacing, type Theme } from '@/design';
+import { createTheme, radii, spaces, type AppTheme } from '@/design';
 
 /** A miniature card in the theme `name`, whichever theme is active. */
-export function ThemeThumbnail({ name }: Pick<Theme, 'name'>): ReactElement {
+export function ThemeThumbnail({ name }: Pick<AppTheme, 'name'>): ReactElement {
   const { colors, borderWidth } = createTheme(name, 1);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
@@ -21,11 +21,11 @@ export function ThemeThumbnail({ name }: Pick<Theme, 'name'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: spacing.md },
+  screen: { flex: 1, padding: spaces.md },
   card: {
     height: 52,
     justifyContent: 'space-between',
-    padding: spacing.sm,
+    padding: spaces.sm,
     borderRadius: radii.badge,
   },
   textLine: { width: '60%', height: 6, borderRadius: radii.pill },

@@ -1,5 +1,5 @@
 import { VOLUME_UNITS } from '@cairnwell/core/entities';
-import { formatVolume, formatWeight } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
 import {
@@ -34,7 +34,7 @@ export function UnitsScreen(): ReactElement {
           onChange={(weightUnit) => updateProfile({ weightUnit })}
         />
         <Typography variant="caption">
-          {text.formatExample(formatWeight(EXAMPLE_WEIGHT_KG, profile.weightUnit))}
+          {text.formatExample(formatBodyWeight(EXAMPLE_WEIGHT_KG, profile.weightUnit))}
         </Typography>
       </SurfaceCard>
       <SurfaceCard>
@@ -47,7 +47,7 @@ export function UnitsScreen(): ReactElement {
           onChange={(volumeUnit) => updateProfile({ volumeUnit })}
         />
         <Typography variant="caption">
-          {text.formatExample(formatVolume(EXAMPLE_VOLUME_ML, profile.volumeUnit))}
+          {text.formatExample(formatDrinkVolume(EXAMPLE_VOLUME_ML, profile.volumeUnit))}
         </Typography>
       </SurfaceCard>
       <NoticeBanner message={text.note} />

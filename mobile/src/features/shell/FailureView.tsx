@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { createThemedStyles, spacing, StatusMessage, type LabelledAction } from '@/design';
+import { createThemedStyles, spaces, StatusMessage, type LabelledAction } from '@/design';
 
 /** A full-screen failure that needs no navigator. */
 export function FailureView(props: {
@@ -21,5 +21,5 @@ export function FailureView(props: {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spaces.xxl },
 }));

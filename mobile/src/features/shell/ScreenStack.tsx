@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { Stack } from 'expo-router/stack';
 import type { ReactElement } from 'react';
-import { useTheme } from '@/design';
+import { useAppTheme } from '@/design';
 import { CrashBoundary } from './CrashBoundary';
 
 /** A native stack without its header; each screen draws its own through `ScreenLayout`. */
 export function ScreenStack(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Stack
       screenLayout={({ children }) => (

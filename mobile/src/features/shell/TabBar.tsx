@@ -6,7 +6,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { createThemedStyles, fontFamilies, PressTarget, radii, spacing, useTheme } from '@/design';
+import {
+  createThemedStyles,
+  fontFamilies,
+  PressTarget,
+  radii,
+  spaces,
+  useAppTheme,
+} from '@/design';
 import { useUnreadUpdateCount } from '@/features/roadmap';
 import { roadmapText } from '@/i18n/roadmap';
 import { shellText } from '@/i18n/shell';
@@ -21,12 +28,12 @@ const TABS = [
 
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const unreadCount = useUnreadUpdateCount();
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spaces.sm) }]}
     >
       {TABS.map(({ routeName, label, Icon, isRaised }) => {
         const route = state.routes.find(({ name }) => name === routeName);

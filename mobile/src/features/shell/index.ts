@@ -2,7 +2,7 @@ export { AppThemeProvider } from './AppThemeProvider';
 export { CrashBoundary } from './CrashBoundary';
 export { FailureView } from './FailureView';
 export { NotFoundScreen } from './NotFoundScreen';
-export { RootLayout } from './RootLayout';
+export { AppLayout } from './AppLayout';
 export { SignedInLayout } from './SignedInLayout';
 export { SignedOutLayout } from './SignedOutLayout';
 export { TabNavigator } from './TabNavigator';

@@ -1,4 +1,4 @@
-import type { FoodItem, Meal } from '@cairnwell/core/entities';
+import type { MealItem, Meal } from '@cairnwell/core/entities';
 import { isPhraseResolved, listReviewedItems, type PhraseReview } from '@cairnwell/core/food';
 import type { ReactElement } from 'react';
 import { ActionButton, Typography } from '@/design';
@@ -9,7 +9,7 @@ import { speakText } from '@/i18n/speak';
 interface ConfirmMealFooterProps {
   reviews: readonly PhraseReview[];
   meal: Meal;
-  onConfirm: (items: FoodItem[]) => unknown;
+  onConfirm: (items: MealItem[]) => unknown;
 }
 
 export function ConfirmMealFooter({

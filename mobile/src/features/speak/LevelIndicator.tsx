@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { createThemedStyles, radii, spacing } from '@/design';
+import { createThemedStyles, radii, spaces } from '@/design';
 import { speakText } from '@/i18n/speak';
 
 const BAR_WIDTH = 6;
@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     height: MAX_BAR_HEIGHT,
   },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.outline },

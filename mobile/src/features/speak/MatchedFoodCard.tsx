@@ -1,17 +1,17 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { formatPortionRangeMessage, isPortionInRange } from '@cairnwell/core/food';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/design';
-import { FoodItemSheet, formatItemNutrition } from '@/features/food';
+import { MealItemSheet, formatItemNutrition } from '@/features/food';
 import { commonText } from '@/i18n/common';
 import { speakText } from '@/i18n/speak';
 import { PhraseCard } from './PhraseCard';
 
 interface MatchedFoodCardProps {
-  item: FoodItem;
-  onChangePortion: (item: FoodItem) => void;
+  item: MealItem;
+  onChangePortion: (item: MealItem) => void;
   onChangeFood: () => void;
   onRemove: () => void;
 }
@@ -49,7 +49,7 @@ export function MatchedFoodCard({
         onPress={onChangeFood}
       />
       {isEditing && (
-        <FoodItemSheet
+        <MealItemSheet
           item={item}
           submitLabel={commonText.done}
           onSubmit={(editedItem) => {

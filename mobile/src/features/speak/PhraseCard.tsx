@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldFrame, IconButton, spacing, SurfaceCard, Typography, WrapRow } from '@/design';
+import { FieldFrame, IconButton, spaces, SurfaceCard, Typography, WrapRow } from '@/design';
 import { foodText } from '@/i18n/food';
 
 interface PhraseCardProps {
@@ -44,8 +44,8 @@ export function PhraseCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
-  header: { flexDirection: 'row', marginRight: -spacing.sm },
+  card: { gap: spaces.sm, paddingVertical: spaces.md },
+  header: { flexDirection: 'row', marginRight: -spaces.sm },
   text: { flex: 1, justifyContent: 'center' },
   actions: { justifyContent: 'space-between' },
 });

@@ -1,9 +1,9 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import type { PhraseReview } from '@cairnwell/core/food';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, StyleSheet } from 'react-native';
-import { ActionButton, BottomSheet, spacing } from '@/design';
+import { ActionButton, BottomSheet, spaces } from '@/design';
 import { FoodSearchList } from '@/features/food';
 import { speakText } from '@/i18n/speak';
 import { MatchedFoodCard } from './MatchedFoodCard';
@@ -24,7 +24,7 @@ export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElem
     ({ foodRef }) => !items.some((item) => item.foodRef === foodRef),
   );
 
-  function replaceItem(index: number, replacements: FoodItem[]): void {
+  function replaceItem(index: number, replacements: MealItem[]): void {
     setReplacedIndex(null);
     onChange({
       ...review,
@@ -75,4 +75,4 @@ export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ search: { gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ search: { gap: spaces.md, paddingTop: spaces.xs } });

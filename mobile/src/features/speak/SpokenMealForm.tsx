@@ -11,7 +11,7 @@ import {
   TextField,
 } from '@/design';
 import { useSaveAndClose } from '@/features/common';
-import { logFoodItems, MealTargetPicker, useMealTarget } from '@/features/food';
+import { logMealItems, MealTargetPicker, useMealTarget } from '@/features/food';
 import { speakText } from '@/i18n/speak';
 import type { SpeechErrorCode } from '@/services';
 import { ConfirmMealFooter } from './ConfirmMealFooter';
@@ -80,7 +80,7 @@ export function SpokenMealForm({
           <ConfirmMealFooter
             reviews={reviews}
             meal={target.meal}
-            onConfirm={(items) => logFoodItems(saveAndClose, items, target, { viaVoice })}
+            onConfirm={(items) => logMealItems(saveAndClose, items, target, { viaVoice })}
           />
         ) : (
           <ActionButton label={speakText.transcript.find} onPress={findFoods} />

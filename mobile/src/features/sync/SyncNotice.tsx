@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   MIN_TARGET_SIZE,
   PressTarget,
-  spacing,
+  spaces,
   Typography,
-  useTheme,
+  useAppTheme,
   type ColorName,
 } from '@/design';
 import { conditionIcons } from './conditionIcons';
@@ -20,7 +20,7 @@ interface SyncNoticeProps {
 
 /** One caption line. Its 44 pt target overflows a parent that has a fixed, smaller height. */
 export function SyncNotice({ color, fallback }: SyncNoticeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { condition, notice } = useSyncSummary();
   if (!notice) return fallback;
   const Icon = conditionIcons[condition];
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spaces.sm,
     minHeight: MIN_TARGET_SIZE,
   },
   link: { textDecorationLine: 'underline' },

@@ -8,18 +8,18 @@ import {
 import { getReadingValue } from '@cairnwell/core/measurements';
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatRelativeDate, toLocalDate, type LocalDate } from '@cairnwell/core/time';
-import { formatVolume, formatWeight } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
 import { joinDetails } from '@/i18n/common';
 
 function describeContent(record: EntityRecord, profile: Profile): string | null {
-  if ('ml' in record) return formatVolume(record.ml, profile.volumeUnit);
+  if ('ml' in record) return formatDrinkVolume(record.ml, profile.volumeUnit);
   if ('drugName' in record) return record.drugName;
   if ('name' in record) return record.name;
   if ('fileName' in record) return record.fileName;
   if (!('correctedValue' in record)) return null;
   const value = getReadingValue(record);
   return record.kind === 'weight'
-    ? formatWeight(value, profile.weightUnit)
+    ? formatBodyWeight(value, profile.weightUnit)
     : `${formatNumber(value, 1)} ${record.unit}`;
 }
 

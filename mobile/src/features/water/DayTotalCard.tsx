@@ -1,5 +1,5 @@
 import type { WaterEntry } from '@cairnwell/core/entities';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import { findLastWrittenDrink, sumWaterMl } from '@cairnwell/core/water';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -11,7 +11,7 @@ import { waterText } from '@/i18n/water';
 import { GoalGauge } from './GoalGauge';
 
 function UndoDrinkButton({ entry }: { entry: WaterEntry }): ReactElement {
-  const amount = formatVolume(entry.ml, useProfile().volumeUnit);
+  const amount = formatDrinkVolume(entry.ml, useProfile().volumeUnit);
   const saveChanges = useSaveChanges();
   return (
     <ActionButton
@@ -39,7 +39,7 @@ export function DayTotalCard({ entries }: { entries: readonly WaterEntry[] }): R
       <Typography variant="label" isCentered>
         {totalMl >= waterGoalMl
           ? waterText.goalReached
-          : waterText.formatRemaining(formatVolume(waterGoalMl - totalMl, volumeUnit))}
+          : waterText.formatRemaining(formatDrinkVolume(waterGoalMl - totalMl, volumeUnit))}
       </Typography>
       {lastEntry && <UndoDrinkButton entry={lastEntry} />}
     </SurfaceCard>

@@ -1,6 +1,6 @@
 import type { WaterEntry } from '@cairnwell/core/entities';
 import type { EntryTime, LocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import {
   createBackdatedDrinkTime,
   createDrinkFields,
@@ -67,7 +67,7 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
 
   function removeDrink({ id, ml }: WaterEntry): Promise<boolean> {
     return saveAndClose([deleteRecord('waterEntry', id)], {
-      message: waterText.formatRemoved(formatVolume(ml, volumeUnit)),
+      message: waterText.formatRemoved(formatDrinkVolume(ml, volumeUnit)),
     });
   }
 
@@ -89,7 +89,7 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
             label={waterText.entry.presets}
             options={DRINK_PRESETS.map(({ name, ml }) => ({
               value: formatVolumeInput(ml, volumeUnit),
-              label: `${waterText.presetNames[name]} ${formatVolume(ml, volumeUnit)}`,
+              label: `${waterText.presetNames[name]} ${formatDrinkVolume(ml, volumeUnit)}`,
             }))}
             value={typedAmount}
             onChange={(amount) =>

@@ -1,6 +1,6 @@
 import type { WaterEntry } from '@cairnwell/core/entities';
 import { toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
@@ -25,7 +25,7 @@ export function DrinkList({ entries, date }: DrinkListProps): ReactElement {
           key={id}
           title={toLocalTime(at, utcOffsetMinutes)}
           subtitle={source === 'watch' ? waterText.fromWatch : undefined}
-          value={formatVolume(ml, volumeUnit)}
+          value={formatDrinkVolume(ml, volumeUnit)}
           onPress={() => router.navigate({ pathname: '/water/entry', params: { id, date } })}
         />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from '@/design';
+import { useAppTheme } from '@/design';
 import { useEasedValue } from './useEasedValue';
 
 // Lengths are in a 100 by 100 view box whose origin is its centre.
@@ -32,7 +32,7 @@ function buildLiquidPath(fraction: number): string {
 
 /** `fraction` is 0 to 1. Only this component renders during the animation. */
 export function GaugeDrawing({ fraction }: { fraction: number }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const easedFraction = useEasedValue(fraction);
   return (
     <Svg

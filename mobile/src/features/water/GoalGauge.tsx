@@ -1,8 +1,8 @@
-import { formatVolume, formatVolumeAmount } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatVolumeAmount } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProfile } from '@/data';
-import { fontFamilies, Typography, useTheme } from '@/design';
+import { fontFamilies, Typography, useAppTheme } from '@/design';
 import { waterText } from '@/i18n/water';
 import { formatWaterProgress } from './formatting';
 import { GaugeDrawing } from './GaugeDrawing';
@@ -20,10 +20,10 @@ interface GoalGaugeProps {
 /** The ring grows with the text size, so that its figures stay inside it. */
 export function GoalGauge({ totalMl, size }: GoalGaugeProps): ReactElement {
   const { waterGoalMl, volumeUnit } = useProfile();
-  const { textScale } = useTheme();
+  const { textScale } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const diameter = Math.min(DIAMETERS[size] * textScale * fontScale, MAX_DIAMETER);
-  const formatGoal = size === 'large' ? formatVolume : formatVolumeAmount;
+  const formatGoal = size === 'large' ? formatDrinkVolume : formatVolumeAmount;
   return (
     <View
       accessible

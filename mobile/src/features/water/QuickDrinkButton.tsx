@@ -1,5 +1,5 @@
 import type { LocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import { QUICK_DRINK_ML } from '@cairnwell/core/water';
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
@@ -20,7 +20,7 @@ export function QuickDrinkButton({
   const { label, onPress } = useQuickDrinkAction(earlierDate);
   return (
     <ActionButton
-      label={waterText.formatQuickAdd(formatVolume(QUICK_DRINK_ML, volumeUnit))}
+      label={waterText.formatQuickAdd(formatDrinkVolume(QUICK_DRINK_ML, volumeUnit))}
       accessibilityLabel={label}
       variant={isMainAction ? 'filled' : 'tonal'}
       size={isMainAction ? 'regular' : 'compact'}

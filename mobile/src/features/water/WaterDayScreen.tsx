@@ -1,5 +1,5 @@
 import type { LocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
@@ -57,7 +57,7 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
           icon={Target}
           color="water"
           title={waterText.goal.title}
-          value={formatVolume(waterGoalMl, volumeUnit)}
+          value={formatDrinkVolume(waterGoalMl, volumeUnit)}
           onPress={() => router.navigate('/water/goal')}
         />
       </RowGroup>

@@ -5,7 +5,7 @@ import {
   formatWeekday,
   type LocalDate,
 } from '@cairnwell/core/time';
-import { formatVolume, formatVolumeAmount } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatVolumeAmount } from '@cairnwell/core/units';
 import {
   calculateWaterAverage,
   listDailyWaterTotals,
@@ -19,11 +19,11 @@ import {
   CardHeader,
   createThemedStyles,
   radii,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { waterText } from '@/i18n/water';
 
@@ -37,7 +37,7 @@ function DayBar({
   isSelected,
 }: DailyWaterTotal & { isSelected: boolean }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { waterGoalMl, volumeUnit } = useProfile();
   const isStacked = useIsStackedLayout();
   const variant = isSelected ? 'captionStrong' : 'caption';
@@ -74,7 +74,7 @@ export function WaterWeekCard({ selectedDate, today }: WaterWeekCardProps): Reac
   const totals = listDailyWaterTotals(records, startDate, DAY_COUNT);
   const average = calculateWaterAverage(totals);
   const summary = totals
-    .map(({ date, totalMl }) => `${formatWeekday(date)} ${formatVolume(totalMl, volumeUnit)}`)
+    .map(({ date, totalMl }) => `${formatWeekday(date)} ${formatDrinkVolume(totalMl, volumeUnit)}`)
     .join(', ');
   return (
     <SurfaceCard>
@@ -89,7 +89,7 @@ export function WaterWeekCard({ selectedDate, today }: WaterWeekCardProps): Reac
         <Typography variant="caption">
           {average
             ? waterText.week.formatAverage(
-                formatVolume(average.averageMl, volumeUnit),
+                formatDrinkVolume(average.averageMl, volumeUnit),
                 average.loggedDayCount,
               )
             : waterText.week.empty}
@@ -105,14 +105,14 @@ export function WaterWeekCard({ selectedDate, today }: WaterWeekCardProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.xs },
-  day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  chart: { flexDirection: 'row', marginHorizontal: -spaces.xs },
+  day: { flex: 1, alignItems: 'center', gap: spaces.xs },
   track: {
     width: 26,
     height: BAR_HEIGHT,
     justifyContent: 'flex-end',
     overflow: 'hidden',
-    borderRadius: spacing.sm,
+    borderRadius: spaces.sm,
     backgroundColor: colors.track,
   },
   fill: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.water },

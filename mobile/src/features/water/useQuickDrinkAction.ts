@@ -1,5 +1,5 @@
 import { createEntryTime, type LocalDate } from '@cairnwell/core/time';
-import { formatVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume } from '@cairnwell/core/units';
 import { createBackdatedDrinkTime, createDrinkFields, QUICK_DRINK_ML } from '@cairnwell/core/water';
 import { createRecord, useProfile } from '@/data';
 import type { LabelledAction } from '@/design';
@@ -23,7 +23,7 @@ export function useQuickDrinkAction(earlierDate?: LocalDate): LabelledAction {
   }
 
   return {
-    label: waterText.formatAdd(formatVolume(QUICK_DRINK_ML, volumeUnit)),
+    label: waterText.formatAdd(formatDrinkVolume(QUICK_DRINK_ML, volumeUnit)),
     onPress: addDrink,
   };
 }

@@ -9,7 +9,7 @@ import {
   type DisplayUnit,
 } from '@cairnwell/core/measurements';
 import { formatDayAndMonth, formatEntryTime, type LocalDate } from '@cairnwell/core/time';
-import { formatWeight, POUNDS_PER_STONE } from '@cairnwell/core/units';
+import { formatBodyWeight, POUNDS_PER_STONE } from '@cairnwell/core/units';
 import {
   DECIMAL_AXIS_STEPS,
   toChartTimestamp,
@@ -54,7 +54,7 @@ export function createMeasurementSeries(
   }));
   const series = { points, trend: calculateTrend(points), axisFormat: getAxisFormat(unit) };
   if (kind !== 'weight' || goalWeightKg === null) return series;
-  const label = weightText.chart.formatGoal(formatWeight(goalWeightKg, weightUnit));
+  const label = weightText.chart.formatGoal(formatBodyWeight(goalWeightKg, weightUnit));
   return { ...series, goal: { value: unit.convertToAmount(goalWeightKg), label } };
 }
 

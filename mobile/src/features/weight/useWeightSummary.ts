@@ -6,7 +6,7 @@ import {
   type WeightSummary,
 } from '@cairnwell/core/measurements';
 import { formatRelativeDate } from '@cairnwell/core/time';
-import { formatWeight, formatWeightChange } from '@cairnwell/core/units';
+import { formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
 import { useLatestRecords, useProfile, useToday } from '@/data';
 import { commonText } from '@/i18n/common';
 import { weightText } from '@/i18n/weight';
@@ -25,7 +25,7 @@ export function useWeightSummary(): {
   if (!summary) return { summary, value: weightText.card.empty, detail: weightText.card.emptyHint };
   return {
     summary,
-    value: formatWeight(summary.latestKg, weightUnit),
+    value: formatBodyWeight(summary.latestKg, weightUnit),
     detail:
       summary.changeKg === null
         ? formatRelativeDate(getReadingDate(summary.latestReading), today)

@@ -1,7 +1,7 @@
 import type { CheckinScale } from '@cairnwell/core/wellbeing';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useTheme, type ColorName } from '@/design';
+import { useAppTheme, type ColorName } from '@/design';
 
 /** One per rating, on the 24-unit grid of the app's other icons. */
 const MOUTH_PATHS = [
@@ -27,7 +27,7 @@ export function RatingIcon({
   size,
   color = 'wellbeing',
 }: RatingIconProps): ReactElement {
-  const tint = useTheme().colors[color];
+  const tint = useAppTheme().colors[color];
   return (
     <Svg
       width={size}

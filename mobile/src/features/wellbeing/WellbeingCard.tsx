@@ -2,7 +2,7 @@ import type { CheckinScale } from '@cairnwell/core/wellbeing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayRecords, useToday } from '@/data';
-import { ActionButton, spacing, Typography } from '@/design';
+import { ActionButton, spaces, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import { formatRatingPhrase, wellbeingText } from '@/i18n/wellbeing';
 import { openCheckin } from './openCheckin';
@@ -43,6 +43,6 @@ export function WellbeingCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lines: { gap: spaces.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
 });

@@ -1,4 +1,4 @@
-import { MEALS, PORTION_GRAMS_RANGE, type FoodItem } from '@cairnwell/core/entities';
+import { MEALS, PORTION_GRAMS_RANGE, type MealItem } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -68,7 +68,7 @@ export const savedMeals = pgTable(
   {
     ...recordColumns,
     name: text().notNull(),
-    items: json().$type<FoodItem[]>().notNull(),
+    items: json().$type<MealItem[]>().notNull(),
     byteCount: integer().generatedAlwaysAs(sql`octet_length(items::text)`),
   },
   (table) => createRecordKeys(table),

@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { RATING_SCORE_RANGE, SERVING_COUNT_RANGE } from '@cairnwell/core/recipes';
 import { sql } from 'drizzle-orm';
 import {
@@ -26,7 +26,7 @@ export const recipes = pgTable(
     ...postColumns,
     servingCount: smallint().notNull(),
     /** Nutrients are copied from the catalogue when the recipe is saved. */
-    ingredients: jsonb().$type<FoodItem[]>().notNull(),
+    ingredients: jsonb().$type<MealItem[]>().notNull(),
     steps: text().notNull(),
     kcalPerServing: integer().notNull(),
     proteinPerServing: doublePrecision(),

@@ -23,7 +23,7 @@ import {
   type ChallengePurpose,
 } from './challengeQueries';
 import { releaseDelivery, reserveDelivery } from './deliveryQuota';
-import { hashPassword } from './passwords';
+import { computePasswordHash } from './passwords';
 import { createAuthRateLimiters } from './rateLimiters';
 import { findIdentityByEmail } from './userQueries';
 
@@ -100,7 +100,7 @@ export function createChallengeService(dependencies: AppDependencies): Challenge
   return {
     async startChallenge(request, { purpose, email, password }) {
       await limiters.mailByAddress.consumeAttempt(getClientNetwork(request));
-      const passwordHash = password === undefined ? null : await hashPassword(password);
+      const passwordHash = password === undefined ? null : await computePasswordHash(password);
       return issueCode(request, { id: randomUUID(), purpose, email, passwordHash });
     },
 

@@ -1,6 +1,6 @@
 import type { QueryExecutor } from '../../db/database';
 import type { RateLimiter } from '../../http/rateLimiter';
-import { verifyPassword } from './passwords';
+import { matchesPasswordHash } from './passwords';
 import { findIdentity, lockUser, type User } from './userQueries';
 
 /**
@@ -15,7 +15,7 @@ export async function runWithPassword<Result>(
 ): Promise<Result | undefined> {
   await accountLimiter.consumeAttempt(email);
   const match = await findIdentity(executor, 'email', email);
-  const isPasswordCorrect = await verifyPassword(password, match?.identity.passwordHash);
+  const isPasswordCorrect = await matchesPasswordHash(password, match?.identity.passwordHash);
   if (!match || !isPasswordCorrect) return undefined;
   await accountLimiter.resetAttempts(email);
   return executor.transaction(async (transaction) => {

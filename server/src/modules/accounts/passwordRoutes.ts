@@ -13,7 +13,7 @@ import { registerEndpoint } from '../../http/registerEndpoint';
 import { deleteChallengesByEmail } from './challengeQueries';
 import { createChallengeService } from './challengeService';
 import { runWithPassword } from './passwordCheck';
-import { hashPassword } from './passwords';
+import { computePasswordHash } from './passwords';
 import { createAuthRateLimiters } from './rateLimiters';
 import { createAccountDeletedError, createSession, revokeUserSessions } from './sessions';
 import { findIdentity, lockUser, type User } from './userQueries';
@@ -64,7 +64,7 @@ export function registerPasswordRoutes(app: FastifyInstance, dependencies: AppDe
         await replacePassword(
           transaction,
           user,
-          await hashPassword(body.newPassword),
+          await computePasswordHash(body.newPassword),
           session.tokenHash,
         );
         return {};

@@ -8,16 +8,16 @@ function normalizePassword(password: string): string {
   return password.normalize('NFKC');
 }
 
-export function hashPassword(password: string): Promise<string> {
+export function computePasswordHash(password: string): Promise<string> {
   return hash(normalizePassword(password), ARGON2_OPTIONS);
 }
 
 /** Does equal work without a `passwordHash`, so that timing does not reveal a missing account. */
-export async function verifyPassword(
+export async function matchesPasswordHash(
   password: string,
   passwordHash: string | null | undefined,
 ): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, normalizePassword(password));
-  await hashPassword(password);
+  await computePasswordHash(password);
   return false;
 }

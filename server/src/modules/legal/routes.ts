@@ -3,7 +3,7 @@ import {
   LEGAL_SLUGS,
   legalDocuments,
   operatorEndpoint,
-  type LegalSection,
+  type PolicySection,
   type Operator,
 } from '@cairnwell/core/legal';
 import type { FastifyInstance } from 'fastify';
@@ -13,7 +13,7 @@ import { registerDeletionPage } from './deletionPage';
 import { html, type Html } from './html';
 import { PAGE_ROUTE_OPTIONS, sendPage } from './page';
 
-function renderSection({ heading, blocks }: LegalSection): Html {
+function renderSection({ heading, blocks }: PolicySection): Html {
   const content = blocks.map((block) =>
     typeof block === 'string'
       ? html`<p>${block}</p>`

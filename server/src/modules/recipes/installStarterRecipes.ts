@@ -1,4 +1,4 @@
-import { buildFoodItem, createMetricSelection, findFoodById } from '@cairnwell/core/catalogue';
+import { buildMealItem, createMetricSelection, findFoodById } from '@cairnwell/core/catalogue';
 import { deriveRecordId } from '@cairnwell/core/entities';
 import { recipeInputSchema, type RecipeInput } from '@cairnwell/core/recipes';
 import type { Database } from '../../db/database';
@@ -14,7 +14,7 @@ export function parseRecipeDefinition({
   const ingredients = Object.entries(amounts).map(([foodId, amount]) => {
     const food = findFoodById(foodId);
     if (!food) throw new RangeError(`foodId=${foodId} is not in the catalogue`);
-    return buildFoodItem(
+    return buildMealItem(
       food,
       typeof amount === 'number'
         ? createMetricSelection(food, amount)

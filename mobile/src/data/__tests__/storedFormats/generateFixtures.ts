@@ -4,7 +4,7 @@ import { ENTITY_NAMES } from '@cairnwell/core/entities';
 import { createMemoryServices } from '../../../../../dev/fakes/createMemoryServices';
 import { runProgram } from '../../../../../server/src/__tests__/deployment';
 import { PASSWORD } from '../../../../../server/src/__tests__/harness';
-import { hashPassword } from '../../../../../server/src/modules/accounts/passwords';
+import { computePasswordHash } from '../../../../../server/src/modules/accounts/passwords';
 import { FILL_FUNCTIONS } from '../../../../../server/src/modules/export/__tests__/userDataFixtures';
 import { SessionManager } from '../../session/sessionManager';
 import { commitChanges } from '../../store/commitChanges';
@@ -67,7 +67,10 @@ async function fillDevice(server, { id, email, token }) {
 /** Writes one account, with rows in every table, as the current code stores it. */
 export async function generateFixtures(server, outputDirectory: string) {
   const [user, otherUser] = [await server.createActiveUser(), await server.createActiveUser()];
-  await server.queryRows('update identities set password_hash = $1', await hashPassword(PASSWORD));
+  await server.queryRows(
+    'update identities set password_hash = $1',
+    await computePasswordHash(PASSWORD),
+  );
   for (const fillTables of FILL_FUNCTIONS) await fillTables({ server, user, otherUser });
   const { versions, storage } = await fillDevice(server, user);
   const { body: accountExport } = await user.sendRequest('GET', '/account/export.json');

@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { CardHeader, spacing, SurfaceCard, trackerIcons } from '@/design';
+import { CardHeader, spaces, SurfaceCard, trackerIcons } from '@/design';
 import { trackerNames } from '@/i18n/common';
 
 interface TrackerCardProps {
@@ -46,5 +46,5 @@ export function TrackerCard({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: spaces.sm },
 });

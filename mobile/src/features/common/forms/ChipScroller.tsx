@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, spacing } from '@/design';
+import { Chip, spaces } from '@/design';
 
 interface ChipScrollerProps<Value extends string> {
   /** The group's accessible name. */
@@ -43,6 +43,6 @@ export function ChipScroller<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0, marginHorizontal: -spaces.lg },
+  content: { gap: spaces.sm, paddingHorizontal: spaces.lg },
 });

@@ -3,7 +3,7 @@ import type { WeightInput } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
-import { FieldFrame, spacing, TextField, type FormFieldProps } from '@/design';
+import { FieldFrame, spaces, TextField, type FormFieldProps } from '@/design';
 import { weightFieldText } from '@/i18n/weightField';
 
 interface WeightFieldOptions {
@@ -80,6 +80,6 @@ export function FormWeightField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spaces.md },
   part: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import type { FoodEntry, FoodItem } from '@cairnwell/core/entities';
-import { createMealTimeFormSchema, toFoodItem } from '@cairnwell/core/food';
+import type { FoodEntry, MealItem } from '@cairnwell/core/entities';
+import { createMealTimeFormSchema, toMealItem } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +8,7 @@ import { FormEntryTimeField, FormOptionField } from '@/design';
 import { useSaveOnce } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { MEAL_OPTIONS } from '../mealOptions';
-import { FoodItemSheet } from '../portion/FoodItemSheet';
+import { MealItemSheet } from '../portion/MealItemSheet';
 
 interface EntrySheetProps {
   entry: FoodEntry;
@@ -26,7 +26,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
     },
   });
 
-  function saveEntry(item: FoodItem): Promise<unknown> {
+  function saveEntry(item: MealItem): Promise<unknown> {
     const submitForm = handleSubmit(({ meal, entryTime: { timestamp, utcOffsetMinutes } }) =>
       saveAndClose(
         [patchRecord('foodEntry', entry.id, { ...item, meal, at: timestamp, utcOffsetMinutes })],
@@ -37,8 +37,8 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   }
 
   return (
-    <FoodItemSheet
-      item={toFoodItem(entry)}
+    <MealItemSheet
+      item={toMealItem(entry)}
       hasUnsavedInput={formState.isDirty}
       onSubmit={saveEntry}
       onRemove={() =>
@@ -56,6 +56,6 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
         options={MEAL_OPTIONS}
       />
       <FormEntryTimeField control={control} name="entryTime" today={today} />
-    </FoodItemSheet>
+    </MealItemSheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { FoodEntry, Meal } from '@cairnwell/core/entities';
-import { sumKcal, toFoodItem, type MealTarget } from '@cairnwell/core/food';
+import { sumKcal, toMealItem, type MealTarget } from '@cairnwell/core/food';
 import { formatKcal } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -14,13 +14,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   CardHeader,
   IconButton,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
   useIsStackedLayout,
 } from '@/design';
 import { foodText, mealNames } from '@/i18n/food';
-import { FoodItemRows } from '../FoodItemRows';
+import { MealItemRows } from '../MealItemRows';
 import { SavedMealSheet } from '../library/SavedMealSheet';
 import { RepeatMealRow } from './RepeatMealRow';
 
@@ -78,13 +78,13 @@ export function MealCard({
         }
       />
       {isStacked && total}
-      <FoodItemRows items={entries} onPress={(entry) => onEditEntry(entry)} />
+      <MealItemRows items={entries} onPress={(entry) => onEditEntry(entry)} />
       {!hasEntries && previousEntries.length > 0 && (
         <RepeatMealRow key={date} target={target} previousEntries={previousEntries} />
       )}
       {isSavingMeal && (
         <SavedMealSheet
-          savedMeal={{ name: '', items: entries.map(toFoodItem) }}
+          savedMeal={{ name: '', items: entries.map(toMealItem) }}
           onClose={() => setIsSavingMeal(false)}
         />
       )}
@@ -93,7 +93,7 @@ export function MealCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.md },
+  card: { gap: 0, paddingVertical: spaces.md },
   // The negative margin aligns the last icon, not its 44 pt target, with the card's content.
-  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spaces.md },
 });

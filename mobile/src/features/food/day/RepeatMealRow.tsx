@@ -1,12 +1,12 @@
 import type { FoodEntry } from '@cairnwell/core/entities';
-import { toFoodItem, type MealTarget } from '@cairnwell/core/food';
+import { toMealItem, type MealTarget } from '@cairnwell/core/food';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AdaptiveRow, spacing, Typography } from '@/design';
+import { ActionButton, AdaptiveRow, spaces, Typography } from '@/design';
 import { useSaveOnce } from '@/features/common';
 import { foodText, mealNames } from '@/i18n/food';
 import { formatItemNames } from '../formatting';
-import { logFoodItems } from '../logFoodItems';
+import { logMealItems } from '../logMealItems';
 
 interface RepeatMealRowProps {
   target: MealTarget;
@@ -29,11 +29,11 @@ export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): 
           accessibilityLabel={`${mealNames[target.meal]}: ${label}`}
           variant="tonal"
           size="compact"
-          onPress={() => logFoodItems(saveOnce, previousEntries.map(toFoodItem), target)}
+          onPress={() => logMealItems(saveOnce, previousEntries.map(toMealItem), target)}
         />
       </AdaptiveRow>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ row: { paddingBottom: spaces.xs } });

@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { createSavedMealFormSchema } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -9,11 +9,11 @@ import { useSaveOnce } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
 import { FormSheet } from '../FormSheet';
-import { FoodItemList } from '../portion/FoodItemList';
+import { MealItemList } from '../portion/MealItemList';
 
 interface SavedMealSheetProps {
   /** Without an `id` the form creates a saved meal. */
-  savedMeal: { id?: string; name: string; items: FoodItem[] };
+  savedMeal: { id?: string; name: string; items: MealItem[] };
   onClose: () => void;
 }
 
@@ -57,7 +57,7 @@ export function SavedMealSheet({
         placeholder={foodText.library.namePlaceholder}
       />
       <FieldFrame label={formatItemsSummary(editedItems)} error={fieldState.error?.message}>
-        <FoodItemList items={editedItems} onChange={setEditedItems} />
+        <MealItemList items={editedItems} onChange={setEditedItems} />
       </FieldFrame>
     </FormSheet>
   );

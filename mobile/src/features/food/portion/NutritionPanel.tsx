@@ -1,8 +1,8 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Tag, Typography, useIsStackedLayout } from '@/design';
+import { createThemedStyles, radii, spaces, Tag, Typography, useIsStackedLayout } from '@/design';
 import { foodText } from '@/i18n/food';
 
 const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
@@ -13,7 +13,7 @@ function formatNutrient(grams: number | null): string {
 }
 
 /** `item` is absent while the typed amount is invalid. */
-export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactElement {
+export function NutritionPanel({ item }: { item: MealItem | undefined }): ReactElement {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   return (
@@ -40,12 +40,12 @@ export function NutritionPanel({ item }: { item: FoodItem | undefined }): ReactE
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
   panel: {
-    gap: spacing.sm,
-    padding: spacing.lg,
+    gap: spaces.sm,
+    padding: spaces.lg,
     borderRadius: radii.field,
     backgroundColor: colors.background,
     ...containerBorder,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spaces.sm },
   stackedNutrient: { alignItems: 'baseline' },
 }));

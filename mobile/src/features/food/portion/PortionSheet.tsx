@@ -1,12 +1,12 @@
 import {
-  buildFoodItem,
+  buildMealItem,
   createMetricSelection,
   formatSelection,
   type Food,
   type Portion,
   type PortionSelection,
 } from '@cairnwell/core/catalogue';
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import {
   convertCount,
   createPortionFormSchema,
@@ -14,7 +14,7 @@ import {
   listPortions,
   restoreSelection,
   stepCount,
-  type WeighedFoodItem,
+  type WeighedMealItem,
 } from '@cairnwell/core/food';
 import { parseTypedNumber } from '@cairnwell/core/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -23,21 +23,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  FieldFrame,
-  fontFamilies,
-  FormTextField,
-  IconButton,
-  OptionGroup,
-  spacing,
-} from '@/design';
+import { FieldFrame, fontFamilies, FormTextField, IconButton, OptionGroup, spaces } from '@/design';
 import { foodText } from '@/i18n/food';
 import { FormSheet } from '../FormSheet';
 import type { ItemSheetProps } from './itemSheetProps';
 import { NutritionPanel } from './NutritionPanel';
 
 interface PortionSheetProps extends ItemSheetProps {
-  item: WeighedFoodItem;
+  item: WeighedMealItem;
   food: Food;
 }
 
@@ -76,11 +69,11 @@ export function PortionSheet({
   };
 
   /** An unchanged portion keeps the figures with which it was logged. */
-  function buildItem(selection: PortionSelection): FoodItem {
+  function buildItem(selection: PortionSelection): MealItem {
     const isUnchanged =
       selection.count === initialSelection.count &&
       selection.portion.label === initialSelection.portion.label;
-    return isUnchanged ? item : buildFoodItem(food, selection);
+    return isUnchanged ? item : buildMealItem(food, selection);
   }
 
   function setCount(nextCount: number): void {
@@ -147,7 +140,7 @@ export function PortionSheet({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spaces.md },
   field: { flex: 1 },
   input: { textAlign: 'center', fontFamily: fontFamilies.bold },
 });

@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { createQuickAddFormSchema, QUICK_ADD_FOOD_REF } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -21,7 +21,7 @@ const NEW_ITEM_FIELDS = {
 
 interface QuickAddSheetProps extends ItemSheetProps {
   /** The item to edit. Without it the form creates one. */
-  item?: FoodItem;
+  item?: MealItem;
   initialName?: string;
 }
 

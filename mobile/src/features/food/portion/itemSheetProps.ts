@@ -1,8 +1,8 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import type { FormSheetProps } from '../FormSheet';
 
 /** `children` are further fields, and `hasUnsavedInput` says whether they have changed. */
 export interface ItemSheetProps extends Omit<FormSheetProps, 'title' | 'onSubmit'> {
   /** Receives a valid item. The caller closes the sheet. */
-  onSubmit: (item: FoodItem) => unknown;
+  onSubmit: (item: MealItem) => unknown;
 }

@@ -8,25 +8,25 @@ import {
   createThemedStyles,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   Typography,
   useAnnouncement,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { commonText, joinLabelParts } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { formatItemNames, formatItemsSummary } from '../formatting';
-import { FoodItemList, type FoodItemListProps } from '../portion/FoodItemList';
+import { MealItemList, type MealItemListProps } from '../portion/MealItemList';
 
-interface BasketBarProps extends FoodItemListProps {
+interface BasketBarProps extends MealItemListProps {
   meal: Meal;
   onSave: () => unknown;
 }
 
 export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const summary = formatItemsSummary(items);
@@ -70,7 +70,7 @@ export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): Re
           footer={<ActionButton label={foodText.formatSaveTo(meal)} onPress={saveFromSheet} />}
         >
           <Typography variant="caption">{foodText.basket.hint}</Typography>
-          <FoodItemList items={items} onChange={onChange} />
+          <MealItemList items={items} onChange={onChange} />
         </BottomSheet>
       )}
     </View>
@@ -78,18 +78,18 @@ export function BasketBar({ items, meal, onChange, onSave }: BasketBarProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  bar: { flexDirection: 'row', gap: spacing.sm },
+  bar: { flexDirection: 'row', gap: spaces.sm },
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     paddingVertical: 6,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spaces.lg,
     borderRadius: radii.card,
     backgroundColor: colors.accentContainer,
     ...containerBorder,
   },
   text: { flex: 1 },
-  save: { paddingHorizontal: spacing.xl },
+  save: { paddingHorizontal: spaces.xl },
 }));

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type FoodItem, type Meal } from '@cairnwell/core/entities';
+import { MAX_NAME_LENGTH, type MealItem, type Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
 import { formatKcal } from '@cairnwell/core/units';
 import Search from 'lucide-react-native/icons/search';
@@ -8,8 +8,8 @@ import { ActionButton, RowGroup, SearchField, StatusMessage } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { CustomFoodSheet } from '../library/CustomFoodSheet';
-import type { FoodItemListProps } from '../portion/FoodItemList';
-import { FoodItemSheet } from '../portion/FoodItemSheet';
+import type { MealItemListProps } from '../portion/MealItemList';
+import { MealItemSheet } from '../portion/MealItemSheet';
 import { QuickAddSheet } from '../portion/QuickAddSheet';
 import { ManualEntryRows, type ManualEntryForm } from './ManualEntryRows';
 import { SavedMealRows } from './SavedMealRows';
@@ -21,11 +21,11 @@ import { useFoodHistory } from './useFoodHistory';
 const INITIAL_ROW_LIMIT = 6;
 const ROW_LIMIT_INCREMENT = 20;
 
-interface FoodSearchListProps extends FoodItemListProps {
+interface FoodSearchListProps extends MealItemListProps {
   /** Recent foods of this meal come first. */
   meal?: Meal;
   /** Replaces the recent foods while the search box is empty. */
-  initialSuggestions?: { title: string; items: readonly FoodItem[] };
+  initialSuggestions?: { title: string; items: readonly MealItem[] };
   /** Omits custom foods, saved meals and manual entry. Supply `initialSuggestions` with it. */
   isCatalogueOnly?: boolean;
   autoFocus?: boolean;
@@ -44,7 +44,7 @@ export function FoodSearchList({
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [inputText, setInputText] = useState('');
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const [editedItem, setEditedItem] = useState<FoodItem | null>(null);
+  const [editedItem, setEditedItem] = useState<MealItem | null>(null);
   const [openForm, setOpenForm] = useState<ManualEntryForm | null>(null);
   const query = inputText.trim();
   // One more than is shown tells whether there are more.
@@ -75,13 +75,13 @@ export function FoodSearchList({
     setOpenForm(null);
   }
 
-  function changeItems(nextItems: FoodItem[]): void {
+  function changeItems(nextItems: MealItem[]): void {
     if (query && nextItems.length >= items.length) clearSearch();
     closeSheet();
     onChange(nextItems);
   }
 
-  const addItem = (item: FoodItem): void => changeItems([...items, item]);
+  const addItem = (item: MealItem): void => changeItems([...items, item]);
   const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
   const text = foodText.search;
   const noResultsText = isCatalogueOnly ? text.noCatalogueResults : text.noResults;
@@ -138,7 +138,7 @@ export function FoodSearchList({
       )}
       {!isCatalogueOnly && <ManualEntryRows onOpen={setOpenForm} />}
       {editedItem && (
-        <FoodItemSheet
+        <MealItemSheet
           item={editedItem}
           submitLabel={isEditedItemAdded ? commonText.done : foodText.add}
           onSubmit={(item) =>

@@ -1,10 +1,10 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
 import { ScreenLayout, Typography, useIsStackedLayout } from '@/design';
 import { useSaveAndClose } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
-import { logFoodItems } from '../logFoodItems';
+import { logMealItems } from '../logMealItems';
 import { MealTargetPicker } from '../MealTargetPicker';
 import { useMealTarget } from '../useMealTarget';
 import { BasketBar } from './BasketBar';
@@ -13,12 +13,12 @@ import { FoodSearchList } from './FoodSearchList';
 export function FoodSearchScreen(): ReactElement {
   const { system } = useServices();
   const [target, setTarget] = useMealTarget();
-  const [items, setItems] = useState<FoodItem[]>([]);
+  const [items, setItems] = useState<MealItem[]>([]);
   // A header of one line leaves room for results above the keyboard.
   const title = useIsStackedLayout() ? foodText.add : foodText.search.title;
   const saveAndClose = useSaveAndClose(items.length > 0);
 
-  function changeItems(nextItems: FoodItem[]): void {
+  function changeItems(nextItems: MealItem[]): void {
     system.playHaptic('selection');
     setItems(nextItems);
   }
@@ -33,7 +33,7 @@ export function FoodSearchScreen(): ReactElement {
             items={items}
             meal={target.meal}
             onChange={changeItems}
-            onSave={() => logFoodItems(saveAndClose, items, target)}
+            onSave={() => logMealItems(saveAndClose, items, target)}
           />
         )
       }

@@ -4,7 +4,7 @@ import { RowGroup } from '@/design';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
 import { useRecordsByName } from '../library/useRecordsByName';
-import type { FoodItemListProps } from '../portion/FoodItemList';
+import type { MealItemListProps } from '../portion/MealItemList';
 import { SuggestionRow } from './SuggestionRow';
 
 /** The saved meals whose names contain `query`. */
@@ -12,7 +12,7 @@ export function SavedMealRows({
   query,
   items,
   onChange,
-}: FoodItemListProps & { query: string }): ReactElement {
+}: MealItemListProps & { query: string }): ReactElement {
   const savedMeals = useRecordsByName('savedMeal').filter(({ name }) =>
     name.toLowerCase().includes(query.toLowerCase()),
   );

@@ -7,9 +7,9 @@ import {
   MIN_TARGET_SIZE,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   Typography,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { foodText } from '@/i18n/food';
 
@@ -29,7 +29,7 @@ export function SuggestionRow({
   onToggle,
 }: SuggestionRowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
       <PressTarget label={`${name}, ${details}`} onPress={onPress} style={styles.text}>
@@ -52,8 +52,8 @@ export function SuggestionRow({
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, justifyContent: 'center', minHeight: 58, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
+  text: { flex: 1, justifyContent: 'center', minHeight: 58, paddingVertical: spaces.sm },
   toggle: {
     width: MIN_TARGET_SIZE,
     aspectRatio: 1,

@@ -1,5 +1,5 @@
-import { searchFoods } from '@cairnwell/core/catalogue';
-import type { FoodItem, Meal } from '@cairnwell/core/entities';
+import { searchCatalogue } from '@cairnwell/core/catalogue';
+import type { MealItem, Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem, findFood, listRecentItems } from '@cairnwell/core/food';
 import type { RecentFoodHistory } from './useFoodHistory';
 
@@ -7,8 +7,8 @@ export function listSearchSuggestions(
   query: string,
   { customFoods, usageCounts, latestEntries }: RecentFoodHistory,
   limit: number,
-): FoodItem[] {
-  return searchFoods(query, { customFoods, usageCounts, limit }).map((food) =>
+): MealItem[] {
+  return searchCatalogue(query, { customFoods, usageCounts, limit }).map((food) =>
     buildSuggestedItem(food, latestEntries.get(food.id)),
   );
 }
@@ -18,7 +18,7 @@ export function listRecentSuggestions(
   meal: Meal | undefined,
   { entries, customFoods }: RecentFoodHistory,
   limit: number,
-): FoodItem[] {
+): MealItem[] {
   return listRecentItems(entries, meal)
     .slice(0, limit)
     .map((item) => {

@@ -1,4 +1,4 @@
-import { searchFoods, warmFoodIndex } from '@cairnwell/core/catalogue';
+import { searchCatalogue, warmFoodIndex } from '@cairnwell/core/catalogue';
 import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
 import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
 import { addDays } from '@cairnwell/core/time';
@@ -15,7 +15,7 @@ export interface RecentFoodHistory extends FoodUsage {
 
 /** A discarded search evaluates the ranking modules, which the first keystroke would otherwise do. */
 function loadSearchCode(): void {
-  searchFoods('b', { limit: 1 });
+  searchCatalogue('b', { limit: 1 });
 }
 
 /** Builds the search index one slice per task, so that input is handled between slices. */

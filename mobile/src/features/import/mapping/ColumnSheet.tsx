@@ -3,7 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet, PressTarget, spacing, Typography, useTheme } from '@/design';
+import { BottomSheet, PressTarget, spaces, Typography, useAppTheme } from '@/design';
 import { formatColumnName, formatSamples } from './formatColumn';
 
 interface ColumnSheetProps {
@@ -21,7 +21,7 @@ export function ColumnSheet({
   onSelect,
   onClose,
 }: ColumnSheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const choices = [
     ...columns.filter(({ header, samples }) => header || samples.length > 0),
     undefined,
@@ -64,9 +64,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spaces.md,
     minHeight: 56,
-    paddingVertical: spacing.xs,
+    paddingVertical: spaces.xs,
   },
   text: { flex: 1 },
 });

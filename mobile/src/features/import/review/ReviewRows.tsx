@@ -2,14 +2,14 @@ import type { ImportRow, RowError, RowSource, UnreadLine } from '@cairnwell/core
 import type { WeightUnit } from '@cairnwell/core/entities';
 import { formatMedicine } from '@cairnwell/core/medication';
 import { formatDayAndMonth, toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatWeight } from '@cairnwell/core/units';
+import { formatBodyWeight } from '@cairnwell/core/units';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   MenuRow,
-  spacing,
+  spaces,
   SwitchRow,
   Tag,
   trackerIcons,
@@ -40,9 +40,9 @@ function formatValue(row: ImportRow, weightUnit: WeightUnit): string {
       ? formatMedicine(row)
       : importText.review.formatNotTaken(formatMedicine(row));
   }
-  const kilograms = formatWeight(row.weightKg, 'kg');
+  const kilograms = formatBodyWeight(row.weightKg, 'kg');
   if (weightUnit === 'kg') return kilograms;
-  return `${kilograms} (${formatWeight(row.weightKg, weightUnit).replace(/ /g, NO_BREAK_SPACE)})`;
+  return `${kilograms} (${formatBodyWeight(row.weightKg, weightUnit).replace(/ /g, NO_BREAK_SPACE)})`;
 }
 
 function formatTime({ timestamp, utcOffsetMinutes, hasTime }: ImportRow, today: LocalDate): string {
@@ -107,4 +107,4 @@ export function UnreadLineRow({ line }: { line: UnreadLine }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tag: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ tag: { marginTop: spaces.xs } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from '@/design';
+import { useAppTheme } from '@/design';
 
 export const SILHOUETTE_SIZE = { width: 190, height: 300 } as const;
 
@@ -19,7 +19,7 @@ const SILHOUETTE_PATH =
   'C80 42 76 34 76 24C76 11 84 2 95 2C106 2 114 11 114 24C114 34 110 42 104 46Z';
 
 export function BodySilhouette(): ReactElement {
-  const { name, colors, borderWidth } = useTheme();
+  const { name, colors, borderWidth } = useAppTheme();
   const lineOpacity = name === 'highContrast' ? 1 : 0.25;
   return (
     <Svg {...SILHOUETTE_SIZE} aria-hidden>

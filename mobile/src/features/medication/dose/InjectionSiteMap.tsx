@@ -8,8 +8,8 @@ import {
   PressTarget,
   Typography,
   useIsStackedLayout,
-  useTheme,
-  spacing,
+  useAppTheme,
+  spaces,
 } from '@/design';
 import { injectionSiteNames, medicationText } from '@/i18n/medication';
 import { useServices } from '@/services';
@@ -41,7 +41,7 @@ export function InjectionSiteMap({
   onChange,
 }: InjectionSiteMapProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { system } = useServices();
   const isStacked = useIsStackedLayout();
 
@@ -113,8 +113,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sideLabels: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: spacing.lg,
+    gap: spaces.lg,
     pointerEvents: 'none',
   },
-  overlaidSideLabels: { position: 'absolute', left: spacing.lg, right: spacing.lg, top: '72%' },
+  overlaidSideLabels: { position: 'absolute', left: spaces.lg, right: spaces.lg, top: '72%' },
 }));

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MenuRow, spacing, Tag, useIsStackedLayout, WrapRow } from '@/design';
+import { MenuRow, spaces, Tag, useIsStackedLayout, WrapRow } from '@/design';
 import { injectionSiteNames, medicationText } from '@/i18n/medication';
 import { formatDoseTime } from '../formatDoseTime';
 import { medicineFormIcons } from '../medicineFormIcons';
@@ -54,4 +54,4 @@ export function DoseRow({ dose, medicineForm, isDouble, today }: DoseRowProps): 
   );
 }
 
-const styles = StyleSheet.create({ tags: { gap: spacing.xs, marginTop: spacing.xs } });
+const styles = StyleSheet.create({ tags: { gap: spaces.xs, marginTop: spaces.xs } });

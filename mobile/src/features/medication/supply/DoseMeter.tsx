@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, ProgressBar, radii, spacing } from '@/design';
+import { createThemedStyles, ProgressBar, radii, spaces } from '@/design';
 import { supplyText } from '@/i18n/supply';
 
 /** More segments than this are too narrow to count at a glance. */
@@ -34,7 +34,7 @@ export function DoseMeter({ doseCount, remainingCount }: DoseMeterProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  meter: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.track },
+  meter: { flexDirection: 'row', gap: spaces.xs },
+  segment: { flex: 1, height: spaces.sm, borderRadius: radii.pill, backgroundColor: colors.track },
   filledSegment: { backgroundColor: colors.medication },
 }));

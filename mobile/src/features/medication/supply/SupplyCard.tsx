@@ -12,7 +12,7 @@ import {
   CardHeader,
   NoticeBanner,
   requestConfirmation,
-  spacing,
+  spaces,
   SurfaceCard,
   Typography,
 } from '@/design';
@@ -99,4 +99,4 @@ export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.sm } });
+const styles = StyleSheet.create({ summary: { gap: spaces.sm } });

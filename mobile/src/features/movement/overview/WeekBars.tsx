@@ -2,7 +2,7 @@ import { formatDuration, listDailyWorkoutTotals, type WorkoutWeek } from '@cairn
 import { formatWeekday } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '@/design';
+import { createThemedStyles, radii, spaces } from '@/design';
 
 const BAR_HEIGHT = 36;
 const BAR_WIDTH = 6;
@@ -36,7 +36,7 @@ export function WeekBars(week: WorkoutWeek): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', gap: spacing.xs },
+  chart: { flexDirection: 'row', gap: spaces.xs },
   track: {
     width: BAR_WIDTH,
     height: BAR_HEIGHT,

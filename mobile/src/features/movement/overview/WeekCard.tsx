@@ -19,7 +19,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MenuRow, RowGroup, spacing, Typography, useIsStackedLayout } from '@/design';
+import { MenuRow, RowGroup, spaces, Typography, useIsStackedLayout } from '@/design';
 import { joinDetails } from '@/i18n/common';
 import { movementText, workoutNames } from '@/i18n/movement';
 import { workoutIcons } from '../workoutTypes';
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
+    gap: spaces.md,
+    paddingVertical: spaces.md,
   },
   headerText: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import {
 import { SECOND_MS } from '@cairnwell/core/time';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdaptiveRow, Divider, IconBadge, spacing, SurfaceCard, Typography } from '@/design';
+import { AdaptiveRow, Divider, IconBadge, spaces, SurfaceCard, Typography } from '@/design';
 import { movementText, recordingText } from '@/i18n/movement';
 import { Statistic } from '../Statistic';
 import { useDistanceUnit } from '../useDistanceUnit';
@@ -77,7 +77,7 @@ export function RecordingReadout({ recording }: { recording: Recording }): React
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  stopwatch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  stopwatch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spaces.sm },
   // Fixed, because it exceeds every text size and "10:00:00" must fit a 320 pt screen.
   time: { fontSize: 56, lineHeight: 68, fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import type { DoseCycleDay } from '@cairnwell/core/progress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, spacing, SurfaceCard, Typography } from '@/design';
+import { ProgressBar, spaces, SurfaceCard, Typography } from '@/design';
 import { progressText } from '@/i18n/progress';
 
 interface DayBarsProps {
@@ -39,11 +39,11 @@ export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs },
+  bar: { gap: spaces.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spaces.md,
   },
 });

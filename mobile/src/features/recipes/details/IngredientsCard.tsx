@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { resolveIngredients, type Recipe } from '@cairnwell/core/recipes';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { Fragment, type ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { recipesText } from '@/i18n/recipes';
 const text = recipesText.details;
 
 /** Gives the weight too when the author chose a household measure, such as "1 portion". */
-function describeAmount({ foodRef, grams, portionLabel }: FoodItem): {
+function describeAmount({ foodRef, grams, portionLabel }: MealItem): {
   value?: string;
   subtitle?: string;
 } {

@@ -2,7 +2,7 @@ import { splitSteps, type Recipe } from '@cairnwell/core/recipes';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardHeader, spacing, SurfaceCard, Typography } from '@/design';
+import { CardHeader, spaces, SurfaceCard, Typography } from '@/design';
 import { recipesText } from '@/i18n/recipes';
 
 const text = recipesText.details;
@@ -24,7 +24,7 @@ export function MethodCard({ recipe }: { recipe: Recipe }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: spacing.md },
-  stepNumber: { flexShrink: 0, minWidth: spacing.xxl },
+  step: { flexDirection: 'row', gap: spaces.md },
+  stepNumber: { flexShrink: 0, minWidth: spaces.xxl },
   stepText: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { Recipe } from '@cairnwell/core/recipes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, SurfaceCard, Typography, WrapRow } from '@/design';
+import { radii, spaces, SurfaceCard, Typography, WrapRow } from '@/design';
 import { moderationText } from '@/i18n/moderation';
 import { recipesText } from '@/i18n/recipes';
 import { DishIllustration } from '../illustration/DishIllustration';
@@ -32,6 +32,6 @@ export function RecipeHeaderCard({ recipe }: { recipe: Recipe }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { padding: spacing.md, borderRadius: radii.field },
+  illustration: { padding: spaces.md, borderRadius: radii.field },
   averages: { justifyContent: 'space-between' },
 });

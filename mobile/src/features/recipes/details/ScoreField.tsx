@@ -9,9 +9,9 @@ import {
   MIN_TARGET_SIZE,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   Typography,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { formatDifficulty, recipesText } from '@/i18n/recipes';
 
@@ -24,7 +24,7 @@ interface ScoreFieldProps {
 export function ScoreField({ control, name }: ScoreFieldProps): ReactElement {
   const text = recipesText.rating;
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const {
     field: { value, onChange },
     fieldState,
@@ -70,7 +70,7 @@ export function ScoreField({ control, name }: ScoreFieldProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spaces.xs },
   option: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,

@@ -1,7 +1,7 @@
 import { calculateServing, createRecipeFood, type Recipe } from '@cairnwell/core/recipes';
 import type { ReactElement } from 'react';
 import { useSaveOnce } from '@/features/common';
-import { logFoodItems, MealTargetFields, PortionSheet, useMealTarget } from '@/features/food';
+import { logMealItems, MealTargetFields, PortionSheet, useMealTarget } from '@/features/food';
 import { recipesText } from '@/i18n/recipes';
 
 export function ServingSheet({
@@ -19,7 +19,7 @@ export function ServingSheet({
       item={calculateServing(recipe)}
       food={createRecipeFood(recipe)}
       submitLabel={recipesText.details.log}
-      onSubmit={(item) => logFoodItems(saveAndClose, [item], target)}
+      onSubmit={(item) => logMealItems(saveAndClose, [item], target)}
       onClose={onClose}
     >
       <MealTargetFields target={target} onChange={setTarget} />

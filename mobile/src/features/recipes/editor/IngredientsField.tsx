@@ -1,22 +1,22 @@
 import { findFoodById } from '@cairnwell/core/catalogue';
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, BottomSheet, FieldFrame } from '@/design';
-import { FoodItemList, FoodSearchList } from '@/features/food';
+import { MealItemList, FoodSearchList } from '@/features/food';
 import { recipesText } from '@/i18n/recipes';
 
 const STAPLE_FOOD_IDS = ['egg-raw', 'chicken-breast-raw', 'onion', 'tinned-tomatoes', 'olive-oil'];
 
 interface IngredientsFieldProps {
-  items: readonly FoodItem[];
+  items: readonly MealItem[];
   error?: string;
-  onChange: (items: FoodItem[]) => void;
+  onChange: (items: MealItem[]) => void;
 }
 
 /** Returns the ingredients that were found by search, newest first, and then the staples. */
-function listSuggestions(items: readonly FoodItem[]): FoodItem[] {
+function listSuggestions(items: readonly MealItem[]): MealItem[] {
   const staples = STAPLE_FOOD_IDS.flatMap((id) => findFoodById(id) ?? []);
   return [
     ...items.filter(({ foodRef }) => !STAPLE_FOOD_IDS.includes(foodRef)).reverse(),
@@ -30,7 +30,7 @@ export function IngredientsField({ items, error, onChange }: IngredientsFieldPro
   const closeSheet = (): void => setIsSearching(false);
   return (
     <FieldFrame label={recipesText.details.ingredients} error={error}>
-      {items.length > 0 && <FoodItemList items={items} onChange={onChange} />}
+      {items.length > 0 && <MealItemList items={items} onChange={onChange} />}
       <ActionButton
         label={text.addIngredients}
         icon={Plus}

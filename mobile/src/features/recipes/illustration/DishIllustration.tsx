@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { RecipeSummary } from '@cairnwell/core/recipes';
-import { applyOpacity, palettes, useTheme } from '@/design';
+import { applyOpacity, palettes, useAppTheme } from '@/design';
 import { findIngredientStyle, PIECE_PATHS } from './ingredientStyles';
 
 const BACKDROP_COLORS = ['food', 'accent', 'wellbeing', 'water', 'movement', 'weight'] as const;
@@ -21,7 +21,7 @@ interface DishIllustrationProps {
 
 /** A bowl seen from above, drawn from the recipe's main ingredients. */
 export function DishIllustration({ recipe, size, style }: DishIllustrationProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { surface: plateColor, text: shadowColor } = palettes.light;
   const seed = Number.parseInt(recipe.id.slice(0, 6), 16);
   const backdropColor = colors[BACKDROP_COLORS[seed % BACKDROP_COLORS.length] ?? 'food'];

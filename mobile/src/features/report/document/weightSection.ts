@@ -1,7 +1,7 @@
 import type { WeightReading } from '@cairnwell/core/entities';
 import { getReadingDate, getReadingValue } from '@cairnwell/core/measurements';
 import { sampleWeights, type ReportFact } from '@cairnwell/core/report';
-import { formatWeight, formatWeightChange } from '@cairnwell/core/units';
+import { formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
 import { createTimeline, formatChangePercentage } from '@/features/timeline';
 import { reportSectionNames, reportText } from '@/i18n/report';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
@@ -10,8 +10,8 @@ function formatReading(reading: WeightReading): [date: string, kg: string, stone
   const kg = getReadingValue(reading);
   return [
     formatReportDate(getReadingDate(reading)),
-    formatWeight(kg, 'kg'),
-    formatWeight(kg, 'stLb'),
+    formatBodyWeight(kg, 'kg'),
+    formatBodyWeight(kg, 'stLb'),
   ];
 }
 

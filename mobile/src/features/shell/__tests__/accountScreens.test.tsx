@@ -6,7 +6,7 @@ import { AccountSetupScreen } from '@/features/onboarding';
 import { ServicesContext } from '@/services';
 import { createFakeAccountsApi } from '../../../../../dev/fakes/accountsApi';
 import { createMemoryServices } from '../../../../../dev/fakes/createMemoryServices';
-import { RootLayout } from '../RootLayout';
+import { AppLayout } from '../AppLayout';
 import { SignedOutLayout } from '../SignedOutLayout';
 
 const LOGIN = { email: 'sam@cairnwell.test', password: 'three random words' };
@@ -19,7 +19,7 @@ async function renderScreens(initialUrl: string) {
   await sessionManager.restoreSession();
   await renderRouter(
     {
-      _layout: RootLayout,
+      _layout: AppLayout,
       '(auth)/_layout': SignedOutLayout,
       '(auth)/welcome': WelcomeScreen,
       '(auth)/sign-in': SignInScreen,

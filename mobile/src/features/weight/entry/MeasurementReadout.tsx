@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Typography } from '@/design';
+import { spaces, Typography } from '@/design';
 
 /** Larger than the display style at any text size, so it does not scale with that setting. */
 const FIGURE_FONT = { fontSize: 44, lineHeight: 56 };
@@ -29,14 +29,14 @@ export function MeasurementReadout({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: { minHeight: FIGURE_FONT.lineHeight + spacing.sm, justifyContent: 'center' },
+  readout: { minHeight: FIGURE_FONT.lineHeight + spaces.sm, justifyContent: 'center' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
-    columnGap: spacing.xs,
+    columnGap: spaces.xs,
   },
   figure: FIGURE_FONT,
-  laterFigure: { marginLeft: spacing.sm },
+  laterFigure: { marginLeft: spaces.sm },
 });

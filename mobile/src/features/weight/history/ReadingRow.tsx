@@ -4,7 +4,7 @@ import { formatEntryTime, type LocalDate } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { MenuRow, spaces, Tag, Typography, WrapRow } from '@/design';
 import { joinDetails, joinLabelParts } from '@/i18n/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
@@ -46,4 +46,4 @@ export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ tags: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ tags: { marginTop: spaces.xs } });

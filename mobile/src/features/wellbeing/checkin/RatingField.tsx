@@ -7,7 +7,7 @@ import {
   FieldFrame,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   Typography,
   useIsStackedLayout,
 } from '@/design';
@@ -77,12 +77,12 @@ export function RatingField({ control, scale }: RatingFieldProps): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ colors, containerBorder }) => ({
-  options: { flexDirection: 'row', gap: spacing.xs },
+  options: { flexDirection: 'row', gap: spaces.xs },
   option: {
     flex: 1,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    gap: spaces.xs,
+    paddingVertical: spaces.sm,
     borderRadius: radii.field,
     backgroundColor: colors.background,
     ...containerBorder,

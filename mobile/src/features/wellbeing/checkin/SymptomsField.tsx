@@ -3,7 +3,7 @@ import { toggleSymptom } from '@cairnwell/core/wellbeing';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, FieldFrame, useTheme, WrapRow } from '@/design';
+import { Chip, FieldFrame, useAppTheme, WrapRow } from '@/design';
 import { symptomNames, wellbeingText } from '@/i18n/wellbeing';
 import type { CheckinFormControl } from './useCheckinForm';
 
@@ -13,7 +13,7 @@ const MIN_GRID_WIDTH = 384;
 export function SymptomsField({ control }: { control: CheckinFormControl }): ReactElement {
   const { value, onChange } = useController({ control, name: 'symptoms' }).field;
   const { width, fontScale } = useWindowDimensions();
-  const isGrid = width / (useTheme().textScale * fontScale) >= MIN_GRID_WIDTH;
+  const isGrid = width / (useAppTheme().textScale * fontScale) >= MIN_GRID_WIDTH;
   return (
     <FieldFrame label={wellbeingText.symptoms}>
       <WrapRow role="group" aria-label={wellbeingText.symptoms}>

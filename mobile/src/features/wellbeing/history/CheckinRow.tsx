@@ -2,7 +2,7 @@ import type { WellbeingCheckin } from '@cairnwell/core/entities';
 import { formatRelativeDate, type LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MenuRow, spacing, Tag, Typography, WrapRow } from '@/design';
+import { MenuRow, spaces, Tag, Typography, WrapRow } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
 import { formatRatings, symptomNames } from '@/i18n/wellbeing';
 import { openCheckin } from '../openCheckin';
@@ -39,4 +39,4 @@ export function CheckinRow({ checkin, today }: CheckinRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ detail: { gap: spacing.xs, marginTop: spacing.xs } });
+const styles = StyleSheet.create({ detail: { gap: spaces.xs, marginTop: spaces.xs } });

@@ -9,12 +9,12 @@ import {
   createThemedStyles,
   PressTarget,
   radii,
-  spacing,
+  spaces,
   SurfaceCard,
   trackerIcons,
   Typography,
   useIsStackedLayout,
-  useTheme,
+  useAppTheme,
 } from '@/design';
 import { formatRatings, wellbeingText as text } from '@/i18n/wellbeing';
 import { openCheckin } from '../openCheckin';
@@ -22,7 +22,7 @@ import { RatingIcon } from '../RatingIcon';
 
 export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   // Seven columns would be narrower than a thumb on a small screen.
   const dayCount = useIsStackedLayout() ? 5 : 7;
   const startDate = addDays(today, 1 - dayCount);
@@ -73,15 +73,15 @@ export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  days: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  days: { flexDirection: 'row', marginHorizontal: -spaces.sm },
+  day: { flex: 1, alignItems: 'center', gap: spaces.xs },
   target: { alignSelf: 'stretch', alignItems: 'center' },
   column: {
     width: 40,
     height: 76,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spaces.xs,
     borderRadius: radii.card,
   },
   filledColumn: { backgroundColor: applyOpacity(colors.wellbeing, 0.1) },

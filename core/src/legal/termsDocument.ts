@@ -1,7 +1,7 @@
 import { MINIMUM_AGE_YEARS } from '../accounts';
 import type { LegalDocument } from './legalDocument';
 
-export const termsOfUse: LegalDocument = {
+export const termsDocument: LegalDocument = {
   title: 'Terms of use',
   summary:
     'Cairnwell is a free personal diary for adults in the UK. By creating an account, you agree to these terms.',

@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { createMealEntries, type MealTarget } from '@cairnwell/core/food';
 import { formatDayAndMonth, toLocalDate } from '@cairnwell/core/time';
 import { createRecord } from '@/data';
@@ -7,9 +7,9 @@ import { foodText } from '@/i18n/food';
 import { formatItemNames } from './formatting';
 
 /** Stores `items` through `saveChanges` in one atomic commit, and offers Undo. */
-export function logFoodItems(
+export function logMealItems(
   saveChanges: ReturnType<typeof useSaveChanges>,
-  items: readonly FoodItem[],
+  items: readonly MealItem[],
   target: MealTarget,
   { viaVoice }: { viaVoice?: boolean } = {},
 ): Promise<boolean> {

@@ -40,7 +40,7 @@ function splitTokens(text: string): string[] {
  * Returns lower-case words, numbers and `.,?`, each between single spaces, with misspellings
  * corrected, synonyms reduced to one form and harmless idioms replaced.
  */
-export function normalizeText(text: string): string {
+export function normalizeWording(text: string): string {
   return replacements.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, ` ${replacement}`),
     ` ${splitTokens(text).map(correctSpelling).join(' ')} `,

@@ -1,29 +1,29 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
 import { commonText } from '@/i18n/common';
-import { FoodItemRows } from '../FoodItemRows';
-import { FoodItemSheet } from './FoodItemSheet';
+import { MealItemRows } from '../MealItemRows';
+import { MealItemSheet } from './MealItemSheet';
 
-export interface FoodItemListProps {
-  items: readonly FoodItem[];
-  onChange: (items: FoodItem[]) => void;
+export interface MealItemListProps {
+  items: readonly MealItem[];
+  onChange: (items: MealItem[]) => void;
 }
 
 /** Unsaved items. A row opens the portion picker, which can also remove it. */
-export function FoodItemList({ items, onChange }: FoodItemListProps): ReactElement {
+export function MealItemList({ items, onChange }: MealItemListProps): ReactElement {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const editedItem = editedIndex === null ? undefined : items[editedIndex];
 
-  function replaceEditedItem(replacements: FoodItem[]): void {
+  function replaceEditedItem(replacements: MealItem[]): void {
     onChange(items.flatMap((item, index) => (index === editedIndex ? replacements : item)));
     setEditedIndex(null);
   }
 
   return (
     <>
-      <FoodItemRows items={items} onPress={(_item, index) => setEditedIndex(index)} />
+      <MealItemRows items={items} onPress={(_item, index) => setEditedIndex(index)} />
       {editedItem && (
-        <FoodItemSheet
+        <MealItemSheet
           item={editedItem}
           submitLabel={commonText.done}
           onSubmit={(item) => replaceEditedItem([item])}

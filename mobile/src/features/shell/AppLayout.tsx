@@ -1,9 +1,9 @@
 import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ConfirmationOutlet, useTheme } from '@/design';
+import { ConfirmationOutlet, useAppTheme } from '@/design';
 
-export function RootLayout(): ReactElement {
-  const { name, colors } = useTheme();
+export function AppLayout(): ReactElement {
+  const { name, colors } = useAppTheme();
   // Navigators show this background behind their screens during a transition.
   const navigationTheme = {
     ...DefaultTheme,

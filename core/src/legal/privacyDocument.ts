@@ -5,7 +5,7 @@ import {
 } from '../accounts';
 import type { LegalDocument } from './legalDocument';
 
-export const privacyPolicy: LegalDocument = {
+export const privacyDocument: LegalDocument = {
   title: 'Privacy policy',
   summary:
     'We keep what you log so that you can see it on your devices. We never sell it or use it for adverts. You can take a copy or delete it at any time.',

@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatKcal } from '@cairnwell/core/units';
 import { Fragment, type ReactElement } from 'react';
@@ -6,15 +6,15 @@ import { View } from 'react-native';
 import { Divider, MenuRow, useIsStackedLayout } from '@/design';
 import { formatItemDetails } from './formatting';
 
-interface FoodItemRowsProps<Item> {
+interface MealItemRowsProps<Item> {
   items: readonly Item[];
   onPress?: (item: Item, index: number) => void;
 }
 
-export function FoodItemRows<Item extends FoodItem>({
+export function MealItemRows<Item extends MealItem>({
   items,
   onPress,
-}: FoodItemRowsProps<Item>): ReactElement {
+}: MealItemRowsProps<Item>): ReactElement {
   const isStacked = useIsStackedLayout();
   return (
     <View>

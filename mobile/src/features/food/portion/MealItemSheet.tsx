@@ -1,4 +1,4 @@
-import type { FoodItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import { hasWeight, resolveFood } from '@cairnwell/core/food';
 import type { ReactElement } from 'react';
 import { useRecords } from '@/data';
@@ -7,10 +7,10 @@ import { PortionSheet } from './PortionSheet';
 import { QuickAddSheet } from './QuickAddSheet';
 
 /** The portion picker. An item without a weight has its figures edited instead. */
-export function FoodItemSheet({
+export function MealItemSheet({
   item,
   ...sheetProps
-}: ItemSheetProps & { item: FoodItem }): ReactElement {
+}: ItemSheetProps & { item: MealItem }): ReactElement {
   const customFoods = useRecords('customFood').records;
   return hasWeight(item) ? (
     <PortionSheet {...sheetProps} item={item} food={resolveFood(item, customFoods)} />
