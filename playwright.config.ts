@@ -15,7 +15,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: isCi,
   retries: 0,
-  workers: isCi ? 2 : 1,
+  workers: 2,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 7_000 },

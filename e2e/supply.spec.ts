@@ -64,6 +64,7 @@ test('a use-by date before the next dose shows a notice until the pen is replace
   await expect(card).not.toContainText('use-by date');
 
   await pressButton(card, 'Edit pen');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 3000 });
   await pressButton(page, 'Stop tracking supply');
   await expect(page.getByRole('button', { name: /^Track your pen/ })).toBeVisible();
 });

@@ -17,8 +17,6 @@ async function countTaps(page: Page, runTask: () => Promise<void>): Promise<numb
   await expect(page.getByRole('button', { name: 'Undo', exact: true })).toBeVisible();
   const tapCount = await counter.evaluate((state) => state.tapCount);
   await pressButton(page, 'Dismiss');
-  // Meals saved within one second share timestamps, which leaves their order undefined.
-  await page.clock.fastForward(1000);
   return tapCount;
 }
 

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { recordPress } from '../overlays/toast';
 
 /** Shorter than any deliberate second tap. */
 const BOUNCE_INTERVAL_MS = 100;
@@ -31,6 +32,7 @@ export function PressTarget({
     const pressTime = performance.now();
     if (role === 'button' && pressTime - lastPressTime.current < BOUNCE_INTERVAL_MS) return;
     lastPressTime.current = pressTime;
+    recordPress();
     onPress();
   }
 

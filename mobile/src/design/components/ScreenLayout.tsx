@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
 import { navigateBack } from '../navigateBack';
+import { dismissEarlierToast } from '../overlays/toast';
 import { ToastOutlet } from '../overlays/ToastOutlet';
 import { createThemedStyles, useAppTheme } from '../theme';
 import { spaces } from '../tokens';
@@ -61,6 +62,7 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const defaultOnBack = isTab ? null : navigateBack;
+  useEffect(dismissEarlierToast, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"

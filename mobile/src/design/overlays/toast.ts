@@ -12,14 +12,25 @@ export interface Toast {
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+let hasPressFollowedToast = false;
 
 export function dismissToast(): void {
   clearTimeout(dismissTimer);
   useToastStore.setState({ toast: null });
 }
 
-/** Shows `toast` on the focused screen, replacing any other. It survives navigation. */
+export function recordPress(): void {
+  hasPressFollowedToast = true;
+}
+
+/** A toast follows the navigation of its own action, but not onto a screen that is opened later. */
+export function dismissEarlierToast(): void {
+  if (hasPressFollowedToast) dismissToast();
+}
+
+/** Shows `toast` on the focused screen, replacing any other. */
 export function showToast(toast: Toast): void {
+  hasPressFollowedToast = false;
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
   useToastStore.setState({ toast });
