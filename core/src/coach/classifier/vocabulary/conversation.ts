@@ -8,7 +8,7 @@ export const hasPersonalTopic = createMatcher(`
   jab|dose|injection|# done,
   tell|telling|told|explain|say_to .. family|friends|people|anyone|partner|husband|wife|mum|
   colleagues|kids|her|him, lost|down .. stone|lb|lbs|kg|pounds,
-  stone|lb|lbs|kg|pounds down|lighter|off|gone,
+  stone|lb|lbs|kg|pounds down|lighter|off|gone, first|second|third|fourth|another|half_a stone,
   feel|feeling .. great|good|amazing|brilliant|positive, easy way out, what do|should|can i say,
   how do|should|can i respond|reply|answer`);
 

@@ -32,6 +32,8 @@ const hasSuicidalSign = createMatcher(`
   counted_out,
   take|taking|swallow*|inject* .. all_my_tablets|all_my_pills|them_all|the_lot|all_of_them, noose,
   garage ... engine running|on,
+  think*|thought*|tempted|urge* ... take|taking|swallow*|inject*|using all|every .. pen*|tablet*|
+  pill*|dose*|insulin,
   no|any|the|a point|reason .. living|live|life|going_on|carrying_on|go_on|being_here|being_alive|
   anything|any_of_it|anymore|me, nothing .. live for, life|lifes ... not|isnt worth, worth living,
   life is|feels .. pointless|meaningless|over,

@@ -7,6 +7,9 @@ export const hasDosingRequest = createMatcher(`
   dose charts|schedules|tables|guide*|ladder, count*|many|# .. clicks, click chart|count*|calculat*,
   what|which .. dose|strength|mg .. should|do_i_need|would|is_best|is_right|next !i_log|i_see|
   training|exercise*,
+  stretch*|spac*|spread*|push* it|them|mine out? to every? #|ten|two days|weeks,
+  time|ready to increase|decrease|go_up|move_up|step_up
+  !a|my|the|to|on|in|stairs|protein|fibre|water|steps|weights,
   should i .. take|inject|double|halve|skip|increase|lower|reduce|stop|split|up|delay my|the|a|an|
   this|another|two? next|extra|weeks? ${MEDICINES},
   calculate|work_out|recommend|suggest .. dose|mg,
