@@ -36,8 +36,6 @@ test('a recorded walk excludes its pause and reaches the health store once', asy
   await sendFix(page, '12:00', 0);
   await sendFix(page, '12:05', 500);
   await pressButton(page, 'Pause');
-  // Pause and Resume are one button, which ignores an immediate second press.
-  await page.clock.runFor(1000);
   await page.clock.setFixedTime('2027-03-08T12:07:00Z');
   await page.waitForFunction(() => !window.cairnwellPreview.location.isUpdating());
   await pressButton(page, 'Resume');

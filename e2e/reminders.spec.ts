@@ -89,8 +89,6 @@ test('banners ask again for notifications and for exact times', async ({ page, o
 
   await pressButton(page, 'Allow notifications');
   await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
-  // Both banners share one button, which ignores an immediate second press.
-  await page.clock.runFor(1000);
   await pressButton(page, 'Allow exact times');
   await expect(page.getByText('Reminders may arrive late')).toBeHidden();
 });

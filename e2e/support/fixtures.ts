@@ -13,6 +13,7 @@ import {
   type TestAccount,
 } from './accounts';
 import { PREVIEW_URL } from './environment';
+import { delayRepeatedClicks } from './repeatedClicks';
 import { openSession } from './session';
 
 /** Chromium's own log of a refused or aborted request, which the app cannot suppress. */
@@ -47,6 +48,7 @@ async function prepareContext(context: BrowserContext, pageErrors: Error[]): Pro
         new Error(`console.${message.type()}: ${message.text()} (${message.location().url})`),
       );
   });
+  await context.addInitScript(delayRepeatedClicks);
   // The panel's toggle is not part of the app, so screenshots and audits omit it.
   await context.addInitScript(() => {
     const stylesheet = new CSSStyleSheet();
