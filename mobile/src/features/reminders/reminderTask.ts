@@ -26,7 +26,7 @@ import { reconcileNotifications } from './reconcileNotifications';
 
 /** Lets the tap that caused a change paint first, and joins a burst of changes. */
 const RECONCILE_DELAY_MS = 100;
-const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
+export const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
 const SOURCE_ENTITIES: readonly EntityName[] = [
   'profile',
   'medicationPlan',
