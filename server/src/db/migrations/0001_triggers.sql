@@ -1,4 +1,4 @@
--- Not generated: `npm run db:generate` preserves this file.
+-- Not generated: Drizzle cannot express triggers.
 -- Triggers also fire for cascaded deletes, so totals stay exact when an account is removed.
 
 CREATE FUNCTION update_rating_totals() RETURNS trigger LANGUAGE plpgsql AS $$
