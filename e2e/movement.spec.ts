@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, goOffline, goOnline, test } from './support';
+import { pressButton } from './support/accountSteps';
 import { runHealthImport, setHealthPermission } from './support/health';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function startWalk(page: Page) {
   await page.evaluate(() => window.cairnwellPreview.location.state.setState({ replay: 'off' }));

@@ -1,12 +1,8 @@
-import type { Locator } from '@playwright/test';
 import { expect, test } from './support';
+import { pressButton } from './support/accountSteps';
 import { openWidePreview } from './support/companion';
 import { WEEKLY_PLAN_RECORDS } from './support/medication';
 import { createDrink, expectServerDrinks } from './support/water';
-
-function pressButton(watch: Locator, name: string) {
-  return watch.getByRole('button', { name, exact: true }).click();
-}
 
 test(
   'water added and undone on the watch returns to its prior value',
