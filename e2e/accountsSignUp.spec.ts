@@ -71,7 +71,7 @@ test(
 
 test('a new user reaches Home, and a second browser shows the same profile', async ({
   page,
-  browser,
+  openSecondBrowser,
 }) => {
   const login = await completeRegistration(page);
   const [user] = await findUsers(login.email);
@@ -90,7 +90,7 @@ test('a new user reaches Home, and a second browser shows the same profile', asy
   await expect(page.getByRole('heading', { name: /Priya/ })).toBeVisible();
   await expect.poll(() => findProfiles(user?.id)).toEqual([{ display_name: 'Priya' }]);
 
-  const secondPage = await browser.newPage();
+  const secondPage = await openSecondBrowser();
   await secondPage.goto('/sign-in');
   await submitLogin(secondPage, login);
   await secondPage.getByRole('tab', { name: 'Settings' }).click();
@@ -98,7 +98,6 @@ test('a new user reaches Home, and a second browser shows the same profile', asy
   await pressButton(secondPage, /^Profile, Priya/);
   await expect(secondPage.getByRole('button', { name: 'Height, 5 ft 6 in' })).toBeVisible();
   await expect(secondPage.getByRole('button', { name: 'Goal weight, 11 st 0 lb' })).toBeVisible();
-  await secondPage.close();
 });
 
 test('a link cannot skip the Age Gate or consent, and details can be skipped', async ({ page }) => {

@@ -25,6 +25,10 @@ test('opens offline from Ask and Settings, with each service one tap away', asyn
     'Beat Northern Ireland': 'tel:08088010434',
     'Yellow Card': 'https://yellowcard.mhra.gov.uk',
   };
+  // The preview would open each address in a new tab.
+  await page.evaluate(() => {
+    window.open = () => null;
+  });
   for (const name of Object.keys(expectedUrls)) await page.getByRole('button', { name }).click();
   expect(await page.evaluate(() => window.cairnwellPreview.system.openedUrls.getState())).toEqual(
     Object.values(expectedUrls),

@@ -53,6 +53,7 @@ export function getLaunchOptions(): LaunchOptions {
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-sync',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--no-first-run',
     ],
   };

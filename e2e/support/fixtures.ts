@@ -13,6 +13,7 @@ import {
   type TestAccount,
 } from './accounts';
 import { PREVIEW_URL } from './environment';
+import { installRenderBarrier } from './pendingRenders';
 import { delayRepeatedClicks } from './repeatedClicks';
 import { openSession } from './session';
 
@@ -26,8 +27,8 @@ interface AppFixtures {
   pageErrors: Error[];
   /** Signs `page` in to a new account, waits for its first pull and opens `path`. */
   openApp: (options?: AccountOptions & { path?: string }) => Promise<TestAccount>;
-  /** Opens Home on another device, which has its own storage and token. */
-  openSecondBrowser: (account: TestAccount, options?: BrowserContextOptions) => Promise<Page>;
+  /** Opens another device with its own storage: on Home for `account`, otherwise blank. */
+  openSecondBrowser: (account?: TestAccount, options?: BrowserContextOptions) => Promise<Page>;
 }
 
 function isConsoleFailure(message: ConsoleMessage): boolean {
@@ -40,7 +41,8 @@ function isConsoleFailure(message: ConsoleMessage): boolean {
   );
 }
 
-async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
+async function preparePage(page: Page, pageErrors: Error[]): Promise<void> {
+  const context = page.context();
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
   context.on('console', (message) => {
     if (isConsoleFailure(message))
@@ -49,19 +51,22 @@ async function prepareContext(context: BrowserContext, pageErrors: Error[]): Pro
       );
   });
   await context.addInitScript(delayRepeatedClicks);
-  // The panel's toggle is not part of the app, so screenshots and audits omit it.
+  await installRenderBarrier(page);
   await context.addInitScript(() => {
     const stylesheet = new CSSStyleSheet();
-    stylesheet.replaceSync('#preview-toggle { display: none }');
+    // The panel's toggle is not part of the app, so screenshots and audits omit it.
+    stylesheet.insertRule('#preview-toggle { display: none }');
+    // An unfocused tab is covered and inert, but Playwright would count its content as visible.
+    stylesheet.insertRule('[inert] { visibility: hidden }');
     document.adoptedStyleSheets = [stylesheet];
   });
 }
 
 export const test = baseTest.extend<AppFixtures>({
   pageErrors: [
-    async ({ context }, provideFixture) => {
+    async ({ page }, provideFixture) => {
       const pageErrors: Error[] = [];
-      await prepareContext(context, pageErrors);
+      await preparePage(page, pageErrors);
       await provideFixture(pageErrors);
       expect(
         pageErrors.map((error) => error.stack || error.message),
@@ -84,9 +89,11 @@ export const test = baseTest.extend<AppFixtures>({
     await provideFixture(async (account, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      await prepareContext(context, pageErrors);
       const page = await context.newPage();
-      await openSession(page, { ...account, credentials: await requestCredentials(account) });
+      await preparePage(page, pageErrors);
+      if (account) {
+        await openSession(page, { ...account, credentials: await requestCredentials(account) });
+      }
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -12,9 +12,8 @@ export function createDrink(ml: number, localDateTime: string): EntityFields<'wa
   return createDrinkFields(ml, createEntryTime(Date.parse(localDateTime)));
 }
 
-/** Excludes unfocused tabs, which are inert but which Playwright's role selector still matches. */
 export function getQuickDrinkButton(page: Page): Locator {
-  return page.getByRole('button', { name: 'Add 250 ml' }).and(page.locator(':not([inert] *)'));
+  return page.getByRole('button', { name: 'Add 250 ml' });
 }
 
 export function addQuickDrink(page: Page): Promise<void> {
