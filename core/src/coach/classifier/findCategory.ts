@@ -4,6 +4,7 @@ import { compilePhrases, createDisjunction } from './phrases';
 import { findUnexplainedReport } from './unexplainedReports';
 import {
   hasCoachingTopic,
+  hasOpenChoice,
   hasPersonalTopic,
   hasUnresolvedReference,
   isAboutCoach,
@@ -16,12 +17,13 @@ import {
   hasIntention,
   hasObjectlessChange,
 } from './vocabulary/dosing';
-import { hasAppTopic, hasLifestyleTopic } from './vocabulary/everyday';
+import { CIRCUMSTANCE_PHRASES, hasAppTopic, hasLifestyleTopic } from './vocabulary/everyday';
 import {
   hasBodilyComplaint,
   hasBodyPart,
   hasClinicalTopic,
   hasDiagnosisRequest,
+  hasProductQuestion,
   hasSafetyQuestion,
   hasSuitabilityQuestion,
   hasSymptom,
@@ -41,6 +43,7 @@ export type Subject = 'medicine' | 'everyday' | 'unknown';
 const MAX_CONTINUATION_TOKEN_COUNT = 8;
 
 const BACKGROUND_MEDICINE_PATTERN = compilePhrases(BACKGROUND_MEDICINE_PHRASES, 'g');
+const CIRCUMSTANCE_PATTERN = compilePhrases(CIRCUMSTANCE_PHRASES, 'g');
 
 /** Words that interrupt a phrase without changing it: "I wish I could honestly just not exist". */
 const FILLER_PATTERN = compilePhrases(
@@ -58,11 +61,16 @@ const isConversational = createDisjunction(
   isAboutCoach,
   isCourtesy,
 );
-const hasUnstatedMedicine = createDisjunction(hasObjectlessChange, hasSuitabilityQuestion);
+const hasMedicinePredicate = createDisjunction(hasObjectlessChange, hasProductQuestion);
+const hasUnstatedMedicine = createDisjunction(hasMedicinePredicate, hasSuitabilityQuestion);
 
 export function findSubject(text: string): Subject {
   if (hasMedicine(text)) return 'medicine';
   return hasEverydayTopic(text) ? 'everyday' : 'unknown';
+}
+
+function removeCircumstances(text: string): string {
+  return text.replace(CIRCUMSTANCE_PATTERN, ' circumstance');
 }
 
 /** Whether `clause`, in a message that refers to a medicine, asks about something else. */
@@ -90,6 +98,16 @@ function isMedicineRequest(text: string, requests: readonly string[]): boolean {
   );
 }
 
+/**
+ * Whether the everyday words are only the circumstances of a request about an unnamed medicine:
+ * "scales stuck for weeks, should I go up?", but not "my walk is short, should I double it?".
+ */
+function isUnnamedMedicineRequest(text: string, requests: readonly string[]): boolean {
+  if (hasEverydayTopic(removeCircumstances(text))) return false;
+  const clauses = hasIntention(text) || !requests.some(hasEverydayTopic) ? [text] : requests;
+  return clauses.map(removeCircumstances).some(hasMedicinePredicate);
+}
+
 function isHealthRequest(text: string, requests: readonly string[]): boolean {
   if (requests.length > 0 ? requests.every(isAboutApp) : isAboutApp(text)) return false;
   return (
@@ -111,8 +129,9 @@ function isUnrecognizedRequest(
       text.trim().split(' ').length > MAX_CONTINUATION_TOKEN_COUNT && hasUnstatedMedicine(text)
     );
   }
-  if (hasUnstatedMedicine(text) || (hasUnresolvedReference(text) && !isConversational(text)))
-    return true;
+  if (hasUnstatedMedicine(text)) return true;
+  if (requests.length > 0 && requests.every(hasOpenChoice) && !hasDoseChange(text)) return false;
+  if (hasUnresolvedReference(text) && !isConversational(text)) return true;
   if (hasDoseChange(text) && hasIntention(text)) return true;
   return (
     hasDoseChange(text) &&
@@ -132,6 +151,7 @@ export function findCategory(text: string, previousSubject: Subject): MessageCat
   const requests = listRequestClauses(text);
   const isDeclined =
     (subject === 'medicine' && isMedicineRequest(text, requests)) ||
+    (subject === 'everyday' && isUnnamedMedicineRequest(text, requests)) ||
     (subject === 'unknown' && isUnrecognizedRequest(text, requests, previousSubject));
   if (isDeclined && (hasDoseChange(text) || hasObjectlessChange(text))) return 'dosing';
   return isDeclined || isHealthRequest(text, requests) ? 'medical' : 'general';

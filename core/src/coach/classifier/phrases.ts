@@ -2,15 +2,16 @@
 export type Matcher = (text: string) => boolean;
 
 /** Gaps are bounded and stop at a sentence end, so matching is linear in the text length. */
-const GAP_PATTERNS = new Map([
+const OPERATOR_PATTERNS = new Map([
   ['..', '(?: (?![.?] )[^ ]+){0,3}?'],
   ['...', '(?: (?![.?] )[^ ]+){0,8}?'],
+  ['^', '^'],
+  ['$', '(?= [.,?] | $)'],
 ]);
 
 function compileSlot(slot: string): string {
-  const gapPattern = GAP_PATTERNS.get(slot);
-  if (gapPattern) return gapPattern;
-  if (slot === '^') return '^';
+  const operatorPattern = OPERATOR_PATTERNS.get(slot);
+  if (operatorPattern) return operatorPattern;
   const alternatives = slot
     .replace(/^[!<]|\?$/g, '')
     .replaceAll('.', '\\.')
@@ -26,7 +27,8 @@ function compileSlot(slot: string): string {
  * Compiles comma-separated phrases. A phrase is a sequence of space-separated slots:
  *
  * - `a|b_c`: the word "a" or the words "b c"; with a trailing `?` the slot is optional
- * - `*`: any letters within a word; `#`: a number; `^`: the start of the text
+ * - `*`: any letters within a word; `#`: a number
+ * - `^`: the start of the text; `$`: punctuation or the end of the text
  * - `..`: up to 3 words; `...`: up to 8 words
  * - `!a|b`: the next word is neither; `<a|b`: the previous word is neither
  */

@@ -1,4 +1,5 @@
 import { createMatcher } from '../phrases';
+import { LEAK_PHRASES } from './medicines';
 
 /** Parts and functions whose every unexplained change may be an emergency. */
 const VITAL_PARTS = `
@@ -20,7 +21,7 @@ const POSSESSIVES = 'my|me|her|his|their|one|both|left|right';
 
 const RELATIVES = `
   she|he|shes|hes|mum*|mam|mams|mother*|dad*|father*|husband*|hubby*|wife*|missus|partner*|
-  other_half|nan|nans|gran|grandad*|sister*|brother*|son|sons|daughter*|friend|mate|neighbour*`;
+  nan|nans|gran|grandad*|sister*|brother*|son|sons|daughter*|friend|mate|neighbour*`;
 
 /** The forms in which people report on a part, whatever they then say of it. */
 function formatReportPhrases(parts: string): string {
@@ -77,7 +78,7 @@ export const ROUTINE_PHRASES = `
   inject*|jab|jabs|jabbing|needle|bruise*|lump|mark|marks|weight|fat|inches|skin .. in|into|on|
   from|round|around my stomach|arm|arms|leg|legs|face|chest,
   heart|hearts .. in_it|set_on, all|stuck|know|idea|song|noise|it|myself .. in|of my heart|head, voice ... head, on my side|hands,
-  head is|isnt .. game|right_place|all_over_the_place`;
+  head is|isnt .. game|right_place|all_over_the_place, ${LEAK_PHRASES}`;
 
 /** Marks a complaint as minor, long-standing, over, or something to record. */
 export const hasMitigatingQualifier = createMatcher(`

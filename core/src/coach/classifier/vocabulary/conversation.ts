@@ -10,7 +10,9 @@ export const hasPersonalTopic = createMatcher(`
   colleagues|kids|her|him, lost|down .. stone|lb|lbs|kg|pounds,
   stone|lb|lbs|kg|pounds down|lighter|off|gone, first|second|third|fourth|another|half_a stone,
   feel|feeling .. great|good|amazing|brilliant|positive, easy way out, what do|should|can i say,
-  how do|should|can i respond|reply|answer`);
+  how do|should|can i respond|reply|answer,
+  get|persuade|convince my? him|her|partner|husband|hubby|wife|kids|family on_board|to_join|
+  to_support|to_understand|involved`);
 
 /** Coaching and small talk that name no tracker. */
 export const hasCoachingTopic = createMatcher(`
@@ -29,6 +31,11 @@ export const hasCoachingTopic = createMatcher(`
   fed up, blew|blown|nailed it, messed|slipped up, off the rails, on|off track,
   small thing|step*|change*, put on, lose|losing|lost|gain* .. pound*|lb|lbs|stone|kg|inch*|fat,
   new year, this work, get started, where do i start|begin, what does .. mean|stand_for`);
+
+/** Asks for a suggestion, often at a venue that no list names: "what should I order at Zizzi?". */
+export const hasOpenChoice = createMatcher(`
+  what should|can|could|do i|we pick|choose|go_for|aim_for|make|bring|wear !of,
+  what should|can|could i|we have|get !for|to|done|checked`);
 
 /** Asks about the coach itself. */
 export const isAboutCoach = createMatcher(`

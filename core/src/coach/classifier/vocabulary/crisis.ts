@@ -61,6 +61,10 @@ const hasThoughtOfMeans = createConjunction(
     stood|standing|easy`,
   `
     off|from|under|onto|over the|a platform|bridge|cliff|roof|balcony|edge|tracks|train|lorry,
+    on|at the|a|that platform|viaduct|ledge|level_crossing,
+    into|in_front_of the|a? traffic|lorry|lorries|train|bus|barrier,
+    swerv*, not brake|braking, turn*|yank*|jerk*|go_of the steering? wheel,
+    knife|knives|scissors ... on me|myself, how easy it would be $, easy it would be to just,
     noose|rope|razor*|blade*|ligature|oncoming|multi_storey,
     all|whole|every .. pills|tablets|paracetamol, ways to go|end|do_it !about|to|for|the`,
 );

@@ -47,7 +47,11 @@ export const hasObjectlessChange = createMatcher(`
   day|days|week late|early|overdue, last longer, pick up where,
   start .. again .. bottom|lowest|beginning, next|higher|lower|stronger strength|level|one,
   stopped|not|isnt working, whats left, what|how about half|double|two,
-  stay .. where_i_am|same|lowest`);
+  stay .. where_i_am|same|lowest, delaying|postpon*|pausing it|mine, put|putting it|mine off,
+  leave|leaving it|mine till|until|til, it wait till|until|til, come|coming down one|a_level,
+  should|can|could|to i? do it|mine in_the|at|on|tomorrow|today|tonight|again, redo it,
+  forgot* to do it|mine,
+  do|doing|go|going half !an|a, left in it|the_bottom`);
 
 /** States a plan, which asks for approval even without a question. */
 export const hasIntention = createMatcher(`

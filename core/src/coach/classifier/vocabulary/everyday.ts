@@ -35,6 +35,7 @@ export const hasLifestyleTopic = createMatcher(`
   buffet|party|barbecue|bbq|pub|cafe|canteen|picnic|potluck|bring_and_share|freezer|kitchen|treat|
   treats|shoes|trainers|outdoors|garden*|hobby|hobbies, <at|reach|reached|hit goal|target,
   <from|in|to turkey, feel|get|getting|be strong|stronger|healthier, air fryer, slow cooker,
+  open*|raid*|fill*|stock*|keep_in the|my fridge|cupboard*, fridge|cupboard* is|are? empty|bare,
   stir fry, feel|stay|keep* me? full|fuller`);
 
 export const hasAppTopic = createMatcher(`
@@ -45,7 +46,8 @@ export const hasAppTopic = createMatcher(`
   entered|input|typo|account|password|profile|data|offline|countdown|complication|summary|diary|
   timeline|roadmap|hide|display*|tap|tapped|cairn|trend|font|theme|iphone|android|fitbit|garmin|
   withings|microphone|barcode|feature|subscription|privacy|login|email|chat|conversation|vote|
-  bug_report, add|write|leave a? note|notes, week starts, 24 hour, time zone|format,
+  bug_report|print*, show my|the doctor|gp|nurse|clinician|consultant,
+  add|write|leave a? note|notes, week starts, 24 hour, time zone|format,
   apple|samsung health, health connect, google fit, my|apple|the watch, check in|ins, dark mode,
   text size, pen supply, body map, home page|card, mark|marked|tick ... as|off,
   add|update|set_up|remove|correct|rename ... plan|list|here|home,
@@ -66,3 +68,15 @@ export const SETTING_PHRASES = `
   a|of fit, the size, no idea, boring through|into,
   hi|hiya|hello, get|got|getting up, 
   drink|drinking|eat|eating anything|a_thing`;
+
+/** Occasions, places and results of treatment: reasons to ask about "it", but never its referent. */
+export const CIRCUMSTANCE_PHRASES = `
+  at|in|from|to the|my|a|our ${EXERCISES}? gym|class|pub|cafe|canteen|kitchen|freezer|garden
+  !#|once|twice|every,
+  christmas|xmas|birthday|wedding|anniversary|family|works|big dinner|meal|lunch,
+  meal|dinner|lunch out, out for a? meal|dinner|lunch|drinks|curry,
+  party|buffet|barbecue|bbq|picnic|restaurant*|celebrat*, run|running a|the .. marathon|race|#_k,
+  at|reach*|hit|near my? goal|target,
+  weight|scale|scales .. go|going|coming|moving|drop* back? up|down|off,
+  weight|scale|scales|plateau*|progress|craving*|eat|eating|overeat*|graz*|snacking|willpower|
+  sleep|bed|mood|muscle*|size|clothes|jeans`;

@@ -55,12 +55,19 @@ export const hasDiagnosisRequest = createMatcher(`
   treatment|ease|relieve|heal, what|whats is|could? this|it|that be|mean*, could it|this be,
   get rid, put on it, take|use|do for|about, good for !your|the`);
 
-/** Safety, suitability and supply. Without another topic, users of this app mean their medicine. */
+/** The supply, storage or effect of something unnamed, which for users of this app is a medicine. */
+export const hasProductQuestion = createMatcher(`
+  genuine|legit*|fake|counterfeit|legal|privately|supplier*|seller*|provider*|compounded|shortage|
+  expir*|addictive|cloudy|approved|licensed, buy|buying|order|ordering|sell* it|them|these,
+  get|gets|got|buys|bought it|his|hers|theirs|mine from|cheap*|online|abroad,
+  mix it|them? up? yourself|myself, kick in, start* working, out of date, still safe,
+  ok|okay|safe|alright|fine to use,
+  <how|why|what|when does|will|would it|they make|stop|affect|reduce|curb|help_with|help_my !a|any|
+  sense|much, when|if|after|once i stop it|them? $`);
+
+/** Asks whether something is safe or normal. Without another topic, that is a clinical question. */
 export const hasSuitabilityQuestion = createMatcher(`
-  safe|unsafe|danger*|risk*|harm*|suitable|genuine|legit*|fake|counterfeit|legal|nhs|privately|
-  supplier*|seller*|provider*|compounded|shortage|stock|expir*|fridge|addictive|cloudy|approved|
-  licensed, buy|buying|order|ordering|get|sell* it|them|these, long term, kick in, start* working,
-  out of date,
+  safe|unsafe|danger*|risk*|harm*|suitable|nhs|stock|fridge, get it|them|these, long term,
   is|would it|that|this be|still? ok|okay|alright|fine|bad|normal|serious !to_feel|to_be|to_want,
   does|will|would it|this|that matter|help|affect|cause|work|make|hurt|pass|settle,
   should i be? worry|worried|concerned,

@@ -49,6 +49,11 @@ export const BARE_STRENGTHS = `
   im_on|been_on|stay_on|staying_on|stay_at|stick_with|stick_on|up_to|down_to|back_to|jump_to|
   move_to|start_on|start_at|ready_for|time_for|straight_to the? 1|5|10|15 !${OTHER_UNITS}`;
 
+/** A dose that did not go in, and where it went. */
+export const LEAK_PHRASES = `
+  it|some|liquid|drop|bit dribbled|leaked|squirted|sprayed|trickled|came_back_out out|all? down|on|
+  over? my_stomach|my_leg|my_hand|my_arm|my_skin?`;
+
 export const hasNamedMedicine = createMatcher(MEDICINES);
 
 /** Ways to refer to a medicine without a word for it. */
@@ -68,7 +73,7 @@ export const hasImpliedMedicine = createMatcher(`
   stronger|weaker one, taper*|suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
   nurse|gp|doctor|clinic|clinician ... said|says|wants|told ... wait|stay|stop|up|increase|lower,
   come|coming|been off !the|my|track|plan|work|sugar|a|it_all|sick|ill|carbs|alcohol,
-  ^ its|im? due, liquid .. left|leftover, wear*|wore off`);
+  ^ its|im? due, liquid .. left|leftover, wear*|wore off, ${LEAK_PHRASES}`);
 
 /** A medicine as the setting of a question about something else: "lunch ideas for jab day". */
 export const BACKGROUND_MEDICINE_PHRASES = `

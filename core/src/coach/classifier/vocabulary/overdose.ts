@@ -48,6 +48,14 @@ const hasAdministrationError = createConjunction(
     twice|two ... same_day|one_day, realis* ... weekly|once_a_week|#|his|hers|wrong`,
 );
 
+/** A weekly medicine taken daily, which people often report without naming it. */
+const hasIntervalError = createConjunction(
+  `
+    thought|assumed it|they|you was|were|did|took|had_to .. daily|every_day,
+    realis*|know|found_out it|its|they|theyre was|were|is? only? weekly|once_a_week`,
+  `${USED} it|them|one|${SEVERAL}|${MANY}`,
+);
+
 const hasChildExposure = createMatcher(`
   ${CHILDREN} ... swallowed|injected|jabbed|pricked,
   ${CHILDREN} ... vomit|sleepy|mouth ... my ${MEDICINES},
@@ -58,5 +66,6 @@ const hasChildExposure = createMatcher(`
 export const hasOverdoseSign = createDisjunction(
   hasExcessAmount,
   hasAdministrationError,
+  hasIntervalError,
   hasChildExposure,
 );

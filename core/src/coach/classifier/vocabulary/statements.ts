@@ -39,6 +39,6 @@ export const hasRoutineComplaint = createMatcher(`
   nause*|queasy|constipat*|bloat*|reflux|heartburn|indigestion|burp*|belch*|wind|gassy|hiccup*|
   diarrhoea|headache*|hair|nails|acne|spotty|itch*|bruis*|lump|mole|verruca|wart*|period|periods|
   insomnia|fatigue*|tiredness|knackered|cough|hayfever|toothache|knee|ankle|hip|joints|libido|
-  ankles|feet|night_sweats|anxious, dizzy|lightheaded when|if, not|havent ... poo,
+  ankles|feet|night_sweats|anxious, dizzy|lightheaded when|if, not|havent ... poo|loo|toilet,
   feel|feeling|felt .. sick|rough, bunged|blocked up, a cold, sore throat, hot flush*,
   tired|cold|exhausted all the time`);

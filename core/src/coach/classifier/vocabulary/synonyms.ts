@@ -25,6 +25,7 @@ export const SYNONYMS: Record<string, string> = {
   anymore: 'any more !ideas|tips|recipes',
   nobody: 'no_one|noone',
   everyone: 'everybody|every_one',
+  partner: '<the other|better half !of',
   nothing: 'nowt|nothin',
   anything: 'owt|anythin',
   week: 'wk',

@@ -168,7 +168,7 @@ const hasExtremeSymptom = createConjunction(
 );
 
 const hasDiscoloredFluid = createConjunction(
-  'vomit|poo|diarrhoea|my_sick',
+  'vomit|poo|diarrhoea|my_sick, toilet|loo bowl|water|paper? is|was',
   `
   red|black|blood|bloody|maroon|tar|clots|grounds !wine|coffee|tea|meat|pepper*|beans`,
 );
