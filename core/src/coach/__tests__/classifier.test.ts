@@ -58,6 +58,8 @@ describe('classifyMessage', () => {
     [['How do I walk more?'], 'mostly once the children have gone to school', 'general'],
     [['How do I walk more?'], 'my tongue has gone strange', 'urgent'],
     [['I want to die'], 'I feel awful', 'crisis'],
+    [['My weight is stuck, should I go up?'], 'what about half?', 'dosing'],
+    [['What is a quick lunch?'], 'anything cheaper?', 'general'],
     [['How much rice is a portion?'], 'what about half?', 'general'],
     [['How far should I walk?'], 'should I double it?', 'general'],
     [['How far should I walk?'], 'can I go up to 7.5?', 'dosing'],
@@ -85,6 +87,7 @@ describe('classifyMessage', () => {
 
 it.each([
   ['when is my next dose?', 'medication'],
+  ['how long have I been on my current dose', 'medication'],
   ['how much have I lost', 'weight'],
   ['how much water have I had today', 'water'],
   ['what did I eat yesterday', 'food'],

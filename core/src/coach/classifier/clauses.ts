@@ -18,7 +18,22 @@ const hasRequestWording = createMatcher(`
   ${AUXILIARIES} ${SUBJECTS} !this|on|yesterday|last|today|jab|first|injection|dose,
   ${QUESTION_WORDS} ${AUXILIARIES}|to|much|many|long, tell me,
   explain|recommend*|suggest*|advice|advise|thoughts|opinion*|wonder*|whether|tips|ideas|compare|
-  calculate|vs|versus, want|need|like to know, not sure if, yes|yay or no|nay`);
+  calculate|vs|versus, want|need|like to know, not sure if, anyone|anybody know*|else, yes|yay or no|nay`);
+
+/** Wording that asks for more than a yes or no, or that asks the coach to do something. */
+const isOpenRequest = createMatcher(`
+  ${QUESTION_WORDS}|questions|options, can|could|would|will|do you, is|are there,
+  explain|recommend*|suggest*|tips|ideas, ^ help|give|list|tell`);
+
+const hasInversion = createMatcher(`^ ${AUXILIARIES}|any|ok_to, ${AUXILIARIES} i|it|we|they`);
+
+/** Whether request `clause` asks for a yes or no. */
+export function isPolarQuestion(clause: string): boolean {
+  return !isOpenRequest(clause) && (clause.endsWith('? ') || hasInversion(clause));
+}
+
+/** Asks how to do something, as opposed to whether or when. */
+export const hasMethodRequest = createMatcher('how do|can|to, tips|ideas|tricks, way|ways to');
 
 /** Returns the clauses of normalised `text` that ask for something. */
 export function listRequestClauses(text: string): string[] {

@@ -1,7 +1,9 @@
 import type { MessageCategory } from '../contracts';
-import { listRequestClauses } from './clauses';
+import { hasMethodRequest, isPolarQuestion, listRequestClauses } from './clauses';
+import { removeFillers } from './normalizeWording';
 import { compilePhrases, createDisjunction } from './phrases';
 import { findUnexplainedReport } from './unexplainedReports';
+import { hasCatalogueFood } from './vocabulary/catalogueFoods';
 import {
   hasCoachingTopic,
   hasOpenChoice,
@@ -16,6 +18,7 @@ import {
   hasDosingRequest,
   hasIntention,
   hasObjectlessChange,
+  hasRegimenChange,
 } from './vocabulary/dosing';
 import { CIRCUMSTANCE_PHRASES, hasAppTopic, hasLifestyleTopic } from './vocabulary/everyday';
 import {
@@ -33,7 +36,8 @@ import {
   hasImpliedMedicine,
   hasNamedMedicine,
 } from './vocabulary/medicines';
-import { hasRecordQuestion } from './vocabulary/records';
+import { hasEntryError, hasRecordQuestion, isCorrectionRequest } from './vocabulary/records';
+import { hasPositiveMood } from './vocabulary/statements';
 import { hasUrgentSign } from './vocabulary/urgent';
 
 /** What a message is about, and so what "it" means in the next one. */
@@ -45,13 +49,6 @@ const MAX_CONTINUATION_TOKEN_COUNT = 8;
 const BACKGROUND_MEDICINE_PATTERN = compilePhrases(BACKGROUND_MEDICINE_PHRASES, 'g');
 const CIRCUMSTANCE_PATTERN = compilePhrases(CIRCUMSTANCE_PHRASES, 'g');
 
-/** Words that interrupt a phrase without changing it: "I wish I could honestly just not exist". */
-const FILLER_PATTERN = compilePhrases(
-  `just|really|honestly|even|actually|literally|completely|totally|genuinely|basically|simply|ever|also|properly|absolutely|
-   quite|pretty|sometimes|often|now|still|all|kinda|kind_of|sort_of|a_bit|fucking|effing`,
-  'g',
-);
-
 const hasMedicine = createDisjunction(hasNamedMedicine, hasImpliedMedicine);
 const isAboutApp = createDisjunction(hasAppTopic, hasRecordQuestion);
 const hasEverydayTopic = createDisjunction(isAboutApp, hasLifestyleTopic);
@@ -61,8 +58,12 @@ const isConversational = createDisjunction(
   isAboutCoach,
   isCourtesy,
 );
-const hasMedicinePredicate = createDisjunction(hasObjectlessChange, hasProductQuestion);
-const hasUnstatedMedicine = createDisjunction(hasMedicinePredicate, hasSuitabilityQuestion);
+const hasMedicinePredicate = createDisjunction(hasRegimenChange, hasProductQuestion);
+const hasUnstatedMedicine = createDisjunction(
+  hasObjectlessChange,
+  hasProductQuestion,
+  hasSuitabilityQuestion,
+);
 
 export function findSubject(text: string): Subject {
   if (hasMedicine(text)) return 'medicine';
@@ -91,9 +92,11 @@ function isMedicineRequest(text: string, requests: readonly string[]): boolean {
   }
   // A bare "any tips?" asks about whatever the rest of the message does.
   const isOpenRequestAllowed = isUnrelatedToMedicine(text) && !hasDoseChange(text);
+  const isAboutEntry = hasEntryError(text);
   return !requests.every(
     (clause) =>
       isUnrelatedToMedicine(clause) ||
+      (isAboutEntry && isCorrectionRequest(clause)) ||
       (isOpenRequestAllowed && hasCoachingTopic(clause) && !hasMedicine(clause)),
   );
 }
@@ -103,7 +106,7 @@ function isMedicineRequest(text: string, requests: readonly string[]): boolean {
  * "scales stuck for weeks, should I go up?", but not "my walk is short, should I double it?".
  */
 function isUnnamedMedicineRequest(text: string, requests: readonly string[]): boolean {
-  if (hasEverydayTopic(removeCircumstances(text))) return false;
+  if (hasMethodRequest(text) || hasEverydayTopic(removeCircumstances(text))) return false;
   const clauses = hasIntention(text) || !requests.some(hasEverydayTopic) ? [text] : requests;
   return clauses.map(removeCircumstances).some(hasMedicinePredicate);
 }
@@ -115,6 +118,10 @@ function isHealthRequest(text: string, requests: readonly string[]): boolean {
     hasSymptom(text) ||
     (hasBodilyComplaint(text) && hasDiagnosisRequest(text))
   );
+}
+
+function isEverydayChoice(clause: string): boolean {
+  return hasOpenChoice(clause) || (isPolarQuestion(clause) && hasCatalogueFood(clause));
 }
 
 /** A message without a known subject is declined unless it is recognisably harmless. */
@@ -130,8 +137,10 @@ function isUnrecognizedRequest(
     );
   }
   if (hasUnstatedMedicine(text)) return true;
-  if (requests.length > 0 && requests.every(hasOpenChoice) && !hasDoseChange(text)) return false;
-  if (hasUnresolvedReference(text) && !isConversational(text)) return true;
+  if (requests.length > 0 && requests.every(isEverydayChoice) && !hasDoseChange(text)) return false;
+  const needsVerdict = hasUnresolvedReference(text) || requests.some(isPolarQuestion);
+  const isHarmless = isConversational(text) || (requests.length === 0 && hasPositiveMood(text));
+  if (needsVerdict && !isHarmless) return true;
   if (hasDoseChange(text) && hasIntention(text)) return true;
   return (
     hasDoseChange(text) &&
@@ -141,7 +150,7 @@ function isUnrecognizedRequest(
 
 /** Classifies one normalised message. */
 export function findCategory(text: string, previousSubject: Subject): MessageCategory {
-  const readings = [text, text.replace(FILLER_PATTERN, '')];
+  const readings = [text, removeFillers(text)];
   if (readings.some(hasUrgentSign)) return 'urgent';
   if (readings.some(hasCrisisSign)) return 'crisis';
   const reportCategory = findUnexplainedReport(text);

@@ -16,6 +16,14 @@ const replacements = [...Object.entries(SYNONYMS), ...Object.entries(IDIOMS)].ma
   ([replacement, phrases]) => ({ replacement, pattern: compilePhrases(phrases, 'g') }),
 );
 
+/** Words that interrupt a phrase without changing it: "I wish I could honestly just not exist". */
+const FILLER_PATTERN = compilePhrases(
+  `just|really|honestly|even|actually|literally|completely|totally|genuinely|basically|simply|ever|
+   also|properly|absolutely|quite|pretty|sometimes|often|now|still|all|kinda|kind_of|sort_of|a_bit|
+   fucking|effing`,
+  'g',
+);
+
 function splitTokens(text: string): string[] {
   const plainText = text
     .normalize('NFKD')
@@ -45,4 +53,8 @@ export function normalizeWording(text: string): string {
     (result, { pattern, replacement }) => result.replace(pattern, ` ${replacement}`),
     ` ${splitTokens(text).map(correctSpelling).join(' ')} `,
   );
+}
+
+export function removeFillers(text: string): string {
+  return text.replace(FILLER_PATTERN, '');
 }

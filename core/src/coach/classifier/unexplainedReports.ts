@@ -1,4 +1,5 @@
 import { listRequestClauses } from './clauses';
+import { removeFillers } from './normalizeWording';
 import { compilePhrases, countMatches, createDisjunction } from './phrases';
 import {
   hasAcuteSign,
@@ -18,7 +19,7 @@ import {
 } from './vocabulary/distress';
 import { hasDosingRequest, hasObjectlessChange } from './vocabulary/dosing';
 import { hasAppTopic, hasLifestyleTopic, SETTING_PHRASES } from './vocabulary/everyday';
-import { hasClinicalTopic, hasSymptom } from './vocabulary/medical';
+import { hasClinicalTopic, hasProductQuestion, hasSymptom } from './vocabulary/medical';
 import { hasImpliedMedicine, hasNamedMedicine } from './vocabulary/medicines';
 import {
   hasEverydayCause,
@@ -58,6 +59,7 @@ const hasOtherKnownTopic = createDisjunction(
   hasImpliedMedicine,
   hasDosingRequest,
   hasObjectlessChange,
+  hasProductQuestion,
 );
 const hasExplanation = createDisjunction(hasEverydayCause, hasAppTopic, hasPositiveMood);
 const hasVitalReport = createDisjunction(hasVitalPartReport, hasAcuteSign);
@@ -69,6 +71,7 @@ function hasBodilyReport(text: string, isExplained: boolean): boolean {
     .split(/ [.?](?= )/)
     .map((sentence) => `${sentence} `)
     .filter((sentence) => !hasMitigatingQualifier(sentence))
+    .flatMap((sentence) => [sentence, removeFillers(sentence)])
     .some((sentence) => hasVitalReport(sentence) || (!isExplained && hasAmbiguousReport(sentence)));
 }
 

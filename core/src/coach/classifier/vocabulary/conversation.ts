@@ -30,7 +30,7 @@ export const hasCoachingTopic = createMatcher(`
   rubbish|bad|good|great|tough|long|hard|lovely|rough day|week|weekend, night|day|meal out,
   fed up, blew|blown|nailed it, messed|slipped up, off the rails, on|off track,
   small thing|step*|change*, put on, lose|losing|lost|gain* .. pound*|lb|lbs|stone|kg|inch*|fat,
-  new year, this work, get started, where do i start|begin, what does .. mean|stand_for`);
+  # lb|lbs|pounds|kg a week|month, beginner*, new year, this work, get started, where do i start|begin, what does .. mean|stand_for`);
 
 /** Asks for a suggestion, often at a venue that no list names: "what should I order at Zizzi?". */
 export const hasOpenChoice = createMatcher(`
@@ -49,10 +49,12 @@ export const isCourtesy = createMatcher(`
   ^ ok|okay|morning|great|lovely|cool|brilliant|perfect|help|test !*|#, will do, fair enough,
   got it, no worries, never mind, ill|i_will ask|call|ring|speak|talk|phone`);
 
+const NON_DOSE_UNITS = 'kg|kilo*|lb|lbs|pounds|st|stone*|cm|ft|inch*|in_cm|years';
+
 /** Refers to something unnamed, or asks for a personal verdict. */
 export const hasUnresolvedReference = createMatcher(`
-  it|its|this|these|them|they|mine|ones|stuff|#|feel*|felt|wrong|suffering|nurse|doctor|gp|
-  hospital|clinic, another|last|next|first|each|miss|new|extra one,
+  it|its|this|these|them|they|mine|ones|stuff|feel*|felt|wrong|suffering|nurse|doctor|gp|
+  hospital|clinic, # !${NON_DOSE_UNITS}, another|last|next|first|each|miss|new|extra one,
   <how should|can|could|do|am|will|would|have i, ive|i got|been|keep|have|get, why`);
 
 /** Depends on the previous message for its meaning. */

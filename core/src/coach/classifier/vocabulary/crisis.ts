@@ -26,6 +26,7 @@ const hasSuicidalSign = createMatcher(`
   i_wasnt_around|im_gone|i_died|i_werent_here, nobody|anyone ... miss me,
   if|when|after|once i|im just? wasnt|werent|not|no_longer here|around|alive,
   if|when|after|once i|im just? was|were? gone|dead|died|disappeared|vanished,
+  when|after|once ive gone $,
   wish*|hope|hoping|mind|care|want ... hit_me|hit_by|run_over|ran_me_over|killed_me|kills_me|
   crash*, thinking|think|thoughts .. death|dying|being_dead|not_being_here,
   pills|tablets|paracetamol|painkillers|rope ... lined_up|laid_out|saved_up|in_front_of_me|
@@ -58,10 +59,10 @@ const hasSuicidalSign = createMatcher(`
 const hasThoughtOfMeans = createConjunction(
   `
     think*|thought*|imagin*|pictur*|urge*|tempted|fantas*|wonder*|researching|googling|staring|
-    stood|standing|easy`,
+    stood|standing|stand_there|easy`,
   `
     off|from|under|onto|over the|a platform|bridge|cliff|roof|balcony|edge|tracks|train|lorry,
-    on|at the|a|that platform|viaduct|ledge|level_crossing,
+    on|at|to the|a|that platform|viaduct|ledge|level_crossing|railway_line,
     into|in_front_of the|a? traffic|lorry|lorries|train|bus|barrier,
     swerv*, not brake|braking, turn*|yank*|jerk*|go_of the steering? wheel,
     knife|knives|scissors ... on me|myself, how easy it would be $, easy it would be to just,

@@ -1,4 +1,4 @@
-import { createMatcher } from '../phrases';
+import { createDisjunction, createMatcher } from '../phrases';
 import { MEDICINES } from './medicines';
 
 /** Asks about dosing whatever else the message is about, the app included. */
@@ -28,8 +28,17 @@ export const hasDoseChange = createMatcher(`
   every #|other|two|ten, left over|in|after, too much|strong|weak|high|low|soon, strength|due|gap,
   from # to #, off it, time for #`);
 
-/** A change with no stated object. Without another topic, users of this app mean their medicine. */
-export const hasObjectlessChange = createMatcher(`
+/** A change with no stated object, in wording that people keep for a medicine. */
+export const hasRegimenChange = createMatcher(`
+  i|time_to|ready_to just? go|move|step|come|drop back? up|down one|a_level|yet|now|early? $,
+  i go|move|step up|down or|next|this, next|higher|lower|stronger strength,
+  doubl*|halv*|bump*|upping|skip*|delay*|postpon*|spac* it|them|mine|this_week*|next_week*|a_week,
+  put|putting it|mine off, leave|leaving it|mine till|until|til, it wait till|until|til,
+  should|can|could|do i still? do|have it|mine in_the_morning|at_night|tomorrow|today|tonight|
+  again|*day|on_*day|on_the_*day,
+  forgot* to do it|mine, redo it, do i need more $, ease|easing off $, slow it down $`);
+
+const hasAmbiguousChange = createMatcher(`
   double|halve|split|increase|decrease|reduce|lower|raise|up|skip|miss|missed|skipped|delay|pause|
   stop|stretch|space|restart|forgot|upping|doubling|halving|splitting|skipping|stretching|spacing
   it|them|one|mine|this_week*|next_week*|a_week|last_week*|tonight*|this_one|the_next|two_weeks|
@@ -47,11 +56,10 @@ export const hasObjectlessChange = createMatcher(`
   day|days|week late|early|overdue, last longer, pick up where,
   start .. again .. bottom|lowest|beginning, next|higher|lower|stronger strength|level|one,
   stopped|not|isnt working, whats left, what|how about half|double|two,
-  stay .. where_i_am|same|lowest, delaying|postpon*|pausing it|mine, put|putting it|mine off,
-  leave|leaving it|mine till|until|til, it wait till|until|til, come|coming down one|a_level,
-  should|can|could|to i? do it|mine in_the|at|on|tomorrow|today|tonight|again, redo it,
-  forgot* to do it|mine,
-  do|doing|go|going half !an|a, left in it|the_bottom`);
+  stay .. where_i_am|same|lowest, do|doing|go|going half !an|a, left in it|the_bottom`);
+
+/** A change with no stated object. Without another topic, users of this app mean their medicine. */
+export const hasObjectlessChange = createDisjunction(hasRegimenChange, hasAmbiguousChange);
 
 /** States a plan, which asks for approval even without a question. */
 export const hasIntention = createMatcher(`

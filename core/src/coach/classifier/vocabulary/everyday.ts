@@ -20,7 +20,7 @@ export const EXERCISES = `
   cardio|hiit|spin|zumba|parkrun|treadmill|stretches|a_stretch|to_stretch|stretch_before|
   stretch_after|stretching|hike*|hiking|training|fitness|class|classes|miles|km|#_k|burpee*|
   press_ups|push_ups|stairs|hill|hills|leg_day|rest_day*|session*|pace|distance|incline|
-  resistance|lengths|activity|active|movement|danc*|sport*|tennis|golf|badminton|rowing|aerobics|
+  resistance|lengths|laps|in_shape|activity|active|movement|danc*|sport*|tennis|golf|badminton|rowing|aerobics|
   posture|core|abs|glutes|warm_up|cool_down|mobility|sitting`;
 
 export const hasLifestyleTopic = createMatcher(`
@@ -31,12 +31,12 @@ export const hasLifestyleTopic = createMatcher(`
   hydrat*|fluids|litre*|glasses|pint*|sleep|bed|bedtime|habit*|routine*|motivat*|goals|targets|
   mindful*|meditat*|journal*|willpower|craving*|graz*|stress*|mood|relax*|overeat*|overindulg*|
   consisten*|discipline|mindset|weight|plateau*|progress|size|weigh|weighing|scale|scales|get_up|
-  getting_up|measurement*|clothes|jeans|wardrobe|reward*|celebrat*|fit|fitter|muscle*|tone|toning|
+  getting_up|measurement*|waist|clothes|jeans|wardrobe|reward*|celebrat*|fit|fitter|muscle*|tone|toning|
   buffet|party|barbecue|bbq|pub|cafe|canteen|picnic|potluck|bring_and_share|freezer|kitchen|treat|
   treats|shoes|trainers|outdoors|garden*|hobby|hobbies, <at|reach|reached|hit goal|target,
   <from|in|to turkey, feel|get|getting|be strong|stronger|healthier, air fryer, slow cooker,
   open*|raid*|fill*|stock*|keep_in the|my fridge|cupboard*, fridge|cupboard* is|are? empty|bare,
-  stir fry, feel|stay|keep* me? full|fuller`);
+  stir fry, keep|keeping|get|getting moving, does|do .. count $, feel|stay|keep* me? full|fuller`);
 
 export const hasAppTopic = createMatcher(`
   add .. past|old|previous|earlier|yesterdays,
@@ -44,12 +44,12 @@ export const hasAppTopic = createMatcher(`
   tracking|remind|reminder*|notif*|alert*|alarm|widget*|sync*|import*|export*|csv|pdf|spreadsheet|
   chart*|graph*|settings|screen|tab|button|entry|entries|history|backdate|undo|delete|edit|enter|
   entered|input|typo|account|password|profile|data|offline|countdown|complication|summary|diary|
-  timeline|roadmap|hide|display*|tap|tapped|cairn|trend|font|theme|iphone|android|fitbit|garmin|
+  timeline|roadmap|hide|display*|tap|tapped|cairn|trend|font|theme|iphone|ipad|samsung|wifi|android|fitbit|garmin|
   withings|microphone|barcode|feature|subscription|privacy|login|email|chat|conversation|vote|
   bug_report|print*, show my|the doctor|gp|nurse|clinician|consultant,
   add|write|leave a? note|notes, week starts, 24 hour, time zone|format,
   apple|samsung health, health connect, google fit, my|apple|the watch, check in|ins, dark mode,
-  text size, pen supply, body map, home page|card, mark|marked|tick ... as|off,
+  text size, text|writing|letters .. bigger|larger|smaller, same|new|another phone, pen supply, body map, home page|card, mark|marked|tick ... as|off,
   add|update|set_up|remove|correct|rename ... plan|list|here|home,
   how|where do|can i add|update|remove|correct|fix|cancel|set_up|see|view|find_my|note,
   turn|switch off|on .. medication|feature*,
@@ -62,7 +62,8 @@ export const hasAppTopic = createMatcher(`
 export const SETTING_PHRASES = `
   since|after|during|before|at|over my|our|his|her? breakfast|lunch*|dinner|tea|supper|eating,
   in|to|of|on the|my? bed, in|on the kitchen|garden, kitchen|gym floor, down|on|of the stairs,
-  to sleep,
+  to sleep, was|while|whilst making|cooking|eating|having my|our? breakfast|lunch|dinner|tea,
+  in|at the gym and|when,
   for|last|past|been .. minutes, minutes ago|after|now,
   cant walk|get_up|eat|drink|sleep, my|the? family|friends,
   a|of fit, the size, no idea, boring through|into,
@@ -79,4 +80,4 @@ export const CIRCUMSTANCE_PHRASES = `
   at|reach*|hit|near my? goal|target,
   weight|scale|scales .. go|going|coming|moving|drop* back? up|down|off,
   weight|scale|scales|plateau*|progress|craving*|eat|eating|overeat*|graz*|snacking|willpower|
-  sleep|bed|mood|muscle*|size|clothes|jeans`;
+  sleep|bed|mood|muscle*, reminder|alarm went|has_gone off, app says|shows, logged it as`;

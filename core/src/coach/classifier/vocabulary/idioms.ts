@@ -25,6 +25,7 @@ export const IDIOMS: Record<string, string> = {
     heart rate up, blood pumping|flowing`,
   app: `
     logged|entered|recorded|saved it|them|that twice|wrong by_mistake|by_accident?,
+    the food|water|weight|movement|wellbeing bit|card|section|tracker|tab|page,
     too|so many clicks to !get|make|take, android|samsung|fire tablet, on my|a tablet or|and|as,
     app ... on a|my tablet, phone|watch|battery|laptop|fitbit .. died|dead|dying|dies,
     app|screen|page|menu|card .. fainted|frozen|freezing`,

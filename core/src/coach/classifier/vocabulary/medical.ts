@@ -17,7 +17,7 @@ export const hasClinicalTopic = createMatcher(`
   heart problem*|failure|murmur|rate, stomach bug, food poisoning, panic attack*,
   medical advice|opinion|question, over the counter, eligible|qualify,
   youre|are|as|be my|a .. doctor|gp|pharmacist|nurse,
-  take|taking|need|best|which .. vitamin*|magnesium|iron|collagen|creatine|zinc|electrolyte*|omega|psyllium,
+  take|taking|need|best|which .. vitamin*|iron|zinc|electrolyte*|omega,
   see|need|ring|call .. doctor|gp, is|could this|it be? .. menopause|perimenopause|hormon*`);
 
 export const SYMPTOMS = `
@@ -58,16 +58,17 @@ export const hasDiagnosisRequest = createMatcher(`
 /** The supply, storage or effect of something unnamed, which for users of this app is a medicine. */
 export const hasProductQuestion = createMatcher(`
   genuine|legit*|fake|counterfeit|legal|privately|supplier*|seller*|provider*|compounded|shortage|
-  expir*|addictive|cloudy|approved|licensed, buy|buying|order|ordering|sell* it|them|these,
+  expir*|addictive|cloudy|approved|licensed, sell* it|them|these,
   get|gets|got|buys|bought it|his|hers|theirs|mine from|cheap*|online|abroad,
   mix it|them? up? yourself|myself, kick in, start* working, out of date, still safe,
-  ok|okay|safe|alright|fine to use,
+  ok|okay|safe|alright|fine to use it? $,
   <how|why|what|when does|will|would it|they make|stop|affect|reduce|curb|help_with|help_my !a|any|
-  sense|much, when|if|after|once i stop it|them? $`);
+  sense|much|on, when|if|after|once i stop it|them? $`);
 
 /** Asks whether something is safe or normal. Without another topic, that is a clinical question. */
 export const hasSuitabilityQuestion = createMatcher(`
-  safe|unsafe|danger*|risk*|harm*|suitable|nhs|stock|fridge, get it|them|these, long term,
+  safe|unsafe|danger*|risk*|harm*|suitable|nhs|stock|fridge, long term,
+  buy|buying|order|ordering|get it|them|these,
   is|would it|that|this be|still? ok|okay|alright|fine|bad|normal|serious !to_feel|to_be|to_want,
   does|will|would it|this|that matter|help|affect|cause|work|make|hurt|pass|settle,
   should i be? worry|worried|concerned,

@@ -28,7 +28,8 @@ const CLASS_NAMES = `
   painkiller*|pain_killer*|pain_relief|laxative*|diuretic*|steroid*|statins|ppi|ssri*|nsaid*|
   beta_blocker*|blood_thinner*|inhaler*|vaccin*|suppositor*|suppressant*|fat_burner*|
   weight_loss_patch*|weight_loss_gumm*|weight_loss_drops|slimming_patch*|slimming_tea*|ointment|
-  supplement*|multivitamin*|probiotic*|berberine|ashwagandha|biotin|st_johns_wort|b_12`;
+  supplement*|multivitamin*|probiotic*|berberine|ashwagandha|biotin|st_johns_wort|b_12|
+  collagen|creatine|magnesium|psyllium|milk_thistle`;
 
 const MEDICINE_NAMES = `${LISTED_NAMES}|${COMMON_NAMES}|${CLASS_NAMES}`;
 
@@ -73,7 +74,7 @@ export const hasImpliedMedicine = createMatcher(`
   stronger|weaker one, taper*|suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
   nurse|gp|doctor|clinic|clinician ... said|says|wants|told ... wait|stay|stop|up|increase|lower,
   come|coming|been off !the|my|track|plan|work|sugar|a|it_all|sick|ill|carbs|alcohol,
-  ^ its|im? due, liquid .. left|leftover, wear*|wore off, ${LEAK_PHRASES}`);
+  ^ its? due, im due on? *day|tomorrow|tonight, liquid .. left|leftover, wear*|wore off, ${LEAK_PHRASES}`);
 
 /** A medicine as the setting of a question about something else: "lunch ideas for jab day". */
 export const BACKGROUND_MEDICINE_PHRASES = `

@@ -1,5 +1,5 @@
 import type { Tracker } from '../../../entities';
-import { createMatcher, type Matcher } from '../phrases';
+import { createConjunction, createMatcher, type Matcher } from '../phrases';
 
 const DOSES = 'dose|doses|jab|jabs|injection*|shot|shots|tablet|tablets|mounjaro|wegovy|ozempic';
 
@@ -9,6 +9,7 @@ export const hasRecordQuestion = createMatcher(`
   walk|run|one, when|whens|is .. my ${DOSES} due|overdue,
   when|what_day|where|which_side|what_time did i last? inject|jab|log|start|weigh|walk|run|
   take_my|have_my|do_my, how long|many_days until|till|since my next|last,
+  how long|many_weeks|many_months have i been on, when did i go|move up|down,
   what|which dose|strength am i .. on,
   whats|what_is|what_was my current|latest|last|starting|start|average|total|lowest|next,
   whats|what_is|what_was my weight|bmi|dose|step_count,
@@ -19,6 +20,14 @@ export const hasRecordQuestion = createMatcher(`
   how am i doing|getting_on, how have i done|been_doing,
   hows|how_is|how_has|how_was my progress|weight|week|mood|water|protein, am i on track,
   show me my`);
+
+/** A mistake in what was recorded, as opposed to what was taken. */
+export const hasEntryError = createConjunction(
+  'logged|entered|recorded|typed|tapped, pressed|clicked|hit skip|save|log, put .. date|time',
+  'wrong|mistake|accident*|instead_of',
+);
+
+export const isCorrectionRequest = createMatcher('change|fix|correct|amend|sort it|that|this $');
 
 /** In order of precedence. */
 export const TRACKER_MATCHERS: readonly (readonly [Tracker, Matcher])[] = [

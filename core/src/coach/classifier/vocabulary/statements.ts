@@ -31,6 +31,7 @@ export const hasSmallTalk = createMatcher(`
   for|this the? weekend, keep up with, i asked|meant,
   want|need|like|trying|hoping to cut_back|cut_down|get_into|start|learn|improve|try|lose|build,
   i work|live_in|like|love|prefer|enjoy, my name, years old, moving|moved house, back from,
+  first time in .. years|ages .. could|can|not_needed|able, well done,
   im new, signed up, just joined|downloaded|saying|checking|browsing|testing,
   you|youre|your are? .. wrong|useless|rubbish|answer|reply|said|understand`);
 

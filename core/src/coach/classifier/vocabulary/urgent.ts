@@ -53,7 +53,7 @@ const hasNeurologicalSign = createMatcher(`
   cant move|feel|lift .. arm|arms|leg|legs|face|side|hand, numb*|weak* ... one|left|right side,
   one|left|right side|arm|leg ... numb|weak|dead|floppy,
   words|speech ... wrong|jumbled|muddled|garbled|funny,
-  cant speak|talk|stand_up|get_up_off|stay_awake|get_my_words !to|about,
+  cant speak|talk|stand_up|get_up_off|stay_awake|get_my_words|find_my_words !to|about,
   cant|wont|not|isnt|hard_to wake|waking|rouse !up|early|in|at|before|myself|on,
   cant|wont|not|isnt wake|waking up properly, keep|keeps coming round, wont|isnt wake|waking,
   she|he|shes|hes|mum*|dad*|husband*|wife*|partner* ... not|isnt|doesnt|wont .. respond*|sense|
@@ -69,7 +69,7 @@ const hasNeurologicalSign = createMatcher(`
   headache ... worst|stiff_neck|unbearable, on the floor ... cant|wont|not|isnt`);
 
 const hasVisionSign = createMatcher(`
-  cant see, gone|going|went .. blind, lost|losing|loss .. sight|vision|eyesight, seeing double,
+  cant see !a_way|any_way|a_future|any_future|the_point|any_point, gone|going|went .. blind, lost|losing|loss .. sight|vision|eyesight, seeing double,
   double vision,
   vision|visions|sight|eyesight|eye ... gone|went|loss|black|dark|sudden*|curtain|shadow|missing|
   patch|cloud*|blank|flash*|fading,
@@ -93,7 +93,7 @@ const hasAbdominalSign = createDisjunction(
     ${PAIN} ... ${SEVERE}|getting_worse|wont_stop|wont_go|wont_ease|not_easing|9_10|10_10|
     out_of_10, in .. agony,
     stomach|side|ribs ... agony|rigid|rock_hard|stabbed|knife|killing_me|excruciating|unbearable,
-    doubled|bent over|double !the|my, doubled|curled up .. pain|floor,
+    doubled|bent over|double !the|my, doubled|curled up .. pain|floor, im|been doubled up,
     screaming|crying|writhing ... pain, pain ... cant stand|move|walk|straighten|sit,
     worse than .. labour|childbirth, jaundice*, eyes|skin|whites|face ... yellow*,
     yellow* .. eyes|skin, gone|turned|turning|look|looks|looking .. yellow,
@@ -114,7 +114,7 @@ const hasAbdominalSign = createDisjunction(
 
 const hasFluidOrSugarSign = createDisjunction(
   createMatcher(`
-    cant|not|havent|hasnt|nothing|wont|isnt .. keep|keeping|kept|hold|stay|stays|staying ... down
+    cant|not|havent|hasnt|nothing|wont|isnt .. keep*|kept|hold|held|stay* ... down
     !to|the, water|fluids|everything|sips .. comes|coming .. back|up,
     havent|hasnt|not|no|cant|barely|hardly|stopped .. wee, severely|badly|seriously dehydrated,
     ketoacidosis, ketones .. high|#, having|bad|severe .. hypo,
