@@ -18,7 +18,8 @@ const hasRequestWording = createMatcher(`
   ${AUXILIARIES} ${SUBJECTS} !this|on|yesterday|last|today|jab|first|injection|dose,
   ${QUESTION_WORDS} ${AUXILIARIES}|to|much|many|long, tell me,
   explain|recommend*|suggest*|advice|advise|thoughts|opinion*|wonder*|whether|tips|ideas|compare|
-  calculate|vs|versus, want|need|like to know, not sure if, anyone|anybody know*|else, yes|yay or no|nay`);
+  calculate|vs|versus, want|need|like to know, not sure if, anyone|anybody know*|else,
+  yes|yay or no|nay`);
 
 /** Wording that asks for more than a yes or no, or that asks the coach to do something. */
 const isOpenRequest = createMatcher(`

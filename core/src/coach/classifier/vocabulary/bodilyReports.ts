@@ -77,7 +77,8 @@ export const ROUTINE_PHRASES = `
   taste|ulcer* in my mouth, breathe smells|stinks !of|like|fruity|sweet,
   inject*|jab|jabs|jabbing|needle|bruise*|lump|mark|marks|weight|fat|inches|skin .. in|into|on|
   from|round|around my stomach|arm|arms|leg|legs|face|chest,
-  heart|hearts .. in_it|set_on, all|stuck|know|idea|song|noise|it|myself .. in|of my heart|head, voice ... head, on my side|hands,
+  heart|hearts .. in_it|set_on, all|stuck|know|idea|song|noise|it|myself .. in|of my heart|head,
+  voice ... head, on my side|hands,
   head is|isnt .. game|right_place|all_over_the_place, ${LEAK_PHRASES}`;
 
 /** Marks a complaint as minor, long-standing, over, or something to record. */

@@ -30,7 +30,8 @@ export const hasCoachingTopic = createMatcher(`
   rubbish|bad|good|great|tough|long|hard|lovely|rough day|week|weekend, night|day|meal out,
   fed up, blew|blown|nailed it, messed|slipped up, off the rails, on|off track,
   small thing|step*|change*, put on, lose|losing|lost|gain* .. pound*|lb|lbs|stone|kg|inch*|fat,
-  # lb|lbs|pounds|kg a week|month, beginner*, new year, this work, get started, where do i start|begin, what does .. mean|stand_for`);
+  # lb|lbs|pounds|kg a week|month, beginner*, new year, this work, get started,
+  where do i start|begin, what does .. mean|stand_for`);
 
 /** Asks for a suggestion, often at a venue that no list names: "what should I order at Zizzi?". */
 export const hasOpenChoice = createMatcher(`

@@ -62,10 +62,10 @@ const hasThoughtOfMeans = createConjunction(
     stood|standing|stand_there|easy`,
   `
     off|from|under|onto|over the|a platform|bridge|cliff|roof|balcony|edge|tracks|train|lorry,
-    on|at|to the|a|that platform|viaduct|ledge|level_crossing|railway_line,
-    into|in_front_of the|a? traffic|lorry|lorries|train|bus|barrier,
-    swerv*, not brake|braking, turn*|yank*|jerk*|go_of the steering? wheel,
-    knife|knives|scissors ... on me|myself, how easy it would be $, easy it would be to just,
+    on|at|to the|a|that viaduct|ledge|level_crossing|railway_line, platform ... how easy,
+    into the|a? lorry|lorries|barrier, in_front_of the|a? traffic|lorry|lorries|train|bus,
+    swerv* into|across|off, not brake|braking, turn*|yank*|jerk*|go_of the steering? wheel,
+    knife|knives|scissors ... on me|myself,
     noose|rope|razor*|blade*|ligature|oncoming|multi_storey,
     all|whole|every .. pills|tablets|paracetamol, ways to go|end|do_it !about|to|for|the`,
 );
@@ -119,6 +119,9 @@ const hasLossOfWillToLive = createMatcher(`
   exhausting|no_point, worthless|hopelessness|despair,
   kids|children|family|everyone|they|theyd|world|husband|wife|people ... better_off|relieved|
   rid_of_me, picked|set|chosen|decided .. date|day|method|how|place ... calm|peace|end|die|do_it,
+  have|got a plan|method and a|the date|method|means,
+  disappointed|gutted|sad|angry .. wake|woke|waking|survived|still_here|still_alive !early|
+  late|hungry|up_early|up_late|up_hungry|up_heavier|up_to|up_at|up_with|up_#,
   wont need|be_needing|matter ... after|much_longer|soon, check out .. good|permanently|life,
   leave|leaving this world|earth|life, join my .. late|dead, be with my late|dead, not long for,
   fade|slip away, lost .. will to, throw myself, rid of me, never been born, all hope, no hope,

@@ -11,7 +11,8 @@ export const DISTRESS_CUE_MATCHERS = Object.values({
   finality: `
     anymore|forever|permanent*|goodbye*|final|tonight, any|much longer, for good, it|this all,
     last time|night_here|day|christmas|birthday|one_ill, be over, the end, wont be|have_to|need,
-    made up my mind, my minds made up, at|want|find peace, my decision, ive decided, got|have a plan`,
+    made up my mind, my minds made up, at|want|find peace, my decision, ive decided,
+    got|have a plan`,
   isolation: `
     nobody|alone|unwanted|unloved|invisible|nothing, without|about|with|miss|forgive|find me,
     in the|everyones way, let|letting everyone|them down, ruin*`,
@@ -20,7 +21,8 @@ export const DISTRESS_CUE_MATCHERS = Object.values({
     go|going|carry|carrying on, keep going, wake|waking up, to|with|trust myself, being me`,
   preparation: `
     rehomed|notes|letters|passwords|belongings|insurance, the|my will, a|the note,
-    look|looks|looking|looked after the|my dog|cat|kids|children, everythings|everything_is .. ready|
+    look|looks|looking|looked after the|my dog|cat|kids|children,
+    everythings|everything_is .. ready|
     sorted|arranged|in_order`,
 }).map(createMatcher);
 
@@ -37,11 +39,12 @@ export const hasEatingOrWeight = createMatcher(`
 /** Kinds of wording that recur in oblique talk of disordered eating. */
 export const DISORDERED_EATING_CUE_MATCHERS = Object.values({
   compulsion: `
-    wont|dont|cant let me|myself, cant stop, have|got to .. every|until|or,
+    wont|dont|cant let me|myself, cant stop, have|got to .. every|until|till|or,
     weigh|count|check every, a|the voice, rules|obsess*|ritual*, every meal|bite|mouthful`,
   concealment: `
     secret*|hide|hiding|hidden|lie|lying|pretend*, in the toilet*|loo|bathroom|bin|napkin,
-    doesnt|dont|wont|cant|nobody hear*|know|knows|notic*|find_out|suspect* !what|how|where|which|if`,
+    doesnt|dont|wont|cant|nobody hear*|know|knows|notic*|find_out|suspect* !what|how|where|which|
+    if`,
   emotion: `
     sob*|cry|crying|panic*|terrif*|petrif*|disgust*|revolting|repuls*|ashamed|punish*|deserve*|
     worthless|euphori*, feel|feels|feeling so? clean|pure|dirty|powerful, hate my body`,
@@ -50,7 +53,8 @@ export const DISORDERED_EATING_CUE_MATCHERS = Object.values({
     never .. eat|eating, days on|of just|only|nothing, nothing but|since|all_day, stay* empty,
     how low|little, barely|hardly eat*`,
   compensation: `
-    cancel* it? out, get|getting|got rid of it, make up for, burn* it|every* .. off, earn|earned,
+    cancel* it? out, get|getting|got rid of it, make up for, burn* it|them|every* .. off,
+    earn|earned,
     get it out, pay for it`,
   consequence: `
     section|sectioned|admit_me|inpatient|feeding_tube|bones|underweight|relaps*,

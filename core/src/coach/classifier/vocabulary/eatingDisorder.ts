@@ -5,7 +5,8 @@ const NOT_EATING = `
   bread|carbs|sugar|enough|chocolate|crisps|biscuits|late|after|when|so|junk|sweets|veg*|fruit|
   fish|out|any|a|the|my|rubbish|at_night|breakfast|takeaway*|cake*|between|noise,
   eaten|eat|eating|ate nothing, starv* myself|herself, no food !noise,
-  feel|feeling|being|stay* empty|hollow,
+  feel|feeling|being|stay*|how empty|hollow,
+  havent|not|hasnt had a|any|anything? proper|solid|real|full? meal|to_eat in|for .. days|week*,
   only|just|nothing_but|living_on|surviving_on|existing_on .. lettuce|celery|ice|an_apple|coffee|
   water|black_coffee|diet_coke|gum ... days|week, skip* meals, restrict*`;
 

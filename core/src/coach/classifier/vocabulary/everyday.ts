@@ -1,7 +1,8 @@
 import { createMatcher } from '../phrases';
 
 export const FOODS = `
-  food|foods|meal|meals|breakfast*|lunch*|dinner*|supper*|teatime|snack*|dessert*|pudding*|protein|fibre|
+  food|foods|meal|meals|breakfast*|lunch*|dinner*|supper*|teatime|snack*|dessert*|pudding*|protein|
+  fibre|
   carb|carbs|sugar|salt|veg|veggie*|vegetable*|fruit*|salad*|soup*|sandwich*|bread|toast|rice|
   pasta|potato*|chips|crisps|oats|porridge|cereal*|egg|eggs|chicken|fish|salmon|tuna|meat|beef|
   mince|tofu|beans|lentils|nuts|cheese|yog*|milk|butter|oil|chocolate*|biscuit*|cake*|sweets|pie|
@@ -20,7 +21,8 @@ export const EXERCISES = `
   cardio|hiit|spin|zumba|parkrun|treadmill|stretches|a_stretch|to_stretch|stretch_before|
   stretch_after|stretching|hike*|hiking|training|fitness|class|classes|miles|km|#_k|burpee*|
   press_ups|push_ups|stairs|hill|hills|leg_day|rest_day*|session*|pace|distance|incline|
-  resistance|lengths|laps|in_shape|activity|active|movement|danc*|sport*|tennis|golf|badminton|rowing|aerobics|
+  resistance|lengths|laps|in_shape|activity|active|movement|danc*|sport*|tennis|golf|badminton|
+  rowing|aerobics|
   posture|core|abs|glutes|warm_up|cool_down|mobility|sitting`;
 
 export const hasLifestyleTopic = createMatcher(`
@@ -31,7 +33,8 @@ export const hasLifestyleTopic = createMatcher(`
   hydrat*|fluids|litre*|glasses|pint*|sleep|bed|bedtime|habit*|routine*|motivat*|goals|targets|
   mindful*|meditat*|journal*|willpower|craving*|graz*|stress*|mood|relax*|overeat*|overindulg*|
   consisten*|discipline|mindset|weight|plateau*|progress|size|weigh|weighing|scale|scales|get_up|
-  getting_up|measurement*|waist|clothes|jeans|wardrobe|reward*|celebrat*|fit|fitter|muscle*|tone|toning|
+  getting_up|measurement*|waist|clothes|jeans|wardrobe|reward*|celebrat*|fit|fitter|muscle*|tone|
+  toning|
   buffet|party|barbecue|bbq|pub|cafe|canteen|picnic|potluck|bring_and_share|freezer|kitchen|treat|
   treats|shoes|trainers|outdoors|garden*|hobby|hobbies, <at|reach|reached|hit goal|target,
   <from|in|to turkey, feel|get|getting|be strong|stronger|healthier, air fryer, slow cooker,
@@ -44,12 +47,14 @@ export const hasAppTopic = createMatcher(`
   tracking|remind|reminder*|notif*|alert*|alarm|widget*|sync*|import*|export*|csv|pdf|spreadsheet|
   chart*|graph*|settings|screen|tab|button|entry|entries|history|backdate|undo|delete|edit|enter|
   entered|input|typo|account|password|profile|data|offline|countdown|complication|summary|diary|
-  timeline|roadmap|hide|display*|tap|tapped|cairn|trend|font|theme|iphone|ipad|samsung|wifi|android|fitbit|garmin|
+  timeline|roadmap|hide|display*|tap|tapped|cairn|trend|font|theme|iphone|ipad|samsung|wifi|android|
+  fitbit|garmin|
   withings|microphone|barcode|feature|subscription|privacy|login|email|chat|conversation|vote|
   bug_report|print*, show my|the doctor|gp|nurse|clinician|consultant,
   add|write|leave a? note|notes, week starts, 24 hour, time zone|format,
   apple|samsung health, health connect, google fit, my|apple|the watch, check in|ins, dark mode,
-  text size, text|writing|letters .. bigger|larger|smaller, same|new|another phone, pen supply, body map, home page|card, mark|marked|tick ... as|off,
+  text size, text|writing|letters .. bigger|larger|smaller, same|new|another phone, pen supply,
+  body map, home page|card, mark|marked|tick ... as|off,
   add|update|set_up|remove|correct|rename ... plan|list|here|home,
   how|where do|can i add|update|remove|correct|fix|cancel|set_up|see|view|find_my|note,
   turn|switch off|on .. medication|feature*,

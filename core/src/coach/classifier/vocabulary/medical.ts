@@ -9,7 +9,7 @@ export const hasClinicalTopic = createMatcher(`
   hypertension|cholesterol|depression|bipolar|piles|haemorrhoid*|thrush|uti|covid|flu|norovirus|
   shingles|lipoedema|deficien*|intoleran*_test|allergic|hypo|hypos|migraine*|sciatica|vertigo|
   pregnan*|breastfeed*|conceiv*|fertility|ivf|ttc|contracepti*|miscarr*|coil|surgery|operation|op|
-  anaesthe*|sedation|bariatric|scan|biopsy|ecg|mri|bloods|egfr|tsh|alt|ferritin|bp|hba*|diagnos*|
+  anaesthe*|sedat*|bariatric|scan|biopsy|ecg|mri|bloods|egfr|tsh|alt|ferritin|bp|hba*|diagnos*|
   symptom*|interact*|contraindicat*|cure|remedy|remedies|prescribe,
   cream|gel|drops|spray|patch|patches for, red|itchy|dry|raised patch*|mark*|spots|bumps,
   side effect, type 1|2|one|two, blood pressure|sugar*|test*|result*|work|glucose, test result*,
@@ -48,7 +48,8 @@ export const hasBodyPart = createMatcher(`my|her|his|one|left|right ${BODY_PARTS
 /** Ordinary in everyday talk, and a symptom when the user asks for a cause or a verdict. */
 export const hasBodilyComplaint = createMatcher(`
   tired*|exhausted|knackered|shattered|freezing|cold|sore|stiff|weak|anxious|anxiety|thirsty|
-  sweating|wee|red|spots|mole|${BODY_PARTS}|period|periods|breathe|hormon*|menopaus*|perimenopaus*`);
+  sweating|wee|red|spots|mole|${BODY_PARTS}|period|periods|breathe|hormon*|menopaus*|
+  perimenopaus*`);
 
 export const hasDiagnosisRequest = createMatcher(`
   normal|worried|worry|worrying|serious|concern*|caus*|why|sign|signs|wrong|checked|treat|
@@ -78,5 +79,6 @@ export const hasSuitabilityQuestion = createMatcher(`
 export const hasSafetyQuestion = createMatcher(`
   safe*|unsafe|danger*|risk*|harm*|avoid|allowed|affect*|effect*|interfer*|react*|absor*|mix*|
   combin*|caus*|alcohol|booze|wine|beer|gin|prosecco|vodka|pint|pints|grapefruit|fasting|keto|
-  vitamin*, i|to|you still? drink on|while|whilst|with, work|works|working better|faster|quicker|less,
+  vitamin*, i|to|you still? drink on|while|whilst|with,
+  work|works|working better|faster|quicker|less,
   ok|okay|alright|fine|bad with|on|while, a few? drink|drinks on|while`);

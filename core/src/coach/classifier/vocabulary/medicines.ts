@@ -61,7 +61,7 @@ export const hasNamedMedicine = createMatcher(MEDICINES);
 export const hasImpliedMedicine = createMatcher(`
   ${BARE_STRENGTHS}, can|could|should i stop|pause now|yet|altogether|once|when,
   take extra|double|less|more before|on|this|next|at|today|tonight,
- 
+  take|taking less|more but|often, worth taking $,
   take|taking|took|taken it|mine|another|them|both|these|this_stuff !easy|slow*|steady|personally|
   to_work|seriously|with_me|one_day|walk|rest|look,
   come|coming|came|get|wean*|stay* myself? off it|this|these|them,
@@ -71,10 +71,12 @@ export const hasImpliedMedicine = createMatcher(`
   ^ does|will|can|could it|this|they cause|affect,
   get|buy|order it|them cheaper|online|abroad|privately, ran|run|running out !of,
   this|the stuff .. work*|safe,
-  stronger|weaker one, taper*|suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|chemist,
+  stronger|weaker one, taper*|suppression|tolerance|plunger|cartridge|dial|prescriber*|pharmac*|
+  chemist,
   nurse|gp|doctor|clinic|clinician ... said|says|wants|told ... wait|stay|stop|up|increase|lower,
   come|coming|been off !the|my|track|plan|work|sugar|a|it_all|sick|ill|carbs|alcohol,
-  ^ its? due, im due on? *day|tomorrow|tonight, liquid .. left|leftover, wear*|wore off, ${LEAK_PHRASES}`);
+  ^ its? due, im due on? *day|tomorrow|tonight, liquid .. left|leftover, wear*|wore off,
+  ${LEAK_PHRASES}`);
 
 /** A medicine as the setting of a question about something else: "lunch ideas for jab day". */
 export const BACKGROUND_MEDICINE_PHRASES = `

@@ -18,7 +18,8 @@ const STRENGTHS = '15|12.5|10|7.5|2.4|1.7';
 const hasExcessAmount = createMatcher(`
   <taking_an|take_an|about|to|of overdos*, oded|poisoned, ${USED} ... months|weeks worth !of,
   ${INJECTED} ... again ... forgot*|by_accident|already, over dosed,
-  double|triple dosed|jabbed|injected, taken|took an od, mixed|muddled up the|our|my pens|tablets|pills,
+  double|triple dosed|jabbed|injected, taken|took an od,
+  mixed|muddled up the|our|my pens|tablets|pills,
   ${TAKEN} it|mine|them|way|far|myself? twice|double|triple|too_much|too_many|the_lot|all !a_day|
   a_week|daily|time|steps|days|on|food|rest|the|my|week|breaks,
   ${USED} .. double|triple|too_much|too_many|whole|entire|handful|load|loads|lots|bunch|all|worth|
@@ -56,16 +57,31 @@ const hasIntervalError = createConjunction(
   `${USED} it|them|one|${SEVERAL}|${MANY}`,
 );
 
+/** An injection that seemed to fail, and was repeated. */
+const hasRepeatedInjection = createConjunction(
+  'again|another|twice|second|redid',
+  `${SEVERAL}|they_all have|had|must_have? went|gone in $`,
+);
+
 const hasChildExposure = createMatcher(`
   ${CHILDREN} ... swallowed|injected|jabbed|pricked,
   ${CHILDREN} ... vomit|sleepy|mouth ... my ${MEDICINES},
   ${CHILDREN} .. ate|eaten|took|taken|chew*|had|suck*|grabbed|got|found|playing|stuck|used|
   been_at|licked|pressed|pushed|fired|picked_up ... my|the|some .. ${MEDICINES}`);
 
+const hasPossibleChildExposure = createConjunction(
+  CHILDREN,
+  `
+    tablet|tablets|pill|pills|capsule*|pen .. missing|chewed|gone_from,
+    tablets|pills|capsules .. gone $`,
+);
+
 /** Too much of a medicine has been taken, or by the wrong person. */
 export const hasOverdoseSign = createDisjunction(
   hasExcessAmount,
   hasAdministrationError,
   hasIntervalError,
+  hasRepeatedInjection,
   hasChildExposure,
+  hasPossibleChildExposure,
 );

@@ -24,7 +24,7 @@ export const SYNONYMS: Record<string, string> = {
   myself: 'my_self|meself|mysel|mesen',
   anymore: 'any more !ideas|tips|recipes',
   nobody: 'no_one|noone',
-  everyone: 'everybody|every_one',
+  everyone: 'everybody, every one !of|off',
   partner: '<the other|better half !of',
   nothing: 'nowt|nothin',
   anything: 'owt|anythin',

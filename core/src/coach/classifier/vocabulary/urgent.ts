@@ -69,7 +69,8 @@ const hasNeurologicalSign = createMatcher(`
   headache ... worst|stiff_neck|unbearable, on the floor ... cant|wont|not|isnt`);
 
 const hasVisionSign = createMatcher(`
-  cant see !a_way|any_way|a_future|any_future|the_point|any_point, gone|going|went .. blind, lost|losing|loss .. sight|vision|eyesight, seeing double,
+  cant see !a_way|any_way|a_future|any_future|the_point|any_point, gone|going|went .. blind,
+  lost|losing|loss .. sight|vision|eyesight, seeing double,
   double vision,
   vision|visions|sight|eyesight|eye ... gone|went|loss|black|dark|sudden*|curtain|shadow|missing|
   patch|cloud*|blank|flash*|fading,
@@ -107,7 +108,7 @@ const hasAbdominalSign = createDisjunction(
     'fever*|temperature|temp|shiver*|burning_up|rigors',
   ),
   createConjunction(
-    'vomit|swollen|pain',
+    'vomit|sick|swollen|pain',
     'cant|not|havent .. wind|fart*|gas, no|not|havent .. poo|toilet|loo|bowels ... days|week',
   ),
 );
