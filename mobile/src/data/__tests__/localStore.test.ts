@@ -33,6 +33,17 @@ test('a failed disk write is reverted in memory, and the next write succeeds', a
   expect(await readAmounts(await openStore())).toEqual([500]);
 });
 
+test('a subscriber that throws is reported, and the save still reaches the disk', async () => {
+  const { store, reportedErrors, openStore } = await createDevice();
+  const error = new Error('subscriber failure');
+  store.state.subscribe(() => {
+    throw error;
+  });
+  await commitChanges(store, [createDrink(250)]);
+  expect(await readAmounts(await openStore())).toEqual([250]);
+  expect(reportedErrors).toEqual([error]);
+});
+
 test('one invalid record stores none of its commit', async () => {
   const { store } = await createDevice();
   await expect(

@@ -83,11 +83,11 @@ export class LocalStore {
       const result = await callback(transaction);
       if (transaction.changedDocuments.size === 0) return result;
       const previousState = this.state.getState();
-      this.state.setState(applyDocuments(previousState, transaction.changedDocuments));
+      this.publishState(applyDocuments(previousState, transaction.changedDocuments));
       try {
         await this.database.writeDocuments(transaction.changedDocuments);
       } catch (error) {
-        this.state.setState(previousState);
+        this.publishState(previousState);
         throw error;
       }
       return result;
@@ -106,6 +106,15 @@ export class LocalStore {
       if (this.isClosed) throw new StoreClosedError('the local store is closed');
       return task();
     });
+  }
+
+  /** Subscribers run synchronously, and one that throws must not leave memory and disk different. */
+  private publishState(state: StoreState): void {
+    try {
+      this.state.setState(state);
+    } catch (error) {
+      this.options.reportError(error);
+    }
   }
 
   private listUnloadedKeys(keys: readonly string[]): string[] {
@@ -154,6 +163,6 @@ export class LocalStore {
       await this.database.writeDocuments(repair.changedDocuments);
       state = applyDocuments(state, repair.changedDocuments);
     }
-    this.state.setState(state);
+    this.publishState(state);
   }
 }
