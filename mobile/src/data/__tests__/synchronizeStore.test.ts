@@ -101,6 +101,24 @@ test('a rejected record is listed and does not block later writes', async () => 
   ]);
 });
 
+test('a refused deletion returns its record, and can be repeated', async () => {
+  const { phone, readConvergedRecords } = await createClientPair();
+  await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
+  const [{ id }] = await readConvergedRecords('waterEntry');
+  await phone.saveChanges(deleteRecord('waterEntry', id));
+  phone.network.fetch = async () => {
+    phone.network.fetch = fetchFromServer;
+    return Response.json({ error: { code: 'bad_request', message: 'Refused.' } }, { status: 400 });
+  };
+  expect(await readConvergedRecords('waterEntry')).toMatchObject([{ id }]);
+  expect(selectRejectedWrites(phone.store.state.getState())).toMatchObject([
+    { version: { id, record: null } },
+  ]);
+
+  await phone.saveChanges(deleteRecord('waterEntry', id));
+  expect(await readConvergedRecords('waterEntry')).toEqual([]);
+});
+
 test('a deletion wins over a later edit from another device', async () => {
   const { phone, tablet, readConvergedRecords } = await createClientPair();
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));

@@ -1,6 +1,7 @@
 import { entityRegistry, type EntityName } from '@cairnwell/core/entities';
 import {
   getBatchWriteEndpoint,
+  isFinalTombstone,
   MAX_BATCH_WRITE_COUNT,
   type RecordVersion,
   type WriteResult,
@@ -10,6 +11,7 @@ import { ApiError, ConnectionError } from '../api/apiError';
 import { rewindCursor } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { addRejectedWrite, dequeueWrites, listPendingWrites } from '../store/outbox';
+import { writeVersions } from '../store/recordVersions';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
 
@@ -39,10 +41,14 @@ function settleBatch(
   if (results.length !== batch.length) throw new ConnectionError('invalidResponse');
   return store.runTransaction(async (transaction) => {
     dequeueWrites(transaction, batch.length);
-    batch.forEach((version, index) => {
+    for (const [index, version] of batch.entries()) {
       const error = results[index]?.error;
-      if (error) addRejectedWrite(transaction, { version, error });
-    });
+      if (!error) continue;
+      addRejectedWrite(transaction, { version, error });
+      // A kept tombstone would hide the server's record, and make a second deletion a no-op.
+      if (isFinalTombstone(version))
+        await writeVersions(transaction, version.entity, [{ previous: version, next: undefined }]);
+    }
     await adoptVersions(
       transaction,
       batch.map(({ entity, id }, index) => ({
