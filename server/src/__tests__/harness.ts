@@ -102,8 +102,7 @@ export async function createTestServer({
   }
 
   /** Inserts an active account without a password, which costs no hashing. */
-  async function createActiveUser() {
-    const email = createEmail();
+  async function createActiveUser({ email = createEmail() } = {}) {
     const user = await createUser(
       database,
       { email, dob: '1980-01-01', consentedAt: clock.now, createdAt: clock.now },

@@ -1,6 +1,6 @@
 import { logoutEndpoint, type Account, type Credentials } from '@cairnwell/core/accounts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AppServices } from '@/services';
+import type { AppServices, KeyValueDatabase } from '@/services';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import { ApiError, isRequestError } from '../api/apiError';
 import { LocalStore } from '../store/localStore';
@@ -10,6 +10,7 @@ import { createTaskQueue } from '../taskQueue';
 import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
 import {
   addRetainedAccount,
+  isAccountDeleted,
   listRetainedAccounts,
   removeRetainedAccount,
 } from './retainedAccounts';
@@ -72,19 +73,16 @@ export class SessionManager {
 
   /** An expired user's database is kept when another user signs in, for that user's return. */
   signIn(credentials: Credentials): Promise<void> {
-    return this.enqueueTask(async () => {
-      const previous = this.state.getState();
-      if (previous.status === 'active' && previous.account.id !== credentials.account.id)
-        await addRetainedAccount(this.services.secureStorage, previous.account);
-      await writeCredentials(this.services.secureStorage, credentials);
-      await this.replaceSession(await this.openSession(credentials));
-    });
+    return this.enqueueTask(() => this.adoptCredentials(credentials));
   }
 
-  /** Stores the account that the age gate or consent returned. */
-  async updateAccount(account: Account): Promise<void> {
-    const session = this.state.getState();
-    if ('token' in session) await this.signIn({ token: session.token, account });
+  /** Stores the account that the age gate or consent returned, unless its session has ended. */
+  updateAccount(account: Account): Promise<void> {
+    return this.enqueueTask(async () => {
+      const session = this.state.getState();
+      if ('token' in session && session.account.id === account.id)
+        await this.adoptCredentials({ token: session.token, account });
+    });
   }
 
   /** Erases this user's data from the device, then revokes the token if the server is reachable. */
@@ -98,26 +96,38 @@ export class SessionManager {
     });
   }
 
-  /** Erases the store before the token, so that an interruption leaves no data without an owner. */
   clearSession(reason: SignOutReason): Promise<void> {
-    return this.enqueueTask(async () => {
-      const session = this.state.getState();
-      try {
-        if (session.status === 'active') {
-          await session.store.close();
-          await session.store.options.database.clear();
-        }
-        await removeCredentials(this.services.secureStorage);
-      } catch (error) {
-        await this.replaceSession({ status: 'failed' });
-        throw error;
-      }
-      await this.replaceSession({ status: 'signedOut', reason });
-    });
+    return this.enqueueTask(() => this.eraseSession(reason));
   }
 
   private readonly reportError = (error: unknown): void =>
     this.services.crashReporter.reportError(error);
+
+  private async adoptCredentials(credentials: Credentials): Promise<void> {
+    const previous = this.state.getState();
+    const { id, stage } = credentials.account;
+    // A database restore can return an active account to a pending stage, which closes its store.
+    if (previous.status === 'active' && (previous.account.id !== id || stage !== 'active'))
+      await addRetainedAccount(this.services.secureStorage, previous);
+    await writeCredentials(this.services.secureStorage, credentials);
+    await this.replaceSession(await this.openSession(credentials));
+  }
+
+  /** Erases the store before the token, so that an interruption leaves no data without an owner. */
+  private async eraseSession(reason: SignOutReason): Promise<void> {
+    const session = this.state.getState();
+    try {
+      if (session.status === 'active') {
+        await session.store.close();
+        await session.store.options.database.clear();
+      }
+      await removeCredentials(this.services.secureStorage);
+    } catch (error) {
+      await this.replaceSession({ status: 'failed' });
+      throw error;
+    }
+    await this.replaceSession({ status: 'signedOut', reason });
+  }
 
   private async replaceSession(session: Session): Promise<void> {
     const previous = this.state.getState();
@@ -146,42 +156,57 @@ export class SessionManager {
       account,
       api,
       store,
-      syncEngine: new SyncEngine(store, api, () => this.recoverLostAccounts(account, store, api)),
+      syncEngine: new SyncEngine(store, api, () =>
+        this.reconcileRetainedAccounts(account, store, api),
+      ),
       isExpired: false,
     };
   }
 
+  private openDatabase(accountId: string): KeyValueDatabase {
+    return this.services.openDatabase(`cairnwell-user-${accountId}`);
+  }
+
   private openStore(accountId: string): Promise<LocalStore> {
     return LocalStore.open({
-      database: this.services.openDatabase(`cairnwell-user-${accountId}`),
+      database: this.openDatabase(accountId),
       createId: () => this.services.system.createId(),
       getNow: () => Date.now(),
       reportError: this.reportError,
     });
   }
 
-  /** An email is verified and unique, so another id that had it is the same user's former account. */
-  private async recoverLostAccounts(
+  /**
+   * Erases the store of each deleted account, and recovers one that had the email of `account`. An
+   * email is verified and unique, so another id that had it is the same user's former account.
+   */
+  private async reconcileRetainedAccounts(
     account: Account,
     store: LocalStore,
     api: ApiClient,
   ): Promise<void> {
-    const { secureStorage } = this.services;
-    for (const { id, email } of await listRetainedAccounts(secureStorage)) {
+    const { network, secureStorage } = this.services;
+    for (const { token, account: retainedAccount } of await listRetainedAccounts(secureStorage)) {
+      const { id, email } = retainedAccount;
       if (id !== account.id) {
-        if (email === null || email !== account.email) continue;
-        await recoverLostStore(await this.openStore(id), store, api);
+        if (await isAccountDeleted(createApiClient({ network, token })))
+          await this.openDatabase(id).clear();
+        else if (email !== null && email === account.email)
+          await recoverLostStore(await this.openStore(id), store, api);
+        else continue;
       }
       await removeRetainedAccount(secureStorage, id);
     }
   }
 
+  /** `token` is compared inside the queue, because a sign-in ahead of this task replaces it. */
   private handleUnauthorized(token: string, error: ApiError): void {
-    const session = this.state.getState();
-    if (!('token' in session) || session.token !== token) return;
-    if (error.detail.code === 'account_deleted')
-      this.clearSession('accountDeleted').catch(this.reportError);
-    else if (session.status === 'pending') this.clearSession('signedOut').catch(this.reportError);
-    else if (!session.isExpired) this.state.setState({ ...session, isExpired: true }, true);
+    this.enqueueTask(async () => {
+      const session = this.state.getState();
+      if (!('token' in session) || session.token !== token) return;
+      if (error.detail.code === 'account_deleted') await this.eraseSession('accountDeleted');
+      else if (session.status === 'pending') await this.eraseSession('signedOut');
+      else if (!session.isExpired) this.state.setState({ ...session, isExpired: true }, true);
+    }).catch(this.reportError);
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { isNotNull } from 'drizzle-orm';
-import { challenges, sessions } from '../../db/schema/accounts';
+import { inArray, isNotNull, isNull } from 'drizzle-orm';
+import { challenges, sessions, users } from '../../db/schema/accounts';
 import { syncState } from '../../db/schema/sync';
 import type { AppDependencies } from '../../dependencies';
 import { deleteAccount, removeDeletedAccounts } from '../accounts/deletion';
@@ -21,6 +21,13 @@ export async function reconcileRestoredDatabase(
     await transaction.update(syncState).set({ epoch: randomUUID() });
     // The backup may hold tokens that were since revoked and codes that were since used.
     await transaction.delete(challenges);
+    // A pending account may have consented since the backup. If its tokens were kept, its purge as
+    // abandoned would erase the devices that hold the only copy of its records.
+    const pendingUserIds = transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(isNull(users.consentedAt));
+    await transaction.delete(sessions).where(inArray(sessions.userId, pendingUserIds));
     const { rowCount } = await transaction
       .update(sessions)
       .set({ isRevoked: true })
