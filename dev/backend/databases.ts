@@ -1,7 +1,8 @@
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 export class DatabaseConnectionError extends Error {
   override readonly name = 'DatabaseConnectionError';
@@ -53,7 +54,19 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
 }
 
 export function dropDatabase(databaseName: string): Promise<void> {
-  return runMaintenanceTask((client) =>
-    client.query(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`),
-  );
+  const dropStatement = `drop database if exists ${escapeIdentifier(databaseName)}`;
+  return runMaintenanceTask(async (client) => {
+    try {
+      await client.query(`${dropStatement} with (force)`);
+    } catch (error) {
+      if (!(error instanceof DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE)
+        throw error;
+      // An ordinary role may not force out an autovacuum worker, but a plain drop cancels it.
+      await client.query(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+        [databaseName],
+      );
+      await client.query(dropStatement);
+    }
+  });
 }
