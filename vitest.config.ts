@@ -1,24 +1,33 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 process.env.TZ = 'Europe/London';
 
-/** These need a module in its initial state, or change a library's global settings. */
-const ISOLATED_TEST_FILES = [
-  'core/src/catalogue/__tests__/search.test.ts',
-  'core/src/units/__tests__/unitProperties.test.ts',
-];
+/** These need a module in its initial state. */
+const ISOLATED_TEST_FILES = ['core/src/catalogue/__tests__/search.test.ts'];
+const TIMEOUT_MS = 60_000;
+/** A test file opens up to about 12 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 6;
+
+const resolve = { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } };
+const projectOptions = {
+  testTimeout: TIMEOUT_MS,
+  hookTimeout: TIMEOUT_MS,
+  expect: { poll: { timeout: TIMEOUT_MS / 2 } },
+  setupFiles: ['./vitest.setup.ts'],
+};
 
 // Vitest runs everything that needs no React Native runtime; Jest runs the rest of mobile/.
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // A project that inherited this through `extends` would ignore `--maxWorkers`.
+    maxWorkers: Math.max(1, Math.min(availableParallelism() - 1, MAX_WORKER_COUNT)),
     projects: [
       {
-        extends: true,
+        resolve,
         test: {
+          ...projectOptions,
           name: 'shared modules',
           include: ['{core,server,dev/backend,mobile/src/data}/**/__tests__/**/*.test.ts'],
           exclude: [...defaultExclude, ...ISOLATED_TEST_FILES],
@@ -26,7 +35,7 @@ export default defineConfig({
           isolate: false,
         },
       },
-      { extends: true, test: { name: 'isolated', include: ISOLATED_TEST_FILES } },
+      { resolve, test: { ...projectOptions, name: 'isolated', include: ISOLATED_TEST_FILES } },
     ],
   },
 });

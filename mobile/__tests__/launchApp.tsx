@@ -8,9 +8,10 @@ import { generateSeedVersions } from '../../dev/backend/seed';
 import { createFakeAccountsApi } from '../../dev/fakes/accountsApi';
 import { createContractFetch } from '../../dev/fakes/contractFetch';
 
+export const NOW = Date.parse('2027-03-08T11:00:00Z');
 export const LOGIN = { email: 'sam@cairnwell.test', password: 'three random words' };
 export const accountsApi = createFakeAccountsApi();
-export const seedVersions = generateSeedVersions(21, Date.now());
+export const seedVersions = generateSeedVersions(21, NOW);
 export const routeFiles = readdirSync(path.join(__dirname, '../src/app'), { recursive: true })
   .filter((file) => /\.tsx?$/.test(file))
   .map((file) => `./${file}`);
@@ -46,8 +47,8 @@ function loadEntry() {
 
 /** Renders the component that the entry registers, as a cold start from `url` does. */
 export async function launchApp(url: string) {
-  // The query cache's timers would otherwise keep Jest from exiting.
-  jest.useFakeTimers();
+  // Real timers of the query cache would keep Jest from exiting.
+  jest.useFakeTimers({ now: NOW });
   configure({ asyncUtilTimeout: 5000 });
   mockLaunchUrl = url;
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);

@@ -7,7 +7,7 @@ import { AppRegistry, Platform } from 'react-native';
 import { createSecureStorage } from '@/adapters/secureStorage';
 import { writeCredentials } from '@/data/session/credentialStorage';
 import { shellText } from '@/i18n/shell';
-import { accountsApi, launchApp, LOGIN, routeFiles, seedVersions } from './launchApp';
+import { accountsApi, launchApp, LOGIN, NOW, routeFiles, seedVersions } from './launchApp';
 
 const workoutId = seedVersions.find(({ entity }) => entity === 'workoutRoute').id;
 const routePaths = routeFiles
@@ -27,7 +27,7 @@ async function prepareDevice() {
     schemaVersion: 1,
     id: WATCH_EVENT_ID,
     accountId: credentials.account.id,
-    occurredAt: Date.now(),
+    occurredAt: NOW,
     utcOffsetMinutes: 0,
     type: 'addWater',
     ml: 250,

@@ -31,7 +31,7 @@ it('delivers a working code over SMTP', async () => {
   const { challengeId } = await fetchJson(`${apiUrl}/auth/register`, {
     body: { email, password: 'a long password' },
   });
-  await expect.poll(() => fetchJson(`${inboxUrl}/api/email`), { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => fetchJson(`${inboxUrl}/api/email`)).toHaveLength(1);
   const [mail] = await fetchJson(`${inboxUrl}/api/email`);
   expect(mail).toMatchObject({ subject: 'Your Cairnwell code', to: [{ address: email }] });
   const body = { challengeId, code: mail.text.match(/\d{6}/)[0] };

@@ -13,7 +13,7 @@ import {
 } from '..';
 import { parseTypedNumber } from '../../numbers';
 
-fc.configureGlobal({ numRuns: 1000 });
+fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 1000 });
 
 /** Evenly spread decimals, and doubles that favour the bounds. */
 const createNumberArbitrary = (min: number, max: number) =>

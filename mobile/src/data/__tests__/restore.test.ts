@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { deleteAccountEndpoint } from '@cairnwell/core/accounts';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../../../dev/backend/databases';
 import { createMemoryServices } from '../../../../dev/fakes/createMemoryServices';
 import { createTestDeployment, runProgram } from '../../../../server/src/__tests__/deployment';
@@ -17,12 +17,19 @@ const { databaseName, databaseUrl, outputDirectory } = deployment;
 const dumpPath = path.join(outputDirectory, 'backup.dump');
 const logPath = path.join(outputDirectory, 'server.log');
 let replica = await deployment.startReplica();
+const managers: SessionManager[] = [];
+
+// An engine's timer would otherwise send requests during the worker's later files.
+afterAll(async () => {
+  await Promise.all(managers.map((manager) => manager.clearSession('signedOut')));
+});
 
 async function createPhone(email?: string) {
   const services = createMemoryServices({
     fetch: (url, init) => fetch(url.replace(new URL(url).origin, replica.url), init),
   });
   const manager = new SessionManager(services);
+  managers.push(manager);
   const getSession = manager.state.getState;
   const syncStore = () => getSession().syncEngine.requestSync();
   async function signIn(accountEmail = getSession().account.email) {
@@ -53,7 +60,6 @@ async function createPhone(email?: string) {
 /** Reads the account from the server, as a new device does. */
 async function listServerWater({ account }) {
   const phone = await createPhone(account.email);
-  onTestFinished(() => phone.getSession().syncEngine.stop());
   return phone.listWater();
 }
 

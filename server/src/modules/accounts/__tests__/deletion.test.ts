@@ -88,7 +88,7 @@ it('schedules a retry of a failed removal, and records none of its error text', 
     server.app.log,
   );
   const listRetries = () => server.queryRows(`select output from pgboss.job where state = 'retry'`);
-  await expect.poll(listRetries, { timeout: 30_000 }).not.toEqual([]);
+  await expect.poll(listRetries).not.toEqual([]);
 
   const output = JSON.stringify(await listRetries()) + server.logLines.join();
   expect(output).toContain('job failed');

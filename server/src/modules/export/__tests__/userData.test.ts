@@ -65,7 +65,7 @@ it('ends access at once, and leaves no trace after the removal job', async () =>
   expect(await countUserRows(user)).toHaveProperty('dose_entries');
 
   await server.jobQueue.startWorkers(createJobHandlers(server), server.app.log);
-  await expect.poll(() => countUserRows(user), { timeout: 30_000, interval: 300 }).toEqual({});
+  await expect.poll(() => countUserRows(user), { interval: 300 }).toEqual({});
 
   expect((await user.sendRequest('GET', '/changes')).errorCode).toBe('account_deleted');
   expect(await countUserRows(otherUser)).toMatchObject({ users: 1, dose_entries: 1 });

@@ -27,10 +27,7 @@ it('keeps a tombstone that commits while the insert waits for the row lock', asy
 
   const pendingResults = user.pushRecords(entity, [record]);
   const blockedSql = 'select pid from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-  await vi.waitUntil(
-    async () => (await server.queryRows(blockedSql, client.processID)).length,
-    10_000,
-  );
+  await expect.poll(() => server.queryRows(blockedSql, client.processID)).toHaveLength(1);
   await client.query('commit');
 
   expect(await pendingResults).toEqual([{ stored: tombstone }]);
