@@ -121,6 +121,18 @@ test('reads nothing of a kind without permission, and propagates errors', async 
   await expect(healthConnectStore.readSamples('weight', undefined)).rejects.toThrow('quota');
 });
 
+test('reads the zone offset of each measurement that has one', async () => {
+  library.readRecords.mockResolvedValue({
+    records: [
+      { ...WEIGHT, zoneOffset: { id: '-03:30', totalSeconds: -12_600 } },
+      { ...WEIGHT, zoneOffset: { id: 'Z', totalSeconds: 0 } },
+      WEIGHT,
+    ],
+  });
+  const { samples } = await healthConnectStore.readSamples('weight', undefined);
+  expect(samples.map(({ utcOffsetMinutes }) => utcOffsetMinutes)).toEqual([-210, 0, undefined]);
+});
+
 test('reads a session with its pauses, zone and distance', async () => {
   const session = {
     metadata,

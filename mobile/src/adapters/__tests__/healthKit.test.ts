@@ -83,6 +83,45 @@ test.each([
   });
 });
 
+test.each([
+  ['Asia/Dubai', '2027-03-08T20:00:59.500Z', 240],
+  ['Asia/Kathmandu', '2026-12-31T23:00Z', 345],
+  ['America/New_York', '2027-03-14T06:59Z', -300],
+  ['America/New_York', '2027-03-14T07:00Z', -240],
+  ['Europe/London', '2027-03-08T10:00Z', 0],
+  ['GMT', '2027-06-10T10:00Z', 0],
+  ['GMT+0530', '2027-03-08T10:00Z', 330],
+  ['GMT-03:30', '2027-03-08T10:00Z', -210],
+  ['GMT-5', '2027-03-08T10:00Z', -300],
+  ['GMT+9900', '2027-03-08T10:00Z', undefined],
+  ['Unknown/Zone', '2027-03-08T10:00Z', undefined],
+  ['', '2027-03-08T10:00Z', undefined],
+  [undefined, '2027-03-08T10:00Z', undefined],
+])(
+  'reads HKTimeZone=%p at startDate=%s as offset=%p',
+  async (HKTimeZone, start, expectedOffset) => {
+    const sample = {
+      ...SAMPLE,
+      startDate: new Date(start),
+      endDate: new Date(Date.parse(start) + 600_000),
+      metadata: { HKTimeZone },
+    };
+    const response = { deletedSamples: [], newAnchor: 'b' };
+    library.queryQuantitySamplesWithAnchor.mockResolvedValue({
+      ...response,
+      samples: [{ ...sample, quantity: 88.4, unit: 'kg' }],
+    });
+    library.queryWorkoutSamplesWithAnchor.mockResolvedValue({
+      ...response,
+      workouts: [{ ...sample, workoutActivityType: 52, duration: { unit: 's', quantity: 600 } }],
+    });
+    for (const kind of ['weight', 'workout'] as const) {
+      const { samples } = await healthKitStore.readSamples(kind, 'a');
+      expect(samples.map(({ utcOffsetMinutes }) => utcOffsetMinutes)).toEqual([expectedOffset]);
+    }
+  },
+);
+
 test('pages past deletions, keeps the anchor on an empty page and propagates errors', async () => {
   library.queryQuantitySamplesWithAnchor
     .mockResolvedValueOnce({ samples: [], deletedSamples: [{ uuid: 'x' }], newAnchor: 'b' })

@@ -16,6 +16,7 @@ import {
   type LocationForSaving,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
+import { findZoneOffsetMinutes } from './timeZoneOffset';
 
 export const WORKOUT_IDENTIFIER = 'HKWorkoutTypeIdentifier';
 export const ROUTE_IDENTIFIER = 'HKWorkoutRouteTypeIdentifier';
@@ -34,17 +35,23 @@ const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutKind>> = {
 
 export function getSampleOrigin({
   uuid,
+  startDate,
   metadata,
   sourceRevision: { source },
-}: Pick<BaseSample, 'uuid' | 'metadata' | 'sourceRevision'>): SampleOrigin {
+}: Pick<BaseSample, 'uuid' | 'startDate' | 'metadata' | 'sourceRevision'>): SampleOrigin {
   // A sample saved again under its sync identifier replaces the first and has a new `uuid`.
   // The library's Swift and its types spell the key differently.
   const syncIdentifier = metadata.HKMetadataKeySyncIdentifier ?? metadata.HKSyncIdentifier;
+  const timeZone = metadata.HKTimeZone;
   return {
     externalId: uuid,
     stableId: typeof syncIdentifier === 'string' ? syncIdentifier : undefined,
     source: source.bundleIdentifier,
     sourceLabel: source.name,
+    utcOffsetMinutes:
+      typeof timeZone === 'string'
+        ? findZoneOffsetMinutes(timeZone, startDate.getTime())
+        : undefined,
   };
 }
 
