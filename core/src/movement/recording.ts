@@ -9,6 +9,8 @@ export const MAX_FIX_ACCURACY_M = 50;
 /** A smaller displacement is GPS jitter. */
 const MIN_DISPLACEMENT_M = 5;
 const MAX_SPEEDS_M_PER_SEC: Record<WorkoutKind, number> = { walk: 8, run: 12, ride: 35 };
+/** This many consecutive fixes that agree with each other replace a first point that they contradict. */
+const MIN_CONFLICTING_POINT_COUNT = 3;
 /** Six decimal places resolve about 0.1 m. */
 const COORDINATE_DIGIT_COUNT = 6;
 /** A longer gap in location updates before a relaunch means that the process was not running. */
@@ -37,6 +39,8 @@ export interface Recording {
   wasInterrupted: boolean;
   distanceM: number;
   points: readonly TrackPoint[];
+  /** The latest consecutive fixes that are too far from the only point since the start or resume. */
+  conflictingPoints: readonly TrackPoint[];
 }
 
 export function createRecording(id: string, type: WorkoutKind, now: Timestamp): Recording {
@@ -51,6 +55,7 @@ export function createRecording(id: string, type: WorkoutKind, now: Timestamp): 
     wasInterrupted: false,
     distanceM: 0,
     points: [],
+    conflictingPoints: [],
   };
 }
 
@@ -91,14 +96,22 @@ export function recoverRecording(recording: Recording, now: Timestamp): Recordin
   return { ...pauseRecording(recording, lastFixAt), wasInterrupted: true };
 }
 
-/** Drops inaccurate, stale, paused, stationary and implausibly fast fixes. */
+function isSpeedPlausible(type: WorkoutKind, from: TrackPoint, to: TrackPoint): boolean {
+  const elapsedSec = (to[2] - from[2]) / SECOND_MS;
+  return elapsedSec > 0 && calculateDistanceM(from, to) <= MAX_SPEEDS_M_PER_SEC[type] * elapsedSec;
+}
+
+/**
+ * Drops inaccurate, stale, paused, stationary and implausibly fast fixes. The first point after a
+ * start or resume has no predecessor to validate it, so later fixes can replace it.
+ */
 export function appendFixes(recording: Recording, fixes: readonly LocationFix[]): Recording {
   const activeIntervals = listActiveIntervals({
     ...recording,
     end: recording.pausedAt ?? Infinity,
   });
   const points = [...recording.points];
-  let { distanceM, lastFixAt } = recording;
+  let { distanceM, lastFixAt, conflictingPoints } = recording;
   for (const fix of fixes) {
     const timestamp = Math.round(fix.timestamp);
     const interval = activeIntervals.find(
@@ -112,22 +125,30 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
       roundTo(fix.longitude, COORDINATE_DIGIT_COUNT),
       timestamp,
     ];
-    const previousPoint = points.at(-1);
-    // The first point after a pause adds no distance.
-    if (previousPoint && previousPoint[2] >= interval.start) {
+    const [previousPoint, earlierPoint] = points
+      .slice(-2)
+      .filter(([, , pointTimestamp]) => pointTimestamp >= interval.start)
+      .reverse();
+    if (!previousPoint) {
+      // The first point after a pause adds no distance.
+      points.push(point);
+    } else if (isSpeedPlausible(recording.type, previousPoint, point)) {
       const displacementM = calculateDistanceM(previousPoint, point);
-      const maxDisplacementM =
-        (MAX_SPEEDS_M_PER_SEC[recording.type] * (timestamp - previousPoint[2])) / SECOND_MS;
-      if (
-        displacementM < Math.max(MIN_DISPLACEMENT_M, fix.accuracyM) ||
-        displacementM > maxDisplacementM
-      )
-        continue;
-      distanceM += displacementM;
+      if (displacementM >= Math.max(MIN_DISPLACEMENT_M, fix.accuracyM)) {
+        distanceM += displacementM;
+        points.push(point);
+      }
+    } else if (!earlierPoint && timestamp > previousPoint[2]) {
+      conflictingPoints = [
+        ...conflictingPoints.filter((other) => isSpeedPlausible(recording.type, other, point)),
+        point,
+      ];
+      if (conflictingPoints.length < MIN_CONFLICTING_POINT_COUNT) continue;
+      points[points.length - 1] = point;
     }
-    points.push(point);
+    conflictingPoints = [];
   }
-  return { ...recording, points, distanceM, lastFixAt };
+  return { ...recording, points, conflictingPoints, distanceM, lastFixAt };
 }
 
 /** A final pause is not part of the workout. Fewer than two points make no route or distance. */

@@ -75,6 +75,34 @@ describe('recording', () => {
     expect([recording.points.length, Math.round(recording.distanceM)]).toEqual([2, 70]);
   });
 
+  it.each([
+    ['start', started, 0],
+    [
+      'resume',
+      resumeRecording(
+        pauseRecording(appendFixes(started, [createFix(0, 0)]), getTime(5)),
+        getTime(10),
+      ),
+      1,
+    ],
+  ])('replaces a wrong first fix after %s', (_, initialRecording, firstPointIndex) => {
+    let recording = appendFixes(initialRecording, [createFix(10, -400, 40)]);
+    for (let index = 0; index <= 102; index++)
+      recording = appendFixes(recording, [createFix(12 + index * 4, index * 6)]);
+    expect(Math.round(recording.distanceM)).toBe(600);
+    expect(recording.points[firstPointIndex]?.[2]).toBe(getTime(20));
+  });
+
+  it.each([
+    ['disagree with each other', [500, -500, 900]],
+    ['alternate with fixes that confirm it', [500, 0, 500, 0, 500]],
+    ['follow a second point', [10, 500, 500, 500]],
+  ])('keeps the first fix when outliers %s', (_, positionsM) => {
+    const fixes = positionsM.map((northM, index) => createFix(2 + index * 2, northM));
+    const recording = appendFixes(started, [createFix(0, 0), ...fixes, createFix(30, 70)]);
+    expect([recording.points[0]?.[2], Math.round(recording.distanceM)]).toEqual([START, 70]);
+  });
+
   it('rounds the fractional timestamps that iOS reports', () => {
     expect(appendFixes(started, [createFix(1.0004, 0)]).points).toEqual([[51, 0, getTime(1)]]);
   });

@@ -8,7 +8,7 @@ import type { AppServices, KeyValueDatabase } from '@/services';
 const INDEX_DATABASE_NAME = 'cairnwell-recording';
 const OWNER_KEY = 'ownerId';
 const HEADER_KEY = 'header';
-/** A location update rewrites only the last chunk, so its cost does not grow with the route. */
+/** A location update rewrites only the last chunks, so its cost does not grow with the route. */
 const CHUNK_SIZE = 200;
 
 type Storage = Pick<AppServices, 'openDatabase'>;
@@ -58,7 +58,8 @@ export async function writeRecording(
   const { points, ...fields } = recording;
   const header: RecordingHeader = { ...fields, pointCount: points.length };
   const entries: Record<string, string> = { [HEADER_KEY]: JSON.stringify(header) };
-  const firstChunkIndex = Math.floor((storedPointCount ?? 0) / CHUNK_SIZE);
+  // `appendFixes` may have replaced the last stored point.
+  const firstChunkIndex = storedPointCount ? Math.floor((storedPointCount - 1) / CHUNK_SIZE) : 0;
   splitIntoChunks(points.slice(firstChunkIndex * CHUNK_SIZE), CHUNK_SIZE).forEach(
     (chunk, index) => {
       entries[getChunkKey(firstChunkIndex + index)] = JSON.stringify(chunk);
