@@ -1,5 +1,13 @@
-import { expect, test } from './support';
-import { createFoodEntry, expectServerFoods, getButton, getSearchField } from './support/food';
+import type { Page } from '@playwright/test';
+import { expect, resumeApp, test, type TestAccount } from './support';
+import {
+  createFoodEntry,
+  expectServerFoods,
+  getButton,
+  getDraftNotice,
+  getSearchField,
+  readStoredDraft,
+} from './support/food';
 
 const YESTERDAY_DINNER = [
   createFoodEntry('Nan’s stew', 'dinner', '2027-03-07T18:00'),
@@ -128,4 +136,97 @@ test('a food from a pack label is kept in a saved meal and logged again', async 
     { name: 'Zorblat', proteinPer100g: null },
   ]);
   expect(await account.listRecords('savedMeal')).toMatchObject([{ name: 'Desk lunch' }]);
+});
+
+test.describe('basket draft', () => {
+  async function addBanana(page: Page, account: TestAccount) {
+    await getSearchField(page).fill('banana');
+    await getButton(page, 'Add Banana').click();
+    await expect.poll(() => readStoredDraft(page, account, 'basketDraft')).toContain('Banana');
+  }
+
+  async function expectEmptyBasket(page: Page) {
+    await expect(getSearchField(page)).toBeVisible();
+    await expect(getDraftNotice(page)).toBeHidden();
+    await expect(getButton(page, /^Save to/)).toBeHidden();
+  }
+
+  test('survives a failed save and a restart, and is saved to its own meal and day', async ({
+    page,
+    openApp,
+  }) => {
+    const account = await openApp({ path: '/food/search' });
+    await addBanana(page, account);
+    await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(true));
+    await getButton(page, 'Save to lunch').click();
+    await expect(page.getByText('Couldn’t save that.')).toBeVisible();
+
+    await page.clock.setSystemTime('2027-03-09T08:00Z');
+    await page.goto('/food');
+    await getButton(page, 'Add to breakfast').click();
+    await expect(getDraftNotice(page)).toContainText('It’s for lunch on Monday 8 March.');
+    await expect(getButton(page, /^Meal and day: Lunch.*Yesterday$/)).toBeVisible();
+    await getButton(page, 'Save to lunch').dblclick();
+    await expectServerFoods(account, [
+      { name: 'Banana', meal: 'lunch', at: Date.parse('2027-03-08T12:30Z') },
+    ]);
+    await page.goto('/food/search');
+    await expectEmptyBasket(page);
+  });
+
+  test('keeps its day past midnight, and can be moved to today', async ({ page, openApp }) => {
+    const account = await openApp({ path: '/food/search' });
+    await addBanana(page, account);
+    await page.clock.setSystemTime('2027-03-09T08:00Z');
+    await resumeApp(page);
+    await getButton(page, /^Meal and day: Lunch.*Yesterday$/).click();
+    await getButton(page, 'Next day').click();
+    await page.getByRole('radio', { name: 'Snacks' }).click();
+    await expect.poll(() => readStoredDraft(page, account, 'basketDraft')).toContain('"snack"');
+
+    await page.goto('/food');
+    await getButton(page, 'Search foods').click();
+    await expect(getDraftNotice(page)).toContainText('It’s for snacks today.');
+    await getButton(page, 'Save to snacks').click();
+    await expect(getButton(page.getByRole('group', { name: 'Snacks' }), /^Banana/)).toBeVisible();
+  });
+
+  test('does not return after Discard draft, Back or removing its last food', async ({
+    page,
+    openApp,
+  }) => {
+    const account = await openApp({ path: '/food/search?meal=dinner&date=2027-03-07' });
+    const readDraft = () => readStoredDraft(page, account, 'basketDraft');
+    await addBanana(page, account);
+    await page.goto('/');
+    await getButton(page, 'Search foods').click();
+    await expect(getDraftNotice(page)).toContainText('It’s for dinner on Sunday 7 March.');
+    await getButton(page, 'Discard draft').click();
+    await getButton(page, 'Discard').click();
+    await expectEmptyBasket(page);
+    await expect(getButton(page, 'Meal and day: Lunch')).toBeVisible();
+    await expect.poll(readDraft).not.toContain('Banana');
+
+    await addBanana(page, account);
+    await getSearchField(page).fill('banana');
+    await getButton(page, 'Remove Banana').click();
+    await expect.poll(readDraft).not.toContain('Banana');
+
+    await addBanana(page, account);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Discard').click();
+    await getButton(page, 'Search foods').click();
+    await expectEmptyBasket(page);
+    expect(await readDraft()).not.toContain('Banana');
+  });
+
+  test('is erased at sign-out', async ({ page, openApp }) => {
+    const account = await openApp({ path: '/food/search' });
+    await addBanana(page, account);
+    await page.goto('/profile');
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+    await expect(getButton(page, 'Create account')).toBeVisible();
+    expect(await readStoredDraft(page, account, 'basketDraft')).toBe('');
+  });
 });

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, resumeApp, test } from './support';
-import { expectServerFoods, getButton, getSearchField } from './support/food';
+import {
+  expectServerFoods,
+  getButton,
+  getDraftNotice,
+  getSearchField,
+  readStoredDraft,
+} from './support/food';
 
 function getTranscriptField(page: Page) {
   return page.getByRole('textbox', { name: 'What you had' });
@@ -102,4 +108,94 @@ test('an empty, overlong or unmatched transcript and an oversized portion lose n
   await getButton(page, 'Done').click();
   await getButton(page, 'Save to lunch').click();
   await expectServerFoods(account, [{ name: 'Apple' }, { name: 'Banana', grams: 90 }]);
+});
+
+test('a review survives a restart with its corrections, and is saved once to its own day', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp();
+  await prepareSpeech(page, 'an apple and a banana for breakfast');
+  await getButton(page, 'Speak a meal').click();
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Remove Apple').click();
+  await getButton(page, /^Portion of Banana/).click();
+  await page.getByRole('radio', { name: 'g', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('93');
+  await getButton(page, 'Done').click();
+  await expect
+    .poll(() => readStoredDraft(page, account, 'spokenMealDraft'))
+    .toContain('"grams":93');
+
+  await page.clock.setSystemTime('2027-03-09T19:00Z');
+  await page.goto('/');
+  await getButton(page, 'Speak a meal').click();
+  await expect(getDraftNotice(page)).toContainText('It’s for breakfast on Monday 8 March.');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Save to breakfast').click();
+  await expectServerFoods(account, [
+    { name: 'Banana', grams: 93, viaVoice: true, at: Date.parse('2027-03-08T08:00Z') },
+  ]);
+
+  await page.goto('/food/speak');
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await expect(getDraftNotice(page)).toHaveCount(0);
+});
+
+test('words heard before a restart are kept, and discarded words are not', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp();
+  const readDraft = () => readStoredDraft(page, account, 'spokenMealDraft');
+  await prepareSpeech(page, 'a banana');
+  await getButton(page, 'Speak a meal').click();
+  await expect.poll(readDraft).toContain('a banana');
+  await page.reload();
+  await expect(getTranscriptField(page)).toHaveValue('a banana');
+
+  await prepareSpeech(page, 'an apple');
+  await getButton(page, 'Say more').click();
+  await expect.poll(readDraft).toContain('a banana, an apple');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Discard').click();
+  await expect.poll(readDraft).toContain('"transcript":"a banana"');
+
+  await getButton(page, 'Discard draft').click();
+  await getButton(page, 'Discard').click();
+  await expect(getTranscriptField(page)).toHaveValue('');
+  await expect(getDraftNotice(page)).toBeHidden();
+  await expect.poll(readDraft).not.toContain('banana');
+});
+
+test('a typed transcript is restored instead of the permission explainer', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/food/speak' });
+  await getButton(page, 'Type instead').click();
+  await getTranscriptField(page).pressSequentially('two eggs');
+  await expect.poll(() => readStoredDraft(page, account, 'spokenMealDraft')).toContain('two eggs');
+  await page.goto('/');
+  await getButton(page, 'Speak a meal').click();
+  await expect(getDraftNotice(page)).toContainText('It’s for lunch today.');
+  await expect(getTranscriptField(page)).toHaveValue('two eggs');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Speak a meal').click();
+  await expect(getButton(page, 'Type instead')).toBeVisible();
+});
+
+test('a removed food stays removed after Say more', async ({ page, openApp }) => {
+  const account = await openApp();
+  await prepareSpeech(page, 'a banana');
+  await getButton(page, 'Speak a meal').click();
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Remove Banana').click();
+  await prepareSpeech(page, 'an apple');
+  await getButton(page, 'Say more').click();
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Save to lunch').click();
+  await expectServerFoods(account, [{ name: 'Apple' }]);
 });

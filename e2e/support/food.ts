@@ -44,3 +44,20 @@ export function expectServerFoods(
     )
     .toMatchObject(expectedEntries);
 }
+
+/** Returns the JSON that is on disk for a draft, or an empty string. */
+export function readStoredDraft(
+  page: Page,
+  account: TestAccount,
+  name: 'basketDraft' | 'spokenMealDraft',
+): Promise<string> {
+  return page.evaluate(
+    async ({ databaseName, key }) =>
+      (await window.cairnwellPreview.openDatabase(databaseName).getMany([key]))[key] ?? '',
+    { databaseName: `cairnwell-user-${account.credentials.account.id}`, key: `device/${name}` },
+  );
+}
+
+export function getDraftNotice(page: Page): Locator {
+  return page.getByText('We kept what you hadn’t saved.');
+}

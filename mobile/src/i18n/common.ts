@@ -22,6 +22,7 @@ export const commonText = {
   nextDay: 'Next day',
   chooseDay: 'Choose a day',
   openSettings: 'Open settings',
+  discardDraft: 'Discard draft',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

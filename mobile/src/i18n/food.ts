@@ -32,6 +32,8 @@ export const foodText = {
   formatSaveTo: (meal: Meal): string => `Save to ${formatMeal(meal)}`,
   formatLogged: (foods: string, meal: Meal, earlierDay: string | undefined): string =>
     `Added ${foods} to ${formatMeal(meal)}${earlierDay ? ` on ${earlierDay}` : ''}`,
+  formatDraftKept: (meal: Meal, earlierDay: string | undefined): string =>
+    `We kept what you hadn’t saved. It’s for ${formatMeal(meal)} ${earlierDay ? `on ${earlierDay}` : 'today'}.`,
   actions: {
     search: 'Search',
     searchLabel: 'Search foods',

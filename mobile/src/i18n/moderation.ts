@@ -80,7 +80,6 @@ export const moderationText = {
     guidelines:
       'Everyone on Cairnwell can read this. Leave out medical advice and personal details.',
     draftRestored: 'We kept your draft.',
-    discardDraft: 'Discard draft',
     formatLength: (length: number, maxLength: number): string =>
       `${formatNumber(length)} of ${formatNumber(maxLength)} characters`,
   },

@@ -2,8 +2,9 @@ import type { MealTarget } from '@cairnwell/core/food';
 import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '@/data';
-import { ActionButton, BottomSheet, DayNavigator, FieldFrame, OptionGroup } from '@/design';
+import { ActionButton, BottomSheet, DayNavigator, FieldFrame, OptionGroup, spaces } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { foodText, mealNames } from '@/i18n/food';
 import { MEAL_OPTIONS } from './mealOptions';
@@ -54,6 +55,8 @@ export function MealTargetFields({
 /** A pill that names the meal and opens a sheet to change it or its day. */
 export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): ReactElement {
   const today = useToday();
+  // The header does not constrain its trailing element, so a long label would leave the screen.
+  const maxWidth = useWindowDimensions().width - 2 * spaces.lg;
   const [isOpen, setIsOpen] = useState(false);
   const date = getTargetDate(target, today);
   const label = joinDetails(mealNames[target.meal], date < today && formatCompactDate(date, today));
@@ -67,6 +70,7 @@ export function MealTargetPicker({ target, onChange }: MealTargetPickerProps): R
         variant="tonal"
         size="compact"
         onPress={() => setIsOpen(true)}
+        style={{ maxWidth }}
       />
       {isOpen && (
         <BottomSheet

@@ -1,17 +1,8 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useProfile } from '@/data';
-import {
-  FieldFrame,
-  navigateBack,
-  NoticeBanner,
-  RowGroup,
-  ScreenLayout,
-  SwitchRow,
-  Typography,
-} from '@/design';
-import { confirmDiscard } from '@/features/common';
+import { FieldFrame, navigateBack, RowGroup, ScreenLayout, SwitchRow, Typography } from '@/design';
+import { DraftNotice } from '@/features/common';
 import { moderationText } from '@/i18n/moderation';
 
 interface PostFormLayoutProps {
@@ -41,19 +32,12 @@ export function PostFormLayout({
   const canShowName = (field.value ?? displayName) !== null;
 
   async function discardDraft(): Promise<void> {
-    const isConfirmed = await confirmDiscard();
-    if (isConfirmed && (await deleteDraft())) navigateBack();
+    if (await deleteDraft()) navigateBack();
   }
 
   return (
     <ScreenLayout title={title} footer={footer}>
-      {isDraftRestored && (
-        <NoticeBanner
-          icon={PencilLine}
-          message={text.draftRestored}
-          action={{ label: text.discardDraft, onPress: discardDraft }}
-        />
-      )}
+      {isDraftRestored && <DraftNotice message={text.draftRestored} onDiscard={discardDraft} />}
       {children}
       {canShowName && (
         <FieldFrame error={fieldState.error?.message}>

@@ -25,11 +25,17 @@ const PERSISTENT_ERROR_CODES: readonly (SpeechErrorCode | null)[] = [
 
 interface ListeningSheetProps {
   startsImmediately: boolean;
+  /** Receives the words heard so far. */
+  onTranscript: (transcript: string) => void;
   /** `transcript` is empty when nothing was heard or the user discarded it. */
   onFinish: (transcript: string, errorCode: SpeechErrorCode | null) => void;
 }
 
-export function ListeningSheet({ startsImmediately, onFinish }: ListeningSheetProps): ReactElement {
+export function ListeningSheet({
+  startsImmediately,
+  onTranscript,
+  onFinish,
+}: ListeningSheetProps): ReactElement {
   const [phase, setPhase] = useState<'idle' | 'listening' | 'stopping'>(
     startsImmediately ? 'listening' : 'idle',
   );
@@ -37,6 +43,7 @@ export function ListeningSheet({ startsImmediately, onFinish }: ListeningSheetPr
   const isListening = phase !== 'idle';
   const { transcript, levelStore, stopListening } = useSpeechSession(
     isListening,
+    onTranscript,
     (finalTranscript, endErrorCode) => {
       if (finalTranscript || PERSISTENT_ERROR_CODES.includes(endErrorCode)) {
         onFinish(finalTranscript, endErrorCode);

@@ -4,11 +4,17 @@ import { speakText } from '@/i18n/speak';
 import { PermissionExplainer } from './PermissionExplainer';
 import { SpokenMealForm, type ListeningSheetState } from './SpokenMealForm';
 import { useSpeechPermission, type SpeechPermission } from './useSpeechPermission';
+import { useSpokenMeal } from './useSpokenMeal';
 
 function SpeakFlow({ permission }: { permission: SpeechPermission }): ReactElement {
-  const [isExplaining, setIsExplaining] = useState(permission.status === 'undetermined');
+  const spokenMeal = useSpokenMeal();
+  // Neither the explainer nor the listening sheet may cover a restored draft.
+  const isNewMeal = !spokenMeal.isRestored;
+  const [isExplaining, setIsExplaining] = useState(
+    isNewMeal && permission.status === 'undetermined',
+  );
   const [sheetState, setSheetState] = useState<ListeningSheetState>(
-    permission.status === 'granted' ? 'listening' : 'closed',
+    isNewMeal && permission.status === 'granted' ? 'listening' : 'closed',
   );
 
   async function requestPermission(): Promise<void> {
@@ -22,7 +28,11 @@ function SpeakFlow({ permission }: { permission: SpeechPermission }): ReactEleme
       onTypeInstead={() => setIsExplaining(false)}
     />
   ) : (
-    <SpokenMealForm permission={permission} initialSheetState={sheetState} />
+    <SpokenMealForm
+      spokenMeal={spokenMeal}
+      permission={permission}
+      initialSheetState={sheetState}
+    />
   );
 }
 

@@ -1,4 +1,3 @@
-import { findSpokenMeal, type MealTarget } from '@cairnwell/core/food';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -10,43 +9,35 @@ import {
   SectionTitle,
   TextField,
 } from '@/design';
-import { useSaveAndClose } from '@/features/common';
-import { logMealItems, MealTargetPicker, useMealTarget } from '@/features/food';
+import { MealDraftNotice, MealTargetPicker } from '@/features/food';
 import { speakText } from '@/i18n/speak';
 import type { SpeechErrorCode } from '@/services';
 import { ConfirmMealFooter } from './ConfirmMealFooter';
 import { ListeningSheet } from './ListeningSheet';
 import { PermissionDeniedCard } from './PermissionDeniedCard';
 import { PhraseEditor } from './PhraseEditor';
-import { useMealDraft } from './useMealDraft';
 import type { SpeechPermission } from './useSpeechPermission';
+import type { SpokenMeal } from './useSpokenMeal';
 
 /** `ready` waits for Start, since a permission prompt leaves the user unprepared to speak. */
 export type ListeningSheetState = 'closed' | 'ready' | 'listening';
 
 interface SpokenMealFormProps {
+  spokenMeal: SpokenMeal;
   permission: SpeechPermission;
   initialSheetState: ListeningSheetState;
 }
 
 export function SpokenMealForm({
+  spokenMeal,
   permission,
   initialSheetState,
 }: SpokenMealFormProps): ReactElement {
   const styles = useStyles();
-  const [initialTarget] = useMealTarget();
-  const [chosenTarget, setChosenTarget] = useState<MealTarget>();
-  const { transcript, transcriptError, reviews, editTranscript, parseTranscript, setReviews } =
-    useMealDraft();
+  const { target, transcript, transcriptError, reviews, editTranscript, setReviews } = spokenMeal;
   const [sheetState, setSheetState] = useState(initialSheetState);
   const [errorCode, setErrorCode] = useState<SpeechErrorCode | null>(null);
-  const [viaVoice, setViaVoice] = useState(false);
-  const target = chosenTarget ?? {
-    ...initialTarget,
-    meal: findSpokenMeal(transcript) ?? initialTarget.meal,
-  };
   const hasTranscript = transcript.trim() !== '';
-  const saveAndClose = useSaveAndClose(hasTranscript);
   const isDenied = permission.status === 'denied';
 
   async function openSheet(): Promise<void> {
@@ -60,33 +51,34 @@ export function SpokenMealForm({
     setSheetState('closed');
     setErrorCode(endErrorCode);
     if (endErrorCode === 'permissionDenied') void permission.refreshStatus();
-    if (!spokenText) return;
-    setViaVoice(true);
-    parseTranscript(hasTranscript ? `${transcript.trim()}, ${spokenText}` : spokenText);
+    spokenMeal.appendSpeech(spokenText);
   }
 
   function findFoods(): void {
     Keyboard.dismiss();
     setErrorCode(null);
-    parseTranscript(transcript);
+    spokenMeal.parseTranscript();
   }
 
   return (
     <ScreenLayout
       title={speakText.title}
-      headerTrailing={<MealTargetPicker target={target} onChange={setChosenTarget} />}
+      headerTrailing={<MealTargetPicker target={target} onChange={spokenMeal.setTarget} />}
       footer={
         reviews ? (
           <ConfirmMealFooter
             reviews={reviews}
             meal={target.meal}
-            onConfirm={(items) => logMealItems(saveAndClose, items, target, { viaVoice })}
+            onConfirm={spokenMeal.saveItems}
           />
         ) : (
           <ActionButton label={speakText.transcript.find} onPress={findFoods} />
         )
       }
     >
+      {spokenMeal.isRestored && (
+        <MealDraftNotice target={target} onDiscard={spokenMeal.discardDraft} />
+      )}
       {isDenied && !reviews && <PermissionDeniedCard />}
       {errorCode && <NoticeBanner tone="error" message={speakText.errors[errorCode]} />}
       <TextField
@@ -118,7 +110,11 @@ export function SpokenMealForm({
         />
       ))}
       {sheetState !== 'closed' && (
-        <ListeningSheet startsImmediately={sheetState === 'listening'} onFinish={finishListening} />
+        <ListeningSheet
+          startsImmediately={sheetState === 'listening'}
+          onTranscript={spokenMeal.storeInterimSpeech}
+          onFinish={finishListening}
+        />
       )}
     </ScreenLayout>
   );

@@ -18,12 +18,14 @@ interface SpeechSessionState {
 /** Listens while `isListening` is true, the component is mounted and the app is in the foreground. */
 export function useSpeechSession(
   isListening: boolean,
+  onTranscript: (transcript: string) => void,
   onEnd: (transcript: string, errorCode: SpeechErrorCode | null) => void,
 ): SpeechSessionState {
   const { speech } = useServices();
   const [transcript, setTranscript] = useState('');
   const [levelStore] = useState(() => createStore(() => SILENT_LEVELS));
   const sessionRef = useRef<SpeechSession>(null);
+  const handleTranscript = useEffectEvent(onTranscript);
   const handleEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
@@ -33,6 +35,7 @@ export function useSpeechSession(
       onTranscript(text) {
         latestTranscript = text;
         setTranscript(text);
+        handleTranscript(text);
       },
       onLevel: (level) => levelStore.setState((levels) => [...levels.slice(1), level], true),
       onEnd: (errorCode) => handleEnd(latestTranscript, errorCode),

@@ -1,26 +1,27 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScreenLayout, Typography, useIsStackedLayout } from '@/design';
-import { useSaveAndClose } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
-import { logMealItems } from '../logMealItems';
+import { MealDraftNotice } from '../MealDraftNotice';
 import { MealTargetPicker } from '../MealTargetPicker';
-import { useMealTarget } from '../useMealTarget';
+import { useMealForm } from '../useMealForm';
 import { BasketBar } from './BasketBar';
 import { FoodSearchList } from './FoodSearchList';
 
+const EMPTY_BASKET: MealItem[] = [];
+
 export function FoodSearchScreen(): ReactElement {
   const { system } = useServices();
-  const [target, setTarget] = useMealTarget();
-  const [items, setItems] = useState<MealItem[]>([]);
+  const { input, target, isRestored, setInput, setTarget, discardDraft, saveItems } =
+    useMealForm<MealItem[]>('basketDraft');
+  const items = input ?? EMPTY_BASKET;
   // A header of one line leaves room for results above the keyboard.
   const title = useIsStackedLayout() ? foodText.add : foodText.search.title;
-  const saveAndClose = useSaveAndClose(items.length > 0);
 
   function changeItems(nextItems: MealItem[]): void {
     system.playHaptic('selection');
-    setItems(nextItems);
+    setInput(nextItems.length > 0 ? nextItems : undefined);
   }
 
   return (
@@ -33,12 +34,18 @@ export function FoodSearchScreen(): ReactElement {
             items={items}
             meal={target.meal}
             onChange={changeItems}
-            onSave={() => logMealItems(saveAndClose, items, target)}
+            onSave={() => saveItems(items)}
           />
         )
       }
     >
-      <FoodSearchList items={items} onChange={changeItems} meal={target.meal} autoFocus />
+      {isRestored && <MealDraftNotice target={target} onDiscard={discardDraft} />}
+      <FoodSearchList
+        items={items}
+        onChange={changeItems}
+        meal={target.meal}
+        autoFocus={!isRestored}
+      />
       <Typography variant="caption" isCentered>
         {foodText.dataCredit}
       </Typography>
