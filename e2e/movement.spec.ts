@@ -164,10 +164,12 @@ test('a workout added just before termination is copied once, and an undone one 
     await page.getByRole('textbox', { name: 'Duration' }).fill(duration);
     await pressButton(page, 'Save');
     await expect(page.getByText(`1 workout · ${duration} min`)).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Duration' })).toBeHidden();
     if (duration === '30') await pressButton(page, 'Undo');
     await page.clock.runFor(1000);
   }
-  await page.reload();
+  // The delay passes while the app is closed, so that no navigation interrupts the copy.
+  await page.goto('about:blank');
   await page.clock.fastForward('00:10');
   await runHealthImport(page);
   expect(

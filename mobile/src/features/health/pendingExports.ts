@@ -55,7 +55,7 @@ export function exportDueWorkouts(session: ActiveSession, services: AppServices)
 }
 
 /**
- * Copies a manually added workout to the health store if it still exists after the delay. If the
+ * Copies a manually added workout to the health store if it exists after the delay. If the
  * app is terminated first, the next import copies it. Never rejects.
  */
 export function scheduleWorkoutExport(

@@ -48,10 +48,9 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
           createWorkoutFields({ ...fields, pauses: [] }, fields.utcOffsetMinutes),
           id,
         );
-    const isSaved = await saveAndClose([change], {
-      message: movementText.formatSaved(fields.type),
-    });
-    if (isSaved && !workout) await scheduleWorkoutExport(session, services, id);
+    // Scheduled first, so that termination after the save cannot lose the copy.
+    if (!workout) await scheduleWorkoutExport(session, services, id);
+    await saveAndClose([change], { message: movementText.formatSaved(fields.type) });
   });
 
   return (
