@@ -51,7 +51,7 @@ export interface CsvSection {
 
 export interface CsvTable extends CsvSection {
   mapping: ColumnMapping;
-  /** The header of the weight column, in a sheet that has one for each person. */
+  /** The header of the weight column or the title of the table, where each person has one. */
   person?: string;
 }
 

@@ -16,9 +16,11 @@ const INGREDIENTS = [...new Set(UK_MEDICINES.map(({ ingredient }) => ingredient)
 const CONCENTRATION_PATTERN = /[\d.,]{1,8} ?mg ?\/ ?(?:[1-9][\d.,]{0,4} ?)?ml\b/gi;
 const STRENGTH_PATTERN =
   /(\d{1,8}(?:[.,]\d{1,16})?|\B\.\d{1,8}) ?(mgs?|milligrams?|mcg|[µμu]g|micrograms?)\b(?: ?\/ ?0[.,]\d+ ?ml\b)?/gi;
+const GENERIC_NAME_PATTERN =
+  /\b[a-z]{3,}(azole|statin|formin|pril|sartan|dipine|olol|oxetine|opram|traline|tyline|thyroxine|flozin|gliptin|azide|amol|profen|setron)\b/i;
 /** Words that leave the amount beside them as the dose of that line. */
 const REMARK_PATTERN =
-  /^(taken|took|yes|done|given|injected|doses?|jab|shot|inj|injection|(kwik)?pen|flextouch|tablets?|tabs?|pills?|oral|compounded|generic|sc|subcut|once|weekly|daily|week|wk|day|new|first|second|third|last|final|start(ed|er|ing)?|restarted|increased?|decreased?|reduced|moved|upped|switched|changed|stayed|same|maintenance|golden|still|now|only|up|down|left|right|upper|lower|side|l|r|arm|leg|thigh|stomach|tummy|belly|abdomen|approx|about|late|early|days|morning|evening|night|am|pm|st|nd|rd|th|a|at|in|on|of|to)$/i;
+  /^(taken|took|yes|done|given|injected|doses?|jab|shot|inj|injection|(kwik)?pen|flextouch|tablets?|tabs?|pills?|oral|compounded|generic|sc|subcut|once|weekly|daily|week|wk|day|new|one|first|second|third|last|final|start(ed|er|ing)?|restarted|increased?|decreased?|reduced|moved|upped|switched|changed|stayed|same|maintenance|golden|still|now|only|up|down|left|right|upper|lower|side|l|r|arm|leg|thigh|stomach|tummy|belly|abdomen|approx|about|late|early|days|morning|evening|night|am|pm|st|nd|rd|th|a|at|in|on|of|to)$/i;
 /** Words that can precede an amount without being the name of a medicine. */
 const NON_NAME_PATTERN =
   /^((?!compounded).*ed|no|not|forgot|next|due|order|bought|buy|plan|maybe|stop|need)$/i;
@@ -51,6 +53,18 @@ export function parseDoseAmount(cell: string): DoseAmount | null {
 
 export function findIngredient(drugName: string): string | undefined {
   return INGREDIENTS.find((ingredient) => isSameMedicine(drugName, ingredient));
+}
+
+/** Returns the highest UK strength of the medicine's ingredient, or Infinity for another medicine. */
+export function getMaxStrengthMg(drugName: string): number {
+  const ingredient = findIngredient(drugName);
+  const medicines = UK_MEDICINES.filter((medicine) => medicine.ingredient === ingredient);
+  return ingredient ? Math.max(...medicines.flatMap(({ strengthsMg }) => strengthsMg)) : Infinity;
+}
+
+/** Finds the generic name of a common medicine that is no GLP-1 by its stem: "Omeprazole". */
+export function findGenericName(text: string): string | undefined {
+  return GENERIC_NAME_PATTERN.exec(text)?.[0];
 }
 
 /** Returns the brands and ingredients in `text`, as it spells them. */

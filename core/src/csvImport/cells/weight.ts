@@ -13,18 +13,21 @@ const GRAMS_PER_KG = 1000;
 const UNIT_PATTERNS: readonly (readonly [SourceWeightUnit, RegExp])[] = [
   ['kg', /\b(kgs?|kilos?|kilogram(me)?s?)\b/],
   ['st', /\b(sts?|stones?|stlbs?)\b/],
-  ['lb', /\b([li]bs?|pounds?|stlbs?)\b/],
+  ['lb', /\b([li]bs?|pounds?|pn?ds|stlbs?)\b/],
   ['g', /\b(g|gram(me)?s?)\b/],
 ];
 const FRACTIONS: readonly (readonly [RegExp, string])[] = [
-  [/ ?½| 1\/2\b/, '.5'],
-  [/ ?¼| 1\/4\b/, '.25'],
-  [/ ?¾| 3\/4\b/, '.75'],
+  [/ ?½| 1\/2(?!\d)/, '.5'],
+  [/ ?¼| 1\/4(?!\d)/, '.25'],
+  [/ ?¾| 3\/4(?!\d)/, '.75'],
 ];
 const STONES_AND_POUNDS_PATTERN =
   /^(\d\d?)(?: ?(stones?|sts?|s)(?:\.(?= )|[,:]| and| &)? ?| ?[:/'’-] ?| )(\d{0,2}[.,]?\d+)(?::00)? ?(?:((?:st ?[:/]? ?)?[li]bs?|pounds?)\.?|["”])?$/;
 /** A remark in brackets is dropped, unless it says that the number is no reading. */
-const UNMEASURED_PATTERN = /\((goal|target|aim|predicted|projected|forecast)( weight)?\)$/i;
+const UNMEASURED_PATTERN =
+  /\((goal|target|aim|predicted|projected|forecast|guess|estimated?)( weight)?\)$/i;
+const TRAILING_EMOJI_PATTERN =
+  /(?: |\uFE0F|[\u2600-\u27BF\u2B00-\u2BFF\u{1F300}-\u{1FAFF}]){1,12}$/u;
 const QUANTITY_PATTERN = /^(-?\d[\d.,]*(?: \d{3})?) ?([a-z%]*)\.?$/;
 
 /** Returns the one weight unit that `text` names, or undefined when it names none or several. */
@@ -47,8 +50,9 @@ export function parseWeightCell(cell: string): WeightCell | null {
     (result, [pattern, decimal]) => result.replace(pattern, decimal),
     cell
       .toLowerCase()
+      .replace(TRAILING_EMOJI_PATTERN, '')
       .replace(/\((kgs?|lbs?|st)\)$/, '$1')
-      .replace(/ ?\([^()]*\)$|[!*]$/, ''),
+      .replace(/ ?\([^()]*\)$| ?[!*]+$/, ''),
   );
   // "15st.4" abbreviates the unit, whereas "15st ½" has become "15st.5".
   const pair = STONES_AND_POUNDS_PATTERN.exec(/st\.\d/i.test(cell) ? text.replace('.', ' ') : text);

@@ -3,6 +3,7 @@ import type { CsvSection } from '../types';
 import { isSynonym, normalizeLabel, type Concept } from './synonyms';
 
 const MAX_SAMPLE_COUNT = 60;
+const MIN_COUNTER_INCREMENT_RATIO = 0.6;
 
 export interface Column {
   index: number;
@@ -47,12 +48,21 @@ export function hasHeader({ label }: Column, ...concepts: Concept[]): boolean {
   return concepts.some((concept) => isSynonym(label, concept));
 }
 
-/** True for a row, week or injection number: 1, 2, 3 and so on. */
+/** True for a row, week or injection number, which may have gaps or restart with each pen. */
 export function isCounter({ samples }: Column): boolean {
+  const incrementCount = samples.filter(
+    (cell, index) => Number(cell) === Number(samples[index - 1]) + 1,
+  ).length;
   return (
     samples.length >= (samples[0] === '1' ? 2 : 3) &&
-    samples.every((cell, index) => cell === String(Number(samples[0]) + index))
+    samples.every((cell, index) => /^\d+$/.test(cell) && cell !== samples[index - 1]) &&
+    incrementCount >= (samples.length - 1) * MIN_COUNTER_INCREMENT_RATIO
   );
+}
+
+/** True for a figure that is filled down, such as a start date or a start weight. */
+export function isConstant({ samples }: Column): boolean {
+  return samples.length > 1 && samples.every((cell) => cell === samples[0]);
 }
 
 /** Returns the leftmost of the columns with the highest score. */

@@ -13,7 +13,8 @@ function scoreDoseColumn(column: Column): number {
   // A pen's strength and an injection's number are not the amount that was taken.
   const isIndirect =
     hasHeader(column, 'container', 'scheduled') || (!isInMilligrams && isCounter(column));
-  return (isInMilligrams ? 4 : 0) + (isAmount ? 2 : 0) - (isIndirect ? 3 : 0);
+  const penalty = isIndirect ? 3 : Number(isAmount && hasHeader(column, 'prescribed'));
+  return (isInMilligrams ? 4 : 0) + (isAmount ? 2 : 0) - penalty;
 }
 
 /** True for a column of amounts under a header such as "Wegovy (mg)". */

@@ -1,7 +1,8 @@
 import { parseDate, parseWrittenDate } from '../cells/date';
 import { parseTime } from '../cells/time';
 import type { ColumnMapping, CsvLine } from '../types';
-import { findBestColumn, hasHeader, hasMatchingSamples, type Column } from './columns';
+import { findBestColumn, hasHeader, hasMatchingSamples, isConstant, type Column } from './columns';
+import { isSynonym } from './synonyms';
 
 const WEIGHT_LABEL_PATTERN = /weigh/;
 const DOSE_LABEL_PATTERN = /dose|jab|shot|inject|medic/;
@@ -19,10 +20,17 @@ export function isDateColumn(column: Column): boolean {
   return column.samples.some(parseWrittenDate) || hasMatchingSamples(column, parseDate);
 }
 
+/** False when the header has a word that may name another event: "Review date". */
+function hasPlainDateHeader({ label }: Column): boolean {
+  return label.split(' ').every((word) => isSynonym(word, 'entryDateWord'));
+}
+
 function scoreDateColumn(column: Column): number {
+  const isPlain = hasPlainDateHeader(column);
   if (hasHeader(column, 'metadataDate')) return 0;
   if (hasHeader(column, 'scheduled')) return 1;
-  return /date|day/.test(column.label) ? 3 : 2;
+  if (!isPlain && isConstant(column) && !hasTimes(column)) return -1;
+  return (/date|day/.test(column.label) ? 3 : 2) + (isPlain && column.label ? 0.5 : 0);
 }
 
 function hasTimes(column: Column): boolean {
@@ -76,7 +84,9 @@ export function detectDateColumns(
         )
       : undefined;
   const date = timedDate ?? bestDate;
-  const fallback = others.find((column) => column !== date);
+  const fallback = others.find(
+    (column) => column !== date && (hasHeader(column, 'scheduled') || hasPlainDateHeader(column)),
+  );
   return { date: date?.index, scheduledDate: fallback?.index };
 }
 

@@ -8,6 +8,7 @@ import { findPreambleDrugName, findPreambleWeightUnit } from './preamble';
 import { isSynonym, normalizeLabel } from './synonyms';
 
 const MAX_PREAMBLE_LINE_COUNT = 20;
+const MAX_PERSON_TABLE_COUNT = 8;
 const MIN_TRANSPOSED_DATE_COUNT = 3;
 const DITTO_PATTERN = /^(["”〃]|''|ditto|same|as above)$/i;
 
@@ -44,6 +45,22 @@ function mergeHeaders(headers: readonly string[], units: readonly string[]): str
   });
 }
 
+/** Tells repeated headers apart by the line above: ", Target, , Actual" over "Date, St, Lb, St, Lb". */
+function addGroupLabels({ cells }: CsvLine, lineAbove: CsvLine | undefined): readonly string[] {
+  const isRepeated = (cell: string): boolean =>
+    cell !== '' && cells.indexOf(cell) !== cells.lastIndexOf(cell);
+  const hasRepeatedDate = cells.some(
+    (cell) => isRepeated(cell) && isSynonym(normalizeLabel(cell), 'date'),
+  );
+  if (!lineAbove || countFilledCells(lineAbove) < 2 || hasValue(lineAbove) || hasRepeatedDate)
+    return cells;
+  let groupLabel = '';
+  return cells.map((cell, index) => {
+    groupLabel = lineAbove.cells[index] || groupLabel;
+    return isRepeated(cell) ? `${groupLabel} ${cell}`.trim() : cell;
+  });
+}
+
 function isHeader(line: CsvLine, nextLine: CsvLine | undefined, isInsideTable: boolean): boolean {
   const labels = line.cells.filter(Boolean).map(normalizeLabel);
   // Inside a table a remark must not pass for a header, or the lines below it would be lost.
@@ -74,9 +91,14 @@ function splitIntoBlocks(lines: readonly CsvLine[]): Block[] {
       block.headers = mergeHeaders(block.headers, line.cells);
     } else if (
       line.cells.join() === block.headers.join() ||
-      isHeader(line, lines[index + 1], isInsideTable)
+      // A single label directly under a header is a remark, and no better header.
+      isHeader(
+        line,
+        lines[index + 1],
+        isInsideTable || (hasHeaders && block.lines.length === 0 && countFilledCells(line) === 1),
+      )
     ) {
-      block = { startIndex: index, headers: line.cells, lines: [] };
+      block = { startIndex: index, headers: addGroupLabels(line, lines[index - 1]), lines: [] };
       blocks.push(block);
       isInsideTable = false;
     } else block.lines.push(line);
@@ -110,6 +132,18 @@ function expandDittoMarks(lines: readonly CsvLine[]): CsvLine[] {
   }));
 }
 
+/** Leaves out the lines from a subheading such as "Targets" to the next subheading. */
+function removeUnrelatedSections(lines: readonly CsvLine[], headers: readonly string[]): CsvLine[] {
+  const firstColumnIndex = headers.findIndex(Boolean);
+  let isInUnrelatedSection = false;
+  return lines.filter((line) => {
+    const firstCell = line.cells[firstColumnIndex];
+    if (firstCell && countFilledCells(line) === 1 && !hasDate(line))
+      isInUnrelatedSection = isSynonym(normalizeLabel(firstCell), 'unrelatedSection');
+    return !isInUnrelatedSection;
+  });
+}
+
 function describeLines(lines: readonly CsvLine[]): string[] {
   return lines.map(({ cells }) => cells.filter(Boolean).slice(0, 8).join(': '));
 }
@@ -125,7 +159,9 @@ function createTable(block: Block, fileLines: readonly CsvLine[]): CsvTable {
       ...block.lines.slice(0, Math.min(skippedLineCount, MAX_PREAMBLE_LINE_COUNT)),
     ]),
     headers: block.headers,
-    lines: expandDittoMarks(block.lines.slice(skippedLineCount)),
+    lines: expandDittoMarks(
+      removeUnrelatedSections(block.lines.slice(skippedLineCount), block.headers),
+    ),
   };
   return { ...section, mapping: detectMapping(section) };
 }
@@ -136,7 +172,33 @@ function isImportable({ mapping, preamble }: CsvTable): boolean {
   const title = normalizeLabel(preamble.join(' '));
   const isOtherMeasurement =
     isUntyped && isSynonym(title, 'otherMeasurement') && !title.includes('weight');
-  return findMissingRole(mapping) === null && !isOtherMeasurement;
+  return (
+    findMissingRole(mapping) === null &&
+    !isOtherMeasurement &&
+    !isSynonym(title, 'unrelatedSection')
+  );
+}
+
+/** Returns the title of `table` if a like table under another title has weights for the same days. */
+function findPersonTitle(table: CsvTable, tables: readonly CsvTable[]): string | undefined {
+  const {
+    headers,
+    mapping,
+    preamble: [title],
+  } = table;
+  if (!title || mapping.weight === undefined || tables.length > MAX_PERSON_TABLE_COUNT)
+    return undefined;
+  if (isSynonym(normalizeLabel(title), 'timeOfDay')) return undefined;
+  const listDates = ({ lines }: CsvTable): string[] =>
+    lines.map(({ cells }) => cells[mapping.date ?? -1] ?? '').filter((cell) => /\d/.test(cell));
+  const dates = new Set(listDates(table));
+  const hasCounterpart = tables.some(
+    (other) =>
+      (other.preamble[0] ?? title) !== title &&
+      other.headers.join() === headers.join() &&
+      listDates(other).filter((date) => dates.has(date) && parseDate(date)).length > 1,
+  );
+  return hasCounterpart ? title : undefined;
 }
 
 /**
@@ -155,18 +217,23 @@ export function findTables(lines: readonly CsvLine[]): CsvTable[] {
     const [longestBlock] =
       importableBlocks.length > 0
         ? importableBlocks
-        : blocks.sort((first, second) => second.lines.length - first.lines.length);
+        : blocks.sort(
+            (first, second) =>
+              second.lines.filter(hasValue).length - first.lines.filter(hasValue).length,
+          );
     return longestBlock ? [longestBlock.table] : [];
   }
   const filePreamble = describeLines(
     lines.slice(0, Math.min(firstBlock.startIndex, MAX_PREAMBLE_LINE_COUNT)),
   );
-  const tables = headedBlocks.map(({ table }) => ({
+  const headedTables = headedBlocks.map(({ table }) => table);
+  const tables = headedTables.map((table) => ({
     ...table,
+    person: findPersonTitle(table, headedTables),
     preamble: [...table.preamble, ...filePreamble],
   }));
-  const groups = groupBy(tables, ({ headers, preamble }) =>
-    [...headers, findPreambleDrugName(preamble), findPreambleWeightUnit(preamble)].join(),
+  const groups = groupBy(tables, ({ headers, person, preamble }) =>
+    [...headers, person, findPreambleDrugName(preamble), findPreambleWeightUnit(preamble)].join(),
   );
   return [...groups.values()].flatMap(([table, ...otherTables]) => {
     if (!table || otherTables.length === 0) return table ?? [];

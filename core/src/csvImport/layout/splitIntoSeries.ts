@@ -4,17 +4,15 @@ import type { CsvTable } from '../types';
 import { hasHeader, listColumns, type Column } from './columns';
 import { isMedicineColumn } from './detectDoseColumns';
 import { isDateColumn } from './detectTimeColumns';
-import { findPoundsColumn } from './detectWeightColumns';
+import {
+  findPoundsColumn,
+  getQualifier,
+  hasBodyWeights,
+  hasPlainWeightHeader,
+} from './detectWeightColumns';
 import { isUnrelatedLabel } from './synonyms';
 
 const MAX_ADDITIONAL_SERIES_COUNT = 24;
-const IMPERSONAL_QUALIFIER_PATTERN =
-  /^(my|am|pm|g|wt|end|new|net)?$|body|mass|gram|record|scale|current|actual|measure|value|week|day|daily|morning|evening|night|weigh|gewicht|poids|peso/;
-
-/** Returns what is left of a weight header without its unit, such as a person's name. */
-function getQualifier({ label }: Column): string {
-  return label.replace(/\b(weight|in|and|total|kgs?|kilo\w*|lbs?|pounds|st|stones?)\b| /g, '');
-}
 
 function createWeightSeries(
   table: CsvTable,
@@ -96,9 +94,10 @@ export function splitIntoSeries(table: CsvTable): CsvTable[] {
   const personColumns = columns.filter(
     (column) =>
       (hasHeader(column, 'weight') ||
-        (findWeightUnit(column.label) && !isUnrelatedLabel(column.label))) &&
+        ((findWeightUnit(column.label) !== undefined || hasBodyWeights(column)) &&
+          !isUnrelatedLabel(column.label))) &&
       column.samples.some(parseWeightCell) &&
-      !IMPERSONAL_QUALIFIER_PATTERN.test(getQualifier(column)),
+      !hasPlainWeightHeader(column),
   );
   const firstColumns = [...groupBy(personColumns, getQualifier).values()].flatMap(
     ([column]) => column ?? [],

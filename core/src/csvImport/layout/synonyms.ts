@@ -7,7 +7,7 @@ interface Synonyms {
 
 /** Figures that are calculated or aimed for, not recorded. */
 const DERIVED =
-  /goal|target|trend|change|loss|\b(lost|lose|gain(ed)?|off|down|diff(erence)?|delta|avg|mean|min(imum)?|max(imum)?|prev(ious)?|last|next|to go|left|over|rate|start(ing)?)\b|average|optimal|ideal|standard|level|initial|predict|project|forecast|expected|estimated|remaining|control|smooth|moving|cumulative|lowest|highest/;
+  /goal|target|trend|change|loss|\b(lost|lose|gain(ed)?|off|down|diff(erence)?|delta|avg|mean|min(imum)?|max(imum)?|prev(ious)?|last|next|to go|left|over|rate|start(ing)?|aim|[sgh]w)\b|average|baseline|desired|rolling|optimal|ideal|standard|level|initial|predict|project|forecast|expected|estimated|remaining|control|smooth|moving|cumulative|lowest|highest/;
 const OTHER_MEASUREMENT =
   /fat|lean|muscle|bone|water|hydration|protein|index|height|waist|calorie|glucose|pressure|%|\b(bmi|hips?|chest|steps|kcal|carbs?|fibre|fiber|cm|percent)\b/;
 const DOSE_DETAIL =
@@ -15,7 +15,8 @@ const DOSE_DETAIL =
 const UNRELATED_DATE =
   /birth|expir|\b(dob|next|goal|target|order(ed)?|deliver(y|ed)|export(ed)?|opened)\b/;
 const DATE_OR_TIME = /^(date|time)\b|\b(date|time)$/;
-const DURATION = /zone|offset|sleep|\bbed|wake|active|duration|interval|fasting|exercise/;
+const DURATION =
+  /zone|offset|sleep|\bbed|wake|active|duration|interval|fasting|exercise|workout|screen|\b(walk(ing)?|run(ning)?|gym)\b/;
 
 /** Patterns apply to the result of `normalizeLabel`. */
 const SYNONYMS = {
@@ -26,7 +27,15 @@ const SYNONYMS = {
   },
   unrelatedDate: { include: UNRELATED_DATE },
   /** Dates of bookkeeping, used only when a file has no other. */
-  metadataDate: { include: /updat|delet|modif|creat|sync|import|upload|\bend|week|\bw [ce]\b/ },
+  metadataDate: {
+    include:
+      /updat|delet|modif|creat|sync|import|upload|\bend|week|prescri|dispens|purchas|\b(w [ce]|prev(ious)?|last|issued?|entered|added|join(ed|ing)?)\b/,
+  },
+  /** A word of a header that names the date of the line's own entry. */
+  entryDateWord: {
+    include:
+      /^(date|time|weigh|measure|record|log|inject|administ)|^(day|when|taken|given|jab|dose|shot|actual|reading|entry|local|utc|iso|of|in|on|at|and|[dmy]*|\d+)$/,
+  },
   scheduled: { include: /schedul|remind|\b(due|planned)\b/ },
   time: {
     include: /time|zeit|\b(hour|heure|hora|clock|at|when|taken)\b/,
@@ -48,7 +57,7 @@ const SYNONYMS = {
   unit: { include: /units?\b|\buom\b/ },
   weight: {
     include:
-      /weigh|wieght|body ?mass|gewicht|\b(wt|wgt|poids|peso|waga|vikt)\b|^(mass|scales?)\b|^((total|in) )*(kgs?|kilos?|kilograms?|lbs?|pounds|st|stones?)( (and )?(lbs?|pounds))?( total| only)?$/,
+      /weigh|wieght|body ?mass|gewicht|\b(wt|wgt|cw|poids|peso|waga|vikt)\b|^(mass|scales?)\b|^((total|in|actual|current) )*(kgs?|kilos?|kilograms?|lbs?|pounds|st|stones?)( (and )?(lbs?|pounds))?( total| only)?$/,
     exclude: [DERIVED, OTHER_MEASUREMENT, DATE_OR_TIME],
   },
   /** A day's summary, used only when a file has no single readings. */
@@ -67,26 +76,48 @@ const SYNONYMS = {
   doseDay: { include: /(dose|jab|shot|injection) (to)?day/ },
   doseAmount: { include: /dos(e|age|is)|amount/ },
   container: { include: /\b(pen|vial)\b/ },
+  prescribed: { include: /prescribed/ },
+  /** Part of a pen or a vial, which makes its strength differ from the dose. */
+  dialledAmount: { include: /\bclicks\b|\bunits (drawn|injected|taken)/, exclude: [DERIVED] },
+  /** An event that names a medicine and a strength, and is no dose. */
+  supplyEvent: {
+    include:
+      /order|deliver|dispatch|dispens|refill|purchas|\b(bought|issued|collected|opened|stock)\b/,
+  },
   tablet: { include: /\b(tablets?|pills?|capsules?|tabs?)\b/ },
   administration: { include: /^(oral|sub ?[cq]\w*|taken?|took|skip(ped)?|missed)$/ },
   count: { include: /\b(quantity|qty|count|dose|dosage|amount|tablets|pills)\b/ },
   drugName: {
     include:
       /medic|medik|drug|\b(meds?|brand|treatment|compound|peptide|substance|prescription|glp)\b/,
-    exclude: [DOSE_DETAIL, /\b(form|status|route|units?)\b/],
+    exclude: [DOSE_DETAIL, /\b(form|status|route|units?|other|additional)\b/],
   },
   name: { include: /^((first|full|nick|product|item) ?)?name$|^product$/ },
   status: { include: /status|\b(state|action|outcome|adherence)\b/ },
   statusHeaderWord: {
     include:
-      /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|did|was|is|has|have|not|you|i|it|my|your|the|or|y|n|yes|no)$/,
+      /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no)$/,
   },
   taken: {
-    include: /taken|\b(took|done|given|injected|jabbed|administered|completed?)\b/,
+    include:
+      /taken|\b(take|took|had|confirmed|tick(ed)?|done|given|injected|jabbed|administered|completed?)\b/,
     exclude: [/\b(not|by|where|with)\b/],
   },
   skipped: { include: /skip|missed|not taken/, exclude: [/reason|why|meal/] },
+  skipReason: { include: /^(?=.*(reason|why))(?=.*(skip|miss|not tak))/, exclude: [/meal|weigh/] },
   notes: { include: /note|comment|remark|memo/ },
+  /** Other columns in which people write "missed". */
+  doseRemark: { include: /^$|site|location|effect|\bwhere\b/ },
+  /** The title of a section whose lines look like readings of body weight and are not. */
+  unrelatedSection: {
+    include:
+      /^(my |weight )?(goals|targets|milestones|projections?|predictions?|forecast|(goal|target|projected|predicted) weights|(waist|hips?|chest|body fat)( measurements| cm| in(ches)?| %)?)$/,
+  },
+  /** Labels a line that has a date and is no reading. */
+  unmeasuredLine: {
+    include:
+      /^(goal|target|projected|predicted|((week|month)ly )?(average|avg))( weight| date| \d+)?$/,
+  },
   person: {
     include: /user|\b(person|members?|profile|patient|client|who)\b/,
     exclude: [/note|entered|comment/],
@@ -112,6 +143,7 @@ export function normalizeLabel(text: string): string {
     .toLowerCase()
     .replace(/^#(?=.)/, '')
     .replace(/\+ ?\/ ?-|[±δ]/g, ' change ')
+    .replace(/[✓✔✅☑]/g, ' done ')
     .replace(/[^a-z\d%#µμ]+/g, ' ')
     .trim();
 }
@@ -133,6 +165,7 @@ export function classifyEntryType(cell: string): EntryType {
   const label = normalizeLabel(cell);
   if (isUnrelatedLabel(label)) return 'unrelated';
   if (isSynonym(label, 'weight')) return 'weight';
+  if (isSynonym(label, 'supplyEvent')) return 'unrelated';
   const concepts: Concept[] = ['dose', 'drugName', 'tablet', 'administration'];
   const isDose =
     concepts.some((concept) => isSynonym(label, concept)) || listKnownMedicines(cell).length > 0;

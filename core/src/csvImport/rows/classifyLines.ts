@@ -24,11 +24,13 @@ function isDeleted(table: CsvTable, line: CsvLine): boolean {
   );
 }
 
-/** True for a total, an average, a subheading or a remark, none of which has a date. */
+/** True for a total, an average, a subheading, a remark or a line labelled as a target. */
 function isAnnotation(table: CsvTable, line: CsvLine): boolean {
   const dateCell = getDateCell(table, line) || getCell(table, line, 'weightDate');
-  if (/^\d+[./-]\d/.test(dateCell) || parseDate(dateCell)) return false;
-  const label = dateCell || (line.cells.find(Boolean) ?? '');
+  const firstCell = line.cells.find(Boolean) ?? '';
+  if (/^\d+[./-]\d/.test(dateCell) || parseDate(dateCell))
+    return /^\D/.test(firstCell) && isSynonym(normalizeLabel(firstCell), 'unmeasuredLine');
+  const label = dateCell || firstCell;
   return (
     isSynonym(normalizeLabel(label), 'summary') ||
     !VALUE_ROLES.some((role) => /\d/.test(getCell(table, line, role)))

@@ -1,3 +1,4 @@
+import { isSynonym, normalizeLabel, type Concept } from '../layout/synonyms';
 import type {
   ColumnRole,
   CsvLine,
@@ -28,6 +29,27 @@ export function getCell({ mapping }: CsvTable, line: CsvLine, role: ColumnRole):
 
 export function getHeader(table: CsvTable, role: ColumnRole): string {
   return getCell(table, { lineNumber: 0, cells: table.headers }, role);
+}
+
+/** Returns the time in `role`, with an "AM" or "PM" that has the next cell to itself. */
+export function getTimeCell(table: CsvTable, line: CsvLine, role: ColumnRole): string {
+  const cell = getCell(table, line, role);
+  if (!/\d$/.test(cell)) return cell;
+  const nextCell = line.cells[(table.mapping[role] ?? 0) + 1] ?? '';
+  return /^[ap]\.?m\.?$/i.test(nextCell) ? `${cell} ${nextCell}` : cell;
+}
+
+/** Returns a function that lists a line's filled cells in the unmapped columns headed by `concept`. */
+export function createUnmappedCellReader(
+  { headers, mapping }: CsvTable,
+  concept: Concept,
+): (line: CsvLine) => string[] {
+  const indices = headers.flatMap((header, index) =>
+    isSynonym(normalizeLabel(header), concept) && !Object.values(mapping).includes(index)
+      ? index
+      : [],
+  );
+  return ({ cells }) => indices.map((index) => cells[index] ?? '').filter(Boolean);
 }
 
 export function joinCells(...cells: (string | undefined)[]): string {

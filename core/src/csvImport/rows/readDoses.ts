@@ -1,31 +1,38 @@
 import { doseEntrySchema } from '../../entities';
-import { DOSE_FRACTION_DIGIT_COUNT } from '../../medication';
+import { DOSE_FRACTION_DIGIT_COUNT, isMarketedStrength } from '../../medication';
 import { roundTo } from '../../numbers';
 import {
   cleanDrugName,
   DOSE_SEPARATOR,
   findDoseUnit,
   findDrugNameInDose,
+  findGenericName,
+  getMaxStrengthMg,
   isPlainDoseCell,
   listKnownMedicines,
   parseDoseAmount,
   parseDoseUnit,
+  type DoseUnit,
 } from '../cells/dose';
 import { findPreambleDrugName } from '../layout/preamble';
-import { normalizeLabel } from '../layout/synonyms';
+import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
 import {
+  createUnmappedCellReader,
   getCell,
   getHeader,
+  getTimeCell,
   isSplitNumber,
   joinCells,
   memoizeByText,
   type LineEntry,
   type RequestOption,
 } from './context';
+import { findMedicineMentions } from './medicineMentions';
 import { createStatusReader } from './readStatus';
 
 const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
+const UNKNOWN_DOSE_UNIT: RowProblem = { field: 'dose', code: 'unknown_unit' };
 const MICROGRAMS_PER_MG = 1000;
 const PARTIAL_DOSE_PATTERN =
   /\b(took|taken|injected) (only )?half\b|\b(half|partial) (a |the )?dose\b/i;
@@ -59,21 +66,33 @@ export function createDoseReader(
   const isValidName = memoizeByText(
     (name) => doseEntrySchema.shape.drugName.safeParse(name).success,
   );
-  const tableDrugName = findPreambleDrugName([getHeader(table, 'dose'), ...table.preamble]);
+  const getMaxStrength = memoizeByText(getMaxStrengthMg);
+  const listDialledAmounts = createUnmappedCellReader(table, 'dialledAmount');
+  const doseHeader = getHeader(table, 'dose');
+  const doseLabel = normalizeLabel(doseHeader);
+  const isStrengthColumn = isSynonym(doseLabel, 'container') || doseLabel.startsWith('strength');
+  const headerDrugName = findPreambleDrugName([doseHeader]) ?? findGenericName(doseHeader);
+  const tableDrugName = findPreambleDrugName([doseHeader, ...table.preamble]);
+  const { mentionedNames, changedNameByLineNumber } = findMedicineMentions(table);
   /** A sheet may name the medicine only where it changes. */
   let nameAbove = '';
+
+  function findUnit(line: CsvLine, role: ColumnRole): DoseUnit | undefined {
+    return (
+      parseAmount(getCell(table, line, role))?.unit ??
+      findLabelUnit(getHeader(table, role)) ??
+      parseDoseUnit(getCell(table, line, 'unit')) ??
+      findLabelUnit(getCell(table, line, 'type'))
+    );
+  }
 
   function readMilligrams(line: CsvLine, role: ColumnRole): number | RowProblem {
     const parsed = isSplitNumber(table, line, role)
       ? null
       : parseAmount(getCell(table, line, role));
     if (!parsed) return INVALID_DOSE;
-    const unit =
-      parsed.unit ??
-      findLabelUnit(getHeader(table, role)) ??
-      parseDoseUnit(getCell(table, line, 'unit')) ??
-      findLabelUnit(getCell(table, line, 'type'));
-    if (unit === 'unknown') return { field: 'dose', code: 'unknown_unit' };
+    const unit = findUnit(line, role);
+    if (unit === 'unknown') return UNKNOWN_DOSE_UNIT;
     const tabletCount = parseAmount(getCell(table, line, 'tabletCount') || '1')?.amount ?? 0;
     const doseMg = roundTo(
       (parsed.amount * tabletCount) / (unit === 'mcg' ? MICROGRAMS_PER_MG : 1),
@@ -96,6 +115,27 @@ export function createDoseReader(
     return isInName ? 'drugName' : role;
   }
 
+  /** True when `role` holds the strength of a pen and the line says how far it was dialled. */
+  function isPartOfPen(line: CsvLine, role: ColumnRole): boolean {
+    return (
+      (role === 'drugName' || isStrengthColumn) &&
+      (listDialledAmounts(line).length > 0 || /\d ?clicks\b/i.test(getCell(table, line, 'notes')))
+    );
+  }
+
+  /** Returns the medicine of a line that names none. Of several, it is the one sold in `doseMg`. */
+  function inferDrugName(line: CsvLine, amountCell: string, doseMg: number): string | undefined {
+    const changedName = changedNameByLineNumber.get(line.lineNumber);
+    const hasStrength = (name: string): boolean => isMarketedStrength(name, doseMg);
+    const columnDrugName =
+      (mapping.type === undefined && readNameCell(nameAbove)) || headerDrugName;
+    if (!columnDrugName && changedName && hasStrength(changedName)) return changedName;
+    const drugName =
+      columnDrugName || tableDrugName || requestOption('drugName', amountCell)?.trim();
+    if (!drugName || mentionedNames.length === 0 || hasStrength(drugName)) return drugName;
+    return mentionedNames.find(hasStrength) ?? drugName;
+  }
+
   function readDose(line: CsvLine, role: ColumnRole): LineEntry<DoseValue>['result'] {
     const doseMg = readMilligrams(line, role);
     if (typeof doseMg !== 'number') return doseMg;
@@ -104,6 +144,7 @@ export function createDoseReader(
     if (!status) return { field: 'status', code: 'invalid_value' };
     const isAmountUncertain =
       (role !== 'drugName' && !isPlainCell(amountCell)) ||
+      isPartOfPen(line, role) ||
       PARTIAL_DOSE_PATTERN.test(
         joinCells(getCell(table, line, 'status'), getCell(table, line, 'notes')),
       );
@@ -116,10 +157,10 @@ export function createDoseReader(
       (hasOtherStrength ? nameCell : readNameCell(nameCell)) ||
       findNameInDose(amountCell) ||
       findNameInLabel(getCell(table, line, 'type')) ||
-      (mapping.type === undefined && readNameCell(nameAbove)) ||
-      tableDrugName ||
-      requestOption('drugName', amountCell)?.trim();
+      inferDrugName(line, amountCell, doseMg);
     if (!drugName) return null;
+    // A bare number above every strength counts clicks or syringe units.
+    if (doseMg > getMaxStrength(drugName) && !findUnit(line, role)) return UNKNOWN_DOSE_UNIT;
     return isValidName(drugName)
       ? { type: 'dose', drugName, doseMg, status }
       : { field: 'drugName', code: 'invalid_value' };
@@ -137,9 +178,9 @@ export function createDoseReader(
       return {
         originalValue: joinCells(getCell(table, line, 'drugName'), amountCell, unitCell),
         timeCell:
-          getCell(table, line, 'doseTime') ||
-          getCell(table, line, 'time') ||
-          getCell(table, line, 'scheduledTime'),
+          getTimeCell(table, line, 'doseTime') ||
+          getTimeCell(table, line, 'time') ||
+          getTimeCell(table, line, 'scheduledTime'),
         result: readDose(line, role),
       };
     });

@@ -17,6 +17,7 @@ import { completeYears } from './completeYears';
 import { getCell, getHeader, joinCells, type LineEntry, type RequestOption } from './context';
 import { detectDateOrder } from './dateOrder';
 import { findFilledDownDoses } from './filledDownDoses';
+import { detectLeadingYear } from './leadingYears';
 import { createDoseReader } from './readDoses';
 import { getDateCell, readTime, type TimeContext } from './readTime';
 import { readWeights } from './readWeight';
@@ -153,6 +154,7 @@ export function readRows(
       isUtc: /(utc|gmt)(?![a-z/+-])/i.test(
         joinCells(getHeader(table, 'date'), getHeader(table, 'time')),
       ),
+      leadingYear: detectLeadingYear(table),
       getDateOrder: (dateCell) => dateOrder ?? requestOption('dateOrder', dateCell),
     };
     appendTable(result, completeYears(table, requestOption), timeContext, requestOption);

@@ -1,9 +1,9 @@
-import { isSkippedDoseNote, parseBoolean, parseStatusWord, type DoseStatus } from '../cells/status';
+import { parseBoolean, parseStatusNote, parseStatusWord, type DoseStatus } from '../cells/status';
 import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable } from '../types';
-import { getCell, getHeader } from './context';
+import { createUnmappedCellReader, getCell, getHeader } from './context';
 
-/** Returns null when the file's word says neither taken nor skipped. */
+/** Returns null when the file leaves it unclear whether the dose was taken. */
 type StatusReader = (line: CsvLine, statusCell: string, doseCell: string) => DoseStatus | null;
 
 export function createStatusReader(table: CsvTable): StatusReader {
@@ -13,6 +13,8 @@ export function createStatusReader(table: CsvTable): StatusReader {
   const hasTicks = table.lines.some((line) => parseBoolean(getCell(table, line, 'status')));
   const isTickColumn =
     !isInverted && (isSynonym(label, 'taken') || (hasTicks && !isSynonym(label, 'status')));
+  const listRemarks = createUnmappedCellReader(table, 'doseRemark');
+  const listSkipReasons = createUnmappedCellReader(table, 'skipReason');
 
   function isOnlyScheduled(
     line: CsvLine,
@@ -38,7 +40,9 @@ export function createStatusReader(table: CsvTable): StatusReader {
       isOnlyScheduled(line, 'scheduledDate', 'date') ||
       isOnlyScheduled(line, 'scheduledTime', 'time') ||
       parseStatusWord(`${getCell(table, line, 'type')} ${doseCell}`) === 'skipped' ||
-      isSkippedDoseNote(getCell(table, line, 'notes'));
-    return isSkipped ? 'skipped' : 'taken';
+      listSkipReasons(line).some((cell) => parseBoolean(cell) !== false);
+    return isSkipped
+      ? 'skipped'
+      : parseStatusNote([getCell(table, line, 'notes'), ...listRemarks(line)].join(';'));
   };
 }

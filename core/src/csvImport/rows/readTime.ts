@@ -10,6 +10,7 @@ import { parseDate, resolveDate } from '../cells/date';
 import { parseTime, type ClockTime } from '../cells/time';
 import type { CsvLine, CsvTable, DateOrder, RowProblem, RowTime } from '../types';
 import { getCell } from './context';
+import { SHORT_DATE_PATTERN, type LeadingYear } from './leadingYears';
 
 const INVALID_DATE: RowProblem = { field: 'date', code: 'invalid_date' };
 
@@ -18,6 +19,7 @@ export interface TimeContext {
   today: LocalDate;
   /** True when a header says that the times are in UTC. */
   isUtc: boolean;
+  leadingYear: LeadingYear;
   /** Returns undefined while the user has yet to say how `dateCell` reads. */
   getDateOrder: (dateCell: string) => DateOrder | undefined;
 }
@@ -60,7 +62,9 @@ export function readTime(
   timeCell: string,
   context: TimeContext,
 ): RowTime | RowProblem | null {
-  const parts = parseDate(dateCell);
+  const isYearFirst = context.leadingYear !== undefined && SHORT_DATE_PATTERN.test(dateCell);
+  if (isYearFirst && context.leadingYear === 'suspected') return INVALID_DATE;
+  const parts = parseDate(isYearFirst ? `20${dateCell}` : dateCell);
   if (!parts) return INVALID_DATE;
   const dateOrder =
     parts.isOrderDependent && parts.day !== parts.month

@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections';
 import { MEASUREMENT_RANGES } from '../../entities';
 import {
   convertWeightCell,
@@ -12,6 +13,7 @@ import type { CsvLine, CsvTable, RowProblem, SourceWeightUnit, WeightValue } fro
 import {
   getCell,
   getHeader,
+  getTimeCell,
   isSplitNumber,
   joinCells,
   memoizeByText,
@@ -20,6 +22,7 @@ import {
 } from './context';
 
 const INVALID_WEIGHT: RowProblem = { field: 'weight', code: 'invalid_value' };
+const MAX_SAME_UNIT_RATIO = 1.7;
 
 interface StatedWeight {
   line: CsvLine;
@@ -72,6 +75,41 @@ function listStatedWeights(table: CsvTable, lines: readonly CsvLine[]): StatedWe
   });
 }
 
+/**
+ * Gives a bare number the unit of the column's other cells, if they agree. A number that is out of
+ * scale with the one above it may be in another unit, so it gets none.
+ */
+function inheritCommonUnit(weights: readonly StatedWeight[]): readonly StatedWeight[] {
+  const statedWeights = weights.filter(({ unit }) => unit && unit !== 'unknown');
+  const [first] = statedWeights;
+  if (!first || statedWeights.some(({ unit }) => unit !== first.unit)) return weights;
+  let previousAmount = Number.parseFloat(first.text);
+  return weights.map((weight) => {
+    const amount = Number.parseFloat(weight.text);
+    const ratio = Math.max(amount / previousAmount, previousAmount / amount);
+    if (!weight.cell || weight.unit === 'unknown' || (!weight.unit && ratio > MAX_SAME_UNIT_RATIO))
+      return weight;
+    previousAmount = amount;
+    return weight.unit ? weight : { ...weight, unit: first.unit };
+  });
+}
+
+/** A spreadsheet saves 14.10 as 14.1. True when ten pounds fit `neighbours` better than one. */
+function hasTruncatedPounds(
+  { numberText }: WeightCell,
+  neighbours: readonly (StatedWeight | undefined)[],
+): boolean {
+  if (!/[.,]1$/.test(numberText)) return false;
+  const neighbourWeightsKg = neighbours.flatMap(
+    (weight) => (weight?.cell && convertWeightCell(weight.cell, 'stLb')) ?? [],
+  );
+  const getDistance = (text: string): number => {
+    const weightKg = convertWeightCell({ numberText: text }, 'stLb') ?? 0;
+    return sumBy(neighbourWeightsKg, (neighbourKg) => Math.abs(neighbourKg - weightKg));
+  };
+  return getDistance(`${numberText}0`) < getDistance(numberText);
+}
+
 /** True for stones such as 15.2, 14.13, 14.11, whose fractions are more likely pounds. */
 function hasAmbiguousStones(weights: readonly StatedWeight[]): boolean {
   const fractions = weights.flatMap(
@@ -79,8 +117,11 @@ function hasAmbiguousStones(weights: readonly StatedWeight[]): boolean {
   );
   // Beside 15.2, the trailing zero of 14.10 was typed as ten pounds.
   const poundsPattern = fractions.some((text) => text.length === 1) ? /^1[0-3]$/ : /^1[1-3]$/;
+  const isMixedWithPairs =
+    weights.some(({ cell }) => cell?.poundsText) &&
+    weights.some(({ cell }) => cell && !cell.unit && /[.,]/.test(cell.numberText));
   return (
-    fractions.some((text) => poundsPattern.test(text)) &&
+    fractions.some((text) => isMixedWithPairs || poundsPattern.test(text)) &&
     fractions.every((text) => Number(text) <= 13)
   );
 }
@@ -91,19 +132,19 @@ export function readWeights(
   lines: readonly CsvLine[],
   requestOption: RequestOption,
 ): Map<CsvLine, LineEntry<WeightValue>> {
-  const weights = listStatedWeights(table, lines);
-  const statedUnits = new Set(
-    weights.flatMap(({ unit }) => (unit && unit !== 'unknown' ? unit : [])),
-  );
-  const [commonUnit] = statedUnits.size === 1 ? statedUnits : [];
+  const weights = inheritCommonUnit(listStatedWeights(table, lines));
   const isStonesAmbiguous = hasAmbiguousStones(weights);
 
-  function readEntry({ line, text, cell, unit: statedUnit }: StatedWeight): LineEntry<WeightValue> {
-    const timeCell = getCell(table, line, 'weightTime') || getCell(table, line, 'time');
+  function readEntry(
+    { line, text, cell, unit: knownUnit }: StatedWeight,
+    index: number,
+  ): LineEntry<WeightValue> {
+    const timeCell = getTimeCell(table, line, 'weightTime') || getTimeCell(table, line, 'time');
     if (!cell) return { originalValue: text, timeCell, result: INVALID_WEIGHT };
-    const knownUnit = statedUnit ?? commonUnit;
     const isAmbiguous = knownUnit === 'st' && isStonesAmbiguous && cell.poundsText === undefined;
     const unit = !knownUnit || isAmbiguous ? requestOption('weightUnit', text) : knownUnit;
+    if (unit === 'stLb' && hasTruncatedPounds(cell, [weights[index - 1], weights[index + 1]]))
+      return { originalValue: text, timeCell, result: INVALID_WEIGHT };
     const unitText =
       unit === 'unknown'
         ? getCell(table, line, 'weightUnit') || getCell(table, line, 'unit')
@@ -114,5 +155,5 @@ export function readWeights(
       result: unit ? convertWeight(cell, unit) : null,
     };
   }
-  return new Map(weights.map((weight) => [weight.line, readEntry(weight)]));
+  return new Map(weights.map((weight, index) => [weight.line, readEntry(weight, index)]));
 }
