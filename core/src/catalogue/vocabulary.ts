@@ -53,8 +53,21 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 /** Regional names of a bread roll. "Sausage roll" is a different food, so they are not synonyms. */
 export const BREAD_ROLL_NAMES = ['bap', 'cob', 'barm', 'barm cake', 'batch', 'breadcake'];
 
-/** Words that qualify a food and cannot identify one: preparation, variety, shop and brand. */
-export const DESCRIPTORS = splitList(`
+/** Cuisines and restaurants, which after an article stand for a meal: "a Chinese". */
+export const OUTLETS = splitList(`
+  chinese, indian, italian, thai, mexican, greggs, pret, costa, starbucks, nero, mcdonalds, maccies,
+  burger king, dominos, wetherspoons, leon, wagamama
+`);
+
+export const PRODUCT_BRANDS = splitList(`
+  heinz, kelloggs, cadbury, cadburys, mcvities, warburtons, hovis, kingsmill, birds eye, quaker, alpro, muller,
+  arla, myprotein, john west, cathedral city, hartleys, richmond, walls, heck, youngs, mccain, aunt bessies,
+  baxters, batchelors, princes, tilda, uncle bens, dolmio, ginsters, mr kipling, foxs, jacobs, nairns, nestle,
+  nescafe, kenco, twinings, tetley, tropicana, robinsons, yeo valley, danone, fage, onken, hellmanns, lindt,
+  slimming world, weight watchers
+`);
+
+const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
   grilled, fried, pan fried, deep fried, air fried, air fryer, stir fried, baked, oven, boiled, steamed, poached,
   roast, roasted, toasted, cooked, slow cooked, microwaved, mashed, smashed, crushed, sliced, chopped,
   diced, grated, shredded, melted, smoked, raw, fresh, frozen, dried, dry, tinned, canned, cold, hot, warm,
@@ -67,12 +80,10 @@ export const DESCRIPTORS = splitList(`
   scrambled, battered, breaded, pickled, seared, wilted, stewed, glazed, chargrilled, griddled, reheated,
   rare, well done, runny, chilled, diluted, squeezed, freshly, seedless, salty, savoury, cheesy, herby,
   natural, wholemeal, seeded, milky, fizzy, unsmoked, streaky, trimmed, extra lean, thinly, lightly, own brand,
-  chinese, indian, italian, thai, mexican, moroccan, cajun, high,
+  moroccan, cajun, high, no bake,
   tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, m and s,
-  marks and spencer, marks and spencers, greggs, pret, costa, starbucks, nero, mcdonalds, maccies,
-  burger king, dominos, wetherspoons, heinz, kelloggs, cadbury, cadburys, mcvities, warburtons, hovis,
-  kingsmill, birds eye, quaker, alpro, muller, arla, myprotein, john west, cathedral city, hartleys,
-  richmond, walls, heck, youngs, mccain, aunt bessies, baxters, batchelors, princes, tilda, uncle bens, dolmio,
-  ginsters, mr kipling, foxs, jacobs, nairns, nestle, nescafe, kenco, twinings, tetley, tropicana, robinsons,
-  yeo valley, danone, fage, onken, hellmanns, lindt, leon, wagamama, slimming world, weight watchers
+  marks and spencer, marks and spencers
 `);
+
+/** Words that qualify a food and cannot identify one. */
+export const DESCRIPTORS = [...PREPARATIONS_VARIETIES_AND_SHOPS, ...OUTLETS, ...PRODUCT_BRANDS];

@@ -1,5 +1,6 @@
 import type { Food } from '../catalogue';
-import type { Token } from '../catalogue/tokens';
+import { joinWords, type Token } from '../catalogue/tokens';
+import { PRODUCT_BRANDS } from '../catalogue/vocabulary';
 import { isQuantityStated, readQuantity, type Quantity } from './quantity';
 import type { Segment } from './segments';
 
@@ -31,6 +32,10 @@ export interface Clause {
   unknownTokens: Token[];
   /** `nameTokens` starts with another food that flavours this one: "leek pie". */
   hasFlavour?: boolean;
+  /** The share of `quantity` that was eaten: 0.5 after "but I only ate half". */
+  eatenFraction?: number;
+  /** The transcript between the previous clause and this one. */
+  textBefore: string;
   /** Offsets into the transcript. */
   start: number;
   end: number;
@@ -42,6 +47,12 @@ function isName({ kind }: Segment): boolean {
   return NAME_KINDS.includes(kind);
 }
 
+/** True for "a Muller", where the brand stands for a food. */
+function isBrandNoun(segments: readonly Segment[]): boolean {
+  const name = joinWords(segments.filter(isName).flatMap(({ tokens }) => tokens));
+  return segments[0]?.kind === 'article' && PRODUCT_BRANDS.includes(name);
+}
+
 function combineLinks(current: Link, next: Link): Link {
   // "And actually a biscuit" and "oh wait, and a biscuit" add a food.
   const links = [current, next];
@@ -51,13 +62,16 @@ function combineLinks(current: Link, next: Link): Link {
   return LINKS.indexOf(next) > LINKS.indexOf(current) ? next : current;
 }
 
-function createClause(link: Link, segments: readonly Segment[]): Clause {
+function createClause(link: Link, segments: readonly Segment[]): Omit<Clause, 'textBefore'> {
+  const nameTokens = segments.filter(isName).flatMap((segment) => segment.tokens);
   return {
     link,
     quantity: readQuantity(segments),
-    nameTokens: segments.filter(isName).flatMap((segment) => segment.tokens),
+    nameTokens,
     food: segments.find((segment) => segment.kind === 'food')?.food,
-    unknownTokens: segments.flatMap(({ kind, tokens }) => (kind === 'unknown' ? tokens : [])),
+    unknownTokens: isBrandNoun(segments)
+      ? nameTokens
+      : segments.flatMap(({ kind, tokens }) => (kind === 'unknown' ? tokens : [])),
     start: segments[0]?.tokens[0]?.start ?? 0,
     end: segments.at(-1)?.tokens.at(-1)?.end ?? 0,
   };
@@ -84,9 +98,9 @@ function isNameSuffix({ kind }: Segment, next: Segment | undefined): boolean {
   return kind === 'measure' && next?.kind !== 'of';
 }
 
-export function splitClauses(allSegments: readonly Segment[]): Clause[] {
+export function splitClauses(allSegments: readonly Segment[], transcript: string): Clause[] {
   const segments = removeLocations(allSegments);
-  const clauses: Clause[] = [];
+  const clauses: Omit<Clause, 'textBefore'>[] = [];
   let link: Link = 'and';
   let pending: Segment[] = [];
 
@@ -126,6 +140,10 @@ export function splitClauses(allSegments: readonly Segment[]): Clause[] {
       // A negation covers only what directly follows: "didn't have lunch, just soup".
       else if (kind === 'filler' && link === 'negation') link = 'and';
       else if (kind === 'filler' && link === 'no') link = 'correction';
+    } else if (kind === 'large' && link === 'negation' && !hasName) {
+      // "Not a lot of rice" negates the size and not the food.
+      link = 'comma';
+      pending.push({ kind: 'small', tokens });
     } else if (hasFood && isNameSuffix(segment, segments[index + 1])) {
       const isCounted = pending.some((item) =>
         ['number', 'couple', 'few', 'article'].includes(item.kind),
@@ -138,14 +156,32 @@ export function splitClauses(allSegments: readonly Segment[]): Clause[] {
       addLink('and');
       pending.push({ kind: 'number', value: 0.5, tokens: tokens.slice(1) });
     } else {
-      if (hasFood || (hasNoun && !isName(segment))) closeClause();
+      const isNameComplete =
+        hasFood || (!isName(segment) && (hasNoun || (kind === 'article' && isBrandNoun(pending))));
+      if (isNameComplete) closeClause();
       pending.push(segment);
     }
   });
   closeClause();
-  return clauses;
+  return clauses.map((clause, index) => ({
+    ...clause,
+    textBefore: transcript.slice(clauses[index - 1]?.end ?? 0, clause.start),
+  }));
+}
+
+/** True when no quantity and no article precede the name. */
+export function isBare({ quantity }: Clause): boolean {
+  return !isQuantityStated(quantity) && !quantity.hasArticle;
 }
 
 export function getHeadTerm(clause: Clause): string {
   return clause.nameTokens.at(-1)?.term ?? '';
+}
+
+export function hasNoun({ food, unknownTokens }: Clause): boolean {
+  return !!food || unknownTokens.length > 0;
+}
+
+export function isSameKind(first: Clause, second: Clause): boolean {
+  return (!!first.food && first.food === second.food) || getHeadTerm(first) === getHeadTerm(second);
 }

@@ -1,7 +1,7 @@
 import { findFoodById, type Food, type FoodGroup } from '../catalogue';
-import { extractTerms } from '../catalogue/tokens';
-import { getHeadTerm, type Clause } from './clauses';
-import { isQuantityStated } from './quantity';
+import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { extractTerms, listTerms } from '../catalogue/tokens';
+import { getHeadTerm, isBare, type Clause } from './clauses';
 import { isPlural } from './segments';
 
 const SAVOURY_GROUPS: FoodGroup[] = [
@@ -12,6 +12,7 @@ const SAVOURY_GROUPS: FoodGroup[] = [
   'dairy',
   'saucesAndSpreads',
 ];
+const MEAT_FREE_GROUPS: FoodGroup[] = ['vegetables', 'pulsesAndNuts', 'dairy'];
 const SWEET_GROUPS: FoodGroup[] = ['fruit', 'pulsesAndNuts', 'sweetsAndSnacks', 'saucesAndSpreads'];
 const DISH_FLAVOURS: [dishNames: string, flavourGroups: FoodGroup[]][] = [
   [
@@ -36,21 +37,62 @@ const flavourGroupsByDish = new Map(
   ),
 );
 const MIXED_FRUIT_DISH_TERMS = extractTerms('smoothie crumble squash cordial');
-/** Nouns that only repeat the kind of the food before them: "Peroni lager". */
-const CATEGORY_TERMS = extractTerms(
-  'biscuit cracker cereal bread pasta lager beer wine cider lettuce crisps sweets coffee chocolate',
+/** Words of the vegetables that name a flavour. Others are side dishes: "mash", "jacket potato". */
+const FLAVOUR_VEGETABLE_TERMS =
+  extractTerms(`tomato leek mushroom spinach onion carrot pea broccoli cauliflower
+  pepper squash butternut parsnip celery celeriac courgette aubergine pumpkin beetroot asparagus kale sweetcorn
+  watercress fennel ginger garlic chilli potato vegetable sweet red green spring roast sun dried spicy spiced creamy homemade fresh`);
+/** Nouns that only repeat the kind of the food before them ("Peroni beer"), with the portions of that kind. */
+const CATEGORY_PORTIONS: [categoryNames: string, portionLabels: string[]][] = [
+  ['biscuit', ['biscuit', 'finger']],
+  ['cracker', ['cracker', 'crispbread']],
+  ['cereal', ['bowl', 'biscuit']],
+  ['bread', ['slice', 'roll', 'piece', 'pitta', 'naan', 'chapati']],
+  ['lager beer', ['pint']],
+  ['coffee', ['cup', 'shot']],
+  ['crisps', ['bag', 'crisp']],
+  ['sweets', ['sweet', 'tube']],
+  ['chocolate', ['bar', 'square']],
+  ['pasta lettuce', ['portion']],
+  ['wine cider', []],
+];
+const portionLabelsByCategory = new Map(
+  CATEGORY_PORTIONS.flatMap(([names, labels]) =>
+    extractTerms(names).map((term) => [term, labels] as const),
+  ),
 );
 /** Foods that are logged beside their filling when the catalogue lacks the combination. */
 const CARRIER_TERMS = extractTerms('sandwich wrap roll bap cob barm baguette bagel pitta omelette');
-
-function isBare({ quantity }: Clause): boolean {
-  return !isQuantityStated(quantity) && !quantity.hasArticle;
-}
 
 function findPortionLabel(food: Food, clause: Clause): string | undefined {
   if (clause.nameTokens.length !== 1) return undefined;
   return food.portions.find(({ label }) => extractTerms(label).join(' ') === getHeadTerm(clause))
     ?.label;
+}
+
+/** True for "Cheerios cereal", and false for the unpunctuated list "orange juice coffee". */
+function isCategoryOf(category: Clause, clause: Clause): boolean {
+  const { food } = clause;
+  const portionLabels = portionLabelsByCategory.get(getHeadTerm(category));
+  if (
+    !food ||
+    !portionLabels ||
+    category.nameTokens.length > 1 ||
+    food.group !== category.food?.group
+  )
+    return false;
+  const portions = food.isDrink ? [food.defaultSelection.portion] : food.portions;
+  return (
+    extractTerms(food.name).includes(getHeadTerm(category)) ||
+    portions.some(({ label }) => portionLabels.includes(label))
+  );
+}
+
+function isSideDish({ food, nameTokens }: Clause): boolean {
+  const terms = listTerms(nameTokens);
+  return food?.group === 'vegetables'
+    ? !terms.every((term) => FLAVOUR_VEGETABLE_TERMS.includes(term))
+    : terms.includes('yoghurt');
 }
 
 function isFlavourOf(flavour: Clause, dish: Clause): boolean {
@@ -59,27 +101,34 @@ function isFlavourOf(flavour: Clause, dish: Clause): boolean {
     !!flavour.food?.group &&
     !!groups?.includes(flavour.food.group) &&
     !isPlural(flavour.nameTokens) &&
+    !listTerms(dish.nameTokens).includes(getHeadTerm(flavour)) &&
+    !(dish.nameTokens.length > 1 && isSideDish(flavour)) &&
     !flavourGroupsByDish.has(getHeadTerm(flavour))
   );
 }
 
 /** "Tomato and lentil soup" lists flavours, whereas "an apple and orange juice" lists foods. */
-function isFlavourList(first: Clause, second: Clause): boolean {
+function isFlavourList(first: Clause, second: Clause, indexes: readonly FoodIndex[]): boolean {
   if (
     second.link !== 'and' ||
     second.nameTokens.length === 1 ||
     second.food?.group === 'saucesAndSpreads'
   )
     return false;
-  return (
-    !!second.hasFlavour ||
-    first.food?.group === 'vegetables' ||
-    MIXED_FRUIT_DISH_TERMS.includes(getHeadTerm(second))
-  );
+  const dishTerm = getHeadTerm(second);
+  if (MIXED_FRUIT_DISH_TERMS.includes(dishTerm)) return true;
+  if (first.food?.group !== 'vegetables') return !!second.hasFlavour;
+  // A vegetable before a meat dish is served beside it: "broccoli and cottage pie".
+  const nextFlavour = findFoodByTerms(listTerms(second.nameTokens.slice(0, -1)), indexes);
+  return dishTerm === 'soup' || MEAT_FREE_GROUPS.some((group) => group === nextFlavour?.group);
 }
 
 /** Returns one clause if `first` and `second` name a single food. */
-function mergePair(first: Clause, second: Clause): Clause | undefined {
+function mergePair(
+  first: Clause,
+  second: Clause,
+  indexes: readonly FoodIndex[],
+): Clause | undefined {
   // "An omelette made with two eggs".
   const countedLabel =
     first.food &&
@@ -93,7 +142,13 @@ function mergePair(first: Clause, second: Clause): Clause | undefined {
       quantity: { ...second.quantity, measure: { labels: [countedLabel] } },
     };
   if (!second.food || !isBare(second)) return undefined;
-  const merged = { ...second, link: first.link, quantity: first.quantity, start: first.start };
+  const merged = {
+    ...second,
+    link: first.link,
+    quantity: first.quantity,
+    textBefore: first.textBefore,
+    start: first.start,
+  };
   const isAdjacent = second.link === 'adjacent';
   const label = findPortionLabel(second.food, first);
   // "A three egg omelette", "a wedge of lime".
@@ -108,19 +163,17 @@ function mergePair(first: Clause, second: Clause): Clause | undefined {
     first.food.group === second.food.group &&
     extractTerms(second.food.name).at(-1) === getHeadTerm(first);
   if (isVariety && (isAdjacent || second.link === 'comma')) return merged;
-  const isCategory =
-    second.nameTokens.length === 1 &&
-    first.food.group === second.food.group &&
-    CATEGORY_TERMS.includes(getHeadTerm(second));
   if (
     isAdjacent &&
-    (isCategory || first.food === second.food || findPortionLabel(first.food, second))
+    (isCategoryOf(second, first) ||
+      first.food === second.food ||
+      findPortionLabel(first.food, second))
   ) {
     return { ...first, end: second.end };
   }
   const isSauceOnMain = second.food.group === 'saucesAndSpreads' && second.nameTokens.length > 1;
   if (
-    ((isAdjacent && !isSauceOnMain) || isFlavourList(first, second)) &&
+    ((isAdjacent && !isSauceOnMain) || isFlavourList(first, second, indexes)) &&
     isFlavourOf(first, second)
   ) {
     return {
@@ -167,10 +220,13 @@ function separateCarriers(clauses: readonly Clause[]): void {
 }
 
 /** Merges neighbouring clauses that name one dish which the catalogue has no alias for. */
-export function mergeCompounds(clauses: readonly Clause[]): Clause[] {
+export function mergeCompounds(
+  clauses: readonly Clause[],
+  indexes: readonly FoodIndex[],
+): Clause[] {
   const result: Clause[] = [];
   for (const clause of [...clauses].reverse()) {
-    const merged = result[0] && mergePair(clause, result[0]);
+    const merged = result[0] && mergePair(clause, result[0], indexes);
     if (merged) result[0] = merged;
     else result.unshift({ ...clause });
   }

@@ -31,6 +31,7 @@ function findSpecificFood(
     ({ label }) =>
       label.terms.length > ownMatch.matchedTermCount &&
       label.terms.includes(terms.at(-1) ?? '') &&
+      ownMatch.label.terms.every((term) => label.terms.includes(term) || !terms.includes(term)) &&
       label.terms.every((term) => terms.includes(term)),
   );
   return specificMatch?.label.food ?? food;

@@ -1,5 +1,6 @@
 import type { FoodGroup } from '../catalogue';
-import { extractTerms, joinWords } from '../catalogue/tokens';
+import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { extractTerms, joinWords, listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 
 const DISH_GROUPS: FoodGroup[] = [
@@ -14,6 +15,8 @@ const ITEMISATION_PATTERN =
 const CURRY_TERMS = extractTerms(
   'curry jalfrezi korma masala bhuna balti madras vindaloo dhansak josh saag',
 );
+/** Dishes whose listed parts are only a flavour or a filling, unless they include the bread. */
+const BASE_DISH_TERMS = extractTerms('pizza sandwich toastie panini wrap pie quiche');
 const LEAF_TERMS = extractTerms('lettuce rocket spinach watercress leaves');
 const TRIMMING_TERMS = extractTerms('blankets pudding stuffing haggis');
 const NEXT_COURSE_PATTERN = /\b(then|later|for|after|afterwards|followed|lunch|dinner)\b/i;
@@ -50,8 +53,12 @@ function isItemised(clauses: readonly Clause[], dishIndex: number, transcript: s
   }
 
   const isDish = /(smoothie|salad)$/.test(dishName) || isInGroups(dish, DISH_GROUPS);
-  if (ITEMISATION_PATTERN.test(transcript.slice(dish.end, first.start)))
-    return isDish && clauses.length > dishIndex + 2;
+  if (ITEMISATION_PATTERN.test(first.textBefore)) {
+    const isBaseOmitted =
+      BASE_DISH_TERMS.includes(getHeadTerm(dish)) &&
+      !components.some((clause) => isInGroups(clause, ['breadsAndGrains']));
+    return isDish && !isBaseOmitted && clauses.length > dishIndex + 2;
+  }
   if (dishName === 'smoothie') return first.link === 'with' && isInGroups(first, ['fruit']);
 
   if (dishName === 'salad')
@@ -66,8 +73,32 @@ function isItemised(clauses: readonly Clause[], dishIndex: number, transcript: s
   );
 }
 
+/** Reads "soup which was tomato" as tomato soup. */
+function mergeVarieties(clauses: readonly Clause[], indexes: readonly FoodIndex[]): Clause[] {
+  const result: Clause[] = [];
+  for (const clause of clauses) {
+    const dish = result.at(-1);
+    const isVariety =
+      dish?.nameTokens.length === 1 &&
+      getHeadTerm(dish) !== 'salad' &&
+      /\b(was|is) $/i.test(clause.textBefore) &&
+      ITEMISATION_PATTERN.test(clause.textBefore);
+    const nameTokens = [...clause.nameTokens, ...(dish?.nameTokens ?? [])];
+    const food =
+      isVariety && isInGroups(dish, DISH_GROUPS) && findFoodByTerms(listTerms(nameTokens), indexes);
+    if (dish && food) result.splice(-1, 1, { ...dish, food, nameTokens, end: clause.end });
+    else result.push(clause);
+  }
+  return result;
+}
+
 /** Replaces a dish by the components that follow it, which would otherwise count twice. */
-export function removeItemisedDishes(clauses: readonly Clause[], transcript: string): Clause[] {
+export function removeItemisedDishes(
+  spokenClauses: readonly Clause[],
+  transcript: string,
+  indexes: readonly FoodIndex[],
+): Clause[] {
+  const clauses = mergeVarieties(spokenClauses, indexes);
   let dish: Clause | undefined;
   return clauses.flatMap((original, index) => {
     const clause = dish ? { ...original, link: dish.link, start: dish.start } : original;

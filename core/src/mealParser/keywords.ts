@@ -20,7 +20,7 @@ const FILLERS = `
   would, can you, can i, log, add, added, record, put, down, up, out, off, to, too, for, as, as well, by, all, each,
   again, today, todays, yesterday, tonight, morning, mid, afternoon, evening, night, last, earlier, later, now, first,
   finally, before, after, afterwards, during, while, when, because, time, lunchtime, teatime, tea time, dinnertime, bed,
-  bedtime, meal, meal deal, food, hungry, not hungry, not very hungry, not much, much, full, sick, nauseous,
+  bedtime, meal, meal deal, food, hungry, not hungry, not very hungry, not much, much, many, full, sick, nauseous,
   feel, feeling, felt, better, appetite, no appetite, nice, lovely, tasty, delicious, quick, good, usual, proper, cheeky, extra, more, else,
   nothing, thing, things, stuff, ones, whole, entire, level, size, sized, worth, total, altogether, on top, on the side,
   on it, in it, on the go, on the way, mixed in, home, work, desk, gym, pub, cafe, canteen, restaurant, chippy, car, train, husband, wife,
@@ -64,9 +64,15 @@ const KEYWORD_LISTS = {
   another: splitList('another, another one, one more, same again'),
   determiner: splitList('the, my, our, his, her, their, some, any'),
   of: ['of'],
-  and: splitList(
-    'and, then, plus, also, followed by, as well as, after that, washed down with, and a side of',
-  ),
+  and: [
+    ...splitList(
+      'and, then, plus, also, followed by, as well as, after that, washed down with, and a side of',
+    ),
+    ...['nothing', 'nothing else', 'anything', 'anything else', 'much'].flatMap((words) => [
+      `${words} except`,
+      `${words} apart from`,
+    ]),
+  ],
   or: ['or'],
   comma: [',', 'but'],
   with: splitList(
@@ -112,6 +118,11 @@ export const KEYWORDS: ReadonlyMap<string, KeywordKind> = new Map(
   Object.keys(KEYWORD_LISTS)
     .filter(isKeywordKind)
     .flatMap((kind) => KEYWORD_LISTS[kind].map((words) => [words, kind] as const)),
+);
+
+/** Fillers that stand for food which the speaker may not go on to name. */
+export const UNSPECIFIED_FOODS = splitList(
+  'dessert, pudding, starter, snack, snacks, nibbles, leftovers, drink, drinks, meal deal, happy meal',
 );
 
 /** What a recogniser writes for a number that it takes for another word. */

@@ -8,6 +8,7 @@ function createModifierClause(tokens: Token[]): Clause {
     quantity: {},
     nameTokens: tokens,
     unknownTokens: [],
+    textBefore: '',
     start: tokens[0]?.start ?? 0,
     end: tokens.at(-1)?.end ?? 0,
   };

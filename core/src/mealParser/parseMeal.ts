@@ -26,12 +26,15 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
   }
 
   const indexes = getFoodIndexes(history.customFoods);
-  const spokenClauses = mergeCompounds(splitClauses(segmentTranscript(text, indexes)));
-  const matchedClauses = applyRevisions(spokenClauses, indexes).map((clause) => ({
+  const spokenClauses = mergeCompounds(
+    splitClauses(segmentTranscript(text, indexes), text),
+    indexes,
+  );
+  const matchedClauses = applyRevisions(spokenClauses, indexes, text).map((clause) => ({
     ...clause,
     food: matchFood(clause, indexes, history.usageCounts),
   }));
-  const eatenClauses = removeItemisedDishes(matchedClauses, text).flatMap(separateButter);
+  const eatenClauses = removeItemisedDishes(matchedClauses, text, indexes).flatMap(separateButter);
   const clauses = applyAccompaniments(eatenClauses, indexes).flatMap(separateUnknownWords);
   const phrases = clauses.map((clause): MealPhrase => {
     const createMatch = (food: Food): FoodMatch => ({

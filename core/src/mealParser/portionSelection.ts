@@ -96,8 +96,10 @@ function applySize(
 /** Applies the quantity of `clause` to `food`. The portion is one of the food's own, or metric. */
 export function selectPortion(food: Food, clause: Clause): PortionSelection {
   const { grams, measure, size, count = 1 } = clause.quantity;
-  if (grams !== undefined) return createMetricSelection(food, roundTo(grams * count, 1));
+  const { eatenFraction = 1 } = clause;
+  if (grams !== undefined)
+    return createMetricSelection(food, roundTo(grams * count * eatenFraction, 1));
   const selection = measure ? selectMeasure(food, measure, count) : selectItems(food, clause);
-  const roundedSelection = { ...selection, count: roundTo(selection.count, 2) };
+  const roundedSelection = { ...selection, count: roundTo(selection.count * eatenFraction, 2) };
   return size ? applySize(food, roundedSelection, size) : roundedSelection;
 }

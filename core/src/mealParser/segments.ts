@@ -14,7 +14,13 @@ import {
   splitTokens,
   type Token,
 } from '../catalogue/tokens';
-import { HESITATIONS, KEYWORDS, NUMBER_HOMOPHONES, type KeywordKind } from './keywords';
+import {
+  HESITATIONS,
+  KEYWORDS,
+  NUMBER_HOMOPHONES,
+  UNSPECIFIED_FOODS,
+  type KeywordKind,
+} from './keywords';
 import { MEASURES, type Measure } from './measures';
 import { readNumber } from './numberWords';
 
@@ -37,6 +43,7 @@ const VERBS_WITH_PREPOSITION = [
   'switched',
   'myself',
 ];
+const CLOCK_TIME_PATTERN = /\b\d\d?:\d\d/g;
 const FILLED_DISH_TERMS = extractTerms('sandwich toastie panini pizza omelette');
 const grammarWords = new Set(
   [...KEYWORDS.keys(), ...MEASURES.keys(), 'point'].flatMap((words) => words.split(' ')),
@@ -143,6 +150,29 @@ function restoreNumber(segment: Segment, index: number, segments: readonly Segme
     : segment;
 }
 
+/** Keeps the "dessert" of "soup and a dessert" for the user to resolve, but not of "a pear as a snack". */
+function restoreUnspecifiedFood(
+  segment: Segment,
+  index: number,
+  segments: readonly Segment[],
+): Segment {
+  if (segment.kind !== 'filler' || !UNSPECIFIED_FOODS.includes(joinWords(segment.tokens)))
+    return segment;
+  const wordsBefore = joinWords(
+    segments.slice(Math.max(index - 3, 0), index).flatMap(({ tokens }) => tokens),
+  );
+  const describesAnotherFood =
+    segments[index - 1]?.kind === 'food' ||
+    /\b((as|for) (an?|my)( \w+)?|as|for|to|of)$/.test(wordsBefore);
+  const isNamedNext = !['and', 'with'].includes(
+    segments.slice(index + 1).find(({ kind }) => kind !== 'comma' && kind !== 'filler')?.kind ??
+      'and',
+  );
+  return describesAnotherFood || isNamedNext
+    ? segment
+    : { kind: 'unknown', tokens: segment.tokens };
+}
+
 /** In "40 g of porridge with milk" the weight is that of the first ingredient, so the dish splits. */
 function splitWeighedDishes(
   segments: readonly Segment[],
@@ -165,10 +195,15 @@ function splitWeighedDishes(
 }
 
 export function segmentTranscript(transcript: string, indexes: readonly FoodIndex[]): Segment[] {
-  const spokenTokens = splitTokens(transcript).filter(({ word }) => !HESITATIONS.includes(word));
+  // The padding keeps the offsets of later tokens.
+  const text = transcript.replace(CLOCK_TIME_PATTERN, (time) => ','.padEnd(time.length));
+  const spokenTokens = splitTokens(text).filter(({ word }) => !HESITATIONS.includes(word));
   const tokens = joinCompounds(replaceSynonyms(spokenTokens), indexes)
     // A stutter repeats a word; a repeated number can be a name ("50 50 bread").
     .filter(({ word }, index, allTokens) => word !== allTokens[index - 1]?.word || /\d/.test(word))
     .flatMap((token) => correctToken(token, indexes));
-  return splitWeighedDishes(findBestSegments(tokens, indexes).map(restoreNumber), indexes);
+  return splitWeighedDishes(
+    findBestSegments(tokens, indexes).map(restoreNumber).map(restoreUnspecifiedFood),
+    indexes,
+  );
 }
