@@ -99,7 +99,7 @@ export const listMeat = (): FoodRow[] => [
   ['pepperoni', 'Pepperoni', '19-517', [438, 20.9, 0.4, 0.5, 39.2], 2, [], { slice: 4 }, 6],
   ['peperami', 'Peperami', '19-508', [504, 25.1, 0.5, 1.9, 44], 2, ['salami stick', 'kabanos'], { stick: 23 }],
   ['pate', 'Pâté', '19-317', [349, 12.6, 0.6, 1.2, 32.7], 2, ['liver pate', 'chicken liver pate', 'brussels pate'], { portion: 40, tablespoon: 25 }],
-  ['luncheon-meat', 'Luncheon meat', null, [290, 15, 0, 3, 24], 1, ['spam'], { slice: 30 }, 2],
+  ['luncheon-meat', 'Luncheon meat', '19-136', [288, 11.9, 0, 10.5, 22.3], 1, ['spam'], { slice: 30 }, 2],
   ['venison', 'Venison', '18-491', [165, 35.6, 0, 0, 2.5], 1, ['venison steak'], { portion: 120 }],
   ['pheasant', 'Pheasant', '18-383', [220, 27.9, 0, 0, 12], 1, [], { portion: 120 }],
   ['rabbit', 'Rabbit', '18-388', [114, 21.2, 0, 0, 3.2], 1, [], { portion: 120 }],

@@ -198,7 +198,7 @@ export const listSweetsAndSnacks = (): FoodRow[] => [
   ['kulfi', 'Kulfi', '12-606', [457, 5.7, 0.5, 13.8, 42.4], 1, [], { kulfi: 70 }],
   ['carrot-halwa', 'Carrot halwa', '17-798', [354, 4.8, 4.7, 44, 16.6], 1, ['halwa', 'gajar halwa'], { portion: 80 }],
   ['barfi', 'Barfi', null, [410, 9, 1, 50, 19.5], 1, ['burfi', 'ladoo'], { piece: 30 }],
-  ['kheer', 'Kheer', '12-608', [145, 4.2, 0.1, 18.9, 6.5], 1, ['indian rice pudding'], { bowl: 150 }],
+  ['kheer', 'Kheer', null, [145, 4.2, 0.1, 18.9, 6.5], 1, ['indian rice pudding'], { bowl: 150 }],
   ['wafer-biscuit', 'Wafer biscuit', null, [530, 4.5, 1.5, 64, 28], 1, ['pink wafer', 'wafer'], { biscuit: 8 }],
   ['garibaldi-biscuit', 'Garibaldi biscuit', null, [390, 5, 3, 70, 9.5], 1, ['garibaldi', 'fruit shortcake'], { biscuit: 10 }],
   ['viennese-whirl', 'Viennese whirl', '11-1035', [564, 3.4, 1.2, 57.8, 37.1], 1, [], { biscuit: 28 }],
