@@ -77,6 +77,16 @@ describe('weights', () => {
       'Date,Kg',
       '14/03/2026,108',
     ],
+    ['a moving average', 'Date,7-day weight (kg),Daily weight (kg)', '14/03/2026,108.4,108'],
+    ['a running total', 'Date,Total kg,Weight kg', '14/03/2026,27,108'],
+    ['an opening weight', 'Date,Opening weight (kg),Closing weight (kg)', '14/03/2026,109,108'],
+    ['a side table', 'Date,Kg,Milestone,Kg', '14/03/2026,108,First,99', '21/03/2026,,Second,93'],
+    [
+      'a lifted weight',
+      'Date,What,Value',
+      '14/03/2026,Weight,108kg',
+      '14/03/2026,Deadlift weight,60kg',
+    ],
     ['the title of a side panel', 'Date,Kg,', ',,Milestones', '14/03/2026,108,'],
     ['the title of the only table', 'My goals', 'Date,Kg', '14/03/2026,108'],
   ]) {
@@ -85,6 +95,19 @@ describe('weights', () => {
 });
 
 describe('dates and times', () => {
+  testLayout(
+    'prefers the day on which a dose was actually taken',
+    ['Jab day,Actually taken,Dose', '21/08/2026,23/08/2026,5mg'],
+    ['2026-08-23 Mounjaro 5 mg taken'],
+    MOUNJARO,
+  );
+
+  testLayout(
+    'ignores the time of another event',
+    ['Date,Kg,Got up at', '14/03/2026,108,06:30'],
+    ['2026-03-14 108 kg'],
+  );
+
   for (const headers of [
     'Start date,When',
     'Previous date,Date',
@@ -140,6 +163,8 @@ describe('doses', () => {
   for (const lines of [
     ['Date,Prescribed dose (mg),Dose taken (mg)', '14/03/2026,10,5'],
     ['Date,Dose,Other meds', '14/03/2026,5mg,Paracetamol'],
+    ['Date,Strength,Number taken', '14/03/2026,2.5mg,2'],
+    ['Orders', 'Date,Dose,Price', '13/03/2026,5mg,139', 'Jabs', 'Date,Dose', '14/03/2026,5mg'],
     ['Date,Dose,Clicks', '14/03/2026,5mg,30'],
     ['Date,Event,Amount', '13/03/2026,Pen ordered,5mg', '14/03/2026,Injection,5mg'],
   ]) {
@@ -162,6 +187,8 @@ describe('doses', () => {
     ['Had jab?', 'Yes', 'No'],
     ['Did you take it this week?', 'Yes', 'No'],
     ['✓', '✓', '✗'],
+    ['Jabbed (1/0)', '1', '0'],
+    ['Food notes,Jab notes', 'skipped,stung', 'ate out,skipped'],
     ['Reason skipped', '', 'Ill'],
   ]) {
     testLayout(

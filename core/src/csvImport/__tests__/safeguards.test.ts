@@ -50,6 +50,15 @@ test('lists neither the lines of another person nor those of a transposed sheet'
   );
 });
 
+test('lists a line with a second, different weight, but not the same one in other units', () => {
+  const lines = [
+    'Date,Weight (kg),Clinic (kg),St,Lb,Total lbs,Lean mass (kg)',
+    '2026-03-01,98,,15,6,216,90',
+    '2026-03-08,97,98.2,15,4,214,90',
+  ];
+  expect(listUnread(lines)).toEqual([[3, true]]);
+});
+
 const readDose = (cells: string) =>
   readText(`Date,Medicine,Dose,Notes\n2026-03-01,Mounjaro,${cells}`);
 

@@ -8,12 +8,13 @@ const TAKEN_PATTERN =
   /^(taken?|took|done|given|injected|administered|completed?|confirmed|logged|late|early|on time)\b/i;
 /** Narrower than `SKIPPED_PATTERN`, so that "skipped breakfast" in a note skips no dose. */
 const SKIPPED_NOTE_PATTERN =
-  /(^|[,.;:(–-] ?)((dose|jab|shot|injection) )?(skipped|missed|paused|forgot( to (take|inject|jab))?|not taken|did(n.?t| not) (take|inject|jab)|no (dose|jab|shot|injection)(?!-))( (it|(this |the |my )?(dose|jab|shot|injection|tablet|week|one)))?( today| this week)? ?($|[,.;:!()–-]|\b(due to|because|as|for|while)\b)/i;
+  /(^|[,.;:(–-] ?)((dose|jab|shot|injection) )?(skipped|missed|paused|(with)?held|omitted|forgot( to (take|inject|jab))?|not taken|did(n.?t| not) (take|inject|jab)|no (dose|jab|shot|injection)(?!-))( (it|(this |the |my )?(dose|jab|shot|injection|tablet|week|one)))?( today| this week)? ?($|[,.;:!()–-]|\b(due to|because|as|for|while|on)\b)/i;
 /** Suggests that the dose was not taken, without saying so. */
 const DOUBTFUL_NOTE_PATTERN =
   /\b(skip(ped|ping)?|missed|forgot|paus(ed|ing)|stopp(ed|ing)|no|out of)( (my|the|a|this|taking))? (pens?|jabs?|dose|shots?|injections?|injecting|meds|medication|stock)\b(?![ -](site|pain|reaction|side|change|increase|issue|problem))|\bpen (failed|jammed|broke|leaked|misfired)|^(week off|off week|(on a )?break|stopped|skip)\b(?! [a-z])/i;
+/** Also matches the technique in "held for 10 seconds". */
 const RESUMPTION_PATTERN =
-  /\b(did it|done|had it|injected|jabbed|restart\w*|eventually|before this|last week|back on)\b/i;
+  /\b(did it|done|had it|injected|jabbed|restart\w*|eventually|before this|last week|back on|sec(ond)?s|count|days|on (mon|tues|wednes|thurs|fri|satur|sun)day)\b/i;
 
 export function parseStatusWord(cell: string): DoseStatus | undefined {
   const text = cell.replace(/[_-]/g, ' ');

@@ -1,8 +1,13 @@
 import { findIngredient } from '../cells/dose';
 import { parseBoolean, parseStatusWord } from '../cells/status';
 import type { ColumnMapping, CsvSection } from '../types';
-import { hasHeader, hasMatchingSamples, listColumns, type Column } from './columns';
-import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
+import { findBestColumn, hasHeader, hasMatchingSamples, listColumns, type Column } from './columns';
+import {
+  detectDateColumns,
+  detectTimeColumns,
+  DOSE_LABEL_PATTERN,
+  isDateColumn,
+} from './detectTimeColumns';
 import { detectValueColumns } from './detectValueColumns';
 import { isSynonym } from './synonyms';
 
@@ -41,13 +46,17 @@ function detectDoseDetailColumns(
       hasHeader(column, 'count') &&
       !hasHeader(column, 'derived') &&
       hasMatchingSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
-      [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(isTabletLabel),
+      (hasHeader(column, 'takenCount') ||
+        [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(isTabletLabel)),
   );
   return {
     // A report may put a dose's status where a measurement has its value.
     status: findStatusColumn(valueColumn ? [...unusedColumns, valueColumn] : unusedColumns)?.index,
     tabletCount: tabletCount?.index,
-    notes: unusedColumns.find((column) => hasHeader(column, 'notes'))?.index,
+    notes: findBestColumn(
+      unusedColumns.filter((column) => hasHeader(column, 'notes')),
+      ({ label }) => Number(DOSE_LABEL_PATTERN.test(label)),
+    )?.index,
   };
 }
 

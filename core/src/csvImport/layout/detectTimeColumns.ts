@@ -5,7 +5,7 @@ import { findBestColumn, hasHeader, hasMatchingSamples, isConstant, type Column 
 import { isSynonym } from './synonyms';
 
 const WEIGHT_LABEL_PATTERN = /weigh/;
-const DOSE_LABEL_PATTERN = /dose|jab|shot|inject|medic/;
+export const DOSE_LABEL_PATTERN = /dose|jab|shot|inject|medic/;
 
 function isWrittenTime(cell: string): boolean {
   return /:|[ap]\.?m/i.test(cell) && parseTime(cell) !== null;
@@ -30,6 +30,7 @@ function scoreDateColumn(column: Column): number {
   if (hasHeader(column, 'metadataDate')) return 0;
   if (hasHeader(column, 'scheduled')) return 1;
   if (!isPlain && isConstant(column) && !hasTimes(column)) return -1;
+  if (column.label.includes('actual')) return 4;
   return (/date|day/.test(column.label) ? 3 : 2) + (isPlain && column.label ? 0.5 : 0);
 }
 
@@ -117,11 +118,16 @@ export function detectTimeColumns(
   lines: readonly CsvLine[],
 ): ColumnMapping {
   const candidates = columns.filter((column) => {
-    if (hasHeader(column, 'time', 'scheduled')) {
-      return column.samples.some((cell) => parseTime(cell) ?? /^\d+:\d+$/.test(cell));
-    }
     const isBesideDate =
       column.index - 1 === mapping.date && !hasHeader(column, 'duration', 'derived');
+    if (hasHeader(column, 'time', 'scheduled')) {
+      // "Last meal time" times another event.
+      const isEntryTime =
+        isBesideDate || hasPlainDateHeader(column) || hasHeader(column, 'scheduled');
+      return (
+        isEntryTime && column.samples.some((cell) => parseTime(cell) ?? /^\d+:\d+$/.test(cell))
+      );
+    }
     return (column.label === '' || isBesideDate) && hasMatchingSamples(column, isWrittenTime);
   });
   const actualTimes = candidates.filter((column) => !hasHeader(column, 'scheduled'));

@@ -38,7 +38,8 @@ export function hasBodyWeights(column: Column): boolean {
 function scoreWeightColumn(column: Column): number {
   // Whole stones stay the same for weeks.
   const isFilledDown = isConstant(column) && !hasMatchingSamples(column, isWholeStones);
-  return (hasPlainWeightHeader(column) ? 2 : 0) - (isFilledDown ? 1 : 0);
+  const isAggregate = /\btotal\b|\d ?(day|week)/.test(column.label);
+  return (hasPlainWeightHeader(column) ? 2 : 0) - (isFilledDown || isAggregate ? 1 : 0);
 }
 
 export function findWeightColumn(columns: readonly Column[]): Column | undefined {

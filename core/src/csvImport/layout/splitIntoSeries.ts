@@ -45,6 +45,8 @@ function createWeightSeries(
     );
     return isContinuation ? { ...table, mapping: { ...mapping, date: dateColumn.index } } : null;
   }
+  // The same header without a date of its own belongs to a side table, such as milestones.
+  if (column.label === mainColumn.label) return null;
   // A column in another unit counts only on the lines where those to its left are blank.
   const lines = table.lines.filter(
     ({ cells }) =>

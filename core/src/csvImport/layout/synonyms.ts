@@ -7,9 +7,9 @@ interface Synonyms {
 
 /** Figures that are calculated or aimed for, not recorded. */
 const DERIVED =
-  /goal|target|trend|change|loss|\b(lost|lose|gain(ed)?|off|down|diff(erence)?|delta|avg|mean|min(imum)?|max(imum)?|prev(ious)?|last|next|to go|left|over|rate|start(ing)?|aim|[sgh]w)\b|average|baseline|desired|rolling|optimal|ideal|standard|level|initial|predict|project|forecast|expected|estimated|remaining|control|smooth|moving|cumulative|lowest|highest/;
+  /goal|target|trend|change|loss|\b(lost|lose|gain(ed)?|off|down|diff(erence)?|delta|avg|mean|min(imum)?|max(imum)?|prev(ious)?|last|next|to go|left|over|rate|start(ing)?|aim|should|opening|[sgh]w)\b|average|baseline|desired|rolling|optimal|ideal|standard|level|initial|predict|project|forecast|expected|estimated|remaining|control|smooth|moving|cumulative|lowest|highest/;
 const OTHER_MEASUREMENT =
-  /fat|lean|muscle|bone|water|hydration|protein|index|height|waist|calorie|glucose|pressure|%|\b(bmi|hips?|chest|steps|kcal|carbs?|fibre|fiber|cm|percent)\b/;
+  /fat|lean|muscle|bone|water|hydration|protein|index|height|waist|calorie|glucose|pressure|lift|squat|bench|%|\b(bmi|hips?|chest|steps|kcal|carbs?|fibre|fiber|cm|percent)\b/;
 const DOSE_DETAIL =
   /site|location|note|pain|cost|price|effect|insulin|concentration|volume|mg ml|#|\b(no|num(ber)?|count|id|batch|lot|week|day|total|stock)\b/;
 const UNRELATED_DATE =
@@ -31,10 +31,10 @@ const SYNONYMS = {
     include:
       /updat|delet|modif|creat|sync|import|upload|\bend|week|prescri|dispens|purchas|\b(w [ce]|prev(ious)?|last|issued?|entered|added|join(ed|ing)?)\b/,
   },
-  /** A word of a header that names the date of the line's own entry. */
+  /** A word of a header that names the date or time of the line's own entry. */
   entryDateWord: {
     include:
-      /^(date|time|weigh|measure|record|log|inject|administ)|^(day|when|taken|given|jab|dose|shot|actual|reading|entry|local|utc|iso|of|in|on|at|and|[dmy]*|\d+)$/,
+      /^(date|time|weigh|measure|record|log|inject|administ|actual|medic)|^(day|when|hour|clock|hh|\d+hr?|tablet|taken|given|jab|dose|shot|reading|entry|local|utc|iso|of|in|on|at|and|[dmy]*|\d+)$/,
   },
   scheduled: { include: /schedul|remind|\b(due|planned)\b/ },
   time: {
@@ -86,7 +86,8 @@ const SYNONYMS = {
   },
   tablet: { include: /\b(tablets?|pills?|capsules?|tabs?)\b/ },
   administration: { include: /^(oral|sub ?[cq]\w*|taken?|took|skip(ped)?|missed)$/ },
-  count: { include: /\b(quantity|qty|count|dose|dosage|amount|tablets|pills)\b/ },
+  count: { include: /\b(quantity|qty|count|dose|dosage|amount|number taken|tablets|pills)\b/ },
+  takenCount: { include: /^(number|quantity|qty) taken$/ },
   drugName: {
     include:
       /medic|medik|drug|\b(meds?|brand|treatment|compound|peptide|substance|prescription|glp)\b/,
@@ -96,7 +97,7 @@ const SYNONYMS = {
   status: { include: /status|\b(state|action|outcome|adherence)\b/ },
   statusHeaderWord: {
     include:
-      /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no)$/,
+      /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no|1|0)$/,
   },
   taken: {
     include:
@@ -108,10 +109,10 @@ const SYNONYMS = {
   notes: { include: /note|comment|remark|memo/ },
   /** Other columns in which people write "missed". */
   doseRemark: { include: /^$|site|location|effect|\bwhere\b/ },
-  /** The title of a section whose lines look like readings of body weight and are not. */
+  /** The title of a section whose lines look like weights or doses and are not. */
   unrelatedSection: {
     include:
-      /^(my |weight )?(goals|targets|milestones|projections?|predictions?|forecast|(goal|target|projected|predicted) weights|(waist|hips?|chest|body fat)( measurements| cm| in(ches)?| %)?)$/,
+      /^(my |weight )?(goals|targets|milestones|orders|order history|purchases|deliveries|projections?|predictions?|forecast|(goal|target|projected|predicted) weights|(waist|hips?|chest|body fat)( measurements| cm| in(ches)?| %)?)$/,
   },
   /** Labels a line that has a date and is no reading. */
   unmeasuredLine: {

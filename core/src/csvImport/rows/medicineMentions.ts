@@ -15,13 +15,14 @@ interface MedicineMentions {
 
 /** Finds the medicines in the notes and subheadings of a table that has no medicine column. */
 export function findMedicineMentions({ lines, mapping }: CsvTable): MedicineMentions {
+  // Notes seldom repeat, but their words do.
   const listNames = memoizeByText(listKnownMedicines);
   const mentionedNames = new Set<string>();
   const changedNameByLineNumber = new Map<number, string>();
   let changedName: string | undefined;
   for (const { lineNumber, cells } of mapping.drugName === undefined ? lines : []) {
-    for (const cell of cells.filter((text) => /[a-z]{6}/i.test(text))) {
-      for (const name of listNames(cell)) {
+    for (const cell of cells) {
+      for (const name of cell.match(/[a-z]{6,}/gi)?.flatMap(listNames) ?? []) {
         mentionedNames.add(name);
         if (cell === name || CHANGE_PATTERN.test(cell.slice(0, cell.indexOf(name))))
           changedName = name;

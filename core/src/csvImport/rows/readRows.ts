@@ -14,6 +14,7 @@ import type {
 } from '../types';
 import { classifyLines } from './classifyLines';
 import { completeYears } from './completeYears';
+import { findConflictingWeightLines } from './conflictingWeights';
 import { getCell, getHeader, joinCells, type LineEntry, type RequestOption } from './context';
 import { detectDateOrder } from './dateOrder';
 import { findFilledDownDoses } from './filledDownDoses';
@@ -172,6 +173,7 @@ export function readRows(
     listOwnLines(document, ownTables),
     result.rows,
     result.errors,
+    findConflictingWeightLines(ownTables, result.rows),
   );
   return result;
 }

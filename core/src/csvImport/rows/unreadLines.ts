@@ -18,11 +18,13 @@ export function collectLineNumbers(items: readonly { lineNumber: number }[]): Se
 /**
  * Returns each of `lines` that has a digit but gave no row or error, or that gave only one of a
  * dose and a weight and mentions the other. It ignores the mapping, so it exposes a wrong one.
+ * The lines in `conflictingLineNumbers` hold a second weight and are returned too.
  */
 export function listUnreadLines(
   lines: readonly CsvLine[],
   rows: readonly ImportRow[],
   errors: readonly RowError[],
+  conflictingLineNumbers: ReadonlySet<number>,
 ): UnreadLine[] {
   const errorLineNumbers = collectLineNumbers(errors);
   const doseLineNumbers = collectLineNumbers(rows.filter(({ type }) => type === 'dose'));
@@ -33,7 +35,9 @@ export function listUnreadLines(
     const hasWeight = weightLineNumbers.has(line.lineNumber);
     const text = line.cells.join(' ');
     const hasUnreadAmount =
-      (!hasDose && DOSE_PATTERN.test(text)) || (!hasWeight && WEIGHT_PATTERN.test(text));
+      conflictingLineNumbers.has(line.lineNumber) ||
+      (!hasDose && DOSE_PATTERN.test(text)) ||
+      (!hasWeight && WEIGHT_PATTERN.test(text));
     if (hasDose || hasWeight) return hasUnreadAmount ? { ...line, hasPlausibleEntry: true } : [];
     const hasPlausibleEntry = hasUnreadAmount && !isUnrelatedLabel(normalizeLabel(text));
     return /\d/.test(text) ? { ...line, hasPlausibleEntry } : [];
