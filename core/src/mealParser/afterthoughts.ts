@@ -6,6 +6,7 @@ import { isQuantityStated, reviseQuantity, type Quantity } from './quantity';
 const EATING_VERB_PATTERN = /\b(ate|eat|eaten|drank|drink|managed?|finish(ed)?)\b/i;
 const SAME_PLATE_PATTERN = /^[ ,]*(and|&|with|on|in)? *(some)? *$/i;
 const LEFTOVER_PATTERN = /\bleft( about)? $/i;
+const OTHER_PART_PATTERN = /\b(and|then|had|ate) the other $/i;
 const CONJUNCTION_PATTERN = /^[ ,]*(and|&|with|plus|(and )?then) *$/i;
 
 /** "Just half" and "grilled" qualify the previous food; "a Chinese" and "and two cans" are further ones. */
@@ -66,7 +67,9 @@ export function applyLaterQuantity(
   if (!clause) return;
   const { count = 1, measure } = quantity;
   const isLeftover = LEFTOVER_PATTERN.test(textBefore);
-  if (count < 1 && !measure && (isLeftover || EATING_VERB_PATTERN.test(textBefore))) {
+  if (OTHER_PART_PATTERN.test(textBefore)) {
+    clause.quantity = { ...clause.quantity, count: (clause.quantity.count ?? count) + count };
+  } else if (count < 1 && !measure && (isLeftover || EATING_VERB_PATTERN.test(textBefore))) {
     for (const other of [...listServedTogether(clauses), clause])
       other.eatenFraction = isLeftover ? 1 - count : count;
   } else if (!isLeftover) {

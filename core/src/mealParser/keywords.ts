@@ -33,7 +33,7 @@ const FILLERS = `
   try, tried, trying, want, wanted, need, needed, keep, kept, came, come, going, go, gone, stopped, woke, sat,
   opted, decided, chose, forgot, remember, believe, skipped breakfast, skipped lunch, sipped, sipping, munched, scoffed,
   polished, enjoyed, used, using, served, sprinkled, drizzled, stirred, poured,  cut, cut in half, split, share, gave,
-  cant, didnt, dont, wont, can only, will, shall, should, must, might, not sure, not really, sure, definitely, mainly,
+  cant, didnt, dont, wont, can only, will, shall, should, must, might, not sure, no idea, know, how big, not really, sure, definitely, mainly,
   mostly, simply, barely, hardly, exactly, approx, obviously, usually, normally, always, already, yet, ago, once,
   until, till, since, cos, cause, although, however, where, how, who, than, such, into, through, between, back,
   here, other, same, own, next, late, early, soon, noon, midday, midnight, weekend, week,

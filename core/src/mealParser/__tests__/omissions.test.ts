@@ -65,6 +65,8 @@ describe('parseMeal omits no food that was eaten', () => {
     ['lasagne and a pear but I only ate half', ['1 portion', '½ pear']],
     ['two sausages but only ate half', ['1 sausage']],
     ['three sausages but I left one', ['2 sausages']],
+    ['half a pear then the other half later', ['1 pear']],
+    ["peas, I don't know, maybe forty grams", ['40 g']],
     ['a pizza but I left a quarter', ['¾ pizza']],
     ['a banana 10:30 a pear 1pm', ['1 banana', '1 pear']],
   ])('reads the amount eaten in "%s"', (transcript, expected) => {
