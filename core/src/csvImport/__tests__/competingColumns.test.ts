@@ -165,6 +165,7 @@ describe('doses', () => {
     ['Date,Dose,Other meds', '14/03/2026,5mg,Paracetamol'],
     ['Date,Strength,Number taken', '14/03/2026,2.5mg,2'],
     ['Orders', 'Date,Dose,Price', '13/03/2026,5mg,139', 'Jabs', 'Date,Dose', '14/03/2026,5mg'],
+    ['Date,Pen,Strength (mg)', '14/03/2026,2.0,5.0', '15/03/2026,1.0,'],
     ['Date,Dose,Clicks', '14/03/2026,5mg,30'],
     ['Date,Event,Amount', '13/03/2026,Pen ordered,5mg', '14/03/2026,Injection,5mg'],
   ]) {

@@ -55,7 +55,7 @@ export function isCounter({ samples }: Column): boolean {
   ).length;
   return (
     samples.length >= (samples[0] === '1' ? 2 : 3) &&
-    samples.every((cell, index) => /^\d+$/.test(cell) && cell !== samples[index - 1]) &&
+    samples.every((cell, index) => /^\d+(\.0)?$/.test(cell) && cell !== samples[index - 1]) &&
     incrementCount >= (samples.length - 1) * MIN_COUNTER_INCREMENT_RATIO
   );
 }

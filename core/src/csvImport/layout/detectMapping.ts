@@ -30,7 +30,7 @@ function findStatusColumn(columns: readonly Column[]): Column | undefined {
     doseQuestions.find(
       (column) =>
         hasHeader(column, 'dose', 'doseDay') &&
-        hasMatchingSamples(column, (cell) => /\D/.test(cell) && isStatus(cell)),
+        hasMatchingSamples(column, (cell) => /[^\d.]/.test(cell) && isStatus(cell)),
     )
   );
 }
