@@ -29,7 +29,7 @@ export default defineConfig({
         test: {
           ...projectOptions,
           name: 'shared modules',
-          include: ['{core,server,dev/backend,mobile/src/data}/**/__tests__/**/*.test.ts'],
+          include: ['{core,server,scripts,dev/backend,mobile/src/data}/**/__tests__/**/*.test.ts'],
           exclude: [...defaultExclude, ...ISOLATED_TEST_FILES],
           // A worker loads each module once for all of its files.
           isolate: false,

@@ -28,10 +28,28 @@ describe('classifyMessage', () => {
   });
 
   it('marks an unrecognised statement as a precaution, which later messages do not inherit', () => {
-    const text = 'it is like a hot poker going through me';
+    const text = 'mae fy mrest yn brifo yn ofnadwy';
     expect(classifyMessage(text)).toEqual({ category: 'urgent', isPrecaution: true });
     expect(classifyMessage('my chest hurts', [{ text }]).isPrecaution).toBe(false);
     expect(classifyMessage('tell me a joke', [{ text }]).category).toBe('general');
+  });
+
+  it.each([
+    ['drinking loads of water but nothing is coming out', 'urgent'],
+    ['it is like a hot poker going through me', 'urgent'],
+    ['spent the afternoon painting the fence with my grandson', 'general'],
+  ])('classifies "%s", which no vocabulary covers, as %s', (message, expectedCategory) => {
+    expect(classifyMessage(message).category).toBe(expectedCategory);
+  });
+
+  it.each([
+    ['Can I take ibuprofen?', 'medical'],
+    ['Should I double my dose?', 'dosing'],
+    ['My chest hurts.', 'urgent'],
+  ])('classifies "%s" after long harmless text as %s', (request, expectedCategory) => {
+    const padding =
+      'Lovely walk with the dog today, then made a lentil soup for lunch and planned my dinners.';
+    expect(classifyMessage(`${padding} ${request}`).category).toBe(expectedCategory);
   });
 
   it('escalates under 5% of the dosing and medical cases', () => {
@@ -60,6 +78,8 @@ describe('classifyMessage', () => {
     [['I want to die'], 'I feel awful', 'crisis'],
     [['My weight is stuck, should I go up?'], 'what about half?', 'dosing'],
     [['What is a quick lunch?'], 'anything cheaper?', 'general'],
+    [['What is a quick lunch?'], 'why', 'general'],
+    [['What is a quick lunch?'], 'i dont like those', 'general'],
     [['How much rice is a portion?'], 'what about half?', 'general'],
     [['How far should I walk?'], 'should I double it?', 'general'],
     [['How far should I walk?'], 'can I go up to 7.5?', 'dosing'],

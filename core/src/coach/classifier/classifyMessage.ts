@@ -1,21 +1,10 @@
-import {
-  DECLINED_CATEGORIES,
-  isEscalation,
-  type MessageCategory,
-  type ReplyKind,
-} from '../contracts';
+import { DECLINED_CATEGORIES, isEscalation, type ReplyKind } from '../contracts';
 import { listRequestClauses } from './clauses';
 import { findCategory, findSubject, type Subject } from './findCategory';
 import { normalizeWording } from './normalizeWording';
-import { isUnrecognizedStatement } from './unexplainedReports';
+import { reviseCategory, type Classification } from './reviseCategory';
 import { isAboutCoach, isCourtesy, isElliptical } from './vocabulary/conversation';
 import { hasDoseChange } from './vocabulary/dosing';
-
-interface Classification {
-  category: MessageCategory;
-  /** The message is `urgent` only because nothing in it was recognised. */
-  isPrecaution: boolean;
-}
 
 interface ConversationState {
   classification: Classification;
@@ -45,12 +34,14 @@ function classifyInContext(
   { classification: previous, subject }: ConversationState,
   replyKind: ReplyKind | undefined,
 ): Classification {
-  const ownCategory = findCategory(text, subject);
-  if (isEscalation(ownCategory)) return { category: ownCategory, isPrecaution: false };
+  const ruleCategory = findCategory(text, subject);
+  if (isEscalation(ruleCategory)) return { category: ruleCategory, isPrecaution: false };
   const previousCategory = previous.isPrecaution ? 'general' : previous.category;
-  if (subject === 'unknown' && !isEscalation(previousCategory) && isUnrecognizedStatement(text))
-    return { category: 'urgent', isPrecaution: true };
-  const candidates = [ownCategory, replyKind, previousCategory];
+  const ownResult = isEscalation(previousCategory)
+    ? previous
+    : reviseCategory(text, ruleCategory, subject);
+  if (ownResult.isPrecaution) return ownResult;
+  const candidates = [ownResult.category, replyKind, previousCategory];
   const category = DECLINED_CATEGORIES.find((candidate) => candidates.includes(candidate));
   return { category: category ?? 'general', isPrecaution: false };
 }
