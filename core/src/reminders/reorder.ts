@@ -9,9 +9,16 @@ export function getReorderTime(date: LocalDate): Timestamp {
   return toTimestamp(date, REORDER_TIME);
 }
 
+/** Returns the first date whose notification time is after `timestamp`. */
+function getNextReorderDate(timestamp: Timestamp): LocalDate {
+  const date = toLocalDate(timestamp);
+  return getReorderTime(date) > timestamp ? date : addDays(date, 1);
+}
+
 /**
- * Returns the date of the reorder notification. An early dose can move the pack's `reorderDate`
- * from the future into the past; the notification then follows that dose instead of being dropped.
+ * Returns the date of the reorder notification. Early or backdated doses can move the pack's
+ * `reorderDate` from the future into the past; the notification then follows those doses instead
+ * of being dropped.
  */
 export function calculateReorderReminderDate(
   pack: SupplyPack,
@@ -19,19 +26,16 @@ export function calculateReorderReminderDate(
   schedule: DoseSchedule,
 ): LocalDate | null {
   const { reorderDate } = calculateSupply(pack, doses, schedule);
-  const [newestDose, ...olderDoses] = [...doses].sort(
-    (first, second) => second.createdAt - first.createdAt,
-  );
-  if (!reorderDate || !newestDose) return reorderDate;
+  if (!reorderDate || doses.length === 0) return reorderDate;
+  const nextDate = getNextReorderDate(Math.max(...doses.map(({ createdAt }) => createdAt)));
+  if (reorderDate >= nextDate) return reorderDate;
 
-  const wasPending = (date: LocalDate | null): boolean =>
-    date !== null && getReorderTime(date) > newestDose.createdAt;
-  const previousSupply = calculateSupply(
+  const previousReorderTime = getReorderTime(addDays(nextDate, -1));
+  const olderDoses = doses.filter(({ createdAt }) => createdAt < previousReorderTime);
+  const previousDate = calculateSupply(
     pack,
     olderDoses,
     calculateSchedule(schedule.plan, olderDoses),
-  );
-  if (wasPending(reorderDate) || !wasPending(previousSupply.reorderDate)) return reorderDate;
-  const loggedDate = toLocalDate(newestDose.createdAt);
-  return wasPending(loggedDate) ? loggedDate : addDays(loggedDate, 1);
+  ).reorderDate;
+  return previousDate !== null && previousDate >= nextDate ? nextDate : reorderDate;
 }

@@ -26,6 +26,16 @@ const SOURCES: ReminderSources = {
   doseSchedule: calculateSchedule(createPlan({ intervalDays: 1 }), []),
   reorderDate: '2027-03-20',
 };
+const PACK = {
+  id: 'pack-1',
+  updatedAt: 1,
+  createdAt: 1,
+  drugName: 'Mounjaro',
+  doseCount: 4,
+  openedDate: '2027-03-01',
+  useByDate: null,
+  reorderLeadDays: 7,
+};
 
 function listDoseTimes(plan: Partial<MedicationPlan>, doses: DoseEntry[], now: string) {
   const sources = {
@@ -128,20 +138,26 @@ it.each([
   ['three mornings before', '2027-03-19T08:00', '2027-03-19'],
   ['three evenings before', '2027-03-19T20:00', '2027-03-20'],
 ])('keeps one reorder reminder when the last dose is logged %s', (_, dateTime, expectedDate) => {
-  const pack = {
-    id: 'pack-1',
-    updatedAt: 1,
-    createdAt: 1,
-    drugName: 'Mounjaro',
-    doseCount: 4,
-    openedDate: '2027-03-01',
-    useByDate: null,
-    reorderLeadDays: 7,
-  };
   const doses = ['2027-03-01T09:00', '2027-03-08T09:00', '2027-03-15T09:00', dateTime].map((time) =>
     createDose(time, { createdAt: Date.parse(time) }),
   );
-  expect(calculateReorderReminderDate(pack, doses, calculateSchedule(createPlan(), doses))).toBe(
+  expect(calculateReorderReminderDate(PACK, doses, calculateSchedule(createPlan(), doses))).toBe(
     expectedDate,
   );
+});
+
+it.each([
+  ['another backdated dose', '2027-03-02T08:00', '2027-03-04T20:01'],
+  ['the next morning’s dose', '2027-03-05T08:00', '2027-03-05T08:00'],
+])('keeps a postponed reorder reminder after %s', (_, takenAt, createdAt) => {
+  const pack = { ...PACK, doseCount: 9 };
+  const doses = [
+    ['2027-03-01T08:00', '2027-03-01T08:00'],
+    ['2027-03-04T08:00', '2027-03-04T08:00'],
+    // Moves `reorderDate` from 5 to 4 March, after that day's notification time.
+    ['2027-03-03T08:00', '2027-03-04T20:00'],
+    [takenAt, createdAt],
+  ].map(([doseTime, logTime]) => createDose(doseTime, { createdAt: Date.parse(logTime) }));
+  const schedule = calculateSchedule(createPlan({ intervalDays: 1 }), doses);
+  expect(calculateReorderReminderDate(pack, doses, schedule)).toBe('2027-03-05');
 });
