@@ -60,7 +60,10 @@ export function calculateSupply(
   const usedCount = listPackDoses(pack, doses).length;
   const remainingCount = Math.max(0, pack.doseCount - usedCount);
   const isExceeded = usedCount > pack.doseCount;
-  const runOutDate = addDays(toLocalDate(dueAt), remainingCount * plan.intervalDays);
+  // A dose planned before `pack.openedDate` does not come from the pack.
+  const dueDate = toLocalDate(dueAt);
+  const nextUseDate = dueDate < pack.openedDate ? pack.openedDate : dueDate;
+  const runOutDate = addDays(nextUseDate, remainingCount * plan.intervalDays);
   const reorderDate =
     pack.reorderLeadDays === null || isExceeded ? null : addDays(runOutDate, -pack.reorderLeadDays);
   return { pack, remainingCount, isExceeded, runOutDate, reorderDate };

@@ -53,6 +53,17 @@ it('counts only taken doses of the medicine from the opened date on', () => {
   });
 });
 
+it.each([
+  ['after the next dose', '2027-02-15T09:00'],
+  ['after a break', '2027-01-04T09:00'],
+])('counts the run-out date of a pack opened %s from its opened date', (_, lastTakenAt) => {
+  expect(getSupply([createDose(lastTakenAt)])).toMatchObject({
+    remainingCount: 4,
+    runOutDate: '2027-03-29',
+    reorderDate: '2027-03-19',
+  });
+});
+
 it('stops the reorder reminder once more doses are logged than the pack held', () => {
   expect(getSupply(createWeeklyDoses(4))).toMatchObject({
     remainingCount: 0,
