@@ -40,10 +40,12 @@ function smoothPoint(
 }
 
 /**
- * Smooths `points`, which are in ascending time order, into fewer than 100. The trend spans the
- * first point to the last and never extrapolates.
+ * Smooths `unsortedPoints` into fewer than 100. The trend spans the earliest point to the latest
+ * and never extrapolates.
  */
-export function calculateTrend(points: readonly TimedValue[]): TimedValue[] {
+export function calculateTrend(unsortedPoints: readonly TimedValue[]): TimedValue[] {
+  // Charts pass wall-clock times, whose order differs from the store's across UTC offsets.
+  const points = [...unsortedPoints].sort((left, right) => left.timestamp - right.timestamp);
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last || first.timestamp === last.timestamp) return [];

@@ -122,6 +122,12 @@ describe('calculateTrend', () => {
     expect(Math.max(...trend.map(({ value }) => value))).toBeLessThan(90.3);
   });
 
+  test.each([[[90, 89]], [[90, 89, 88]]])('orders the reversed points %j', (values) => {
+    expect(calculateTrend(createPoints(values).reverse())).toEqual(
+      createPoints(values.map((value) => expect.closeTo(value))),
+    );
+  });
+
   test('is empty for a single point', () => {
     expect(calculateTrend(createPoints([90]))).toEqual([]);
   });
