@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import {
   getRecordDate,
   type DoseEntry,
@@ -10,7 +11,7 @@ import { getReadingDate, summarizeWeight } from '../measurements';
 import { findCurrentPlan } from '../medication';
 import { getDistanceUnit } from '../movement';
 import { toLocalDate, type Timestamp } from '../time';
-import { QUICK_DRINK_ML } from '../water';
+import { QUICK_DRINK_ML, sumWaterMl } from '../water';
 import { buildMedicationSection } from './medicationSection';
 import {
   canUndoEntry,
@@ -38,13 +39,22 @@ function buildWaterSection(
   now: Timestamp,
 ): CompanionSnapshot['water'] {
   const firstDate = getFirstRecentDate(now);
+  const unit = profile.volumeUnit;
   return {
-    unit: profile.volumeUnit,
+    unit,
     goalMl: profile.waterGoalMl,
     quickDrinkMl: QUICK_DRINK_ML,
-    drinks: drinks
-      .map((drink) => ({ id: drink.id, ml: drink.ml, date: getRecordDate('waterEntry', drink) }))
-      .filter(({ date }) => date >= firstDate),
+    drinks: [...groupBy(drinks, (drink) => getRecordDate('waterEntry', drink))]
+      .filter(([date]) => date >= firstDate)
+      .flatMap(([date, dayDrinks]) => {
+        const sumFirstDrinks = (count: number): number =>
+          sumWaterMl(dayDrinks.slice(0, count), unit);
+        return dayDrinks.map(({ id }, index) => ({
+          id,
+          ml: sumFirstDrinks(index + 1) - sumFirstDrinks(index),
+          date,
+        }));
+      }),
   };
 }
 

@@ -63,6 +63,7 @@ export const companionSnapshotSchema = z.object({
       unit: z.enum(VOLUME_UNITS),
       goalMl: z.int(),
       quickDrinkMl: z.int(),
+      /** `ml` is what the drink adds to `sumWaterMl`, so that a plain sum equals the phone's total. */
       drinks: z.array(z.object({ id: idSchema, ml: z.int(), date: localDateSchema })),
     })
     .nullable(),

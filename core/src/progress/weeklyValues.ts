@@ -1,5 +1,5 @@
 import { averageBy, groupBy, sumBy } from '../collections';
-import { getRecordDate, type EntityName, type EntityRecord } from '../entities';
+import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
 import { sumNutrient } from '../food/totals';
 import { getWorkoutDurationSec } from '../movement/workouts';
 import { addDays, getWeekStart, type LocalDate } from '../time';
@@ -42,9 +42,10 @@ function listWeeklyValues<Name extends EntityName>(
 export function listWeeklyWater(
   entries: readonly EntityRecord<'waterEntry'>[],
   today: LocalDate,
+  unit: VolumeUnit,
 ): WeeklyValue[] {
   return listWeeklyValues('waterEntry', entries, today, (days) => ({
-    value: averageBy(days, sumWaterMl),
+    value: averageBy(days, (drinks) => sumWaterMl(drinks, unit)),
   }));
 }
 

@@ -1,14 +1,17 @@
 import { groupBy, sumBy } from '../collections';
-import type { WaterEntry } from '../entities';
+import type { VolumeUnit, WaterEntry } from '../entities';
 import { addDays, toLocalDate, type LocalDate } from '../time';
+import { convertMlToVolume, convertVolumeToMl } from '../units/volume';
 
 export interface DailyWaterTotal {
   date: LocalDate;
   totalMl: number;
 }
 
-export function sumWaterMl(entries: readonly WaterEntry[]): number {
-  return sumBy(entries, (entry) => entry.ml);
+/** Adds the amounts as `unit` displays them: in stored whole ml, 8 × 8 fl oz is 63.9 fl oz. */
+export function sumWaterMl(entries: readonly WaterEntry[], unit: VolumeUnit): number {
+  const amount = sumBy(entries, ({ ml }) => convertMlToVolume(ml, unit));
+  return convertVolumeToMl(amount, unit);
 }
 
 /** Returns `dayCount` consecutive totals from `startDate`; a day without entries has 0. */
@@ -16,11 +19,12 @@ export function listDailyWaterTotals(
   entries: readonly WaterEntry[],
   startDate: LocalDate,
   dayCount: number,
+  unit: VolumeUnit,
 ): DailyWaterTotal[] {
   const entriesByDate = groupBy(entries, (entry) => toLocalDate(entry.at, entry.utcOffsetMinutes));
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
-    return { date, totalMl: sumWaterMl(entriesByDate.get(date) ?? []) };
+    return { date, totalMl: sumWaterMl(entriesByDate.get(date) ?? [], unit) };
   });
 }
 

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { appendAcknowledgements, buildEmptySnapshot, companionSnapshotSchema } from '..';
+import { sumBy } from '../../collections';
+import { formatDrinkVolume } from '../../units';
 import { createDose, createDrink, createSnapshot, HEADER, PLAN } from './fixtures';
 
 test('full and empty snapshots survive JSON and match the schema', () => {
@@ -42,6 +44,13 @@ test('250 ml at 00:30 BST counts on 10 June', () => {
     drinks: [createDrink('2027-06-09T23:30Z', 250)],
   });
   expect(snapshot.water?.drinks).toMatchObject([{ ml: 250, date: '2027-06-10' }]);
+});
+
+test('eight drinks of 8 fl oz add up to 64 fl oz', () => {
+  const drinks = Array.from({ length: 8 }, () => createDrink('2027-03-08T09:00', 227));
+  const { water } = createSnapshot({ drinks, profile: { volumeUnit: 'flOz' } });
+  const totalMl = sumBy(water?.drinks ?? [], ({ ml }) => ml);
+  expect(formatDrinkVolume(totalMl, 'flOz')).toBe('64 fl oz');
 });
 
 test('only own entries of the last 10 minutes are undo targets', () => {

@@ -7,6 +7,7 @@ import {
   createWaterGoalFormSchema,
   findLastWrittenDrink,
   listDailyWaterTotals,
+  sumWaterMl,
 } from '..';
 import type { VolumeUnit } from '../../entities';
 import { createEntryTime } from '../../time';
@@ -33,11 +34,22 @@ describe('daily totals', () => {
       createDrink(250, '2027-06-10T00:30+01:00'),
       { ...createDrink(100, '2027-06-10T01:00+04:00'), utcOffsetMinutes: 240 },
     ];
-    expect(listDailyWaterTotals(entries, '2027-06-08', 3)).toEqual([
+    expect(listDailyWaterTotals(entries, '2027-06-08', 3, 'ml')).toEqual([
       { date: '2027-06-08', totalMl: 0 },
       { date: '2027-06-09', totalMl: 300 },
       { date: '2027-06-10', totalMl: 350 },
     ]);
+  });
+
+  test.each([
+    [8, '8', '64'],
+    [4, '20', '80'],
+    [8, '8.8', '70.4'],
+  ])('of %i drinks of %s fl oz equal a goal of %s', (drinkCount, amount, goal) => {
+    const drink = createDrink(Number(parseDrink(amount, 'flOz')), '2027-06-10T12:00Z');
+    const totalMl = sumWaterMl(Array(drinkCount).fill(drink), 'flOz');
+    expect(formatVolumeAmount(totalMl, 'flOz')).toBe(goal);
+    expect(totalMl).toBe(createWaterGoalFormSchema('flOz', 2000).parse({ amount: goal }).amount);
   });
 
   test('average only the days that have entries', () => {
@@ -45,11 +57,11 @@ describe('daily totals', () => {
       createDrink(1000, '2027-06-05T12:00Z'),
       createDrink(2000, '2027-06-09T12:00Z'),
     ];
-    expect(calculateWaterAverage(listDailyWaterTotals(entries, '2027-06-04', 7))).toEqual({
+    expect(calculateWaterAverage(listDailyWaterTotals(entries, '2027-06-04', 7, 'ml'))).toEqual({
       averageMl: 1500,
       loggedDayCount: 2,
     });
-    expect(calculateWaterAverage(listDailyWaterTotals([], '2027-06-04', 7))).toBeNull();
+    expect(calculateWaterAverage(listDailyWaterTotals([], '2027-06-04', 7, 'ml'))).toBeNull();
   });
 });
 

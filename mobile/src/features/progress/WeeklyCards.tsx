@@ -35,7 +35,7 @@ export function WeeklyCards(): ReactElement | null {
       {enabledFeatures.includes('water') && (
         <WeeklyCard
           tracker="water"
-          weeks={listWeeklyWater(drinks.records, today)}
+          weeks={listWeeklyWater(drinks.records, today, volumeUnit)}
           formatValue={(ml) => text.formatDailyAverage(formatDrinkVolume(ml, volumeUnit))}
         />
       )}

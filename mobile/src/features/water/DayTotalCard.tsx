@@ -31,7 +31,7 @@ function UndoDrinkButton({ entry }: { entry: WaterEntry }): ReactElement {
 
 export function DayTotalCard({ entries }: { entries: readonly WaterEntry[] }): ReactElement {
   const { waterGoalMl, volumeUnit } = useProfile();
-  const totalMl = sumWaterMl(entries);
+  const totalMl = sumWaterMl(entries, volumeUnit);
   const lastEntry = findLastWrittenDrink(entries);
   return (
     <SurfaceCard>

@@ -9,7 +9,8 @@ import { QuickDrinkButton } from './QuickDrinkButton';
 import { useQuickDrinkAction } from './useQuickDrinkAction';
 
 function useTodayTotalMl(): number {
-  return sumWaterMl(useDayRecords('waterEntry', useToday()).records);
+  const { volumeUnit } = useProfile();
+  return sumWaterMl(useDayRecords('waterEntry', useToday()).records, volumeUnit);
 }
 
 /** Holds the subscription, so that a drink renders the gauge and not the card around it. */

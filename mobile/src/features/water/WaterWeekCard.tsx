@@ -71,7 +71,7 @@ export function WaterWeekCard({ selectedDate, today }: WaterWeekCardProps): Reac
   const endDate = addDays(selectedDate, countDaysBetween(selectedDate, today) % DAY_COUNT);
   const startDate = addDays(endDate, 1 - DAY_COUNT);
   const { records } = useRecords('waterEntry', { startDate, endDate });
-  const totals = listDailyWaterTotals(records, startDate, DAY_COUNT);
+  const totals = listDailyWaterTotals(records, startDate, DAY_COUNT, volumeUnit);
   const average = calculateWaterAverage(totals);
   const summary = totals
     .map(({ date, totalMl }) => `${formatWeekday(date)} ${formatDrinkVolume(totalMl, volumeUnit)}`)
