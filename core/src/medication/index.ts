@@ -21,6 +21,7 @@ export {
   findMedicineByBrand,
   formatMedicine,
   formatStrength,
+  isDailyMedicine,
   isMarketedStrength,
   isSameMedicine,
   UK_MEDICINES,

@@ -101,6 +101,16 @@ export function isSameMedicine(firstDrugName: string, secondDrugName: string): b
   );
 }
 
+/** True for a daily brand, and for an ingredient of which every UK brand is daily. */
+export function isDailyMedicine(drugName: string): boolean {
+  const name = normalizeMedicineName(drugName);
+  const ingredientName = OTHER_BRAND_INGREDIENTS.get(name) ?? name;
+  const matches = UK_MEDICINES.filter(
+    ({ brand, ingredient }) => brand.toLowerCase() === name || ingredient === ingredientName,
+  );
+  return matches.length > 0 && matches.every(({ intervalDays }) => intervalDays === 1);
+}
+
 /** An unlisted `drugName` may be a misspelt brand, so it is checked against every medicine. */
 export function isMarketedStrength(drugName: string, doseMg: number): boolean {
   const matches = UK_MEDICINES.filter(({ brand }) => isSameMedicine(brand, drugName));

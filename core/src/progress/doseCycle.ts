@@ -6,7 +6,7 @@ import {
   type Symptom,
   type WellbeingCheckin,
 } from '../entities';
-import { findNewestPlan, getDoseDate, getDoseForm } from '../medication';
+import { findNewestPlan, getDoseDate, isDailyMedicine } from '../medication';
 import { countDaysBetween, type LocalDate } from '../time';
 
 export const DOSE_CYCLE_WINDOW_DAY_COUNT = 180;
@@ -55,10 +55,10 @@ export function summarizeCheckins(checkins: readonly WellbeingCheckin[]): Checki
   };
 }
 
-/** An imported dose has no plan, and counts as daily when its brand is a tablet. */
+/** An imported dose has no plan, so its medicine decides. */
 function isDailyDose(dose: DoseEntry, plans: readonly MedicationPlan[]): boolean {
   const plan = plans.find(({ id }) => id === dose.planId);
-  return plan ? plan.intervalDays === 1 : getDoseForm(dose, plans) === 'tablet';
+  return plan ? plan.intervalDays === 1 : isDailyMedicine(dose.drugName);
 }
 
 /**

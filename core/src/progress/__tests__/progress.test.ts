@@ -113,7 +113,7 @@ describe('weekly values', () => {
       createEntry('2027-06-06T23:30', { ml: 2000 }),
       createEntry('2027-06-07T00:30', { ml: 250 }),
     ];
-    expect(listWeeklyWater(entries, '2027-06-10').slice(-3)).toEqual([
+    expect(listWeeklyWater(entries, '2027-06-10', 'ml').slice(-3)).toEqual([
       { weekStart: '2027-05-24', value: null, loggedDayCount: 0 },
       { weekStart: '2027-05-31', value: 1500, loggedDayCount: 2 },
       { weekStart: '2027-06-07', value: 250, loggedDayCount: 1 },
@@ -157,6 +157,18 @@ describe('summarizeDoseCycle', () => {
         { dayOffset: 7, checkinCount: 2, includesLaterDays: true },
       ],
     });
+  });
+
+  it.each([
+    ['Saxenda', undefined],
+    ['Victoza', undefined],
+    ['Liraglutide', undefined],
+    ['Rybelsus', undefined],
+    ['Semaglutide', 7],
+    ['Unlisted', 7],
+  ])('for imported doses of %s, has checkinCount=%s', (drugName, expectedCount) => {
+    const importedDoses = doses.map((dose) => ({ ...dose, drugName, planId: null }));
+    expect(summarizeDoseCycle([], importedDoses, checkins)?.checkinCount).toBe(expectedCount);
   });
 
   it('is null with too little data, on a daily plan and for a former daily plan’s doses', () => {
