@@ -1,3 +1,4 @@
+// Add no PrivacyInfo.xcprivacy here: `pod install` adds the phone's to every application target.
 /** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
 module.exports = (config) => ({
   type: 'watch',
