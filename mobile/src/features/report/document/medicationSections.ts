@@ -3,7 +3,6 @@ import { listStrengthPeriods } from '@cairnwell/core/measurements';
 import {
   findCurrentPlan,
   findDoubleDoseIds,
-  findLastTakenDose,
   formatMedicine,
   formatStrength,
   getDoseDate,
@@ -29,10 +28,9 @@ function formatDoseDateTime(dose: DoseEntry): string {
 /** A plan keeps `startDate` when its strength is edited, so a past one does not date the strength. */
 function describePlanStart(plan: MedicationPlan, { doses, today }: ReportSources): string | null {
   if (plan.startDate > today) return reportText.plan.formatStart(formatReportDate(plan.startDate));
-  const firstDose = listStrengthPeriods(
-    doses.filter(({ drugName }) => isSameMedicine(drugName, plan.drugName)),
-  ).at(-1)?.firstDose;
-  if (firstDose?.doseMg !== plan.doseMg) return null;
+  const firstDose = listStrengthPeriods(doses).at(-1)?.firstDose;
+  if (firstDose?.doseMg !== plan.doseMg || !isSameMedicine(firstDose.drugName, plan.drugName))
+    return null;
   return reportText.plan.formatStrengthStart(formatReportDate(getDoseDate(firstDose)));
 }
 
@@ -50,8 +48,7 @@ export function createPlanSection(sources: ReportSources): SummarySection {
   const { plans, doses } = sources;
   const text = reportText.plan;
   const plan = findCurrentPlan(plans);
-  const lastDose =
-    (plan && findLastTakenDose(plan, doses)) ?? doses.findLast(({ status }) => status === 'taken');
+  const lastDose = doses.findLast(({ status }) => status === 'taken');
   return {
     title: text.title,
     facts: [
