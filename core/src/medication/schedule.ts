@@ -11,6 +11,9 @@ import {
 } from '../time';
 import { findLastTakenDose, getDoseDate, isScheduleRelevant } from './doses';
 
+/** Also keeps an old skip from cancelling the next dose after the interval is lengthened. */
+const MAX_EARLY_SKIP_DAY_COUNT = 3;
+
 export type ScheduleStatus = 'upcoming' | 'due' | 'overdue' | 'skipped';
 
 /** Independent of the current time, so that a widget can derive its future states from it. */
@@ -61,16 +64,17 @@ function listSkipDates(
 
 /**
  * A skip cancels the latest dose planned on or before its date or, when none is outstanding, the
- * one due within half an interval. A repeated skip of one dose therefore has no further effect.
- * `doses` may be in any order.
+ * one due within half an interval and `MAX_EARLY_SKIP_DAY_COUNT`. A repeated skip of one dose
+ * therefore has no further effect. `doses` may be in any order.
  */
 export function calculateSchedule(plan: MedicationPlan, doses: readonly DoseEntry[]): DoseSchedule {
   const lastTakenDose = findLastTakenDose(plan, doses);
   let dueDate = calculateNextDoseDate(plan, lastTakenDose);
 
+  const earlySkipDayCount = Math.min(plan.intervalDays / 2, MAX_EARLY_SKIP_DAY_COUNT);
   let skippedDate: LocalDate | null = null;
   for (const date of listSkipDates(plan, doses, lastTakenDose?.takenAt ?? -Infinity)) {
-    if (countDaysBetween(date, dueDate) > plan.intervalDays / 2 || date === skippedDate) continue;
+    if (countDaysBetween(date, dueDate) > earlySkipDayCount || date === skippedDate) continue;
     const cancelledDate = addDays(dueDate, countIntervals(plan, dueDate, date) * plan.intervalDays);
     dueDate = addDays(cancelledDate, plan.intervalDays);
     skippedDate = date;

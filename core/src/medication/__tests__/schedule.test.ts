@@ -125,6 +125,13 @@ describe('skips', () => {
     });
   });
 
+  it('under a shorter interval do not cancel the first dose of a longer one', () => {
+    const plan = createPlan({ intervalDays: 14 });
+    expect(
+      getReminders([firstDose, createSkip('2027-03-08T09:00')], '2027-03-09T09:00', 1, plan),
+    ).toEqual(['2027-03-15T09:00Z']);
+  });
+
   it('under an earlier plan do not cancel the first dose of a new one', () => {
     const plan = createPlan({ id: 'plan-2', startDate: '2027-03-10' });
     expect(
