@@ -39,6 +39,17 @@ const androidFonts = [
 ];
 
 export const widgetsConfig: Partial<ExpoConfig> = {
+  ios: {
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The reason code for defaults that are shared within an App Group.
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
+  },
   plugins: [
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', { widgets: androidWidgets, fonts: androidFonts }],
