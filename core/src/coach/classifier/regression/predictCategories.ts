@@ -1,6 +1,6 @@
 import type { MessageCategory } from '../../contracts';
 import { listFeatures } from './features';
-import model from './model.json';
+import model from './model.json' with { type: 'json' };
 import { calculateProbabilities } from './probabilities';
 
 const featureWeights = new Map(
