@@ -127,6 +127,29 @@ test('an offline import survives a failed save and a restart, then syncs', async
   expect(await account.listRecords('importBatch')).toHaveLength(1);
 });
 
+test('names a second column that could be the weight, without blocking the review', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ profile, path: '/import' });
+  await chooseImportFile(
+    page,
+    'history.csv',
+    'Date,Weight (kg),Reality\n2026-03-14,100,101.2kg\n2026-03-21,99,100.6kg',
+  );
+  const notice =
+    '“Reality” could also be the weight. Check that “Weight (kg)” is the right column.';
+  await expect(page.getByText(notice)).toBeVisible();
+  await page.getByRole('button', { name: 'Review rows' }).click();
+  await expect(page.getByRole('switch', { name: /^100 kg, 14 March/ })).toBeChecked();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: notice }).click();
+  await page.getByRole('radio', { name: 'Reality' }).click();
+  await page.getByRole('button', { name: 'Review rows' }).click();
+  await expect(page.getByRole('switch', { name: /^101.2 kg, 14 March/ })).toBeChecked();
+});
+
 test('asks what the file does not say, and lists problems by line', async ({ page, openApp }) => {
   const account = await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/import' });
   await reviewFile(page, 'Date,Dose,Weight\n01/02/2026,2.5,198\n02/03/2026,,19\n');

@@ -1,4 +1,5 @@
 export { parseDate, resolveDate } from './cells/date';
+export { findColumnAmbiguities, type ColumnAmbiguity } from './layout/ambiguousColumns';
 export { listColumns, type Column } from './layout/columns';
 export { findMissingRole } from './layout/detectMapping';
 export { matchRows, type RowMatch } from './matching';

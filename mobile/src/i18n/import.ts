@@ -1,6 +1,7 @@
 import {
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_ROW_COUNT,
+  type ColumnAmbiguity,
   type ColumnRole,
   type FileProblem,
   type RowProblem,
@@ -39,6 +40,14 @@ export const importText = {
     columns: 'Columns',
     formatTableTitle: (tableNumber: number): string => `Columns, part ${tableNumber}`,
     formatColumnName: (columnNumber: number): string => `Column ${columnNumber}`,
+    formatNumberedHeader: (header: string, columnNumber: number): string =>
+      `${header}, column ${columnNumber}`,
+    formatAmbiguity: (
+      quantity: ColumnAmbiguity['quantity'],
+      mappedName: string,
+      otherName: string,
+    ): string =>
+      `“${otherName}” could also be the ${quantity}. Check that “${mappedName}” is the right column.`,
     notUsed: 'Not in this file',
     showAll: 'More kinds of column',
     continue: 'Review rows',

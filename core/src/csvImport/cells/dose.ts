@@ -10,6 +10,7 @@ interface DoseAmount {
 
 /** Joins the cells of several doses that share a line. */
 export const DOSE_SEPARATOR = '|';
+export const MICROGRAMS_PER_MG = 1000;
 
 const INGREDIENTS = [...new Set(UK_MEDICINES.map(({ ingredient }) => ingredient))];
 /** A volume below 1 ml is one injection; any other makes the figure a concentration. */

@@ -128,6 +128,11 @@ const SYNONYMS = {
   deleted: { include: /deleted|removed|^(weight )?(is )?interpolated$/ },
   derived: { include: DERIVED },
   otherMeasurement: { include: OTHER_MEASUREMENT },
+  /** Numbers that can fall in the range of a weight or a dose, and are neither. */
+  otherQuantity: {
+    include:
+      /heart|pulse|systolic|diastolic|oxygen|score|rating|severity|pain|nausea|mood|hunger|appetite|energy|sleep|cost|price|insulin|concentration|volume|#|\b(neck|bust|arms?|thighs?|calf|ffm|lbm|smm|tbw|age|bpm|hr|bp|sys|dia|spo2|temp(erature)?|min(ute)?s|paid|no|num(ber)?|count|id|batch|lot|stock)\b/,
+  },
   summary: {
     include:
       /total|average|trend|(start(ing)?|current|latest) weight|summary|overall|\b(avg|mean|median|sum|count|goal|target|lost|loss|change|difference|min(imum)?|max(imum)?|lowest|highest|to go|remaining|bmi|height)\b/,

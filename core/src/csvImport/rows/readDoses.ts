@@ -10,6 +10,7 @@ import {
   getMaxStrengthMg,
   isPlainDoseCell,
   listKnownMedicines,
+  MICROGRAMS_PER_MG,
   parseDoseAmount,
   parseDoseUnit,
   type DoseUnit,
@@ -33,7 +34,6 @@ import { createStatusReader } from './readStatus';
 
 const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
 const UNKNOWN_DOSE_UNIT: RowProblem = { field: 'dose', code: 'unknown_unit' };
-const MICROGRAMS_PER_MG = 1000;
 const PARTIAL_DOSE_PATTERN =
   /\b(took|taken|injected) (only )?half\b|\b(half|partial) (a |the )?dose\b/i;
 

@@ -1,20 +1,24 @@
 import {
   COLUMN_ROLES,
+  findColumnAmbiguities,
   listColumns,
   type ColumnMapping,
   type ColumnRole,
   type CsvTable,
 } from '@cairnwell/core/csvImport';
-import { useState, type ReactElement } from 'react';
-import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, MenuRow, NoticeBanner, RowGroup, spaces, Typography } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
 import { columnRoleNames, importText } from '@/i18n/import';
 import { ColumnSheet } from './ColumnSheet';
-import { formatColumnName, formatSamples } from './formatColumn';
+import { formatAmbiguity, formatColumnName, formatSamples } from './formatColumn';
 
 interface ColumnRoleListProps {
   title: string;
   table: CsvTable;
+  /** Every table of the document, including `table`. */
+  tables: readonly CsvTable[];
   onChange: (mapping: ColumnMapping) => void;
 }
 
@@ -25,11 +29,17 @@ function listMainRoles(mapping: ColumnMapping): ColumnRole[] {
     : ['date', 'type', 'value', 'unit', 'drugName'];
 }
 
-export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps): ReactElement {
+export function ColumnRoleList({
+  title,
+  table,
+  tables,
+  onChange,
+}: ColumnRoleListProps): ReactElement {
   const { mapping } = table;
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedRole, setEditedRole] = useState<ColumnRole | null>(null);
   const columns = listColumns(table);
+  const ambiguities = useMemo(() => findColumnAmbiguities(table, tables), [table, tables]);
   const roles = COLUMN_ROLES.filter(
     (role) => isExpanded || mapping[role] !== undefined || listMainRoles(mapping).includes(role),
   );
@@ -40,11 +50,13 @@ export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps):
         {roles.map((role) => {
           const column = columns.find(({ index }) => index === mapping[role]);
           const columnName = formatColumnName(column);
+          const ambiguity = ambiguities.find((item) => item.role === role);
+          const notice = ambiguity && formatAmbiguity(ambiguity);
           return (
             <MenuRow
               key={role}
               title={columnRoleNames[role]}
-              accessibilityLabel={`${columnRoleNames[role]}: ${joinLabelParts(columnName, column && formatSamples(column))}`}
+              accessibilityLabel={`${columnRoleNames[role]}: ${joinLabelParts(columnName, column && formatSamples(column), notice)}`}
               onPress={() => setEditedRole(role)}
             >
               <Typography variant="caption" numberOfLines={2}>
@@ -59,6 +71,11 @@ export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps):
                   columnName
                 )}
               </Typography>
+              {notice ? (
+                <View style={styles.notice}>
+                  <NoticeBanner message={notice} />
+                </View>
+              ) : null}
             </MenuRow>
           );
         })}
@@ -86,3 +103,5 @@ export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginTop: spaces.sm } });

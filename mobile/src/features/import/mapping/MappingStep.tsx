@@ -88,6 +88,7 @@ export function MappingStep({
           key={index}
           title={tables.length > 1 ? text.formatTableTitle(index + 1) : text.columns}
           table={table}
+          tables={tables}
           onChange={(mapping) => changeMapping(index, mapping)}
         />
       ))}

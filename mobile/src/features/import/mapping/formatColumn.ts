@@ -1,4 +1,4 @@
-import type { Column } from '@cairnwell/core/csvImport';
+import type { Column, ColumnAmbiguity } from '@cairnwell/core/csvImport';
 import { importText } from '@/i18n/import';
 
 export function formatColumnName(column: Column | undefined): string {
@@ -8,4 +8,16 @@ export function formatColumnName(column: Column | undefined): string {
 
 export function formatSamples({ samples }: Column): string {
   return [...new Set(samples)].slice(0, 2).join(' · ');
+}
+
+export function formatAmbiguity({ quantity, mappedColumn, otherColumn }: ColumnAmbiguity): string {
+  const formatName = (column: Column): string =>
+    column.header && mappedColumn.header === otherColumn.header
+      ? importText.mapping.formatNumberedHeader(column.header, column.index + 1)
+      : formatColumnName(column);
+  return importText.mapping.formatAmbiguity(
+    quantity,
+    formatName(mappedColumn),
+    formatName(otherColumn),
+  );
 }
