@@ -32,7 +32,7 @@ export const medicationText = {
     title: 'No current plan',
     summary: 'Add what you were prescribed',
     message:
-      'Add the plan that your clinician prescribed to log doses and see when the next one is due.',
+      'Add the plan that your clinician prescribed. Then you can log doses and see when the next one is due.',
   },
   schedule: {
     title: 'Next dose',

@@ -63,7 +63,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint ?? unit}
-          placeholderTextColor={colors.textSecondary}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           keyboardAppearance={name === 'dark' ? 'dark' : 'light'}
           {...inputProps}

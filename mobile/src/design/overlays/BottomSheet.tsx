@@ -6,11 +6,14 @@ import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
 import { FormScrollView } from '../forms/FormScrollView';
-import { createThemedStyles } from '../theme';
+import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { radii, spaces } from '../tokens';
 import { ConfirmationOutlet } from './ConfirmationOutlet';
 import { OverlayHost } from './OverlayHost';
 import { ToastOutlet } from './ToastOutlet';
+
+/** The header does not scroll, and a title can be a 120-character food or recipe name. */
+const MAX_TITLE_LINE_COUNT = 3;
 
 interface BottomSheetProps {
   title: string;
@@ -23,6 +26,7 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStackedLayout();
   return (
     <OverlayHost animationType="fade" label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -36,7 +40,11 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
         </View>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Typography variant="title" role="heading">
+            <Typography
+              variant={isStacked ? 'label' : 'title'}
+              role="heading"
+              numberOfLines={MAX_TITLE_LINE_COUNT}
+            >
               {title}
             </Typography>
             <IconButton label={commonText.close} icon={X} color="textSecondary" onPress={onClose} />
@@ -50,7 +58,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   toastArea: { flexGrow: 1, minHeight: spaces.xl, pointerEvents: 'box-none' },
   sheet: {
@@ -67,5 +75,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spaces.lg,
   },
   content: { gap: spaces.lg, paddingHorizontal: spaces.lg, paddingBottom: spaces.lg },
-  footer: { gap: spaces.sm, paddingHorizontal: spaces.lg, paddingBottom: spaces.lg },
+  footer: {
+    gap: spaces.sm,
+    padding: spaces.lg,
+    paddingTop: spaces.md,
+    borderTopWidth: borderWidth,
+    borderColor: colors.border,
+  },
 }));

@@ -10,6 +10,7 @@ export function RecipesRow(): ReactElement {
       icon={ChefHat}
       color="food"
       title={recipesText.title}
+      titleVariant="label"
       subtitle={recipesText.rowSubtitle}
       onPress={() => router.navigate('/recipes')}
     />
