@@ -259,3 +259,9 @@ testLayout(
     '2026-01-26 96.16 kg',
   ],
 );
+testLayout(
+  'two pairs of stones and pounds under unfamiliar headers',
+  ['Date,Plan weight st,lb,Real st,lb', '14/01/2026,15,0,15,3', '21/01/2026,14,12,15,1'],
+  ['2026-01-14 96.62 kg', '2026-01-21 95.71 kg'],
+  { person: 'Real st' },
+);

@@ -55,7 +55,7 @@ export function findWeightColumn(columns: readonly Column[]): Column | undefined
   const maxSampleCount = Math.max(
     ...named.map(({ samples }) => samples.filter((cell) => /[1-9]/.test(cell)).length),
   );
-  const poundsColumns = named.map((column) => findPoundsColumn(named, column));
+  const poundsColumns = numeric.map((column) => findPoundsColumn(named, column));
   const candidates = named.filter(
     (column) => column.samples.length * 2 >= maxSampleCount && !poundsColumns.includes(column),
   );
