@@ -11,11 +11,11 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
   .regex(z.regexes.email, EMAIL_MESSAGE);
-export const passwordSchema = z
+const boundedPasswordSchema = z
   .string()
-  .min(1, 'Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
-export const newPasswordSchema = passwordSchema.min(
+export const passwordSchema = boundedPasswordSchema.min(1, 'Enter your password.');
+export const newPasswordSchema = boundedPasswordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
