@@ -130,7 +130,7 @@ export const importText = {
       message: 'Each file that you import is listed here, so that you can undo it.',
     },
     formatCounts: (importedCount: number, skippedCount: number): string =>
-      `${formatNumber(importedCount)} imported · ${formatNumber(skippedCount)} skipped`,
+      `${formatNumber(importedCount)} imported · ${formatNumber(skippedCount)} left out`,
     undo: 'Undo import',
     formatUndo: (fileName: string): string => `Undo import of ${fileName}`,
     formatConfirmTitle: (count: number): string => `Remove ${formatEntries(count)}?`,

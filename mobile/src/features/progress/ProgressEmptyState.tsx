@@ -4,6 +4,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
 import { StatusMessage, SurfaceCard, type LabelledAction } from '@/design';
+import { NoTrackersCard } from '@/features/common';
 import { progressText } from '@/i18n/progress';
 import { weightText } from '@/i18n/weight';
 import { hasWeeklyTracker } from './WeeklyCards';
@@ -30,6 +31,7 @@ function getNextStep(trackers: readonly Tracker[]): { message: string; action?: 
 export function ProgressEmptyState(): ReactElement | null {
   const { enabledFeatures } = useProfile();
   const nextStep = getNextStep(enabledFeatures);
+  if (enabledFeatures.length === 0) return <NoTrackersCard />;
   if (!nextStep.action && hasWeeklyTracker(enabledFeatures)) return null;
   return (
     <SurfaceCard>

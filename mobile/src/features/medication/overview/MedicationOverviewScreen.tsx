@@ -41,6 +41,7 @@ export function MedicationOverviewScreen(): ReactElement {
       )}
       {plan && <SupplySection plan={plan} />}
       {plan && <PlanCard plan={plan} today={today} />}
+      <NoticeBanner message={medicationText.clinicianBanner} />
       {hasDoses && <WeightTimelineCard />}
       {(hasDoses || plan) && <SectionTitle>{text.title}</SectionTitle>}
     </>
