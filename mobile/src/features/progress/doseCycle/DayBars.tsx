@@ -1,7 +1,7 @@
 import type { DoseCycleDay } from '@cairnwell/core/progress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, spaces, SurfaceCard, Typography } from '@/design';
+import { ProgressBar, spaces, SurfaceCard, Typography, useIsStackedLayout } from '@/design';
 import { progressText } from '@/i18n/progress';
 
 interface DayBarsProps {
@@ -12,6 +12,7 @@ interface DayBarsProps {
 
 /** One bar for each day since a dose. */
 export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <SurfaceCard>
       <Typography variant="label">{title}</Typography>
@@ -26,7 +27,7 @@ export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
             aria-label={`${dayName}: ${text}`}
             style={styles.bar}
           >
-            <View style={styles.labels}>
+            <View style={!isStacked && styles.labelRow}>
               <Typography variant="captionStrong">{dayName}</Typography>
               <Typography variant="caption">{text}</Typography>
             </View>
@@ -40,7 +41,7 @@ export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: spaces.xs },
-  labels: {
+  labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
