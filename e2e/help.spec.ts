@@ -34,3 +34,25 @@ test('opens offline from Ask and Settings, with each service one tap away', asyn
     Object.values(expectedUrls),
   );
 });
+
+test('with medication off, Help and export name no medicine, and the export keeps its doses', async ({
+  page,
+  openApp,
+}) => {
+  const medicationPattern = /dose|medicine|medication/i;
+  await openApp({ dayCount: 14, profile: { enabledFeatures: ['weight'] }, path: '/help' });
+  await expect(page.getByRole('button', { name: 'Call 999' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'NHS 111' })).toBeVisible();
+  await expect(page.getByText('For questions about your health')).toBeVisible();
+  await expect(page.locator('#root')).not.toContainText(medicationPattern);
+
+  await page.goto('/profile/export');
+  await expect(page.getByText(/^Your weights, .* even from a tracker that is off/)).toBeVisible();
+  await expect(page.locator('#root')).not.toContainText(medicationPattern);
+  await page.getByRole('button', { name: 'Export as CSV' }).click();
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.cairnwellPreview.fileSharing.sharedFiles[0]?.content ?? ''),
+    )
+    .toContain(',mg,Mounjaro,taken');
+});

@@ -33,6 +33,17 @@ export const accountText = {
         action: 'Export as CSV',
       },
     },
+    /** The CSV file holds doses and weights whether or not their trackers are on. */
+    neutralCsv: {
+      title: 'Spreadsheet',
+      descriptions: {
+        weight:
+          'Your weights, and any other entries that can be imported back into Cairnwell, even from a tracker that is off.',
+        medication:
+          'Your doses, and any other entries that can be imported back into Cairnwell, even from a tracker that is off.',
+        none: 'The entries that can be imported back into Cairnwell, even from a tracker that is off.',
+      },
+    },
     formatPartsNotice: (maxRowCount: number, partCount: number): string =>
       `One import takes up to ${formatCount(maxRowCount, 'row')}, and your file has more. To import it back, use these ${partCount} parts.`,
     formatPartAction: (partNumber: number): string => `Export part ${partNumber}`,

@@ -10,6 +10,7 @@ export const helpText = {
     sideEffects: 'Side effects',
   },
   footnote: 'For questions about your medicine, speak to your clinician or pharmacist.',
+  neutralFootnote: 'For questions about your health, speak to your GP or a pharmacist.',
   shortNames: { emergency: '999', nhs111: '111', samaritans: 'Samaritans' },
   formatCall: (contact: string): string => `Call ${contact}`,
   formatOpen: (contact: string): string => `Open ${contact}`,

@@ -20,7 +20,7 @@ export const homeText = {
   },
   noSimpleTrackers: {
     title: 'Nothing to show here',
-    message: 'Simple Home shows your next dose, water and weight. Your other trackers are in Log.',
+    message: 'The trackers that Simple Home shows are off. Your other trackers are in Log.',
   },
   chooseTrackers: 'Choose trackers',
 };

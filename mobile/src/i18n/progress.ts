@@ -11,7 +11,7 @@ export const progressText = {
     weightMessage: 'Add a weight and this page shows how it changes over time.',
     doseMessage: 'Log a dose and it appears on your timeline.',
     doseAction: 'Open Medication',
-    disabledMessage: 'Turn on Weight or Medication in Settings to see a timeline.',
+    disabledMessage: 'Turn on Weight to see how it changes over time.',
   },
   milestones: {
     title: 'Milestones',

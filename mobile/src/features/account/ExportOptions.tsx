@@ -14,6 +14,7 @@ import { SubmitButton, useOnlineSubmit } from '@/features/common';
 import { accountText } from '@/i18n/account';
 import { CsvPartButtons } from './CsvPartButtons';
 import { TopicCard } from './TopicCard';
+import { useExportCardText } from './useExportCardText';
 import { useShareExport } from './useShareExport';
 
 /** Years of workout routes are tens of megabytes. */
@@ -30,7 +31,7 @@ function confirmIncompleteExport(unsyncedCount: number): Promise<boolean> {
 }
 
 function ExportCard({ format }: { format: ExportFormat }): ReactElement {
-  const { action, ...cardText } = accountText.dataExport.formats[format];
+  const { action, ...cardText } = useExportCardText(format);
   const session = useActiveSession();
   const shareExport = useShareExport();
   const navigation = useNavigation();

@@ -2,6 +2,7 @@ import { HELPLINES, type HelplineName } from '@cairnwell/core/helplines';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
+import { useIsTrackerEnabled } from '@/data';
 import {
   ActionButton,
   CardHeader,
@@ -26,6 +27,7 @@ const SECTIONS: readonly { title: string; helplineNames: readonly HelplineName[]
 
 export function HelpScreen(): ReactElement {
   const openContact = useOpenContact();
+  const isMedicationEnabled = useIsTrackerEnabled('medication');
   return (
     <ScreenLayout title={helpText.title}>
       <SurfaceCard>
@@ -45,7 +47,7 @@ export function HelpScreen(): ReactElement {
         </RowGroup>
       ))}
       <Typography variant="caption" isCentered>
-        {helpText.footnote}
+        {isMedicationEnabled ? helpText.footnote : helpText.neutralFootnote}
       </Typography>
     </ScreenLayout>
   );

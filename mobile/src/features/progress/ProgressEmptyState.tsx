@@ -33,6 +33,8 @@ export function ProgressEmptyState(): ReactElement | null {
   const nextStep = getNextStep(enabledFeatures);
   if (enabledFeatures.length === 0) return <NoTrackersCard />;
   if (!nextStep.action && hasWeeklyTracker(enabledFeatures)) return null;
+  if (!nextStep.action)
+    return <NoTrackersCard text={{ title: progressText.empty.title, message: nextStep.message }} />;
   return (
     <SurfaceCard>
       <StatusMessage icon={ChartLine} title={progressText.empty.title} {...nextStep} />
