@@ -49,7 +49,7 @@ export interface FakeServices extends AppServices {
 
 export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const { storage } = environment;
-  const databases = createFakeDatabases(environment.openDatabase);
+  const databases = createFakeDatabases(environment.openDatabase, storage);
   const map = createFakeMap(storage, environment.RouteDrawing);
   const permissions = createFakePermissions(storage);
   const system = createFakeSystem(environment.onOpenUrl);

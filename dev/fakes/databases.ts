@@ -1,4 +1,5 @@
 import type { AppServices } from '@/services';
+import { createMemoryStateStorage, createPersistedStore, type StateStorage } from './stateStorage';
 
 type OpenDatabase = AppServices['openDatabase'];
 
@@ -6,19 +7,29 @@ export interface FakeDatabases {
   openDatabase: OpenDatabase;
   /** While set, every `setMany` rejects, as it does on a full disk. */
   setWriteFailure(isFailing: boolean): void;
+  /** While set, every `getMany` rejects. It survives a reload, so that a launch can fail. */
+  setReadFailure(isFailing: boolean): void;
 }
 
-export function createFakeDatabases(openBackingDatabase: OpenDatabase): FakeDatabases {
+export function createFakeDatabases(
+  openBackingDatabase: OpenDatabase,
+  storage: StateStorage = createMemoryStateStorage(),
+): FakeDatabases {
+  const state = createPersistedStore(storage, 'databases', { isReadFailing: false });
   let isWriteFailing = false;
   return {
     setWriteFailure(isFailing) {
       isWriteFailing = isFailing;
     },
+    setReadFailure: (isReadFailing) => void state.setState({ isReadFailing }),
     openDatabase(name) {
       const database = openBackingDatabase(name);
       return {
         getAllKeys: () => database.getAllKeys(),
-        getMany: (keys) => database.getMany(keys),
+        getMany: (keys) =>
+          state.getState().isReadFailing
+            ? Promise.reject(new Error(`simulated read failure in database=${name}`))
+            : database.getMany(keys),
         setMany: (entries) =>
           isWriteFailing
             ? Promise.reject(new Error(`simulated write failure in database=${name}`))

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import type { AccountOptions } from '../support';
+import type { AccountOptions, TestAccount } from '../support';
 
-/** A name presses that button. */
-export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+/** A name presses that button. `account` is null in a group that starts signed out. */
+export type Step =
+  string | RegExp | ((page: Page, account: TestAccount | null) => Promise<unknown>);
 
 export interface ScreenState {
   /** Unique in the catalogue, and the screenshot's file name. */

@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { API_URL, createAccount, createEmailAddress, readEmailedCode } from '../support';
 import { getField, pressButton } from '../support/accountSteps';
+import { readStoredDraft } from '../support/food';
 import { chooseImportFile } from '../support/import';
 import { sharePost } from '../support/posts';
 import type { Step } from './screenState';
@@ -13,6 +14,14 @@ export function fillField(name: string, value: string): Step {
 
 export function chooseOption(name: string | RegExp): Step {
   return (page) => page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function toggleSwitch(name: string): Step {
+  return (page) => page.getByRole('switch', { name }).click();
+}
+
+export function openTab(name: string): Step {
+  return (page) => page.getByRole('tab', { name }).click();
 }
 
 export function pressFirstButton(name: RegExp): Step {
@@ -31,6 +40,34 @@ export function setPermission(...permission: PermissionArguments): Step {
 export function setWriteFailure(isFailing: boolean): Step {
   return (page) =>
     page.evaluate((value) => window.cairnwellPreview.databases.setWriteFailure(value), isFailing);
+}
+
+export function setReadFailure(isFailing: boolean): (page: Page) => Promise<void> {
+  return (page) =>
+    page.evaluate((value) => window.cairnwellPreview.databases.setReadFailure(value), isFailing);
+}
+
+/** Makes the next screen that opens a date or time picker throw while rendering. */
+export function injectPickerFailure(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.cairnwellPreview.DateTimePicker = () => {
+      throw new Error('simulated picker failure');
+    };
+  });
+}
+
+/** Relaunches on the current path, with only the launch documents in memory. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.reload();
+  await page.getByRole('heading').first().waitFor();
+}
+
+export function waitForStoredDraft(
+  name: Parameters<typeof readStoredDraft>[2],
+  expectedText: string,
+): Step {
+  return (page, account) =>
+    expect.poll(() => account && readStoredDraft(page, account, name)).toContain(expectedText);
 }
 
 export function waitForSheetToClose(page: Page): Promise<void> {

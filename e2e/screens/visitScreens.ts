@@ -1,6 +1,6 @@
 import type { EntityFields } from '@cairnwell/core/entities';
 import type { Page } from '@playwright/test';
-import { expect, test as appTest } from '../support';
+import { expect, test as appTest, type TestAccount } from '../support';
 import { pressButton } from '../support/accountSteps';
 import type { ScreenGroup, ScreenState } from './screenState';
 
@@ -75,14 +75,18 @@ async function returnToRoot(page: Page, rootPath: string): Promise<void> {
   }).toPass({ intervals: [50], timeout: 10_000 });
 }
 
-async function openState(page: Page, state: ScreenState, rootPath: string): Promise<void> {
+async function openState(
+  page: Page,
+  state: ScreenState,
+  account: TestAccount | null,
+): Promise<void> {
   if (state.path) {
-    await returnToRoot(page, rootPath);
+    await returnToRoot(page, account ? '/' : '/welcome');
     await page.evaluate((path) => window.cairnwellRouter.navigate(path), state.path);
     await expect(page).toHaveURL(state.path);
   }
   for (const step of state.steps ?? []) {
-    await (typeof step === 'function' ? step(page) : pressButton(page, step));
+    await (typeof step === 'function' ? step(page, account) : pressButton(page, step));
   }
   if (state.expectedText) {
     await expect(page.getByText(state.expectedText).filter({ visible: true })).not.toHaveCount(0);
@@ -95,17 +99,16 @@ async function openState(page: Page, state: ScreenState, rootPath: string): Prom
 
 export const test = appTest.extend<ScreenFixtures>({
   visitScreens: ({ page, openApp }, provideFixture, testInfo) =>
-    provideFixture(async ({ account, states }, appearance, inspectScreen) => {
+    provideFixture(async ({ account: options, states }, appearance, inspectScreen) => {
       testInfo.setTimeout(testInfo.timeout + states.length * 10_000);
-      if (account) await openApp({ ...account, profile: { ...account.profile, ...appearance } });
-      else await page.goto('/welcome');
+      const account =
+        options && (await openApp({ ...options, profile: { ...options.profile, ...appearance } }));
+      if (!account) await page.goto('/welcome');
       await expect(page.getByRole('heading').first()).toBeVisible();
       for (const state of states) {
         await appTest.step(state.name, async () => {
           // Soft, so that one unreachable state does not hide the results of the others.
-          await expect
-            .soft(openState(page, state, account ? '/' : '/welcome'), state.name)
-            .resolves.toBeUndefined();
+          await expect.soft(openState(page, state, account), state.name).resolves.toBeUndefined();
           await inspectScreen(state.name);
         });
       }

@@ -1,25 +1,53 @@
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { createThemedStyles, spaces, StatusMessage, type LabelledAction } from '@/design';
+import { ScrollView, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import {
+  createThemedStyles,
+  spaces,
+  StatusMessage,
+  Typography,
+  useAnnouncement,
+  type LabelledAction,
+} from '@/design';
 
-/** A full-screen failure that needs no navigator. */
-export function FailureView(props: {
+interface FailureViewProps {
   title: string;
   message: string;
   action: LabelledAction;
-}): ReactElement {
+  footnote?: string;
+}
+
+/** A full-screen failure that needs no navigator. */
+export function FailureView({ footnote, ...status }: FailureViewProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(`${status.title}. ${status.message}`);
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+    <View style={styles.screen}>
       <StatusBar />
-      <StatusMessage icon={CircleAlert} {...props} />
-    </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.status}>
+          <StatusMessage icon={CircleAlert} {...status} />
+        </View>
+        {footnote ? (
+          <Typography variant="caption" isCentered>
+            {footnote}
+          </Typography>
+        ) : null}
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { backgroundColor: colors.background },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spaces.xxl },
+  screen: {
+    flex: 1,
+    // The router mounts `SafeAreaProvider`, so a failure above it has no inset context.
+    paddingTop: initialWindowMetrics?.insets.top,
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    backgroundColor: colors.background,
+  },
+  content: { flexGrow: 1, padding: spaces.xl },
+  status: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -1,11 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { CrashBoundary } from './CrashBoundary';
 import { TabBar } from './TabBar';
 
 /** The router shows only the routes that are declared here. */
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      // One boundary per tab keeps the tab bar, and so Help and export, reachable after a crash.
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="index" />
       <Tabs.Screen name="progress" />
       <Tabs.Screen name="log" />
