@@ -114,7 +114,9 @@ test('a daily-tablet user without the weight tracker skips a day', async ({ page
   );
 });
 
-test('a user with medication off sees no dose on any tab', async ({ page }) => {
+test('a user with medication off sees no dose on any tab or when starting an import', async ({
+  page,
+}) => {
   await signUp(page, ['Medication']);
   await pressButton(page, 'Skip for now');
   await addQuickDrink(page);
@@ -134,4 +136,8 @@ test('a user with medication off sees no dose on any tab', async ({ page }) => {
     await expect(page.getByText(expectedText)).toBeVisible();
     await expect(page.locator('#root')).not.toContainText(/dose|medicine|medication/i);
   }
+
+  await pressButton(page, /^Import history/);
+  await expect(page.getByText('Add past records')).toBeVisible();
+  await expect(page.locator('#root')).not.toContainText(/dose|medicine|medication/i);
 });

@@ -14,15 +14,26 @@ const formatEntries = (count: number): string => formatCount(count, 'entry', 'en
 
 export const importText = {
   title: 'Import history',
-  settingsRow: {
-    title: 'Import history from CSV',
-    subtitle: 'Doses and weights from another app',
-    neutralSubtitle: 'Your records from another app',
+  rowTitle: 'Import history from CSV',
+  /** `neutral` names no tracker, for a user who has turned Medication or Weight off. */
+  scopes: {
+    named: {
+      rowSubtitle: 'Doses and weights from another app',
+      pickMessage:
+        'Add past doses and weights from another app, your scales or your own spreadsheet.',
+      undoSubtitle: 'Your medication plan stays as it is.',
+      resultMessage: 'They are in your charts now. Your medication plan has not changed.',
+    },
+    neutral: {
+      rowSubtitle: 'Your records from another app',
+      pickMessage: 'Add past records from another app or your own spreadsheet.',
+      undoSubtitle: 'Your other entries stay as they are.',
+      resultMessage: 'Each one shows in your charts while its tracker is turned on.',
+    },
   },
   formatStep: (stepNumber: number): string => `Step ${stepNumber} of 3`,
   pick: {
     title: 'Bring your history with you',
-    message: 'Add past doses and weights from another app, your scales or your own spreadsheet.',
     exportStep: {
       title: 'Save it as a CSV file',
       subtitle: 'Look for Export in the other app, or Save As in your spreadsheet.',
@@ -31,7 +42,7 @@ export const importText = {
       title: 'Check every row first',
       subtitle: 'Anything you have already logged is skipped.',
     },
-    undoStep: { title: 'Undo it at any time', subtitle: 'Your medication plan stays as it is.' },
+    undoTitle: 'Undo it at any time',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
   },
@@ -114,7 +125,6 @@ export const importText = {
   },
   result: {
     formatTitle: (count: number): string => `${formatEntries(count)} imported`,
-    message: 'They are in your charts now. Your medication plan has not changed.',
     syncLabel: 'Saving to your account',
     formatProgress: (savedCount: number, count: number): string =>
       `Saving to your account: ${formatNumber(savedCount)} of ${formatNumber(count)}`,

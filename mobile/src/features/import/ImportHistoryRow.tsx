@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
-import { useIsTrackerEnabled } from '@/data';
 import { MenuRow } from '@/design';
 import { importText } from '@/i18n/import';
+import { useScopeText } from './useScopeText';
 
 export function ImportHistoryRow(): ReactElement {
-  const { title, subtitle, neutralSubtitle } = importText.settingsRow;
-  const isMedicationEnabled = useIsTrackerEnabled('medication');
-  const isWeightEnabled = useIsTrackerEnabled('weight');
+  const { rowSubtitle } = useScopeText();
   return (
     <MenuRow
       icon={FileUp}
-      title={title}
-      subtitle={isMedicationEnabled && isWeightEnabled ? subtitle : neutralSubtitle}
+      title={importText.rowTitle}
+      subtitle={rowSubtitle}
       onPress={() => router.navigate('/import')}
     />
   );

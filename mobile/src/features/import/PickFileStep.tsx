@@ -24,6 +24,7 @@ import { useServices } from '@/services';
 import { BatchesLink } from './batches/BatchesLink';
 import type { ImportDraft } from './importDraft';
 import { StepCounter } from './StepCounter';
+import { useScopeText } from './useScopeText';
 
 export function PickFileStep({
   onPicked,
@@ -34,6 +35,7 @@ export function PickFileStep({
   const [problem, setProblem] = useState<FileProblem | null>(null);
   const [isPicking, startPicking] = useTransition();
   const text = importText.pick;
+  const { pickMessage, undoSubtitle } = useScopeText();
   const problemText = problem && describeFileProblem(problem);
   useAnnouncement(problemText?.title);
 
@@ -77,12 +79,12 @@ export function PickFileStep({
       ) : (
         <>
           <SurfaceCard>
-            <StatusMessage icon={FileUp} title={text.title} message={text.message} />
+            <StatusMessage icon={FileUp} title={text.title} message={pickMessage} />
           </SurfaceCard>
           <RowGroup>
             <MenuRow icon={FileSpreadsheet} {...text.exportStep} />
             <MenuRow icon={ListChecks} {...text.reviewStep} />
-            <MenuRow icon={Undo2} {...text.undoStep} />
+            <MenuRow icon={Undo2} title={text.undoTitle} subtitle={undoSubtitle} />
           </RowGroup>
         </>
       )}

@@ -16,6 +16,7 @@ import { commonText } from '@/i18n/common';
 import { importText } from '@/i18n/import';
 import { syncText } from '@/i18n/sync';
 import { BatchesLink } from './batches/BatchesLink';
+import { useScopeText } from './useScopeText';
 
 function SyncProgress({ rowCount }: { rowCount: number }): ReactElement {
   const { phase, pendingWriteCount, rejectedWrites } = useSyncStatus();
@@ -40,6 +41,7 @@ function SyncProgress({ rowCount }: { rowCount: number }): ReactElement {
 
 export function ResultStep({ rowCount }: { rowCount: number }): ReactElement {
   const text = importText.result;
+  const { resultMessage } = useScopeText();
   useAnnouncement(text.formatTitle(rowCount));
   return (
     <ScreenLayout
@@ -55,7 +57,7 @@ export function ResultStep({ rowCount }: { rowCount: number }): ReactElement {
         <StatusMessage
           icon={CircleCheck}
           title={text.formatTitle(rowCount)}
-          message={text.message}
+          message={resultMessage}
         />
         <SyncProgress rowCount={rowCount} />
       </SurfaceCard>

@@ -31,7 +31,6 @@ function getNextStep(trackers: readonly Tracker[]): { message: string; action?: 
 export function ProgressEmptyState(): ReactElement | null {
   const { enabledFeatures } = useProfile();
   const nextStep = getNextStep(enabledFeatures);
-  if (enabledFeatures.length === 0) return <NoTrackersCard />;
   if (!nextStep.action && hasWeeklyTracker(enabledFeatures)) return null;
   if (!nextStep.action)
     return <NoTrackersCard text={{ title: progressText.empty.title, message: nextStep.message }} />;

@@ -15,6 +15,7 @@ import {
   StatusMessage,
   WrapRow,
 } from '@/design';
+import { NoTrackersCard } from '@/features/common';
 import { reportPeriodNames, reportSectionNames, reportText } from '@/i18n/report';
 import { ReportPreview } from './ReportPreview';
 import { SharePdfButton } from './SharePdfButton';
@@ -25,6 +26,13 @@ export function ReportScreen(): ReactElement {
   const [includedSections, setIncludedSections] = useState(DEFAULT_REPORT_OPTIONS.includedSections);
   const sectionNames = listAvailableSections(useProfile().enabledFeatures);
   const summary = useSummaryDocument({ period, includedSections });
+  if (sectionNames.length === 0) {
+    return (
+      <ScreenLayout title={reportText.title}>
+        <NoTrackersCard text={{ title: reportText.emptyTitle, message: reportText.noTrackers }} />
+      </ScreenLayout>
+    );
+  }
   return (
     <ScreenLayout title={reportText.title} footer={<SharePdfButton summary={summary} />}>
       <OptionGroup
@@ -52,7 +60,7 @@ export function ReportScreen(): ReactElement {
         <StatusMessage
           icon={FileText}
           title={reportText.emptyTitle}
-          message={sectionNames.length > 0 ? reportText.noSections : reportText.noTrackers}
+          message={reportText.noSections}
         />
       ) : (
         <>
