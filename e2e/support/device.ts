@@ -22,3 +22,12 @@ export async function choosePickerValue(page: Page, value: LocalDate | LocalTime
   await page.getByRole('button', { name: 'OK', exact: true }).click();
   await input.waitFor({ state: 'detached' });
 }
+
+/** Returns the JSON on disk at `key` in an account's device store, or an empty string. */
+export function readStoredValue(page: Page, accountId: string, key: string): Promise<string> {
+  return page.evaluate(
+    async ({ databaseName, key }) =>
+      (await window.cairnwellPreview.openDatabase(databaseName).getMany([key]))[key] ?? '',
+    { databaseName: `cairnwell-user-${accountId}`, key },
+  );
+}

@@ -1,6 +1,7 @@
 import type { EntityFields, Meal } from '@cairnwell/core/entities';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestAccount } from './accounts';
+import { readStoredValue } from './device';
 
 /** An entry of 100 g, 200 kcal, 10 g of protein and 2 g of fibre. `localDateTime` is in GMT. */
 export function createFoodEntry(
@@ -51,11 +52,7 @@ export function readStoredDraft(
   account: TestAccount,
   name: 'basketDraft' | 'spokenMealDraft',
 ): Promise<string> {
-  return page.evaluate(
-    async ({ databaseName, key }) =>
-      (await window.cairnwellPreview.openDatabase(databaseName).getMany([key]))[key] ?? '',
-    { databaseName: `cairnwell-user-${account.credentials.account.id}`, key: `device/${name}` },
-  );
+  return readStoredValue(page, account.credentials.account.id, `device/${name}`);
 }
 
 export function getDraftNotice(page: Page): Locator {

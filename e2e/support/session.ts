@@ -2,6 +2,7 @@ import type { Credentials } from '@cairnwell/core/accounts';
 import { expect, type Page } from '@playwright/test';
 import { SECURE_KEY_PREFIX } from '../../dev/fakes/secureStorage';
 import type { TestAccount } from './accounts';
+import { readStoredValue } from './device';
 import { PREVIEW_URL } from './environment';
 
 const FIRST_PULL_TIMEOUT_MS = 30_000;
@@ -23,14 +24,6 @@ async function storeCredentials(page: Page, credentials: Credentials): Promise<v
   );
 }
 
-function readStoredCursor(page: Page, accountId: string): Promise<string> {
-  return page.evaluate(
-    async ({ databaseName, key }) =>
-      (await window.cairnwellPreview.openDatabase(databaseName).getMany([key]))[key] ?? '',
-    { databaseName: `cairnwell-user-${accountId}`, key: 'cursor' },
-  );
-}
-
 /** Launches Home signed in, with a clock that runs from `now`, and waits for the first pull. */
 export async function openSession(
   page: Page,
@@ -40,7 +33,7 @@ export async function openSession(
   await storeCredentials(page, credentials);
   await page.goto(PREVIEW_URL);
   await expect
-    .poll(() => readStoredCursor(page, credentials.account.id), {
+    .poll(() => readStoredValue(page, credentials.account.id, 'cursor'), {
       message: 'first pull',
       intervals: [100],
       timeout: FIRST_PULL_TIMEOUT_MS,
