@@ -20,6 +20,11 @@ const lucideBarrel = {
   message: "Import 'lucide-react-native/icons/<name>': the barrel bundles every icon.",
 };
 
+const toolkitBarrel = {
+  name: 'es-toolkit',
+  message: "Import 'es-toolkit/<category>/<name>': the barrel bundles every function.",
+};
+
 function disableExpoRules(namePattern) {
   const ruleNames = expoConfig.flatMap((config) => Object.keys(config.rules ?? {}));
   return Object.fromEntries(
@@ -47,7 +52,7 @@ export default defineConfig(
         'error',
         { name: '__DEV__', message: 'Pass development behaviour in from an entry point in dev/.' },
       ],
-      'no-restricted-imports': ['error', { paths: [lucideBarrel] }],
+      'no-restricted-imports': ['error', { paths: [lucideBarrel, toolkitBarrel] }],
     },
   },
   {
@@ -100,7 +105,7 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: builtinModules,
+          paths: [...builtinModules, toolkitBarrel],
           patterns: [{ regex: '^(node:|@?react|@?expo|@?fastify|zustand|drizzle-orm|pg$)' }],
         },
       ],

@@ -9,10 +9,13 @@ const TRANSFORMED_PACKAGES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   'd3-',
+  'es-toolkit',
   'internmap',
   'lucide-react-native',
+  'p-limit',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 /** @type {import('jest').Config} */

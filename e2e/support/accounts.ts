@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { credentialsSchema, type Credentials } from '@cairnwell/core/accounts';
 import type { Endpoint } from '@cairnwell/core/api';
-import { splitIntoChunks } from '@cairnwell/core/collections';
 import {
   ENTITY_NAMES,
   entityRegistry,
@@ -15,6 +14,7 @@ import {
   MAX_BATCH_WRITE_COUNT,
 } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
+import { chunk } from 'es-toolkit/array/chunk';
 import { API_URL, PREVIEW_URL, SEED_PATH } from './environment';
 
 /** A Monday. */
@@ -85,7 +85,7 @@ async function putRecords(
       const record = { id: randomUUID(), updatedAt: now, ...fields };
       return { id: record.id, updatedAt: record.updatedAt, record };
     });
-    for (const writes of splitIntoChunks(allWrites, MAX_BATCH_WRITE_COUNT)) {
+    for (const writes of chunk(allWrites, MAX_BATCH_WRITE_COUNT)) {
       const { method, path, response } = getBatchWriteEndpoint(entity);
       const { results } = response.parse(await sendRequest(method, path, { writes }));
       const error = results.find((result) => result.error)?.error;

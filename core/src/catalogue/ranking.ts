@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { STOP_WORDS, type FoodIndex, type FoodLabel } from './foodIndex';
 import { extractTerms } from './tokens';
 import type { Food, FoodHistory } from './types';

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { group } from 'd3-array';
 import {
   getRecordDate,
   type DoseEntry,
@@ -44,7 +44,7 @@ function buildWaterSection(
     unit,
     goalMl: profile.waterGoalMl,
     quickDrinkMl: QUICK_DRINK_ML,
-    drinks: [...groupBy(drinks, (drink) => getRecordDate('waterEntry', drink))]
+    drinks: [...group(drinks, (drink) => getRecordDate('waterEntry', drink))]
       .filter(([date]) => date >= firstDate)
       .flatMap(([date, dayDrinks]) => {
         const sumFirstDrinks = (count: number): number =>

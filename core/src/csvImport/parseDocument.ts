@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { countColumns } from './layout/columns';
 import { findTables, orientLines } from './layout/findTables';
 import { splitIntoSeries } from './layout/splitIntoSeries';

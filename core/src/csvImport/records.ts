@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { group } from 'd3-array';
 import {
   MAX_NAME_LENGTH,
   type DoseEntry,
@@ -78,7 +78,7 @@ export function countBatchRecords(
 /** Returns each medicine of `rows` once, in its first spelling. */
 export function listDrugNames(rows: readonly ImportRow[]): string[] {
   const names = rows.flatMap((row) => (row.type === 'dose' ? row.drugName : []));
-  return [...groupBy(names, (name) => name.toLowerCase()).values()].flatMap(([name]) => name ?? []);
+  return [...group(names, (name) => name.toLowerCase()).values()].flatMap(([name]) => name ?? []);
 }
 
 export function excludeDrugNames(

@@ -1,5 +1,5 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import Papa from 'papaparse';
-import { splitIntoChunks } from '../collections';
 import { MAX_IMPORT_ROW_COUNT } from '../csvImport';
 import type { DoseEntry, WeightReading } from '../entities';
 import { getReadingValue } from '../measurements';
@@ -57,6 +57,6 @@ export function formatWeightRows(readings: readonly WeightReading[]): string {
 /** Splits an export into files that the importer accepts. Returns none if `csv` itself is one. */
 export function listImportableParts(csv: string): string[] {
   const { data } = Papa.parse<string[]>(csv, { delimiter: ',', skipEmptyLines: true });
-  const chunks = splitIntoChunks(data.slice(1), MAX_IMPORT_ROW_COUNT);
+  const chunks = chunk(data.slice(1), MAX_IMPORT_ROW_COUNT);
   return chunks.length > 1 ? chunks.map((rows) => HISTORY_CSV_HEADER + formatRows(rows)) : [];
 }

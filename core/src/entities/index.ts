@@ -43,6 +43,7 @@ export {
   type WeightUnit,
   type WorkoutKind,
 } from './constants';
+export { compareByCreation } from './creationOrder';
 export { DEFAULT_PROFILE } from './defaultProfile';
 export { deriveRecordId } from './derivedId';
 export {

@@ -1,5 +1,5 @@
+import { group } from 'd3-array';
 import { buildMealItem } from '../catalogue';
-import { groupBy } from '../collections';
 import type { MealItem } from '../entities';
 import type { FoodMatch, MealPhrase } from '../mealParser';
 import { isPortionInRange } from './forms';
@@ -27,7 +27,7 @@ export function mergePhraseReviews(
   phrases: readonly MealPhrase[],
   previousReviews: readonly PhraseReview[],
 ): PhraseReview[] {
-  const reviewsByKey = groupBy(previousReviews, getReviewKey);
+  const reviewsByKey = group(previousReviews, getReviewKey);
   return phrases.map(({ text, match, alternatives }) => {
     const items = match && [buildMatchedItem(match)];
     const candidates = [...(items ?? []), ...alternatives.map(buildMatchedItem)];

@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MealItem } from '../entities';
 
 export interface NutrientTotal {

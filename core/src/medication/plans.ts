@@ -1,5 +1,4 @@
-import { compareByCreation } from '../collections';
-import type { EntityFields, MedicationPlan } from '../entities';
+import { compareByCreation, type EntityFields, type MedicationPlan } from '../entities';
 import type { Timestamp } from '../time';
 import { isSameMedicine } from './medicines';
 

@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from '../collections';
+import { group } from 'd3-array';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { EntityFields, Workout } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
@@ -56,9 +57,7 @@ export function calculateWorkoutTotals(workouts: readonly Workout[]): WorkoutTot
 
 /** Weeks start on Monday; the newest comes first. `workouts` are in ascending time order. */
 export function groupWorkoutsByWeek(workouts: readonly Workout[]): WorkoutWeek[] {
-  const groups = groupBy([...workouts].reverse(), (workout) =>
-    getWeekStart(getWorkoutDate(workout)),
-  );
+  const groups = group([...workouts].reverse(), (workout) => getWeekStart(getWorkoutDate(workout)));
   return [...groups].map(([weekStart, weekWorkouts]) => ({ weekStart, workouts: weekWorkouts }));
 }
 
@@ -85,7 +84,7 @@ export function listDailyWorkoutTotals({
   weekStart,
   workouts,
 }: WorkoutWeek): (WorkoutTotals & { date: LocalDate })[] {
-  const workoutsByDate = groupBy(workouts, getWorkoutDate);
+  const workoutsByDate = group(workouts, getWorkoutDate);
   return Array.from({ length: 7 }, (_, dayIndex) => {
     const date = addDays(weekStart, dayIndex);
     return { date, ...calculateWorkoutTotals(workoutsByDate.get(date) ?? []) };

@@ -1,4 +1,5 @@
-import { averageBy, groupBy } from '../collections';
+import { group } from 'd3-array';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import {
   SYMPTOMS,
   type DoseEntry,
@@ -45,8 +46,8 @@ export interface DoseCycle extends CheckinSummary {
 export function summarizeCheckins(checkins: readonly WellbeingCheckin[]): CheckinSummary {
   return {
     checkinCount: checkins.length,
-    mood: averageBy(checkins, ({ mood }) => mood),
-    energy: averageBy(checkins, ({ energy }) => energy),
+    mood: meanBy(checkins, ({ mood }) => mood),
+    energy: meanBy(checkins, ({ energy }) => energy),
     symptoms: SYMPTOMS.flatMap((symptom) => {
       const matches = checkins.filter(({ symptoms }) => symptoms.includes(symptom));
       const lastMatch = matches.at(-1);
@@ -84,7 +85,7 @@ export function summarizeDoseCycle(
   const doseCount = new Set(matches.map(({ doseDate }) => doseDate)).size;
   if (matches.length < MIN_DOSE_CYCLE_CHECKIN_COUNT || doseCount < MIN_DOSE_CYCLE_DOSE_COUNT)
     return null;
-  const days = [...groupBy(matches, ({ dayOffset }) => dayOffset)]
+  const days = [...group(matches, ({ dayOffset }) => dayOffset)]
     .map(([dayOffset, dayCheckins]) => ({
       dayOffset,
       includesLaterDays: dayOffset === intervalDays,

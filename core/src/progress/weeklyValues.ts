@@ -1,4 +1,6 @@
-import { averageBy, groupBy, sumBy } from '../collections';
+import { group } from 'd3-array';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
 import { sumNutrient } from '../food/totals';
 import { getWorkoutDurationSec } from '../movement/workouts';
@@ -27,8 +29,8 @@ function listWeeklyValues<Name extends EntityName>(
   today: LocalDate,
   summarizeDays: (days: EntityRecord<Name>[][]) => Pick<WeeklyValue, 'value' | 'isPartial'>,
 ): WeeklyValue[] {
-  const recordsByDate = [...groupBy(records, (record) => getRecordDate(entity, record))];
-  const daysByWeek = groupBy(recordsByDate, ([date]) => getWeekStart(date));
+  const recordsByDate = [...group(records, (record) => getRecordDate(entity, record))];
+  const daysByWeek = group(recordsByDate, ([date]) => getWeekStart(date));
   return Array.from({ length: PROGRESS_WEEK_COUNT }, (_, weekIndex) => {
     const weekStart = addDays(getFirstWeekStart(today), 7 * weekIndex);
     const days = daysByWeek.get(weekStart)?.map(([, dayRecords]) => dayRecords);
@@ -45,7 +47,7 @@ export function listWeeklyWater(
   unit: VolumeUnit,
 ): WeeklyValue[] {
   return listWeeklyValues('waterEntry', entries, today, (days) => ({
-    value: averageBy(days, (drinks) => sumWaterMl(drinks, unit)),
+    value: meanBy(days, (drinks) => sumWaterMl(drinks, unit)),
   }));
 }
 

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { buildMealItem, toFood, type Food } from '../catalogue';
-import { sumBy } from '../collections';
 import type { MealItem } from '../entities';
 import { sumKcal, type WeighedMealItem } from '../food';
 import { roundTo } from '../numbers';

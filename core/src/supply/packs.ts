@@ -1,5 +1,4 @@
-import { compareByCreation } from '../collections';
-import type { DoseEntry, EntityFields, SupplyPack } from '../entities';
+import { compareByCreation, type DoseEntry, type EntityFields, type SupplyPack } from '../entities';
 import { getDoseDate, isSameMedicine, type DoseSchedule } from '../medication';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../time';
 

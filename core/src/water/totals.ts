@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from '../collections';
+import { group } from 'd3-array';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { VolumeUnit, WaterEntry } from '../entities';
 import { addDays, toLocalDate, type LocalDate } from '../time';
 import { convertMlToVolume, convertVolumeToMl } from '../units/volume';
@@ -21,7 +22,7 @@ export function listDailyWaterTotals(
   dayCount: number,
   unit: VolumeUnit,
 ): DailyWaterTotal[] {
-  const entriesByDate = groupBy(entries, (entry) => toLocalDate(entry.at, entry.utcOffsetMinutes));
+  const entriesByDate = group(entries, (entry) => toLocalDate(entry.at, entry.utcOffsetMinutes));
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return { date, totalMl: sumWaterMl(entriesByDate.get(date) ?? [], unit) };

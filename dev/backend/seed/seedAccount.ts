@@ -1,5 +1,4 @@
 import { emailSchema, type Credentials } from '@cairnwell/core/accounts';
-import { groupBy } from '@cairnwell/core/collections';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
 import { openDatabase, type Database } from '@cairnwell/server/db/database';
@@ -12,6 +11,7 @@ import {
   type User,
 } from '@cairnwell/server/modules/accounts/userQueries';
 import { applyWrites } from '@cairnwell/server/modules/sync/applyWrites';
+import { group } from 'd3-array';
 import { generateSeedVersions } from './index';
 
 interface SeedOptions {
@@ -27,7 +27,7 @@ async function storeVersions(
   userId: string,
   versions: readonly RecordVersion[],
 ): Promise<void> {
-  for (const [entity, writes] of groupBy(versions, (version) => version.entity)) {
+  for (const [entity, writes] of group(versions, (version) => version.entity)) {
     const results = await applyWrites(database, userId, entity, writes);
     const error = results.find((result) => result.error)?.error;
     if (error) {

@@ -1,5 +1,4 @@
 // mobile/targets/watch/Model/WatchState.swift has the same logic. Change both together.
-import { sumBy } from '@cairnwell/core/collections';
 import {
   isWithinUndoWindow,
   type CompanionSnapshot,
@@ -9,6 +8,7 @@ import {
   type WatchEvent,
 } from '@cairnwell/core/companion';
 import { toLocalDate, type LocalDate, type Timestamp } from '@cairnwell/core/time';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** What the watch displays: the phone's snapshot, plus unacknowledged events, minus pending undos. */
 export interface WatchState {

@@ -59,4 +59,3 @@ export {
   undoImportBatch,
   type RecordChange,
 } from './store/recordChanges';
-export { createTaskQueue } from './taskQueue';

@@ -1,5 +1,4 @@
 import type { CompanionSnapshot, MedicationSection } from '@cairnwell/core/companion';
-import { sumBy } from '@cairnwell/core/collections';
 import { WEIGHT_SUMMARY_DAY_COUNT } from '@cairnwell/core/measurements';
 import {
   formatCompactDate,
@@ -9,6 +8,7 @@ import {
   type Timestamp,
 } from '@cairnwell/core/time';
 import { formatDrinkVolume, formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { companionText } from '@/i18n/companion';
 import { medicationText } from '@/i18n/medication';
 import { waterText } from '@/i18n/water';

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { describe, expect, it } from 'vitest';
 import {
   buildMealItem,
@@ -7,7 +8,6 @@ import {
   isSelectionInRange,
   listFoods,
 } from '..';
-import { groupBy } from '../../collections';
 import { mealItemSchema } from '../../entities';
 import { extractTerms } from '../tokens';
 
@@ -32,7 +32,7 @@ describe('catalogue data', () => {
     const labels = foods.flatMap(({ id, name, aliases }) =>
       [name, ...aliases].map((text) => ({ id, phrase: extractTerms(text).join(' ') })),
     );
-    const sharedLabels = [...groupBy(labels, (label) => label.phrase).values()].filter(
+    const sharedLabels = [...group(labels, (label) => label.phrase).values()].filter(
       (group) => new Set(group.map((label) => label.id)).size > 1,
     );
     expect(sharedLabels).toEqual([]);

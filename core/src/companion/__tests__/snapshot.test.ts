@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { expect, test } from 'vitest';
 import { appendAcknowledgements, buildEmptySnapshot, companionSnapshotSchema } from '..';
-import { sumBy } from '../../collections';
 import { formatDrinkVolume } from '../../units';
 import { createDose, createDrink, createSnapshot, HEADER, PLAN } from './fixtures';
 

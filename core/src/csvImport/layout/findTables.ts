@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { group } from 'd3-array';
 import { parseDate, parseWrittenDate } from '../cells/date';
 import { findDoseUnit } from '../cells/dose';
 import { findWeightUnit } from '../cells/weight';
@@ -232,7 +232,7 @@ export function findTables(lines: readonly CsvLine[]): CsvTable[] {
     person: findPersonTitle(table, headedTables),
     preamble: [...table.preamble, ...filePreamble],
   }));
-  const groups = groupBy(tables, ({ headers, person, preamble }) =>
+  const groups = group(tables, ({ headers, person, preamble }) =>
     [...headers, person, findPreambleDrugName(preamble), findPreambleWeightUnit(preamble)].join(),
   );
   return [...groups.values()].flatMap(([table, ...otherTables]) => {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { group } from 'd3-array';
 import { findWeightUnit, parseWeightCell } from '../cells/weight';
 import type { CsvTable } from '../types';
 import { hasHeader, listColumns, type Column } from './columns';
@@ -101,7 +101,7 @@ export function splitIntoSeries(table: CsvTable): CsvTable[] {
       column.samples.some(parseWeightCell) &&
       !hasPlainWeightHeader(column),
   );
-  const firstColumns = [...groupBy(personColumns, getQualifier).values()].flatMap(
+  const firstColumns = [...group(personColumns, getQualifier).values()].flatMap(
     ([column]) => column ?? [],
   );
   if (

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Papa from 'papaparse';
-import { sumBy } from '../../collections';
 import { parseWrittenDate } from '../cells/date';
 import type { CsvLine } from '../types';
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { parseDate, parseWrittenDate, type DateParts } from '../cells/date';
 import type { CsvTable } from '../types';
 import { getCell, type RequestOption } from './context';

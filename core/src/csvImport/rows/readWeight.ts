@@ -1,4 +1,4 @@
-import { sumBy } from '../../collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { MEASUREMENT_RANGES } from '../../entities';
 import {
   convertWeightCell,

@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseMeal } from '..';
 import { buildMealItem, formatSelection, isSelectionInRange, listFoods } from '../../catalogue';
 import { readJsonLines } from '../../catalogue/__tests__/readJsonLines';
-import { sumBy } from '../../collections';
 import { KEYWORDS } from '../keywords';
 import { MEASURES } from '../measures';
 

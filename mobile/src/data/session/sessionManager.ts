@@ -1,4 +1,5 @@
 import { logoutEndpoint, type Account, type Credentials } from '@cairnwell/core/accounts';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices, KeyValueDatabase } from '@/services';
 import { createApiClient, type ApiClient } from '../api/apiClient';
@@ -6,7 +7,6 @@ import { ApiError, isRequestError } from '../api/apiError';
 import { LocalStore } from '../store/localStore';
 import { recoverLostStore } from '../sync/recoverLostStore';
 import { SyncEngine } from '../sync/syncEngine';
-import { createTaskQueue } from '../taskQueue';
 import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
 import {
   addRetainedAccount,
@@ -50,7 +50,7 @@ export class SessionManager {
   readonly state: StoreApi<Session> = createStore<Session>(() => ({ status: 'loading' }));
   /** For endpoints that need no token. */
   readonly publicApi: ApiClient;
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueTask = pLimit(1);
 
   constructor(private readonly services: SessionServices) {
     this.publicApi = createApiClient({ network: services.network });

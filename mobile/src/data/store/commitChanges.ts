@@ -1,4 +1,3 @@
-import { groupBy } from '@cairnwell/core/collections';
 import { ENTITY_NAMES, entityRegistry, type EntityName } from '@cairnwell/core/entities';
 import {
   getImportBatchId,
@@ -7,6 +6,7 @@ import {
   shouldReplaceVersion,
   type RecordVersion,
 } from '@cairnwell/core/sync';
+import { group } from 'd3-array';
 import type { LocalStore } from './localStore';
 import { enqueueWrites, removeRejectedWrite, type RejectedWrite } from './outbox';
 import { deleteRecord, type RecordChange } from './recordChanges';
@@ -110,7 +110,7 @@ export function commitChanges(
 
     async function applyChanges(recordChanges: readonly RecordChange[]): Promise<AppliedChange[]> {
       const results: AppliedChange[][] = [];
-      for (const [entity, entityChanges] of groupBy(recordChanges, (change) => change.entity)) {
+      for (const [entity, entityChanges] of group(recordChanges, (change) => change.entity)) {
         results.push(
           await applyEntityChanges(transaction, entity, entityChanges, now, store.options.createId),
         );

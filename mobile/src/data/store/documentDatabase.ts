@@ -1,4 +1,5 @@
-import { groupBy, splitIntoChunks } from '@cairnwell/core/collections';
+import { group } from 'd3-array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { KeyValueDatabase } from '@/services';
 import { getKeyPrefix } from './storageKeys';
 
@@ -25,7 +26,7 @@ function serializePages(items: StoredDocument): string[] {
   const text = JSON.stringify(items);
   if (text.length <= MAX_PAGE_LENGTH || items.length === 1) return [text];
   const pageCount = Math.ceil(text.length / MAX_PAGE_LENGTH) + 1;
-  return splitIntoChunks(items, Math.ceil(items.length / pageCount)).flatMap(serializePages);
+  return chunk(items, Math.ceil(items.length / pageCount)).flatMap(serializePages);
 }
 
 function parsePage(text: string): unknown[] | null {
@@ -65,7 +66,7 @@ export class DocumentDatabase {
 
   /** Returns the stored keys grouped by prefix, each group in ascending order. */
   listKeysByPrefix(): Map<string, string[]> {
-    const groups = groupBy(this.pageCounts.keys(), getKeyPrefix);
+    const groups = group(this.pageCounts.keys(), getKeyPrefix);
     groups.forEach((keys) => keys.sort());
     return groups;
   }

@@ -1,7 +1,7 @@
-import { splitIntoChunks } from '@cairnwell/core/collections';
+import { chunk } from 'es-toolkit/array/chunk';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueDatabase } from '@/services';
-import { createTaskQueue } from '../taskQueue';
 import { rewindCursor, updatePullPosition } from './cursor';
 import { DocumentDatabase, type DocumentReadResult, type StoredDocument } from './documentDatabase';
 import { listLaunchKeys } from './launchKeys';
@@ -35,7 +35,7 @@ export function reportTaskError(
 /** One user's data on this device. Reads and transactions run one at a time, in call order. */
 export class LocalStore {
   readonly state: StoreApi<StoreState>;
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueTask = pLimit(1);
   /** Read but not yet in `state`. A document changes only after it is loaded, so these are current. */
   private readonly bufferedResults = new Map<string, DocumentReadResult>();
   private isClosed = false;
@@ -65,8 +65,8 @@ export class LocalStore {
   async loadDocuments(keys: readonly string[]): Promise<void> {
     const unloadedKeys = this.listUnloadedKeys(keys);
     if (unloadedKeys.length === 0) return;
-    for (const chunk of splitIntoChunks(unloadedKeys, LOAD_CHUNK_SIZE)) {
-      await this.runExclusively(() => this.bufferDocuments(this.listUnloadedKeys(chunk)));
+    for (const keyChunk of chunk(unloadedKeys, LOAD_CHUNK_SIZE)) {
+      await this.runExclusively(() => this.bufferDocuments(this.listUnloadedKeys(keyChunk)));
     }
     await this.runExclusively(() => this.readDocuments(unloadedKeys));
   }

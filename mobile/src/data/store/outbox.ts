@@ -1,6 +1,7 @@
 import type { ErrorDetail } from '@cairnwell/core/api';
-import { splitIntoChunks, sumBy } from '@cairnwell/core/collections';
 import { MAX_BATCH_WRITE_COUNT, type RecordVersion } from '@cairnwell/core/sync';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { getOutboxKey, OUTBOX_PREFIX, REJECTED_WRITES_KEY } from './storageKeys';
 import { getItems, listKeys, type StoreState } from './storeState';
 import type { Transaction } from './transaction';
@@ -30,8 +31,8 @@ export function enqueueWrites(transaction: Transaction, versions: readonly Recor
   const lastSequenceNumber = Number(
     transaction.listKeys(OUTBOX_PREFIX).at(-1)?.slice(OUTBOX_PREFIX.length) ?? 0,
   );
-  splitIntoChunks(versions, MAX_BATCH_WRITE_COUNT).forEach((chunk, chunkIndex) => {
-    transaction.setItems(getOutboxKey(lastSequenceNumber + 1 + chunkIndex), chunk);
+  chunk(versions, MAX_BATCH_WRITE_COUNT).forEach((items, chunkIndex) => {
+    transaction.setItems(getOutboxKey(lastSequenceNumber + 1 + chunkIndex), items);
   });
 }
 

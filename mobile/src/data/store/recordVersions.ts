@@ -1,6 +1,6 @@
-import { groupBy } from '@cairnwell/core/collections';
 import { entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
+import { group } from 'd3-array';
 import { getRecordKey, getRecordPrefix, getTombstoneKey, getTombstonePrefix } from './storageKeys';
 import type { Transaction } from './transaction';
 
@@ -89,11 +89,11 @@ export async function writeVersions(
   entity: EntityName,
   updates: readonly VersionUpdate[],
 ): Promise<void> {
-  const removals = groupBy(
+  const removals = group(
     updates.flatMap(({ previous }) => previous ?? []),
     getVersionKey,
   );
-  const additions = groupBy(
+  const additions = group(
     updates.flatMap(({ next }) => next ?? []),
     getVersionKey,
   );

@@ -1,6 +1,6 @@
-import { groupBy } from '@cairnwell/core/collections';
 import type { EntityName } from '@cairnwell/core/entities';
 import { isFinalTombstone, type RecordVersion } from '@cairnwell/core/sync';
+import { group } from 'd3-array';
 import { listPendingWrites } from '../store/outbox';
 import { findVersions, writeVersions, type VersionUpdate } from '../store/recordVersions';
 import type { Transaction } from '../store/transaction';
@@ -31,8 +31,8 @@ export async function adoptVersions(
   transaction: Transaction,
   serverVersions: readonly ServerVersion[],
 ): Promise<void> {
-  const pendingWrites = groupBy(listPendingWrites(transaction), (write) => write.entity);
-  for (const [entity, versions] of groupBy(serverVersions, (version) => version.entity)) {
+  const pendingWrites = group(listPendingWrites(transaction), (write) => write.entity);
+  for (const [entity, versions] of group(serverVersions, (version) => version.entity)) {
     const storedById = new Map(versions.map(({ id, stored }) => [id, stored ?? undefined]));
     for (const { id } of pendingWrites.get(entity) ?? []) storedById.delete(id);
     const localVersions = await findVersions(transaction, entity, [...storedById.keys()]);

@@ -1,15 +1,15 @@
 import { ENTITY_NAMES } from '@cairnwell/core/entities';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { ApiClient } from '../api/apiClient';
 import { hasErrorCode } from '../api/apiError';
 import { getPullPosition, updatePullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { enqueueWrites } from '../store/outbox';
 import { listVersions } from '../store/recordVersions';
-import { createTaskQueue, type TaskQueue } from '../taskQueue';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 
-const runQueues = new WeakMap<LocalStore, TaskQueue>();
+const runQueues = new WeakMap<LocalStore, LimitFunction>();
 
 /**
  * Queues everything that this device holds, to return what the server lacks. The cursor and
@@ -47,7 +47,7 @@ async function exchangeChanges(store: LocalStore, api: ApiClient): Promise<void>
  * second removing writes that were never sent.
  */
 export function synchronizeStore(store: LocalStore, api: ApiClient): Promise<void> {
-  const enqueueRun = runQueues.get(store) ?? createTaskQueue();
+  const enqueueRun = runQueues.get(store) ?? pLimit(1);
   runQueues.set(store, enqueueRun);
   return enqueueRun(() => exchangeChanges(store, api));
 }

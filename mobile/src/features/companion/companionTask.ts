@@ -1,7 +1,8 @@
 import type { EntityName } from '@cairnwell/core/entities';
 import { ACTIVITY_SUMMARY_KEY } from '@cairnwell/core/health';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
-import { createTaskQueue, reportTaskError, selectDeviceValue, subscribeToRecords } from '@/data';
+import { reportTaskError, selectDeviceValue, subscribeToRecords } from '@/data';
 import type { BackgroundTask } from '@/features/common';
 import { drainInbox } from './drainInbox';
 import { publishEmptySnapshot, publishSnapshot } from './publishSnapshot';
@@ -17,7 +18,7 @@ const SNAPSHOT_ENTITIES: readonly EntityName[] = [
 ];
 
 /** Shared by all sessions, so that a snapshot in progress cannot follow the sign-out's empty one. */
-const enqueueTask = createTaskQueue();
+const enqueueTask = pLimit(1);
 
 /** Applies the watch's events, and keeps the widgets and the watch up to date. */
 export const companionTask: BackgroundTask = {

@@ -1,4 +1,4 @@
-import { sumBy } from '@cairnwell/core/collections';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

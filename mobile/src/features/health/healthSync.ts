@@ -1,10 +1,10 @@
 import { DEFAULT_PROFILE, type Tracker } from '@cairnwell/core/entities';
 import { ACTIVITY_SUMMARY_KEY, type ActivitySummary } from '@cairnwell/core/health';
 import { addDays, toLocalDate, toTimestamp } from '@cairnwell/core/time';
+import pLimit from 'p-limit';
 import { shallow } from 'zustand/shallow';
 import {
   commitChanges,
-  createTaskQueue,
   selectDeviceValue,
   selectProfile,
   selectPullPosition,
@@ -17,7 +17,7 @@ import { refreshHealthAccess, useHealthStatus } from './healthAccess';
 import { importPendingRoutes, importSamples } from './importSamples';
 import { exportDueWorkouts } from './pendingExports';
 
-const enqueueTask = createTaskQueue();
+const enqueueTask = pLimit(1);
 
 /** Empty until the first complete pull, which brings the source settings and tombstones. */
 export function listImportedTrackers(store: LocalStore): Tracker[] {

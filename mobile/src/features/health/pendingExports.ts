@@ -1,7 +1,7 @@
 import type { Timestamp } from '@cairnwell/core/time';
+import pLimit from 'p-limit';
 import {
   commitChanges,
-  createTaskQueue,
   readLatestRecords,
   reportTaskError,
   selectDeviceValue,
@@ -20,7 +20,7 @@ interface PendingExport {
   dueAt: Timestamp;
 }
 
-const enqueueTask = createTaskQueue();
+const enqueueTask = pLimit(1);
 
 function runExclusively(store: LocalStore, task: () => Promise<void>): Promise<void> {
   return enqueueTask(task).catch((error: unknown) => reportTaskError(store.options, error));

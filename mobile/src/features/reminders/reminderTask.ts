@@ -6,9 +6,9 @@ import {
   type ReminderTopic,
 } from '@cairnwell/core/reminders';
 import { router, type Href } from 'expo-router';
+import pLimit from 'p-limit';
 import {
   commitChanges,
-  createTaskQueue,
   reportTaskError,
   selectDeviceValue,
   subscribeToRecords,
@@ -43,7 +43,7 @@ const TOPIC_ROUTES: Record<ReminderTopic, Href> = {
 };
 
 /** Shared by all sessions, so that a reconciliation in progress cannot outlast a sign-out. */
-const enqueueTask = createTaskQueue();
+const enqueueTask = pLimit(1);
 
 function openReminder(reminderId: string): void {
   const topic = findReminderTopic(reminderId);

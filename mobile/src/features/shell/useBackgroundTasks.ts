@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
-import { createTaskQueue, DEVICE_DATABASE_NAME, readDatabaseValue, useSession } from '@/data';
+import { DEVICE_DATABASE_NAME, readDatabaseValue, useSession } from '@/data';
 import { dismissToast, settleConfirmation } from '@/design';
 import { useServices, type AppServices, type Unsubscribe } from '@/services';
 import { listBackgroundTasks } from './backgroundTasks';
@@ -9,7 +10,7 @@ const START_DELAY_MS = 100;
 /** Names the account whose data is in reminders, widgets and the watch. */
 const OWNER_KEY = 'backgroundDataOwner';
 
-const enqueueTask = createTaskQueue();
+const enqueueTask = pLimit(1);
 
 /** Erases the previous owner's data. The owner is stored last, so an interrupted run is repeated. */
 async function transferOwnership(services: AppServices, accountId: string): Promise<void> {

@@ -1,6 +1,6 @@
-import { splitIntoChunks } from '@cairnwell/core/collections';
 import type { TrackPoint } from '@cairnwell/core/entities';
 import type { Recording } from '@cairnwell/core/movement';
+import { chunk } from 'es-toolkit/array/chunk';
 import { readDatabaseValue } from '@/data';
 import type { AppServices, KeyValueDatabase } from '@/services';
 
@@ -60,11 +60,9 @@ export async function writeRecording(
   const entries: Record<string, string> = { [HEADER_KEY]: JSON.stringify(header) };
   // `appendFixes` may have replaced the last stored point.
   const firstChunkIndex = storedPointCount ? Math.floor((storedPointCount - 1) / CHUNK_SIZE) : 0;
-  splitIntoChunks(points.slice(firstChunkIndex * CHUNK_SIZE), CHUNK_SIZE).forEach(
-    (chunk, index) => {
-      entries[getChunkKey(firstChunkIndex + index)] = JSON.stringify(chunk);
-    },
-  );
+  chunk(points.slice(firstChunkIndex * CHUNK_SIZE), CHUNK_SIZE).forEach((chunkPoints, index) => {
+    entries[getChunkKey(firstChunkIndex + index)] = JSON.stringify(chunkPoints);
+  });
   await openRecordingDatabase(storage, ownerId).setMany(entries);
 }
 

@@ -8,8 +8,8 @@ import {
   type LocationFix,
   type Recording,
 } from '@cairnwell/core/movement';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createTaskQueue } from '@/data';
 import type { AppServices } from '@/services';
 import {
   eraseRecording,
@@ -34,7 +34,7 @@ export class WorkoutRecorder {
     active: null,
     isLocationDenied: false,
   }));
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueTask = pLimit(1);
   private storedPointCount: number | null = null;
 
   constructor(private readonly services: RecorderServices) {}
