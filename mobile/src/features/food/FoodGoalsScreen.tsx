@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { patchRecord, useProfile } from '@/data';
 import { ActionButton, NoticeBanner, ScreenLayout, SurfaceCard } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { formatAmountInput } from './formatting';
@@ -21,7 +21,8 @@ export function FoodGoalsScreen(): ReactElement {
       fibreGoalG: formatAmountInput(profile.fibreGoalG),
     },
   });
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const saveGoals = handleSubmit((goals) =>
     saveAndClose([patchRecord('profile', PROFILE_ID, goals)], { message: foodText.goals.updated }),
   );

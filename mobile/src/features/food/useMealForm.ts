@@ -2,7 +2,7 @@ import type { Meal, MealItem } from '@cairnwell/core/entities';
 import type { MealTarget } from '@cairnwell/core/food';
 import { toLocalDate } from '@cairnwell/core/time';
 import { useState } from 'react';
-import { useDraftStorage, useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useDraftStorage, useSaveChanges } from '@/features/common';
 import { logMealItems } from './logMealItems';
 import { useMealTarget } from './useMealTarget';
 
@@ -46,7 +46,8 @@ export function useMealForm<Input>(
   const [isRestored, setIsRestored] = useState(restoredDraft !== undefined);
   const [routeTarget] = useMealTarget();
   const [chosenTarget, setChosenTarget] = useState<MealTarget>();
-  const saveAndClose = useSaveAndClose(draft !== undefined, () => storage.closeDraft());
+  const closeForm = useDiscardGuard(draft !== undefined, () => storage.closeDraft());
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const target = draft?.target ?? chosenTarget ?? routeTarget;
   const isTargetChosen = draft?.isTargetChosen ?? chosenTarget !== undefined;
   const namedMeal = draft && !isTargetChosen ? findMeal?.(draft.input) : undefined;

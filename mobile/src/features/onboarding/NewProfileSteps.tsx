@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { putRecord } from '@/data';
 import { ActionButton } from '@/design';
 import { StepLayout } from '@/features/auth';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { ProfileDetailsFields, useProfileDetailsForm } from '@/features/profile';
 import { onboardingText } from '@/i18n/onboarding';
 import { useServices } from '@/services';
@@ -13,7 +13,7 @@ import { FeaturePickerStep } from './FeaturePickerStep';
 export function NewProfileSteps(): ReactElement {
   const { title, introduction, finish, skip } = onboardingText.details;
   const { system } = useServices();
-  const saveOnce = useSaveOnce();
+  const saveOnce = useSaveChanges({ once: true });
   const [profile, setProfile] = useState<Profile>(() => ({
     ...DEFAULT_PROFILE,
     ...system.getDefaultUnits(),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { patchRecord, useIsTrackerEnabled, useProfile } from '@/data';
 import { ActionButton, ScreenLayout, SurfaceCard } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { profileText } from '@/i18n/profile';
 import { ProfileDetailsFields } from './ProfileDetailsFields';
@@ -14,7 +14,8 @@ export function ProfileDetailsScreen(): ReactElement {
   const form = useProfileDetailsForm(useProfile());
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const isWeightEnabled = useIsTrackerEnabled('weight');
-  const saveAndClose = useSaveAndClose(isDirty);
+  const closeForm = useDiscardGuard(isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   function saveDetails(details: ProfileDetails): Promise<boolean> {
     const fields = buildProfilePatch(details, Object.keys(dirtyFields));

@@ -21,7 +21,7 @@ import {
   ScreenLayout,
   SurfaceCard,
 } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { formatAddedMessage } from './formatting';
@@ -52,7 +52,8 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
     },
   });
   const typedAmount = useWatch({ control, name: 'amount' });
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   const submitForm = handleSubmit(({ amount, entryTime }) => {
     const fields = createDrinkFields(amount, entryTime, entry?.source);

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { patchRecord, useProfile } from '@/data';
 import { ActionButton, FormTextField, ScreenLayout, SurfaceCard } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { formatVolumeInput, getVolumeInputProps } from './volumeInput';
@@ -16,7 +16,8 @@ export function WaterGoalScreen(): ReactElement {
     resolver: zodResolver(createWaterGoalFormSchema(volumeUnit, waterGoalMl)),
     defaultValues: { amount: formatVolumeInput(waterGoalMl, volumeUnit) },
   });
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const submitForm = handleSubmit(({ amount }) =>
     saveAndClose([patchRecord('profile', PROFILE_ID, { waterGoalMl: amount })], {
       message: waterText.goal.updated,

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   commitChanges,
   invertChanges,
@@ -54,9 +55,24 @@ async function saveChanges(
   }
 }
 
+interface SaveHookOptions {
+  /** Called after a successful save. A form screen passes the result of `useDiscardGuard`. */
+  onSaved?: () => void;
+  /** Ignores calls during a save and after a successful one. Defaults to true with `onSaved`. */
+  once?: boolean;
+}
+
 /** Returns the function through which a screen stores one user action. */
-export function useSaveChanges(): SaveChanges {
+export function useSaveChanges({ onSaved, once }: SaveHookOptions = {}): SaveChanges {
   const { store } = useActiveSession();
   const services = useServices();
-  return (changes, options) => saveChanges(store, services, changes, options);
+  const isLocked = useRef(false);
+  return async (changes, options) => {
+    if (isLocked.current) return false;
+    isLocked.current = once ?? onSaved !== undefined;
+    const isSaved = await saveChanges(store, services, changes, options);
+    if (isSaved) onSaved?.();
+    else isLocked.current = false;
+    return isSaved;
+  };
 }

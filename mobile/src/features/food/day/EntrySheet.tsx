@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { deleteRecord, patchRecord, useToday } from '@/data';
 import { FormEntryTimeField, FormOptionField } from '@/design';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { MEAL_OPTIONS } from '../mealOptions';
 import { MealItemSheet } from '../portion/MealItemSheet';
@@ -17,7 +17,7 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   const today = useToday();
-  const saveAndClose = useSaveOnce(onClose);
+  const saveAndClose = useSaveChanges({ onSaved: onClose });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createMealTimeFormSchema(Date.now)),
     defaultValues: {

@@ -3,7 +3,7 @@ import { toMealItem, type MealTarget } from '@cairnwell/core/food';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AdaptiveRow, spaces, Typography } from '@/design';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { foodText, mealNames } from '@/i18n/food';
 import { formatItemNames } from '../formatting';
 import { logMealItems } from '../logMealItems';
@@ -16,7 +16,7 @@ interface RepeatMealRowProps {
 
 /** Saves once per mount, and is mounted only while its meal is empty. */
 export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): ReactElement {
-  const saveOnce = useSaveOnce();
+  const saveOnce = useSaveChanges({ once: true });
   const label = target.date ? foodText.day.repeatEarlier : foodText.day.repeat;
   return (
     <View style={styles.row}>

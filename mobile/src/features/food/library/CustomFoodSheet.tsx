@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { deleteRecord, putRecord } from '@/data';
 import { AdaptiveRow, Divider, FormTextField, Typography } from '@/design';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
 import { formatAmountInput } from '../formatting';
@@ -29,7 +29,7 @@ export function CustomFoodSheet({
   onClose,
 }: CustomFoodSheetProps): ReactElement {
   const { system } = useServices();
-  const saveAndClose = useSaveOnce(onClose);
+  const saveAndClose = useSaveChanges({ onSaved: onClose });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCustomFoodFormSchema()),
     defaultValues: {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord } from '@/data';
 import { FieldFrame, FormTextField } from '@/design';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
 import { FormSheet } from '../FormSheet';
@@ -21,7 +21,7 @@ export function SavedMealSheet({
   savedMeal: { id, name, items },
   onClose,
 }: SavedMealSheetProps): ReactElement {
-  const saveAndClose = useSaveOnce(onClose);
+  const saveAndClose = useSaveChanges({ onSaved: onClose });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createSavedMealFormSchema()),
     defaultValues: { name, items },

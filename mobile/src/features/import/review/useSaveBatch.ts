@@ -1,6 +1,6 @@
 import { buildBatchRecords, type ImportRow } from '@cairnwell/core/csvImport';
 import { createRecord } from '@/data';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { useServices } from '@/services';
 
 /** Returns a function that stores a batch and its rows in one commit, or resolves with false. */
@@ -8,7 +8,7 @@ export function useSaveBatch(
   fileName: string,
 ): (rows: readonly ImportRow[], skippedRowCount: number) => Promise<boolean> {
   const { system } = useServices();
-  const saveOnce = useSaveOnce();
+  const saveOnce = useSaveChanges({ once: true });
   return (rows, skippedRowCount) => {
     const batchId = system.createId();
     const { batch, doses, readings } = buildBatchRecords(rows, {

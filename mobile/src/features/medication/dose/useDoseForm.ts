@@ -14,7 +14,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord } from '@/data';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { useServices } from '@/services';
 import { confirmStrength } from '../confirmStrength';
@@ -72,7 +72,8 @@ export function useDoseForm(
   const canUpdatePlan =
     !dose && status === 'taken' && parseTypedNumber(doseText) !== medicine.doseMg;
   const { isLoading, confirmDoseTime } = useNearbyDoseCheck(plan, doseId, entryTime);
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   // A reminder opens this form before the first sync, which may change the plan's strength.
   const defaultDoseMg = medicine.doseMg;

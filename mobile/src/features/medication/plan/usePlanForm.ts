@@ -14,7 +14,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { createRecord, patchRecord, useRecords } from '@/data';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { confirmStrength } from '../confirmStrength';
 
@@ -43,7 +43,8 @@ export function usePlanForm(today: LocalDate): PlanForm {
   });
   const { isDirty, isSubmitted, touchedFields } = formState;
   const [drugName, form] = useWatch({ control, name: ['drugName', 'form'] });
-  const saveAndClose = useSaveAndClose(isDirty);
+  const closeForm = useDiscardGuard(isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   // The last recognised name, because a half-typed one matches no medicine.
   const [previousMedicine, setPreviousMedicine] = useState(() => findMedicineByBrand(drugName));
 

@@ -11,7 +11,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord, useRecords } from '@/data';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { supplyText } from '@/i18n/supply';
 
 interface PackFormState {
@@ -36,7 +36,8 @@ export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormSta
     defaultValues: createPackFormValues(plan, pack, today),
   });
   const { isDirty, isSubmitted } = formState;
-  const saveAndClose = useSaveAndClose(isDirty);
+  const closeForm = useDiscardGuard(isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   function savePack(settings: PackSettings, now: Timestamp): Promise<boolean> {
     const change = pack

@@ -13,7 +13,7 @@ import {
   ScreenLayout,
   SurfaceCard,
 } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { movementText, workoutNames } from '@/i18n/movement';
 import { WorkoutLoader } from '../WorkoutLoader';
@@ -25,7 +25,8 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
   const { id, type, start, utcOffsetMinutes, savedToHealth } = workout;
   const text = movementText.detail;
   const today = useToday();
-  const saveAndClose = useSaveAndClose(false);
+  const closeForm = useDiscardGuard(false);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   async function removeWorkout(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -19,7 +19,7 @@ import {
   SurfaceCard,
   Typography,
 } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { scheduleWorkoutExport } from '@/features/health';
 import { commonText } from '@/i18n/common';
 import { movementText } from '@/i18n/movement';
@@ -37,7 +37,8 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
     resolver: zodResolver(createWorkoutFormSchema(unit, Date.now, workout)),
     defaultValues: createWorkoutFormInput(unit, workout),
   });
-  const saveAndClose = useSaveAndClose(formState.isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   const submitForm = handleSubmit(async (fields) => {
     const id = workout?.id ?? services.system.createId();

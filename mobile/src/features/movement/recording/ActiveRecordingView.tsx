@@ -13,7 +13,7 @@ import {
   requestConfirmation,
   ScreenLayout,
 } from '@/design';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { exportWorkout } from '@/features/health';
 import { movementText, recordingText, workoutNames } from '@/i18n/movement';
 import { useServices } from '@/services';
@@ -26,7 +26,7 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
   const session = useActiveSession();
   const services = useServices();
   const runCommand = useRecorderCommand();
-  const saveOnce = useSaveOnce();
+  const saveOnce = useSaveChanges({ once: true });
   const { id, type, points, wasInterrupted } = recording;
   const isPaused = recording.pausedAt !== null;
 

@@ -1,6 +1,6 @@
 import { calculateServing, createRecipeFood, type Recipe } from '@cairnwell/core/recipes';
 import type { ReactElement } from 'react';
-import { useSaveOnce } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { logMealItems, MealTargetFields, PortionSheet, useMealTarget } from '@/features/food';
 import { recipesText } from '@/i18n/recipes';
 
@@ -12,7 +12,7 @@ export function ServingSheet({
   onClose: () => void;
 }): ReactElement {
   const [target, setTarget] = useMealTarget();
-  const saveAndClose = useSaveOnce(onClose);
+  const saveAndClose = useSaveChanges({ onSaved: onClose });
 
   return (
     <PortionSheet

@@ -19,7 +19,7 @@ import {
   ScreenLayout,
   Typography,
 } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 import { MeasurementValueFields } from './MeasurementValueFields';
@@ -34,7 +34,8 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
     timestamp: measuredAt,
     utcOffsetMinutes,
   });
-  const saveAndClose = useSaveAndClose(form.formState.isDirty);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const originalValue = formatMeasurement(kind, reading.value, weightUnit);
   const time = formatEntryTime(measuredAt, reading, today);
 

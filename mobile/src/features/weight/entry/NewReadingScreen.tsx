@@ -9,7 +9,7 @@ import { formatDayAndMonth } from '@cairnwell/core/time';
 import { useState, type ReactElement } from 'react';
 import { createRecord, useLatestRecords, useProfile, useToday } from '@/data';
 import { ActionButton, FormEntryTimeField, LoadingIndicator, ScreenLayout } from '@/design';
-import { useSaveAndClose } from '@/features/common';
+import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 import { MeasurementValueFields } from './MeasurementValueFields';
@@ -28,7 +28,8 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
     latestReading ? getReadingValue(latestReading) : null,
     null,
   );
-  const saveAndClose = useSaveAndClose(form.formState.isDirty);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const saveReading = form.handleSubmit((entry) =>
     saveAndClose([createRecord('weightReading', createManualReading(kind, entry))], {
       message: weightText.entry.formatSaved(formatMeasurement(kind, entry.value, weightUnit)),

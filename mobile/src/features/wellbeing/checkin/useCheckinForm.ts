@@ -11,7 +11,12 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { deleteRecord, putRecord, readRecords, useActiveSession } from '@/data';
 import { showToast } from '@/design';
-import { confirmDiscard, reportActionFailure, useSaveAndClose } from '@/features/common';
+import {
+  confirmDiscard,
+  reportActionFailure,
+  useDiscardGuard,
+  useSaveChanges,
+} from '@/features/common';
 import { wellbeingText } from '@/i18n/wellbeing';
 import { useServices } from '@/services';
 
@@ -53,7 +58,8 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
     defaultValues: buildFormValues(checkin),
   });
   const { isDirty } = formState;
-  const saveAndClose = useSaveAndClose(isDirty);
+  const closeForm = useDiscardGuard(isDirty);
+  const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const checkinId = checkin?.id ?? getCheckinId(date);
 
   /** Unsaved answers move between days that have no check-in. They never replace a stored one. */
