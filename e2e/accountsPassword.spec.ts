@@ -1,14 +1,13 @@
+import { OTHER_TEST_PASSWORD } from '../dev/testPasswords';
 import { createAccount, expect, readEmailedCode, test } from './support';
 import { getField, pressButton, startRegistration } from './support/accountSteps';
-
-const NEW_PASSWORD = 'four other random words';
 
 test('a forgotten password is reset by code, across a restart of the app', async ({ page }) => {
   const account = await createAccount();
   await page.goto('/sign-in');
   await getField(page, 'Email').fill(account.email);
   await pressButton(page, 'Forgotten your password?');
-  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await getField(page, 'New password').fill(OTHER_TEST_PASSWORD);
   await pressButton(page, 'Email me a code');
   await expect(getField(page, 'Six-digit code')).toBeEditable();
 
@@ -37,7 +36,7 @@ test('a signed-in user changes the password with the current one, or resets it',
   const account = await openApp({ path: '/profile/security' });
   await pressButton(page, 'Change password');
   await getField(page, 'Current password').fill('incorrect');
-  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await getField(page, 'New password').fill(OTHER_TEST_PASSWORD);
   await pressButton(page, 'Change password');
   await expect(page.getByText('That password isn’t right.')).toBeVisible();
   await getField(page, 'Current password').fill(account.password);
@@ -59,7 +58,7 @@ test('a signed-in reset survives a restart, and leaves no email after signing ou
   openApp,
 }) => {
   const { email } = await openApp({ path: '/profile/reset-password' });
-  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await getField(page, 'New password').fill(OTHER_TEST_PASSWORD);
   await pressButton(page, 'Email me a code');
   await expect(getField(page, 'Six-digit code')).toBeEditable();
   await page.reload();

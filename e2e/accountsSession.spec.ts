@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../dev/testPasswords';
 import {
   createAccount,
   expect,
@@ -152,7 +153,7 @@ test('an account that a restore lost is set up again with its entries', async ({
   }, `cairnwell-user-${id}`);
 
   await pressButton(page, 'Still can’t sign in?');
-  await getField(page, 'New password').fill('three random words');
+  await getField(page, 'New password').fill(TEST_PASSWORD);
   await getField(page, 'New password').press('Enter');
   await getField(page, 'Six-digit code').fill(await readEmailedCode(account.email));
   await submitAge(page, 40);

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../dev/testPasswords';
 import { API_URL, createAccount, createEmailAddress, readEmailedCode } from '../support';
 import { getField, pressButton } from '../support/accountSteps';
 import { readStoredDraft } from '../support/food';
@@ -102,7 +103,7 @@ export async function revokeSession(page: Page): Promise<void> {
 
 export async function submitSignUp(page: Page): Promise<void> {
   await getField(page, 'Email').fill(createEmailAddress());
-  await getField(page, 'Password').fill('three random words');
+  await getField(page, 'Password').fill(TEST_PASSWORD);
   await pressButton(page, 'Create account');
 }
 

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../dev/testPasswords';
 import { createEmailAddress, type TestAccount } from './accounts';
 import { readEmailedCode } from './inbox';
 
@@ -25,7 +26,7 @@ export async function submitLogin(page: Page, login: Login): Promise<void> {
 
 /** Registers a new email from Welcome, and stops at Code Entry. */
 export async function startRegistration(page: Page): Promise<Login> {
-  const login = { email: createEmailAddress(), password: 'three random words' };
+  const login = { email: createEmailAddress(), password: TEST_PASSWORD };
   await page.goto('/');
   await pressButton(page, 'Create account');
   await fillLogin(page, login);

@@ -15,6 +15,7 @@ import {
 } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
 import { chunk } from 'es-toolkit/array/chunk';
+import { TEST_PASSWORD } from '../../dev/testPasswords';
 import { API_URL, PREVIEW_URL, SEED_PATH } from './environment';
 
 /** A Monday. */
@@ -111,7 +112,7 @@ export function createEmailAddress(): string {
 
 /** Creates an account that has passed the age gate and consent. It opens no browser. */
 export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
-  const { email = createEmailAddress(), password = 'e2e-test-password' } = options;
+  const { email = createEmailAddress(), password = TEST_PASSWORD } = options;
   const now = new Date(options.now ?? DEFAULT_NOW).getTime();
   const credentials = await requestCredentials({ email, password, now }, options.dayCount);
   const sendRequest = createRequestSender(credentials.token);

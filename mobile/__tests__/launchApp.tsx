@@ -4,12 +4,13 @@ import path from 'node:path';
 import { listChangesEndpoint } from '@cairnwell/core/sync';
 import { configure, render } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
+import { TEST_PASSWORD } from '../../dev/testPasswords';
 import { generateSeedVersions } from '../../dev/backend/seed';
 import { createFakeAccountsApi } from '../../dev/fakes/accountsApi';
 import { createContractFetch } from '../../dev/fakes/contractFetch';
 
 export const NOW = Date.parse('2027-03-08T11:00:00Z');
-export const LOGIN = { email: 'sam@cairnwell.test', password: 'three random words' };
+export const LOGIN = { email: 'sam@cairnwell.test', password: TEST_PASSWORD };
 export const accountsApi = createFakeAccountsApi();
 export const seedVersions = generateSeedVersions(21, NOW);
 export const routeFiles = readdirSync(path.join(__dirname, '../src/app'), { recursive: true })

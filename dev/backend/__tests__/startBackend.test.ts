@@ -1,4 +1,5 @@
 import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { TEST_PASSWORD } from '../../testPasswords';
 import { createTestDatabaseName } from '../../../server/src/__tests__/harness';
 import { DEMO_ACCOUNT } from '../../demoAccount';
 import { dropDatabase } from '../databases';
@@ -29,7 +30,7 @@ it('delivers a working code over SMTP', async () => {
   const { apiUrl, inboxUrl } = await startTestBackend();
   const email = 'new@example.test';
   const { challengeId } = await fetchJson(`${apiUrl}/auth/register`, {
-    body: { email, password: 'a long password' },
+    body: { email, password: TEST_PASSWORD },
   });
   await expect.poll(() => fetchJson(`${inboxUrl}/api/email`)).toHaveLength(1);
   const [mail] = await fetchJson(`${inboxUrl}/api/email`);

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../../dev/testPasswords';
 import { goOffline, goOnline } from '../../support';
 import { submitAge } from '../../support/accountSteps';
 import type { ScreenGroup } from '../screenState';
@@ -8,7 +9,7 @@ export const ONBOARDING_GROUPS: readonly ScreenGroup[] = [
   { name: 'onboarding', account: null, states: [
     { name: 'welcome', path: '/welcome' },
     { name: 'sign-in', path: '/sign-in' },
-    { name: 'sign-in-offline', steps: [goOffline, fillField('Email', 'sam@cairnwell.test'), fillField('Password', 'three random words'), 'Sign in'], expectedText: 'You’re offline' },
+    { name: 'sign-in-offline', steps: [goOffline, fillField('Email', 'sam@cairnwell.test'), fillField('Password', TEST_PASSWORD), 'Sign in'], expectedText: 'You’re offline' },
     { name: 'password-reset', path: '/reset-password', steps: [goOnline] },
     { name: 'sign-up-invalid', path: '/sign-up', steps: ['Create account'] },
     { name: 'sign-up-policy', steps: ['Terms of use'] },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { entityRegistry, type EntityName } from '@cairnwell/core/entities';
 import type { InjectOptions } from 'fastify';
 import { afterAll, expect } from 'vitest';
+import { TEST_PASSWORD } from '../../../dev/testPasswords';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -18,7 +19,7 @@ import { JobQueue } from '../jobs/jobQueue';
 import { createSession } from '../modules/accounts/sessions';
 import { createUser } from '../modules/accounts/userQueries';
 
-export const PASSWORD = 'correct horse battery';
+export const PASSWORD = TEST_PASSWORD;
 
 export const createEmail = () => `${randomUUID()}@example.test`;
 

@@ -4,12 +4,13 @@ import { SessionManager, SessionManagerContext } from '@/data';
 import { CodeEntryScreen, SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
 import { AccountSetupScreen } from '@/features/onboarding';
 import { ServicesContext } from '@/services';
+import { TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createFakeAccountsApi } from '../../../../../dev/fakes/accountsApi';
 import { createMemoryServices } from '../../../../../dev/fakes/createMemoryServices';
 import { AppLayout } from '../AppLayout';
 import { SignedOutLayout } from '../SignedOutLayout';
 
-const LOGIN = { email: 'sam@cairnwell.test', password: 'three random words' };
+const LOGIN = { email: 'sam@cairnwell.test', password: TEST_PASSWORD };
 
 async function renderScreens(initialUrl: string) {
   const api = createFakeAccountsApi();

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@cairnwell/core/time';
 import { expect, it } from 'vitest';
+import { OTHER_TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createEmail, createTestServer, PASSWORD } from '../../../__tests__/harness';
 import { createUser } from '../userQueries';
-
-const NEW_PASSWORD = 'a different long password';
 
 const server = await createTestServer();
 
@@ -20,7 +19,7 @@ async function createUserWithTwoTokens() {
   return { ...user, otherToken: (await submitLogin(user.email, PASSWORD)).body.token };
 }
 
-async function startReset(email, password = NEW_PASSWORD) {
+async function startReset(email, password = OTHER_TEST_PASSWORD) {
   server.clock.now += MINUTE_MS;
   const { status, body } = await server.sendRequest('POST', '/auth/forgot-password', {
     email,
@@ -33,14 +32,14 @@ async function startReset(email, password = NEW_PASSWORD) {
 it('resets a password with its code, once, and revokes every earlier token', async () => {
   const user = await createUserWithTwoTokens();
   const challenge = await startReset(user.email);
-  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(401);
+  expect((await submitLogin(user.email, OTHER_TEST_PASSWORD)).status).toBe(401);
 
   const { body } = await submitReset(challenge);
   expect(await Promise.all([body.token, user.token, user.otherToken].map(getTokenStatus))).toEqual([
     200, 401, 401,
   ]);
   expect((await submitLogin(user.email, PASSWORD)).status).toBe(401);
-  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(200);
+  expect((await submitLogin(user.email, OTHER_TEST_PASSWORD)).status).toBe(200);
   expect((await submitReset(challenge)).errorCode).toBe('challenge_not_found');
 });
 
@@ -69,7 +68,10 @@ it('sends no reset code to an unknown email or a Google account', async () => {
 it('changes a password only with the current one, and revokes the other tokens', async () => {
   const user = await createUserWithTwoTokens();
   const changePassword = (currentPassword) =>
-    user.sendRequest('POST', '/account/password', { currentPassword, newPassword: NEW_PASSWORD });
+    user.sendRequest('POST', '/account/password', {
+      currentPassword,
+      newPassword: OTHER_TEST_PASSWORD,
+    });
   expect((await changePassword('incorrect')).body.error.fields).toEqual({
     currentPassword: 'That password isn’t right.',
   });
@@ -77,7 +79,7 @@ it('changes a password only with the current one, and revokes the other tokens',
 
   await changePassword(PASSWORD);
   expect(await Promise.all([user.token, user.otherToken].map(getTokenStatus))).toEqual([200, 401]);
-  expect((await submitLogin(user.email, NEW_PASSWORD)).status).toBe(200);
+  expect((await submitLogin(user.email, OTHER_TEST_PASSWORD)).status).toBe(200);
 });
 
 it('signs out every device of one user', async () => {

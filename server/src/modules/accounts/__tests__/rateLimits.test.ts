@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { OTHER_TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createEmail, createTestServer, PASSWORD } from '../../../__tests__/harness';
 
 const PROXY_ADDRESS = '192.0.2.1';
@@ -15,7 +16,7 @@ const server = await createTestServer({
 async function collectStatuses(path, attempts) {
   const statuses = [];
   for (const { remoteAddress = PROXY_ADDRESS, forwardedFor, ...credentials } of attempts) {
-    const body = { email: createEmail(), password: 'wrong password', ...credentials };
+    const body = { email: createEmail(), password: OTHER_TEST_PASSWORD, ...credentials };
     const options = { remoteAddress, headers: { 'x-forwarded-for': forwardedFor } };
     statuses.push((await server.sendRequest('POST', path, body, options)).status);
   }

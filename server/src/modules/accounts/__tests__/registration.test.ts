@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createEmail, createTestServer, PASSWORD } from '../../../__tests__/harness';
 
 const server = await createTestServer();
@@ -126,13 +127,13 @@ it('answers for a registered email as for a new one, and mails no code', async (
 });
 
 it('binds the password to the attempt that was verified', async () => {
-  const first = await startRegistration(createEmail(), 'first password');
+  const first = await startRegistration(createEmail(), TEST_PASSWORD);
   const { email } = first;
   clock.now += 60_000;
-  const second = await startRegistration(email, 'second password');
+  const second = await startRegistration(email, OTHER_TEST_PASSWORD);
   await verifyCode(first);
   expect((await verifyCode(second)).errorCode).toBe('account_exists');
   const submitPassword = (password) => sendRequest('POST', '/auth/login', { email, password });
-  expect((await submitPassword('second password')).status).toBe(401);
-  expect((await submitPassword('first password')).status).toBe(200);
+  expect((await submitPassword(OTHER_TEST_PASSWORD)).status).toBe(401);
+  expect((await submitPassword(TEST_PASSWORD)).status).toBe(200);
 });

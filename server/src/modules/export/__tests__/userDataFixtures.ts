@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITY_NAMES } from '@cairnwell/core/entities';
+import { OTHER_TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createSampleRecord } from '../../../__tests__/sampleRecords';
 import { chatMessages, coachReports } from '../../../db/schema/coach';
 import { shareIdea, shareRecipe } from '../../moderation/__tests__/support';
@@ -21,7 +22,7 @@ async function fillEntityTables({ user }) {
 async function fillChallengeTable({ server, user }) {
   await server.sendRequest('POST', '/auth/forgot-password', {
     email: user.email,
-    password: 'another long password',
+    password: OTHER_TEST_PASSWORD,
   });
 }
 
