@@ -1,6 +1,4 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import type { CustomFood } from '../entities';
-import { toFood } from './customFoods';
 import { listFoods } from './foods';
 import { listTerms, replaceSynonyms, splitTokens } from './tokens';
 import type { Food } from './types';
@@ -78,7 +76,7 @@ function addFood(index: FoodIndex, food: Food): void {
 }
 
 const catalogueIndex = createIndex();
-const customIndexes = new WeakMap<readonly CustomFood[], FoodIndex>();
+const ownIndexes = new WeakMap<readonly Food[], FoodIndex>();
 let unindexedFoods: Food[] | undefined;
 
 /**
@@ -94,18 +92,18 @@ export function warmFoodIndex(): boolean {
   return unindexedFoods.length === 0;
 }
 
-/** Returns complete indexes in order of precedence. The custom one is cached by array identity. */
-export function getFoodIndexes(customFoods: readonly CustomFood[] = []): FoodIndex[] {
+/** Returns complete indexes in order of precedence. That of `ownFoods` is cached by array identity. */
+export function getFoodIndexes(ownFoods: readonly Food[] = []): FoodIndex[] {
   let isComplete = false;
   while (!isComplete) isComplete = warmFoodIndex();
-  if (customFoods.length === 0) return [catalogueIndex];
-  let customIndex = customIndexes.get(customFoods);
-  if (!customIndex) {
-    customIndex = createIndex();
-    for (const customFood of customFoods) addFood(customIndex, toFood(customFood));
-    customIndexes.set(customFoods, customIndex);
+  if (ownFoods.length === 0) return [catalogueIndex];
+  let ownIndex = ownIndexes.get(ownFoods);
+  if (!ownIndex) {
+    ownIndex = createIndex();
+    for (const food of ownFoods) addFood(ownIndex, food);
+    ownIndexes.set(ownFoods, ownIndex);
   }
-  return [customIndex, catalogueIndex];
+  return [ownIndex, catalogueIndex];
 }
 
 /** Returns the food that has exactly `terms` as its name or as an alias. */

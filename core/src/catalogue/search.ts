@@ -43,7 +43,7 @@ function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[
 export function searchCatalogue(query: string, options: FoodHistory & { limit: number }): Food[] {
   const tokens = splitTokens(query.slice(0, MAX_NAME_LENGTH)).filter(({ word }) => word !== ',');
   if (tokens.length === 0) return [];
-  const indexes = getFoodIndexes(options.customFoods);
+  const indexes = getFoodIndexes(options.ownFoods);
   const terms = joinCompounds(replaceSynonyms(tokens), indexes).flatMap((token) =>
     resolveQueryTerms(token, indexes),
   );

@@ -1,4 +1,4 @@
-import type { CustomFood } from '../entities';
+import type { MealItem } from '../entities';
 
 /** A household measure. `label` has no count or article: "slice", "small glass". */
 export interface Portion {
@@ -52,11 +52,14 @@ export interface Food {
   isEstimate: boolean;
   /** Measured in ml. */
   isDrink: boolean;
+  /** For a saved meal, the items that `defaultSelection` is logged as. */
+  components?: readonly MealItem[];
 }
 
 /** The user's own data, which search and the meal parser rank first. */
 export interface FoodHistory {
-  customFoods?: readonly CustomFood[];
+  /** Custom foods, saved meals and the like, in group `custom`. Their index is cached by array identity. */
+  ownFoods?: readonly Food[];
   /** Number of entries by `Food.id`. */
   usageCounts?: ReadonlyMap<string, number>;
 }

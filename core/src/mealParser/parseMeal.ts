@@ -25,7 +25,7 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
     return { status: 'tooLong', length: text.length, maxLength: MAX_TRANSCRIPT_LENGTH };
   }
 
-  const indexes = getFoodIndexes(history.customFoods);
+  const indexes = getFoodIndexes(history.ownFoods);
   const spokenClauses = mergeCompounds(
     splitClauses(segmentTranscript(text, indexes), text),
     indexes,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { listFoods, searchCatalogue, warmFoodIndex } from '..';
+import { listFoods, searchCatalogue, toFood, warmFoodIndex } from '..';
 import { readJsonLines } from './readJsonLines';
 
 const findFirstName = (query, history = {}) =>
@@ -48,14 +48,16 @@ describe('searchCatalogue', () => {
   });
 
   it('finds custom foods', () => {
-    const customFoods = ['Mum’s granola', '寿司'].map((name) => ({
-      id: name,
-      name,
-      servingGrams: 50,
-      kcalPer100g: 400,
-    }));
-    expect(findFirstName('granola', { customFoods })).toBe('Mum’s granola');
-    expect(findFirstName('寿', { customFoods })).toBe('寿司');
+    const ownFoods = ['Mum’s granola', '寿司'].map((name) =>
+      toFood({
+        id: name,
+        name,
+        servingGrams: 50,
+        kcalPer100g: 400,
+      }),
+    );
+    expect(findFirstName('granola', { ownFoods })).toBe('Mum’s granola');
+    expect(findFirstName('寿', { ownFoods })).toBe('寿司');
     expect(findFirstName('granola')).toBe('Granola');
   });
 

@@ -2,12 +2,18 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseMeal } from '..';
-import { buildMealItem, formatSelection, isSelectionInRange, listFoods } from '../../catalogue';
+import {
+  buildMealItem,
+  formatSelection,
+  isSelectionInRange,
+  listFoods,
+  toFood,
+} from '../../catalogue';
 import { readJsonLines } from '../../catalogue/__tests__/readJsonLines';
 import { KEYWORDS } from '../keywords';
 import { MEASURES } from '../measures';
 
-const summarizeMeal = (transcript, history) =>
+const formatParsedMeal = (transcript, history) =>
   parseMeal(transcript, history)
     .phrases.map(({ text, match }) =>
       match ? `${match.food.id}: ${formatSelection(match.selection)}` : `unmatched: ${text}`,
@@ -32,7 +38,7 @@ describe('parseMeal', () => {
     ['40g porridge with milk', 'porridge-oats: 40 g; semi-skimmed-milk: 125 ml'],
     ['a sherry and then another', 'sherry: 1 glass; sherry: 1 glass'],
   ])('reads the quantity in "%s"', (transcript, expected) => {
-    expect(summarizeMeal(transcript)).toBe(expected);
+    expect(formatParsedMeal(transcript)).toBe(expected);
   });
 
   it.each([
@@ -54,7 +60,7 @@ describe('parseMeal', () => {
     ['two eggs, scrambled', 'scrambled-eggs: 2 eggs'],
     ['toast and zorblax and a pear', 'white-toast: 1 slice; unmatched: zorblax; pear: 1 pear'],
   ])('separates the foods in "%s"', (transcript, expected) => {
-    expect(summarizeMeal(transcript)).toBe(expected);
+    expect(formatParsedMeal(transcript)).toBe(expected);
   });
 
   it.each([
@@ -67,7 +73,7 @@ describe('parseMeal', () => {
     ['a pear oh wait and a twix', 'pear: 1 pear; twix: 1 bar'],
     ["I didn't have lunch just a pear", 'pear: 1 pear'],
   ])('applies the negation or correction in "%s"', (transcript, expected) => {
-    expect(summarizeMeal(transcript)).toBe(expected);
+    expect(formatParsedMeal(transcript)).toBe(expected);
   });
 
   it.each([
@@ -108,16 +114,16 @@ describe('parseMeal', () => {
       ['oat-milk', 5],
       ['peanut-butter', 5],
     ]);
-    expect(summarizeMeal('milk, butter', { usageCounts })).toBe(
+    expect(formatParsedMeal('milk, butter', { usageCounts })).toBe(
       'oat-milk: 1 glass; butter: 1 portion',
     );
   });
 
   it('matches a custom food', () => {
-    const customFoods = [
+    const ownFoods = [
       { id: 'custom', name: 'Zing Nut & Seed Bar', servingGrams: 40, kcalPer100g: 450 },
-    ];
-    expect(summarizeMeal('two zing nut and seed bars', { customFoods })).toBe('custom: 2 servings');
+    ].map(toFood);
+    expect(formatParsedMeal('two zing nut and seed bars', { ownFoods })).toBe('custom: 2 servings');
   });
 
   it('reports an empty or over-long transcript', () => {
@@ -132,7 +138,7 @@ describe('parseMeal', () => {
   it.each(['wibble wobble', 'um I had', 'no sugar', '?!'])(
     'returns "%s" as one unmatched phrase',
     (transcript) => {
-      expect(summarizeMeal(transcript)).toBe(`unmatched: ${transcript}`);
+      expect(formatParsedMeal(transcript)).toBe(`unmatched: ${transcript}`);
     },
   );
 

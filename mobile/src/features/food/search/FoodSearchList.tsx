@@ -29,6 +29,8 @@ interface FoodSearchListProps extends MealItemListProps {
   /** Omits custom foods, saved meals and manual entry. Supply `initialSuggestions` with it. */
   isCatalogueOnly?: boolean;
   autoFocus?: boolean;
+  /** Sets the portion in which each food is offered. */
+  adjustPortion?: (suggestion: MealItem) => MealItem;
 }
 
 /** A search box with every way to add to `items`. Its parent scrolls and spaces its children. */
@@ -39,6 +41,7 @@ export function FoodSearchList({
   initialSuggestions,
   isCatalogueOnly = false,
   autoFocus,
+  adjustPortion = (suggestion) => suggestion,
 }: FoodSearchListProps): ReactElement {
   const history = useFoodHistory();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -53,7 +56,7 @@ export function FoodSearchList({
       query
         ? listSearchSuggestions(
             query,
-            isCatalogueOnly ? { ...history, customFoods: [] } : history,
+            isCatalogueOnly ? { ...history, ownFoods: [] } : history,
             rowLimit + 1,
           )
         : (initialSuggestions?.items ?? listRecentSuggestions(meal, history, rowLimit + 1)),
@@ -104,7 +107,7 @@ export function FoodSearchList({
       <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
         {suggestions.slice(0, rowLimit).map((suggestion, index) => {
           const addedItem = items.find(({ foodRef }) => foodRef === suggestion.foodRef);
-          const item = addedItem ?? suggestion;
+          const item = addedItem ?? adjustPortion(suggestion);
           return (
             // Keyed by position, so that a keystroke changes text instead of mounting rows.
             <SuggestionRow
@@ -160,7 +163,7 @@ export function FoodSearchList({
       {openForm === 'customFood' && (
         <CustomFoodSheet
           initialName={query}
-          onSaved={(food) => addItem(buildSuggestedItem(food))}
+          onSaved={(food) => addItem(adjustPortion(buildSuggestedItem(food)))}
           onClose={closeSheet}
         />
       )}

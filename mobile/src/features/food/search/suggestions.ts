@@ -5,10 +5,10 @@ import type { RecentFoodHistory } from './useFoodHistory';
 
 export function listSearchSuggestions(
   query: string,
-  { customFoods, usageCounts, latestEntries }: RecentFoodHistory,
+  { ownFoods, usageCounts, latestEntries }: RecentFoodHistory,
   limit: number,
 ): MealItem[] {
-  return searchCatalogue(query, { customFoods, usageCounts, limit }).map((food) =>
+  return searchCatalogue(query, { ownFoods, usageCounts, limit }).map((food) =>
     buildSuggestedItem(food, latestEntries.get(food.id)),
   );
 }

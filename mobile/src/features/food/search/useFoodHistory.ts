@@ -1,4 +1,4 @@
-import { searchCatalogue, warmFoodIndex } from '@cairnwell/core/catalogue';
+import { searchCatalogue, toFood, warmFoodIndex, type Food } from '@cairnwell/core/catalogue';
 import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
 import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
 import { addDays } from '@cairnwell/core/time';
@@ -11,6 +11,7 @@ const HISTORY_DAY_COUNT = 120;
 export interface RecentFoodHistory extends FoodUsage {
   entries: readonly FoodEntry[];
   customFoods: readonly CustomFood[];
+  ownFoods: readonly Food[];
 }
 
 /** A discarded search evaluates the ranking modules, which the first keystroke would otherwise do. */
@@ -32,9 +33,10 @@ export function useFoodHistory(): RecentFoodHistory {
   const startDate = addDays(useToday(), -HISTORY_DAY_COUNT);
   const entries = useRecords('foodEntry', { startDate }).records;
   const customFoods = useRecords('customFood').records;
+  const ownFoods = useMemo(() => customFoods.map(toFood), [customFoods]);
   useEffect(() => startIndexWarmUp(), []);
   return useMemo(
-    () => ({ entries, customFoods, ...summarizeFoodUsage(entries) }),
-    [entries, customFoods],
+    () => ({ entries, customFoods, ownFoods, ...summarizeFoodUsage(entries) }),
+    [entries, customFoods, ownFoods],
   );
 }
