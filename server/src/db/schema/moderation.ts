@@ -46,18 +46,17 @@ export const authorBlocks = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    /** Copied from the post, so that blocking an anonymous author reveals no name. */
+    authorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** Copied from the post. Only a block with a name covers the author's other posts. */
     authorName: text(),
     /** A recipe or roadmap item. It has no foreign key, because a block outlasts its post. */
     postId: uuid().notNull(),
     postTitle: text().notNull(),
+    /** A trigger adds each covered post that loses its name, so that it stays hidden. */
+    formerlyNamedPostIds: uuid().array().notNull().default([]),
     createdAt: timestampMs().notNull(),
   },
   (table) => [
-    // One block covers an author's named posts and another their anonymous ones; see `isVisibleTo`.
     uniqueIndex('author_blocks_byline_index').on(
       table.userId,
       table.authorId,

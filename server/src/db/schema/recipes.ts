@@ -3,6 +3,7 @@ import { RATING_SCORE_RANGE, SERVING_COUNT_RANGE } from '@cairnwell/core/recipes
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   customType,
   doublePrecision,
   index,
@@ -74,6 +75,8 @@ export const recipeRatings = pgTable(
       .references(() => recipes.id, { onDelete: 'cascade' }),
     stars: smallint().notNull(),
     difficulty: smallint().notNull(),
+    /** Excludes the rating from the recipe's totals. */
+    isByAuthor: boolean().notNull().default(false),
     updatedAt: timestampMs().notNull(),
   },
   (table) => [

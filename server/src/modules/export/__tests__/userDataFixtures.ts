@@ -8,6 +8,8 @@ import { shareIdea, shareRecipe } from '../../moderation/__tests__/support';
 /** Every other table must gain rows from `FILL_FUNCTIONS` and have a section in the export. */
 export const TABLES_WITHOUT_USER_DATA = [
   'sync_state',
+  // Holds a one-way hash until the event is in the erasure log.
+  'erasure_events',
   // These hold only one-way hashes, and are purged within about a day.
   'code_deliveries',
   'rate_limits',
