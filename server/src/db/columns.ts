@@ -12,6 +12,8 @@ export const timestampMs = customType<{ data: Timestamp; driverData: string }>({
   fromDriver: (text) => Date.parse(text),
 });
 
+export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
 /** Constrains `column` to the inclusive range; null passes. */
 export function checkRange(column: PgColumn, range: { min: number; max: number }): CheckBuilder {
   const bounds = sql.raw(`${range.min} and ${range.max}`);

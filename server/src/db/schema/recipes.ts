@@ -4,7 +4,6 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  customType,
   doublePrecision,
   index,
   integer,
@@ -15,11 +14,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { checkNonNegative, checkRange, timestampMs } from '../columns';
+import { checkNonNegative, checkRange, timestampMs, tsvector } from '../columns';
 import { createFeedIndex, postColumns } from '../postColumns';
 import { users } from './accounts';
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const recipes = pgTable(
   'recipes',

@@ -7,6 +7,8 @@ import { shareIdea, shareRecipe } from '../../moderation/__tests__/support';
 
 /** Every other table must gain rows from `FILL_FUNCTIONS` and have a section in the export. */
 export const TABLES_WITHOUT_USER_DATA = [
+  'product_terms',
+  'products',
   'sync_state',
   // Holds a one-way hash until the event is in the erasure log.
   'erasure_events',
