@@ -8,6 +8,7 @@ import { startIdentityServer } from './identity/identityServer';
 import { startMailServer } from './mailServer';
 import { seedCommunity } from './seed/community';
 import { DEMO_DAY_COUNT } from './seed/context';
+import { seedProducts } from './seed/products';
 import { seedAccount } from './seed/seedAccount';
 import { DEV_SERVER_SETTINGS } from './serverSettings';
 
@@ -81,6 +82,7 @@ export async function startBackend({
       const seedOptions = { ...DEMO_ACCOUNT, dayCount: DEMO_DAY_COUNT, now: getNow() };
       const { account } = await seedAccount(databaseUrl, seedOptions);
       await seedCommunity(databaseUrl, account.id, seedOptions.now);
+      await seedProducts(databaseUrl);
     }
     return {
       apiUrl: app.listeningOrigin,

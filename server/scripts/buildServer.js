@@ -15,7 +15,9 @@ export async function buildServer(outputDirectory) {
   const manifest = JSON.parse(await readFile(MANIFEST_PATH, 'utf8'));
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
-    entryPoints: ['main.ts', 'finishRestore.ts'].map((name) => path.join(SOURCE_DIRECTORY, name)),
+    entryPoints: ['main.ts', 'finishRestore.ts', 'importProducts.ts'].map((name) =>
+      path.join(SOURCE_DIRECTORY, name),
+    ),
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -19,6 +19,7 @@ import { registerHealthRoutes } from './modules/health/routes';
 import { registerIdentityRoutes } from './modules/identity/routes';
 import { registerLegalRoutes } from './modules/legal/routes';
 import { registerModerationRoutes } from './modules/moderation/routes';
+import { registerProductRoutes } from './modules/products/routes';
 import { registerRecipeRoutes } from './modules/recipes/routes';
 import { registerRoadmapRoutes } from './modules/roadmap/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
@@ -69,6 +70,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   registerLegalRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerCoachRoutes(app, dependencies);
+  registerProductRoutes(app, dependencies);
   registerRecipeRoutes(app, dependencies);
   registerRoadmapRoutes(app, dependencies);
   registerModerationRoutes(app, dependencies);

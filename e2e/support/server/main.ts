@@ -2,6 +2,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import closeWithGrace from 'close-with-grace';
 import * as z from 'zod';
+import { seedProducts } from '../../../dev/backend/seed/products';
 import { seedAccount } from '../../../dev/backend/seed/seedAccount';
 import { startBackend } from '../../../dev/backend/startBackend';
 import { DATABASE_NAME, PORTS, SEED_PATH } from '../environment';
@@ -19,6 +20,7 @@ const [exportDirectory, backend] = await Promise.all([
   exportPreview(),
   startBackend({ databaseName: DATABASE_NAME, ports: PORTS, recreateDatabase: true }),
 ]);
+await seedProducts(backend.databaseUrl);
 const serveStaticFile = createStaticHandler(exportDirectory);
 
 async function handleSeedRequest(request: IncomingMessage): Promise<string> {

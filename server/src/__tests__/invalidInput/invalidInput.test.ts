@@ -34,7 +34,7 @@ const BOUNDARY_JSON_VALUES = {
   string: ['""', '"0000-01-01"', '"9999-12-31"', `"'\\\\:*&|!(%_\\uffff"`],
 };
 /** These take any character: they are hashed, or reduced to words, before they reach a query. */
-const UNRESTRICTED_TEXT_PATTERN = /\/(password|search)$/;
+const UNRESTRICTED_TEXT_PATTERN = /\/(password|query|search)$/;
 
 const routes = [];
 subscribe('fastify.initialization', ({ fastify }) =>

@@ -12,6 +12,7 @@ const SAMPLE_TEXTS = [
   'sample@example.test',
   '1980-01-01',
   '123456',
+  '00012348',
   '1_1',
   `${SAMPLE_ID}:0`,
 ];

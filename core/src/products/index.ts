@@ -1,0 +1,14 @@
+export {
+  appendCheckDigit,
+  getItemCode,
+  normalizeBarcode,
+  readScannedBarcode,
+  type ScannedCode,
+} from './barcode';
+export {
+  barcodeSchema,
+  getProductEndpoint,
+  searchProductsEndpoint,
+  type Product,
+} from './contracts';
+export { convertKjToKcal, findLabelProblem, type LabelProblem } from './label';

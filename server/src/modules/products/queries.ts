@@ -1,0 +1,108 @@
+import { getItemCode, type Product } from '@cairnwell/core/products';
+import {
+  and,
+  arrayOverlaps,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  like,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { products, productTerms } from '../../db/schema/products';
+import { listDeletionVariants, listSearchTerms } from './searchTerms';
+
+const RESULT_LIMIT = 20;
+const MAX_QUERY_TERM_COUNT = 8;
+/** A shorter prefix on its own matches too much of the table to rank quickly. */
+const MIN_PREFIX_LENGTH = 3;
+const MIN_CORRECTABLE_LENGTH = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MAX_CORRECTION_COUNT = 3;
+/** Product names hold typos too, so a term that starts this few names' words is still corrected. */
+const MAX_TYPO_PRODUCT_COUNT = 20;
+const MIN_CORRECTION_FREQUENCY_RATIO = 10;
+
+const { searchRank, searchVector, ...productColumns } = getTableColumns(products);
+
+/** A code that holds a price also finds another pack of its item. */
+export async function findProduct(
+  database: Database,
+  barcode: string,
+): Promise<Product | undefined> {
+  const itemCode = getItemCode(barcode);
+  const [product] = await database
+    .select(productColumns)
+    .from(products)
+    .where(
+      and(
+        between(products.barcode, itemCode, itemCode.padEnd(barcode.length, '9')),
+        eq(sql`length(${products.barcode})`, barcode.length),
+      ),
+    )
+    .orderBy(desc(eq(products.barcode, barcode)), desc(searchRank))
+    .limit(1);
+  return product && { ...product, barcode };
+}
+
+async function listCorrections(database: Database, term: string): Promise<string[]> {
+  if (term.length < MIN_CORRECTABLE_LENGTH || /\d/.test(term)) return [];
+  const variants = listDeletionVariants(term);
+  const prefixCount = database
+    .select({ count: sql`coalesce(sum(${productTerms.productCount}), 0)` })
+    .from(productTerms)
+    .where(like(productTerms.term, `${term}%`));
+  const rows = await database
+    .select({
+      term: productTerms.term,
+      isOneEdit: arrayOverlaps(productTerms.deletionVariants, variants).mapWith(Boolean),
+    })
+    .from(productTerms)
+    .where(
+      and(
+        sql`${prefixCount} <= ${MAX_TYPO_PRODUCT_COUNT}`,
+        sql`${productTerms.productCount} > ${prefixCount} * ${MIN_CORRECTION_FREQUENCY_RATIO}`,
+        arrayOverlaps(
+          productTerms.deletionVariants,
+          term.length < MIN_LENGTH_FOR_TWO_EDITS
+            ? variants
+            : [...new Set(variants.flatMap(listDeletionVariants))],
+        ),
+      ),
+    )
+    .orderBy(({ isOneEdit }) => [desc(isOneEdit), desc(productTerms.productCount)])
+    .limit(MAX_CORRECTION_COUNT);
+  return rows.filter((row) => row.isOneEdit === rows[0]?.isOneEdit).map((row) => row.term);
+}
+
+function buildMatchCondition(operands: readonly string[]): SQL {
+  return sql`${searchVector} @@ ${operands.join(' & ')}::tsquery`;
+}
+
+/** Every term must match. Whole words as typed come first, then corrected words, then prefixes. */
+export async function searchProducts(database: Database, query: string): Promise<Product[]> {
+  const terms = listSearchTerms(query).slice(0, MAX_QUERY_TERM_COUNT);
+  if (terms.length === 0) return [];
+  const corrections = await Promise.all(terms.map((term) => listCorrections(database, term)));
+  const hasSelectiveTerm = terms.some((term) => term.length >= MIN_PREFIX_LENGTH);
+  const prefixes = terms.map((term, index) => {
+    const isPrefix =
+      term.length >= MIN_PREFIX_LENGTH || (hasSelectiveTerm && index === terms.length - 1);
+    return isPrefix ? `${term}:*` : term;
+  });
+  const addCorrections = (operand: string, index: number): string =>
+    `(${[operand, ...(corrections[index] ?? [])].join(' | ')})`;
+  return database
+    .select(productColumns)
+    .from(products)
+    .where(buildMatchCondition(prefixes.map(addCorrections)))
+    .orderBy(
+      desc(buildMatchCondition(terms)),
+      desc(buildMatchCondition(terms.map(addCorrections))),
+      desc(searchRank),
+      products.barcode,
+    )
+    .limit(RESULT_LIMIT);
+}
