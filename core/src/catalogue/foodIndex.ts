@@ -11,7 +11,7 @@ export interface FoodLabel {
   terms: readonly string[];
   isName: boolean;
   /** Has a term that the food's name lacks: "champ" for mashed potato. */
-  isNickname: boolean;
+  isDistinctAlias: boolean;
 }
 
 export interface FoodIndex {
@@ -41,7 +41,7 @@ function addLabel(
   index: FoodIndex,
   food: Food,
   allTerms: string[],
-  kind: Pick<FoodLabel, 'isName' | 'isNickname'>,
+  kind: Pick<FoodLabel, 'isName' | 'isDistinctAlias'>,
 ): void {
   const phrase = allTerms.join(' ');
   const existingFood = index.foodsByPhrase.get(phrase);
@@ -67,7 +67,7 @@ function addFood(index: FoodIndex, food: Food): void {
     const writtenTerms = listTerms(tokens);
     const kind = {
       isName: text === food.name,
-      isNickname: writtenTerms.some((term) => !nameTerms.includes(term)),
+      isDistinctAlias: writtenTerms.some((term) => !nameTerms.includes(term)),
     };
     addLabel(index, food, listTerms(replaceSynonyms(tokens)), kind);
     // A partly typed synonym is not replaced, so it has to match the wording as written.

@@ -7,6 +7,7 @@ export {
   formatSelection,
   getSelectionGrams,
   isSelectionInRange,
+  isSelectionUnusual,
 } from './portions';
 export { searchCatalogue } from './search';
 export type { Food, FoodGroup, FoodHistory, Portion, PortionSelection } from './types';

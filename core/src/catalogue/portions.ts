@@ -9,6 +9,11 @@ const FRACTION_SYMBOLS = new Map([
   [0.75, '¾'],
 ]);
 
+/** A selection is unusual above `grams` or `kcal`, or above both `defaultRatio` and `ratioKcal`. */
+const USUAL_MAXIMUMS = { grams: 2000, kcal: 2000, defaultRatio: 4, ratioKcal: 300 };
+/** A weight under this share of a food's smallest portion is probably a misheard number. */
+const MIN_USUAL_PORTION_RATIO = 0.15;
+
 /** Returns a selection of `grams` g, or ml for a drink. */
 export function createMetricSelection(
   food: Pick<Food, 'isDrink'>,
@@ -24,6 +29,21 @@ export function getSelectionGrams({ portion, count }: PortionSelection): number 
 export function isSelectionInRange(selection: PortionSelection): boolean {
   const grams = getSelectionGrams(selection);
   return grams >= PORTION_GRAMS_RANGE.min && grams <= PORTION_GRAMS_RANGE.max;
+}
+
+/** True when `selection` is far from what people usually have of `food`. */
+export function isSelectionUnusual(food: Food, selection: PortionSelection): boolean {
+  const grams = getSelectionGrams(selection);
+  const kcal = (food.kcalPer100g * grams) / 100;
+  const defaultGrams = getSelectionGrams(food.defaultSelection);
+  const portionWeights = [defaultGrams, ...food.portions.map((portion) => portion.grams)];
+  if (grams <= Math.max(...portionWeights))
+    return grams < Math.min(...portionWeights) * MIN_USUAL_PORTION_RATIO;
+  return (
+    grams > USUAL_MAXIMUMS.grams ||
+    kcal > USUAL_MAXIMUMS.kcal ||
+    (grams > defaultGrams * USUAL_MAXIMUMS.defaultRatio && kcal > USUAL_MAXIMUMS.ratioKcal)
+  );
 }
 
 /** Returns "2 biscuits", "½ tin" or "220 ml". */

@@ -24,7 +24,7 @@ const SCORE_WEIGHTS = {
 };
 const TERM_WEIGHTS = { descriptor: 0.35, modifier: 1, head: 1.5 };
 const PREFIX_MATCH_QUALITY = 0.88;
-const NICKNAME_PREFIX_PENALTY = 0.25;
+const ALIAS_PREFIX_PENALTY = 0.25;
 /** Anything shorter is nearly always the start of a longer word. */
 const MIN_WORD_LENGTH = 3;
 const MAX_HISTORY_SCORE = 6;
@@ -61,12 +61,12 @@ function findMatchQualities(
   const qualities = new Map<FoodLabel, number>();
   for (const { labelsByTerm } of indexes) {
     for (const [indexedTerm, labels] of labelsByTerm.atPrefix(term)) {
-      // The list shows names, so a nickname ranks low until most of it is typed.
-      const nicknameQuality =
-        PREFIX_MATCH_QUALITY - NICKNAME_PREFIX_PENALTY * (1 - term.length / indexedTerm.length);
+      // The list shows names, so a distinct alias ranks low until most of it is typed.
+      const aliasQuality =
+        PREFIX_MATCH_QUALITY - ALIAS_PREFIX_PENALTY * (1 - term.length / indexedTerm.length);
       for (const label of labels) {
         if (isCandidate(label))
-          qualities.set(label, label.isNickname ? nicknameQuality : PREFIX_MATCH_QUALITY);
+          qualities.set(label, label.isDistinctAlias ? aliasQuality : PREFIX_MATCH_QUALITY);
       }
     }
     if (term.length >= MIN_WORD_LENGTH)
@@ -98,7 +98,7 @@ export function rankFoods(
       term.length > 1 ||
       (matches.size > 0
         ? matches.has(label)
-        : label.terms[0]?.[0] === term && (!label.isNickname || label.terms[0] === term));
+        : label.terms[0]?.[0] === term && (!label.isDistinctAlias || label.terms[0] === term));
     findMatchQualities(term, indexes, isCandidate).forEach((quality, label) => {
       const match = matches.get(label) ?? {
         label,

@@ -9,18 +9,15 @@ export {
   isPortionInRange,
 } from './forms';
 export { listRecentItems, QUICK_ADD_FOOD_REF, summarizeFoodUsage, type FoodUsage } from './history';
+export { createMealEntries, getMealAt, subtractItems, toMealItem, type MealTarget } from './meals';
 export {
-  createMealEntries,
-  findSpokenMeal,
-  getMealAt,
-  subtractItems,
-  toMealItem,
-  type MealTarget,
-} from './meals';
-export {
+  applyPhraseAmount,
+  includePhrase,
+  isPhraseExcluded,
   isPhraseResolved,
   listReviewedItems,
   mergePhraseReviews,
+  replacePhraseItem,
   type PhraseReview,
 } from './phraseReview';
 export {
@@ -35,4 +32,6 @@ export {
   stepCount,
   type WeighedMealItem,
 } from './portionEditing';
+export { toSavedMealFood, type FoodLibrary } from './savedMealFood';
+export { findSpokenTarget } from './spokenTarget';
 export { sumKcal, sumNutrient, type NutrientTotal } from './totals';

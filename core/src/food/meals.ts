@@ -1,5 +1,4 @@
 import type { EntityFields, FoodEntry, MealItem, Meal } from '../entities';
-import { MEALS } from '../entities/constants';
 import {
   getUtcOffsetMinutes,
   toLocalDate,
@@ -18,13 +17,6 @@ const BACKDATED_MEAL_TIMES: Record<Meal, LocalTime> = {
   dinner: '18:30',
 };
 
-const SPOKEN_MEAL_NAMES: Record<Meal, string> = {
-  breakfast: 'breakfast|brekkie',
-  lunch: 'lunch',
-  snack: 'snack',
-  dinner: 'dinner|tea|supper',
-};
-
 /** The meal that new entries join. */
 export interface MealTarget {
   meal: Meal;
@@ -37,17 +29,6 @@ export function getMealAt(timestamp: Timestamp): Meal {
   if (time >= '04:00' && time < '11:00') return 'breakfast';
   if (time >= '11:00' && time < '15:00') return 'lunch';
   return time >= '17:00' && time < '22:00' ? 'dinner' : 'snack';
-}
-
-/** Returns the meal in "for breakfast I had" or "lunch was", unless `transcript` names several. */
-export function findSpokenMeal(transcript: string): Meal | undefined {
-  const meals = MEALS.filter((meal) => {
-    const names = SPOKEN_MEAL_NAMES[meal];
-    return new RegExp(`\\bfor (my |a )?(${names})\\b|^(my )?(${names}) was\\b`, 'i').test(
-      transcript,
-    );
-  });
-  return meals.length === 1 ? meals[0] : undefined;
 }
 
 export function toMealItem(entry: FoodEntry): MealItem {

@@ -1,43 +1,123 @@
 import { group } from 'd3-array';
-import { buildMealItem } from '../catalogue';
+import { buildMealItem, isSelectionUnusual, type Food } from '../catalogue';
 import type { MealItem } from '../entities';
-import type { FoodMatch, MealPhrase } from '../mealParser';
+import { parsePortion, type MealPhrase, type ParsedMeal } from '../mealParser';
 import { isPortionInRange } from './forms';
+import {
+  hasWeight,
+  resolveFood,
+  restoreSelection,
+  transferSelection,
+  type WeighedMealItem,
+} from './portionEditing';
+import { expandSavedMeal, type FoodLibrary } from './savedMealFood';
 
-/** A phrase of a transcript and what the user has made of it. */
+/** A phrase of a transcript and the user's edits to it. Each review shows as at least one card. */
 export interface PhraseReview {
   text: string;
-  /** Null while no food has been matched or chosen; empty once the user has removed the phrase. */
+  /** Null while no food has been matched or chosen; empty while the phrase is excluded. */
   items: MealItem[] | null;
   /** The parser's match and its alternatives, best first. */
   candidates: MealItem[];
+  /** What `items` becomes when an excluded phrase is included. */
+  excludedItems?: MealItem[] | null;
+  isExcludedByParser?: boolean;
+  /** True until the user has confirmed or edited an unusual amount. */
+  hasUnusualAmount?: boolean;
 }
 
-function buildMatchedItem({ food, selection }: FoodMatch): MealItem {
-  return buildMealItem(food, selection);
+function createReview(
+  { text, match, alternatives }: MealPhrase,
+  library: FoodLibrary,
+): PhraseReview {
+  const matches = match ? [match, ...alternatives] : alternatives;
+  return {
+    text,
+    items: match && expandSavedMeal(buildMealItem(match.food, match.selection), library),
+    candidates: matches.map(({ food, selection }) => buildMealItem(food, selection)),
+    hasUnusualAmount: !!match && isSelectionUnusual(match.food, match.selection),
+  };
+}
+
+function excludePhrase(review: PhraseReview): PhraseReview {
+  return { ...review, items: [], excludedItems: review.items };
+}
+
+export function includePhrase({ excludedItems = null, ...review }: PhraseReview): PhraseReview {
+  return { ...review, items: excludedItems };
+}
+
+export function isPhraseExcluded({ items }: PhraseReview): boolean {
+  return items?.length === 0;
 }
 
 /** Includes the match, since words outside a phrase can change it: "tea", then "no milk". */
-function getReviewKey({ text, candidates: [candidate] }: PhraseReview): string {
-  return JSON.stringify([text, candidate?.foodRef, candidate?.grams]);
+function getReviewKey({
+  text,
+  candidates: [candidate],
+  isExcludedByParser = false,
+}: PhraseReview): string {
+  return JSON.stringify([text, candidate?.foodRef, candidate?.grams, isExcludedByParser]);
 }
 
-/** A phrase that parses as before keeps its review, so editing the transcript loses no correction. */
+/**
+ * A phrase that parses as before keeps its review, so editing the transcript loses no correction.
+ * A removal carries over only if `isAppended`: in a rewritten transcript the words are a new mention.
+ */
 export function mergePhraseReviews(
-  phrases: readonly MealPhrase[],
-  previousReviews: readonly PhraseReview[],
+  { phrases, excludedPhrases }: ParsedMeal,
+  previous: { reviews: readonly PhraseReview[]; isAppended: boolean },
+  library: FoodLibrary,
 ): PhraseReview[] {
-  const reviewsByKey = group(previousReviews, getReviewKey);
-  return phrases.map(({ text, match, alternatives }) => {
-    const items = match && [buildMatchedItem(match)];
-    const candidates = [...(items ?? []), ...alternatives.map(buildMatchedItem)];
-    const review = { text, items, candidates };
-    return reviewsByKey.get(getReviewKey(review))?.shift() ?? review;
-  });
+  const reviewsByKey = group(
+    previous.reviews.filter((review) => previous.isAppended || !isPhraseExcluded(review)),
+    getReviewKey,
+  );
+  return [
+    ...phrases.map((phrase) => createReview(phrase, library)),
+    ...excludedPhrases.map((phrase) =>
+      excludePhrase({ ...createReview(phrase, library), isExcludedByParser: true }),
+    ),
+  ].map((review) => reviewsByKey.get(getReviewKey(review))?.shift() ?? review);
 }
 
-export function isPhraseResolved({ items }: PhraseReview): boolean {
-  return items !== null && items.every(isPortionInRange);
+/** Replaces the item at `index`. Removing the last item excludes the phrase. */
+export function replacePhraseItem(
+  review: PhraseReview,
+  index: number,
+  replacements: readonly MealItem[],
+  library: FoodLibrary,
+): PhraseReview {
+  const items = [...(review.items ?? [])];
+  items.splice(index, 1, ...replacements.flatMap((item) => expandSavedMeal(item, library)));
+  return items.length > 0 ? { ...review, items } : excludePhrase(review);
+}
+
+/** Returns `replacement` in the amount of the item at `index`, or else the amount that was spoken. */
+export function applyPhraseAmount(
+  review: PhraseReview,
+  index: number,
+  replacement: MealItem,
+  { ownFoods, customFoods }: FoodLibrary,
+): MealItem {
+  if (!hasWeight(replacement)) return replacement;
+  const findItemFood = (item: WeighedMealItem): Food =>
+    ownFoods.find(({ id }) => id === item.foodRef) ?? resolveFood(item, customFoods);
+  const food = findItemFood(replacement);
+  const item = review.items?.[index];
+  const selection =
+    item && hasWeight(item)
+      ? transferSelection(restoreSelection(findItemFood(item), item), findItemFood(item), food)
+      : parsePortion(review.text, food);
+  return selection ? buildMealItem(food, selection) : replacement;
+}
+
+export function isPhraseResolved(review: PhraseReview): boolean {
+  const { items, hasUnusualAmount } = review;
+  return (
+    isPhraseExcluded(review) ||
+    (items !== null && items.every(isPortionInRange) && !hasUnusualAmount)
+  );
 }
 
 export function listReviewedItems(reviews: readonly PhraseReview[]): MealItem[] {

@@ -15,6 +15,8 @@ import { roundTo } from '../numbers';
 
 const METRIC_STEP = 10;
 const FRACTIONAL_COUNTS = [0.25, 0.5, 1, 1.5];
+/** A count carries over between portions whose weights are within this ratio: a slice, a crumpet. */
+const MAX_SIMILAR_PORTION_RATIO = 2;
 
 export type WeighedMealItem = MealItem & { grams: number };
 
@@ -64,6 +66,32 @@ export function restoreSelection(food: Food, item: WeighedMealItem): PortionSele
       .find((selection) => formatSelection(selection) === item.portionLabel) ??
     createMetricSelection(food, item.grams)
   );
+}
+
+/**
+ * Expresses `selection` of `sourceFood` for `targetFood`: the same count of a like portion, or else
+ * the same weight. Returns undefined for a default amount that `targetFood` has no measure for.
+ */
+export function transferSelection(
+  selection: PortionSelection,
+  sourceFood: Food,
+  targetFood: Food,
+): PortionSelection | undefined {
+  const { portion, count } = selection;
+  const metricSelection = createMetricSelection(targetFood, getSelectionGrams(selection));
+  if (isMetricPortion(portion)) return metricSelection;
+  const samePortion = targetFood.portions.find(({ label }) => label === portion.label);
+  if (samePortion) return { portion: samePortion, count };
+  if (count <= 1 && formatSelection(selection) === formatSelection(sourceFood.defaultSelection))
+    return undefined;
+  const targetPortion = targetFood.defaultSelection.portion;
+  const weightRatio = Math.max(
+    targetPortion.grams / portion.grams,
+    portion.grams / targetPortion.grams,
+  );
+  return weightRatio <= MAX_SIMILAR_PORTION_RATIO
+    ? { portion: targetPortion, count }
+    : metricSelection;
 }
 
 /** Returns `food` with its current nutrients, in the portion of `lastItem` or else its default. */

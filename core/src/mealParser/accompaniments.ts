@@ -76,15 +76,15 @@ export function applyAccompaniments(
       continue;
     }
     result.push(clause);
-    const isAmountOpen =
+    const isAmountUnspecified =
       !isQuantityStated({ ...quantity, size: undefined }) &&
       (!quantity.hasArticle || !!quantity.size);
     const inferredQuantity =
-      food && main?.food && isAmountOpen
+      food && main?.food && isAmountUnspecified
         ? inferQuantity(food, main.food, main.quantity)
         : undefined;
     if (inferredQuantity) clause.quantity = { ...inferredQuantity, size: quantity.size };
-    if (link === 'on' && isAmountOpen && getHeadTerm(clause) === 'toast')
+    if (link === 'on' && isAmountUnspecified && getHeadTerm(clause) === 'toast')
       clause.quantity = { count: 2 };
     if (main && food && isMilk(food) && (inferredQuantity || link === 'with'))
       removeIngredient(main, 'milk', indexes);

@@ -77,7 +77,7 @@ function createClause(link: Link, segments: readonly Segment[]): Omit<Clause, 't
   };
 }
 
-/** Removes the place or time after "from" or "at": "from the bakery", "at 8". */
+/** Removes the location after "from" or "at": "from the bakery". */
 function removeLocations(segments: readonly Segment[]): Segment[] {
   let isInLocation = false;
   return segments.filter(({ kind }, index) => {
@@ -170,7 +170,7 @@ export function splitClauses(allSegments: readonly Segment[], transcript: string
 }
 
 /** True when no quantity and no article precede the name. */
-export function isBare({ quantity }: Clause): boolean {
+export function isUnquantified({ quantity }: Clause): boolean {
   return !isQuantityStated(quantity) && !quantity.hasArticle;
 }
 

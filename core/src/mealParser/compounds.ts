@@ -1,7 +1,7 @@
 import { findFoodById, type Food, type FoodGroup } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import { extractTerms, listTerms } from '../catalogue/tokens';
-import { getHeadTerm, isBare, type Clause } from './clauses';
+import { getHeadTerm, isUnquantified, type Clause } from './clauses';
 import { isPlural } from './segments';
 
 const SAVOURY_GROUPS: FoodGroup[] = [
@@ -141,7 +141,10 @@ function mergePair(
       end: second.end,
       quantity: { ...second.quantity, measure: { labels: [countedLabel] } },
     };
-  if (!second.food || !isBare(second)) return undefined;
+  if (!second.food || !isUnquantified(second)) return undefined;
+  // "No" covers one food, so "no mayo crisps" is not a flavour of crisps.
+  const isNegated = /\b(no|without) $/i.test(first.textBefore) && isUnquantified(first);
+  if (isNegated && second.food.group !== 'saucesAndSpreads') return undefined;
   const merged = {
     ...second,
     link: first.link,
@@ -191,7 +194,7 @@ function distributeCarrierCount(carrier: Clause, precedingClauses: readonly Clau
   const fillings: Clause[] = [];
   for (const clause of precedingClauses.slice(-3).reverse()) {
     fillings.push(clause);
-    if (!isBare(clause) || (clause.link !== 'and' && clause.link !== 'adjacent')) break;
+    if (!isUnquantified(clause) || (clause.link !== 'and' && clause.link !== 'adjacent')) break;
   }
   const firstFilling = fillings.at(-1);
   if (!firstFilling || isPlural(firstFilling.nameTokens)) return;
@@ -205,7 +208,7 @@ function distributeCarrierCount(carrier: Clause, precedingClauses: readonly Clau
 function separateCarriers(clauses: readonly Clause[]): void {
   clauses.forEach((clause, index) => {
     if (clause.nameTokens.length !== 1 || !CARRIER_TERMS.includes(getHeadTerm(clause))) return;
-    const followsFilling = clause.link === 'adjacent' && isBare(clause);
+    const followsFilling = clause.link === 'adjacent' && isUnquantified(clause);
     if (followsFilling) distributeCarrierCount(clause, clauses.slice(0, index));
     const next = clauses[index + 1];
     const precedesFilling =

@@ -34,7 +34,7 @@ export function applyCorrection(
     clauses.filter(({ food }) => food && food.group === correction.food?.group).at(-1) ??
     previous;
   target.quantity = reviseQuantity(target.quantity, correction.quantity);
-  if (target === previous) target.end = correction.end;
+  target.end = correction.end;
   if (hasNoun(correction)) {
     target.food = correction.food;
     target.nameTokens = correction.nameTokens;

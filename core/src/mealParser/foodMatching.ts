@@ -11,7 +11,7 @@ const MAX_SUGGESTION_COST = 2;
 /** A stated weight under this share of a cooked portion was weighed before cooking. */
 const MAX_DRY_WEIGHT_RATIO = 0.25;
 /** Entries needed before a variety counts as the user's usual one. */
-const MIN_HABIT_USAGE_COUNT = 2;
+const MIN_VARIETY_USAGE_COUNT = 2;
 /** Words that choose a variety and leave the food the same, unlike "peanut" before "butter". */
 const VARIETY_TERMS = extractTerms(
   'semi skimmed whole oat soya almond black white brown wholemeal seeded granary greek light fat free diet skinny red',
@@ -38,7 +38,7 @@ function findSpecificFood(
 }
 
 /** Finds the variety that the user logs most: oat milk for "milk". */
-function findUsualVariety(
+function findMostLoggedVariety(
   food: Food,
   terms: readonly string[],
   ranking: readonly RankedFood[],
@@ -49,7 +49,7 @@ function findUsualVariety(
     .filter(
       ({ label }) =>
         label.food.group === food.group &&
-        getUsageCount(label.food) >= MIN_HABIT_USAGE_COUNT &&
+        getUsageCount(label.food) >= MIN_VARIETY_USAGE_COUNT &&
         terms.every((term) => label.terms.includes(term)) &&
         label.terms.every((term) => terms.includes(term) || VARIETY_TERMS.includes(term)),
     )
@@ -107,7 +107,7 @@ export function matchFood(
   if (!clause.food) return findPartlyNamedFood(clause, terms, ranking);
   const impliedForm = findImpliedForm(clause.food, clause, indexes);
   if (impliedForm) return impliedForm;
-  return findUsualVariety(
+  return findMostLoggedVariety(
     findSpecificFood(clause.food, terms, ranking),
     terms,
     ranking,
@@ -126,7 +126,7 @@ export function listAlternatives(
       ? term
       : (correctSpelling(term, MAX_SUGGESTION_COST, indexes) ?? term),
   );
-  // A nickname such as "cuppa" shares no word with related foods, but the food's name does.
+  // An alias such as "cuppa" shares no word with related foods, but the food's name does.
   const rankedFoods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
     rankFoods(terms, indexes, usageCounts)
       .slice(0, MAX_CANDIDATE_COUNT)

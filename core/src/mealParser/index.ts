@@ -1,2 +1,2 @@
-export { parseMeal } from './parseMeal';
-export type { FoodMatch, MealPhrase } from './types';
+export { parseMeal, parsePortion } from './parseMeal';
+export type { MealPhrase, ParsedMeal } from './types';

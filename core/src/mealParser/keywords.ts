@@ -3,11 +3,28 @@ import { DESCRIPTORS, splitList } from '../catalogue/vocabulary';
 const MEAL_NAMES = splitList(
   'breakfast, brekkie, brunch, lunch, dinner, tea, supper, pudding, dessert, afters, snack, starter, main, elevenses',
 );
+export const MAIN_MEAL_NAMES = splitList('breakfast, brekkie, brunch, lunch, dinner, supper, meal');
+const WEEKDAYS = splitList('monday, tuesday, wednesday, thursday, friday, saturday, sunday');
 /** These also name a food, which "from" or "at" rules out. */
 const RESTAURANTS = ['kfc', 'nandos', 'subway', 'the chip shop', 'the coffee shop'];
 
 /** These can interrupt a name or a number, so they are removed before segmentation. */
 export const HESITATIONS = splitList('um, umm, uh, uhh, er, erm, err, ah, oh, ooh, hmm, mm, eh');
+
+function prefixNames(prefixes: string, names: readonly string[]): string[] {
+  return splitList(prefixes).flatMap((prefix) => names.map((name) => `${prefix} ${name}`));
+}
+
+/** Fillers that stand for food which the speaker may not go on to name. */
+export const UNSPECIFIED_FOODS = [
+  ...splitList(`dessert, pudding, starter, snack, snacks, nibbles, leftovers, drink, drinks, meal deal, happy meal,
+    treat, usual, same as yesterday, same as last night`),
+  ...MAIN_MEAL_NAMES,
+  ...prefixNames(
+    'usual, normal, regular, same, favourite, work, packed, pub, canteen',
+    MAIN_MEAL_NAMES,
+  ),
+];
 
 const FILLERS = `
   ok, okay, right, so, well, yeah, yes, hi, please,
@@ -37,7 +54,7 @@ const FILLERS = `
   mostly, simply, barely, hardly, exactly, approx, obviously, usually, normally, always, already, yet, ago, once,
   until, till, since, cos, cause, although, however, where, how, who, than, such, into, through, between, back,
   here, other, same, own, next, late, early, soon, noon, midday, midnight, weekend, week,
-  monday, tuesday, wednesday, thursday, friday, saturday, sunday, birthday, party, wedding, holiday, office, meeting,
+  am, yesterdays, nights, in the morning, in the afternoon, in the evening, birthday, party, wedding, holiday, office, meeting,
   break, walk, run, workout, cinema, film, telly, tv, watching, shop, shops, shopping, town, garden, fridge, way,
   naughty, healthy, decent, gorgeous, yummy, great, fine, bad, awful, horrible, boring, simple, favourite, treat,
   happy meal, enough, less, far, something, anything, everything, hello, hey, cheers, alright, aye, course, leftovers,
@@ -49,16 +66,16 @@ const KEYWORD_LISTS = {
   filler: [
     ...splitList(FILLERS),
     ...MEAL_NAMES.filter((name) => name !== 'tea'),
-    ...MEAL_NAMES.flatMap((name) => [
-      `for ${name}`,
-      `for my ${name}`,
-      `for me ${name}`,
-      `for our ${name}`,
-      `after ${name}`,
-      `no ${name}`,
-      `${name} was`,
-    ]),
-    ...RESTAURANTS.flatMap((name) => [`from ${name}`, `at ${name}`]),
+    ...UNSPECIFIED_FOODS,
+    ...WEEKDAYS,
+    ...prefixNames('on', WEEKDAYS),
+    ...MEAL_NAMES.map((name) => `${name} was`),
+    ...prefixNames('for, for my, for me, for our, after, no', MEAL_NAMES),
+    ...prefixNames(
+      'at, before, during, since, until, with, with my, after my, yesterday, today',
+      MAIN_MEAL_NAMES,
+    ),
+    ...prefixNames('from, at', RESTAURANTS),
   ],
   article: ['a', 'an'],
   another: splitList('another, another one, one more, same again'),
@@ -79,7 +96,7 @@ const KEYWORD_LISTS = {
     'with, w, one with, along with, served with, topped with, made with, made from, made of, mixed with, spread with, filled with, stuffed with, wrapped in, cooked in, in',
   ),
   on: splitList('on, onto, over, on top of, spread on'),
-  location: splitList('from, at, half past, quarter past'),
+  location: splitList('from, at'),
   no: ['no'],
   negation:
     splitList(`without, with no, not, minus, hold the, instead of, rather than, skipped, left the,
@@ -101,9 +118,7 @@ const KEYWORD_LISTS = {
   most: ['most'],
   inch: ['inch'],
   /** The number before one of these is not an amount of food. */
-  otherUnit: splitList(
-    'oclock, o clock, am, pm, calorie, calories, cal, cals, kcal, minutes, hour, hours',
-  ),
+  otherUnit: splitList('days, calorie, calories, cal, cals, kcal, minutes, hour, hours'),
   extraHalf: ['and a half'],
 } satisfies Record<string, readonly string[]>;
 
@@ -118,11 +133,6 @@ export const KEYWORDS: ReadonlyMap<string, KeywordKind> = new Map(
   Object.keys(KEYWORD_LISTS)
     .filter(isKeywordKind)
     .flatMap((kind) => KEYWORD_LISTS[kind].map((words) => [words, kind] as const)),
-);
-
-/** Fillers that stand for food which the speaker may not go on to name. */
-export const UNSPECIFIED_FOODS = splitList(
-  'dessert, pudding, starter, snack, snacks, nibbles, leftovers, drink, drinks, meal deal, happy meal',
 );
 
 /** What a recogniser writes for a number that it takes for another word. */

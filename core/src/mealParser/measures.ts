@@ -8,6 +8,7 @@ export interface Measure {
   grams?: number;
   /** A unit of weight or volume, which is the same for every food. */
   isExact?: boolean;
+  isVolume?: boolean;
 }
 
 const EXACT_GRAMS: Readonly<Record<string, number>> = {
@@ -19,6 +20,8 @@ const EXACT_GRAMS: Readonly<Record<string, number>> = {
   'fl oz, fluid ounce': 28.41,
   'lb, lbs, pound': 453.6,
 };
+
+const VOLUME_UNIT_PATTERN = /^(m|cl|fl|l$|lit)/;
 
 type HouseholdMeasure = [spokenNames: string, portionLabels: string, fallbackGrams?: number];
 
@@ -70,7 +73,12 @@ function listMeasureEntries(
 /** Keyed by terms, joined with spaces. */
 export const MEASURES: ReadonlyMap<string, Measure> = new Map([
   ...Object.entries(EXACT_GRAMS).flatMap(([names, grams]) =>
-    listMeasureEntries(names, () => ({ labels: [], grams, isExact: true })),
+    listMeasureEntries(names, (name) => ({
+      labels: [],
+      grams,
+      isExact: true,
+      isVolume: VOLUME_UNIT_PATTERN.test(name),
+    })),
   ),
   ...HOUSEHOLD_MEASURES.flatMap(([names, labels, grams]) =>
     listMeasureEntries(names, (name) => ({ labels: [name, ...splitList(labels)], grams })),

@@ -1,6 +1,7 @@
 import { findFoodById } from '../catalogue';
 import { createToken, extractTerms, type Token } from '../catalogue/tokens';
 import type { Clause } from './clauses';
+import type { Segment } from './segments';
 
 function createModifierClause(tokens: Token[]): Clause {
   return {
@@ -32,4 +33,15 @@ export function separateUnknownWords(clause: Clause): Clause[] {
   const foodTerms = listFoodTerms(clause);
   const tokens = clause.unknownTokens.filter(({ term }) => !foodTerms.includes(term));
   return tokens.length > 0 ? [createModifierClause(tokens), clause] : [clause];
+}
+
+/** Returns a clause for each content segment outside `clauses`, whichever rule discarded it. */
+export function listExcludedClauses(segments: readonly Segment[], clauses: Clause[]): Clause[] {
+  return segments
+    .filter(({ kind, isContent }) => kind === 'food' || kind === 'unknown' || isContent)
+    .map((segment) => ({
+      ...createModifierClause(segment.tokens),
+      food: segment.kind === 'food' ? segment.food : undefined,
+    }))
+    .filter(({ start, end }) => !clauses.some((other) => other.start <= start && end <= other.end));
 }

@@ -1,23 +1,27 @@
-import { isSelectionInRange, type Food, type FoodHistory } from '../catalogue';
+import {
+  isSelectionInRange,
+  type Food,
+  type FoodHistory,
+  type PortionSelection,
+} from '../catalogue';
 import { getFoodIndexes } from '../catalogue/foodIndex';
 import { applyAccompaniments } from './accompaniments';
-import { splitClauses } from './clauses';
+import { splitClauses, type Clause } from './clauses';
 import { mergeCompounds } from './compounds';
 import { listAlternatives, matchFood } from './foodMatching';
 import { removeItemisedDishes } from './itemisedDishes';
-import { separateButter, separateUnknownWords } from './modifiers';
+import { listExcludedClauses, separateButter, separateUnknownWords } from './modifiers';
 import { selectPortion } from './portionSelection';
+import { isQuantityStated } from './quantity';
 import { applyRevisions } from './revisions';
 import { segmentTranscript } from './segments';
+import { shiftPostfixQuantities } from './trailingModifiers';
 import type { FoodMatch, MealParseResult, MealPhrase } from './types';
 
 /** Over two minutes of continuous speech. */
 const MAX_TRANSCRIPT_LENGTH = 2000;
 
-/**
- * Splits a spoken or typed meal into one phrase for each food. Fillers and foods that the speaker
- * negates or retracts are left out; any other phrase that matches no food has a null `match`.
- */
+/** Splits a spoken or typed meal into one phrase for each food. Only fillers are discarded. */
 export function parseMeal(transcript: string, history: FoodHistory = {}): MealParseResult {
   const text = transcript.trim();
   if (text.length === 0) return { status: 'empty' };
@@ -26,17 +30,16 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
   }
 
   const indexes = getFoodIndexes(history.ownFoods);
-  const spokenClauses = mergeCompounds(
-    splitClauses(segmentTranscript(text, indexes), text),
-    indexes,
-  );
+  const segments = segmentTranscript(text, indexes);
+  const mergedClauses = mergeCompounds(splitClauses(segments, text), indexes);
+  const spokenClauses = shiftPostfixQuantities(mergedClauses);
   const matchedClauses = applyRevisions(spokenClauses, indexes, text).map((clause) => ({
     ...clause,
     food: matchFood(clause, indexes, history.usageCounts),
   }));
   const eatenClauses = removeItemisedDishes(matchedClauses, text, indexes).flatMap(separateButter);
   const clauses = applyAccompaniments(eatenClauses, indexes).flatMap(separateUnknownWords);
-  const phrases = clauses.map((clause): MealPhrase => {
+  const createPhrase = (clause: Clause): MealPhrase => {
     const createMatch = (food: Food): FoodMatch => ({
       food,
       selection: selectPortion(food, clause),
@@ -48,9 +51,18 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
       alternatives: listAlternatives(clause, indexes, history.usageCounts).map(createMatch),
       issue: match && !isSelectionInRange(match.selection) ? 'quantityOutOfRange' : null,
     };
-  });
-  return {
-    status: 'parsed',
-    phrases: phrases.length > 0 ? phrases : [{ text, match: null, alternatives: [], issue: null }],
   };
+  if (clauses.length === 0) {
+    const phrase = { text, match: null, alternatives: [], issue: null };
+    return { status: 'parsed', phrases: [phrase], excludedPhrases: [] };
+  }
+  const excludedPhrases = listExcludedClauses(segments, clauses).map(createPhrase);
+  return { status: 'parsed', phrases: clauses.map(createPhrase), excludedPhrases };
+}
+
+/** Applies the amount that `phraseText` states, if any, to `food`. */
+export function parsePortion(phraseText: string, food: Food): PortionSelection | undefined {
+  const clauses = splitClauses(segmentTranscript(phraseText, getFoodIndexes()), phraseText);
+  const clause = clauses.find(({ quantity }) => isQuantityStated(quantity));
+  return clause && selectPortion(food, clause);
 }

@@ -8,6 +8,8 @@ export interface Quantity {
   size?: 'small' | 'large';
   /** A stated weight or volume of each counted item. */
   grams?: number;
+  /** Whether `grams` was a volume. Absent once "of" binds it to the next food. */
+  isVolume?: boolean;
   hasArticle?: boolean;
   /** "Another": without a name, it repeats an earlier food. */
   isRepeat?: boolean;
@@ -24,7 +26,8 @@ export function isQuantityStated({ count, measure, size, grams }: Quantity): boo
 function addMeasure(quantity: Quantity, measure: Measure, previousCount?: number): Quantity {
   if (!measure.isExact) return { ...quantity, measure };
   const { count = 1, ...otherFields } = quantity;
-  const weighedQuantity = { ...otherFields, grams: count * (measure.grams ?? 1) };
+  const { grams = 1, isVolume } = measure;
+  const weighedQuantity = { ...otherFields, grams: count * grams, isVolume };
   return previousCount === undefined
     ? weighedQuantity
     : { ...weighedQuantity, count: previousCount };
@@ -61,6 +64,7 @@ export function readQuantity(segments: readonly Segment[]): Quantity {
       case 'of':
         // The article in "a bit of baguette" does not count baguettes.
         if (quantity.size && !quantity.measure) quantity.hasArticle = false;
+        delete quantity.isVolume;
         break;
       case 'small':
       case 'large':

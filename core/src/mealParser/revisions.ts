@@ -1,6 +1,6 @@
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import { listTerms } from '../catalogue/tokens';
-import { applyLaterQuantity, isAfterthought } from './afterthoughts';
+import { applyTrailingQuantity, isTrailingModifier } from './trailingModifiers';
 import { getHeadTerm, hasNoun, isSameKind, type Clause } from './clauses';
 import { applyCorrection, isCorrection } from './corrections';
 import { isQuantityStated } from './quantity';
@@ -61,7 +61,7 @@ function findInvertedName(
 }
 
 /** Finds the rice of "curry and rice, but only half the rice". */
-function findPartlyEaten(
+function findPartlyEatenClause(
   clause: Clause,
   earlierClauses: readonly Clause[],
   transcript: string,
@@ -75,7 +75,10 @@ function findPartlyEaten(
 }
 
 /** Finds the earlier clause that the negated `clause` takes back. */
-function findRetracted(clause: Clause, earlierClauses: readonly Clause[]): Clause | undefined {
+function findRetractedClause(
+  clause: Clause,
+  earlierClauses: readonly Clause[],
+): Clause | undefined {
   const candidates = RETRACTION_PATTERN.test(clause.textBefore)
     ? earlierClauses
     : earlierClauses.slice(-1);
@@ -87,7 +90,7 @@ function findRetracted(clause: Clause, earlierClauses: readonly Clause[]): Claus
     .at(-1);
 }
 
-/** Applies negations, self-corrections and afterthoughts, leaving one clause for each food. */
+/** Applies negations, self-corrections and trailing modifiers, leaving one clause for each food. */
 export function applyRevisions(
   clauses: readonly Clause[],
   indexes: readonly FoodIndex[],
@@ -109,14 +112,14 @@ export function applyRevisions(
     isNegated =
       !isCorrecting && (link === 'no' || link === 'negation' || (isNegated && link === 'or'));
 
-    const partlyEaten = findPartlyEaten(clause, result, transcript);
+    const partlyEaten = findPartlyEatenClause(clause, result, transcript);
     const invertedFood = previous && findInvertedName(previous, clause, indexes);
     if (link === 'deletion') {
       result.pop();
     } else if (previous && isCorrecting) {
       applyCorrection(result, previous, clause);
     } else if (isNegated) {
-      const retracted = findRetracted(clause, result);
+      const retracted = findRetractedClause(clause, result);
       result = result.filter((other) => other !== retracted);
       for (const other of result.slice(-2)) removeIngredient(other, getHeadTerm(clause), indexes);
     } else if (previous && invertedFood) {
@@ -124,9 +127,10 @@ export function applyRevisions(
       previous.nameTokens = [...nameTokens, ...previous.nameTokens];
       previous.end = clause.end;
     } else if (partlyEaten) {
-      applyLaterQuantity([partlyEaten], quantity, textBefore);
-    } else if (previous && isAfterthought(clause)) {
-      applyLaterQuantity(result, quantity, textBefore);
+      applyTrailingQuantity([partlyEaten], quantity, textBefore);
+      partlyEaten.end = clause.end;
+    } else if (previous && isTrailingModifier(clause)) {
+      applyTrailingQuantity(result, quantity, textBefore);
       previous.nameTokens = [...nameTokens, ...previous.nameTokens];
       previous.end = clause.end;
     } else if (previous && !hasNoun(previous) && link !== 'and' && link !== 'with') {

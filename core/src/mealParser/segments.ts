@@ -14,9 +14,11 @@ import {
   splitTokens,
   type Token,
 } from '../catalogue/tokens';
+import { maskClockTimes } from './clockTimes';
 import {
   HESITATIONS,
   KEYWORDS,
+  MAIN_MEAL_NAMES,
   NUMBER_HOMOPHONES,
   UNSPECIFIED_FOODS,
   type KeywordKind,
@@ -24,8 +26,8 @@ import {
 import { MEASURES, type Measure } from './measures';
 import { readNumber } from './numberWords';
 
-/** A run of tokens with one grammatical role. */
-export type Segment = { tokens: Token[] } & (
+/** A run of tokens with one grammatical role. `isContent` marks a filler that stands for food. */
+export type Segment = { tokens: Token[]; isContent?: boolean } & (
   | { kind: 'food'; food: Food }
   | { kind: 'number'; value: number }
   | { kind: 'measure'; measure: Measure }
@@ -43,7 +45,6 @@ const VERBS_WITH_PREPOSITION = [
   'switched',
   'myself',
 ];
-const CLOCK_TIME_PATTERN = /\b\d\d?:\d\d/g;
 const FILLED_DISH_TERMS = extractTerms('sandwich toastie panini pizza omelette');
 const grammarWords = new Set(
   [...KEYWORDS.keys(), ...MEASURES.keys(), 'point'].flatMap((words) => words.split(' ')),
@@ -95,16 +96,15 @@ function findFilledDish(terms: readonly string[], indexes: readonly FoodIndex[])
 
 function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment | undefined {
   const kind = KEYWORDS.get(joinWords(tokens));
-  if (kind) return { kind, tokens };
   const terms = tokens.map((token) => token.term);
+  const namedFood = findFoodByTerms(terms, indexes);
+  const isOwnName = namedFood?.group === 'custom' && (kind === 'filler' || kind === 'descriptor');
+  if (kind && !isOwnName) return { kind, tokens };
   const measure = MEASURES.get(terms.join(' '));
   if (measure) return { kind: 'measure', measure, tokens };
   const number = readNumber(tokens.map((token) => token.word));
   if (number?.wordCount === tokens.length) return { kind: 'number', value: number.value, tokens };
-  const food =
-    findFoodByTerms(terms, indexes) ??
-    findReorderedDish(terms, indexes) ??
-    findFilledDish(terms, indexes);
+  const food = namedFood ?? findReorderedDish(terms, indexes) ?? findFilledDish(terms, indexes);
   if (food) return { kind: 'food', food, tokens };
   return tokens.length === 1 ? { kind: 'unknown', tokens } : undefined;
 }
@@ -156,20 +156,20 @@ function restoreUnspecifiedFood(
   index: number,
   segments: readonly Segment[],
 ): Segment {
-  if (segment.kind !== 'filler' || !UNSPECIFIED_FOODS.includes(joinWords(segment.tokens)))
-    return segment;
+  const words = joinWords(segment.tokens);
+  if (segment.kind !== 'filler' || !UNSPECIFIED_FOODS.includes(words)) return segment;
   const wordsBefore = joinWords(
     segments.slice(Math.max(index - 3, 0), index).flatMap(({ tokens }) => tokens),
   );
-  const describesAnotherFood =
-    segments[index - 1]?.kind === 'food' ||
-    /\b((as|for) (an?|my)( \w+)?|as|for|to|of)$/.test(wordsBefore);
+  if (/\b((as|for) (an?|my)( \w+)?|as|for|to|than)$/.test(wordsBefore)) return segment;
+  // "Usual" is an adjective in "my usual coffee".
+  if (words === 'usual' && segments[index + 1]?.kind === 'food') return segment;
   const isNamedNext = !['and', 'with'].includes(
     segments.slice(index + 1).find(({ kind }) => kind !== 'comma' && kind !== 'filler')?.kind ??
       'and',
   );
-  return describesAnotherFood || isNamedNext
-    ? segment
+  return segments[index - 1]?.kind === 'food' || isNamedNext
+    ? { ...segment, isContent: !MAIN_MEAL_NAMES.includes(words) }
     : { kind: 'unknown', tokens: segment.tokens };
 }
 
@@ -195,8 +195,7 @@ function splitWeighedDishes(
 }
 
 export function segmentTranscript(transcript: string, indexes: readonly FoodIndex[]): Segment[] {
-  // The padding keeps the offsets of later tokens.
-  const text = transcript.replace(CLOCK_TIME_PATTERN, (time) => ','.padEnd(time.length));
+  const text = maskClockTimes(transcript);
   const spokenTokens = splitTokens(text).filter(({ word }) => !HESITATIONS.includes(word));
   const tokens = joinCompounds(replaceSynonyms(spokenTokens), indexes)
     // A stutter repeats a word; a repeated number can be a name ("50 50 bread").

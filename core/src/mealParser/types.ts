@@ -16,8 +16,15 @@ export interface MealPhrase {
   issue: 'quantityOutOfRange' | null;
 }
 
+/** Every content word of the transcript is in the `text` of one of these phrases. */
+export interface ParsedMeal {
+  /** In spoken order, and never empty. */
+  phrases: MealPhrase[];
+  /** Words read as not eaten: negated, retracted, a location or a heading. */
+  excludedPhrases: MealPhrase[];
+}
+
 export type MealParseResult =
-  /** `phrases` is in spoken order and never empty. */
-  | { status: 'parsed'; phrases: MealPhrase[] }
+  | ({ status: 'parsed' } & ParsedMeal)
   | { status: 'empty' }
   | { status: 'tooLong'; length: number; maxLength: number };

@@ -47,6 +47,13 @@ export const speakText = {
     noMatch: 'No match. Choose a food for this, or remove it.',
     choose: 'Choose a food',
     change: 'Change',
+    excluded: 'Left out',
+    include: 'Include',
+    confirmAmount: 'Yes, that’s right',
+    noItems: 'Nothing to save yet.',
+    formatInclude: (text: string): string => `Include ${text}`,
+    formatUnusualAmount: (portion: string): string =>
+      `That’s an unusual amount. Did you have ${portion}?`,
     editFigures: 'Edit figures',
     formatAlternatives: (phrase: string): string => `Suggestions for ${phrase}`,
     formatUnresolved: (count: number): string =>

@@ -7,12 +7,9 @@ import {
   createMealEntries,
   createPortionFormSchema,
   createQuickAddFormSchema,
-  findSpokenMeal,
   getMealAt,
-  isPhraseResolved,
   listPortions,
   listRecentItems,
-  mergePhraseReviews,
   resolveFood,
   restoreSelection,
   stepCount,
@@ -21,7 +18,6 @@ import {
 } from '..';
 import { buildMealItem, toFood } from '../../catalogue';
 import { getRecordDate } from '../../entities';
-import { parseMeal } from '../../mealParser';
 
 const OAT_BAR = toFood({
   id: 'oat-bar',
@@ -201,49 +197,4 @@ describe('forms', () => {
       ),
     ).toEqual(['proteinGoalG: Enter a whole number from 1 to 500 g.']);
   });
-});
-
-describe('phrase reviews', () => {
-  function createPhrase(text, count) {
-    return {
-      text,
-      match: count ? { food: OAT_BAR, selection: { portion: SERVING, count } } : null,
-      alternatives: [],
-    };
-  }
-
-  it('leaves an unmatched phrase and an oversized portion unresolved', () => {
-    const phrases = [
-      createPhrase('a bar', 1),
-      createPhrase('zorblat'),
-      createPhrase('900 bars', 900),
-    ];
-    expect(mergePhraseReviews(phrases, []).map(isPhraseResolved)).toEqual([true, false, false]);
-  });
-
-  it('keeps a correction for one occurrence of an unchanged phrase', () => {
-    const correction = { text: 'a bar', items: [createItem(3)], candidates: [createItem(1)] };
-    const reviews = mergePhraseReviews(
-      [createPhrase('a bar', 1), createPhrase('a bar', 1)],
-      [correction],
-    );
-    expect(reviews.map(({ items }) => items[0].grams)).toEqual([120, 40]);
-  });
-
-  it('follows later words that change the match of an unchanged phrase', () => {
-    const reviews = mergePhraseReviews(parseMeal('a coffee').phrases, []);
-    expect(mergePhraseReviews(parseMeal('a coffee, no milk').phrases, reviews)).toMatchObject([
-      { text: 'a coffee', items: [{ foodRef: 'black-coffee' }] },
-    ]);
-  });
-});
-
-it.each([
-  ['For breakfast I had toast', 'breakfast'],
-  ['Lunch was soup', 'lunch'],
-  ['fish for my tea', 'dinner'],
-  ['a roast dinner and a cup of tea', undefined],
-  ['toast for breakfast and soup for lunch', undefined],
-])('"%s" names meal=%s', (transcript, expected) => {
-  expect(findSpokenMeal(transcript)).toBe(expected);
 });

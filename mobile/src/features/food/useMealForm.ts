@@ -1,4 +1,4 @@
-import type { Meal, MealItem } from '@cairnwell/core/entities';
+import type { MealItem } from '@cairnwell/core/entities';
 import type { MealTarget } from '@cairnwell/core/food';
 import { toLocalDate } from '@cairnwell/core/time';
 import { useState } from 'react';
@@ -34,12 +34,12 @@ function resolveTargetDate({ meal, date }: MealTarget): Required<MealTarget> {
 
 /**
  * Holds a screen's unsaved meal and keeps it in the draft `draftName`. A restored draft's target
- * overrides the route's. `findMeal` returns the meal that `input` names, which applies unless the
- * user has chosen one.
+ * overrides the route's. `findTarget` returns the meal and day that `input` names, which apply
+ * unless the user has chosen a target.
  */
 export function useMealForm<Input>(
   draftName: string,
-  findMeal?: (input: Input) => Meal | undefined,
+  findTarget?: (input: Input) => Partial<MealTarget>,
 ): MealForm<Input> {
   const [restoredDraft, storage] = useDraftStorage<MealDraft<Input>>(draftName);
   const [draft, setDraft] = useState(restoredDraft);
@@ -50,7 +50,7 @@ export function useMealForm<Input>(
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const target = draft?.target ?? chosenTarget ?? routeTarget;
   const isTargetChosen = draft?.isTargetChosen ?? chosenTarget !== undefined;
-  const namedMeal = draft && !isTargetChosen ? findMeal?.(draft.input) : undefined;
+  const namedTarget = draft && !isTargetChosen ? findTarget?.(draft.input) : undefined;
 
   function createDraft(input: Input): MealDraft<Input> {
     return { input, target: resolveTargetDate(target), isTargetChosen };
@@ -75,7 +75,10 @@ export function useMealForm<Input>(
       replaceDraft({ ...draft, target: resolveTargetDate(nextTarget), isTargetChosen: true });
   }
 
-  const shownTarget = { ...target, meal: namedMeal ?? target.meal };
+  const shownTarget = {
+    meal: namedTarget?.meal ?? target.meal,
+    date: namedTarget?.date ?? target.date,
+  };
   return {
     input: draft?.input,
     target: shownTarget,

@@ -20,6 +20,7 @@ export function ConfirmMealFooter({
   const items = listReviewedItems(reviews);
   const unresolvedCount = reviews.filter((review) => !isPhraseResolved(review)).length;
   const isBlocked = unresolvedCount > 0;
+  const summary = items.length > 0 ? formatItemsSummary(items) : speakText.review.noItems;
   return (
     <>
       <Typography
@@ -28,11 +29,11 @@ export function ConfirmMealFooter({
         isCentered
         aria-live="polite"
       >
-        {isBlocked ? speakText.review.formatUnresolved(unresolvedCount) : formatItemsSummary(items)}
+        {isBlocked ? speakText.review.formatUnresolved(unresolvedCount) : summary}
       </Typography>
       <ActionButton
         label={foodText.formatSaveTo(meal)}
-        isDisabled={isBlocked}
+        isDisabled={isBlocked || items.length === 0}
         onPress={() => onConfirm(items)}
       />
     </>

@@ -3,7 +3,7 @@ import { formatPortionRangeMessage, isPortionInRange } from '@cairnwell/core/foo
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '@/design';
+import { ActionButton, NoticeBanner } from '@/design';
 import { MealItemSheet, formatItemNutrition } from '@/features/food';
 import { commonText } from '@/i18n/common';
 import { speakText } from '@/i18n/speak';
@@ -11,6 +11,10 @@ import { PhraseCard } from './PhraseCard';
 
 interface MatchedFoodCardProps {
   item: MealItem;
+  /** The words that `item` was matched from. */
+  quotedText: string;
+  /** Given while the amount is unusual and unconfirmed. */
+  onConfirmAmount?: () => void;
   onChangePortion: (item: MealItem) => void;
   onChangeFood: () => void;
   onRemove: () => void;
@@ -18,6 +22,8 @@ interface MatchedFoodCardProps {
 
 export function MatchedFoodCard({
   item,
+  quotedText,
+  onConfirmAmount,
   onChangePortion,
   onChangeFood,
   onRemove,
@@ -25,11 +31,22 @@ export function MatchedFoodCard({
   const [isEditing, setIsEditing] = useState(false);
   const text = speakText.review;
   const portionLabel = item.portionLabel ?? text.editFigures;
+  const isInRange = isPortionInRange(item);
   return (
     <PhraseCard
       title={item.name}
       details={formatItemNutrition(item)}
-      error={isPortionInRange(item) ? undefined : formatPortionRangeMessage()}
+      quotedText={quotedText}
+      notice={
+        isInRange &&
+        onConfirmAmount && (
+          <NoticeBanner
+            message={text.formatUnusualAmount(item.portionLabel ?? item.name)}
+            action={{ label: text.confirmAmount, onPress: onConfirmAmount }}
+          />
+        )
+      }
+      error={isInRange ? undefined : formatPortionRangeMessage()}
       onRemove={onRemove}
     >
       <ActionButton

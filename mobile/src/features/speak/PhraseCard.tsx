@@ -7,6 +7,8 @@ import { foodText } from '@/i18n/food';
 interface PhraseCardProps {
   title: string;
   details?: string;
+  quotedText?: string;
+  notice?: ReactNode;
   error?: string;
   onRemove: () => void;
   /** The card's buttons. */
@@ -16,6 +18,8 @@ interface PhraseCardProps {
 export function PhraseCard({
   title,
   details,
+  quotedText,
+  notice,
   error,
   onRemove,
   children,
@@ -26,6 +30,7 @@ export function PhraseCard({
         <View style={styles.text}>
           <FieldFrame error={error}>
             <View>
+              {quotedText ? <Typography variant="caption">{quotedText}</Typography> : null}
               <Typography variant="label">{title}</Typography>
               {details ? <Typography variant="caption">{details}</Typography> : null}
             </View>
@@ -38,6 +43,7 @@ export function PhraseCard({
           onPress={onRemove}
         />
       </View>
+      {notice}
       <WrapRow style={styles.actions}>{children}</WrapRow>
     </SurfaceCard>
   );

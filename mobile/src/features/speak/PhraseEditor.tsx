@@ -1,20 +1,29 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import type { PhraseReview } from '@cairnwell/core/food';
+import {
+  applyPhraseAmount,
+  includePhrase,
+  isPhraseExcluded,
+  replacePhraseItem,
+  type FoodLibrary,
+  type PhraseReview,
+} from '@cairnwell/core/food';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, StyleSheet } from 'react-native';
 import { ActionButton, BottomSheet, spaces } from '@/design';
 import { FoodSearchList } from '@/features/food';
 import { speakText } from '@/i18n/speak';
+import { ExcludedPhraseCard } from './ExcludedPhraseCard';
 import { MatchedFoodCard } from './MatchedFoodCard';
 import { PhraseCard } from './PhraseCard';
 
 interface PhraseEditorProps {
   review: PhraseReview;
+  library: FoodLibrary;
   onChange: (review: PhraseReview) => void;
 }
 
-export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElement {
+export function PhraseEditor({ review, library, onChange }: PhraseEditorProps): ReactElement {
   const { height } = useWindowDimensions();
   const [replacedIndex, setReplacedIndex] = useState<number | null>(null);
   const text = speakText.review;
@@ -26,12 +35,18 @@ export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElem
 
   function replaceItem(index: number, replacements: MealItem[]): void {
     setReplacedIndex(null);
-    onChange({
-      ...review,
-      items: [...items.slice(0, index), ...replacements, ...items.slice(index + 1)],
-    });
+    onChange(replacePhraseItem(review, index, replacements, library));
   }
 
+  if (isPhraseExcluded(review)) {
+    return (
+      <ExcludedPhraseCard
+        phraseText={review.text}
+        onInclude={() => onChange(includePhrase(review))}
+      />
+    );
+  }
+  const confirmedReview = { ...review, hasUnusualAmount: false };
   return (
     <>
       {review.items === null && (
@@ -50,7 +65,11 @@ export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElem
         <MatchedFoodCard
           key={index}
           item={item}
-          onChangePortion={(editedItem) => replaceItem(index, [editedItem])}
+          quotedText={quotedText}
+          onConfirmAmount={review.hasUnusualAmount ? () => onChange(confirmedReview) : undefined}
+          onChangePortion={(editedItem) =>
+            onChange(replacePhraseItem(confirmedReview, index, [editedItem], library))
+          }
           onChangeFood={() => setReplacedIndex(index)}
           onRemove={() => replaceItem(index, [])}
         />
@@ -62,6 +81,9 @@ export function PhraseEditor({ review, onChange }: PhraseEditorProps): ReactElem
             <FoodSearchList
               items={[]}
               onChange={(chosenItems) => replaceItem(replacedIndex, chosenItems)}
+              adjustPortion={(suggestion) =>
+                applyPhraseAmount(review, replacedIndex, suggestion, library)
+              }
               initialSuggestions={
                 alternatives.length > 0
                   ? { title: text.formatAlternatives(quotedText), items: alternatives }

@@ -104,6 +104,7 @@ export function SpokenMealForm({
         <PhraseEditor
           key={index}
           review={review}
+          library={spokenMeal.library}
           onChange={(editedReview) =>
             setReviews(reviews.map((other) => (other === review ? editedReview : other)))
           }

@@ -1,7 +1,15 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import { findSpokenMeal, mergePhraseReviews, type PhraseReview } from '@cairnwell/core/food';
+import {
+  findSpokenTarget,
+  mergePhraseReviews,
+  toSavedMealFood,
+  type FoodLibrary,
+  type PhraseReview,
+} from '@cairnwell/core/food';
 import { parseMeal } from '@cairnwell/core/mealParser';
-import { useState } from 'react';
+import type { LocalDate } from '@cairnwell/core/time';
+import { useMemo, useState } from 'react';
+import { useRecords, useToday } from '@/data';
 import { useFoodHistory, useMealForm, type MealForm } from '@/features/food';
 import { speakText } from '@/i18n/speak';
 
@@ -11,6 +19,8 @@ interface SpokenInput {
   parsedTranscript: string | null;
   reviews: PhraseReview[];
   viaVoice: boolean;
+  /** The day on which the transcript was begun, from which "yesterday" counts. */
+  startDate?: LocalDate;
 }
 
 const EMPTY_INPUT: SpokenInput = {
@@ -26,8 +36,9 @@ export interface SpokenMeal extends Pick<
 > {
   transcript: string;
   transcriptError: string | undefined;
-  /** Null unless the current transcript has been parsed and still has a phrase to show. */
+  /** Null unless the current transcript has been parsed. */
   reviews: PhraseReview[] | null;
+  library: FoodLibrary;
   editTranscript: (transcript: string) => void;
   /** Matches the transcript's phrases to foods. */
   parseTranscript: () => void;
@@ -46,39 +57,39 @@ function joinSpeech(input: SpokenInput, spokenText: string): SpokenInput {
   return { ...input, transcript, viaVoice: true };
 }
 
-function hasVisiblePhrase(reviews: readonly PhraseReview[]): boolean {
-  return reviews.some(({ items }) => items?.length !== 0);
-}
-
 export function useSpokenMeal(): SpokenMeal {
-  const history = useFoodHistory();
-  const form = useMealForm<SpokenInput>('spokenMealDraft', ({ transcript }) =>
-    findSpokenMeal(transcript),
+  const today = useToday();
+  const { customFoods, ownFoods, usageCounts } = useFoodHistory();
+  const savedMeals = useRecords('savedMeal').records;
+  const library = useMemo(() => {
+    const mealFoods = savedMeals.map((savedMeal) => toSavedMealFood(savedMeal, customFoods));
+    return { customFoods, ownFoods: [...ownFoods, ...mealFoods] };
+  }, [customFoods, ownFoods, savedMeals]);
+  const form = useMealForm<SpokenInput>('spokenMealDraft', ({ transcript, startDate = today }) =>
+    findSpokenTarget(transcript, startDate),
   );
   // A blank transcript is not a draft, but keeps its reviews for the phrases that are typed again.
   const [blankInput, setBlankInput] = useState(EMPTY_INPUT);
   const [transcriptError, setTranscriptError] = useState<string>();
-  const input = form.input ?? blankInput;
+  const input = form.input ?? { ...blankInput, startDate: today };
   const { transcript, parsedTranscript, reviews, viaVoice } = input;
 
   function setInput(nextInput: SpokenInput, error?: string): void {
     const isBlank = nextInput.transcript.trim() === '';
     form.setInput(isBlank ? undefined : nextInput);
-    setBlankInput(isBlank ? nextInput : EMPTY_INPUT);
+    setBlankInput(isBlank ? { ...nextInput, parsedTranscript: null } : EMPTY_INPUT);
     setTranscriptError(error);
   }
 
   function parseInput(nextInput: SpokenInput): void {
-    const result = parseMeal(nextInput.transcript, history);
+    const result = parseMeal(nextInput.transcript, { ownFoods: library.ownFoods, usageCounts });
     if (result.status === 'parsed') {
-      const mergedReviews = mergePhraseReviews(result.phrases, reviews);
+      const isAppended =
+        parsedTranscript !== null && nextInput.transcript.startsWith(parsedTranscript.trim());
       setInput({
         ...nextInput,
         parsedTranscript: nextInput.transcript,
-        // Removed phrases return only when the transcript has no other phrase.
-        reviews: hasVisiblePhrase(mergedReviews)
-          ? mergedReviews
-          : mergePhraseReviews(result.phrases, []),
+        reviews: mergePhraseReviews(result, { reviews, isAppended }, library),
       });
     } else if (result.status === 'tooLong') {
       setInput(nextInput, speakText.transcript.formatTooLong(result.length, result.maxLength));
@@ -98,7 +109,8 @@ export function useSpokenMeal(): SpokenMeal {
     isRestored: form.isRestored,
     transcript,
     transcriptError,
-    reviews: hasVisiblePhrase(reviews) && transcript === parsedTranscript ? reviews : null,
+    reviews: transcript === parsedTranscript ? reviews : null,
+    library,
     editTranscript: (text) => setInput({ ...input, transcript: text }),
     parseTranscript: () => parseInput(input),
     storeInterimSpeech(spokenText) {
