@@ -19,6 +19,10 @@ FROM base
 # npm installs some packages under server/, so the image keeps the workspace layout.
 COPY --from=dependencies /app ./
 COPY --from=build /app/server/dist server/dist
+ENV ERASURE_LOG_DIRECTORY=/var/lib/cairnwell/erasures
+# A new volume takes its owner from this directory.
+RUN install --directory --owner=1000 --group=1000 $ERASURE_LOG_DIRECTORY
+VOLUME /var/lib/cairnwell/erasures
 # The base image's `node` user. An orchestrator can verify only a numeric id as non-root.
 USER 1000:1000
 EXPOSE 3000

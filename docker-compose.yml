@@ -16,12 +16,15 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://cairnwell:${POSTGRES_PASSWORD}@postgres/cairnwell
+      ERASURE_LOG_DIRECTORY: /var/lib/cairnwell/erasures
       HOST: 0.0.0.0
       PORT: 3000
       # Connections from the host arrive from the network's gateway.
       TRUSTED_PROXIES: ${TRUSTED_PROXIES:-172.28.0.1}
-    # A restore needs the logged account deletions, and Docker's default driver discards a
-    # container's log at each upgrade.
+    volumes:
+      # A restore replays this log, so it must outlive every backup of postgres-data.
+      - erasure-log:/var/lib/cairnwell/erasures
+    # Docker's default driver discards a container's log at each upgrade.
     logging:
       driver: journald
       options:
@@ -54,4 +57,5 @@ networks:
           gateway: 172.28.0.1
 
 volumes:
+  erasure-log:
   postgres-data:

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 /** Server environment variables for development and tests. */
 export const DEV_SERVER_SETTINGS = {
   AUTH_SECRET: 'development-only-secret-0123456789',
@@ -7,6 +9,7 @@ export const DEV_SERVER_SETTINGS = {
   OPERATOR_ADDRESS: '1 Example Street, Leeds',
   OPERATOR_EMAIL: 'privacy@cairnwell.test',
   DATABASE_POOL_SIZE: '5',
+  ERASURE_LOG_DIRECTORY: path.join(import.meta.dirname, '../../.cache/erasures'),
   LOG_LEVEL: 'warn',
   // Every local client shares the loopback address.
   SIGN_IN_LIMIT_PER_ADDRESS: '100000',

@@ -2,12 +2,15 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import { logConnectionErrors } from './db/database';
 import type { AppDependencies } from './dependencies';
+import { registerConnectionDrain } from './http/connectionDrain';
 import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/httpError';
 import { logSerializers } from './http/logSerializers';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/requestLog';
+import { createUserWriteQueue } from './http/userWriteQueue';
 import { compileValidator } from './http/validation';
 import { registerAccountRoutes } from './modules/accounts/accountRoutes';
 import { registerAuthRoutes } from './modules/accounts/authRoutes';
@@ -21,6 +24,7 @@ import { registerLegalRoutes } from './modules/legal/routes';
 import { registerModerationRoutes } from './modules/moderation/routes';
 import { registerProductRoutes } from './modules/products/routes';
 import { registerRecipeRoutes } from './modules/recipes/routes';
+import { ErasureLog } from './modules/restore/erasureLog';
 import { registerRoadmapRoutes } from './modules/roadmap/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
 
@@ -40,17 +44,16 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     // Requests on open connections are served during shutdown; the pool closes after them.
     return503OnClosing: false,
   });
-  // pg emits `error` on a cut connection, which ends the process unless it has a listener.
-  const logConnectionError = (error: Error): void =>
-    app.log.warn({ err: error }, 'database connection lost');
-  database.$client.on('error', logConnectionError);
-  database.$client.on('connect', (client) => client.on('error', logConnectionError));
+  logConnectionErrors(database, app.log);
+  registerConnectionDrain(app);
 
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
   app.decorate('authenticateRequest', createAuthenticator(dependencies));
+  app.decorate('enqueueUserWrite', createUserWriteQueue());
+  app.decorate('erasureLog', new ErasureLog(dependencies, app.log));
   app.decorateRequest('session', null);
 
   await app.register(helmet);

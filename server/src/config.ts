@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
 import * as z from 'zod';
 import { checkAppleSettings, identitySettingsShape } from './modules/identity/settings';
 
@@ -17,6 +19,11 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   DATABASE_POOL_SIZE: countSchema.default(10),
+  /** The default is outside the installation, which an upgrade may replace. */
+  ERASURE_LOG_DIRECTORY: z
+    .string()
+    .refine((directory) => path.isAbsolute(directory), 'must be an absolute path')
+    .default(() => path.join(homedir(), '.local/state/cairnwell/erasures')),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.email('must be an email address'),
   AUTH_SECRET: z

@@ -6,10 +6,17 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 try {
   const app = await startServer(parseConfig(process.env));
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
+  const logTimeout = (timeoutMs: number): void =>
+    app.log.error({ timeoutMs }, 'shutdown timed out');
+  const options = { delay: SHUTDOWN_TIMEOUT_MS, logger: false, onTimeout: logTimeout } as const;
+  closeWithGrace(options, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an uncaught error');
     else app.log.info({ signal }, 'shutting down');
-    await app.close();
+    await app.close().catch((error: unknown) => {
+      app.log.error({ err: error }, 'shutdown failed');
+      throw error;
+    });
+    app.log.info('shutdown complete');
   });
 } catch (error) {
   console.error(error instanceof ConfigError ? error.message : error);

@@ -12,7 +12,7 @@ import { getDatabaseName } from '../../../dev/backend/environment';
 import { DEV_SERVER_SETTINGS } from '../../../dev/backend/serverSettings';
 import { buildApp } from '../app';
 import { parseConfig } from '../config';
-import { openDatabase } from '../db/database';
+import { openDatabase, REQUEST_TIMEOUTS } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import type { AppDependencies } from '../dependencies';
 import { JobQueue } from '../jobs/jobQueue';
@@ -43,7 +43,7 @@ export async function createTestServer({
     LOG_LEVEL: 'info',
     ...settings,
   });
-  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, REQUEST_TIMEOUTS);
   const clock = { now: Date.parse('2027-03-01T09:00:00Z') };
   const logLines: string[] = [];
   const sentMails: { recipient: string; subject: string; text: string }[] = [];

@@ -111,7 +111,7 @@ it(
       await pullChanges(user);
       expect(user.pulledIds.sort()).toEqual(user.acknowledgedIds.sort());
     }
-    expect([...failures].filter((failure) => failure !== 500)).toEqual(['unreachable']);
+    expect([...failures].filter((failure) => failure !== 503)).toEqual(['unreachable']);
     expect((await fetch(`${replicas[1].url}/health`)).status).toBe(200);
     // Account deletion also needs the job queue, which has its own connections.
     expect(await sendRequest(users[0], 'DELETE', '/account', {})).toEqual({});

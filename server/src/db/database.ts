@@ -1,32 +1,67 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { FastifyBaseLogger } from 'fastify';
 import { Pool, type PoolClient } from 'pg';
+import { buildConnectionOptions } from './connectionOptions';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
-/** Releases the row locks of a replica whose host has failed without closing its connections. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
 /** The database or one of its transactions. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
-/** Connects on first use. Close it with `database.$client.end()`. */
-export function openDatabase(databaseUrl: string, poolSize: number): Database {
+export interface SqlTimeouts {
+  statementMs: number;
+  lockMs: number;
+  /** Releases the row locks of a replica that can no longer reach its connections. */
+  idleTransactionMs: number;
+}
+
+/** Below the app's 15 s request timeout. */
+export const REQUEST_TIMEOUTS: SqlTimeouts = {
+  statementMs: 10_000,
+  lockMs: 3000,
+  idleTransactionMs: 15_000,
+};
+
+/** Below the 15 minutes after which pg-boss retries a job. */
+export const JOB_TIMEOUTS: SqlTimeouts = {
+  statementMs: 600_000,
+  lockMs: 60_000,
+  idleTransactionMs: 30_000,
+};
+
+/**
+ * Connects on first use. Close it with `database.$client.end()`. Without `timeouts`, as migrations
+ * and commands need, a statement or transaction may take any time.
+ */
+export function openDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  timeouts?: SqlTimeouts,
+): Database {
   const pool = new Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    ...buildConnectionOptions(databaseUrl, poolSize, timeouts?.statementMs),
+    // A connection pooler may refuse these as start-up parameters. The pool awaits this hook.
+    onConnect:
+      timeouts &&
+      ((client): unknown =>
+        client.query(`set statement_timeout = ${timeouts.statementMs};
+          set lock_timeout = ${timeouts.lockMs};
+          set idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs}`)),
   });
   const database = drizzle(pool, DRIZZLE_OPTIONS);
   // Drizzle does not release a connection on which `begin` fails, which would drain the pool.
   database.transaction = (task, config) =>
     runOnConnection(database, (connection) => connection.transaction(task, config));
   return database;
+}
+
+/** pg emits `error` on a cut connection, which ends the process unless it has a listener. */
+export function logConnectionErrors({ $client: pool }: Database, logger: FastifyBaseLogger): void {
+  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
 }
 
 /** Runs `task` with exclusive use of one pooled connection. */

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { createTooLargeError, HttpError } from './httpError';
+import { isTransientError } from '../db/transientErrors';
+import { createTooLargeError, createUnavailableError, HttpError } from './httpError';
 
 function toHttpError(error: Error, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
@@ -10,6 +11,7 @@ function toHttpError(error: Error, request: FastifyRequest): HttpError {
     return new HttpError(statusCode, 'bad_request', 'We couldn’t read that request.');
   }
   request.log.error({ err: error, req: request }, 'request failed');
+  if (isTransientError(error)) return createUnavailableError();
   return new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again soon.');
 }
 

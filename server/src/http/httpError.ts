@@ -2,6 +2,7 @@ import type { ErrorDetail } from '@cairnwell/core/api';
 import { SECOND_MS } from '@cairnwell/core/time';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
+const OUTAGE_RETRY_SECONDS = 5;
 
 /** A refusal that the client receives as `errorResponseSchema`. `message` is shown to the user. */
 export class HttpError extends Error {
@@ -36,6 +37,12 @@ export function createNotFoundError(): HttpError {
 
 export function createTooLargeError(): HttpError {
   return new HttpError(413, 'too_large', 'That is too much to send at once.');
+}
+
+export function createUnavailableError(): HttpError {
+  return new HttpError(503, 'unavailable', 'Cairnwell is unavailable. Try again soon.', {
+    retryAfterSeconds: OUTAGE_RETRY_SECONDS,
+  });
 }
 
 function formatRetryDelay(seconds: number): string {

@@ -3,11 +3,15 @@ import { errorResponseSchema, type Endpoint, type EndpointResponse } from '@cair
 import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type * as z from 'zod';
 import type { Authenticator, Session } from '../modules/accounts/sessions';
+import type { ErasureLog } from '../modules/restore/erasureLog';
 import { HttpError } from './httpError';
+import type { UserWriteQueue } from './userWriteQueue';
 
 declare module 'fastify' {
   interface FastifyInstance {
     authenticateRequest: Authenticator;
+    enqueueUserWrite: UserWriteQueue;
+    erasureLog: ErasureLog;
   }
   interface FastifyRequest {
     session: Session | null;
@@ -32,20 +36,29 @@ type EndpointHandler<Contract extends Endpoint> = (context: {
   request: FastifyRequest;
 }) => Promise<Contract extends { fileType: string } ? Readable : EndpointResponse<Contract>>;
 
-type EndpointOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'logLevel'>;
+interface EndpointOptions<Contract extends Endpoint> extends Pick<
+  RouteShorthandOptions,
+  'bodyLimit' | 'logLevel'
+> {
+  /** A write's erasures are logged before it is answered. Returning false saves that query. */
+  canErase?: (body: z.output<Contract['body']>) => boolean;
+}
 
 /** Adds the route of `endpoint`, with its access check, validation and OpenAPI description. */
 export function registerEndpoint<Contract extends Endpoint>(
   app: FastifyInstance,
   endpoint: Contract,
   handler: EndpointHandler<Contract>,
-  options?: EndpointOptions,
+  options?: EndpointOptions<Contract>,
 ): void;
 export function registerEndpoint(
   app: FastifyInstance,
   endpoint: Endpoint,
   handler: EndpointHandler<Endpoint>,
-  options: EndpointOptions = {},
+  {
+    canErase = () => !endpoint.path.endsWith('/batch'),
+    ...options
+  }: EndpointOptions<Endpoint> = {},
 ): void {
   app.route({
     ...options,
@@ -72,7 +85,12 @@ export function registerEndpoint(
     },
     async handler(request, reply) {
       const { params, query, body, session } = request;
-      const response = await handler({ params, query, body, session, request });
+      const context = { params, query, body, session, request };
+      const isWrite = endpoint.method !== 'GET';
+      const response = await (isWrite && session
+        ? app.enqueueUserWrite(session.userId, () => handler(context))
+        : handler(context));
+      if (isWrite && canErase(body)) await app.erasureLog.flushEvents();
       if (endpoint.fileType) reply.type(`${endpoint.fileType}; charset=utf-8`);
       return response;
     },

@@ -1,13 +1,15 @@
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromDrizzle, PgBoss } from 'pg-boss';
-import type { QueryExecutor } from '../db/database';
+import { buildConnectionOptions } from '../db/connectionOptions';
+import { REQUEST_TIMEOUTS, type QueryExecutor } from '../db/database';
 
 /** A finished job stays in the database for a time, so no payload identifies a user. */
 interface JobPayloads {
   removeDeletedAccounts: object;
   revokeAppleToken: { encryptedRefreshToken: string };
   purgeExpiredData: object;
+  mailOpenReportCount: object;
 }
 type JobName = keyof JobPayloads;
 
@@ -17,10 +19,15 @@ const JOB_NAMES: readonly JobName[] = [
   'removeDeletedAccounts',
   'revokeAppleToken',
   'purgeExpiredData',
+  'mailOpenReportCount',
 ];
 const POOL_SIZE = 2;
 const POLLING_INTERVAL_SECONDS = 10;
-const PURGE_CRON_EXPRESSION = '17 * * * *';
+/** In UTC. Each occurrence runs on one replica. */
+const CRON_EXPRESSIONS = {
+  purgeExpiredData: '17 * * * *',
+  mailOpenReportCount: '0 7 * * *',
+} satisfies Partial<Record<JobName, string>>;
 /** The delay doubles from 30 s to 6 h, so the last retry is after about 8 days. */
 const QUEUE_OPTIONS = {
   retryLimit: 40,
@@ -36,7 +43,9 @@ export class JobQueue {
   private startup: Promise<void> | undefined;
 
   constructor(databaseUrl: string) {
-    this.boss = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE });
+    this.boss = new PgBoss(
+      buildConnectionOptions(databaseUrl, POOL_SIZE, REQUEST_TIMEOUTS.statementMs),
+    );
   }
 
   /** The job is committed or rolled back with `transaction`. */
@@ -53,7 +62,8 @@ export class JobQueue {
     this.boss.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
     await (this.startup ??= this.createQueues());
     for (const name of JOB_NAMES) await this.startWorker(name, handlers, logger);
-    await this.boss.schedule('purgeExpiredData' satisfies JobName, PURGE_CRON_EXPRESSION);
+    for (const [name, expression] of Object.entries(CRON_EXPRESSIONS))
+      await this.boss.schedule(name, expression);
   }
 
   /** Waits for running jobs. */

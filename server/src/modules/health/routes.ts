@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { AppDependencies } from '../../dependencies';
-import { HttpError } from '../../http/httpError';
+import { createUnavailableError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 
 const healthEndpoint = {
@@ -23,7 +23,7 @@ export function registerHealthRoutes(app: FastifyInstance, { database }: AppDepe
         await database.execute(sql`select 1`);
       } catch (error) {
         request.log.error({ err: error }, 'health check failed');
-        throw new HttpError(503, 'unavailable', 'Cairnwell is unavailable. Try again soon.');
+        throw createUnavailableError();
       }
       return { status: 'ok' };
     },
