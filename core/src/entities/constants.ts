@@ -1,5 +1,11 @@
 // This module imports no schema library, so that the launch path can read it at no cost.
 
+/** Rises with every change to an entity's schema, defaults or merge policy. Release 1.0.0 is 1. */
+export const RECORD_SCHEMA_VERSION = 2;
+
+/** 1 January 9999; leaves room for a UTC offset within a four-digit year. */
+export const MAX_TIMESTAMP = 253_370_764_800_000;
+
 /** The only valid profile id. */
 export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 

@@ -1,7 +1,6 @@
 import * as z from 'zod';
+import { MAX_TIMESTAMP } from './constants';
 
-/** 1 January 9999; leaves room for a UTC offset within a four-digit year. */
-const MAX_TIMESTAMP = 253_370_764_800_000;
 /** In Unicode mode the surrogate range matches only unpaired surrogates. */
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 

@@ -14,12 +14,14 @@ export {
   MAX_ROUTE_POINT_COUNT,
   MAX_SAVED_MEAL_ITEM_COUNT,
   MAX_SKIP_REASON_LENGTH,
+  MAX_TIMESTAMP,
   MEALS,
   MEASUREMENT_KINDS,
   MEASUREMENT_RANGES,
   MEDICINE_FORMS,
   PORTION_GRAMS_RANGE,
   PROFILE_ID,
+  RECORD_SCHEMA_VERSION,
   REMINDER_KINDS,
   SYMPTOMS,
   TEXT_SIZES,
@@ -44,7 +46,7 @@ export {
   type WorkoutKind,
 } from './constants';
 export { compareByCreation } from './creationOrder';
-export { DEFAULT_PROFILE } from './defaultProfile';
+export { DEFAULT_PROFILE, getFieldDefaults } from './defaults';
 export { deriveRecordId } from './derivedId';
 export {
   createRangeSchema,
@@ -58,9 +60,11 @@ export {
   ENTITY_NAMES,
   entityRegistry,
   getRecordDate,
+  isEntityName,
   type EntityFields,
   type EntityName,
   type EntityRecord,
+  type FieldMergePolicy,
 } from './registry';
 export {
   customFoodSchema,

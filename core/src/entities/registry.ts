@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { HOUR_MS, toLocalDate, type LocalDate, type Timestamp } from '../time';
+import type { DefaultedField } from './defaults';
 import {
   customFoodSchema,
   foodEntrySchema,
@@ -53,16 +54,36 @@ interface EntityRecordMap {
 
 export type EntityName = keyof EntityRecordMap;
 export type EntityRecord<Name extends EntityName = EntityName> = EntityRecordMap[Name];
-/** The fields that a caller supplies; the local store assigns `id` and `updatedAt`. */
-export type EntityFields<Name extends EntityName> = Omit<EntityRecord<Name>, 'id' | 'updatedAt'>;
+/** The fields that a caller supplies. The store assigns `id`, `updatedAt` and omitted defaults. */
+export type EntityFields<Name extends EntityName> = Omit<
+  EntityRecord<Name>,
+  'id' | 'updatedAt' | DefaultedField<Name>
+> &
+  Partial<Pick<EntityRecord<Name>, DefaultedField<Name> & keyof EntityRecord<Name>>>;
+
+/** A field that no list names merges alone, and its later change wins. */
+export interface FieldMergePolicy<Field = string> {
+  /** Fields that constrain each other. A change to one is a change to all of its group. */
+  groups?: readonly (readonly Field[])[];
+  /** Lists of strings whose members are added and removed independently. */
+  sets?: readonly Field[];
+  /** Nullable texts whose concurrent edits are both kept. */
+  texts?: readonly Field[];
+  /** Times of consent, null once withdrawn. A whole-record write cannot postdate the consent. */
+  consents?: readonly Field[];
+}
 
 export interface EntityDefinition<Name extends EntityName> {
   /** REST collection name. */
   path: string;
   /** A function, so that the app evaluates no schema before it first validates a record. */
-  getSchema: () => z.ZodType<EntityRecord<Name>>;
+  getSchema: () => z.ZodType<EntityRecord<Name>> & Pick<z.ZodObject, 'shape'>;
   /** `lastWriteWins` is for ids that derive from a date or a setting and are therefore reused. */
   deletePolicy: 'final' | 'lastWriteWins';
+  /** Merges by field; its table needs `fieldMergeColumns`. Otherwise the later record wins whole. */
+  fieldMerge?: FieldMergePolicy<keyof EntityRecord<Name> & string>;
+  /** What screens read in place of a newer release's enum value; see `toKnownRecord`. */
+  enumFallbacks?: Partial<EntityRecord<Name>>;
   /** Present on log entities, which the device sorts by this value and partitions by month. */
   getTimestamp?: (record: EntityRecord<Name>) => Timestamp;
   /** The device stores each record under its own key and reads it only on request. */
@@ -73,21 +94,30 @@ export interface EntityDefinition<Name extends EntityName> {
 
 /** Drives the local store, the REST routes, the change feed, export and account deletion. */
 export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = {
-  profile: { path: 'profiles', getSchema: () => profileSchema, deletePolicy: 'lastWriteWins' },
+  profile: { path: 'profiles', getSchema: () => profileSchema, deletePolicy: 'lastWriteWins',
+    fieldMerge: {
+      groups: [['heightCm', 'goalWeightKg']],
+      sets: ['enabledFeatures'],
+      consents: ['coachConsentAt'],
+    },
+  },
   medicationPlan: {
     path: 'medication-plans',
     getSchema: () => medicationPlanSchema,
     deletePolicy: 'final',
+    enumFallbacks: { form: 'injection' },
   },
   importBatch: {
     path: 'import-batches',
     getSchema: () => importBatchSchema,
     deletePolicy: 'final',
+    enumFallbacks: { status: 'active' },
   },
   doseEntry: {
     path: 'dose-entries',
     getSchema: () => doseEntrySchema,
     deletePolicy: 'final',
+    enumFallbacks: { source: 'app' },
     getTimestamp: (dose) => dose.takenAt,
     isImportable: true,
   },
@@ -108,12 +138,14 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
     path: 'water-entries',
     getSchema: () => waterEntrySchema,
     deletePolicy: 'final',
+    enumFallbacks: { source: 'app' },
     getTimestamp: (entry) => entry.at,
   },
   foodEntry: {
     path: 'food-entries',
     getSchema: () => foodEntrySchema,
     deletePolicy: 'final',
+    enumFallbacks: { meal: 'snack' },
     getTimestamp: (entry) => entry.at,
   },
   customFood: { path: 'custom-foods', getSchema: () => customFoodSchema, deletePolicy: 'final' },
@@ -134,6 +166,7 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
     path: 'wellbeing-checkins',
     getSchema: () => wellbeingCheckinSchema,
     deletePolicy: 'lastWriteWins',
+    fieldMerge: { sets: ['symptoms'], texts: ['note'] },
     getTimestamp: (checkin) => Date.parse(checkin.date) + 12 * HOUR_MS,
   },
   reminderSetting: {
@@ -143,7 +176,7 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
   },
 };
 
-function isEntityName(name: string): name is EntityName {
+export function isEntityName(name: string): name is EntityName {
   return Object.hasOwn(entityRegistry, name);
 }
 

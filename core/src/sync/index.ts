@@ -1,4 +1,5 @@
 export {
+  fieldStampsSchema,
   getBatchWriteEndpoint,
   listChangesEndpoint,
   recordVersionSchema,
@@ -6,12 +7,22 @@ export {
   type WriteResult,
 } from './contracts';
 export { formatCursor, parseCursor, type Cursor } from './cursor';
+export { applyFieldEdit, pickLatestFields, stampChangedFields } from './fieldEdits';
+export {
+  compactFieldStamps,
+  getFieldStamps,
+  getNextStamp,
+  hasSeenStamps,
+} from './fieldStamps';
 export { MAX_BATCH_WRITE_COUNT, MAX_LARGE_BATCH_WRITE_COUNT, MAX_SYNC_BODY_BYTES } from './limits';
 export {
   getImportBatchId,
   isFinalTombstone,
   isUndoneImportBatch,
+  mergeVersions,
   shouldReplaceVersion,
-  type RecordVersion,
 } from './merge';
 export { getRecordEndpoints, undoImportBatchEndpoint } from './recordContracts';
+export type { FieldStamps, FieldValues, RecordVersion } from './recordVersion';
+export { getPushEndpoint, parseServerVersion, pullEndpoint, type PushResult } from './tolerantContracts';
+export { restoreUnknownValues, toKnownRecord } from './unknownValues';

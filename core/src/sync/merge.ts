@@ -1,12 +1,7 @@
-import { entityRegistry, type EntityName, type EntityRecord } from '../entities';
-
-/** One version of a record. A null `record` is a tombstone, which holds no health value. */
-export interface RecordVersion {
-  entity: EntityName;
-  id: string;
-  updatedAt: number;
-  record: EntityRecord | null;
-}
+import { entityRegistry, type EntityRecord } from '../entities';
+import { mergeFields } from './fieldMerge';
+import { getFieldStamps, hasSeenStamps, isLaterStamp } from './fieldStamps';
+import type { RecordVersion, UnvalidatedVersion } from './recordVersion';
 
 export function isUndoneImportBatch(record: EntityRecord | null | undefined): boolean {
   return (
@@ -41,5 +36,28 @@ export function shouldReplaceVersion(
   const storedPrecedence = getPrecedence(stored);
   const incomingPrecedence = getPrecedence(incoming);
   if (storedPrecedence > 0 || incomingPrecedence > 0) return incomingPrecedence > storedPrecedence;
-  return incoming.updatedAt > stored.updatedAt;
+  return isLaterStamp(incoming.updatedAt, stored.updatedAt);
+}
+
+/** True when `version` predates a deletion after which `other` was created. */
+function isDeletedBefore(version: RecordVersion, other: RecordVersion): boolean {
+  const deletedAt = other.fieldStamps?.deletedAt;
+  return deletedAt !== undefined && !isLaterStamp(version.updatedAt, deletedAt);
+}
+
+/**
+ * Returns the result of writing `incoming` over `stored`: one of the two, or their merged fields.
+ * A tombstone with `fieldStamps` undoes a creation, and so spares a record with other changes.
+ */
+export function mergeVersions(
+  stored: RecordVersion | undefined,
+  incoming: RecordVersion,
+): UnvalidatedVersion {
+  if (stored?.record && entityRegistry[stored.entity].fieldMerge) {
+    const { record, fieldStamps } = incoming;
+    if (record && !isDeletedBefore(stored, incoming) && !isDeletedBefore(incoming, stored))
+      return mergeFields(stored, incoming);
+    if (!record && fieldStamps && !hasSeenStamps(fieldStamps, getFieldStamps(stored))) return stored;
+  }
+  return !stored || shouldReplaceVersion(stored, incoming) ? incoming : stored;
 }

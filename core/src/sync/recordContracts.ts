@@ -27,13 +27,14 @@ interface RecordEndpoints {
     query: typeof listChangesEndpoint.query;
     response: z.ZodType<{ records: EntityRecord[]; cursor: string; hasMore: boolean }>;
   };
-  put: Endpoint & typeof singleWriteContract & { body: z.ZodType<EntityRecord> };
+  put: Endpoint & typeof singleWriteContract & { body: z.ZodType<{ id: string; updatedAt: number }> };
   delete: Endpoint & typeof singleWriteContract & { query: typeof deleteQuerySchema };
 }
 
 export function getRecordEndpoints(entity: EntityName): RecordEndpoints {
   const path = `/${entityRegistry[entity].path}`;
   const recordSchema: z.ZodType<EntityRecord> = entityRegistry[entity].getSchema();
+  const optionalShape: object = z.object(entityRegistry[entity].getSchema().shape).partial().shape;
   return {
     list: {
       method: 'GET',
@@ -42,15 +43,15 @@ export function getRecordEndpoints(entity: EntityName): RecordEndpoints {
       access: 'active',
       query: listChangesEndpoint.query,
       response: listChangesEndpoint.response
-        .omit({ changes: true })
+        .omit({ changes: true, schemaVersion: true })
         .extend({ records: z.array(recordSchema) }),
     },
     put: {
       ...singleWriteContract,
       method: 'PUT',
       path: `${path}/:id`,
-      summary: 'Create or replace a record; the greater updatedAt wins',
-      body: recordSchema,
+      summary: 'Write a record; the greater updatedAt wins and an omitted field keeps its value',
+      body: z.object({ ...optionalShape, id: idSchema, updatedAt: timestampSchema }),
     },
     delete: {
       ...singleWriteContract,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { deriveRecordId, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import { deriveRecordId, entityRegistry, getFieldDefaults, type EntityFields, type EntityName } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '@cairnwell/core/time';
 
@@ -44,7 +44,8 @@ export function listSeedDates({ dayCount, now }: SeedContext): LocalDate[] {
 
 export function createVersion<Name extends EntityName>(
   entity: Name,
-  record: EntityRecord<Name>,
+  fields: EntityFields<Name> & { id: string; updatedAt: Timestamp },
 ): RecordVersion {
+  const record = entityRegistry[entity].getSchema().parse({ ...getFieldDefaults(entity), ...fields });
   return { entity, id: record.id, updatedAt: record.updatedAt, record };
 }

@@ -36,11 +36,11 @@ export { usePublicQuery } from './session/usePublicQuery';
 export {
   commitChanges,
   invertChanges,
-  RecordDeletedError,
   type CommitOptions,
 } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
+export { RecordDeletedError } from './store/nextVersion';
 export type { RejectedWrite } from './store/outbox';
 export {
   listPartitionKeys,
@@ -53,9 +53,11 @@ export {
 export {
   createRecord,
   deleteRecord,
+  editRecord,
   insertRecord,
   patchRecord,
   putRecord,
+  retryVersion,
   undoImportBatch,
   type RecordChange,
 } from './store/recordChanges';

@@ -1,6 +1,8 @@
+import type { FieldStamps } from '@cairnwell/core/sync';
 import {
   bigint,
   index,
+  jsonb,
   primaryKey,
   text,
   uuid,
@@ -19,6 +21,9 @@ export const recordColumns = {
   revision: bigint({ mode: 'number' }).notNull(),
   updatedAt: timestampMs().notNull(),
 };
+
+/** For an entity with `fieldMerge`. `fieldStamps` is null while the record was written whole. */
+export const fieldMergeColumns = { fieldStamps: jsonb().$type<FieldStamps>() };
 
 export const provenanceColumns = {
   source: text().notNull(),

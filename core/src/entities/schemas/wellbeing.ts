@@ -2,6 +2,9 @@ import * as z from 'zod';
 import { MAX_NOTE_LENGTH, SYMPTOMS } from '../constants';
 import { createTextSchema, localDateSchema, recordShape } from '../fields';
 
+/** Leaves room for the notes of several devices, which a merge joins. */
+const MAX_MERGED_NOTE_LENGTH = 4 * MAX_NOTE_LENGTH;
+
 const scoreSchema = z.int().min(1).max(5);
 
 export const wellbeingCheckinSchema = z.object({
@@ -10,6 +13,6 @@ export const wellbeingCheckinSchema = z.object({
   mood: scoreSchema,
   energy: scoreSchema,
   symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length),
-  note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
+  note: createTextSchema(MAX_MERGED_NOTE_LENGTH).nullable(),
 });
 export type WellbeingCheckin = z.infer<typeof wellbeingCheckinSchema>;

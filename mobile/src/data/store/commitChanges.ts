@@ -8,6 +8,7 @@ import {
 } from '@cairnwell/core/sync';
 import { group } from 'd3-array';
 import type { LocalStore } from './localStore';
+import { buildNextVersion } from './nextVersion';
 import { enqueueWrites, removeRejectedWrite, type RejectedWrite } from './outbox';
 import { deleteRecord, type RecordChange } from './recordChanges';
 import { findVersions, listVersions, writeVersions } from './recordVersions';
@@ -26,32 +27,6 @@ export interface CommitOptions {
   resolvedRejection?: RejectedWrite;
 }
 
-/** The record was deleted, usually on another device, before this edit was committed. */
-export class RecordDeletedError extends Error {
-  override readonly name = 'RecordDeletedError';
-}
-
-function buildNextVersion(
-  change: RecordChange,
-  id: string,
-  previous: RecordVersion | undefined,
-  now: number,
-): RecordVersion | null {
-  const { entity } = change;
-  if (change.type === 'insert' && previous) return null;
-  // An inserted record has the lowest `updatedAt`, so that it loses to any edit on the server.
-  const updatedAt = change.type === 'insert' ? 0 : Math.max(now, (previous?.updatedAt ?? 0) + 1);
-  if (change.type === 'delete') return { entity, id, updatedAt, record: null };
-  if (change.type === 'patch' ? !previous?.record : previous && isFinalTombstone(previous)) {
-    throw new RecordDeletedError(`entity=${entity} id=${id} does not exist`);
-  }
-  const baseFields = change.type === 'patch' ? previous?.record : null;
-  const record = entityRegistry[entity]
-    .getSchema()
-    .parse({ ...baseFields, ...change.fields, id, updatedAt });
-  return { entity, id, updatedAt, record };
-}
-
 async function applyEntityChanges(
   transaction: Transaction,
   entity: EntityName,
@@ -68,7 +43,7 @@ async function applyEntityChanges(
   for (const change of changes) {
     const id = change.id ?? createId();
     const current = appliedChanges.get(id)?.next ?? storedVersions.get(id);
-    const next = buildNextVersion(change, id, current, now);
+    const next = buildNextVersion(change, current, { id, now, createId });
     if (next && shouldReplaceVersion(current, next))
       appliedChanges.set(id, { previous: storedVersions.get(id), next });
   }
@@ -143,9 +118,10 @@ export function invertChanges(
   const newIds = new Map(appliedChanges.map(({ next }) => [next.id, createId()]));
   return appliedChanges.flatMap(({ previous, next }): RecordChange | [] => {
     const { entity, id } = next;
+    if (next.record && entityRegistry[entity].fieldMerge)
+      return { type: 'revert', entity, id, previous, next };
     if (!previous?.record) return next.record ? deleteRecord(entity, id) : [];
-    return isFinalTombstone(next)
-      ? { type: 'create', entity, id: newIds.get(id), fields: previous.record }
-      : { type: 'put', entity, id, fields: previous.record };
+    const restoredId = isFinalTombstone(next) ? newIds.get(id) : undefined;
+    return { type: 'restore', entity, id: restoredId ?? id, version: previous };
   });
 }

@@ -7,6 +7,7 @@ import { DocumentDatabase, type DocumentReadResult, type StoredDocument } from '
 import { listLaunchKeys } from './launchKeys';
 import { migrateSchema } from './migrations';
 import { QUARANTINE_PREFIX } from './storageKeys';
+import { upgradeDocument } from './storedRecords';
 import { applyDocuments, isLoaded, type StoreState } from './storeState';
 import { Transaction } from './transaction';
 
@@ -141,7 +142,7 @@ export class LocalStore {
       this.bufferedResults.delete(key);
     }
     const documents = new Map<string, StoredDocument>();
-    results.forEach(({ items }, key) => documents.set(key, items));
+    results.forEach(({ items }, key) => documents.set(key, upgradeDocument(key, items)));
     let state = applyDocuments(this.state.getState(), documents);
 
     const repair = new Transaction(
@@ -155,7 +156,7 @@ export class LocalStore {
         QUARANTINE_PREFIX + this.options.createId(),
         unreadablePages.map((text) => ({ key, text })),
       );
-      repair.changedDocuments.set(key, items);
+      repair.changedDocuments.set(key, upgradeDocument(key, items));
       rewindCursor(repair);
       updatePullPosition(repair, { needsFullPush: true });
     }

@@ -1,7 +1,12 @@
-import { SCHEMA_VERSION_KEY } from './storageKeys';
+import { RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
+import { rewindCursor } from './cursor';
+import { RECORD_SCHEMA_VERSION_KEY, SCHEMA_VERSION_KEY } from './storageKeys';
 import type { Transaction } from './transaction';
 
-/** The entry at index `n` upgrades a database, outbox included, from version `n + 1` to `n + 2`. */
+/**
+ * The entry at index `n` upgrades a database, outbox included, from version `n + 1` to `n + 2`.
+ * A new entity, enum value or field with a default needs no entry.
+ */
 const MIGRATIONS: readonly ((transaction: Transaction) => Promise<void>)[] = [];
 
 const SCHEMA_VERSION = MIGRATIONS.length + 1;
@@ -13,4 +18,9 @@ export async function migrateSchema(transaction: Transaction): Promise<void> {
   }
   for (const runMigration of MIGRATIONS.slice(storedVersion - 1)) await runMigration(transaction);
   transaction.setValue(SCHEMA_VERSION_KEY, SCHEMA_VERSION);
+
+  // The cursor may have passed changes that the previous release could not read.
+  if (transaction.getValue(RECORD_SCHEMA_VERSION_KEY) !== RECORD_SCHEMA_VERSION)
+    rewindCursor(transaction);
+  transaction.setValue(RECORD_SCHEMA_VERSION_KEY, RECORD_SCHEMA_VERSION);
 }

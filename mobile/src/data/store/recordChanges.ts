@@ -1,10 +1,14 @@
 import type { EntityFields, EntityName } from '@cairnwell/core/entities';
+import type { RecordVersion } from '@cairnwell/core/sync';
 
 /** One step of a user action. Build it with the functions below and pass it to `commitChanges`. */
 export type RecordChange = { entity: EntityName } & (
   | { type: 'create'; id?: string; fields: object }
   | { type: 'put' | 'patch' | 'insert'; id: string; fields: object }
+  | { type: 'edit'; id: string; initialFields: object; fields: object }
   | { type: 'delete'; id: string }
+  | { type: 'restore' | 'retry'; id: string; version: RecordVersion }
+  | { type: 'revert'; id: string; previous: RecordVersion | undefined; next: RecordVersion }
 );
 
 /** Adds a record. Pass `id`, fresh from `createId`, only when another record must refer to it. */
@@ -32,6 +36,25 @@ export function patchRecord<Name extends EntityName>(
   fields: Partial<EntityFields<Name>>,
 ): RecordChange {
   return { type: 'patch', entity, id, fields };
+}
+
+/**
+ * Saves a form that opened with `initialFields`, changing only what differs in `fields`, so that
+ * another device's changes survive. If there is no record, it creates one from both.
+ */
+export function editRecord<Name extends EntityName>(
+  entity: Name,
+  id: string,
+  initialFields: Partial<EntityFields<Name>>,
+  fields: Partial<EntityFields<Name>>,
+): RecordChange {
+  return { type: 'edit', entity, id, initialFields, fields };
+}
+
+/** Repeats the write of a `version` that the server rejected. */
+export function retryVersion(version: RecordVersion): RecordChange {
+  const { entity, id, record } = version;
+  return record ? { type: 'retry', entity, id, version } : deleteRecord(entity, id);
 }
 
 /**

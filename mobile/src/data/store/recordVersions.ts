@@ -2,6 +2,7 @@ import { entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/c
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { group } from 'd3-array';
 import { getRecordKey, getRecordPrefix, getTombstoneKey, getTombstonePrefix } from './storageKeys';
+import { toRecordVersion, toStoredRecord, type StoredRecord } from './storedRecords';
 import type { Transaction } from './transaction';
 
 interface Tombstone {
@@ -13,10 +14,6 @@ interface Tombstone {
 export interface VersionUpdate {
   previous: RecordVersion | undefined;
   next: RecordVersion | undefined;
-}
-
-function toRecordVersion(entity: EntityName, record: EntityRecord): RecordVersion {
-  return { entity, id: record.id, updatedAt: record.updatedAt, record };
 }
 
 function getVersionKey({ entity, id, record }: RecordVersion): string {
@@ -48,7 +45,7 @@ export async function findVersions(
   }
 
   const searchRecords = (keys: readonly string[]): Promise<void> =>
-    searchDocuments<EntityRecord>(keys, (record) => toRecordVersion(entity, record));
+    searchDocuments<StoredRecord>(keys, (record) => toRecordVersion(entity, record));
   await searchRecords(transaction.listLoadedKeys(prefix));
   await searchDocuments(
     [...remainingIds].map((id) => getTombstoneKey(entity, id)),
@@ -70,7 +67,7 @@ export async function listVersions(
   const recordKeys = transaction.listKeys(getRecordPrefix(entity));
   const tombstoneKeys = transaction.listKeys(getTombstonePrefix(entity));
   await transaction.loadDocuments([...recordKeys, ...tombstoneKeys]);
-  const records = recordKeys.flatMap((key) => transaction.getItems<EntityRecord>(key));
+  const records = recordKeys.flatMap((key) => transaction.getItems<StoredRecord>(key));
   const tombstones = tombstoneKeys.flatMap((key) => transaction.getItems<Tombstone>(key));
   return [
     ...records.map((record) => toRecordVersion(entity, record)),
@@ -121,7 +118,7 @@ export async function writeVersions(
     } else {
       const records = mergeItems(
         key,
-        versions.flatMap(({ record }) => record ?? []),
+        versions.flatMap((version) => toStoredRecord(version) ?? []),
       );
       sortRecords(entity, records);
       transaction.setItems(key, records);

@@ -1,9 +1,10 @@
-import { entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import { entityRegistry, isEntityName, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
 import { toLocalDate, type Timestamp } from '@cairnwell/core/time';
 
 // These keys are the stored format. A change needs a new SCHEMA_VERSION and a migration.
 
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
+export const RECORD_SCHEMA_VERSION_KEY = 'recordSchemaVersion';
 export const CURSOR_KEY = 'cursor';
 export const REJECTED_WRITES_KEY = 'rejectedWrites';
 export const OUTBOX_PREFIX = 'outbox/';
@@ -12,6 +13,12 @@ export const QUARANTINE_PREFIX = 'quarantine/';
 
 export function getRecordPrefix(entity: EntityName): string {
   return `records/${entity}/`;
+}
+
+/** Returns the entity whose records `key` holds, if it holds any. */
+export function getRecordKeyEntity(key: string): EntityName | undefined {
+  const [, name = ''] = key.split('/');
+  return isEntityName(name) && key.startsWith(getRecordPrefix(name)) ? name : undefined;
 }
 
 export function getTombstonePrefix(entity: EntityName): string {

@@ -1,6 +1,7 @@
 import type { EntityName } from '@cairnwell/core/entities';
 import { isFinalTombstone, type RecordVersion } from '@cairnwell/core/sync';
 import { group } from 'd3-array';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { listPendingWrites } from '../store/outbox';
 import { findVersions, writeVersions, type VersionUpdate } from '../store/recordVersions';
 import type { Transaction } from '../store/transaction';
@@ -10,17 +11,6 @@ export interface ServerVersion {
   entity: EntityName;
   id: string;
   stored: RecordVersion | null;
-}
-
-/** Both records come from the same schema, so their key order is equal. */
-function areVersionsEqual(
-  left: RecordVersion | undefined,
-  right: RecordVersion | undefined,
-): boolean {
-  return (
-    left?.updatedAt === right?.updatedAt &&
-    JSON.stringify(left?.record) === JSON.stringify(right?.record)
-  );
 }
 
 /**
@@ -40,7 +30,7 @@ export async function adoptVersions(
     for (const [id, next] of storedById) {
       const previous = localVersions.get(id);
       if (previous && isFinalTombstone(previous)) continue;
-      if (!areVersionsEqual(previous, next)) updates.push({ previous, next });
+      if (!isEqual(previous, next)) updates.push({ previous, next });
     }
     await writeVersions(transaction, entity, updates);
   }

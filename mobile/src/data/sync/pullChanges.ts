@@ -1,9 +1,10 @@
-import { listChangesEndpoint } from '@cairnwell/core/sync';
+import { parseServerVersion, pullEndpoint } from '@cairnwell/core/sync';
 import type { ApiClient } from '../api/apiClient';
 import { getPullPosition, updatePullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
+import { assertServerIsCurrent } from './serverVersion';
 
 /** Reads the change feed to its end. Each page is stored atomically with its cursor. */
 export async function pullChanges(store: LocalStore, api: ApiClient): Promise<void> {
@@ -11,14 +12,16 @@ export async function pullChanges(store: LocalStore, api: ApiClient): Promise<vo
   while (hasMore) {
     const { cursor } = await store.runTransaction(getPullPosition);
     const page = await api.sendRequest(
-      listChangesEndpoint,
+      pullEndpoint,
       { query: { cursor } },
       SYNC_REQUEST_OPTIONS,
     );
+    assertServerIsCurrent(page);
+    const versions = page.changes.flatMap((change) => parseServerVersion(change) ?? []);
     hasMore = await store.runTransaction(async (transaction) => {
       await adoptVersions(
         transaction,
-        page.changes.map((stored) => ({ entity: stored.entity, id: stored.id, stored })),
+        versions.map((stored) => ({ entity: stored.entity, id: stored.id, stored })),
       );
       const position = getPullPosition(transaction);
       // The cursor was rewound while this page was in flight, so the feed restarts from there.

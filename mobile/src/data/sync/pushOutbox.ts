@@ -1,10 +1,11 @@
-import { entityRegistry, type EntityName } from '@cairnwell/core/entities';
+import { entityRegistry, RECORD_SCHEMA_VERSION, type EntityName } from '@cairnwell/core/entities';
 import {
-  getBatchWriteEndpoint,
+  getPushEndpoint,
   isFinalTombstone,
   MAX_BATCH_WRITE_COUNT,
+  parseServerVersion,
+  type PushResult,
   type RecordVersion,
-  type WriteResult,
 } from '@cairnwell/core/sync';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, ConnectionError } from '../api/apiError';
@@ -14,6 +15,7 @@ import { addRejectedWrite, dequeueWrites, listPendingWrites } from '../store/out
 import { writeVersions } from '../store/recordVersions';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
+import { assertServerIsCurrent } from './serverVersion';
 
 /** Returns the leading writes that share an entity, up to `maxWriteCount`. */
 function takeBatch(
@@ -35,7 +37,7 @@ function isContentRefused(error: unknown): boolean {
 function settleBatch(
   store: LocalStore,
   batch: readonly RecordVersion[],
-  results: readonly WriteResult[],
+  results: readonly PushResult[],
   isServerStateKnown: boolean,
 ): Promise<void> {
   if (results.length !== batch.length) throw new ConnectionError('invalidResponse');
@@ -51,11 +53,11 @@ function settleBatch(
     }
     await adoptVersions(
       transaction,
-      batch.map(({ entity, id }, index) => ({
-        entity,
-        id,
-        stored: results[index]?.stored ?? null,
-      })),
+      batch.flatMap(({ entity, id }, index) => {
+        const serverVersion = results[index]?.stored;
+        const stored = serverVersion === null ? null : parseServerVersion(serverVersion);
+        return stored === undefined ? [] : { entity, id, stored };
+      }),
     );
     if (!isServerStateKnown) rewindCursor(transaction);
   });
@@ -73,14 +75,15 @@ export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<voi
     const entity = pendingWrites[0]?.entity;
     if (!entity) return;
     const batch = takeBatch(pendingWrites, entity, maxWriteCount);
-    const writes = batch.map(({ id, updatedAt, record }) => ({ id, updatedAt, record }));
+    const writes = batch.map(({ id, updatedAt, record, fieldStamps }) => ({ id, updatedAt, record, fieldStamps }));
     try {
-      const { results } = await api.sendRequest(
-        getBatchWriteEndpoint(entity),
-        { body: { writes } },
+      const reply = await api.sendRequest(
+        getPushEndpoint(entity),
+        { body: { schemaVersion: RECORD_SCHEMA_VERSION, writes } },
         SYNC_REQUEST_OPTIONS,
       );
-      await settleBatch(store, batch, results, true);
+      assertServerIsCurrent(reply);
+      await settleBatch(store, batch, reply.results, true);
     } catch (error) {
       if (!isContentRefused(error)) throw error;
       // Halving isolates the write that caused the refusal.

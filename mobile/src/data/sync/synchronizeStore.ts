@@ -1,4 +1,5 @@
 import { ENTITY_NAMES } from '@cairnwell/core/entities';
+import { parseCursor } from '@cairnwell/core/sync';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { ApiClient } from '../api/apiClient';
 import { hasErrorCode } from '../api/apiError';
@@ -28,11 +29,12 @@ async function enqueueAllVersions(store: LocalStore): Promise<void> {
 
 async function exchangeChanges(store: LocalStore, api: ApiClient): Promise<void> {
   if ((await store.runTransaction(getPullPosition)).needsFullPush) await enqueueAllVersions(store);
-  // The epoch must be known before a write is acknowledged, or a restore would go undetected.
   const { cursor } = await store.runTransaction(getPullPosition);
-  if (!cursor) await pullChanges(store, api);
-  await pushOutbox(store, api);
   try {
+    // The epoch must be known before a write is acknowledged, or a restore would go undetected.
+    // After an upgrade, which rewinds the cursor, so must the server's schema version.
+    if (!cursor || parseCursor(cursor).revision === 0) await pullChanges(store, api);
+    await pushOutbox(store, api);
     await pullChanges(store, api);
   } catch (error) {
     if (!hasErrorCode(error, 'epoch_changed')) throw error;

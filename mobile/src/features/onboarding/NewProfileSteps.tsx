@@ -1,6 +1,6 @@
 import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
-import { putRecord } from '@/data';
+import { editRecord } from '@/data';
 import { ActionButton } from '@/design';
 import { StepLayout } from '@/features/auth';
 import { useSaveChanges } from '@/features/common';
@@ -14,15 +14,16 @@ export function NewProfileSteps(): ReactElement {
   const { title, introduction, finish, skip } = onboardingText.details;
   const { system } = useServices();
   const saveOnce = useSaveChanges({ once: true });
-  const [profile, setProfile] = useState<Profile>(() => ({
+  const [initialProfile] = useState<Profile>(() => ({
     ...DEFAULT_PROFILE,
     ...system.getDefaultUnits(),
   }));
+  const [profile, setProfile] = useState(initialProfile);
   const [step, setStep] = useState<'features' | 'details'>('features');
   const form = useProfileDetailsForm(profile);
 
   function createProfile(details: Partial<Profile>): Promise<boolean> {
-    return saveOnce([putRecord('profile', PROFILE_ID, { ...profile, ...details })]);
+    return saveOnce([editRecord('profile', PROFILE_ID, initialProfile, { ...profile, ...details })]);
   }
 
   if (step === 'features') {

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { deleteRecord, putRecord, useProfile, type RejectedWrite } from '@/data';
+import { retryVersion, useProfile, type RejectedWrite } from '@/data';
 import { ActionButton, AdaptiveRow, requestConfirmation, SurfaceCard, Typography } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
@@ -16,11 +16,10 @@ interface RejectedWriteCardProps {
 export function RejectedWriteCard({ rejectedWrite, today }: RejectedWriteCardProps): ReactElement {
   const profile = useProfile();
   const saveChanges = useSaveChanges();
-  const { entity, id, record } = rejectedWrite.version;
+  const { entity, record } = rejectedWrite.version;
 
   function retryWrite(): Promise<boolean> {
-    const change = record ? putRecord(entity, id, record) : deleteRecord(entity, id);
-    return saveChanges([change], { resolvedRejection: rejectedWrite });
+    return saveChanges([retryVersion(rejectedWrite.version)], { resolvedRejection: rejectedWrite });
   }
 
   async function discardWrite(): Promise<void> {

@@ -22,7 +22,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
 import { checkPositive, checkRange, timestampMs } from '../columns';
-import { createRecordKeys, recordColumns } from '../recordColumns';
+import { createRecordKeys, fieldMergeColumns, recordColumns } from '../recordColumns';
 
 export const weightUnitEnum = pgEnum('weight_unit', WEIGHT_UNITS);
 export const volumeUnitEnum = pgEnum('volume_unit', VOLUME_UNITS);
@@ -34,6 +34,7 @@ export const profiles = pgTable(
   'profiles',
   {
     ...recordColumns,
+    ...fieldMergeColumns,
     displayName: text(),
     heightCm: doublePrecision(),
     goalWeightKg: doublePrecision(),

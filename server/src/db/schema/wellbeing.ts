@@ -1,7 +1,7 @@
 import { SYMPTOMS } from '@cairnwell/core/entities';
 import { date, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { checkRange } from '../columns';
-import { createRecordKeys, recordColumns } from '../recordColumns';
+import { createRecordKeys, fieldMergeColumns, recordColumns } from '../recordColumns';
 
 export const symptomEnum = pgEnum('symptom', SYMPTOMS);
 
@@ -9,6 +9,7 @@ export const wellbeingCheckins = pgTable(
   'wellbeing_checkins',
   {
     ...recordColumns,
+    ...fieldMergeColumns,
     date: date().notNull(),
     mood: integer().notNull(),
     energy: integer().notNull(),

@@ -6,7 +6,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { TIMESTAMP_SQL_TYPE } from '../../db/columns';
 import { entityTables } from '../../db/entityTables';
 
-const SERVER_ONLY_KEYS = ['userId', 'revision', 'byteCount'];
+const NON_RECORD_KEYS = ['userId', 'revision', 'byteCount', 'fieldStamps'];
 
 export const IMPORTABLE_ENTITY_NAMES = ENTITY_NAMES.filter(
   (entity) => entityRegistry[entity].isImportable,
@@ -53,10 +53,16 @@ export function getEntityTableName(entity: EntityName): string {
   return getTableName(entityTables[entity]);
 }
 
-export function listFields(entity: EntityName): FieldSql[] {
+function listRecordFields(entity: EntityName): FieldSql[] {
   return Object.entries(getTableColumns(entityTables[entity]))
-    .filter(([key]) => !SERVER_ONLY_KEYS.includes(key))
+    .filter(([key]) => !NON_RECORD_KEYS.includes(key))
     .map(([key, column]) => describeField(key, column.getSQLType()));
+}
+
+/** Lists the fields that a write stores. */
+export function listStoredFields(entity: EntityName): FieldSql[] {
+  const fields = listRecordFields(entity);
+  return entityRegistry[entity].fieldMerge ? [...fields, describeField('fieldStamps', 'jsonb')] : fields;
 }
 
 /** A table with a JSON document declares `byteCount`; other rows are limited by count alone. */
@@ -71,8 +77,12 @@ export function buildVersionExpression(entitySql: string, recordSql = 'null'): s
 }
 
 export function buildRecordVersionExpression(entity: EntityName): string {
-  const pairs = listFields(entity).map((field) => `'${field.key}', ${field.outputExpression}`);
-  return buildVersionExpression(`'${entity}'`, `json_build_object(${pairs.join(', ')})`);
+  const pairs = listRecordFields(entity).map((field) => `'${field.key}', ${field.outputExpression}`);
+  const recordSql = `json_build_object(${pairs.join(', ')})`;
+  const versionSql = buildVersionExpression(`'${entity}'`, recordSql);
+  if (!entityRegistry[entity].fieldMerge) return versionSql;
+  const stampedSql = buildVersionExpression(`'${entity}'`, `${recordSql}, 'fieldStamps', field_stamps`);
+  return `case when field_stamps is null then ${versionSql} else ${stampedSql} end`;
 }
 
 /** Returns a getter that builds each entity's statement once. */

@@ -10,7 +10,7 @@ export async function listChanges(
   database: Database,
   { userId, latestCursor }: Session,
   { cursor, limit, entity }: { cursor?: string; limit: number; entity?: EntityName },
-): Promise<ChangePage> {
+): Promise<Omit<ChangePage, 'schemaVersion'>> {
   const { epoch, revision } = cursor ? parseCursor(cursor) : { ...latestCursor, revision: 0 };
   // A cursor ahead of the feed means a restore after which the epoch was not rotated.
   if (epoch !== latestCursor.epoch || revision > latestCursor.revision) {

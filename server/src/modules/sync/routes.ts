@@ -1,4 +1,4 @@
-import { ENTITY_NAMES, entityRegistry, type EntityName } from '@cairnwell/core/entities';
+import { ENTITY_NAMES, entityRegistry, RECORD_SCHEMA_VERSION, type EntityName } from '@cairnwell/core/entities';
 import {
   getBatchWriteEndpoint,
   getRecordEndpoints,
@@ -9,7 +9,7 @@ import {
 } from '@cairnwell/core/sync';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
-import { createTooLargeError } from '../../http/httpError';
+import { createTooLargeError, HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { applyWrites } from './applyWrites';
 import { listChanges } from './listChanges';
@@ -47,11 +47,16 @@ function registerEntityRoutes(
   registerEndpoint(
     app,
     getBatchWriteEndpoint(entity),
-    async ({ body: { writes }, session }) => {
+    async ({ body: { schemaVersion = RECORD_SCHEMA_VERSION, writes }, session }) => {
+      // Storing a newer app's write would drop its new fields, and its retry would then be a no-op.
+      if (schemaVersion > RECORD_SCHEMA_VERSION) {
+        throw new HttpError(503, 'server_outdated', 'We’re updating our service. Try again soon.');
+      }
       if (entityRegistry[entity].isLarge && writes.length > MAX_LARGE_BATCH_WRITE_COUNT) {
         throw createTooLargeError();
       }
-      return { results: await applyWrites(database, session.userId, entity, writes) };
+      const results = await applyWrites(database, session.userId, entity, writes);
+      return { schemaVersion: RECORD_SCHEMA_VERSION, results };
     },
     UPLOAD_OPTIONS,
   );
@@ -65,7 +70,8 @@ export function registerSyncRoutes(app: FastifyInstance, dependencies: AppDepend
     undoImportBatch(database, session.userId, params.id, getNow()),
   );
 
-  registerEndpoint(app, listChangesEndpoint, ({ query, session }) =>
-    listChanges(database, session, query),
-  );
+  registerEndpoint(app, listChangesEndpoint, async ({ query, session }) => ({
+ schemaVersion: RECORD_SCHEMA_VERSION,
+ ...(await listChanges(database, session, query)),
+  }));
 }

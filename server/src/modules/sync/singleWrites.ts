@@ -1,10 +1,10 @@
 import type { EntityName } from '@cairnwell/core/entities';
-import type { RecordVersion } from '@cairnwell/core/sync';
+import { getNextStamp, type RecordVersion } from '@cairnwell/core/sync';
 import type { Timestamp } from '@cairnwell/core/time';
 import type { Database } from '../../db/database';
 import { createNotFoundError, HttpError } from '../../http/httpError';
 import { applyWrites } from './applyWrites';
-import type { Write } from './validateWrite';
+import type { Write } from './mergeWrite';
 import { readWriteSnapshot } from './writeQueries';
 
 /** Throws a 400 `HttpError` when the record is rejected. */
@@ -31,9 +31,9 @@ export async function undoImportBatch(
 ): Promise<{ stored: RecordVersion }> {
   const entity = 'importBatch';
   const snapshot = await readWriteSnapshot({ client: database.$client, userId, entity }, [id]);
-  const batch = snapshot?.versions[0]?.record;
+  const batch = snapshot.versions[0]?.record;
   if (!batch) throw createNotFoundError();
-  const updatedAt = Math.max(now, batch.updatedAt + 1);
-  const record = { ...batch, updatedAt, status: 'undone' };
+  const updatedAt = getNextStamp(batch.updatedAt, now);
+  const record = { id, updatedAt, status: 'undone' };
   return applySingleWrite(database, userId, entity, { id, updatedAt, record });
 }

@@ -1,4 +1,4 @@
-import type { EntityName } from '@cairnwell/core/entities';
+import { entityRegistry, type EntityName } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import type { Pool } from 'pg';
 import {
@@ -7,7 +7,7 @@ import {
   defineEntityStatement,
   getEntityTableName,
   IMPORTABLE_ENTITY_NAMES,
-  listFields,
+  listStoredFields,
   UPDATED_AT_FIELD,
   type Statement,
 } from './entitySql';
@@ -18,10 +18,19 @@ export interface WriteScope {
   entity: EntityName;
 }
 
-interface WriteSnapshot {
-  revision: number;
+export interface WriteSnapshot {
   versions: RecordVersion[];
   undoneBatchIds: string[];
+}
+
+/** Locks the user's row until the transaction ends. Returns undefined when there is no such user. */
+export async function lockUserRevision({ client, userId }: WriteScope): Promise<number | undefined> {
+  const { rows } = await client.query<{ revision: string }>({
+    name: 'lock_user_revision',
+    text: 'select revision from users where id = $1 for no key update',
+    values: [userId],
+  });
+  return rows[0] && Number(rows[0].revision);
 }
 
 // Ids are bound as JSON: with an array parameter, PostgreSQL plans again on every execution.
@@ -29,7 +38,6 @@ const getSnapshotStatement = defineEntityStatement(
   'read_snapshot',
   (entity) => `
     select json_build_object(
-      'revision', revision,
       'versions', array(
         select version from json_array_elements_text($2) as record_id, lateral (
           select ${buildRecordVersionExpression(entity)} as version
@@ -41,26 +49,21 @@ const getSnapshotStatement = defineEntityStatement(
         ) as stored),
       'undoneBatchIds', array(
         select id from import_batches where user_id = $1 and status = 'undone'
-          and id in (select json_array_elements_text($3)::uuid))
-    ) as snapshot
-    from users where id = $1`,
+          and ${entityRegistry[entity].isImportable ?? false})
+    ) as snapshot`,
 );
 
-function serializeUniqueIds(ids: readonly string[]): string {
-  return JSON.stringify([...new Set(ids)]);
-}
-
-/** Reads all that a merge depends on. Returns undefined when the user does not exist. */
+/** Reads all that a merge of writes to `ids` depends on. */
 export async function readWriteSnapshot(
   { client, userId, entity }: WriteScope,
   ids: readonly string[],
-  importBatchIds: readonly string[] = [],
-): Promise<WriteSnapshot | undefined> {
+): Promise<WriteSnapshot> {
   const { rows } = await client.query<{ snapshot: WriteSnapshot }>({
     ...getSnapshotStatement(entity),
-    values: [userId, serializeUniqueIds(ids), serializeUniqueIds(importBatchIds)],
+    values: [userId, JSON.stringify([...new Set(ids)])],
   });
-  return rows[0]?.snapshot;
+  if (!rows[0]) throw new Error('snapshot statement returned rowCount=0, expected 1');
+  return rows[0].snapshot;
 }
 
 const IMPORT_TOMBSTONES_STATEMENT: Statement = {
@@ -85,10 +88,8 @@ export async function listImportTombstones(
   return rows.map((row) => row.version);
 }
 
-// Every step depends on `locked_user`, so the user's row lock is taken first, and nothing is
-// written when the revision differs.
-const getCommitStatement = defineEntityStatement('commit_versions', (entity) => {
-  const fields = listFields(entity);
+const getUpsertStatement = defineEntityStatement('upsert_versions', (entity) => {
+  const fields = listStoredFields(entity);
   const deletableEntities =
     entity === 'importBatch' ? [entity, ...IMPORTABLE_ENTITY_NAMES] : [entity];
   const deleteSteps = deletableEntities.map(
@@ -97,22 +98,20 @@ const getCommitStatement = defineEntityStatement('commit_versions', (entity) => 
         and id = any(array(select id from upserted_tombstones where entity = '${name}')))`,
   );
   return `
-    with locked_user as (
-      update users set revision = revision + $3 where id = $1 and revision = $2 returning id
-    ), upserted_records as (
+    with upserted_records as (
       insert into ${getEntityTableName(entity)}
         (user_id, revision, ${fields.map((field) => field.column).join()})
-      select locked_user.id, input.revision, ${fields.map((field) => field.inputExpression).join()}
-      from locked_user, json_to_recordset($4)
+      select $1::uuid, input.revision, ${fields.map((field) => field.inputExpression).join()}
+      from json_to_recordset($3)
         as input(revision bigint, ${fields.map((field) => field.inputDefinition).join()})
       on conflict (user_id, id) do update set revision = excluded.revision,
         ${fields.map(({ column }) => `${column} = excluded.${column}`).join()}
       returning id
     ), upserted_tombstones as (
       insert into tombstones (user_id, revision, entity, id, updated_at)
-      select locked_user.id, input.revision, input.entity, input.id,
+      select $1::uuid, input.revision, input.entity, input.id,
         ${UPDATED_AT_FIELD.inputExpression}
-      from locked_user, json_to_recordset($5)
+      from json_to_recordset($4)
         as input(revision bigint, entity text, id uuid, ${UPDATED_AT_FIELD.inputDefinition})
       on conflict (user_id, entity, id) do update
         set revision = excluded.revision, updated_at = excluded.updated_at
@@ -121,34 +120,30 @@ const getCommitStatement = defineEntityStatement('commit_versions', (entity) => 
       delete from tombstones where user_id = $1 and entity = '${entity}'
         and id = any(array(select id from upserted_records))
     ), ${deleteSteps.join()}
-    select id from locked_user`;
+    update users set revision = $2 where id = $1`;
 });
 
-/**
- * Atomically stores `versions`, at most one per id, each under its own revision. Returns false,
- * having stored nothing, when the user's revision is no longer `expectedRevision`.
- */
-export async function commitVersions(
+/** Stores `versions`, at most one per id, under the revisions that follow `lockedRevision`. */
+export async function upsertVersions(
   { client, userId, entity }: WriteScope,
-  expectedRevision: number,
+  lockedRevision: number,
   versions: readonly RecordVersion[],
-): Promise<boolean> {
+): Promise<void> {
   const recordRows: object[] = [];
   const tombstoneRows: object[] = [];
   versions.forEach((version, index) => {
-    const revision = expectedRevision + index + 1;
-    if (version.record) recordRows.push({ ...version.record, revision });
+    const { record, fieldStamps } = version;
+    const revision = lockedRevision + index + 1;
+    if (record) recordRows.push({ ...record, fieldStamps, revision });
     else tombstoneRows.push({ ...version, revision });
   });
-  const { rowCount } = await client.query({
-    ...getCommitStatement(entity),
+  await client.query({
+    ...getUpsertStatement(entity),
     values: [
       userId,
-      expectedRevision,
-      versions.length,
+      lockedRevision + versions.length,
       JSON.stringify(recordRows),
       JSON.stringify(tombstoneRows),
     ],
   });
-  return rowCount === 1;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+import { omit } from 'es-toolkit/object/omit';
 import { SessionManager, type ActiveSession } from '../../session/sessionManager';
 import type { ModelRecord } from './model';
+import { obscureNewerNames, restoreNewerNames } from './olderSchema';
 
 export class StorageFullError extends Error {}
 
@@ -21,12 +23,15 @@ export interface StoredVersion {
   record: ModelRecord | null;
 }
 
+export const omitStoreMetadata = (item) => omit(item, ['fieldStamps', 'unknownValues']);
+
 /** The real session, store and engine, on storage and a network that the schedule controls. */
 export class SimulatedDevice {
   readonly reportedErrors: unknown[] = [];
   pendingRequests: PendingRequest[] = [];
   clockOffsetMs = 0;
   isOffline = false;
+  isOutdated = false;
   isStorageFull = false;
   scheduledKill: { writeCount: number; isAfterWrite: boolean } | null = null;
   storedWriteCount = 0;
@@ -65,13 +70,22 @@ export class SimulatedDevice {
         fetch: (url, init) =>
           new Promise((resolve, reject) => {
             if (this.isOffline) reject(new TypeError('Network request failed'));
-            else this.pendingRequests.push({ url, init, resolve, reject });
+            else this.pendingRequests.push(this.translateRequest({ url, init, resolve, reject }));
           }),
       },
       system: { createId: randomUUID },
       crashReporter: { reportError: (error) => this.reportedErrors.push(error) },
     });
     await this.manager.restoreSession();
+  }
+
+  /** Installs the current release over the outdated one, keeping its storage. */
+  async upgradeApp() {
+    this.isOutdated = false;
+    for (const [key, text] of this.values) this.values.set(key, restoreNewerNames(text));
+    this.values.set('recordSchemaVersion', '[{"value":1}]');
+    Object.assign(this, { isStorageFull: false, scheduledKill: null });
+    await this.restartProcess();
   }
 
   signIn(credentials) {
@@ -94,13 +108,24 @@ export class SimulatedDevice {
     return [...this.values].flatMap(([key, text]) => {
       const [section, entity] = key.split('/');
       if (section !== 'records' && section !== 'tombstones') return [];
-      return JSON.parse(text).map((item) => ({
+      return JSON.parse(restoreNewerNames(text)).map((item) => ({
         entity,
         id: item.id,
         updatedAt: item.updatedAt,
-        record: section === 'records' ? item : null,
+        record: section === 'records' ? { ...omitStoreMetadata(item), ...item.unknownValues } : null,
       }));
     });
+  }
+
+  private translateRequest(request: PendingRequest): PendingRequest {
+    if (!this.isOutdated) return request;
+    const { init, resolve } = request;
+    return {
+      ...request,
+      init: { ...init, body: init.body && restoreNewerNames(init.body) },
+      resolve: ({ status, json }) =>
+        resolve({ status, json: async () => JSON.parse(obscureNewerNames(JSON.stringify(await json()))) }),
+    };
   }
 
   private async writeStorage(applyWrite: () => void) {

@@ -8,9 +8,13 @@ export interface ModelWrite {
   id: string;
   updatedAt: number;
   fields: Record<string, unknown> | null;
+  /** The record that the device held before the write. */
+  previous: ModelRecord | null;
 }
 
 export const SIMULATED_TABLE_NAMES = {
+  profile: 'profiles',
+  customFood: 'custom_foods',
   importBatch: 'import_batches',
   weightReading: 'weight_readings',
   waterEntry: 'water_entries',
@@ -26,10 +30,7 @@ export function listPermittedStates(writes: ModelWrite[], id: string): (ModelRec
   let candidates = undoWrites.filter((write) => write.id === id);
   if (candidates.length === 0) {
     const history = writes.filter((write) => write.id === id);
-    const isDeleted = history.some(({ entity, fields }) =>
-      fields
-        ? undoWrites.some((undoWrite) => undoWrite.id === fields.importBatchId)
-        : entity !== 'wellbeingCheckin',
+    const isDeleted = history.some(({ fields }) => !fields || undoWrites.some((undoWrite) => undoWrite.id === fields.importBatchId),
     );
     if (isDeleted || history.length === 0) return [null];
     const latestUpdatedAt = Math.max(...history.map((write) => write.updatedAt));

@@ -24,7 +24,7 @@ const isEnabled = fc.constantFrom(false, false, true);
 
 const stepArbitrary = fc.oneof(
   defineStep('commitAction', 20, {
-    action: fc.constantFrom('editEntry', ...Object.keys(USER_ACTIONS)),
+    action: fc.constantFrom('editEntry', 'editProfile', 'toggleSymptom', ...Object.keys(USER_ACTIONS)),
     targetIndex: fc.nat(5),
     monthIndex: fc.nat(4),
   }),
@@ -38,6 +38,7 @@ const stepArbitrary = fc.oneof(
   defineStep('setStorageFull', 2, { isEnabled }),
   defineStep('scheduleKill', 3, { writeCount: fc.nat(3), isAfterWrite: fc.boolean() }),
   defineStep('restartDevice', 1),
+  defineStep('upgradeDevice', 1),
   defineStep('skewClock', 2, { offsetMs: fc.constantFrom(0, -3, 3, -DAY_MS, 400 * DAY_MS) }),
   defineStep('expireToken', 1),
   defineStep('signIn', 2),

@@ -5,7 +5,8 @@ import { commitChanges } from '../../store/commitChanges';
 import { selectPendingWriteCount, selectRejectedWrites } from '../../store/outbox';
 import { readRecords } from '../../store/queries';
 import { NOW } from '../support';
-import { SimulatedDevice, StorageFullError, type PendingRequest } from './device';
+import { omitStoreMetadata, SimulatedDevice, StorageFullError, type PendingRequest } from './device';
+import { assertFieldsMerged, isMergedByField } from './fieldModel';
 import { listPermittedStates, SIMULATED_TABLE_NAMES, type ModelWrite } from './model';
 import { DEVICE_COUNT } from './schedules';
 import { USER_ACTIONS } from './userActions';
@@ -28,6 +29,7 @@ export class Simulation {
   constructor(private readonly backend) {}
 
   async runSteps(steps) {
+    this.devices[0].isOutdated = true;
     for (const device of this.devices) {
       await device.restartProcess();
       await device.signIn(this.backend.initialCredentials);
@@ -39,13 +41,15 @@ export class Simulation {
       this.assertOwnWritesHold(device);
     }
     await this.recoverDevices();
+    await this.upgradeDevice(this.devices[0]);
+    await this.completeSync(this.devices[0]);
     await this.assertConvergence();
   }
 
   async commitAction(device: SimulatedDevice, step) {
     const versions = device.listStoredVersions();
     const records = sortById(versions.filter(({ record }) => record));
-    const changes = USER_ACTIONS[step.action]({ ...step, records });
+    const changes = USER_ACTIONS[step.action]({ ...step, records, isOutdated: device.isOutdated });
     const previousWriteCount = device.storedWriteCount;
     let outcome: 'killed' | 'confirmed' | Error = 'killed';
     commitChanges(device.session.store, changes).then(
@@ -66,6 +70,7 @@ export class Simulation {
         id,
         updatedAt: type === 'insert' ? 0 : Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1),
         fields: type === 'delete' ? null : { ...previous?.record, ...fields },
+        previous: previous?.record ?? null,
       });
     }
   }
@@ -117,6 +122,12 @@ export class Simulation {
     await device.restartProcess();
   }
 
+  async upgradeDevice(device: SimulatedDevice) {
+    if (!device.isOutdated) return;
+    this.delayedRequests.push(...device.pendingRequests.filter(({ response }) => !response));
+    await device.upgradeApp();
+  }
+
   skewClock(device: SimulatedDevice, { offsetMs }) {
     device.clockOffsetMs = offsetMs;
   }
@@ -144,7 +155,7 @@ export class Simulation {
     for (const write of this.writes.filter((candidate) => candidate.device === device)) {
       const stored = versionsById.get(write.id);
       assert(stored, `id=${write.id} is lost`);
-      const isDeletionFinal = write.entity !== 'wellbeingCheckin';
+      const isDeletionFinal = !isMergedByField(write.entity);
       if (isDeletionFinal && (!stored.record || stored.record.status === 'undone')) continue;
       assert(write.fields || !isDeletionFinal, `id=${write.id} is resurrected`);
       assert(stored.updatedAt >= write.updatedAt, `id=${write.id} is reverted`);
@@ -168,6 +179,11 @@ export class Simulation {
     const serverRecords = sortById(await this.backend.listRecords(this.devices[0].session.token));
     for (const id of new Set([...this.writes, ...serverRecords].map((item) => item.id))) {
       const actual = serverRecords.find((record) => record.id === id) ?? null;
+      const history = this.writes.filter((write) => write.id === id);
+      if (isMergedByField(history[0]?.entity)) {
+        assertFieldsMerged(history, actual);
+        continue;
+      }
       const expected = listPermittedStates(this.writes, id);
       if (!expected.some((state) => isDeepStrictEqual(state, actual)))
         assert.fail(`server differs from model: ${JSON.stringify({ id, actual, expected })}`);
@@ -176,7 +192,7 @@ export class Simulation {
       const records = await Promise.all(
         Object.keys(SIMULATED_TABLE_NAMES).map((entity) => readRecords(session.store, entity)),
       );
-      assert.deepEqual(sortById(records.flat()), serverRecords);
+      assert.deepEqual(sortById(records.flat().map(omitStoreMetadata)), serverRecords);
       assert.equal(selectPendingWriteCount(session.store.state.getState()), 0);
       assert.deepEqual(selectRejectedWrites(session.store.state.getState()), []);
       assert.ifError(reportedErrors.find((error) => !(error instanceof StorageFullError)));

@@ -1,4 +1,7 @@
+import { PROFILE_ID, TRACKERS } from '@cairnwell/core/entities';
 import { DAY_MS } from '@cairnwell/core/time';
+import { xor } from 'es-toolkit/array/xor';
+import { createSampleRecord } from '../../../../../server/src/__tests__/sampleRecords';
 import { createWaterFields, createWeightFields, NOW } from '../support';
 import type { StoredVersion } from './device';
 
@@ -9,6 +12,8 @@ interface ActionContext {
   monthIndex: number;
   /** The device's records, without tombstones. */
   records: StoredVersion[];
+  /** The device cannot use the names that `olderSchema.ts` lists. */
+  isOutdated: boolean;
 }
 
 const SHARED_ID_COUNT = 2;
@@ -25,14 +30,29 @@ function selectTarget({ records, targetIndex }: ActionContext, ...entities: stri
   return candidates.length === 0 ? [] : [candidates[targetIndex % candidates.length]];
 }
 
+/** Saves a form that opened on the device's record. `getFields` receives that record. */
+function saveForm({ records }: ActionContext, entity: string, id: string, getFields) {
+  const record = records.find((version) => version.id === id)?.record;
+  return [{ type: 'edit', entity, id, initialFields: record ?? {}, fields: getFields(record) }];
+}
+
+function saveCheckinForm(context: ActionContext, getFields) {
+  const index = context.targetIndex % SHARED_ID_COUNT;
+  const requiredFields = { date: ['2027-06-10', '2027-01-10'][index], mood: 3, energy: 3 };
+  return saveForm(context, 'wellbeingCheckin', formatId(2, index), (record) => ({
+    ...(!record && requiredFields),
+    ...getFields(record),
+  }));
+}
+
 /** Each action returns the `RecordChange` list of one commit; it is empty without a target. */
 export const USER_ACTIONS = {
-  logWater: ({ stepIndex, monthIndex }: ActionContext) => [
+  logWater: ({ stepIndex, monthIndex, isOutdated }: ActionContext) => [
     {
       type: 'create',
       entity: 'waterEntry',
       id: formatId(0, stepIndex),
-      fields: createWaterFields(100 + stepIndex, getMonthTimestamp(monthIndex)),
+      fields: { ...createWaterFields(100 + stepIndex, getMonthTimestamp(monthIndex)), source: isOutdated ? 'app' : 'watch' },
     },
   ],
 
@@ -60,11 +80,35 @@ export const USER_ACTIONS = {
     return [{ type: 'insert', entity: 'weightReading', id: formatId(1, index), fields }];
   },
 
-  saveCheckin({ stepIndex, targetIndex }: ActionContext) {
-    const index = targetIndex % SHARED_ID_COUNT;
-    const date = ['2027-06-10', '2027-01-10'][index];
-    const fields = { date, mood: 3, energy: 3, symptoms: [], note: `step ${stepIndex}` };
-    return [{ type: 'put', entity: 'wellbeingCheckin', id: formatId(2, index), fields }];
+  writeNote: (context: ActionContext) =>
+    saveCheckinForm(context, () => ({ note: `step ${context.stepIndex}` })),
+
+  rateMood: (context: ActionContext) =>
+    saveCheckinForm(context, () => ({ mood: context.monthIndex + 1 })),
+
+  toggleSymptom(context: ActionContext) {
+    const symptom = context.isOutdated || context.monthIndex === 0 ? 'nausea' : 'vomiting';
+    return saveCheckinForm(context, (record) => ({ symptoms: xor(record?.symptoms ?? [], [symptom]) }));
+  },
+
+  editProfile(context: ActionContext) {
+    const { stepIndex, targetIndex, monthIndex, isOutdated } = context;
+    return saveForm(context, 'profile', PROFILE_ID, (record) => {
+      const edits = [
+        { theme: ['light', 'dark'][monthIndex % 2] },
+        { heightCm: 140 + stepIndex },
+        { goalWeightKg: 80 + stepIndex },
+        { enabledFeatures: xor(record?.enabledFeatures ?? TRACKERS, ['water']) },
+        { enabledFeatures: xor(record?.enabledFeatures ?? TRACKERS, ['food']) },
+        isOutdated ? { theme: 'system' } : { kcalGoal: 1500 + stepIndex },
+      ];
+      return edits[targetIndex];
+    });
+  },
+
+  createFood({ stepIndex, isOutdated }: ActionContext) {
+    const fields = createSampleRecord('customFood');
+    return isOutdated ? [] : [{ type: 'create', entity: 'customFood', id: formatId(7, stepIndex), fields }];
   },
 
   importBatch({ stepIndex, monthIndex }: ActionContext) {

@@ -9,7 +9,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { deleteRecord, putRecord, readRecords, useActiveSession } from '@/data';
+import { deleteRecord, editRecord, readRecords, useActiveSession } from '@/data';
 import { showToast } from '@/design';
 import {
   confirmDiscard,
@@ -82,7 +82,7 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
 
   const submitForm = handleSubmit(
     (answers) =>
-      saveAndClose([putRecord('wellbeingCheckin', checkinId, { ...answers, date })], {
+      saveAndClose([editRecord('wellbeingCheckin', checkinId, checkin ?? {}, { ...answers, date })], {
         message: wellbeingText.saved,
       }),
     // The ratings may have scrolled out of view, and cannot take focus as a text field does.
