@@ -94,7 +94,10 @@ export interface EntityDefinition<Name extends EntityName> {
 
 /** Drives the local store, the REST routes, the change feed, export and account deletion. */
 export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = {
-  profile: { path: 'profiles', getSchema: () => profileSchema, deletePolicy: 'lastWriteWins',
+  profile: {
+    path: 'profiles',
+    getSchema: () => profileSchema,
+    deletePolicy: 'lastWriteWins',
     fieldMerge: {
       groups: [['heightCm', 'goalWeightKg']],
       sets: ['enabledFeatures'],

@@ -54,7 +54,14 @@ const batchWriteContract = {
     schemaVersion: schemaVersionSchema.optional(),
     // `record` is validated per write, so that one invalid record does not reject the others.
     writes: z
-      .array(z.object({ id: idSchema, updatedAt: timestampSchema, record: z.unknown(), fieldStamps: fieldStampsSchema.optional() }))
+      .array(
+        z.object({
+          id: idSchema,
+          updatedAt: timestampSchema,
+          record: z.unknown(),
+          fieldStamps: fieldStampsSchema.optional(),
+        }),
+      )
       .min(1)
       .max(MAX_BATCH_WRITE_COUNT),
   }),

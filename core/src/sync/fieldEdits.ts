@@ -38,7 +38,9 @@ export function applyFieldEdit(
     );
   }
 
-  const entries = listChangedFields(before, after).map((field) => [field, editField(field)] as const);
+  const entries = listChangedFields(before, after).map(
+    (field) => [field, editField(field)] as const,
+  );
   return { ...current, ...Object.fromEntries(entries) };
 }
 

@@ -39,7 +39,9 @@ export function mergeFields(
     const incomingValue = incoming.record?.[field];
     if (sets?.includes(field)) {
       return union(listMembers(storedValue), listMembers(incomingValue)).filter((member) =>
-        listMembers(isIncomingLater(`${field}.${member}`) ? incomingValue : storedValue).includes(member),
+        listMembers(isIncomingLater(`${field}.${member}`) ? incomingValue : storedValue).includes(
+          member,
+        ),
       );
     }
     if (texts?.includes(field) && !hasSeenStamps(storedStamps, incomingStamps, field)) {

@@ -8,12 +8,7 @@ export {
 } from './contracts';
 export { formatCursor, parseCursor, type Cursor } from './cursor';
 export { applyFieldEdit, pickLatestFields, stampChangedFields } from './fieldEdits';
-export {
-  compactFieldStamps,
-  getFieldStamps,
-  getNextStamp,
-  hasSeenStamps,
-} from './fieldStamps';
+export { compactFieldStamps, getFieldStamps, getNextStamp, hasSeenStamps } from './fieldStamps';
 export { MAX_BATCH_WRITE_COUNT, MAX_LARGE_BATCH_WRITE_COUNT, MAX_SYNC_BODY_BYTES } from './limits';
 export {
   getImportBatchId,
@@ -24,5 +19,10 @@ export {
 } from './merge';
 export { getRecordEndpoints, undoImportBatchEndpoint } from './recordContracts';
 export type { FieldStamps, FieldValues, RecordVersion } from './recordVersion';
-export { getPushEndpoint, parseServerVersion, pullEndpoint, type PushResult } from './tolerantContracts';
+export {
+  getPushEndpoint,
+  parseServerVersion,
+  pullEndpoint,
+  type PushResult,
+} from './tolerantContracts';
 export { restoreUnknownValues, toKnownRecord } from './unknownValues';

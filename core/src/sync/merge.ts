@@ -57,7 +57,8 @@ export function mergeVersions(
     const { record, fieldStamps } = incoming;
     if (record && !isDeletedBefore(stored, incoming) && !isDeletedBefore(incoming, stored))
       return mergeFields(stored, incoming);
-    if (!record && fieldStamps && !hasSeenStamps(fieldStamps, getFieldStamps(stored))) return stored;
+    if (!record && fieldStamps && !hasSeenStamps(fieldStamps, getFieldStamps(stored)))
+      return stored;
   }
   return !stored || shouldReplaceVersion(stored, incoming) ? incoming : stored;
 }

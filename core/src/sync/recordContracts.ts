@@ -27,7 +27,8 @@ interface RecordEndpoints {
     query: typeof listChangesEndpoint.query;
     response: z.ZodType<{ records: EntityRecord[]; cursor: string; hasMore: boolean }>;
   };
-  put: Endpoint & typeof singleWriteContract & { body: z.ZodType<{ id: string; updatedAt: number }> };
+  put: Endpoint &
+    typeof singleWriteContract & { body: z.ZodType<{ id: string; updatedAt: number }> };
   delete: Endpoint & typeof singleWriteContract & { query: typeof deleteQuerySchema };
 }
 

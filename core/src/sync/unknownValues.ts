@@ -37,7 +37,8 @@ const enumFieldsByShape = new WeakMap<Shape, [string, Schema][]>();
 
 function listEnumFields(shape: Shape): [string, Schema][] {
   const fields =
-    enumFieldsByShape.get(shape) ?? Object.entries(shape).filter(([, schema]) => containsEnum(schema));
+    enumFieldsByShape.get(shape) ??
+    Object.entries(shape).filter(([, schema]) => containsEnum(schema));
   enumFieldsByShape.set(shape, fields);
   return fields;
 }
@@ -89,7 +90,9 @@ function restoreMembers(
     // Several unknown enum values can share one substitute.
     return isEnumSchema(schema) ? matches : matches.slice(0, 1);
   });
-  const hiddenMembers = originals.filter((original) => toKnownValue(schema, original) === undefined);
+  const hiddenMembers = originals.filter(
+    (original) => toKnownValue(schema, original) === undefined,
+  );
   return [...restoredMembers, ...hiddenMembers];
 }
 

@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { deriveRecordId, entityRegistry, getFieldDefaults, type EntityFields, type EntityName } from '@cairnwell/core/entities';
+import {
+  deriveRecordId,
+  entityRegistry,
+  getFieldDefaults,
+  type EntityFields,
+  type EntityName,
+} from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '@cairnwell/core/time';
 
@@ -46,6 +52,8 @@ export function createVersion<Name extends EntityName>(
   entity: Name,
   fields: EntityFields<Name> & { id: string; updatedAt: Timestamp },
 ): RecordVersion {
-  const record = entityRegistry[entity].getSchema().parse({ ...getFieldDefaults(entity), ...fields });
+  const record = entityRegistry[entity]
+    .getSchema()
+    .parse({ ...getFieldDefaults(entity), ...fields });
   return { entity, id: record.id, updatedAt: record.updatedAt, record };
 }

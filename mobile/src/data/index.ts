@@ -33,11 +33,7 @@ export { useUserQueryClient } from './online/useUserQueryClient';
 export { flushOutbox } from './session/flushOutbox';
 export { SessionManager, type ActiveSession } from './session/sessionManager';
 export { usePublicQuery } from './session/usePublicQuery';
-export {
-  commitChanges,
-  invertChanges,
-  type CommitOptions,
-} from './store/commitChanges';
+export { commitChanges, invertChanges, type CommitOptions } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export { RecordDeletedError } from './store/nextVersion';

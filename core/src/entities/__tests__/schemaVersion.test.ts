@@ -11,7 +11,13 @@ const SCHEMA_HASHES = {
 test('RECORD_SCHEMA_VERSION rises with every change to a schema, default or merge policy', () => {
   const descriptions = ENTITY_NAMES.map((entity) => {
     const { getSchema, deletePolicy, fieldMerge } = entityRegistry[entity];
-    return [entity, z.toJSONSchema(getSchema()), getFieldDefaults(entity), deletePolicy, fieldMerge];
+    return [
+      entity,
+      z.toJSONSchema(getSchema()),
+      getFieldDefaults(entity),
+      deletePolicy,
+      fieldMerge,
+    ];
   });
   const hash = createHash('sha256').update(JSON.stringify(descriptions)).digest('hex').slice(0, 16);
   expect(Object.entries(SCHEMA_HASHES).at(-1)).toEqual([String(RECORD_SCHEMA_VERSION), hash]);

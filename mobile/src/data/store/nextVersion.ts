@@ -38,7 +38,9 @@ function buildFields(change: RecordWrite, current: RecordVersion | undefined): F
       return { ...readFields(current?.record), ...change.fields };
     case 'edit': {
       const before = { ...defaults, ...change.initialFields };
-      return applyFieldEdit(entity, readFields(current?.record ?? before), before, { ...change.fields });
+      return applyFieldEdit(entity, readFields(current?.record ?? before), before, {
+        ...change.fields,
+      });
     }
     case 'revert': {
       const [before, after] = [readFields(change.next.record), readFields(change.previous?.record)];
@@ -91,6 +93,9 @@ export function buildNextVersion(
 
   const initialFields = change.type === 'edit' ? change.initialFields : {};
   const before = current?.record ?? { ...getFieldDefaults(entity), ...initialFields };
-  const newStamps = stampChangedFields(entity, before, record, { stamp: updatedAt, editId: createId() });
+  const newStamps = stampChangedFields(entity, before, record, {
+    stamp: updatedAt,
+    editId: createId(),
+  });
   return { ...envelope, record, fieldStamps: { ...getInheritedStamps(current), ...newStamps } };
 }

@@ -1,4 +1,9 @@
-import { entityRegistry, isEntityName, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import {
+  entityRegistry,
+  isEntityName,
+  type EntityName,
+  type EntityRecord,
+} from '@cairnwell/core/entities';
 import { toLocalDate, type Timestamp } from '@cairnwell/core/time';
 
 // These keys are the stored format. A change needs a new SCHEMA_VERSION and a migration.

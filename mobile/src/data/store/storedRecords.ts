@@ -1,4 +1,9 @@
-import { getFieldDefaults, entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import {
+  getFieldDefaults,
+  entityRegistry,
+  type EntityName,
+  type EntityRecord,
+} from '@cairnwell/core/entities';
 import {
   getFieldStamps,
   toKnownRecord,
@@ -16,12 +21,18 @@ export type StoredRecord = EntityRecord & {
   unknownValues?: FieldValues;
 };
 
-export function toStoredRecord({ entity, record, fieldStamps }: RecordVersion): StoredRecord | null {
+export function toStoredRecord({
+  entity,
+  record,
+  fieldStamps,
+}: RecordVersion): StoredRecord | null {
   if (!record) return null;
   const storedRecord = fieldStamps ? { ...record, fieldStamps } : record;
   const knownRecord = toKnownRecord(entity, record);
   if (knownRecord === record) return storedRecord;
-  const unknownEntries = Object.entries(record).filter(([field, value]) => knownRecord[field] !== value);
+  const unknownEntries = Object.entries(record).filter(
+    ([field, value]) => knownRecord[field] !== value,
+  );
   return { ...storedRecord, ...knownRecord, unknownValues: Object.fromEntries(unknownEntries) };
 }
 
@@ -60,7 +71,9 @@ export function upgradeDocument(key: string, items: StoredDocument): StoredDocum
   const defaultedFields = Object.keys(getFieldDefaults(entity));
   return items.map((item) => {
     if (!isStoredRecord(item)) return item;
-    const record = defaultedFields.every((field) => field in item) ? item : addDefaults(entity, item);
+    const record = defaultedFields.every((field) => field in item)
+      ? item
+      : addDefaults(entity, item);
     return record.unknownValues ? toStoredRecord(toRecordVersion(entity, record)) : record;
   });
 }

@@ -11,11 +11,7 @@ export async function pullChanges(store: LocalStore, api: ApiClient): Promise<vo
   let hasMore = true;
   while (hasMore) {
     const { cursor } = await store.runTransaction(getPullPosition);
-    const page = await api.sendRequest(
-      pullEndpoint,
-      { query: { cursor } },
-      SYNC_REQUEST_OPTIONS,
-    );
+    const page = await api.sendRequest(pullEndpoint, { query: { cursor } }, SYNC_REQUEST_OPTIONS);
     assertServerIsCurrent(page);
     const versions = page.changes.flatMap((change) => parseServerVersion(change) ?? []);
     hasMore = await store.runTransaction(async (transaction) => {

@@ -75,7 +75,12 @@ export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<voi
     const entity = pendingWrites[0]?.entity;
     if (!entity) return;
     const batch = takeBatch(pendingWrites, entity, maxWriteCount);
-    const writes = batch.map(({ id, updatedAt, record, fieldStamps }) => ({ id, updatedAt, record, fieldStamps }));
+    const writes = batch.map(({ id, updatedAt, record, fieldStamps }) => ({
+      id,
+      updatedAt,
+      record,
+      fieldStamps,
+    }));
     try {
       const reply = await api.sendRequest(
         getPushEndpoint(entity),

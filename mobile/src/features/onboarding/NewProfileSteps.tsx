@@ -23,7 +23,9 @@ export function NewProfileSteps(): ReactElement {
   const form = useProfileDetailsForm(profile);
 
   function createProfile(details: Partial<Profile>): Promise<boolean> {
-    return saveOnce([editRecord('profile', PROFILE_ID, initialProfile, { ...profile, ...details })]);
+    return saveOnce([
+      editRecord('profile', PROFILE_ID, initialProfile, { ...profile, ...details }),
+    ]);
   }
 
   if (step === 'features') {

@@ -60,7 +60,9 @@ export function applyWrites(
       const { results, changes } = mergeWrites(entity, await readWriteSnapshot(scope, ids), writes);
       if (changes.length === 0) return results;
 
-      const undoneIds = changes.filter(({ record }) => isUndoneImportBatch(record)).map(({ id }) => id);
+      const undoneIds = changes
+        .filter(({ record }) => isUndoneImportBatch(record))
+        .map(({ id }) => id);
       const tombstones = await listImportTombstones(scope, undoneIds);
       await upsertVersions(scope, revision, [...tombstones, ...changes]);
       return results;

@@ -62,7 +62,9 @@ function listRecordFields(entity: EntityName): FieldSql[] {
 /** Lists the fields that a write stores. */
 export function listStoredFields(entity: EntityName): FieldSql[] {
   const fields = listRecordFields(entity);
-  return entityRegistry[entity].fieldMerge ? [...fields, describeField('fieldStamps', 'jsonb')] : fields;
+  return entityRegistry[entity].fieldMerge
+    ? [...fields, describeField('fieldStamps', 'jsonb')]
+    : fields;
 }
 
 /** A table with a JSON document declares `byteCount`; other rows are limited by count alone. */
@@ -77,11 +79,16 @@ export function buildVersionExpression(entitySql: string, recordSql = 'null'): s
 }
 
 export function buildRecordVersionExpression(entity: EntityName): string {
-  const pairs = listRecordFields(entity).map((field) => `'${field.key}', ${field.outputExpression}`);
+  const pairs = listRecordFields(entity).map(
+    (field) => `'${field.key}', ${field.outputExpression}`,
+  );
   const recordSql = `json_build_object(${pairs.join(', ')})`;
   const versionSql = buildVersionExpression(`'${entity}'`, recordSql);
   if (!entityRegistry[entity].fieldMerge) return versionSql;
-  const stampedSql = buildVersionExpression(`'${entity}'`, `${recordSql}, 'fieldStamps', field_stamps`);
+  const stampedSql = buildVersionExpression(
+    `'${entity}'`,
+    `${recordSql}, 'fieldStamps', field_stamps`,
+  );
   return `case when field_stamps is null then ${versionSql} else ${stampedSql} end`;
 }
 

@@ -38,7 +38,10 @@ function completeWrite(
 
   const { data: fields, error } = fieldValuesSchema.safeParse(write.record);
   if (error) return { issues: error.issues };
-  const result = getSchema().safeParse({ ...(stored?.record ?? getFieldDefaults(entity)), ...fields });
+  const result = getSchema().safeParse({
+    ...(stored?.record ?? getFieldDefaults(entity)),
+    ...fields,
+  });
   if (result.error) return { issues: result.error.issues };
   const issues = (['id', 'updatedAt'] as const)
     .filter((key) => fields[key] !== write[key])
@@ -47,7 +50,10 @@ function completeWrite(
   if (fieldMerge) {
     // In a new record a null consent is the default, not a withdrawal.
     const unsetConsents = fieldMerge.consents?.filter((field) => !stored && fields[field] === null);
-    envelope.fieldStamps = getFieldStamps({ ...envelope, record: omit(fields, unsetConsents ?? []) });
+    envelope.fieldStamps = getFieldStamps({
+      ...envelope,
+      record: omit(fields, unsetConsents ?? []),
+    });
   }
   return { version: { ...envelope, record: result.data } };
 }

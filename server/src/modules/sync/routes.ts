@@ -1,4 +1,9 @@
-import { ENTITY_NAMES, entityRegistry, RECORD_SCHEMA_VERSION, type EntityName } from '@cairnwell/core/entities';
+import {
+  ENTITY_NAMES,
+  entityRegistry,
+  RECORD_SCHEMA_VERSION,
+  type EntityName,
+} from '@cairnwell/core/entities';
 import {
   getBatchWriteEndpoint,
   getRecordEndpoints,
@@ -71,7 +76,7 @@ export function registerSyncRoutes(app: FastifyInstance, dependencies: AppDepend
   );
 
   registerEndpoint(app, listChangesEndpoint, async ({ query, session }) => ({
- schemaVersion: RECORD_SCHEMA_VERSION,
- ...(await listChanges(database, session, query)),
+    schemaVersion: RECORD_SCHEMA_VERSION,
+    ...(await listChanges(database, session, query)),
   }));
 }

@@ -24,7 +24,10 @@ export interface WriteSnapshot {
 }
 
 /** Locks the user's row until the transaction ends. Returns undefined when there is no such user. */
-export async function lockUserRevision({ client, userId }: WriteScope): Promise<number | undefined> {
+export async function lockUserRevision({
+  client,
+  userId,
+}: WriteScope): Promise<number | undefined> {
   const { rows } = await client.query<{ revision: string }>({
     name: 'lock_user_revision',
     text: 'select revision from users where id = $1 for no key update',

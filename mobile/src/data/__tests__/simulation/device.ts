@@ -112,7 +112,8 @@ export class SimulatedDevice {
         entity,
         id: item.id,
         updatedAt: item.updatedAt,
-        record: section === 'records' ? { ...omitStoreMetadata(item), ...item.unknownValues } : null,
+        record:
+          section === 'records' ? { ...omitStoreMetadata(item), ...item.unknownValues } : null,
       }));
     });
   }
@@ -124,7 +125,10 @@ export class SimulatedDevice {
       ...request,
       init: { ...init, body: init.body && restoreNewerNames(init.body) },
       resolve: ({ status, json }) =>
-        resolve({ status, json: async () => JSON.parse(obscureNewerNames(JSON.stringify(await json()))) }),
+        resolve({
+          status,
+          json: async () => JSON.parse(obscureNewerNames(JSON.stringify(await json()))),
+        }),
     };
   }
 

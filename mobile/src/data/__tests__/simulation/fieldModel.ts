@@ -43,7 +43,9 @@ export function assertFieldsMerged(history: ModelWrite[], actual: ModelRecord | 
 
   // A note is lost only to an edit that was made while it was on screen.
   const lines = listNoteLines(actual);
-  const noteEdits = history.filter(({ fields, previous }) => fields?.note !== (previous?.note ?? null));
+  const noteEdits = history.filter(
+    ({ fields, previous }) => fields?.note !== (previous?.note ?? null),
+  );
   const replacedLines = noteEdits.flatMap(({ previous }) => listNoteLines(previous));
   for (const edit of noteEdits.filter((noteEdit) => edits.includes(noteEdit))) {
     for (const line of listNoteLines(edit.fields))

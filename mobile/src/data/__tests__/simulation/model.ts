@@ -30,7 +30,9 @@ export function listPermittedStates(writes: ModelWrite[], id: string): (ModelRec
   let candidates = undoWrites.filter((write) => write.id === id);
   if (candidates.length === 0) {
     const history = writes.filter((write) => write.id === id);
-    const isDeleted = history.some(({ fields }) => !fields || undoWrites.some((undoWrite) => undoWrite.id === fields.importBatchId),
+    const isDeleted = history.some(
+      ({ fields }) =>
+        !fields || undoWrites.some((undoWrite) => undoWrite.id === fields.importBatchId),
     );
     if (isDeleted || history.length === 0) return [null];
     const latestUpdatedAt = Math.max(...history.map((write) => write.updatedAt));

@@ -24,7 +24,12 @@ const isEnabled = fc.constantFrom(false, false, true);
 
 const stepArbitrary = fc.oneof(
   defineStep('commitAction', 20, {
-    action: fc.constantFrom('editEntry', 'editProfile', 'toggleSymptom', ...Object.keys(USER_ACTIONS)),
+    action: fc.constantFrom(
+      'editEntry',
+      'editProfile',
+      'toggleSymptom',
+      ...Object.keys(USER_ACTIONS),
+    ),
     targetIndex: fc.nat(5),
     monthIndex: fc.nat(4),
   }),

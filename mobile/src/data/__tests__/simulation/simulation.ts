@@ -5,7 +5,12 @@ import { commitChanges } from '../../store/commitChanges';
 import { selectPendingWriteCount, selectRejectedWrites } from '../../store/outbox';
 import { readRecords } from '../../store/queries';
 import { NOW } from '../support';
-import { omitStoreMetadata, SimulatedDevice, StorageFullError, type PendingRequest } from './device';
+import {
+  omitStoreMetadata,
+  SimulatedDevice,
+  StorageFullError,
+  type PendingRequest,
+} from './device';
 import { assertFieldsMerged, isMergedByField } from './fieldModel';
 import { listPermittedStates, SIMULATED_TABLE_NAMES, type ModelWrite } from './model';
 import { DEVICE_COUNT } from './schedules';

@@ -52,7 +52,10 @@ export const USER_ACTIONS = {
       type: 'create',
       entity: 'waterEntry',
       id: formatId(0, stepIndex),
-      fields: { ...createWaterFields(100 + stepIndex, getMonthTimestamp(monthIndex)), source: isOutdated ? 'app' : 'watch' },
+      fields: {
+        ...createWaterFields(100 + stepIndex, getMonthTimestamp(monthIndex)),
+        source: isOutdated ? 'app' : 'watch',
+      },
     },
   ],
 
@@ -88,7 +91,9 @@ export const USER_ACTIONS = {
 
   toggleSymptom(context: ActionContext) {
     const symptom = context.isOutdated || context.monthIndex === 0 ? 'nausea' : 'vomiting';
-    return saveCheckinForm(context, (record) => ({ symptoms: xor(record?.symptoms ?? [], [symptom]) }));
+    return saveCheckinForm(context, (record) => ({
+      symptoms: xor(record?.symptoms ?? [], [symptom]),
+    }));
   },
 
   editProfile(context: ActionContext) {
@@ -108,7 +113,9 @@ export const USER_ACTIONS = {
 
   createFood({ stepIndex, isOutdated }: ActionContext) {
     const fields = createSampleRecord('customFood');
-    return isOutdated ? [] : [{ type: 'create', entity: 'customFood', id: formatId(7, stepIndex), fields }];
+    return isOutdated
+      ? []
+      : [{ type: 'create', entity: 'customFood', id: formatId(7, stepIndex), fields }];
   },
 
   importBatch({ stepIndex, monthIndex }: ActionContext) {

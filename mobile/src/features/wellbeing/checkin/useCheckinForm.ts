@@ -82,9 +82,12 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
 
   const submitForm = handleSubmit(
     (answers) =>
-      saveAndClose([editRecord('wellbeingCheckin', checkinId, checkin ?? {}, { ...answers, date })], {
-        message: wellbeingText.saved,
-      }),
+      saveAndClose(
+        [editRecord('wellbeingCheckin', checkinId, checkin ?? {}, { ...answers, date })],
+        {
+          message: wellbeingText.saved,
+        },
+      ),
     // The ratings may have scrolled out of view, and cannot take focus as a text field does.
     ({ mood, energy }) => {
       if (mood ?? energy) showToast({ message: wellbeingText.ratingsMissing });

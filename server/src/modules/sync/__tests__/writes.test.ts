@@ -18,7 +18,11 @@ describe('last write wins', () => {
       { ...drink, ml: 200 },
     ]);
     expect(results.map(({ stored }) => stored.record.ml)).toEqual([300, 300]);
-    expect(await user.pullChanges({ cursor })).toMatchObject({ changes: [], cursor, hasMore: false });
+    expect(await user.pullChanges({ cursor })).toMatchObject({
+      changes: [],
+      cursor,
+      hasMore: false,
+    });
   });
 
   it.each([0, 1, 4_102_444_800_001, 253_370_764_799_999])(
@@ -87,7 +91,13 @@ describe('last write wins', () => {
       Array.from({ length: 500 }, () => createDrink()),
     );
     const statements = querySpy.mock.calls.map(([{ name, text }]) => name ?? text);
-    expect(statements.slice(statements.indexOf('begin'))).toEqual(['begin', 'lock_user_revision', 'read_snapshot_waterEntry', 'upsert_versions_waterEntry', 'commit']);
+    expect(statements.slice(statements.indexOf('begin'))).toEqual([
+      'begin',
+      'lock_user_revision',
+      'read_snapshot_waterEntry',
+      'upsert_versions_waterEntry',
+      'commit',
+    ]);
     querySpy.mockRestore();
     expect((await user.pullChanges()).changes).toHaveLength(500);
   });
