@@ -21,3 +21,11 @@ export {
   listWeeklyWater,
   type WeeklyValue,
 } from './weeklyValues';
+export {
+  summarizeActivity,
+  summarizeFluids,
+  summarizeNutrient,
+  type DailySummary,
+} from './dailySummaries';
+export { isDateInRange, resolvePeriod, type SummaryRange } from './periods';
+export { calculateDisplayedChangeKg, summarizeWeightChange } from './weightChange';

@@ -1,11 +1,12 @@
-import { group } from 'd3-array';
-import { meanBy } from 'es-toolkit/math/meanBy';
-import { sumBy } from 'es-toolkit/math/sumBy';
-import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
-import { sumNutrient } from '../food/totals';
-import { getWorkoutDurationSec } from '../movement/workouts';
+import type { EntityRecord, VolumeUnit } from '../entities';
 import { addDays, getWeekStart, type LocalDate } from '../time';
-import { sumWaterMl } from '../water/totals';
+import {
+  summarizeActivity,
+  summarizeFluids,
+  summarizeNutrient,
+  type DailySummary,
+} from './dailySummaries';
+import type { SummaryRange } from './periods';
 
 const PROGRESS_WEEK_COUNT = 6;
 
@@ -22,21 +23,22 @@ export function getFirstWeekStart(today: LocalDate): LocalDate {
   return addDays(getWeekStart(today), -7 * (PROGRESS_WEEK_COUNT - 1));
 }
 
-/** Calls `summarizeDays` with the records of each logged day of a week. The oldest week comes first. */
-function listWeeklyValues<Name extends EntityName>(
-  entity: Name,
-  records: readonly EntityRecord<Name>[],
+/** The oldest week comes first. */
+function listWeeklyValues(
   today: LocalDate,
-  summarizeDays: (days: EntityRecord<Name>[][]) => Pick<WeeklyValue, 'value' | 'isPartial'>,
+  figure: 'average' | 'total',
+  summarizeRange: (range: SummaryRange) => DailySummary,
 ): WeeklyValue[] {
-  const recordsByDate = [...group(records, (record) => getRecordDate(entity, record))];
-  const daysByWeek = group(recordsByDate, ([date]) => getWeekStart(date));
   return Array.from({ length: PROGRESS_WEEK_COUNT }, (_, weekIndex) => {
     const weekStart = addDays(getFirstWeekStart(today), 7 * weekIndex);
-    const days = daysByWeek.get(weekStart)?.map(([, dayRecords]) => dayRecords);
-    return days
-      ? { weekStart, loggedDayCount: days.length, ...summarizeDays(days) }
-      : { weekStart, loggedDayCount: 0, value: null };
+    const summary = summarizeRange({ startDate: weekStart, endDate: addDays(weekStart, 6) });
+    const { days, isPartial } = summary;
+    return {
+      weekStart,
+      loggedDayCount: days.length,
+      value: summary[figure],
+      ...(isPartial && { isPartial }),
+    };
   });
 }
 
@@ -46,9 +48,7 @@ export function listWeeklyWater(
   today: LocalDate,
   unit: VolumeUnit,
 ): WeeklyValue[] {
-  return listWeeklyValues('waterEntry', entries, today, (days) => ({
-    value: meanBy(days, (drinks) => sumWaterMl(drinks, unit)),
-  }));
+  return listWeeklyValues(today, 'average', (range) => summarizeFluids(entries, range, unit));
 }
 
 /** Values are grams per logged day. */
@@ -56,10 +56,9 @@ export function listWeeklyProtein(
   entries: readonly EntityRecord<'foodEntry'>[],
   today: LocalDate,
 ): WeeklyValue[] {
-  return listWeeklyValues('foodEntry', entries, today, (days) => {
-    const { grams, isPartial } = sumNutrient(days.flat(), 'proteinG');
-    return { value: grams === null ? null : grams / days.length, isPartial };
-  });
+  return listWeeklyValues(today, 'average', (range) =>
+    summarizeNutrient(entries, range, 'proteinG'),
+  );
 }
 
 /** Values are the week's total workout seconds. */
@@ -67,7 +66,5 @@ export function listWeeklyActivity(
   workouts: readonly EntityRecord<'workout'>[],
   today: LocalDate,
 ): WeeklyValue[] {
-  return listWeeklyValues('workout', workouts, today, (days) => ({
-    value: sumBy(days.flat(), getWorkoutDurationSec),
-  }));
+  return listWeeklyValues(today, 'total', (range) => summarizeActivity(workouts, range));
 }

@@ -1,0 +1,83 @@
+import { group } from 'd3-array';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
+import { sumKcal, sumNutrient } from '../food/totals';
+import { getWorkoutDurationSec } from '../movement/workouts';
+import type { LocalDate } from '../time';
+import { sumWaterMl } from '../water/totals';
+import { isDateInRange, type SummaryRange } from './periods';
+
+interface DayTotal {
+  /** Null when no entry states the quantity. */
+  value: number | null;
+  /** Some entries do not state the quantity, so `value` is a lower bound. */
+  isPartial?: boolean;
+}
+
+export interface DailySummary {
+  /** The days that have entries, oldest first. An unlogged day is unknown, never zero. */
+  days: (DayTotal & { date: LocalDate })[];
+  entryCount: number;
+  /** Null when no entry states the quantity. */
+  total: number | null;
+  /** `total` for each of `days`. */
+  average: number | null;
+  /** `total` and `average` are lower bounds. */
+  isPartial: boolean;
+}
+
+function summarizeDays<Name extends EntityName>(
+  entity: Name,
+  records: readonly EntityRecord<Name>[],
+  range: SummaryRange,
+  sumDay: (dayRecords: EntityRecord<Name>[]) => DayTotal,
+): DailySummary {
+  const recordsByDate = [...group(records, (record) => getRecordDate(entity, record))]
+    .filter(([date]) => isDateInRange(date, range))
+    .sort(([left], [right]) => (left < right ? -1 : 1));
+  const days = recordsByDate.map(([date, dayRecords]) => ({ date, ...sumDay(dayRecords) }));
+  const total = days.some(({ value }) => value !== null)
+    ? sumBy(days, ({ value }) => value ?? 0)
+    : null;
+  return {
+    days,
+    entryCount: sumBy(recordsByDate, ([, dayRecords]) => dayRecords.length),
+    total,
+    average: total === null ? null : total / days.length,
+    isPartial: total !== null && days.some(({ value, isPartial }) => isPartial || value === null),
+  };
+}
+
+/** Values are kcal or grams. */
+export function summarizeNutrient(
+  entries: readonly EntityRecord<'foodEntry'>[],
+  range: SummaryRange,
+  nutrient: 'kcal' | Parameters<typeof sumNutrient>[1],
+): DailySummary {
+  return summarizeDays('foodEntry', entries, range, (dayEntries) => {
+    if (nutrient === 'kcal') return { value: sumKcal(dayEntries) };
+    const { grams, isPartial } = sumNutrient(dayEntries, nutrient);
+    return { value: grams, isPartial };
+  });
+}
+
+/** Values are ml. */
+export function summarizeFluids(
+  entries: readonly EntityRecord<'waterEntry'>[],
+  range: SummaryRange,
+  unit: VolumeUnit,
+): DailySummary {
+  return summarizeDays('waterEntry', entries, range, (drinks) => ({
+    value: sumWaterMl(drinks, unit),
+  }));
+}
+
+/** Values are seconds, and `entryCount` is the number of workouts. */
+export function summarizeActivity(
+  workouts: readonly EntityRecord<'workout'>[],
+  range: SummaryRange,
+): DailySummary {
+  return summarizeDays('workout', workouts, range, (dayWorkouts) => ({
+    value: sumBy(dayWorkouts, getWorkoutDurationSec),
+  }));
+}
