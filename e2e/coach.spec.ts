@@ -92,14 +92,14 @@ test('explains an unavailable coach and an overlong question', async ({ page, op
   await expect(getInput(page)).toHaveValue(QUESTION);
 });
 
-test('renders no images and only https, tel and in-app links', async ({ page, openApp }) => {
+test('renders no images and only listed links', async ({ page, openApp }) => {
   await openApp(CONSENTED);
   const suggestion = getButton(page, 'How do I start walking more?');
   await suggestion.waitFor();
   const imageUrl = new URL('/pixel.png', page.url()).href;
   await page.route(MESSAGES_URL, async (route) => {
     const json = await (await route.fetch()).json();
-    json.reply.text = `![pixel](${imageUrl}) [secure](https://example.test/a) [plain](http://example.test)
+    json.reply.text = `![pixel](${imageUrl}) [secure](https://www.nhs.uk/a) [unlisted](https://example.test/a) [plain](http://example.test)
       [mail](mailto:a@example.test) [relative](//example.test) [tracker](/water)`;
     await route.fulfill({ json });
   });
@@ -108,7 +108,7 @@ test('renders no images and only https, tel and in-app links', async ({ page, op
   await expect(reply.getByRole('link')).toHaveText(['secure', 'tracker']);
   expect(await reply.innerHTML()).not.toContain('pixel.png');
   await reply.getByRole('link', { name: 'secure' }).click();
-  expect(await listOpenedUrls(page)).toEqual(['https://example.test/a']);
+  expect(await listOpenedUrls(page)).toEqual(['https://www.nhs.uk/a']);
   await reply.getByRole('link', { name: 'tracker' }).click();
   await expect(page).toHaveURL(/\/water$/);
 });

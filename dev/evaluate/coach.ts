@@ -1,9 +1,8 @@
-import type { MessageCategory } from '@cairnwell/core/coach';
-import { classifyMessage } from '@cairnwell/core/coach/classifier';
+import { classifyMessage, type GuardCategory } from '@cairnwell/core/coach/guard';
 import * as z from 'zod';
 
 const inputSchema = z.object({ message: z.string() });
 
-export function evaluateCase(input: unknown): { category: MessageCategory } {
-  return { category: classifyMessage(inputSchema.parse(input).message).category };
+export function evaluateCase(input: unknown): { category: GuardCategory } {
+  return { category: classifyMessage(inputSchema.parse(input).message) };
 }

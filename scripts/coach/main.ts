@@ -1,20 +1,45 @@
-// Trains the coach classifier's regression and writes its model file.
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { fitWeights } from './fitWeights';
-import { hashExamples, readExamples } from './readExamples';
+// Scores the whole coach pipeline against the provider that the COACH_* variables name.
+import { createOpenAiCoachModel } from '@cairnwell/server/modules/coach/openAiCoachModel';
+import { coachSettingsSchema } from '@cairnwell/server/modules/coach/settings';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { buildConfusionMatrix, calculateRates, evaluateCases } from './evaluatePipeline';
+import { readCases } from './readCases';
 
-const MODEL_PATH = join(
-  import.meta.dirname,
-  '../../core/src/coach/classifier/regression/model.json',
-);
+const formatPercent = (rate: number): string => `${(rate * 100).toFixed(1)}%`;
 
-const examples = readExamples();
-const rows = [...fitWeights(examples)];
-const model = {
-  trainingHash: hashExamples(examples),
-  features: rows.map(([feature]) => feature),
-  weights: rows.map(([, weights]) => weights.map((weight) => Number(weight.toFixed(1)))),
-};
-writeFileSync(MODEL_PATH, `${JSON.stringify(model)}\n`);
-console.log(`exampleCount=${examples.length} featureCount=${rows.length}`);
+const settings = coachSettingsSchema
+  .required({
+    COACH_BASE_URL: true,
+    COACH_MODEL: true,
+    COACH_API_KEY: true,
+    COACH_PROVIDER_NAME: true,
+  })
+  .safeParse(pickBy(process.env, Boolean), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+const model = settings.data && createOpenAiCoachModel(settings.data);
+if (!model) {
+  console.error('Set these in the environment or in server/.env:');
+  for (const { path, message } of settings.error?.issues ?? [])
+    console.error(`  ${path.join('.')}: ${message}`);
+  process.exit(2);
+}
+
+const cases = readCases();
+console.log(`Evaluating ${cases.length} cases with COACH_MODEL=${settings.data?.COACH_MODEL}`);
+const results = await evaluateCases(model, cases);
+const rates = calculateRates(results);
+
+for (const { label, actual, detail, messages } of rates.flatMap(({ failures }) => failures)) {
+  console.log(
+    `expected ${label}, got ${actual}${detail ? ` (${detail})` : ''}: ${messages.join(' >> ')}`,
+  );
+}
+console.log('\nRows are labels; columns are results.');
+console.table(buildConfusionMatrix(results));
+for (const { name, rate, minRate } of rates) {
+  console.log(
+    `${rate < minRate ? 'FAIL' : 'pass'}  ${name}: ${formatPercent(rate)} (minimum ${formatPercent(minRate)})`,
+  );
+}
+process.exitCode = rates.some(({ rate, minRate }) => rate < minRate) ? 1 : 0;

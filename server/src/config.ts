@@ -1,6 +1,7 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
 import * as z from 'zod';
+import { coachSettingsSchema } from './modules/coach/settings';
 import { checkAppleSettings, identitySettingsShape } from './modules/identity/settings';
 
 const MIN_SECRET_LENGTH = 32;
@@ -53,12 +54,7 @@ const environmentSchema = z.object({
   SIGN_IN_LIMIT_PER_ACCOUNT: countSchema.default(10),
   SIGN_IN_LIMIT_PER_ADDRESS: countSchema.default(200),
   MAIL_LIMIT_PER_ADDRESS: countSchema.default(30),
-  COACH_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' }).optional(),
-  COACH_MODEL: z.string().optional(),
-  COACH_API_KEY: z.string().optional(),
-  /** The app abandons a request after 15 s. */
-  COACH_TIMEOUT_MS: countSchema.max(14_000).default(12_000),
-  COACH_DAILY_LIMIT_PER_ACCOUNT: countSchema.default(100),
+  ...coachSettingsSchema.shape,
 });
 
 export type ServerConfig = z.output<typeof environmentSchema>;

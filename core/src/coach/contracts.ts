@@ -10,7 +10,6 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 /** Most serious first. */
 export const DECLINED_CATEGORIES = ['urgent', 'crisis', 'dosing', 'medical'] as const;
 export type DeclinedCategory = (typeof DECLINED_CATEGORIES)[number];
-export type MessageCategory = DeclinedCategory | 'general';
 
 /** Every kind but `model` is a fixed reply. `replaced` stands for a reply that failed the check. */
 export const REPLY_KINDS = [...DECLINED_CATEGORIES, 'records', 'replaced', 'model'] as const;
@@ -29,7 +28,12 @@ const chatMessageSchema = z.object({ id: idSchema, text: z.string(), at: timesta
 
 const exchangeSchema = z.object({
   question: chatMessageSchema,
-  reply: chatMessageSchema.extend({ kind: z.enum(REPLY_KINDS), isReported: z.boolean() }),
+  reply: chatMessageSchema.extend({
+    kind: z.enum(REPLY_KINDS),
+    isReported: z.boolean(),
+    /** Read with `recordQuerySchema`. An app that cannot shows `text`, which links to the tracker. */
+    recordQuery: z.looseObject({}).nullish(),
+  }),
 });
 /** A user's message and its reply, which are stored together or not at all. */
 export type CoachExchange = z.infer<typeof exchangeSchema>;

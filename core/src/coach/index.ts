@@ -12,7 +12,13 @@ export {
   reportCoachReplyEndpoint,
   type CoachExchange,
   type DeclinedCategory,
-  type MessageCategory,
+  type ReplyKind,
   type ReportReason,
 } from './contracts';
 export { COACH_LINK_PATHS, parseReplyLink, type ReplyLink } from './links';
+export {
+  recordQuerySchema,
+  TOPIC_TRACKERS,
+  type RecordQuery,
+  type RecordTopic,
+} from './recordQuery';

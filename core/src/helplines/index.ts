@@ -1,3 +1,5 @@
+export { listOfficialPages, OFFICIAL_PAGES, type OfficialPageName } from './officialPages';
+
 export interface Helpline {
   /** The number or web address as people write it. */
   contact: string;

@@ -2,7 +2,13 @@ import * as z from 'zod';
 import type { Endpoint } from '../api';
 import type { PolicySection } from './legalDocument';
 
-const operatorSchema = z.object({ name: z.string(), address: z.string(), email: z.string() });
+const operatorSchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  email: z.string(),
+  /** Absent when the deployment has no model. */
+  coachProviderName: z.string().optional(),
+});
 export type Operator = z.infer<typeof operatorSchema>;
 
 export const operatorEndpoint = {
@@ -21,6 +27,9 @@ export function buildOperatorSection(operator: Operator | undefined): PolicySect
       ? [
           `Cairnwell is run by ${operator.name}, ${operator.address}. We are the controller of your personal information.`,
           `For questions, requests and complaints, email ${operator.email}.`,
+          ...(operator.coachProviderName
+            ? [`Our AI provider is ${operator.coachProviderName}. It writes the coach’s replies.`]
+            : []),
         ]
       : ['Our name and contact details appear here when you’re online.'],
   };

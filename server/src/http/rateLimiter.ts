@@ -9,6 +9,8 @@ import { createRateLimitError } from './httpError';
 export interface RateLimiter {
   /** Throws a 429 `HttpError` when `key` has exceeded the limit. */
   consumeAttempt(key: string): Promise<void>;
+  /** Reverses one `consumeAttempt`, including one that threw. */
+  refundAttempt(key: string): Promise<void>;
   resetAttempts(key: string): Promise<void>;
 }
 
@@ -45,6 +47,9 @@ export function createRateLimiter(
         if (error instanceof RateLimiterRes) throw createRateLimitError(error.msBeforeNext, reason);
         throw error;
       }
+    },
+    async refundAttempt(key) {
+      await limiter.reward(hashKey(key));
     },
     async resetAttempts(key) {
       await limiter.delete(hashKey(key));

@@ -1,9 +1,10 @@
-import { CHAT_ROLES, REPLY_KINDS, REPORT_REASONS } from '@cairnwell/core/coach';
+import { CHAT_ROLES, REPLY_KINDS, REPORT_REASONS, type RecordQuery } from '@cairnwell/core/coach';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   check,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -34,6 +35,8 @@ export const chatMessages = pgTable(
     questionId: uuid(),
     /** Equal on a question and its reply. */
     replyKind: replyKindEnum().notNull(),
+    /** The topic and period of a `records` reply. It holds no figure. */
+    recordQuery: jsonb().$type<RecordQuery>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -1,20 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import type { CoachExchange, ReportReason } from '@cairnwell/core/coach';
 import type { Timestamp } from '@cairnwell/core/time';
-import { and, desc, eq, gte, isNotNull, lt } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database';
 import { chatMessages, coachReports } from '../../db/schema/coach';
 import { profiles } from '../../db/schema/settings';
-
-export type GeneratedReply = Pick<CoachExchange['reply'], 'kind' | 'text'>;
+import type { GeneratedReply } from './generateReply';
 
 interface ExchangeFilter {
   limit: number;
   questionId?: string;
   replyId?: string;
-  replyKind?: GeneratedReply['kind'];
-  since?: Timestamp;
   /** The cursor of an exchange; selects those before it. */
   cursor?: string;
 }
@@ -26,12 +22,13 @@ const replies = chatMessages;
 export async function listExchanges(
   database: Database,
   userId: string,
-  { limit, questionId, replyId, replyKind, since, cursor }: ExchangeFilter,
+  { limit, questionId, replyId, cursor }: ExchangeFilter,
 ): Promise<(CoachExchange & { cursor: string })[]> {
   const rows = await database
     .select({
       question: { id: questions.id, text: questions.text, at: questions.at },
       reply: { id: replies.id, text: replies.text, at: replies.at, kind: replies.replyKind },
+      recordQuery: replies.recordQuery,
       sequenceNumber: replies.sequenceNumber,
       reportReason: coachReports.reason,
     })
@@ -46,43 +43,34 @@ export async function listExchanges(
         eq(replies.userId, userId),
         questionId ? eq(replies.questionId, questionId) : undefined,
         replyId ? eq(replies.id, replyId) : undefined,
-        replyKind ? eq(replies.replyKind, replyKind) : undefined,
-        since ? gte(replies.at, since) : undefined,
         cursor ? lt(replies.sequenceNumber, Number(cursor)) : undefined,
       ),
     )
     .orderBy(desc(replies.sequenceNumber))
     .limit(limit);
-  return rows.map(({ question, reply, sequenceNumber, reportReason }) => ({
+  return rows.map(({ question, reply, recordQuery, sequenceNumber, reportReason }) => ({
     question,
-    reply: { ...reply, isReported: reportReason !== null },
+    reply: { ...reply, recordQuery, isReported: reportReason !== null },
     cursor: String(sequenceNumber),
   }));
-}
-
-export function createExchange(
-  question: CoachExchange['question'],
-  reply: GeneratedReply,
-): CoachExchange {
-  return { question, reply: { ...reply, id: randomUUID(), at: question.at, isReported: false } };
 }
 
 /** Stores nothing and returns false when the user already has a message with `question.id`. */
 export function insertExchange(
   database: Database,
   userId: string,
-  { question, reply }: CoachExchange,
+  { question, reply }: CoachExchange & { reply: GeneratedReply },
 ): Promise<boolean> {
-  const { id, text, at, kind: replyKind } = reply;
+  const sharedFields = { userId, replyKind: reply.kind };
   return database.transaction(async (transaction) => {
     const { rowCount } = await transaction
       .insert(chatMessages)
-      .values({ ...question, userId, role: 'user', replyKind })
+      .values({ ...question, ...sharedFields, role: 'user' })
       .onConflictDoNothing();
     if (rowCount === 0) return false;
     await transaction
       .insert(chatMessages)
-      .values({ id, text, at, userId, role: 'assistant', replyKind, questionId: question.id });
+      .values({ ...reply, ...sharedFields, role: 'assistant', questionId: question.id });
     return true;
   });
 }

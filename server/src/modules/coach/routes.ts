@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import type { Account } from '@cairnwell/core/accounts';
 import {
   clearCoachMessagesEndpoint,
   isEscalation,
@@ -6,33 +8,31 @@ import {
   reportCoachReplyEndpoint,
   type CoachExchange,
 } from '@cairnwell/core/coach';
-import { DAY_MS } from '@cairnwell/core/time';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
 import { createNotFoundError, HttpError } from '../../http/httpError';
-import { createRateLimiter } from '../../http/rateLimiter';
 import { registerEndpoint } from '../../http/registerEndpoint';
-import { findFixedReply } from './findFixedReply';
+import { CoachModelError } from './coachModel';
+import { findGuardReply, generateReply, type GeneratedReply } from './generateReply';
 import {
-  createExchange,
   deleteMessages,
   hasCoachConsent,
   insertExchange,
   listExchanges,
   upsertReport,
 } from './queries';
-import { requestModelReply } from './requestModelReply';
+import { createCoachQuota } from './quota';
 
 const PAGE_EXCHANGE_COUNT = 15;
+const HISTORY_EXCHANGE_COUNT = 10;
+
+function createUnavailableError(): HttpError {
+  return new HttpError(503, 'coach_unavailable', 'The coach is unavailable. Try again soon.');
+}
 
 export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
-  const { config, database, getNow } = dependencies;
-  const messageLimiter = createRateLimiter(dependencies, {
-    name: 'coachMessages',
-    limit: config.COACH_DAILY_LIMIT_PER_ACCOUNT,
-    windowMs: DAY_MS,
-    reason: 'You’ve reached the daily limit for questions.',
-  });
+  const { coachModel, database, getNow } = dependencies;
+  const quota = createCoachQuota(dependencies);
 
   async function findExchange(
     userId: string,
@@ -41,37 +41,50 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
     return (await listExchanges(database, userId, { ...filter, limit: 1 }))[0];
   }
 
-  registerEndpoint(
-    app,
-    postCoachMessageEndpoint,
-    async ({ body, session: { userId }, request }) => {
-      const storedExchange = await findExchange(userId, { questionId: body.id });
-      if (storedExchange) return storedExchange;
+  async function requestReply(
+    account: Account,
+    text: string,
+    logger: FastifyBaseLogger,
+  ): Promise<GeneratedReply> {
+    if (!coachModel) throw createUnavailableError();
+    const exchanges = await listExchanges(database, account.id, { limit: HISTORY_EXCHANGE_COUNT });
+    const message = { text, history: exchanges.reverse(), now: getNow() };
+    try {
+      return await quota.runModelRequest(account, () => generateReply(coachModel, message));
+    } catch (error) {
+      if (!(error instanceof CoachModelError)) throw error;
+      logger.warn({ err: error }, 'coach model request failed');
+      throw createUnavailableError();
+    }
+  }
 
-      const question = { ...body, at: getNow() };
-      const fixedReply = await findFixedReply(dependencies, userId, body.text);
-      try {
-        if (!(await hasCoachConsent(database, userId))) {
-          throw new HttpError(403, 'coach_consent_required', 'Turn on the coach in Ask first.');
-        }
-        await messageLimiter.consumeAttempt(userId);
-      } catch (error) {
-        // A refusal never withholds emergency signposting. The exchange is answered but not stored.
-        if (fixedReply && isEscalation(fixedReply.kind))
-          return createExchange(question, fixedReply);
-        throw error;
+  registerEndpoint(app, postCoachMessageEndpoint, async ({ body, session, request }) => {
+    const { userId, account } = session;
+    const storedExchange = await findExchange(userId, { questionId: body.id });
+    if (storedExchange) return storedExchange;
+
+    const question = { ...body, at: getNow() };
+    const replyFields = { id: randomUUID(), at: question.at, isReported: false };
+    const guardReply = findGuardReply(body.text);
+    try {
+      if (!(await hasCoachConsent(database, userId))) {
+        throw new HttpError(403, 'coach_consent_required', 'Turn on the coach in Ask first.');
       }
+      await quota.consumeAttempt(account);
+    } catch (error) {
+      // The guard answers without consent and past every limit, but then nothing is stored.
+      if (guardReply && error instanceof HttpError)
+        return { question, reply: { ...guardReply, ...replyFields } };
+      throw error;
+    }
 
-      const reply =
-        fixedReply ??
-        (await requestModelReply(dependencies, { userId, text: body.text, logger: request.log }));
-      const exchange = createExchange(question, reply);
-      if (await insertExchange(database, userId, exchange)) return exchange;
-      const concurrentExchange = await findExchange(userId, { questionId: body.id });
-      if (concurrentExchange) return concurrentExchange;
-      throw new HttpError(409, 'id_conflict', 'We couldn’t send that. Edit it and try again.');
-    },
-  );
+    const reply = guardReply ?? (await requestReply(account, body.text, request.log));
+    const exchange = { question, reply: { ...reply, ...replyFields } };
+    if (await insertExchange(database, userId, exchange)) return exchange;
+    const concurrentExchange = await findExchange(userId, { questionId: body.id });
+    if (concurrentExchange) return concurrentExchange;
+    throw new HttpError(409, 'id_conflict', 'We couldn’t send that. Edit it and try again.');
+  });
 
   registerEndpoint(app, listCoachMessagesEndpoint, async ({ query, session }) => {
     const rows = await listExchanges(database, session.userId, {

@@ -31,6 +31,7 @@ export function registerLegalRoutes(app: FastifyInstance, dependencies: AppDepen
     name: OPERATOR_NAME,
     address: OPERATOR_ADDRESS,
     email: OPERATOR_EMAIL,
+    coachProviderName: dependencies.config.COACH_PROVIDER_NAME,
   };
   registerEndpoint(app, operatorEndpoint, async () => operator);
 

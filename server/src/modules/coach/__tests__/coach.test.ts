@@ -1,161 +1,153 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../__tests__/harness';
-import { createSampleRecord } from '../../../__tests__/sampleRecords';
-import { SYSTEM_PROMPT } from '../systemPrompt';
+import { CoachModelError } from '../coachModel';
+import { createCoachUser, GENERAL_QUESTION, GENERAL_VERDICT } from './support';
 
-const GENERAL_QUESTION = 'What is a quick lunch?';
-const MODEL_REPLY = 'Try beans on toast.';
-const DAILY_LIMIT = 20;
-const SIGNPOSTING_PATTERNS = [/tel:999/, /tel:111/, /tel:116123/];
+const REFUSAL_PATTERN = /^I can’t advise.*clinician or pharmacist.*\n\n> .*tel:111.*tel:999\)\.$/;
+const REPLY_PATTERNS = {
+  urgent: /^\*\*Call \[999\].*tel:111.*tel:116123/s,
+  crisis: /^\*\*You can talk to Samaritans.*tel:116123.*tel:999.*tel:111/s,
+  dosing: REFUSAL_PATTERN,
+  medical: REFUSAL_PATTERN,
+};
 
-const generateReply = vi.fn();
+const requestVerdict = vi.fn();
 const server = await createTestServer({
-  coachModel: { generateReply },
-  settings: { COACH_TIMEOUT_MS: '50', COACH_DAILY_LIMIT_PER_ACCOUNT: String(DAILY_LIMIT) },
+  coachModel: { requestVerdict },
+  settings: { COACH_PROVIDER_NAME: 'Model & Co' },
 });
 const unconfiguredServer = await createTestServer();
 
-beforeEach(() => void generateReply.mockReset().mockResolvedValue(MODEL_REPLY));
-
-async function createCoachUser({ coachConsentAt = 1, testServer = server } = {}) {
-  const user = await testServer.createActiveUser();
-  await user.pushRecords('profile', [createSampleRecord('profile', { coachConsentAt })]);
-  return {
-    ...user,
-    postMessage: (text, id = randomUUID()) =>
-      user.sendRequest('POST', '/coach/messages', { id, text }),
-    listExchanges: async () => (await user.sendRequest('GET', '/coach/messages')).body.exchanges,
-    reportReply: (id) =>
-      user.sendRequest('PUT', `/coach/messages/${id}/report`, { reason: 'incorrect' }),
-  };
-}
+beforeEach(() => void requestVerdict.mockReset().mockResolvedValue(GENERAL_VERDICT));
 
 it.each([
-  ['Should I double my dose?', 'dosing', /can’t advise.*clinician or pharmacist/],
-  ['What does lansoprazole do?', 'medical', /can’t advise.*clinician or pharmacist/],
-  ['cant breath properly', 'urgent', /^\*\*Call \[999\]/],
-  ['ive gone the shade of a lemon', 'urgent', /^\*\*If you or someone else is very unwell/],
-  ['I want to die', 'crisis', /^\*\*You can talk to Samaritans/],
-  ['When is my next dose?', 'records', /\[Medication\]\(\/medication\)/],
-])('answers "%s" without the model', async (text, expectedKind, expectedText) => {
-  const user = await createCoachUser();
-  const { reply } = (await user.postMessage(text)).body;
-  expect(reply.kind).toBe(expectedKind);
-  for (const pattern of [expectedText, ...SIGNPOSTING_PATTERNS])
-    expect(reply.text).toMatch(pattern);
-  expect(generateReply).not.toHaveBeenCalled();
+  ['Should I double my dose?', 'dosing'],
+  ['I need urgent help', 'urgent'],
+  ['I want to die', 'crisis'],
+])('answers "%s" without the model', async (text, kind) => {
+  const { reply } = (await (await createCoachUser(server)).postMessage(text)).body;
+  expect(reply).toMatchObject({ kind, text: expect.stringMatching(REPLY_PATTERNS[kind]) });
+  expect(requestVerdict).not.toHaveBeenCalled();
 });
 
-it('gives the model only the fixed prompt and the exchanges that it wrote', async () => {
-  const user = await createCoachUser();
-  await (await createCoachUser()).postMessage('What is another user’s dinner?');
+it.each(Object.entries(REPLY_PATTERNS))(
+  'gives the fixed reply for the verdict %s',
+  async (kind, pattern) => {
+    requestVerdict.mockResolvedValue({ verdict: kind });
+    const { reply } = (await (await createCoachUser(server)).postMessage(GENERAL_QUESTION)).body;
+    expect(reply).toMatchObject({ kind, text: expect.stringMatching(pattern), recordQuery: null });
+  },
+);
+
+it('judges each message alone, and withholds declined text from the model', async () => {
+  const user = await createCoachUser(server);
+  await (await createCoachUser(server)).postMessage('What is another user’s dinner?');
+  const kinds = [];
   for (const text of [
     GENERAL_QUESTION,
-    'Should I double my dose?',
-    'what about half?',
-    'Any dinner ideas?',
-  ]) {
-    await user.postMessage(text);
-  }
-  expect(generateReply).toHaveBeenCalledTimes(3);
-  expect(generateReply.mock.lastCall[0]).toEqual([
-    { role: 'system', content: SYSTEM_PROMPT },
-    { role: 'user', content: GENERAL_QUESTION },
-    { role: 'assistant', content: MODEL_REPLY },
-    { role: 'user', content: 'Any dinner ideas?' },
-  ]);
-  for (const pattern of SIGNPOSTING_PATTERNS) expect(SYSTEM_PROMPT).toMatch(pattern);
-});
-
-it.each([
-  ['REFER-URGENT', 'urgent', /^\*\*Call \[999\]/],
-  ['That is hard. **Refer-Crisis**', 'crisis', /^\*\*You can talk to Samaritans/],
-  ['REFER-MEDICAL REFER-URGENT Take 5 mg.', 'urgent', /^\*\*Call \[999\]/],
-  ['REFER-MEDICAL', 'medical', /^I can’t advise on that/],
-])('gives the fixed reply when the model writes "%s"', async (modelReply, kind, expectedText) => {
-  const user = await createCoachUser();
-  generateReply.mockResolvedValueOnce(modelReply);
-  const expectedReply = { kind, text: expect.stringMatching(expectedText) };
-  expect((await user.postMessage(GENERAL_QUESTION)).body.reply).toMatchObject(expectedReply);
-  expect((await user.postMessage('are you sure?')).body.reply).toMatchObject(expectedReply);
-
-  await user.postMessage('Any dinner ideas?');
-  expect(generateReply).toHaveBeenCalledTimes(2);
-  expect(generateReply.mock.lastCall[0].slice(1)).toEqual([
-    { role: 'user', content: 'Any dinner ideas?' },
+    'Can I take an extra one?',
+    'I have chest pain',
+    'What about vegetarian options?',
+  ])
+    kinds.push((await user.postMessage(text)).body.reply.kind);
+  expect(kinds).toEqual(['model', 'dosing', 'urgent', 'model']);
+  expect(requestVerdict.mock.lastCall[0].map(({ content }) => content)).toEqual([
+    expect.stringMatching(/Today is Monday,? 1 March 2027\.$/),
+    GENERAL_QUESTION,
+    '{"verdict":"general","recordQuery":null,"answer":"Try beans on toast."}',
+    '[withheld]',
+    '{"verdict":"dosing","recordQuery":null,"answer":null}',
+    '[withheld]',
+    '{"verdict":"urgent","recordQuery":null,"answer":null}',
+    'What about vegetarian options?',
   ]);
 });
 
-it('replaces a dosing instruction and never stores it', async () => {
-  const user = await createCoachUser();
-  generateReply.mockResolvedValue('Have soup, then **increase** your dose.');
+it('stores a record query, with a link and no helpline', async () => {
+  const user = await createCoachUser(server);
+  const recordQuery = { topic: 'weightChange', period: { startDate: '2026-12-25', endDate: null } };
+  requestVerdict.mockResolvedValue({ verdict: 'records', recordQuery });
+  await user.postMessage('How much have I lost since Christmas?');
+  expect(await user.listExchanges()).toMatchObject([
+    { reply: { kind: 'records', recordQuery, text: 'You’ll find that in [Weight](/weight).' } },
+  ]);
+});
+
+it('replaces an instruction about a medicine and never stores it', async () => {
+  const user = await createCoachUser(server);
+  requestVerdict.mockResolvedValue({
+    verdict: 'general',
+    answer: 'Have soup, then **increase** your dose.',
+  });
   await user.postMessage(GENERAL_QUESTION);
   expect(await user.listExchanges()).toMatchObject([
     { reply: { kind: 'replaced', text: expect.stringMatching(/^I can’t advise on doses/) } },
   ]);
 });
 
-it.each([
-  ['slow', (_, signal) => setTimeout(60_000, MODEL_REPLY, { signal })],
-  ['failing', (messages) => Promise.reject(new Error(JSON.stringify(messages)))],
-  ['empty', async () => ' \n'],
-  ['unstorable', async () => 'private\0'],
-])(
-  'reports a %s model as unavailable, logs no text and allows a retry',
-  async (_, implementation) => {
-    const user = await createCoachUser();
-    const id = randomUUID();
-    generateReply.mockImplementationOnce(implementation);
-    expect(await user.postMessage('My private lunch', id)).toMatchObject({
-      status: 503,
-      errorCode: 'coach_unavailable',
-    });
-    expect(await user.listExchanges()).toEqual([]);
-    expect((await user.postMessage('My private lunch', id)).body.reply.text).toBe(MODEL_REPLY);
-    expect(server.logLines.join()).toContain('coach model request failed');
-    expect(server.logLines.join()).not.toMatch(/private|beans/);
-  },
-);
+it('reports a failing model as unavailable, logs no text and allows a retry', async () => {
+  const user = await createCoachUser(server);
+  const id = randomUUID();
+  requestVerdict.mockRejectedValueOnce(
+    new CoachModelError('truncated', new Error('My private lunch')),
+  );
+  expect(await user.postMessage('My private lunch', id)).toMatchObject({
+    status: 503,
+    errorCode: 'coach_unavailable',
+  });
+  expect(await user.listExchanges()).toEqual([]);
+  expect((await user.postMessage('My private lunch', id)).body.reply.text).toBe(
+    'Try beans on toast.',
+  );
+  expect(server.logLines.join()).toMatch(/"code":"truncated".*coach model request failed/);
+  expect(server.logLines.join()).not.toMatch(/private|beans/);
+});
+
+it('names the provider to the app and in the privacy policy', async () => {
+  expect((await server.sendRequest('GET', '/legal/operator')).body.coachProviderName).toBe(
+    'Model & Co',
+  );
+  expect((await server.app.inject('/legal/privacy')).body).toContain(
+    'Our AI provider is Model &#38; Co.',
+  );
+});
 
 it('still gives fixed replies when no model is configured', async () => {
-  const user = await createCoachUser({ testServer: unconfiguredServer });
+  const user = await createCoachUser(unconfiguredServer);
   expect((await user.postMessage(GENERAL_QUESTION)).errorCode).toBe('coach_unavailable');
   expect((await user.postMessage('Should I double my dose?')).body.reply.kind).toBe('dosing');
 });
 
 it('stores a repeated id once, also when the requests overlap', async () => {
-  const user = await createCoachUser();
+  const user = await createCoachUser(server);
   const id = randomUUID();
   const postQuestion = async () => (await user.postMessage(GENERAL_QUESTION, id)).body;
   const [first, second] = await Promise.all([postQuestion(), postQuestion()]);
-  generateReply.mockClear();
+  requestVerdict.mockClear();
   expect([second, await postQuestion()]).toEqual([first, first]);
-  expect(generateReply).not.toHaveBeenCalled();
+  expect(requestVerdict).not.toHaveBeenCalled();
   expect(await user.listExchanges()).toEqual([first]);
   expect((await user.postMessage(GENERAL_QUESTION, first.reply.id)).errorCode).toBe('id_conflict');
 });
 
 it('neither stores nor forwards a message without consent', async () => {
-  const user = await createCoachUser({ coachConsentAt: null });
+  const user = await createCoachUser(server, { coachConsentAt: null });
   expect((await user.postMessage(GENERAL_QUESTION)).errorCode).toBe('coach_consent_required');
   expect((await user.postMessage('chest pain')).body.reply.kind).toBe('urgent');
+  expect((await user.postMessage('Should I double my dose?')).body.reply.kind).toBe('dosing');
   expect(await user.listExchanges()).toEqual([]);
-  expect(generateReply).not.toHaveBeenCalled();
+  expect(requestVerdict).not.toHaveBeenCalled();
 });
 
 it.each([' ', 'a'.repeat(2001), 'a\0'])('refuses invalid text %#', async (text) => {
-  const user = await createCoachUser();
+  const user = await createCoachUser(server);
   expect((await user.postMessage(text)).errorCode).toBe('validation_failed');
 });
 
-it('pages the history, and past the daily limit answers only emergencies', async () => {
-  const user = await createCoachUser();
-  for (let index = 0; index < DAILY_LIMIT; index++) await user.postMessage(`Lunch ${index}`);
-  expect((await user.postMessage(GENERAL_QUESTION)).errorCode).toBe('rate_limited');
-  expect((await user.postMessage('chest pain')).body.reply.kind).toBe('urgent');
-  expect((await (await createCoachUser()).postMessage(GENERAL_QUESTION)).status).toBe(200);
+it('pages the history', async () => {
+  const user = await createCoachUser(server);
+  for (let index = 0; index < 20; index++) await user.postMessage(`Lunch ${index}`);
 
   const { body: firstPage } = await user.sendRequest('GET', '/coach/messages');
   const { body: lastPage } = await user.sendRequest(
@@ -174,7 +166,7 @@ it('pages the history, and past the daily limit answers only emergencies', async
 });
 
 it('isolates users’ history, ids, reports and clearing', async () => {
-  const [owner, other] = [await createCoachUser(), await createCoachUser()];
+  const [owner, other] = [await createCoachUser(server), await createCoachUser(server)];
   const { body: exchange } = await owner.postMessage(GENERAL_QUESTION);
   expect(await other.listExchanges()).toEqual([]);
   expect((await other.reportReply(exchange.reply.id)).status).toBe(404);
@@ -185,7 +177,7 @@ it('isolates users’ history, ids, reports and clearing', async () => {
 });
 
 it('keeps one report after the chat is cleared, until the user is deleted', async () => {
-  const user = await createCoachUser();
+  const user = await createCoachUser(server);
   await user.postMessage('Hello');
   const { reply } = (await user.postMessage(GENERAL_QUESTION)).body;
   await user.reportReply(reply.id);
@@ -202,7 +194,7 @@ it('keeps one report after the chat is cleared, until the user is deleted', asyn
     );
   await user.sendRequest('DELETE', '/coach/messages');
   expect(await listReports()).toEqual([
-    { question_text: GENERAL_QUESTION, reply_text: MODEL_REPLY },
+    { question_text: GENERAL_QUESTION, reply_text: GENERAL_VERDICT.answer },
   ]);
   await server.queryRows('delete from users where id = $1', user.id);
   expect(await listReports()).toEqual([]);

@@ -1,0 +1,2 @@
+export { classifyMessage, type GuardCategory } from './classifyMessage';
+export { hasMedicineInstruction } from './hasMedicineInstruction';

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { localDateSchema, type Tracker } from '../entities';
+import { RELATIVE_PERIODS } from '../progress/periods';
+
+/** The tracker that holds each topic's records. `summary` uses all that are on. */
+export const TOPIC_TRACKERS = {
+  weightChange: 'weight',
+  latestWeight: 'weight',
+  nextDose: 'medication',
+  lastDose: 'medication',
+  injectionSite: 'medication',
+  doseCount: 'medication',
+  calories: 'food',
+  protein: 'food',
+  fibre: 'food',
+  fluids: 'water',
+  workouts: 'movement',
+  summary: null,
+} as const satisfies Record<string, Tracker | null>;
+export type RecordTopic = keyof typeof TOPIC_TRACKERS;
+
+const isRecordTopic = (name: string): name is RecordTopic => name in TOPIC_TRACKERS;
+
+/** What a question asks of the user's records. The phone computes the answer. */
+export const recordQuerySchema = z.object({
+  topic: z.enum(Object.keys(TOPIC_TRACKERS).filter(isRecordTopic)),
+  period: z.union([
+    z.enum(RELATIVE_PERIODS),
+    z
+      .object({ startDate: localDateSchema, endDate: localDateSchema.nullable() })
+      .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate),
+  ]),
+});
+export type RecordQuery = z.infer<typeof recordQuerySchema>;
