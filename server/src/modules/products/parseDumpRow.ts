@@ -7,6 +7,7 @@ import {
   normalizeBarcode,
   type Product,
 } from '@cairnwell/core/products';
+import { unescape } from 'es-toolkit/string/unescape';
 import type { FieldReader } from './readDump';
 
 const MAX_BRAND_LENGTH = 40;
@@ -50,7 +51,7 @@ function parsePortionGrams(text: string): number | null {
 
 /** Returns one line of at most `maxLength` code units, without a split surrogate pair. */
 function cleanText(text: string, maxLength: number): string {
-  return text
+  return unescape(text)
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase())
     .slice(0, maxLength)
     .replace(/[\p{Cc}\p{Cf}\p{Cs}\s]+/gu, ' ')

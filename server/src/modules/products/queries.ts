@@ -1,7 +1,6 @@
 import { getItemCode, type Product } from '@cairnwell/core/products';
 import {
   and,
-  arrayOverlaps,
   between,
   desc,
   eq,
@@ -10,6 +9,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { Database } from '../../db/database';
 import { products, productTerms } from '../../db/schema/products';
 import { listDeletionVariants, listSearchTerms } from './searchTerms';
@@ -27,53 +27,60 @@ const MIN_CORRECTION_FREQUENCY_RATIO = 10;
 
 const { searchRank, searchVector, ...productColumns } = getTableColumns(products);
 
+function prepareStatements(database: Database) {
+  const barcode = sql.placeholder('barcode');
+  const prefixCount = database
+    .select({ count: sql`coalesce(sum(${productTerms.productCount}), 0)` })
+    .from(productTerms)
+    .where(like(productTerms.term, sql.placeholder('prefixPattern')));
+  const isOneEdit = sql<boolean>`${productTerms.deletionVariants} && ${sql.placeholder('variants')}`;
+  return {
+    selectProduct: database
+      .select(productColumns)
+      .from(products)
+      .where(
+        and(
+          between(products.barcode, sql.placeholder('minBarcode'), sql.placeholder('maxBarcode')),
+          sql`length(${products.barcode}) = length(${barcode})`,
+        ),
+      )
+      .orderBy(desc(eq(products.barcode, barcode)), desc(searchRank))
+      .limit(1)
+      .prepare('select_product'),
+    selectCorrections: database
+      .select({ term: productTerms.term, isOneEdit })
+      .from(productTerms)
+      .where(
+        and(
+          sql`${prefixCount} <= ${MAX_TYPO_PRODUCT_COUNT}`,
+          sql`${productTerms.productCount} > ${prefixCount} * ${MIN_CORRECTION_FREQUENCY_RATIO}`,
+          sql`${productTerms.deletionVariants} && ${sql.placeholder('candidateVariants')}`,
+        ),
+      )
+      .orderBy(desc(isOneEdit), desc(productTerms.productCount))
+      .limit(MAX_CORRECTION_COUNT)
+      .prepare('select_product_corrections'),
+  };
+}
+
+const getStatements = memoize(prepareStatements);
+
 /** A code that holds a price also finds another pack of its item. */
-export async function findProduct(
-  database: Database,
-  barcode: string,
-): Promise<Product | undefined> {
-  const itemCode = getItemCode(barcode);
-  const [product] = await database
-    .select(productColumns)
-    .from(products)
-    .where(
-      and(
-        between(products.barcode, itemCode, itemCode.padEnd(barcode.length, '9')),
-        eq(sql`length(${products.barcode})`, barcode.length),
-      ),
-    )
-    .orderBy(desc(eq(products.barcode, barcode)), desc(searchRank))
-    .limit(1);
+export async function findProduct(database: Database, barcode: string): Promise<Product | undefined> {
+  const minBarcode = getItemCode(barcode);
+  const maxBarcode = minBarcode.padEnd(barcode.length, '9');
+  const [product] = await getStatements(database).selectProduct.execute({ barcode, minBarcode, maxBarcode });
   return product && { ...product, barcode };
 }
 
 async function listCorrections(database: Database, term: string): Promise<string[]> {
   if (term.length < MIN_CORRECTABLE_LENGTH || /\d/.test(term)) return [];
   const variants = listDeletionVariants(term);
-  const prefixCount = database
-    .select({ count: sql`coalesce(sum(${productTerms.productCount}), 0)` })
-    .from(productTerms)
-    .where(like(productTerms.term, `${term}%`));
-  const rows = await database
-    .select({
-      term: productTerms.term,
-      isOneEdit: arrayOverlaps(productTerms.deletionVariants, variants).mapWith(Boolean),
-    })
-    .from(productTerms)
-    .where(
-      and(
-        sql`${prefixCount} <= ${MAX_TYPO_PRODUCT_COUNT}`,
-        sql`${productTerms.productCount} > ${prefixCount} * ${MIN_CORRECTION_FREQUENCY_RATIO}`,
-        arrayOverlaps(
-          productTerms.deletionVariants,
-          term.length < MIN_LENGTH_FOR_TWO_EDITS
-            ? variants
-            : [...new Set(variants.flatMap(listDeletionVariants))],
-        ),
-      ),
-    )
-    .orderBy(({ isOneEdit }) => [desc(isOneEdit), desc(productTerms.productCount)])
-    .limit(MAX_CORRECTION_COUNT);
+  const rows = await getStatements(database).selectCorrections.execute({
+    prefixPattern: `${term}%`,
+    variants,
+    candidateVariants: term.length < MIN_LENGTH_FOR_TWO_EDITS ? variants : [...new Set(variants.flatMap(listDeletionVariants))],
+  });
   return rows.filter((row) => row.isOneEdit === rows[0]?.isOneEdit).map((row) => row.term);
 }
 
