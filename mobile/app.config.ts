@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 import { createAccountsConfig } from './config/accounts';
 import { appearanceConfig } from './config/appearance';
 import { baseConfig } from './config/base';
+import { cameraConfig } from './config/camera';
 import { crashReportingConfig } from './config/crashReporting';
 import { healthConfig } from './config/health';
 import { locationConfig } from './config/location';
@@ -20,6 +21,7 @@ export default deepmerge.all<ExpoConfig>([
   // Manifest changes run in reverse order, and this one edits what `healthConfig` adds.
   createAccountsConfig(process.env.EXPO_PUBLIC_API_URL),
   appearanceConfig,
+  cameraConfig,
   crashReportingConfig,
   healthConfig,
   locationConfig,

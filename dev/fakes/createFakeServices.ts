@@ -1,4 +1,10 @@
+import type { ComponentType } from 'react';
 import type { AppServices, NetworkService, PdfSource, SharedFile } from '@/services';
+import {
+  createFakeBarcodeScanner,
+  type CameraFeedProps,
+  type FakeBarcodeScanner,
+} from './barcodeScanner';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
@@ -23,6 +29,7 @@ export interface FakeEnvironment
     Pick<NetworkService, 'apiUrl' | 'fetch'> {
   storage: StateStorage;
   RouteDrawing?: AppServices['RouteMapView'];
+  CameraFeed?: ComponentType<CameraFeedProps>;
   onError?: (error: unknown) => void;
   onOpenUrl?: (url: string) => void;
   onShareFile?: (file: SharedFile) => void;
@@ -31,6 +38,7 @@ export interface FakeEnvironment
 
 /** The app's services, with the controls that the preview panel and tests use. */
 export interface FakeServices extends AppServices {
+  barcodeScanner: FakeBarcodeScanner;
   crashReporter: FakeCrashReporter;
   databases: FakeDatabases;
   healthStore: FakeHealthStore;
@@ -56,6 +64,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const healthStore = createFakeHealthStore(storage, permissions, system);
   return {
     authBrowser: environment.authBrowser,
+    barcodeScanner: createFakeBarcodeScanner(permissions, environment.CameraFeed),
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,
     DateTimePicker: environment.DateTimePicker,

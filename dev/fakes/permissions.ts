@@ -2,7 +2,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '@/services';
 import { createPersistedStore, type StateStorage } from './stateStorage';
 
-export const PERMISSION_NAMES = ['notifications', 'health', 'location', 'microphone'] as const;
+export const PERMISSION_NAMES = [
+  'notifications',
+  'health',
+  'location',
+  'microphone',
+  'camera',
+] as const;
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 type PermissionAnswer = Exclude<PermissionStatus, 'undetermined'>;
 

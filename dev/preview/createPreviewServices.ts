@@ -5,6 +5,7 @@ import { browserFilePicker } from '../fakes/browserFilePicker';
 import { BrowserRouteDrawing } from '../fakes/BrowserRouteDrawing';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { API_URL } from './addresses';
+import { BrowserCameraFeed } from './BrowserCameraFeed';
 import { downloadFile } from './downloadFile';
 import { openPrintDialog } from './openPrintDialog';
 import { grantDemoHealthAccess } from './grantDemoHealthAccess';
@@ -22,6 +23,7 @@ export function createPreviewServices(): FakeServices {
     },
     DateTimePicker: BrowserDateTimePicker,
     RouteDrawing: BrowserRouteDrawing,
+    CameraFeed: BrowserCameraFeed,
     filePicker: browserFilePicker,
     authBrowser,
     onShareFile: downloadFile,

@@ -30,7 +30,7 @@ export const privacyDocument: LegalDocument = {
       blocks: [
         `We need your account details to provide the service you asked for, and to check that you are ${MINIMUM_AGE_YEARS} or over. We keep health information only with your explicit consent.`,
         'We have a legitimate interest in keeping Cairnwell safe and working. To limit abuse, we count requests against a one-way hash of your account, email or network address for about a day. Our server’s log holds no health information, email addresses or network addresses.',
-        'There are no adverts, analytics or tracking in the app.',
+        'We put no adverts, analytics or tracking in the app.',
       ],
     },
     {
@@ -41,9 +41,10 @@ export const privacyDocument: LegalDocument = {
       ],
     },
     {
-      heading: 'Microphone and location',
+      heading: 'Microphone, camera and location',
       blocks: [
         'When you speak a meal, your phone’s speech service turns it into text, and may send the audio to Apple or Google to do so. We never receive the audio.',
+        'The camera is used only while Scan is open, and no picture is kept or sent. To find packaged foods, our server receives the barcode or the words you search for, and neither stores nor logs them. Open Food Facts receives nothing.',
         'Your location is used only while you record a workout, to draw its route.',
       ],
     },
@@ -55,6 +56,7 @@ export const privacyDocument: LegalDocument = {
           'If you agree to use the coach, our AI provider receives the conversation. It is not sent your account details or anything you have logged.',
           'Sentry receives crash reports: the kind of error, where in the app’s code it happened, and the app and phone versions. They hold nothing that you typed or logged.',
           'Google supplies the map behind a workout route, so it learns which area is on screen.',
+          'On Android, Google’s ML Kit reads barcodes on your phone. It sends Google usage figures, such as your phone’s model and how fast it ran, and never a picture.',
           'If you sign in with Apple or Google, they know that you use Cairnwell. They receive none of your records.',
           'Other users see the recipes and ideas you share, with your name only if you choose to show it. Our moderators see shared and reported content, and not your health records.',
         ],

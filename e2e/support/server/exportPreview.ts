@@ -17,6 +17,7 @@ const SOURCE_PATHS = [
   'mobile/src',
   'dev/demoAccount.ts',
   'dev/demoHealthData.ts',
+  'dev/demoProducts.ts',
   'dev/fakes',
   'dev/preview',
 ];

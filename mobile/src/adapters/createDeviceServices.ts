@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '@/services';
 import { authBrowser } from './authBrowser';
+import { barcodeScanner } from './barcodeScanner';
 import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { fileSharing } from './fileSharing';
@@ -22,6 +23,7 @@ export function createDeviceServices(): AppServices {
   const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
   return {
     authBrowser,
+    barcodeScanner,
     crashReporter,
     DateTimePicker: DeviceDateTimePicker,
     filePicker,

@@ -7,12 +7,12 @@ import {
 import { Platform } from 'react-native';
 import type {
   CrashReporter,
-  PermissionStatus,
   SpeechErrorCode,
   SpeechListener,
   SpeechService,
   SpeechSession,
 } from '@/services';
+import { createPermissionService } from './permissionService';
 
 const LOCALE = 'en-GB';
 const MIN_CONTINUOUS_API_LEVEL = 33;
@@ -173,16 +173,10 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
 
 export function createSpeechService(crashReporter: CrashReporter): SpeechService {
   return {
-    async getPermission(): Promise<PermissionStatus> {
-      const { granted, canAskAgain } = await ExpoSpeechRecognitionModule.getPermissionsAsync();
-      if (granted) return 'granted';
-      // Android reports an expired "Only this time" grant as denied, but prompts again.
-      return canAskAgain ? 'undetermined' : 'denied';
-    },
-    async requestPermission(): Promise<PermissionStatus> {
-      const { granted } = await ExpoSpeechRecognitionModule.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
-    },
+    ...createPermissionService(
+      () => ExpoSpeechRecognitionModule.getPermissionsAsync(),
+      () => ExpoSpeechRecognitionModule.requestPermissionsAsync(),
+    ),
     startListening: (listener) => startSession(listener, crashReporter),
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { BarcodeScanner } from './barcodeScanner';
 import type { WatchService, WidgetService } from './companion';
 import type { FilePicker } from './filePicker';
 import type { AuthBrowserService } from './authBrowser';
@@ -18,6 +19,7 @@ export interface AppServices {
   network: NetworkService;
   notifications: NotificationService;
   speech: SpeechService;
+  barcodeScanner: BarcodeScanner;
   system: SystemService;
   crashReporter: CrashReporter;
   authBrowser: AuthBrowserService;

@@ -3,6 +3,7 @@ export type * from './companion';
 export type * from './authBrowser';
 export type * from './fileSharing';
 export type * from './notifications';
+export type * from './barcodeScanner';
 export type * from './speech';
 export type * from './storage';
 export type * from './system';

@@ -1,4 +1,4 @@
-import type { PermissionStatus } from './system';
+import type { PermissionService } from './system';
 
 export type SpeechErrorCode =
   | 'permissionDenied'
@@ -28,8 +28,6 @@ export interface SpeechSession {
 }
 
 /** British English speech recognition, on the device where it is supported. No audio is stored. */
-export interface SpeechService {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface SpeechService extends PermissionService {
   startListening(listener: SpeechListener): SpeechSession;
 }

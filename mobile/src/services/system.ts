@@ -5,6 +5,11 @@ export type Unsubscribe = () => void;
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
+export interface PermissionService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
 export interface NetworkService {
   /** Base address of the API, without a trailing slash. */
   apiUrl: string;

@@ -2,6 +2,7 @@ import type { NativeExpectations } from '../expectations';
 import { accountsExpectations } from './accounts';
 import { appearanceExpectations } from './appearance';
 import { baseExpectations } from './base';
+import { cameraExpectations } from './camera';
 import { healthExpectations } from './health';
 import { locationExpectations } from './location';
 import { notificationsExpectations } from './notifications';
@@ -14,6 +15,7 @@ export const NATIVE_AREAS: NativeExpectations[] = [
   accountsExpectations,
   appearanceExpectations,
   baseExpectations,
+  cameraExpectations,
   healthExpectations,
   locationExpectations,
   notificationsExpectations,

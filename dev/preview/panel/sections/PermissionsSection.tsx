@@ -10,6 +10,7 @@ const PERMISSION_LABELS: Record<PermissionName, string> = {
   health: 'Health store',
   location: 'Location',
   microphone: 'Microphone',
+  camera: 'Camera',
 };
 const STATUS_OPTIONS = [
   { value: 'undetermined', label: 'Not asked' },

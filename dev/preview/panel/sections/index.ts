@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AccountSection } from './AccountSection';
+import { CameraSection } from './CameraSection';
 import { HealthStoreSection } from './HealthStoreSection';
 import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
@@ -20,4 +21,5 @@ export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<Se
   { title: 'Routes and maps', Section: LocationSection },
   { title: 'Reminders', Section: RemindersSection },
   { title: 'Speech', Section: SpeechSection },
+  { title: 'Camera', Section: CameraSection },
 ];

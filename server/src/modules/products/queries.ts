@@ -1,14 +1,5 @@
 import { getItemCode, type Product } from '@cairnwell/core/products';
-import {
-  and,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  like,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, like, sql, type SQL } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function/memoize';
 import type { Database } from '../../db/database';
 import { products, productTerms } from '../../db/schema/products';
@@ -66,10 +57,17 @@ function prepareStatements(database: Database) {
 const getStatements = memoize(prepareStatements);
 
 /** A code that holds a price also finds another pack of its item. */
-export async function findProduct(database: Database, barcode: string): Promise<Product | undefined> {
+export async function findProduct(
+  database: Database,
+  barcode: string,
+): Promise<Product | undefined> {
   const minBarcode = getItemCode(barcode);
   const maxBarcode = minBarcode.padEnd(barcode.length, '9');
-  const [product] = await getStatements(database).selectProduct.execute({ barcode, minBarcode, maxBarcode });
+  const [product] = await getStatements(database).selectProduct.execute({
+    barcode,
+    minBarcode,
+    maxBarcode,
+  });
   return product && { ...product, barcode };
 }
 
@@ -79,7 +77,10 @@ async function listCorrections(database: Database, term: string): Promise<string
   const rows = await getStatements(database).selectCorrections.execute({
     prefixPattern: `${term}%`,
     variants,
-    candidateVariants: term.length < MIN_LENGTH_FOR_TWO_EDITS ? variants : [...new Set(variants.flatMap(listDeletionVariants))],
+    candidateVariants:
+      term.length < MIN_LENGTH_FOR_TWO_EDITS
+        ? variants
+        : [...new Set(variants.flatMap(listDeletionVariants))],
   });
   return rows.filter((row) => row.isOneEdit === rows[0]?.isOneEdit).map((row) => row.term);
 }
