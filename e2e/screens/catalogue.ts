@@ -6,6 +6,7 @@ import { FAILURE_GROUPS } from './groups/failures';
 import { IMPORT_GROUPS } from './groups/import';
 import { MOVEMENT_GROUPS } from './groups/movement';
 import { ONBOARDING_GROUPS } from './groups/onboarding';
+import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { TRACKER_GROUPS } from './groups/trackers';
 import { TREATMENT_GROUPS } from './groups/treatment';
@@ -24,4 +25,5 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...EMPTY_GROUPS,
   ...DRAFT_GROUPS,
   ...FAILURE_GROUPS,
+  ...RECORD_SAFETY_GROUPS,
 ];

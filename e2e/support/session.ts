@@ -24,14 +24,22 @@ async function storeCredentials(page: Page, credentials: Credentials): Promise<v
   );
 }
 
-/** Launches Home signed in, with a clock that runs from `now`, and waits for the first pull. */
-export async function openSession(
+/** Launches Home signed in, with a clock that runs from `now`. */
+export async function launchSession(
   page: Page,
   { credentials, now }: Pick<TestAccount, 'credentials' | 'now'>,
 ): Promise<void> {
   await page.clock.install({ time: now });
   await storeCredentials(page, credentials);
   await page.goto(PREVIEW_URL);
+}
+
+/** Like `launchSession`, and waits for the first pull. */
+export async function openSession(
+  page: Page,
+  { credentials, now }: Pick<TestAccount, 'credentials' | 'now'>,
+): Promise<void> {
+  await launchSession(page, { credentials, now });
   await expect
     .poll(() => readStoredValue(page, credentials.account.id, 'cursor'), {
       message: 'first pull',

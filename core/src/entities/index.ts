@@ -48,6 +48,7 @@ export {
 export { compareByCreation } from './creationOrder';
 export { DEFAULT_PROFILE, getFieldDefaults } from './defaults';
 export { deriveRecordId } from './derivedId';
+export { canMoveEntry, countFutureEntries, moveEntry, sortDateOnlyFirst } from './entryTimes';
 export {
   createRangeSchema,
   createTextSchema,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createTextSchema, utcOffsetMinutesSchema } from '../entities';
 import { parseTypedNumber } from '../numbers';
-import { createEntryTime, type EntryTime, type Timestamp } from '../time';
+import { createEntryTime, isAfterNow, type EntryTime, type Timestamp } from '../time';
 
 /** Parses typed text and checks it with `valueSchema`. Every failure shows `message`. */
 export function createTypedNumberSchema(
@@ -35,9 +35,22 @@ export function createEntryTimeSchema(
   getNow: () => Timestamp,
 ): z.ZodType<EntryTime, EntryTime | null> {
   return z
-    .object({ timestamp: z.number(), utcOffsetMinutes: utcOffsetMinutesSchema })
+    .object({
+      timestamp: z.number(),
+      utcOffsetMinutes: utcOffsetMinutesSchema,
+      hasTime: z.boolean().optional(),
+    })
     .nullable()
     .transform((entryTime) => entryTime ?? createEntryTime(getNow()))
     .refine(({ timestamp }) => timestamp >= 0, 'Choose a more recent date.')
-    .refine(({ timestamp }) => timestamp <= getNow(), 'Choose a time that is not in the future.');
+    .refine(
+      (entryTime) => !isAfterNow(entryTime, getNow()),
+      'Choose a time that is not in the future.',
+    );
+}
+
+export function createEntryTimeFormSchema(
+  getNow: () => Timestamp,
+): z.ZodType<{ entryTime: EntryTime }, { entryTime: EntryTime | null }> {
+  return z.object({ entryTime: createEntryTimeSchema(getNow) });
 }

@@ -69,6 +69,8 @@ export function getWeekStart(date: LocalDate): LocalDate {
 export interface EntryTime {
   timestamp: Timestamp;
   utcOffsetMinutes: number;
+  /** False for a stored date-only entry, until `moveEntryTime` moves it. */
+  hasTime?: boolean;
 }
 
 export function createEntryTime(timestamp: Timestamp): EntryTime {

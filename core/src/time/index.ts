@@ -18,6 +18,7 @@ export {
   type LocalTime,
   type Timestamp,
 } from './calendar';
+export { getSortTimestamp, isAfterNow, isFarFuture } from './entryRules';
 export {
   formatCompactDate,
   formatDayAndMonth,

@@ -1,11 +1,19 @@
 export type { ApiClient } from './api/apiClient';
-export { ApiError, ConnectionError, hasErrorCode, isRequestError } from './api/apiError';
+export {
+  ApiError,
+  ConnectionError,
+  hasErrorCode,
+  isOfflineError,
+  isRequestError,
+} from './api/apiError';
 export { subscribeToResume } from './appLifecycle';
 export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
+export { PartialHistoryContext, useIsHistoryComplete } from './hooks/useCompleteHistory';
 export {
   useDayRecords,
   useDeviceValue,
+  useFutureRecords,
   useIsTrackerEnabled,
   useLatestRecords,
   useProfile,
@@ -35,6 +43,11 @@ export { SessionManager, type ActiveSession } from './session/sessionManager';
 export { usePublicQuery } from './session/usePublicQuery';
 export { commitChanges, invertChanges, type CommitOptions } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
+export {
+  selectIsHistoryComplete,
+  selectReceivedRecordCount,
+  waitForCompleteHistory,
+} from './store/historyState';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export { RecordDeletedError } from './store/nextVersion';
 export type { RejectedWrite } from './store/outbox';

@@ -32,6 +32,7 @@ export const commonText = {
   errors: {
     offline: 'You’re offline, or Cairnwell can’t be reached. Check your connection and try again.',
     timeout: 'That took too long. Check your connection and try again.',
+    unavailable: 'Cairnwell isn’t responding just now. Please try again in a few minutes.',
     unexpected: 'Something went wrong. Please try again.',
     saveFailed: 'Couldn’t save that. Check that your phone has free storage, then try again.',
     recordDeleted: 'That entry has already been removed.',

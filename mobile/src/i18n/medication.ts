@@ -39,6 +39,9 @@ export const medicationText = {
     due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',
+    checkDose: 'Check it',
+    futureDoseHeadline: 'Check a date',
+    futureDoseNote: 'A dose is dated in the future and is not counted. Check it in your dose log.',
     formatCountdown: (count: number, unit: 'minute' | 'hour' | 'day'): string =>
       `in ${formatCount(count, unit)}`,
     formatOverdueNote: (dateTime: string): string =>

@@ -52,7 +52,9 @@ async function createPhone(email?: string) {
     saveChange,
     logWater: (ml) => saveChange(createRecord('waterEntry', createWaterFields(ml, NOW + ml))),
     listWater: async () =>
-      (await readRecords(getSession().store, 'waterEntry')).map(({ ml }) => ml),
+      (await readRecords(getSession().store, 'waterEntry', { includeFuture: true })).map(
+        ({ ml }) => ml,
+      ),
     deleteAccount: () => getSession().api.sendRequest(deleteAccountEndpoint, {}),
   };
 }

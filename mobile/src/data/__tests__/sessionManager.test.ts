@@ -37,7 +37,7 @@ test('a refused token keeps the outbox for its own user and hides it from anothe
 
   await manager.signIn(toCredentials(otherUser));
   await getSession().syncEngine.requestSync();
-  expect(await readRecords(getSession().store, 'waterEntry')).toEqual([]);
+  expect(await readRecords(getSession().store, 'waterEntry', { includeFuture: true })).toEqual([]);
 
   await manager.signIn(toCredentials(owner));
   await getSession().syncEngine.requestSync();
@@ -61,9 +61,9 @@ test('the stored session opens without a connection', async () => {
   services.network.setOffline(true);
   const relaunched = new SessionManager(services);
   await relaunched.restoreSession();
-  expect(await readRecords(relaunched.state.getState().store, 'waterEntry')).toMatchObject([
-    { ml: 250 },
-  ]);
+  expect(
+    await readRecords(relaunched.state.getState().store, 'waterEntry', { includeFuture: true }),
+  ).toMatchObject([{ ml: 250 }]);
 });
 
 test('the deletion of the previous account does not erase one that is signing in', async () => {
@@ -85,7 +85,9 @@ test('the deletion of the previous account does not erase one that is signing in
   await manager.restoreSession();
 
   expect(getSession()).toMatchObject({ status: 'active', account: { id: owner.id } });
-  expect(await readRecords(getSession().store, 'waterEntry')).toMatchObject([{ ml: 250 }]);
+  expect(
+    await readRecords(getSession().store, 'waterEntry', { includeFuture: true }),
+  ).toMatchObject([{ ml: 250 }]);
 });
 
 test('a late consent reply is not paired with the token of another account', async () => {
@@ -119,7 +121,7 @@ test('a deleted account that never synced passes no entry to the next with its e
   await user.sendRequest('DELETE', '/account');
   await manager.signIn(toCredentials(await server.createActiveUser({ email: user.email })));
   await getSession().syncEngine.requestSync();
-  expect(await readRecords(getSession().store, 'waterEntry')).toEqual([]);
+  expect(await readRecords(getSession().store, 'waterEntry', { includeFuture: true })).toEqual([]);
 });
 
 describe('an account that a restore returns to before its consent', () => {

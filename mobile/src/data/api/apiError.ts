@@ -24,6 +24,11 @@ export class ConnectionError extends Error {
   }
 }
 
+/** True when nothing answered. A proxy's 502 proves that the device is online. */
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof ConnectionError && error.status === undefined;
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.detail.code === code;
 }

@@ -1,4 +1,5 @@
 import {
+  countFutureEntries,
   entityRegistry,
   type EntityName,
   type EntityRecord,
@@ -6,20 +7,23 @@ import {
   type Tracker,
 } from '@cairnwell/core/entities';
 import type { LocalDate } from '@cairnwell/core/time';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { StoreClosedError } from '../store/localStore';
 import {
+  buildReadResult,
   filterByDateRange,
   listNewestLoadedKeys,
   listNextOlderKeys,
   listPartitionKeys,
   selectDeviceValue,
   selectProfile,
-  type DateRange,
+  type RecordQuery,
 } from '../store/queries';
 import { getRecordPrefix } from '../store/storageKeys';
 import { getItems, type StoreState } from '../store/storeState';
+import { subscribeToClock, useToday } from './useClock';
+import { useCompleteHistory } from './useCompleteHistory';
 import { useActiveSession, useStoreState } from './useSession';
 
 export interface RecordsResult<Name extends EntityName> {
@@ -54,15 +58,25 @@ function usePartitions<Item>(selectKeys: (state: StoreState) => readonly string[
   return { partitions, isLoading };
 }
 
-/** Returns the records of `entity` in the date range, or all of them. Prefer the smallest range. */
-export function useRecords<Name extends EntityName>(
+/** Follows the clock, and renders only when the count changes. */
+function useFutureCount<Name extends EntityName>(
   entity: Name,
-  { startDate, endDate }: DateRange = {},
-): RecordsResult<Name> {
+  records: readonly EntityRecord<Name>[],
+): number {
+  return useSyncExternalStore(subscribeToClock, () =>
+    countFutureEntries(entity, records, Date.now()),
+  );
+}
+
+/** Returns every stored record in the date range, in stored order. */
+function useStoredRecords<Name extends EntityName>(
+  entity: Name,
+  { startDate, endDate }: RecordQuery,
+): { storedRecords: EntityRecord<Name>[]; isLoading: boolean } {
   const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) =>
     listPartitionKeys(state, entity, { startDate, endDate }),
   );
-  const records = useMemo(
+  const storedRecords = useMemo(
     () =>
       filterByDateRange(
         entity,
@@ -71,19 +85,55 @@ export function useRecords<Name extends EntityName>(
       ),
     [entity, partitions, startDate, endDate],
   );
+  return { storedRecords, isLoading };
+}
+
+/**
+ * Returns the records of `entity` in the date range, or all of them. Prefer the smallest range.
+ * It omits entries dated more than 24 hours ahead, and suspends until the first pull has ended.
+ */
+export function useRecords<Name extends EntityName>(
+  entity: Name,
+  query: RecordQuery = {},
+): RecordsResult<Name> {
+  useCompleteHistory();
+  const { storedRecords, isLoading } = useStoredRecords(entity, query);
+  const futureCount = useFutureCount(entity, storedRecords);
+  const omittedCount = query.includeFuture ? 0 : futureCount;
+  const records = useMemo(
+    () => buildReadResult(entity, storedRecords, omittedCount),
+    [entity, storedRecords, omittedCount],
+  );
   return { records, isLoading };
 }
 
-/** Like `readLatestRecords`. `isLoading` is true while `isSufficient` is unmet and more can load. */
+/** Returns the entries dated more than 24 hours ahead, which the other hooks omit. */
+export function useFutureRecords<Name extends EntityName>(
+  entity: Name,
+): readonly EntityRecord<Name>[] {
+  const { storedRecords } = useStoredRecords(entity, { startDate: useToday() });
+  return storedRecords.slice(storedRecords.length - useFutureCount(entity, storedRecords));
+}
+
+/**
+ * Like `readLatestRecords`. `isLoading` is true while `isSufficient` is unmet and more can load. A
+ * partial history has no latest record, so a form that is open during the first pull receives none.
+ */
 export function useLatestRecords<Name extends EntityName>(
   entity: Name,
   isSufficient: (records: readonly EntityRecord<Name>[]) => boolean,
 ): RecordsResult<Name> {
+  const isHistoryComplete = useCompleteHistory();
   const { partitions } = usePartitions<EntityRecord<Name>>((state) =>
-    listNewestLoadedKeys(state, entity),
+    isHistoryComplete ? listNewestLoadedKeys(state, entity) : [],
   );
-  const records = useMemo(() => partitions.flatMap((partition) => partition), [partitions]);
-  const hasEnoughRecords = isSufficient(records);
+  const storedRecords = useMemo(() => partitions.flatMap((partition) => partition), [partitions]);
+  const futureCount = useFutureCount(entity, storedRecords);
+  const records = useMemo(
+    () => buildReadResult(entity, storedRecords, futureCount),
+    [entity, storedRecords, futureCount],
+  );
+  const hasEnoughRecords = !isHistoryComplete || isSufficient(records);
   const { isLoading } = usePartitions((state) =>
     hasEnoughRecords ? [] : listNextOlderKeys(state, entity),
   );

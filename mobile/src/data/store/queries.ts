@@ -1,7 +1,9 @@
 import {
+  countFutureEntries,
   DEFAULT_PROFILE,
   entityRegistry,
   getRecordDate,
+  sortDateOnlyFirst,
   type EntityName,
   type EntityRecord,
   type Profile,
@@ -14,9 +16,14 @@ import { getItems, getValue, listKeys, type StoreState } from './storeState';
 const OLDER_PARTITION_BATCH_SIZE = 12;
 
 /** Inclusive range of the records' own calendar dates. An absent bound is open. */
-export interface DateRange {
+interface DateRange {
   startDate?: LocalDate;
   endDate?: LocalDate;
+}
+
+export interface RecordQuery extends DateRange {
+  /** Also returns entries dated more than 24 hours ahead. Derive no figure from the result. */
+  includeFuture?: boolean;
 }
 
 /** Bounds that contain the range in every UTC offset. */
@@ -59,6 +66,15 @@ export function filterByDateRange<Name extends EntityName>(
   });
 }
 
+/** Turns `records`, in stored order, into a read's result, without the last `futureCount`. */
+export function buildReadResult<Name extends EntityName>(
+  entity: Name,
+  records: EntityRecord<Name>[],
+  futureCount: number,
+): EntityRecord<Name>[] {
+  return sortDateOnlyFirst(entity, futureCount === 0 ? records : records.slice(0, -futureCount));
+}
+
 /** Returns the loaded records of `entity` in `range`; log entities are in ascending time order. */
 export function selectRecords<Name extends EntityName>(
   state: StoreState,
@@ -75,10 +91,14 @@ export function selectRecords<Name extends EntityName>(
 export async function readRecords<Name extends EntityName>(
   store: LocalStore,
   entity: Name,
-  range: DateRange = {},
+  { includeFuture, ...range }: RecordQuery = {},
 ): Promise<EntityRecord<Name>[]> {
   await store.loadDocuments(listPartitionKeys(store.state.getState(), entity, range));
-  return selectRecords(store.state.getState(), entity, range);
+  const records = selectRecords(store.state.getState(), entity, range);
+  const futureCount = includeFuture
+    ? 0
+    : countFutureEntries(entity, records, store.options.getNow());
+  return buildReadResult(entity, records, futureCount);
 }
 
 /** Returns the newest partitions up to the first that has not been loaded. */
@@ -102,9 +122,11 @@ export async function readLatestRecords<Name extends EntityName>(
 ): Promise<EntityRecord<Name>[]> {
   for (;;) {
     const state = store.state.getState();
-    const records = listNewestLoadedKeys(state, entity).flatMap((key) =>
+    const storedRecords = listNewestLoadedKeys(state, entity).flatMap((key) =>
       getItems<EntityRecord<Name>>(state.documents, key),
     );
+    const futureCount = countFutureEntries(entity, storedRecords, store.options.getNow());
+    const records = buildReadResult(entity, storedRecords, futureCount);
     const olderKeys = listNextOlderKeys(state, entity);
     if (olderKeys.length === 0 || isSufficient(records)) return records;
     await store.loadDocuments(olderKeys);

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@cairnwell/core/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/apiClient';
-import { ApiError, ConnectionError, isRequestError } from '../api/apiError';
+import { ApiError, isOfflineError, isRequestError } from '../api/apiError';
 import { StoreClosedError, type LocalStore } from '../store/localStore';
 import { selectPendingWriteCount } from '../store/outbox';
 import { synchronizeStore } from './synchronizeStore';
@@ -17,7 +17,7 @@ export interface SyncState {
 }
 
 function getFailurePhase(error: unknown): SyncState['phase'] {
-  if (error instanceof ConnectionError) return 'offline';
+  if (isOfflineError(error)) return 'offline';
   return error instanceof ApiError && error.status === 401 ? 'unauthorized' : 'failed';
 }
 

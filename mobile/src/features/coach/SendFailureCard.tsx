@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ConnectionError, hasErrorCode } from '@/data';
+import { ConnectionError, hasErrorCode, isOfflineError } from '@/data';
 import {
   ActionButton,
   CardHeader,
@@ -32,7 +32,7 @@ function describeFailure(error: unknown): { title: string; message: string } {
   if (isTimeout || hasErrorCode(error, 'coach_unavailable'))
     return { title: unavailable, message: draftKept };
   return {
-    title: error instanceof ConnectionError ? offline : refused,
+    title: isOfflineError(error) ? offline : refused,
     message: describeError(error),
   };
 }
@@ -49,7 +49,7 @@ export function SendFailureCard({
   useAnnouncement(`${title}. ${message}`);
   return (
     <SurfaceCard role="alert">
-      <CardHeader icon={error instanceof ConnectionError ? CloudOff : CircleAlert} title={title} />
+      <CardHeader icon={isOfflineError(error) ? CloudOff : CircleAlert} title={title} />
       <Typography color="textSecondary">{message}</Typography>
       <ActionButton {...recoveryAction} variant="tonal" size="compact" />
       <Divider />

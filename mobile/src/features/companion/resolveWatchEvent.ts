@@ -42,7 +42,8 @@ async function resolveUndo(
   store: LocalStore,
   { target, occurredAt }: EventOf<'undoEntry'>,
 ): Promise<RecordChange[]> {
-  const entry = (await readRecords(store, target.entity)).find(({ id }) => id === target.id);
+  const entries = await readRecords(store, target.entity, { includeFuture: true });
+  const entry = entries.find(({ id }) => id === target.id);
   const isAllowed = entry
     ? canUndoEntry(entry, occurredAt)
     : isWithinUndoWindow(target.occurredAt, occurredAt);

@@ -6,8 +6,8 @@ import { shallow } from 'zustand/shallow';
 import {
   commitChanges,
   selectDeviceValue,
+  selectIsHistoryComplete,
   selectProfile,
-  selectPullPosition,
   StoreClosedError,
   type ActiveSession,
   type LocalStore,
@@ -23,7 +23,7 @@ const enqueueTask = pLimit(1);
 export function listImportedTrackers(store: LocalStore): Tracker[] {
   const state = store.state.getState();
   const profile = selectProfile(state);
-  if (profile === DEFAULT_PROFILE || !selectPullPosition(state).hasCompletedPull) return [];
+  if (profile === DEFAULT_PROFILE || !selectIsHistoryComplete(state)) return [];
   return profile.enabledFeatures.filter(
     (tracker) => tracker === 'weight' || tracker === 'movement',
   );

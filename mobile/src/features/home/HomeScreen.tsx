@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '@/data';
 import { ScreenLayout } from '@/design';
-import { NoTrackersCard, runRefreshListeners } from '@/features/common';
+import { HistoryGate, NoTrackersCard, runRefreshListeners } from '@/features/common';
 import { homeText } from '@/i18n/home';
 import { useServices } from '@/services';
 import { CardGrid } from './CardGrid';
@@ -36,10 +36,10 @@ export function HomeScreen(): ReactElement {
       {cards.length === 0 ? (
         <NoTrackersCard text={hasHiddenTrackers ? homeText.noSimpleTrackers : undefined} />
       ) : (
-        <>
+        <HistoryGate>
           <FirstLogPrompt />
           <CardGrid cards={cards} />
-        </>
+        </HistoryGate>
       )}
     </ScreenLayout>
   );

@@ -11,7 +11,7 @@ import {
   toLocalTime,
   type LocalDate,
 } from '@cairnwell/core/time';
-import { useLatestRecords, useToday } from '@/data';
+import { useIsHistoryComplete, useLatestRecords, useToday } from '@/data';
 import { commonText } from '@/i18n/common';
 import { logText } from '@/i18n/log';
 import type { LogOption } from './logOptions';
@@ -34,11 +34,12 @@ function formatRecordTime<Name extends EntityName>(
 
 export function useLastLoggedText({ entity, isCounted }: LogOption): string {
   const today = useToday();
+  const isHistoryComplete = useIsHistoryComplete();
   const isMatch = (record: EntityRecord): boolean => isCounted?.(record) ?? true;
   const { records, isLoading } = useLatestRecords(entity, (latestRecords) =>
     latestRecords.some(isMatch),
   );
   const lastRecord = records.findLast(isMatch);
   if (lastRecord) return logText.formatLastLogged(formatRecordTime(entity, lastRecord, today));
-  return isLoading ? commonText.loading : logText.neverLogged;
+  return isLoading || !isHistoryComplete ? commonText.loading : logText.neverLogged;
 }

@@ -19,3 +19,8 @@ export const logDoseAction: LabelledAction = {
   label: medicationText.logDose,
   onPress: () => router.navigate('/medication/dose'),
 };
+
+export const checkDoseAction: LabelledAction = {
+  label: medicationText.schedule.checkDose,
+  onPress: () => router.navigate('/medication'),
+};

@@ -1,11 +1,11 @@
 import type { MedicineForm } from '@cairnwell/core/entities';
-import { formatMedicine } from '@cairnwell/core/medication';
-import { useNow } from '@/data';
+import { formatMedicine, getScheduleStatus } from '@cairnwell/core/medication';
+import { useFutureRecords, useNow } from '@/data';
 import type { LabelledAction } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { describeSchedule } from './describeSchedule';
-import { logDoseAction, setUpPlanAction } from './medicationActions';
+import { checkDoseAction, logDoseAction, setUpPlanAction } from './medicationActions';
 import { useDoseSchedule } from './useDoseSchedule';
 
 interface NextDoseSummary {
@@ -19,17 +19,21 @@ interface NextDoseSummary {
 export function useNextDoseSummary(): NextDoseSummary {
   const { schedule, isLoading } = useDoseSchedule();
   const now = useNow();
+  const hasFutureDose = useFutureRecords('doseEntry').length > 0;
   if (isLoading) return { headline: commonText.loading, action: logDoseAction };
   if (!schedule) {
     const { title, summary } = medicationText.noPlan;
     return { headline: title, detail: summary, action: setUpPlanAction };
   }
   const { headline, countdown, note } = describeSchedule(schedule, now);
+  const { futureDoseHeadline, futureDoseNote } = medicationText.schedule;
+  // The future-dated dose may be the one that seems to be missing.
+  const isOverdueDoubtful = hasFutureDose && getScheduleStatus(schedule, now) === 'overdue';
   return {
-    headline,
+    headline: isOverdueDoubtful ? futureDoseHeadline : headline,
     detail: joinDetails(formatMedicine(schedule.plan), countdown),
-    note,
+    note: hasFutureDose ? futureDoseNote : note,
     form: schedule.plan.form,
-    action: logDoseAction,
+    action: isOverdueDoubtful ? checkDoseAction : logDoseAction,
   };
 }

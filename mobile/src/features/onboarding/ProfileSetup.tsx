@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { selectPullPosition, useActiveSession, useStoreState } from '@/data';
+import { useActiveSession, useIsHistoryComplete } from '@/data';
 import { ProviderButtons, SignInForm, SignOutButton } from '@/features/auth';
 import { authText } from '@/i18n/auth';
 import { FirstSyncStatus } from './FirstSyncStatus';
@@ -11,7 +11,7 @@ import { NewProfileSteps } from './NewProfileSteps';
  */
 export function ProfileSetup(): ReactElement {
   const { account, isExpired } = useActiveSession();
-  const hasCompletedPull = useStoreState((state) => selectPullPosition(state).hasCompletedPull);
+  const isHistoryComplete = useIsHistoryComplete();
   if (isExpired)
     return (
       <SignInForm
@@ -22,5 +22,5 @@ export function ProfileSetup(): ReactElement {
         <ProviderButtons />
       </SignInForm>
     );
-  return hasCompletedPull ? <NewProfileSteps /> : <FirstSyncStatus />;
+  return isHistoryComplete ? <NewProfileSteps /> : <FirstSyncStatus />;
 }

@@ -3,14 +3,17 @@ import { Stack } from 'expo-router/stack';
 import type { ReactElement } from 'react';
 import { useAppTheme } from '@/design';
 import { CrashBoundary } from './CrashBoundary';
+import { PartialHistoryScope } from './PartialHistoryScope';
 
 /** A native stack without its header; each screen draws its own through `ScreenLayout`. */
 export function ScreenStack(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Stack
-      screenLayout={({ children }) => (
-        <CrashBoundary onGoHome={() => router.dismissTo('/')}>{children}</CrashBoundary>
+      screenLayout={({ route, children }) => (
+        <CrashBoundary onGoHome={() => router.dismissTo('/')}>
+          <PartialHistoryScope routeName={route.name}>{children}</PartialHistoryScope>
+        </CrashBoundary>
       )}
       screenOptions={{
         headerShown: false,

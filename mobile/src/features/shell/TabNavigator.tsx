@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { CrashBoundary } from './CrashBoundary';
+import { PartialHistoryScope } from './PartialHistoryScope';
 import { TabBar } from './TabBar';
 
 /** The router shows only the routes that are declared here. */
@@ -8,7 +9,11 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs
       // One boundary per tab keeps the tab bar, and so Help and export, reachable after a crash.
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ route, children }) => (
+        <CrashBoundary>
+          <PartialHistoryScope routeName={route.name}>{children}</PartialHistoryScope>
+        </CrashBoundary>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -3,6 +3,7 @@ export { CrashBoundary } from './CrashBoundary';
 export { FailureView } from './FailureView';
 export { NotFoundScreen } from './NotFoundScreen';
 export { AppLayout } from './AppLayout';
+export { PendingHistoryScreen } from './PendingHistoryScreen';
 export { SignedInLayout } from './SignedInLayout';
 export { SignedOutLayout } from './SignedOutLayout';
 export { TabNavigator } from './TabNavigator';

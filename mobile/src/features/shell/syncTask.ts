@@ -3,6 +3,7 @@ import { subscribeToRefresh, type BackgroundTask } from '@/features/common';
 
 /** Synchronises at start, on resume, on pull to refresh and when connectivity changes. */
 export const syncTask: BackgroundTask = {
+  startsBeforeFirstPull: true,
   startTask({ syncEngine }, { network }) {
     const requestSync = (): void => void syncEngine.requestSync();
     requestSync();

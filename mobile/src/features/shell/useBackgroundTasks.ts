@@ -1,6 +1,11 @@
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
-import { DEVICE_DATABASE_NAME, readDatabaseValue, useSession } from '@/data';
+import {
+  DEVICE_DATABASE_NAME,
+  readDatabaseValue,
+  useSession,
+  waitForCompleteHistory,
+} from '@/data';
 import { dismissToast, settleConfirmation } from '@/design';
 import { useServices, type AppServices, type Unsubscribe } from '@/services';
 import { listBackgroundTasks } from './backgroundTasks';
@@ -51,9 +56,10 @@ export function useBackgroundTasks(): void {
       enqueueTask(() => transferOwnership(services, accountId)).catch(reportError);
       if (session.status !== 'active') return;
       for (const task of listBackgroundTasks()) {
-        enqueueTask(
-          () => isCancelled || stopFunctions.push(task.startTask(session, services)),
-        ).catch(reportError);
+        const startTask = (): Promise<unknown> =>
+          enqueueTask(() => isCancelled || stopFunctions.push(task.startTask(session, services)));
+        if (task.startsBeforeFirstPull) startTask().catch(reportError);
+        else waitForCompleteHistory(session.store).then(startTask).catch(reportError);
       }
     }, START_DELAY_MS);
     return () => {

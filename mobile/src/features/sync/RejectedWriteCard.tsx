@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { retryVersion, useProfile, type RejectedWrite } from '@/data';
 import { ActionButton, AdaptiveRow, requestConfirmation, SurfaceCard, Typography } from '@/design';
-import { useSaveChanges } from '@/features/common';
+import { describeRecord, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { entityLabels, syncText } from '@/i18n/sync';
-import { describeRecord } from './describeRecord';
 
 interface RejectedWriteCardProps {
   rejectedWrite: RejectedWrite;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSyncStatus, type SyncStatus } from '@/data';
 import { syncText } from '@/i18n/sync';
 
@@ -10,11 +9,11 @@ interface SyncSummary extends SyncStatus {
   notice: string | null;
 }
 
-function getCondition(status: SyncStatus, settledPhase: SyncStatus['phase']): SyncCondition {
+function getCondition(status: SyncStatus): SyncCondition {
   if (status.phase === 'unauthorized') return 'expired';
   if (status.rejectedWrites.length > 0) return 'rejected';
-  if (settledPhase === 'offline') return 'offline';
-  if (settledPhase === 'failed') return 'delayed';
+  if (status.settledPhase === 'offline') return 'offline';
+  if (status.settledPhase === 'failed') return 'delayed';
   return status.pendingWriteCount > 0 || status.lastSyncedAt === null ? 'syncing' : 'synced';
 }
 
@@ -26,11 +25,8 @@ function getNotice(status: SyncStatus, condition: SyncCondition): string | null 
   return condition === 'delayed' ? syncText.formatDelayedNotice(status.pendingWriteCount) : null;
 }
 
-/** A retry keeps the previous run's outcome until it has its own, so the notice does not flicker. */
 export function useSyncSummary(): SyncSummary {
   const status = useSyncStatus();
-  const [settledPhase, setSettledPhase] = useState(status.phase);
-  if (status.phase !== 'syncing' && status.phase !== settledPhase) setSettledPhase(status.phase);
-  const condition = getCondition(status, settledPhase);
+  const condition = getCondition(status);
   return { ...status, condition, notice: getNotice(status, condition) };
 }

@@ -12,6 +12,7 @@ import {
   MenuRow,
   RowGroup,
 } from '@/design';
+import { FutureEntryRows } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { DayTotalCard } from './DayTotalCard';
@@ -43,6 +44,7 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
         </AdaptiveRow>
       }
     >
+      <FutureEntryRows entity="waterEntry" />
       {isLoading ? (
         <LoadingIndicator />
       ) : (

@@ -195,7 +195,9 @@ export class Simulation {
     }
     for (const { session, reportedErrors } of this.devices) {
       const records = await Promise.all(
-        Object.keys(SIMULATED_TABLE_NAMES).map((entity) => readRecords(session.store, entity)),
+        Object.keys(SIMULATED_TABLE_NAMES).map((entity) =>
+          readRecords(session.store, entity, { includeFuture: true }),
+        ),
       );
       assert.deepEqual(sortById(records.flat().map(omitStoreMetadata)), serverRecords);
       assert.equal(selectPendingWriteCount(session.store.state.getState()), 0);

@@ -38,7 +38,7 @@ async function fillDevice(server, { id, email, token }) {
   await syncEngine.requestSync();
   syncEngine.stop();
 
-  const [reading] = await readRecords(store, 'weightReading');
+  const [reading] = await readRecords(store, 'weightReading', { includeFuture: true });
   await commitChanges(store, [createRecord('waterEntry', createWaterFields(330))]);
   await commitChanges(
     store,

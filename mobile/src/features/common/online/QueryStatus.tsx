@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
-import { ConnectionError } from '@/data';
+import { isOfflineError } from '@/data';
 import { LoadingIndicator, NoticeBanner, StatusMessage } from '@/design';
 import { onlineText } from '@/i18n/online';
 import { describeError } from './describeError';
@@ -31,7 +31,7 @@ export function QueryStatus({ query, children }: QueryStatusProps): ReactElement
   const hasData = query.data !== undefined;
   if (!query.error || query.isFetching) return hasData ? null : <LoadingIndicator />;
 
-  const isOffline = query.error instanceof ConnectionError;
+  const isOffline = isOfflineError(query.error);
   const failureProps = {
     icon: isOffline ? CloudOff : CircleAlert,
     message: describeError(query.error),

@@ -7,6 +7,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useDayRecords, useToday } from '@/data';
 import { DayScreenLayout, LoadingIndicator, MenuRow, RowGroup } from '@/design';
+import { FutureEntryRows } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { AddFoodButtons } from '../AddFoodButtons';
@@ -31,6 +32,7 @@ export function FoodDayScreen(): ReactElement {
       onDateChange={(nextDate) => setSelection({ date: nextDate, selectedOn: today })}
       footer={<AddFoodButtons isMainAction earlierDate={earlierDate} />}
     >
+      <FutureEntryRows entity="foodEntry" />
       {isLoading ? (
         <LoadingIndicator />
       ) : (

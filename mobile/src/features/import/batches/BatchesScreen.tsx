@@ -21,8 +21,8 @@ export function BatchesScreen(): ReactElement {
   const text = importText.batches;
   const saveChanges = useSaveChanges();
   const batches = useRecords('importBatch');
-  const doses = useRecords('doseEntry');
-  const readings = useRecords('weightReading');
+  const doses = useRecords('doseEntry', { includeFuture: true });
+  const readings = useRecords('weightReading', { includeFuture: true });
   const isLoading = batches.isLoading || doses.isLoading || readings.isLoading;
 
   async function confirmUndo(batch: ImportBatch): Promise<void> {

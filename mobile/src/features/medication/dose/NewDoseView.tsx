@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useIsHistoryComplete } from '@/data';
 import { ActionButton, LoadingIndicator, ScreenLayout } from '@/design';
+import { HistoryGate } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { setUpPlanAction } from '../medicationActions';
 import { NoPlanMessage } from '../NoPlanMessage';
@@ -8,6 +10,7 @@ import { DoseForm } from './DoseForm';
 
 export function NewDoseView(): ReactElement {
   const { schedule, isLoading } = useDoseSchedule();
+  const isHistoryComplete = useIsHistoryComplete();
   if (schedule) {
     const { plan } = schedule;
     // The key keeps one medicine's strength from being saved under another that arrives by sync.
@@ -16,9 +19,9 @@ export function NewDoseView(): ReactElement {
   return (
     <ScreenLayout
       title={medicationText.logDose}
-      footer={!isLoading && <ActionButton {...setUpPlanAction} />}
+      footer={isHistoryComplete && !isLoading && <ActionButton {...setUpPlanAction} />}
     >
-      {isLoading ? <LoadingIndicator /> : <NoPlanMessage />}
+      <HistoryGate>{isLoading ? <LoadingIndicator /> : <NoPlanMessage />}</HistoryGate>
     </ScreenLayout>
   );
 }

@@ -58,7 +58,13 @@ export function useDoseForm(
     resolver: zodResolver(createDoseFormSchema(Date.now)),
     defaultValues: {
       doseMg: String(medicine.doseMg),
-      entryTime: dose ? { timestamp: dose.takenAt, utcOffsetMinutes: dose.utcOffsetMinutes } : null,
+      entryTime: dose
+        ? {
+            timestamp: dose.takenAt,
+            utcOffsetMinutes: dose.utcOffsetMinutes,
+            hasTime: dose.hasTime,
+          }
+        : null,
       status: dose?.status ?? 'taken',
       skipReason: dose?.skipReason ?? '',
       injectionSite: dose?.injectionSite ?? null,

@@ -11,6 +11,7 @@ import {
   SurfaceCard,
   VirtualList,
 } from '@/design';
+import { FutureEntryRows } from '@/features/common';
 import { WeightTimelineCard } from '@/features/timeline';
 import { trackerNames } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
@@ -36,6 +37,7 @@ export function MedicationOverviewScreen(): ReactElement {
   const header = (
     <>
       {plan ? <ScheduleCard /> : <NoPlanMessage />}
+      <FutureEntryRows entity="doseEntry" />
       {lastTakenDose && doubleDoseIds.has(lastTakenDose.id) && (
         <NoticeBanner message={text.doubleNotice} />
       )}

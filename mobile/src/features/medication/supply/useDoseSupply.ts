@@ -1,7 +1,7 @@
 import type { MedicineForm } from '@cairnwell/core/entities';
 import { calculateDoseNumber, isPastUseBy } from '@cairnwell/core/supply';
 import { formatDayAndMonth, toLocalDate, type EntryTime } from '@cairnwell/core/time';
-import { useToday } from '@/data';
+import { useIsHistoryComplete, useToday } from '@/data';
 import type { LabelledAction } from '@/design';
 import { supplyText } from '@/i18n/supply';
 import { usePack } from './usePack';
@@ -25,7 +25,8 @@ export function useDoseSupply({ doseId, drugName, form, entryTime }: DoseDraft):
   const today = useToday();
   const date = entryTime ? toLocalDate(entryTime.timestamp, entryTime.utcOffsetMinutes) : today;
   const packState = usePack(drugName, date);
-  if (!packState || packState.isLoading) return {};
+  const isHistoryComplete = useIsHistoryComplete();
+  if (!isHistoryComplete || !packState || packState.isLoading) return {};
 
   const { pack, doses, isNewest, startNextPack } = packState;
   const doseNumber = calculateDoseNumber(pack, doses, {

@@ -15,7 +15,7 @@ import {
   SurfaceCard,
   VirtualList,
 } from '@/design';
-import { runRefreshListeners } from '@/features/common';
+import { FutureEntryRows, runRefreshListeners } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { movementText, recordingText } from '@/i18n/movement';
 import { useServices } from '@/services';
@@ -76,7 +76,12 @@ export function MovementOverviewScreen(): ReactElement {
         items={groupWorkoutsByWeek(records)}
         getKey={(week) => week.weekStart}
         renderItem={(week) => <WeekCard week={week} unit={unit} today={today} />}
-        header={<ActivityCard />}
+        header={
+          <>
+            <FutureEntryRows entity="workout" />
+            <ActivityCard />
+          </>
+        }
         emptyContent={isLoading ? <LoadingIndicator /> : emptyMessage}
         onRefresh={refreshData}
         isRefreshing={isRefreshing}

@@ -4,6 +4,7 @@ import { getWorkoutRecorder } from './workoutRecorder';
 
 /** Recovers a workout in progress at start, and applies a changed location permission on resume. */
 export const recordingTask: BackgroundTask = {
+  startsBeforeFirstPull: true,
   startTask({ store }, services) {
     const recorder = getWorkoutRecorder(services);
     void recorder.restoreWorkout();

@@ -32,6 +32,7 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
   const { weightUnit } = useProfile();
   const form = useMeasurementForm(kind, getReadingValue(reading), {
     timestamp: measuredAt,
+    hasTime: reading.hasTime,
     utcOffsetMinutes,
   });
   const closeForm = useDiscardGuard(form.formState.isDirty);

@@ -20,6 +20,7 @@ import {
   VirtualList,
 } from '@/design';
 import { RangeSelector } from '@/design/charts';
+import { FutureEntryRows } from '@/features/common';
 import { ConnectedSourcesRow } from '@/features/health';
 import { weightText } from '@/i18n/weight';
 import { parseKindParam } from '../parseKindParam';
@@ -51,6 +52,7 @@ export function MeasurementsScreen(): ReactElement {
   );
   const header = (
     <>
+      <FutureEntryRows entity="weightReading" />
       <KindSwitcher value={kind} onChange={setKind} />
       {isEstimatedKind(kind) && <NoticeBanner message={weightText.estimateNotice} />}
       {readings.length > 0 && (

@@ -10,6 +10,7 @@ import {
   trackerIcons,
   VirtualList,
 } from '@/design';
+import { FutureEntryRows } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { wellbeingText as text } from '@/i18n/wellbeing';
 import { HelpLink } from '../HelpLink';
@@ -39,6 +40,7 @@ export function WellbeingScreen(): ReactElement {
         renderItem={(checkin) => <CheckinRow checkin={checkin} today={today} />}
         header={
           <>
+            <FutureEntryRows entity="wellbeingCheckin" />
             <RecentDaysCard today={today} />
             <HelpLink />
             <SectionTitle>{text.history}</SectionTitle>
