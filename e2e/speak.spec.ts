@@ -1,6 +1,8 @@
+import { toMealItem } from '@cairnwell/core/food';
 import type { Page } from '@playwright/test';
 import { expect, resumeApp, test } from './support';
 import {
+  createFoodEntry,
   expectServerFoods,
   getButton,
   getDraftNotice,
@@ -199,3 +201,48 @@ test('a removed food stays removed after Say more', async ({ page, openApp }) =>
   await getButton(page, 'Save to lunch').click();
   await expectServerFoods(account, [{ name: 'Apple' }]);
 });
+
+test(
+  'a saved meal and a food left out are saved to the spoken day',
+  { tag: '@packaged-food' },
+  async ({ page, openApp }) => {
+    const items = ['Nan’s stew', 'Herb dumpling'].map((name) =>
+      toMealItem({ ...createFoodEntry(name, 'lunch', '2027-03-01T12:00'), id: name, updatedAt: 0 }),
+    );
+    const account = await openApp({ records: { savedMeal: [{ name: 'Work lunch', items }] } });
+    await prepareSpeech(page, 'yesterday for dinner my work lunch, no crisps');
+    await getButton(page, 'Speak a meal').click();
+    await getButton(page, 'Stop').click();
+    await expect(page.getByRole('group', { name: '“crisps”' })).toContainText('Left out');
+    await getButton(page, 'Include crisps').click();
+    await getButton(page, 'Save to dinner').click();
+    await expect
+      .poll(async () =>
+        (await account.listRecords('foodEntry')).map(({ name, at }) => [name, at]).sort(),
+      )
+      .toEqual(
+        ['Crisps', 'Herb dumpling', 'Nan’s stew'].map((name) => [
+          name,
+          Date.parse('2027-03-07T18:30Z'),
+        ]),
+      );
+  },
+);
+
+test(
+  'Change keeps the amount, and an unusual amount is confirmed first',
+  { tag: '@packaged-food' },
+  async ({ page, openApp }) => {
+    const account = await openApp();
+    await prepareSpeech(page, '400 g of oats');
+    await getButton(page, 'Speak a meal').click();
+    await getButton(page, 'Stop').click();
+    await expect(getButton(page, 'Save to lunch')).toBeDisabled();
+    await getButton(page, 'Yes, that’s right').click();
+    await getButton(page, /^Change Porridge oats/).click();
+    await getSearchField(page).fill('overnight oats');
+    await getButton(page, 'Add Overnight oats').click();
+    await getButton(page, 'Save to lunch').click();
+    await expectServerFoods(account, [{ name: 'Overnight oats', grams: 400 }]);
+  },
+);

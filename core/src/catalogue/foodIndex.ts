@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { listFoods } from './foods';
 import { listTerms, replaceSynonyms, splitTokens } from './tokens';
 import type { Food } from './types';
-import { BREAD_ROLL_NAMES } from './vocabulary';
+import { BREAD_ROLL_NAMES, STOP_WORDS } from './vocabulary';
 
 /** One name or alias of a food. */
 export interface FoodLabel {
@@ -21,16 +21,6 @@ export interface FoodIndex {
   foodsByPhrase: Map<string, Food>;
 }
 
-export const STOP_WORDS: ReadonlySet<string> = new Set([
-  'a',
-  'an',
-  'and',
-  'in',
-  'of',
-  'on',
-  'the',
-  'with',
-]);
 const FOODS_PER_SLICE = 50;
 
 function createIndex(): FoodIndex {

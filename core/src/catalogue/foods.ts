@@ -1,4 +1,5 @@
 import { listBreadsAndGrains } from './data/breadsAndGrains';
+import { listCookingIngredients } from './data/cookingIngredients';
 import { listDairy } from './data/dairy';
 import { listDrinks } from './data/drinks';
 import { listEggs } from './data/eggs';
@@ -32,6 +33,7 @@ function decodeFoods(): Food[] {
     ['takeawaysAndWorldDishes', listTakeawaysAndWorldDishes()],
     ['sweetsAndSnacks', listSweetsAndSnacks()],
     ['saucesAndSpreads', listSaucesAndSpreads()],
+    ['saucesAndSpreads', listCookingIngredients()],
     ['drinks', listDrinks()],
   ];
   return rowGroups.flatMap(([group, rows]) => rows.map((row) => decodeFoodRow(row, group)));

@@ -10,4 +10,5 @@ export {
   isSelectionUnusual,
 } from './portions';
 export { searchCatalogue } from './search';
+export { listSpellings } from './vocabulary';
 export type { Food, FoodGroup, FoodHistory, Portion, PortionSelection } from './types';

@@ -1,16 +1,18 @@
 import { MAX_NAME_LENGTH } from '../entities/constants';
-import { getFoodIndexes, STOP_WORDS, type FoodIndex } from './foodIndex';
-import { rankFoods } from './ranking';
+import { getFoodIndexes, type FoodIndex, type FoodLabel } from './foodIndex';
+import { findHeadTerm, listContentTerms, rankFoods } from './ranking';
 import { correctSpelling, joinCompounds, splitCompound } from './spelling';
 import { extractTerms, listTerms, replaceSynonyms, splitTokens, type Token } from './tokens';
 import type { Food, FoodHistory } from './types';
-import { DESCRIPTORS, splitList, SYNONYMS } from './vocabulary';
+import { DESCRIPTORS, splitList, STOP_WORDS, SYNONYMS } from './vocabulary';
 
 /** A result must match this share of what the best result matches. */
 const MIN_RELATIVE_COVERAGE = 0.7;
 const MIN_QUERY_COVERAGE = 0.27;
 const CORRECTION_COST_PER_LETTER = 0.29;
 const MAX_CORRECTION_COST = 2;
+/** A shorter unknown word is as often another word as a typo: "deal" is not "dal". */
+const MIN_RELIABLE_CORRECTION_LENGTH = 6;
 
 function isIndexedPrefix(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => !index.labelsByTerm.atPrefix(term).keys().next().done);
@@ -39,15 +41,51 @@ function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[
   return correction ? [correction] : listTerms(parts ?? [token]);
 }
 
+/**
+ * Returns a test of whether a label fairly answers the query `terms`. One that lacks a content term
+ * must be a more general name for what was typed ("muffin" for "raspberry muffin"), or share the
+ * head noun and another word. Only `reliableTerms` count towards either.
+ */
+function createRelevanceTest(
+  terms: readonly string[],
+  reliableTerms: readonly string[],
+): (label: FoodLabel) => boolean {
+  const contentTerms = listContentTerms(terms);
+  const headTerm = findHeadTerm(terms) ?? '';
+  return ({ terms: labelTerms, isName }) => {
+    if (contentTerms.every((term) => labelTerms.some((labelTerm) => labelTerm.startsWith(term))))
+      return true;
+    const sharedTerms = contentTerms.filter(
+      (term) => labelTerms.includes(term) && reliableTerms.includes(term),
+    );
+    const hasHeadTerm = sharedTerms.includes(headTerm);
+    if (hasHeadTerm && sharedTerms.length > 1) return true;
+    // One ingredient does not stand for a dish of several.
+    if (!hasHeadTerm && sharedTerms.length * 2 < contentTerms.length) return false;
+    // An alias can depend on its descriptor: an "iced finger" is not any finger.
+    return (isName ? listContentTerms(labelTerms) : labelTerms).every((term) =>
+      terms.includes(term),
+    );
+  };
+}
+
 /** Returns up to `limit` foods, best first. Accepts prefixes, plurals, synonyms and typos. */
 export function searchCatalogue(query: string, options: FoodHistory & { limit: number }): Food[] {
   const tokens = splitTokens(query.slice(0, MAX_NAME_LENGTH)).filter(({ word }) => word !== ',');
   if (tokens.length === 0) return [];
   const indexes = getFoodIndexes(options.ownFoods);
-  const terms = joinCompounds(replaceSynonyms(tokens), indexes).flatMap((token) =>
-    resolveQueryTerms(token, indexes),
+  const queryWords = joinCompounds(replaceSynonyms(tokens), indexes).map((token) => {
+    const terms = resolveQueryTerms(token, indexes);
+    const isReliable =
+      terms[0] === token.term || token.word.length >= MIN_RELIABLE_CORRECTION_LENGTH;
+    return { terms, reliableTerms: isReliable ? terms : [] };
+  });
+  const terms = queryWords.flatMap((word) => word.terms);
+  const isRelevant = createRelevanceTest(
+    terms,
+    queryWords.flatMap((word) => word.reliableTerms),
   );
-  const results = rankFoods(terms, indexes, options.usageCounts);
+  const results = rankFoods(terms, indexes, options.usageCounts, isRelevant);
   const minCoverage = Math.max(
     MIN_QUERY_COVERAGE,
     (results[0]?.queryCoverage ?? 0) * MIN_RELATIVE_COVERAGE,

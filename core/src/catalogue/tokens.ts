@@ -1,4 +1,4 @@
-import { splitList, SYNONYMS } from './vocabulary';
+import { splitList, STOP_WORDS, SYNONYMS } from './vocabulary';
 
 export interface Token {
   /** Lower case, without accents or apostrophes. Every punctuation mark becomes ",". */
@@ -36,11 +36,10 @@ function normalizeWord(text: string): string {
   if (/^[a-z]+$/i.test(text)) return text.toLowerCase();
   if (text === '&' || text === '+') return 'and';
   if (/^[,.;:!?\n]$/.test(text)) return ',';
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|['’]/g, '')
-    .replace(/ ?per ?cent/, '%');
+  const accentedWord = text.toLowerCase().normalize('NFD').replace(/['’]/g, '');
+  const word = accentedWord.replace(/[\u0300-\u036f]/g, '').replace(/ ?per ?cent/, '%');
+  // The accent keeps "thé" from being a stop word; decomposed, it still has the prefix "the".
+  return STOP_WORDS.has(word) ? accentedWord : word;
 }
 
 export function splitTokens(text: string): Token[] {

@@ -3,18 +3,49 @@ export function splitList(list: string): string[] {
   return list.trim().split(/\s*,\s*/);
 }
 
-/** Abbreviations, regional words, other spellings and homophones, by the catalogue's wording. */
-export const SYNONYMS: Readonly<Record<string, string>> = {
-  and: 'n',
+export const STOP_WORDS: ReadonlySet<string> = new Set(
+  splitList('a, an, and, in, of, on, the, with'),
+);
+
+/** Other accepted spellings of one word, by the catalogue's spelling. */
+const SPELLINGS: Readonly<Record<string, string>> = {
   barbecue: 'bbq, barbeque, barbecued',
+  biryani: 'biriani, biriyani',
   bolognese: 'bolognaise',
-  biscuit: 'biccy, bickie, bikkie',
-  cereal: 'serial',
   chilli: 'chili',
-  chocolate: 'choc, choccy',
-  'couple of': 'pair of',
-  dal: 'dahl, dhal, daal, doll',
+  dal: 'dahl, dhal, daal',
   doughnut: 'donut',
+  filo: 'phyllo',
+  hummus: 'houmous, humous, hoummos',
+  kyiv: 'kiev',
+  lasagne: 'lasagna',
+  mayonnaise: 'mayo',
+  omelette: 'omelet',
+  pitta: 'pita',
+  soya: 'soy',
+  yoghurt: 'yogurt, yog, yoghourt',
+};
+
+/** Returns every spelling of the lower-case `word` or its singular, or none if it has only one. */
+export function listSpellings(word: string): string[] {
+  const forms = [word, word.replace(/s$/, ''), word.replace(/es$/, '')];
+  return (
+    Object.entries(SPELLINGS)
+      .map(([spelling, list]) => [spelling, ...splitList(list)])
+      .find((spellings) => forms.some((form) => spellings.includes(form))) ?? []
+  );
+}
+
+/** Spellings, abbreviations, regional words and homophones, by the catalogue's wording. */
+export const SYNONYMS: Readonly<Record<string, string>> = {
+  ...SPELLINGS,
+  and: 'n',
+  biscuit: 'biccy, bickie, bikkie',
+  breaded: 'in breadcrumbs, breadcrumbed',
+  cereal: 'serial',
+  chocolate: 'choc, choco, choccy',
+  'couple of': 'pair of',
+  dal: `${SPELLINGS.dal}, doll`,
   dry: 'uncooked',
   'fat free':
     '0%, 0% fat, zero fat, no fat, non fat, nonfat, zero percent, nought percent, zero percent fat',
@@ -23,7 +54,6 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   homemade: 'home made, home cooked',
   leek: 'leak',
   light: 'low fat, reduced fat, half fat, lower fat, lighter, lightest, lite, low calorie, low cal',
-  mayonnaise: 'mayo',
   meat: 'meet',
   mousse: 'moose',
   mussels: 'muscles',
@@ -32,6 +62,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   potato: 'spud, tattie, tater, potatoe',
   pudding: 'pud',
   quinoa: 'keen wah, keenwa',
+  'reduced sugar': 'low sugar, lower sugar, less sugar',
   roast: 'roasted',
   roll: 'role',
   sandwich: 'sarnie, butty, sanger, sarny',
@@ -47,7 +78,6 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   weetabix: 'wheat a bix, wheat a bics, weet a bix',
   wholemeal: 'wholewheat, whole wheat, wholegrain, whole grain, whole meal',
   wrap: 'rap',
-  yoghurt: 'yogurt, yog, yoghourt',
 };
 
 /** Regional names of a bread roll. "Sausage roll" is a different food, so they are not synonyms. */
@@ -64,7 +94,8 @@ export const PRODUCT_BRANDS = splitList(`
   arla, myprotein, john west, cathedral city, hartleys, richmond, walls, heck, youngs, mccain, aunt bessies,
   baxters, batchelors, princes, tilda, uncle bens, dolmio, ginsters, mr kipling, foxs, jacobs, nairns, nestle,
   nescafe, kenco, twinings, tetley, tropicana, robinsons, yeo valley, danone, fage, onken, hellmanns, lindt,
-  slimming world, weight watchers
+  slimming world, weight watchers, knorr, schwartz, colmans, sharwoods, pataks, old el paso, blue dragon, napolina,
+  jordans, dorset, schweppes, thorntons, burtons, crawfords, goodfellas, chicago town, bernard matthews, kallo
 `);
 
 const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
@@ -80,7 +111,7 @@ const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
   scrambled, battered, breaded, pickled, seared, wilted, stewed, glazed, chargrilled, griddled, reheated,
   rare, well done, runny, chilled, diluted, squeezed, freshly, seedless, salty, savoury, cheesy, herby,
   natural, wholemeal, seeded, milky, fizzy, unsmoked, streaky, trimmed, extra lean, thinly, lightly, own brand,
-  moroccan, cajun, high, no bake,
+  moroccan, cajun, high, no bake, bottled,
   tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, m and s,
   marks and spencer, marks and spencers
 `);

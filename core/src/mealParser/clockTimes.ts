@@ -7,6 +7,7 @@ const CLOCK_TIME_FORMS = [
   `(at )?(about |around )?(${MINUTE_OFFSET} past|(a )?quarter to|half(?! one| 1\\b)) ${HOUR}`,
   `at (about |around )?(half |${MINUTE_OFFSET} to )?${HOUR}(:\\d\\d|${MINUTE})?(${SUFFIX}|ish)?`,
   `(about|around) (half one|${HOUR}[ .](fifteen|thirty|forty[ -]five|00|15|30|45))`,
+  `(about|around) ${HOUR}(ish)?(?=,? (i |we )?(had|ate|drank|grabbed)\\b| an? )`,
 ];
 /** After these the number is an amount or a name: "at 8 40 g of oats", "half 12 inch pizza". */
 const NON_TIME_SUFFIX = '/| ?(k?g|grams?|ml|l|litres?|oz|inch|guys)\\b';

@@ -1,8 +1,9 @@
 import type { Food, FoodHistory } from '../catalogue';
-import { findFoodByTerms, STOP_WORDS, type FoodIndex } from '../catalogue/foodIndex';
+import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import { rankFoods, type RankedFood } from '../catalogue/ranking';
 import { correctSpelling, isIndexedTerm } from '../catalogue/spelling';
 import { extractTerms, listTerms } from '../catalogue/tokens';
+import { STOP_WORDS } from '../catalogue/vocabulary';
 import type { Clause } from './clauses';
 
 const MAX_ALTERNATIVE_COUNT = 5;

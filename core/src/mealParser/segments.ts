@@ -180,9 +180,11 @@ function splitWeighedDishes(
 ): Segment[] {
   return segments.flatMap((segment, index) => {
     const { tokens } = segment;
-    const splitIndex = tokens.findIndex(({ word }) => word === 'made' || word === 'with');
+    const splitIndex = tokens.findIndex(({ word }) => ['made', 'with', 'on'].includes(word));
     const previous = segments[index - (segments[index - 1]?.kind === 'of' ? 2 : 1)];
-    const isWeighed = previous?.kind === 'measure' && previous.measure.isExact;
+    const isWeighed =
+      previous?.kind === 'measure' &&
+      (previous.measure.isExact || previous.measure.labels.includes('tin'));
     return segment.kind === 'food' &&
       segment.food.group === 'breadsAndGrains' &&
       splitIndex > 0 &&

@@ -28,6 +28,13 @@ describe('searchCatalogue', () => {
     ['a shop name', "Sainsbury's hummus", 'Hummus'],
     ['reordered words', 'rice brown', 'Brown rice'],
     ['the common choice', 'milk', 'Semi-skimmed milk'],
+    ['a sugar claim', 'custard no added sugar', 'Custard'],
+    ['a flavour', 'roast chicken crisps', 'Crisps'],
+    ['a form of the food', 'mackerel flakes', 'Mackerel'],
+    ['a word that starts another food', 'chicken crunch', 'Chicken breast, grilled'],
+    ['a herb', 'rosemary', 'Rosemary'],
+    ['a cooking ingredient', 'stock cube', 'Stock cube'],
+    ['a dish on toast', 'beans on toast', 'Beans on toast'],
     ['the head noun', 'raspberry muffin', 'Blueberry muffin'],
   ])('handles %s', (_, query, expected) => {
     expect(findFirstName(query)).toBe(expected);
@@ -48,7 +55,7 @@ describe('searchCatalogue', () => {
   });
 
   it('finds custom foods', () => {
-    const ownFoods = ['Mum’s granola', '寿司'].map((name) =>
+    const ownFoods = ['Mum’s granola', '寿司', 'Thé vert'].map((name) =>
       toFood({
         id: name,
         name,
@@ -58,10 +65,12 @@ describe('searchCatalogue', () => {
     );
     expect(findFirstName('granola', { ownFoods })).toBe('Mum’s granola');
     expect(findFirstName('寿', { ownFoods })).toBe('寿司');
+    for (const query of ['thé', 'THÉ', 'the', 'the vert'])
+      expect(findFirstName(query, { ownFoods })).toBe('Thé vert');
     expect(findFirstName('granola')).toBe('Granola');
   });
 
-  it.each(['', '  ', '?!', 'xqzt'])('returns nothing for "%s"', (query) => {
+  it.each(['', '  ', '?!', 'xqzt', 'Tesco meal deal'])('returns nothing for "%s"', (query) => {
     expect(searchCatalogue(query, { limit: 5 })).toEqual([]);
   });
 

@@ -13,8 +13,8 @@ export const listFish = (): FoodRow[] => [
   ['tuna-in-brine', 'Tuna in brine', '16-416', [109, 24.9, 0, 0, 1], 5, ['tuna', 'tinned tuna', 'tuna in spring water', 'tuna chunks', 'tuna fish'], { tin: 110, tablespoon: 25 }],
   ['tuna-in-oil', 'Tuna in oil', '16-417', [159, 25.4, 0, 0, 6.4], 2, [], { tin: 110, tablespoon: 25 }],
   ['tuna-steak', 'Tuna steak', '16-400', [136, 32.3, 0, 0, 0.8], 3, ['fresh tuna'], { steak: 120 }],
-  ['tuna-mayonnaise', 'Tuna mayonnaise', null, [190, 17.5, 0, 1, 13], 4, ['tuna and sweetcorn', 'tuna sweetcorn'], { portion: 90, tablespoon: 35, tin: 140 }],
-  ['cod-baked', 'Cod, baked', '16-373', [100, 23.9, 0, 0, 0.5], 4, ['cod', 'cod fillet', 'white fish', 'fish', 'cod loin'], { fillet: 120 }],
+  ['tuna-mayonnaise', 'Tuna mayonnaise', null, [190, 17.5, 0, 1, 13], 4, ['tuna and sweetcorn', 'tuna sweetcorn', 'tuna crunch'], { portion: 90, tablespoon: 35, tin: 140 }],
+  ['cod-baked', 'Cod, baked', '16-373', [100, 23.9, 0, 0, 0.5], 4, ['cod', 'cod fillet', 'white fish', 'fish', 'cod loin', 'whiting'], { fillet: 120 }],
   ['battered-cod', 'Battered cod', '16-368', [240, 16.8, 0.5, 10.7, 14.7], 4, ['battered fish', 'cod in batter', 'chip shop fish', 'fried fish'], { fillet: 180 }],
   ['breaded-cod', 'Breaded cod', '16-370', [204, 13.7, 1.9, 19.8, 8.3], 3, ['breaded fish'], { fillet: 125 }],
   ['fish-in-parsley-sauce', 'Fish in parsley sauce', null, [80, 10, 0.2, 3.5, 2.8], 1, ['cod in parsley sauce', 'cod in butter sauce'], { portion: 150 }],
@@ -73,4 +73,7 @@ export const listFish = (): FoodRow[] => [
   ['cod-roe', 'Cod roe', '16-301', [189, 12.4, 0.2, 8.9, 11.8], 1, ['roe'], { portion: 100 }],
   ['octopus', 'Octopus', null, [140, 27, 0, 1, 2], 1, [], { portion: 100 }],
   ['thai-fishcakes', 'Thai fishcakes', null, [185, 13, 1, 14, 8.5], 1, ['crab cakes'], { fishcake: 30 }, 3],
+  ['crayfish', 'Crayfish', '16-235', [67, 14.9, 0, 0, 0.8], 1, ['crayfish tails'], { portion: 80 }],
+  ['hoki', 'Hoki', '16-079', [121, 24.1, 0, 0, 2.7], 1, [], { fillet: 120 }],
+  ['turbot', 'Turbot', '16-156', [122, 22.7, 0, 0, 3.5], 1, [], { fillet: 120 }],
 ];

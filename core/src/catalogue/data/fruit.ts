@@ -40,7 +40,7 @@ export const listFruit = (): FoodRow[] => [
   ['lychees', 'Lychees', '14-142', [58, 0.9, 0.7, 14.3, 0.1], 1, [], { portion: 80, lychee: 10 }],
   ['guava', 'Guava', '14-118', [26, 0.8, 3.7, 5, 0.5], 1, [], { guava: 60 }],
   ['persimmon', 'Persimmon', '14-259', [73, 0.8, 1.6, 18.6, 0], 1, ['sharon fruit'], { fruit: 110 }],
-  ['lemon', 'Lemon', '14-129', [14, 0.8, null, 2.2, 0.3], 2, [], { slice: 8, lemon: 60 }],
+  ['lemon', 'Lemon', '14-129', [14, 0.8, null, 2.2, 0.3], 2, ['lemon zest', 'lemon peel'], { slice: 8, lemon: 60 }],
   ['lime', 'Lime', '14-131', [9, 0.7, null, 0.8, 0.3], 2, [], { wedge: 8, lime: 40 }],
   ['avocado', 'Avocado', '14-386', [171, 1.8, 3.1, 1.8, 17.4], 4, ['avo', 'smashed avocado', 'smashed avo', 'mashed avocado'], { avocado: 140, slice: 15 }, 0.5],
   ['olives', 'Olives', '14-340', [103, 0.9, 2.9, 0, 11], 3, ['green olives', 'black olives'], { portion: 30, olive: 3.5, handful: 30, pot: 70 }],
@@ -78,5 +78,8 @@ export const listFruit = (): FoodRow[] => [
   ['dried-apple', 'Dried apple', '14-016', [238, 2, 9.7, 60.1, 0.5], 1, ['apple rings'], { handful: 30, tablespoon: 20 }],
   ['dried-pineapple', 'Dried pineapple', '14-396', [303, 3.3, 8, 75.7, 0.7], 1, [], { handful: 30, tablespoon: 20 }],
   ['goji-berries', 'Goji berries', null, [350, 14, 13, 64, 1], 1, [], { handful: 30, tablespoon: 20 }],
-  ['fruit-snack', 'Fruit snack', null, [285, 2, 9, 63, 0.3], 1, ['fruit winder', 'fruit leather'], { pack: 20 }],
+  ['fruit-snack', 'Fruit snack', null, [285, 2, 9, 63, 0.3], 1, ['fruit winder', 'fruit leather', 'bear yoyo', 'fruit strings', 'bear fruit', 'fruit roll'], { pack: 20 }],
+  ['elderberries', 'Elderberries', '14-089', [35, 0.7, null, 7.4, 0.5], 1, [], { portion: 80 }],
+  ['mulberries', 'Mulberries', '14-168', [36, 1.3, null, 8.1, 0], 1, [], { portion: 80 }],
+  ['quince', 'Quince', '14-241', [26, 0.3, null, 6.3, 0.1], 1, [], { quince: 90 }],
 ];

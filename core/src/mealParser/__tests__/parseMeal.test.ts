@@ -48,6 +48,7 @@ describe('parseMeal', () => {
     ['quarter to one a pear', 'pear: 1 pear'],
     ['at 8 40g oats', 'porridge-oats: 40 g'],
     ['lasagne but I only ate half', 'lasagne: ½ portion'],
+    ['half a tin of beans on toast', 'baked-beans: ½ tin; white-toast: 2 slices'],
     ['a three egg omelette', 'omelette: 3 eggs'],
     ['40g porridge with milk', 'porridge-oats: 40 g; semi-skimmed-milk: 125 ml'],
     ['a sherry and then another', 'sherry: 1 glass; sherry: 1 glass'],

@@ -1,3 +1,4 @@
+import { listSpellings } from '@cairnwell/core/catalogue';
 import { sql, type SQL } from 'drizzle-orm';
 import { recipes } from '../../db/schema/recipes';
 
@@ -35,7 +36,7 @@ export function buildSearchConditions(
   }: { feedCondition: SQL | undefined; order: SQL[]; rowLimit: number },
 ): Record<'withinWindow' | 'bySearchIndex', SQL> {
   const prefixes = splitWords(search)
-    .map((word) => `${word}:*`)
+    .map((word) => `(${[`${word}:*`, ...listSpellings(word)].join(' | ')})`)
     .join(' & ');
   const isMatch = sql`${recipes.searchVector} @@ (to_tsquery('english', ${prefixes}) || to_tsquery('simple', ${prefixes}))`;
   const orderClause = sql`order by ${sql.join(order, sql`, `)}`;

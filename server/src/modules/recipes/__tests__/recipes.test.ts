@@ -94,6 +94,12 @@ it('stores markup and SQL as text, and searches by prefix, stem and unaccented w
   expect(await listIds(reader, '/recipes', { search: '%' })).toEqual([]);
 });
 
+it('finds a recipe by any spelling of its words', async () => {
+  const recipe = await shareRecipe(reader, { title: 'Dahl with yoghurt' });
+  for (const search of ['yogurt', 'yogurts', 'dhal', 'dal with yogurt'])
+    expect(await listIds(reader, '/recipes', { search }), search).toContain(recipe.id);
+});
+
 it('keeps exact averages under 50 parallel raters who repeat, and after account deletion', async () => {
   const { id } = await shareRecipe(reader);
   const raters = await Promise.all(Array.from({ length: 50 }, server.createActiveUser));
