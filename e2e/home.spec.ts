@@ -1,4 +1,4 @@
-import { expect, resumeApp, test } from './support';
+import { doubleTap, expect, resumeApp, test } from './support';
 import {
   addQuickDrink,
   createDrink,
@@ -29,13 +29,8 @@ test('an accidental double tap logs one drink, and a deliberate second tap anoth
   openApp,
 }) => {
   const account = await openApp();
-  await page.clock.pauseAt('2027-03-08T11:05');
-  await getQuickDrinkButton(page).dispatchEvent('click');
-  await page.clock.runFor(40);
-  await getQuickDrinkButton(page).dispatchEvent('click');
-  await page.clock.runFor(200);
-  await getQuickDrinkButton(page).dispatchEvent('click');
-  await page.clock.resume();
+  await doubleTap(getQuickDrinkButton(page));
+  await addQuickDrink(page);
 
   await expectServerDrinks(account, [250, 250]);
   await expectWaterProgress(page, '500 of 2,000 ml');

@@ -2,11 +2,8 @@ import type { EntityFields } from '@cairnwell/core/entities';
 import type { Page } from '@playwright/test';
 import { expect, test as appTest, type TestAccount } from '../support';
 import { pressButton } from '../support/accountSteps';
+import { waitUntilIdle } from '../support/waitUntilIdle';
 import type { ScreenGroup, ScreenState } from './screenState';
-
-const IDLE_INTERVAL_MS = 120;
-/** A running timer or level indicator never becomes idle. */
-const IDLE_TIMEOUT_MS = 1500;
 
 export type Appearance = Pick<EntityFields<'profile'>, 'theme' | 'textSize'>;
 
@@ -17,29 +14,6 @@ interface ScreenFixtures {
     appearance: Appearance,
     inspectScreen: (name: string) => Promise<void>,
   ) => Promise<void>;
-}
-
-/** Waits until the document has stopped changing and its animations have ended. */
-export function waitUntilIdle(page: Page): Promise<void> {
-  return page.evaluate(
-    async ({ intervalMs, timeoutMs }) => {
-      let hasChanged = true;
-      const observer = new MutationObserver(() => (hasChanged = true));
-      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-      const isAnimating = (): boolean =>
-        document.getAnimations().some(({ playState }) => playState === 'running');
-      for (
-        let elapsedMs = 0;
-        (hasChanged || isAnimating()) && elapsedMs < timeoutMs;
-        elapsedMs += intervalMs
-      ) {
-        hasChanged = false;
-        await new Promise((resolve) => setTimeout(resolve, intervalMs));
-      }
-      observer.disconnect();
-    },
-    { intervalMs: IDLE_INTERVAL_MS, timeoutMs: IDLE_TIMEOUT_MS },
-  );
 }
 
 /** Calls `inspectScheme` in both system themes, the current one first to save a render. */

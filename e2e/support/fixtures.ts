@@ -14,8 +14,8 @@ import {
 } from './accounts';
 import { PREVIEW_URL } from './environment';
 import { installRenderBarrier } from './pendingRenders';
-import { delayRepeatedClicks } from './repeatedClicks';
 import { openSession } from './session';
+import { installTapSpacing } from './taps';
 
 /** Chromium's own log of a refused or aborted request, which the app cannot suppress. */
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
@@ -50,7 +50,7 @@ async function preparePage(page: Page, pageErrors: Error[]): Promise<void> {
         new Error(`console.${message.type()}: ${message.text()} (${message.location().url})`),
       );
   });
-  await context.addInitScript(delayRepeatedClicks);
+  await installTapSpacing(page);
   await installRenderBarrier(page);
   await context.addInitScript(() => {
     const stylesheet = new CSSStyleSheet();

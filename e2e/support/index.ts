@@ -9,3 +9,4 @@ export { choosePickerValue, goOffline, goOnline, resumeApp } from './device';
 export { API_URL } from './environment';
 export { test } from './fixtures';
 export { listEmails, readEmailedCode } from './inbox';
+export { doubleTap } from './taps';

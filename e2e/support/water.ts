@@ -4,9 +4,6 @@ import { createDrinkFields } from '@cairnwell/core/water';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestAccount } from './accounts';
 
-/** Longer than the interval in which a control ignores a repeated press. */
-const PRESS_DURATION_MS = 120;
-
 /** `localDateTime` is London time, such as `2027-03-08T09:00`. */
 export function createDrink(ml: number, localDateTime: string): EntityFields<'waterEntry'> {
   return createDrinkFields(ml, createEntryTime(Date.parse(localDateTime)));
@@ -17,7 +14,7 @@ export function getQuickDrinkButton(page: Page): Locator {
 }
 
 export function addQuickDrink(page: Page): Promise<void> {
-  return getQuickDrinkButton(page).click({ delay: PRESS_DURATION_MS });
+  return getQuickDrinkButton(page).click();
 }
 
 /** `progress` reads "250 of 2,000 ml". */

@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import { SessionManager, SessionManagerContext, useSession, useSessionManager } from '@/data';
-import { loadFonts } from '@/design';
+import { DoubleTapBoundary, loadFonts } from '@/design';
 import { getWorkoutRecorder } from '@/features/movement';
 import { AppThemeProvider, CrashBoundary, FailureView, useBackgroundTasks } from '@/features/shell';
 import { commonText } from '@/i18n/common';
@@ -40,9 +40,11 @@ export function createAppRoot(services: AppServices): ComponentType {
       <ServicesContext value={services}>
         <SessionManagerContext value={sessionManager}>
           <AppThemeProvider>
-            <CrashBoundary>
-              <SessionRouter />
-            </CrashBoundary>
+            <DoubleTapBoundary>
+              <CrashBoundary>
+                <SessionRouter />
+              </CrashBoundary>
+            </DoubleTapBoundary>
           </AppThemeProvider>
         </SessionManagerContext>
       </ServicesContext>

@@ -11,7 +11,7 @@ export { IconBadge } from './components/IconBadge';
 export { IconButton } from './components/IconButton';
 export { LoadingIndicator } from './components/LoadingIndicator';
 export { MenuRow } from './components/MenuRow';
-export { NoticeBanner, type LabelledAction } from './components/NoticeBanner';
+export { NoticeBanner } from './components/NoticeBanner';
 export { OptionGroup } from './components/OptionGroup';
 export { PressTarget } from './components/PressTarget';
 export { ProgressBar } from './components/ProgressBar';
@@ -32,12 +32,15 @@ export { FormTextField } from './forms/FormTextField';
 export { DatePickerField, TimePickerField } from './forms/PickerFields';
 export { SearchField } from './forms/SearchField';
 export { TextField } from './forms/TextField';
+export type { LabelledAction } from './labelledAction';
 export { navigateBack } from './navigateBack';
 export { BottomSheet } from './overlays/BottomSheet';
 export { requestConfirmation, settleConfirmation } from './overlays/confirmation';
 export { ConfirmationOutlet } from './overlays/ConfirmationOutlet';
 export { dismissToast, showToast } from './overlays/toast';
 export { applyOpacity, palettes, type ColorName } from './palettes';
+export { createPressHandler } from './taps/doubleTap';
+export { DoubleTapBoundary } from './taps/DoubleTapBoundary';
 export {
   createTheme,
   createThemedStyles,

@@ -39,6 +39,7 @@ export function DayNavigator({
       <IconButton
         label={commonText.previousDay}
         icon={ChevronLeft}
+        isRepeatable
         onPress={() => onChange(addDays(date, -1))}
       />
       <PickerTarget
@@ -57,6 +58,7 @@ export function DayNavigator({
       <IconButton
         label={commonText.nextDay}
         icon={ChevronRight}
+        isRepeatable
         isDisabled={date >= today}
         onPress={() => onChange(addDays(date, 1))}
       />

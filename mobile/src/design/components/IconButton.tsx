@@ -12,6 +12,8 @@ interface IconButtonProps {
   color?: ColorName;
   isTonal?: boolean;
   isDisabled?: boolean;
+  /** Accepts fast repeated taps, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -21,6 +23,7 @@ export function IconButton({
   color = 'accent',
   isTonal,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
@@ -28,6 +31,7 @@ export function IconButton({
     <PressTarget
       label={label}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       disabled={isDisabled}
       style={[styles.button, isTonal && styles.tonal]}
     >

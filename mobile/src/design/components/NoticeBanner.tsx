@@ -3,16 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { LabelledAction } from '../labelledAction';
 import { createThemedStyles, useAppTheme } from '../theme';
 import { radii, spaces } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { ActionButton } from './ActionButton';
 import { Typography } from './Typography';
-
-export interface LabelledAction {
-  label: string;
-  onPress: () => unknown;
-}
 
 interface NoticeBannerProps {
   message: string;

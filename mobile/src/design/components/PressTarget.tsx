@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,34 +7,30 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { recordPress } from '../overlays/toast';
-
-/** Shorter than any deliberate second tap. */
-const BOUNCE_INTERVAL_MS = 100;
+import { createPressHandler } from '../taps/doubleTap';
 
 interface PressTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** The accessible name. */
   label: string;
   onPress: () => unknown;
+  /** Accepts fast repeated taps, as a stepper or keypad key must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Base of every control: it requires a label, shows the press and ignores an accidental repeat. */
+/** Base of every control: it requires a label, shows the press and follows the double-tap rule. */
 export function PressTarget({
   label,
   onPress,
+  isRepeatable,
   style,
   role = 'button',
   ...pressableProps
 }: PressTargetProps): ReactElement {
-  const lastPressTime = useRef(-Infinity);
-
-  function handlePress(): void {
-    const pressTime = performance.now();
-    if (role === 'button' && pressTime - lastPressTime.current < BOUNCE_INTERVAL_MS) return;
-    lastPressTime.current = pressTime;
+  const handlePress = createPressHandler(() => {
     recordPress();
     onPress();
-  }
+  }, isRepeatable);
 
   return (
     <Pressable
@@ -42,6 +38,8 @@ export function PressTarget({
       role={role}
       aria-label={label}
       onPress={handlePress}
+      // Without this handler, iOS activates a control for VoiceOver by simulating a touch.
+      onAccessibilityTap={pressableProps.disabled ? undefined : () => handlePress()}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { LabelledAction } from '../labelledAction';
 import type { ColorName } from '../palettes';
 import { spaces } from '../tokens';
 import { ActionButton } from './ActionButton';
 import { IconBadge } from './IconBadge';
-import type { LabelledAction } from './NoticeBanner';
 import { Typography } from './Typography';
 
 interface StatusMessageProps {

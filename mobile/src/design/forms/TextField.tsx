@@ -8,8 +8,9 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { Typography } from '../components/Typography';
+import { isRepeatTouch } from '../taps/doubleTap';
 import { createThemedStyles, getFontStyle, useAppTheme } from '../theme';
 import { spaces } from '../tokens';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
@@ -48,6 +49,7 @@ export function TextField({
   const { name, colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxRef = useRef<ComponentRef<typeof View>>(null);
+  const isFocusAccidental = useRef(false);
   const focusedFieldRef = use(FocusedFieldContext);
   return (
     <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error}>
@@ -67,7 +69,13 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={name === 'dark' ? 'dark' : 'light'}
           {...inputProps}
+          // A native input takes focus from a touch even when another view is the responder.
+          onTouchStart={() => {
+            isFocusAccidental.current = Platform.OS !== 'web' && !isFocused && isRepeatTouch();
+          }}
           onFocus={(event) => {
+            if (isFocusAccidental.current) Keyboard.dismiss();
+            isFocusAccidental.current = false;
             setIsFocused(true);
             focusedFieldRef.current = boxRef.current;
             onFocus?.(event);

@@ -6,6 +6,7 @@ import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
 import { FormScrollView } from '../forms/FormScrollView';
+import { createPressHandler } from '../taps/doubleTap';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { radii, spaces } from '../tokens';
 import { ConfirmationOutlet } from './ConfirmationOutlet';
@@ -34,7 +35,12 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={createPressHandler(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.toastArea}>
           <ToastOutlet />
         </View>

@@ -1,6 +1,7 @@
 import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View, type ModalProps } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { DoubleTapBoundary } from '../taps/DoubleTapBoundary';
 
 interface OverlayHostProps extends Pick<ModalProps, 'animationType'> {
   label: string;
@@ -27,7 +28,9 @@ export function OverlayHost({
 
   const content = (
     <View collapsable={false} onAccessibilityEscape={onRequestClose} style={styles.content}>
-      <IsNestedContext value>{children}</IsNestedContext>
+      <DoubleTapBoundary>
+        <IsNestedContext value>{children}</IsNestedContext>
+      </DoubleTapBoundary>
     </View>
   );
   // When two nested modals close together, iOS dismisses only the inner one and the app freezes.

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { LabelledAction } from '../components/NoticeBanner';
+import type { LabelledAction } from '../labelledAction';
 import { announceMessage } from '../useAnnouncement';
 
 const TOAST_DURATION_MS = 7000;

@@ -78,9 +78,21 @@ export function RulerSlider({
     <GestureHandlerRootView style={styles.root}>
       {isStacked && children}
       <View style={styles.controls}>
-        <IconButton label={rulerText.decrease} icon={Minus} isTonal onPress={() => stepValue(-1)} />
+        <IconButton
+          label={rulerText.decrease}
+          icon={Minus}
+          isRepeatable
+          isTonal
+          onPress={() => stepValue(-1)}
+        />
         {!isStacked && <View style={styles.readout}>{children}</View>}
-        <IconButton label={rulerText.increase} icon={Plus} isTonal onPress={() => stepValue(1)} />
+        <IconButton
+          label={rulerText.increase}
+          icon={Plus}
+          isRepeatable
+          isTonal
+          onPress={() => stepValue(1)}
+        />
       </View>
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <View

@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Markdown, { hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
-import { createThemedStyles, fontFamilies, getFontStyle, spaces, Typography } from '@/design';
+import {
+  createPressHandler,
+  createThemedStyles,
+  fontFamilies,
+  getFontStyle,
+  spaces,
+  Typography,
+} from '@/design';
 import { useOpenContact } from '@/features/help';
 
 /** Images are parsed only so that their rule can drop them: rendering one would fetch its URL. */
@@ -26,7 +33,7 @@ function LinkText({ url, children }: { url: string; children: ReactNode }): Reac
   const openLink = (target: ReplyLink): unknown =>
     target.kind === 'screen' ? router.navigate(target.path) : openContact(target);
   return (
-    <Text role="link" onPress={() => openLink(link)} style={styles.link}>
+    <Text role="link" onPress={createPressHandler(() => openLink(link))} style={styles.link}>
       {children}
     </Text>
   );

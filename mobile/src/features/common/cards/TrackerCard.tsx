@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { CardHeader, spaces, SurfaceCard, trackerIcons } from '@/design';
+import { CardHeader, createPressHandler, spaces, SurfaceCard, trackerIcons } from '@/design';
 import { trackerNames } from '@/i18n/common';
 
 interface TrackerCardProps {
@@ -29,7 +29,12 @@ export function TrackerCard({
   const cardTitle = title ?? trackerNames[tracker];
   const openTracker = (): void => router.navigate(href);
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={openTracker} style={styles.container}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={createPressHandler(openTracker)}
+      style={styles.container}
+    >
       <SurfaceCard role="group" aria-label={cardTitle} style={styles.card}>
         <CardHeader
           title={cardTitle}

@@ -101,6 +101,7 @@ export function PortionSheet({
           <IconButton
             label={foodText.portion.decrease}
             icon={Minus}
+            isRepeatable
             isTonal
             onPress={() => setCount(stepCount(typedSelection, -1))}
           />
@@ -120,6 +121,7 @@ export function PortionSheet({
           <IconButton
             label={foodText.portion.increase}
             icon={Plus}
+            isRepeatable
             isTonal
             onPress={() => setCount(stepCount(typedSelection, 1))}
           />

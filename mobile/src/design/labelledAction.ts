@@ -1,0 +1,4 @@
+export interface LabelledAction {
+  label: string;
+  onPress: () => unknown;
+}
