@@ -3,24 +3,20 @@ import { listRecipesEndpoint, RECIPE_SORTS, type RecipeSort } from '@cairnwell/c
 import { router } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useInfiniteEndpointQuery } from '@/data';
 import { ActionButton, OptionGroup, ScreenLayout, SearchField, StatusMessage } from '@/design';
+import { useDebouncedValue } from '@/features/common';
 import { PostFeed } from '@/features/posts';
 import { recipeSortNames, recipesText } from '@/i18n/recipes';
 import { RecipeCard } from './RecipeCard';
 
-const SEARCH_DEBOUNCE_MS = 200;
 const SORT_OPTIONS = RECIPE_SORTS.map((value) => ({ value, label: recipeSortNames[value] }));
 
 export function RecipeFeedScreen(): ReactElement {
   const [sort, setSort] = useState<RecipeSort>('topRated');
   const [inputText, setInputText] = useState('');
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(inputText.trim()), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [inputText]);
+  const search = useDebouncedValue(inputText.trim());
   const query = useInfiniteEndpointQuery(
     listRecipesEndpoint,
     { query: { sort, search } },

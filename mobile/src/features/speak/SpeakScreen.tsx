@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { LoadingIndicator, ScreenLayout } from '@/design';
+import { useDevicePermission, type DevicePermission } from '@/features/common';
 import { speakText } from '@/i18n/speak';
+import { useServices } from '@/services';
 import { PermissionExplainer } from './PermissionExplainer';
 import { SpokenMealForm, type ListeningSheetState } from './SpokenMealForm';
-import { useSpeechPermission, type SpeechPermission } from './useSpeechPermission';
 import { useSpokenMeal } from './useSpokenMeal';
 
-function SpeakFlow({ permission }: { permission: SpeechPermission }): ReactElement {
+function SpeakFlow({ permission }: { permission: DevicePermission }): ReactElement {
   const spokenMeal = useSpokenMeal();
   // Neither the explainer nor the listening sheet may cover a restored draft.
   const isNewMeal = !spokenMeal.isRestored;
@@ -37,7 +38,7 @@ function SpeakFlow({ permission }: { permission: SpeechPermission }): ReactEleme
 }
 
 export function SpeakScreen(): ReactElement {
-  const permission = useSpeechPermission();
+  const permission = useDevicePermission(useServices().speech);
   if (permission.status !== null) return <SpeakFlow permission={permission} />;
   return (
     <ScreenLayout title={speakText.title}>

@@ -9,6 +9,7 @@ import {
   SectionTitle,
   TextField,
 } from '@/design';
+import type { DevicePermission } from '@/features/common';
 import { MealDraftNotice, MealTargetPicker } from '@/features/food';
 import { speakText } from '@/i18n/speak';
 import type { SpeechErrorCode } from '@/services';
@@ -16,7 +17,6 @@ import { ConfirmMealFooter } from './ConfirmMealFooter';
 import { ListeningSheet } from './ListeningSheet';
 import { PermissionDeniedCard } from './PermissionDeniedCard';
 import { PhraseEditor } from './PhraseEditor';
-import type { SpeechPermission } from './useSpeechPermission';
 import type { SpokenMeal } from './useSpokenMeal';
 
 /** `ready` waits for Start, since a permission prompt leaves the user unprepared to speak. */
@@ -24,7 +24,7 @@ export type ListeningSheetState = 'closed' | 'ready' | 'listening';
 
 interface SpokenMealFormProps {
   spokenMeal: SpokenMeal;
-  permission: SpeechPermission;
+  permission: DevicePermission;
   initialSheetState: ListeningSheetState;
 }
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { subscribeToResume } from '@/data';
-import { useServices, type PermissionStatus } from '@/services';
+import { useServices, type PermissionService, type PermissionStatus } from '@/services';
 
-export interface SpeechPermission {
+export interface DevicePermission {
   /** Null until it has been read. */
   status: PermissionStatus | null;
   refreshStatus: () => Promise<PermissionStatus>;
@@ -10,8 +10,8 @@ export interface SpeechPermission {
 }
 
 /** Reads the permission again on resume, since the user may have changed it in the settings. */
-export function useSpeechPermission(): SpeechPermission {
-  const { speech, crashReporter } = useServices();
+export function useDevicePermission(service: PermissionService): DevicePermission {
+  const { crashReporter } = useServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   const adoptStatus = useCallback(
@@ -31,8 +31,8 @@ export function useSpeechPermission(): SpeechPermission {
     [crashReporter],
   );
   const refreshStatus = useCallback(
-    () => adoptStatus(speech.getPermission()),
-    [adoptStatus, speech],
+    () => adoptStatus(service.getPermission()),
+    [adoptStatus, service],
   );
 
   useEffect(() => {
@@ -43,6 +43,6 @@ export function useSpeechPermission(): SpeechPermission {
   return {
     status,
     refreshStatus,
-    requestPermission: () => adoptStatus(speech.requestPermission()),
+    requestPermission: () => adoptStatus(service.requestPermission()),
   };
 }
