@@ -6,12 +6,10 @@ import { PREVIEW_URL } from './e2e/support/environment';
 process.env.TZ = PHONE_CONTEXT_OPTIONS.timezoneId;
 
 const isCi = Boolean(process.env.CI);
-const isScratchNamed = process.argv.slice(2).some((argument) => argument.includes('scratch'));
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  testIgnore: isScratchNamed ? [] : ['**/e2e/scratch/**'],
   fullyParallel: true,
   forbidOnly: isCi,
   retries: 0,

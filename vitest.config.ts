@@ -4,8 +4,11 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 process.env.TZ = 'Europe/London';
 
+const TEST_DIRECTORIES = '{core,server,scripts,dev/backend,mobile/src/data}/**/__tests__/**';
 /** These need a module in its initial state. */
 const ISOLATED_TEST_FILES = ['core/src/catalogue/__tests__/search.test.ts'];
+/** These start and kill server processes, and run in `npm run test:extended`. */
+const EXTENDED_TEST_FILES = [`${TEST_DIRECTORIES}/*.extended.test.ts`];
 const TIMEOUT_MS = 60_000;
 /** A test file opens up to about 12 connections, and PostgreSQL allows 100 by default. */
 const MAX_WORKER_COUNT = 6;
@@ -29,13 +32,14 @@ export default defineConfig({
         test: {
           ...projectOptions,
           name: 'shared modules',
-          include: ['{core,server,scripts,dev/backend,mobile/src/data}/**/__tests__/**/*.test.ts'],
-          exclude: [...defaultExclude, ...ISOLATED_TEST_FILES],
+          include: [`${TEST_DIRECTORIES}/*.test.ts`],
+          exclude: [...defaultExclude, ...ISOLATED_TEST_FILES, ...EXTENDED_TEST_FILES],
           // A worker loads each module once for all of its files.
           isolate: false,
         },
       },
       { resolve, test: { ...projectOptions, name: 'isolated', include: ISOLATED_TEST_FILES } },
+      { resolve, test: { ...projectOptions, name: 'extended', include: EXTENDED_TEST_FILES } },
     ],
   },
 });

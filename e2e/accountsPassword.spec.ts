@@ -2,20 +2,24 @@ import { OTHER_TEST_PASSWORD } from '../dev/testPasswords';
 import { createAccount, expect, readEmailedCode, test } from './support';
 import { getField, pressButton, startRegistration } from './support/accountSteps';
 
-test('a forgotten password is reset by code, across a restart of the app', async ({ page }) => {
-  const account = await createAccount();
-  await page.goto('/sign-in');
-  await getField(page, 'Email').fill(account.email);
-  await pressButton(page, 'Forgotten your password?');
-  await getField(page, 'New password').fill(OTHER_TEST_PASSWORD);
-  await pressButton(page, 'Email me a code');
-  await expect(getField(page, 'Six-digit code')).toBeEditable();
+test(
+  'a forgotten password is reset by code, across a restart of the app',
+  { tag: '@journey' },
+  async ({ page }) => {
+    const account = await createAccount();
+    await page.goto('/sign-in');
+    await getField(page, 'Email').fill(account.email);
+    await pressButton(page, 'Forgotten your password?');
+    await getField(page, 'New password').fill(OTHER_TEST_PASSWORD);
+    await pressButton(page, 'Email me a code');
+    await expect(getField(page, 'Six-digit code')).toBeEditable();
 
-  await page.goto('/');
-  await getField(page, 'Six-digit code').fill(await readEmailedCode(account.email));
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-  await expect(account.sendRequest('GET', '/account')).rejects.toThrow('unauthorized');
-});
+    await page.goto('/');
+    await getField(page, 'Six-digit code').fill(await readEmailedCode(account.email));
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+    await expect(account.sendRequest('GET', '/account')).rejects.toThrow('unauthorized');
+  },
+);
 
 test('a sign-up code is asked for again after a restart, until it expires', async ({ page }) => {
   await page.clock.install();

@@ -69,36 +69,37 @@ test(
   },
 );
 
-test('a new user reaches Home, and a second browser shows the same profile', async ({
-  page,
-  openSecondBrowser,
-}) => {
-  const login = await completeRegistration(page);
-  const [user] = await findUsers(login.email);
-  await submitAge(page, 18);
-  await pressButton(page, 'I agree');
-  await page.getByRole('switch', { name: 'Medication' }).click();
-  await pressButton(page, 'Continue');
-  await getField(page, 'Name').fill('Priya');
-  await getField(page, 'Height, feet').fill('5.6');
-  await getField(page, 'Goal weight, stones').fill('11');
-  await pressButton(page, 'Finish');
-  await expect(page.getByRole('alert')).toHaveText('Enter whole feet, and the rest in inches.');
-  await getField(page, 'Height, feet').fill('5');
-  await getField(page, 'Height, inches').pressSequentially('6', { delay: 100 });
-  await pressButton(page, 'Finish');
-  await expect(page.getByRole('heading', { name: /Priya/ })).toBeVisible();
-  await expect.poll(() => findProfiles(user?.id)).toEqual([{ display_name: 'Priya' }]);
+test(
+  'a new user reaches Home, and a second browser shows the same profile',
+  { tag: '@journey' },
+  async ({ page, openSecondBrowser }) => {
+    const login = await completeRegistration(page);
+    const [user] = await findUsers(login.email);
+    await submitAge(page, 18);
+    await pressButton(page, 'I agree');
+    await page.getByRole('switch', { name: 'Medication' }).click();
+    await pressButton(page, 'Continue');
+    await getField(page, 'Name').fill('Priya');
+    await getField(page, 'Height, feet').fill('5.6');
+    await getField(page, 'Goal weight, stones').fill('11');
+    await pressButton(page, 'Finish');
+    await expect(page.getByRole('alert')).toHaveText('Enter whole feet, and the rest in inches.');
+    await getField(page, 'Height, feet').fill('5');
+    await getField(page, 'Height, inches').pressSequentially('6', { delay: 100 });
+    await pressButton(page, 'Finish');
+    await expect(page.getByRole('heading', { name: /Priya/ })).toBeVisible();
+    await expect.poll(() => findProfiles(user?.id)).toEqual([{ display_name: 'Priya' }]);
 
-  const secondPage = await openSecondBrowser();
-  await secondPage.goto('/sign-in');
-  await submitLogin(secondPage, login);
-  await secondPage.getByRole('tab', { name: 'Settings' }).click();
-  await expect(secondPage.getByRole('button', { name: 'Trackers, 5 of 6 on' })).toBeVisible();
-  await pressButton(secondPage, /^Profile, Priya/);
-  await expect(secondPage.getByRole('button', { name: 'Height, 5 ft 6 in' })).toBeVisible();
-  await expect(secondPage.getByRole('button', { name: 'Goal weight, 11 st 0 lb' })).toBeVisible();
-});
+    const secondPage = await openSecondBrowser();
+    await secondPage.goto('/sign-in');
+    await submitLogin(secondPage, login);
+    await secondPage.getByRole('tab', { name: 'Settings' }).click();
+    await expect(secondPage.getByRole('button', { name: 'Trackers, 5 of 6 on' })).toBeVisible();
+    await pressButton(secondPage, /^Profile, Priya/);
+    await expect(secondPage.getByRole('button', { name: 'Height, 5 ft 6 in' })).toBeVisible();
+    await expect(secondPage.getByRole('button', { name: 'Goal weight, 11 st 0 lb' })).toBeVisible();
+  },
+);
 
 test('a link cannot skip the Age Gate or consent, and details can be skipped', async ({ page }) => {
   await completeRegistration(page);

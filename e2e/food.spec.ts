@@ -27,37 +27,38 @@ test('yesterday’s meal is repeated, and undone as a whole', async ({ page, ope
   await expect(totals).toContainText('400kcal');
 });
 
-test('a basket survives a bad portion, Back and a failed save, and its portion is remembered', async ({
-  page,
-  openApp,
-}) => {
-  const account = await openApp();
-  await getButton(page, 'Search foods').click();
-  await getSearchField(page).fill('banana');
-  await getButton(page, /^Banana, 1 /).click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('30');
-  await page.getByRole('radio', { name: 'g', exact: true }).click();
-  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('30');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('5001');
-  await getButton(page, 'Add').click();
-  await expect(page.getByRole('alert')).toHaveText('Choose a portion from 1 to 5,000 g or ml.');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('75');
-  await page.clock.runFor(200);
-  await getButton(page, 'Add').click();
+test(
+  'a basket survives a bad portion, Back and a failed save, and its portion is remembered',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const account = await openApp();
+    await getButton(page, 'Search foods').click();
+    await getSearchField(page).fill('banana');
+    await getButton(page, /^Banana, 1 /).click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('30');
+    await page.getByRole('radio', { name: 'g', exact: true }).click();
+    await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('30');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('5001');
+    await getButton(page, 'Add').click();
+    await expect(page.getByRole('alert')).toHaveText('Choose a portion from 1 to 5,000 g or ml.');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('75');
+    await page.clock.runFor(200);
+    await getButton(page, 'Add').click();
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
-  await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(true));
-  await getButton(page, 'Save to lunch').click();
-  await expect(page.getByText('Couldn’t save that.')).toBeVisible();
-  await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(false));
-  await page.clock.runFor(200);
-  await getButton(page, 'Save to lunch').click();
-  await expectServerFoods(account, [{ name: 'Banana', grams: 75, meal: 'lunch' }]);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Keep editing').click();
+    await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(true));
+    await getButton(page, 'Save to lunch').click();
+    await expect(page.getByText('Couldn’t save that.')).toBeVisible();
+    await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(false));
+    await page.clock.runFor(200);
+    await getButton(page, 'Save to lunch').click();
+    await expectServerFoods(account, [{ name: 'Banana', grams: 75, meal: 'lunch' }]);
 
-  await getButton(page, 'Search foods').click();
-  await expect(getButton(page, /^Banana, 75 g/)).toBeVisible();
-});
+    await getButton(page, 'Search foods').click();
+    await expect(getButton(page, /^Banana, 75 g/)).toBeVisible();
+  },
+);
 
 test('an entry is rescaled, moved to another meal and removed', async ({ page, openApp }) => {
   const account = await openApp({

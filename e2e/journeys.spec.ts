@@ -47,42 +47,46 @@ function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
-test('a weekly user logs a late dose at a new strength, and loses a stone', async ({ page }) => {
-  await signUp(page, []);
-  await getField(page, 'Height, feet').fill('5');
-  await getField(page, 'Height, inches').fill('6');
-  await getField(page, 'Goal weight, stones').fill('12');
-  await pressButton(page, 'Finish');
-  await createPlan(page, 'Mounjaro', '2.5 mg');
-  await logDose(page);
-  await logWeight(page, 16, 0);
-  await expect.poll(() => listReminders(page, 'dose')).toHaveLength(26);
+test(
+  'a weekly user logs a late dose at a new strength, and loses a stone',
+  { tag: '@journey' },
+  async ({ page }) => {
+    await signUp(page, []);
+    await getField(page, 'Height, feet').fill('5');
+    await getField(page, 'Height, inches').fill('6');
+    await getField(page, 'Goal weight, stones').fill('12');
+    await pressButton(page, 'Finish');
+    await createPlan(page, 'Mounjaro', '2.5 mg');
+    await logDose(page);
+    await logWeight(page, 16, 0);
+    await expect.poll(() => listReminders(page, 'dose')).toHaveLength(26);
 
-  await resumeAt(page, '2027-03-09T14:00');
-  await expect(getNextDoseCard(page)).toContainText('Overdue');
-  await pressButton(page, 'Log dose');
-  await pressButton(page, 'Change dose, date or time');
-  await page.getByRole('radio', { name: '5 mg', exact: true }).click();
-  await page.getByRole('switch', { name: 'Update my plan too' }).click();
-  await pressButton(page, 'Save dose');
-  await expect(getNextDoseCard(page)).toContainText('Tuesday 16 March, 09:00Mounjaro 5 mg');
-  await logWeight(page, 15, 8);
+    await resumeAt(page, '2027-03-09T14:00');
+    await expect(getNextDoseCard(page)).toContainText('Overdue');
+    await pressButton(page, 'Log dose');
+    await pressButton(page, 'Change dose, date or time');
+    await page.getByRole('radio', { name: '5 mg', exact: true }).click();
+    await page.getByRole('switch', { name: 'Update my plan too' }).click();
+    await pressButton(page, 'Save dose');
+    await expect(getNextDoseCard(page)).toContainText('Tuesday 16 March, 09:00Mounjaro 5 mg');
+    await logWeight(page, 15, 8);
 
-  await resumeAt(page, '2027-03-16T09:00');
-  await logDose(page);
-  await resumeAt(page, '2027-03-22T08:00');
-  await logWeight(page, 15, 0);
-  await openTab(page, 'Progress');
-  await expect(page.getByText('6.3% since 1 March')).toBeVisible();
-  await expect(page.getByText('One stone on your cairn')).toBeVisible();
-  await expect(page.locator('#root')).toContainText(
-    'Mounjaro 5 mg2 doses from 9 March8 lb downMounjaro 2.5 mg1 dose from 1 March6 lb down',
-  );
-  await pressButton(page, 'Summary for your clinician');
-  await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
-    'Logged at this strength since 9 Mar 2027Last dose takenMounjaro 5 mg16 Mar 2027, 09:00',
-  );
-});
+    await resumeAt(page, '2027-03-16T09:00');
+    await logDose(page);
+    await resumeAt(page, '2027-03-22T08:00');
+    await logWeight(page, 15, 0);
+    await openTab(page, 'Progress');
+    await expect(page.getByText('6.3% since 1 March')).toBeVisible();
+    await expect(page.getByText('One stone on your cairn')).toBeVisible();
+    await expect(page.locator('#root')).toContainText(
+      'Mounjaro 5 mg2 doses from 9 March8 lb downMounjaro 2.5 mg1 dose from 1 March6 lb down',
+    );
+    await pressButton(page, 'Summary for your clinician');
+    await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
+      'Logged at this strength since 9 Mar 2027Last dose takenMounjaro 5 mg16 Mar 2027, 09:00',
+    );
+  },
+);
 
 test('a daily-tablet user without the weight tracker skips a day', async ({ page }) => {
   await signUp(page, ['Weight', 'Movement']);

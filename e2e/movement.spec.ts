@@ -23,42 +23,45 @@ async function sendFix(page: Page, time: string, northM: number) {
   );
 }
 
-test('a recorded walk excludes its pause and reaches the health store once', async ({
-  page,
-  openApp,
-}) => {
-  const account = await openApp({ path: '/movement' });
-  await setHealthPermission(page, 'granted');
-  await startWalk(page);
-  await sendFix(page, '12:00', 0);
-  await sendFix(page, '12:05', 500);
-  await pressButton(page, 'Pause');
-  await page.clock.setFixedTime('2027-03-08T12:07:00Z');
-  await page.waitForFunction(() => !window.cairnwellPreview.location.isUpdating());
-  await pressButton(page, 'Resume');
-  await page.clock.runFor(1000);
-  await sendFix(page, '12:07', 600);
-  await sendFix(page, '12:12', 1100);
-  await pressButton(page, 'Pause');
-  await pressButton(page, 'Finish and save');
+test(
+  'a recorded walk excludes its pause and reaches the health store once',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const account = await openApp({ path: '/movement' });
+    await setHealthPermission(page, 'granted');
+    await startWalk(page);
+    await sendFix(page, '12:00', 0);
+    await sendFix(page, '12:05', 500);
+    await pressButton(page, 'Pause');
+    await page.clock.setFixedTime('2027-03-08T12:07:00Z');
+    await page.waitForFunction(() => !window.cairnwellPreview.location.isUpdating());
+    await pressButton(page, 'Resume');
+    await page.clock.runFor(1000);
+    await sendFix(page, '12:07', 600);
+    await sendFix(page, '12:12', 1100);
+    await pressButton(page, 'Pause');
+    await pressButton(page, 'Finish and save');
 
-  for (const name of [
-    'Distance, 0.62 mi, 1 km',
-    'Duration, 10:00, Excludes 2 min paused',
-    'Pace, 16:06 /mi, 10:00 /km',
-  ])
-    await expect(page.getByRole('group', { name })).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Map of your route' })).toBeVisible();
-  await expect(page.getByText('Also in your health app')).toBeVisible();
-  const { samples, routes } = await page.evaluate(() =>
-    window.cairnwellPreview.healthStore.state.getState(),
-  );
-  expect(samples).toMatchObject([{ type: 'walk', pausedSec: 120, distanceM: 1000 }]);
-  expect(Object.values(routes)[0]).toHaveLength(4);
-  await expect.poll(() => account.listRecords('workout')).toMatchObject([{ savedToHealth: true }]);
-  await runHealthImport(page);
-  await expect(page.getByText('No sources yet')).toBeVisible();
-});
+    for (const name of [
+      'Distance, 0.62 mi, 1 km',
+      'Duration, 10:00, Excludes 2 min paused',
+      'Pace, 16:06 /mi, 10:00 /km',
+    ])
+      await expect(page.getByRole('group', { name })).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Map of your route' })).toBeVisible();
+    await expect(page.getByText('Also in your health app')).toBeVisible();
+    const { samples, routes } = await page.evaluate(() =>
+      window.cairnwellPreview.healthStore.state.getState(),
+    );
+    expect(samples).toMatchObject([{ type: 'walk', pausedSec: 120, distanceM: 1000 }]);
+    expect(Object.values(routes)[0]).toHaveLength(4);
+    await expect
+      .poll(() => account.listRecords('workout'))
+      .toMatchObject([{ savedToHealth: true }]);
+    await runHealthImport(page);
+    await expect(page.getByText('No sources yet')).toBeVisible();
+  },
+);
 
 test('without location or health access a workout saves with no route', async ({
   page,

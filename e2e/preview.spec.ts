@@ -13,19 +13,23 @@ async function openWidePreview(page: Page): Promise<Locator> {
   return page.getByTitle('Cairnwell').contentFrame().locator('body');
 }
 
-test('a wide window opens the demo account in a phone-sized frame', async ({ page }) => {
-  const app = await openWidePreview(page);
+test(
+  'a wide window opens the demo account in a phone-sized frame',
+  { tag: '@journey' },
+  async ({ page }) => {
+    const app = await openWidePreview(page);
 
-  await page.getByRole('switch', { name: 'Offline' }).check();
-  await page.getByRole('button', { name: 'Open demo account' }).click();
-  await expect(page.getByRole('alert')).toContainText('offline');
+    await page.getByRole('switch', { name: 'Offline' }).check();
+    await page.getByRole('button', { name: 'Open demo account' }).click();
+    await expect(page.getByRole('alert')).toContainText('offline');
 
-  await page.getByRole('switch', { name: 'Offline' }).uncheck();
-  await page.getByRole('button', { name: 'Open demo account' }).click();
-  await app.getByRole('button', { name: 'Log dose' }).click();
-  await expect(page).toHaveURL(/\/medication\/dose/);
-  expect(await app.evaluate(() => window.innerWidth)).toBe(390);
-});
+    await page.getByRole('switch', { name: 'Offline' }).uncheck();
+    await page.getByRole('button', { name: 'Open demo account' }).click();
+    await app.getByRole('button', { name: 'Log dose' }).click();
+    await expect(page).toHaveURL(/\/medication\/dose/);
+    expect(await app.evaluate(() => window.innerWidth)).toBe(390);
+  },
+);
 
 test('the typed demo login shows steps, and the panel controls the fakes', async ({ page }) => {
   const app = await openWidePreview(page);

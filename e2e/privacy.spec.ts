@@ -46,35 +46,36 @@ test('an export sends queued entries first, and says so when it cannot', async (
   });
 });
 
-test('withdrawing consent offers an export, then deletion erases the device and the server', async ({
-  page,
-  openApp,
-}) => {
-  const { id } = (await openApp({ dayCount: 14, path: '/profile' })).credentials.account;
-  await pressButton(page, /^Legal & policies/);
-  await pressButton(page, /^Your consents/);
-  await pressButton(page, 'Withdraw consent');
-  expect(await downloadExport(page, 'Export as CSV')).toContain(',mg,Mounjaro,taken');
-  await pressButton(page, 'Continue to deletion');
-  await pressButton(page, 'Delete my account');
-  await expect(page.getByText('Type DELETE in capital letters.')).toBeVisible();
-  await getField(page, 'Type DELETE to confirm').pressSequentially('DELETE', { delay: 20 });
-  await pressButton(page, 'Delete my account');
+test(
+  'withdrawing consent offers an export, then deletion erases the device and the server',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const { id } = (await openApp({ dayCount: 14, path: '/profile' })).credentials.account;
+    await pressButton(page, /^Legal & policies/);
+    await pressButton(page, /^Your consents/);
+    await pressButton(page, 'Withdraw consent');
+    expect(await downloadExport(page, 'Export as CSV')).toContain(',mg,Mounjaro,taken');
+    await pressButton(page, 'Continue to deletion');
+    await pressButton(page, 'Delete my account');
+    await expect(page.getByText('Type DELETE in capital letters.')).toBeVisible();
+    await getField(page, 'Type DELETE to confirm').pressSequentially('DELETE', { delay: 20 });
+    await pressButton(page, 'Delete my account');
 
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  const listDeviceData = () =>
-    page.evaluate(async (databaseName) => {
-      const services = window.cairnwellPreview;
-      return [
-        ...(await services.openDatabase(databaseName).getAllKeys()),
-        ...services.fileSharing.sharedFiles,
-      ];
-    }, `cairnwell-user-${id}`);
-  await expect.poll(listDeviceData).toEqual([]);
-  await expect
-    .poll(() => queryDatabase('select from users where id = $1', [id]), { timeout: 30_000 })
-    .toEqual([]);
-});
+    await expect(page.getByText('Your account has been deleted')).toBeVisible();
+    const listDeviceData = () =>
+      page.evaluate(async (databaseName) => {
+        const services = window.cairnwellPreview;
+        return [
+          ...(await services.openDatabase(databaseName).getAllKeys()),
+          ...services.fileSharing.sharedFiles,
+        ];
+      }, `cairnwell-user-${id}`);
+    await expect.poll(listDeviceData).toEqual([]);
+    await expect
+      .poll(() => queryDatabase('select from users where id = $1', [id]), { timeout: 30_000 })
+      .toEqual([]);
+  },
+);
 
 test('the public page deletes an account by emailed code', async ({ page }) => {
   const account = await createAccount();

@@ -31,27 +31,30 @@ test('a new user is told what to log, and sees a drink on returning to the tab',
   await expect(page.getByText('250 ml a day')).toBeVisible();
 });
 
-test('a weekly user sees the change on each strength and how they felt', async ({
-  page,
-  openApp,
-}) => {
-  await openApp({ path: '/progress', profile: { weightUnit: 'kg' }, records: TREATMENT_RECORDS });
-  await expect(getTimeline(page)).toContainText('6 kg down6% since 1 February');
-  await expect(getMilestones(page)).toHaveText('One stone on your cairn4 kg to the next one');
-  await expect(page.getByText('Mounjaro 7.5 mg2 doses from 22 February2.5 kg down')).toBeVisible();
-  await expect(page.getByText('Mounjaro 5 mg2 doses from 1 February3.5 kg down')).toBeVisible();
+test(
+  'a weekly user sees the change on each strength and how they felt',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    await openApp({ path: '/progress', profile: { weightUnit: 'kg' }, records: TREATMENT_RECORDS });
+    await expect(getTimeline(page)).toContainText('6 kg down6% since 1 February');
+    await expect(getMilestones(page)).toHaveText('One stone on your cairn4 kg to the next one');
+    await expect(
+      page.getByText('Mounjaro 7.5 mg2 doses from 22 February2.5 kg down'),
+    ).toBeVisible();
+    await expect(page.getByText('Mounjaro 5 mg2 doses from 1 February3.5 kg down')).toBeVisible();
 
-  await getDoseCycleLink(page).click();
-  await expect(page.getByText('From 7 check-ins after 2 doses')).toBeVisible();
-  await expectBars(page, [
-    'Dose day: 0 of 2 check-ins',
-    '1 day after: 2 of 2 check-ins',
-    '1 day after: 2.5 of 5 · 2 check-ins',
-  ]);
-  await page.getByRole('radio', { name: 'Headache · 1' }).click();
-  await page.getByRole('radio', { name: 'Energy' }).click();
-  await expectBars(page, ['1 day after: 0 of 2 check-ins', '1 day after: 2 of 5 · 2 check-ins']);
-});
+    await getDoseCycleLink(page).click();
+    await expect(page.getByText('From 7 check-ins after 2 doses')).toBeVisible();
+    await expectBars(page, [
+      'Dose day: 0 of 2 check-ins',
+      '1 day after: 2 of 2 check-ins',
+      '1 day after: 2.5 of 5 · 2 check-ins',
+    ]);
+    await page.getByRole('radio', { name: 'Headache · 1' }).click();
+    await page.getByRole('radio', { name: 'Energy' }).click();
+    await expectBars(page, ['1 day after: 0 of 2 check-ins', '1 day after: 2 of 5 · 2 check-ins']);
+  },
+);
 
 test('a daily-tablet user has no days since a dose', async ({ page, openApp }) => {
   const medicationPlan = [{ ...WEEKLY_PLAN, form: 'tablet' as const, intervalDays: 1 }];

@@ -20,25 +20,26 @@ function listReminderTexts(page: Page): Promise<string[]> {
   ]);
 }
 
-test('reminders follow an early dose, its undo and a synchronised plan change', async ({
-  page,
-  openApp,
-}) => {
-  const account = await openApp({ now: '2027-03-08T08:30', records });
-  await expectNextDoses(page, ['2027-03-08T09:00', '2027-03-15T09:00']);
-  await pressButton(page, 'Log dose');
-  await pressButton(page, 'Save dose');
-  await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
-  await pressButton(page, 'Undo');
-  await expectNextDoses(page, ['2027-03-08T09:00', '2027-03-15T09:00']);
+test(
+  'reminders follow an early dose, its undo and a synchronised plan change',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const account = await openApp({ now: '2027-03-08T08:30', records });
+    await expectNextDoses(page, ['2027-03-08T09:00', '2027-03-15T09:00']);
+    await pressButton(page, 'Log dose');
+    await pressButton(page, 'Save dose');
+    await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
+    await pressButton(page, 'Undo');
+    await expectNextDoses(page, ['2027-03-08T09:00', '2027-03-15T09:00']);
 
-  await account.putRecords({
-    medicationPlan: [{ ...WEEKLY_PLAN, updatedAt: 2, doseTime: '20:00' }],
-  });
-  await resumeApp(page);
-  await expectNextDoses(page, ['2027-03-08T20:00', '2027-03-15T20:00']);
-  expect(await listReminders(page)).toHaveLength(26);
-});
+    await account.putRecords({
+      medicationPlan: [{ ...WEEKLY_PLAN, updatedAt: 2, doseTime: '20:00' }],
+    });
+    await resumeApp(page);
+    await expectNextDoses(page, ['2027-03-08T20:00', '2027-03-15T20:00']);
+    expect(await listReminders(page)).toHaveLength(26);
+  },
+);
 
 test('saving a plan asks for permission, and a denial links to settings', async ({
   page,

@@ -3,36 +3,37 @@ import { expect, goOffline, test } from './support';
 import { buildDose, WEEKLY_PLAN } from './support/medication';
 import { shareSummary, TREATMENT_RECORDS } from './support/progress';
 
-test('three taps from Home make the PDF offline, with the figures of the preview', async ({
-  page,
-  openApp,
-}) => {
-  await openApp({ records: TREATMENT_RECORDS });
-  await goOffline(page);
-  await page.getByRole('tab', { name: 'Progress' }).click();
-  await page.getByRole('button', { name: 'Summary for your clinician' }).click();
-  const documentPage = await shareSummary(page);
+test(
+  'three taps from Home make the PDF offline, with the figures of the preview',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    await openApp({ records: TREATMENT_RECORDS });
+    await goOffline(page);
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await page.getByRole('button', { name: 'Summary for your clinician' }).click();
+    const documentPage = await shareSummary(page);
 
-  for (const content of [
-    page.getByRole('group', { name: 'Preview' }),
-    documentPage.locator('body'),
-  ]) {
-    for (const expectedText of [
-      'Sam · 8 Dec 2026 to 8 Mar 2027',
-      'Self-recorded',
-      'Current planMounjaro 7.5 mgInjection · Weekly at 09:00',
-      'Last dose takenMounjaro 7.5 mg1 Mar 2027, 09:00',
-      'Latest94 kg14 st 11.2 lb · 8 Mar 2027',
-      'Change6 kg down13.2 lb down · 6%',
-      '4 doses taken. 1 skipped.',
-      '<b>Away</b> & ill',
-      'Nausea3 of 7 check-ins',
-    ])
-      await expect(content).toContainText(expectedText);
-    await expect(content).not.toContainText('Argued with Jo');
-    await expect(content.getByRole('img', { name: 'Weight chart, 3 readings' })).toBeVisible();
-  }
-});
+    for (const content of [
+      page.getByRole('group', { name: 'Preview' }),
+      documentPage.locator('body'),
+    ]) {
+      for (const expectedText of [
+        'Sam · 8 Dec 2026 to 8 Mar 2027',
+        'Self-recorded',
+        'Current planMounjaro 7.5 mgInjection · Weekly at 09:00',
+        'Last dose takenMounjaro 7.5 mg1 Mar 2027, 09:00',
+        'Latest94 kg14 st 11.2 lb · 8 Mar 2027',
+        'Change6 kg down13.2 lb down · 6%',
+        '4 doses taken. 1 skipped.',
+        '<b>Away</b> & ill',
+        'Nausea3 of 7 check-ins',
+      ])
+        await expect(content).toContainText(expectedText);
+      await expect(content).not.toContainText('Argued with Jo');
+      await expect(content.getByRole('img', { name: 'Weight chart, 3 readings' })).toBeVisible();
+    }
+  },
+);
 
 test('the PDF holds only the chosen period and sections', async ({ page, openApp }) => {
   await openApp({ path: '/summary', records: TREATMENT_RECORDS });

@@ -63,27 +63,31 @@ test('weight and volume units change separately', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Goal weight, 76.2 kg' })).toBeVisible();
 });
 
-test('a tracker that is off leaves Home and keeps its entries', async ({ page, openApp }) => {
-  const drink = {
-    ml: 330,
-    at: Date.parse('2027-03-08T09:00Z'),
-    utcOffsetMinutes: 0,
-    source: 'app',
-  } as const;
-  await openApp({ records: { waterEntry: [drink] } });
-  async function toggleWater() {
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await pressButton(page, /^Trackers/);
-    await page.getByRole('switch', { name: 'Water' }).click();
-    await pressButton(page, 'Back');
-    await page.getByRole('tab', { name: 'Home' }).click();
-    await expect(page.getByRole('heading', { name: /Sam/ })).toBeVisible();
-  }
-  await toggleWater();
-  await expect(page.getByRole('group', { name: 'Water' })).toBeHidden();
-  await toggleWater();
-  await expect(page.getByRole('group', { name: 'Water' })).toContainText('330');
-});
+test(
+  'a tracker that is off leaves Home and keeps its entries',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const drink = {
+      ml: 330,
+      at: Date.parse('2027-03-08T09:00Z'),
+      utcOffsetMinutes: 0,
+      source: 'app',
+    } as const;
+    await openApp({ records: { waterEntry: [drink] } });
+    async function toggleWater() {
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await pressButton(page, /^Trackers/);
+      await page.getByRole('switch', { name: 'Water' }).click();
+      await pressButton(page, 'Back');
+      await page.getByRole('tab', { name: 'Home' }).click();
+      await expect(page.getByRole('heading', { name: /Sam/ })).toBeVisible();
+    }
+    await toggleWater();
+    await expect(page.getByRole('group', { name: 'Water' })).toBeHidden();
+    await toggleWater();
+    await expect(page.getByRole('group', { name: 'Water' })).toContainText('330');
+  },
+);
 
 test('editing the name asks before discarding, and leaves other details exact', async ({
   page,

@@ -13,24 +13,28 @@ const PACK: EntityFields<'supplyPack'> = {
   createdAt: 1,
 };
 
-test('doses left and the reorder reminder follow the dose log', async ({ page, openApp }) => {
-  await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/medication' });
-  await pressButton(page, /^Track your pen/);
-  await fillPickerField(page, 'Opened', '2027-03-01');
-  await page.getByRole('radio', { name: '10 days' }).click();
-  await pressButton(page, 'Save pen');
-  const card = page.getByRole('group', { name: 'Your pen' });
-  await expect(card).toContainText('3 doses left');
-  await expect(card).toContainText('Next pen needed for 29 March');
-  await expect.poll(() => listReminders(page, 'reorder')).toEqual(['2027-03-19T10:00']);
+test(
+  'doses left and the reorder reminder follow the dose log',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/medication' });
+    await pressButton(page, /^Track your pen/);
+    await fillPickerField(page, 'Opened', '2027-03-01');
+    await page.getByRole('radio', { name: '10 days' }).click();
+    await pressButton(page, 'Save pen');
+    const card = page.getByRole('group', { name: 'Your pen' });
+    await expect(card).toContainText('3 doses left');
+    await expect(card).toContainText('Next pen needed for 29 March');
+    await expect.poll(() => listReminders(page, 'reorder')).toEqual(['2027-03-19T10:00']);
 
-  await pressButton(page, 'Log dose');
-  await expect(page.getByText('dose 2 of 4 in this pen')).toBeVisible();
-  await pressButton(page, 'Save dose');
-  await expect(card).toContainText('2 doses left');
-  await pressButton(page, 'Undo');
-  await expect(card).toContainText('3 doses left');
-});
+    await pressButton(page, 'Log dose');
+    await expect(page.getByText('dose 2 of 4 in this pen')).toBeVisible();
+    await pressButton(page, 'Save dose');
+    await expect(card).toContainText('2 doses left');
+    await pressButton(page, 'Undo');
+    await expect(card).toContainText('3 doses left');
+  },
+);
 
 test('the next pen starts with one tap while logging a dose', async ({ page, openApp }) => {
   await openApp({

@@ -82,34 +82,38 @@ test('the selected day returns to today after resuming on a later date', async (
   await expect(page.getByRole('img', { name: /Tuesday 0 ml, Wednesday 250 ml$/ })).toBeVisible();
 });
 
-test('a drink can be edited, backdated, removed and restored', async ({ page, openApp }) => {
-  const account = await openApp({
-    records: { waterEntry: [createDrink(400, '2027-03-08T09:15')] },
-    path: '/water',
-  });
-  await page.getByRole('button', { name: '09:15, 400 ml' }).click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('450');
-  await page.getByRole('button', { name: 'Time, 09:15' }).click();
-  await choosePickerValue(page, '18:00');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('alert')).toHaveText('Choose a time that is not in the future.');
+test(
+  'a drink can be edited, backdated, removed and restored',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const account = await openApp({
+      records: { waterEntry: [createDrink(400, '2027-03-08T09:15')] },
+      path: '/water',
+    });
+    await page.getByRole('button', { name: '09:15, 400 ml' }).click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('450');
+    await page.getByRole('button', { name: 'Time, 09:15' }).click();
+    await choosePickerValue(page, '18:00');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByRole('alert')).toHaveText('Choose a time that is not in the future.');
 
-  await page.getByRole('button', { name: 'Date, Today' }).click();
-  await choosePickerValue(page, '2027-02-27');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expectWaterProgress(page, '0 of 2,000 ml');
-  await expectServerDrinks(account, [450]);
+    await page.getByRole('button', { name: 'Date, Today' }).click();
+    await choosePickerValue(page, '2027-02-27');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expectWaterProgress(page, '0 of 2,000 ml');
+    await expectServerDrinks(account, [450]);
 
-  await page.getByRole('button', { name: 'Choose a day' }).click();
-  await choosePickerValue(page, '2027-02-27');
-  await page.getByRole('button', { name: '18:00, 450 ml' }).click();
-  await page.getByRole('button', { name: 'Remove' }).click();
-  await expect(page.getByText('No drinks logged')).toBeVisible();
-  await expectServerDrinks(account, []);
+    await page.getByRole('button', { name: 'Choose a day' }).click();
+    await choosePickerValue(page, '2027-02-27');
+    await page.getByRole('button', { name: '18:00, 450 ml' }).click();
+    await page.getByRole('button', { name: 'Remove' }).click();
+    await expect(page.getByText('No drinks logged')).toBeVisible();
+    await expectServerDrinks(account, []);
 
-  await page.getByRole('button', { name: 'Undo', exact: true }).click();
-  await expectWaterProgress(page, '450 of 2,000 ml');
-});
+    await page.getByRole('button', { name: 'Undo', exact: true }).click();
+    await expectWaterProgress(page, '450 of 2,000 ml');
+  },
+);
 
 test('the daily goal can be changed', async ({ page, openApp }) => {
   await openApp({

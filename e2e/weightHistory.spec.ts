@@ -3,42 +3,43 @@ import { createReading } from './support/weight';
 
 const profile = { weightUnit: 'kg' } as const;
 
-test('a correction keeps the original value and date, and can be reverted', async ({
-  page,
-  openApp,
-}) => {
-  const reading = createReading('2027-03-01', 93.54, {
-    source: 'com.withings.wiScaleNG',
-    sourceLabel: 'Withings',
-    externalId: 'sample-1',
-  });
-  const account = await openApp({
-    profile,
-    records: { weightReading: [reading] },
-    path: '/weight',
-  });
-  const originalRow = page.getByRole('button', {
-    name: '93.5 kg, Monday 1 March, 07:30, Withings',
-    exact: true,
-  });
+test(
+  'a correction keeps the original value and date, and can be reverted',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    const reading = createReading('2027-03-01', 93.54, {
+      source: 'com.withings.wiScaleNG',
+      sourceLabel: 'Withings',
+      externalId: 'sample-1',
+    });
+    const account = await openApp({
+      profile,
+      records: { weightReading: [reading] },
+      path: '/weight',
+    });
+    const originalRow = page.getByRole('button', {
+      name: '93.5 kg, Monday 1 March, 07:30, Withings',
+      exact: true,
+    });
 
-  await originalRow.click();
-  await page.getByRole('button', { name: 'Save correction' }).click();
-  await page.clock.runFor(200);
-  await originalRow.click();
-  await page.getByRole('textbox', { name: 'Weight' }).fill('92');
-  await expect(page.getByRole('button', { name: /^Date/ })).toHaveCount(0);
-  await page.getByRole('button', { name: 'Save correction' }).click();
-  await expect
-    .poll(() => account.listRecords('weightReading'))
-    .toMatchObject([{ ...reading, correctedValue: 92 }]);
-  await expect(page.getByRole('img', { name: '92 kg on 1 March' })).toBeVisible();
+    await originalRow.click();
+    await page.getByRole('button', { name: 'Save correction' }).click();
+    await page.clock.runFor(200);
+    await originalRow.click();
+    await page.getByRole('textbox', { name: 'Weight' }).fill('92');
+    await expect(page.getByRole('button', { name: /^Date/ })).toHaveCount(0);
+    await page.getByRole('button', { name: 'Save correction' }).click();
+    await expect
+      .poll(() => account.listRecords('weightReading'))
+      .toMatchObject([{ ...reading, correctedValue: 92 }]);
+    await expect(page.getByRole('img', { name: '92 kg on 1 March' })).toBeVisible();
 
-  await page.getByRole('button', { name: /^92 kg.*Corrected, was 93.5 kg$/ }).click();
-  await page.getByRole('button', { name: 'Restore original' }).click();
-  await expect(originalRow).toBeVisible();
-  await expect.poll(() => account.listRecords('weightReading')).toMatchObject([reading]);
-});
+    await page.getByRole('button', { name: /^92 kg.*Corrected, was 93.5 kg$/ }).click();
+    await page.getByRole('button', { name: 'Restore original' }).click();
+    await expect(originalRow).toBeVisible();
+    await expect.poll(() => account.listRecords('weightReading')).toMatchObject([reading]);
+  },
+);
 
 test('deleting a reading asks first', async ({ page, openApp }) => {
   const account = await openApp({
