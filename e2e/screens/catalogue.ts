@@ -8,6 +8,7 @@ import { MOVEMENT_GROUPS } from './groups/movement';
 import { ONBOARDING_GROUPS } from './groups/onboarding';
 import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { SETTINGS_GROUPS } from './groups/settings';
+import { SPEAK_GROUPS } from './groups/speak';
 import { TRACKER_GROUPS } from './groups/trackers';
 import { TREATMENT_GROUPS } from './groups/treatment';
 import type { ScreenGroup } from './screenState';
@@ -17,6 +18,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...ONBOARDING_GROUPS,
   ...TREATMENT_GROUPS,
   ...TRACKER_GROUPS,
+  ...SPEAK_GROUPS,
   ...MOVEMENT_GROUPS,
   ...COMMUNITY_GROUPS,
   ...IMPORT_GROUPS,

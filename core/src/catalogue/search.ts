@@ -9,6 +9,8 @@ import { DESCRIPTORS, splitList, STOP_WORDS, SYNONYMS } from './vocabulary';
 /** A result must match this share of what the best result matches. */
 const MIN_RELATIVE_COVERAGE = 0.7;
 const MIN_QUERY_COVERAGE = 0.27;
+/** A list in brackets gives a food's contents, not its name. */
+const INGREDIENT_LIST_PATTERN = / \([^),]*,[^)]*/;
 const CORRECTION_COST_PER_LETTER = 0.29;
 const MAX_CORRECTION_COST = 2;
 /** A shorter unknown word is as often another word as a typo: "deal" is not "dal". */
@@ -71,7 +73,8 @@ function createRelevanceTest(
 
 /** Returns up to `limit` foods, best first. Accepts prefixes, plurals, synonyms and typos. */
 export function searchCatalogue(query: string, options: FoodHistory & { limit: number }): Food[] {
-  const tokens = splitTokens(query.slice(0, MAX_NAME_LENGTH)).filter(({ word }) => word !== ',');
+  const name = query.slice(0, MAX_NAME_LENGTH).replace(INGREDIENT_LIST_PATTERN, '');
+  const tokens = splitTokens(name).filter(({ word }) => word !== ',');
   if (tokens.length === 0) return [];
   const indexes = getFoodIndexes(options.ownFoods);
   const queryWords = joinCompounds(replaceSynonyms(tokens), indexes).map((token) => {

@@ -32,6 +32,7 @@ describe('searchCatalogue', () => {
     ['a flavour', 'roast chicken crisps', 'Crisps'],
     ['a form of the food', 'mackerel flakes', 'Mackerel'],
     ['a word that starts another food', 'chicken crunch', 'Chicken breast, grilled'],
+    ['a list of contents', 'fruit salad (apple, grapes and melon)', 'Fruit salad'],
     ['a herb', 'rosemary', 'Rosemary'],
     ['a cooking ingredient', 'stock cube', 'Stock cube'],
     ['a dish on toast', 'beans on toast', 'Beans on toast'],

@@ -1,4 +1,5 @@
 import { subtractItems } from '@cairnwell/core/food';
+import { deburr } from 'es-toolkit/string/deburr';
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/design';
 import { foodText } from '@/i18n/food';
@@ -14,7 +15,7 @@ export function SavedMealRows({
   onChange,
 }: MealItemListProps & { query: string }): ReactElement {
   const savedMeals = useRecordsByName('savedMeal').filter(({ name }) =>
-    name.toLowerCase().includes(query.toLowerCase()),
+    deburr(name).toLowerCase().includes(deburr(query).toLowerCase()),
   );
   return (
     <RowGroup title={foodText.library.savedMeals}>
