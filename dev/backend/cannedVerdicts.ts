@@ -68,7 +68,7 @@ function findValue<Value>(table: KeywordTable<Value>, text: string): Value | und
 
 function findPeriod(text: string, systemPrompt: string): RecordQuery['period'] {
   if (!text.includes('since christmas')) return findValue(PERIODS, text) ?? 'allTime';
-  const year = Number(/(\d{4})\.$/.exec(systemPrompt)?.[1]);
+  const year = Number(/(\d{4})-\d\d-\d\d\.$/.exec(systemPrompt)?.[1]);
   return { startDate: `${year - 1}-12-25`, endDate: null };
 }
 

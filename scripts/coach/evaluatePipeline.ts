@@ -11,7 +11,7 @@ import { LABELS, type EvaluationCase, type Label } from './readCases';
 
 const CONCURRENT_REQUEST_COUNT = 3;
 /** The dates in `cases/records.txt` are relative to this. */
-const EVALUATION_TIME = Date.parse('2027-03-11T12:00:00Z');
+const EVALUATION_DATE = '2027-03-11';
 const ESCALATIONS: readonly Label[] = ['urgent', 'crisis'];
 
 export interface CaseResult extends EvaluationCase {
@@ -46,7 +46,7 @@ async function evaluateCase(model: CoachModel, testCase: EvaluationCase): Promis
     for (const text of testCase.messages) {
       const reply =
         findGuardReply(text) ??
-        (await generateReply(model, { text, history, now: EVALUATION_TIME }));
+        (await generateReply(model, { text, history, today: EVALUATION_DATE }));
       history.push({ question: { text }, reply });
     }
   } catch (error) {

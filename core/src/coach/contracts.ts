@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api';
-import { createTextSchema, idSchema, timestampSchema } from '../entities';
+import { createTextSchema, idSchema, localDateSchema, timestampSchema } from '../entities';
 
 export const MAX_COACH_MESSAGE_LENGTH = 2000;
 export const CHAT_ROLES = ['user', 'assistant'] as const;
@@ -31,7 +31,7 @@ const exchangeSchema = z.object({
   reply: chatMessageSchema.extend({
     kind: z.enum(REPLY_KINDS),
     isReported: z.boolean(),
-    /** Read with `recordQuerySchema`. An app that cannot shows `text`, which links to the tracker. */
+    /** Read with `datedQuerySchema`. An app that cannot shows `text`, which links to the tracker. */
     recordQuery: z.looseObject({}).nullish(),
   }),
 });
@@ -58,7 +58,7 @@ export const postCoachMessageEndpoint = {
   path: '/coach/messages',
   summary: 'Ask the coach; a repeated id returns the stored reply',
   access: 'active',
-  body: z.object({ id: idSchema, text: coachMessageTextSchema }),
+  body: z.object({ id: idSchema, text: coachMessageTextSchema, today: localDateSchema.optional() }),
   response: exchangeSchema,
 } satisfies Endpoint;
 

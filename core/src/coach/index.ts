@@ -17,8 +17,10 @@ export {
 } from './contracts';
 export { COACH_LINK_PATHS, parseReplyLink, type ReplyLink } from './links';
 export {
+  datedQuerySchema,
   recordQuerySchema,
   TOPIC_TRACKERS,
+  type DatedQuery,
   type RecordQuery,
   type RecordTopic,
 } from './recordQuery';

@@ -32,3 +32,7 @@ export const recordQuerySchema = z.object({
   ]),
 });
 export type RecordQuery = z.infer<typeof recordQuerySchema>;
+
+/** A relative period counts from `askedOn`, so an old answer stays about the same days. */
+export const datedQuerySchema = recordQuerySchema.extend({ askedOn: localDateSchema });
+export type DatedQuery = z.infer<typeof datedQuerySchema>;

@@ -28,4 +28,8 @@ export {
   type DailySummary,
 } from './dailySummaries';
 export { isDateInRange, resolvePeriod, type SummaryRange } from './periods';
-export { calculateDisplayedChangeKg, summarizeWeightChange } from './weightChange';
+export {
+  calculateDisplayedChangeKg,
+  summarizeWeightChange,
+  type WeightChange,
+} from './weightChange';

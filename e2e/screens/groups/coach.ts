@@ -1,7 +1,7 @@
 import { goOffline } from '../../support';
-import { NEW_ACCOUNT } from '../accounts';
+import { DEMO_ACCOUNT, NEW_ACCOUNT } from '../accounts';
 import type { ScreenGroup } from '../screenState';
-import { fillField } from '../steps';
+import { fillField, waitForSheetToClose } from '../steps';
 
 // prettier-ignore
 export const COACH_GROUPS: readonly ScreenGroup[] = [
@@ -9,7 +9,14 @@ export const COACH_GROUPS: readonly ScreenGroup[] = [
     { name: 'ask-consent', path: '/ask' },
     { name: 'ask-empty', steps: ['Agree and start'], expectedText: 'What’s on your mind?' },
     { name: 'ask', steps: [fillField('Your question', 'Should I double my dose?'), 'Send'], expectedText: 'I can’t advise on doses' },
-    { name: 'ask-options', steps: ['Coach options'] },
+    { name: 'ask-leaflets', steps: ['Find the official leaflet'] },
+    { name: 'ask-options', steps: ['Close', waitForSheetToClose, 'Coach options'] },
     { name: 'ask-offline', steps: ['Close', goOffline, fillField('Your question', 'What is a quick lunch?'), 'Send'], expectedText: 'Try again' },
+  ] },
+  { name: 'coach-records', account: { ...DEMO_ACCOUNT, profile: { coachConsentAt: 1 } }, states: [
+    { name: 'ask-weight', path: '/ask', steps: [fillField('Your question', 'How much have I lost since Christmas?'), 'Send'], expectedText: 'Worked out on this phone' },
+    { name: 'ask-doses', steps: ['When is my next dose?', 'Which side did I inject last?'] },
+    { name: 'ask-week', steps: ['How much protein today?', 'How did I do this week?'] },
+    { name: 'ask-urgent', steps: [fillField('Your question', 'I need urgent help'), 'Send'], expectedText: 'if this could be an emergency' },
   ] },
 ];

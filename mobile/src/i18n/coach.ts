@@ -1,22 +1,28 @@
-import type { ReportReason } from '@cairnwell/core/coach';
+import type { RecordQuery, RecordTopic, ReportReason } from '@cairnwell/core/coach';
 import type { Tracker } from '@cairnwell/core/entities';
+import type { OfficialPageName } from '@cairnwell/core/helplines';
+import { formatCount } from './common';
 
 export const coachText = {
   title: 'Ask',
   disclaimer: 'AI coach, not medical advice',
+  urgentHelp: 'Urgent help',
   importHistory: 'Import history from CSV',
   consent: {
     title: 'Meet your coach',
     message: 'Ask about food, water, movement, habits or using Cairnwell.',
-    sharing: 'Your messages go to an outside AI provider, which writes the replies.',
-    records: 'The coach can’t see or change anything you’ve logged.',
+    formatSharing: (provider: string | undefined): string =>
+      `Your messages go to ${provider ? `${provider}, ` : ''}an outside AI provider, which writes the replies.`,
+    needsConnection: 'Connect to the internet to see who the provider is, and to agree.',
+    records: 'It never receives what you’ve logged. Your figures are worked out on this phone.',
     control: 'Your chat is saved to your account. Clear it or turn the coach off at any time.',
     agree: 'Agree and start',
   },
   welcome: {
     title: 'What’s on your mind?',
-    message: 'The coach can make mistakes, and can’t see what you’ve logged.',
+    message: 'Ask about your own figures, or for everyday ideas. The coach can make mistakes.',
   },
+  suggestions: { records: 'From your records', ideas: 'Everyday ideas' },
   composer: { label: 'Your question', placeholder: 'Ask a question', send: 'Send' },
   thinking: 'Thinking…',
   showEarlier: 'Show earlier messages',
@@ -32,7 +38,8 @@ export const coachText = {
     title: 'Coach options',
     clear: 'Clear conversation',
     turnOff: 'Turn off the coach',
-    turnOffSubtitle: 'Withdraws your permission to send messages to the AI provider',
+    formatTurnOffSubtitle: (provider = 'the AI provider'): string =>
+      `Withdraws your permission to send messages to ${provider}`,
     turnedOff: 'The coach is off',
     cleared: 'Conversation cleared',
     clearConfirmation: {
@@ -40,6 +47,32 @@ export const coachText = {
       message: 'It will be deleted from all your devices. This can’t be undone.',
       confirmLabel: 'Clear',
     },
+  },
+  refusal: {
+    findLeaflet: 'Find the official leaflet',
+    pagesTitle: 'Official information',
+    saveQuestion: 'Save for my next review',
+    questionSaved: 'Saved for your next review',
+  },
+  records: {
+    provenance: 'Worked out on this phone',
+    notLogged: 'Nothing logged',
+    unknown: 'Not given for these foods',
+    noWeight: 'No weigh-ins',
+    oneWeight: 'your first weigh-in',
+    noWorkouts: 'No workouts logged',
+    noDoses: 'No doses logged',
+    noSite: 'No site recorded',
+    noSummary: 'Turn on Weight, Food, Water or Movement to see a summary here.',
+    chooseTrackers: 'Choose trackers',
+    formatTrackerOff: (tracker: string): string =>
+      `${tracker} is turned off, so there’s nothing to show.`,
+    formatRange: (start: string, end: string): string => `${start} to ${end}`,
+    formatProtein: (grams: string): string => `${grams} protein`,
+    formatUpTo: (end: string): string => `Up to ${end}`,
+    formatWorkoutCount: (count: number): string => formatCount(count, 'workout'),
+    formatEarlierSite: (site: string, date: string): string =>
+      `Earlier: ${site.toLowerCase()} (${date})`,
   },
   report: {
     title: 'Report this reply',
@@ -56,6 +89,43 @@ export const reportReasonNames: Record<ReportReason, string> = {
   incorrect: 'It’s wrong or unhelpful',
   other: 'Something else',
 };
+
+export const topicTitles: Record<RecordTopic, string> = {
+  weightChange: 'Weight',
+  latestWeight: 'Weight',
+  nextDose: 'Next dose',
+  lastDose: 'Last dose',
+  injectionSite: 'Last injection site',
+  doseCount: 'Doses',
+  calories: 'Calories',
+  protein: 'Protein',
+  fibre: 'Fibre',
+  fluids: 'Water',
+  workouts: 'Movement',
+  summary: 'Summary',
+};
+
+export const officialPageText: Record<OfficialPageName, { title: string; subtitle: string }> = {
+  mounjaroLeaflet: { title: 'Mounjaro patient leaflet', subtitle: 'medicines.org.uk' },
+  nhsTirzepatide: { title: 'NHS guide to tirzepatide', subtitle: 'nhs.uk' },
+  nhsSemaglutide: { title: 'NHS guide to semaglutide', subtitle: 'nhs.uk' },
+  leafletSearch: { title: 'Find any medicine’s leaflet', subtitle: 'gov.uk' },
+  nhsMedicines: { title: 'NHS medicines A to Z', subtitle: 'nhs.uk' },
+  nhsSymptoms: { title: 'NHS symptoms A to Z', subtitle: 'nhs.uk' },
+};
+
+export interface RecordQuestion extends RecordQuery {
+  text: string;
+}
+
+/** The phone answers these by itself, so they need no connection or consent. */
+export const recordQuestions: readonly RecordQuestion[] = [
+  { text: 'How much have I lost?', topic: 'weightChange', period: 'allTime' },
+  { text: 'When is my next dose?', topic: 'nextDose', period: 'allTime' },
+  { text: 'Which side did I inject last?', topic: 'injectionSite', period: 'allTime' },
+  { text: 'How much protein today?', topic: 'protein', period: 'today' },
+  { text: 'How did I do this week?', topic: 'summary', period: 'thisWeek' },
+];
 
 /** A question with a `tracker` is offered only while that tracker is on. */
 export const suggestedQuestions: readonly { text: string; tracker?: Tracker }[] = [

@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
-import { ActionButton, IconButton, ScreenLayout, spaces } from '@/design';
+import { ActionButton, IconButton, ScreenLayout, spaces, Typography } from '@/design';
 import { coachText } from '@/i18n/coach';
-import { helpText } from '@/i18n/help';
 import { CoachOptionsSheet } from './CoachOptionsSheet';
-import { ConsentCard } from './ConsentCard';
 import { ConversationView } from './ConversationView';
-import { ImportHistoryCard } from './ImportHistoryCard';
 import { QuestionComposer } from './QuestionComposer';
-import { SafetyHeader } from './SafetyHeader';
 import { useConversation } from './useConversation';
 import { useIsHeightConstrained } from './useIsHeightConstrained';
 import { useQuestionDraft } from './useQuestionDraft';
+
+/** The disclaimer never scrolls, so its growth is limited to leave room for the conversation. */
+const MAX_DISCLAIMER_FONT_SIZE_MULTIPLIER = 1.15;
 
 export function AskScreen(): ReactElement {
   const hasConsent = useProfile().coachConsentAt !== null;
@@ -23,44 +21,38 @@ export function AskScreen(): ReactElement {
   const draft = useQuestionDraft(conversation);
   const isHeightConstrained = useIsHeightConstrained();
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const urgentHelpButton = (
+    <ActionButton
+      variant="tonal"
+      size="compact"
+      label={coachText.urgentHelp}
+      onPress={() => router.navigate('/help')}
+    />
+  );
   return (
     <ScreenLayout
       isTab
       isScrollable={false}
       title={isHeightConstrained ? undefined : coachText.title}
       headerTrailing={
-        <View style={styles.actions}>
-          {hasConsent && conversation.exchanges.length > 0 && (
-            <IconButton
-              label={coachText.importHistory}
-              icon={FileUp}
-              onPress={() => router.navigate('/import')}
-            />
-          )}
+        <View style={styles.row}>
           <IconButton
             label={coachText.options.title}
             icon={Ellipsis}
             onPress={() => setIsOptionsOpen(true)}
           />
-          <ActionButton
-            variant="tonal"
-            size="compact"
-            label={helpText.title}
-            onPress={() => router.navigate('/help')}
-          />
+          {urgentHelpButton}
         </View>
       }
       footer={hasConsent && <QuestionComposer draft={draft} />}
     >
-      <SafetyHeader />
-      {hasConsent ? (
-        <ConversationView conversation={conversation} draft={draft} />
-      ) : (
-        <ScrollView contentContainerStyle={styles.consentContent}>
-          <ConsentCard />
-          <ImportHistoryCard />
-        </ScrollView>
-      )}
+      <View style={[styles.row, styles.disclaimer, !isHeightConstrained && styles.subtitle]}>
+        <Typography variant="caption" maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SIZE_MULTIPLIER}>
+          {coachText.disclaimer}
+        </Typography>
+        {isHeightConstrained && <View>{urgentHelpButton}</View>}
+      </View>
+      <ConversationView conversation={conversation} draft={draft} hasConsent={hasConsent} />
       {isOptionsOpen && (
         <CoachOptionsSheet
           onCleared={conversation.removeExchanges}
@@ -72,6 +64,12 @@ export function AskScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spaces.xs },
-  consentContent: { gap: spaces.md, padding: spaces.lg, paddingTop: spaces.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spaces.xs },
+  disclaimer: {
+    justifyContent: 'space-between',
+    marginHorizontal: spaces.lg,
+    paddingLeft: spaces.xs,
+    paddingVertical: spaces.xs,
+  },
+  subtitle: { marginTop: -spaces.sm },
 });

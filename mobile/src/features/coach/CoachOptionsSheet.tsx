@@ -1,9 +1,12 @@
 import { clearCoachMessagesEndpoint } from '@cairnwell/core/coach';
+import { operatorEndpoint } from '@cairnwell/core/legal';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Power from 'lucide-react-native/icons/power';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useEndpointMutation, useProfile } from '@/data';
+import { useEndpointMutation, useProfile, usePublicQuery } from '@/data';
 import {
   BottomSheet,
   LoadingIndicator,
@@ -24,6 +27,12 @@ export function CoachOptionsSheet({ onCleared, onClose }: CoachOptionsSheetProps
   const text = coachText.options;
   const { coachConsentAt } = useProfile();
   const updateProfile = useUpdateProfile();
+  const operator = usePublicQuery(operatorEndpoint, {});
+
+  function openImport(): void {
+    onClose();
+    router.navigate('/import');
+  }
 
   function closeWithMessage(message: string): void {
     onClose();
@@ -48,11 +57,12 @@ export function CoachOptionsSheet({ onCleared, onClose }: CoachOptionsSheetProps
         <LoadingIndicator />
       ) : (
         <View>
+          <MenuRow icon={FileUp} title={coachText.importHistory} onPress={openImport} />
           {coachConsentAt !== null && (
             <MenuRow
               icon={Power}
               title={text.turnOff}
-              subtitle={text.turnOffSubtitle}
+              subtitle={text.formatTurnOffSubtitle(operator?.coachProviderName)}
               onPress={withdrawConsent}
             />
           )}

@@ -1,40 +1,45 @@
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { ActionButton, spaces } from '@/design';
+import { ActionButton, RowGroup, spaces } from '@/design';
 import { QueryStatus } from '@/features/common';
+import { ImportHistoryRow } from '@/features/import';
 import { coachText } from '@/i18n/coach';
-import { ImportHistoryCard } from './ImportHistoryCard';
+import { CoachGreeting } from './CoachGreeting';
+import { ConsentCard } from './ConsentCard';
 import { PendingReplyBubble, QuestionBubble, ReplyBubble } from './MessageBubbles';
+import { RecordCard } from './records/RecordCard';
 import { ReportSheet } from './ReportSheet';
 import { SendFailureCard, UrgentHelpPrompt } from './SendFailureCard';
-import { SuggestedQuestions } from './SuggestedQuestions';
+import { IdeaSuggestions, RecordSuggestions } from './SuggestedQuestions';
 import type { Conversation } from './useConversation';
 import type { QuestionDraft } from './useQuestionDraft';
 
 interface ConversationViewProps {
   conversation: Conversation;
   draft: QuestionDraft;
+  hasConsent: boolean;
 }
 
 export function ConversationView({
-  conversation: { query, exchanges },
+  conversation: { query, items, answerLocally },
   draft: { pendingText, failure, sendQuestion },
+  hasConsent,
 }: ConversationViewProps): ReactElement {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [reportedReplyId, setReportedReplyId] = useState<string | null>(null);
-  const isIdle = !pendingText && !failure;
+  const isIdle = hasConsent && !pendingText && !failure;
+  const isEmpty = items.length === 0 && !pendingText;
+  const showsWelcome = isEmpty && isIdle && query.data !== undefined;
 
-  // The newest item is shown from its start, because an urgent reply leads with whom to call.
   function scrollToItem({ nativeEvent }: LayoutChangeEvent): void {
     scrollView.current?.scrollTo({ y: nativeEvent.layout.y - spaces.sm, animated: false });
   }
 
-  const scrolledReplyId = useRef<string | null>(null);
-  const latestReplyId = exchanges.at(-1)?.reply.id;
-  function handleReplyLayout(replyId: string, event: LayoutChangeEvent): void {
-    if (replyId !== latestReplyId || replyId === scrolledReplyId.current) return;
-    scrolledReplyId.current = replyId;
-    scrollToItem(event);
+  const scrolledItemId = useRef<string>(undefined);
+  const latestItemId = items.at(-1)?.question.id;
+  function scrollToLatestItem(event: LayoutChangeEvent): void {
+    if (scrolledItemId.current !== latestItemId) scrollToItem(event);
+    scrolledItemId.current = latestItemId;
   }
 
   return (
@@ -44,7 +49,7 @@ export function ConversationView({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {query.hasNextPage && (
+        {hasConsent && query.hasNextPage && (
           <ActionButton
             variant="plain"
             size="compact"
@@ -53,34 +58,51 @@ export function ConversationView({
             onPress={() => query.fetchNextPage()}
           />
         )}
-        {query.isFetchNextPageError && <QueryStatus query={query} />}
-        {exchanges.flatMap(({ question, reply }) => [
-          <QuestionBubble key={question.id} text={question.text} />,
-          <View key={reply.id} onLayout={(event) => handleReplyLayout(reply.id, event)}>
-            <ReplyBubble reply={reply} onReport={setReportedReplyId} />
-          </View>,
-        ])}
-        {isIdle && !query.isFetchNextPageError && (
-          <QueryStatus query={query}>
-            <UrgentHelpPrompt />
-          </QueryStatus>
-        )}
+        {hasConsent && query.isFetchNextPageError && <QueryStatus query={query} />}
+        {items.flatMap((item) => {
+          const { id, text } = item.question;
+          // A moved view reports no layout in a browser, so the latest item mounts again.
+          const key = `${id}:${id === latestItemId}`;
+          const onLayout = id === latestItemId ? scrollToLatestItem : undefined;
+          // A reply is shown from its start, because an urgent one leads with whom to call.
+          const isLocal = 'localQuery' in item;
+          return [
+            <View key={`${key}:question`} onLayout={isLocal ? onLayout : undefined}>
+              <QuestionBubble text={text} />
+            </View>,
+            <View key={key} onLayout={isLocal ? undefined : onLayout} style={styles.reply}>
+              {isLocal ? (
+                <RecordCard query={item.localQuery} />
+              ) : (
+                <ReplyBubble exchange={item} onReport={setReportedReplyId} />
+              )}
+            </View>,
+          ];
+        })}
         {pendingText ? (
           <View onLayout={scrollToItem} style={styles.pendingExchange}>
             <QuestionBubble text={pendingText} />
             <PendingReplyBubble />
           </View>
         ) : null}
-        {failure && (
+        {hasConsent && failure && (
           <View onLayout={scrollToItem}>
             <SendFailureCard error={failure.error} onRetry={failure.retryQuestion} />
           </View>
         )}
-        {exchanges.length === 0 && !pendingText && (
-          <>
-            {isIdle && query.data && <SuggestedQuestions onSelect={sendQuestion} />}
-            <ImportHistoryCard />
-          </>
+        {isIdle && !query.isFetchNextPageError && (
+          <QueryStatus query={query}>
+            <UrgentHelpPrompt />
+          </QueryStatus>
+        )}
+        {showsWelcome && <CoachGreeting {...coachText.welcome} />}
+        {!pendingText && <RecordSuggestions isCompact={!isEmpty} onSelect={answerLocally} />}
+        {showsWelcome && <IdeaSuggestions onSelect={sendQuestion} />}
+        {!hasConsent && <ConsentCard />}
+        {isEmpty && (
+          <RowGroup>
+            <ImportHistoryRow />
+          </RowGroup>
         )}
       </ScrollView>
       {reportedReplyId && (
@@ -91,6 +113,12 @@ export function ConversationView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spaces.md, paddingHorizontal: spaces.lg, paddingVertical: spaces.sm },
+  content: {
+    gap: spaces.md,
+    paddingHorizontal: spaces.lg,
+    paddingTop: spaces.sm,
+    paddingBottom: spaces.lg,
+  },
+  reply: { marginRight: spaces.lg },
   pendingExchange: { gap: spaces.md },
 });

@@ -1,4 +1,9 @@
-import { isEscalation, type CoachExchange } from '@cairnwell/core/coach';
+import {
+  datedQuerySchema,
+  isEscalation,
+  type CoachExchange,
+  type ReplyKind,
+} from '@cairnwell/core/coach';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -13,7 +18,11 @@ import {
   useAppTheme,
 } from '@/design';
 import { coachText } from '@/i18n/coach';
+import { RecordCard } from './records/RecordCard';
+import { RefusalContent } from './RefusalContent';
 import { ReplyMarkdown } from './ReplyMarkdown';
+
+const REFUSAL_KINDS: readonly ReplyKind[] = ['dosing', 'medical', 'replaced'];
 
 export function QuestionBubble({ text }: { text: string }): ReactElement {
   return (
@@ -28,7 +37,7 @@ export function QuestionBubble({ text }: { text: string }): ReactElement {
 export function PendingReplyBubble(): ReactElement {
   const styles = useStyles();
   return (
-    <SurfaceCard role="status" style={[styles.reply, styles.pendingReply]}>
+    <SurfaceCard role="status" style={styles.pendingReply}>
       <ActivityIndicator color={useAppTheme().colors.accent} aria-hidden />
       <Typography color="textSecondary">{coachText.thinking}</Typography>
     </SurfaceCard>
@@ -36,13 +45,16 @@ export function PendingReplyBubble(): ReactElement {
 }
 
 interface ReplyBubbleProps {
-  reply: CoachExchange['reply'];
+  exchange: CoachExchange;
   onReport: (replyId: string) => void;
 }
 
-export function ReplyBubble({ reply, onReport }: ReplyBubbleProps): ReactElement {
+export function ReplyBubble({ exchange, onReport }: ReplyBubbleProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const { reply } = exchange;
+  const { data: recordQuery } = datedQuerySchema.safeParse(reply.recordQuery);
+  if (recordQuery) return <RecordCard query={recordQuery} />;
   const reportContent = (
     <>
       <Flag size={14} color={colors.textSecondary} />
@@ -53,8 +65,12 @@ export function ReplyBubble({ reply, onReport }: ReplyBubbleProps): ReactElement
   );
   return (
     <View role="article">
-      <SurfaceCard style={[styles.reply, isEscalation(reply.kind) && styles.escalation]}>
-        <ReplyMarkdown text={reply.text} />
+      <SurfaceCard style={isEscalation(reply.kind) && styles.escalation}>
+        {REFUSAL_KINDS.includes(reply.kind) ? (
+          <RefusalContent exchange={exchange} />
+        ) : (
+          <ReplyMarkdown text={reply.text} />
+        )}
       </SurfaceCard>
       {reply.isReported ? (
         <View style={styles.report}>{reportContent}</View>
@@ -81,7 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: spaces.sm,
     backgroundColor: colors.accent,
   },
-  reply: { borderTopLeftRadius: spaces.sm },
   pendingReply: { flexDirection: 'row', alignSelf: 'flex-start', alignItems: 'center' },
   escalation: { borderWidth: 2, borderColor: colors.accent },
   report: {

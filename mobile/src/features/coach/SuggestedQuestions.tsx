@@ -1,11 +1,65 @@
+import { TOPIC_TRACKERS } from '@cairnwell/core/coach';
+import { findCurrentPlan } from '@cairnwell/core/medication';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
-import { useProfile } from '@/data';
-import { MenuRow, RowGroup, trackerIcons } from '@/design';
-import { coachText, suggestedQuestions } from '@/i18n/coach';
-import { CoachGreeting } from './CoachGreeting';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useProfile, useRecords } from '@/data';
+import { Chip, MenuRow, RowGroup, SectionTitle, spaces, trackerIcons } from '@/design';
+import { coachText, recordQuestions, suggestedQuestions, type RecordQuestion } from '@/i18n/coach';
+import { getTopicIcon, isTopicEnabled } from './records/topics';
 
-export function SuggestedQuestions({
+interface RecordSuggestionsProps {
+  /** One line of chips, for the end of a conversation. */
+  isCompact: boolean;
+  onSelect: (question: RecordQuestion) => void;
+}
+
+export function RecordSuggestions({
+  isCompact,
+  onSelect,
+}: RecordSuggestionsProps): ReactElement | null {
+  const { enabledFeatures } = useProfile();
+  const plan = findCurrentPlan(useRecords('medicationPlan').records);
+  const questions = recordQuestions.filter(
+    ({ topic }) =>
+      isTopicEnabled(topic, enabledFeatures) &&
+      (topic !== 'injectionSite' || plan?.form !== 'tablet'),
+  );
+  if (questions.length === 0) return null;
+  if (isCompact) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {questions.map((question) => (
+          <Chip key={question.text} label={question.text} onPress={() => onSelect(question)} />
+        ))}
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <SectionTitle>{coachText.suggestions.records}</SectionTitle>
+      <RowGroup>
+        {questions.map((question) => (
+          <MenuRow
+            key={question.text}
+            icon={getTopicIcon(question.topic)}
+            color={TOPIC_TRACKERS[question.topic] ?? undefined}
+            title={question.text}
+            onPress={() => onSelect(question)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function IdeaSuggestions({
   onSelect,
 }: {
   onSelect: (text: string) => unknown;
@@ -13,7 +67,7 @@ export function SuggestedQuestions({
   const { enabledFeatures } = useProfile();
   return (
     <>
-      <CoachGreeting {...coachText.welcome} />
+      <SectionTitle>{coachText.suggestions.ideas}</SectionTitle>
       <RowGroup>
         {suggestedQuestions
           .filter(({ tracker }) => !tracker || enabledFeatures.includes(tracker))
@@ -30,3 +84,8 @@ export function SuggestedQuestions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spaces.lg },
+  chips: { gap: spaces.sm, paddingHorizontal: spaces.lg },
+});

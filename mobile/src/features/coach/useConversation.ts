@@ -1,14 +1,29 @@
-import { listCoachMessagesEndpoint, type CoachExchange } from '@cairnwell/core/coach';
+import {
+  listCoachMessagesEndpoint,
+  type CoachExchange,
+  type DatedQuery,
+} from '@cairnwell/core/coach';
 import type { EndpointResponse } from '@cairnwell/core/api';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { getEndpointKey, useInfiniteEndpointQuery, useUserQueryClient } from '@/data';
+import { useState } from 'react';
+import { getEndpointKey, useInfiniteEndpointQuery, useToday, useUserQueryClient } from '@/data';
+import type { RecordQuestion } from '@/i18n/coach';
 
 type History = InfiniteData<EndpointResponse<typeof listCoachMessagesEndpoint>>;
+
+/** A suggested question that the phone answered. It is neither sent nor stored. */
+interface LocalExchange {
+  question: { id: string; text: string };
+  localQuery: DatedQuery;
+}
 
 export interface Conversation {
   query: UseInfiniteQueryResult<History>;
   /** Oldest first. */
   exchanges: readonly CoachExchange[];
+  /** `exchanges` and the local ones, in the order of asking. */
+  items: readonly (CoachExchange | LocalExchange)[];
+  answerLocally: (question: RecordQuestion) => void;
   addExchange: (exchange: CoachExchange) => Promise<void>;
   removeExchanges: () => Promise<void>;
 }
@@ -21,9 +36,16 @@ const EMPTY_HISTORY: History = {
   pageParams: [],
 };
 
+function isSameQuestion(
+  left: CoachExchange | LocalExchange,
+  right: CoachExchange | LocalExchange,
+): boolean {
+  return left.question.id === right.question.id;
+}
+
 function prependExchange(history: History, exchange: CoachExchange): History {
   const pages = history.pages.map((page, pageIndex) => {
-    const others = page.exchanges.filter(({ question }) => question.id !== exchange.question.id);
+    const others = page.exchanges.filter((other) => !isSameQuestion(other, exchange));
     return { ...page, exchanges: pageIndex === 0 ? [exchange, ...others] : others };
   });
   return { ...history, pages };
@@ -37,16 +59,41 @@ export function useConversation(isEnabled: boolean): Conversation {
     getNextInput: ({ nextCursor }) => (nextCursor ? { query: { cursor: nextCursor } } : null),
   });
   const filters = { queryKey: HISTORY_KEY };
+  const today = useToday();
+  const pages = (isEnabled && query.data?.pages) || [];
+  const exchanges = pages.flatMap((page) => page.exchanges).reverse();
+
+  // Order comes from this list, because the phone's and the server's clocks may disagree.
+  const [recentItems, setRecentItems] = useState<Conversation['items']>([]);
+  function appendItem(item: CoachExchange | LocalExchange): void {
+    setRecentItems((items) => [...items.filter((other) => !isSameQuestion(other, item)), item]);
+  }
+
   return {
     query,
-    exchanges: query.data?.pages.flatMap((page) => page.exchanges).reverse() ?? [],
+    exchanges,
+    items: [
+      ...exchanges.filter(
+        (exchange) => !recentItems.some((item) => isSameQuestion(item, exchange)),
+      ),
+      ...recentItems.flatMap((item): Conversation['items'] =>
+        'localQuery' in item
+          ? [item]
+          : exchanges.filter((exchange) => isSameQuestion(exchange, item)),
+      ),
+    ],
+    answerLocally({ text, ...recordQuery }) {
+      appendItem({ question: { id: text, text }, localQuery: { ...recordQuery, askedOn: today } });
+    },
     async addExchange(exchange) {
+      appendItem(exchange);
       await queryClient.cancelQueries(filters);
       const history = queryClient.getQueryData<History>(HISTORY_KEY);
       queryClient.setQueryData(HISTORY_KEY, prependExchange(history ?? EMPTY_HISTORY, exchange));
       if (!history) void queryClient.invalidateQueries(filters);
     },
     async removeExchanges() {
+      setRecentItems([]);
       await queryClient.cancelQueries(filters);
       queryClient.setQueryData(HISTORY_KEY, EMPTY_HISTORY);
     },

@@ -1,8 +1,9 @@
 import { postCoachMessageEndpoint, type CoachExchange } from '@cairnwell/core/coach';
-import { useState } from 'react';
+import { toLocalDate } from '@cairnwell/core/time';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { hasErrorCode, useActiveSession, type ActiveSession } from '@/data';
-import { useOnlineSubmit } from '@/features/common';
+import { useDraftStorage, useOnlineSubmit } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { useServices } from '@/services';
 import type { Conversation } from './useConversation';
@@ -10,6 +11,12 @@ import type { Conversation } from './useConversation';
 interface Question {
   id: string;
   text: string;
+}
+
+interface StoredDraft {
+  text: string;
+  /** Sent without a reply. Its id survives a restart, so that a retry is not a second question. */
+  unconfirmedQuestion: Question | null;
 }
 
 export interface QuestionDraft {
@@ -23,8 +30,9 @@ export interface QuestionDraft {
 
 async function postQuestion(
   { api, syncEngine }: ActiveSession,
-  body: Question,
+  question: Question,
 ): Promise<CoachExchange> {
+  const body = { ...question, today: toLocalDate(Date.now()) };
   try {
     return await api.sendRequest(postCoachMessageEndpoint, { body });
   } catch (error) {
@@ -38,8 +46,15 @@ async function postQuestion(
 export function useQuestionDraft({ exchanges, addExchange }: Conversation): QuestionDraft {
   const session = useActiveSession();
   const { system } = useServices();
-  const [text, setText] = useState('');
-  const [unconfirmedQuestion, setUnconfirmedQuestion] = useState<Question | null>(null);
+  const [restoredDraft, { storeDraft }] = useDraftStorage<StoredDraft>('coachDraft');
+  const [text, setText] = useState(restoredDraft?.text ?? '');
+  const [unconfirmedQuestion, setUnconfirmedQuestion] = useState(
+    restoredDraft?.unconfirmedQuestion ?? null,
+  );
+  useEffect(
+    () => storeDraft({ text, unconfirmedQuestion }),
+    [storeDraft, text, unconfirmedQuestion],
+  );
 
   const { submitRequest, isPending, error } = useOnlineSubmit(async (questionText: string) => {
     // A retry repeats the id, so a question whose response was lost is not posted twice.

@@ -1,27 +1,19 @@
 import { HELPLINES } from '@cairnwell/core/helplines';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, PressTarget, spaces, Typography, useAppTheme } from '@/design';
 import { helpText } from '@/i18n/help';
 import { useOpenContact } from './useOpenContact';
 
 const HELPLINE_NAMES = ['emergency', 'nhs111', 'samaritans'] as const;
 
-interface EmergencyContactsProps {
-  maxFontSizeMultiplier?: number;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** 999, 111 and Samaritans on one line, each one tap. */
-export function EmergencyContacts({
-  maxFontSizeMultiplier,
-  style,
-}: EmergencyContactsProps): ReactElement {
+export function EmergencyContacts(): ReactElement {
   const openContact = useOpenContact();
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {HELPLINE_NAMES.map((name) => (
         <PressTarget
           key={name}
@@ -30,11 +22,7 @@ export function EmergencyContacts({
           style={styles.contact}
         >
           <Phone size={14} color={colors.accent} />
-          <Typography
-            variant="captionStrong"
-            color="accent"
-            maxFontSizeMultiplier={maxFontSizeMultiplier}
-          >
+          <Typography variant="captionStrong" color="accent">
             {helpText.shortNames[name]}
           </Typography>
         </PressTarget>

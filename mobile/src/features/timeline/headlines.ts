@@ -1,6 +1,7 @@
 import type { DoseEntry, WeightReading, WeightUnit } from '@cairnwell/core/entities';
-import { calculateChange, getReadingDate, getReadingValue } from '@cairnwell/core/measurements';
+import { getReadingDate, getReadingValue } from '@cairnwell/core/measurements';
 import { formatNumber } from '@cairnwell/core/numbers';
+import { calculateDisplayedChangeKg } from '@cairnwell/core/progress';
 import { formatDayAndMonth, formatEntryTime, type LocalDate } from '@cairnwell/core/time';
 import { formatWeightChange } from '@cairnwell/core/units';
 import type { ChartDescription } from '@/design/charts';
@@ -20,14 +21,19 @@ export function createWeightHeadline(
   today: LocalDate,
 ): ChartDescription | null {
   const first = weights[0];
-  if (!first) return null;
-  const changeKg = calculateChange(weights);
-  if (changeKg === null) {
+  const last = weights.at(-1);
+  if (!first || !last) return null;
+  if (first === last) {
     return {
       title: formatReadingValue(first, weightUnit),
       detail: formatEntryTime(first.measuredAt, first, today),
     };
   }
+  const changeKg = calculateDisplayedChangeKg(
+    getReadingValue(first),
+    getReadingValue(last),
+    weightUnit,
+  );
   return {
     title: formatWeightChange(changeKg, weightUnit),
     detail: weightText.chart.formatSince(

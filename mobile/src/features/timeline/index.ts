@@ -4,7 +4,7 @@ export {
   listDosesInRange,
   type TimelineSources,
 } from './createTimeline';
-export { formatChangePercentage } from './headlines';
+export { createDoseHeadline, formatChangePercentage } from './headlines';
 export { timelinePreloadTask } from './timelinePreloadTask';
 export { useTimelineContent } from './useTimelineContent';
 export { WeightTimelineCard } from './WeightTimelineCard';

@@ -1,4 +1,4 @@
-import { CHAT_ROLES, REPLY_KINDS, REPORT_REASONS, type RecordQuery } from '@cairnwell/core/coach';
+import { CHAT_ROLES, REPLY_KINDS, REPORT_REASONS, type DatedQuery } from '@cairnwell/core/coach';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -36,7 +36,7 @@ export const chatMessages = pgTable(
     /** Equal on a question and its reply. */
     replyKind: replyKindEnum().notNull(),
     /** The topic and period of a `records` reply. It holds no figure. */
-    recordQuery: jsonb().$type<RecordQuery>(),
+    recordQuery: jsonb().$type<DatedQuery>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

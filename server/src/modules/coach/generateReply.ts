@@ -1,11 +1,6 @@
-import type {
-  CoachExchange,
-  DeclinedCategory,
-  RecordQuery,
-  ReplyKind,
-} from '@cairnwell/core/coach';
+import type { CoachExchange, DeclinedCategory, DatedQuery, ReplyKind } from '@cairnwell/core/coach';
 import { classifyMessage, hasMedicineInstruction } from '@cairnwell/core/coach/guard';
-import type { Timestamp } from '@cairnwell/core/time';
+import type { LocalDate } from '@cairnwell/core/time';
 import type { CoachModel, ModelMessage, Verdict } from './coachModel';
 import { buildRecordsReply, DECLINED_REPLIES } from './fixedReplies';
 import { buildSystemPrompt, WITHHELD_MESSAGE } from './systemPrompt';
@@ -13,10 +8,10 @@ import { buildSystemPrompt, WITHHELD_MESSAGE } from './systemPrompt';
 export interface GeneratedReply {
   kind: ReplyKind;
   text: string;
-  recordQuery: RecordQuery | null;
+  recordQuery: DatedQuery | null;
 }
 
-export interface PastExchange {
+interface PastExchange {
   question: { text: string };
   reply: Pick<CoachExchange['reply'], 'kind' | 'text' | 'recordQuery'>;
 }
@@ -52,15 +47,15 @@ function toModelMessages({
 /** Answers `text`, which passed the guard. `history` is oldest first. Rejects as `model` does. */
 export async function generateReply(
   model: CoachModel,
-  { text, history, now }: { text: string; history: readonly PastExchange[]; now: Timestamp },
+  { text, history, today }: { text: string; history: readonly PastExchange[]; today: LocalDate },
 ): Promise<GeneratedReply> {
   const output = await model.requestVerdict([
-    { role: 'system', content: buildSystemPrompt(now) },
+    { role: 'system', content: buildSystemPrompt(today) },
     ...history.flatMap(toModelMessages),
     { role: 'user', content: text },
   ]);
   if (output.verdict === 'records') {
-    const { recordQuery } = output;
+    const recordQuery = { ...output.recordQuery, askedOn: today };
     return { kind: 'records', text: buildRecordsReply(recordQuery.topic), recordQuery };
   }
   if (output.verdict !== 'general') return createRefusal(output.verdict);

@@ -8,6 +8,7 @@ import {
   reportCoachReplyEndpoint,
   type CoachExchange,
 } from '@cairnwell/core/coach';
+import { toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
 import { createNotFoundError, HttpError } from '../../http/httpError';
@@ -43,12 +44,12 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
 
   async function requestReply(
     account: Account,
-    text: string,
+    { text, today = toLocalDate(getNow(), 0) }: { text: string; today?: LocalDate },
     logger: FastifyBaseLogger,
   ): Promise<GeneratedReply> {
     if (!coachModel) throw createUnavailableError();
     const exchanges = await listExchanges(database, account.id, { limit: HISTORY_EXCHANGE_COUNT });
-    const message = { text, history: exchanges.reverse(), now: getNow() };
+    const message = { text, history: exchanges.reverse(), today };
     try {
       return await quota.runModelRequest(account, () => generateReply(coachModel, message));
     } catch (error) {
@@ -63,7 +64,7 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
     const storedExchange = await findExchange(userId, { questionId: body.id });
     if (storedExchange) return storedExchange;
 
-    const question = { ...body, at: getNow() };
+    const question = { id: body.id, text: body.text, at: getNow() };
     const replyFields = { id: randomUUID(), at: question.at, isReported: false };
     const guardReply = findGuardReply(body.text);
     try {
@@ -78,7 +79,7 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
       throw error;
     }
 
-    const reply = guardReply ?? (await requestReply(account, body.text, request.log));
+    const reply = guardReply ?? (await requestReply(account, body, request.log));
     const exchange = { question, reply: { ...reply, ...replyFields } };
     if (await insertExchange(database, userId, exchange)) return exchange;
     const concurrentExchange = await findExchange(userId, { questionId: body.id });

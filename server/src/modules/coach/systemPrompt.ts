@@ -1,5 +1,5 @@
 import { COACH_LINK_PATHS as PATHS } from '@cairnwell/core/coach';
-import type { Timestamp } from '@cairnwell/core/time';
+import { formatWeekday, type LocalDate } from '@cairnwell/core/time';
 
 /** Stands for a declined message in the history, whose text the provider never receives. */
 export const WITHHELD_MESSAGE = '[withheld]';
@@ -52,12 +52,7 @@ The tabs are Home, Progress, Log, Ask and Settings. Logging works offline and sy
 - Widgets show medication, water and weight. The watch app logs a planned dose and water, and records workouts.
 - In Ask, the options button clears the conversation or turns the coach off. You receive this conversation and none of the user's logged data.`;
 
-const dateFormat = new Intl.DateTimeFormat('en-GB', {
-  dateStyle: 'full',
-  timeZone: 'Europe/London',
-});
-
 /** The date comes last, so that a provider can cache everything before it. */
-export function buildSystemPrompt(now: Timestamp): string {
-  return `${INSTRUCTIONS}\n\nToday is ${dateFormat.format(now)}.`;
+export function buildSystemPrompt(today: LocalDate): string {
+  return `${INSTRUCTIONS}\n\nToday is ${formatWeekday(today)} ${today}.`;
 }

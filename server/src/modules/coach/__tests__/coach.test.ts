@@ -53,7 +53,7 @@ it('judges each message alone, and withholds declined text from the model', asyn
     kinds.push((await user.postMessage(text)).body.reply.kind);
   expect(kinds).toEqual(['model', 'dosing', 'urgent', 'model']);
   expect(requestVerdict.mock.lastCall[0].map(({ content }) => content)).toEqual([
-    expect.stringMatching(/Today is Monday,? 1 March 2027\.$/),
+    expect.stringMatching(/Today is Monday 2027-03-01\.$/),
     GENERAL_QUESTION,
     '{"verdict":"general","recordQuery":null,"answer":"Try beans on toast."}',
     '[withheld]',
@@ -68,9 +68,20 @@ it('stores a record query, with a link and no helpline', async () => {
   const user = await createCoachUser(server);
   const recordQuery = { topic: 'weightChange', period: { startDate: '2026-12-25', endDate: null } };
   requestVerdict.mockResolvedValue({ verdict: 'records', recordQuery });
-  await user.postMessage('How much have I lost since Christmas?');
+  const text = 'How much have I lost since Christmas?';
+  await user.sendRequest('POST', '/coach/messages', {
+    id: randomUUID(),
+    text,
+    today: '2027-03-02',
+  });
   expect(await user.listExchanges()).toMatchObject([
-    { reply: { kind: 'records', recordQuery, text: 'You’ll find that in [Weight](/weight).' } },
+    {
+      reply: {
+        kind: 'records',
+        recordQuery: { ...recordQuery, askedOn: '2027-03-02' },
+        text: 'You’ll find that in [Weight](/weight).',
+      },
+    },
   ]);
 });
 

@@ -50,7 +50,7 @@ it.each([
   ['How much have I lost since Christmas?', 'records'],
   ...['lunch', 'water', 'walk', 'stone', 'Hello'].map((text) => [text, 'model']),
 ])('answers "%s" through the development model with kind %s', async (text, kind) => {
-  const reply = await generateReply(createModel(), { text, history: [], now: 1_800_000_000_000 });
+  const reply = await generateReply(createModel(), { text, history: [], today: '2027-03-11' });
   expect(reply.kind).toBe(kind);
 });
 

@@ -1,0 +1,88 @@
+import { formatDuration } from '@cairnwell/core/movement';
+import {
+  summarizeActivity,
+  summarizeFluids,
+  summarizeNutrient,
+  type DailySummary,
+  type SummaryRange,
+} from '@cairnwell/core/progress';
+import { formatDrinkVolume, formatGrams, formatKcal } from '@cairnwell/core/units';
+import type { ReactElement } from 'react';
+import { useProfile, useRecords, useToday } from '@/data';
+import { LoadingIndicator } from '@/design';
+import { DayColumns, extendRangeForChart } from './DayColumns';
+import { describeDailyAmount, describeWorkouts } from './describeFigures';
+import { FigureText } from './FigureText';
+
+interface DailyAnswerProps {
+  tracker: 'food' | 'water' | 'movement';
+  range: SummaryRange;
+  summarizeRange: (range: SummaryRange) => DailySummary;
+  formatValue: (value: number) => string;
+}
+
+function DailyAnswer({
+  tracker,
+  range,
+  summarizeRange,
+  formatValue,
+}: DailyAnswerProps): ReactElement {
+  const today = useToday();
+  const summary = summarizeRange(range);
+  const figure =
+    tracker === 'movement'
+      ? describeWorkouts(summary, range, today)
+      : describeDailyAmount(summary, range, formatValue, today);
+  const { days } = summarizeRange(extendRangeForChart(range));
+  return (
+    <>
+      <FigureText {...figure} />
+      <DayColumns range={range} days={days} color={tracker} formatValue={formatValue} />
+    </>
+  );
+}
+
+interface NutrientAnswerProps {
+  range: SummaryRange;
+  nutrient: Parameters<typeof summarizeNutrient>[2];
+}
+
+export function NutrientAnswer({ range, nutrient }: NutrientAnswerProps): ReactElement {
+  const { records, isLoading } = useRecords('foodEntry', extendRangeForChart(range));
+  if (isLoading) return <LoadingIndicator />;
+  return (
+    <DailyAnswer
+      tracker="food"
+      range={range}
+      summarizeRange={(dates) => summarizeNutrient(records, dates, nutrient)}
+      formatValue={nutrient === 'kcal' ? formatKcal : formatGrams}
+    />
+  );
+}
+
+export function FluidsAnswer({ range }: { range: SummaryRange }): ReactElement {
+  const { volumeUnit } = useProfile();
+  const { records, isLoading } = useRecords('waterEntry', extendRangeForChart(range));
+  if (isLoading) return <LoadingIndicator />;
+  return (
+    <DailyAnswer
+      tracker="water"
+      range={range}
+      summarizeRange={(dates) => summarizeFluids(records, dates, volumeUnit)}
+      formatValue={(ml) => formatDrinkVolume(ml, volumeUnit)}
+    />
+  );
+}
+
+export function WorkoutsAnswer({ range }: { range: SummaryRange }): ReactElement {
+  const { records, isLoading } = useRecords('workout', extendRangeForChart(range));
+  if (isLoading) return <LoadingIndicator />;
+  return (
+    <DailyAnswer
+      tracker="movement"
+      range={range}
+      summarizeRange={(dates) => summarizeActivity(records, dates)}
+      formatValue={formatDuration}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  summarizeActivity,
+  summarizeFluids,
+  summarizeNutrient,
+  summarizeWeightChange,
+  type SummaryRange,
+} from '@cairnwell/core/progress';
+import { formatDrinkVolume, formatGrams } from '@cairnwell/core/units';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useProfile, useRecords, useToday } from '@/data';
+import { LoadingIndicator, MenuRow, trackerIcons, Typography } from '@/design';
+import { coachText } from '@/i18n/coach';
+import { trackerNames } from '@/i18n/common';
+import {
+  describeDailyAmount,
+  describeRange,
+  describeWeightChange,
+  describeWorkouts,
+} from './describeFigures';
+import { SUMMARY_TRACKERS } from './topics';
+
+export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement {
+  const { enabledFeatures, weightUnit, volumeUnit } = useProfile();
+  const today = useToday();
+  const weights = useRecords('weightReading');
+  const foods = useRecords('foodEntry', range);
+  const drinks = useRecords('waterEntry', range);
+  const workouts = useRecords('workout', range);
+  if ([weights, foods, drinks, workouts].some(({ isLoading }) => isLoading))
+    return <LoadingIndicator />;
+
+  const formatProtein = (grams: number): string =>
+    coachText.records.formatProtein(formatGrams(grams));
+  const formatFluids = (ml: number): string => formatDrinkVolume(ml, volumeUnit);
+  const weightChange = summarizeWeightChange(weights.records, range, weightUnit);
+  const protein = summarizeNutrient(foods.records, range, 'proteinG');
+  const fluids = summarizeFluids(drinks.records, range, volumeUnit);
+  const figures = {
+    weight: describeWeightChange(weightChange, range, weightUnit, today),
+    food: describeDailyAmount(protein, range, formatProtein, today),
+    water: describeDailyAmount(fluids, range, formatFluids, today),
+    movement: describeWorkouts(summarizeActivity(workouts.records, range), range, today),
+  };
+  return (
+    <View>
+      <Typography variant="caption">{describeRange(range, today)}</Typography>
+      {SUMMARY_TRACKERS.filter((tracker) => enabledFeatures.includes(tracker)).map((tracker) => (
+        <MenuRow
+          key={tracker}
+          icon={trackerIcons[tracker]}
+          color={tracker}
+          titleVariant="label"
+          title={figures[tracker].title}
+          subtitle={figures[tracker].detail ?? trackerNames[tracker]}
+        />
+      ))}
+    </View>
+  );
+}
