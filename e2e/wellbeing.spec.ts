@@ -1,8 +1,8 @@
 import type { WellbeingCheckin } from '@cairnwell/core/entities';
 import { getCheckinId } from '@cairnwell/core/wellbeing';
-import type { Locator, Page } from '@playwright/test';
 import { choosePickerValue, expect, goOffline, goOnline, resumeApp, test } from './support';
 import { pressButton } from './support/accountSteps';
+import { chooseRatings, getRating } from './support/wellbeing';
 
 const SATURDAY_CHECKIN: WellbeingCheckin = {
   id: getCheckinId('2027-03-06'),
@@ -14,17 +14,6 @@ const SATURDAY_CHECKIN: WellbeingCheckin = {
   note: 'Slept badly',
 };
 const records = { wellbeingCheckin: [SATURDAY_CHECKIN] };
-
-function getRating(page: Page, scale: string, rating: number): Locator {
-  return page
-    .getByRole('radiogroup', { name: scale })
-    .getByRole('radio', { name: `${rating} of 5` });
-}
-
-async function chooseRatings(page: Page, mood: number, energy: number): Promise<void> {
-  await getRating(page, 'Mood', mood).click();
-  await getRating(page, 'Energy', energy).click();
-}
 
 test('a check-in is edited, removed and restored from the history', async ({ page, openApp }) => {
   await openApp({ records, path: '/wellbeing' });

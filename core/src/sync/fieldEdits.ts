@@ -1,21 +1,22 @@
 import { difference } from 'es-toolkit/array/difference';
-import { union } from 'es-toolkit/array/union';
 import { xor } from 'es-toolkit/array/xor';
-import { pick } from 'es-toolkit/object/pick';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { EntityName } from '../entities';
-import { joinTexts } from './fieldMerge';
-import {
-  getFieldStamps,
-  getMergePolicy,
-  getStampField,
-  listFieldNames,
-  listMembers,
-} from './fieldStamps';
-import type { FieldStamps, FieldValues, UnvalidatedVersion } from './recordVersion';
+import { getFieldStamps, getMergePolicy, listFieldNames, listMembers } from './fieldStamps';
+import type { FieldStamps, FieldValues, RecordVersion } from './recordVersion';
 
 function listChangedFields(before: FieldValues, after: FieldValues): string[] {
   return listFieldNames(after).filter((field) => !isEqual(before[field], after[field]));
+}
+
+function listLines(text: unknown): string[] {
+  return typeof text === 'string' ? text.split('\n') : [];
+}
+
+function editList([current = [], before = [], after = []]: string[][]): string[] {
+  const keptItems = difference(current, difference(before, after));
+  return [...keptItems, ...difference(after, [...before, ...current])];
 }
 
 /** Applies the difference between `before` and `after` to `current`, which may have moved on. */
@@ -29,13 +30,9 @@ export function applyFieldEdit(
 
   function editField(field: string): unknown {
     if (isEqual(current[field], before[field])) return after[field];
-    if (texts?.includes(field)) return joinTexts(current[field], after[field]);
-    if (!sets?.includes(field)) return after[field];
-    const [oldMembers, newMembers] = [listMembers(before[field]), listMembers(after[field])];
-    return union(
-      difference(listMembers(current[field]), difference(oldMembers, newMembers)),
-      difference(newMembers, oldMembers),
-    );
+    const values = [current[field], before[field], after[field]];
+    if (texts?.includes(field)) return editList(values.map(listLines)).join('\n').trim() || null;
+    return sets?.includes(field) ? editList(values.map(listMembers)) : after[field];
   }
 
   const entries = listChangedFields(before, after).map(
@@ -61,10 +58,10 @@ export function stampChangedFields(
   return Object.fromEntries(keys.map((key) => [key, stamp]));
 }
 
-/** Returns the fields that the edit which produced `version` changed. */
-export function pickLatestFields(version: UnvalidatedVersion): FieldValues {
-  const fields = Object.entries(getFieldStamps(version))
-    .filter(([, stamp]) => stamp === version.updatedAt)
-    .map(([key]) => getStampField(key));
-  return pick(version.record ?? {}, fields);
+/** Returns `version` with its latest edit, and no earlier one, moved to `updatedAt`. */
+export function restampLatestEdit(version: RecordVersion, updatedAt: number): RecordVersion {
+  const fieldStamps = mapValues(getFieldStamps(version), (stamp) =>
+    stamp === version.updatedAt ? updatedAt : stamp,
+  );
+  return { ...version, updatedAt, fieldStamps };
 }

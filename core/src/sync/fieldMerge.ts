@@ -12,7 +12,7 @@ import {
 import type { UnvalidatedVersion } from './recordVersion';
 
 /** Appends the lines of `second` that `first` lacks, so that a repeated join adds nothing. */
-export function joinTexts(first: unknown, second: unknown): unknown {
+function joinTexts(first: unknown, second: unknown): unknown {
   if (typeof first !== 'string' || typeof second !== 'string') return first ?? second;
   return [first, ...difference(second.split('\n'), first.split('\n'))].join('\n');
 }

@@ -7,7 +7,7 @@ export {
   type WriteResult,
 } from './contracts';
 export { formatCursor, parseCursor, type Cursor } from './cursor';
-export { applyFieldEdit, pickLatestFields, stampChangedFields } from './fieldEdits';
+export { applyFieldEdit, restampLatestEdit, stampChangedFields } from './fieldEdits';
 export { compactFieldStamps, getFieldStamps, getNextStamp, hasSeenStamps } from './fieldStamps';
 export { MAX_BATCH_WRITE_COUNT, MAX_LARGE_BATCH_WRITE_COUNT, MAX_SYNC_BODY_BYTES } from './limits';
 export {

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@cairnwell/core/time';
 import { expect, test } from 'vitest';
 import { createTestServer } from '../../../../server/src/__tests__/harness';
-import { createApiClient } from '../api/apiClient';
-import { commitChanges } from '../store/commitChanges';
 import { selectPullPosition } from '../store/cursor';
 import { enqueueWrites, selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
 import { readRecords } from '../store/queries';
@@ -14,48 +12,14 @@ import {
   patchRecord,
   undoImportBatch,
 } from '../store/recordChanges';
-import { synchronizeStore } from '../sync/synchronizeStore';
-import {
-  createDevice,
-  createInjectingFetch,
-  createWaterFields,
-  createWeightFields,
-  NOW,
-} from './support';
+import { createInjectingFetch, createWaterFields, createWeightFields, NOW } from './support';
+import { createClient, createClientPair } from './syncClients';
 
 const server = await createTestServer();
 const fetchFromServer = createInjectingFetch(server.app);
 
-async function createClient(token: string) {
-  const device = await createDevice();
-  const network = { apiUrl: 'https://api.cairnwell.test', fetch: fetchFromServer };
-  const api = createApiClient({ network, token });
-  const syncStore = (store = device.store) => synchronizeStore(store, api);
-  await syncStore();
-  return {
-    ...device,
-    network,
-    syncStore,
-    saveChanges: (...changes) => commitChanges(device.store, changes),
-  };
-}
-
-async function createClientPair() {
-  const user = await server.createActiveUser();
-  const clients = [await createClient(user.token), await createClient(user.token)];
-  async function readConvergedRecords(entity) {
-    for (const client of [...clients, ...clients]) await client.syncStore();
-    const [first, second] = await Promise.all(
-      clients.map(({ store }) => readRecords(store, entity)),
-    );
-    expect(second).toEqual(first);
-    return first;
-  }
-  return { user, phone: clients[0], tablet: clients[1], readConvergedRecords };
-}
-
 test('a write whose reply was lost is stored once', async () => {
-  const { phone, readConvergedRecords } = await createClientPair();
+  const { phone, readConvergedRecords } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   phone.network.fetch = async (...request) => {
     await fetchFromServer(...request);
@@ -67,7 +31,7 @@ test('a write whose reply was lost is stored once', async () => {
 });
 
 test('overlapping runs on one store send every queued write', async () => {
-  const { user, phone } = await createClientPair();
+  const { user, phone } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   await phone.saveChanges(createRecord('weightReading', createWeightFields(90)));
   await Promise.all([phone.syncStore(), phone.syncStore()]);
@@ -80,7 +44,7 @@ test('overlapping runs on one store send every queued write', async () => {
 test.each([200, 400, 404, 413, 429, 503])(
   'a proxy page with status %i drops nothing',
   async (status) => {
-    const { phone } = await createClientPair();
+    const { phone } = await createClientPair(server);
     await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
     phone.network.fetch = async () => new Response('<html></html>', { status });
     await expect(phone.syncStore()).rejects.toThrow('invalidResponse');
@@ -89,7 +53,7 @@ test.each([200, 400, 404, 413, 429, 503])(
 );
 
 test('a rejected record is listed and does not block later writes', async () => {
-  const { phone, readConvergedRecords } = await createClientPair();
+  const { phone, readConvergedRecords } = await createClientPair(server);
   const record = { ...createWaterFields(-1), id: randomUUID(), updatedAt: NOW };
   await phone.store.runTransaction((transaction) =>
     enqueueWrites(transaction, [{ entity: 'waterEntry', id: record.id, updatedAt: NOW, record }]),
@@ -102,7 +66,7 @@ test('a rejected record is listed and does not block later writes', async () => 
 });
 
 test('a refused deletion returns its record, and can be repeated', async () => {
-  const { phone, readConvergedRecords } = await createClientPair();
+  const { phone, readConvergedRecords } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   const [{ id }] = await readConvergedRecords('waterEntry');
   await phone.saveChanges(deleteRecord('waterEntry', id));
@@ -120,7 +84,7 @@ test('a refused deletion returns its record, and can be repeated', async () => {
 });
 
 test('a deletion wins over a later edit from another device', async () => {
-  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  const { phone, tablet, readConvergedRecords } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   const [{ id }] = await readConvergedRecords('waterEntry');
   phone.clock.now += DAY_MS;
@@ -130,7 +94,7 @@ test('a deletion wins over a later edit from another device', async () => {
 });
 
 test('a sample imported again on another device keeps its correction', async () => {
-  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  const { phone, tablet, readConvergedRecords } = await createClientPair(server);
   const id = randomUUID();
   const sample = insertRecord('weightReading', id, createWeightFields(90));
   await phone.saveChanges(sample, patchRecord('weightReading', id, { correctedValue: 89 }));
@@ -142,7 +106,7 @@ test('a sample imported again on another device keeps its correction', async () 
 });
 
 test('undoing a batch removes its rows everywhere, edited ones included', async () => {
-  const { phone, tablet, readConvergedRecords } = await createClientPair();
+  const { phone, tablet, readConvergedRecords } = await createClientPair(server);
   const importBatchId = randomUUID();
   await phone.saveChanges(
     createRecord(
@@ -164,7 +128,7 @@ test('undoing a batch removes its rows everywhere, edited ones included', async 
 });
 
 test('an unreadable month is quarantined and pulled again', async () => {
-  const { phone } = await createClientPair();
+  const { phone } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   await phone.syncStore();
   await phone.database.setMany({ 'records/waterEntry/2027-06': '[{"id":' });
@@ -176,7 +140,7 @@ test('an unreadable month is quarantined and pulled again', async () => {
 });
 
 test('after an epoch change the device returns what the database lacks', async () => {
-  const { user, phone, readConvergedRecords } = await createClientPair();
+  const { user, phone, readConvergedRecords } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   await phone.syncStore();
   await server.queryRows('delete from water_entries where user_id = $1', user.id);
@@ -185,7 +149,7 @@ test('after an epoch change the device returns what the database lacks', async (
 });
 
 test('records behind an unreadable outbox item still reach the server', async () => {
-  const { user, phone } = await createClientPair();
+  const { user, phone } = await createClientPair(server);
   await phone.saveChanges(createRecord('waterEntry', createWaterFields(250)));
   await phone.database.setMany({ 'outbox/000000000001': '[{"entity' });
   await phone.syncStore(await phone.openStore());
@@ -194,6 +158,7 @@ test('records behind an unreadable outbox item still reach the server', async ()
 
 test('the time of the last synced change is stored, and an idle sync leaves it', async () => {
   const { store, clock, saveChanges, syncStore } = await createClient(
+    server,
     (await server.createActiveUser()).token,
   );
   clock.now += DAY_MS;

@@ -5,7 +5,8 @@ import {
   getNextStamp,
   hasSeenStamps,
   isFinalTombstone,
-  pickLatestFields,
+  mergeVersions,
+  restampLatestEdit,
   restoreUnknownValues,
   stampChangedFields,
   toKnownRecord,
@@ -23,7 +24,11 @@ export class RecordDeletedError extends Error {
 }
 
 /** Returns the fields after `change`, with only the enum values that this release knows. */
-function buildFields(change: RecordWrite, current: RecordVersion | undefined): FieldValues {
+function buildFields(
+  change: RecordWrite,
+  current: RecordVersion | undefined,
+  updatedAt: number,
+): FieldValues {
   const { entity } = change;
   const defaults = getFieldDefaults(entity);
   const readFields = (record: FieldValues | null | undefined): FieldValues =>
@@ -49,9 +54,9 @@ function buildFields(change: RecordWrite, current: RecordVersion | undefined): F
     case 'restore':
       return readFields(change.version.record);
     case 'retry':
-      return current?.record && entityRegistry[entity].fieldMerge
-        ? readFields({ ...current.record, ...pickLatestFields(change.version) })
-        : readFields(change.version.record);
+      return readFields(
+        mergeVersions(current, restampLatestEdit(change.version, updatedAt)).record,
+      );
   }
 }
 
@@ -86,7 +91,11 @@ export function buildNextVersion(
     return { ...envelope, record: null, fieldStamps: getFieldStamps(current) };
 
   const { getSchema, fieldMerge } = entityRegistry[entity];
-  const knownRecord = getSchema().parse({ ...buildFields(change, current), id, updatedAt });
+  const knownRecord = getSchema().parse({
+    ...buildFields(change, current, updatedAt),
+    id,
+    updatedAt,
+  });
   const original = ('version' in change ? change.version : current)?.record;
   const record = original ? restoreUnknownValues(entity, original, knownRecord) : knownRecord;
   if (!fieldMerge) return { ...envelope, record };

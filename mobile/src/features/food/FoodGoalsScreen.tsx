@@ -1,9 +1,9 @@
 import { PROFILE_ID } from '@cairnwell/core/entities';
 import { createFoodGoalsFormSchema } from '@cairnwell/core/food';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { patchRecord, useProfile } from '@/data';
+import { editRecord, useProfile } from '@/data';
 import { ActionButton, NoticeBanner, ScreenLayout, SurfaceCard } from '@/design';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
@@ -12,19 +12,21 @@ import { formatAmountInput } from './formatting';
 import { FormNutrientField } from './FormNutrientField';
 
 export function FoodGoalsScreen(): ReactElement {
-  const profile = useProfile();
+  const [initialProfile] = useState(useProfile());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createFoodGoalsFormSchema()),
     defaultValues: {
-      kcalGoal: formatAmountInput(profile.kcalGoal),
-      proteinGoalG: formatAmountInput(profile.proteinGoalG),
-      fibreGoalG: formatAmountInput(profile.fibreGoalG),
+      kcalGoal: formatAmountInput(initialProfile.kcalGoal),
+      proteinGoalG: formatAmountInput(initialProfile.proteinGoalG),
+      fibreGoalG: formatAmountInput(initialProfile.fibreGoalG),
     },
   });
   const closeForm = useDiscardGuard(formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const saveGoals = handleSubmit((goals) =>
-    saveAndClose([patchRecord('profile', PROFILE_ID, goals)], { message: foodText.goals.updated }),
+    saveAndClose([editRecord('profile', PROFILE_ID, initialProfile, goals)], {
+      message: foodText.goals.updated,
+    }),
   );
   return (
     <ScreenLayout
