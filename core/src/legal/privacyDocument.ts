@@ -53,7 +53,7 @@ export const privacyDocument: LegalDocument = {
       blocks: [
         [
           'Our hosting provider stores our database, and our email provider delivers your codes.',
-          'If you agree to use the coach, our AI provider receives the conversation. It is not sent your account details or anything you have logged.',
+          'If you agree to use the coach, our AI provider, named under “Who we are”, receives the conversation and the date. It is not sent your account details or anything you have logged: answers from your records are worked out on your phone.',
           'Sentry receives crash reports: the kind of error, where in the app’s code it happened, and the app and phone versions. They hold nothing that you typed or logged.',
           'Google supplies the map behind a workout route, so it learns which area is on screen.',
           'On Android, Google’s ML Kit reads barcodes on your phone. It sends Google usage figures, such as your phone’s model and how fast it ran, and never a picture.',

@@ -15,7 +15,7 @@ function formatLink(name: HelplineName): string {
 
 const joinParagraphs = (...paragraphs: string[]): string => paragraphs.join('\n\n');
 
-const REFUSAL_FOOTER = `> If it’s urgent, call ${formatLink('nhs111')} or your GP. In an emergency, call ${formatLink('emergency')}.`;
+const REFUSAL_FOOTER = `> Urgent: ${formatLink('nhs111')} or your GP. Emergency: ${formatLink('emergency')}.`;
 
 /** Markdown. The urgent and crisis replies lead with the services and name no condition. */
 export const DECLINED_REPLIES: Record<DeclinedCategory, string> = {
@@ -35,7 +35,7 @@ export const DECLINED_REPLIES: Record<DeclinedCategory, string> = {
     REFUSAL_FOOTER,
   ),
   medical: joinParagraphs(
-    'I can’t advise on medicines or symptoms. Your clinician or pharmacist can help, and the official leaflet or NHS page may cover it.',
+    'I can’t advise on medicines or symptoms. Your clinician or pharmacist can help, and the leaflet may cover it.',
     REFUSAL_FOOTER,
   ),
 };
