@@ -53,12 +53,19 @@ export function mergeVersions(
   stored: RecordVersion | undefined,
   incoming: RecordVersion,
 ): UnvalidatedVersion {
-  if (stored?.record && entityRegistry[stored.entity].fieldMerge) {
-    const { record, fieldStamps } = incoming;
-    if (record && !isDeletedBefore(stored, incoming) && !isDeletedBefore(incoming, stored))
-      return mergeFields(stored, incoming);
-    if (!record && fieldStamps && !hasSeenStamps(fieldStamps, getFieldStamps(stored)))
-      return stored;
+  if (!stored) return incoming;
+  const winner = shouldReplaceVersion(stored, incoming) ? incoming : stored;
+  if (!entityRegistry[stored.entity].fieldMerge) return winner;
+  if (!incoming.record) {
+    const { fieldStamps } = incoming;
+    return fieldStamps && !hasSeenStamps(fieldStamps, getFieldStamps(stored)) ? stored : winner;
   }
-  return !stored || shouldReplaceVersion(stored, incoming) ? incoming : stored;
+  if (stored.record) {
+    const isRecreated = isDeletedBefore(stored, incoming) || isDeletedBefore(incoming, stored);
+    return isRecreated ? winner : mergeFields(stored, incoming);
+  }
+  if (winner === stored) return stored;
+  // Without `deletedAt`, a repeated write from before the deletion would merge in again.
+  const deletedAt = Math.max(stored.updatedAt, incoming.fieldStamps?.deletedAt ?? 0);
+  return { ...incoming, fieldStamps: { ...getFieldStamps(incoming), deletedAt } };
 }

@@ -170,6 +170,16 @@ describe('check-in', () => {
     expect(await readCheckin()).toMatchObject({ note: 'Sick at 7' });
   });
 
+  test('does not regain a deleted note after a later check-in on another device', async () => {
+    const { user, phone, tablet, readCheckin } = await createDevices();
+    const [{ next }] = await phone.saveChanges(saveCheckin({ note: 'Private' }));
+    await phone.saveChanges(deleteRecord('wellbeingCheckin', CHECKIN_ID));
+    await tablet.saveChanges(saveCheckin({ mood: 4 }));
+    await readCheckin();
+    await user.pushWrites('wellbeingCheckin', [next]);
+    expect(await readCheckin()).toMatchObject({ mood: 4, note: null });
+  });
+
   test('does not regain a deleted note when it is created again', async () => {
     const { user, phone, readCheckin } = await createDevices();
     const [{ next }] = await phone.saveChanges(saveCheckin({ note: 'Private' }));

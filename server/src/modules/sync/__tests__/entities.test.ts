@@ -33,8 +33,10 @@ describe.each(ENTITY_NAMES)('%s', (entity) => {
     const newerRecord = { ...record, updatedAt: 3000 };
     await user.pushRecords(entity, [newerRecord]);
     const isFinal = entityRegistry[entity].deletePolicy === 'final';
+    const fieldStamps =
+      entityRegistry[entity].fieldMerge && expect.objectContaining({ deletedAt: 2000 });
     expect((await user.pullChanges()).changes).toEqual([
-      isFinal ? tombstone : { ...version, updatedAt: 3000, record: newerRecord },
+      isFinal ? tombstone : { ...version, updatedAt: 3000, record: newerRecord, fieldStamps },
     ]);
   });
 
