@@ -104,7 +104,7 @@ test('shares a draft that survived going offline, then edits and removes it', as
   await expect(getField(page, 'Recipe name')).toHaveValue('');
 });
 
-test('a reported recipe reaches moderators and vanishes when hidden', async ({ page, openApp }) => {
+test('a reported recipe reaches moderators, and one hidden while it is open vanishes', async ({ page, openApp }) => {
   const { id, title } = await sharePost(await createAccount(), 'recipes');
   await openApp({ path: `/recipes/${id}` });
   await choosePostOption(page, 'Report this recipe', 'Spam or advertising');
@@ -112,7 +112,13 @@ test('a reported recipe reaches moderators and vanishes when hidden', async ({ p
   expect(
     await queryDatabase('select title, reason from open_reports where item_id = $1', [id]),
   ).toEqual([{ title, reason: 'spam' }]);
-  await queryDatabase('update recipes set hidden = true where id = $1', [id]);
-  await page.reload();
-  await expect(page.getByText('This is no longer available')).toBeVisible();
+
+  const otherRecipe = await sharePost(await createAccount(), 'recipes');
+  await page.goto(`/recipes/${otherRecipe.id}`);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('radio', { name: 'Difficulty 2' }).click();
+  await queryDatabase('update recipes set hidden = true where id = $1', [otherRecipe.id]);
+  await pressButton(page, 'Save rating');
+  await expect(page.getByText('This is no longer available', { exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: otherRecipe.title })).toBeHidden();
 });

@@ -74,10 +74,11 @@ test('reports an idea, blocks its author and unblocks them', async ({ page, open
   await pressButton(page, /^Roadmap/);
   await page.getByRole('radio', { name: 'Newest' }).click();
   await getPostCard(page, title).click();
-  await choosePostOption(page, 'Report this idea', 'Offensive or abusive');
+  await pressButton(page, 'Options');
+  await pressButton(page, 'Report this idea');
+  await page.getByRole('switch', { name: 'Also block Alex' }).click();
+  await pressButton(page, 'Offensive or abusive');
   await expect(page.getByText('Reported. Thank you.')).toBeVisible();
-  await choosePostOption(page, 'Block this author', 'Block');
-  await expect(page.getByText('Author blocked')).toBeVisible();
   await expect(getPostCard(page, otherIdea.title)).toBeHidden();
 
   await pressButton(page, 'Back');
@@ -89,4 +90,26 @@ test('reports an idea, blocks its author and unblocks them', async ({ page, open
   await pressButton(page, /^Roadmap/);
   await page.getByRole('radio', { name: 'Newest' }).click();
   await expect(getPostCard(page, otherIdea.title)).toBeVisible();
+  await expect(getPostCard(page, title)).toBeHidden();
+
+  await getPostCard(page, otherIdea.title).click();
+  await choosePostOption(page, 'Block this author', 'Block');
+  await expect(page.getByText('Author blocked')).toBeVisible();
+});
+
+test('hides one anonymous idea, and drops one that a moderator has just hidden', async ({ page, openApp }) => {
+  const author = await createAccount();
+  const { title } = await sharePost(author, 'roadmap');
+  const otherIdea = await sharePost(author, 'roadmap');
+  await openApp({ path: '/roadmap' });
+  await page.getByRole('radio', { name: 'Newest' }).click();
+  await getPostCard(page, title).click();
+  await choosePostOption(page, 'Hide this idea', 'Hide');
+  await expect(getPostCard(page, otherIdea.title)).toBeVisible();
+  await expect(getPostCard(page, title)).toBeHidden();
+
+  await queryDatabase('update roadmap_items set hidden = true where id = $1', [otherIdea.id]);
+  await page.getByRole('checkbox', { name: `Vote for ${otherIdea.title}` }).click();
+  await expect(page.getByText(/^This is no longer available/)).toBeVisible();
+  await expect(getPostCard(page, otherIdea.title)).toBeHidden();
 });

@@ -9,11 +9,11 @@ export type PostReportReason = (typeof POST_REPORT_REASONS)[number];
 const postReferenceSchema = z.object({ postKind: z.enum(POST_KINDS), postId: idSchema });
 export type PostReference = z.infer<typeof postReferenceSchema>;
 
-/** The name and title are those of the post from which the author was blocked. */
+/** The name and title are the blocked post's. Without a name, the block covers no later post. */
 const authorBlockSchema = z.object({
   id: idSchema,
   authorName: z.string().nullable(),
-  /** Null while staff hide the post. */
+  /** Null once the post is hidden or deleted. */
   postTitle: z.string().nullable(),
 });
 export type AuthorBlock = z.infer<typeof authorBlockSchema>;
@@ -21,7 +21,7 @@ export type AuthorBlock = z.infer<typeof authorBlockSchema>;
 export const reportPostEndpoint = {
   method: 'POST',
   path: '/reports',
-  summary: 'Report a recipe or roadmap item; a repeat replaces the earlier report',
+  summary: 'Report a post and hide it from the caller; a repeat replaces the earlier report',
   access: 'active',
   body: postReferenceSchema.extend({ reason: z.enum(POST_REPORT_REASONS) }),
   response: emptyResponseSchema,
@@ -32,7 +32,7 @@ export const blockAuthorEndpoint = {
   method: 'POST',
   path: '/blocks',
   summary:
-    'Hide from the caller an author’s named posts, or anonymous ones if this post is anonymous',
+    'Hide a post from the caller and, if it is named, its author’s other named posts',
   access: 'active',
   body: postReferenceSchema,
   response: emptyResponseSchema,

@@ -69,7 +69,7 @@ async function insertRecipes(transaction: QueryExecutor, now: Timestamp): Promis
   // The oldest recipe gets no rating, and each later one gets one more.
   const ratings = rows.flatMap(({ id }, recipeIndex) =>
     Array.from({ length: recipeIndex }, (_, memberIndex) => ({
-      userId: getMemberId(memberIndex),
+      userId: getMemberId(MEMBER_RECIPES.length + memberIndex),
       recipeId: id,
       stars:
         memberIndex <= recipeIndex % 4 ? 3 + (recipeIndex % 2) : 5 - Number(memberIndex % 5 === 4),

@@ -1,6 +1,16 @@
+import type { Page } from '@playwright/test';
+import { createAccount } from '../../support';
+import { sharePost } from '../../support/posts';
 import { NEW_ACCOUNT } from '../accounts';
 import type { ScreenGroup } from '../screenState';
 import { fillField, pressFirstButton, shareIdea } from '../steps';
+
+function openNewIdea(authorName: string | null) {
+  return async (page: Page) => {
+    const { id } = await sharePost(await createAccount(), 'roadmap', authorName);
+    await page.goto(`/roadmap/${id}`);
+  };
+}
 
 // prettier-ignore
 export const COMMUNITY_GROUPS: readonly ScreenGroup[] = [
@@ -15,5 +25,9 @@ export const COMMUNITY_GROUPS: readonly ScreenGroup[] = [
     { name: 'roadmap', path: '/roadmap' },
     { name: 'idea', steps: [pressFirstButton(/^(Suggested|Planned), /)] },
     { name: 'idea-options', steps: ['Options'] },
+    { name: 'idea-report', steps: [openNewIdea('Alex'), 'Options', 'Report this idea'] },
+    { name: 'idea-hide', steps: [openNewIdea(null), 'Options', 'Hide this idea'] },
+    { name: 'idea-hidden', steps: ['Hide'], expectedText: 'Idea hidden' },
+    { name: 'hidden-posts', path: '/settings/blocked-authors', expectedText: 'Hidden post' },
   ] },
 ];

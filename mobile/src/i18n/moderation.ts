@@ -1,9 +1,17 @@
 import type { Author } from '@cairnwell/core/moderation';
 import { formatNumber } from '@cairnwell/core/numbers';
 
+const HIDE_MESSAGE =
+  'It was shared without a name, so only this post is hidden. You can show it again from Blocked authors in Settings.';
+
 export const postKindText = {
   recipe: {
     report: 'Report this recipe',
+    hide: {
+      action: 'Hide this recipe',
+      confirmation: { title: 'Hide this recipe?', message: HIDE_MESSAGE, confirmLabel: 'Hide' },
+      done: 'Recipe hidden',
+    },
     remove: 'Remove recipe',
     removeConfirmation: {
       title: 'Remove this recipe?',
@@ -15,6 +23,11 @@ export const postKindText = {
   },
   roadmapItem: {
     report: 'Report this idea',
+    hide: {
+      action: 'Hide this idea',
+      confirmation: { title: 'Hide this idea?', message: HIDE_MESSAGE, confirmLabel: 'Hide' },
+      done: 'Idea hidden',
+    },
     remove: 'Withdraw idea',
     removeConfirmation: {
       title: 'Withdraw this idea?',
@@ -34,13 +47,14 @@ export const moderationText = {
   },
   report: {
     message:
-      'What’s wrong with it? Our moderators will take a look. The author won’t know who reported it.',
+      'What’s wrong with it? Our moderators will take a look, and you won’t see it again. The author won’t know who reported it.',
     reasons: {
       offensive: 'Offensive or abusive',
       unsafe: 'Unsafe, or medical advice',
       spam: 'Spam or advertising',
       other: 'Something else',
     },
+    formatAlsoBlock: (name: string): string => `Also block ${name}`,
     thanks: 'Reported. Thank you.',
   },
   block: {
@@ -48,20 +62,30 @@ export const moderationText = {
     confirmation: {
       title: 'Block this author?',
       message:
-        'You won’t see their recipes or ideas, and they won’t be told. Named and anonymous posts are blocked separately. You can unblock them in Settings.',
+        'You won’t see the recipes or ideas that they share with a name, and they won’t be told. You can unblock them in Settings.',
       confirmLabel: 'Block',
     },
     done: 'Author blocked',
   },
   blockList: {
     title: 'Blocked authors',
-    anonymous: 'Anonymous member',
-    formatSource: (postTitle: string | null): string =>
-      postTitle === null ? 'Author of a removed post' : `Author of “${postTitle}”`,
-    unblock: 'Unblock',
-    formatUnblockLabel: (postTitle: string | null): string =>
-      `Unblock the author of ${postTitle ?? 'a removed post'}`,
-    unblocked: 'Author unblocked',
+    author: {
+      formatSource: (postTitle: string | null): string =>
+        postTitle === null ? 'Author of a removed post' : `Author of “${postTitle}”`,
+      unblock: 'Unblock',
+      formatUnblockLabel: (postTitle: string | null): string =>
+        `Unblock the author of ${postTitle ?? 'a removed post'}`,
+      unblocked: 'Author unblocked',
+    },
+    post: {
+      title: 'Hidden post',
+      formatSource: (postTitle: string | null): string =>
+        postTitle === null ? 'It has since been removed' : `“${postTitle}”, by a member`,
+      unblock: 'Show again',
+      formatUnblockLabel: (postTitle: string | null): string =>
+        `Show again: ${postTitle ?? 'a removed post'}`,
+      unblocked: 'No longer hidden',
+    },
     empty: {
       title: 'No one is blocked',
       message: 'To block someone, open one of their recipes or ideas and choose Options.',

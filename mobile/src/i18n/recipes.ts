@@ -45,6 +45,7 @@ export const recipesText = {
   rating: {
     prompt: 'Made it? Rate it',
     title: 'Your rating',
+    ownRecipe: 'This is your recipe, so your rating isn’t counted in its average.',
     stars: 'How good was it?',
     formatStars: (count: number): string => formatCount(count, 'star'),
     difficulty: 'How hard was it to make?',

@@ -23,20 +23,21 @@ import { VISIBILITY_ENDPOINTS } from './visibilityEndpoints';
 const text = moderationText.blockList;
 
 function BlockCard({ block }: { block: AuthorBlock }): ReactElement {
+  const cardText = block.authorName === null ? text.post : text.author;
   const { mutate, isPending } = useEndpointMutation(deleteBlockEndpoint, {
     invalidatedEndpoints: VISIBILITY_ENDPOINTS,
-    onSuccess: () => showToast({ message: text.unblocked }),
+    onSuccess: () => showToast({ message: cardText.unblocked }),
     onError: (error) => showToast({ message: describeError(error) }),
   });
   return (
     <SurfaceCard>
       <View>
-        <Typography variant="label">{block.authorName ?? text.anonymous}</Typography>
-        <Typography variant="caption">{text.formatSource(block.postTitle)}</Typography>
+        <Typography variant="label">{block.authorName ?? text.post.title}</Typography>
+        <Typography variant="caption">{cardText.formatSource(block.postTitle)}</Typography>
       </View>
       <ActionButton
-        label={text.unblock}
-        accessibilityLabel={text.formatUnblockLabel(block.postTitle)}
+        label={cardText.unblock}
+        accessibilityLabel={cardText.formatUnblockLabel(block.postTitle)}
         variant="tonal"
         size="compact"
         isBusy={isPending}

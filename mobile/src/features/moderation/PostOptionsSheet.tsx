@@ -7,6 +7,7 @@ import {
 } from '@cairnwell/core/moderation';
 import { deleteRecipeEndpoint } from '@cairnwell/core/recipes';
 import { withdrawSuggestionEndpoint } from '@cairnwell/core/roadmap';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,11 +24,13 @@ import {
   NoticeBanner,
   requestConfirmation,
   showToast,
+  SwitchRow,
   Typography,
   type LabelledAction,
 } from '@/design';
 import { describeError } from '@/features/common';
 import { moderationText, postKindText } from '@/i18n/moderation';
+import { useUnavailablePostHandler } from './useUnavailablePostHandler';
 import { VISIBILITY_ENDPOINTS } from './visibilityEndpoints';
 
 const REMOVAL_ENDPOINTS = { recipe: deleteRecipeEndpoint, roadmapItem: withdrawSuggestionEndpoint };
@@ -48,30 +51,35 @@ export function PostOptionsSheet({
 }: PostOptions & { onClose: () => void }): ReactElement {
   const text = postKindText[postKind];
   const reference = { postKind, postId: post.id };
+  const { kind: authorKind, name: authorName } = post.author;
+  // Blocking an anonymous author would reveal their other posts, so only this post is hidden.
+  const blockText = authorName === null ? text.hide : moderationText.block;
   const [isReporting, setIsReporting] = useState(false);
-
-  function closeSheet(message: string): void {
-    onClose();
-    showToast({ message });
-  }
+  const [isAlsoBlocking, setIsAlsoBlocking] = useState(false);
 
   function closePost(message: string): void {
-    closeSheet(message);
+    onClose();
+    showToast({ message });
     navigateBack();
   }
 
-  const report = useEndpointMutation(reportPostEndpoint);
-  const block = useEndpointMutation(blockAuthorEndpoint, {
-    invalidatedEndpoints: VISIBILITY_ENDPOINTS,
-  });
-  const removal = useEndpointMutation(REMOVAL_ENDPOINTS[postKind], {
-    invalidatedEndpoints: VISIBILITY_ENDPOINTS,
-  });
-  const error = isReporting ? report.error : (block.error ?? removal.error);
+  const onError = useUnavailablePostHandler();
+  const options = { invalidatedEndpoints: VISIBILITY_ENDPOINTS, onError };
+  // A refetch of the reported post unmounts this sheet, so it waits for the block.
+  const report = useEndpointMutation(reportPostEndpoint, isAlsoBlocking ? { onError } : options);
+  const block = useEndpointMutation(blockAuthorEndpoint, options);
+  const removal = useEndpointMutation(REMOVAL_ENDPOINTS[postKind], options);
+  const error = report.error ?? block.error ?? removal.error;
 
-  async function blockAuthor(): Promise<void> {
-    if (await requestConfirmation({ ...moderationText.block.confirmation, isDestructive: true }))
-      block.mutate({ body: reference }, { onSuccess: () => closePost(moderationText.block.done) });
+  async function blockPost(): Promise<void> {
+    if (await requestConfirmation({ ...blockText.confirmation, isDestructive: true }))
+      block.mutate({ body: reference }, { onSuccess: () => closePost(blockText.done) });
+  }
+
+  function finishReport(): void {
+    const onSuccess = (): void => closePost(moderationText.report.thanks);
+    if (isAlsoBlocking) block.mutate({ body: reference }, { onSuccess });
+    else onSuccess();
   }
 
   async function removePost(): Promise<void> {
@@ -87,22 +95,28 @@ export function PostOptionsSheet({
   function renderContent(): ReactElement {
     if (report.isPending || block.isPending || removal.isPending) return <LoadingIndicator />;
     if (isReporting) {
-      const onSuccess = (): void => closeSheet(moderationText.report.thanks);
       return (
         <>
           <Typography color="textSecondary">{moderationText.report.message}</Typography>
+          {authorName !== null && (
+            <SwitchRow
+              title={moderationText.report.formatAlsoBlock(authorName)}
+              value={isAlsoBlocking}
+              onChange={setIsAlsoBlocking}
+            />
+          )}
           {POST_REPORT_REASONS.map((reason) => (
             <ActionButton
               key={reason}
               variant="tonal"
               label={moderationText.report.reasons[reason]}
-              onPress={() => report.mutate({ body: { ...reference, reason } }, { onSuccess })}
+              onPress={() => report.mutate({ body: { ...reference, reason } }, { onSuccess: finishReport })}
             />
           ))}
         </>
       );
     }
-    return post.author.kind === 'self' ? (
+    return authorKind === 'self' ? (
       <View>
         {editAction && <MenuRow icon={Pencil} title={editAction.label} onPress={editPost} />}
         <MenuRow icon={Trash} color="error" title={text.remove} onPress={removePost} />
@@ -110,12 +124,12 @@ export function PostOptionsSheet({
     ) : (
       <View>
         <MenuRow icon={Flag} title={text.report} onPress={() => setIsReporting(true)} />
-        {post.author.kind === 'member' && (
+        {authorKind !== 'official' && (
           <MenuRow
-            icon={UserX}
+            icon={authorName === null ? EyeOff : UserX}
             color="error"
-            title={moderationText.block.action}
-            onPress={blockAuthor}
+            title={blockText.action}
+            onPress={blockPost}
           />
         )}
       </View>

@@ -1,3 +1,4 @@
 export { BlockedAuthorsRow } from './BlockedAuthorsRow';
 export { BlockedAuthorsScreen } from './BlockedAuthorsScreen';
 export { PostOptionsButton } from './PostOptionsButton';
+export { useUnavailablePostHandler } from './useUnavailablePostHandler';

@@ -16,6 +16,7 @@ import {
   WrapRow,
 } from '@/design';
 import { describeError } from '@/features/common';
+import { useUnavailablePostHandler } from '@/features/moderation';
 import { roadmapText } from '@/i18n/roadmap';
 import { useCacheItem } from './useCacheItem';
 
@@ -57,11 +58,15 @@ function TogglePill({
 export function ItemToggles({ item }: { item: RoadmapItem }): ReactElement {
   const text = roadmapText.item;
   const params = { id: item.id };
+  const handleUnavailablePost = useUnavailablePostHandler();
   const options = {
     // Mutations with one scope run in order.
     scope: { id: item.id },
     onSuccess: useCacheItem(),
-    onError: (error: Error) => showToast({ message: describeError(error) }),
+    onError(error: Error) {
+ handleUnavailablePost(error);
+ showToast({ message: describeError(error) });
+},
   };
   const vote = useEndpointMutation(setVoteEndpoint, options);
   const follow = useEndpointMutation(setFollowEndpoint, options);

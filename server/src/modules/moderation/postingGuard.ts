@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@cairnwell/core/time';
 import { eq } from 'drizzle-orm';
 import type { AppDependencies } from '../../dependencies';
-import { createNotFoundError, createValidationError } from '../../http/httpError';
+import { createValidationError } from '../../http/httpError';
 import { createRateLimiter, type RateLimiter } from '../../http/rateLimiter';
-import type { PostAccess, PostTable } from './posts';
+import { createPostUnavailableError, type PostAccess, type PostTable } from './posts';
 import { findObjectionableWord } from './wordFilter';
 
 /** Recipes and ideas together. */
@@ -33,8 +33,9 @@ export function createPostingGuard(dependencies: AppDependencies, table: PostTab
   });
   return async ({ postId, userId }, texts) => {
     await actionLimiter.consumeAttempt(userId);
+    const postText = Object.values(texts).join(' ');
     const issues = Object.entries(texts).flatMap(([field, text]) => {
-      const word = text && findObjectionableWord(text);
+      const word = text && findObjectionableWord(text, field === 'authorName' ? '' : postText);
       return word
         ? { path: [field], message: `Others will read this. Please reword “${word}”.` }
         : [];
@@ -46,6 +47,6 @@ export function createPostingGuard(dependencies: AppDependencies, table: PostTab
       .from(table)
       .where(eq(table.id, postId));
     if (!storedPost) await postLimiter.consumeAttempt(userId);
-    else if (storedPost.hidden || storedPost.authorId !== userId) throw createNotFoundError();
+    else if (storedPost.hidden || storedPost.authorId !== userId) throw createPostUnavailableError();
   };
 }

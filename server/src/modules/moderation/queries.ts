@@ -20,7 +20,8 @@ export function upsertReport(
   const { postKind, postId, userId, reason, now } = action;
   const postColumnName = `${postKind}Id` as const;
   const report = { reason, reportedAt: now, resolvedAt: null };
-  return runWithLockedPost(database, postTables[postKind], action, (transaction) =>
+  const access = { postId, userId, ignoresUserFilters: true };
+  return runWithLockedPost(database, postTables[postKind], access, (transaction) =>
     transaction
       .insert(postReports)
       .values({ ...report, userId, [postColumnName]: postId })
@@ -33,16 +34,21 @@ export function upsertReport(
 
 export function insertBlock(database: Database, action: PostAction): Promise<void> {
   const { postKind, postId, userId, now } = action;
-  return runWithLockedPost(database, postTables[postKind], action, async (transaction, post) => {
-    const { authorId, authorName, title } = post;
-    if (authorId === null || authorId === userId)
+  const access = { postId, userId, ignoresUserFilters: true };
+  return runWithLockedPost(database, postTables[postKind], access, async (transaction, post) => {
+    const { authorName, title } = post;
+    if (post.isOfficial || post.authorId === userId)
       throw new HttpError(409, 'not_blockable', 'This author can’t be blocked.');
-    if (
-      (await transaction.$count(authorBlocks, eq(authorBlocks.userId, userId))) >= MAX_BLOCK_COUNT
-    ) {
-      const message = `You can block up to ${MAX_BLOCK_COUNT} authors. Unblock one in Settings first.`;
+    const blocks = await transaction
+      .select({ postId: authorBlocks.postId })
+      .from(authorBlocks)
+      .where(eq(authorBlocks.userId, userId));
+    if (blocks.some((block) => block.postId === postId)) return;
+    if (blocks.length >= MAX_BLOCK_COUNT) {
+      const message = `You can block up to ${MAX_BLOCK_COUNT} authors and posts. Unblock one in Settings first.`;
       throw new HttpError(409, 'too_many_blocks', message);
     }
+    const authorId = authorName === null ? null : post.authorId;
     await transaction
       .insert(authorBlocks)
       .values({ userId, authorId, authorName, postId, postTitle: title, createdAt: now })
@@ -53,8 +59,8 @@ export function insertBlock(database: Database, action: PostAction): Promise<voi
 export function listBlocks(database: Database, userId: string): Promise<AuthorBlock[]> {
   const { id, authorName, postId } = authorBlocks;
   const { recipe, roadmapItem } = postTables;
-  const isHidden = sql`${recipe.hidden} or ${roadmapItem.hidden}`;
-  const postTitle = sql<string | null>`case when ${isHidden} then null
+  const isRemoved = sql`coalesce(${recipe.hidden}, ${roadmapItem.hidden}, true)`;
+  const postTitle = sql<string | null>`case when ${isRemoved} then null
     else ${authorBlocks.postTitle} end`;
   return database
     .select({ id, authorName, postTitle })

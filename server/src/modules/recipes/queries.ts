@@ -11,9 +11,8 @@ import type { Timestamp } from '@cairnwell/core/time';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { recipeRatings, recipes } from '../../db/schema/recipes';
-import { createNotFoundError } from '../../http/httpError';
 import { createPagination, type PostPage } from '../moderation/keysetPagination';
-import { isVisibleTo, runWithLockedPost, toPost, type PostAccess } from '../moderation/posts';
+import { createPostUnavailableError, isVisibleTo, runWithLockedPost, toPost, type PostAccess } from '../moderation/posts';
 import { buildSearchConditions, buildSearchVector } from './search';
 
 const MAIN_INGREDIENT_COUNT = 5;
@@ -98,7 +97,7 @@ export async function getRecipe(
       and(eq(recipeRatings.userId, userId), eq(recipeRatings.recipeId, postId)),
     )
     .where(and(eq(recipes.id, postId), isVisibleTo(recipes, userId)));
-  if (!row) throw createNotFoundError();
+  if (!row) throw createPostUnavailableError();
   const { servingCount, ingredients, steps } = row.post;
   return {
     ...toSummary(row.post, userId),
@@ -120,7 +119,7 @@ export async function upsertRecipe(
     .insert(recipes)
     .values({ ...values, authorId: userId, createdAt: now })
     .onConflictDoUpdate({ target: recipes.id, set: values, setWhere: isEditableBy(userId) });
-  if (!rowCount) throw createNotFoundError();
+  if (!rowCount) throw createPostUnavailableError();
 }
 
 export async function deleteRecipe(
@@ -130,7 +129,7 @@ export async function deleteRecipe(
   const { rowCount } = await database
     .delete(recipes)
     .where(and(eq(recipes.id, postId), isEditableBy(userId)));
-  if (!rowCount) throw createNotFoundError();
+  if (!rowCount) throw createPostUnavailableError();
 }
 
 export function upsertRating(
@@ -138,10 +137,10 @@ export function upsertRating(
   access: PostAccess,
   rating: RecipeRating & { updatedAt: Timestamp },
 ): Promise<void> {
-  return runWithLockedPost(database, recipes, access, (transaction) =>
+  return runWithLockedPost(database, recipes, access, (transaction, { authorId }) =>
     transaction
       .insert(recipeRatings)
-      .values({ ...rating, userId: access.userId, recipeId: access.postId })
+      .values({ ...rating, userId: access.userId, recipeId: access.postId, isByAuthor: authorId === access.userId })
       .onConflictDoUpdate({ target: [recipeRatings.userId, recipeRatings.recipeId], set: rating }),
   );
 }

@@ -2,9 +2,8 @@ import type { RoadmapFilter, RoadmapItem, RoadmapQuery } from '@cairnwell/core/r
 import { and, count, eq, ne, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { roadmapFollows, roadmapItems, roadmapVotes } from '../../db/schema/roadmap';
-import { createNotFoundError } from '../../http/httpError';
 import { createPagination, type PostPage } from '../moderation/keysetPagination';
-import { isVisibleTo, toPost, type PostAccess } from '../moderation/posts';
+import { createPostUnavailableError, isVisibleTo, toPost, type PostAccess } from '../moderation/posts';
 
 const SORT_KEY_NAMES = { mostVotes: 'voteCount', newest: 'sequenceNumber' } as const;
 const UNREAD_CONDITION = ne(roadmapFollows.seenStatus, roadmapItems.status);
@@ -66,7 +65,7 @@ export async function getRoadmapItem(
   { postId, userId }: PostAccess,
 ): Promise<RoadmapItem> {
   const [item] = (await readPage(database, userId, eq(roadmapItems.id, postId))).items;
-  if (!item) throw createNotFoundError();
+  if (!item) throw createPostUnavailableError();
   return item;
 }
 

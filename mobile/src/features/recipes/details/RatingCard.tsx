@@ -10,9 +10,10 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
-import { useApi } from '@/data';
-import { CardHeader, NoticeBanner, SurfaceCard } from '@/design';
+import { useEndpointMutation } from '@/data';
+import { CardHeader, NoticeBanner, SurfaceCard, Typography } from '@/design';
 import { SubmitButton, useOnlineSubmit } from '@/features/common';
+import { useUnavailablePostHandler } from '@/features/moderation';
 import { recipesText } from '@/i18n/recipes';
 import { useCacheRecipe } from '../useCacheRecipe';
 import { ScoreField } from './ScoreField';
@@ -20,10 +21,12 @@ import { ScoreField } from './ScoreField';
 /** Below the valid range, so an unanswered field shows its message. */
 const EMPTY_RATING: RecipeRating = { stars: 0, difficulty: 0 };
 
-export function RatingCard({ recipe: { id, ownRating } }: { recipe: Recipe }): ReactElement {
+export function RatingCard({ recipe: { id, author, ownRating } }: { recipe: Recipe }): ReactElement {
   const text = recipesText.rating;
-  const api = useApi();
-  const cacheRecipe = useCacheRecipe();
+  const { mutateAsync } = useEndpointMutation(rateRecipeEndpoint, {
+ onSuccess: useCacheRecipe(),
+ onError: useUnavailablePostHandler(),
+});
   const {
     control,
     handleSubmit,
@@ -33,12 +36,13 @@ export function RatingCard({ recipe: { id, ownRating } }: { recipe: Recipe }): R
     values: ownRating ?? EMPTY_RATING,
   });
   const submission = useOnlineSubmit(async (body: RecipeRating) => {
-    await cacheRecipe(await api.sendRequest(rateRecipeEndpoint, { params: { id }, body }));
+    await mutateAsync({ params: { id }, body });
     AccessibilityInfo.announceForAccessibility(text.saved);
   });
   return (
     <SurfaceCard>
       <CardHeader title={ownRating ? text.title : text.prompt} icon={Star} color="food" />
+      {author.kind === 'self' && <Typography variant="caption">{text.ownRecipe}</Typography>}
       <ScoreField control={control} name="stars" />
       <ScoreField control={control} name="difficulty" />
       {ownRating && !isDirty ? (

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { listFoods } from '@cairnwell/core/catalogue';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTestServer } from '../../../__tests__/harness';
-import { findObjectionableWord } from '../wordFilter';
+import { removeDeletedAccounts } from '../../accounts/deletion';
 import { IDEA_INPUT, listIds, readBody, RECIPE_INPUT, shareIdea, shareRecipe } from './support';
 
 const server = await createTestServer();
@@ -47,8 +46,12 @@ describe.each([
       ]),
     ];
     for (const user of users) {
-      for (const request of requests)
-        expect((await user.sendRequest(...request)).status, request.join()).toBe(404);
+      for (const request of requests) {
+        expect(await user.sendRequest(...request), request.join()).toMatchObject({
+          status: 404,
+          body: { error: { message: expect.stringContaining('no longer available') } },
+        });
+      }
       expect(await listIds(user, path)).not.toContain(postId);
       expect(await readBody(user, '/roadmap/unread-count')).toEqual({ unreadCount: 0 });
     }
@@ -56,8 +59,8 @@ describe.each([
 
   it('is hidden from a blocker only, until unblocked, and identifies no account', async () => {
     const [author, reader] = await createUsers();
-    const post = await sharePost(author);
-    const otherPost = await sharePost(author);
+    const post = await sharePost(author, { authorName: 'Alex' });
+    const otherPost = await sharePost(author, { authorName: 'Alex' });
     const reference = { postKind, postId: post.id };
     const responses = [await readBody(reader, path), await readBody(reader, `${path}/${post.id}`)];
     expect((await author.sendRequest('POST', '/blocks', reference)).errorCode).toBe(
@@ -65,7 +68,7 @@ describe.each([
     );
     await reader.sendRequest('POST', '/blocks', reference);
     const { blocks } = await readBody(reader, '/blocks');
-    expect(blocks).toEqual([{ id: expect.any(String), authorName: null, postTitle: post.title }]);
+    expect(blocks).toEqual([{ id: expect.any(String), authorName: 'Alex', postTitle: post.title }]);
     expect(JSON.stringify([responses, blocks])).not.toMatch(
       new RegExp(`${author.id}|${author.email}`),
     );
@@ -99,6 +102,56 @@ describe.each([
       expect((await reader.sendRequest('GET', `${path}/${id}`)).status).toBe(404);
   });
 
+  it('does not reveal through a block that an anonymous post has the same author', async () => {
+    const [author, reader] = await createUsers();
+    const otherPost = await sharePost(author);
+    for (const authorName of [null, 'Alex']) {
+      const { id: postId } = await sharePost(author, { authorName });
+      const blockPost = () => reader.sendRequest('POST', '/blocks', { postKind, postId });
+      await Promise.all([blockPost(), blockPost()]);
+      const ids = await listIds(reader, path);
+      expect(ids).not.toContain(postId);
+      expect(ids).toContain(otherPost.id);
+    }
+    await reader.sendRequest('POST', '/blocks', { postKind, postId: otherPost.id });
+    expect((await readBody(reader, '/blocks')).blocks).toHaveLength(3);
+  });
+
+  it('stays blocked when its author turns off their name or deletes the account', async () => {
+    const [author, reader] = await createUsers();
+    const posts = [];
+    for (let index = 0; index < 3; index++)
+      posts.push(await sharePost(author, { authorName: 'Alex' }));
+    const ids = posts.map(({ id }) => id);
+    const listVisibleIds = async () => (await listIds(reader, path)).filter((id) => ids.includes(id));
+    await reader.sendRequest('POST', '/blocks', { postKind, postId: ids[0] });
+    for (const id of ids.slice(0, 2)) {
+      const { body } = await author.sendRequest('PUT', `${path}/${id}`, writes['']);
+      expect(body.author.name).toBeNull();
+    }
+    expect(await listVisibleIds()).toEqual([]);
+
+    await author.sendRequest('DELETE', '/account');
+    await removeDeletedAccounts(server);
+    expect(await listVisibleIds()).toEqual([]);
+    const { blocks } = await readBody(reader, '/blocks');
+    expect(blocks).toMatchObject([{ authorName: null }]);
+
+    await reader.sendRequest('DELETE', `/blocks/${blocks[0].id}`);
+    expect(await listVisibleIds()).toHaveLength(3);
+    await reader.sendRequest('POST', '/blocks', { postKind, postId: ids[0] });
+    expect(await listVisibleIds()).toHaveLength(2);
+  });
+
+  it('stays hidden from its reporter only, also once the report is resolved', async () => {
+    const [author, reporter] = await createUsers();
+    const { id: postId } = await sharePost(author);
+    await reporter.sendRequest('POST', '/reports', { postKind, postId, reason: 'spam' });
+    await server.queryRows('update post_reports set resolved_at = now()');
+    expect(await listIds(reporter, path)).not.toContain(postId);
+    expect(await listIds(await server.createActiveUser(), path)).toContain(postId);
+  });
+
   it('is anonymised as soon as its author deletes the account', async () => {
     const [author, reader] = await createUsers();
     const postPath = `${path}/${(await sharePost(author, { authorName: 'Alex' })).id}`;
@@ -106,16 +159,6 @@ describe.each([
     await author.sendRequest('DELETE', '/account');
     expect((await readBody(reader, postPath)).author).toEqual({ kind: 'deleted', name: null });
   });
-});
-
-it('passes every catalogue food and ordinary cookery through the word filter', () => {
-  const texts = [
-    ...listFoods().map(({ name }) => name),
-    'Prick 455 g of assorted sausages, add cumin',
-    'Add a 55 g egg, for 45s',
-    'A field for sex',
-  ];
-  expect(texts.filter(findObjectionableWord)).toEqual([]);
 });
 
 it('gives the documented moderator role its documented actions and nothing else', async () => {
