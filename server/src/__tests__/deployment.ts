@@ -22,10 +22,13 @@ export async function createTestDeployment() {
   const databaseName = createTestDatabaseName();
   const databaseUrl = getDatabaseUrl(databaseName);
   const outputDirectory = path.join(import.meta.dirname, '../../.cache', databaseName);
+  const erasureDirectory = path.join(outputDirectory, 'erasures');
+  const dumpPath = path.join(outputDirectory, 'backup.dump');
   const env = {
     ...DEV_SERVER_SETTINGS,
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '3',
+    ERASURE_LOG_DIRECTORY: erasureDirectory,
     SMTP_URL: 'smtp://unused.invalid',
     LOG_LEVEL: 'info',
     HOST: '127.0.0.1',
@@ -39,9 +42,9 @@ export async function createTestDeployment() {
   });
   await Promise.all([createDatabaseIfMissing(databaseName), buildServer(outputDirectory)]);
 
-  async function startReplica() {
+  async function startReplica(settings: Record<string, string> = {}) {
     const child = spawn(process.execPath, [path.join(outputDirectory, 'main.js')], {
-      env,
+      env: { ...env, ...settings },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     children.push(child);
@@ -58,14 +61,36 @@ export async function createTestDeployment() {
       child.kill('SIGKILL');
       await once(child, 'close');
     }
-    return { url, child, logLines, killProcess };
+    function createClient(token?: string) {
+      return async (method: string, requestPath: string, payload?: object) => {
+        const response = await fetch(url + requestPath, {
+          method,
+          headers: {
+            ...(token && { authorization: `Bearer ${token}` }),
+            ...(payload && { 'content-type': 'application/json' }),
+          },
+          body: JSON.stringify(payload),
+        });
+        const headers = Object.fromEntries(response.headers);
+        return { status: response.status, headers, body: await response.json() };
+      };
+    }
+    return { url, child, logLines, killProcess, createClient };
   }
 
   return {
     databaseName,
     databaseUrl,
     outputDirectory,
+    erasureDirectory,
     startReplica,
+    createBackup: () => runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]),
+    async restoreBackup() {
+      await dropDatabase(databaseName);
+      await createDatabaseIfMissing(databaseName);
+      const options = ['--single-transaction', '--no-owner', `--dbname=${databaseUrl}`];
+      await runProgram('pg_restore', [...options, dumpPath]);
+    },
     /** Returns new credentials for `email`, creating an active account if it has none. */
     createCredentials: (email = createEmail()) =>
       seedAccount(databaseUrl, { email, password: PASSWORD, dayCount: 0 }),

@@ -1,9 +1,8 @@
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { deleteAccountEndpoint } from '@cairnwell/core/accounts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createDatabaseIfMissing, dropDatabase } from '../../../../dev/backend/databases';
 import { createMemoryServices } from '../../../../dev/fakes/createMemoryServices';
 import { createTestDeployment, runProgram } from '../../../../server/src/__tests__/deployment';
 import { SessionManager } from '../session/sessionManager';
@@ -13,8 +12,7 @@ import { createRecord, deleteRecord, patchRecord } from '../store/recordChanges'
 import { createWaterFields, NOW } from './support';
 
 const deployment = await createTestDeployment();
-const { databaseName, databaseUrl, outputDirectory } = deployment;
-const dumpPath = path.join(outputDirectory, 'backup.dump');
+const { databaseUrl, outputDirectory } = deployment;
 const logPath = path.join(outputDirectory, 'server.log');
 let replica = await deployment.startReplica();
 const managers: SessionManager[] = [];
@@ -74,7 +72,7 @@ beforeAll(async () => {
   await existing.logWater(100);
   const editedId = await existing.logWater(200);
   const removedId = await existing.logWater(300);
-  await runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]);
+  await deployment.createBackup();
 
   await existing.saveChange(patchRecord('waterEntry', editedId, { ml: 250 }));
   await existing.saveChange(deleteRecord('waterEntry', removedId));
@@ -86,10 +84,9 @@ beforeAll(async () => {
   await replica.killProcess();
   await existing.logWater(500);
   await recent.logWater(800);
-  await dropDatabase(databaseName);
-  await createDatabaseIfMissing(databaseName);
-  const restoreOptions = ['--single-transaction', '--no-owner', `--dbname=${databaseUrl}`];
-  await runProgram('pg_restore', [...restoreOptions, dumpPath]);
+  await deployment.restoreBackup();
+  // Release 1.0.0 recorded deletions only in its output.
+  await rm(deployment.erasureDirectory, { recursive: true });
   // A log collector wraps each line in its own JSON.
   await writeFile(logPath, replica.logLines.map((log) => JSON.stringify({ log })).join('\n'));
   commandOutput = (await deployment.finishRestore(logPath)).stdout;
@@ -142,10 +139,9 @@ test('the entries of a deleted account do not return when its email registers ag
   expect(await phone.listWater()).toEqual([]);
 });
 
-test('the command refuses missing and compressed logs, and changes nothing', async () => {
+test('the command refuses compressed logs, and changes nothing', async () => {
   const phone = await createPhone();
   await writeFile(`${logPath}.gz`, gzipSync('text'));
-  await expect(deployment.finishRestore()).rejects.toThrow('Usage:');
   await expect(deployment.finishRestore(logPath, `${logPath}.gz`)).rejects.toThrow('decompress');
   await phone.syncStore();
   expect(phone.getSession().isExpired).toBe(false);

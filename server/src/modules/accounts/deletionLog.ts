@@ -1,7 +1,4 @@
 import { createHash } from 'node:crypto';
-import { sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database';
-import { users } from '../../db/schema/accounts';
 import type { AppDependencies } from '../../dependencies';
 
 /** Part of the stored format: a restore reads the logs of earlier releases. */
@@ -9,7 +6,7 @@ const MARKER_PREFIX = 'account_deleted_';
 const MARKER_PATTERN = new RegExp(`(?<=${MARKER_PREFIX})[0-9a-f]{64}`, 'g');
 
 /**
- * Records a deletion outside the database, where a restore cannot undo it, at every `LOG_LEVEL`.
+ * Writes a second record of a deletion, apart from the erasure log, at every `LOG_LEVEL`.
  * The marker is the hash of a random id, and has no character that a log collector would escape.
  */
 export function logAccountDeletion(
@@ -26,16 +23,4 @@ export async function readDeletionHashes(logLines: AsyncIterable<string>): Promi
   for await (const line of logLines)
     line.match(MARKER_PATTERN)?.forEach((hash) => hashes.add(hash));
   return [...hashes];
-}
-
-export async function listUserIdsByHash(
-  executor: QueryExecutor,
-  hashes: readonly string[],
-): Promise<string[]> {
-  const idHash = sql`encode(sha256(convert_to(${users.id}::text, 'UTF8')), 'hex')`;
-  const rows = await executor
-    .select({ id: users.id })
-    .from(users)
-    .where(sql`${idHash} in (select unnest(${sql.param(hashes)}::text[]))`);
-  return rows.map(({ id }) => id);
 }

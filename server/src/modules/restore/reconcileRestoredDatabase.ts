@@ -3,8 +3,8 @@ import { inArray, isNotNull, isNull } from 'drizzle-orm';
 import { challenges, sessions, users } from '../../db/schema/accounts';
 import { syncState } from '../../db/schema/sync';
 import type { AppDependencies } from '../../dependencies';
-import { deleteAccount, removeDeletedAccounts } from '../accounts/deletion';
-import { listUserIdsByHash } from '../accounts/deletionLog';
+import { removeDeletedAccounts } from '../accounts/deletion';
+import { deleteAccounts } from './replayers';
 
 /** Makes a restored database safe to serve. Repeating it only signs every user out again. */
 export async function reconcileRestoredDatabase(
@@ -13,8 +13,7 @@ export async function reconcileRestoredDatabase(
 ): Promise<{ deletedAccountCount: number; revokedTokenCount: number }> {
   const { database } = dependencies;
   // Deletion comes first and unlinks the account's tokens, which are kept to erase its devices.
-  const userIds = await listUserIdsByHash(database, deletionHashes);
-  for (const userId of userIds) await deleteAccount(dependencies, userId);
+  const deletedAccountCount = await deleteAccounts(dependencies, deletionHashes);
   await removeDeletedAccounts(dependencies);
 
   return database.transaction(async (transaction) => {
@@ -32,6 +31,6 @@ export async function reconcileRestoredDatabase(
       .update(sessions)
       .set({ isRevoked: true })
       .where(isNotNull(sessions.userId));
-    return { deletedAccountCount: userIds.length, revokedTokenCount: rowCount ?? 0 };
+    return { deletedAccountCount, revokedTokenCount: rowCount ?? 0 };
   });
 }
