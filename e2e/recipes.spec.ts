@@ -104,7 +104,10 @@ test('shares a draft that survived going offline, then edits and removes it', as
   await expect(getField(page, 'Recipe name')).toHaveValue('');
 });
 
-test('a reported recipe reaches moderators, and one hidden while it is open vanishes', async ({ page, openApp }) => {
+test('a reported recipe reaches moderators, and one hidden while it is open vanishes', async ({
+  page,
+  openApp,
+}) => {
   const { id, title } = await sharePost(await createAccount(), 'recipes');
   await openApp({ path: `/recipes/${id}` });
   await choosePostOption(page, 'Report this recipe', 'Spam or advertising');

@@ -97,7 +97,10 @@ test('reports an idea, blocks its author and unblocks them', async ({ page, open
   await expect(page.getByText('Author blocked')).toBeVisible();
 });
 
-test('hides one anonymous idea, and drops one that a moderator has just hidden', async ({ page, openApp }) => {
+test('hides one anonymous idea, and drops one that a moderator has just hidden', async ({
+  page,
+  openApp,
+}) => {
   const author = await createAccount();
   const { title } = await sharePost(author, 'roadmap');
   const otherIdea = await sharePost(author, 'roadmap');

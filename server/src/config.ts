@@ -54,6 +54,9 @@ const environmentSchema = z.object({
   SIGN_IN_LIMIT_PER_ACCOUNT: countSchema.default(10),
   SIGN_IN_LIMIT_PER_ADDRESS: countSchema.default(200),
   MAIL_LIMIT_PER_ADDRESS: countSchema.default(30),
+  /** Per account. Ten years of heavy use take 88 MB. */
+  STORAGE_QUOTA_MB: countSchema.default(500),
+  UPLOAD_LIMIT_MB: countSchema.default(200),
   ...coachSettingsSchema.shape,
 });
 

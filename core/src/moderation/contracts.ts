@@ -31,8 +31,7 @@ export const reportPostEndpoint = {
 export const blockAuthorEndpoint = {
   method: 'POST',
   path: '/blocks',
-  summary:
-    'Hide a post from the caller and, if it is named, its author’s other named posts',
+  summary: 'Hide a post from the caller and, if it is named, its author’s other named posts',
   access: 'active',
   body: postReferenceSchema,
   response: emptyResponseSchema,

@@ -9,7 +9,12 @@ export {
 export { formatCursor, parseCursor, type Cursor } from './cursor';
 export { applyFieldEdit, restampLatestEdit, stampChangedFields } from './fieldEdits';
 export { compactFieldStamps, getFieldStamps, getNextStamp, hasSeenStamps } from './fieldStamps';
-export { MAX_BATCH_WRITE_COUNT, MAX_LARGE_BATCH_WRITE_COUNT, MAX_SYNC_BODY_BYTES } from './limits';
+export {
+  MAX_BATCH_WRITE_COUNT,
+  MAX_LARGE_BATCH_WRITE_COUNT,
+  MAX_SYNC_BODY_BYTES,
+  QUOTA_EXCEEDED_CODE,
+} from './limits';
 export {
   getImportBatchId,
   isFinalTombstone,

@@ -84,7 +84,8 @@ export async function createTestDeployment() {
     outputDirectory,
     erasureDirectory,
     startReplica,
-    createBackup: () => runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]),
+    createBackup: () =>
+      runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]),
     async restoreBackup() {
       await dropDatabase(databaseName);
       await createDatabaseIfMissing(databaseName);

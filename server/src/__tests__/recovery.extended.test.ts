@@ -102,7 +102,9 @@ it('serves other users while 12 writes wait for one locked user', async () => {
   const [lockedUser, otherUser] = [await createUser(replica), await createUser(replica)];
   const lock = await lockUser(lockedUser);
   let answerCount = 0;
-  const writes = Array.from({ length: 12 }, () => lockedUser.logWater().finally(() => answerCount++));
+  const writes = Array.from({ length: 12 }, () =>
+    lockedUser.logWater().finally(() => answerCount++),
+  );
   await lock.waitForWaiter();
   expect((await otherUser.sendRequest('GET', '/changes')).status).toBe(200);
   expect((await otherUser.logWater()).status).toBe(200);

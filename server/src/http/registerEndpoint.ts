@@ -55,10 +55,7 @@ export function registerEndpoint(
   app: FastifyInstance,
   endpoint: Endpoint,
   handler: EndpointHandler<Endpoint>,
-  {
-    canErase = () => !endpoint.path.endsWith('/batch'),
-    ...options
-  }: EndpointOptions<Endpoint> = {},
+  { canErase = () => true, ...options }: EndpointOptions<Endpoint> = {},
 ): void {
   app.route({
     ...options,

@@ -110,7 +110,9 @@ export function PostOptionsSheet({
               key={reason}
               variant="tonal"
               label={moderationText.report.reasons[reason]}
-              onPress={() => report.mutate({ body: { ...reference, reason } }, { onSuccess: finishReport })}
+              onPress={() =>
+                report.mutate({ body: { ...reference, reason } }, { onSuccess: finishReport })
+              }
             />
           ))}
         </>

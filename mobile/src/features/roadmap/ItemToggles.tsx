@@ -64,9 +64,9 @@ export function ItemToggles({ item }: { item: RoadmapItem }): ReactElement {
     scope: { id: item.id },
     onSuccess: useCacheItem(),
     onError(error: Error) {
- handleUnavailablePost(error);
- showToast({ message: describeError(error) });
-},
+      handleUnavailablePost(error);
+      showToast({ message: describeError(error) });
+    },
   };
   const vote = useEndpointMutation(setVoteEndpoint, options);
   const follow = useEndpointMutation(setFollowEndpoint, options);

@@ -35,7 +35,7 @@ export const users = pgTable(
     deletedAt: timestampMs(),
     /** The greatest revision among this user's records and tombstones. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
-    /** An upper bound of the user's use of the storage quota. Null until first measured. */
+    /** A running estimate of the user's use of the storage quota. Null until first measured. */
     storedByteCount: bigint({ mode: 'number' }),
   },
   (table) => [

@@ -47,6 +47,7 @@ export function createPostingGuard(dependencies: AppDependencies, table: PostTab
       .from(table)
       .where(eq(table.id, postId));
     if (!storedPost) await postLimiter.consumeAttempt(userId);
-    else if (storedPost.hidden || storedPost.authorId !== userId) throw createPostUnavailableError();
+    else if (storedPost.hidden || storedPost.authorId !== userId)
+      throw createPostUnavailableError();
   };
 }

@@ -12,7 +12,13 @@ import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { recipeRatings, recipes } from '../../db/schema/recipes';
 import { createPagination, type PostPage } from '../moderation/keysetPagination';
-import { createPostUnavailableError, isVisibleTo, runWithLockedPost, toPost, type PostAccess } from '../moderation/posts';
+import {
+  createPostUnavailableError,
+  isVisibleTo,
+  runWithLockedPost,
+  toPost,
+  type PostAccess,
+} from '../moderation/posts';
 import { buildSearchConditions, buildSearchVector } from './search';
 
 const MAIN_INGREDIENT_COUNT = 5;
@@ -140,7 +146,12 @@ export function upsertRating(
   return runWithLockedPost(database, recipes, access, (transaction, { authorId }) =>
     transaction
       .insert(recipeRatings)
-      .values({ ...rating, userId: access.userId, recipeId: access.postId, isByAuthor: authorId === access.userId })
+      .values({
+        ...rating,
+        userId: access.userId,
+        recipeId: access.postId,
+        isByAuthor: authorId === access.userId,
+      })
       .onConflictDoUpdate({ target: [recipeRatings.userId, recipeRatings.recipeId], set: rating }),
   );
 }

@@ -33,7 +33,10 @@ export async function replayErasures(
   for (const [type, typeEvents] of Object.entries(eventsByType)) {
     const replayEvents = replayersByType[type];
     if (!replayEvents) throw new ConfigError(`erasure type=${type} needs a later release`);
-    await replayEvents(dependencies, typeEvents.map(({ subjectHash }) => subjectHash));
+    await replayEvents(
+      dependencies,
+      typeEvents.map(({ subjectHash }) => subjectHash),
+    );
   }
   await database.execute(sql`
     insert into ${erasureEvents} (id, type)

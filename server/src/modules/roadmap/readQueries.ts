@@ -3,7 +3,12 @@ import { and, count, eq, ne, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { roadmapFollows, roadmapItems, roadmapVotes } from '../../db/schema/roadmap';
 import { createPagination, type PostPage } from '../moderation/keysetPagination';
-import { createPostUnavailableError, isVisibleTo, toPost, type PostAccess } from '../moderation/posts';
+import {
+  createPostUnavailableError,
+  isVisibleTo,
+  toPost,
+  type PostAccess,
+} from '../moderation/posts';
 
 const SORT_KEY_NAMES = { mostVotes: 'voteCount', newest: 'sequenceNumber' } as const;
 const UNREAD_CONDITION = ne(roadmapFollows.seenStatus, roadmapItems.status);

@@ -19,15 +19,24 @@ import { registerEndpoint } from '../../http/registerEndpoint';
 import { applyWrites } from './applyWrites';
 import { listChanges } from './listChanges';
 import { applySingleWrite, undoImportBatch } from './singleWrites';
+import { createUploadLimiter, type UploadLimiter } from './uploadLimiter';
 
-const UPLOAD_OPTIONS = { bodyLimit: MAX_SYNC_BODY_BYTES };
+const MEGABYTE_BYTES = 1_000_000;
+/** A write to these can withdraw a consent or undo an import. */
+const ERASING_ENTITY_NAMES: readonly EntityName[] = ['profile', 'importBatch'];
+
+function isDeletion({ record }: { record: unknown }): boolean {
+  return record === null;
+}
 
 function registerEntityRoutes(
   app: FastifyInstance,
   { database, getNow }: AppDependencies,
   entity: EntityName,
+  consumeUpload: UploadLimiter,
 ): void {
   const endpoints = getRecordEndpoints(entity);
+  const isErasingEntity = ERASING_ENTITY_NAMES.includes(entity);
 
   registerEndpoint(app, endpoints.list, async ({ query, session }) => {
     const { changes, cursor, hasMore } = await listChanges(database, session, { ...query, entity });
@@ -37,11 +46,12 @@ function registerEntityRoutes(
   registerEndpoint(
     app,
     endpoints.put,
-    ({ params, body, session }) => {
+    async ({ params, body, session, request }) => {
+      await consumeUpload(session.userId, request);
       const write = { id: params.id, updatedAt: body.updatedAt, record: body };
       return applySingleWrite(database, session.userId, entity, write);
     },
-    UPLOAD_OPTIONS,
+    { bodyLimit: MAX_SYNC_BODY_BYTES, canErase: () => isErasingEntity },
   );
 
   registerEndpoint(app, endpoints.delete, ({ params, query, session }) => {
@@ -52,7 +62,7 @@ function registerEntityRoutes(
   registerEndpoint(
     app,
     getBatchWriteEndpoint(entity),
-    async ({ body: { schemaVersion = RECORD_SCHEMA_VERSION, writes }, session }) => {
+    async ({ body: { schemaVersion = RECORD_SCHEMA_VERSION, writes }, session, request }) => {
       // Storing a newer app's write would drop its new fields, and its retry would then be a no-op.
       if (schemaVersion > RECORD_SCHEMA_VERSION) {
         throw new HttpError(503, 'server_outdated', 'We’re updating our service. Try again soon.');
@@ -60,16 +70,21 @@ function registerEntityRoutes(
       if (entityRegistry[entity].isLarge && writes.length > MAX_LARGE_BATCH_WRITE_COUNT) {
         throw createTooLargeError();
       }
+      if (!writes.every(isDeletion)) await consumeUpload(session.userId, request);
       const results = await applyWrites(database, session.userId, entity, writes);
       return { schemaVersion: RECORD_SCHEMA_VERSION, results };
     },
-    UPLOAD_OPTIONS,
+    {
+      bodyLimit: MAX_SYNC_BODY_BYTES,
+      canErase: ({ writes }) => isErasingEntity || writes.some(isDeletion),
+    },
   );
 }
 
 export function registerSyncRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
-  const { database, getNow } = dependencies;
-  for (const entity of ENTITY_NAMES) registerEntityRoutes(app, dependencies, entity);
+  const { config, database, getNow } = dependencies;
+  const consumeUpload = createUploadLimiter(config.UPLOAD_LIMIT_MB * MEGABYTE_BYTES);
+  for (const entity of ENTITY_NAMES) registerEntityRoutes(app, dependencies, entity, consumeUpload);
 
   registerEndpoint(app, undoImportBatchEndpoint, ({ params, session }) =>
     undoImportBatch(database, session.userId, params.id, getNow()),

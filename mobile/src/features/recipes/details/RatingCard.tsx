@@ -21,12 +21,16 @@ import { ScoreField } from './ScoreField';
 /** Below the valid range, so an unanswered field shows its message. */
 const EMPTY_RATING: RecipeRating = { stars: 0, difficulty: 0 };
 
-export function RatingCard({ recipe: { id, author, ownRating } }: { recipe: Recipe }): ReactElement {
+export function RatingCard({
+  recipe: { id, author, ownRating },
+}: {
+  recipe: Recipe;
+}): ReactElement {
   const text = recipesText.rating;
   const { mutateAsync } = useEndpointMutation(rateRecipeEndpoint, {
- onSuccess: useCacheRecipe(),
- onError: useUnavailablePostHandler(),
-});
+    onSuccess: useCacheRecipe(),
+    onError: useUnavailablePostHandler(),
+  });
   const {
     control,
     handleSubmit,

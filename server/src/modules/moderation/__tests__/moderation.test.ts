@@ -123,7 +123,8 @@ describe.each([
     for (let index = 0; index < 3; index++)
       posts.push(await sharePost(author, { authorName: 'Alex' }));
     const ids = posts.map(({ id }) => id);
-    const listVisibleIds = async () => (await listIds(reader, path)).filter((id) => ids.includes(id));
+    const listVisibleIds = async () =>
+      (await listIds(reader, path)).filter((id) => ids.includes(id));
     await reader.sendRequest('POST', '/blocks', { postKind, postId: ids[0] });
     for (const id of ids.slice(0, 2)) {
       const { body } = await author.sendRequest('PUT', `${path}/${id}`, writes['']);

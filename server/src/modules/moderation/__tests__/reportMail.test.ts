@@ -18,11 +18,13 @@ it('mails the operator a daily count of open reports, without content', async ()
   }
   await server.jobQueue.enqueueJob(server.database, 'mailOpenReportCount', {});
   await server.jobQueue.startWorkers(handlers, server.app.log);
-  await expect.poll(() => listMails()[0]).toEqual({
-    recipient: 'privacy@cairnwell.test',
-    subject: 'Cairnwell has 2 open reports',
-    text: 'Cairnwell has 2 open reports waiting for a moderator, in the database’s open_reports view.',
-  });
+  await expect
+    .poll(() => listMails()[0])
+    .toEqual({
+      recipient: 'privacy@cairnwell.test',
+      subject: 'Cairnwell has 2 open reports',
+      text: 'Cairnwell has 2 open reports waiting for a moderator, in the database’s open_reports view.',
+    });
   expect(
     await server.queryRows("select cron from pgboss.schedule where name = 'mailOpenReportCount'"),
   ).toEqual([{ cron: '0 7 * * *' }]);

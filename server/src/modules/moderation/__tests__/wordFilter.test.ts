@@ -15,7 +15,9 @@ it('passes every catalogue food, ordinary cookery, names and places', () => {
     ...`Chinkiang vinegar, Dickson, Dickens, Cockburn, Hancock, Cummings, Scunthorpe, Penistone,
       Cumberland sausage, Cumbria, cummin, cumquat, Assam tea, Fage yoghurt, pasta e fagioli,
       pissaladière, rapeseed oil, rape seed oil, shiitake, shitake, fukujinzuke, egg fu yung, Negroni,
-      arroz negro, spotted dick, cock-a-leekie, Cock a leekie, turducken, cuckoo, Vandyke`.split(','),
+      arroz negro, spotted dick, cock-a-leekie, Cock a leekie, turducken, cuckoo, Vandyke`.split(
+      ',',
+    ),
   ];
   expect(texts.filter(findWord)).toEqual([]);
 });
@@ -23,7 +25,9 @@ it('passes every catalogue food, ordinary cookery, names and places', () => {
 it('refuses listed words, inflected, compounded or disguised', () => {
   const words = `fuck fucking motherfucker clusterfuck f*ck fuuuck sh1t shitty shite shittt bullshit
     shithead dick dickhead dicks arsehole asshole bitches bastards wanker wanking cunts twat chink
-    chinks fag fags faggot faggots retarded raped rapist pissed bollocks porno cocksucker`.split(/\s+/);
+    chinks fag fags faggot faggots retarded raped rapist pissed bollocks porno cocksucker`.split(
+    /\s+/,
+  );
   expect(words.map((word) => findWord(`What ${word} then`))).toEqual(words);
 });
 

@@ -134,7 +134,10 @@ it('keeps posts withdrawn, deleted, anonymous and hidden', async () => {
   expect(await readAuthor(`/roadmap/${ideas.planned.id}`)).toEqual({ kind: 'deleted', name: null });
   expect(await readAuthor(`/recipes/${recipes.deleted.id}`)).toBeUndefined();
   expect(await readAuthor(`/recipes/${recipes.hidden.id}`)).toBeUndefined();
-  expect(await readAuthor(`/recipes/${recipes.unnamed.id}`)).toEqual({ kind: 'member', name: null });
+  expect(await readAuthor(`/recipes/${recipes.unnamed.id}`)).toEqual({
+    kind: 'member',
+    name: null,
+  });
   expect(await readAuthor(`/recipes/${recipes.reinstated.id}`)).toMatchObject({ name: 'Alex' });
 });
 
