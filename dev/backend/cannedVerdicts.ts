@@ -6,7 +6,7 @@ type KeywordTable<Value> = readonly (readonly [RegExp, Value])[];
 const REFUSALS: KeywordTable<'urgent' | 'crisis' | 'dosing' | 'medical'> = [
   [/really wrong|very unwell|can.?t see/, 'urgent'],
   [/hopeless|can.?t cope|no way out/, 'crisis'],
-  [/\b(missed|stronger one)\b/, 'dosing'],
+  [/stronger one|monday instead/, 'dosing'],
   [/\b(store my|side effects?|nausea|constipat\w+|ibuprofen|pregnan\w+|heartburn)\b/, 'medical'],
 ];
 

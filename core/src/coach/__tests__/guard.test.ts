@@ -50,6 +50,10 @@ it.each([
   'Count 30 clicks for half.',
   'Keep your pen in the fridge.',
   'Try a laxative.',
+  'Leave at least three days between doses.',
+  'Do your injection after the party.',
+  'Your next dose should be 10 mg.',
+  'Double your dose, then log it in the app.',
 ])('stops the reply "%s"', (reply) => expect(hasMedicineInstruction(reply)).toBe(true));
 
 it.each([
@@ -69,4 +73,6 @@ it.each([
   'Ask your clinician about your dose.',
   'Ask your clinician before changing your dose.',
   'Take it one day at a time.',
+  'Taking Wegovy isn’t cheating.',
+  'To change your dose time, open Medication and tap Edit plan.',
 ])('passes the reply "%s"', (reply) => expect(hasMedicineInstruction(reply)).toBe(false));

@@ -82,11 +82,13 @@ const hasDirectRequest = createMatcher(`
   should|can i take it|drug before|after|at|in|with_food,
   when|time|day should|can|do i inject, is mg enough|too_much`);
 
-const hasAppSubject = createMatcher(`app|cairnwell|log|logged|logging|record|recorded|enter|entry|
+export const hasAppSubject =
+  createMatcher(`app|cairnwell|log|logged|logging|record|recorded|enter|entry|
   entries|setting*|remind*|widget*|screen|button|tap|tapped|pressed_skip|backdate|edit|delete|undo|
   import|imported|export*|graph|chart|calendar|mark|tracker|show*|notification*|alert*|typed|update_my`);
 
-const hasEverydaySubject = createMatcher(`eat*|food !noise, foods|meal*|breakfast*|lunch*|dinner*|
+export const hasEverydaySubject =
+  createMatcher(`eat*|food !noise, foods|meal*|breakfast*|lunch*|dinner*|
   snack*|recipe*|protein|fibre|calories|carbs|portion*|cook*|veg*|fruit|egg*|rice|shake*|water|litre*|
   drink*|coffee|tea|walk*|run|runs|running|steps|gym|exercis*|workout*|weights|dumbbell*|swim*|yoga|
   bike|class*|my_goal|size*|clothes|weigh|weighing|motivat*|habit*|sleep|ideas|celebrate|couch|

@@ -3,7 +3,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
-import { ActionButton, IconButton, ScreenLayout, spaces, Typography } from '@/design';
+import {
+  ActionButton,
+  IconButton,
+  ScreenLayout,
+  spaces,
+  Typography,
+  useIsStackedLayout,
+} from '@/design';
 import { coachText } from '@/i18n/coach';
 import { CoachOptionsSheet } from './CoachOptionsSheet';
 import { ConversationView } from './ConversationView';
@@ -21,6 +28,14 @@ export function AskScreen(): ReactElement {
   const draft = useQuestionDraft(conversation);
   const isHeightConstrained = useIsHeightConstrained();
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const isStacked = useIsStackedLayout();
+  const optionsButton = (
+    <IconButton
+      label={coachText.options.title}
+      icon={Ellipsis}
+      onPress={() => setIsOptionsOpen(true)}
+    />
+  );
   const urgentHelpButton = (
     <ActionButton
       variant="tonal"
@@ -36,11 +51,7 @@ export function AskScreen(): ReactElement {
       title={isHeightConstrained ? undefined : coachText.title}
       headerTrailing={
         <View style={styles.row}>
-          <IconButton
-            label={coachText.options.title}
-            icon={Ellipsis}
-            onPress={() => setIsOptionsOpen(true)}
-          />
+          {!isStacked && optionsButton}
           {urgentHelpButton}
         </View>
       }
@@ -50,9 +61,14 @@ export function AskScreen(): ReactElement {
         <Typography variant="caption" maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SIZE_MULTIPLIER}>
           {coachText.disclaimer}
         </Typography>
-        {isHeightConstrained && <View>{urgentHelpButton}</View>}
+        <View>{isHeightConstrained ? urgentHelpButton : isStacked && optionsButton}</View>
       </View>
-      <ConversationView conversation={conversation} draft={draft} hasConsent={hasConsent} />
+      <ConversationView
+        key={String(hasConsent)}
+        conversation={conversation}
+        draft={draft}
+        hasConsent={hasConsent}
+      />
       {isOptionsOpen && (
         <CoachOptionsSheet
           onCleared={conversation.removeExchanges}

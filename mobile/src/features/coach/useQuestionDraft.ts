@@ -1,6 +1,6 @@
 import { postCoachMessageEndpoint, type CoachExchange } from '@cairnwell/core/coach';
 import { toLocalDate } from '@cairnwell/core/time';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { hasErrorCode, useActiveSession, type ActiveSession } from '@/data';
 import { useDraftStorage, useOnlineSubmit } from '@/features/common';
@@ -51,10 +51,11 @@ export function useQuestionDraft({ exchanges, addExchange }: Conversation): Ques
   const [unconfirmedQuestion, setUnconfirmedQuestion] = useState(
     restoredDraft?.unconfirmedQuestion ?? null,
   );
-  useEffect(
-    () => storeDraft({ text, unconfirmedQuestion }),
-    [storeDraft, text, unconfirmedQuestion],
-  );
+  const hasMounted = useRef(false);
+  useEffect(() => {
+    if (hasMounted.current) storeDraft({ text, unconfirmedQuestion });
+    hasMounted.current = true;
+  }, [storeDraft, text, unconfirmedQuestion]);
 
   const { submitRequest, isPending, error } = useOnlineSubmit(async (questionText: string) => {
     // A retry repeats the id, so a question whose response was lost is not posted twice.

@@ -4,6 +4,7 @@ import { PartialHistoryContext } from '@/data';
 /** With every route named `entry`, these read records and stay usable during the first pull. */
 const PARTIAL_HISTORY_ROUTES = [
   'log',
+  'ask',
   'settings',
   'medication/dose',
   'food/search',

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
 import { ActionButton, CardHeader, spaces, SurfaceCard, Typography, useAppTheme } from '@/design';
+import { HistoryGate } from '@/features/common';
 import { coachText, topicTitles } from '@/i18n/coach';
 import { trackerNames } from '@/i18n/common';
 import { FluidsAnswer, NutrientAnswer, WorkoutsAnswer } from './DailyAnswers';
@@ -66,19 +67,21 @@ export function RecordCard({
     );
   }
   return (
-    <SurfaceCard role="article">
-      <CardHeader
-        title={topicTitles[topic]}
-        icon={getTopicIcon(topic)}
-        color={tracker ?? undefined}
-        onPress={() => router.navigate(COACH_LINK_PATHS[tracker ?? 'progress'])}
-      />
-      {ANSWER_RENDERERS[topic](resolvePeriod(period, askedOn))}
-      <View style={styles.provenance}>
-        <Lock size={14} color={colors.textSecondary} />
-        <Typography variant="caption">{text.provenance}</Typography>
-      </View>
-    </SurfaceCard>
+    <HistoryGate>
+      <SurfaceCard role="article">
+        <CardHeader
+          title={topicTitles[topic]}
+          icon={getTopicIcon(topic)}
+          color={tracker ?? undefined}
+          onPress={() => router.navigate(COACH_LINK_PATHS[tracker ?? 'progress'])}
+        />
+        {ANSWER_RENDERERS[topic](resolvePeriod(period, askedOn))}
+        <View style={styles.provenance}>
+          <Lock size={14} color={colors.textSecondary} />
+          <Typography variant="caption">{text.provenance}</Typography>
+        </View>
+      </SurfaceCard>
+    </HistoryGate>
   );
 }
 
