@@ -24,7 +24,7 @@ export function listMembers(value: unknown): string[] {
   return Array.isArray(value) ? value.map(String) : [];
 }
 
-export function getStampField(key: string): string {
+function getStampField(key: string): string {
   return key.split('.', 1)[0] ?? key;
 }
 
