@@ -31,3 +31,12 @@ export function readStoredValue(page: Page, accountId: string, key: string): Pro
     { databaseName: `cairnwell-user-${accountId}`, key },
   );
 }
+
+/** Other tests share the server's epoch, so the device's is changed instead. */
+export function changeDeviceEpoch(page: Page, accountId: string): Promise<void> {
+  return page.evaluate((name) => {
+    const value = { cursor: `${crypto.randomUUID()}:1`, hasCompletedPull: true };
+    return window.cairnwellPreview.openDatabase(name).setMany({ cursor: JSON.stringify([{ value }]) });
+  }, `cairnwell-user-${accountId}`);
+}
+

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@cairnwell/core/time';
 import { expect, test } from 'vitest';
 import { createTestServer } from '../../../../server/src/__tests__/harness';
-import { selectPullPosition } from '../store/cursor';
+import { commitChanges } from '../store/commitChanges';
+import { selectPullPosition, updatePullPosition } from '../store/cursor';
 import { enqueueWrites, selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
 import { readRecords } from '../store/queries';
 import {
@@ -125,6 +126,51 @@ test('undoing a batch removes its rows everywhere, edited ones included', async 
   expect(await readRecords(phone.store, 'weightReading')).toMatchObject([{ value: 90 }]);
   await tablet.saveChanges(patchRecord('weightReading', imported.id, { correctedValue: 94 }));
   expect(await readConvergedRecords('weightReading')).toMatchObject([{ value: 90 }]);
+});
+
+test('a refused undo of a batch returns its rows, and the batch can be undone again', async () => {
+  const { phone, readConvergedRecords } = await createClientPair(server);
+  const importBatchId = randomUUID();
+  const batch = { fileName: 'a.csv', createdAt: NOW, rowsImported: 1, rowsSkipped: 0 };
+  await phone.saveChanges(
+    createRecord('importBatch', { ...batch, status: 'active' }, importBatchId),
+    createRecord('weightReading', createWeightFields(95, { importBatchId })),
+  );
+  await phone.syncStore();
+  await phone.saveChanges(undoImportBatch(importBatchId));
+  phone.network.fetch = (url, request) =>
+    fetchFromServer(url, { ...request, body: request.body?.replace('a.csv', '') });
+  await phone.syncStore();
+  phone.network.fetch = fetchFromServer;
+  const [resolvedRejection] = selectRejectedWrites(phone.store.state.getState());
+  expect(resolvedRejection.version.id).toBe(importBatchId);
+  await commitChanges(phone.store, [], { resolvedRejection });
+  expect(await readRecords(phone.store, 'weightReading')).toMatchObject([{ value: 95 }]);
+
+  await phone.saveChanges(undoImportBatch(importBatchId));
+  expect(await readConvergedRecords('weightReading')).toEqual([]);
+  expect(await phone.database.getAllKeys()).not.toContain(`undoneRows/${importBatchId}`);
+});
+
+test('a route is queued by reference and stays in memory only for a reader', async () => {
+  const { phone, tablet, readConvergedRecords } = await createClientPair(server);
+  const [id, deletedId] = [randomUUID(), randomUUID()];
+  const points = [[51.5085, -0.165, NOW]];
+  const serializeMemory = ({ store }) => JSON.stringify([...store.state.getState().documents]);
+  await phone.saveChanges(
+    insertRecord('workoutRoute', deletedId, { points }),
+    insertRecord('workoutRoute', id, { points }),
+  );
+  await phone.saveChanges(deleteRecord('workoutRoute', deletedId));
+  expect(serializeMemory(phone)).not.toContain('points');
+  await phone.syncStore();
+  await tablet.syncStore();
+  await tablet.store.runTransaction((transaction) =>
+    updatePullPosition(transaction, { needsFullPush: true }),
+  );
+  await tablet.syncStore();
+  expect(serializeMemory(phone) + serializeMemory(tablet)).not.toContain('points');
+  expect(await readConvergedRecords('workoutRoute')).toMatchObject([{ id, points }]);
 });
 
 test('an unreadable month is quarantined and pulled again', async () => {

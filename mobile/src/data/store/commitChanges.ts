@@ -14,6 +14,7 @@ import { deleteRecord, type RecordChange } from './recordChanges';
 import { findVersions, listVersions, writeVersions } from './recordVersions';
 import { DEVICE_VALUE_PREFIX } from './storageKeys';
 import type { Transaction } from './transaction';
+import { recordUndoneRows } from './undoneRows';
 
 export interface AppliedChange {
   previous: RecordVersion | undefined;
@@ -54,18 +55,12 @@ async function applyEntityChanges(
 
 async function listImportDeletions(
   transaction: Transaction,
-  appliedChanges: readonly AppliedChange[],
+  batchId: string,
 ): Promise<RecordChange[]> {
-  const batchIds = new Set<string | null>(
-    appliedChanges
-      .filter(({ next }) => isUndoneImportBatch(next.record))
-      .map(({ next }) => next.id),
-  );
   const deletions: RecordChange[] = [];
-  if (batchIds.size === 0) return deletions;
   for (const entity of ENTITY_NAMES.filter((name) => entityRegistry[name].isImportable)) {
     for (const { id, record } of await listVersions(transaction, entity)) {
-      if (batchIds.has(getImportBatchId(record))) deletions.push(deleteRecord(entity, id));
+      if (getImportBatchId(record) === batchId) deletions.push(deleteRecord(entity, id));
     }
   }
   return deletions;
@@ -99,7 +94,15 @@ export function commitChanges(
       appliedChanges.map(({ next }) => next),
     );
     // The server deletes an undone batch's records itself, so these deletions are not queued.
-    await applyChanges(await listImportDeletions(transaction, appliedChanges));
+    for (const { next: batch } of appliedChanges) {
+      if (!isUndoneImportBatch(batch.record)) continue;
+      const deletions = await applyChanges(await listImportDeletions(transaction, batch.id));
+      await recordUndoneRows(
+        transaction,
+        batch.id,
+        deletions.map(({ next }) => next),
+      );
+    }
     for (const [name, value] of Object.entries(deviceValues))
       transaction.setValue(DEVICE_VALUE_PREFIX + name, value);
     if (resolvedRejection) removeRejectedWrite(transaction, resolvedRejection);

@@ -8,6 +8,8 @@ export interface PullPosition {
   cursor?: string;
   /** True once this device has read the change feed to its end. */
   hasCompletedPull: boolean;
+  /** The number of records that the first pull has received, until it ends. */
+  receivedCount?: number;
   /** The server may lack records that are in no outbox item, so every record must be sent again. */
   needsFullPush?: boolean;
   /** When `cursor` last reached the end of a feed that had changed. An idle sync stores nothing. */

@@ -1,9 +1,6 @@
-import { ENTITY_NAMES } from '@cairnwell/core/entities';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { selectPullPosition } from './cursor';
 import type { LocalStore } from './localStore';
-import { getRecordPrefix } from './storageKeys';
-import { getItems, listKeys, type StoreState } from './storeState';
+import type { StoreState } from './storeState';
 
 const completionPromises = new WeakMap<LocalStore, Promise<void>>();
 
@@ -12,8 +9,7 @@ export function selectIsHistoryComplete(state: StoreState): boolean {
 }
 
 export function selectReceivedRecordCount(state: StoreState): number {
-  const keys = ENTITY_NAMES.flatMap((entity) => listKeys(state, getRecordPrefix(entity)));
-  return sumBy(keys, (key) => getItems(state.documents, key).length);
+  return selectPullPosition(state).receivedCount ?? 0;
 }
 
 /** Returns one promise per store. It stays pending if `store` closes before its first pull ends. */

@@ -6,7 +6,7 @@ import { rewindCursor, updatePullPosition } from './cursor';
 import { DocumentDatabase, type DocumentReadResult, type StoredDocument } from './documentDatabase';
 import { listLaunchKeys } from './launchKeys';
 import { migrateSchema } from './migrations';
-import { QUARANTINE_PREFIX } from './storageKeys';
+import { isLargeRecordKey, QUARANTINE_PREFIX } from './storageKeys';
 import { upgradeDocument } from './storedRecords';
 import { applyDocuments, isLoaded, type StoreState } from './storeState';
 import { Transaction } from './transaction';
@@ -39,6 +39,8 @@ export class LocalStore {
   private readonly enqueueTask = pLimit(1);
   /** Read but not yet in `state`. A document changes only after it is loaded, so these are current. */
   private readonly bufferedResults = new Map<string, DocumentReadResult>();
+  /** The large records that a reader requested last. No other stays in memory. */
+  private requestedLargeKeys: ReadonlySet<string> = new Set();
   private isClosed = false;
 
   private constructor(
@@ -64,6 +66,8 @@ export class LocalStore {
 
   /** Reads `keys` in chunks and publishes them together, so that subscribers run once. */
   async loadDocuments(keys: readonly string[]): Promise<void> {
+    const largeKeys = keys.filter(isLargeRecordKey);
+    if (largeKeys.length > 0) this.requestedLargeKeys = new Set(largeKeys);
     const unloadedKeys = this.listUnloadedKeys(keys);
     if (unloadedKeys.length === 0) return;
     for (const keyChunk of chunk(unloadedKeys, LOAD_CHUNK_SIZE)) {
@@ -79,20 +83,9 @@ export class LocalStore {
   runTransaction<Result>(
     callback: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
-    return this.runExclusively(async () => {
-      const transaction = new Transaction(this.state.getState, (keys) => this.readDocuments(keys));
-      const result = await callback(transaction);
-      if (transaction.changedDocuments.size === 0) return result;
-      const previousState = this.state.getState();
-      this.publishState(applyDocuments(previousState, transaction.changedDocuments));
-      try {
-        await this.database.writeDocuments(transaction.changedDocuments);
-      } catch (error) {
-        this.publishState(previousState);
-        throw error;
-      }
-      return result;
-    });
+    return this.runExclusively(() =>
+      this.commitTransaction(callback).finally(() => this.unloadLargeRecords()),
+    );
   }
 
   /** Resolves after queued work has finished. Later calls reject with `StoreClosedError`. */
@@ -100,6 +93,34 @@ export class LocalStore {
     return this.enqueueTask(() => {
       this.isClosed = true;
     });
+  }
+
+  private async commitTransaction<Result>(
+    callback: (transaction: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const transaction = new Transaction(this.state.getState, (keys) => this.readDocuments(keys));
+    const result = await callback(transaction);
+    if (transaction.changedDocuments.size === 0) return result;
+    const previousState = this.state.getState();
+    this.publishState(applyDocuments(previousState, transaction.changedDocuments));
+    try {
+      await this.database.writeDocuments(transaction.changedDocuments);
+    } catch (error) {
+      this.publishState(previousState);
+      throw error;
+    }
+    return result;
+  }
+
+  private unloadLargeRecords(): void {
+    const state = this.state.getState();
+    const keys = [...state.documents.keys()].filter(
+      (key) => isLargeRecordKey(key) && !this.requestedLargeKeys.has(key),
+    );
+    if (keys.length === 0) return;
+    const documents = new Map(state.documents);
+    keys.forEach((key) => documents.delete(key));
+    this.publishState({ ...state, documents });
   }
 
   private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -1,9 +1,17 @@
-import { entityRegistry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import {
+  ENTITY_NAMES,
+  entityRegistry,
+  type EntityName,
+  type EntityRecord,
+} from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { group } from 'd3-array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { getRecordKey, getRecordPrefix, getTombstoneKey, getTombstonePrefix } from './storageKeys';
 import { toRecordVersion, toStoredRecord, type StoredRecord } from './storedRecords';
 import type { Transaction } from './transaction';
+
+const LARGE_GROUP_SIZE = 10;
 
 interface Tombstone {
   id: string;
@@ -59,14 +67,32 @@ export async function findVersions(
   return versions;
 }
 
-/** Returns every record and tombstone of `entity`. */
+function listVersionKeys(transaction: Transaction, entity: EntityName): string[] {
+  return [getRecordPrefix(entity), getTombstonePrefix(entity)].flatMap((prefix) =>
+    transaction.listKeys(prefix),
+  );
+}
+
+/** Divides every record and tombstone into groups that fit in memory, one transaction each. */
+export function listVersionKeyGroups(
+  transaction: Transaction,
+): { entity: EntityName; keys: string[] }[] {
+  return ENTITY_NAMES.flatMap((entity) => {
+    const allKeys = listVersionKeys(transaction, entity);
+    const groups = entityRegistry[entity].isLarge ? chunk(allKeys, LARGE_GROUP_SIZE) : [allKeys];
+    return groups.map((keys) => ({ entity, keys }));
+  });
+}
+
+/** Returns the records and tombstones of `entity` in the documents `keys`, by default all. */
 export async function listVersions(
   transaction: Transaction,
   entity: EntityName,
+  keys: readonly string[] = listVersionKeys(transaction, entity),
 ): Promise<RecordVersion[]> {
-  const recordKeys = transaction.listKeys(getRecordPrefix(entity));
-  const tombstoneKeys = transaction.listKeys(getTombstonePrefix(entity));
-  await transaction.loadDocuments([...recordKeys, ...tombstoneKeys]);
+  const recordKeys = keys.filter((key) => key.startsWith(getRecordPrefix(entity)));
+  const tombstoneKeys = keys.filter((key) => key.startsWith(getTombstonePrefix(entity)));
+  await transaction.loadDocuments(keys);
   const records = recordKeys.flatMap((key) => transaction.getItems<StoredRecord>(key));
   const tombstones = tombstoneKeys.flatMap((key) => transaction.getItems<Tombstone>(key));
   return [

@@ -14,6 +14,7 @@ export const CURSOR_KEY = 'cursor';
 export const REJECTED_WRITES_KEY = 'rejectedWrites';
 export const OUTBOX_PREFIX = 'outbox/';
 export const DEVICE_VALUE_PREFIX = 'device/';
+export const UNDONE_ROWS_PREFIX = 'undoneRows/';
 export const QUARANTINE_PREFIX = 'quarantine/';
 
 export function getRecordPrefix(entity: EntityName): string {
@@ -24,6 +25,11 @@ export function getRecordPrefix(entity: EntityName): string {
 export function getRecordKeyEntity(key: string): EntityName | undefined {
   const [, name = ''] = key.split('/');
   return isEntityName(name) && key.startsWith(getRecordPrefix(name)) ? name : undefined;
+}
+
+export function isLargeRecordKey(key: string): boolean {
+  const entity = getRecordKeyEntity(key);
+  return entity !== undefined && entityRegistry[entity].isLarge === true;
 }
 
 export function getTombstonePrefix(entity: EntityName): string {

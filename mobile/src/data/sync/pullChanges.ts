@@ -23,9 +23,12 @@ export async function pullChanges(store: LocalStore, api: ApiClient): Promise<vo
       // The cursor was rewound while this page was in flight, so the feed restarts from there.
       if (position.cursor !== cursor) return true;
       const isLastChangedPage = !page.hasMore && page.cursor !== cursor;
+      const hasCompletedPull = position.hasCompletedPull || !page.hasMore;
+      const recordCount = versions.filter(({ record }) => record).length;
       updatePullPosition(transaction, {
         cursor: page.cursor,
-        hasCompletedPull: position.hasCompletedPull || !page.hasMore,
+        hasCompletedPull,
+        receivedCount: hasCompletedPull ? undefined : (position.receivedCount ?? 0) + recordCount,
         ...(isLastChangedPage && { lastChangeSyncedAt: store.options.getNow() }),
       });
       return page.hasMore;

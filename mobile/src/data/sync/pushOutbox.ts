@@ -1,31 +1,53 @@
-import { entityRegistry, RECORD_SCHEMA_VERSION, type EntityName } from '@cairnwell/core/entities';
+import { entityRegistry, RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
 import {
   getPushEndpoint,
   isFinalTombstone,
+  isUndoneImportBatch,
   MAX_BATCH_WRITE_COUNT,
   parseServerVersion,
   type PushResult,
   type RecordVersion,
 } from '@cairnwell/core/sync';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, ConnectionError } from '../api/apiError';
 import { rewindCursor } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
-import { addRejectedWrite, dequeueWrites, listPendingWrites } from '../store/outbox';
-import { writeVersions } from '../store/recordVersions';
+import {
+  addRejectedWrite,
+  dequeueWrites,
+  listPendingWrites,
+  type QueuedWrite,
+} from '../store/outbox';
+import { findVersions, writeVersions } from '../store/recordVersions';
+import type { Transaction } from '../store/transaction';
+import { settleUndoneRows } from '../store/undoneRows';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
 import { assertServerIsCurrent } from './serverVersion';
 
-/** Returns the leading writes that share an entity, up to `maxWriteCount`. */
-function takeBatch(
-  writes: readonly RecordVersion[],
-  entity: EntityName,
+function isVersion(write: QueuedWrite): write is RecordVersion {
+  return 'record' in write;
+}
+
+/** Returns the leading writes that share an entity, up to `maxWriteCount`, or one large record. */
+async function takeBatch(
+  transaction: Transaction,
   maxWriteCount: number,
-): RecordVersion[] {
-  const candidates = writes.slice(0, entityRegistry[entity].isLarge ? 1 : maxWriteCount);
-  const endIndex = candidates.findIndex((write) => write.entity !== entity);
-  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+): Promise<RecordVersion[]> {
+  const writes = listPendingWrites(transaction);
+  const [firstWrite] = writes;
+  if (!firstWrite) return [];
+  const { entity, id } = firstWrite;
+  if (isVersion(firstWrite)) {
+    const candidates = writes.slice(0, entityRegistry[entity].isLarge ? 1 : maxWriteCount);
+    return takeWhile(candidates, (write) => write.entity === entity).filter(isVersion);
+  }
+  const version = (await findVersions(transaction, entity, [id])).get(id);
+  if (version?.record) return [version];
+  // The record was deleted after it was queued, and its deletion is a later write.
+  dequeueWrites(transaction, 1);
+  return takeBatch(transaction, maxWriteCount);
 }
 
 /** True when the request's content was refused, so that sending it again cannot succeed. */
@@ -45,6 +67,8 @@ function settleBatch(
     dequeueWrites(transaction, batch.length);
     for (const [index, version] of batch.entries()) {
       const error = results[index]?.error;
+      if (isUndoneImportBatch(version.record))
+        await settleUndoneRows(transaction, version.id, Boolean(error));
       if (!error) continue;
       addRejectedWrite(transaction, { version, error });
       // A kept tombstone would hide the server's record, and make a second deletion a no-op.
@@ -71,10 +95,11 @@ export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<voi
   let maxWriteCount = MAX_BATCH_WRITE_COUNT;
   for (;;) {
     // Reading in a transaction excludes writes that are on screen but not yet on disk.
-    const pendingWrites = await store.runTransaction(listPendingWrites);
-    const entity = pendingWrites[0]?.entity;
+    const batch = await store.runTransaction((transaction) =>
+      takeBatch(transaction, maxWriteCount),
+    );
+    const entity = batch[0]?.entity;
     if (!entity) return;
-    const batch = takeBatch(pendingWrites, entity, maxWriteCount);
     const writes = batch.map(({ id, updatedAt, record, fieldStamps }) => ({
       id,
       updatedAt,

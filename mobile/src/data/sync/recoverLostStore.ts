@@ -1,10 +1,9 @@
-import { ENTITY_NAMES } from '@cairnwell/core/entities';
 import { listChangesEndpoint, parseCursor } from '@cairnwell/core/sync';
 import type { ApiClient } from '../api/apiClient';
 import { getPullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { addRejectedWrite, enqueueWrites, selectRejectedWrites } from '../store/outbox';
-import { listVersions } from '../store/recordVersions';
+import { listVersionKeyGroups, listVersions } from '../store/recordVersions';
 import { DEVICE_VALUE_PREFIX } from '../store/storageKeys';
 import { getValue, listKeys } from '../store/storeState';
 import { adoptVersions } from './adoptVersions';
@@ -32,8 +31,8 @@ export async function recoverLostStore(
   api: ApiClient,
 ): Promise<void> {
   if (!(await hasEpochChanged(lostStore, api))) return;
-  for (const entity of ENTITY_NAMES) {
-    const versions = await lostStore.runTransaction((source) => listVersions(source, entity));
+  for (const { entity, keys } of await lostStore.runTransaction(listVersionKeyGroups)) {
+    const versions = await lostStore.runTransaction((source) => listVersions(source, entity, keys));
     await store.runTransaction(async (transaction) => {
       await adoptVersions(
         transaction,

@@ -1,4 +1,3 @@
-import { ENTITY_NAMES } from '@cairnwell/core/entities';
 import { parseCursor } from '@cairnwell/core/sync';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { ApiClient } from '../api/apiClient';
@@ -6,7 +5,7 @@ import { hasErrorCode } from '../api/apiError';
 import { getPullPosition, updatePullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
 import { enqueueWrites } from '../store/outbox';
-import { listVersions } from '../store/recordVersions';
+import { listVersionKeyGroups, listVersions } from '../store/recordVersions';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 
@@ -17,9 +16,9 @@ const runQueues = new WeakMap<LocalStore, LimitFunction>();
  * flag are cleared last, so that an interrupted run starts again; repeated writes are no-ops.
  */
 async function enqueueAllVersions(store: LocalStore): Promise<void> {
-  for (const entity of ENTITY_NAMES) {
+  for (const { entity, keys } of await store.runTransaction(listVersionKeyGroups)) {
     await store.runTransaction(async (transaction) =>
-      enqueueWrites(transaction, await listVersions(transaction, entity)),
+      enqueueWrites(transaction, await listVersions(transaction, entity, keys)),
     );
   }
   await store.runTransaction((transaction) =>
