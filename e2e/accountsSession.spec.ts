@@ -12,6 +12,7 @@ import {
 } from './support';
 import { getField, pressButton, submitAge, submitLogin } from './support/accountSteps';
 import { queryDatabase } from './support/database';
+import { changeDeviceEpoch } from './support/device';
 
 function listDrinks({ credentials }: TestAccount) {
   return queryDatabase('select ml from water_entries where user_id = $1', [credentials.account.id]);
@@ -130,6 +131,7 @@ test('another user who signs in after expiry receives none of the outbox', async
   await openExpiredSignIn(page, await openApp());
   const otherAccount = await createAccount({ profile: { displayName: 'Alex' } });
   await submitLogin(page, otherAccount);
+  await pressButton(page, 'Switch account');
   await expect(page).not.toHaveURL('/sign-in-again');
   await page.goto('/');
   await expect(page.getByRole('heading', { name: /Alex/ })).toBeVisible();
@@ -144,13 +146,7 @@ test('an account that a restore lost is set up again with its entries', async ({
   const { id } = account.credentials.account;
   await openExpiredSignIn(page, account);
   await queryDatabase('delete from users where id = $1', [id]);
-  // Other tests share the server's epoch, so the device's is changed instead.
-  await page.evaluate((name) => {
-    const value = { cursor: `${crypto.randomUUID()}:1`, hasCompletedPull: true };
-    return window.cairnwellPreview
-      .openDatabase(name)
-      .setMany({ cursor: JSON.stringify([{ value }]) });
-  }, `cairnwell-user-${id}`);
+  await changeDeviceEpoch(page, id);
 
   await pressButton(page, 'Still can’t sign in?');
   await getField(page, 'New password').fill(TEST_PASSWORD);

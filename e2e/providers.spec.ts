@@ -1,18 +1,6 @@
-import type { Page } from '@playwright/test';
 import { createAccount, createEmailAddress, expect, test } from './support';
 import { getField, pressButton, submitAge } from './support/accountSteps';
-
-async function openProviderPage(page: Page, providerName: string): Promise<Page> {
-  const popup = page.waitForEvent('popup');
-  await pressButton(page, `Continue with ${providerName}`);
-  return popup;
-}
-
-async function signInWithProvider(page: Page, providerName: string, email: string): Promise<void> {
-  const popup = await openProviderPage(page, providerName);
-  await getField(popup, 'Email').fill(email);
-  await pressButton(popup, 'Continue');
-}
+import { openProviderPage, signInWithProvider } from './support/providers';
 
 for (const providerName of ['Apple', 'Google']) {
   test(`a new ${providerName} user passes the Age Gate and consent, then returns to Home`, async ({

@@ -101,6 +101,7 @@ test('another user who signs in after a 401 neither sees nor sends the queued en
   });
   await queueDrinksAndExpireSession(page, account);
   await submitSignIn(page, otherAccount);
+  await page.getByRole('button', { name: 'Switch account' }).click();
 
   await expectWaterProgress(page, '100 of 2,000 ml');
   await addQuickDrink(page);

@@ -36,7 +36,8 @@ export function readStoredValue(page: Page, accountId: string, key: string): Pro
 export function changeDeviceEpoch(page: Page, accountId: string): Promise<void> {
   return page.evaluate((name) => {
     const value = { cursor: `${crypto.randomUUID()}:1`, hasCompletedPull: true };
-    return window.cairnwellPreview.openDatabase(name).setMany({ cursor: JSON.stringify([{ value }]) });
+    return window.cairnwellPreview
+      .openDatabase(name)
+      .setMany({ cursor: JSON.stringify([{ value }]) });
   }, `cairnwell-user-${accountId}`);
 }
-

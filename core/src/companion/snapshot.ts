@@ -53,6 +53,8 @@ export const companionSnapshotSchema = z.object({
   /** Increases with each snapshot of one installation, whatever the clock does. */
   revision: z.int(),
   generatedAt: timestampSchema,
+  /** Accounts whose unsent events the watch erases. */
+  deletedAccountIds: z.array(idSchema).optional(),
   /** Null when nobody is signed in. */
   accountId: idSchema.nullable(),
   enabledFeatures: z.array(z.enum(TRACKERS)),
@@ -88,4 +90,7 @@ export const companionSnapshotSchema = z.object({
 });
 export type CompanionSnapshot = z.infer<typeof companionSnapshotSchema>;
 
-export type SnapshotHeader = Pick<CompanionSnapshot, 'installationId' | 'revision' | 'generatedAt'>;
+export type SnapshotHeader = Pick<
+  CompanionSnapshot,
+  'installationId' | 'revision' | 'generatedAt' | 'deletedAccountIds'
+>;

@@ -7,13 +7,13 @@ import {
 import { getUtcOffsetMinutes } from '@cairnwell/core/time';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPersistedStore, type StateStorage } from '../stateStorage';
-import { applySnapshot, findUndoTarget, getDoseTimes, type WatchState } from './watchState';
+import { applySnapshot, findUndoTarget, getDoseTimes, type StoredWatchState } from './watchState';
 
 type EventHeader = Omit<WatchEvent, 'type'>;
 
 /** Stands in for the watch app's `WatchStore`. */
 export interface WatchDevice {
-  state: StoreApi<WatchState>;
+  state: StoreApi<StoredWatchState>;
   receiveSnapshot(json: string): void;
   resendOutbox(): void;
   addWater(): void;
@@ -26,7 +26,11 @@ export function createWatchDevice(
   storage: StateStorage,
   sendEvent: (event: WatchEvent) => void,
 ): WatchDevice {
-  const state = createPersistedStore<WatchState>(storage, 'watch', { snapshot: null, outbox: [] });
+  const state = createPersistedStore<StoredWatchState>(storage, 'watch', {
+    snapshot: null,
+    outbox: [],
+    heldEvents: [],
+  });
 
   function addReminderTimes(event: WatchEvent): WatchEvent {
     const isDoseUndo = event.type === 'undoEntry' && event.target.entity === 'doseEntry';
@@ -53,14 +57,18 @@ export function createWatchDevice(
     sendEvent(event);
   }
 
+  const resendOutbox = (): void => state.getState().outbox.forEach((event) => sendEvent(event));
+
   return {
     state,
     receiveSnapshot(json) {
+      const previousAccountId = state.getState().snapshot?.accountId;
       state.setState(
         applySnapshot(state.getState(), companionSnapshotSchema.parse(JSON.parse(json))),
       );
+      if (state.getState().snapshot?.accountId !== previousAccountId) resendOutbox();
     },
-    resendOutbox: () => state.getState().outbox.forEach((event) => sendEvent(event)),
+    resendOutbox,
     addWater() {
       const water = state.getState().snapshot?.water;
       if (water) recordEvent((header) => ({ ...header, type: 'addWater', ml: water.quickDrinkMl }));

@@ -16,16 +16,23 @@ export interface WatchState {
   outbox: WatchEvent[];
 }
 
-export function applySnapshot(state: WatchState, next: CompanionSnapshot): WatchState {
-  const { snapshot: current, outbox } = state;
+export interface StoredWatchState extends WatchState {
+  /** Unacknowledged events of accounts that are not signed in. They are neither shown nor sent. */
+  heldEvents: WatchEvent[];
+}
+
+export function applySnapshot(state: StoredWatchState, next: CompanionSnapshot): StoredWatchState {
+  const { snapshot: current, outbox, heldEvents } = state;
   if (current?.installationId === next.installationId && current.revision >= next.revision)
     return state;
+  const events = [...heldEvents, ...outbox].filter(
+    ({ id, accountId }) =>
+      !next.acknowledgedEventIds.includes(id) && !next.deletedAccountIds?.includes(accountId),
+  );
   return {
     snapshot: next,
-    outbox: outbox.filter(
-      ({ id, accountId }) =>
-        accountId === next.accountId && !next.acknowledgedEventIds.includes(id),
-    ),
+    outbox: events.filter(({ accountId }) => accountId === next.accountId),
+    heldEvents: events.filter(({ accountId }) => accountId !== next.accountId),
   };
 }
 

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
-import { createAccount } from '../../support';
+import { createAccount, createEmailAddress, resumeApp } from '../../support';
 import { failSecondPage } from '../../support/firstPull';
 import { buildDose, WEEKLY_PLAN } from '../../support/medication';
+import { signInWithProvider } from '../../support/providers';
 import { launchSession } from '../../support/session';
 import { createDrink } from '../../support/water';
 import type { ScreenGroup } from '../screenState';
-import { openTab } from '../steps';
+import { openTab, revokeSession } from '../steps';
 
 async function launchWithIncompletePull(page: Page): Promise<void> {
   await failSecondPage(page, 40);
@@ -29,5 +30,9 @@ export const RECORD_SAFETY_GROUPS: readonly ScreenGroup[] = [
     { name: 'water-future-entry', path: '/water' },
     { name: 'medication-future-dose', path: '/medication' },
     { name: 'future-entry-sheet', steps: [/Dated in the future/] },
+  ] },
+  { name: 'leaving-account', account: {}, states: [
+    { name: 'sign-out-during-workout', path: '/movement/record', steps: ['Start walk', 'Pause', (page) => page.evaluate(() => window.cairnwellRouter.navigate('/profile')), 'Sign out'], expectedText: 'Your workout isn’t saved' },
+    { name: 'switch-account', steps: ['Stay signed in', (page) => page.goto('/'), revokeSession, resumeApp, 'Sign in again to sync', (page) => signInWithProvider(page, 'Apple', createEmailAddress())], expectedText: 'This is a different account' },
   ] },
 ];

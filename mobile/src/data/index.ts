@@ -38,7 +38,9 @@ export {
   useInfiniteEndpointQuery,
 } from './online/endpointHooks';
 export { useUserQueryClient } from './online/useUserQueryClient';
+export { listDeletedAccountIds } from './session/deletedAccounts';
 export { flushOutbox } from './session/flushOutbox';
+export { isSameUser } from './session/retainedAccounts';
 export { SessionManager, type ActiveSession } from './session/sessionManager';
 export { usePublicQuery } from './session/usePublicQuery';
 export { commitChanges, invertChanges, type CommitOptions } from './store/commitChanges';
@@ -50,7 +52,7 @@ export {
 } from './store/historyState';
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export { RecordDeletedError } from './store/nextVersion';
-export type { RejectedWrite } from './store/outbox';
+export { selectUnsyncedCount, type RejectedWrite } from './store/outbox';
 export {
   listPartitionKeys,
   readLatestRecords,

@@ -44,6 +44,15 @@ export const authText = {
     introduction:
       'Your entries are safe on this phone. Sign in to the same account and they will sync.',
   },
+  switchAccount: {
+    title: 'This is a different account',
+    message:
+      'The records on this phone belong to the account you were using, and you won’t see them in this one.',
+    formatUnsyncedMessage: (changeCount: number): string =>
+      `${formatCount(changeCount, 'change')} can’t sync until you sign in to that account here.`,
+    confirmLabel: 'Switch account',
+    cancelLabel: 'Go back',
+  },
   recreateAccount: {
     link: 'Still can’t sign in?',
     title: 'Set up your account again',
@@ -72,6 +81,8 @@ export const authText = {
     title: 'Sign out?',
     message:
       'Your records stay in your account, and are removed from this phone until you sign in again.',
+    workoutTitle: 'Your workout isn’t saved',
+    workoutMessage: 'The workout you’re recording will be lost unless you finish it first.',
     unsyncedTitle: 'Some changes haven’t synced',
     formatUnsyncedMessage: (changeCount: number): string =>
       `${formatCount(changeCount, 'change is', 'changes are')} only on this phone, and will be lost if you sign out now.`,

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@cairnwell/core/time';
-import { selectPendingWriteCount, selectRejectedWrites } from '../store/outbox';
+import { selectPendingWriteCount, selectUnsyncedCount } from '../store/outbox';
 import type { ActiveSession } from './sessionManager';
 
 const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
@@ -15,6 +15,5 @@ export async function flushOutbox({ store, syncEngine }: ActiveSession): Promise
       });
     });
   }
-  const state = store.state.getState();
-  return selectPendingWriteCount(state) + selectRejectedWrites(state).length;
+  return selectUnsyncedCount(store.state.getState());
 }

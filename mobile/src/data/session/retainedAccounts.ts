@@ -1,9 +1,14 @@
-import { accountDetailsEndpoint, type Credentials } from '@cairnwell/core/accounts';
+import { accountDetailsEndpoint, type Account, type Credentials } from '@cairnwell/core/accounts';
 import type { SecureStorage } from '@/services';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 
 const RETAINED_ACCOUNTS_KEY = 'retainedAccounts';
+
+/** An email is verified and unique, so another id that had it is the same user's former account. */
+export function isSameUser(first: Account, second: Account): boolean {
+  return first.id === second.id || (first.email !== null && first.email === second.email);
+}
 
 /** Returns the last credentials of each account whose store stayed when its session was replaced. */
 export async function listRetainedAccounts(storage: SecureStorage): Promise<Credentials[]> {

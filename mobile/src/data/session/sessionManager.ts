@@ -8,9 +8,11 @@ import { LocalStore } from '../store/localStore';
 import { recoverLostStore } from '../sync/recoverLostStore';
 import { SyncEngine } from '../sync/syncEngine';
 import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
+import { addDeletedAccountId } from './deletedAccounts';
 import {
   addRetainedAccount,
   isAccountDeleted,
+  isSameUser,
   listRetainedAccounts,
   removeRetainedAccount,
 } from './retainedAccounts';
@@ -89,11 +91,24 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const session = this.state.getState();
     await this.clearSession('signedOut');
-    if (!('api' in session)) return;
-    session.api.sendRequest(logoutEndpoint, {}).catch((error: unknown) => {
-      // The device no longer holds the token, which expires on the server by itself.
-      if (!isRequestError(error)) this.reportError(error);
-    });
+    if ('token' in session) this.revokeToken(session.token);
+  }
+
+  /** For a token that the device does not hold. If the request fails, the token expires by itself. */
+  revokeToken(token: string): void {
+    createApiClient({ network: this.services.network, token })
+      .sendRequest(logoutEndpoint, {})
+      .catch(this.reportDefect);
+  }
+
+  /** Erases the store of each retained account that has been deleted. It needs no session. */
+  async eraseDeletedAccounts(): Promise<void> {
+    try {
+      for (const credentials of await listRetainedAccounts(this.services.secureStorage))
+        await this.eraseIfDeleted(credentials);
+    } catch (error) {
+      this.reportDefect(error);
+    }
   }
 
   clearSession(reason: SignOutReason): Promise<void> {
@@ -102,6 +117,10 @@ export class SessionManager {
 
   private readonly reportError = (error: unknown): void =>
     this.services.crashReporter.reportError(error);
+
+  private readonly reportDefect = (error: unknown): void => {
+    if (!isRequestError(error)) this.reportError(error);
+  };
 
   private async adoptCredentials(credentials: Credentials): Promise<void> {
     const previous = this.state.getState();
@@ -121,6 +140,8 @@ export class SessionManager {
         await session.store.close();
         await session.store.options.database.clear();
       }
+      if (reason === 'accountDeleted' && 'account' in session)
+        await addDeletedAccountId(this.services, session.account.id).catch(this.reportError);
       await removeCredentials(this.services.secureStorage);
     } catch (error) {
       await this.replaceSession({ status: 'failed' });
@@ -176,24 +197,30 @@ export class SessionManager {
     });
   }
 
-  /**
-   * Erases the store of each deleted account, and recovers one that had the email of `account`. An
-   * email is verified and unique, so another id that had it is the same user's former account.
-   */
+  private async eraseIfDeleted({ token, account }: Credentials): Promise<boolean> {
+    const { network, secureStorage } = this.services;
+    if (!(await isAccountDeleted(createApiClient({ network, token })))) return false;
+    await this.enqueueTask(async () => {
+      await this.openDatabase(account.id).clear();
+      await addDeletedAccountId(this.services, account.id);
+      await removeRetainedAccount(secureStorage, account.id);
+    });
+    return true;
+  }
+
+  /** Erases the store of each deleted account, and recovers a former account of this user. */
   private async reconcileRetainedAccounts(
     account: Account,
     store: LocalStore,
     api: ApiClient,
   ): Promise<void> {
-    const { network, secureStorage } = this.services;
-    for (const { token, account: retainedAccount } of await listRetainedAccounts(secureStorage)) {
-      const { id, email } = retainedAccount;
+    const { secureStorage } = this.services;
+    for (const retained of await listRetainedAccounts(secureStorage)) {
+      const { id } = retained.account;
       if (id !== account.id) {
-        if (await isAccountDeleted(createApiClient({ network, token })))
-          await this.openDatabase(id).clear();
-        else if (email !== null && email === account.email)
-          await recoverLostStore(await this.openStore(id), store, api);
-        else continue;
+        if ((await this.eraseIfDeleted(retained)) || !isSameUser(retained.account, account))
+          continue;
+        await recoverLostStore(await this.openStore(id), store, api);
       }
       await removeRetainedAccount(secureStorage, id);
     }

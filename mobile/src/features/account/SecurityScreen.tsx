@@ -10,7 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { flushOutbox, useActiveSession, useEndpointQuery, useSessionManager } from '@/data';
 import { MenuRow, RowGroup, ScreenLayout } from '@/design';
-import { confirmSignOut } from '@/features/auth';
+import { useSignOutConfirmation } from '@/features/auth';
 import { QueryStatus, SubmitButton, useOnlineSubmit } from '@/features/common';
 import { accountText } from '@/i18n/account';
 import { TopicCard } from './TopicCard';
@@ -21,6 +21,7 @@ export function SecurityScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const query = useEndpointQuery(accountDetailsEndpoint, {});
   const signInMethod = query.data?.signInMethod;
+  const confirmSignOut = useSignOutConfirmation();
   const signOut = useOnlineSubmit(async () => {
     if (!(await confirmSignOut(await flushOutbox(session), text.signOutAllPrompt))) return;
     await session.api.sendRequest(logoutAllEndpoint, {});

@@ -19,6 +19,7 @@ import {
 } from './pendingChallenge';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepLayout } from './StepLayout';
+import { useSignIn } from './useSignIn';
 
 const CODE_ENDPOINTS = { registration: verifyCodeEndpoint, passwordReset: resetPasswordEndpoint };
 
@@ -40,6 +41,7 @@ export function CodeEntryForm({ challenge, onBack, onVerified }: CodeEntryFormPr
   const { purpose, email, challengeId, resendAt } = challenge;
   const services = useServices();
   const sessionManager = useSessionManager();
+  const signIn = useSignIn();
   const inputRef = useRef<OtpInputRef>(null);
   const [typedCode, setTypedCode] = useState('');
   const submission = useOnlineSubmit(async (code: string) => {
@@ -50,9 +52,9 @@ export function CodeEntryForm({ challenge, onBack, onVerified }: CodeEntryFormPr
         throw error;
       });
     dismissToast();
-    await sessionManager.signIn(credentials);
+    const isSignedIn = await signIn(credentials);
     clearPendingChallenge(services);
-    onVerified?.();
+    if (isSignedIn) onVerified?.();
   });
   const recoveryAction = getRecoveryAction(submission.error);
   const isCodeUsable = recoveryAction === null || recoveryAction === 'retype';

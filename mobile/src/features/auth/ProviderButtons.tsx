@@ -21,6 +21,7 @@ import { useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
 import { ProviderLogo } from './ProviderLogo';
+import { useSignIn } from './useSignIn';
 
 /** One button per provider that the server has configured. The layouts react to the new session. */
 export function ProviderButtons(): ReactElement | null {
@@ -28,6 +29,7 @@ export function ProviderButtons(): ReactElement | null {
   const { colors } = useAppTheme();
   const { authBrowser } = useServices();
   const sessionManager = useSessionManager();
+  const signIn = useSignIn();
   const providers = usePublicQuery(listProvidersEndpoint, {})?.providers ?? [];
   const [selectedProvider, setSelectedProvider] = useState<IdentityProvider>();
   const { isPending, errorMessage, submitRequest } = useOnlineSubmit(
@@ -36,7 +38,7 @@ export function ProviderButtons(): ReactElement | null {
       const body = await authBrowser.requestIdentityProof(settings);
       if (!body) return;
       const endpoint = providerSignInEndpoints[settings.provider];
-      await sessionManager.signIn(await sessionManager.publicApi.sendRequest(endpoint, { body }));
+      await signIn(await sessionManager.publicApi.sendRequest(endpoint, { body }));
     },
   );
 

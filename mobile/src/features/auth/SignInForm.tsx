@@ -9,6 +9,7 @@ import { authText } from '@/i18n/auth';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { StepLayout, type StepLayoutProps } from './StepLayout';
+import { useSignIn } from './useSignIn';
 
 interface SignInFormProps extends Omit<StepLayoutProps, 'footer'> {
   defaultEmail?: string | null;
@@ -24,14 +25,13 @@ export function SignInForm({
   ...layoutProps
 }: SignInFormProps): ReactElement {
   const sessionManager = useSessionManager();
+  const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(loginEndpoint.body),
     defaultValues: { email: defaultEmail ?? '', password: '' },
   });
   const submission = useOnlineSubmit(async (body: EmailCredentials) => {
-    await sessionManager.signIn(
-      await sessionManager.publicApi.sendRequest(loginEndpoint, { body }),
-    );
+    await signIn(await sessionManager.publicApi.sendRequest(loginEndpoint, { body }));
   }, form);
   const submitForm = form.handleSubmit(submission.submitRequest);
 

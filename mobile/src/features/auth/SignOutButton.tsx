@@ -3,7 +3,7 @@ import { flushOutbox, useSession, useSessionManager } from '@/data';
 import { ActionButton } from '@/design';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
-import { confirmSignOut } from './confirmSignOut';
+import { useSignOutConfirmation } from './useSignOutConfirmation';
 
 /** Signs out, after a confirmation unless the account is pending and so has no records. */
 export function SignOutButton(
@@ -12,6 +12,7 @@ export function SignOutButton(
   const sessionManager = useSessionManager();
   const session = useSession();
   const { crashReporter } = useServices();
+  const confirmSignOut = useSignOutConfirmation();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function handlePress(): Promise<void> {

@@ -1,5 +1,4 @@
 export { CodeEntryScreen } from './CodeEntryScreen';
-export { confirmSignOut } from './confirmSignOut';
 export { PasswordField } from './CredentialFields';
 export { ForgotPasswordButton } from './ForgotPasswordButton';
 export { PasswordResetScreen } from './PasswordResetScreen';
@@ -14,3 +13,4 @@ export { SignOutButton } from './SignOutButton';
 export { SignUpScreen } from './SignUpScreen';
 export { StepLayout } from './StepLayout';
 export { WelcomeScreen } from './WelcomeScreen';
+export { useSignOutConfirmation } from './useSignOutConfirmation';

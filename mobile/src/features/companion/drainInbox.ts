@@ -34,8 +34,9 @@ async function applyMessage(store: LocalStore, accountId: string, json: string):
     await commitAndAcknowledge(store, changes, [message.event.id, ...undoneIds]);
     return;
   }
-  if (message.status === 'malformed')
-    store.options.reportError(new TypeError('watch message does not match watchEventSchema'));
+  // The watch keeps an unacknowledged event, and resends it when its account signs in again.
+  if (message.status === 'otherAccount') return;
+  store.options.reportError(new TypeError('watch message does not match watchEventSchema'));
   if (message.eventId) await commitAndAcknowledge(store, [], [message.eventId]);
 }
 

@@ -12,6 +12,7 @@ import { findCurrentPlan, findLastTakenDose, getDoseDate } from '@cairnwell/core
 import type { Timestamp } from '@cairnwell/core/time';
 import {
   DEVICE_DATABASE_NAME,
+  listDeletedAccountIds,
   readDatabaseValue,
   readLatestRecords,
   readRecords,
@@ -25,7 +26,8 @@ import { getAcknowledgedEventIds } from './drainInbox';
 const HEADER_KEY = 'snapshotHeader';
 
 /** The header outlives accounts, so that the watch can order a sign-out among other snapshots. */
-async function createNextHeader({ openDatabase, system }: AppServices): Promise<SnapshotHeader> {
+async function createNextHeader(services: AppServices): Promise<SnapshotHeader> {
+  const { openDatabase, system } = services;
   const database = openDatabase(DEVICE_DATABASE_NAME);
   const storedJson = await readDatabaseValue(database, HEADER_KEY);
   const previous: SnapshotHeader | undefined = storedJson ? JSON.parse(storedJson) : undefined;
@@ -35,7 +37,7 @@ async function createNextHeader({ openDatabase, system }: AppServices): Promise<
     generatedAt: Date.now(),
   };
   await database.setMany({ [HEADER_KEY]: JSON.stringify(header) });
-  return header;
+  return { ...header, deletedAccountIds: await listDeletedAccountIds(services) };
 }
 
 async function readSource(
