@@ -24,7 +24,13 @@ export function buildDose(
   overrides: Partial<EntityFields<'doseEntry'>> = {},
 ): EntityFields<'doseEntry'> {
   const entryTime = createEntryTime(new Date(dateTime).getTime());
-  return { ...buildDoseFields(WEEKLY_PLAN, { entryTime }, entryTime.timestamp), ...overrides };
+  // The server proposes the links that a new dose omits.
+  const { plannedDate, packId, ...fields } = buildDoseFields(
+    { plans: [], doses: [], packs: [] },
+    { ...WEEKLY_PLAN, entryTime },
+    entryTime.timestamp,
+  );
+  return { ...fields, planId: WEEKLY_PLAN.id, ...overrides };
 }
 
 /** The next dose is on Monday 8 March 2027 at 09:00. */

@@ -9,5 +9,9 @@ export function createReading(
   fields: Partial<EntityFields<'weightReading'>> = {},
 ) {
   const entryTime = createEntryTime(toTimestamp(date, '07:30'));
-  return { ...createManualReading('weight', { value, entryTime }), ...fields };
+  return {
+    originalMeasuredAt: null,
+    ...createManualReading('weight', { value, entryTime }),
+    ...fields,
+  };
 }

@@ -1,8 +1,8 @@
-import type { CustomFood } from '../entities';
+import type { EntityFields } from '../entities';
 import type { Food } from './types';
 
 /** Presents a food that the user entered from a pack label like a catalogue food. */
-export function toFood(customFood: CustomFood): Food {
+export function toFood(customFood: EntityFields<'customFood'> & { id: string }): Food {
   const portion = { label: 'serving', pluralLabel: 'servings', grams: customFood.servingGrams };
   return {
     id: customFood.id,

@@ -8,7 +8,6 @@ import {
   type WeightReading,
 } from '../entities';
 import { getReadingDate, summarizeWeight } from '../measurements';
-import { findCurrentPlan } from '../medication';
 import { getDistanceUnit } from '../movement';
 import { toLocalDate, type Timestamp } from '../time';
 import { QUICK_DRINK_ML, sumWaterMl } from '../water';
@@ -104,7 +103,9 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
   const { accountId, profile, doses, drinks, activity, acknowledgedEventIds } = source;
   const { enabledFeatures } = profile;
   const now = header.generatedAt;
-  const plan = enabledFeatures.includes('medication') ? findCurrentPlan(source.plans) : undefined;
+  const medication = enabledFeatures.includes('medication')
+    ? buildMedicationSection(source.plans, doses, profile, now)
+    : null;
   const water = enabledFeatures.includes('water') ? buildWaterSection(source, now) : null;
   const hasActivity = activity !== null && (activity.steps ?? activity.activeKcal) !== null;
   return {
@@ -113,13 +114,13 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
     accountId,
     enabledFeatures,
     distanceUnit: getDistanceUnit(profile.weightUnit),
-    medication: plan ? buildMedicationSection(plan, doses, profile, now) : null,
+    medication,
     water,
     weight: enabledFeatures.includes('weight') ? buildWeightSection(source, now) : null,
     activity: enabledFeatures.includes('movement') && hasActivity ? activity : null,
     undoTargets: [
       ...listUndoTargets('waterEntry', water ? drinks : [], now),
-      ...listUndoTargets('doseEntry', plan ? doses : [], now),
+      ...listUndoTargets('doseEntry', medication ? doses : [], now),
     ],
     acknowledgedEventIds,
   };

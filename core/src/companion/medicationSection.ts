@@ -2,15 +2,16 @@ import type { DoseEntry, MedicationPlan, Profile } from '../entities';
 import {
   buildDoseFields,
   calculateSchedule,
-  findLastTakenDose,
   formatMedicine,
   getDoseDate,
   listReminderTimes,
+  type DoseSchedule,
 } from '../medication';
 import {
   addDays,
   createEntryTime,
   DAY_MS,
+  toLocalDate,
   toTimestamp,
   type LocalDate,
   type Timestamp,
@@ -22,34 +23,43 @@ import type { DoseTimes, MedicationSection } from './snapshot';
 const PROJECTED_DAY_COUNT = 35;
 const REMINDER_COUNT = 7;
 
-function calculateDoseTimes(
-  plan: MedicationPlan,
-  doses: readonly DoseEntry[],
-  now: Timestamp,
-): DoseTimes {
-  const schedule = calculateSchedule(plan, doses);
+function toDoseTimes(schedule: DoseSchedule, now: Timestamp): DoseTimes {
   return {
     dueAt: schedule.dueAt,
     overdueAt: schedule.overdueAt,
     skippedDate: schedule.skippedDate,
-    lastTakenAt: findLastTakenDose(plan, doses)?.takenAt ?? null,
+    lastTakenAt: schedule.lastTakenDose?.takenAt ?? null,
     reminderTimes: listReminderTimes(schedule, now, REMINDER_COUNT),
   };
 }
 
-/** The watch supplies `lastTakenAt`: only the date of a dose affects the other fields. */
-function projectDoseTimes(plan: MedicationPlan, logDate: LocalDate, now: Timestamp): DoseTimes {
-  const entryTime = createEntryTime(toTimestamp(logDate, '12:00'));
-  const dose = { ...buildDoseFields(plan, { entryTime }, now), id: '', updatedAt: now };
-  return { ...calculateDoseTimes(plan, [dose], now), lastTakenAt: null };
-}
-
+/** Returns null when no dose is planned. */
 export function buildMedicationSection(
-  plan: MedicationPlan,
+  plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
   profile: Profile,
   now: Timestamp,
-): MedicationSection {
+): MedicationSection | null {
+  const today = toLocalDate(now);
+  const schedule = calculateSchedule(plans, doses, today);
+  if (!schedule) return null;
+  const { plan } = schedule;
+  const skips = doses.filter(({ status }) => status === 'skipped');
+
+  /** The watch supplies `lastTakenAt`: only the date of a dose affects the other fields. */
+  function projectDoseTimes(logDate: LocalDate): [LocalDate, DoseTimes][] {
+    const entryTime = createEntryTime(toTimestamp(logDate, '12:00'));
+    const fields = buildDoseFields({ plans, doses: [], packs: [] }, { ...plan, entryTime }, now);
+    const nextSchedule = calculateSchedule(
+      plans,
+      [...skips, { ...fields, id: '', updatedAt: now }],
+      logDate,
+    );
+    return nextSchedule
+      ? [[logDate, { ...toDoseTimes(nextSchedule, now), lastTakenAt: null }]]
+      : [];
+  }
+
   const firstDate = getFirstRecentDate(now);
   const logDates = Array.from({ length: PROJECTED_DAY_COUNT + 1 }, (_, index) =>
     addDays(firstDate, index),
@@ -65,15 +75,16 @@ export function buildMedicationSection(
     medicineLabel: formatMedicine(plan),
     isMedicineVisible: profile.showMedicineInReminders,
     nearbyDoseWindowMs: (plan.intervalDays * DAY_MS) / 2,
-    times: calculateDoseTimes(plan, doses, now),
-    timesByLogDate: Object.fromEntries(
-      logDates.map((date) => [date, projectDoseTimes(plan, date, now)]),
-    ),
+    times: toDoseTimes(schedule, now),
+    timesByLogDate: Object.fromEntries(logDates.flatMap(projectDoseTimes)),
     recentDoses: recentDoses.map((dose) => ({
       id: dose.id,
       takenAt: dose.takenAt,
       date: getDoseDate(dose),
     })),
-    timesWithoutRecentDoses: calculateDoseTimes(plan, otherDoses, now),
+    timesWithoutRecentDoses: toDoseTimes(
+      calculateSchedule(plans, otherDoses, today) ?? schedule,
+      now,
+    ),
   };
 }

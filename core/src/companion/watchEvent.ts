@@ -3,6 +3,7 @@ import {
   doseEntrySchema,
   idSchema,
   MAX_ROUTE_POINT_COUNT,
+  RECORDED_WORKOUT_TYPES,
   trackPointSchema,
   timestampSchema,
   utcOffsetMinutesSchema,
@@ -32,7 +33,7 @@ const reminderTimesSchema = z.array(timestampSchema).optional();
 
 const watchWorkoutSchema = z
   .object({
-    type: workoutSchema.shape.type,
+    type: z.enum(RECORDED_WORKOUT_TYPES),
     start: timestampSchema,
     end: timestampSchema,
     pausedSec: workoutSchema.shape.pausedSec,

@@ -9,11 +9,31 @@ export const MAX_TIMESTAMP = 253_370_764_800_000;
 /** The only valid profile id. */
 export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 
-export const TRACKERS = ['medication', 'weight', 'water', 'food', 'movement', 'wellbeing'] as const;
+/** The trackers that are on until the user chooses. */
+export const DEFAULT_TRACKERS = [
+  'medication',
+  'weight',
+  'water',
+  'food',
+  'movement',
+  'wellbeing',
+] as const;
+export const TRACKERS = [...DEFAULT_TRACKERS, 'otherMedicines', 'readings'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark', 'highContrast'] as const;
 export const TEXT_SIZES = [1, 2, 3, 4] as const;
 export const WEIGHT_UNITS = ['kg', 'stLb'] as const;
 export const VOLUME_UNITS = ['ml', 'flOz'] as const;
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+/** The profile's fields whose earlier values are kept as `goalChange` records. */
+export const GOAL_FIELDS = [
+  'waterGoalMl',
+  'kcalGoal',
+  'proteinGoalG',
+  'fibreGoalG',
+  'weeklyExerciseMinutes',
+  'weeklyStrengthSessions',
+] as const;
+export const PLAN_END_REASONS = ['paused', 'finished'] as const;
 export const MEDICINE_FORMS = ['injection', 'tablet'] as const;
 export const DOSE_STATUSES = ['taken', 'skipped'] as const;
 export const ENTRY_SOURCES = ['app', 'watch', 'import'] as const;
@@ -32,11 +52,25 @@ export const MEASUREMENT_KINDS = [
   'leanMass',
   'waist',
   'bmi',
+  'hips',
+  'chest',
+  'arm',
+  'thigh',
 ] as const;
-export const IMPORT_KINDS = [...MEASUREMENT_KINDS, 'workout'] as const;
+export const IMPORT_KINDS = [...MEASUREMENT_KINDS, 'workout', 'bloodPressure', 'glucose'] as const;
 export const IMPORT_BATCH_STATUSES = ['active', 'undone'] as const;
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
-export const WORKOUT_TYPES = ['run', 'walk', 'ride'] as const;
+export const FOOD_ORIGINS = ['user', 'openFoodFacts'] as const;
+/** The types that the phone and the watch record with a route. */
+export const RECORDED_WORKOUT_TYPES = ['run', 'walk', 'ride'] as const;
+export const WORKOUT_TYPES = [
+  ...RECORDED_WORKOUT_TYPES,
+  'strength',
+  'swim',
+  'class',
+  'yoga',
+  'other',
+] as const;
 export const SYMPTOMS = [
   'nausea',
   'constipation',
@@ -45,8 +79,31 @@ export const SYMPTOMS = [
   'vomiting',
   'diarrhoea',
   'heartburn',
+  'burping',
+  'bloating',
+  'stomachPain',
+  'dizziness',
+  'hairLoss',
+  'feelingCold',
+  'poorSleep',
+  'injectionSiteReaction',
   'other',
 ] as const;
+export const SYMPTOM_SEVERITIES = ['mild', 'moderate', 'severe'] as const;
+export const MEDICINE_AMOUNT_UNITS = [
+  'mg',
+  'mcg',
+  'units',
+  'tablets',
+  'patches',
+  'ml',
+  'puffs',
+  'pumps',
+  'other',
+] as const;
+export const MEDICINE_FREQUENCIES = ['weekdays', 'interval', 'asNeeded'] as const;
+export const VITAL_KINDS = ['bloodPressure', 'glucose', 'hba1c'] as const;
+export const GLUCOSE_TIMINGS = ['fasting', 'beforeMeal', 'afterMeal', 'bedtime', 'other'] as const;
 export const REMINDER_KINDS = ['water', 'weighIn', 'checkIn'] as const;
 
 export type Tracker = (typeof TRACKERS)[number];
@@ -54,12 +111,14 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type TextSize = (typeof TEXT_SIZES)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+export type GoalField = (typeof GOAL_FIELDS)[number];
 export type MedicineForm = (typeof MEDICINE_FORMS)[number];
 export type InjectionSiteId = (typeof INJECTION_SITE_IDS)[number];
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 export type Meal = (typeof MEALS)[number];
 export type WorkoutKind = (typeof WORKOUT_TYPES)[number];
+export type RecordedWorkoutKind = (typeof RECORDED_WORKOUT_TYPES)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
@@ -71,6 +130,10 @@ export const MEASUREMENT_RANGES = {
   leanMass: { unit: 'kg', min: 10, max: 250 },
   waist: { unit: 'cm', min: 30, max: 300 },
   bmi: { unit: 'kg/m2', min: 8, max: 150 },
+  hips: { unit: 'cm', min: 40, max: 300 },
+  chest: { unit: 'cm', min: 40, max: 300 },
+  arm: { unit: 'cm', min: 10, max: 100 },
+  thigh: { unit: 'cm', min: 20, max: 150 },
 } as const satisfies Record<MeasurementKind, { unit: string; min: number; max: number }>;
 
 export const DRINK_ML_RANGE = { min: 1, max: 5000 } as const;

@@ -1,7 +1,12 @@
 export {
+  DEFAULT_TRACKERS,
+  DISTANCE_UNITS,
   DOSE_STATUSES,
   DRINK_ML_RANGE,
   ENTRY_SOURCES,
+  FOOD_ORIGINS,
+  GLUCOSE_TIMINGS,
+  GOAL_FIELDS,
   HEIGHT_CM_RANGE,
   IMPORT_BATCH_STATUSES,
   IMPORT_KINDS,
@@ -18,24 +23,32 @@ export {
   MEALS,
   MEASUREMENT_KINDS,
   MEASUREMENT_RANGES,
+  MEDICINE_AMOUNT_UNITS,
   MEDICINE_FORMS,
+  MEDICINE_FREQUENCIES,
+  PLAN_END_REASONS,
   PORTION_GRAMS_RANGE,
   PROFILE_ID,
   RECORD_SCHEMA_VERSION,
+  RECORDED_WORKOUT_TYPES,
   REMINDER_KINDS,
+  SYMPTOM_SEVERITIES,
   SYMPTOMS,
   TEXT_SIZES,
   THEME_PREFERENCES,
   TRACKERS,
+  VITAL_KINDS,
   VOLUME_UNITS,
   WATER_GOAL_ML_RANGE,
   WEIGHT_UNITS,
   WORKOUT_TYPES,
+  type GoalField,
   type ImportKind,
   type InjectionSiteId,
   type Meal,
   type MeasurementKind,
   type MedicineForm,
+  type RecordedWorkoutKind,
   type ReminderKind,
   type Symptom,
   type TextSize,
@@ -46,7 +59,7 @@ export {
   type WorkoutKind,
 } from './constants';
 export { compareByCreation } from './creationOrder';
-export { DEFAULT_PROFILE, getFieldDefaults } from './defaults';
+export { DEFAULT_PROFILE, getFieldDefaults, type DefaultedField } from './defaults';
 export { deriveRecordId } from './derivedId';
 export { canMoveEntry, countFutureEntries, moveEntry, sortDateOnlyFirst } from './entryTimes';
 export {
@@ -68,11 +81,21 @@ export {
   type FieldMergePolicy,
 } from './registry';
 export {
+  appointmentSchema,
+  reviewQuestionSchema,
+  type Appointment,
+  type ReviewQuestion,
+} from './schemas/appointment';
+export {
   customFoodSchema,
+  drinkPresetSchema,
   mealItemSchema,
+  privateRecipeSchema,
   type CustomFood,
+  type DrinkPreset,
   type FoodEntry,
   type MealItem,
+  type PrivateRecipe,
   type SavedMeal,
 } from './schemas/food';
 export { importBatchSchema, type ImportBatch } from './schemas/importBatch';
@@ -83,8 +106,36 @@ export {
   type DoseEntry,
   type MedicationPlan,
 } from './schemas/medication';
+export {
+  medicineDoseSchema,
+  medicineScheduleSchema,
+  type MedicineDose,
+  type MedicineSchedule,
+} from './schemas/otherMedicine';
 export { profileSchema, type Profile } from './schemas/profile';
+export {
+  goalChangeSchema,
+  weeklyNoteSchema,
+  type GoalChange,
+  type WeeklyNote,
+} from './schemas/progress';
 export { supplyPackSchema, type SupplyPack } from './schemas/supply';
+export {
+  customSymptomSchema,
+  symptomEntrySchema,
+  type CustomSymptom,
+  type SymptomEntry,
+} from './schemas/symptom';
+export { vitalReadingSchema, type VitalReading } from './schemas/vitalReading';
 export { waterEntrySchema, type WaterEntry } from './schemas/water';
 export { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
-export { trackPointSchema, workoutSchema, type TrackPoint, type Workout } from './schemas/workout';
+export {
+  customExerciseSchema,
+  dailyStepsSchema,
+  trackPointSchema,
+  workoutSchema,
+  type CustomExercise,
+  type DailySteps,
+  type TrackPoint,
+  type Workout,
+} from './schemas/workout';

@@ -2,11 +2,21 @@ import type * as z from 'zod';
 import { HOUR_MS, toLocalDate, type LocalDate, type Timestamp } from '../time';
 import type { DefaultedField } from './defaults';
 import {
+  appointmentSchema,
+  reviewQuestionSchema,
+  type Appointment,
+  type ReviewQuestion,
+} from './schemas/appointment';
+import {
   customFoodSchema,
+  drinkPresetSchema,
   foodEntrySchema,
+  privateRecipeSchema,
   savedMealSchema,
   type CustomFood,
+  type DrinkPreset,
   type FoodEntry,
+  type PrivateRecipe,
   type SavedMeal,
 } from './schemas/food';
 import { importBatchSchema, type ImportBatch } from './schemas/importBatch';
@@ -22,14 +32,37 @@ import {
   type DoseEntry,
   type MedicationPlan,
 } from './schemas/medication';
+import {
+  medicineDoseSchema,
+  medicineScheduleSchema,
+  type MedicineDose,
+  type MedicineSchedule,
+} from './schemas/otherMedicine';
 import { profileSchema, type Profile } from './schemas/profile';
+import {
+  goalChangeSchema,
+  weeklyNoteSchema,
+  type GoalChange,
+  type WeeklyNote,
+} from './schemas/progress';
 import { reminderSettingSchema, type ReminderSetting } from './schemas/reminder';
 import { supplyPackSchema, type SupplyPack } from './schemas/supply';
+import {
+  customSymptomSchema,
+  symptomEntrySchema,
+  type CustomSymptom,
+  type SymptomEntry,
+} from './schemas/symptom';
+import { vitalReadingSchema, type VitalReading } from './schemas/vitalReading';
 import { waterEntrySchema, type WaterEntry } from './schemas/water';
 import { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
 import {
+  customExerciseSchema,
+  dailyStepsSchema,
   workoutRouteSchema,
   workoutSchema,
+  type CustomExercise,
+  type DailySteps,
   type Workout,
   type WorkoutRoute,
 } from './schemas/workout';
@@ -50,6 +83,19 @@ interface EntityRecordMap {
   workoutRoute: WorkoutRoute;
   wellbeingCheckin: WellbeingCheckin;
   reminderSetting: ReminderSetting;
+  appointment: Appointment;
+  reviewQuestion: ReviewQuestion;
+  medicineSchedule: MedicineSchedule;
+  medicineDose: MedicineDose;
+  vitalReading: VitalReading;
+  symptomEntry: SymptomEntry;
+  customSymptom: CustomSymptom;
+  privateRecipe: PrivateRecipe;
+  drinkPreset: DrinkPreset;
+  customExercise: CustomExercise;
+  dailySteps: DailySteps;
+  goalChange: GoalChange;
+  weeklyNote: WeeklyNote;
 }
 
 export type EntityName = keyof EntityRecordMap;
@@ -90,6 +136,10 @@ export interface EntityDefinition<Name extends EntityName> {
   isLarge?: true;
   /** Records carry `importBatchId` and are deleted when that batch is undone. */
   isImportable?: true;
+}
+
+function getNoonTimestamp({ date }: { date: LocalDate }): Timestamp {
+  return Date.parse(date) + 12 * HOUR_MS;
 }
 
 /** Drives the local store, the REST routes, the change feed, export and account deletion. */
@@ -170,12 +220,76 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
     getSchema: () => wellbeingCheckinSchema,
     deletePolicy: 'lastWriteWins',
     fieldMerge: { sets: ['symptoms'], texts: ['note'] },
-    getTimestamp: (checkin) => Date.parse(checkin.date) + 12 * HOUR_MS,
+    getTimestamp: getNoonTimestamp,
   },
   reminderSetting: {
     path: 'reminder-settings',
     getSchema: () => reminderSettingSchema,
     deletePolicy: 'lastWriteWins',
+  },
+  appointment: { path: 'appointments', getSchema: () => appointmentSchema, deletePolicy: 'final' },
+  reviewQuestion: {
+    path: 'review-questions',
+    getSchema: () => reviewQuestionSchema,
+    deletePolicy: 'final',
+  },
+  medicineSchedule: {
+    path: 'medicine-schedules',
+    getSchema: () => medicineScheduleSchema,
+    deletePolicy: 'final',
+    enumFallbacks: { frequency: 'asNeeded' },
+  },
+  medicineDose: {
+    path: 'medicine-doses',
+    getSchema: () => medicineDoseSchema,
+    deletePolicy: 'lastWriteWins',
+    getTimestamp: (dose) => dose.at,
+  },
+  vitalReading: {
+    path: 'vital-readings',
+    getSchema: () => vitalReadingSchema,
+    deletePolicy: 'final',
+    getTimestamp: (reading) => reading.measuredAt,
+  },
+  symptomEntry: {
+    path: 'symptom-entries',
+    getSchema: () => symptomEntrySchema,
+    deletePolicy: 'final',
+    getTimestamp: (entry) => entry.at,
+    isImportable: true,
+  },
+  customSymptom: {
+    path: 'custom-symptoms',
+    getSchema: () => customSymptomSchema,
+    deletePolicy: 'final',
+  },
+  privateRecipe: {
+    path: 'private-recipes',
+    getSchema: () => privateRecipeSchema,
+    deletePolicy: 'final',
+  },
+  drinkPreset: { path: 'drink-presets', getSchema: () => drinkPresetSchema, deletePolicy: 'final' },
+  customExercise: {
+    path: 'custom-exercises',
+    getSchema: () => customExerciseSchema,
+    deletePolicy: 'final',
+  },
+  dailySteps: {
+    path: 'daily-steps',
+    getSchema: () => dailyStepsSchema,
+    deletePolicy: 'lastWriteWins',
+    getTimestamp: getNoonTimestamp,
+  },
+  goalChange: {
+    path: 'goal-changes',
+    getSchema: () => goalChangeSchema,
+    deletePolicy: 'lastWriteWins',
+  },
+  weeklyNote: {
+    path: 'weekly-notes',
+    getSchema: () => weeklyNoteSchema,
+    deletePolicy: 'lastWriteWins',
+    fieldMerge: { texts: ['text'] },
   },
 };
 

@@ -9,6 +9,7 @@ import {
   MEALS,
   PORTION_GRAMS_RANGE,
   profileSchema,
+  type DefaultedField,
   type EntityFields,
   type MealItem,
   type Meal,
@@ -82,7 +83,9 @@ export function createQuickAddFormSchema(): TextFormSchema<
   });
 }
 
-export function createCustomFoodFormSchema(): TextFormSchema<EntityFields<'customFood'>> {
+export function createCustomFoodFormSchema(): TextFormSchema<
+  Omit<EntityFields<'customFood'>, DefaultedField<'customFood'>>
+> {
   const { servingGrams, kcalPer100g, proteinPer100g } = customFoodSchema.shape;
   const nutrientSchema = allowBlank(createAmountSchema(proteinPer100g.unwrap(), 'g'));
   return z.object({

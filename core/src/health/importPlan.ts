@@ -50,6 +50,7 @@ function parseMeasurementSample(sample: MeasurementSample): WeightReading | unde
     ...createRecordIdentity(sample),
     value: roundTo(sample.value, 3),
     correctedValue: null,
+    originalMeasuredAt: null,
     unit: MEASUREMENT_RANGES[sample.kind].unit,
     utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.measuredAt),
     hasTime: true,
@@ -63,6 +64,11 @@ function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
     ...sample,
     ...createRecordIdentity(sample),
     utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.start),
+    activityName: null,
+    isDistancePartial: false,
+    isSeparate: false,
+    exercises: [],
+    original: null,
     savedToHealth: true,
   } satisfies Workout).data;
 }

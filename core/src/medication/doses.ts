@@ -1,13 +1,9 @@
 import type { DoseEntry, EntityFields, MedicationPlan, MedicineForm } from '../entities';
-import {
-  DAY_MS,
-  toLocalDate,
-  toLocalTime,
-  type EntryTime,
-  type LocalDate,
-  type Timestamp,
-} from '../time';
+import { DAY_MS, toLocalDate, toLocalTime, type EntryTime, type Timestamp } from '../time';
+import { proposeDoseLinks, type TreatmentRecords } from './doseLinks';
 import { findMedicineByBrand, isSameMedicine } from './medicines';
+import { findNearestPlan, findPeriodOnDate, listPlanPeriods } from './periods';
+import { getDoseDate } from './plannedDates';
 
 /** The fields of a dose that the user chooses. */
 export interface DoseDetails extends Pick<
@@ -17,42 +13,22 @@ export interface DoseDetails extends Pick<
   entryTime: EntryTime;
 }
 
-export function getDoseDate(dose: DoseEntry): LocalDate {
-  return toLocalDate(dose.takenAt, dose.utcOffsetMinutes);
-}
-
-/** True for a dose logged under any plan, and for an imported dose of the plan's medicine. */
-export function isScheduleRelevant(plan: MedicationPlan, dose: DoseEntry): boolean {
-  return dose.source !== 'import' || isSameMedicine(dose.drugName, plan.drugName);
-}
-
-function findLatestDose(
-  doses: readonly DoseEntry[],
-  isMatch: (dose: DoseEntry) => boolean,
-): DoseEntry | undefined {
-  // From the right, `isMatch` runs about once for the store's ascending order.
-  return doses.reduceRight<DoseEntry | undefined>(
-    (latest, dose) => ((!latest || dose.takenAt > latest.takenAt) && isMatch(dose) ? dose : latest),
-    undefined,
-  );
-}
-
-/** Returns the dose from which the schedule counts. No older dose affects the schedule. */
-export function findLastTakenDose(
-  plan: MedicationPlan,
-  doses: readonly DoseEntry[],
-): DoseEntry | undefined {
-  return findLatestDose(doses, (dose) => dose.status === 'taken' && isScheduleRelevant(plan, dose));
-}
-
 /** Returns the latest dose before `endTimestamp` that records an injection site. */
 export function findLastInjection(
   doses: readonly DoseEntry[],
   endTimestamp: Timestamp = Infinity,
 ): DoseEntry | undefined {
-  return findLatestDose(
-    doses,
-    (dose) => dose.injectionSite !== null && dose.takenAt < endTimestamp,
+  return doses
+    .filter(({ injectionSite, takenAt }) => injectionSite !== null && takenAt < endTimestamp)
+    .sort((first, second) => first.takenAt - second.takenAt)
+    .at(-1);
+}
+
+/** A file may also hold medicines that are no part of the treatment. */
+function isTakenInTreatment(plan: MedicationPlan, dose: DoseEntry): boolean {
+  return (
+    dose.status === 'taken' &&
+    (dose.source !== 'import' || isSameMedicine(dose.drugName, plan.drugName))
   );
 }
 
@@ -60,43 +36,42 @@ function isWithinHalfInterval(gapMs: number, intervalDays: number): boolean {
   return gapMs < (intervalDays * DAY_MS) / 2;
 }
 
-/** Returns the taken dose nearest to `takenAt`, on either side, within half the plan's interval. */
+/** Returns the taken dose nearest to `takenAt`, on either side, within half that day's interval. */
 export function findNearbyDose(
-  plan: MedicationPlan,
+  plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
   takenAt: Timestamp,
 ): DoseEntry | undefined {
+  const plan = findNearestPlan(plans, toLocalDate(takenAt));
+  if (!plan) return undefined;
   const getGapMs = (dose: DoseEntry): number => Math.abs(dose.takenAt - takenAt);
   return doses
     .filter(
       (dose) =>
-        dose.status === 'taken' &&
-        isWithinHalfInterval(getGapMs(dose), plan.intervalDays) &&
-        isScheduleRelevant(plan, dose),
+        isWithinHalfInterval(getGapMs(dose), plan.intervalDays) && isTakenInTreatment(plan, dose),
     )
     .sort((first, second) => getGapMs(first) - getGapMs(second))[0];
 }
 
 /**
- * Returns the ids of logged doses taken within half an interval of another, as happens when two
- * devices each log one before they sync. A pair is judged by the shorter interval of its own plans.
+ * Returns the ids of doses taken within half an interval of another, as happens when two devices
+ * each log one before they sync. A pair is judged by the shorter interval of its own dates' plans.
  */
 export function findDoubleDoseIds(
   plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
 ): Set<string> {
-  const intervalsByPlanId = new Map<string | null, number>(
-    plans.map((plan) => [plan.id, plan.intervalDays]),
-  );
-  const loggedDoses = doses
-    .flatMap(({ id, planId, status, takenAt }) => {
-      const intervalDays = intervalsByPlanId.get(planId);
-      return status === 'taken' && intervalDays ? { id, takenAt, intervalDays } : [];
+  const periods = listPlanPeriods(plans);
+  const takenDoses = doses
+    .flatMap((dose) => {
+      const plan = findPeriodOnDate(periods, getDoseDate(dose))?.plan;
+      if (!plan || !isTakenInTreatment(plan, dose)) return [];
+      return { id: dose.id, takenAt: dose.takenAt, intervalDays: plan.intervalDays };
     })
     .sort((first, second) => first.takenAt - second.takenAt);
   return new Set(
-    loggedDoses.flatMap((dose, index) => {
-      const previous = loggedDoses[index - 1];
+    takenDoses.flatMap((dose, index) => {
+      const previous = takenDoses[index - 1];
       if (!previous) return [];
       const intervalDays = Math.min(previous.intervalDays, dose.intervalDays);
       return isWithinHalfInterval(dose.takenAt - previous.takenAt, intervalDays)
@@ -106,7 +81,7 @@ export function findDoubleDoseIds(
   );
 }
 
-/** An imported dose has no plan, so its form comes from its brand. */
+/** The form of a dose without a plan comes from its brand. */
 export function getDoseForm(dose: DoseEntry, plans: readonly MedicationPlan[]): MedicineForm {
   if (dose.injectionSite) return 'injection';
   const plan = plans.find(({ id }) => id === dose.planId);
@@ -133,31 +108,31 @@ function buildDetailFields({
   };
 }
 
-/** Copies the medicine into the dose, so that later changes to `plan` leave it as it was logged. */
+/** Copies the medicine into the dose, so that later changes to a plan leave it as it was logged. */
 export function buildDoseFields(
-  plan: MedicationPlan,
-  details: Partial<DoseDetails> & { entryTime: EntryTime; source?: 'app' | 'watch' },
+  records: TreatmentRecords,
+  details: Partial<DoseDetails> &
+    Pick<DoseEntry, 'drugName' | 'doseMg'> & { entryTime: EntryTime; source?: 'app' | 'watch' },
   now: Timestamp,
-): EntityFields<'doseEntry'> {
-  return {
-    ...buildDetailFields({
-      doseMg: plan.doseMg,
-      status: 'taken',
-      skipReason: null,
-      injectionSite: null,
-      ...details,
-    }),
-    planId: plan.id,
-    drugName: plan.drugName,
+): Required<EntityFields<'doseEntry'>> {
+  const draft = {
+    ...buildDetailFields({ status: 'taken', skipReason: null, injectionSite: null, ...details }),
+    drugName: details.drugName,
     hasTime: true,
+    note: null,
     source: details.source ?? 'app',
     importBatchId: null,
     createdAt: now,
   };
+  return { ...draft, ...proposeDoseLinks(records, draft) };
 }
 
-/** A dose without a time gains one only when the edit changes its time of day. */
+/**
+ * A dose without a time gains one only when the edit changes its time of day. Its links are kept
+ * unless its status changes.
+ */
 export function buildDosePatch(
+  records: TreatmentRecords,
   dose: DoseEntry,
   details: DoseDetails,
 ): Partial<EntityFields<'doseEntry'>> {
@@ -165,5 +140,11 @@ export function buildDosePatch(
   const hasTimeChanged =
     toLocalTime(fields.takenAt, fields.utcOffsetMinutes) !==
     toLocalTime(dose.takenAt, dose.utcOffsetMinutes);
-  return { ...fields, hasTime: dose.hasTime || hasTimeChanged };
+  const otherDoses = records.doses.filter(({ id }) => id !== dose.id);
+  return {
+    ...fields,
+    ...(fields.status !== dose.status &&
+      proposeDoseLinks({ ...records, doses: otherDoses }, { ...dose, ...fields })),
+    hasTime: dose.hasTime || hasTimeChanged,
+  };
 }

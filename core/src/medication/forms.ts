@@ -12,6 +12,7 @@ import { roundTo } from '../numbers';
 import type { EntryTime, LocalDate, Timestamp } from '../time';
 import type { DoseDetails } from './doses';
 import { DOSE_FRACTION_DIGIT_COUNT } from './medicines';
+import { findCurrentPlan, findNearestPlan } from './periods';
 import type { PlanSettings } from './plans';
 
 // Schemas are built inside functions, so that importing this module does not evaluate zod.
@@ -38,17 +39,19 @@ function createStrengthSchema(): z.ZodType<number, string> {
   );
 }
 
-/** A stopped plan supplies the routine but not the strength, which may differ after a break. */
+/** An ended plan supplies the routine but not the strength, which may differ after a break. */
 export function createPlanFormValues(
-  plan: MedicationPlan | undefined,
+  plans: readonly MedicationPlan[],
   today: LocalDate,
 ): PlanFormValues {
+  const currentPlan = findCurrentPlan(plans, today);
+  const plan = currentPlan ?? findNearestPlan(plans, today);
   return {
     drugName: plan?.drugName ?? '',
-    doseMg: plan?.active ? String(plan.doseMg) : '',
+    doseMg: currentPlan ? String(currentPlan.doseMg) : '',
     form: plan?.form ?? 'injection',
     intervalDays: String(plan?.intervalDays ?? 7),
-    startDate: plan?.active ? plan.startDate : today,
+    startDate: currentPlan?.startDate ?? today,
     doseTime: plan?.doseTime ?? '09:00',
     remindersOn: plan?.remindersOn ?? true,
   };

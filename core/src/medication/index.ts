@@ -1,11 +1,16 @@
+export { getCountedDate, listCountedDoses, listUnloggedDoses } from './adherence';
+export {
+  countPackDoses,
+  listSkippableDates,
+  proposeDoseLinks,
+  type TreatmentRecords,
+} from './doseLinks';
 export {
   buildDoseFields,
   buildDosePatch,
   findDoubleDoseIds,
   findLastInjection,
-  findLastTakenDose,
   findNearbyDose,
-  getDoseDate,
   getDoseForm,
   type DoseDetails,
 } from './doses';
@@ -27,17 +32,20 @@ export {
   UK_MEDICINES,
 } from './medicines';
 export {
-  buildPlanFields,
   findCurrentPlan,
-  findNewestPlan,
+  findNearestPlan,
+  findPlanOnDate,
   isMedicineChange,
-  type PlanSettings,
-} from './plans';
+  listPlanPeriods,
+  listTreatmentBreaks,
+} from './periods';
+export { getDoseDate, getLaterDate } from './plannedDates';
+export { buildPlanFields, type PlanSettings } from './plans';
 export {
-  calculateNextDoseAt,
   calculateSchedule,
-  findUnloggedDoseTime,
   getScheduleStatus,
+  hasScheduleHistory,
   listReminderTimes,
+  listUpcomingDoses,
   type DoseSchedule,
 } from './schedule';

@@ -1,86 +1,141 @@
-import type { DoseEntry, MedicationPlan } from '../entities';
+import { INTERVAL_DAYS_RANGE, type DoseEntry, type MedicationPlan } from '../entities';
+import { addDays, DAY_MS, toLocalDate, toTimestamp, type LocalDate, type Timestamp } from '../time';
+import { hasEndedBefore, listCourses, type Course } from './periods';
 import {
-  addDays,
-  countDaysBetween,
-  DAY_MS,
-  toLocalDate,
-  toLocalTime,
-  toTimestamp,
-  type LocalDate,
-  type Timestamp,
-} from '../time';
-import { findLastTakenDose, getDoseDate, isScheduleRelevant } from './doses';
+  findCoursePeriod,
+  findDateAfterDose,
+  findFollowingDate,
+  generatePlannedDates,
+  getDoseDate,
+  getLaterDate,
+  listCourseDoses,
+  listPlannedDates,
+} from './plannedDates';
 
-/** Also keeps an old skip from cancelling the next dose after the interval is lengthened. */
-const MAX_EARLY_SKIP_DAY_COUNT = 3;
+/** How far ahead a dose other than the next one can be skipped. */
+export const MAX_ADVANCE_SKIP_DAY_COUNT = 14;
 
 export type ScheduleStatus = 'upcoming' | 'due' | 'overdue' | 'skipped';
 
-/** Independent of the current time, so that a widget can derive its future states from it. */
+/** What remains of a course after its last taken dose. */
+export interface RemainingCourse {
+  course: Course;
+  lastTakenDose: DoseEntry | undefined;
+  /** The result of the next-dose formula, which skips do not enter. Absent past the course's end. */
+  nextDate: LocalDate | undefined;
+  skippedDates: ReadonlySet<LocalDate>;
+}
+
+export interface PlannedDose {
+  plan: MedicationPlan;
+  date: LocalDate;
+  timestamp: Timestamp;
+}
+
+/** Depends on the date but not the time, so that a widget can derive its future states from it. */
 export interface DoseSchedule {
+  /** The plan of the next dose; for a late dose, today's. */
   plan: MedicationPlan;
   /** First instant of `due`: the next dose or, after a skip, the next reminder. */
   dueAt: Timestamp;
   /** First instant of `overdue`. */
   overdueAt: Timestamp;
-  /** Date of the latest skip that moved `dueAt`. */
+  /** Planned date of the latest skipped dose that moved `dueAt`. */
   skippedDate: LocalDate | null;
+  /** The latest taken dose of the medicine of `plan`. */
+  lastTakenDose: DoseEntry | undefined;
+  /** Input of `generatePlannedDoses`. */
+  remainingCourses: readonly RemainingCourse[];
 }
 
-function calculateNextDoseDate(
-  plan: MedicationPlan,
-  lastTakenDose: DoseEntry | undefined,
-): LocalDate {
-  if (!lastTakenDose) return plan.startDate;
-  const date = addDays(getDoseDate(lastTakenDose), plan.intervalDays);
-  return lastTakenDose.planId !== plan.id && date < plan.startDate ? plan.startDate : date;
-}
-
-/** Returns the latest taken dose plus `plan.intervalDays`, at `plan.doseTime`. Skips do not count. */
-export function calculateNextDoseAt(plan: MedicationPlan, doses: readonly DoseEntry[]): Timestamp {
-  return toTimestamp(calculateNextDoseDate(plan, findLastTakenDose(plan, doses)), plan.doseTime);
-}
-
-/** Returns the number of whole intervals from `startDate` to `endDate`; 0 if they are reversed. */
-function countIntervals(plan: MedicationPlan, startDate: LocalDate, endDate: LocalDate): number {
-  return Math.max(0, Math.floor(countDaysBetween(startDate, endDate) / plan.intervalDays));
-}
-
-function listSkipDates(
-  plan: MedicationPlan,
+/** Returns the course that holds on `today`, and those planned after it. */
+export function listRemainingCourses(
+  plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
-  startTimestamp: Timestamp,
-): LocalDate[] {
-  return doses
-    .filter((dose) => dose.status === 'skipped' && dose.takenAt > startTimestamp)
-    .filter(
-      (dose) =>
-        dose.planId === plan.id ||
-        (isScheduleRelevant(plan, dose) && getDoseDate(dose) >= plan.startDate),
-    )
-    .map(getDoseDate)
-    .sort();
+  today: LocalDate,
+): RemainingCourse[] {
+  return listCourses(plans).flatMap((course, _, courses) => {
+    const periods = course.filter((period) => !hasEndedBefore(period, today));
+    if (periods.length === 0) return [];
+    const courseDoses = listCourseDoses(course, courses, doses);
+    const lastTakenDose = courseDoses.findLast(({ status }) => status === 'taken');
+    const plannedDate = findDateAfterDose(course, lastTakenDose);
+    // An interval that was lengthened while the dose was late still applies to it.
+    const earliestDate = lastTakenDose
+      ? findFollowingDate(periods, getDoseDate(lastTakenDose))
+      : plannedDate;
+    return {
+      course,
+      lastTakenDose,
+      nextDate: plannedDate && earliestDate && getLaterDate(plannedDate, earliestDate),
+      skippedDates: new Set(
+        courseDoses.flatMap((dose) => (dose.status === 'skipped' && dose.plannedDate) || []),
+      ),
+    };
+  });
 }
 
-/**
- * A skip cancels the latest dose planned on or before its date or, when none is outstanding, the
- * one due within half an interval and `MAX_EARLY_SKIP_DAY_COUNT`. A repeated skip of one dose
- * therefore has no further effect. `doses` may be in any order.
- */
-export function calculateSchedule(plan: MedicationPlan, doses: readonly DoseEntry[]): DoseSchedule {
-  const lastTakenDose = findLastTakenDose(plan, doses);
-  let dueDate = calculateNextDoseDate(plan, lastTakenDose);
-
-  const earlySkipDayCount = Math.min(plan.intervalDays / 2, MAX_EARLY_SKIP_DAY_COUNT);
-  let skippedDate: LocalDate | null = null;
-  for (const date of listSkipDates(plan, doses, lastTakenDose?.takenAt ?? -Infinity)) {
-    if (countDaysBetween(date, dueDate) > earlySkipDayCount || date === skippedDate) continue;
-    const cancelledDate = addDays(dueDate, countIntervals(plan, dueDate, date) * plan.intervalDays);
-    dueDate = addDays(cancelledDate, plan.intervalDays);
+/** A skip up to `today` also closes the unlogged doses before it; a later one closes only its own. */
+function findLastSkippedDate(
+  { course, nextDate, skippedDates }: RemainingCourse,
+  today: LocalDate,
+): LocalDate | undefined {
+  const [startDate] = [...skippedDates].sort();
+  if (!startDate) return undefined;
+  let skippedDate = listPlannedDates(course, nextDate, { startDate, endDate: today }).findLast(
+    (date) => skippedDates.has(date),
+  );
+  const firstDate = skippedDate ? findFollowingDate(course, skippedDate) : nextDate;
+  for (const date of generatePlannedDates(course, firstDate)) {
+    if (!skippedDates.has(date)) break;
     skippedDate = date;
   }
-  const dueAt = toTimestamp(dueDate, plan.doseTime);
-  return { plan, dueAt, overdueAt: dueAt + DAY_MS + 1, skippedDate };
+  return skippedDate;
+}
+
+/** Returns undefined when no dose is planned. `doses` may be in any order. */
+export function calculateSchedule(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+  today: LocalDate,
+): DoseSchedule | undefined {
+  const remainingCourses = listRemainingCourses(plans, doses, today);
+  for (const [index, remainingCourse] of remainingCourses.entries()) {
+    const { course } = remainingCourse;
+    const skippedDate = findLastSkippedDate(remainingCourse, today);
+    const date = skippedDate ? findFollowingDate(course, skippedDate) : remainingCourse.nextDate;
+    const duePeriod = date && findCoursePeriod(course, date);
+    const period = date && findCoursePeriod(course, getLaterDate(date, today));
+    if (!date || !duePeriod || !period) continue;
+    const dueAt = toTimestamp(date, duePeriod.plan.doseTime);
+    return {
+      plan: period.plan,
+      dueAt,
+      overdueAt: dueAt + DAY_MS + 1,
+      skippedDate: skippedDate ?? null,
+      lastTakenDose: remainingCourse.lastTakenDose,
+      remainingCourses: [
+        { ...remainingCourse, nextDate: date },
+        ...remainingCourses.slice(index + 1),
+      ],
+    };
+  }
+  return undefined;
+}
+
+/** True when no dose older than `latestDoses`, which are in ascending order, affects the schedule. */
+export function hasScheduleHistory(
+  plans: readonly MedicationPlan[],
+  latestDoses: readonly DoseEntry[],
+  today: LocalDate,
+): boolean {
+  const [oldestDose] = latestDoses;
+  return listRemainingCourses(plans, latestDoses, today).every(({ course, lastTakenDose }) => {
+    const requiredDate = lastTakenDose
+      ? addDays(getDoseDate(lastTakenDose), -MAX_ADVANCE_SKIP_DAY_COUNT)
+      : addDays(course[0].startDate, -INTERVAL_DAYS_RANGE.max);
+    return oldestDose !== undefined && getDoseDate(oldestDose) <= requiredDate;
+  });
 }
 
 export function getScheduleStatus(schedule: DoseSchedule, now: Timestamp): ScheduleStatus {
@@ -89,41 +144,45 @@ export function getScheduleStatus(schedule: DoseSchedule, now: Timestamp): Sched
   return schedule.skippedDate ? 'skipped' : 'upcoming';
 }
 
-/** A clock change that ends at midnight moves `dueAt` past the date on which it was planned. */
-function getPlannedDate({ plan, dueAt }: DoseSchedule): LocalDate {
-  return addDays(toLocalDate(dueAt), toLocalTime(dueAt) < plan.doseTime ? -1 : 0);
+/**
+ * Yields the planned doses from `startDate` on that are neither taken nor skipped, each with its
+ * own plan. The sequence is endless unless treatment has an end date.
+ */
+function* generatePlannedDoses(
+  schedule: DoseSchedule,
+  startDate: LocalDate,
+): Generator<PlannedDose> {
+  for (const { course, nextDate, skippedDates } of schedule.remainingCourses) {
+    for (const date of generatePlannedDates(course, nextDate, startDate)) {
+      const plan = findCoursePeriod(course, date)?.plan;
+      if (plan && !skippedDates.has(date))
+        yield { plan, date, timestamp: toTimestamp(date, plan.doseTime) };
+    }
+  }
 }
 
-/** Occurrence 0 is `dueAt`; the others follow at the plan's interval. */
-function getOccurrenceTime(schedule: DoseSchedule, index: number): Timestamp {
-  const { plan } = schedule;
-  return toTimestamp(addDays(getPlannedDate(schedule), index * plan.intervalDays), plan.doseTime);
-}
-
-function countPastOccurrences(schedule: DoseSchedule, now: Timestamp): number {
-  let count = countIntervals(schedule.plan, getPlannedDate(schedule), toLocalDate(now)) + 1;
-  while (count > 0 && getOccurrenceTime(schedule, count - 1) > now) count -= 1;
-  return count;
-}
-
-/** Returns the latest planned time that has passed with nothing logged. */
-export function findUnloggedDoseTime(
+/** Returns the first `count` planned doses after `now`, assuming that nothing more is logged. */
+export function listUpcomingDoses(
   schedule: DoseSchedule,
   now: Timestamp,
-): Timestamp | undefined {
-  const pastCount = countPastOccurrences(schedule, now);
-  return pastCount > 0 ? getOccurrenceTime(schedule, pastCount - 1) : undefined;
+  count: number,
+): PlannedDose[] {
+  const plannedDoses: PlannedDose[] = [];
+  // A clock change that ends at midnight moves a dose past the date on which it was planned.
+  for (const plannedDose of generatePlannedDoses(schedule, addDays(toLocalDate(now), -1))) {
+    if (plannedDoses.length >= count) break;
+    if (plannedDose.timestamp > now) plannedDoses.push(plannedDose);
+  }
+  return plannedDoses;
 }
 
-/** Returns the first `count` reminders after `now`, one per dose, assuming nothing more is logged. */
+/** Returns the reminders of the next `count` planned doses. */
 export function listReminderTimes(
   schedule: DoseSchedule,
   now: Timestamp,
   count: number,
 ): Timestamp[] {
-  if (!schedule.plan.remindersOn) return [];
-  const firstIndex = countPastOccurrences(schedule, now);
-  return Array.from({ length: count }, (_, offset) =>
-    getOccurrenceTime(schedule, firstIndex + offset),
-  );
+  return listUpcomingDoses(schedule, now, count)
+    .filter(({ plan }) => plan.remindersOn)
+    .map(({ timestamp }) => timestamp);
 }

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutKind } from '../entities';
+import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type RecordedWorkoutKind } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { roundTo } from '../numbers';
 import { getUtcOffsetMinutes, MINUTE_MS, SECOND_MS, type Timestamp } from '../time';
@@ -8,7 +8,7 @@ import { getWorkoutDurationSec, listActiveIntervals, sumPausedSec } from './work
 export const MAX_FIX_ACCURACY_M = 50;
 /** A smaller displacement is GPS jitter. */
 const MIN_DISPLACEMENT_M = 5;
-const MAX_SPEEDS_M_PER_SEC: Record<WorkoutKind, number> = { walk: 8, run: 12, ride: 35 };
+const MAX_SPEEDS_M_PER_SEC: Record<RecordedWorkoutKind, number> = { walk: 8, run: 12, ride: 35 };
 /** This many consecutive fixes that agree with each other replace a first point that they contradict. */
 const MIN_CONFLICTING_POINT_COUNT = 3;
 /** Six decimal places resolve about 0.1 m. */
@@ -27,7 +27,7 @@ export interface LocationFix {
 /** A workout in progress. */
 export interface Recording {
   id: string;
-  type: WorkoutKind;
+  type: RecordedWorkoutKind;
   start: Timestamp;
   utcOffsetMinutes: number;
   /** Finished pauses only. */
@@ -43,7 +43,7 @@ export interface Recording {
   conflictingPoints: readonly TrackPoint[];
 }
 
-export function createRecording(id: string, type: WorkoutKind, now: Timestamp): Recording {
+export function createRecording(id: string, type: RecordedWorkoutKind, now: Timestamp): Recording {
   return {
     id,
     type,
@@ -96,7 +96,7 @@ export function recoverRecording(recording: Recording, now: Timestamp): Recordin
   return { ...pauseRecording(recording, lastFixAt), wasInterrupted: true };
 }
 
-function isSpeedPlausible(type: WorkoutKind, from: TrackPoint, to: TrackPoint): boolean {
+function isSpeedPlausible(type: RecordedWorkoutKind, from: TrackPoint, to: TrackPoint): boolean {
   const elapsedSec = (to[2] - from[2]) / SECOND_MS;
   return elapsedSec > 0 && calculateDistanceM(from, to) <= MAX_SPEEDS_M_PER_SEC[type] * elapsedSec;
 }
@@ -152,7 +152,10 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
 }
 
 /** A final pause is not part of the workout. Fewer than two points make no route or distance. */
-export function completeRecording(recording: Recording, now: Timestamp): CompletedWorkout {
+export function completeRecording(
+  recording: Recording,
+  now: Timestamp,
+): CompletedWorkout & Pick<Recording, 'type'> {
   const { id, type, start, pauses, points } = recording;
   const hasRoute = points.length > 1;
   return {

@@ -1,5 +1,5 @@
 import { group } from 'd3-array';
-import { meanBy } from 'es-toolkit/math/meanBy';
+import { mean } from 'es-toolkit/math/mean';
 import {
   SYMPTOMS,
   type DoseEntry,
@@ -7,7 +7,7 @@ import {
   type Symptom,
   type WellbeingCheckin,
 } from '../entities';
-import { findNewestPlan, getDoseDate, isDailyMedicine } from '../medication';
+import { getDoseDate, isDailyMedicine, listPlanPeriods } from '../medication';
 import { countDaysBetween, type LocalDate } from '../time';
 
 export const DOSE_CYCLE_WINDOW_DAY_COUNT = 180;
@@ -46,8 +46,8 @@ export interface DoseCycle extends CheckinSummary {
 export function summarizeCheckins(checkins: readonly WellbeingCheckin[]): CheckinSummary {
   return {
     checkinCount: checkins.length,
-    mood: meanBy(checkins, ({ mood }) => mood),
-    energy: meanBy(checkins, ({ energy }) => energy),
+    mood: mean(checkins.flatMap(({ mood }) => mood ?? [])),
+    energy: mean(checkins.flatMap(({ energy }) => energy ?? [])),
     symptoms: SYMPTOMS.flatMap((symptom) => {
       const matches = checkins.filter(({ symptoms }) => symptoms.includes(symptom));
       const lastMatch = matches.at(-1);
@@ -71,7 +71,7 @@ export function summarizeDoseCycle(
   doses: readonly DoseEntry[],
   checkins: readonly WellbeingCheckin[],
 ): DoseCycle | null {
-  const intervalDays = findNewestPlan(plans)?.intervalDays ?? 7;
+  const intervalDays = listPlanPeriods(plans).at(-1)?.plan.intervalDays ?? 7;
   if (intervalDays === 1) return null;
   const takenDoses = doses
     .filter(({ status }) => status === 'taken')

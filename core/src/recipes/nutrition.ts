@@ -36,7 +36,6 @@ export function createRecipeFood({ id, title, servingCount, ingredients }: Recip
 
   const food = toFood({
     id: `recipe:${id}`,
-    updatedAt: 0,
     name: title,
     servingGrams,
     kcalPer100g: scaleTo100g(sumKcal(ingredients)),

@@ -1,4 +1,4 @@
-import type { DoseEntry, SupplyPack } from '../entities';
+import type { DoseEntry, MedicationPlan, SupplyPack } from '../entities';
 import { calculateSchedule, type DoseSchedule } from '../medication';
 import { calculateSupply } from '../supply';
 import { addDays, toLocalDate, toTimestamp, type LocalDate, type Timestamp } from '../time';
@@ -24,6 +24,7 @@ export function calculateReorderReminderDate(
   pack: SupplyPack,
   doses: readonly DoseEntry[],
   schedule: DoseSchedule,
+  plans: readonly MedicationPlan[],
 ): LocalDate | null {
   const { reorderDate } = calculateSupply(pack, doses, schedule);
   if (!reorderDate || doses.length === 0) return reorderDate;
@@ -32,10 +33,8 @@ export function calculateReorderReminderDate(
 
   const previousReorderTime = getReorderTime(addDays(nextDate, -1));
   const olderDoses = doses.filter(({ createdAt }) => createdAt < previousReorderTime);
-  const previousDate = calculateSupply(
-    pack,
-    olderDoses,
-    calculateSchedule(schedule.plan, olderDoses),
-  ).reorderDate;
-  return previousDate !== null && previousDate >= nextDate ? nextDate : reorderDate;
+  const previousSchedule = calculateSchedule(plans, olderDoses, nextDate);
+  const previousDate =
+    previousSchedule && calculateSupply(pack, olderDoses, previousSchedule).reorderDate;
+  return previousDate && previousDate >= nextDate ? nextDate : reorderDate;
 }

@@ -1,5 +1,5 @@
 import type { Profile } from '../entities';
-import { formatMedicine, listReminderTimes, type DoseSchedule } from '../medication';
+import { formatMedicine, listUpcomingDoses, type DoseSchedule } from '../medication';
 import type { LocalDate, LocalTime, Timestamp } from '../time';
 import { getDoseReminderId, type ReminderTopic } from './reminderId';
 import { getReorderTime } from './reorder';
@@ -38,22 +38,24 @@ function listMedicationReminders(
   now: Timestamp,
 ): Reminder[] {
   if (!doseSchedule || !profile.enabledFeatures.includes('medication')) return [];
-  const { plan } = doseSchedule;
+  const { drugName, intervalDays } = doseSchedule.plan;
   const isNamed = profile.showMedicineInReminders;
-  const count = Math.min(MAX_DOSE_REMINDER_COUNT, Math.ceil(DOSE_HORIZON_DAYS / plan.intervalDays));
-  const reminders = listReminderTimes(doseSchedule, now, count).map((timestamp): Reminder => ({
-    id: getDoseReminderId(timestamp),
-    topic: 'dose',
-    trigger: { type: 'date', timestamp },
-    medicine: isNamed ? formatMedicine(plan) : undefined,
-  }));
+  const count = Math.min(MAX_DOSE_REMINDER_COUNT, Math.ceil(DOSE_HORIZON_DAYS / intervalDays));
+  const reminders = listUpcomingDoses(doseSchedule, now, count)
+    .filter(({ plan }) => plan.remindersOn)
+    .map(({ plan, timestamp }): Reminder => ({
+      id: getDoseReminderId(timestamp),
+      topic: 'dose',
+      trigger: { type: 'date', timestamp },
+      medicine: isNamed ? formatMedicine(plan) : undefined,
+    }));
   const reorderAt = reorderDate ? getReorderTime(reorderDate) : undefined;
   if (reorderAt !== undefined && reorderAt > now) {
     reminders.push({
       id: `reorder-${reorderAt}`,
       topic: 'reorder',
       trigger: { type: 'date', timestamp: reorderAt },
-      medicine: isNamed ? plan.drugName : undefined,
+      medicine: isNamed ? drugName : undefined,
     });
   }
   return reminders;

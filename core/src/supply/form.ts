@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import {
+  localDateSchema,
   supplyPackSchema,
-  type EntityFields,
   type MedicationPlan,
   type SupplyPack,
 } from '../entities';
@@ -13,7 +13,12 @@ const WEEKLY_PACK_DOSE_COUNT = 4;
 const DEFAULT_REORDER_LEAD_DAYS = 7;
 
 /** The fields of a pack that the user chooses. */
-export type PackSettings = Omit<EntityFields<'supplyPack'>, 'drugName' | 'createdAt'>;
+export interface PackSettings extends Pick<
+  SupplyPack,
+  'doseCount' | 'useByDate' | 'reorderLeadDays'
+> {
+  openedDate: LocalDate;
+}
 
 export interface PackFormValues extends Omit<PackSettings, 'doseCount'> {
   doseCount: string;
@@ -36,8 +41,9 @@ export function createPackFormValues(
 export function createPackFormSchema(): z.ZodType<PackSettings, PackFormValues> {
   const { doseCount } = supplyPackSchema.shape;
   return supplyPackSchema
-    .pick({ openedDate: true, useByDate: true, reorderLeadDays: true })
+    .pick({ useByDate: true, reorderLeadDays: true })
     .extend({
+      openedDate: localDateSchema,
       doseCount: createTypedNumberSchema(
         doseCount,
         `Enter a whole number from ${doseCount.minValue} to ${doseCount.maxValue}.`,

@@ -1,5 +1,5 @@
 import { compareByCreation, type DoseEntry, type EntityFields, type SupplyPack } from '../entities';
-import { getDoseDate, isSameMedicine, type DoseSchedule } from '../medication';
+import { getDoseDate, getLaterDate, isSameMedicine, type DoseSchedule } from '../medication';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../time';
 
 /** The state of one pen or pack, derived from the dose log. */
@@ -25,7 +25,9 @@ export function findPack(
   drugName: string,
   date?: LocalDate,
 ): SupplyPack | undefined {
-  return listMedicinePacks(packs, drugName).findLast((pack) => !date || pack.openedDate <= date);
+  return listMedicinePacks(packs, drugName).findLast(
+    (pack) => pack.openedDate !== null && (!date || pack.openedDate <= date),
+  );
 }
 
 /** Returns the taken doses of the pack's medicine from its opened date on, oldest first. */
@@ -34,6 +36,7 @@ function listPackDoses(pack: SupplyPack, doses: readonly DoseEntry[]): DoseEntry
     .filter(
       (dose) =>
         dose.status === 'taken' &&
+        pack.openedDate !== null &&
         getDoseDate(dose) >= pack.openedDate &&
         isSameMedicine(dose.drugName, pack.drugName),
     )
@@ -61,7 +64,7 @@ export function calculateSupply(
   const isExceeded = usedCount > pack.doseCount;
   // A dose planned before `pack.openedDate` does not come from the pack.
   const dueDate = toLocalDate(dueAt);
-  const nextUseDate = dueDate < pack.openedDate ? pack.openedDate : dueDate;
+  const nextUseDate = getLaterDate(dueDate, pack.openedDate ?? dueDate);
   const runOutDate = addDays(nextUseDate, remainingCount * plan.intervalDays);
   const reorderDate =
     pack.reorderLeadDays === null || isExceeded ? null : addDays(runOutDate, -pack.reorderLeadDays);

@@ -1,4 +1,4 @@
-import type { WorkoutKind } from '@cairnwell/core/entities';
+import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
 import { planSampleImport, type MeasurementSample } from '@cairnwell/core/health';
 import { createWorkoutFields } from '@cairnwell/core/movement';
 import { roundTo } from '@cairnwell/core/numbers';
@@ -18,7 +18,7 @@ import { createDemoRoute, FITNESS_SOURCE, SCALE_SOURCE } from '../../demoHealthD
 import { createVersion, DEMO_DAY_COUNT, listSeedDates, type SeedContext } from './context';
 
 interface WorkoutTemplate {
-  type: WorkoutKind;
+  type: RecordedWorkoutKind;
   time: LocalTime;
   minutes: number;
   speedMPerSec: number;

@@ -1,4 +1,8 @@
-import { MAX_ROUTE_POINT_COUNT, type TrackPoint, type WorkoutKind } from '@cairnwell/core/entities';
+import {
+  MAX_ROUTE_POINT_COUNT,
+  type TrackPoint,
+  type RecordedWorkoutKind,
+} from '@cairnwell/core/entities';
 import type { CompletedWorkout } from '@cairnwell/core/health';
 import {
   completeRecording,
@@ -18,7 +22,7 @@ import type { FakePermissions } from '../permissions';
 import { createPersistedStore, type StateStorage } from '../stateStorage';
 import type { WatchDevice } from './watchDevice';
 
-const METRES_PER_SECOND: Record<WorkoutKind, number> = { walk: 1.4, run: 2.8, ride: 5.5 };
+const METRES_PER_SECOND: Record<RecordedWorkoutKind, number> = { walk: 1.4, run: 2.8, ride: 5.5 };
 const FIX_INTERVAL_SEC = 5;
 /** A circle in Hyde Park. */
 const COURSE = { latitude: 51.5085, longitude: -0.165, radiusM: 300 };
@@ -35,14 +39,14 @@ export interface WatchRecorder {
   state: StoreApi<RecorderState>;
   /** Null without location permission. */
   getDistanceM(recording: Recording, now: Timestamp): number | null;
-  startWorkout(type: WorkoutKind): void;
+  startWorkout(type: RecordedWorkoutKind): void;
   setPaused(isPaused: boolean): void;
   endWorkout(): void;
   saveWorkout(): Promise<void>;
   discardWorkout(): void;
 }
 
-function buildRoute(workout: CompletedWorkout): TrackPoint[] {
+function buildRoute(workout: CompletedWorkout & { type: RecordedWorkoutKind }): TrackPoint[] {
   const stepRadians = (METRES_PER_SECOND[workout.type] * FIX_INTERVAL_SEC) / COURSE.radiusM;
   const points: TrackPoint[] = [];
   for (const { start, end } of listActiveIntervals(workout)) {

@@ -8,6 +8,7 @@ export {
 } from './api/apiError';
 export { subscribeToResume } from './appLifecycle';
 export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
+export { addGoalHistory } from './goalHistory';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
 export { PartialHistoryContext, useIsHistoryComplete } from './hooks/useCompleteHistory';
 export {
@@ -72,3 +73,4 @@ export {
   undoImportBatch,
   type RecordChange,
 } from './store/recordChanges';
+export { readTreatmentRecords } from './treatmentRecords';

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Heart from 'lucide-react-native/icons/heart';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -15,4 +17,6 @@ export const trackerIcons: Record<Tracker, LucideIcon> = {
   food: Utensils,
   movement: Footprints,
   wellbeing: Heart,
+  otherMedicines: Pill,
+  readings: HeartPulse,
 };

@@ -46,6 +46,8 @@ export const trackerNames: Record<Tracker, string> = {
   food: 'Food',
   movement: 'Movement',
   wellbeing: 'Wellbeing',
+  otherMedicines: 'Other medicines',
+  readings: 'Readings',
 };
 
 /** Returns "1 dose" or "1,200 doses". */

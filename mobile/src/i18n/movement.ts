@@ -1,7 +1,16 @@
 import type { Workout, WorkoutKind } from '@cairnwell/core/entities';
 import { formatCount } from './common';
 
-export const workoutNames: Record<WorkoutKind, string> = { walk: 'Walk', run: 'Run', ride: 'Ride' };
+export const workoutNames: Record<WorkoutKind, string> = {
+  walk: 'Walk',
+  run: 'Run',
+  ride: 'Ride',
+  strength: 'Strength',
+  swim: 'Swim',
+  class: 'Class',
+  yoga: 'Yoga',
+  other: 'Other',
+};
 
 export const movementText = {
   workout: 'Workout',

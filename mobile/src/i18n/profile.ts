@@ -32,4 +32,6 @@ export const trackerDescriptions: Record<Tracker, string> = {
   food: 'Meals, calories and protein',
   movement: 'Walks, runs and rides',
   wellbeing: 'Mood, energy and symptoms',
+  otherMedicines: 'A daily checklist of anything else you take',
+  readings: 'Blood pressure, glucose and HbA1c',
 };

@@ -8,6 +8,10 @@ export const measurementNames: Record<MeasurementKind, string> = {
   leanMass: 'Lean mass',
   waist: 'Waist',
   bmi: 'BMI',
+  hips: 'Hips',
+  chest: 'Chest',
+  arm: 'Arm',
+  thigh: 'Thigh',
 };
 
 const SOURCE_NAMES = new Map([

@@ -1,5 +1,6 @@
 import type { Symptom } from '@cairnwell/core/entities';
 import type { CheckinScale } from '@cairnwell/core/wellbeing';
+import { joinDetails } from './common';
 
 export const symptomNames: Record<Symptom, string> = {
   nausea: 'Nausea',
@@ -9,6 +10,14 @@ export const symptomNames: Record<Symptom, string> = {
   vomiting: 'Vomiting',
   diarrhoea: 'Diarrhoea',
   heartburn: 'Heartburn',
+  burping: 'Burping',
+  bloating: 'Bloating',
+  stomachPain: 'Stomach pain',
+  dizziness: 'Dizziness',
+  hairLoss: 'Hair loss',
+  feelingCold: 'Feeling cold',
+  poorSleep: 'Poor sleep',
+  injectionSiteReaction: 'Injection-site reaction',
   other: 'Other',
 };
 
@@ -29,8 +38,11 @@ export function formatRatingPhrase(scale: CheckinScale, rating: number): string 
 }
 
 /** Returns "Good mood · Low energy". */
-export function formatRatings({ mood, energy }: Record<CheckinScale, number>): string {
-  return `${formatRatingPhrase('mood', mood)} · ${formatRatingPhrase('energy', energy)}`;
+export function formatRatings({ mood, energy }: Record<CheckinScale, number | null>): string {
+  return joinDetails(
+    mood !== null && formatRatingPhrase('mood', mood),
+    energy !== null && formatRatingPhrase('energy', energy),
+  );
 }
 
 export const wellbeingText = {

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_PROFILE, type EntityFields, type EntityName } from '@cairnwell/core/entities';
+import {
+  DEFAULT_PROFILE,
+  getFieldDefaults,
+  type EntityFields,
+  type EntityName,
+} from '@cairnwell/core/entities';
 
 const at = Date.parse('2027-06-09T23:30:00.123Z');
 const provenance = { source: 'com.example.scale', sourceLabel: 'Scale', externalId: 'A-1' };
@@ -14,6 +19,15 @@ const mealItem = {
   carbohydrateG: 1e-7,
   fatG: 12.25,
   isEstimate: false,
+};
+
+const medicine = { medicineId: randomUUID(), name: 'Metformin', amount: 500, unit: 'mg' } as const;
+const bloodPressure = {
+  value: 128,
+  diastolicMmHg: 82,
+  pulseBpm: 64,
+  measuredAt: at,
+  utcOffsetMinutes: 60,
 };
 
 const SAMPLE_FIELDS: { [Name in EntityName]: EntityFields<Name> } = {
@@ -96,6 +110,9 @@ const SAMPLE_FIELDS: { [Name in EntityName]: EntityFields<Name> } = {
     utcOffsetMinutes: 60,
     pausedSec: 120,
     distanceM: 2400.5,
+    exercises: [
+      { exerciseId: 'squat', name: 'Squat', sets: [{ repetitionCount: 8, loadKg: 8.75 }] },
+    ],
     savedToHealth: true,
   },
   workoutRoute: { points: [[54.4542301, -3.2116002, at]] },
@@ -107,9 +124,67 @@ const SAMPLE_FIELDS: { [Name in EntityName]: EntityFields<Name> } = {
     note: 'First line\nsecond line',
   },
   reminderSetting: { kind: 'water', enabled: true, times: ['09:00', '21:45'], weekdays: [1, 7] },
+  appointment: {
+    date: '2027-07-01',
+    time: '14:30',
+    clinician: 'Dr O’Neill',
+    reminderLeadDays: 1,
+    createdAt: at,
+  },
+  reviewQuestion: { text: 'Can I move my dose day?', createdAt: at },
+  medicineSchedule: {
+    ...medicine,
+    frequency: 'weekdays',
+    times: ['08:00', '19:30'],
+    weekdays: [1, 7],
+    startDate: '2027-06-01',
+    remindersOn: true,
+    createdAt: at,
+  },
+  medicineDose: {
+    ...medicine,
+    scheduledDate: '2027-06-09',
+    scheduledTime: '19:30',
+    status: 'taken',
+    at,
+    utcOffsetMinutes: 60,
+  },
+  vitalReading: {
+    ...provenance,
+    ...bloodPressure,
+    kind: 'bloodPressure',
+    original: { ...bloodPressure, value: 182 },
+  },
+  symptomEntry: {
+    symptom: 'burping',
+    severity: 'mild',
+    at,
+    utcOffsetMinutes: 60,
+    note: 'After lunch',
+  },
+  customSymptom: { name: 'Metallic taste' },
+  privateRecipe: {
+    title: 'Sunday dhal',
+    ingredients: [mealItem],
+    textIngredients: ['A "pinch", {of} salt'],
+    servingCount: 4,
+    cookedGrams: 1450.5,
+    createdAt: at,
+  },
+  drinkPreset: { name: 'Big mug', ml: 350, item: { ...mealItem, fluidMl: 350 }, createdAt: at },
+  customExercise: { name: 'Farmer’s carry' },
+  dailySteps: { date: '2027-06-09', stepCount: 8421 },
+  goalChange: { field: 'waterGoalMl', date: '2027-06-09', previousValue: 1500 },
+  weeklyNote: { date: '2027-06-07', text: 'Walked up Box Hill' },
 };
 
 /** Returns a valid record with a new id (the profile's is fixed), unless `fields` breaks it. */
 export function createSampleRecord(entity: EntityName, fields: object = {}) {
-  return { id: randomUUID(), ...SAMPLE_FIELDS[entity], updatedAt: 1000, ...fields };
+  return {
+    id: randomUUID(),
+    ...getFieldDefaults(entity),
+    ...SAMPLE_FIELDS[entity],
+    updatedAt: 1000,
+    ...fields,
+  };
 }

@@ -1,13 +1,17 @@
 import type { EntityName, EntityRecord } from '@cairnwell/core/entities';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { customFoods, foodEntries, savedMeals } from './schema/food';
+import { appointments, reviewQuestions } from './schema/appointments';
+import { customFoods, drinkPresets, foodEntries, privateRecipes, savedMeals } from './schema/food';
 import { importBatches, sourceSettings } from './schema/imports';
 import { weightReadings } from './schema/measurements';
 import { doseEntries, medicationPlans, supplyPacks } from './schema/medication';
-import { workoutRoutes, workouts } from './schema/movement';
+import { customExercises, dailySteps, workoutRoutes, workouts } from './schema/movement';
+import { medicineDoses, medicineSchedules } from './schema/otherMedicines';
+import { goalChanges, weeklyNotes } from './schema/progress';
 import { profiles, reminderSettings } from './schema/settings';
+import { vitalReadings } from './schema/vitalReadings';
 import { waterEntries } from './schema/water';
-import { wellbeingCheckins } from './schema/wellbeing';
+import { customSymptoms, symptomEntries, wellbeingCheckins } from './schema/wellbeing';
 
 /** Fails to compile when an entity has no table, or its table lacks one of its fields. */
 type EntityTables = { [Name in EntityName]: PgTable & { $inferSelect: EntityRecord<Name> } };
@@ -28,4 +32,17 @@ export const entityTables: EntityTables = {
   workoutRoute: workoutRoutes,
   wellbeingCheckin: wellbeingCheckins,
   reminderSetting: reminderSettings,
+  appointment: appointments,
+  reviewQuestion: reviewQuestions,
+  medicineSchedule: medicineSchedules,
+  medicineDose: medicineDoses,
+  vitalReading: vitalReadings,
+  symptomEntry: symptomEntries,
+  customSymptom: customSymptoms,
+  privateRecipe: privateRecipes,
+  drinkPreset: drinkPresets,
+  customExercise: customExercises,
+  dailySteps,
+  goalChange: goalChanges,
+  weeklyNote: weeklyNotes,
 };

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { upgradeStoredRecords } from '../modules/treatment/upgradeStoredRecords';
 import { runOnConnection, type Database } from './database';
 import { syncState } from './schema/sync';
 
@@ -14,6 +15,7 @@ export function migrateDatabase(database: Database): Promise<void> {
     try {
       await migrate(connection, { migrationsFolder: MIGRATIONS_DIRECTORY });
       await connection.insert(syncState).values({}).onConflictDoNothing();
+      await connection.transaction(() => upgradeStoredRecords(connection.$client));
     } finally {
       await connection.execute(sql`select pg_advisory_unlock(${MIGRATION_LOCK_KEY})`);
     }

@@ -24,7 +24,14 @@ const addIdentity = <Fields>(fields: Fields) => ({
 const parseEntryTime = (time: string) => createEntryTime(Date.parse(time));
 
 export const createDose = (time: string, fields = {}) =>
-  addIdentity({ ...buildDoseFields(PLAN, { entryTime: parseEntryTime(time) }, 1), ...fields });
+  addIdentity({
+    ...buildDoseFields(
+      { plans: [PLAN], doses: [], packs: [] },
+      { ...PLAN, entryTime: parseEntryTime(time) },
+      1,
+    ),
+    ...fields,
+  });
 export const createDrink = (time: string, ml: number) =>
   addIdentity(createDrinkFields(ml, parseEntryTime(time)));
 const createReading = (time: string, value: number) =>

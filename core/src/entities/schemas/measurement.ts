@@ -19,6 +19,8 @@ export const weightReadingSchema = z
     unit: z.string(),
     measuredAt: timestampSchema,
     utcOffsetMinutes: utcOffsetMinutesSchema,
+    /** The first `measuredAt`. Null until the date or time is corrected. */
+    originalMeasuredAt: timestampSchema.nullable(),
     /** False when only the date is known; `measuredAt` is then local noon. */
     hasTime: z.boolean(),
     isEstimate: z.boolean(),
@@ -48,5 +50,9 @@ export const sourceSettingSchema = z.object({
   sourceLabel: provenanceShape.sourceLabel,
   kind: z.enum(IMPORT_KINDS),
   importEnabled: z.boolean(),
+  /** When the source was off; its samples from then stay out. A null `end` means that it still is. */
+  disabledPeriods: z
+    .array(z.object({ start: timestampSchema, end: timestampSchema.nullable() }))
+    .max(1000),
 });
 export type SourceSetting = z.infer<typeof sourceSettingSchema>;

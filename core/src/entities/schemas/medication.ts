@@ -6,8 +6,10 @@ import {
   INTERVAL_DAYS_RANGE,
   MAX_DOSE_MG,
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   MAX_SKIP_REASON_LENGTH,
   MEDICINE_FORMS,
+  PLAN_END_REASONS,
 } from '../constants';
 import {
   createRangeSchema,
@@ -25,6 +27,7 @@ const medicineShape = {
   doseMg: z.number().positive().max(MAX_DOSE_MG),
 };
 
+/** One period of treatment: from `startDate` until the next period or `endDate`. */
 export const medicationPlanSchema = z.object({
   ...recordShape,
   ...medicineShape,
@@ -33,7 +36,13 @@ export const medicationPlanSchema = z.object({
   startDate: localDateSchema,
   doseTime: localTimeSchema,
   remindersOn: z.boolean(),
+  /** False when the period has an end of its own, past or future. */
   active: z.boolean(),
+  /** The last date of an inactive period. Without `endReason`, the last on which it is known to hold. */
+  endDate: localDateSchema.nullable(),
+  endReason: z.enum(PLAN_END_REASONS).nullable(),
+  /** Present on a period that was inferred from the doses logged under that plan. */
+  splitFromPlanId: idSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type MedicationPlan = z.infer<typeof medicationPlanSchema>;
@@ -48,7 +57,11 @@ export const doseEntrySchema = z.object({
   hasTime: z.boolean(),
   status: z.enum(DOSE_STATUSES),
   skipReason: createTextSchema(MAX_SKIP_REASON_LENGTH).nullable(),
+  /** The planned dose that a skip cancels. */
+  plannedDate: localDateSchema.nullable(),
   injectionSite: z.enum(INJECTION_SITE_IDS).nullable(),
+  packId: idSchema.nullable(),
+  note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
   source: z.enum(ENTRY_SOURCES),
   importBatchId: idSchema.nullable(),
   createdAt: timestampSchema,

@@ -1,6 +1,12 @@
 import * as z from 'zod';
-import { DRINK_ML_RANGE, ENTRY_SOURCES } from '../constants';
-import { createRangeSchema, recordShape, timestampSchema, utcOffsetMinutesSchema } from '../fields';
+import { DRINK_ML_RANGE, ENTRY_SOURCES, MAX_NAME_LENGTH } from '../constants';
+import {
+  createRangeSchema,
+  createTextSchema,
+  recordShape,
+  timestampSchema,
+  utcOffsetMinutesSchema,
+} from '../fields';
 
 export const waterEntrySchema = z.object({
   ...recordShape,
@@ -8,5 +14,9 @@ export const waterEntrySchema = z.object({
   at: timestampSchema,
   utcOffsetMinutes: utcOffsetMinutesSchema,
   source: z.enum(ENTRY_SOURCES),
+  /** The preset that was logged. Null for plain water. */
+  name: createTextSchema(MAX_NAME_LENGTH).nullable(),
+  /** Null when unknown. */
+  createdAt: timestampSchema.nullable(),
 });
 export type WaterEntry = z.infer<typeof waterEntrySchema>;

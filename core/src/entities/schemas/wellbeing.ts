@@ -5,13 +5,16 @@ import { createTextSchema, localDateSchema, recordShape } from '../fields';
 /** Leaves room for the notes of several devices, which a merge joins. */
 const MAX_MERGED_NOTE_LENGTH = 4 * MAX_NOTE_LENGTH;
 
-const scoreSchema = z.int().min(1).max(5);
+const scoreSchema = z.int().min(1).max(5).nullable();
 
 export const wellbeingCheckinSchema = z.object({
   ...recordShape,
   date: localDateSchema,
   mood: scoreSchema,
   energy: scoreSchema,
+  appetite: scoreSchema,
+  foodNoise: scoreSchema,
+  isPeriodDay: z.boolean(),
   symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length),
   note: createTextSchema(MAX_MERGED_NOTE_LENGTH).nullable(),
 });

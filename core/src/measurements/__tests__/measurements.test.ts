@@ -96,7 +96,10 @@ test.each(MEASUREMENT_KINDS)('both ends of the %s ruler can be stored, in both u
       );
       const value = parseMeasurementInput(kind, input, unit) ?? NaN;
       expect(
-        weightReadingSchema.safeParse(createReading('2027-03-01', value, kind)).error,
+        weightReadingSchema.safeParse({
+          ...createReading('2027-03-01', value, kind),
+          originalMeasuredAt: null,
+        }).error,
       ).toBeUndefined();
     }
   }

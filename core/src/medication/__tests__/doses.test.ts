@@ -11,6 +11,7 @@ import {
 import { createDose, createImportedDose, createPlan, createSkip } from './fixtures';
 
 const weeklyPlan = createPlan();
+const records = { plans: [weeklyPlan], doses: [], packs: [] };
 
 describe('findNearbyDose', () => {
   it.each([
@@ -21,7 +22,7 @@ describe('findNearbyDose', () => {
     [1, '2027-03-09T06:00', false],
   ])('with intervalDays=%d, %s is near 8 March 09:00: %s', (intervalDays, takenAt, expected) => {
     const nearbyDose = findNearbyDose(
-      createPlan({ intervalDays }),
+      [createPlan({ intervalDays })],
       [createDose('2027-03-08T09:00')],
       Date.parse(takenAt),
     );
@@ -35,7 +36,7 @@ describe('findNearbyDose', () => {
       createSkip('2027-03-08T08:00'),
       createImportedDose('2027-03-08T08:30', 'Metformin'),
     ];
-    expect(findNearbyDose(weeklyPlan, doses, Date.parse('2027-03-08T09:00'))?.id).toBe(
+    expect(findNearbyDose([weeklyPlan], doses, Date.parse('2027-03-08T09:00'))?.id).toBe(
       '2027-03-07T09:00',
     );
   });
@@ -56,7 +57,10 @@ describe('findDoubleDoseIds', () => {
   });
 
   it('does not flag daily tablets that precede a weekly plan', () => {
-    const plans = [createPlan({ id: 'daily', intervalDays: 1 }), weeklyPlan];
+    const plans = [
+      createPlan({ id: 'daily', intervalDays: 1 }),
+      createPlan({ startDate: '2027-03-03' }),
+    ];
     const doses = [
       createDose('2027-03-01T09:00', { planId: 'daily' }),
       createDose('2027-03-02T09:00', { planId: 'daily' }),
@@ -82,7 +86,7 @@ describe('dose fields', () => {
   const entryTime = { timestamp: 1_812_000_000_000, utcOffsetMinutes: 60 };
 
   it('copy the plan and preselect no site', () => {
-    expect(buildDoseFields(weeklyPlan, { entryTime, source: 'watch' }, 42)).toEqual({
+    expect(buildDoseFields(records, { ...weeklyPlan, entryTime, source: 'watch' }, 42)).toEqual({
       planId: 'plan-1',
       drugName: 'Mounjaro',
       doseMg: 5,
@@ -94,6 +98,9 @@ describe('dose fields', () => {
       injectionSite: null,
       source: 'watch',
       importBatchId: null,
+      plannedDate: null,
+      packId: null,
+      note: null,
       createdAt: 42,
     });
   });
@@ -104,8 +111,8 @@ describe('dose fields', () => {
   ] as const)('of a %s dose are %j', (status, expected) => {
     expect(
       buildDoseFields(
-        weeklyPlan,
-        { entryTime, status, injectionSite: 'armLeft', skipReason: 'Unwell' },
+        records,
+        { ...weeklyPlan, entryTime, status, injectionSite: 'armLeft', skipReason: 'Unwell' },
         1,
       ),
     ).toMatchObject(expected);
@@ -117,7 +124,8 @@ describe('dose fields', () => {
   ])('of a date-only dose moved to %s have hasTime=%s', (dateTime, expected) => {
     const dose = createDose('2027-03-01T12:00', { hasTime: false });
     expect(
-      buildDosePatch(dose, { ...dose, entryTime: createEntryTime(Date.parse(dateTime)) }).hasTime,
+      buildDosePatch(records, dose, { ...dose, entryTime: createEntryTime(Date.parse(dateTime)) })
+        .hasTime,
     ).toBe(expected);
   });
 

@@ -1,4 +1,4 @@
-import type { DoseEntry, MedicationPlan } from '../../entities';
+import type { DoseEntry, MedicationPlan, SupplyPack } from '../../entities';
 import { createEntryTime } from '../../time';
 import { buildDoseFields } from '../doses';
 
@@ -15,6 +15,9 @@ export function createPlan(overrides: Partial<MedicationPlan> = {}): MedicationP
     doseTime: '09:00',
     remindersOn: true,
     active: true,
+    endDate: null,
+    endReason: null,
+    splitFromPlanId: null,
     ...overrides,
   };
 }
@@ -23,17 +26,47 @@ export function createPlan(overrides: Partial<MedicationPlan> = {}): MedicationP
 export function createDose(dateTime: string, overrides: Partial<DoseEntry> = {}): DoseEntry {
   const entryTime = createEntryTime(Date.parse(dateTime));
   return {
-    ...buildDoseFields(createPlan(), { entryTime }, 1),
+    ...buildDoseFields(
+      { plans: [createPlan()], doses: [], packs: [] },
+      { ...createPlan(), entryTime },
+      1,
+    ),
     id: dateTime,
     updatedAt: 1,
     ...overrides,
   };
 }
 
+/** Cancels the dose planned for its own date, unless `overrides` names another. */
 export function createSkip(dateTime: string, overrides: Partial<DoseEntry> = {}): DoseEntry {
-  return createDose(dateTime, { status: 'skipped', skipReason: 'Unwell', ...overrides });
+  return createDose(dateTime, {
+    status: 'skipped',
+    skipReason: 'Unwell',
+    plannedDate: dateTime.slice(0, 10),
+    ...overrides,
+  });
 }
 
 export function createImportedDose(dateTime: string, drugName: string): DoseEntry {
   return createDose(dateTime, { drugName, source: 'import', planId: null });
+}
+
+export function createPack(overrides: Partial<SupplyPack> = {}): SupplyPack {
+  return {
+    id: 'pack-1',
+    updatedAt: 1,
+    createdAt: 10,
+    drugName: 'Mounjaro',
+    doseMg: 5,
+    doseCount: 4,
+    openedDate: '2027-03-01',
+    isFinished: false,
+    useByDate: null,
+    expiryDate: null,
+    purchaseDate: null,
+    pharmacy: null,
+    pricePence: null,
+    reorderLeadDays: 7,
+    ...overrides,
+  };
 }

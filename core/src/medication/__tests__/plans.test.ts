@@ -40,19 +40,24 @@ describe('current plan', () => {
   const newerPlan = createPlan({ id: 'newer', createdAt: 200, updatedAt: 200 });
 
   it('is the newest by createdAt', () => {
-    expect(findCurrentPlan([newerPlan, olderPlan])?.id).toBe('newer');
+    expect(findCurrentPlan([newerPlan, olderPlan], '2027-03-10')?.id).toBe('newer');
   });
 
   it('is absent when the newest is stopped', () => {
-    expect(findCurrentPlan([olderPlan, { ...newerPlan, active: false }])).toBeUndefined();
+    expect(
+      findCurrentPlan(
+        [olderPlan, { ...newerPlan, active: false, endDate: '2027-03-09' }],
+        '2027-03-10',
+      ),
+    ).toBeUndefined();
   });
 
   it('does not depend on order when createdAt is equal', () => {
     const [first, second] = [createPlan({ id: 'a' }), createPlan({ id: 'b' })];
-    expect([findCurrentPlan([first, second])?.id, findCurrentPlan([second, first])?.id]).toEqual([
-      'b',
-      'b',
-    ]);
+    expect([
+      findCurrentPlan([first, second], '2027-03-10')?.id,
+      findCurrentPlan([second, first], '2027-03-10')?.id,
+    ]).toEqual(['b', 'b']);
   });
 
   it.each([

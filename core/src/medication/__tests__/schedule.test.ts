@@ -1,13 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { DoseEntry } from '../../entities';
-import {
-  calculateNextDoseAt,
-  calculateSchedule,
-  findUnloggedDoseTime,
-  getDoseDate,
-  getScheduleStatus,
-  listReminderTimes,
-} from '..';
+import { calculateSchedule, getDoseDate, getScheduleStatus, listReminderTimes } from '..';
 import { createDose, createImportedDose, createPlan, createSkip } from './fixtures';
 
 const weeklyPlan = createPlan();
@@ -17,12 +10,16 @@ function formatUtc(timestamp: number) {
   return `${new Date(timestamp).toISOString().slice(0, 16)}Z`;
 }
 
+function getSchedule(doses: DoseEntry[], plan = weeklyPlan, now = '2027-03-10') {
+  return calculateSchedule([plan], doses, now.slice(0, 10))!;
+}
+
 function getNextDose(doses: DoseEntry[], plan = weeklyPlan) {
-  return formatUtc(calculateNextDoseAt(plan, doses));
+  return formatUtc(getSchedule(doses, plan).dueAt);
 }
 
 function getReminders(doses: DoseEntry[], now: string, count: number, plan = weeklyPlan) {
-  return listReminderTimes(calculateSchedule(plan, doses), Date.parse(now), count).map(formatUtc);
+  return listReminderTimes(getSchedule(doses, plan, now), Date.parse(now), count).map(formatUtc);
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -41,9 +38,9 @@ describe('next dose', () => {
     expect(getNextDose([createDose(takenAt)])).toBe(expected);
   });
 
-  it('stays on Monday when the medicine changes on Tuesday', () => {
+  it('is the start date of a different medicine', () => {
     const plan = createPlan({ id: 'plan-2', drugName: 'Wegovy', startDate: '2027-03-02' });
-    expect(getNextDose([firstDose], plan)).toBe('2027-03-08T09:00Z');
+    expect(getNextDose([firstDose], plan)).toBe('2027-03-02T09:00Z');
   });
 
   it('is held to the start date when the last dose belongs to another plan', () => {
@@ -82,9 +79,7 @@ describe('status', () => {
     ['2027-03-09T09:00:00', 'due'],
     ['2027-03-09T09:00:01', 'overdue'],
   ])('at %s is %s', (now, expected) => {
-    expect(getScheduleStatus(calculateSchedule(weeklyPlan, [firstDose]), Date.parse(now))).toBe(
-      expected,
-    );
+    expect(getScheduleStatus(getSchedule([firstDose]), Date.parse(now))).toBe(expected);
   });
 
   it.each([
@@ -93,33 +88,53 @@ describe('status', () => {
     ['2027-03-15T09:00', 'due'],
     ['2027-03-16T09:01', 'overdue'],
   ])('after a skip on 8 March, at %s is %s', (now, expected) => {
-    const schedule = calculateSchedule(weeklyPlan, [firstDose, createSkip('2027-03-08T10:00')]);
+    const schedule = getSchedule([firstDose, createSkip('2027-03-08T10:00')]);
     expect(getScheduleStatus(schedule, Date.parse(now))).toBe(expected);
   });
 });
 
 describe('skips', () => {
   it('do not enter the next-dose formula', () => {
-    expect(getNextDose([firstDose, createSkip('2027-03-08T10:00')])).toBe('2027-03-08T09:00Z');
+    const skip = createSkip('2027-03-10T10:00', { plannedDate: '2027-03-08' });
+    expect(getNextDose([firstDose, skip])).toBe('2027-03-15T09:00Z');
   });
 
   it.each([
-    [['08'], '2027-03-15T09:00Z'],
-    [['06'], '2027-03-15T09:00Z'],
-    [['13'], '2027-03-15T09:00Z'],
-    [['07', '08'], '2027-03-15T09:00Z'],
-    [['09', '09'], '2027-03-15T09:00Z'],
-    [['08', '14'], '2027-03-22T09:00Z'],
-    [['15', '08'], '2027-03-22T09:00Z'],
-    [['16'], '2027-03-22T09:00Z'],
-  ])('on %j March move the reminder to %s', (days, expected) => {
-    const skips = days.map((day) => createSkip(`2027-03-${day}T08:00`));
-    expect(getReminders([firstDose, ...skips], '2027-03-06T09:00', 1)).toEqual([expected]);
+    [['08'], '2027-03-04', ['03-15', '03-22']],
+    [['08', '08'], '2027-03-09', ['03-15', '03-22']],
+    [['15', '08'], '2027-03-06', ['03-22', '03-29']],
+    [['15'], '2027-03-06', ['03-08', '03-22']],
+    [['15'], '2027-03-15', ['03-22', '03-29']],
+  ])('of %j March leave, on %s, the reminders %j', (days, today, expectedDates) => {
+    const doses = [
+      firstDose,
+      ...days.map((day) => createSkip('2027-03-03T08:00', { plannedDate: `2027-03-${day}` })),
+    ];
+    const expected = expectedDates.map((date) => formatUtc(Date.parse(`2027-${date}T09:00`)));
+    expect(getReminders(doses, `${today}T08:00`, 2)).toEqual(expected);
+    expect(formatUtc(getSchedule(doses, weeklyPlan, today).dueAt)).toBe(expected[0]);
+  });
+
+  it('cancel tomorrow’s tablet, also when today’s is taken afterwards', () => {
+    const doses = [createSkip('2027-03-01T07:00', { plannedDate: '2027-03-02' }), firstDose];
+    expect(getReminders(doses, '2027-03-01T10:00', 1, createPlan({ intervalDays: 1 }))).toEqual([
+      '2027-03-03T09:00Z',
+    ]);
+  });
+
+  it('of one medicine leave another due the same evening', () => {
+    const plans = [
+      weeklyPlan,
+      createPlan({ id: 'plan-2', drugName: 'Wegovy', startDate: '2027-03-08', doseTime: '20:00' }),
+    ];
+    expect(
+      calculateSchedule(plans, [firstDose, createSkip('2027-03-08T10:00')], '2027-03-08'),
+    ).toMatchObject({ dueAt: Date.parse('2027-03-08T20:00Z'), skippedDate: null });
   });
 
   it('end with the next taken dose', () => {
     const doses = [firstDose, createSkip('2027-03-08T09:00'), createDose('2027-03-08T18:00')];
-    expect(calculateSchedule(weeklyPlan, doses)).toMatchObject({
+    expect(getSchedule(doses)).toMatchObject({
       dueAt: Date.parse('2027-03-15T09:00Z'),
       skippedDate: null,
     });
@@ -137,17 +152,6 @@ describe('skips', () => {
     expect(
       getReminders([firstDose, createSkip('2027-03-08T09:00')], '2027-03-09T09:00', 1, plan),
     ).toEqual(['2027-03-10T09:00Z']);
-  });
-
-  it.each([
-    ['2027-03-02T21:00', undefined],
-    ['2027-03-03T08:00', Date.parse('2027-03-02T22:00Z')],
-    ['2027-03-05T22:30', Date.parse('2027-03-05T22:00Z')],
-  ])('at %s refer to the latest unlogged dose', (now, expected) => {
-    const schedule = calculateSchedule(createPlan({ intervalDays: 1, doseTime: '22:00' }), [
-      firstDose,
-    ]);
-    expect(findUnloggedDoseTime(schedule, Date.parse(now))).toBe(expected);
   });
 });
 
@@ -193,13 +197,16 @@ describe('reminders', () => {
   });
 });
 
-describe('a skip more than half an interval before the next dose', () => {
-  it.each(['taken', 'skipped'] as const)('does not cancel it after a %s dose', (status) => {
-    const doses = [
-      firstDose,
-      createDose('2027-03-08T09:00', { status }),
-      createDose('2027-03-09T09:05', { status: 'skipped' }),
-    ];
-    expect(getReminders(doses, '2027-03-09T10:00', 1)).toEqual(['2027-03-15T09:00Z']);
-  });
+describe('a skip of a dose that is already logged', () => {
+  it.each(['taken', 'skipped'] as const)(
+    'does not cancel the next one after a %s dose',
+    (status) => {
+      const doses = [
+        firstDose,
+        (status === 'taken' ? createDose : createSkip)('2027-03-08T09:00'),
+        createSkip('2027-03-09T09:05', { plannedDate: '2027-03-08' }),
+      ];
+      expect(getReminders(doses, '2027-03-09T10:00', 1)).toEqual(['2027-03-15T09:00Z']);
+    },
+  );
 });

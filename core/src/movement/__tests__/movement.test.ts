@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { workoutSchema, type TrackPoint } from '../../entities';
+import { getFieldDefaults, workoutSchema, type TrackPoint } from '../../entities';
 import {
   appendFixes,
   calculateWorkoutTotals,
@@ -121,9 +121,11 @@ describe('recording', () => {
   it('stays valid when the clock is set backwards', () => {
     const recording = resumeRecording(pauseRecording(started, getTime(60)), getTime(-3600));
     const fields = createWorkoutFields(completeRecording(recording, getTime(-3500)), 0);
-    expect(getWorkoutDurationSec(workoutSchema.parse({ id: ID, updatedAt: 0, ...fields }))).toBe(
-      60,
-    );
+    expect(
+      getWorkoutDurationSec(
+        workoutSchema.parse({ ...getFieldDefaults('workout'), id: ID, updatedAt: 0, ...fields }),
+      ),
+    ).toBe(60);
   });
 });
 

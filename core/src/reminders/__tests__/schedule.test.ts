@@ -23,7 +23,7 @@ const LARGEST_SETTINGS: HabitSetting[] = [
 const SOURCES: ReminderSources = {
   profile: DEFAULT_PROFILE,
   habitSettings: LARGEST_SETTINGS,
-  doseSchedule: calculateSchedule(createPlan({ intervalDays: 1 }), []),
+  doseSchedule: calculateSchedule([createPlan({ intervalDays: 1 })], [], '2027-03-01'),
   reorderDate: '2027-03-20',
 };
 const PACK = {
@@ -41,7 +41,7 @@ function listDoseTimes(plan: Partial<MedicationPlan>, doses: DoseEntry[], now: s
   const sources = {
     profile: DEFAULT_PROFILE,
     habitSettings: [],
-    doseSchedule: calculateSchedule(createPlan(plan), doses),
+    doseSchedule: calculateSchedule([createPlan(plan)], doses, now.slice(0, 10)),
   };
   return calculateReminders(sources, Date.parse(now))
     .slice(0, 3)
@@ -141,9 +141,9 @@ it.each([
   const doses = ['2027-03-01T09:00', '2027-03-08T09:00', '2027-03-15T09:00', dateTime].map((time) =>
     createDose(time, { createdAt: Date.parse(time) }),
   );
-  expect(calculateReorderReminderDate(PACK, doses, calculateSchedule(createPlan(), doses))).toBe(
-    expectedDate,
-  );
+  const plans = [createPlan()];
+  const schedule = calculateSchedule(plans, doses, '2027-03-22');
+  expect(calculateReorderReminderDate(PACK, doses, schedule, plans)).toBe(expectedDate);
 });
 
 it.each([
@@ -158,6 +158,7 @@ it.each([
     ['2027-03-03T08:00', '2027-03-04T20:00'],
     [takenAt, createdAt],
   ].map(([doseTime, logTime]) => createDose(doseTime, { createdAt: Date.parse(logTime) }));
-  const schedule = calculateSchedule(createPlan({ intervalDays: 1 }), doses);
-  expect(calculateReorderReminderDate(pack, doses, schedule)).toBe('2027-03-05');
+  const plans = [createPlan({ intervalDays: 1 })];
+  const schedule = calculateSchedule(plans, doses, '2027-03-05');
+  expect(calculateReorderReminderDate(pack, doses, schedule, plans)).toBe('2027-03-05');
 });

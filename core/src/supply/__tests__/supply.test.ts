@@ -35,7 +35,7 @@ function createWeeklyDoses(count: number) {
 }
 
 function getSupply(doses: DoseEntry[]) {
-  return calculateSupply(PACK, doses, calculateSchedule(createPlan(), doses));
+  return calculateSupply(PACK, doses, calculateSchedule([createPlan()], doses, '2027-03-20'));
 }
 
 it('counts only taken doses of the medicine from the opened date on', () => {

@@ -1,4 +1,4 @@
-import { WORKOUT_TYPES, type WorkoutKind } from '@cairnwell/core/entities';
+import { RECORDED_WORKOUT_TYPES, type RecordedWorkoutKind } from '@cairnwell/core/entities';
 import { formatDistance, formatStopwatch, getElapsedSec } from '@cairnwell/core/movement';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -6,7 +6,7 @@ import { workoutNames } from '@/i18n/movement';
 import type { WatchPageProps } from './pageProps';
 
 function WorkoutSetup({ watch, openPage }: WatchPageProps): ReactElement {
-  const [selectedType, setSelectedType] = useState<WorkoutKind>('walk');
+  const [selectedType, setSelectedType] = useState<RecordedWorkoutKind>('walk');
 
   function startWorkout(): void {
     watch.recorder.startWorkout(selectedType);
@@ -19,9 +19,11 @@ function WorkoutSetup({ watch, openPage }: WatchPageProps): ReactElement {
       <select
         aria-label="Type"
         value={selectedType}
-        onChange={(event) => setSelectedType(WORKOUT_TYPES[event.target.selectedIndex] ?? 'walk')}
+        onChange={(event) =>
+          setSelectedType(RECORDED_WORKOUT_TYPES[event.target.selectedIndex] ?? 'walk')
+        }
       >
-        {WORKOUT_TYPES.map((type) => (
+        {RECORDED_WORKOUT_TYPES.map((type) => (
           <option key={type} value={type}>
             {workoutNames[type]}
           </option>

@@ -19,6 +19,11 @@ const EXERCISE_TYPES: Record<WorkoutKind, number> = {
   run: ExerciseType.RUNNING,
   walk: ExerciseType.WALKING,
   ride: ExerciseType.BIKING,
+  strength: ExerciseType.STRENGTH_TRAINING,
+  swim: ExerciseType.SWIMMING_POOL,
+  class: ExerciseType.EXERCISE_CLASS,
+  yoga: ExerciseType.YOGA,
+  other: ExerciseType.OTHER_WORKOUT,
 };
 
 function toTrackPoint({ latitude, longitude, time }: RouteLocation): TrackPoint {

@@ -73,8 +73,11 @@ function createPage(
   return { samples, cursor: changeCount > 0 ? newAnchor : anchor, hasMore: changeCount > 0 };
 }
 
+function isQuantityKind(kind: ImportKind): kind is keyof typeof QUANTITY_TYPES {
+  return kind in QUANTITY_TYPES;
+}
+
 async function readSamples(kind: ImportKind, anchor: string | undefined): Promise<SamplePage> {
-  if (kind === 'muscleMass') throw new RangeError(`HealthKit has no kind=${kind}`);
   if (kind === 'workout') {
     const { workouts, deletedSamples, newAnchor } = await queryWorkoutSamplesWithAnchor({
       anchor,
@@ -87,6 +90,7 @@ async function readSamples(kind: ImportKind, anchor: string | undefined): Promis
     const samples = workouts.flatMap((workout) => toExerciseSample(workout) ?? []);
     return createPage(samples, changeCount, anchor, newAnchor);
   }
+  if (!isQuantityKind(kind)) throw new RangeError(`HealthKit has no kind=${kind}`);
   const { identifier, unit, factor } = QUANTITY_TYPES[kind];
   const response = await queryQuantitySamplesWithAnchor(identifier, {
     anchor,

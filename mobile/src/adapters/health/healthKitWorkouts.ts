@@ -25,6 +25,11 @@ const ACTIVITY_TYPES: Record<WorkoutKind, WorkoutActivityType> = {
   run: WorkoutActivityType.running,
   walk: WorkoutActivityType.walking,
   ride: WorkoutActivityType.cycling,
+  strength: WorkoutActivityType.traditionalStrengthTraining,
+  swim: WorkoutActivityType.swimming,
+  class: WorkoutActivityType.mixedCardio,
+  yoga: WorkoutActivityType.yoga,
+  other: WorkoutActivityType.other,
 };
 const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutKind>> = {
   [WorkoutActivityType.running]: 'run',

@@ -5,7 +5,7 @@ import { LocalStore } from '../store/localStore';
 export const NOW = Date.parse('2027-06-10T12:00:00Z');
 
 export function createWaterFields(ml: number, at = NOW, utcOffsetMinutes = 60) {
-  return { ml, at, utcOffsetMinutes, source: 'app' as const };
+  return { ml, at, utcOffsetMinutes, source: 'app' as const, name: null, createdAt: null };
 }
 
 export function createWeightFields(value: number, overrides = {}) {
@@ -16,6 +16,7 @@ export function createWeightFields(value: number, overrides = {}) {
     unit: 'kg',
     measuredAt: NOW,
     utcOffsetMinutes: 60,
+    originalMeasuredAt: null,
     hasTime: true,
     isEstimate: false,
     importBatchId: null,

@@ -3,7 +3,7 @@ import { findCurrentPlan } from '@cairnwell/core/medication';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsTrackerEnabled, useRecords } from '@/data';
+import { useIsTrackerEnabled, useRecords, useToday } from '@/data';
 import { BottomSheet, MenuRow } from '@/design';
 import { useOpenContact } from '@/features/help';
 import { coachText, officialPageText } from '@/i18n/coach';
@@ -19,7 +19,7 @@ export function OfficialPagesSheet({
   onClose,
 }: OfficialPagesSheetProps): ReactElement {
   const openContact = useOpenContact();
-  const plan = findCurrentPlan(useRecords('medicationPlan').records);
+  const plan = findCurrentPlan(useRecords('medicationPlan').records, useToday());
   const drugName = useIsTrackerEnabled('medication') && plan ? plan.drugName : '';
   return (
     <BottomSheet title={coachText.refusal.pagesTitle} onClose={onClose}>

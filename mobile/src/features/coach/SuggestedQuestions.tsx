@@ -3,7 +3,7 @@ import { findCurrentPlan } from '@cairnwell/core/medication';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useProfile, useRecords } from '@/data';
+import { useProfile, useRecords, useToday } from '@/data';
 import { Chip, MenuRow, RowGroup, SectionTitle, spaces, trackerIcons } from '@/design';
 import { coachText, recordQuestions, suggestedQuestions, type RecordQuestion } from '@/i18n/coach';
 import { getTopicIcon, isTopicEnabled } from './records/topics';
@@ -19,7 +19,7 @@ export function RecordSuggestions({
   onSelect,
 }: RecordSuggestionsProps): ReactElement | null {
   const { enabledFeatures } = useProfile();
-  const plan = findCurrentPlan(useRecords('medicationPlan').records);
+  const plan = findCurrentPlan(useRecords('medicationPlan').records, useToday());
   const questions = recordQuestions.filter(
     ({ topic }) =>
       isTopicEnabled(topic, enabledFeatures) &&

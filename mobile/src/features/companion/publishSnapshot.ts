@@ -8,8 +8,8 @@ import {
 } from '@cairnwell/core/companion';
 import { ACTIVITY_SUMMARY_KEY, type ActivitySummary } from '@cairnwell/core/health';
 import { hasWeightReading } from '@cairnwell/core/measurements';
-import { findCurrentPlan, findLastTakenDose, getDoseDate } from '@cairnwell/core/medication';
-import type { Timestamp } from '@cairnwell/core/time';
+import { getDoseDate, hasScheduleHistory } from '@cairnwell/core/medication';
+import { toLocalDate, type Timestamp } from '@cairnwell/core/time';
 import {
   DEVICE_DATABASE_NAME,
   listDeletedAccountIds,
@@ -46,12 +46,11 @@ async function readSource(
   now: Timestamp,
 ): Promise<SnapshotSource> {
   const plans = await readRecords(store, 'medicationPlan');
-  const plan = findCurrentPlan(plans);
   const startDate = getFirstRecentDate(now);
   // Reads past the recent doses, because an undo makes the schedule count from an earlier dose.
   const doses = await readLatestRecords(store, 'doseEntry', (records) => {
     const earlierDoses = records.filter((dose) => getDoseDate(dose) < startDate);
-    return !plan || findLastTakenDose(plan, earlierDoses) !== undefined;
+    return hasScheduleHistory(plans, earlierDoses, toLocalDate(now));
   });
   const drinks = await readRecords(store, 'waterEntry', { startDate });
   const readings = await readLatestRecords(store, 'weightReading', hasWeightReading);

@@ -1,31 +1,27 @@
 import { canUndoEntry, isWithinUndoWindow, type WatchEvent } from '@cairnwell/core/companion';
+import { buildDoseFields } from '@cairnwell/core/medication';
 import { createDrinkFields } from '@cairnwell/core/water';
 import {
   deleteRecord,
   insertRecord,
   readRecords,
+  readTreatmentRecords,
   type LocalStore,
   type RecordChange,
 } from '@/data';
 
 type EventOf<Type> = Extract<WatchEvent, { type: Type }>;
 
-function resolveDose(event: EventOf<'logDose'>): RecordChange {
+async function resolveDose(store: LocalStore, event: EventOf<'logDose'>): Promise<RecordChange> {
   const { id, planId, drugName, doseMg, occurredAt, utcOffsetMinutes } = event;
-  return insertRecord('doseEntry', id, {
-    planId,
-    drugName,
-    doseMg,
-    takenAt: occurredAt,
-    utcOffsetMinutes,
-    hasTime: true,
-    status: 'taken',
-    skipReason: null,
-    injectionSite: null,
-    source: 'watch',
-    importBatchId: null,
-    createdAt: occurredAt,
-  });
+  const entryTime = { timestamp: occurredAt, utcOffsetMinutes };
+  const fields = buildDoseFields(
+    await readTreatmentRecords(store),
+    { drugName, doseMg, entryTime, source: 'watch' },
+    occurredAt,
+  );
+  // The plan's name may have been corrected since the watch displayed it.
+  return insertRecord('doseEntry', id, { ...fields, planId: fields.planId ?? planId });
 }
 
 function resolveWorkout({ id, workout, utcOffsetMinutes }: EventOf<'saveWorkout'>): RecordChange[] {
@@ -63,7 +59,7 @@ export async function resolveWatchEvent(
       ];
     }
     case 'logDose':
-      return [resolveDose(event)];
+      return [await resolveDose(store, event)];
     case 'saveWorkout':
       return resolveWorkout(event);
     case 'undoEntry':

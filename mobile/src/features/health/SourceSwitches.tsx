@@ -13,10 +13,11 @@ import {
 } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { healthText } from '@/i18n/health';
+import { vitalNames } from '@/i18n/readings';
 import { measurementNames } from '@/i18n/weight';
 
 function getKindName(kind: ImportKind): string {
-  return kind === 'workout' ? healthText.workouts : measurementNames[kind];
+  return { ...measurementNames, ...vitalNames, workout: healthText.workouts }[kind];
 }
 
 export function SourceSwitches({ storeName }: { storeName: string }): ReactElement {

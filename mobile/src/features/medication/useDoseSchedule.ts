@@ -1,19 +1,18 @@
 import {
   calculateSchedule,
-  findCurrentPlan,
-  findLastTakenDose,
+  hasScheduleHistory,
   type DoseSchedule,
 } from '@cairnwell/core/medication';
-import { useLatestRecords, useRecords } from '@/data';
+import { useLatestRecords, useRecords, useToday } from '@/data';
 
-/** Reads doses back to the last taken one only. `schedule` is absent while loading or with no plan. */
+/** Reads only the doses that affect it. `schedule` is absent while loading or with no planned dose. */
 export function useDoseSchedule(): { schedule: DoseSchedule | undefined; isLoading: boolean } {
   // The schedule also depends on the device's time zone, which memoisation cannot observe.
   'use no memo';
-  const plan = findCurrentPlan(useRecords('medicationPlan').records);
-  const { records, isLoading } = useLatestRecords(
-    'doseEntry',
-    (doses) => !plan || findLastTakenDose(plan, doses) !== undefined,
+  const today = useToday();
+  const plans = useRecords('medicationPlan').records;
+  const { records, isLoading } = useLatestRecords('doseEntry', (doses) =>
+    hasScheduleHistory(plans, doses, today),
   );
-  return { schedule: plan && !isLoading ? calculateSchedule(plan, records) : undefined, isLoading };
+  return { schedule: isLoading ? undefined : calculateSchedule(plans, records, today), isLoading };
 }

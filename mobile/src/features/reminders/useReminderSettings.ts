@@ -2,7 +2,7 @@ import type { MedicationPlan } from '@cairnwell/core/entities';
 import { findCurrentPlan } from '@cairnwell/core/medication';
 import { listHabitSettings, type HabitSetting } from '@cairnwell/core/reminders';
 import { findPack } from '@cairnwell/core/supply';
-import { useProfile, useRecords } from '@/data';
+import { useProfile, useRecords, useToday } from '@/data';
 import { habitNames, remindersText } from '@/i18n/reminders';
 
 interface ReminderSettings {
@@ -21,7 +21,7 @@ export function useReminderSettings(): ReminderSettings {
   const packs = useRecords('supplyPack').records;
   const habitSettings = listHabitSettings(useRecords('reminderSetting').records, enabledFeatures);
   const isMedicationEnabled = enabledFeatures.includes('medication');
-  const plan = isMedicationEnabled ? findCurrentPlan(plans) : undefined;
+  const plan = isMedicationEnabled ? findCurrentPlan(plans, useToday()) : undefined;
   const reorderLeadDays = (plan && findPack(packs, plan.drugName))?.reorderLeadDays ?? null;
   const enabledNames = [
     ...(plan?.remindersOn ? [remindersText.dose] : []),

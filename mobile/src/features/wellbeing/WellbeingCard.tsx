@@ -24,8 +24,8 @@ export function WellbeingCard(): ReactElement {
     <TrackerCard tracker="wellbeing" href="/wellbeing" trailing={false}>
       {checkin ? (
         <View style={styles.lines}>
-          <RatingLine scale="mood" rating={checkin.mood} />
-          <RatingLine scale="energy" rating={checkin.energy} />
+          {checkin.mood !== null && <RatingLine scale="mood" rating={checkin.mood} />}
+          {checkin.energy !== null && <RatingLine scale="energy" rating={checkin.energy} />}
         </View>
       ) : (
         <>

@@ -1,4 +1,4 @@
-import { MEALS, PORTION_GRAMS_RANGE, type MealItem } from '@cairnwell/core/entities';
+import { FOOD_ORIGINS, MEALS, PORTION_GRAMS_RANGE, type MealItem } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -8,11 +8,13 @@ import {
   pgEnum,
   pgTable,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
-import { checkNonNegative, checkRange, timestampMs } from '../columns';
+import { checkNonNegative, checkPositive, checkRange, timestampMs } from '../columns';
 import { createRecordKeys, recordColumns } from '../recordColumns';
 
 export const mealEnum = pgEnum('meal', MEALS);
+export const foodOriginEnum = pgEnum('food_origin', FOOD_ORIGINS);
 
 export const foodEntries = pgTable(
   'food_entries',
@@ -28,10 +30,13 @@ export const foodEntries = pgTable(
     carbohydrateG: doublePrecision(),
     fatG: doublePrecision(),
     isEstimate: boolean().notNull(),
+    fluidMl: integer(),
+    servingGrams: doublePrecision(),
     meal: mealEnum().notNull(),
     at: timestampMs().notNull(),
     utcOffsetMinutes: integer().notNull(),
     viaVoice: boolean().notNull(),
+    createdAt: timestampMs(),
   },
   (table) => [
     ...createRecordKeys(table),
@@ -46,7 +51,14 @@ export const customFoods = pgTable(
   {
     ...recordColumns,
     name: text().notNull(),
+    brand: text(),
+    barcode: text(),
+    origin: foodOriginEnum().notNull().default('user'),
+    isDrink: boolean().notNull().default(false),
+    isAlcoholic: boolean().notNull().default(false),
+    hasServing: boolean().notNull().default(true),
     servingGrams: doublePrecision().notNull(),
+    packGrams: doublePrecision(),
     kcalPer100g: doublePrecision().notNull(),
     proteinPer100g: doublePrecision(),
     fibrePer100g: doublePrecision(),
@@ -72,4 +84,38 @@ export const savedMeals = pgTable(
     byteCount: integer().generatedAlwaysAs(sql`octet_length(items::text)`),
   },
   (table) => createRecordKeys(table),
+);
+
+export const privateRecipes = pgTable(
+  'private_recipes',
+  {
+    ...recordColumns,
+    title: text().notNull(),
+    ingredients: json().$type<MealItem[]>().notNull(),
+    textIngredients: text().array().notNull(),
+    steps: text(),
+    servingCount: integer(),
+    cookedGrams: doublePrecision(),
+    sharedRecipeId: uuid(),
+    createdAt: timestampMs().notNull(),
+    byteCount: integer().generatedAlwaysAs(
+      sql`octet_length(ingredients::text) + coalesce(octet_length(steps), 0)`,
+    ),
+  },
+  (table) => [
+    ...createRecordKeys(table),
+    ...[table.servingCount, table.cookedGrams].map(checkPositive),
+  ],
+);
+
+export const drinkPresets = pgTable(
+  'drink_presets',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    ml: integer().notNull(),
+    item: json().$type<MealItem>(),
+    createdAt: timestampMs().notNull(),
+  },
+  (table) => [...createRecordKeys(table), checkPositive(table.ml)],
 );

@@ -1,5 +1,11 @@
-import { ENTRY_SOURCES, IMPORT_BATCH_STATUSES, IMPORT_KINDS } from '@cairnwell/core/entities';
-import { boolean, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  ENTRY_SOURCES,
+  IMPORT_BATCH_STATUSES,
+  IMPORT_KINDS,
+  type SourceSetting,
+} from '@cairnwell/core/entities';
+import { sql } from 'drizzle-orm';
+import { boolean, integer, json, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { checkNonNegative, timestampMs } from '../columns';
 import { createRecordKeys, recordColumns } from '../recordColumns';
 
@@ -31,6 +37,8 @@ export const sourceSettings = pgTable(
     sourceLabel: text(),
     kind: importKindEnum().notNull(),
     importEnabled: boolean().notNull(),
+    disabledPeriods: json().$type<SourceSetting['disabledPeriods']>().notNull().default([]),
+    byteCount: integer().generatedAlwaysAs(sql`octet_length(disabled_periods::text)`),
   },
   (table) => createRecordKeys(table),
 );

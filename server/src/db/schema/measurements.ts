@@ -24,6 +24,7 @@ export const weightReadings = pgTable(
     unit: text().notNull(),
     measuredAt: timestampMs().notNull(),
     utcOffsetMinutes: integer().notNull(),
+    originalMeasuredAt: timestampMs(),
     hasTime: boolean().notNull(),
     isEstimate: boolean().notNull(),
     importBatchId: uuid(),

@@ -4,6 +4,7 @@ import {
   INTERVAL_DAYS_RANGE,
   MAX_DOSE_MG,
   MEDICINE_FORMS,
+  PLAN_END_REASONS,
 } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
@@ -25,6 +26,7 @@ import { createRecordKeys, recordColumns } from '../recordColumns';
 import { entrySourceEnum } from './imports';
 
 export const medicineFormEnum = pgEnum('medicine_form', MEDICINE_FORMS);
+export const planEndReasonEnum = pgEnum('plan_end_reason', PLAN_END_REASONS);
 export const doseStatusEnum = pgEnum('dose_status', DOSE_STATUSES);
 export const injectionSiteEnum = pgEnum('injection_site', INJECTION_SITE_IDS);
 
@@ -45,6 +47,9 @@ export const medicationPlans = pgTable(
     doseTime: time().notNull(),
     remindersOn: boolean().notNull(),
     active: boolean().notNull(),
+    endDate: date(),
+    endReason: planEndReasonEnum(),
+    splitFromPlanId: uuid(),
     createdAt: timestampMs().notNull(),
   },
   (table) => [
@@ -54,7 +59,7 @@ export const medicationPlans = pgTable(
   ],
 );
 
-/** `planId` and `importBatchId` are not foreign keys, because records sync in any order. */
+/** `planId`, `packId` and `importBatchId` are not foreign keys, because records sync in any order. */
 export const doseEntries = pgTable(
   'dose_entries',
   {
@@ -66,7 +71,10 @@ export const doseEntries = pgTable(
     hasTime: boolean().notNull(),
     status: doseStatusEnum().notNull(),
     skipReason: text(),
+    plannedDate: date(),
     injectionSite: injectionSiteEnum(),
+    packId: uuid(),
+    note: text(),
     source: entrySourceEnum().notNull(),
     importBatchId: uuid(),
     createdAt: timestampMs().notNull(),
@@ -79,15 +87,22 @@ export const supplyPacks = pgTable(
   {
     ...recordColumns,
     drugName: text().notNull(),
+    doseMg: doublePrecision(),
     doseCount: integer().notNull(),
-    openedDate: date().notNull(),
+    openedDate: date(),
+    isFinished: boolean().notNull().default(false),
     useByDate: date(),
+    expiryDate: date(),
+    purchaseDate: date(),
+    pharmacy: text(),
+    pricePence: integer(),
     reorderLeadDays: integer(),
     createdAt: timestampMs().notNull(),
   },
   (table) => [
     ...createRecordKeys(table),
     checkPositive(table.doseCount),
-    checkNonNegative(table.reorderLeadDays),
+    checkDoseRange(table.doseMg),
+    ...[table.reorderLeadDays, table.pricePence].map(checkNonNegative),
   ],
 );

@@ -1,13 +1,15 @@
-import { WORKOUT_TYPES, type TrackPoint } from '@cairnwell/core/entities';
+import { WORKOUT_TYPES, type TrackPoint, type Workout } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   doublePrecision,
   integer,
   json,
   pgEnum,
   pgTable,
+  text,
 } from 'drizzle-orm/pg-core';
 import { checkNonNegative, timestampMs } from '../columns';
 import { createRecordKeys, provenanceColumns, recordColumns } from '../recordColumns';
@@ -25,7 +27,13 @@ export const workouts = pgTable(
     utcOffsetMinutes: integer().notNull(),
     pausedSec: integer().notNull(),
     distanceM: doublePrecision(),
+    activityName: text(),
+    isDistancePartial: boolean().notNull().default(false),
+    isSeparate: boolean().notNull().default(false),
+    exercises: json().$type<Workout['exercises']>().notNull().default([]),
+    original: json().$type<Workout['original']>(),
     savedToHealth: boolean().notNull(),
+    byteCount: integer().generatedAlwaysAs(sql`octet_length(exercises::text)`),
   },
   (table) => [
     ...createRecordKeys(table),
@@ -42,4 +50,24 @@ export const workoutRoutes = pgTable(
     byteCount: integer().generatedAlwaysAs(sql`octet_length(points::text)`),
   },
   (table) => createRecordKeys(table),
+);
+
+export const customExercises = pgTable(
+  'custom_exercises',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    isRetired: boolean().notNull(),
+  },
+  (table) => createRecordKeys(table),
+);
+
+export const dailySteps = pgTable(
+  'daily_steps',
+  {
+    ...recordColumns,
+    date: date().notNull(),
+    stepCount: integer().notNull(),
+  },
+  (table) => [...createRecordKeys(table), checkNonNegative(table.stepCount)],
 );

@@ -1,4 +1,5 @@
 import {
+  DISTANCE_UNITS,
   HEIGHT_CM_RANGE,
   MEASUREMENT_RANGES,
   REMINDER_KINDS,
@@ -8,14 +9,17 @@ import {
   VOLUME_UNITS,
   WATER_GOAL_ML_RANGE,
   WEIGHT_UNITS,
+  type Profile,
   type TextSize,
 } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   doublePrecision,
   integer,
+  json,
   pgEnum,
   pgTable,
   text,
@@ -26,6 +30,7 @@ import { createRecordKeys, fieldMergeColumns, recordColumns } from '../recordCol
 
 export const weightUnitEnum = pgEnum('weight_unit', WEIGHT_UNITS);
 export const volumeUnitEnum = pgEnum('volume_unit', VOLUME_UNITS);
+export const distanceUnitEnum = pgEnum('distance_unit', DISTANCE_UNITS);
 export const themeEnum = pgEnum('theme', THEME_PREFERENCES);
 export const trackerEnum = pgEnum('tracker', TRACKERS);
 export const reminderKindEnum = pgEnum('reminder_kind', REMINDER_KINDS);
@@ -51,6 +56,17 @@ export const profiles = pgTable(
     showMedicineInReminders: boolean().notNull(),
     dismissedMilestoneCount: integer(),
     coachConsentAt: timestampMs(),
+    maintenanceRange: json().$type<Profile['maintenanceRange']>(),
+    progressStartDate: date(),
+    weeklyExerciseMinutes: integer(),
+    weeklyStrengthSessions: integer(),
+    distanceUnit: distanceUnitEnum(),
+    discreetMode: boolean().notNull().default(false),
+    hideTotalChange: boolean().notNull().default(false),
+    tracksPeriodDays: boolean().notNull().default(false),
+    reminderRepeatMinutes: integer(),
+    dismissedGoalWeightKg: doublePrecision(),
+    dismissedReviewDate: date(),
   },
   (table) => [
     ...createRecordKeys(table),

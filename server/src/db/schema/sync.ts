@@ -1,12 +1,26 @@
 import type { EntityName } from '@cairnwell/core/entities';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { recordColumns } from '../recordColumns';
 
 /** Holds one row. Changing `epoch` invalidates every cursor. */
 export const syncState = pgTable(
   'sync_state',
-  { isSingleton: boolean().primaryKey().default(true), epoch: uuid().notNull().defaultRandom() },
+  {
+    isSingleton: boolean().primaryKey().default(true),
+    epoch: uuid().notNull().defaultRandom(),
+    /** 1 until `upgradeStoredRecords` has run. */
+    recordSchemaVersion: integer().notNull().default(1),
+  },
   (table) => [check('single_row', sql`${table.isSingleton}`)],
 );
 

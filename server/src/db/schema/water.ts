@@ -1,5 +1,5 @@
 import { DRINK_ML_RANGE } from '@cairnwell/core/entities';
-import { integer, pgTable } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { checkRange, timestampMs } from '../columns';
 import { createRecordKeys, recordColumns } from '../recordColumns';
 import { entrySourceEnum } from './imports';
@@ -12,6 +12,8 @@ export const waterEntries = pgTable(
     at: timestampMs().notNull(),
     utcOffsetMinutes: integer().notNull(),
     source: entrySourceEnum().notNull(),
+    name: text(),
+    createdAt: timestampMs(),
   },
   (table) => [...createRecordKeys(table), checkRange(table.ml, DRINK_ML_RANGE)],
 );

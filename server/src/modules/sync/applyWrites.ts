@@ -9,6 +9,7 @@ import {
 import { runOnConnection, type Database } from '../../db/database';
 import { createValidationError } from '../../http/httpError';
 import { createAccountDeletedError } from '../accounts/sessions';
+import { addDoseLinks } from '../treatment/addDoseLinks';
 import { mergeWrite, type Write } from './mergeWrite';
 import {
   listImportTombstones,
@@ -57,7 +58,9 @@ export function applyWrites(
       const revision = await lockUserRevision(scope);
       if (revision === undefined) throw createAccountDeletedError();
       const ids = writes.map((write) => write.id);
-      const { results, changes } = mergeWrites(entity, await readWriteSnapshot(scope, ids), writes);
+      const snapshot = await readWriteSnapshot(scope, ids);
+      const linkedWrites = await addDoseLinks(scope, snapshot, writes);
+      const { results, changes } = mergeWrites(entity, snapshot, linkedWrites);
       if (changes.length === 0) return results;
 
       const undoneIds = changes

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import {
+  addGoalHistory,
   commitChanges,
   invertChanges,
   RecordDeletedError,
@@ -32,7 +33,11 @@ async function saveChanges(
   { message, canUndo = true, ...commitOptions }: SaveOptions = {},
 ): Promise<boolean> {
   try {
-    const appliedChanges = await commitChanges(store, changes, commitOptions);
+    const appliedChanges = await commitChanges(
+      store,
+      addGoalHistory(store, changes),
+      commitOptions,
+    );
     if (!message) return true;
     const undoChanges = (): Promise<boolean> =>
       saveChanges(store, services, invertChanges(appliedChanges, store.options.createId), {

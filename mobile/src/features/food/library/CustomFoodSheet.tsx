@@ -47,7 +47,7 @@ export function CustomFoodSheet({
     const id = customFood?.id ?? system.createId();
     const message = foodText.formatSaved(fields.name);
     if (await saveAndClose([putRecord('customFood', id, fields)], { message }))
-      onSaved?.(toFood({ ...fields, id, updatedAt: 0 }));
+      onSaved?.(toFood({ ...fields, id }));
   });
 
   function removeFood({ id, name }: CustomFood): Promise<boolean> {

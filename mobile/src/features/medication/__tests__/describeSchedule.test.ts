@@ -24,14 +24,16 @@ describe('describeSchedule', () => {
     ['2027-03-15T19:59:30', 'Today, 20:00', 'in 1 minute'],
     ['2027-03-16T08:00', 'Yesterday, 20:00', 'due, not logged'],
   ])('at %s shows %s, %s', (now, headline, countdown) => {
-    expect(describeSchedule(calculateSchedule(plan, []), Date.parse(now))).toEqual({
+    expect(describeSchedule(calculateSchedule([plan], [], '2027-03-09'), Date.parse(now))).toEqual({
       headline,
       countdown,
     });
   });
 
   it('points an overdue dose to the leaflet or clinician', () => {
-    expect(describeSchedule(calculateSchedule(plan, []), Date.parse('2027-03-16T20:01'))).toEqual({
+    expect(
+      describeSchedule(calculateSchedule([plan], [], '2027-03-09'), Date.parse('2027-03-16T20:01')),
+    ).toEqual({
       headline: 'Overdue',
       note: 'The dose planned for Monday 15 March, 20:00 is not logged. If you missed it, check your medicine’s leaflet or ask your clinician.',
     });
@@ -42,7 +44,7 @@ describe('describeSchedule', () => {
     [false, 'Skipped on 8 March. Next on your plan 15 March, 20:00'],
   ])('describes a skip with remindersOn=%s', (remindersOn, expected) => {
     const schedule = {
-      ...calculateSchedule({ ...plan, remindersOn }, []),
+      ...calculateSchedule([{ ...plan, remindersOn }], [], '2027-03-09'),
       skippedDate: '2027-03-08',
     };
     expect(describeSchedule(schedule, Date.parse('2027-03-10T09:00')).note).toBe(expected);

@@ -3,17 +3,22 @@ import {
   buildDoseFields,
   buildDosePatch,
   createDoseFormSchema,
-  findUnloggedDoseTime,
   type DoseDetails,
   type DoseFormValues,
   type DoseSchedule,
 } from '@cairnwell/core/medication';
 import { parseTypedNumber } from '@cairnwell/core/numbers';
-import { createEntryTime, type Timestamp } from '@cairnwell/core/time';
+import type { Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord } from '@/data';
+import {
+  createRecord,
+  deleteRecord,
+  patchRecord,
+  readTreatmentRecords,
+  useActiveSession,
+} from '@/data';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { useServices } from '@/services';
@@ -48,7 +53,7 @@ export function useDoseForm(
   const { system } = useServices();
   // A new dose has its id from the start, so that a repeated tap does not report it as nearby.
   const [doseId] = useState(() => dose?.id ?? system.createId());
-  const [suggestedSkipTime, setSuggestedSkipTime] = useState<Timestamp>();
+  const { store } = useActiveSession();
   const medicine = dose ? dose : schedule.plan;
   const { control, formState, getFieldState, handleSubmit, setValue } = useForm<
     DoseFormValues,
@@ -87,16 +92,6 @@ export function useDoseForm(
     if (!getFieldState('doseMg').isDirty) setValue('doseMg', String(defaultDoseMg));
   }, [defaultDoseMg, getFieldState, setValue]);
 
-  /** A late skip is dated at the dose that it refers to, so that it does not cancel the next one. */
-  function changeStatus(nextStatus: DoseEntry['status'], now: Timestamp): void {
-    setValue('status', nextStatus, { shouldDirty: dose !== undefined });
-    const hasChosenTime = entryTime?.timestamp !== suggestedSkipTime;
-    if (!schedule || hasChosenTime) return;
-    const skipTime = nextStatus === 'skipped' ? findUnloggedDoseTime(schedule, now) : undefined;
-    setSuggestedSkipTime(skipTime);
-    setValue('entryTime', skipTime === undefined ? null : createEntryTime(skipTime));
-  }
-
   async function saveDose(details: DoseDetails, now: Timestamp): Promise<void> {
     const { timestamp } = details.entryTime;
     const isTimeAccepted =
@@ -104,9 +99,14 @@ export function useDoseForm(
     if (!(await confirmStrength({ drugName: medicine.drugName, doseMg: details.doseMg }, medicine)))
       return;
     if (!isTimeAccepted && !(await confirmDoseTime(timestamp))) return;
+    const records = await readTreatmentRecords(store);
     const change = dose
-      ? patchRecord('doseEntry', doseId, buildDosePatch(dose, details))
-      : createRecord('doseEntry', buildDoseFields(schedule.plan, details, now), doseId);
+      ? patchRecord('doseEntry', doseId, buildDosePatch(records, dose, details))
+      : createRecord(
+          'doseEntry',
+          buildDoseFields(records, { ...details, drugName: medicine.drugName }, now),
+          doseId,
+        );
     if (schedule && canUpdatePlan && isPlanUpdateRequested) {
       const planChange = patchRecord('medicationPlan', schedule.plan.id, {
         doseMg: details.doseMg,
@@ -128,7 +128,8 @@ export function useDoseForm(
     planUpdate: canUpdatePlan
       ? { value: isPlanUpdateRequested, onChange: setIsPlanUpdateRequested }
       : undefined,
-    changeStatus: (nextStatus) => changeStatus(nextStatus, Date.now()),
+    changeStatus: (nextStatus) =>
+      setValue('status', nextStatus, { shouldDirty: dose !== undefined }),
     submitForm: () => handleSubmit((details) => saveDose(details, Date.now()))(),
     removeDose: () => saveAndClose([deleteRecord('doseEntry', doseId)], { message: text.removed }),
   };

@@ -21,6 +21,7 @@ export function useNearbyDoseCheck(
   entryTime: EntryTime | null,
 ): NearbyDoseCheck {
   const today = useToday();
+  const plans = useRecords('medicationPlan').records;
   const date = entryTime ? toLocalDate(entryTime.timestamp) : today;
   const dayCount = plan?.intervalDays ?? 0;
   const { records, isLoading } = useRecords('doseEntry', {
@@ -30,7 +31,7 @@ export function useNearbyDoseCheck(
 
   async function confirmDoseTime(takenAt: Timestamp): Promise<boolean> {
     const otherDoses = records.filter(({ id }) => id !== doseId);
-    const nearbyDose = plan && findNearbyDose(plan, otherDoses, takenAt);
+    const nearbyDose = findNearbyDose(plans, otherDoses, takenAt);
     if (!nearbyDose) return true;
     return requestConfirmation({
       title: text.title,

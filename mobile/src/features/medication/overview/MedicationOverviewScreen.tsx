@@ -29,7 +29,7 @@ export function MedicationOverviewScreen(): ReactElement {
   const today = useToday();
   const plans = useRecords('medicationPlan').records;
   const { records: doses, isLoading } = useRecords('doseEntry');
-  const plan = findCurrentPlan(plans);
+  const plan = findCurrentPlan(plans, today);
   const doubleDoseIds = findDoubleDoseIds(plans, doses);
   const lastTakenDose = doses.findLast(({ status }) => status === 'taken');
   const hasDoses = doses.length > 0;

@@ -1,5 +1,5 @@
 import type { MedicationPlan } from '@cairnwell/core/entities';
-import { formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
+import { addDays, formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -36,9 +36,18 @@ export function PlanCard({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await saveChanges([patchRecord('medicationPlan', plan.id, { active: false })], {
-      message: text.stopped,
-    });
+    await saveChanges(
+      [
+        patchRecord('medicationPlan', plan.id, {
+          active: false,
+          endDate: addDays(today, -1),
+          endReason: 'finished',
+        }),
+      ],
+      {
+        message: text.stopped,
+      },
+    );
   }
 
   return (

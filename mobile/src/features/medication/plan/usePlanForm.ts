@@ -4,7 +4,6 @@ import {
   createPlanFormValues,
   findCurrentPlan,
   findMedicineByBrand,
-  findNewestPlan,
   isMedicineChange,
   type PlanFormValues,
   type PlanSettings,
@@ -32,14 +31,14 @@ interface PlanForm {
 
 export function usePlanForm(today: LocalDate): PlanForm {
   const plans = useRecords('medicationPlan').records;
-  const currentPlan = findCurrentPlan(plans);
+  const currentPlan = findCurrentPlan(plans, today);
   const { control, formState, getValues, handleSubmit, setValue } = useForm<
     PlanFormValues,
     unknown,
     PlanSettings
   >({
     resolver: zodResolver(createPlanFormSchema()),
-    defaultValues: createPlanFormValues(findNewestPlan(plans), today),
+    defaultValues: createPlanFormValues(plans, today),
   });
   const { isDirty, isSubmitted, touchedFields } = formState;
   const [drugName, form] = useWatch({ control, name: ['drugName', 'form'] });

@@ -42,7 +42,7 @@ export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactEleme
   const formatDate = (date: LocalDate): string => formatDayAndMonth(date, today);
   const details = [
     text.formatUsed(pack.doseCount - remainingCount, pack.doseCount),
-    text.formatOpened(formatDate(pack.openedDate), pack.openedDate <= today),
+    pack.openedDate && text.formatOpened(formatDate(pack.openedDate), pack.openedDate <= today),
     pack.useByDate && text.formatUseBy(formatDate(pack.useByDate)),
   ];
 

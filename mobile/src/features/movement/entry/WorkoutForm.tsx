@@ -1,4 +1,4 @@
-import type { Workout } from '@cairnwell/core/entities';
+import { WORKOUT_TYPES, type Workout } from '@cairnwell/core/entities';
 import {
   createWorkoutFields,
   createWorkoutFormInput,
@@ -22,10 +22,9 @@ import {
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { scheduleWorkoutExport } from '@/features/health';
 import { commonText } from '@/i18n/common';
-import { movementText } from '@/i18n/movement';
+import { movementText, workoutNames } from '@/i18n/movement';
 import { useServices } from '@/services';
 import { useDistanceUnit } from '../useDistanceUnit';
-import { WORKOUT_TYPE_OPTIONS } from '../workoutTypes';
 
 export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
   const text = movementText.entry;
@@ -64,8 +63,7 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
           control={control}
           name="type"
           label={text.type}
-          options={WORKOUT_TYPE_OPTIONS}
-          appearance="segments"
+          options={WORKOUT_TYPES.map((value) => ({ value, label: workoutNames[value] }))}
         />
         <AdaptiveRow>
           <FormTextField

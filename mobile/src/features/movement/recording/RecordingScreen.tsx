@@ -1,4 +1,4 @@
-import type { WorkoutKind } from '@cairnwell/core/entities';
+import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActiveSession } from '@/data';
@@ -19,7 +19,7 @@ import { useRecorderCommand, useRecorderState, useRecording } from './useRecorde
 function RecordingSetup(): ReactElement {
   const { account } = useActiveSession();
   const runCommand = useRecorderCommand();
-  const [type, setType] = useState<WorkoutKind>('walk');
+  const [type, setType] = useState<RecordedWorkoutKind>('walk');
   return (
     <ScreenLayout
       title={movementText.recordWorkout}

@@ -1,4 +1,4 @@
-import type { WorkoutKind } from '@cairnwell/core/entities';
+import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
 import {
   appendFixes,
   createRecording,
@@ -44,7 +44,7 @@ export class WorkoutRecorder {
     return this.runExclusively(() => this.reconcileUpdates());
   }
 
-  async startWorkout(ownerId: string, type: WorkoutKind): Promise<void> {
+  async startWorkout(ownerId: string, type: RecordedWorkoutKind): Promise<void> {
     await this.services.location.requestPermission();
     await this.runExclusively(async () => {
       if (this.state.getState().active) return;

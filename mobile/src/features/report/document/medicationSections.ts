@@ -47,7 +47,7 @@ function describePlan(plan: MedicationPlan, sources: ReportSources): string {
 export function createPlanSection(sources: ReportSources): SummarySection {
   const { plans, doses } = sources;
   const text = reportText.plan;
-  const plan = findCurrentPlan(plans);
+  const plan = findCurrentPlan(plans, sources.today);
   const lastDose = doses.findLast(({ status }) => status === 'taken');
   return {
     title: text.title,

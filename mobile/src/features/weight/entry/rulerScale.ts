@@ -11,6 +11,10 @@ export const RULER_START_VALUES: Record<MeasurementKind, number> = {
   leanMass: 55,
   waist: 95,
   bmi: 28,
+  hips: 110,
+  chest: 105,
+  arm: 34,
+  thigh: 60,
 };
 
 function formatStoneLabel(totalPounds: number): string {

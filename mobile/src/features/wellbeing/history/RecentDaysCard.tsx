@@ -47,8 +47,12 @@ export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
               >
                 {checkin ? (
                   <View style={[styles.column, styles.filledColumn]}>
-                    <RatingIcon scale="mood" rating={checkin.mood} size={28} />
-                    <RatingIcon scale="energy" rating={checkin.energy} size={26} />
+                    {checkin.mood !== null && (
+                      <RatingIcon scale="mood" rating={checkin.mood} size={28} />
+                    )}
+                    {checkin.energy !== null && (
+                      <RatingIcon scale="energy" rating={checkin.energy} size={26} />
+                    )}
                   </View>
                 ) : (
                   <View style={[styles.column, styles.emptyColumn]}>

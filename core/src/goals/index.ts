@@ -1,0 +1,1 @@
+export { findGoalOnDate, listGoalChanges } from './goalHistory';

@@ -1,0 +1,82 @@
+import type { DoseEntry, MedicationPlan } from '../entities';
+import {
+  addDays,
+  countDaysBetween,
+  DAY_MS,
+  toLocalDate,
+  toTimestamp,
+  type LocalDate,
+  type Timestamp,
+} from '../time';
+import { isSameMedicine } from './medicines';
+import { findPeriodOnDate, listCourses, listPlanPeriods } from './periods';
+import { findDateAfterDose, getDoseDate, listCourseDoses, listPlannedDates } from './plannedDates';
+import type { PlannedDose } from './schedule';
+
+/** Returns the date under which a dose is listed and counted: for a skip, that of the planned dose. */
+export function getCountedDate(dose: DoseEntry): LocalDate {
+  return (dose.status === 'skipped' && dose.plannedDate) || getDoseDate(dose);
+}
+
+/** Omits a repeated skip, and the skip of a dose that was taken within half an interval after all. */
+export function listCountedDoses(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+): DoseEntry[] {
+  const periods = listPlanPeriods(plans);
+  const entries = doses.map((dose) => ({ dose, date: getCountedDate(dose) }));
+  return entries
+    .filter(({ dose, date }, index) => {
+      if (dose.status !== 'skipped') return true;
+      const intervalDays = findPeriodOnDate(periods, date)?.plan.intervalDays ?? 1;
+      const marginDayCount = Math.ceil(intervalDays / 2) - 1;
+      const [startDate, endDate] = [addDays(date, -marginDayCount), addDays(date, marginDayCount)];
+      return !entries.some(
+        (other, otherIndex) =>
+          (other.dose.status === 'skipped'
+            ? other.date === date && otherIndex > index
+            : other.date >= startDate && other.date <= endDate) &&
+          isSameMedicine(other.dose.drugName, dose.drugName),
+      );
+    })
+    .map(({ dose }) => dose);
+}
+
+/**
+ * Lists the planned doses, oldest first, that are over a day late and were neither skipped nor
+ * taken within half an interval. Dates before the user's first record do not count.
+ */
+export function listUnloggedDoses(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+  now: Timestamp,
+): PlannedDose[] {
+  const firstRecordDate = toLocalDate(
+    doses.reduce(
+      (timestamp, { takenAt }) => Math.min(timestamp, takenAt),
+      Math.min(now, ...plans.map(({ createdAt }) => createdAt)),
+    ),
+  );
+  return listCourses(plans).flatMap((course, _, courses) => {
+    const courseDoses = listCourseDoses(course, courses, doses);
+    const takenDoses = courseDoses.filter(({ status }) => status === 'taken');
+    const loggedDates = new Set(courseDoses.map(getCountedDate));
+    return [undefined, ...takenDoses].flatMap((takenDose, index) => {
+      const nextDose = takenDoses[index];
+      const endDate = nextDose ? getDoseDate(nextDose) : toLocalDate(now);
+      const dates = listPlannedDates(course, findDateAfterDose(course, takenDose), {
+        startDate: firstRecordDate,
+        endDate,
+      });
+      return dates.flatMap((date) => {
+        const plan = findPeriodOnDate(course, date)?.plan;
+        if (!plan || loggedDates.has(date)) return [];
+        const timestamp = toTimestamp(date, plan.doseTime);
+        const isUnlogged = nextDose
+          ? countDaysBetween(date, endDate) >= plan.intervalDays / 2
+          : now > timestamp + DAY_MS;
+        return isUnlogged ? { plan, date, timestamp } : [];
+      });
+    });
+  });
+}

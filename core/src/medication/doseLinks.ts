@@ -1,0 +1,112 @@
+import {
+  compareByCreation,
+  INTERVAL_DAYS_RANGE,
+  type DoseEntry,
+  type MedicationPlan,
+  type SupplyPack,
+} from '../entities';
+import { addDays, countDaysBetween, MINUTE_MS, type LocalDate } from '../time';
+import { isSameMedicine } from './medicines';
+import { findNearestPlan, findPlanOnDate } from './periods';
+import { getDoseDate, getLaterDate, listPlannedDates } from './plannedDates';
+import { listRemainingCourses, MAX_ADVANCE_SKIP_DAY_COUNT } from './schedule';
+
+export interface TreatmentRecords {
+  plans: readonly MedicationPlan[];
+  doses: readonly DoseEntry[];
+  packs: readonly SupplyPack[];
+}
+
+export type DoseLinks = Pick<DoseEntry, 'planId' | 'plannedDate' | 'packId'>;
+export type DoseDraft = Pick<
+  DoseEntry,
+  'drugName' | 'doseMg' | 'takenAt' | 'utcOffsetMinutes' | 'status' | 'source' | 'createdAt'
+>;
+
+/** Lists, in ascending order, the planned dates that a skip logged as `draft` can name. */
+export function listSkippableDates(
+  { plans, doses }: Omit<TreatmentRecords, 'packs'>,
+  draft: DoseDraft,
+): LocalDate[] {
+  const date = getDoseDate(draft);
+  const earlierDoses = doses.filter(({ takenAt }) => takenAt <= draft.takenAt);
+  return listRemainingCourses(plans, earlierDoses, date).flatMap(({ course, nextDate }) =>
+    nextDate && isSameMedicine(course[0].plan.drugName, draft.drugName)
+      ? listPlannedDates(course, nextDate, {
+          startDate: addDays(date, -INTERVAL_DAYS_RANGE.max),
+          endDate: getLaterDate(nextDate, addDays(date, MAX_ADVANCE_SKIP_DAY_COUNT)),
+        })
+      : [],
+  );
+}
+
+/**
+ * A skip that was given a date, by the user or by a file, names the dose planned nearest to it. One
+ * logged now names the dose that was missed before today if there is one, and otherwise the next.
+ */
+function proposePlannedDate(
+  records: TreatmentRecords,
+  draft: DoseDraft,
+  intervalDays: number,
+): LocalDate {
+  const date = getDoseDate(draft);
+  const dates = listSkippableDates(records, draft);
+  const missedDate = dates.findLast((plannedDate) => plannedDate < date);
+  if (draft.source === 'import' || draft.createdAt - draft.takenAt > MINUTE_MS) {
+    const nearestDate = dates.find(
+      (plannedDate) => Math.abs(countDaysBetween(plannedDate, date)) <= intervalDays / 2,
+    );
+    return nearestDate ?? date;
+  }
+  const skippedDates = new Set(
+    records.doses
+      .filter(({ drugName }) => isSameMedicine(drugName, draft.drugName))
+      .map(({ plannedDate }) => plannedDate),
+  );
+  const firstDate = missedDate ?? date;
+  return (
+    dates.find((plannedDate) => plannedDate >= firstDate && !skippedDates.has(plannedDate)) ?? date
+  );
+}
+
+export function countPackDoses(pack: SupplyPack, doses: readonly DoseEntry[]): number {
+  return doses.filter(({ packId, status }) => packId === pack.id && status === 'taken').length;
+}
+
+/** The oldest open pack of that strength with a dose left. It is often recorded after its first dose. */
+function proposePackId(
+  { packs, doses }: TreatmentRecords,
+  draft: DoseDraft,
+  intervalDays: number,
+): string | null {
+  const latestOpenedDate = addDays(getDoseDate(draft), intervalDays - 1);
+  const candidates = packs.filter(
+    (pack) =>
+      !pack.isFinished &&
+      pack.openedDate !== null &&
+      pack.openedDate <= latestOpenedDate &&
+      (pack.doseMg === null || pack.doseMg === draft.doseMg) &&
+      isSameMedicine(pack.drugName, draft.drugName) &&
+      countPackDoses(pack, doses) < pack.doseCount,
+  );
+  return candidates.sort(compareByCreation)[0]?.id ?? null;
+}
+
+/**
+ * Proposes the plan, the planned date and the pack of `draft`, which `records.doses` must not
+ * contain. They are stored with the dose, and never inferred again.
+ */
+export function proposeDoseLinks(records: TreatmentRecords, draft: DoseDraft): DoseLinks {
+  const findPlan = draft.source === 'import' ? findPlanOnDate : findNearestPlan;
+  const plan = findPlan(
+    records.plans.filter(({ drugName }) => isSameMedicine(drugName, draft.drugName)),
+    getDoseDate(draft),
+  );
+  const intervalDays = plan?.intervalDays ?? 1;
+  const isSkipped = draft.status === 'skipped';
+  return {
+    planId: plan?.id ?? null,
+    plannedDate: isSkipped ? proposePlannedDate(records, draft, intervalDays) : null,
+    packId: isSkipped ? null : proposePackId(records, draft, intervalDays),
+  };
+}

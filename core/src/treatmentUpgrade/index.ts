@@ -1,0 +1,1 @@
+export { upgradeTreatmentRecords } from './upgradeRecords';

@@ -1,0 +1,113 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import {
+  compareByCreation,
+  type DoseEntry,
+  type MedicationPlan,
+  type SupplyPack,
+} from '../entities';
+import { getDoseDate, isSameMedicine, type TreatmentRecords } from '../medication';
+import type { RecordVersion } from '../sync';
+import { addDays, countDaysBetween, type LocalDate } from '../time';
+import { upgradePlans } from './upgradePlans';
+
+const MAX_EARLY_SKIP_DAY_COUNT = 3;
+
+/**
+ * Gives each skip the date that schema version 1 cancelled for it: the latest dose planned on or
+ * before the skip or, when none was outstanding, the one due within a few days.
+ */
+function assignPlannedDates(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+): DoseEntry[] {
+  let previous: { date: LocalDate; planId: string | null; isSkip?: true } | undefined;
+  return doses.map((dose) => {
+    const date = getDoseDate(dose);
+    const plan =
+      plans.find(({ id }) => id === dose.planId) ??
+      plans.findLast(({ drugName }) => isSameMedicine(drugName, dose.drugName));
+    if (dose.status !== 'skipped') {
+      if (plan) previous = { date, planId: dose.planId };
+      return dose;
+    }
+    if (!plan) return { ...dose, plannedDate: date };
+
+    const { intervalDays, startDate } = plan;
+    const nextDate = previous ? addDays(previous.date, intervalDays) : startDate;
+    const dueDate = previous?.planId !== plan.id && nextDate < startDate ? startDate : nextDate;
+    const lateDayCount = countDaysBetween(dueDate, date);
+    const marginDayCount = Math.min(intervalDays / 2, MAX_EARLY_SKIP_DAY_COUNT);
+    if (-lateDayCount > marginDayCount) {
+      const repeatedDate = previous?.isSkip ? previous.date : date;
+      const isRepeat = countDaysBetween(repeatedDate, date) <= marginDayCount;
+      return { ...dose, plannedDate: isRepeat ? repeatedDate : date };
+    }
+    const intervalCount = Math.max(0, Math.floor(lateDayCount / intervalDays));
+    previous = {
+      date: addDays(dueDate, intervalCount * intervalDays),
+      planId: plan.id,
+      isSkip: true,
+    };
+    return { ...dose, plannedDate: previous.date };
+  });
+}
+
+/** A dose came from the newest pack of its medicine that was open by then, until that was empty. */
+function assignPackIds(packs: readonly SupplyPack[], doses: readonly DoseEntry[]): DoseEntry[] {
+  const usedCounts = new Map<string, number>();
+  return doses.map((dose) => {
+    const date = getDoseDate(dose);
+    const pack = packs.findLast(
+      ({ drugName, openedDate }) =>
+        openedDate !== null && openedDate <= date && isSameMedicine(drugName, dose.drugName),
+    );
+    const usedCount = usedCounts.get(pack?.id ?? '') ?? 0;
+    if (dose.status !== 'taken' || !pack || usedCount >= pack.doseCount) return dose;
+    usedCounts.set(pack.id, usedCount + 1);
+    return { ...dose, packId: pack.id };
+  });
+}
+
+/** A pack's strength stays unknown unless all of its doses agree. */
+function upgradePacks(packs: readonly SupplyPack[], doses: readonly DoseEntry[]): SupplyPack[] {
+  return packs.map((pack, index) => {
+    const packDoses = doses.filter(({ packId }) => packId === pack.id);
+    const [doseMg = null, otherDoseMg] = new Set(packDoses.map((dose) => dose.doseMg));
+    return {
+      ...pack,
+      doseMg: otherDoseMg === undefined ? doseMg : null,
+      isFinished: packs
+        .slice(index + 1)
+        .some(({ drugName }) => isSameMedicine(drugName, pack.drugName)),
+    };
+  });
+}
+
+/**
+ * Converts one user's records from schema version 1, in which a plan was edited in place, a skip
+ * named no planned dose and a dose named no pack. Returns the new and the changed records.
+ *
+ * Invariants: the result depends on `records` alone, so the server and a device agree. A changed
+ * record keeps its `updatedAt` and a new one has 0, so any write by the user outranks it.
+ */
+export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersion[] {
+  const plans = [...records.plans].sort(compareByCreation);
+  const packs = [...records.packs].sort(compareByCreation);
+  const sortedDoses = [...records.doses].sort(
+    (first, second) => first.takenAt - second.takenAt || compareByCreation(first, second),
+  );
+  const doses = assignPackIds(packs, assignPlannedDates(plans, sortedDoses));
+  const results = [
+    { entity: 'medicationPlan', stored: plans, upgraded: upgradePlans(plans, doses) },
+    { entity: 'doseEntry', stored: sortedDoses, upgraded: doses },
+    { entity: 'supplyPack', stored: packs, upgraded: upgradePacks(packs, doses) },
+  ] as const;
+  return results.flatMap(({ entity, stored, upgraded }) => {
+    const storedById = new Map(stored.map((record) => [record.id, record]));
+    return upgraded.flatMap((record) =>
+      isEqual(record, storedById.get(record.id))
+        ? []
+        : { entity, id: record.id, updatedAt: record.updatedAt, record },
+    );
+  });
+}
