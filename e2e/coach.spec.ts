@@ -1,8 +1,10 @@
-import { createManualReading } from '@cairnwell/core/measurements';
 import type { Page } from '@playwright/test';
 import { createAccount, expect, goOffline, goOnline, resumeApp, test } from './support';
 import { submitLogin } from './support/accountSteps';
+import { failSecondPage, restoreChangeFeed } from './support/firstPull';
+import { launchSession } from './support/session';
 import { readStoredValue } from './support/device';
+import { createReading } from './support/weight';
 
 const CONSENTED = { path: '/ask', profile: { coachConsentAt: 1 } };
 const TAG = { tag: '@coach-answers' };
@@ -188,12 +190,6 @@ test('opens the import without the coach’s permission', TAG, async ({ page, op
   await expect(page).toHaveURL(/\/import$/);
 });
 
-const createWeight = (date: string, value: number) =>
-  createManualReading('weight', {
-    value,
-    entryTime: { timestamp: Date.parse(`${date}T08:00Z`), utcOffsetMinutes: 0 },
-  });
-
 test(
   'answers from the user’s records, and a refusal outranks a card',
   { tag: ['@coach-answers', '@journey'] },
@@ -204,9 +200,9 @@ test(
       profile: { coachConsentAt: 1, weightUnit: 'kg', enabledFeatures: ['weight', 'medication'] },
       records: {
         weightReading: [
-          createWeight('2026-11-01', 99),
-          createWeight('2026-12-24', 95.04),
-          createWeight('2027-03-10', 89.76),
+          createReading('2026-11-01', 99),
+          createReading('2026-12-24', 95.04),
+          createReading('2027-03-10', 89.76),
         ],
       },
     });
@@ -251,3 +247,26 @@ test('answers suggested questions offline and without consent', TAG, async ({ pa
   }
   await expect(page.getByRole('article')).toHaveCount(5);
 });
+
+test(
+  'gives no figure during an incomplete first pull, but gives urgent help',
+  TAG,
+  async ({ page }) => {
+    const account = await createAccount({ profile: { coachConsentAt: 1, weightUnit: 'kg' } });
+    await account.putRecords({
+      weightReading: [createReading('2026-05-04', 101), createReading('2026-06-04', 99)],
+    });
+    await account.putRecords({ weightReading: [createReading('2027-03-07', 86.6)] });
+    await failSecondPage(page, 3);
+    await launchSession(page, account);
+    await page.goto('/ask');
+    await getButton(page, 'How much have I lost?').click();
+    await expect(page.getByRole('group', { name: 'Getting your records' })).toBeVisible();
+    await sendQuestion(page, 'I need urgent help');
+    await expect(page.getByRole('article')).toHaveText([/^Call 999/]);
+
+    await restoreChangeFeed(page);
+    await resumeApp(page);
+    await expect(page.getByRole('article').first()).toContainText('14.4 kg down');
+  },
+);

@@ -51,7 +51,7 @@ export const REPLACEMENTS: readonly (readonly [word: string, phrases: string])[]
 export const MEDICINE = 'drug|dose|pen|mg';
 export const NUMERIC_STRENGTH = `1|2|5|10|15 !${OTHER_UNITS}`;
 
-const MODIFIER = `my|your|the|a|an|his|her|this|that|next|last|first|missed|usual|weekly|daily|weeks|
+const MODIFIER = `my|your|the|a|an|his|her|their|this|that|next|last|first|missed|usual|weekly|daily|weeks|
   *days|tonights|extra|another|second|half|one|two|#|some|of|up|down|on|to|from|back|taking|using|
   higher|lower|smaller|bigger|larger|full|current|same|double`;
 /** The object of a verb: "(double) my next dose", but not "(double) my protein on Mounjaro". */

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@cairnwell/core/accounts';
 import {
   clearCoachMessagesEndpoint,
-  isEscalation,
   listCoachMessagesEndpoint,
   postCoachMessageEndpoint,
   reportCoachReplyEndpoint,
