@@ -16,6 +16,7 @@ export const products = pgTable(
     servingGrams: doublePrecision(),
     packGrams: doublePrecision(),
     isDrink: boolean().notNull(),
+    isAlcoholic: boolean().notNull().default(false),
     /** Orders equally good matches, highest first. */
     searchRank: real().notNull(),
     searchVector: tsvector().notNull(),

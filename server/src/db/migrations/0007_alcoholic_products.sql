@@ -1,0 +1,1 @@
+ALTER TABLE "products" ADD COLUMN "is_alcoholic" boolean DEFAULT false NOT NULL;
