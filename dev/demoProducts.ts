@@ -48,6 +48,7 @@ export const DEMO_PRODUCTS: readonly Product[] = PRODUCT_ROWS.map(
     servingGrams,
     packGrams,
     isDrink,
+    isAlcoholic: false,
   }),
 );
 

@@ -27,6 +27,7 @@ const productSchema = z.object({
   servingGrams: z.number().nullable(),
   packGrams: z.number().nullable(),
   isDrink: z.boolean(),
+  isAlcoholic: z.boolean(),
 });
 export type Product = z.infer<typeof productSchema>;
 

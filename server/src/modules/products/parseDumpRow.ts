@@ -12,6 +12,7 @@ import type { FieldReader } from './readDump';
 
 const MAX_BRAND_LENGTH = 40;
 const ALCOHOL_GRAMS_PER_ML = 0.789;
+const MAX_SOFT_DRINK_ALCOHOL_PERCENT = 0.5;
 /** Excludes oils and sauces, which are also sold by volume. */
 const MAX_DRINK_KCAL = 250;
 const DRINK_TAGS = ['en:beverages', 'en:milks', 'en:dairy-drinks'];
@@ -121,6 +122,7 @@ export function parseDumpRow(readField: FieldReader): DumpProduct | RowRejection
     servingGrams: parsePortionGrams(readField('serving_quantity')),
     packGrams: hasFixedWeight ? parsePortionGrams(readField('product_quantity')) : null,
     isDrink: kcal <= MAX_DRINK_KCAL && isDrinkRow(readField, categories),
+    isAlcoholic: alcoholPercent === null || alcoholPercent > MAX_SOFT_DRINK_ALCOHOL_PERCENT,
     scanCount: parseCount(readField('unique_scans_n')),
     modifiedAt: parseCount(readField('last_modified_t')),
   };

@@ -3,7 +3,7 @@ import { and, between, desc, eq, getTableColumns, like, sql, type SQL } from 'dr
 import { memoize } from 'es-toolkit/function/memoize';
 import type { Database } from '../../db/database';
 import { products, productTerms } from '../../db/schema/products';
-import { listDeletionVariants, listSearchTerms } from './searchTerms';
+import { listCompoundSplits, listDeletionVariants, listSearchTerms } from './searchTerms';
 
 const RESULT_LIMIT = 20;
 const MAX_QUERY_TERM_COUNT = 8;
@@ -24,7 +24,9 @@ function prepareStatements(database: Database) {
     .select({ count: sql`coalesce(sum(${productTerms.productCount}), 0)` })
     .from(productTerms)
     .where(like(productTerms.term, sql.placeholder('prefixPattern')));
-  const isOneEdit = sql<boolean>`${productTerms.deletionVariants} && ${sql.placeholder('variants')}`;
+  // A typo is usually one edit, and seldom in the first letter.
+  const isLikely = sql<boolean>`${productTerms.deletionVariants} && ${sql.placeholder('variants')}
+    and left(${productTerms.term}, 1) = left(${sql.placeholder('prefixPattern')}, 1)`;
   return {
     selectProduct: database
       .select(productColumns)
@@ -39,7 +41,7 @@ function prepareStatements(database: Database) {
       .limit(1)
       .prepare('select_product'),
     selectCorrections: database
-      .select({ term: productTerms.term, isOneEdit })
+      .select({ term: productTerms.term, isLikely })
       .from(productTerms)
       .where(
         and(
@@ -48,7 +50,7 @@ function prepareStatements(database: Database) {
           sql`${productTerms.deletionVariants} && ${sql.placeholder('candidateVariants')}`,
         ),
       )
-      .orderBy(desc(isOneEdit), desc(productTerms.productCount))
+      .orderBy(desc(isLikely), desc(productTerms.productCount))
       .limit(MAX_CORRECTION_COUNT)
       .prepare('select_product_corrections'),
   };
@@ -82,7 +84,7 @@ async function listCorrections(database: Database, term: string): Promise<string
         ? variants
         : [...new Set(variants.flatMap(listDeletionVariants))],
   });
-  return rows.filter((row) => row.isOneEdit === rows[0]?.isOneEdit).map((row) => row.term);
+  return rows.filter((row) => row.isLikely === rows[0]?.isLikely).map((row) => row.term);
 }
 
 function buildMatchCondition(operands: readonly string[]): SQL {
@@ -93,7 +95,12 @@ function buildMatchCondition(operands: readonly string[]): SQL {
 export async function searchProducts(database: Database, query: string): Promise<Product[]> {
   const terms = listSearchTerms(query).slice(0, MAX_QUERY_TERM_COUNT);
   if (terms.length === 0) return [];
-  const corrections = await Promise.all(terms.map((term) => listCorrections(database, term)));
+  const corrections = await Promise.all(
+    terms.map(async (term) => [
+      ...(await listCorrections(database, term)),
+      ...listCompoundSplits(term).map((parts) => parts.join(' & ')),
+    ]),
+  );
   const hasSelectiveTerm = terms.some((term) => term.length >= MIN_PREFIX_LENGTH);
   const prefixes = terms.map((term, index) => {
     const isPrefix =
@@ -102,12 +109,13 @@ export async function searchProducts(database: Database, query: string): Promise
   });
   const addCorrections = (operand: string, index: number): string =>
     `(${[operand, ...(corrections[index] ?? [])].join(' | ')})`;
+  const exactMatches = terms.map((term) => sql`(${buildMatchCondition([term])})::int`);
   return database
     .select(productColumns)
     .from(products)
     .where(buildMatchCondition(prefixes.map(addCorrections)))
     .orderBy(
-      desc(buildMatchCondition(terms)),
+      desc(sql.join(exactMatches, sql` + `)),
       desc(buildMatchCondition(terms.map(addCorrections))),
       desc(searchRank),
       products.barcode,

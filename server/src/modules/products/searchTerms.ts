@@ -1,4 +1,5 @@
 const MAX_TERM_LENGTH = 30;
+const MIN_COMPOUND_PART_LENGTH = 3;
 const STOP_WORDS = new Set(['and', 'with', 'the', 'of', 'in']);
 
 /**
@@ -17,7 +18,7 @@ export function listSearchTerms(text: string): string[] {
       .match(/[\p{L}\p{N}]+/gu) ?? [];
   const terms = words
     .filter((word) => !STOP_WORDS.has(word) && word.length <= MAX_TERM_LENGTH)
-    .map((word) => word.replace(/(?<=..[^s])s$/, '').replace(/(?<=..[^aeou])(ie|y)$/, 'i'));
+    .map((word) => word.replace(/(?<=..[^s])s$/, '').replace(/(?<=..[^aeou])y$/, 'ie'));
   return [...new Set(terms)];
 }
 
@@ -30,4 +31,12 @@ export function listDeletionVariants(term: string): string[] {
       letters.filter((_, index) => index !== deletedIndex).join(''),
     ),
   ];
+}
+
+/** Returns every way to read `term` as two words, since "cornflakes" should find "Corn flakes". */
+export function listCompoundSplits(term: string): string[][] {
+  const letters = [...term];
+  return letters
+    .map((_, index) => [letters.slice(0, index).join(''), letters.slice(index).join('')])
+    .filter((parts) => parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH));
 }

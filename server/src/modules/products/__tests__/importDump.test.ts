@@ -54,6 +54,7 @@ it.each([
   [{ product_name: 'oat\0 \r\\cakes' }, { name: 'Oat \\cakes' }],
   [{ product_name: `${'A'.repeat(119)}🍪` }, { name: 'A'.repeat(119) }],
   [{ brands: 'old-miller-s,Kilnside' }, { brand: 'Old Miller’s' }],
+  [{ product_name: 'Oats &amp; seeds' }, { name: 'Oats & seeds' }],
   [{ brands: '' }, { brand: null }],
   [{ 'energy-kcal_100g': '', energy_100g: '1715' }, { kcalPer100g: 409.9 }],
   [
@@ -62,9 +63,12 @@ it.each([
   ],
   [
     { ...WINE, alcohol_100g: '12', quantity: '75 cl' },
-    { kcalPer100g: 75, isDrink: true },
+    { kcalPer100g: 75, isDrink: true, isAlcoholic: true },
   ],
-  [{ ...WINE, categories_tags: 'en:beverages,en:alcoholic-beverages' }, { isDrink: true }],
+  [
+    { ...WINE, categories_tags: 'en:beverages,en:alcoholic-beverages' },
+    { isDrink: true, isAlcoholic: true },
+  ],
   [{ categories_tags: 'en:beverages', quantity: '400 g' }, { isDrink: false }],
 ])('reads %j', async (row, expected) => {
   await importRows(server, [row, {}]);

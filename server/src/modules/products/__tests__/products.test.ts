@@ -35,6 +35,7 @@ it.each(['012345678905', '0012345678905', '00012345678905'])(
       servingGrams: null,
       packGrams: null,
       isDrink: false,
+      isAlcoholic: false,
     });
   },
 );
@@ -58,6 +59,8 @@ it.each([
   ['larkfeild chiken', ['Chicken tikka wrap']],
   ['strawberries yoghurts', ['Strawberry yogurt']],
   ['yoghart', ['Strawberry yogurt']],
+  ['meadowfarm', ['Strawberry yogurt']],
+  ['tikka slcie', ['Chicken tikka slices']],
   ['creme FRAICHE', ['Crème fraîche']],
   ['pea', ['Peas', 'Peanuts']],
   ['Marks and Spencer cookie', ['Ginger cookies']],
