@@ -35,8 +35,6 @@ async function auditScreen(page: Page, name: string, options: axe.RunOptions) {
   expect.soft(violations, name).toEqual([]);
 }
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 for (const group of SCREEN_GROUPS) {
   test(`${group.name} screens pass axe in the light and dark themes`, ({ page, visitScreens }) =>
     visitScreens(group, { theme: 'system', textSize: 1 }, (name) =>

@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@sentry/react-native',
   '@shopify/flash-list',
+  '@swmansion/react-native-bottom-sheet',
   'd3-',
   'es-toolkit',
   'internmap',

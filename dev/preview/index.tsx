@@ -7,6 +7,7 @@ import { createAppRoot } from '@/createAppRoot';
 import { createPreviewServices } from './createPreviewServices';
 import { FramedPreview } from './panel/FramedPreview';
 import { PanelToggle } from './panel/PanelToggle';
+import { drawPhoneCutouts, PHONE_INSETS, readBrowserInsets } from './phoneShape';
 
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 
@@ -19,6 +20,8 @@ if (window.location.pathname === AUTH_RETURN_PATH) {
   registerRootComponent(FramedPreview);
 } else {
   const services = createPreviewServices();
+  services.safeAreaInsets = isTopWindow ? readBrowserInsets() : PHONE_INSETS;
+  if (!isTopWindow) drawPhoneCutouts();
   window.cairnwellPreview = services;
   window.cairnwellRouter = router;
   const AppRoot = createAppRoot(services);

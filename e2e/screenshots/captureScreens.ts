@@ -6,6 +6,7 @@ import { test, visitColorSchemes } from '../screens/visitScreens';
 import { waitUntilIdle } from '../support/waitUntilIdle';
 import { createAccount } from '../support';
 import { DATABASE_NAME } from '../support/environment';
+import { emulateNotch } from '../support/notch';
 import { getScreenshotPath, type Variant } from './screenshotPath';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
@@ -38,6 +39,8 @@ test.beforeAll(async () => {
   const { credentials, now } = await createAccount();
   await seedCommunity(getDatabaseUrl(DATABASE_NAME), credentials.account.id, now);
 });
+
+test.beforeEach(({ page }) => emulateNotch(page));
 
 for (const group of SCREEN_GROUPS) {
   test(`${group.name} light dark`, ({ page, visitScreens }) =>

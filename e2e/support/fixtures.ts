@@ -50,6 +50,8 @@ async function preparePage(page: Page, pageErrors: Error[]): Promise<void> {
         new Error(`console.${message.type()}: ${message.text()} (${message.location().url})`),
       );
   });
+  // Playwright can take a sliding sheet for stable, because `page.clock` supplies its frames.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await installTapSpacing(page);
   await installRenderBarrier(page);
   await context.addInitScript(() => {

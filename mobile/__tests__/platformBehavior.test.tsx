@@ -1,26 +1,37 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
-import { BottomSheet, requestConfirmation, ScreenLayout, TextField } from '@/design';
+import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
+import {
+  ActionButton,
+  BottomSheet,
+  ConfirmationOutlet,
+  DoubleTapBoundary,
+  requestConfirmation,
+  ScreenLayout,
+  TextField,
+} from '@/design';
 
 const isIos = Platform.OS === 'ios';
 const listHostViews = (type: string) => screen.container.queryAll((node) => node.type === type);
 
 afterEach(() => jest.restoreAllMocks());
 
-test('iOS presents one modal for two nested sheets and a dialog', async () => {
+test('iOS presents no modal for two nested sheets and a dialog', async () => {
   await render(
-    <BottomSheet title="Choose a food" onClose={jest.fn()}>
-      <BottomSheet title="Portion" onClose={jest.fn()} />
-    </BottomSheet>,
+    <>
+      <BottomSheet title="Choose a food" onClose={jest.fn()}>
+        <BottomSheet title="Portion" onClose={jest.fn()} />
+      </BottomSheet>
+      <ConfirmationOutlet />
+    </>,
   );
   const handleAnswer = jest.fn();
   await act(() => {
     void requestConfirmation({ title: 'Discard?', confirmLabel: 'Discard' }).then(handleAnswer);
   });
 
-  expect(listHostViews('Modal')).toHaveLength(isIos ? 1 : 3);
+  expect(listHostViews('Modal')).toHaveLength(isIos ? 0 : 3);
   await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
   expect(handleAnswer).toHaveBeenCalledWith(true);
 });
@@ -42,6 +53,30 @@ test('iOS scrolls to the focused field when the keyboard shortens the form', asy
   await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
 
   expect(scrollTo.mock.calls).toEqual(isIos ? [[{ y: 284 }]] : []);
+});
+
+test('a field that takes focus from a second tap gives it up, and keeps it from a later tap', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const createTouch = (timestamp: number) => ({
+    nativeEvent: { pageX: 90, pageY: 500, timestamp },
+  });
+  await render(
+    <DoubleTapBoundary>
+      <ActionButton label="Add weight" onPress={jest.fn()} />
+      <TextField label="Weight" />
+    </DoubleTapBoundary>,
+  );
+  async function tapField(timestamp: number) {
+    const isCaptured = screen.root.props.onStartShouldSetResponderCapture(createTouch(timestamp));
+    await fireEvent(screen.getByLabelText('Weight'), 'touchStart');
+    await fireEvent(screen.getByLabelText('Weight'), 'focus');
+    await fireEvent(screen.getByLabelText('Weight'), 'blur');
+    return { isCaptured, dismissCount: dismissKeyboard.mock.calls.length };
+  }
+
+  await fireEvent(screen.getByRole('button'), 'press', createTouch(1000));
+  expect(await tapField(1200)).toEqual({ isCaptured: true, dismissCount: 1 });
+  expect(await tapField(2000)).toEqual({ isCaptured: false, dismissCount: 1 });
 });
 
 test('the Android back button returns to the previous step, only on the focused screen', async () => {

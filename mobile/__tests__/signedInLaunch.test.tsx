@@ -50,7 +50,9 @@ test('a widget link opens its tracker above Home, and every route renders', asyn
   const watchDrinks = device.watchSnapshots.flatMap((json) => JSON.parse(json).water.drinks);
   expect(watchDrinks.some(({ id }) => id === WATCH_EVENT_ID)).toBe(Platform.OS === 'ios');
   await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(
+    await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Home' }),
+  ).toBeSelected();
 
   const failedPaths = [];
   for (const routePath of routePaths) {

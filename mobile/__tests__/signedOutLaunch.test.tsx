@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { accountsApi, launchApp, LOGIN } from './launchApp';
 import { device } from './nativeModules';
 
@@ -15,5 +16,7 @@ test('a widget link waits for sign-in, then opens its tracker above Home', async
   expect(await screen.findByRole('heading', { name: 'Water' })).toBeVisible();
   await waitFor(() => expect(device.widgets.get('WaterWidget')).toContain('of 2,000 ml'));
   await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(
+    await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Home' }),
+  ).toBeSelected();
 });

@@ -20,8 +20,8 @@ export const PANEL_STYLESHEET = `
   & > * { height: min(844px, 100vh - 48px); }
   & > iframe {
     width: 390px;
-    border: 8px solid #243b39;
-    border-radius: 28px;
+    border: 8px solid black;
+    border-radius: 48px;
     box-shadow: 0 16px 48px #0003;
   }
   & > aside { width: 340px; overflow-y: auto; }
@@ -34,6 +34,7 @@ export const PANEL_STYLESHEET = `
 }
 .preview-panel {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 12px;
   font: 14px/1.4 system-ui, sans-serif;
@@ -46,6 +47,7 @@ export const PANEL_STYLESHEET = `
   [role='alert'] { color: ${getColor('error')}; }
   section {
     display: grid;
+    grid-template-columns: minmax(0, 1fr);
     gap: 10px;
     padding: 16px;
     border: 1px solid ${getColor('border')};
@@ -54,6 +56,7 @@ export const PANEL_STYLESHEET = `
   }
   .row { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
   button, select, input, textarea {
+    min-width: 0;
     padding: 8px 12px;
     border: 1px solid ${getColor('border')};
     border-radius: 10px;

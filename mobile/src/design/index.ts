@@ -37,8 +37,10 @@ export { navigateBack } from './navigateBack';
 export { BottomSheet } from './overlays/BottomSheet';
 export { requestConfirmation, settleConfirmation } from './overlays/confirmation';
 export { ConfirmationOutlet } from './overlays/ConfirmationOutlet';
+export { OverlayScope } from './overlays/OverlayHost';
 export { dismissToast, showToast } from './overlays/toast';
 export { applyOpacity, palettes, type ColorName } from './palettes';
+export { isMotionReduced, subscribeToReducedMotion } from './reducedMotion';
 export { createPressHandler } from './taps/doubleTap';
 export { DoubleTapBoundary } from './taps/DoubleTapBoundary';
 export {

@@ -32,6 +32,8 @@ export interface AppServices {
   filePicker: FilePicker;
   watch: WatchService;
   widgets: WidgetService;
+  /** Replaces the measured insets, for a host whose window reports none. */
+  safeAreaInsets?: Record<'top' | 'right' | 'bottom' | 'left', number>;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -7,7 +7,11 @@ const FIELD_MARGIN = 32;
 /** Holds the field that has focus inside the nearest `FormScrollView`. */
 export const FocusedFieldContext = createContext<RefObject<HostInstance | null>>({ current: null });
 
-/** Keeps the focused field visible when the keyboard shortens this view, as Android does itself. */
+/**
+ * Keeps the focused field visible when the keyboard shortens this view, as Android does itself.
+ * react-native-keyboard-controller would do this too, but its root provider evaluates Reanimated
+ * before Home paints, which adds about 3% to launch.
+ */
 export function FormScrollView({
   children,
   ...scrollViewProps

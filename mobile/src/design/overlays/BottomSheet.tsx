@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n/common';
@@ -8,8 +8,8 @@ import { Typography } from '../components/Typography';
 import { FormScrollView } from '../forms/FormScrollView';
 import { createPressHandler } from '../taps/doubleTap';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
-import { radii, spaces } from '../tokens';
-import { ConfirmationOutlet } from './ConfirmationOutlet';
+import { spaces } from '../tokens';
+import { DraggableSheet } from './DraggableSheet';
 import { OverlayHost } from './OverlayHost';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -23,17 +23,18 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet that is open while mounted. */
+/** A modal sheet that is open while mounted. Close, the scrim and a downward drag call `onClose`. */
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isStacked = useIsStackedLayout();
+  const [sheetHeight, setSheetHeight] = useState(0);
   return (
-    <OverlayHost animationType="fade" label={title} onRequestClose={onClose}>
+    <OverlayHost label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.scrim, { paddingTop: insets.top }]}
+        style={styles.scrim}
       >
         <Pressable
           aria-hidden
@@ -41,38 +42,46 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
           onPress={createPressHandler(onClose)}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.toastArea}>
-          <ToastOutlet />
-        </View>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Typography
-              variant={isStacked ? 'label' : 'title'}
-              role="heading"
-              numberOfLines={MAX_TITLE_LINE_COUNT}
+        <View style={styles.viewport}>
+          <DraggableSheet onDragClose={onClose}>
+            <View
+              onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+              style={[styles.sheet, { paddingBottom: insets.bottom }]}
             >
-              {title}
-            </Typography>
-            <IconButton label={commonText.close} icon={X} color="textSecondary" onPress={onClose} />
+              <View style={styles.header}>
+                <Typography
+                  variant={isStacked ? 'label' : 'title'}
+                  role="heading"
+                  numberOfLines={MAX_TITLE_LINE_COUNT}
+                >
+                  {title}
+                </Typography>
+                <IconButton
+                  label={commonText.close}
+                  icon={X}
+                  color="textSecondary"
+                  onPress={onClose}
+                />
+              </View>
+              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </DraggableSheet>
+          <View style={[styles.toastArea, { top: insets.top, bottom: sheetHeight }]}>
+            <ToastOutlet />
           </View>
-          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      <ConfirmationOutlet />
     </OverlayHost>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  toastArea: { flexGrow: 1, minHeight: spaces.xl, pointerEvents: 'box-none' },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
+  viewport: { flex: 1, pointerEvents: 'box-none' },
+  // The minimum keeps a toast on screen when the sheet fills it.
+  toastArea: { position: 'absolute', left: 0, right: 0, minHeight: 88, pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { commonText } from '@/i18n/common';
@@ -10,22 +10,10 @@ import { spaces } from '../tokens';
 import { confirmationStore, settleConfirmation } from './confirmation';
 import { OverlayHost } from './OverlayHost';
 
-/** Only the innermost outlet draws the dialog, because iOS presents no modal beside an open one. */
+/** Draws the dialog of `requestConfirmation`. */
 export function ConfirmationOutlet(): ReactElement | null {
   const styles = useStyles();
-  const outletId = useId();
-  const request = useStore(confirmationStore, (state) =>
-    state.outletIds.at(-1) === outletId ? state.request : null,
-  );
-
-  useEffect(() => {
-    confirmationStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, outletId] }));
-    return () =>
-      confirmationStore.setState(({ outletIds }) => ({
-        outletIds: outletIds.filter((id) => id !== outletId),
-      }));
-  }, [outletId]);
-
+  const request = useStore(confirmationStore, (state) => state.request);
   if (!request) return null;
   return (
     <OverlayHost label={request.title} onRequestClose={() => settleConfirmation(false)}>

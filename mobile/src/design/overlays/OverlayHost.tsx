@@ -1,46 +1,58 @@
 import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View, type ModalProps } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { DoubleTapBoundary } from '../taps/DoubleTapBoundary';
 
-interface OverlayHostProps extends Pick<ModalProps, 'animationType'> {
+interface OverlayHostProps {
   label: string;
   /** Called for Android's back button and VoiceOver's escape gesture. */
   onRequestClose: () => void;
   children: ReactNode;
 }
 
-const IsNestedContext = createContext(false);
+const IsHiddenContext = createContext(false);
 
-/** Draws `children` over the whole window while mounted. */
+/**
+ * Removes the sheets and dialogs of `children` from the window while `isHidden`. Their owners stay
+ * mounted, so state that is held outside a `BottomSheet` element returns with it.
+ */
+export function OverlayScope({
+  isHidden,
+  children,
+}: {
+  isHidden: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const isParentHidden = use(IsHiddenContext);
+  return <IsHiddenContext value={isHidden || isParentHidden}>{children}</IsHiddenContext>;
+}
+
+/** Draws `children` over the whole window, and over earlier overlays, while mounted. */
 export function OverlayHost({
   label,
-  animationType,
   onRequestClose,
   children,
-}: OverlayHostProps): ReactElement {
-  const isNested = use(IsNestedContext);
+}: OverlayHostProps): ReactElement | null {
+  const isHidden = use(IsHiddenContext);
 
   // A `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
   useLayoutEffect(() => {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-  }, []);
+    if (!isHidden && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isHidden]);
 
+  if (isHidden) return null;
   const content = (
     <View collapsable={false} onAccessibilityEscape={onRequestClose} style={styles.content}>
-      <DoubleTapBoundary>
-        <IsNestedContext value>{children}</IsNestedContext>
-      </DoubleTapBoundary>
+      <DoubleTapBoundary>{children}</DoubleTapBoundary>
     </View>
   );
-  // When two nested modals close together, iOS dismisses only the inner one and the app freezes.
-  if (isNested && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  // iOS can freeze when a `Modal` unmounts during its presentation, or together with a nested one.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
       aria-label={label}
       onRequestClose={onRequestClose}
     >

@@ -11,14 +11,9 @@ export interface ConfirmationRequest {
 
 interface ConfirmationState {
   request: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
-  /** Mounted outlets, innermost last. */
-  outletIds: readonly string[];
 }
 
-export const confirmationStore = createStore<ConfirmationState>(() => ({
-  request: null,
-  outletIds: [],
-}));
+export const confirmationStore = createStore<ConfirmationState>(() => ({ request: null }));
 
 export function settleConfirmation(isConfirmed: boolean): void {
   const { request } = confirmationStore.getState();
@@ -26,7 +21,7 @@ export function settleConfirmation(isConfirmed: boolean): void {
   request?.resolve(isConfirmed);
 }
 
-/** Opens the app's dialog and resolves with the user's choice. An earlier request is cancelled. */
+/** Opens the app's dialog and resolves with the user's choice. A later request or a navigation cancels it. */
 export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
   settleConfirmation(false);
   return new Promise((resolve) => confirmationStore.setState({ request: { ...request, resolve } }));

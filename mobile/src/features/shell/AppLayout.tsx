@@ -1,9 +1,26 @@
-import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ConfirmationOutlet, useAppTheme } from '@/design';
+import { DefaultTheme, Slot, ThemeProvider, usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  ConfirmationOutlet,
+  settleConfirmation,
+  subscribeToReducedMotion,
+  useAppTheme,
+} from '@/design';
+import { useServices } from '@/services';
+
+/** A question concerns the screen that asked it, so opening another screen cancels it. */
+function ScreenConfirmation(): ReactElement {
+  const pathname = usePathname();
+  useEffect(() => () => settleConfirmation(false), [pathname]);
+  return <ConfirmationOutlet />;
+}
 
 export function AppLayout(): ReactElement {
   const { name, colors } = useAppTheme();
+  const { safeAreaInsets } = useServices();
+  const measuredInsets = useSafeAreaInsets();
+  useEffect(subscribeToReducedMotion, []);
   // Navigators show this background behind their screens during a transition.
   const navigationTheme = {
     ...DefaultTheme,
@@ -12,8 +29,10 @@ export function AppLayout(): ReactElement {
   };
   return (
     <ThemeProvider value={navigationTheme}>
-      <ConfirmationOutlet />
-      <Slot />
+      <SafeAreaInsetsContext value={safeAreaInsets ?? measuredInsets}>
+        <Slot />
+        <ScreenConfirmation />
+      </SafeAreaInsetsContext>
     </ThemeProvider>
   );
 }

@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   spaces,
@@ -22,9 +22,11 @@ interface FailureViewProps {
 /** A full-screen failure that needs no navigator. */
 export function FailureView({ footnote, ...status }: FailureViewProps): ReactElement {
   const styles = useStyles();
+  // The router mounts `SafeAreaProvider`, so a failure above it has no inset context.
+  const insets = use(SafeAreaInsetsContext) ?? initialWindowMetrics?.insets;
   useAnnouncement(`${status.title}. ${status.message}`);
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: insets?.top, paddingBottom: insets?.bottom }]}>
       <StatusBar />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.status}>
@@ -41,13 +43,7 @@ export function FailureView({ footnote, ...status }: FailureViewProps): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: {
-    flex: 1,
-    // The router mounts `SafeAreaProvider`, so a failure above it has no inset context.
-    paddingTop: initialWindowMetrics?.insets.top,
-    paddingBottom: initialWindowMetrics?.insets.bottom,
-    backgroundColor: colors.background,
-  },
+  screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, padding: spaces.xl },
   status: { flexGrow: 1, justifyContent: 'center' },
 }));

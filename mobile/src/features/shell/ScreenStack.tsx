@@ -3,6 +3,7 @@ import { Stack } from 'expo-router/stack';
 import type { ReactElement } from 'react';
 import { useAppTheme } from '@/design';
 import { CrashBoundary } from './CrashBoundary';
+import { FocusedOverlayScope } from './FocusedOverlayScope';
 import { PartialHistoryScope } from './PartialHistoryScope';
 
 /** A native stack without its header; each screen draws its own through `ScreenLayout`. */
@@ -12,7 +13,7 @@ export function ScreenStack(): ReactElement {
     <Stack
       screenLayout={({ route, children }) => (
         <CrashBoundary onGoHome={() => router.dismissTo('/')}>
-          <PartialHistoryScope routeName={route.name}>{children}</PartialHistoryScope>
+          <PartialHistoryScope routeName={route.name}><FocusedOverlayScope>{children}</FocusedOverlayScope></PartialHistoryScope>
         </CrashBoundary>
       )}
       screenOptions={{

@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 import {
   createThemedStyles,
   fontFamilies,
@@ -17,6 +17,9 @@ import {
 import { useUnreadUpdateCount } from '@/features/roadmap';
 import { roadmapText } from '@/i18n/roadmap';
 import { shellText } from '@/i18n/shell';
+
+/** iOS has no tab trait: VoiceOver announces a button as a tab when its parent is a `tabbar`. */
+const IS_IOS = Platform.OS === 'ios';
 
 const TABS = [
   { routeName: 'index', label: shellText.tabs.home, Icon: House },
@@ -32,7 +35,8 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
   const unreadCount = useUnreadUpdateCount();
   return (
     <View
-      role="tablist"
+      accessibilityRole={IS_IOS ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spaces.sm) }]}
     >
       {TABS.map(({ routeName, label, Icon, isRaised }) => {
@@ -44,7 +48,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
         return (
           <PressTarget
             key={routeName}
-            role="tab"
+            role={IS_IOS ? 'button' : 'tab'}
             label={hasBadge ? `${label}, ${roadmapText.formatUpdateCount(unreadCount)}` : label}
             aria-selected={isSelected}
             onPress={() => navigateToTab(route.key)}

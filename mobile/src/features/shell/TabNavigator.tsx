@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { CrashBoundary } from './CrashBoundary';
+import { FocusedOverlayScope } from './FocusedOverlayScope';
 import { PartialHistoryScope } from './PartialHistoryScope';
 import { TabBar } from './TabBar';
 
@@ -11,7 +12,7 @@ export function TabNavigator(): ReactElement {
       // One boundary per tab keeps the tab bar, and so Help and export, reachable after a crash.
       screenLayout={({ route, children }) => (
         <CrashBoundary>
-          <PartialHistoryScope routeName={route.name}>{children}</PartialHistoryScope>
+          <PartialHistoryScope routeName={route.name}><FocusedOverlayScope>{children}</FocusedOverlayScope></PartialHistoryScope>
         </CrashBoundary>
       )}
       screenOptions={{ headerShown: false }}

@@ -1,14 +1,26 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { useAppTheme } from '@/design';
-import { useEasedValue } from './useEasedValue';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Animated, Easing, StyleSheet } from 'react-native';
+import Svg, { Circle, Path, type PathProps } from 'react-native-svg';
+import { isMotionReduced, useAppTheme } from '@/design';
 
 // Lengths are in a 100 by 100 view box whose origin is its centre.
 const RING_WIDTH = 8;
 const RING_RADIUS = 50 - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const LIQUID_RADIUS = 38.5;
+const DURATION_MS = 320;
+/** The liquid's outline is interpolated between its outlines at these fractions. */
+const KEYFRAME_FRACTIONS = Array.from({ length: 41 }, (_, index) => index / 40);
+
+/** Drops `collapsable`, which `Animated` adds and a browser's SVG element rejects. */
+function GaugePath({
+  collapsable: _collapsable,
+  ...pathProps
+}: PathProps & { collapsable?: boolean }): ReactElement {
+  return <Path {...pathProps} />;
+}
+
+const AnimatedPath = Animated.createAnimatedComponent(GaugePath);
 
 /** Returns a clockwise circle that starts at the top. */
 function buildCirclePath(radius: number): string {
@@ -30,10 +42,23 @@ function buildLiquidPath(fraction: number): string {
   ].join(' ');
 }
 
-/** `fraction` is 0 to 1. Only this component renders during the animation. */
+/** `fraction` is 0 to 1. The level eases to it after each change. */
 export function GaugeDrawing({ fraction }: { fraction: number }): ReactElement {
   const { colors } = useAppTheme();
-  const easedFraction = useEasedValue(fraction);
+  const [level] = useState(() => new Animated.Value(fraction));
+  const targetFraction = useRef(fraction);
+
+  useEffect(() => {
+    if (targetFraction.current === fraction) return;
+    targetFraction.current = fraction;
+    Animated.timing(level, {
+      toValue: fraction,
+      duration: isMotionReduced() ? 0 : DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    }).start();
+  }, [fraction, level]);
+
   return (
     <Svg
       width="100%"
@@ -43,19 +68,25 @@ export function GaugeDrawing({ fraction }: { fraction: number }): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <Circle r={RING_RADIUS} fill="none" stroke={colors.track} strokeWidth={RING_WIDTH} />
-      {easedFraction > 0 && (
-        <>
-          <Path d={buildLiquidPath(easedFraction)} fill={colors.water} fillOpacity={0.15} />
-          <Path
-            d={buildCirclePath(RING_RADIUS)}
-            fill="none"
-            stroke={colors.water}
-            strokeWidth={RING_WIDTH}
-            strokeLinecap="round"
-            strokeDasharray={`${easedFraction * RING_LENGTH} ${RING_LENGTH}`}
-          />
-        </>
-      )}
+      <AnimatedPath
+        d={level.interpolate({
+          inputRange: KEYFRAME_FRACTIONS,
+          outputRange: KEYFRAME_FRACTIONS.map(buildLiquidPath),
+        })}
+        fill={colors.water}
+        fillOpacity={0.15}
+      />
+      <AnimatedPath
+        d={buildCirclePath(RING_RADIUS)}
+        fill="none"
+        stroke={colors.water}
+        strokeWidth={RING_WIDTH}
+        strokeLinecap="round"
+        strokeDasharray={[RING_LENGTH, RING_LENGTH]}
+        strokeDashoffset={level.interpolate({ inputRange: [0, 1], outputRange: [RING_LENGTH, 0] })}
+        // An empty dash would still draw its round caps.
+        strokeOpacity={level.interpolate({ inputRange: [0, 0.001, 1], outputRange: [0, 1, 1] })}
+      />
     </Svg>
   );
 }
