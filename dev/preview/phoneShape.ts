@@ -4,12 +4,19 @@ export const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 /** Returns the window's `env(safe-area-inset-*)`, which the router's web build does not read. */
 export function readBrowserInsets(): typeof PHONE_INSETS {
   // A phone's browser reports zero without `viewport-fit=cover`.
-  document.querySelector('meta[name="viewport"]')?.setAttribute('content', 'width=device-width, initial-scale=1, viewport-fit=cover');
+  document
+    .querySelector('meta[name="viewport"]')
+    ?.setAttribute('content', 'width=device-width, initial-scale=1, viewport-fit=cover');
   const readInset = (side: string): number => {
     document.body.style.setProperty(`--inset-${side}`, `env(safe-area-inset-${side}, 0px)`);
     return parseFloat(getComputedStyle(document.body).getPropertyValue(`--inset-${side}`));
   };
-  return { top: readInset('top'), right: readInset('right'), bottom: readInset('bottom'), left: readInset('left') };
+  return {
+    top: readInset('top'),
+    right: readInset('right'),
+    bottom: readInset('bottom'),
+    left: readInset('left'),
+  };
 }
 
 /** Draws the notch and the home indicator over the page. Self-contained, to run as an init script. */

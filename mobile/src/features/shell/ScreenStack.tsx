@@ -13,7 +13,9 @@ export function ScreenStack(): ReactElement {
     <Stack
       screenLayout={({ route, children }) => (
         <CrashBoundary onGoHome={() => router.dismissTo('/')}>
-          <PartialHistoryScope routeName={route.name}><FocusedOverlayScope>{children}</FocusedOverlayScope></PartialHistoryScope>
+          <PartialHistoryScope routeName={route.name}>
+            <FocusedOverlayScope>{children}</FocusedOverlayScope>
+          </PartialHistoryScope>
         </CrashBoundary>
       )}
       screenOptions={{

@@ -12,7 +12,9 @@ export function TabNavigator(): ReactElement {
       // One boundary per tab keeps the tab bar, and so Help and export, reachable after a crash.
       screenLayout={({ route, children }) => (
         <CrashBoundary>
-          <PartialHistoryScope routeName={route.name}><FocusedOverlayScope>{children}</FocusedOverlayScope></PartialHistoryScope>
+          <PartialHistoryScope routeName={route.name}>
+            <FocusedOverlayScope>{children}</FocusedOverlayScope>
+          </PartialHistoryScope>
         </CrashBoundary>
       )}
       screenOptions={{ headerShown: false }}
