@@ -42,7 +42,6 @@ test(
     await getButton(page, 'Add').click();
     await expect(page.getByRole('alert')).toHaveText('Choose a portion from 1 to 5,000 g or ml.');
     await page.getByRole('textbox', { name: 'Amount' }).fill('75');
-    await page.clock.runFor(200);
     await getButton(page, 'Add').click();
 
     await getButton(page, 'Back').click();
@@ -51,7 +50,6 @@ test(
     await getButton(page, 'Save to lunch').click();
     await expect(page.getByText('Couldn’t save that.')).toBeVisible();
     await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(false));
-    await page.clock.runFor(200);
     await getButton(page, 'Save to lunch').click();
     await expectServerFoods(account, [{ name: 'Banana', grams: 75, meal: 'lunch' }]);
 

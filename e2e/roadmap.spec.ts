@@ -30,7 +30,7 @@ test('suggests an idea from a kept draft, then withdraws it', async ({ page, ope
   await expect(page.getByText('We kept your draft.')).toBeHidden();
 });
 
-test('votes, follows and reads a status update', async ({ page, openApp }) => {
+test('votes, follows and reads a status update', { tag: '@journey' }, async ({ page, openApp }) => {
   const { id, title } = await sharePost(await createAccount(), 'roadmap');
   const account = await openApp({ path: '/settings' });
   await pressButton(page, /^Roadmap/);

@@ -85,7 +85,6 @@ test('an empty, overlong or unmatched transcript and an oversized portion lose n
 
   async function findFoods(transcript: string) {
     await getTranscriptField(page).fill(transcript);
-    await page.clock.runFor(200);
     await getButton(page, 'Find foods').click();
     await expect(getTranscriptField(page)).toHaveValue(transcript);
   }

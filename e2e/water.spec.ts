@@ -20,7 +20,6 @@ test('a custom amount is checked beside the field, and saved once', async ({ pag
   await expect(amountField).toHaveValue('5,001');
 
   await amountField.fill('1,000');
-  await page.clock.runFor(200);
   await page.getByRole('button', { name: 'Save' }).dblclick();
   await expectWaterProgress(page, '1,000 of 2,000 ml');
   await expectServerDrinks(account, [1000]);

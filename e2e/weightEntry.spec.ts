@@ -25,7 +25,6 @@ test('stones and pounds display as typed, and are stored in kg', async ({ page, 
   await expect(page.getByRole('alert')).toHaveText('Enter fewer than 14 pounds.');
 
   await page.getByRole('textbox', { name: 'Weight, pounds' }).fill('9.25');
-  await page.clock.runFor(200);
   await page.getByRole('button', { name: 'Save weight' }).click();
   await expect(page.getByRole('group', { name: 'Weight' })).toContainText('13 st 9.25 lb');
   await expect(page.getByText('4.75 lb down in 30 days')).toBeVisible();

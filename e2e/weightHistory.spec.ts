@@ -24,7 +24,6 @@ test(
 
     await originalRow.click();
     await page.getByRole('button', { name: 'Save correction' }).click();
-    await page.clock.runFor(200);
     await originalRow.click();
     await page.getByRole('textbox', { name: 'Weight' }).fill('92');
     await expect(page.getByRole('button', { name: /^Date/ })).toHaveCount(0);
@@ -52,7 +51,6 @@ test('deleting a reading asks first', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   expect(await account.listRecords('weightReading')).toHaveLength(1);
 
-  await page.clock.runFor(200);
   await page.getByRole('button', { name: 'Delete reading' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('No weight readings yet')).toBeVisible();
@@ -135,7 +133,6 @@ test('a long history keeps its scroll position and few rows while a reading is o
 
   await openedRow.click();
   await expect(page.getByRole('button', { name: 'Save correction' })).toBeVisible();
-  await page.clock.runFor(200);
   expect(await rows.count()).toBeLessThan(60);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(openedRow).toBeInViewport();

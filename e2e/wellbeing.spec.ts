@@ -15,21 +15,25 @@ const SATURDAY_CHECKIN: WellbeingCheckin = {
 };
 const records = { wellbeingCheckin: [SATURDAY_CHECKIN] };
 
-test('a check-in is edited, removed and restored from the history', async ({ page, openApp }) => {
-  await openApp({ records, path: '/wellbeing' });
-  const row = page.getByRole('button', { name: /^Saturday 6 March, / });
-  await row.click();
-  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Slept badly');
-  await getRating(page, 'Mood', 3).click();
-  await pressButton(page, 'Save check-in');
-  await expect(row).toContainText('OK mood · Very low energy');
+test(
+  'a check-in is edited, removed and restored from the history',
+  { tag: '@journey' },
+  async ({ page, openApp }) => {
+    await openApp({ records, path: '/wellbeing' });
+    const row = page.getByRole('button', { name: /^Saturday 6 March, / });
+    await row.click();
+    await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Slept badly');
+    await getRating(page, 'Mood', 3).click();
+    await pressButton(page, 'Save check-in');
+    await expect(row).toContainText('OK mood · Very low energy');
 
-  await row.click();
-  await pressButton(page, 'Remove check-in');
-  await expect(page.getByText('No check-ins yet')).toBeVisible();
-  await pressButton(page, 'Undo');
-  await expect(row).toContainText('Headache');
-});
+    await row.click();
+    await pressButton(page, 'Remove check-in');
+    await expect(page.getByText('No check-ins yet')).toBeVisible();
+    await pressButton(page, 'Undo');
+    await expect(row).toContainText('Headache');
+  },
+);
 
 test('answers move to an empty earlier day but never over a stored one', async ({
   page,
