@@ -39,7 +39,7 @@ const FIELD_DEFAULTS = {
     dismissedGoalWeightKg: null,
     dismissedReviewDate: null,
   },
-  medicationPlan: { endDate: null, endReason: null, splitFromPlanId: null },
+  medicationPlan: { endDate: null, endReason: null, precedingDoseAt: null, splitFromPlanId: null },
   doseEntry: { plannedDate: null, packId: null, note: null },
   supplyPack: {
     doseMg: null,

@@ -41,6 +41,8 @@ export const medicationPlanSchema = z.object({
   /** The last date of an inactive period. Without `endReason`, the last on which it is known to hold. */
   endDate: localDateSchema.nullable(),
   endReason: z.enum(PLAN_END_REASONS).nullable(),
+  /** `takenAt` of the last dose that the user saw when confirming `startDate`. */
+  precedingDoseAt: timestampSchema.nullable(),
   /** Present on a period that was inferred from the doses logged under that plan. */
   splitFromPlanId: idSchema.nullable(),
   createdAt: timestampSchema,

@@ -17,6 +17,7 @@ export function createPlan(overrides: Partial<MedicationPlan> = {}): MedicationP
     active: true,
     endDate: null,
     endReason: null,
+    precedingDoseAt: null,
     splitFromPlanId: null,
     ...overrides,
   };

@@ -49,6 +49,7 @@ export const medicationPlans = pgTable(
     active: boolean().notNull(),
     endDate: date(),
     endReason: planEndReasonEnum(),
+    precedingDoseAt: timestampMs(),
     splitFromPlanId: uuid(),
     createdAt: timestampMs().notNull(),
   },

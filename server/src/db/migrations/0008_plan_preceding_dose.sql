@@ -1,0 +1,1 @@
+ALTER TABLE "medication_plans" ADD COLUMN "preceding_dose_at" timestamp(3) with time zone;
