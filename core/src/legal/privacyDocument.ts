@@ -66,7 +66,7 @@ export const privacyDocument: LegalDocument = {
       heading: 'How long we keep it',
       blocks: [
         'We keep your records until you remove them or delete your account. Deleting your account signs out every device at once. Your data is normally erased within minutes, and always within 30 days. Recipes and ideas that you shared stay, with no link to you.',
-        'Our log keeps a one-way hash of a deleted account’s identifier, so that we can delete the account again if we ever restore a backup.',
+        'When you delete or withdraw something, or change your password, we keep the kind of change, its time and a one-way hash of its identifier for as long as our backups, so that restoring one doesn’t undo it.',
         `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use.`,
       ],
     },

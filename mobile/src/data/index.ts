@@ -54,6 +54,7 @@ export {
 export { reportTaskError, StoreClosedError, type LocalStore } from './store/localStore';
 export { RecordDeletedError } from './store/nextVersion';
 export { selectUnsyncedCount, type RejectedWrite } from './store/outbox';
+export { isQuotaRejection } from './store/quotaRejections';
 export {
   listPartitionKeys,
   readLatestRecords,

@@ -10,6 +10,7 @@ import { group } from 'd3-array';
 import type { LocalStore } from './localStore';
 import { buildNextVersion } from './nextVersion';
 import { enqueueWrites, removeRejectedWrite, type RejectedWrite } from './outbox';
+import { removeQuotaRejections } from './quotaRejections';
 import { deleteRecord, type RecordChange } from './recordChanges';
 import { findVersions, listVersions, writeVersions } from './recordVersions';
 import { DEVICE_VALUE_PREFIX } from './storageKeys';
@@ -50,6 +51,10 @@ async function applyEntityChanges(
   }
   const updates = [...appliedChanges.values()];
   await writeVersions(transaction, entity, updates);
+  removeQuotaRejections(
+    transaction,
+    updates.map(({ next }) => next),
+  );
   return updates;
 }
 

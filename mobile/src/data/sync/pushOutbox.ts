@@ -19,6 +19,7 @@ import {
   listPendingWrites,
   type QueuedWrite,
 } from '../store/outbox';
+import { isQuotaRejection, removeQuotaRejections } from '../store/quotaRejections';
 import { findVersions, writeVersions } from '../store/recordVersions';
 import type { Transaction } from '../store/transaction';
 import { settleUndoneRows } from '../store/undoneRows';
@@ -66,6 +67,7 @@ function settleBatch(
   return store.runTransaction(async (transaction) => {
     dequeueWrites(transaction, batch.length);
     for (const [index, version] of batch.entries()) {
+      removeQuotaRejections(transaction, [version]);
       const error = results[index]?.error;
       if (isUndoneImportBatch(version.record))
         await settleUndoneRows(transaction, version.id, Boolean(error));
@@ -78,6 +80,7 @@ function settleBatch(
     await adoptVersions(
       transaction,
       batch.flatMap(({ entity, id }, index) => {
+        if (isQuotaRejection(results[index])) return [];
         const serverVersion = results[index]?.stored;
         const stored = serverVersion === null ? null : parseServerVersion(serverVersion);
         return stored === undefined ? [] : { entity, id, stored };

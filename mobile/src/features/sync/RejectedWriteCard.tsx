@@ -1,7 +1,14 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { retryVersion, useProfile, type RejectedWrite } from '@/data';
+import {
+  deleteRecord,
+  isQuotaRejection,
+  retryVersion,
+  useProfile,
+  useSyncStatus,
+  type RejectedWrite,
+} from '@/data';
 import { ActionButton, AdaptiveRow, requestConfirmation, SurfaceCard, Typography } from '@/design';
 import { describeRecord, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
@@ -15,15 +22,21 @@ interface RejectedWriteCardProps {
 export function RejectedWriteCard({ rejectedWrite, today }: RejectedWriteCardProps): ReactElement {
   const profile = useProfile();
   const saveChanges = useSaveChanges();
-  const { entity, record } = rejectedWrite.version;
+  const { rejectedWrites } = useSyncStatus();
+  const { entity, id, record } = rejectedWrite.version;
+  const isStoredLocally = isQuotaRejection(rejectedWrite);
 
   function retryWrite(): Promise<boolean> {
-    return saveChanges([retryVersion(rejectedWrite.version)], { resolvedRejection: rejectedWrite });
+    // Freed storage serves every entry that the quota refused.
+    const writes = isStoredLocally ? rejectedWrites.filter(isQuotaRejection) : [rejectedWrite];
+    const changes = writes.map(({ version }) => retryVersion(version));
+    return saveChanges(changes, { resolvedRejection: rejectedWrite });
   }
 
   async function discardWrite(): Promise<void> {
+    const changes = isStoredLocally ? [deleteRecord(entity, id)] : [];
     if (await requestConfirmation({ ...syncText.discard, isDestructive: true }))
-      await saveChanges([], { resolvedRejection: rejectedWrite });
+      await saveChanges(changes, { resolvedRejection: rejectedWrite });
   }
 
   return (

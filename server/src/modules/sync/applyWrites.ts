@@ -11,6 +11,7 @@ import { createValidationError } from '../../http/httpError';
 import { createAccountDeletedError } from '../accounts/sessions';
 import { addDoseLinks } from '../treatment/addDoseLinks';
 import { mergeWrite, type Write } from './mergeWrite';
+import { applyStorageQuota } from './storageQuota';
 import {
   listImportTombstones,
   lockUserRevision,
@@ -51,23 +52,28 @@ export function applyWrites(
   userId: string,
   entity: EntityName,
   writes: readonly Write[],
+  quotaBytes = Infinity,
 ): Promise<WriteResult[]> {
   return runOnConnection(database, (connection) =>
     connection.transaction(async () => {
       const scope = { client: connection.$client, userId, entity };
-      const revision = await lockUserRevision(scope);
-      if (revision === undefined) throw createAccountDeletedError();
+      const user = await lockUserRevision(scope);
+      if (!user) throw createAccountDeletedError();
       const ids = writes.map((write) => write.id);
       const snapshot = await readWriteSnapshot(scope, ids);
       const linkedWrites = await addDoseLinks(scope, snapshot, writes);
-      const { results, changes } = mergeWrites(entity, snapshot, linkedWrites);
+      const { results, changes, storedByteCount } = await applyStorageQuota(
+        scope,
+        mergeWrites(entity, snapshot, linkedWrites),
+        { quotaBytes, storedByteCount: user.storedByteCount, storedVersions: snapshot.versions },
+      );
       if (changes.length === 0) return results;
 
       const undoneIds = changes
         .filter(({ record }) => isUndoneImportBatch(record))
         .map(({ id }) => id);
       const tombstones = await listImportTombstones(scope, undoneIds);
-      await upsertVersions(scope, revision, [...tombstones, ...changes]);
+      await upsertVersions(scope, user.revision, [...tombstones, ...changes], storedByteCount);
       return results;
     }),
   );

@@ -31,11 +31,12 @@ function isDeletion({ record }: { record: unknown }): boolean {
 
 function registerEntityRoutes(
   app: FastifyInstance,
-  { database, getNow }: AppDependencies,
+  { config, database, getNow }: AppDependencies,
   entity: EntityName,
   consumeUpload: UploadLimiter,
 ): void {
   const endpoints = getRecordEndpoints(entity);
+  const quotaBytes = config.STORAGE_QUOTA_MB * MEGABYTE_BYTES;
   const isErasingEntity = ERASING_ENTITY_NAMES.includes(entity);
 
   registerEndpoint(app, endpoints.list, async ({ query, session }) => {
@@ -49,14 +50,14 @@ function registerEntityRoutes(
     async ({ params, body, session, request }) => {
       await consumeUpload(session.userId, request);
       const write = { id: params.id, updatedAt: body.updatedAt, record: body };
-      return applySingleWrite(database, session.userId, entity, write);
+      return applySingleWrite(database, session.userId, entity, write, quotaBytes);
     },
     { bodyLimit: MAX_SYNC_BODY_BYTES, canErase: () => isErasingEntity },
   );
 
   registerEndpoint(app, endpoints.delete, ({ params, query, session }) => {
     const write = { id: params.id, updatedAt: query.updatedAt ?? getNow(), record: null };
-    return applySingleWrite(database, session.userId, entity, write);
+    return applySingleWrite(database, session.userId, entity, write, quotaBytes);
   });
 
   registerEndpoint(
@@ -71,7 +72,7 @@ function registerEntityRoutes(
         throw createTooLargeError();
       }
       if (!writes.every(isDeletion)) await consumeUpload(session.userId, request);
-      const results = await applyWrites(database, session.userId, entity, writes);
+      const results = await applyWrites(database, session.userId, entity, writes, quotaBytes);
       return { schemaVersion: RECORD_SCHEMA_VERSION, results };
     },
     {

@@ -7,17 +7,18 @@ import { applyWrites } from './applyWrites';
 import type { Write } from './mergeWrite';
 import { readWriteSnapshot } from './writeQueries';
 
-/** Throws a 400 `HttpError` when the record is rejected. */
+/** Throws a 400 `HttpError` when the record is invalid, and a 413 when it does not fit. */
 export async function applySingleWrite(
   database: Database,
   userId: string,
   entity: EntityName,
   write: Write,
+  quotaBytes?: number,
 ): Promise<{ stored: RecordVersion }> {
-  const [result] = await applyWrites(database, userId, entity, [write]);
+  const [result] = await applyWrites(database, userId, entity, [write], quotaBytes);
   if (result?.error) {
     const { code, message, fields } = result.error;
-    throw new HttpError(400, code, message, { fields });
+    throw new HttpError(fields ? 400 : 413, code, message, { fields });
   }
   if (!result?.stored) throw new Error(`accepted write to entity=${entity} has no stored version`);
   return { stored: result.stored };

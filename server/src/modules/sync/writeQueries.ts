@@ -23,17 +23,24 @@ export interface WriteSnapshot {
   undoneBatchIds: string[];
 }
 
+interface UserCounters {
+  revision: number;
+  storedByteCount: number | null;
+}
+
 /** Locks the user's row until the transaction ends. Returns undefined when there is no such user. */
 export async function lockUserRevision({
   client,
   userId,
-}: WriteScope): Promise<number | undefined> {
-  const { rows } = await client.query<{ revision: string }>({
+}: WriteScope): Promise<UserCounters | undefined> {
+  const { rows } = await client.query<UserCounters>({
     name: 'lock_user_revision',
-    text: 'select revision from users where id = $1 for no key update',
+    text: `select revision::float8,
+        case when revision = 0 then 0 else stored_byte_count::float8 end as "storedByteCount"
+      from users where id = $1 for no key update`,
     values: [userId],
   });
-  return rows[0] && Number(rows[0].revision);
+  return rows[0];
 }
 
 // Ids are bound as JSON: with an array parameter, PostgreSQL plans again on every execution.
@@ -123,7 +130,7 @@ const getUpsertStatement = defineEntityStatement('upsert_versions', (entity) => 
       delete from tombstones where user_id = $1 and entity = '${entity}'
         and id = any(array(select id from upserted_records))
     ), ${deleteSteps.join()}
-    update users set revision = $2 where id = $1`;
+    update users set revision = $2, stored_byte_count = $5 where id = $1`;
 });
 
 /** Stores `versions`, at most one per id, under the revisions that follow `lockedRevision`. */
@@ -131,6 +138,7 @@ export async function upsertVersions(
   { client, userId, entity }: WriteScope,
   lockedRevision: number,
   versions: readonly RecordVersion[],
+  storedByteCount: number | null = null,
 ): Promise<void> {
   const recordRows: object[] = [];
   const tombstoneRows: object[] = [];
@@ -147,6 +155,7 @@ export async function upsertVersions(
       lockedRevision + versions.length,
       JSON.stringify(recordRows),
       JSON.stringify(tombstoneRows),
+      storedByteCount,
     ],
   });
 }

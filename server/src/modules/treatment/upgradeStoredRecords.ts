@@ -8,11 +8,11 @@ async function upgradeUser(client: PoolClient, userId: string): Promise<void> {
   const versions = upgradeTreatmentRecords(await readTreatmentRecords({ client, userId }));
   for (const entity of new Set(versions.map((version) => version.entity))) {
     const scope = { client, userId, entity };
-    const revision = await lockUserRevision(scope);
-    if (revision === undefined) return;
+    const user = await lockUserRevision(scope);
+    if (!user) return;
     await upsertVersions(
       scope,
-      revision,
+      user.revision,
       versions.filter((version) => version.entity === entity),
     );
   }
