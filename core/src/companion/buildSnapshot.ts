@@ -29,6 +29,8 @@ export interface SnapshotSource extends Pick<
   profile: Profile;
   plans: readonly MedicationPlan[];
   doses: readonly DoseEntry[];
+  /** The time of the first dose that `doses` omits for being more than 24 hours ahead. */
+  futureDoseAt?: Timestamp;
   drinks: readonly WaterEntry[];
   readings: readonly WeightReading[];
 }
@@ -104,7 +106,7 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
   const { enabledFeatures } = profile;
   const now = header.generatedAt;
   const medication = enabledFeatures.includes('medication')
-    ? buildMedicationSection(source.plans, doses, profile, now)
+    ? buildMedicationSection(source.plans, doses, profile, now, source.futureDoseAt)
     : null;
   const water = enabledFeatures.includes('water') ? buildWaterSection(source, now) : null;
   const hasActivity = activity !== null && (activity.steps ?? activity.activeKcal) !== null;

@@ -23,22 +23,23 @@ import type { DoseTimes, MedicationSection } from './snapshot';
 const PROJECTED_DAY_COUNT = 35;
 const REMINDER_COUNT = 7;
 
-function toDoseTimes(schedule: DoseSchedule, now: Timestamp): DoseTimes {
+function toDoseTimes(schedule: DoseSchedule, now: Timestamp, earliestOverdueAt = 0): DoseTimes {
   return {
     dueAt: schedule.dueAt,
-    overdueAt: schedule.overdueAt,
+    overdueAt: Math.max(schedule.overdueAt, earliestOverdueAt),
     skippedDate: schedule.skippedDate,
     lastTakenAt: schedule.lastTakenDose?.takenAt ?? null,
     reminderTimes: listReminderTimes(schedule, now, REMINDER_COUNT),
   };
 }
 
-/** Returns null when no dose is planned. */
+/** Returns null when no dose is planned. None is overdue before `futureDoseAt`, which may be its log. */
 export function buildMedicationSection(
   plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
   profile: Profile,
   now: Timestamp,
+  futureDoseAt?: Timestamp,
 ): MedicationSection | null {
   const today = toLocalDate(now);
   const schedule = calculateSchedule(plans, doses, today);
@@ -75,7 +76,7 @@ export function buildMedicationSection(
     medicineLabel: formatMedicine(plan),
     isMedicineVisible: profile.showMedicineInReminders,
     nearbyDoseWindowMs: (plan.intervalDays * DAY_MS) / 2,
-    times: toDoseTimes(schedule, now),
+    times: toDoseTimes(schedule, now, futureDoseAt),
     timesByLogDate: Object.fromEntries(logDates.flatMap(projectDoseTimes)),
     recentDoses: recentDoses.map((dose) => ({
       id: dose.id,
@@ -85,6 +86,7 @@ export function buildMedicationSection(
     timesWithoutRecentDoses: toDoseTimes(
       calculateSchedule(plans, otherDoses, today) ?? schedule,
       now,
+      futureDoseAt,
     ),
   };
 }

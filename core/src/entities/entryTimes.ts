@@ -32,8 +32,9 @@ export function sortDateOnlyFirst<Name extends EntityName>(
   return [...records].sort((left, right) => getSortKey(left) - getSortKey(right));
 }
 
-/** False for a record whose id derives from its date, such as a check-in. */
+/** False for a record whose id derives from its date, such as a check-in or a scheduled dose. */
 export function canMoveEntry(record: EntityRecord): boolean {
+  if ('scheduledDate' in record && record.scheduledDate !== null) return false;
   return TIME_FIELDS.some((field) => field in record);
 }
 
@@ -45,7 +46,7 @@ export function moveEntry<Name extends EntityName>(
 ): EntityRecord<Name> {
   const { getTimestamp } = entityRegistry[entity];
   if (!getTimestamp || !canMoveEntry(record))
-    throw new TypeError(`entity=${entity} has none of TIME_FIELDS=${TIME_FIELDS.join()}`);
+    throw new TypeError(`entity=${entity} id=${record.id} has no time that can change`);
   const shiftMs = timestamp - getTimestamp(record);
   const times = Object.entries(record).flatMap(([field, value]) =>
     TIME_FIELDS.includes(field) && typeof value === 'number' ? [[field, value + shiftMs]] : [],

@@ -19,7 +19,7 @@ export interface WatchDevice {
   addWater(): void;
   logDose(): void;
   undoLastEntry(): void;
-  saveWorkout(id: string, workout: WatchWorkout): void;
+  saveWorkout(id: string, accountId: string, workout: WatchWorkout): void;
 }
 
 export function createWatchDevice(
@@ -40,20 +40,22 @@ export function createWatchDevice(
     return { ...event, reminderTimes: times?.reminderTimes };
   }
 
-  function recordEvent(createEvent: (header: EventHeader) => WatchEvent): void {
-    const { snapshot, outbox } = state.getState();
-    if (!snapshot?.accountId) return;
+  function recordEvent(createEvent: (header: EventHeader) => WatchEvent, ownerId?: string): void {
+    const { snapshot, outbox, heldEvents } = state.getState();
+    const accountId = ownerId ?? snapshot?.accountId;
+    if (!accountId) return;
     const occurredAt = Date.now();
     const event = addReminderTimes(
       createEvent({
         schemaVersion: COMPANION_SCHEMA_VERSION,
         id: crypto.randomUUID(),
-        accountId: snapshot.accountId,
+        accountId,
         occurredAt,
         utcOffsetMinutes: getUtcOffsetMinutes(occurredAt),
       }),
     );
-    state.setState({ outbox: [...outbox, event] });
+    if (accountId === snapshot?.accountId) state.setState({ outbox: [...outbox, event] });
+    else state.setState({ heldEvents: [...heldEvents, event] });
     sendEvent(event);
   }
 
@@ -83,7 +85,7 @@ export function createWatchDevice(
       const target = findUndoTarget(state.getState(), Date.now());
       if (target) recordEvent((header) => ({ ...header, type: 'undoEntry', target }));
     },
-    saveWorkout: (id, workout) =>
-      recordEvent((header) => ({ ...header, id, type: 'saveWorkout', workout })),
+    saveWorkout: (id, accountId, workout) =>
+      recordEvent((header) => ({ ...header, id, type: 'saveWorkout', workout }), accountId),
   };
 }

@@ -30,6 +30,8 @@ const METRES_PER_DEGREE = { latitude: 111_250, longitude: 69_400 };
 
 interface RecorderState {
   recording: Recording | null;
+  /** The account that started `recording`, and receives it also after a sign-out. */
+  accountId: string | null;
   /** Set between End and Save. */
   endedAt: Timestamp | null;
 }
@@ -68,7 +70,7 @@ export function createWatchRecorder(
   permissions: FakePermissions,
   healthStore: HealthStore,
 ): WatchRecorder {
-  const idleState: RecorderState = { recording: null, endedAt: null };
+  const idleState: RecorderState = { recording: null, accountId: null, endedAt: null };
   const state = createPersistedStore(storage, 'watchRecorder', idleState);
 
   function getDistanceM(recording: Recording, now: Timestamp): number | null {
@@ -76,8 +78,9 @@ export function createWatchRecorder(
     return getElapsedSec(recording, now) * METRES_PER_SECOND[recording.type];
   }
 
-  device.state.subscribe(({ snapshot }, previous) => {
-    if (snapshot?.accountId !== previous.snapshot?.accountId) state.setState(idleState);
+  device.state.subscribe(({ snapshot }) => {
+    const { accountId } = state.getState();
+    if (accountId && snapshot?.deletedAccountIds?.includes(accountId)) state.setState(idleState);
   });
 
   return {
@@ -86,7 +89,10 @@ export function createWatchRecorder(
     startWorkout(type) {
       permissions.requestPermission('health');
       permissions.requestPermission('location');
-      state.setState({ recording: createRecording(crypto.randomUUID(), type, Date.now()) });
+      state.setState({
+        recording: createRecording(crypto.randomUUID(), type, Date.now()),
+        accountId: device.state.getState().snapshot?.accountId ?? null,
+      });
     },
     setPaused(isPaused) {
       const updateRecording = isPaused ? pauseRecording : resumeRecording;
@@ -97,8 +103,8 @@ export function createWatchRecorder(
     endWorkout: () => void state.setState({ endedAt: Date.now() }),
     discardWorkout: () => void state.setState(idleState),
     async saveWorkout() {
-      const { recording, endedAt } = state.getState();
-      if (!recording || !endedAt) return;
+      const { recording, accountId, endedAt } = state.getState();
+      if (!recording || !accountId || !endedAt) return;
       state.setState(idleState);
       const workout = completeRecording(recording, endedAt);
       const { id, type, start, end, pauses } = workout;
@@ -106,7 +112,15 @@ export function createWatchRecorder(
       const route = distanceM === null ? [] : buildRoute(workout);
       const savedToHealth = await healthStore.saveWorkout({ ...workout, distanceM, route });
       const pausedSec = sumPausedSec(pauses);
-      device.saveWorkout(id, { type, start, end, pausedSec, distanceM, savedToHealth, route });
+      device.saveWorkout(id, accountId, {
+        type,
+        start,
+        end,
+        pausedSec,
+        distanceM,
+        savedToHealth,
+        route,
+      });
     },
   };
 }

@@ -52,5 +52,6 @@ it('moves a workout without changing its duration, and cannot move a check-in', 
     utcOffsetMinutes: 60,
     updatedAt: 5,
   });
+  expect(canMoveEntry({ at: 1000, scheduledDate: '2028-03-08' })).toBe(false);
   expect(canMoveEntry({ date: '2028-03-08' })).toBe(false);
 });

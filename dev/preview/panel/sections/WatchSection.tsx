@@ -22,7 +22,7 @@ function WatchScreen({ watch, now }: { watch: FakeWatch; now: Timestamp }): Reac
   return (
     <div key={pageName} className="watch-screen">
       <time>{toLocalTime(now)}</time>
-      {snapshot?.accountId ? (
+      {snapshot && (snapshot.accountId || recording) ? (
         <Page watch={watch} state={{ snapshot, outbox }} now={now} openPage={openPage} />
       ) : (
         <>

@@ -9,7 +9,7 @@ import {
 import { ACTIVITY_SUMMARY_KEY, type ActivitySummary } from '@cairnwell/core/health';
 import { hasWeightReading } from '@cairnwell/core/measurements';
 import { getDoseDate, hasScheduleHistory } from '@cairnwell/core/medication';
-import { toLocalDate, type Timestamp } from '@cairnwell/core/time';
+import { isFarFuture, toLocalDate, type Timestamp } from '@cairnwell/core/time';
 import {
   DEVICE_DATABASE_NAME,
   listDeletedAccountIds,
@@ -52,6 +52,7 @@ async function readSource(
     const earlierDoses = records.filter((dose) => getDoseDate(dose) < startDate);
     return hasScheduleHistory(plans, earlierDoses, toLocalDate(now));
   });
+  const newestDoses = await readRecords(store, 'doseEntry', { startDate, includeFuture: true });
   const drinks = await readRecords(store, 'waterEntry', { startDate });
   const readings = await readLatestRecords(store, 'weightReading', hasWeightReading);
   const state = store.state.getState();
@@ -60,6 +61,7 @@ async function readSource(
     profile: selectProfile(state),
     plans,
     doses,
+    futureDoseAt: newestDoses.find(({ takenAt }) => isFarFuture(takenAt, now))?.takenAt,
     drinks,
     readings,
     activity: selectDeviceValue<ActivitySummary>(state, ACTIVITY_SUMMARY_KEY) ?? null,

@@ -1,19 +1,15 @@
-import {
-  canMoveEntry,
-  moveEntry,
-  type EntityName,
-  type EntityRecord,
-} from '@cairnwell/core/entities';
+import { canMoveEntry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
 import { createEntryTimeFormSchema } from '@cairnwell/core/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { deleteRecord, patchRecord, useToday } from '@/data';
+import { deleteRecord, useActiveSession, useToday } from '@/data';
 import { ActionButton, BottomSheet, FormEntryTimeField, Typography } from '@/design';
 import { commonText } from '@/i18n/common';
 import { historyText } from '@/i18n/history';
 import { useSaveChanges } from '../records/useSaveChanges';
+import { buildMoveChange } from './buildMoveChange';
 
 const text = historyText.future;
 
@@ -30,6 +26,7 @@ export function FutureEntrySheet({
   description,
   onClose,
 }: FutureEntrySheetProps): ReactElement {
+  const { store } = useActiveSession();
   const today = useToday();
   const saveChanges = useSaveChanges({ onSaved: onClose });
   const { control, handleSubmit } = useForm({
@@ -37,8 +34,8 @@ export function FutureEntrySheet({
     defaultValues: { entryTime: null },
   });
   const isMovable = canMoveEntry(record);
-  const saveTime = handleSubmit(({ entryTime }) =>
-    saveChanges([patchRecord(entity, record.id, moveEntry(entity, record, entryTime))], {
+  const saveTime = handleSubmit(async ({ entryTime }) =>
+    saveChanges([await buildMoveChange(store, entity, record, entryTime)], {
       message: text.saved,
     }),
   );

@@ -217,3 +217,24 @@ test('deleting the account erases its unsent entries from the watch', async () =
   watch.setInRange(true);
   expect(watch.device.state.getState()).toMatchObject({ outbox: [], heldEvents: [] });
 });
+
+test('a watch workout that outlasts a sign-out reaches its account', async () => {
+  const { clock, services, store, watch, refreshPhone } = await createPhone();
+  watch.recorder.startWorkout('walk');
+  await companionTask.clearUserData(services);
+  clock.now += 5 * MINUTE_MS;
+  watch.recorder.endWorkout();
+  await watch.recorder.saveWorkout();
+  await refreshPhone();
+  expect(await readRecords(store, 'workout')).toMatchObject([{ type: 'walk', start: NOW }]);
+});
+
+test('widgets and the watch show no overdue dose while one is dated in the future', async () => {
+  const { store, refreshPhone } = await createPhone();
+  const dose = createDose('2028-03-08T09:00');
+  await commitChanges(store, [putRecord('doseEntry', dose.id, dose)]);
+  expect((await refreshPhone()).medication.times).toMatchObject({
+    dueAt: Date.parse('2027-03-08T20:00'),
+    overdueAt: Date.parse('2028-03-08T09:00'),
+  });
+});
