@@ -1,27 +1,17 @@
 export { parseDate, resolveDate } from './cells/date';
-export { findColumnAmbiguities, type ColumnAmbiguity } from './layout/ambiguousColumns';
-export { listColumns, type Column } from './layout/columns';
+export { listKnownMedicines } from './cells/dose';
+export { listColumns, listUnmappedColumns, type Column } from './layout/columns';
 export { findMissingRole } from './layout/detectMapping';
-export { matchRows, type RowMatch } from './matching';
-export { findOutlierWeights } from './outliers';
 export { findFileNameProblem, parseDocument } from './parseDocument';
-export { buildBatchRecords, countBatchRecords, excludeDrugNames, listDrugNames } from './records';
-export { listUnansweredOptions, readRows, type ReadResult } from './rows/readRows';
-export type { UnreadLine } from './rows/unreadLines';
-export {
-  COLUMN_ROLES,
-  MAX_IMPORT_BYTE_COUNT,
-  MAX_IMPORT_ROW_COUNT,
-  type ColumnMapping,
-  type ColumnRole,
-  type CsvDocument,
-  type CsvTable,
-  type DateOrder,
-  type FileProblem,
-  type ImportOptionName,
-  type ImportOptions,
-  type ImportRow,
-  type RowError,
-  type RowProblem,
-  type RowSource,
-} from './types';
+export { buildBatchRecords, countBatchRecords } from './records';
+export { findReviewReasons } from './review/checks';
+export { createCorrectionFormSchema } from './review/correction';
+export type { CorrectionFormValues, RowCorrection } from './review/correction';
+export { listStoredEntries } from './review/matching';
+export { reviewRows, type ReviewedRow } from './review/reviewRows';
+export { listUnreadLines, readRows, type ReadResult } from './rows/readRows';
+export { COLUMN_ROLES, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_COLUMN_COUNT } from './types';
+export { MAX_IMPORT_ENTRY_COUNT, MAX_IMPORT_ROW_COUNT } from './types';
+export type { ColumnMapping, ColumnRole, CsvDocument, CsvLine, CsvTable } from './types';
+export type { DateOrder, FileProblem, ImportOptionName, ImportOptions, ImportRow } from './types';
+export type { ReviewReason, RowError, RowProblem, RowSource, StatusMeaning } from './types';

@@ -1,11 +1,9 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import Papa from 'papaparse';
-import { MAX_IMPORT_ROW_COUNT } from '../csvImport';
+import { HISTORY_CSV_HEADER, MAX_IMPORT_ROW_COUNT } from '../csvImport/types';
 import type { DoseEntry, WeightReading } from '../entities';
 import { getReadingValue } from '../measurements';
 import { MINUTE_MS, toLocalDate, toLocalTime, type Timestamp } from '../time';
-
-export const HISTORY_CSV_HEADER = 'date,type,value,unit,medication,status\r\n';
 
 /** The first characters that make a spreadsheet evaluate a cell. Such a cell gets an apostrophe. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;

@@ -1,7 +1,3 @@
+export { HISTORY_CSV_HEADER } from '../csvImport/types';
 export { exportEndpoints, type ExportFormat } from './contracts';
-export {
-  formatDoseRows,
-  formatWeightRows,
-  HISTORY_CSV_HEADER,
-  listImportableParts,
-} from './historyCsv';
+export { formatDoseRows, formatWeightRows, listImportableParts } from './historyCsv';

@@ -1,14 +1,13 @@
 import {
   MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_COLUMN_COUNT,
+  MAX_IMPORT_ENTRY_COUNT,
   MAX_IMPORT_ROW_COUNT,
-  type ColumnAmbiguity,
   type ColumnRole,
   type FileProblem,
-  type RowProblem,
 } from '@cairnwell/core/csvImport';
-import { MAX_DOSE_MG, MEASUREMENT_RANGES } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
-import { formatCount, joinDetails } from './common';
+import { formatCount } from './common';
 
 const formatEntries = (count: number): string => formatCount(count, 'entry', 'entries');
 
@@ -51,15 +50,12 @@ export const importText = {
     columns: 'Columns',
     formatTableTitle: (tableNumber: number): string => `Columns, part ${tableNumber}`,
     formatColumnName: (columnNumber: number): string => `Column ${columnNumber}`,
-    formatNumberedHeader: (header: string, columnNumber: number): string =>
-      `${header}, column ${columnNumber}`,
-    formatAmbiguity: (
-      quantity: ColumnAmbiguity['quantity'],
-      mappedName: string,
-      otherName: string,
-    ): string =>
-      `“${otherName}” could also be the ${quantity}. Check that “${mappedName}” is the right column.`,
-    notUsed: 'Not in this file',
+    formatUnmapped: (names: readonly string[]): string =>
+      `${names.length === 1 ? 'Column' : 'Columns'} not imported: ${names.join(', ')}`,
+    symptoms: 'Symptoms',
+    symptomsHint: 'Choose each column that is named after one symptom.',
+    tooManyEntries: `These columns hold more than ${formatNumber(MAX_IMPORT_ENTRY_COUNT)} entries. Import fewer columns, or split the file.`,
+    notUsed: 'No column chosen',
     showAll: 'More kinds of column',
     continue: 'Review rows',
     missingRole: {
@@ -80,48 +76,24 @@ export const importText = {
       { value: 'st', label: 'Decimal stones' },
     ] as const,
     weightUnitHint: '15.5 is 15 st 5 lb in stones and pounds, and 15 st 7 lb in decimal stones.',
+    formatWaistUnit: (example: string): string => `Which unit is the waist of ${example} in?`,
+    waistUnits: [
+      { value: 'cm', label: 'Centimetres' },
+      { value: 'in', label: 'Inches' },
+    ] as const,
+    statuses: 'What do these mean?',
+    statusesHint: 'They are in the column that says whether a dose was taken.',
+    formatStatusCell: (cell: string): string => (cell ? `“${cell}”` : 'Left blank'),
+    statusMeanings: [
+      { value: 'taken', label: 'Taken' },
+      { value: 'skipped', label: 'Skipped' },
+      { value: 'noDose', label: 'No dose' },
+    ] as const,
     drugName: 'Which medicine are these doses of?',
     drugNameField: 'Medicine name',
     person: 'Whose entries are yours?',
     formatFirstYear: (example: string): string => `Which year is the first date, ${example}, in?`,
     medicines: 'Which medicines do you want to import?',
-  },
-  review: {
-    title: 'Review',
-    formatSelected: (doseCount: number, weightCount: number): string =>
-      [
-        doseCount > 0 && formatCount(doseCount, 'dose'),
-        weightCount > 0 && formatCount(weightCount, 'weight'),
-      ]
-        .filter(Boolean)
-        .join(' and ') || 'Nothing to import',
-    formatCounts: (newCount: number, skippedCount: number, errorCount: number): string =>
-      `${formatNumber(newCount)} new · ${formatNumber(skippedCount)} skipped` +
-      (errorCount > 0 ? ` · ${formatCount(errorCount, 'problem')}` : ''),
-    formatUnread: (count: number): string =>
-      `${formatCount(count, 'other line')} left out, listed at the end.`,
-    formatUncertain: (count: number): string =>
-      `${formatCount(count, 'line')} to check, listed first.`,
-    unreadLine: 'No dose or weight found',
-    unreadEntry: 'A dose or weight here was not read',
-    outlier: 'Unlike the weights around it',
-    problemHint: 'Rows with a problem are left out. You can correct the file and import it again.',
-    filterLabel: 'Show',
-    filters: [
-      { value: 'all', label: 'All' },
-      { value: 'new', label: 'New' },
-      { value: 'matched', label: 'Matches' },
-      { value: 'problem', label: 'Problems' },
-    ] as const,
-    formatOriginal: (lineNumber: number, cells: readonly string[]): string =>
-      `Line ${lineNumber}: ${joinDetails(...cells)}`,
-    matches: { existing: 'Already logged', repeat: 'Repeated in this file' },
-    formatNotTaken: (medicine: string): string => `${medicine}, not taken`,
-    empty: {
-      title: 'No doses or weights found',
-      message: 'Go back and check which columns hold them.',
-    },
-    formatConfirm: (count: number): string => `Import ${formatEntries(count)}`,
   },
   result: {
     formatTitle: (count: number): string => `${formatEntries(count)} imported`,
@@ -172,7 +144,10 @@ export const columnRoleNames: Record<ColumnRole, string> = {
   month: 'Month',
   year: 'Year',
   tabletCount: 'Number of tablets',
-  notes: 'Note of a missed dose',
+  notes: 'Note on the dose',
+  site: 'Injection site',
+  bodyFat: 'Body fat',
+  waist: 'Waist',
   person: 'Person',
   deleted: 'Marked as deleted',
 };
@@ -184,6 +159,33 @@ export function describeFileProblem(problem: FileProblem): { title: string; mess
       return {
         title: `This file has ${formatCount(problem.rowCount, 'row')}`,
         message: `You can import up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} at a time. ${splitAdvice}`,
+      };
+    case 'too_many_lines':
+      return {
+        title: `This file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, 'row')}`,
+        message: splitAdvice,
+      };
+    case 'too_many_columns':
+      return {
+        title: `This file has more than ${MAX_IMPORT_COLUMN_COUNT} columns`,
+        message: 'Open it in a spreadsheet, delete the columns you don’t need, and save it as CSV.',
+      };
+    case 'no_delimiter':
+      return {
+        title: 'The columns can’t be told apart',
+        message:
+          'They need commas, semicolons or tabs between them, not spaces. Delete any title above the headings, or open the file in a spreadsheet and save it as CSV.',
+      };
+    case 'split_date':
+      return {
+        title: `A comma splits the date on line ${problem.lineNumber}`,
+        message:
+          'Commas also separate this file’s columns. Write the dates without one, as in 14 Mar 2026, or put them in double quotes.',
+      };
+    case 'stray_quote':
+      return {
+        title: `Line ${problem.lineNumber} has a stray quotation mark`,
+        message: 'It hides where the columns end. Delete it, then choose the file again.',
       };
     case 'too_large':
       return {
@@ -216,20 +218,4 @@ export function describeFileProblem(problem: FileProblem): { title: string; mess
         message: 'If it is in cloud storage, download it to your phone and try again.',
       };
   }
-}
-
-export function describeRowProblem({ field, code }: RowProblem): string {
-  const { min, max } = MEASUREMENT_RANGES.weight;
-  if (code === 'future_date') return 'The date is in the future';
-  if (code === 'weight_out_of_range') return `The weight is outside ${min} to ${max} kg`;
-  if (code === 'unknown_unit')
-    return field === 'dose' ? 'The dose is not in mg' : 'The unit is not kg, lb or st';
-  return {
-    date: 'The date or time can’t be read',
-    weight: 'The weight can’t be read',
-    dose: `The dose needs one amount, above 0 and up to ${MAX_DOSE_MG} mg`,
-    drugName: 'The medicine name can’t be saved',
-    status: 'It isn’t clear whether this dose was taken',
-    remark: 'A note on this line may change the dose',
-  }[field];
 }

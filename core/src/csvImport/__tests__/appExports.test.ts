@@ -62,7 +62,7 @@ testLayout(
   'body measurements beside the weight',
   ['Date,Body Fat %,Hips,Neck,Waist,Weight', '2026-01-05,,112,,101,99.5', '2026-01-06,,111,,100,'],
   ['2026-01-05 99.5 kg'],
-  { weightUnit: 'kg' },
+  { weightUnit: 'kg', waistUnit: 'cm' },
 );
 testLayout(
   'a recorded weight beside its moving average',

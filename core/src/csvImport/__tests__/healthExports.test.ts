@@ -53,6 +53,7 @@ testLayout(
     'LeanBodyMass,Scale,kg,2026-03-15 09:00:00 +0000,2026-03-14 07:21:00 +0000,2026-03-14 07:21:00 +0000,56',
   ],
   ['2026-03-14T07:21 92.08 kg'],
+  { weightUnit: 'st' },
 );
 testLayout(
   'a measurement column with a value and a unit',

@@ -66,6 +66,7 @@ testLayout(
   'decimal stones beside total pounds',
   ['Date,Stone,Pounds', '16/01/2026,15.5,217', '23/01/2026,15,210'],
   ['2026-01-16 98.43 kg', '2026-01-23 95.25 kg'],
+  { weightUnit: 'st' },
 );
 testLayout(
   'a target beside the actual weight',
@@ -138,11 +139,11 @@ testLayout(
   'a weekly dose filled down a daily log without ticks',
   ['Date,Mounjaro (mg),Kg', '19/01/2026,5,95', '20/01/2026,5,', '21/01/2026,5,', '28/01/2026,5,'],
   [
+    '2026-01-19 Mounjaro 5 mg taken ?interval',
     '2026-01-19 95 kg',
+    '2026-01-20 Mounjaro 5 mg taken ?interval',
+    '2026-01-21 Mounjaro 5 mg taken ?interval',
     '2026-01-28 Mounjaro 5 mg taken',
-    'line 2 invalid_value',
-    'line 3 invalid_value',
-    'line 4 invalid_value',
   ],
 );
 

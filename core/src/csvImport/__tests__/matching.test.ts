@@ -1,12 +1,21 @@
 import { expect, test } from 'vitest';
 import { formatDoseRows, formatWeightRows, HISTORY_CSV_HEADER } from '../../dataExport';
-import { doseEntrySchema, importBatchSchema, weightReadingSchema } from '../../entities';
-import { buildBatchRecords, countBatchRecords, matchRows } from '..';
+import {
+  doseEntrySchema,
+  getFieldDefaults,
+  importBatchSchema,
+  weightReadingSchema,
+} from '../../entities';
+import { buildBatchRecords, countBatchRecords, listStoredEntries } from '..';
+import { createRowMatcher } from '../review/matching';
 import { NOW, readText } from './support';
 
 const BATCH_ID = '6f1c2f0e-5b1d-4c55-9a53-0d7f3f6f7a01';
 const readLines = (...lines: string[]) =>
   readText(['date,type,value,unit,medication,status', ...lines].join('\n')).rows;
+
+const matchRows = (rows, doses, readings) =>
+  rows.map(createRowMatcher(listStoredEntries(doses, readings)));
 
 function storeLines(...lines: string[]) {
   const version = { id: BATCH_ID, updatedAt: NOW };
@@ -14,12 +23,15 @@ function storeLines(...lines: string[]) {
     batchId: BATCH_ID,
     fileName: 'history.csv',
     skippedRowCount: 0,
+    treatment: { plans: [], doses: [], packs: [] },
     now: NOW,
   });
   return {
     batch: importBatchSchema.parse({ ...batch, ...version }),
     doses: doses.map((fields) => doseEntrySchema.parse({ ...fields, ...version })),
-    readings: readings.map((fields) => weightReadingSchema.parse({ ...fields, ...version })),
+    readings: readings.map((fields) =>
+      weightReadingSchema.parse({ ...getFieldDefaults('weightReading'), ...fields, ...version }),
+    ),
   };
 }
 

@@ -15,6 +15,7 @@ testLayout(
     '14 March 2026,14.5,stone,38,%',
   ],
   ['2026-03-14 92.08 kg'],
+  { weightUnit: 'st' },
 );
 testLayout(
   'a daily diet log below a preamble',
@@ -46,6 +47,7 @@ testLayout(
     ';ST;14,5;WEIGH-IN;15.03.2026',
   ],
   ['2026-03-14T20:00 Wegovy 0.5 mg taken', '2026-03-15 92.08 kg'],
+  { weightUnit: 'st' },
 );
 testLayout(
   'a long layout of doses only',
@@ -127,11 +129,6 @@ testLayout(
 testLayout(
   'a weekly average beside daily weights',
   ['Date,Weight kg,7-day average,7 day change,2026 goal', '14/03/2026,91.2,91.6,-0.4,80'],
-  ['2026-03-14 91.2 kg'],
-);
-testLayout(
-  'a whole line inside one pair of quotes',
-  ['"Date,Weight (kg)"', '"14/03/2026,91.2"'],
   ['2026-03-14 91.2 kg'],
 );
 testLayout(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { doseEntrySchema, weightReadingSchema } from '../../entities';
+import { doseEntrySchema, getFieldDefaults, weightReadingSchema } from '../../entities';
 import { buildBatchRecords, COLUMN_ROLES, parseDocument, readRows } from '..';
 import { NOW, readText } from './support';
 
@@ -15,6 +15,18 @@ test.each([
   ['export.json', '[{"date":"2026-03-01","weight":90}]', { code: 'not_text' }],
   ['empty.csv', '', { code: 'no_rows' }],
   ['header.csv', 'Date,Weight\n', { code: 'no_rows' }],
+  ['spaces.txt', 'Date Weight\n2026-03-01 90.2\n', { code: 'no_delimiter' }],
+  ['one-column.csv', '"Date,Kg"\n"14/03/2026,91.2"', { code: 'no_delimiter' }],
+  ['month.csv', 'Date,Kg,Note\nMar 14, 2026,91.2', { code: 'split_date', lineNumber: 2 }],
+  ['weekday.csv', 'Date,Kg\n\nSat, 14 Mar 2026,91.2', { code: 'split_date', lineNumber: 3 }],
+  ['no-header.csv', 'Mar 14, 2026 7:21 AM,91.2', { code: 'split_date', lineNumber: 1 }],
+  [
+    'quote.csv',
+    'Date,Kg,Note\n2026-03-01,95,"oops\n2026-03-08,94,\n',
+    { code: 'stray_quote', lineNumber: 2 },
+  ],
+  ['wide.csv', `Date${',Kg'.repeat(200)}\n2026-03-01,90`, { code: 'too_many_columns' }],
+  ['lines.csv', '1\n'.repeat(2_600_000), { code: 'too_many_lines' }],
   ['long.csv', createWeightFile(5001), { code: 'too_many_rows', rowCount: 5001 }],
 ])('refuses %s', (fileName, text, expected) => {
   expect(parseDocument(fileName, text)).toEqual(expected);
@@ -22,6 +34,14 @@ test.each([
 
 test('reads exactly 5,000 rows', () => {
   expect(readText(createWeightFile(5000)).rows).toHaveLength(5000);
+});
+
+test('stops reading at 20,000 entries', () => {
+  const line = `2026-03-01${',5'.repeat(30)}\n`;
+  const { rows, hasTooManyEntries } = readText(
+    `Date${',Mounjaro (mg)'.repeat(30)}\n${line.repeat(3400)}`,
+  );
+  expect([rows.length, hasTooManyEntries]).toEqual([20_000, true]);
 });
 
 test.each(['1', ' ', '"', '(', ',', '\n', '|', 'mg ', '"a\n'])(
@@ -107,10 +127,16 @@ test('any text under any mapping gives a file problem or only storable rows', ()
           batchId: version.id,
           fileName: 'history.csv',
           skippedRowCount: 0,
+          treatment: { plans: [], doses: [], packs: [] },
           now: NOW,
         });
         for (const dose of doses) doseEntrySchema.parse({ ...dose, ...version });
-        for (const reading of readings) weightReadingSchema.parse({ ...reading, ...version });
+        for (const reading of readings)
+          weightReadingSchema.parse({
+            ...getFieldDefaults('weightReading'),
+            ...reading,
+            ...version,
+          });
       },
     ),
     { numRuns: 300 },

@@ -10,21 +10,15 @@ interface DoseAmount {
 
 /** Joins the cells of several doses that share a line. */
 export const DOSE_SEPARATOR = '|';
-export const MICROGRAMS_PER_MG = 1000;
 
 const INGREDIENTS = [...new Set(UK_MEDICINES.map(({ ingredient }) => ingredient))];
 /** A volume below 1 ml is one injection; any other makes the figure a concentration. */
 const CONCENTRATION_PATTERN = /[\d.,]{1,8} ?mg ?\/ ?(?:[1-9][\d.,]{0,4} ?)?ml\b/gi;
 const STRENGTH_PATTERN =
   /(\d{1,8}(?:[.,]\d{1,16})?|\B\.\d{1,8}) ?(mgs?|milligrams?|mcg|[µμu]g|micrograms?)\b(?: ?\/ ?0[.,]\d+ ?ml\b)?/gi;
-const GENERIC_NAME_PATTERN =
-  /\b[a-z]{3,}(azole|statin|formin|pril|sartan|dipine|olol|oxetine|opram|traline|tyline|thyroxine|flozin|gliptin|azide|amol|profen|setron)\b/i;
-/** Words that leave the amount beside them as the dose of that line. */
-const REMARK_PATTERN =
-  /^(taken|took|yes|done|given|injected|doses?|jab|shot|inj|injection|(kwik)?pen|flextouch|tablets?|tabs?|pills?|oral|compounded|generic|sc|subcut|once|weekly|daily|week|wk|day|new|one|first|second|third|last|final|start(ed|er|ing)?|restarted|increased?|decreased?|reduced|moved|upped|switched|changed|stayed|same|maintenance|golden|still|now|only|up|down|left|right|upper|lower|side|l|r|arm|leg|thigh|stomach|tummy|belly|abdomen|approx|about|late|early|days|morning|evening|night|am|pm|st|nd|rd|th|a|at|in|on|of|to)$/i;
-/** Words that can precede an amount without being the name of a medicine. */
-const NON_NAME_PATTERN =
-  /^((?!compounded).*ed|no|not|forgot|next|due|order|bought|buy|plan|maybe|stop|need)$/i;
+/** Words that describe the product or the act, and leave the amount beside them as the dose. */
+const PRODUCT_WORD_PATTERN =
+  /\b(taken|took|dose|jab|shot|injection|(kwik)?pen|flextouch|tablets?|oral|compounded|weekly|daily)\b/gi;
 
 /** Returns the unit that a header, a unit cell or a suffix names. */
 export function findDoseUnit(text: string): DoseUnit | undefined {
@@ -56,18 +50,6 @@ export function findIngredient(drugName: string): string | undefined {
   return INGREDIENTS.find((ingredient) => isSameMedicine(drugName, ingredient));
 }
 
-/** Returns the highest UK strength of the medicine's ingredient, or Infinity for another medicine. */
-export function getMaxStrengthMg(drugName: string): number {
-  const ingredient = findIngredient(drugName);
-  const medicines = UK_MEDICINES.filter((medicine) => medicine.ingredient === ingredient);
-  return ingredient ? Math.max(...medicines.flatMap(({ strengthsMg }) => strengthsMg)) : Infinity;
-}
-
-/** Finds the generic name of a common medicine that is no GLP-1 by its stem: "Omeprazole". */
-export function findGenericName(text: string): string | undefined {
-  return GENERIC_NAME_PATTERN.exec(text)?.[0];
-}
-
 /** Returns the brands and ingredients in `text`, as it spells them. */
 export function listKnownMedicines(text: string): string[] {
   return (text.match(/[a-z]{6,}/gi) ?? []).filter(findIngredient);
@@ -78,39 +60,19 @@ export function cleanDrugName(cell: string): string {
   const name = cell
     .replace(CONCENTRATION_PATTERN, ' ')
     .replace(STRENGTH_PATTERN, ' ')
-    .replace(/Â?[®™\uFFFD]|\((r|tm)\)/gi, ' ')
-    .replace(/\( *\)|\[ *\]/g, ' ')
+    .replace(/[®™]|\((r|tm| *)\)|\[ *\]/gi, ' ')
     .replace(/ +/g, ' ');
   return name
     .replace(/^([ ,;:/|.*"'–—]|[@-] )+|[ ,;:@/|.*"'([–—-]+$/g, '')
     .replace(/^\((.*)\)$/, '$1');
 }
 
-/** Returns the medicine in the cell of a dose column, where other words may be remarks. */
-export function findDrugNameInDose(cell: string): string | undefined {
-  const prefix = cleanDrugName(cell.slice(0, Math.max(cell.search(STRENGTH_PATTERN), 0)));
-  const isName = !REMARK_PATTERN.test(prefix) && !NON_NAME_PATTERN.test(prefix);
-  if (isName && /^[a-z][a-z\d-]+$/i.test(prefix) && /g\)?$/i.test(cell)) return prefix;
-  const [knownName] = listKnownMedicines(cell);
-  const isFullName =
-    knownName && prefix.replace(/^(compounded|oral|generic) /i, '').startsWith(knownName);
-  return isFullName ? prefix : knownName;
-}
-
-/**
- * True when the cell of a dose column holds only an amount, a medicine and known remarks. Any other
- * word may change what the amount means: "10mg pen, 30 clicks", "5mg next week".
- */
-export function isPlainDoseCell(cell: string): boolean {
-  const otherText = cell
-    .replace(/(g ?)\([\d.]+ ?(clicks|units|ml)\)$/i, '$1')
-    .replace(CONCENTRATION_PATTERN, ' ')
-    .replace(STRENGTH_PATTERN, ' ');
-  const nameWords = findDrugNameInDose(cell)?.split(/[^a-z]+/i) ?? [];
-  return (otherText.match(/[a-z]+|\?/gi) ?? []).every(
-    (word) =>
-      REMARK_PATTERN.test(word) ||
-      findIngredient(word) !== undefined ||
-      (nameWords.includes(word) && !NON_NAME_PATTERN.test(word)),
-  );
+/** Splits the words of a dose cell into the medicine, if any, and free text. */
+export function splitDoseWords(cell: string): { drugName?: string; hasFreeText: boolean } {
+  const words = cleanDrugName(cell);
+  const otherWords = words.replace(PRODUCT_WORD_PATTERN, '').trim();
+  const knownNames = listKnownMedicines(cell);
+  const isName = /^\D/.test(cell) && /^(?!.*ed$)[A-Z][\w-]+$/.test(otherWords);
+  const rest = knownNames.reduce((text, name) => text.replace(name, ''), otherWords);
+  return { drugName: isName ? words : knownNames[0], hasFreeText: !isName && /[a-z?]/i.test(rest) };
 }

@@ -23,11 +23,8 @@ const FRACTIONS: readonly (readonly [RegExp, string])[] = [
 ];
 const STONES_AND_POUNDS_PATTERN =
   /^(\d\d?)(?: ?(stones?|sts?|s)(?:\.(?= )|[,:]| and| &)? ?| ?[:/'’-] ?| )(\d{0,2}[.,]?\d+)(?::00)? ?(?:((?:st ?[:/]? ?)?[li]bs?|pounds?)\.?|["”])?$/;
-/** A remark in brackets is dropped, unless it says that the number is no reading. */
-const UNMEASURED_PATTERN =
-  /\((goal|target|aim|predicted|projected|forecast|guess|estimated?)( weight)?\)$/i;
-const TRAILING_EMOJI_PATTERN =
-  /(?: |\uFE0F|[\u2600-\u27BF\u2B00-\u2BFF\u{1F300}-\u{1FAFF}]){1,12}$/u;
+/** A remark in brackets, or trailing emphasis and emoji. */
+const SUFFIX_PATTERN = / ?\([^()]*\)$|(?:\uFE0F|[ !*\u2600-\u2BFF\u{1F300}-\u{1FAFF}]){1,12}$/u;
 const QUANTITY_PATTERN = /^(-?\d[\d.,]*(?: \d{3})?) ?([a-z%]*)\.?$/;
 
 /** Returns the one weight unit that `text` names, or undefined when it names none or several. */
@@ -45,24 +42,13 @@ export function parseWeightUnit(text: string): WeightCell['unit'] {
 }
 
 export function parseWeightCell(cell: string): WeightCell | null {
-  if (UNMEASURED_PATTERN.test(cell)) return null;
-  const text = FRACTIONS.reduce(
-    (result, [pattern, decimal]) => result.replace(pattern, decimal),
-    cell
-      .toLowerCase()
-      .replace(TRAILING_EMOJI_PATTERN, '')
-      .replace(/\((kgs?|lbs?|st)\)$/, '$1')
-      .replace(/ ?\([^()]*\)$| ?[!*]+$/, ''),
-  );
+  let text = cell.toLowerCase().replace(/\((kgs?|lbs?|st)\)$/, '$1');
+  for (const [pattern, decimal] of FRACTIONS) text = text.replace(pattern, decimal);
+  text = text.replace(SUFFIX_PATTERN, '');
   // "15st.4" abbreviates the unit, whereas "15st ½" has become "15st.5".
   const pair = STONES_AND_POUNDS_PATTERN.exec(/st\.\d/i.test(cell) ? text.replace('.', ' ') : text);
-  if (pair?.[1]) {
-    return {
-      numberText: pair[1],
-      poundsText: pair[3],
-      unit: pair[2] || pair[4] ? 'st' : undefined,
-    };
-  }
+  const pairUnit = pair?.[2] || pair?.[4] ? 'st' : undefined;
+  if (pair?.[1]) return { numberText: pair[1], poundsText: pair[3], unit: pairUnit };
   const [, numberText, unitText = ''] = QUANTITY_PATTERN.exec(text) ?? [];
   return numberText ? { numberText, unit: parseWeightUnit(unitText) } : null;
 }

@@ -1,105 +1,80 @@
 import { findIngredient } from '../cells/dose';
-import { parseBoolean, parseStatusWord } from '../cells/status';
+import { parseBoolean, parseInjectionSite, parseStatusWord } from '../cells/words';
 import type { ColumnMapping, CsvSection } from '../types';
-import { findBestColumn, hasHeader, hasMatchingSamples, listColumns, type Column } from './columns';
-import {
-  detectDateColumns,
-  detectTimeColumns,
-  DOSE_LABEL_PATTERN,
-  isDateColumn,
-} from './detectTimeColumns';
+import { hasHeader, hasSamples, listColumns, listUnmappedColumns, type Column } from './columns';
+import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
 import { detectValueColumns } from './detectValueColumns';
-import { isSynonym } from './synonyms';
+import { isSynonym, type Concept } from './synonyms';
 
-function findStatusColumn(columns: readonly Column[]): Column | undefined {
-  const isStatus = (cell: string): boolean =>
-    (parseStatusWord(cell) ?? parseBoolean(cell)) !== undefined || /^x$/i.test(cell);
+const isMark = (cell: string): boolean => parseBoolean(cell) !== undefined || /^x$/i.test(cell);
+
+function isStatusColumn(column: Column): boolean {
+  const hasTaken = column.samples.some((cell) => parseStatusWord(cell) === 'taken');
+  if (hasTaken && hasSamples(column, parseStatusWord))
+    return !hasHeader(column, 'notes', 'remarks');
   // A yes or no under "Exercise done?" or "Dose increased?" says nothing about taking the dose.
-  const doseQuestions = columns.filter(({ label }) =>
-    label.split(' ').every((word) => isSynonym(word, 'statusHeaderWord') || findIngredient(word)),
-  );
-  return (
-    doseQuestions.find(
-      (column) => hasHeader(column, 'status', 'taken', 'skipped') && column.samples.some(isStatus),
-    ) ??
-    columns.find(
-      (column) =>
-        !hasHeader(column, 'notes') &&
-        hasMatchingSamples(column, (cell) => cell.split(' ').length <= 2 && parseStatusWord(cell)),
-    ) ??
-    doseQuestions.find(
-      (column) =>
-        hasHeader(column, 'dose', 'doseDay') &&
-        hasMatchingSamples(column, (cell) => /[^\d.]/.test(cell) && isStatus(cell)),
-    )
-  );
+  const words = column.label.split(' ');
+  if (!words.every((word) => isSynonym(word, 'statusWord') || findIngredient(word))) return false;
+  return hasHeader(column, 'status', 'skipped')
+    ? hasSamples(column, (cell) => isMark(cell) || !/\d/.test(cell))
+    : hasSamples(column, (cell) => isMark(cell) && !/\d/.test(cell));
 }
 
-function detectDoseDetailColumns(
-  unusedColumns: readonly Column[],
-  valueColumn: Column | undefined,
-  unitColumn: Column | undefined,
-): ColumnMapping {
-  const isTabletLabel = (cell: string): boolean => isSynonym(cell.toLowerCase(), 'tablet');
-  const tabletCount = unusedColumns.find(
-    (column) =>
-      hasHeader(column, 'count') &&
-      !hasHeader(column, 'derived') &&
-      hasMatchingSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
-      (hasHeader(column, 'takenCount') ||
-        [column.label, ...column.samples, ...(unitColumn?.samples ?? [])].some(isTabletLabel)),
-  );
+function detectDoseDetails(columns: Column[], value?: Column, unit?: Column): ColumnMapping {
+  const notes = columns.filter((column) => hasHeader(column, 'notes'));
+  const remarks = columns.find((item) => hasHeader(item, 'remarks') && !hasSamples(item, isMark));
+  const isTabletCount = (column: Column): boolean =>
+    hasHeader(column, 'count') &&
+    hasSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
+    [column.label, ...column.samples, ...(unit?.samples ?? [])].some((text) =>
+      isSynonym(text, 'tablet'),
+    );
+  const isSite = (column: Column): boolean =>
+    !notes.includes(column) &&
+    (hasHeader(column, 'site') || hasSamples(column, parseInjectionSite));
   return {
     // A report may put a dose's status where a measurement has its value.
-    status: findStatusColumn(valueColumn ? [...unusedColumns, valueColumn] : unusedColumns)?.index,
-    tabletCount: tabletCount?.index,
-    notes: findBestColumn(
-      unusedColumns.filter((column) => hasHeader(column, 'notes')),
-      ({ label }) => Number(DOSE_LABEL_PATTERN.test(label)),
-    )?.index,
+    status: (value ? [...columns, value] : columns).find(isStatusColumn)?.index,
+    tabletCount: columns.find(isTabletCount)?.index,
+    site: columns.find(isSite)?.index,
+    notes: (notes.find((column) => hasHeader(column, 'doseEvent')) ?? notes[0] ?? remarks)?.index,
   };
 }
 
 /** Proposes a role for each column from its header and its cells. */
 export function detectMapping(section: CsvSection): ColumnMapping {
-  const columns = listColumns(section).filter(({ samples }) => samples.length > 0);
-  const mapping = detectValueColumns(
-    columns.filter((column) => !isDateColumn(column)),
-    section.lines,
-  );
-  const getColumn = (index: number | undefined): Column | undefined =>
-    columns.find((column) => column.index === index);
-  const listUnusedColumns = (): Column[] =>
-    columns.filter(({ index }) => !Object.values(mapping).includes(index));
+  const columns = listColumns(section);
+  const valueColumns = listUnmappedColumns(columns).filter((column) => !isDateColumn(column));
+  const mapping = detectValueColumns(valueColumns, section.lines);
+  const listUnused = (): Column[] => listUnmappedColumns(columns, mapping);
+  const listByHeader = (concept: Concept): Column[] =>
+    listUnused().filter((column) => hasHeader(column, concept));
 
-  Object.assign(mapping, detectDateColumns(listUnusedColumns(), mapping));
-  Object.assign(mapping, detectTimeColumns(listUnusedColumns(), mapping, section.lines));
+  Object.assign(mapping, detectDateColumns(listUnused(), mapping));
+  Object.assign(mapping, detectTimeColumns(listUnused(), mapping, section.lines));
+  for (const role of ['deleted', 'person', 'waist'] as const)
+    mapping[role] = listByHeader(role)[0]?.index;
   if ((mapping.dose ?? mapping.drugName ?? mapping.type) !== undefined) {
-    Object.assign(
-      mapping,
-      detectDoseDetailColumns(
-        listUnusedColumns(),
-        getColumn(mapping.value),
-        getColumn(mapping.unit),
-      ),
-    );
+    const [value, unit] = [columns[mapping.value ?? -1], columns[mapping.unit ?? -1]];
+    Object.assign(mapping, detectDoseDetails(listUnused(), value, unit));
   }
-  mapping.deleted = columns.find((column) => hasHeader(column, 'deleted'))?.index;
   const nonPersonPattern = mapping.drugName === undefined ? /product|item/ : /product|item|nick/;
-  mapping.person = listUnusedColumns().find(
-    (column) =>
-      hasHeader(column, 'person') ||
-      (hasHeader(column, 'name') &&
-        !nonPersonPattern.test(column.label) &&
-        !hasMatchingSamples(column, (cell) => /\d/.test(cell))),
+  mapping.person ??= listByHeader('name').find(
+    (column) => !nonPersonPattern.test(column.label) && !/\d/.test(column.samples.join()),
   )?.index;
-  return mapping;
+  // A bare "Fat" is body fat beside other figures of a scale, and otherwise a nutrient.
+  const isScale = columns.some(({ label }) => /bmi|muscle/.test(label));
+  const bareFat = columns.filter(({ label }) => isScale && label === 'fat');
+  const fat = [...listByHeader('bodyFat'), ...bareFat];
+  const fatMass = fat.find(({ label }) => /\b(kg|lbs?)\b/.test(label));
+  mapping.bodyFat = (fat.find(({ label }) => !label.includes('mass')) ?? fatMass)?.index;
+  return { ...mapping, symptoms: listByHeader('symptom').map(({ index }) => index) };
 }
 
 /** Returns what `mapping` lacks before any row can be read. */
 export function findMissingRole(mapping: ColumnMapping): 'date' | 'value' | null {
-  if (mapping.date === undefined) return 'date';
-  return (mapping.value ?? mapping.weight ?? mapping.dose ?? mapping.drugName) === undefined
-    ? 'value'
-    : null;
+  const { date, value, weight, dose, drugName, bodyFat, waist, symptoms = [] } = mapping;
+  if (date === undefined) return 'date';
+  const index = value ?? weight ?? dose ?? drugName ?? bodyFat ?? waist ?? symptoms[0];
+  return index === undefined ? 'value' : null;
 }

@@ -1,23 +1,15 @@
+import { greatest } from 'd3-array';
 import { parseDate, parseWrittenDate } from '../cells/date';
 import { parseTime } from '../cells/time';
 import type { ColumnMapping, CsvLine } from '../types';
-import { findBestColumn, hasHeader, hasMatchingSamples, isConstant, type Column } from './columns';
+import { hasHeader, hasSamples, isConstant, type Column } from './columns';
 import { isSynonym } from './synonyms';
 
-const WEIGHT_LABEL_PATTERN = /weigh/;
-export const DOSE_LABEL_PATTERN = /dose|jab|shot|inject|medic/;
-
-function isWrittenTime(cell: string): boolean {
-  return /:|[ap]\.?m/i.test(cell) && parseTime(cell) !== null;
-}
-
 export function isDateColumn(column: Column): boolean {
-  if (!hasHeader(column, 'date', 'scheduled')) {
-    return (
-      !hasHeader(column, 'unrelatedDate', 'notes') && hasMatchingSamples(column, parseWrittenDate)
-    );
-  }
-  return column.samples.some(parseWrittenDate) || hasMatchingSamples(column, parseDate);
+  if (hasHeader(column, 'date', 'scheduled'))
+    return column.samples.some(parseWrittenDate) || hasSamples(column, parseDate);
+  if (hasHeader(column, 'unrelatedDate', 'notes')) return false;
+  return hasSamples(column, column.label || column.index > 0 ? parseWrittenDate : parseDate);
 }
 
 /** False when the header has a word that may name another event: "Review date". */
@@ -27,112 +19,70 @@ function hasPlainDateHeader({ label }: Column): boolean {
 
 function scoreDateColumn(column: Column): number {
   const isPlain = hasPlainDateHeader(column);
+  const hasTimes = hasSamples(column, (cell) => parseDate(cell)?.clockTime);
   if (hasHeader(column, 'metadataDate')) return 0;
   if (hasHeader(column, 'scheduled')) return 1;
-  if (!isPlain && isConstant(column) && !hasTimes(column)) return -1;
+  if (!isPlain && isConstant(column) && !hasTimes) return -1;
   if (column.label.includes('actual')) return 4;
   return (/date|day/.test(column.label) ? 3 : 2) + (isPlain && column.label ? 0.5 : 0);
 }
 
-function hasTimes(column: Column): boolean {
-  return hasMatchingSamples(column, (cell) => parseWrittenDate(cell)?.clockTime);
-}
-
-/** Identifies the column's days whichever way round day and month are written. */
-function getDaySignature({ samples }: Column): string {
-  return samples
-    .map(parseDate)
-    .map((parts) => parts && [parts.day, parts.month].sort())
-    .join();
-}
-
-/** `values` holds the dose and weight columns, each of which may have a date of its own. */
+/** The dose and weight columns may each have a date of their own. */
 export function detectDateColumns(
-  columns: readonly Column[],
-  values: ColumnMapping,
+  columns: Column[],
+  { dose, weight }: ColumnMapping,
 ): ColumnMapping {
   const candidates = columns.filter(isDateColumn);
-  if (candidates.length === 0) {
-    const [day, month, year] = (['day', 'month', 'year'] as const).map(
-      (concept) => columns.find((column) => hasHeader(column, concept))?.index,
+  const date = greatest(candidates, scoreDateColumn);
+  if (!date) {
+    const day = columns.find(
+      ({ label, samples }) => /\bda(te|y)\b/.test(label) && /\d/.test(samples.join()),
     );
-    if (day !== undefined && year !== undefined) return { date: day, month, year };
-    return { date: columns.find(({ label }) => /^date\b/.test(label))?.index };
+    const month = columns.find((column) => hasHeader(column, 'month'))?.index;
+    const year = columns.find((column) => hasHeader(column, 'year'))?.index;
+    return { date: day?.index, month: day && hasSamples(day, Number) ? month : undefined, year };
   }
-
-  const { dose, weight } = values;
   if (dose !== undefined && weight !== undefined) {
     const actualDates = candidates.filter((column) => scoreDateColumn(column) > 1);
-    const findOwnDate = (pattern: RegExp, valueIndex: number): Column | undefined =>
-      actualDates.find(({ label }) => pattern.test(label)) ??
-      actualDates.filter(({ index }) => index < valueIndex).pop();
-    const doseDate = findOwnDate(DOSE_LABEL_PATTERN, dose);
-    const weightDate = findOwnDate(WEIGHT_LABEL_PATTERN, weight);
-    if (doseDate && weightDate && doseDate !== weightDate) {
-      return { date: doseDate.index, weightDate: weightDate.index };
-    }
+    const findOwnDate = (pattern: RegExp, valueIndex: number): number | undefined =>
+      actualDates.find(({ label }) => pattern.test(label))?.index ??
+      actualDates.filter(({ index }) => index < valueIndex).pop()?.index;
+    const doseDate = findOwnDate(/dose|jab|shot|inject|medic/, dose);
+    const weightDate = findOwnDate(/weigh/, weight) ?? doseDate;
+    if (doseDate !== undefined && doseDate !== weightDate) return { date: doseDate, weightDate };
   }
-
-  const bestDate = findBestColumn(candidates, scoreDateColumn);
-  const others = candidates.filter((column) => scoreDateColumn(column) > 0);
-  const timedDate =
-    bestDate && !hasTimes(bestDate)
-      ? others.find(
-          (column) =>
-            scoreDateColumn(column) > 1 &&
-            hasTimes(column) &&
-            getDaySignature(column) === getDaySignature(bestDate),
-        )
-      : undefined;
-  const date = timedDate ?? bestDate;
-  const fallback = others.find(
-    (column) => column !== date && (hasHeader(column, 'scheduled') || hasPlainDateHeader(column)),
-  );
-  return { date: date?.index, scheduledDate: fallback?.index };
+  const scheduled = candidates.find((column) => column !== date && hasHeader(column, 'scheduled'));
+  return { date: date.index, scheduledDate: scheduled?.index };
 }
 
-function getTimeRole(
-  column: Column,
-  { dose, weight }: ColumnMapping,
-  lines: readonly CsvLine[],
-): 'time' | 'doseTime' | 'weightTime' {
-  if (dose === undefined || weight === undefined) return 'time';
-  if (DOSE_LABEL_PATTERN.test(column.label)) return 'doseTime';
-  if (WEIGHT_LABEL_PATTERN.test(column.label)) return 'weightTime';
-  const listLinesWithOnly = (index: number, otherIndex: number): CsvLine[] =>
-    lines.filter(({ cells }) => cells[index] && !cells[otherIndex]);
-  const hasTime = ({ cells }: CsvLine): boolean => Boolean(cells[column.index]);
-  const weightLines = listLinesWithOnly(weight, dose);
-  const hasTimedWeight = weightLines.some(hasTime);
-  if (weightLines.length > 0 && !hasTimedWeight) return 'doseTime';
-  // Between the two columns, a time describes the one on its left.
-  if (dose < column.index && column.index < weight && !hasTimedWeight) return 'doseTime';
-  const hasTimedDose = listLinesWithOnly(dose, weight).some(hasTime);
-  return weight < column.index && column.index < dose && !hasTimedDose ? 'weightTime' : 'time';
-}
-
-/** `columns` excludes those that `mapping` already uses. */
+/** `columns` excludes those that the mapping already uses. */
 export function detectTimeColumns(
-  columns: readonly Column[],
-  mapping: ColumnMapping,
+  columns: Column[],
+  { date, dose, weight }: ColumnMapping,
   lines: readonly CsvLine[],
 ): ColumnMapping {
-  const candidates = columns.filter((column) => {
-    const isBesideDate =
-      column.index - 1 === mapping.date && !hasHeader(column, 'duration', 'derived');
-    if (hasHeader(column, 'time', 'scheduled')) {
-      // "Last meal time" times another event.
-      const isEntryTime =
-        isBesideDate || hasPlainDateHeader(column) || hasHeader(column, 'scheduled');
-      return (
-        isEntryTime && column.samples.some((cell) => parseTime(cell) ?? /^\d+:\d+$/.test(cell))
-      );
-    }
-    return (column.label === '' || isBesideDate) && hasMatchingSamples(column, isWrittenTime);
-  });
-  const actualTimes = candidates.filter((column) => !hasHeader(column, 'scheduled'));
-  const times: ColumnMapping = {};
-  for (const column of actualTimes) times[getTimeRole(column, mapping, lines)] ??= column.index;
-  const scheduledTime = candidates.find((column) => hasHeader(column, 'scheduled'));
-  return { ...times, scheduledTime: scheduledTime?.index };
+  function isTimeColumn(column: Column): boolean {
+    const isBesideDate = column.index - 1 === date && !hasHeader(column, 'duration', 'derived');
+    const isWrittenTime = (cell: string): unknown => /:|[ap]\.?m/i.test(cell) && parseTime(cell);
+    if (!hasHeader(column, 'time', 'scheduled'))
+      return (column.label === '' || isBesideDate) && hasSamples(column, isWrittenTime);
+    // "Last meal time" times another event.
+    const isOwn = isBesideDate || hasPlainDateHeader(column) || hasHeader(column, 'scheduled');
+    return isOwn && column.samples.some((cell) => parseTime(cell) ?? /^\d+:\d+$/.test(cell));
+  }
+
+  function getRole(column: Column): 'time' | 'doseTime' | 'weightTime' | 'scheduledTime' {
+    if (hasHeader(column, 'scheduled')) return 'scheduledTime';
+    if (dose === undefined || weight === undefined) return 'time';
+    if (hasHeader(column, 'doseEvent')) return 'doseTime';
+    if (column.label.includes('weigh')) return 'weightTime';
+    const weightLines = lines.filter(({ cells }) => cells[weight] && !cells[dose]);
+    if (weightLines.some(({ cells }) => cells[column.index])) return 'time';
+    const isAfterDose = dose < column.index && column.index < weight;
+    return weightLines.length > 0 || isAfterDose ? 'doseTime' : 'time';
+  }
+
+  const mapping: ColumnMapping = {};
+  for (const column of columns.filter(isTimeColumn)) mapping[getRole(column)] ??= column.index;
+  return mapping;
 }

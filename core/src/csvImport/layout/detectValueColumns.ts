@@ -1,110 +1,106 @@
-import { findDoseUnit, parseDoseAmount } from '../cells/dose';
-import { parseStatusWord } from '../cells/status';
+import { greatest } from 'd3-array';
+import { findDoseUnit, listKnownMedicines, parseDoseAmount } from '../cells/dose';
 import { findWeightUnit } from '../cells/weight';
+import { parseBoolean, parseStatusWord } from '../cells/words';
 import type { ColumnMapping, CsvLine } from '../types';
-import { hasHeader, hasMatchingSamples, isCounter, type Column } from './columns';
-import { findDoseColumn, findDrugNameColumn, hasKnownMedicine } from './detectDoseColumns';
-import {
-  findPoundsColumn,
-  findUnlabelledWeightColumn,
-  findWeightColumn,
-} from './detectWeightColumns';
-import { classifyEntryType, isUnrelatedLabel } from './synonyms';
+import { hasHeader, hasSamples, isCounter, listUnmappedColumns, type Column } from './columns';
+import { findPoundsColumn, findWeightColumn, isUnlabelledWeight } from './detectWeightColumns';
+import { classifyEntryType, isSynonym, isUnrelatedLabel } from './synonyms';
 
 const hasDigit = (cell: string): boolean => /\d/.test(cell);
+const hasMilligrams = (cell: string): boolean => parseDoseAmount(cell)?.unit === 'mg';
+const hasMedicine = (cell: string): boolean => listKnownMedicines(cell).length > 0;
 const isUnitName = (cell: string): boolean =>
   /^\D{1,12}$/.test(cell) && (findWeightUnit(cell) ?? findDoseUnit(cell)) !== undefined;
+const isName = (cell: string): boolean =>
+  /\p{L}{2}/u.test(cell) && parseBoolean(cell) === undefined && !parseStatusWord(cell);
 
-function findTypeColumn(columns: readonly Column[], lines: readonly CsvLine[]): Column | undefined {
-  const hasValueColumn = columns.some((column) => hasHeader(column, 'value'));
-  const candidates = [
-    ...columns.filter((column) => column.label === '' || hasHeader(column, 'type')),
-    ...(hasValueColumn && !columns.some((column) => hasHeader(column, 'weight', 'drugName'))
-      ? columns
-      : []),
-  ];
-  return candidates.find((column) => {
-    if (
-      hasHeader(column, 'drugName', 'notes', 'unit', 'source', 'status') ||
-      hasMatchingSamples(column, hasDigit)
-    )
-      return false;
-    const isEntryType = (cell: string): boolean =>
-      ['weight', 'dose'].includes(classifyEntryType(cell)) &&
-      !hasKnownMedicine(cell) &&
-      !parseStatusWord(cell) &&
-      !isUnitName(cell) &&
-      !hasDigit(cell);
-    if (column.label === '') return hasMatchingSamples(column, isEntryType);
-    // An export sorted by type may have its weights far below the samples.
-    const types = [...new Set(lines.map(({ cells }) => cells[column.index] ?? ''))];
-    return (
-      types.some(isEntryType) ||
-      (hasValueColumn &&
-        hasHeader(column, 'type') &&
-        types.some((cell) => classifyEntryType(cell) === 'unrelated'))
-    );
+function isTypeColumn(column: Column, lines: readonly CsvLine[], hasValues: boolean): boolean {
+  const isEntryType = (cell: string): boolean =>
+    !['unknown', hasValues ? 'unknown' : 'unrelated'].includes(classifyEntryType(cell)) &&
+    ![hasMedicine, parseStatusWord, isUnitName, hasDigit].some((predicate) => predicate(cell));
+  if (column.label === '') return hasSamples(column, isEntryType);
+  if (!hasHeader(column, 'type') || hasSamples(column, hasDigit)) return false;
+  if (hasHeader(column, 'drugName', 'notes', 'unit', 'source')) return false;
+  // An export sorted by type may have its weights far below the samples.
+  return [...new Set(lines.map(({ cells }) => cells[column.index] ?? ''))].some(isEntryType);
+}
+
+function scoreDoseColumn(column: Column): number {
+  const isInMg = findDoseUnit(column.label) === 'mg' || hasSamples(column, hasMilligrams);
+  const isAmount = /dos(e|age|is)|amount/.test(column.label) || hasMedicine(column.header);
+  // A pen's strength and an injection's number are not the amount that was taken.
+  const isIndirect =
+    /\b(pen|vial|prescribed)\b/.test(column.label) || hasHeader(column, 'scheduled');
+  const isNumber = !isInMg && isCounter(column);
+  return (isInMg ? 4 : 0) + (isAmount ? 2 : 0) - (isIndirect || isNumber ? 3 : 0);
+}
+
+/** True for a column of amounts under a header such as "Wegovy (mg)". */
+export function isMedicineColumn({ header, label, samples }: Column): boolean {
+  return hasMedicine(header) && isSynonym(`${label} dose`, 'dose') && samples.some(parseDoseAmount);
+}
+
+function findDoseColumn(columns: Column[]): Column | undefined {
+  const hasNutrients = columns.some((column) => hasHeader(column, 'nutrient'));
+  const candidates = columns.filter((column) => {
+    if (isMedicineColumn(column)) return true;
+    const isNutrient = hasNutrients && !isSynonym(column.label.replace(/ mc?g\b/, ''), 'dose');
+    if (isUnrelatedLabel(column.label) || isNutrient) return false;
+    const minScore = column.samples.length > 2 ? 0 : -1;
+    return hasHeader(column, 'dose')
+      ? column.samples.some(parseDoseAmount) && scoreDoseColumn(column) >= minScore
+      : !hasHeader(column, 'notes', 'drugName', 'name') && hasSamples(column, hasMilligrams);
   });
+  return greatest(candidates, scoreDoseColumn);
+}
+
+function findDrugNameColumn(columns: Column[], isDoseOnly: boolean): Column | undefined {
+  const textual = columns.filter((item) => hasSamples(item, isName) && !hasHeader(item, 'notes'));
+  const names = textual.filter((column) => hasHeader(column, 'name'));
+  return (
+    textual.find((column) => hasHeader(column, 'drugName')) ??
+    textual.find((column) => hasSamples(column, hasMedicine)) ??
+    textual.find((column) => hasHeader(column, 'type') && column.samples.some(hasMedicine)) ??
+    names.find(({ samples }) => isDoseOnly || samples.some(hasMilligrams))
+  );
 }
 
 /** Finds what was measured or taken. `columns` excludes the date columns. */
-export function detectValueColumns(
-  columns: readonly Column[],
-  lines: readonly CsvLine[],
-): ColumnMapping {
-  let unusedColumns = columns;
-  function reserveColumn(column: Column | undefined): Column | undefined {
-    unusedColumns = unusedColumns.filter((other) => other !== column);
-    return column;
-  }
-
-  const type = reserveColumn(findTypeColumn(unusedColumns, lines));
-  const units = unusedColumns.filter((column) =>
+export function detectValueColumns(columns: Column[], lines: readonly CsvLine[]): ColumnMapping {
+  const hasValues = columns.some((column) => hasHeader(column, 'value'));
+  const type = columns.find((column) => isTypeColumn(column, lines, hasValues));
+  const mapping: ColumnMapping = { type: type?.index };
+  const units = listUnmappedColumns(columns, mapping).filter((column) =>
     hasHeader(column, 'unit')
-      ? !hasMatchingSamples(column, hasDigit) && !isUnrelatedLabel(column.label)
-      : !hasHeader(column, 'notes') && hasMatchingSamples(column, isUnitName),
+      ? !hasSamples(column, hasDigit) && !isUnrelatedLabel(column.label)
+      : !hasHeader(column, 'notes') && hasSamples(column, isUnitName),
   );
-  units.forEach(reserveColumn);
-  let weight = reserveColumn(findWeightColumn(unusedColumns.filter(({ label }) => !type || label)));
-  const weightUnit = units.find((column) => hasMatchingSamples(column, findWeightUnit));
-
+  const listUnused = (): Column[] =>
+    listUnmappedColumns(columns, mapping).filter((column) => !units.includes(column));
   const isValue = (column: Column): boolean =>
-    (hasHeader(column, 'value') && column.samples.some(hasDigit)) ||
-    (type !== undefined &&
-      !column.label &&
-      !isCounter(column) &&
-      hasMatchingSamples(column, (cell) => /^\d[^:]*$/.test(cell)));
-  const isLongLayout =
-    type !== undefined || (!weight && units.some(({ samples }) => samples.some(findWeightUnit)));
-  let value = isLongLayout ? reserveColumn(unusedColumns.find(isValue)) : undefined;
-  let dose = reserveColumn(findDoseColumn(unusedColumns));
-  const drugName = reserveColumn(findDrugNameColumn(unusedColumns, dose !== undefined && !weight));
-  if (drugName && !dose && !value) {
-    dose = reserveColumn(
-      unusedColumns.find(
-        (column) =>
-          !column.label &&
-          column.index === drugName.index + 1 &&
-          hasMatchingSamples(column, parseDoseAmount),
-      ),
-    );
-  }
-  if (!weight && !value) weight = reserveColumn(findUnlabelledWeightColumn(unusedColumns));
-  if (!weight && !dose) value ??= reserveColumn(unusedColumns.find(isValue));
+    type && !column.label
+      ? !isCounter(column) && hasSamples(column, (cell) => /^\d[^:]*$/.test(cell))
+      : hasHeader(column, 'value') && column.samples.some(hasDigit);
 
-  const hasOwnWeightUnit =
-    weight && (dose ?? value) && weightUnit && !weightUnit.samples.some(findDoseUnit);
-  return {
-    type: type?.index,
-    value: value?.index,
-    unit: (hasOwnWeightUnit
-      ? units.find((column) => column !== weightUnit)
-      : (weightUnit ?? units[0])
-    )?.index,
-    weight: weight?.index,
-    pounds: weight && findPoundsColumn(unusedColumns, weight)?.index,
-    weightUnit: hasOwnWeightUnit ? weightUnit.index : undefined,
-    dose: dose?.index,
-    drugName: drugName?.index,
-  };
+  mapping.weight = findWeightColumn(listUnused().filter(({ label }) => !type || label))?.index;
+  const weightUnit = units.find(({ samples }) => samples.some(findWeightUnit));
+  const hasWeight = mapping.weight !== undefined;
+  if (type || (!hasWeight && weightUnit)) mapping.value = listUnused().find(isValue)?.index;
+  mapping.dose = findDoseColumn(listUnused())?.index;
+  const drugName = findDrugNameColumn(listUnused(), mapping.dose !== undefined && !hasWeight);
+  mapping.drugName = drugName?.index;
+  if (mapping.value === undefined) {
+    const next = listUnused().find(({ index, label }) => !label && index - 1 === drugName?.index);
+    if (next && hasSamples(next, parseDoseAmount)) mapping.dose ??= next.index;
+    mapping.weight ??= listUnused().find(isUnlabelledWeight)?.index;
+  }
+  const weight = columns.find(({ index }) => index === mapping.weight);
+  if (!weight && mapping.dose === undefined) mapping.value ??= listUnused().find(isValue)?.index;
+  const hasOtherAmounts = weight && (mapping.dose ?? mapping.value) !== undefined;
+  if (hasOtherAmounts && !weightUnit?.samples.some(findDoseUnit))
+    mapping.weightUnit = weightUnit?.index;
+  mapping.unit = listUnmappedColumns(weightUnit ? [weightUnit, ...units] : units, mapping)[0]
+    ?.index;
+  return { ...mapping, pounds: weight && findPoundsColumn(listUnused(), weight)?.index };
 }

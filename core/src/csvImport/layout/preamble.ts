@@ -1,5 +1,5 @@
 import { isSameMedicine } from '../../medication';
-import { cleanDrugName, listKnownMedicines } from '../cells/dose';
+import { listKnownMedicines } from '../cells/dose';
 import { findWeightUnit } from '../cells/weight';
 import type { SourceWeightUnit } from '../types';
 
@@ -7,25 +7,12 @@ import type { SourceWeightUnit } from '../types';
 export function findPreambleWeightUnit(preamble: readonly string[]): SourceWeightUnit | undefined {
   return preamble
     .filter((text) => !/goal|target/i.test(text))
-    .map((text) =>
-      findWeightUnit(
-        /(?:\bunits?\b|\bin\b|\(|weights?\b)\D*/i.exec(text.replace(/_/g, ' '))?.[0] ?? '',
-      ),
-    )
+    .map((text) => findWeightUnit(/(?:units?\b|\bin\b|\(|weights?\b)\D*/i.exec(text)?.[0] ?? ''))
     .find(Boolean);
 }
 
-/** Reads "Medication: Mounjaro" or "My Mounjaro diary". A line that names two medicines says nothing. */
+/** Reads "My Mounjaro diary". A line that names two medicines says nothing. */
 export function findPreambleDrugName(preamble: readonly string[]): string | undefined {
-  for (const text of preamble) {
-    const [knownName, ...otherNames] = listKnownMedicines(text);
-    if (knownName) {
-      return otherNames.every((name) => isSameMedicine(name, knownName)) ? knownName : undefined;
-    }
-    const statedName = /^#? ?(?:medication|medicine|drug)(?: name)?[:=]+ ?([^:]+)$/i.exec(
-      text,
-    )?.[1];
-    if (statedName) return cleanDrugName(statedName);
-  }
-  return undefined;
+  const [name, ...others] = preamble.map(listKnownMedicines).find((names) => names[0]) ?? [];
+  return name && others.every((other) => isSameMedicine(other, name)) ? name : undefined;
 }

@@ -1,86 +1,44 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import Papa from 'papaparse';
-import { parseWrittenDate } from '../cells/date';
-import type { CsvLine } from '../types';
+import { MAX_IMPORT_COLUMN_COUNT, type CsvLine, type FileProblem } from '../types';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const DELIMITER_SAMPLE_LENGTH = 8000;
+/** Leaves room for tables that are not imported, such as food and sleep. */
+const MAX_LINE_COUNT = 20_000;
 /** Longer than any date, value or valid name. It bounds the cost of every cell pattern. */
 const MAX_CELL_LENGTH = 250;
 const PLACEHOLDER_PATTERN = /^([-–—_?./]+|#?n\/?a|null|nil|none|nan|undefined|tb[cd])$/i;
+/** Spreadsheet escapes that keep a cell from being evaluated. */
+const ESCAPE_PATTERN = /^'(?=[=+@\d-])|^=?"(.*)"$/;
 
 function normalizeCell(cell: string): string {
-  // Most cells are empty or a plain number, date or time.
-  if (cell === '' || /^\d[\d./:-]{0,30}$/.test(cell)) return cell;
-  const text = cell
-    .replace(/[\u200B-\u200F\u202A-\u202E\u2060]/g, '')
-    .replace(/[\uFF01-\uFF5E]/g, (fullWidth) => fullWidth.normalize('NFKC'))
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
-    // Spreadsheet escapes that keep a cell from being evaluated.
-    .replace(/^'(?=[=+@\d-])|^="(.*)"$/, '$1');
-  if (/^\d([.,]\d+)?e[+-]0\d$/i.test(text)) return String(Number(text.replace(',', '.')));
-  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+  const text = cell.trim().slice(0, MAX_CELL_LENGTH).replace(/\s+/g, ' ');
+  return PLACEHOLDER_PATTERN.test(text) ? '' : text.replace(ESCAPE_PATTERN, '$1');
 }
 
-function splitPhysicalLine(text: string, delimiter: string): string[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  return errors.length > 0 ? text.split(delimiter) : (data[0] ?? []);
-}
+const countNewlines = (text: string): number => text.length - text.replaceAll('\n', '').length;
 
-function splitByDelimiter(source: string, delimiter: string): CsvLine[] {
-  // A quote opens a cell only directly after the delimiter. A doubled one before text is an escape.
-  const text = source.replace(
-    new RegExp(`(^|[${delimiter}]) {1,8}"(?=[^\n${delimiter}])(?!"[^"\n ${delimiter}])`, 'gm'),
-    '$1"',
-  );
+/** Returns the non-blank lines of `fileText`, and stops at the first problem. */
+export function splitLines(fileText: string): CsvLine[] | FileProblem {
+  const text = fileText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const lines: CsvLine[] = [];
-  let lineNumber = 1;
-  let startIndex = 0;
+  let problem: FileProblem | undefined;
+  let [endIndex, endLineNumber] = [0, 1];
   Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step: ({ data, errors, meta }) => {
-      const physicalLines = text.slice(startIndex, meta.cursor).split('\n');
-      // An unbalanced quote must not absorb the lines below it.
-      const records =
-        errors.length > 0
-          ? physicalLines.map((line) => splitPhysicalLine(line, delimiter))
-          : [data];
-      records.forEach((record, index) => {
-        const cells = record.map(normalizeCell);
-        if (cells.some(Boolean)) lines.push({ lineNumber: lineNumber + index, cells });
-      });
-      lineNumber += physicalLines.length - 1;
-      startIndex = meta.cursor;
+    // The first wins a tie, as between the semicolon and the decimal comma of "04.05.2025;101,8".
+    delimitersToGuess: [';', '\t', ',', '|'],
+    skipEmptyLines: true,
+    step: ({ data, errors, meta }, parser) => {
+      const sourceCells = data.slice(0, MAX_IMPORT_COLUMN_COUNT);
+      endLineNumber += countNewlines(text.slice(endIndex, meta.cursor - 1));
+      endIndex = meta.cursor - 1;
+      const lineNumber = endLineNumber - countNewlines(sourceCells.join().trimEnd());
+      const cells = sourceCells.map((cell) => cell && normalizeCell(cell));
+      if (cells.some(Boolean)) lines.push({ lineNumber, sourceCells, cells });
+      if (errors.some(({ type }) => type === 'Quotes'))
+        problem = { code: 'stray_quote', lineNumber };
+      if (data.slice(MAX_IMPORT_COLUMN_COUNT).some(Boolean)) problem = { code: 'too_many_columns' };
+      if (lines.length > MAX_LINE_COUNT) problem = { code: 'too_many_lines' };
+      if (problem) parser.abort();
     },
   });
-  return lines;
-}
-
-/** The right delimiter isolates the most dates and numbers, whatever titles and notes contain. */
-function detectDelimiter(text: string): string {
-  const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
-  const isValue = (cell: string): boolean =>
-    /^\d+([.,:]\d+)? ?[a-z]*$/i.test(cell) || parseWrittenDate(cell) !== null;
-  const scores = DELIMITERS.map((delimiter) =>
-    sumBy(sample.includes(delimiter) ? splitByDelimiter(sample, delimiter) : [], ({ cells }) =>
-      cells.length > 1 ? 1 + cells.filter(isValue).length : 0,
-    ),
-  );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
-}
-
-/** Returns the non-blank lines of `fileText`. */
-export function splitLines(fileText: string): CsvLine[] {
-  const text = fileText.replace(/^\uFEFF+/, '').replace(/\r{1,2}\n|\r/g, '\n');
-  const lines = splitByDelimiter(text, detectDelimiter(text));
-  if (lines.some(({ cells }) => cells.length > 1)) return lines;
-  // A spreadsheet that opened the file as one column saves each line as one quoted cell.
-  const delimiter = detectDelimiter(lines.map(({ cells }) => cells.join()).join('\n'));
-  return lines.map((line) => ({
-    ...line,
-    cells: splitPhysicalLine(line.cells.join(), delimiter).map(normalizeCell),
-  }));
+  return problem ?? lines;
 }

@@ -1,187 +1,125 @@
-import { doseEntrySchema } from '../../entities';
-import { DOSE_FRACTION_DIGIT_COUNT, isMarketedStrength } from '../../medication';
+import { memoize } from 'es-toolkit/function/memoize';
+import { doseEntrySchema, MAX_DOSE_MG } from '../../entities';
+import { DOSE_FRACTION_DIGIT_COUNT, isSameMedicine } from '../../medication';
 import { roundTo } from '../../numbers';
+import { parseWrittenDate } from '../cells/date';
+import * as doseCell from '../cells/dose';
 import {
-  cleanDrugName,
-  DOSE_SEPARATOR,
-  findDoseUnit,
-  findDrugNameInDose,
-  findGenericName,
-  getMaxStrengthMg,
-  isPlainDoseCell,
-  listKnownMedicines,
-  MICROGRAMS_PER_MG,
-  parseDoseAmount,
-  parseDoseUnit,
-  type DoseUnit,
-} from '../cells/dose';
+  hasMissedDoseWord,
+  isDoubtfulNote,
+  parseBoolean,
+  parseInjectionSite,
+} from '../cells/words';
 import { findPreambleDrugName } from '../layout/preamble';
-import { isSynonym, normalizeLabel } from '../layout/synonyms';
+import { normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
-import {
-  createUnmappedCellReader,
-  getCell,
-  getHeader,
-  getTimeCell,
-  isSplitNumber,
-  joinCells,
-  memoizeByText,
-  type LineEntry,
-  type RequestOption,
-} from './context';
-import { findMedicineMentions } from './medicineMentions';
-import { createStatusReader } from './readStatus';
+import { getCell, getHeader, isSplitNumber, joinCells } from './context';
+import type { RequestOption, ValueResult } from './context';
+import { readStatus, type StatusMeanings } from './readStatus';
 
 const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
-const UNKNOWN_DOSE_UNIT: RowProblem = { field: 'dose', code: 'unknown_unit' };
-const PARTIAL_DOSE_PATTERN =
-  /\b(took|taken|injected) (only )?half\b|\b(half|partial) (a |the )?dose\b/i;
+const MAX_DOSES_PER_LINE = 4;
+const MICROGRAMS_PER_MG = 1000;
+const SINGLE_ITEM_PATTERN = /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|count|x)\D*)?$/i;
 
-function splitJoinedDoses(table: CsvTable, line: CsvLine): CsvLine[] {
-  const doseCells = (getCell(table, line, 'dose') || getCell(table, line, 'drugName')).split(
-    DOSE_SEPARATOR,
-  );
-  if (doseCells.length === 1) return [line];
-  return doseCells.map((_, index) => ({
-    ...line,
-    cells: line.cells.map((cell) =>
-      cell.includes(DOSE_SEPARATOR) ? (cell.split(DOSE_SEPARATOR)[index] ?? '').trim() : cell,
-    ),
-  }));
+/** Returns a line for each of the doses that `line` joins with `DOSE_SEPARATOR`. */
+export function splitJoinedDoses(table: CsvTable, line: CsvLine): CsvLine[] {
+  const splitCell = (cell: string): string[] => cell.split(doseCell.DOSE_SEPARATOR);
+  const parts = splitCell(getCell(table, line, 'dose') || getCell(table, line, 'drugName'));
+  if (parts.length === 1 || parts.length > MAX_DOSES_PER_LINE) return [line];
+  return parts.map((_, index) => {
+    const getPart = (cell: string): string =>
+      splitCell(cell).length > 1 ? (splitCell(cell)[index] ?? '').trim() : cell;
+    return { ...line, cells: line.cells.map(getPart), sourceCells: line.sourceCells.map(getPart) };
+  });
 }
 
-/** Returns a function that reads the doses of a line that has at least one, in file order. */
+/** Returns a function that reads a line that has one dose. */
 export function createDoseReader(
   table: CsvTable,
+  statuses: StatusMeanings,
   requestOption: RequestOption,
-): (line: CsvLine) => LineEntry<DoseValue>[] {
-  const { mapping } = table;
-  const readStatus = createStatusReader(table);
-  const parseAmount = memoizeByText(parseDoseAmount);
-  const findLabelUnit = memoizeByText((text) => findDoseUnit(normalizeLabel(text)));
-  const isPlainCell = memoizeByText(isPlainDoseCell);
-  const readNameCell = memoizeByText(cleanDrugName);
-  const findNameInDose = memoizeByText(findDrugNameInDose);
-  const findNameInLabel = memoizeByText((text) => listKnownMedicines(text)[0]);
-  const isValidName = memoizeByText(
-    (name) => doseEntrySchema.shape.drugName.safeParse(name).success,
-  );
-  const getMaxStrength = memoizeByText(getMaxStrengthMg);
-  const listDialledAmounts = createUnmappedCellReader(table, 'dialledAmount');
-  const doseHeader = getHeader(table, 'dose');
-  const doseLabel = normalizeLabel(doseHeader);
-  const isStrengthColumn = isSynonym(doseLabel, 'container') || doseLabel.startsWith('strength');
-  const headerDrugName = findPreambleDrugName([doseHeader]) ?? findGenericName(doseHeader);
-  const tableDrugName = findPreambleDrugName([doseHeader, ...table.preamble]);
-  const { mentionedNames, changedNameByLineNumber } = findMedicineMentions(table);
-  /** A sheet may name the medicine only where it changes. */
-  let nameAbove = '';
-
-  function findUnit(line: CsvLine, role: ColumnRole): DoseUnit | undefined {
-    return (
-      parseAmount(getCell(table, line, role))?.unit ??
-      findLabelUnit(getHeader(table, role)) ??
-      parseDoseUnit(getCell(table, line, 'unit')) ??
-      findLabelUnit(getCell(table, line, 'type'))
-    );
-  }
-
-  function readMilligrams(line: CsvLine, role: ColumnRole): number | RowProblem {
-    const parsed = isSplitNumber(table, line, role)
-      ? null
-      : parseAmount(getCell(table, line, role));
-    if (!parsed) return INVALID_DOSE;
-    const unit = findUnit(line, role);
-    if (unit === 'unknown') return UNKNOWN_DOSE_UNIT;
-    const tabletCount = parseAmount(getCell(table, line, 'tabletCount') || '1')?.amount ?? 0;
-    const doseMg = roundTo(
-      (parsed.amount * tabletCount) / (unit === 'mcg' ? MICROGRAMS_PER_MG : 1),
-      DOSE_FRACTION_DIGIT_COUNT,
-    );
-    return doseEntrySchema.shape.doseMg.safeParse(doseMg).success ? doseMg : INVALID_DOSE;
-  }
+): (line: CsvLine) => ValueResult {
+  const { mapping, headers } = table;
+  const mappedIndices = Object.values(mapping).flat();
+  const parseAmount = memoize(doseCell.parseDoseAmount);
+  const splitWords = memoize(doseCell.splitDoseWords);
+  const cleanName = memoize(doseCell.cleanDrugName);
+  const listMedicines = memoize(doseCell.listKnownMedicines);
+  const findLabelUnit = memoize((text: string) => doseCell.findDoseUnit(normalizeLabel(text)));
+  const parseName = memoize((name: string) => doseEntrySchema.shape.drugName.safeParse(name));
+  /** A sheet may name the medicine once, or only where it changes. */
+  let currentName = findPreambleDrugName([getHeader(table, 'dose'), ...table.preamble]);
 
   function getAmountRole(line: CsvLine): ColumnRole {
     const role =
       getCell(table, line, 'dose') || mapping.value === mapping.status ? 'dose' : 'value';
-    const amountCell = joinCells(getCell(table, line, role), getCell(table, line, 'unit'));
+    if (!getCell(table, line, role)) return 'drugName';
     // "1 pen" of "Mounjaro 5 mg" is a count, and the name holds the amount.
-    const isSingleItem =
-      /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|count|x)\D*)?$/i.test(amountCell) &&
-      !findLabelUnit(getHeader(table, role));
-    const isInName =
-      !getCell(table, line, role) ||
-      (isSingleItem && parseAmount(getCell(table, line, 'drugName')));
-    return isInName ? 'drugName' : role;
+    const amount = joinCells(getCell(table, line, role), getCell(table, line, 'unit'));
+    const isCount = SINGLE_ITEM_PATTERN.test(amount) && !findLabelUnit(getHeader(table, role));
+    return isCount && parseAmount(getCell(table, line, 'drugName')) ? 'drugName' : role;
   }
 
-  /** True when `role` holds the strength of a pen and the line says how far it was dialled. */
-  function isPartOfPen(line: CsvLine, role: ColumnRole): boolean {
-    return (
-      (role === 'drugName' || isStrengthColumn) &&
-      (listDialledAmounts(line).length > 0 || /\d ?clicks\b/i.test(getCell(table, line, 'notes')))
-    );
+  function readMilligrams(line: CsvLine, role: ColumnRole): number | RowProblem {
+    const parsed = parseAmount(getCell(table, line, role));
+    if (!parsed || isSplitNumber(table, line, role)) return INVALID_DOSE;
+    const unit =
+      parsed.unit ??
+      findLabelUnit(getHeader(table, role)) ??
+      doseCell.parseDoseUnit(getCell(table, line, 'unit')) ??
+      findLabelUnit(getCell(table, line, 'type'));
+    if (unit === 'unknown') return { field: 'dose', code: 'unknown_unit' };
+    const tabletCount = parseAmount(getCell(table, line, 'tabletCount') || '1')?.amount ?? 0;
+    const amount = (parsed.amount * tabletCount) / (unit === 'mcg' ? MICROGRAMS_PER_MG : 1);
+    const doseMg = roundTo(amount, DOSE_FRACTION_DIGIT_COUNT);
+    return doseMg > 0 && doseMg <= MAX_DOSE_MG ? doseMg : INVALID_DOSE;
   }
 
-  /** Returns the medicine of a line that names none. Of several, it is the one sold in `doseMg`. */
-  function inferDrugName(line: CsvLine, amountCell: string, doseMg: number): string | undefined {
-    const changedName = changedNameByLineNumber.get(line.lineNumber);
-    const hasStrength = (name: string): boolean => isMarketedStrength(name, doseMg);
-    const columnDrugName =
-      (mapping.type === undefined && readNameCell(nameAbove)) || headerDrugName;
-    if (!columnDrugName && changedName && hasStrength(changedName)) return changedName;
-    const drugName =
-      columnDrugName || tableDrugName || requestOption('drugName', amountCell)?.trim();
-    if (!drugName || mentionedNames.length === 0 || hasStrength(drugName)) return drugName;
-    return mentionedNames.find(hasStrength) ?? drugName;
-  }
-
-  function readDose(line: CsvLine, role: ColumnRole): LineEntry<DoseValue>['result'] {
-    const doseMg = readMilligrams(line, role);
-    if (typeof doseMg !== 'number') return doseMg;
-    const amountCell = getCell(table, line, role);
-    const status = readStatus(line, getCell(table, line, 'status'), amountCell);
-    if (!status) return { field: 'status', code: 'invalid_value' };
-    const isAmountUncertain =
-      (role !== 'drugName' && !isPlainCell(amountCell)) ||
-      isPartOfPen(line, role) ||
-      PARTIAL_DOSE_PATTERN.test(
-        joinCells(getCell(table, line, 'status'), getCell(table, line, 'notes')),
-      );
-    if (status === 'taken' && isAmountUncertain) return { field: 'remark', code: 'invalid_value' };
-    const nameCell = getCell(table, line, 'drugName');
-    // A strength that is not this dose's is part of the product's name.
-    const hasOtherStrength =
-      role === 'value' && (parseAmount(nameCell)?.amount ?? doseMg) !== doseMg;
-    const drugName =
-      (hasOtherStrength ? nameCell : readNameCell(nameCell)) ||
-      findNameInDose(amountCell) ||
-      findNameInLabel(getCell(table, line, 'type')) ||
-      inferDrugName(line, amountCell, doseMg);
-    if (!drugName) return null;
-    // A bare number above every strength counts clicks or syringe units.
-    if (doseMg > getMaxStrength(drugName) && !findUnit(line, role)) return UNKNOWN_DOSE_UNIT;
-    return isValidName(drugName)
-      ? { type: 'dose', drugName, doseMg, status }
-      : { field: 'drugName', code: 'invalid_value' };
-  }
-
-  return (joinedLine) =>
-    splitJoinedDoses(table, joinedLine).map((line) => {
-      nameAbove =
-        getCell(table, line, 'drugName') ||
-        findNameInLabel(getCell(table, line, 'dose')) ||
-        nameAbove;
-      const role = getAmountRole(line);
-      const amountCell = role === 'drugName' ? '' : getCell(table, line, role);
-      const unitCell = /\d$/.test(amountCell) ? getCell(table, line, 'unit') : '';
-      return {
-        originalValue: joinCells(getCell(table, line, 'drugName'), amountCell, unitCell),
-        timeCell:
-          getTimeCell(table, line, 'doseTime') ||
-          getTimeCell(table, line, 'time') ||
-          getTimeCell(table, line, 'scheduledTime'),
-        result: readDose(line, role),
-      };
+  /** True when text anywhere on `line` might contradict `dose`. */
+  function hasDoubtfulText(line: CsvLine, role: ColumnRole, dose: DoseValue): boolean {
+    if (isDoubtfulNote(dose.note ?? '', dose.status)) return true;
+    if (dose.status === 'skipped') return false;
+    if (role !== 'drugName' && splitWords(getCell(table, line, role)).hasFreeText) return true;
+    const isPenStrength = role === 'drugName' || /pen|vial|strength/i.test(getHeader(table, role));
+    return line.cells.some((cell, index) => {
+      if (!cell || index === mapping.status || parseBoolean(cell) === false) return false;
+      const header = headers[index] ?? '';
+      const names = index === mapping.notes ? listMedicines(cell) : [];
+      if (names.some((name) => !isSameMedicine(name, dose.drugName))) return true;
+      const isPartOfPen = isPenStrength && /clicks|units (drawn|injected)/i.test(header);
+      const isProse = !mappedIndices.includes(index) && /[a-z] .*[a-z]/i.test(cell);
+      if (isProse && !parseWrittenDate(cell) && isDoubtfulNote(cell, 'taken')) return true;
+      return isPartOfPen || hasMissedDoseWord(cell) || /skip|miss(ed|ing)|not tak/i.test(header);
     });
+  }
+
+  return (line) => {
+    const status = readStatus(table, line, statuses);
+    const role = getAmountRole(line);
+    const doseMg = readMilligrams(line, role);
+    const [amountCell, nameCell] = [getCell(table, line, role), getCell(table, line, 'drugName')];
+    // A strength that is not this dose's is part of the product's name.
+    const isNameWhole = role === 'value' && (parseAmount(nameCell)?.amount ?? doseMg) !== doseMg;
+    const ownName =
+      (isNameWhole ? nameCell : cleanName(nameCell.replace(/^(ditto|same|as above)$/i, ''))) ||
+      (parseAmount(amountCell) && splitWords(amountCell).drugName) ||
+      listMedicines(getCell(table, line, 'type'))[0];
+    if (ownName && mapping.type === undefined) currentName = ownName;
+    if (status === 'noDose') return null;
+    if (typeof doseMg !== 'number') return doseMg;
+    const drugName = ownName || currentName || requestOption('drugName', amountCell)?.trim();
+    if (!drugName) return null;
+    if (!parseName(drugName).success) return { field: 'drugName', code: 'invalid_value' };
+
+    const siteCell = getCell(table, line, 'site');
+    const injectionSite = siteCell ? parseInjectionSite(siteCell) : null;
+    // A site that the app does not offer is kept in the note.
+    const noteCell = getCell(table, line, 'notes') && line.sourceCells[mapping.notes ?? -1]?.trim();
+    const note = [noteCell, !injectionSite && siteCell].filter(Boolean).join('\n') || null;
+    const details = { drugName, doseMg, injectionSite, note };
+    const dose: DoseValue = { type: 'dose', status: status ?? 'taken', ...details };
+    if (!status) return { ...dose, cellReason: 'status' };
+    return hasDoubtfulText(line, role, dose) ? { ...dose, cellReason: 'note' } : dose;
+  };
 }

@@ -1,188 +1,136 @@
-import { toLocalDate, type Timestamp } from '../../time';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { parseDate } from '../cells/date';
 import { parseTime } from '../cells/time';
-import type {
-  CsvDocument,
-  CsvLine,
-  CsvTable,
-  DoseValue,
-  ImportOptionName,
-  ImportOptions,
-  ImportRow,
-  RowError,
-  WeightValue,
-} from '../types';
+import { MAX_IMPORT_ENTRY_COUNT } from '../types';
+import type { CsvDocument, CsvLine, CsvTable, ImportOptions, ImportRow, RowError } from '../types';
 import { classifyLines } from './classifyLines';
-import { completeYears } from './completeYears';
-import { findConflictingWeightLines } from './conflictingWeights';
-import { getCell, getHeader, joinCells, type LineEntry, type RequestOption } from './context';
-import { detectDateOrder } from './dateOrder';
-import { findFilledDownDoses } from './filledDownDoses';
-import { detectLeadingYear } from './leadingYears';
-import { createDoseReader } from './readDoses';
-import { getDateCell, readTime, type TimeContext } from './readTime';
-import { readWeights } from './readWeight';
-import { collectLineNumbers, listUnreadLines, type UnreadLine } from './unreadLines';
+import { getCell, isZero, type RequestOption, type ValueResult } from './context';
+import { detectDateOrder, listDateCells } from './dateCells';
+import { createDoseReader, splitJoinedDoses } from './readDoses';
+import { readMeasurement, readSymptom } from './readOtherEntries';
+import { proposeStatuses, type StatusMeanings } from './readStatus';
+import { createTimeReader } from './readTime';
+import { readWeights } from './readWeights';
 
-export interface ReadResult {
+export interface ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
   /** What the file does not state, each with the first cell that needs it, answered or not. */
-  questions: Map<ImportOptionName, string>;
+  questions: Map<keyof ImportOptions, string>;
   /** The distinct values of the person column. */
   people: string[];
+  statuses: StatusMeanings;
   /** In file order, a line's doses before its weight. A row that awaits an answer is left out. */
   rows: ImportRow[];
   errors: RowError[];
-  /** Every other line that holds a number, except those of other people. */
-  unreadLines: UnreadLine[];
+  /** True when reading stopped at `MAX_IMPORT_ENTRY_COUNT`. */
+  hasTooManyEntries: boolean;
 }
 
-function listPeople({ tables }: CsvDocument): string[] {
-  const names = tables.flatMap(
-    (table) => table.person ?? table.lines.map((line) => getCell(table, line, 'person')),
-  );
-  return [...new Map(names.filter(Boolean).map((name) => [name.toLowerCase(), name])).values()];
+type EntryCells = Record<'key' | 'dateCell' | 'timeCell', string>;
+type Entry = EntryCells & { line: CsvLine; type: ImportRow['type']; value: ValueResult };
+
+/** Returns the time of a line's entry, with an "AM" or "PM" that has the next cell to itself. */
+function getTimeCell(table: CsvTable, line: CsvLine, type: Entry['type']): string {
+  const roles = [type === 'dose' ? 'doseTime' : 'weightTime', 'time', 'scheduledTime'] as const;
+  const index = roles.map((role) => table.mapping[role]).find((item) => line.cells[item ?? NaN]);
+  const [time = '', next = ''] = index === undefined ? [] : line.cells.slice(index, index + 2);
+  return /^[ap]m$/i.test(next) ? `${time} ${next}` : time;
 }
 
-/** A blank person cell continues the person above it. */
-function filterByPerson(table: CsvTable, person: string | undefined): CsvTable {
-  if (person && table.person && table.person !== person) return { ...table, lines: [] };
-  if (!person || table.mapping.person === undefined) return table;
-  let currentPerson = '';
-  const lines = table.lines.filter((line) => {
-    currentPerson = getCell(table, line, 'person') || currentPerson;
-    return currentPerson.toLowerCase() === person.toLowerCase();
-  });
-  return { ...table, lines };
-}
-
-/** Returns the lines of `document` without those that `ownTables` leave out as someone else's. */
-function listOwnLines(document: CsvDocument, ownTables: readonly CsvTable[]): CsvLine[] {
-  const tableLineNumbers = collectLineNumbers(document.tables.flatMap(({ lines }) => lines));
-  const ownLineNumbers = collectLineNumbers(ownTables.flatMap(({ lines }) => lines));
-  return document.lines.filter(
-    ({ lineNumber }) => ownLineNumbers.has(lineNumber) || !tableLineNumbers.has(lineNumber),
-  );
-}
-
-function appendTable(
-  result: ReadResult,
+/** Yields the entries of `table` that belong to `person`, and adds its status cells to `statuses`. */
+function* readEntries(
   table: CsvTable,
-  timeContext: TimeContext,
+  dateCells: readonly string[],
+  { person, statuses: answers }: ImportOptions,
+  statuses: StatusMeanings,
   requestOption: RequestOption,
-): void {
-  const lines = classifyLines(table);
-  const readDoses = createDoseReader(table, requestOption);
-  const weights = readWeights(
-    table,
-    lines.filter(({ hasWeight }) => hasWeight).map(({ line }) => line),
-    requestOption,
-  );
-  const rows: ImportRow[] = [];
-  /** A date on a line without entries applies to the timed lines below it. */
+): Generator<Entry> {
+  let owner = table.person;
+  const lines = classifyLines(table, dateCells).map((line) => {
+    // A blank person cell continues the person above it.
+    owner = getCell(table, line, 'person') || owner;
+    const isOwn = !person || !owner || owner.toLowerCase() === person.toLowerCase();
+    return isOwn ? line : { ...line, type: 'unrelated' as const, hasDose: false };
+  });
+  const doseLines = lines.map((line) => (line.hasDose ? splitJoinedDoses(table, line) : []));
+  for (const [cell, proposal] of proposeStatuses(table, doseLines.flat())) {
+    if (!proposal) requestOption('statuses', cell);
+    statuses.set(cell, answers?.get(cell) ?? proposal);
+  }
+  const readDose = createDoseReader(table, statuses, requestOption);
+  const weights = readWeights(table, lines, requestOption);
+  /** A date on a line of its own applies to the timed lines below it. */
   let headingDate = '';
 
-  function appendEntry(
-    { lineNumber }: CsvLine,
-    dateCell: string,
-    entry: LineEntry<DoseValue | WeightValue>,
-  ): void {
-    const isUnderHeading = headingDate !== '' && parseTime(dateCell || entry.timeCell) !== null;
-    const [date, timeCell] = isUnderHeading
-      ? [headingDate, dateCell || entry.timeCell]
-      : [dateCell, entry.timeCell];
-    const { originalValue, result: value } = entry;
-    const source = { lineNumber, originalDate: joinCells(date, timeCell), originalValue };
-    const time = readTime(date, timeCell, timeContext);
-    if (time && 'code' in time) {
-      const previous = result.errors.at(-1);
-      const isReported = previous?.lineNumber === lineNumber && previous.code === time.code;
-      if (!isReported) result.errors.push({ ...source, ...time });
-    } else if (value && 'code' in value) {
-      result.errors.push({ ...source, ...value });
-    } else if (time && value) {
-      rows.push(Object.assign(source, time, value));
+  for (const [lineIndex, line] of lines.entries()) {
+    const lineDate = dateCells[lineIndex] ?? '';
+    const weight = weights[lineIndex];
+    const doseParts = doseLines[lineIndex] ?? [];
+    const createEntry = (type: Entry['type'], value: ValueResult, index = 0): Entry => {
+      const isMeasurement = type !== 'dose' && type !== 'symptom';
+      const date = (isMeasurement && getCell(table, line, 'weightDate')) || lineDate;
+      const time = getTimeCell(table, doseParts[index] ?? line, type);
+      const isUnderHeading = headingDate && parseTime(date || time);
+      const [dateCell, timeCell] = isUnderHeading ? [headingDate, date || time] : [date, time];
+      return { line, key: `${lineIndex} ${type} ${index}`, type, dateCell, timeCell, value };
+    };
+    if (lineDate && !parseTime(lineDate)) headingDate = line.hasDose || weight ? '' : lineDate;
+    if (line.type === 'unrelated') continue;
+    yield* doseParts.map((part, index) => createEntry('dose', readDose(part), index));
+    if (weight !== undefined) yield createEntry('weight', weight);
+    for (const type of ['bodyFat', 'waist'] as const) {
+      const value = readMeasurement(table, line, type, weight ?? null, requestOption);
+      if (value) yield createEntry(type, value);
     }
-  }
-
-  for (const { line, hasDose } of lines) {
-    const dateCell = getDateCell(table, line);
-    const weight = weights.get(line);
-    if (hasDose) for (const dose of readDoses(line)) appendEntry(line, dateCell, dose);
-    if (weight) {
-      appendEntry(
-        line,
-        table.mapping.weightDate === undefined ? dateCell : getCell(table, line, 'weightDate'),
-        weight,
-      );
-    }
-    if (!hasDose && !weight && parseDate(dateCell)) headingDate = dateCell;
-    else if (headingDate && dateCell && !/^\d+:/.test(dateCell) && !parseTime(dateCell))
-      headingDate = '';
-  }
-
-  const filledDownDoses = findFilledDownDoses(table, rows);
-  for (const row of rows) {
-    if (filledDownDoses.has(row))
-      result.errors.push({ ...row, field: 'status', code: 'invalid_value' });
-    else result.rows.push(row);
+    for (const index of table.mapping.symptoms ?? [])
+      if (line.cells[index]) yield createEntry('symptom', readSymptom(table, line, index), index);
   }
 }
 
 /** Reads every table of `document` through its mapping. */
-export function readRows(
-  document: CsvDocument,
-  options: ImportOptions,
-  now: Timestamp,
-): ReadResult {
-  const result: ReadResult = {
-    questions: new Map(),
-    people: listPeople(document),
-    rows: [],
-    errors: [],
-    unreadLines: [],
-  };
+export function readRows(document: CsvDocument, options: ImportOptions, now: number): ReadResult {
+  const { tables, isOwnExport } = document;
+  const names = tables.flatMap(
+    (table) => table.person ?? table.lines.map((line) => getCell(table, line, 'person')),
+  );
+  const people = uniqBy(names.filter(Boolean), (name) => name.toLowerCase());
+  const lists = { questions: new Map(), statuses: new Map(), people, rows: [], errors: [] };
+  const result: ReadResult = { ...lists, isOwnExport, hasTooManyEntries: false };
+  const { questions, statuses, rows, errors } = result;
   const requestOption: RequestOption = (name, example) => {
-    if (!result.questions.has(name)) result.questions.set(name, example);
+    if (!questions.has(name)) questions.set(name, example);
     return options[name];
   };
-  const person = result.people.length > 1 ? requestOption('person', '') : undefined;
-  const dateOrder = detectDateOrder(document);
-  const ownTables = document.tables.map((table) => filterByPerson(table, person));
-  for (const table of ownTables) {
-    const timeContext: TimeContext = {
-      now,
-      today: toLocalDate(now),
-      isUtc: /(utc|gmt)(?![a-z/+-])/i.test(
-        joinCells(getHeader(table, 'date'), getHeader(table, 'time')),
-      ),
-      leadingYear: detectLeadingYear(table),
-      getDateOrder: (dateCell) => dateOrder ?? requestOption('dateOrder', dateCell),
-    };
-    appendTable(result, completeYears(table, requestOption), timeContext, requestOption);
-  }
+  const answers = { ...options, person: people[1] && requestOption('person', '') };
+  const dateCells = tables.map((table) => listDateCells(table, requestOption));
+  const dateOrder = detectDateOrder(document, dateCells.flat());
 
-  if (document.tables.length > 1) {
-    result.rows.sort(
-      (first, second) =>
-        first.lineNumber - second.lineNumber ||
-        Number(second.type === 'dose') - Number(first.type === 'dose'),
-    );
+  for (const [index, table] of tables.entries()) {
+    const readTime = createTimeReader(table, dateOrder, requestOption, now);
+    const entries = readEntries(table, dateCells[index] ?? [], answers, statuses, requestOption);
+    for (const { line, key, type, dateCell, timeCell, value } of entries) {
+      const { lineNumber, sourceCells } = line;
+      const source = { key: `${index} ${key}`, lineNumber, sourceCells };
+      const time = readTime(dateCell, timeCell);
+      if (!time || !value) continue;
+      if (rows.length + errors.length === MAX_IMPORT_ENTRY_COUNT)
+        return { ...result, hasTooManyEntries: true };
+      if ('code' in time)
+        errors.push({ ...source, ...time, type, ...('type' in value && { value }) });
+      else if ('code' in value) errors.push({ ...source, ...value, type, time });
+      else rows.push(Object.assign(source, time, value));
+    }
   }
-  result.errors.sort((first, second) => first.lineNumber - second.lineNumber);
-  result.unreadLines = listUnreadLines(
-    listOwnLines(document, ownTables),
-    result.rows,
-    result.errors,
-    findConflictingWeightLines(ownTables, result.rows),
-  );
+  const getPosition = ({ lineNumber, type }: ImportRow | RowError): number =>
+    lineNumber * 2 + Number(type !== 'dose');
+  for (const items of tables.length > 1 ? [rows, errors] : [])
+    items.sort((first, second) => getPosition(first) - getPosition(second));
   return result;
 }
 
-export function listUnansweredOptions(
-  { questions, people }: ReadResult,
-  options: ImportOptions,
-): ImportOptionName[] {
-  return [...questions.keys()].filter((name) =>
-    name === 'person' ? !people.includes(options.person ?? '') : !options[name]?.trim(),
-  );
+/** Returns the lines that have a number other than a date or zero, and gave no row or error. */
+export function listUnreadLines({ lines }: CsvDocument, { rows, errors }: ReadResult): CsvLine[] {
+  const readLineNumbers = new Set([...rows, ...errors].map(({ lineNumber }) => lineNumber));
+  const isAmount = (cell: string): boolean =>
+    /\d/.test(cell) && !isZero(cell) && !parseDate(cell) && !parseDate(`${cell} 2000`);
+  return lines.filter((line) => !readLineNumbers.has(line.lineNumber) && line.cells.some(isAmount));
 }

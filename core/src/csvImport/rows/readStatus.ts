@@ -1,48 +1,39 @@
-import { parseBoolean, parseStatusNote, parseStatusWord, type DoseStatus } from '../cells/status';
+import { parseBoolean, parseStatusWord } from '../cells/words';
 import { isSynonym, normalizeLabel } from '../layout/synonyms';
-import type { ColumnRole, CsvLine, CsvTable } from '../types';
-import { createUnmappedCellReader, getCell, getHeader } from './context';
+import type { ColumnRole, CsvLine, CsvTable, StatusMeaning } from '../types';
+import { getCell, getHeader } from './context';
 
-/** Returns null when the file leaves it unclear whether the dose was taken. */
-type StatusReader = (line: CsvLine, statusCell: string, doseCell: string) => DoseStatus | null;
+/** The meaning of each distinct lower-case status cell; undefined where the user must give it. */
+export type StatusMeanings = Map<string, StatusMeaning | undefined>;
 
-export function createStatusReader(table: CsvTable): StatusReader {
+/** Proposes a meaning for each status cell of `doseLines` that can have only one. */
+export function proposeStatuses(table: CsvTable, doseLines: readonly CsvLine[]): StatusMeanings {
+  if (table.mapping.status === undefined) return new Map();
   const label = normalizeLabel(getHeader(table, 'status'));
-  const isInverted = isSynonym(label, 'skipped') && !isSynonym(label, 'taken');
-  // An "x" is a cross beside ticks, and otherwise a tick.
-  const hasTicks = table.lines.some((line) => parseBoolean(getCell(table, line, 'status')));
-  const isTickColumn =
-    !isInverted && (isSynonym(label, 'taken') || (hasTicks && !isSynonym(label, 'status')));
-  const listRemarks = createUnmappedCellReader(table, 'doseRemark');
-  const listSkipReasons = createUnmappedCellReader(table, 'skipReason');
-
-  function isOnlyScheduled(
-    line: CsvLine,
-    scheduledRole: ColumnRole,
-    actualRole: ColumnRole,
-  ): boolean {
-    return (
-      getCell(table, line, scheduledRole) !== '' &&
-      table.mapping[actualRole] !== undefined &&
-      getCell(table, line, actualRole) === '' &&
-      isSynonym(normalizeLabel(getHeader(table, scheduledRole)), 'scheduled')
-    );
+  function proposeMeaning(cell: string): StatusMeaning | undefined {
+    const flag = parseBoolean(cell);
+    if (flag === undefined) return parseStatusWord(cell);
+    if (flag !== isSynonym(label, 'skipped')) return 'taken';
+    return isSynonym(label, 'doseDay') ? 'noDose' : 'skipped';
   }
+  const cells = [...new Set(doseLines.map((line) => getCell(table, line, 'status').toLowerCase()))];
+  // A column that marks only the skips leaves the taken doses blank.
+  const hasOnlySkips = cells.every((cell) => !cell || proposeMeaning(cell) === 'skipped');
+  return new Map(
+    cells.map((cell) => [cell, !cell && hasOnlySkips ? 'taken' : proposeMeaning(cell)]),
+  );
+}
 
-  return (line, statusCell, doseCell) => {
-    if (statusCell) {
-      const flag = /^x$/i.test(statusCell) ? !hasTicks : parseBoolean(statusCell);
-      if (flag === undefined) return parseStatusWord(statusCell) ?? null;
-      return flag === isInverted ? 'skipped' : 'taken';
-    }
-    const isSkipped =
-      isTickColumn ||
-      isOnlyScheduled(line, 'scheduledDate', 'date') ||
-      isOnlyScheduled(line, 'scheduledTime', 'time') ||
-      parseStatusWord(`${getCell(table, line, 'type')} ${doseCell}`) === 'skipped' ||
-      listSkipReasons(line).some((cell) => parseBoolean(cell) !== false);
-    return isSkipped
-      ? 'skipped'
-      : parseStatusNote([getCell(table, line, 'notes'), ...listRemarks(line)].join(';'));
-  };
+/** Without a status column, a dose that has a scheduled time and no actual one is skipped. */
+export function readStatus(
+  table: CsvTable,
+  line: CsvLine,
+  meanings: StatusMeanings,
+): StatusMeaning | undefined {
+  const { status, scheduledDate, scheduledTime } = table.mapping;
+  if (status !== undefined) return meanings.get(getCell(table, line, 'status').toLowerCase());
+  const isBlank = (role: ColumnRole): boolean =>
+    table.mapping[role] !== undefined && !getCell(table, line, role);
+  if (scheduledDate !== undefined && isBlank('date')) return 'skipped';
+  return scheduledTime !== undefined && isBlank('time') ? 'skipped' : 'taken';
 }

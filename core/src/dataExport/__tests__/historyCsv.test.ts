@@ -1,12 +1,7 @@
 import { expect, it } from 'vitest';
-import { parseDocument, readRows } from '../../csvImport';
+import { findReviewReasons, parseDocument, readRows } from '../../csvImport';
 import { DAY_MS } from '../../time';
-import {
-  formatDoseRows,
-  formatWeightRows,
-  HISTORY_CSV_HEADER,
-  listImportableParts,
-} from '../historyCsv';
+import { formatDoseRows, formatWeightRows, HISTORY_CSV_HEADER, listImportableParts } from '..';
 
 const NOW = Date.parse('2028-01-01');
 
@@ -21,9 +16,9 @@ const TIMES = [
 
 function importRows(rowText: string) {
   const document = parseDocument('cairnwell.csv', `\uFEFF${HISTORY_CSV_HEADER}${rowText}`);
-  const { rows, errors, questions } = readRows(document, {}, NOW);
-  expect([...errors, ...questions]).toEqual([]);
-  return rows;
+  const result = readRows(document, {}, NOW);
+  expect([...result.errors, ...result.questions, ...findReviewReasons(result)]).toEqual([]);
+  return result.rows;
 }
 
 it.each(TIMES)('reads back a dose and a weight: %s', (_, instant, utcOffsetMinutes, hasTime) => {
@@ -38,7 +33,7 @@ it.each(TIMES)('reads back a dose and a weight: %s', (_, instant, utcOffsetMinut
     ),
   ).toMatchObject([
     { type: 'dose', ...dose, ...time, timestamp },
-    { type: 'weight', weightKg: 88.45, ...time, timestamp },
+    { type: 'weight', value: 88.45, ...time, timestamp },
   ]);
 });
 
@@ -51,7 +46,7 @@ it.each([25, 88.904, 88.9042, 350])('reads back %d kg', (value) => {
     utcOffsetMinutes: 0,
     hasTime: true,
   };
-  expect(importRows(formatWeightRows([reading]))).toMatchObject([{ weightKg: value }]);
+  expect(importRows(formatWeightRows([reading]))).toMatchObject([{ value }]);
 });
 
 it.each([
@@ -91,4 +86,17 @@ it('splits an export of more than 5,000 rows into parts that each import', () =>
   );
   expect(parts.map((rows) => rows.length)).toEqual([5000, 1]);
   expect(parts[1]).toMatchObject([{ drugName: '=Pen, blue', timestamp: doses[5000].takenAt }]);
+});
+
+it('sends no backdated, close or outlying record of an export to review', () => {
+  const time = { utcOffsetMinutes: 0, hasTime: true };
+  const dose = { ...time, drugName: 'Mounjaro', doseMg: 5, status: 'taken' };
+  const reading = { ...time, kind: 'weight', correctedValue: null };
+  const timestamps = [30, 20, 900, 19, 10].map((dayCount) => NOW - dayCount * DAY_MS);
+  const rowText =
+    formatDoseRows(timestamps.map((takenAt) => ({ ...dose, takenAt }))) +
+    formatWeightRows(
+      timestamps.map((measuredAt, index) => ({ ...reading, measuredAt, value: 90 + index * 20 })),
+    );
+  expect(importRows(rowText)).toHaveLength(10);
 });

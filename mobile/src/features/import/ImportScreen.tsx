@@ -1,13 +1,13 @@
-import { excludeDrugNames, readRows } from '@cairnwell/core/csvImport';
+import { readRows } from '@cairnwell/core/csvImport';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useRecords } from '@/data';
 import { useDiscardGuard } from '@/features/common';
-import type { ImportDraft } from './importDraft';
+import { excludeDrugNames, type ImportDraft } from './importDraft';
 import { MappingStep } from './mapping/MappingStep';
 import { PickFileStep } from './PickFileStep';
 import { ResultStep } from './ResultStep';
 import { ReviewStep } from './review/ReviewStep';
-import type { RowSelections } from './review/useReviewItems';
+import { NO_DECISIONS } from './review/reviewDecisions';
+import { useStoredEntries } from './review/useStoredEntries';
 
 interface DraftStepsProps {
   draft: ImportDraft;
@@ -18,14 +18,14 @@ interface DraftStepsProps {
 function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElement {
   const { document, options, pickedAt, excludedDrugNames, fileName } = draft;
   const [isReviewing, setIsReviewing] = useState(false);
-  // Held here, so that a look back at the columns keeps the switches.
-  const [selections, setSelections] = useState<RowSelections>(new Map());
+  // Held here, so that a change to the columns or answers keeps them.
+  const [decisions, setDecisions] = useState(NO_DECISIONS);
   const result = useMemo(
     () => readRows(document, options, pickedAt),
     [document, options, pickedAt],
   );
-  const rows = useMemo(
-    () => excludeDrugNames(result.rows, excludedDrugNames),
+  const filteredResult = useMemo(
+    () => ({ ...result, rows: excludeDrugNames(result.rows, excludedDrugNames) }),
     [result, excludedDrugNames],
   );
   useDiscardGuard(true);
@@ -33,9 +33,10 @@ function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElem
   return isReviewing ? (
     <ReviewStep
       fileName={fileName}
-      result={{ ...result, rows }}
-      selections={selections}
-      onChangeSelections={setSelections}
+      document={document}
+      result={filteredResult}
+      decisions={decisions}
+      onChangeDecisions={setDecisions}
       onBack={() => setIsReviewing(false)}
       onImported={onImported}
     />
@@ -54,8 +55,7 @@ export function ImportScreen(): ReactElement {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [importedRowCount, setImportedRowCount] = useState<number | null>(null);
   // Loads the history for matching while the user is still choosing a file.
-  useRecords('doseEntry');
-  useRecords('weightReading');
+  useStoredEntries();
 
   if (importedRowCount !== null) return <ResultStep rowCount={importedRowCount} />;
   if (!draft) return <PickFileStep onPicked={setDraft} />;

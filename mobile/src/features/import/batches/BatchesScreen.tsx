@@ -23,12 +23,14 @@ export function BatchesScreen(): ReactElement {
   const batches = useRecords('importBatch');
   const doses = useRecords('doseEntry', { includeFuture: true });
   const readings = useRecords('weightReading', { includeFuture: true });
-  const isLoading = batches.isLoading || doses.isLoading || readings.isLoading;
+  const symptoms = useRecords('symptomEntry');
+  const isLoading = [batches, doses, readings, symptoms].some((query) => query.isLoading);
 
   async function confirmUndo(batch: ImportBatch): Promise<void> {
     const { recordCount, editedCount } = countBatchRecords(batch, [
       ...doses.records,
       ...readings.records,
+      ...symptoms.records,
     ]);
     const isConfirmed = await requestConfirmation({
       title: text.formatConfirmTitle(recordCount),

@@ -1,24 +1,21 @@
 import {
   COLUMN_ROLES,
-  findColumnAmbiguities,
   listColumns,
   type ColumnMapping,
   type ColumnRole,
   type CsvTable,
 } from '@cairnwell/core/csvImport';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActionButton, MenuRow, NoticeBanner, RowGroup, spaces, Typography } from '@/design';
+import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
 import { columnRoleNames, importText } from '@/i18n/import';
 import { ColumnSheet } from './ColumnSheet';
-import { formatAmbiguity, formatColumnName, formatSamples } from './formatColumn';
+import { formatColumnName, formatSamples } from './formatColumn';
+import { SymptomColumnsRow } from './SymptomColumnsRow';
 
 interface ColumnRoleListProps {
   title: string;
   table: CsvTable;
-  /** Every table of the document, including `table`. */
-  tables: readonly CsvTable[];
   onChange: (mapping: ColumnMapping) => void;
 }
 
@@ -29,17 +26,12 @@ function listMainRoles(mapping: ColumnMapping): ColumnRole[] {
     : ['date', 'type', 'value', 'unit', 'drugName'];
 }
 
-export function ColumnRoleList({
-  title,
-  table,
-  tables,
-  onChange,
-}: ColumnRoleListProps): ReactElement {
+export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps): ReactElement {
   const { mapping } = table;
   const [isExpanded, setIsExpanded] = useState(false);
+  const [hasSymptoms] = useState(Boolean(mapping.symptoms?.length));
   const [editedRole, setEditedRole] = useState<ColumnRole | null>(null);
-  const columns = listColumns(table);
-  const ambiguities = useMemo(() => findColumnAmbiguities(table, tables), [table, tables]);
+  const columns = useMemo(() => listColumns(table), [table]);
   const roles = COLUMN_ROLES.filter(
     (role) => isExpanded || mapping[role] !== undefined || listMainRoles(mapping).includes(role),
   );
@@ -50,13 +42,11 @@ export function ColumnRoleList({
         {roles.map((role) => {
           const column = columns.find(({ index }) => index === mapping[role]);
           const columnName = formatColumnName(column);
-          const ambiguity = ambiguities.find((item) => item.role === role);
-          const notice = ambiguity && formatAmbiguity(ambiguity);
           return (
             <MenuRow
               key={role}
               title={columnRoleNames[role]}
-              accessibilityLabel={`${columnRoleNames[role]}: ${joinLabelParts(columnName, column && formatSamples(column), notice)}`}
+              accessibilityLabel={`${columnRoleNames[role]}: ${joinLabelParts(columnName, column && formatSamples(column))}`}
               onPress={() => setEditedRole(role)}
             >
               <Typography variant="caption" numberOfLines={2}>
@@ -71,14 +61,16 @@ export function ColumnRoleList({
                   columnName
                 )}
               </Typography>
-              {notice ? (
-                <View style={styles.notice}>
-                  <NoticeBanner message={notice} />
-                </View>
-              ) : null}
             </MenuRow>
           );
         })}
+        {(isExpanded || hasSymptoms) && (
+          <SymptomColumnsRow
+            columns={columns}
+            mapping={mapping}
+            onChange={(symptoms) => onChange({ ...mapping, symptoms })}
+          />
+        )}
       </RowGroup>
       {!isExpanded && (
         <ActionButton
@@ -103,5 +95,3 @@ export function ColumnRoleList({
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginTop: spaces.sm } });

@@ -1,19 +1,15 @@
-import {
-  findMissingRole,
-  listDrugNames,
-  listUnansweredOptions,
-  type ColumnMapping,
-  type ReadResult,
-} from '@cairnwell/core/csvImport';
+import { findMissingRole, type ColumnMapping, type ReadResult } from '@cairnwell/core/csvImport';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactElement } from 'react';
-import { ActionButton, CardHeader, NoticeBanner, ScreenLayout } from '@/design';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ActionButton, CardHeader, NoticeBanner, ScreenLayout, Typography } from '@/design';
 import { importText } from '@/i18n/import';
-import type { ImportDraft } from '../importDraft';
+import { listDrugNames, listUnansweredOptions, type ImportDraft } from '../importDraft';
 import { StepCounter } from '../StepCounter';
 import { ColumnRoleList } from './ColumnRoleList';
+import { formatUnmappedColumns } from './formatColumn';
 import { MedicineFilter } from './MedicineFilter';
 import { OptionQuestion } from './OptionQuestion';
+import { StatusQuestion } from './StatusQuestion';
 
 interface MappingStepProps {
   draft: ImportDraft;
@@ -37,7 +33,11 @@ export function MappingStep({
   // One part of several may be left unmapped on purpose.
   const missingRoles = tables.map(({ mapping }) => findMissingRole(mapping));
   const missingRole = missingRoles.includes(null) ? null : missingRoles[0];
-  const isComplete = !missingRole && unansweredOptions.length === 0;
+  const unmappedText = useMemo(() => formatUnmappedColumns(tables), [tables]);
+  const errorMessage =
+    (missingRole && text.missingRole[missingRole]) ||
+    (unansweredOptions.length > 0 && text.unanswered) ||
+    (result.hasTooManyEntries && text.tooManyEntries);
 
   function changeMapping(tableIndex: number, mapping: ColumnMapping): void {
     const nextTables = tables.map((table, index) =>
@@ -53,31 +53,41 @@ export function MappingStep({
       headerTrailing={<StepCounter stepNumber={2} />}
       footer={
         <>
-          {isSubmitted && !isComplete && (
-            <NoticeBanner
-              tone="error"
-              message={missingRole ? text.missingRole[missingRole] : text.unanswered}
-            />
-          )}
+          {isSubmitted && errorMessage ? (
+            <NoticeBanner tone="error" message={errorMessage} />
+          ) : null}
           <ActionButton
             label={text.continue}
-            onPress={isComplete ? onContinue : () => setIsSubmitted(true)}
+            onPress={errorMessage ? () => setIsSubmitted(true) : onContinue}
           />
         </>
       }
     >
       <CardHeader icon={FileSpreadsheet} title={draft.fileName} />
-      {[...result.questions].map(([name, example]) => (
-        <OptionQuestion
-          key={name}
-          name={name}
-          example={example}
-          people={result.people}
-          options={draft.options}
-          isInvalid={isSubmitted && unansweredOptions.includes(name)}
-          onChange={(answer) => onChange({ ...draft, options: { ...draft.options, ...answer } })}
-        />
-      ))}
+      {[...result.questions].map(
+        ([name, example]) =>
+          name !== 'statuses' && (
+            <OptionQuestion
+              key={name}
+              name={name}
+              example={example}
+              people={result.people}
+              options={draft.options}
+              isInvalid={isSubmitted && unansweredOptions.includes(name)}
+              onChange={(answer) =>
+                onChange({ ...draft, options: { ...draft.options, ...answer } })
+              }
+            />
+          ),
+      )}
+      <StatusQuestion
+        statuses={result.statuses}
+        isSubmitted={isSubmitted}
+        onChange={(cell, meaning) => {
+          const statuses = new Map(draft.options.statuses).set(cell, meaning);
+          onChange({ ...draft, options: { ...draft.options, statuses } });
+        }}
+      />
       <MedicineFilter
         drugNames={listDrugNames(result.rows)}
         excludedDrugNames={draft.excludedDrugNames}
@@ -88,10 +98,11 @@ export function MappingStep({
           key={index}
           title={tables.length > 1 ? text.formatTableTitle(index + 1) : text.columns}
           table={table}
-          tables={tables}
+
           onChange={(mapping) => changeMapping(index, mapping)}
         />
       ))}
+      {unmappedText ? <Typography variant="caption">{unmappedText}</Typography> : null}
     </ScreenLayout>
   );
 }

@@ -19,7 +19,7 @@ const YEAR_CHOICE_COUNT = 8;
 const MAX_PERSON_COUNT = 40;
 
 interface OptionQuestionProps {
-  name: ImportOptionName;
+  name: Exclude<ImportOptionName, 'statuses'>;
   /** The first cell that depends on the answer. */
   example: string;
   people: readonly string[];
@@ -74,6 +74,16 @@ export function OptionQuestion({
         >
           <Typography variant="caption">{text.weightUnitHint}</Typography>
         </QuestionCard>
+      );
+    case 'waistUnit':
+      return (
+        <QuestionCard
+          label={text.formatWaistUnit(example)}
+          options={text.waistUnits}
+          value={options.waistUnit}
+          isInvalid={isInvalid}
+          onChange={(waistUnit) => onChange({ waistUnit })}
+        />
       );
     case 'drugName':
       return (

@@ -1,4 +1,9 @@
-import type { Column, ColumnAmbiguity } from '@cairnwell/core/csvImport';
+import {
+  listColumns,
+  listUnmappedColumns,
+  type Column,
+  type CsvTable,
+} from '@cairnwell/core/csvImport';
 import { importText } from '@/i18n/import';
 
 export function formatColumnName(column: Column | undefined): string {
@@ -10,14 +15,12 @@ export function formatSamples({ samples }: Column): string {
   return [...new Set(samples)].slice(0, 2).join(' · ');
 }
 
-export function formatAmbiguity({ quantity, mappedColumn, otherColumn }: ColumnAmbiguity): string {
-  const formatName = (column: Column): string =>
-    column.header && mappedColumn.header === otherColumn.header
-      ? importText.mapping.formatNumberedHeader(column.header, column.index + 1)
-      : formatColumnName(column);
-  return importText.mapping.formatAmbiguity(
-    quantity,
-    formatName(mappedColumn),
-    formatName(otherColumn),
-  );
+/** Names the columns that hold data and are not imported. Tables with one header share columns. */
+export function formatUnmappedColumns(tables: readonly CsvTable[]): string | null {
+  const columns = tables.flatMap((table) => {
+    const siblings = tables.filter(({ headers }) => headers === table.headers);
+    return listUnmappedColumns(listColumns(table), ...siblings.map(({ mapping }) => mapping));
+  });
+  const names = [...new Set(columns.map(formatColumnName))];
+  return names.length > 0 ? importText.mapping.formatUnmapped(names) : null;
 }

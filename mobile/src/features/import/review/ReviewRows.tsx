@@ -1,14 +1,15 @@
-import type { ImportRow, RowError, RowSource, UnreadLine } from '@cairnwell/core/csvImport';
-import type { WeightUnit } from '@cairnwell/core/entities';
-import { formatMedicine } from '@cairnwell/core/medication';
-import { formatDayAndMonth, toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatBodyWeight } from '@cairnwell/core/units';
+import type { CsvLine, ImportRow, RowCorrection, RowError } from '@cairnwell/core/csvImport';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProfile, useToday } from '@/data';
 import {
+  IconButton,
   MenuRow,
+  NoticeBanner,
+  OptionGroup,
   spaces,
   SwitchRow,
   Tag,
@@ -17,94 +18,142 @@ import {
   useIsStackedLayout,
 } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
-import { describeRowProblem, importText } from '@/i18n/import';
+import { describeRowProblem, importReviewText as text } from '@/i18n/importReview';
+import { formatRowDetails, formatRowValue, formatSource } from './formatRow';
 import type { RowItem } from './useReviewItems';
 
-const MAX_LINE_TEXT_LENGTH = 300;
-const NO_BREAK_SPACE = '\u00A0';
+const TRACKERS_BY_TYPE = {
+  dose: 'medication',
+  weight: 'weight',
+  bodyFat: 'weight',
+  waist: 'weight',
+  symptom: 'wellbeing',
+} as const;
 
-interface EntryRowProps {
+type Decision = keyof typeof text.decisions;
+
+interface CorrectableRowProps {
+  source: ImportRow | RowError;
+  onOpenCorrection: () => void;
+  children: ReactNode;
+}
+
+interface EntryRowProps extends Pick<CorrectableRowProps, 'onOpenCorrection'> {
   item: RowItem;
-  weightUnit: WeightUnit;
-  today: LocalDate;
-  onChange: (isSelected: boolean) => void;
+  onSelect: (isSelected: boolean) => void;
+  onCorrect: (correction: RowCorrection) => void;
 }
 
-function formatSource({ lineNumber, originalDate, originalValue }: RowSource): string {
-  return importText.review.formatOriginal(lineNumber, [originalDate, originalValue]);
-}
-
-function formatValue(row: ImportRow, weightUnit: WeightUnit): string {
-  if (row.type === 'dose') {
-    return row.status === 'taken'
-      ? formatMedicine(row)
-      : importText.review.formatNotTaken(formatMedicine(row));
-  }
-  const kilograms = formatBodyWeight(row.weightKg, 'kg');
-  if (weightUnit === 'kg') return kilograms;
-  return `${kilograms} (${formatBodyWeight(row.weightKg, weightUnit).replace(/ /g, NO_BREAK_SPACE)})`;
-}
-
-function formatTime({ timestamp, utcOffsetMinutes, hasTime }: ImportRow, today: LocalDate): string {
-  const date = formatDayAndMonth(toLocalDate(timestamp, utcOffsetMinutes), today);
-  return hasTime ? `${date}, ${toLocalTime(timestamp, utcOffsetMinutes)}` : date;
-}
-
-export function EntryRow({
-  item: { row, match, isOutlier, isSelected },
-  weightUnit,
-  today,
-  onChange,
-}: EntryRowProps): ReactElement {
-  const isStacked = useIsStackedLayout();
-  const tracker = row.type === 'dose' ? 'medication' : 'weight';
-  const value = formatValue(row, weightUnit);
-  const time = formatTime(row, today);
-  const tagText = isOutlier ? importText.review.outlier : match && importText.review.matches[match];
+function CorrectableRow({ source, onOpenCorrection, children }: CorrectableRowProps): ReactElement {
   return (
-    <SwitchRow
-      icon={isStacked ? undefined : trackerIcons[tracker]}
-      color={tracker}
-      title={value}
-      accessibilityLabel={joinLabelParts(value, time, tagText, formatSource(row))}
-      value={isSelected}
-      onChange={onChange}
-    >
-      <Typography variant="captionStrong">{time}</Typography>
-      <Typography variant="caption">{formatSource(row)}</Typography>
+    <View style={styles.entry}>
+      <View style={styles.row}>
+        <View style={styles.content}>{children}</View>
+        <IconButton
+          label={text.correction.formatOpen(source.type, source.lineNumber)}
+          icon={Pencil}
+          color="textSecondary"
+          onPress={onOpenCorrection}
+        />
+      </View>
+      <Typography variant="caption">{formatSource(source)}</Typography>
+    </View>
+  );
+}
+
+/** A row that needs review has a choice with no default; any other has a switch. */
+export function EntryRow({
+  item: { row, match, reason, isSelected, isCorrected },
+  onSelect,
+  onCorrect,
+  onOpenCorrection,
+}: EntryRowProps): ReactElement {
+  const title = formatRowValue(row, useProfile().weightUnit);
+  const details = formatRowDetails(row, useToday());
+  const tagText = match ? text.matches[match] : isCorrected ? text.correction.corrected : null;
+  const label = joinLabelParts(title, details, tagText, formatSource(row));
+  const tracker = TRACKERS_BY_TYPE[row.type];
+  const icon = useIsStackedLayout() ? undefined : trackerIcons[tracker];
+  const heading = { icon, color: tracker, title, titleVariant: 'label' } as const;
+  const content = (
+    <>
+      <Typography variant="captionStrong">{details}</Typography>
       {tagText ? (
         <View style={styles.tag}>
           <Tag label={tagText} tone="accent" />
         </View>
       ) : null}
-    </SwitchRow>
+    </>
+  );
+
+  function changeDecision(decision: Decision): void {
+    if (decision === 'include' || decision === 'exclude') onSelect(decision === 'include');
+    else if (row.type === 'dose' && row.status === decision) onSelect(true);
+    else onCorrect({ status: decision });
+  }
+
+  if (!reason) {
+    return (
+      <CorrectableRow source={row} onOpenCorrection={onOpenCorrection}>
+        <SwitchRow
+          {...heading}
+          accessibilityLabel={label}
+          value={isSelected === true}
+          onChange={onSelect}
+        >
+          {content}
+        </SwitchRow>
+      </CorrectableRow>
+    );
+  }
+  const decisions: Decision[] =
+    row.type === 'dose' ? ['taken', 'skipped', 'exclude'] : ['include', 'exclude'];
+  const selectedDecision = row.type === 'dose' ? row.status : 'include';
+  return (
+    <View style={styles.question}>
+      <CorrectableRow source={row} onOpenCorrection={onOpenCorrection}>
+        <MenuRow {...heading}>{content}</MenuRow>
+      </CorrectableRow>
+      <NoticeBanner message={text.reasons[reason]} />
+      <OptionGroup
+        label={label}
+        appearance="segments"
+        options={decisions.map((value) => ({ value, label: text.decisions[value] }))}
+        value={isSelected === undefined ? null : isSelected ? selectedDecision : 'exclude'}
+        onChange={changeDecision}
+      />
+    </View>
   );
 }
 
-export function ProblemRow({ error }: { error: RowError }): ReactElement {
-  const isStacked = useIsStackedLayout();
+export function ProblemRow({
+  error,
+  onOpenCorrection,
+}: { error: RowError } & Pick<CorrectableRowProps, 'onOpenCorrection'>): ReactElement {
+  const icon = useIsStackedLayout() ? undefined : CircleAlert;
+  return (
+    <CorrectableRow source={error} onOpenCorrection={onOpenCorrection}>
+      <MenuRow icon={icon} color="error" title={describeRowProblem(error)} />
+    </CorrectableRow>
+  );
+}
+
+export function UnreadLineRow({ line }: { line: CsvLine }): ReactElement {
+  const icon = useIsStackedLayout() ? undefined : CircleMinus;
   return (
     <MenuRow
-      icon={isStacked ? undefined : CircleAlert}
-      color="error"
-      title={describeRowProblem(error)}
-      subtitle={formatSource(error)}
+      icon={icon}
+      color="textSecondary"
+      title={text.unreadLine}
+      subtitle={formatSource(line)}
     />
   );
 }
 
-export function UnreadLineRow({ line }: { line: UnreadLine }): ReactElement {
-  const isStacked = useIsStackedLayout();
-  const text = importText.review;
-  const icon = line.hasPlausibleEntry ? CircleAlert : CircleMinus;
-  return (
-    <MenuRow
-      icon={isStacked ? undefined : icon}
-      color={line.hasPlausibleEntry ? 'error' : 'textSecondary'}
-      title={line.hasPlausibleEntry ? text.unreadEntry : text.unreadLine}
-      subtitle={text.formatOriginal(line.lineNumber, line.cells).slice(0, MAX_LINE_TEXT_LENGTH)}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ tag: { marginTop: spaces.xs } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spaces.sm },
+  entry: { paddingBottom: spaces.md },
+  content: { flex: 1 },
+  question: { gap: spaces.sm, paddingBottom: spaces.lg },
+  tag: { marginTop: spaces.xs },
+});

@@ -1,87 +1,80 @@
-import type { ReadResult } from '@cairnwell/core/csvImport';
+import type { CsvDocument, ImportRow, ReadResult, RowError } from '@cairnwell/core/csvImport';
 import FileSearch from 'lucide-react-native/icons/file-search';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, useTransition, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useProfile, useToday } from '@/data';
 import {
   ActionButton,
-  CardHeader,
   LoadingIndicator,
   OptionGroup,
   ScreenLayout,
   StatusMessage,
-  SurfaceCard,
-  Typography,
   VirtualList,
 } from '@/design';
-import { importText } from '@/i18n/import';
+import { importReviewText as text } from '@/i18n/importReview';
 import { StepCounter } from '../StepCounter';
+import { CorrectionSheet } from './CorrectionSheet';
+import { correctRow, selectRows, type ReviewDecisions } from './reviewDecisions';
 import { EntryRow, ProblemRow, UnreadLineRow } from './ReviewRows';
-import { useReviewItems, type ReviewItem, type RowSelections } from './useReviewItems';
+import { ReviewSummary } from './ReviewSummary';
+import { useReviewItems, type ReviewItem } from './useReviewItems';
 import { useSaveBatch } from './useSaveBatch';
 
 interface ReviewStepProps {
   fileName: string;
+  document: CsvDocument;
   result: ReadResult;
-  selections: RowSelections;
-  onChangeSelections: (selections: RowSelections) => void;
+  decisions: ReviewDecisions;
+  onChangeDecisions: (decisions: ReviewDecisions) => void;
   onBack: () => void;
   onImported: (rowCount: number) => void;
 }
 
 export function ReviewStep({
   fileName,
+  document,
   result,
-  selections,
-  onChangeSelections,
+  decisions,
+  onChangeDecisions,
   onBack,
   onImported,
 }: ReviewStepProps): ReactElement {
-  const text = importText.review;
-  const today = useToday();
-  const { weightUnit } = useProfile();
   const saveBatch = useSaveBatch(fileName);
-  const { items, selectedRows, uncertainCount, otherLineCount, isLoading } = useReviewItems(
-    result,
-    selections,
-  );
+  const review = useReviewItems(document, result, decisions);
+  const { items, selectedRows, counts } = review;
   const [filter, setFilter] = useState<ReviewItem['category'] | 'all'>('all');
+  const [editedSource, setEditedSource] = useState<ImportRow | RowError | null>(null);
   const [isSaving, startSaving] = useTransition();
-
-  const selectedCount = selectedRows.length;
-  const skippedCount = result.rows.length - selectedCount;
-  const errorCount = result.errors.length;
-  const doseCount = selectedRows.filter(({ type }) => type === 'dose').length;
   const filters = text.filters.filter(
     ({ value }) =>
       value === 'all' || value === filter || items.some(({ category }) => category === value),
   );
 
   async function confirmImport(): Promise<void> {
-    if (await saveBatch(selectedRows, skippedCount + errorCount)) onImported(selectedCount);
+    const omittedCount = counts.skipped + counts.undecided + counts.problem;
+    if (await saveBatch?.(selectedRows, omittedCount)) onImported(counts.selected);
+  }
+
+  function renderItem(item: ReviewItem): ReactElement {
+    if ('line' in item) return <UnreadLineRow line={item.line} />;
+    if ('error' in item)
+      return <ProblemRow error={item.error} onOpenCorrection={() => setEditedSource(item.error)} />;
+    return (
+      <EntryRow
+        item={item}
+        onSelect={(isSelected) => onChangeDecisions(selectRows(decisions, [item.key], isSelected))}
+        onCorrect={(correction) => onChangeDecisions(correctRow(decisions, item.key, correction))}
+        onOpenCorrection={() => setEditedSource(item.row)}
+      />
+    );
   }
 
   const header = (
     <>
-      <SurfaceCard>
-        <CardHeader icon={FileSpreadsheet} title={fileName} />
-        <View>
-          <Typography variant="title">
-            {text.formatSelected(doseCount, selectedCount - doseCount)}
-          </Typography>
-          <Typography color="textSecondary">
-            {text.formatCounts(selectedCount, skippedCount, errorCount)}
-          </Typography>
-        </View>
-        {errorCount > 0 && <Typography variant="caption">{text.problemHint}</Typography>}
-        {uncertainCount > 0 && (
-          <Typography variant="captionStrong">{text.formatUncertain(uncertainCount)}</Typography>
-        )}
-        {otherLineCount > 0 && (
-          <Typography variant="caption">{text.formatUnread(otherLineCount)}</Typography>
-        )}
-      </SurfaceCard>
+      <ReviewSummary
+        fileName={fileName}
+        tables={document.tables}
+        review={review}
+        onAcceptAll={() => onChangeDecisions(selectRows(decisions, review.undecidedKeys, true))}
+      />
       {filters.length > 2 && (
         <OptionGroup
           label={text.filterLabel}
@@ -95,7 +88,7 @@ export function ReviewStep({
   );
 
   // During the save the rows would match their own records.
-  const isBusy = isLoading || isSaving;
+  const isBusy = review.isLoading || !saveBatch || isSaving;
   return (
     <ScreenLayout
       title={text.title}
@@ -105,8 +98,8 @@ export function ReviewStep({
       footer={
         !isBusy && (
           <ActionButton
-            label={text.formatConfirm(selectedCount)}
-            isDisabled={selectedCount === 0}
+            label={text.formatConfirm(counts.selected)}
+            isDisabled={counts.selected === 0}
             onPress={() => startSaving(confirmImport)}
           />
         )
@@ -119,23 +112,18 @@ export function ReviewStep({
           items={items.filter(({ category }) => filter === 'all' || category === filter)}
           getKey={({ key }) => key}
           header={header}
-          renderItem={(item) =>
-            'error' in item ? (
-              <ProblemRow error={item.error} />
-            ) : 'line' in item ? (
-              <UnreadLineRow line={item.line} />
-            ) : (
-              <EntryRow
-                item={item}
-                weightUnit={weightUnit}
-                today={today}
-                onChange={(isSelected) =>
-                  onChangeSelections(new Map(selections).set(item.row, isSelected))
-                }
-              />
-            )
-          }
+          renderItem={renderItem}
           emptyContent={<StatusMessage icon={FileSearch} {...text.empty} />}
+        />
+      )}
+      {editedSource && (
+        <CorrectionSheet
+          source={editedSource}
+          onSubmit={(correction) => {
+            onChangeDecisions(correctRow(decisions, editedSource.key, correction));
+            setEditedSource(null);
+          }}
+          onClose={() => setEditedSource(null)}
         />
       )}
     </ScreenLayout>

@@ -1,89 +1,90 @@
 import {
-  findOutlierWeights,
-  matchRows,
+  listUnreadLines,
+  reviewRows,
+  type CsvDocument,
+  type CsvLine,
   type ImportRow,
   type ReadResult,
+  type ReviewedRow,
   type RowError,
-  type RowMatch,
-  type UnreadLine,
 } from '@cairnwell/core/csvImport';
 import { useMemo } from 'react';
-import { useRecords } from '@/data';
+import type { ReviewCounts } from '@/i18n/importReview';
+import type { ReviewDecisions } from './reviewDecisions';
+import { useStoredEntries } from './useStoredEntries';
 
-/** The rows that the user has switched on or off. */
-export type RowSelections = ReadonlyMap<ImportRow, boolean>;
-
-export interface RowItem {
+export interface RowItem extends ReviewedRow {
   key: string;
-  category: 'new' | 'matched';
-  row: ImportRow;
-  match: RowMatch;
-  isOutlier: boolean;
-  isSelected: boolean;
+  category: 'check' | 'new' | 'matched';
+  /** Undefined for a row that needs review, until the user decides. */
+  isSelected: boolean | undefined;
+  isCorrected: boolean;
 }
 export type ReviewItem =
   | RowItem
-  | { key: string; category: 'problem'; error: RowError }
-  | { key: string; category: 'problem' | 'unread'; line: UnreadLine };
+  | { key: string; category: 'check'; error: RowError }
+  | { key: string; category: 'unread'; line: CsvLine };
 
-interface Review {
-  /** Errors, then what needs checking, then rows in file order, then the other lines. */
+export interface Review {
+  /** The rows that need review, the errors, the other rows, and then the unread lines. */
   items: ReviewItem[];
   selectedRows: ImportRow[];
-  uncertainCount: number;
-  otherLineCount: number;
+  undecidedKeys: string[];
+  counts: ReviewCounts;
+  unreadLineCount: number;
   isLoading: boolean;
 }
 
-/** A row is selected unless it has a match, until the user switches it. */
-export function useReviewItems(
-  { rows, errors, unreadLines }: ReadResult,
-  selections: RowSelections,
-): Review {
-  const { records: doses, isLoading: areDosesLoading } = useRecords('doseEntry');
-  const { records: readings, isLoading: areReadingsLoading } = useRecords('weightReading');
-  const isLoading = areDosesLoading || areReadingsLoading;
-  const matches = useMemo(
-    () => (isLoading ? [] : matchRows(rows, doses, readings)),
-    [isLoading, rows, doses, readings],
-  );
-  const outliers = useMemo(() => findOutlierWeights(rows), [rows]);
+function createRowItem(item: ReviewedRow, { selections, corrections }: ReviewDecisions): RowItem {
+  const { row, match, reason } = item;
+  const isCorrected = corrections.has(row.key);
+  return {
+    ...item,
+    key: row.key,
+    category: reason ? 'check' : match ? 'matched' : 'new',
+    isSelected: selections.get(row.key) ?? (reason && !isCorrected ? undefined : !match),
+    isCorrected,
+  };
+}
 
-  const rowItems = rows.map((row, index): RowItem => {
-    const match = matches[index] ?? null;
-    return {
-      key: `row-${index}`,
-      category: match ? 'matched' : 'new',
-      row,
-      match,
-      isOutlier: !match && outliers.has(row),
-      isSelected: selections.get(row) ?? !match,
-    };
-  });
+export function useReviewItems(
+  document: CsvDocument,
+  result: ReadResult,
+  decisions: ReviewDecisions,
+): Review {
+  const storedEntries = useStoredEntries();
+  const reviewedRows = useMemo(
+    () => (storedEntries ? reviewRows(result, decisions.corrections, storedEntries) : []),
+    [result, decisions.corrections, storedEntries],
+  );
+  const unreadLines = useMemo(() => listUnreadLines(document, result), [document, result]);
+
+  const entryItems = reviewedRows.map((item): ReviewItem =>
+    'row' in item
+      ? createRowItem(item, decisions)
+      : { key: item.key, category: 'check', error: item },
+  );
   const lineItems = unreadLines.map((line, index): ReviewItem => ({
-    key: `line-${index}`,
-    category: line.hasPlausibleEntry ? 'problem' : 'unread',
+    key: `line ${index}`,
+    category: 'unread',
     line,
   }));
-  const uncertainItems = [
-    ...rowItems.filter(({ isOutlier }) => isOutlier),
-    ...lineItems.filter(({ category }) => category === 'problem'),
-  ];
-  const otherLineItems = lineItems.filter(({ category }) => category === 'unread');
+  const rowItems = entryItems.filter((item) => 'row' in item);
+  const listRows = (isSelected: boolean | undefined): ImportRow[] =>
+    rowItems.filter((item) => item.isSelected === isSelected).map(({ row }) => row);
+  const selectedRows = listRows(true);
+  const undecidedKeys = listRows(undefined).map(({ key }) => key);
   return {
-    items: [
-      ...errors.map((error, index): ReviewItem => ({
-        key: `error-${index}`,
-        category: 'problem',
-        error,
-      })),
-      ...uncertainItems,
-      ...rowItems.filter(({ isOutlier }) => !isOutlier),
-      ...otherLineItems,
-    ],
-    selectedRows: rowItems.filter(({ isSelected }) => isSelected).map(({ row }) => row),
-    uncertainCount: uncertainItems.length,
-    otherLineCount: otherLineItems.length,
-    isLoading,
+    items: [...entryItems, ...lineItems],
+    selectedRows,
+    undecidedKeys,
+    counts: {
+      selected: selectedRows.length,
+      skipped: listRows(false).length,
+      undecided: undecidedKeys.length,
+      problem: entryItems.length - rowItems.length,
+    },
+    unreadLineCount: unreadLines.length,
+    isLoading: storedEntries === null,
   };
 }

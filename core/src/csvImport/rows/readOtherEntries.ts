@@ -1,0 +1,55 @@
+import { MEASUREMENT_RANGES, SYMPTOMS } from '../../entities';
+import { parseTypedNumber, roundTo } from '../../numbers';
+import { convertInchesToCm } from '../../units';
+import { convertWeightCell, findWeightUnit } from '../cells/weight';
+import { parseBoolean } from '../cells/words';
+import type { CsvLine, CsvTable, SymptomValue } from '../types';
+import type { ClassifiedLine } from './classifyLines';
+import { getCell, getHeader, isZero, type RequestOption, type ValueResult } from './context';
+
+const SEVERITIES = ['mild', 'moderate', 'severe'] as const;
+const AMOUNT_PATTERN = /^([\d.,]+) ?(%|kg|lbs?|cm|in|inch(?:es)?|["”])?$/i;
+
+/** Reads body fat or a waist. A fat mass becomes a percentage of `weight`, the line's own. */
+export function readMeasurement(
+  table: CsvTable,
+  line: ClassifiedLine,
+  type: 'bodyFat' | 'waist',
+  weight: ValueResult,
+  requestOption: RequestOption,
+): ValueResult {
+  const role = line.type === type && !getCell(table, line, type) ? 'value' : type;
+  const cell = getCell(table, line, role);
+  if (!cell || isZero(cell)) return null;
+  const [, numberText = '', suffix] = AMOUNT_PATTERN.exec(cell) ?? [];
+  const unitText =
+    suffix ?? (role === type ? getHeader(table, role) : getCell(table, line, 'unit'));
+  let value = parseTypedNumber(numberText) ?? 0;
+  const massUnit = findWeightUnit(unitText);
+  if (type === 'waist' && value && !/cm|centim/i.test(unitText)) {
+    const unit = /inch|(\b|_)ins?\b|["”]/i.test(unitText) ? 'in' : requestOption('waistUnit', cell);
+    if (!unit) return null;
+    if (unit === 'in') value = convertInchesToCm(value);
+  } else if (massUnit) {
+    if (!weight || !('value' in weight)) return null;
+    value = roundTo((100 * (convertWeightCell({ numberText }, massUnit) ?? 0)) / weight.value, 1);
+  }
+  const { min, max } = MEASUREMENT_RANGES[type];
+  return value >= min && value <= max ? { type, value } : { field: type, code: 'invalid_value' };
+}
+
+/** A rating is kept as the note and gives no severity, since each app has its own scale. */
+export function readSymptom(table: CsvTable, line: CsvLine, index: number): SymptomValue | null {
+  const [header, cell] = [table.headers[index] ?? '', line.cells[index]];
+  const name = header.replace(/ ?\(.*|\?$/, '');
+  if (!name || !cell || parseBoolean(cell) === false) return null;
+  const id = name
+    .toLowerCase()
+    .replace(/ /g, '')
+    .replace('rrhea', 'rrhoea')
+    .replace('belch', 'burp');
+  const symptom = SYMPTOMS.find((item) => item.toLowerCase() === id) ?? 'other';
+  const severity = SEVERITIES.find((item) => item === cell.toLowerCase()) ?? null;
+  const isMark = severity !== null || (!/\d/.test(cell) && parseBoolean(cell));
+  return { type: 'symptom', symptom, name, severity, note: isMark ? null : `${header}: ${cell}` };
+}

@@ -1,0 +1,42 @@
+import type { ReadResult, StatusMeaning } from '@cairnwell/core/csvImport';
+import type { ReactElement } from 'react';
+import { CardHeader, FieldFrame, OptionGroup, SurfaceCard, Typography } from '@/design';
+import { importText } from '@/i18n/import';
+import { MAX_STATUS_COUNT } from '../importDraft';
+
+interface StatusQuestionProps {
+  statuses: ReadResult['statuses'];
+  isSubmitted: boolean;
+  onChange: (cell: string, meaning: StatusMeaning) => void;
+}
+
+/** Maps each distinct cell of the status column. Only an unambiguous word is preselected. */
+export function StatusQuestion({
+  statuses,
+  isSubmitted,
+  onChange,
+}: StatusQuestionProps): ReactElement | null {
+  const text = importText.questions;
+  if (statuses.size === 0) return null;
+  return (
+    <SurfaceCard>
+      <CardHeader title={text.statuses} />
+      <Typography variant="caption">{text.statusesHint}</Typography>
+      {[...statuses].slice(0, MAX_STATUS_COUNT).map(([cell, meaning]) => (
+        <FieldFrame
+          key={cell}
+          label={text.formatStatusCell(cell)}
+          error={isSubmitted && !meaning ? text.needsAnswer : undefined}
+        >
+          <OptionGroup
+            label={text.formatStatusCell(cell)}
+            appearance="segments"
+            options={text.statusMeanings}
+            value={meaning}
+            onChange={(nextMeaning) => onChange(cell, nextMeaning)}
+          />
+        </FieldFrame>
+      ))}
+    </SurfaceCard>
+  );
+}
