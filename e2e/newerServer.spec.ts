@@ -80,7 +80,7 @@ test.describe('values from a newer release', { tag: '@record-safety' }, () => {
       '/weight': '90 kg',
       '/food': 'Porridge',
       '/food/search': 'Porridge',
-      '/movement': 'Add by hand',
+      '/movement': '30 min',
       '/wellbeing': 'Other',
       '/progress': '90 kg',
       '/summary': /Other1 of 1 check-in.*1 dose taken/,
