@@ -149,7 +149,7 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
     getSchema: () => profileSchema,
     deletePolicy: 'lastWriteWins',
     fieldMerge: {
-      groups: [['heightCm', 'goalWeightKg']],
+      groups: [['heightCm', 'goalWeightKg', 'maintenanceRange']],
       sets: ['enabledFeatures'],
       consents: ['coachConsentAt'],
     },

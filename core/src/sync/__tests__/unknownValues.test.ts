@@ -8,5 +8,13 @@ test('an unknown enum value hides its record only where any substitute would be 
       .filter((field) => toKnownRecord(entity, { [field]: 'newerValue' })[field] === undefined)
       .map((field) => `${entity}.${field}`),
   );
-  expect(fieldsWithoutSubstitute).toEqual(['doseEntry.status', 'weightReading.kind', 'sourceSetting.kind', 'reminderSetting.kind', 'medicineDose.status', 'vitalReading.kind', 'goalChange.field']);
+  expect(fieldsWithoutSubstitute).toEqual([
+    'doseEntry.status',
+    'weightReading.kind',
+    'sourceSetting.kind',
+    'reminderSetting.kind',
+    'medicineDose.status',
+    'vitalReading.kind',
+    'goalChange.field',
+  ]);
 });

@@ -58,11 +58,24 @@ describe('profile', () => {
     expect((await readProfile()).enabledFeatures).toEqual(['weight', 'food']);
   });
 
-  test('merges height and goal weight as one', async () => {
-    const { phone, tablet, readProfile } = await createDevices({ heightCm: 160, goalWeightKg: 80 });
-    await phone.saveChanges(patchProfile({ goalWeightKg: 50 }));
+  test('merges height, goal weight and maintenance range as one', async () => {
+    const { phone, tablet, readProfile } = await createDevices({
+      heightCm: 160,
+      goalWeightKg: 80,
+      maintenanceRange: null,
+    });
+    await phone.saveChanges(
+      patchProfile({
+        goalWeightKg: 50,
+        maintenanceRange: { minKg: 50, maxKg: 54, startDate: '2027-06-01' },
+      }),
+    );
     await tablet.saveChanges(patchProfile({ heightCm: 190 }));
-    expect(await readProfile()).toMatchObject({ heightCm: 190, goalWeightKg: 80 });
+    expect(await readProfile()).toMatchObject({
+      heightCm: 190,
+      goalWeightKg: 80,
+      maintenanceRange: null,
+    });
   });
 
   test('is not changed by a setup that is skipped later', async () => {

@@ -52,13 +52,24 @@ const stepArbitrary = fc.oneof(
 
 /** Leaves the outdated device, index 0, with records that hold values it does not know. */
 const SHARED_HISTORY_STEPS = [
-  ...['logWater', 'toggleSymptom', 'editProfile'].map((action) => ({ type: 'commitAction', deviceIndex: 1, action, targetIndex: 5, monthIndex: 1 })),
+  ...['logWater', 'toggleSymptom', 'editProfile'].map((action) => ({
+    type: 'commitAction',
+    deviceIndex: 1,
+    action,
+    targetIndex: 5,
+    monthIndex: 1,
+  })),
   ...[1, 0].map((deviceIndex) => ({ type: 'completeSync', deviceIndex })),
 ];
 
 export const scheduleArbitrary = fc.noBias(
   fc.record({
     pageSize: fc.constantFrom(2000, 2000, 3),
-    steps: fc.tuple(fc.constantFrom([], SHARED_HISTORY_STEPS), fc.array(stepArbitrary, { maxLength: 60, size: 'max' })).map((parts) => parts.flat()),
+    steps: fc
+      .tuple(
+        fc.constantFrom([], SHARED_HISTORY_STEPS),
+        fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
+      )
+      .map((parts) => parts.flat()),
   }),
 );
