@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createAccount, expect, goOffline, goOnline, resumeApp, test } from './support';
+import { createAccount, doubleTap, expect, goOffline, goOnline, resumeApp, test } from './support';
 import { submitLogin } from './support/accountSteps';
 import { failSecondPage, restoreChangeFeed } from './support/firstPull';
 import { launchSession } from './support/session';
@@ -194,7 +194,7 @@ test(
   'answers from the user’s records, and a refusal outranks a card',
   { tag: ['@coach-answers', '@journey'] },
   async ({ page, openApp }) => {
-    await openApp({
+    const account = await openApp({
       path: '/ask',
       now: '2027-03-11T13:30',
       profile: { coachConsentAt: 1, weightUnit: 'kg', enabledFeatures: ['weight', 'medication'] },
@@ -218,6 +218,11 @@ test(
 
     await sendQuestion(page, 'I missed Monday, when is my next dose?');
     await expect(latestReply).toContainText(/I can’t advise on doses.*111.*999/);
+    await doubleTap(getButton(page, 'Save for my next review'));
+    await expect(latestReply).toContainText('On your review list');
+    await expect
+      .poll(() => account.listRecords('reviewQuestion'))
+      .toMatchObject([{ text: 'I missed Monday, when is my next dose?', isAsked: false }]);
     await getButton(page, 'Find the official leaflet').click();
     await page.getByRole('button', { name: 'NHS medicines A to Z' }).click();
     expect(await listOpenedUrls(page)).toEqual(['https://www.nhs.uk/medicines/']);

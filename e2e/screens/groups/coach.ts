@@ -9,6 +9,7 @@ export const COACH_GROUPS: readonly ScreenGroup[] = [
     { name: 'ask-consent', path: '/ask' },
     { name: 'ask-empty', steps: ['Agree and start'], expectedText: 'What’s on your mind?' },
     { name: 'ask', steps: [fillField('Your question', 'Should I double my dose?'), 'Send'], expectedText: 'I can’t advise on doses' },
+    { name: 'ask-question-saved', steps: ['Save for my next review'], expectedText: 'On your review list' },
     { name: 'ask-leaflets', steps: ['Find the official leaflet'] },
     { name: 'ask-options', steps: ['Close', waitForSheetToClose, 'Coach options'] },
     { name: 'ask-offline', steps: ['Close', goOffline, fillField('Your question', 'What is a quick lunch?'), 'Send'], expectedText: 'Try again' },

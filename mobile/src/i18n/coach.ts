@@ -52,6 +52,7 @@ export const coachText = {
     findLeaflet: 'Find the official leaflet',
     pagesTitle: 'Official information',
     saveQuestion: 'Save for my next review',
+    questionListed: 'On your review list',
     questionSaved: 'Saved for your next review',
   },
   records: {
@@ -64,6 +65,7 @@ export const coachText = {
     noDoses: 'No doses logged',
     noSite: 'No site recorded',
     noSummary: 'Turn on Weight, Food, Water or Movement to see a summary here.',
+    strip: { taken: 'Taken', planned: 'Planned', axisLabels: ['A week ago', 'Today', 'In a week'] },
     chooseTrackers: 'Choose trackers',
     formatTrackerOff: (tracker: string): string =>
       `${tracker} is turned off, so there’s nothing to show.`,

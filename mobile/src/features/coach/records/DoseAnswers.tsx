@@ -1,15 +1,23 @@
 import type { DoseEntry } from '@cairnwell/core/entities';
-import { findLastInjection, formatMedicine, getDoseDate } from '@cairnwell/core/medication';
-import type { SummaryRange } from '@cairnwell/core/progress';
+import {
+  findLastInjection,
+  formatMedicine,
+  getCountedDate,
+  getDoseDate,
+  listCountedDoses,
+} from '@cairnwell/core/medication';
+import { isDateInRange, type SummaryRange } from '@cairnwell/core/progress';
 import { formatDayAndMonth, formatEntryTime } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRecords, useToday } from '@/data';
-import { LoadingIndicator, Typography } from '@/design';
-import { useNextDoseSummary } from '@/features/medication';
+import { LoadingIndicator, spaces, Typography } from '@/design';
+import { InjectionSiteThumbnail, useNextDoseSummary } from '@/features/medication';
 import { createDoseHeadline } from '@/features/timeline';
 import { coachText } from '@/i18n/coach';
 import { injectionSiteNames } from '@/i18n/medication';
 import { describeRange } from './describeFigures';
+import { DoseStrip } from './DoseStrip';
 import { FigureText } from './FigureText';
 
 const text = coachText.records;
@@ -26,6 +34,7 @@ export function NextDoseAnswer(): ReactElement {
           {note}
         </Typography>
       ) : null}
+      <DoseStrip />
     </>
   );
 }
@@ -37,7 +46,13 @@ export function LastDoseAnswer(): ReactElement {
   const dose = records.findLast(isTaken);
   if (!dose) return <FigureText title={text.noDoses} />;
   return (
-    <FigureText title={formatEntryTime(dose.takenAt, dose, today)} detail={formatMedicine(dose)} />
+    <>
+      <FigureText
+        title={formatEntryTime(dose.takenAt, dose, today)}
+        detail={formatMedicine(dose)}
+      />
+      <DoseStrip />
+    </>
   );
 }
 
@@ -50,27 +65,39 @@ export function InjectionSiteAnswer(): ReactElement {
   if (!dose) return <FigureText title={text.noDoses} />;
   const earlierDose = findLastInjection(records, dose.takenAt);
   return (
-    <>
-      <FigureText
-        title={dose.injectionSite ? injectionSiteNames[dose.injectionSite] : text.noSite}
-        detail={formatEntryTime(dose.takenAt, dose, today)}
-      />
-      {earlierDose?.injectionSite && (
-        <Typography variant="caption" color="text">
-          {text.formatEarlierSite(
-            injectionSiteNames[earlierDose.injectionSite],
-            formatDayAndMonth(getDoseDate(earlierDose), today),
-          )}
-        </Typography>
-      )}
-    </>
+    <View style={styles.siteRow}>
+      <View style={styles.siteText}>
+        <FigureText
+          title={dose.injectionSite ? injectionSiteNames[dose.injectionSite] : text.noSite}
+          detail={formatEntryTime(dose.takenAt, dose, today)}
+        />
+        {earlierDose?.injectionSite && (
+          <Typography variant="caption" color="text">
+            {text.formatEarlierSite(
+              injectionSiteNames[earlierDose.injectionSite],
+              formatDayAndMonth(getDoseDate(earlierDose), today),
+            )}
+          </Typography>
+        )}
+      </View>
+      {dose.injectionSite && <InjectionSiteThumbnail site={dose.injectionSite} />}
+    </View>
   );
 }
 
 export function DoseCountAnswer({ range }: { range: SummaryRange }): ReactElement {
   const today = useToday();
-  const { records, isLoading } = useRecords('doseEntry', range);
+  const plans = useRecords('medicationPlan').records;
+  const { records, isLoading } = useRecords('doseEntry');
   if (isLoading) return <LoadingIndicator />;
-  const figure = createDoseHeadline(records) ?? { title: text.noDoses };
+  const doses = listCountedDoses(plans, records).filter((dose) =>
+    isDateInRange(getCountedDate(dose), range),
+  );
+  const figure = createDoseHeadline(doses) ?? { title: text.noDoses };
   return <FigureText {...figure} period={describeRange(range, today)} />;
 }
+
+const styles = StyleSheet.create({
+  siteRow: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
+  siteText: { flex: 1, gap: spaces.md },
+});

@@ -19,7 +19,7 @@ const text = medicationText.site;
 const MARKER_SIZE = 26;
 
 /** In points from the top of the centre line. The figure is a mirror image: left is on the left. */
-const SITE_OFFSETS: Record<InjectionSiteId, { x: number; y: number }> = {
+export const SITE_OFFSETS: Record<InjectionSiteId, { x: number; y: number }> = {
   armLeft: { x: -53, y: 101 },
   armRight: { x: 53, y: 101 },
   stomachLeft: { x: -22, y: 148 },
