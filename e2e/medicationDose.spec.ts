@@ -43,7 +43,7 @@ test('a dose becomes overdue after 24 hours, and a skip clears that', async ({ p
 
   await page.getByRole('button', { name: 'Next dose' }).click();
   await expect(
-    page.getByRole('button', { name: 'Yesterday, 09:00, Mounjaro 7.5 mg, Unwell, Skipped' }),
+    page.getByRole('button', { name: 'Yesterday, Mounjaro 7.5 mg, Unwell, Skipped' }),
   ).toBeVisible();
 });
 

@@ -43,7 +43,7 @@ test('logging without a plan leads through setting up a daily tablet', async ({
   await expect(page.getByRole('button', { name: 'Save dose' })).toBeVisible();
   await expect(page.getByRole('radiogroup', { name: 'Injection site' })).toBeHidden();
   await page.getByRole('button', { name: 'Save dose' }).click();
-  await expect(getNextDoseCard(page)).toContainText('Tomorrow, 07:00');
+  await expect(getNextDoseCard(page)).toContainText('next Tuesday 9 March, 07:00');
 });
 
 test('invalid values are explained and an unlisted strength is confirmed', async ({
@@ -84,6 +84,12 @@ test('a new medicine starts a new plan even when the clock is behind', async ({
   await page.getByRole('radio', { name: 'Wegovy', exact: true }).click();
   await expect(page.getByRole('textbox', { name: 'Dose', exact: true })).toHaveValue('');
   await page.getByRole('radio', { name: '1.7 mg' }).click();
+  await expect(page.getByText('Last dose: Mounjaro 7.5 mg, Monday 1 March')).toBeVisible();
+  await page.getByRole('button', { name: 'Save plan' }).click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Choose the date that your prescriber gave you.',
+  );
+  await fillPickerField(page, 'Start date', '2027-03-08');
   await page.getByRole('button', { name: 'Save plan' }).click();
 
   await expect(getNextDoseCard(page)).toContainText('Monday 8 March, 09:00');
@@ -92,7 +98,7 @@ test('a new medicine starts a new plan even when the clock is behind', async ({
     .poll(() => account.listRecords('medicationPlan'))
     .toMatchObject([
       { drugName: 'Mounjaro' },
-      { drugName: 'Wegovy', startDate: '2027-03-02', createdAt: 1_900_000_000_001 },
+      { drugName: 'Wegovy', startDate: '2027-03-08', createdAt: 1_900_000_000_001 },
     ]);
 });
 
@@ -104,13 +110,14 @@ test('editing and stopping a plan leave logged doses unchanged', async ({ page, 
   await page.getByRole('button', { name: 'Save plan' }).click();
   await expect(getNextDoseCard(page)).toContainText('Mounjaro 10 mg · in 9 hours');
 
-  await page.getByRole('button', { name: 'Stop plan' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Stop plan' }).click();
-  await expect(page.getByRole('heading', { name: 'No current plan' })).toBeVisible();
+  await page.getByRole('button', { name: 'Pause or finish' }).click();
+  await page.getByRole('radio', { name: 'Finish' }).click();
+  await page.getByRole('button', { name: 'Finish treatment' }).click();
+  await expect(getNextDoseCard(page)).toContainText('Treatment finished');
   await expect(
     page.getByRole('button', { name: 'Monday 1 March, 09:00, Mounjaro 7.5 mg' }),
   ).toBeVisible();
   await expect
     .poll(() => account.listRecords('medicationPlan'))
-    .toMatchObject([{ doseMg: 10, active: false }]);
+    .toMatchObject([{ doseMg: 7.5, active: false, endDate: '2027-03-07' }]);
 });

@@ -7,6 +7,7 @@ import { IMPORT_GROUPS } from './groups/import';
 import { MOVEMENT_GROUPS } from './groups/movement';
 import { ONBOARDING_GROUPS } from './groups/onboarding';
 import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
+import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
 import { TRACKER_GROUPS } from './groups/trackers';
@@ -17,6 +18,7 @@ import type { ScreenGroup } from './screenState';
 export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...ONBOARDING_GROUPS,
   ...TREATMENT_GROUPS,
+  ...PLAN_HISTORY_GROUPS,
   ...TRACKER_GROUPS,
   ...SPEAK_GROUPS,
   ...MOVEMENT_GROUPS,

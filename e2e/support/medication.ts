@@ -40,7 +40,7 @@ export const WEEKLY_PLAN_RECORDS = {
 };
 
 export function getNextDoseCard(page: Page): Locator {
-  return page.getByRole('group', { name: 'Next dose' });
+  return page.getByRole('group', { name: /^(Next dose|Dose)$/ });
 }
 
 export async function fillPickerField(page: Page, label: string, value: string): Promise<void> {

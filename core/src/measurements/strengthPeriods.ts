@@ -1,9 +1,18 @@
-import { INTERVAL_DAYS_RANGE, type DoseEntry } from '../entities';
-import { isSameMedicine } from '../medication';
-import { DAY_MS, type Timestamp } from '../time';
+import type { DoseEntry, MedicationPlan } from '../entities';
+import {
+  findPeriodOnDate,
+  getDoseDate,
+  isSameMedicine,
+  isUnrecordedBreak,
+  listPlanPeriods,
+  listTreatmentBreaks,
+} from '../medication';
+import { DAY_MS, toTimestamp, type Timestamp } from '../time';
 
 /** How long a period lasts after its last dose; bridges one skipped week. */
 export const STRENGTH_PERIOD_EXTENSION_DAY_COUNT = 14;
+/** Assumed for doses on a date without a plan, such as imported ones. */
+const DEFAULT_INTERVAL_DAYS = 7;
 
 export interface StrengthPeriod {
   doseMg: number;
@@ -13,22 +22,35 @@ export interface StrengthPeriod {
   end: Timestamp;
 }
 
-function isSamePeriod(dose: DoseEntry, nextDose: DoseEntry): boolean {
-  return (
-    dose.doseMg === nextDose.doseMg &&
-    nextDose.takenAt - dose.takenAt <= (INTERVAL_DAYS_RANGE.max + 1) * DAY_MS &&
-    (dose.drugName === nextDose.drugName || isSameMedicine(dose.drugName, nextDose.drugName))
-  );
-}
+/**
+ * Groups consecutive taken doses of one medicine and strength. A break, recorded or not, ends a
+ * group. `doses` are in ascending time order.
+ */
+export function listStrengthPeriods(
+  doses: readonly DoseEntry[],
+  plans: readonly MedicationPlan[],
+): StrengthPeriod[] {
+  const planPeriods = listPlanPeriods(plans);
+  const stopTimes = listTreatmentBreaks(plans).map(({ startDate }) => toTimestamp(startDate));
 
-/** Groups consecutive taken doses of one medicine and strength. `doses` are in ascending time order. */
-export function listStrengthPeriods(doses: readonly DoseEntry[]): StrengthPeriod[] {
+  function isSamePeriod(dose: DoseEntry, nextDose: DoseEntry): boolean {
+    const date = getDoseDate(dose);
+    const intervalDays =
+      findPeriodOnDate(planPeriods, date)?.plan.intervalDays ?? DEFAULT_INTERVAL_DAYS;
+    return (
+      dose.doseMg === nextDose.doseMg &&
+      !isUnrecordedBreak(date, getDoseDate(nextDose), intervalDays) &&
+      (dose.drugName === nextDose.drugName || isSameMedicine(dose.drugName, nextDose.drugName))
+    );
+  }
+
   const takenDoses = doses.filter((dose) => dose.status === 'taken');
   const periods: StrengthPeriod[] = [];
   let startIndex = 0;
   for (const [index, dose] of takenDoses.entries()) {
     const nextDose = takenDoses[index + 1];
-    if (nextDose && isSamePeriod(dose, nextDose)) continue;
+    const stopTime = stopTimes.find((timestamp) => timestamp > dose.takenAt) ?? Infinity;
+    if (nextDose && nextDose.takenAt < stopTime && isSamePeriod(dose, nextDose)) continue;
     const firstDose = takenDoses[startIndex] ?? dose;
     const latestEnd = dose.takenAt + STRENGTH_PERIOD_EXTENSION_DAY_COUNT * DAY_MS;
     periods.push({
@@ -36,7 +58,7 @@ export function listStrengthPeriods(doses: readonly DoseEntry[]): StrengthPeriod
       firstDose,
       doseCount: index - startIndex + 1,
       start: firstDose.takenAt,
-      end: Math.min(latestEnd, nextDose?.takenAt ?? Infinity),
+      end: Math.min(latestEnd, stopTime, nextDose?.takenAt ?? Infinity),
     });
     startIndex = index + 1;
   }

@@ -8,9 +8,9 @@ export const CHART_RANGES = [7, 30, 90, 'all'] as const;
 /** A number of days, or the whole history. */
 export type ChartRange = (typeof CHART_RANGES)[number];
 
-/** The start date is inclusive, so that 7 days hold two weekly weigh-ins. `all` has none. */
+/** Returns the first of `range` days that end with `today`. `all` has none. */
 export function getRangeStartDate(range: number | 'all', today: LocalDate): LocalDate | undefined {
-  return range === 'all' ? undefined : addDays(today, -range);
+  return range === 'all' ? undefined : addDays(today, 1 - range);
 }
 
 /** Returns the last value minus the first, or null for fewer than two `readings`. */

@@ -110,3 +110,26 @@ export function proposeDoseLinks(records: TreatmentRecords, draft: DoseDraft): D
     packId: isSkipped ? null : proposePackId(records, draft, intervalDays),
   };
 }
+
+/**
+ * Returns the links to store with `draft`: those that the user chose, and otherwise the proposed
+ * ones. An edit keeps the links of `storedDose` unless it changes what they depend on.
+ */
+export function resolveDoseLinks(
+  records: TreatmentRecords,
+  draft: DoseDraft & Partial<Omit<DoseLinks, 'planId'>>,
+  storedDose?: DoseEntry,
+): DoseLinks {
+  const proposal = proposeDoseLinks(records, draft);
+  const isKept = storedDose?.status === draft.status && storedDose.drugName === draft.drugName;
+  const { planId, plannedDate } =
+    isKept && storedDose.takenAt === draft.takenAt ? storedDose : proposal;
+  const { packId } = isKept && storedDose.doseMg === draft.doseMg ? storedDose : proposal;
+  const isSkipped = draft.status === 'skipped';
+  return {
+    // A dose keeps its first name after the plan's is corrected, and then matches no plan by name.
+    planId: planId ?? (storedDose?.drugName === draft.drugName ? storedDose.planId : null),
+    plannedDate: isSkipped ? (draft.plannedDate ?? plannedDate ?? proposal.plannedDate) : null,
+    packId: isSkipped || draft.packId === null ? null : (draft.packId ?? packId),
+  };
+}

@@ -1,15 +1,15 @@
 import type { DoseEntry, EntityFields, MedicationPlan, MedicineForm } from '../entities';
 import { DAY_MS, toLocalDate, toLocalTime, type EntryTime, type Timestamp } from '../time';
-import { proposeDoseLinks, type TreatmentRecords } from './doseLinks';
+import { resolveDoseLinks, type TreatmentRecords } from './doseLinks';
 import { findMedicineByBrand, isSameMedicine } from './medicines';
 import { findNearestPlan, findPeriodOnDate, listPlanPeriods } from './periods';
 import { getDoseDate } from './plannedDates';
 
-/** The fields of a dose that the user chooses. */
-export interface DoseDetails extends Pick<
-  DoseEntry,
-  'doseMg' | 'status' | 'skipReason' | 'injectionSite'
-> {
+/** The fields of a dose that the user chooses. An absent link is proposed. */
+export interface DoseDetails
+  extends
+    Pick<DoseEntry, 'drugName' | 'doseMg' | 'status' | 'skipReason' | 'injectionSite' | 'note'>,
+    Partial<Pick<DoseEntry, 'plannedDate' | 'packId'>> {
   entryTime: EntryTime;
 }
 
@@ -82,7 +82,10 @@ export function findDoubleDoseIds(
 }
 
 /** The form of a dose without a plan comes from its brand. */
-export function getDoseForm(dose: DoseEntry, plans: readonly MedicationPlan[]): MedicineForm {
+export function getDoseForm(
+  dose: Pick<DoseEntry, 'drugName' | 'planId' | 'injectionSite'>,
+  plans: readonly MedicationPlan[],
+): MedicineForm {
   if (dose.injectionSite) return 'injection';
   const plan = plans.find(({ id }) => id === dose.planId);
   return (plan ?? findMedicineByBrand(dose.drugName))?.form ?? 'injection';
@@ -91,20 +94,19 @@ export function getDoseForm(dose: DoseEntry, plans: readonly MedicationPlan[]): 
 type DetailFields = Omit<DoseDetails, 'entryTime'> &
   Pick<DoseEntry, 'takenAt' | 'utcOffsetMinutes'>;
 
-function buildDetailFields({
-  entryTime,
-  doseMg,
-  status,
-  skipReason,
-  injectionSite,
-}: DoseDetails): DetailFields {
+function buildDetailFields(details: DoseDetails): DetailFields {
+  const { drugName, doseMg, status, note, plannedDate, packId, entryTime } = details;
   return {
+    drugName,
     doseMg,
     status,
+    note,
+    plannedDate,
+    packId,
     takenAt: entryTime.timestamp,
     utcOffsetMinutes: entryTime.utcOffsetMinutes,
-    skipReason: status === 'skipped' ? skipReason : null,
-    injectionSite: status === 'taken' ? injectionSite : null,
+    skipReason: status === 'skipped' ? details.skipReason : null,
+    injectionSite: status === 'taken' ? details.injectionSite : null,
   };
 }
 
@@ -112,25 +114,21 @@ function buildDetailFields({
 export function buildDoseFields(
   records: TreatmentRecords,
   details: Partial<DoseDetails> &
-    Pick<DoseEntry, 'drugName' | 'doseMg'> & { entryTime: EntryTime; source?: 'app' | 'watch' },
+    Pick<DoseDetails, 'drugName' | 'doseMg' | 'entryTime'> & { source?: 'app' | 'watch' },
   now: Timestamp,
 ): Required<EntityFields<'doseEntry'>> {
+  const defaults = { status: 'taken', skipReason: null, injectionSite: null, note: null } as const;
   const draft = {
-    ...buildDetailFields({ status: 'taken', skipReason: null, injectionSite: null, ...details }),
-    drugName: details.drugName,
-    hasTime: true,
-    note: null,
+    ...buildDetailFields({ ...defaults, ...details }),
+    hasTime: details.entryTime.hasTime ?? true,
     source: details.source ?? 'app',
     importBatchId: null,
     createdAt: now,
   };
-  return { ...draft, ...proposeDoseLinks(records, draft) };
+  return { ...draft, ...resolveDoseLinks(records, draft) };
 }
 
-/**
- * A dose without a time gains one only when the edit changes its time of day. Its links are kept
- * unless its status changes.
- */
+/** A dose without a time gains one only when the edit changes its time of day. `records` omit it. */
 export function buildDosePatch(
   records: TreatmentRecords,
   dose: DoseEntry,
@@ -140,11 +138,9 @@ export function buildDosePatch(
   const hasTimeChanged =
     toLocalTime(fields.takenAt, fields.utcOffsetMinutes) !==
     toLocalTime(dose.takenAt, dose.utcOffsetMinutes);
-  const otherDoses = records.doses.filter(({ id }) => id !== dose.id);
   return {
     ...fields,
-    ...(fields.status !== dose.status &&
-      proposeDoseLinks({ ...records, doses: otherDoses }, { ...dose, ...fields })),
+    ...resolveDoseLinks(records, { ...dose, ...fields }, dose),
     hasTime: dose.hasTime || hasTimeChanged,
   };
 }

@@ -3,6 +3,7 @@ export {
   countPackDoses,
   listSkippableDates,
   proposeDoseLinks,
+  resolveDoseLinks,
   type TreatmentRecords,
 } from './doseLinks';
 export {
@@ -14,13 +15,7 @@ export {
   getDoseForm,
   type DoseDetails,
 } from './doses';
-export {
-  createDoseFormSchema,
-  createPlanFormSchema,
-  createPlanFormValues,
-  type DoseFormValues,
-  type PlanFormValues,
-} from './forms';
+export { createDoseFormSchema, type DoseFormValues } from './doseForm';
 export {
   DOSE_FRACTION_DIGIT_COUNT,
   findMedicineByBrand,
@@ -34,17 +29,29 @@ export {
 export {
   findCurrentPlan,
   findNearestPlan,
+  findPeriodOnDate,
   findPlanOnDate,
   isMedicineChange,
+  isUnrecordedBreak,
   listPlanPeriods,
   listTreatmentBreaks,
+  type PlanPeriod,
+  type TreatmentBreak,
 } from './periods';
 export { getDoseDate, getLaterDate } from './plannedDates';
-export { buildPlanFields, type PlanSettings } from './plans';
+export { changePlan, correctPlan, removePlan, stopTreatment, type PlanWrite } from './planChanges';
+export {
+  createCorrectionFormValues,
+  createPlanFormSchema,
+  createPlanFormValues,
+  type PlanFormOutput,
+  type PlanFormValues,
+} from './planForm';
 export {
   calculateSchedule,
   getScheduleStatus,
   hasScheduleHistory,
+  isStartDateUnconfirmed,
   listReminderTimes,
   listUpcomingDoses,
   type DoseSchedule,

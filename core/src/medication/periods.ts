@@ -2,6 +2,9 @@ import { compareByCreation, type MedicationPlan } from '../entities';
 import { addDays, countDaysBetween, type LocalDate } from '../time';
 import { isSameMedicine } from './medicines';
 
+/** A gap this much longer than the interval is a break, not a few unlogged doses. */
+const MAX_DELAY_DAY_COUNT = 21;
+
 /** The dates on which a plan row holds. */
 export interface PlanPeriod {
   plan: MedicationPlan;
@@ -121,4 +124,13 @@ export function listTreatmentBreaks(plans: readonly MedicationPlan[]): Treatment
       reason: plan.endReason,
     };
   });
+}
+
+/** True when the gap between two doses is a break, although no plan records one. */
+export function isUnrecordedBreak(
+  date: LocalDate,
+  nextDate: LocalDate,
+  intervalDays: number,
+): boolean {
+  return countDaysBetween(date, nextDate) > intervalDays + MAX_DELAY_DAY_COUNT;
 }

@@ -60,18 +60,16 @@ export function listRemainingCourses(
     const courseDoses = listCourseDoses(course, courses, doses);
     const lastTakenDose = courseDoses.findLast(({ status }) => status === 'taken');
     const plannedDate = findDateAfterDose(course, lastTakenDose);
+    const skippedDates = new Set(
+      courseDoses.flatMap((dose) => (dose.status === 'skipped' && dose.plannedDate) || []),
+    );
     // An interval that was lengthened while the dose was late still applies to it.
-    const earliestDate = lastTakenDose
-      ? findFollowingDate(periods, getDoseDate(lastTakenDose))
-      : plannedDate;
-    return {
-      course,
-      lastTakenDose,
-      nextDate: plannedDate && earliestDate && getLaterDate(plannedDate, earliestDate),
-      skippedDates: new Set(
-        courseDoses.flatMap((dose) => (dose.status === 'skipped' && dose.plannedDate) || []),
-      ),
-    };
+    const earliestDate =
+      lastTakenDose && plannedDate && !skippedDates.has(plannedDate)
+        ? findFollowingDate(periods, getDoseDate(lastTakenDose))
+        : plannedDate;
+    const nextDate = plannedDate && earliestDate && getLaterDate(plannedDate, earliestDate);
+    return { course, lastTakenDose, nextDate, skippedDates };
   });
 }
 
@@ -136,6 +134,19 @@ export function hasScheduleHistory(
       : addDays(course[0].startDate, -INTERVAL_DAYS_RANGE.max);
     return oldestDose !== undefined && getDoseDate(oldestDose) <= requiredDate;
   });
+}
+
+/** True when a medicine's first dose is next, and `lastDose` is later than any seen when dating it. */
+export function isStartDateUnconfirmed(
+  { plan, lastTakenDose }: DoseSchedule,
+  lastDose: DoseEntry | undefined,
+): boolean {
+  return (
+    !lastTakenDose &&
+    lastDose !== undefined &&
+    lastDose.takenAt > (plan.precedingDoseAt ?? 0) &&
+    addDays(getDoseDate(lastDose), INTERVAL_DAYS_RANGE.max) >= plan.startDate
+  );
 }
 
 export function getScheduleStatus(schedule: DoseSchedule, now: Timestamp): ScheduleStatus {

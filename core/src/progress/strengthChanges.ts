@@ -1,4 +1,4 @@
-import type { DoseEntry, WeightReading } from '../entities';
+import type { DoseEntry, MedicationPlan, WeightReading } from '../entities';
 import { calculateChange, listStrengthPeriods } from '../measurements';
 import { DAY_MS, type Timestamp } from '../time';
 
@@ -30,8 +30,9 @@ function findNearestReading(
 export function listStrengthChanges(
   doses: readonly DoseEntry[],
   weights: readonly WeightReading[],
+  plans: readonly MedicationPlan[],
 ): StrengthChange[] {
-  return listStrengthPeriods(doses).map(({ start, end, firstDose, doseCount }) => {
+  return listStrengthPeriods(doses, plans).map(({ start, end, firstDose, doseCount }) => {
     const readings = weights.filter(
       ({ measuredAt }) =>
         measuredAt >= start - READING_MARGIN_MS && measuredAt <= end + READING_MARGIN_MS,

@@ -1,10 +1,8 @@
 import { median } from 'es-toolkit/math/median';
 import { INTERVAL_DAYS_RANGE, type DoseEntry } from '../entities';
-import { getCountedDate } from '../medication';
+import { getCountedDate, isUnrecordedBreak } from '../medication';
 import { countDaysBetween, type LocalDate } from '../time';
 
-/** A gap this much longer than the interval is a break, not a few unlogged doses. */
-const MAX_DELAY_DAY_COUNT = 21;
 /** This many equal gaps in a row show an interval. */
 const STREAK_GAP_COUNT = 3;
 const MIN_INTERVAL_WITH_TOLERANCE = 5;
@@ -19,7 +17,7 @@ export interface DoseRun {
 }
 
 export function isBreakUntil({ lastDate, intervalDays }: DoseRun, date: LocalDate): boolean {
-  return countDaysBetween(lastDate, date) > intervalDays + MAX_DELAY_DAY_COUNT;
+  return isUnrecordedBreak(lastDate, date, intervalDays);
 }
 
 function matchesInterval(gapDays: number, intervalDays: number): boolean {

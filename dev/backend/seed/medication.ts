@@ -14,10 +14,11 @@ const DOSE_TIME = '20:00';
 const INTERVAL_DAYS = 7;
 const SKIPPED_DOSE_INDEX = 17;
 
-function getDoseMg(doseIndex: number): number {
-  if (doseIndex < 4) return 2.5;
-  return doseIndex < 12 ? 5 : 7.5;
-}
+const STRENGTH_STEPS = [
+  { firstDoseIndex: 0, doseMg: 2.5 },
+  { firstDoseIndex: 4, doseMg: 5 },
+  { firstDoseIndex: 12, doseMg: 7.5 },
+];
 
 /** A weekly plan whose next dose is due today. */
 export function generateMedication({
@@ -28,42 +29,48 @@ export function generateMedication({
 }: SeedContext): RecordVersion[] {
   const doseCount = Math.floor(dayCount / INTERVAL_DAYS);
   const startDate = addDays(toLocalDate(now), -doseCount * INTERVAL_DAYS);
-  const createdAt = toTimestamp(startDate);
-  const plan = createVersion('medicationPlan', {
-    id: createId(),
-    updatedAt: createdAt,
-    createdAt,
-    drugName: DRUG_NAME,
-    doseMg: getDoseMg(doseCount),
-    form: 'injection',
-    intervalDays: INTERVAL_DAYS,
-    startDate,
-    doseTime: DOSE_TIME,
-    remindersOn: true,
-    active: true,
-  });
+  const plans = STRENGTH_STEPS.filter(({ firstDoseIndex }) => firstDoseIndex <= doseCount).map(
+    ({ firstDoseIndex, doseMg }) => {
+      const date = addDays(startDate, firstDoseIndex * INTERVAL_DAYS);
+      return createVersion('medicationPlan', {
+        id: createId(),
+        updatedAt: toTimestamp(date),
+        createdAt: toTimestamp(date),
+        drugName: DRUG_NAME,
+        doseMg,
+        form: 'injection',
+        intervalDays: INTERVAL_DAYS,
+        startDate: date,
+        doseTime: DOSE_TIME,
+        remindersOn: true,
+        active: true,
+      });
+    },
+  );
 
   const doses = Array.from({ length: doseCount }, (_, doseIndex) => {
     const dueAt = toTimestamp(addDays(startDate, doseIndex * INTERVAL_DAYS), DOSE_TIME);
     const takenAt = dueAt + Math.floor(getRandom() * 35) * MINUTE_MS;
+    const stepIndex = STRENGTH_STEPS.findLastIndex((step) => step.firstDoseIndex <= doseIndex);
     const isSkipped = doseIndex === SKIPPED_DOSE_INDEX && doseIndex < doseCount - 1;
     const injectionSite = INJECTION_SITE_IDS[doseIndex % INJECTION_SITE_IDS.length] ?? null;
     return createVersion('doseEntry', {
       id: createId(),
       updatedAt: takenAt,
       createdAt: takenAt,
-      planId: plan.id,
+      planId: plans[stepIndex]?.id ?? null,
       drugName: DRUG_NAME,
-      doseMg: getDoseMg(doseIndex),
+      doseMg: STRENGTH_STEPS[stepIndex]?.doseMg ?? NaN,
       takenAt,
       utcOffsetMinutes: getUtcOffsetMinutes(takenAt),
       hasTime: true,
       status: isSkipped ? 'skipped' : 'taken',
       skipReason: isSkipped ? 'Away from home' : null,
+      plannedDate: isSkipped ? toLocalDate(dueAt) : null,
       injectionSite: isSkipped ? null : injectionSite,
       source: 'app',
       importBatchId: null,
     });
   });
-  return [plan, ...doses];
+  return [...plans, ...doses];
 }

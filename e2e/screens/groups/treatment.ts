@@ -8,8 +8,7 @@ export const TREATMENT_GROUPS: readonly ScreenGroup[] = [
   { name: 'treatment', account: DEMO_ACCOUNT, states: [
     { name: 'home', path: '/', steps: [setPermission('health', 'granted')], expectedText: /[\d,]+ steps/ },
     { name: 'medication', path: '/medication' },
-    { name: 'plan-stop', steps: ['Stop plan'] },
-    { name: 'supply', steps: ['Cancel', 'Edit pen'] },
+    { name: 'supply', steps: ['Edit pen'] },
     { name: 'plan', path: '/medication/plan' },
     { name: 'dose', path: '/medication/dose', steps: [chooseOption('Thigh, left')] },
     { name: 'dose-details', steps: [/^Change/] },

@@ -36,6 +36,12 @@ export const medicationText = {
   },
   schedule: {
     title: 'Next dose',
+    doseTitle: 'Dose',
+    checkStartNote:
+      'A dose of your previous medicine was logged after you chose this start date. Check the date with your prescriber.',
+    formatTakenToday: (time: string | null): string =>
+      time ? `Taken today, ${time}` : 'Taken today',
+    formatNext: (dateTime: string): string => `next ${dateTime}`,
     due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',
@@ -60,23 +66,37 @@ export const medicationText = {
     title: 'Your plan',
     medicineName: 'Medicine name',
     medicinePlaceholder: 'Choose or type',
-    medicineShortcuts: 'UK medicines',
-    newPlanHint: 'A different medicine starts a new plan. Your logged doses stay as they are.',
+    medicineShortcuts: 'Medicines',
+    newPlanHint:
+      'A different medicine starts a new plan, on the start date that your prescriber gave you. Your logged doses stay as they are.',
+    prefilledHint: 'Filled in from your latest doses. Check it against your prescription.',
     form: 'Form',
     interval: 'Days between doses',
     intervalShortcuts: 'How often',
     startDate: 'Start date',
+    changeDate: 'Applies from',
+    changeHint: 'Earlier days keep the plan that you had then.',
+    endDate: 'Last day',
+    correctionTitle: 'Correct your plan',
+    correction: {
+      title: 'I’m correcting a mistake',
+      subtitle: 'Such as a misspelt name. It adds no change to your history.',
+    },
+    replaceHistory: {
+      title: 'Replace later changes?',
+      message:
+        'You changed your plan after that date. This replaces those changes in your plan history. Your logged doses stay.',
+      confirmLabel: 'Replace',
+    },
+    remove: 'Remove from plan history',
+    removed: 'Removed from plan history',
     doseTime: 'Dose time',
     reminders: 'Remind me',
     remindersHint: 'A notification at your dose time',
     save: 'Save plan',
     saved: 'Plan saved',
     edit: 'Edit plan',
-    stop: 'Stop plan',
-    stopTitle: 'Stop this plan?',
-    stopMessage:
-      'Cairnwell will stop showing a next dose and sending its reminders. Your logged doses stay.',
-    stopped: 'Plan stopped',
+    formatNextChange: (title: string, date: string): string => `${title} from ${date}`,
     formatRoutine: (form: string, interval: string, time: string): string =>
       `${form} · ${interval} at ${time}`,
     formatStart: (date: string, hasStarted: boolean, hasReminder: boolean): string =>
@@ -88,6 +108,7 @@ export const medicationText = {
     saveLabels: { taken: 'Save dose', skipped: 'Save as skipped' },
     statusLabels: { taken: 'I took this dose', skipped: 'I skipped this dose' },
     savedMessages: { taken: 'Dose logged', skipped: 'Saved as skipped' },
+    formatSaved: (outcome: string, dateTime: string): string => `${outcome}. Next dose ${dateTime}`,
     savedWithPlan: 'Dose logged and plan updated',
     updatePlan: {
       title: 'Update my plan too',
@@ -97,7 +118,9 @@ export const medicationText = {
     remove: 'Remove dose',
     removed: 'Dose removed',
     change: 'Change',
-    changeLabel: 'Change dose, date or time',
+    changeLabel: 'Change medicine, dose, date or time',
+    plannedDate: 'Which dose?',
+    note: 'Note (optional)',
     reason: 'Reason',
     reasonPlaceholder: 'Choose or type',
     reasonShortcuts: 'Common reasons',
@@ -125,6 +148,7 @@ export const medicationText = {
     emptyTitle: 'No doses yet',
     emptyMessage: 'Tap Log dose to add one. You can add earlier doses too.',
     skipped: 'Skipped',
+    replacedSkip: 'Replaced by a later entry',
     sources: { watch: 'Watch', import: 'Imported' },
     double: 'Close to another dose',
     doubleNotice:

@@ -154,18 +154,21 @@ test('strength periods split on strength, medicine and a long break, but not on 
     importBatchId: null,
     ...fields,
   });
-  const periods = listStrengthPeriods([
-    createDose(0, 2.5),
-    createDose(7, 5, { status: 'skipped' }),
-    createDose(14, 2.5),
-    createDose(21, 5),
-    createDose(200, 5),
-    createDose(207, 5, { drugName: 'Wegovy' }),
-  ]);
+  const periods = listStrengthPeriods(
+    [
+      createDose(0, 2.5),
+      createDose(7, 5, { status: 'skipped' }),
+      createDose(14, 2.5),
+      createDose(21, 5),
+      createDose(112, 5),
+      createDose(119, 5, { drugName: 'Wegovy' }),
+    ],
+    [],
+  );
   expect(periods.map(({ doseMg, start, end }) => [doseMg, start / DAY_MS, end / DAY_MS])).toEqual([
     [2.5, 0, 21],
     [5, 21, 35],
-    [5, 200, 207],
-    [5, 207, 221],
+    [5, 112, 119],
+    [5, 119, 133],
   ]);
 });

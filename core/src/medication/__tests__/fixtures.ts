@@ -71,3 +71,14 @@ export function createPack(overrides: Partial<SupplyPack> = {}): SupplyPack {
     ...overrides,
   };
 }
+
+export function applyPlanWrites(plans, writes) {
+  return writes.reduce((rows, { type, id, fields }) => {
+    if (type === 'create')
+      return [...rows, createPlan({ ...fields, id: `plan-${fields.createdAt}` })];
+    return rows.flatMap((row) => {
+      if (row.id !== id) return row;
+      return type === 'delete' ? [] : { ...row, ...fields };
+    });
+  }, plans);
+}

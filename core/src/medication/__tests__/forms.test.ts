@@ -32,6 +32,8 @@ describe('plan form', () => {
 describe('dose form', () => {
   const schema = createDoseFormSchema(() => 1_812_000_000_000);
   const values = {
+    drugName: 'Mounjaro',
+    note: '',
     doseMg: '5',
     status: 'taken',
     skipReason: '',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  buildPlanFields,
+  changePlan,
   findCurrentPlan,
   isMarketedStrength,
   isMedicineChange,
@@ -64,7 +64,10 @@ describe('current plan', () => {
     [500, 500],
     [50, 201],
   ])('is created at now=%d with createdAt=%d', (now, expected) => {
-    expect(buildPlanFields(createPlan(), [olderPlan, newerPlan], now).createdAt).toBe(expected);
+    expect(
+      changePlan([olderPlan, newerPlan], createPlan({ drugName: 'Wegovy' }), now)[0].fields
+        .createdAt,
+    ).toBe(expected);
   });
 
   it.each([

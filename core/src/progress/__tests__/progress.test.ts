@@ -90,6 +90,7 @@ it('measures each strength between the readings nearest to its ends', () => {
       createWeight('2027-01-24', 97),
       { ...createWeight('2027-01-31', 69), correctedValue: 96 },
     ],
+    [],
   );
   expect(
     changes.map(({ firstDose, doseCount, changeKg }) => [firstDose.doseMg, doseCount, changeKg]),

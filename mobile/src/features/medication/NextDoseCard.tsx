@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AdaptiveRow, spaces, Typography } from '@/design';
+import { ActionButton, AdaptiveRow, spaces, Typography, useIsStackedLayout } from '@/design';
 import { SimpleTrackerCard, TrackerCard } from '@/features/common';
-import { medicationText } from '@/i18n/medication';
 import { medicineFormIcons } from './medicineFormIcons';
 import { ExpiryNotice } from './supply/ExpiryNotice';
+import { TakenMark } from './TakenMark';
 import { useNextDoseSummary } from './useNextDoseSummary';
 
 /** "Yesterday, 20:00" fits beside the button; a full date needs the card's width. */
 const MAX_INLINE_HEADLINE_LENGTH = 16;
 
 export function NextDoseCard(): ReactElement {
-  const { headline, detail, note, form, action } = useNextDoseSummary();
-  const isHeadlineInline = headline.length <= MAX_INLINE_HEADLINE_LENGTH;
+  const { title, headline, detail, note, form, isTakenToday, action } = useNextDoseSummary();
+  const isStacked = useIsStackedLayout();
+  const isHeadlineInline = !action || headline.length <= MAX_INLINE_HEADLINE_LENGTH;
   const headlineText = <Typography variant="title">{headline}</Typography>;
   return (
     <TrackerCard
       tracker="medication"
-      title={medicationText.schedule.title}
+      title={title}
       icon={form && medicineFormIcons[form]}
       href="/medication"
     >
@@ -28,7 +29,11 @@ export function NextDoseCard(): ReactElement {
             {isHeadlineInline && headlineText}
             <Typography variant="caption">{detail}</Typography>
           </View>
-          <ActionButton {...action} size="compact" />
+          {action ? (
+            <ActionButton {...action} size="compact" />
+          ) : (
+            isTakenToday && !isStacked && <TakenMark />
+          )}
         </AdaptiveRow>
       </View>
       {note ? (
@@ -42,10 +47,10 @@ export function NextDoseCard(): ReactElement {
 }
 
 export function SimpleNextDoseCard(): ReactElement {
-  const { headline, detail, note, action } = useNextDoseSummary();
+  const { title, headline, detail, note, action } = useNextDoseSummary();
   return (
     <SimpleTrackerCard
-      title={medicationText.schedule.title}
+      title={title}
       value={headline}
       detail={note ?? detail}
       href="/medication"

@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   toLocalDate,
   toLocalTime,
+  type LocalDate,
   type Timestamp,
 } from '@cairnwell/core/time';
 import { medicationText } from '@/i18n/medication';
@@ -35,6 +36,11 @@ function formatCountdown(dueAt: Timestamp, now: Timestamp): string {
     : text.formatCountdown(dayCount, 'day');
 }
 
+/** Returns "Monday 8 March, 09:00". */
+export function formatDueTime({ dueAt }: DoseSchedule, today: LocalDate): string {
+  return `${formatFullDate(toLocalDate(dueAt), today)}, ${toLocalTime(dueAt)}`;
+}
+
 export function describeSchedule(schedule: DoseSchedule, now: Timestamp): ScheduleDescription {
   const { plan, dueAt, skippedDate } = schedule;
   const status = getScheduleStatus(schedule, now);
@@ -44,7 +50,7 @@ export function describeSchedule(schedule: DoseSchedule, now: Timestamp): Schedu
   if (status === 'overdue') {
     return {
       headline: text.overdue,
-      note: text.formatOverdueNote(`${formatFullDate(dueDate, today)}, ${dueTime}`),
+      note: text.formatOverdueNote(formatDueTime(schedule, today)),
     };
   }
   if (status === 'skipped' && skippedDate) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { LabelledAction } from '@/design';
 import { medicationText } from '@/i18n/medication';
+import { treatmentText } from '@/i18n/treatment';
 
 export function openPlanEditor(): void {
   router.navigate('/medication/plan');
@@ -24,3 +25,15 @@ export const checkDoseAction: LabelledAction = {
   label: medicationText.schedule.checkDose,
   onPress: () => router.navigate('/medication'),
 };
+
+export const resumeAction: LabelledAction = {
+  label: treatmentText.resume,
+  onPress: openPlanEditor,
+};
+
+export function createCheckStartAction(planId: string): LabelledAction {
+  return {
+    label: medicationText.schedule.checkDose,
+    onPress: () => router.navigate({ pathname: '/medication/plan', params: { id: planId } }),
+  };
+}

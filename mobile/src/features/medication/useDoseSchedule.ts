@@ -1,3 +1,4 @@
+import type { DoseEntry } from '@cairnwell/core/entities';
 import {
   calculateSchedule,
   hasScheduleHistory,
@@ -5,8 +6,16 @@ import {
 } from '@cairnwell/core/medication';
 import { useLatestRecords, useRecords, useToday } from '@/data';
 
-/** Reads only the doses that affect it. `schedule` is absent while loading or with no planned dose. */
-export function useDoseSchedule(): { schedule: DoseSchedule | undefined; isLoading: boolean } {
+interface DoseScheduleState {
+  /** Absent while loading or with no planned dose. */
+  schedule: DoseSchedule | undefined;
+  /** The latest recent dose that was taken in treatment, of whichever medicine. */
+  lastDose: DoseEntry | undefined;
+  isLoading: boolean;
+}
+
+/** Reads only the doses that affect the schedule. */
+export function useDoseSchedule(): DoseScheduleState {
   // The schedule also depends on the device's time zone, which memoisation cannot observe.
   'use no memo';
   const today = useToday();
@@ -14,5 +23,9 @@ export function useDoseSchedule(): { schedule: DoseSchedule | undefined; isLoadi
   const { records, isLoading } = useLatestRecords('doseEntry', (doses) =>
     hasScheduleHistory(plans, doses, today),
   );
-  return { schedule: isLoading ? undefined : calculateSchedule(plans, records, today), isLoading };
+  const schedule = isLoading ? undefined : calculateSchedule(plans, records, today);
+  const lastDose = records.findLast(
+    (dose) => dose === schedule?.lastTakenDose || (dose.status === 'taken' && dose.planId !== null),
+  );
+  return { schedule, lastDose, isLoading };
 }

@@ -1,39 +1,97 @@
 import type { MedicineForm } from '@cairnwell/core/entities';
-import { formatMedicine, getScheduleStatus } from '@cairnwell/core/medication';
-import { useFutureRecords, useNow } from '@/data';
+import {
+  formatMedicine,
+  getDoseDate,
+  getDoseForm,
+  getScheduleStatus,
+  isStartDateUnconfirmed,
+  listTreatmentBreaks,
+} from '@cairnwell/core/medication';
+import { toLocalDate, toLocalTime } from '@cairnwell/core/time';
+import { useFutureRecords, useNow, useRecords } from '@/data';
 import type { LabelledAction } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
-import { describeSchedule } from './describeSchedule';
-import { checkDoseAction, logDoseAction, setUpPlanAction } from './medicationActions';
+import { treatmentText } from '@/i18n/treatment';
+import { describeSchedule, formatDueTime } from './describeSchedule';
+import { describeLastDose } from './describeTreatment';
+import {
+  checkDoseAction,
+  createCheckStartAction,
+  logDoseAction,
+  resumeAction,
+  setUpPlanAction,
+} from './medicationActions';
 import { useDoseSchedule } from './useDoseSchedule';
 
+const text = medicationText.schedule;
+
 interface NextDoseSummary {
+  title: string;
+  /** Never names the medicine; `detail` does. */
   headline: string;
   detail?: string;
   note?: string;
   form?: MedicineForm;
-  action: LabelledAction;
+  isTakenToday?: true;
+  /** Absent when there is nothing to do. */
+  action?: LabelledAction;
 }
 
 export function useNextDoseSummary(): NextDoseSummary {
-  const { schedule, isLoading } = useDoseSchedule();
+  const { schedule, lastDose, isLoading } = useDoseSchedule();
+  const plans = useRecords('medicationPlan').records;
   const now = useNow();
+  const today = toLocalDate(now);
   const hasFutureDose = useFutureRecords('doseEntry').length > 0;
-  if (isLoading) return { headline: commonText.loading, action: logDoseAction };
-  if (!schedule) {
-    const { title, summary } = medicationText.noPlan;
-    return { headline: title, detail: summary, action: setUpPlanAction };
+  if (isLoading) return { title: text.title, headline: commonText.loading, action: logDoseAction };
+
+  const startCheck = schedule &&
+    isStartDateUnconfirmed(schedule, lastDose) && {
+      note: text.checkStartNote,
+      action: createCheckStartAction(schedule.plan.id),
+    };
+  const prompts = { ...(hasFutureDose && { note: text.futureDoseNote }), ...startCheck };
+  const lastBreak = listTreatmentBreaks(plans).at(-1);
+  const stopHeadline = lastBreak && treatmentText.stopHeadlines[lastBreak.reason ?? 'stopped'];
+  const lastForm = lastDose && getDoseForm(lastDose, plans);
+  if (lastDose && getDoseDate(lastDose) === today && (schedule || lastBreak)) {
+    const time = lastDose.hasTime ? toLocalTime(lastDose.takenAt, lastDose.utcOffsetMinutes) : null;
+    return {
+      title: text.doseTitle,
+      headline: text.formatTakenToday(time),
+      detail: joinDetails(
+        formatMedicine(lastDose),
+        schedule ? text.formatNext(formatDueTime(schedule, today)) : stopHeadline,
+      ),
+      form: lastForm,
+      isTakenToday: true,
+      ...prompts,
+    };
   }
-  const { headline, countdown, note } = describeSchedule(schedule, now);
-  const { futureDoseHeadline, futureDoseNote } = medicationText.schedule;
-  // The future-dated dose may be the one that seems to be missing.
-  const isOverdueDoubtful = hasFutureDose && getScheduleStatus(schedule, now) === 'overdue';
-  return {
-    headline: isOverdueDoubtful ? futureDoseHeadline : headline,
-    detail: joinDetails(formatMedicine(schedule.plan), countdown),
-    note: hasFutureDose ? futureDoseNote : note,
-    form: schedule.plan.form,
-    action: isOverdueDoubtful ? checkDoseAction : logDoseAction,
-  };
+  if (schedule) {
+    const { headline, countdown, note } = describeSchedule(schedule, now);
+    // The future-dated dose may be the one that seems to be missing.
+    const isOverdueDoubtful = hasFutureDose && getScheduleStatus(schedule, now) === 'overdue';
+    return {
+      title: text.title,
+      headline: isOverdueDoubtful ? text.futureDoseHeadline : headline,
+      detail: joinDetails(formatMedicine(schedule.plan), countdown),
+      note,
+      form: schedule.plan.form,
+      action: isOverdueDoubtful ? checkDoseAction : logDoseAction,
+      ...prompts,
+    };
+  }
+  if (stopHeadline) {
+    return {
+      title: text.doseTitle,
+      headline: stopHeadline,
+      detail: lastDose && describeLastDose(lastDose, today),
+      form: lastForm,
+      action: lastBreak.reason === 'paused' ? resumeAction : undefined,
+    };
+  }
+  const { title, summary } = medicationText.noPlan;
+  return { title: text.title, headline: title, detail: summary, action: setUpPlanAction };
 }

@@ -4,7 +4,7 @@ import { listStrengthChanges } from '@cairnwell/core/progress';
 import { formatDayAndMonth } from '@cairnwell/core/time';
 import { formatWeightChange } from '@cairnwell/core/units';
 import { useState, type ReactElement } from 'react';
-import { useProfile, useToday } from '@/data';
+import { useProfile, useRecords, useToday } from '@/data';
 import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
 import { progressText } from '@/i18n/progress';
 
@@ -22,7 +22,8 @@ export function StrengthChangesCard({
   const { weightUnit } = useProfile();
   const today = useToday();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const changes = listStrengthChanges(doses, weights).reverse();
+  const plans = useRecords('medicationPlan').records;
+  const changes = listStrengthChanges(doses, weights, plans).reverse();
   if (changes.every(({ changeKg }) => changeKg === null)) return null;
   const text = progressText.strengths;
   return (

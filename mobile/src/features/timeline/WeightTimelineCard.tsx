@@ -24,6 +24,7 @@ export function WeightTimelineCard({ range = 'all' }: { range?: ChartRange }): R
   const { hasWeights, hasDoses } = useTimelineContent();
   const startDate = getRangeStartDate(range, today);
   const readings = useRecords('weightReading', { startDate });
+  const plans = useRecords('medicationPlan').records;
   const doses = useRecords('doseEntry', {
     startDate: startDate && addDays(startDate, -STRENGTH_PERIOD_EXTENSION_DAY_COUNT),
   });
@@ -48,6 +49,7 @@ export function WeightTimelineCard({ range = 'all' }: { range?: ChartRange }): R
         <TimelineChart
           weights={hasWeights ? filterReadingsByKind(readings.records, 'weight') : []}
           doses={hasDoses ? doses.records : []}
+          plans={plans}
           startDate={startDate}
           today={today}
         />

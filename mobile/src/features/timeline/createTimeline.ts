@@ -1,5 +1,5 @@
-import type { DoseEntry, Profile, WeightReading } from '@cairnwell/core/entities';
-import { getDoseDate } from '@cairnwell/core/medication';
+import type { DoseEntry, MedicationPlan, Profile, WeightReading } from '@cairnwell/core/entities';
+import { getCountedDate, listCountedDoses } from '@cairnwell/core/medication';
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ChartDescription, TimeSeriesChartProps } from '@/design/charts';
 import { createMeasurementSeries, describeReadings } from '@/features/weight';
@@ -10,12 +10,21 @@ export interface TimelineSources {
   weights: readonly WeightReading[];
   /** Those before `startDate` only set the strength in force at the start. */
   doses: readonly DoseEntry[];
+  plans: readonly MedicationPlan[];
   startDate: LocalDate | undefined;
   today: LocalDate;
 }
 
-export function listDosesInRange({ doses, startDate }: TimelineSources): readonly DoseEntry[] {
-  return startDate ? doses.filter((dose) => getDoseDate(dose) >= startDate) : doses;
+export function listDosesInRange({
+  plans,
+  doses,
+  startDate = '',
+  today,
+}: TimelineSources): readonly DoseEntry[] {
+  return listCountedDoses(plans, doses).filter((dose) => {
+    const date = getCountedDate(dose);
+    return date >= startDate && (date <= today || dose.status === 'taken');
+  });
 }
 
 /** Returns "25 doses taken. 1 skipped.", or an empty string without `doses`. */
@@ -43,7 +52,7 @@ export function createTimeline(
         endDate: today,
         series: createMeasurementSeries('weight', weights, profile, today),
         markers: createDoseMarkers(dosesInRange, today),
-        bands: createStrengthBands(doses),
+        bands: createStrengthBands(doses, sources.plans),
       },
       summary: `${weightSummary} ${describeDoses(dosesInRange)}`.trim(),
     },

@@ -15,7 +15,7 @@ interface SimpleTrackerCardProps {
   value: string;
   detail?: string;
   href: Href;
-  action: LabelledAction;
+  action?: LabelledAction;
 }
 
 /** A card of the simple Home: one figure and one large button. */
@@ -37,7 +37,7 @@ export function SimpleTrackerCard({
         <Typography variant={isStacked ? 'display' : 'figure'}>{value}</Typography>
         {detail ? <Typography>{detail}</Typography> : null}
       </PressTarget>
-      <ActionButton {...action} size="large" />
+      {action && <ActionButton {...action} size="large" />}
     </SurfaceCard>
   );
 }

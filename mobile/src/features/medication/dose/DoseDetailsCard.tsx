@@ -1,11 +1,11 @@
 import type { DoseEntry } from '@cairnwell/core/entities';
 import { formatMedicine } from '@cairnwell/core/medication';
 import { parseTypedNumber } from '@cairnwell/core/numbers';
-import { formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
+import { formatEntryTime, formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '@/data';
+import { useNow, useRecords } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
@@ -17,7 +17,7 @@ import {
 } from '@/design';
 import { joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
-import { formatDoseTime } from '../formatDoseTime';
+import { MedicineField } from '../MedicineField';
 import { StrengthField } from '../StrengthField';
 import type { DoseFormControl } from './useDoseForm';
 
@@ -39,6 +39,7 @@ export function DoseDetailsCard({
 }: DoseDetailsCardProps): ReactElement {
   const now = useNow();
   const today = toLocalDate(now);
+  const plans = useRecords('medicationPlan').records;
   const isStacked = useIsStackedLayout();
   const [doseText, entryTime] = useWatch({ control, name: ['doseMg', 'entryTime'] });
   const { errors } = useFormState({ control });
@@ -48,7 +49,7 @@ export function DoseDetailsCard({
   const doseMg = parseTypedNumber(doseText);
   const timeText =
     dose && dose.takenAt === entryTime?.timestamp
-      ? formatDoseTime(dose, today)
+      ? formatEntryTime(dose.takenAt, dose, today)
       : formatRelativeDateTime(entryTime?.timestamp ?? now, today, entryTime?.utcOffsetMinutes);
   return (
     <SurfaceCard>
@@ -74,6 +75,11 @@ export function DoseDetailsCard({
         <>
           <Divider />
           <FormEntryTimeField control={control} name="entryTime" today={today} />
+          <MedicineField
+            control={control}
+            name="drugName"
+            drugNames={[...new Set(plans.map((plan) => plan.drugName))]}
+          />
           <StrengthField control={control} name="doseMg" drugName={drugName} />
         </>
       )}

@@ -1,13 +1,10 @@
-import {
-  MAX_SKIP_REASON_LENGTH,
-  type MedicationPlan,
-  type MedicineForm,
-} from '@cairnwell/core/entities';
+import { MAX_NOTE_LENGTH } from '@cairnwell/core/entities';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import {
   ActionButton,
+  FormTextField,
   IconButton,
   NoticeBanner,
   RowGroup,
@@ -17,34 +14,34 @@ import {
   useIsStackedLayout,
 } from '@/design';
 import { medicationText } from '@/i18n/medication';
-import { ShortcutTextField } from '../ShortcutTextField';
 import { useDoseSupply } from '../supply/useDoseSupply';
 import { DoseDetailsCard } from './DoseDetailsCard';
 import { InjectionSiteCard } from './InjectionSiteCard';
+import { SkipCard } from './SkipCard';
 import { useDoseForm, type DoseSubject } from './useDoseForm';
+import { useSaveDose } from './useSaveDose';
 
 const text = medicationText.dose;
 
-interface DoseFormProps {
-  subject: DoseSubject;
-  /** Absent for an imported dose. */
-  plan: MedicationPlan | undefined;
-  medicineForm: MedicineForm;
-}
-
-export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactElement {
-  const {
+export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
+  const { form, doseId, medicineForm, links, skippableDates, outdatedPlan } = useDoseForm(subject);
+  const { control, handleSubmit, setValue } = form;
+  const [drugName, status, entryTime] = useWatch({
     control,
+    name: ['drugName', 'status', 'entryTime'],
+  });
+  const { saveDose, removeDose } = useSaveDose(
     doseId,
-    drugName,
-    status,
-    isLoading,
-    planUpdate,
-    changeStatus,
-    submitForm,
-    removeDose,
-  } = useDoseForm(subject, plan);
-  const entryTime = useWatch({ control, name: 'entryTime' });
+    subject.dose,
+    useFormState({ control }).isDirty,
+  );
+  const [isPlanUpdated, setIsPlanUpdated] = useState(false);
+  const submitForm = handleSubmit((details) =>
+    saveDose(
+      medicineForm === 'injection' ? details : { ...details, injectionSite: null },
+      isPlanUpdated ? outdatedPlan : undefined,
+    ),
+  );
   const supply = useDoseSupply({ doseId, drugName, form: medicineForm, entryTime });
   // With large text, two pinned buttons and the keyboard would leave no room for the fields.
   const isStacked = useIsStackedLayout();
@@ -53,7 +50,7 @@ export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactE
     <ActionButton
       label={text.statusLabels[otherStatus]}
       variant="outlined"
-      onPress={() => changeStatus(otherStatus)}
+      onPress={() => setValue('status', otherStatus, { shouldDirty: subject.dose !== undefined })}
     />
   );
   return (
@@ -66,7 +63,7 @@ export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactE
       }
       footer={
         <>
-          <ActionButton label={text.saveLabels[status]} isBusy={isLoading} onPress={submitForm} />
+          <ActionButton label={text.saveLabels[status]} onPress={submitForm} />
           {!isStacked && statusButton}
         </>
       }
@@ -78,28 +75,31 @@ export function DoseForm({ subject, plan, medicineForm }: DoseFormProps): ReactE
         dose={subject.dose}
         positionText={status === 'taken' ? supply.positionText : undefined}
       />
-      {planUpdate && (
+      {outdatedPlan && (
         <RowGroup>
-          <SwitchRow {...text.updatePlan} {...planUpdate} />
+          <SwitchRow {...text.updatePlan} value={isPlanUpdated} onChange={setIsPlanUpdated} />
         </RowGroup>
       )}
       {status === 'taken' && !subject.dose && supply.notice && <NoticeBanner {...supply.notice} />}
       {status === 'taken' && medicineForm === 'injection' && (
         <InjectionSiteCard control={control} doseId={doseId} />
       )}
-      {status === 'skipped' && (
-        <SurfaceCard>
-          <ShortcutTextField
-            control={control}
-            name="skipReason"
-            label={text.reason}
-            placeholder={text.reasonPlaceholder}
-            maxLength={MAX_SKIP_REASON_LENGTH}
-            shortcutsLabel={text.reasonShortcuts}
-            shortcuts={text.reasons.map((reason) => ({ value: reason, label: reason }))}
-          />
-        </SurfaceCard>
+      {links.plannedDate && (
+        <SkipCard
+          control={control}
+          plannedDate={links.plannedDate}
+          skippableDates={skippableDates}
+        />
       )}
+      <SurfaceCard>
+        <FormTextField
+          control={control}
+          name="note"
+          label={text.note}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </SurfaceCard>
       {isStacked && statusButton}
     </ScreenLayout>
   );

@@ -1,136 +1,116 @@
-import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
+import type { DoseEntry, MedicationPlan, MedicineForm } from '@cairnwell/core/entities';
 import {
-  buildDoseFields,
-  buildDosePatch,
   createDoseFormSchema,
+  findNearestPlan,
+  findPlanOnDate,
+  getDoseForm,
+  isSameMedicine,
+  listSkippableDates,
+  resolveDoseLinks,
   type DoseDetails,
   type DoseFormValues,
-  type DoseSchedule,
 } from '@cairnwell/core/medication';
 import { parseTypedNumber } from '@cairnwell/core/numbers';
-import type { Timestamp } from '@cairnwell/core/time';
+import { createEntryTime, toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
-import {
-  createRecord,
-  deleteRecord,
-  patchRecord,
-  readTreatmentRecords,
-  useActiveSession,
-} from '@/data';
-import { useDiscardGuard, useSaveChanges } from '@/features/common';
-import { medicationText } from '@/i18n/medication';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+import { useNow, useRecords } from '@/data';
 import { useServices } from '@/services';
-import { confirmStrength } from '../confirmStrength';
-import { useNearbyDoseCheck } from './useNearbyDoseCheck';
 
-const text = medicationText.dose;
-
-/** The stored dose to edit, or the schedule for which a new dose is logged. */
+/** The stored dose to edit, or the plan from which a new dose starts. */
 export type DoseSubject =
-  { dose: DoseEntry; schedule?: undefined } | { dose?: undefined; schedule: DoseSchedule };
+  { dose: DoseEntry; plan?: undefined } | { dose?: undefined; plan: MedicationPlan };
 
 export type DoseFormControl = Control<DoseFormValues, unknown, DoseDetails>;
 
 interface DoseFormState {
-  control: DoseFormControl;
+  form: UseFormReturn<DoseFormValues, unknown, DoseDetails>;
   doseId: string;
-  drugName: string;
-  status: DoseEntry['status'];
-  isLoading: boolean;
-  /** Present while a new, taken dose has another strength than its plan. */
-  planUpdate?: { value: boolean; onChange: (isRequested: boolean) => void };
-  changeStatus: (status: DoseEntry['status']) => void;
-  submitForm: () => Promise<void>;
-  removeDose: () => Promise<boolean>;
+  medicineForm: MedicineForm;
+  /** What would be stored now: the user's choices, or else the proposals. */
+  links: Pick<DoseEntry, 'planId' | 'plannedDate' | 'packId'>;
+  skippableDates: LocalDate[];
+  /** Today's plan, while a new, taken dose of its medicine has another strength. */
+  outdatedPlan: MedicationPlan | undefined;
 }
 
-export function useDoseForm(
-  { dose, schedule }: DoseSubject,
-  plan: MedicationPlan | undefined,
-): DoseFormState {
+function createDefaultValues({ dose, plan }: DoseSubject): DoseFormValues {
+  const { drugName, doseMg } = dose ?? plan;
+  return {
+    drugName,
+    doseMg: String(doseMg),
+    entryTime: dose
+      ? { timestamp: dose.takenAt, utcOffsetMinutes: dose.utcOffsetMinutes, hasTime: dose.hasTime }
+      : null,
+    status: dose?.status ?? 'taken',
+    skipReason: dose?.skipReason ?? '',
+    injectionSite: dose?.injectionSite ?? null,
+    note: dose?.note ?? '',
+    plannedDate: undefined,
+    packId: undefined,
+  };
+}
+
+export function useDoseForm(subject: DoseSubject): DoseFormState {
+  const { dose } = subject;
   const { system } = useServices();
+  const now = useNow();
   // A new dose has its id from the start, so that a repeated tap does not report it as nearby.
   const [doseId] = useState(() => dose?.id ?? system.createId());
-  const { store } = useActiveSession();
-  const medicine = dose ? dose : schedule.plan;
-  const { control, formState, getFieldState, handleSubmit, setValue } = useForm<
-    DoseFormValues,
-    unknown,
-    DoseDetails
-  >({
+  const form = useForm<DoseFormValues, unknown, DoseDetails>({
     resolver: zodResolver(createDoseFormSchema(Date.now)),
-    defaultValues: {
-      doseMg: String(medicine.doseMg),
-      entryTime: dose
-        ? {
-            timestamp: dose.takenAt,
-            utcOffsetMinutes: dose.utcOffsetMinutes,
-            hasTime: dose.hasTime,
-          }
-        : null,
-      status: dose?.status ?? 'taken',
-      skipReason: dose?.skipReason ?? '',
-      injectionSite: dose?.injectionSite ?? null,
-    },
+    defaultValues: createDefaultValues(subject),
   });
-  const [status, entryTime, doseText] = useWatch({
+  const { control, getValues, setValue } = form;
+  const [drugName, doseText, status, entryTime, plannedDate, packId] = useWatch({
     control,
-    name: ['status', 'entryTime', 'doseMg'],
+    name: ['drugName', 'doseMg', 'status', 'entryTime', 'plannedDate', 'packId'],
   });
-  const [isPlanUpdateRequested, setIsPlanUpdateRequested] = useState(false);
-  const canUpdatePlan =
-    !dose && status === 'taken' && parseTypedNumber(doseText) !== medicine.doseMg;
-  const { isLoading, confirmDoseTime } = useNearbyDoseCheck(plan, doseId, entryTime);
-  const closeForm = useDiscardGuard(formState.isDirty);
-  const saveAndClose = useSaveChanges({ onSaved: closeForm });
+  const plans = useRecords('medicationPlan').records;
+  const doses = useRecords('doseEntry').records.filter(({ id }) => id !== doseId);
+  const packs = useRecords('supplyPack').records;
 
-  // A reminder opens this form before the first sync, which may change the plan's strength.
-  const defaultDoseMg = medicine.doseMg;
+  const { timestamp: takenAt, utcOffsetMinutes } = entryTime ?? createEntryTime(now);
+  const doseMg = parseTypedNumber(doseText) ?? 0;
+  const { source, createdAt } = dose ?? ({ source: 'app', createdAt: now } as const);
+  const draft = { drugName, doseMg, status, takenAt, utcOffsetMinutes, source, createdAt };
+  const links = resolveDoseLinks({ plans, doses, packs }, { ...draft, plannedDate, packId }, dose);
+
+  // A new dose follows the plan of its date, also one that arrives by sync, until it is typed over.
+  const date = toLocalDate(takenAt, utcOffsetMinutes);
+  const datedPlan =
+    findPlanOnDate(plans, plannedDate ?? date) ?? (entryTime && findNearestPlan(plans, date));
+  const medicine = subject.dose ?? datedPlan ?? subject.plan;
+  const previousMedicine = useRef(subject.dose ?? subject.plan);
   useEffect(() => {
-    if (!getFieldState('doseMg').isDirty) setValue('doseMg', String(defaultDoseMg));
-  }, [defaultDoseMg, getFieldState, setValue]);
+    const previous = previousMedicine.current;
+    previousMedicine.current = medicine;
+    if (dose || getValues('drugName') !== previous.drugName) return;
+    setValue('drugName', medicine.drugName);
+    if (getValues('doseMg') === String(previous.doseMg))
+      setValue('doseMg', String(medicine.doseMg));
+  }, [dose, medicine, getValues, setValue]);
 
-  async function saveDose(details: DoseDetails, now: Timestamp): Promise<void> {
-    const { timestamp } = details.entryTime;
-    const isTimeAccepted =
-      details.status === 'skipped' || (dose?.status === 'taken' && dose.takenAt === timestamp);
-    if (!(await confirmStrength({ drugName: medicine.drugName, doseMg: details.doseMg }, medicine)))
-      return;
-    if (!isTimeAccepted && !(await confirmDoseTime(timestamp))) return;
-    const records = await readTreatmentRecords(store);
-    const change = dose
-      ? patchRecord('doseEntry', doseId, buildDosePatch(records, dose, details))
-      : createRecord(
-          'doseEntry',
-          buildDoseFields(records, { ...details, drugName: medicine.drugName }, now),
-          doseId,
-        );
-    if (schedule && canUpdatePlan && isPlanUpdateRequested) {
-      const planChange = patchRecord('medicationPlan', schedule.plan.id, {
-        doseMg: details.doseMg,
-      });
-      await saveAndClose([planChange, change], { message: text.savedWithPlan });
-    } else {
-      await saveAndClose([change], {
-        message: dose ? text.updated : text.savedMessages[details.status],
-      });
-    }
-  }
-
+  const currentPlan = findPlanOnDate(plans, toLocalDate(now));
+  const isPlanOutdated =
+    medicine === currentPlan &&
+    status === 'taken' &&
+    doseMg !== medicine.doseMg &&
+    isSameMedicine(drugName, medicine.drugName);
   return {
-    control,
+    form,
     doseId,
-    drugName: medicine.drugName,
-    status,
-    isLoading,
-    planUpdate: canUpdatePlan
-      ? { value: isPlanUpdateRequested, onChange: setIsPlanUpdateRequested }
-      : undefined,
-    changeStatus: (nextStatus) =>
-      setValue('status', nextStatus, { shouldDirty: dose !== undefined }),
-    submitForm: () => handleSubmit((details) => saveDose(details, Date.now()))(),
-    removeDose: () => saveAndClose([deleteRecord('doseEntry', doseId)], { message: text.removed }),
+    medicineForm: getDoseForm(
+      {
+        ...links,
+        drugName,
+        injectionSite: drugName === dose?.drugName ? dose.injectionSite : null,
+      },
+      plans,
+    ),
+    links,
+    skippableDates: status === 'skipped' ? listSkippableDates({ plans, doses }, draft) : [],
+    outdatedPlan: isPlanOutdated ? currentPlan : undefined,
   };
 }

@@ -15,11 +15,19 @@ const text = medicationText.log;
 interface DoseRowProps {
   dose: DoseEntry;
   medicineForm: MedicineForm;
+  /** False for a skip that was repeated, or whose dose was taken after all. */
+  isCounted: boolean;
   isDouble: boolean;
   today: LocalDate;
 }
 
-export function DoseRow({ dose, medicineForm, isDouble, today }: DoseRowProps): ReactElement {
+export function DoseRow({
+  dose,
+  medicineForm,
+  isCounted,
+  isDouble,
+  today,
+}: DoseRowProps): ReactElement {
   const isStacked = useIsStackedLayout();
   const isSkipped = dose.status === 'skipped';
   const icon = isSkipped ? CircleSlash : medicineFormIcons[medicineForm];
@@ -28,9 +36,10 @@ export function DoseRow({ dose, medicineForm, isDouble, today }: DoseRowProps): 
     formatMedicine(dose),
     dose.injectionSite && injectionSiteNames[dose.injectionSite],
     dose.skipReason,
+    dose.note,
   ].filter(Boolean);
   const tags = [
-    isSkipped && text.skipped,
+    isSkipped && (isCounted ? text.skipped : text.replacedSkip),
     isDouble && text.double,
     dose.source !== 'app' && text.sources[dose.source],
   ].filter((tag) => tag !== false);

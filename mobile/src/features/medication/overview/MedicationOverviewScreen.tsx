@@ -1,4 +1,10 @@
-import { findCurrentPlan, findDoubleDoseIds, getDoseForm } from '@cairnwell/core/medication';
+import {
+  findCurrentPlan,
+  findDoubleDoseIds,
+  getDoseForm,
+  listCountedDoses,
+  listTreatmentBreaks,
+} from '@cairnwell/core/medication';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import {
@@ -15,12 +21,13 @@ import { FutureEntryRows } from '@/features/common';
 import { WeightTimelineCard } from '@/features/timeline';
 import { trackerNames } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
-import { logDoseAction, setUpPlanAction } from '../medicationActions';
+import { treatmentText } from '@/i18n/treatment';
+import { logDoseAction, resumeAction, setUpPlanAction } from '../medicationActions';
 import { medicineFormIcons } from '../medicineFormIcons';
 import { NoPlanMessage } from '../NoPlanMessage';
 import { SupplySection } from '../supply/SupplySection';
 import { DoseRow } from './DoseRow';
-import { PlanCard } from './PlanCard';
+import { PlanSection } from './PlanSection';
 import { ScheduleCard } from './ScheduleCard';
 
 const text = medicationText.log;
@@ -30,19 +37,27 @@ export function MedicationOverviewScreen(): ReactElement {
   const plans = useRecords('medicationPlan').records;
   const { records: doses, isLoading } = useRecords('doseEntry');
   const plan = findCurrentPlan(plans, today);
+  const lastBreak = listTreatmentBreaks(plans).at(-1);
+  const hasPlan = plan !== undefined || lastBreak !== undefined;
+  const restartAction =
+    lastBreak?.reason === 'paused'
+      ? resumeAction
+      : { ...resumeAction, label: treatmentText.restart };
+  const startAction = lastBreak ? restartAction : setUpPlanAction;
+  const countedDoses = new Set(listCountedDoses(plans, doses));
   const doubleDoseIds = findDoubleDoseIds(plans, doses);
   const lastTakenDose = doses.findLast(({ status }) => status === 'taken');
   const hasDoses = doses.length > 0;
 
   const header = (
     <>
-      {plan ? <ScheduleCard /> : <NoPlanMessage />}
+      {hasPlan ? <ScheduleCard /> : <NoPlanMessage />}
       <FutureEntryRows entity="doseEntry" />
       {lastTakenDose && doubleDoseIds.has(lastTakenDose.id) && (
         <NoticeBanner message={text.doubleNotice} />
       )}
       {plan && <SupplySection plan={plan} />}
-      {plan && <PlanCard plan={plan} today={today} />}
+      {hasPlan && <PlanSection plans={plans} today={today} />}
       <NoticeBanner message={medicationText.clinicianBanner} />
       {hasDoses && <WeightTimelineCard />}
       {(hasDoses || plan) && <SectionTitle>{text.title}</SectionTitle>}
@@ -52,7 +67,7 @@ export function MedicationOverviewScreen(): ReactElement {
     <ScreenLayout
       title={trackerNames.medication}
       isScrollable={false}
-      footer={<ActionButton {...(plan ? logDoseAction : setUpPlanAction)} />}
+      footer={<ActionButton {...(plan ? logDoseAction : startAction)} />}
     >
       <VirtualList
         items={[...doses].reverse()}
@@ -61,6 +76,7 @@ export function MedicationOverviewScreen(): ReactElement {
           <DoseRow
             dose={dose}
             medicineForm={getDoseForm(dose, plans)}
+            isCounted={countedDoses.has(dose)}
             isDouble={doubleDoseIds.has(dose.id)}
             today={today}
           />

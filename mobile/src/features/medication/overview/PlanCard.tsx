@@ -1,59 +1,42 @@
+import { formatMedicine, listPlanPeriods } from '@cairnwell/core/medication';
 import type { MedicationPlan } from '@cairnwell/core/entities';
-import { addDays, formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
+import { formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { patchRecord } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
   CardHeader,
-  requestConfirmation,
+  NoticeBanner,
   SurfaceCard,
   Typography,
 } from '@/design';
-import { useSaveChanges } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText, medicineFormNames } from '@/i18n/medication';
+import { treatmentText } from '@/i18n/treatment';
+import { describePlanHistory } from '../describeTreatment';
 import { openPlanEditor } from '../medicationActions';
 
 const text = medicationText.plan;
 
-export function PlanCard({
-  plan,
-  today,
-}: {
+interface PlanCardProps {
   plan: MedicationPlan;
+  plans: readonly MedicationPlan[];
   today: LocalDate;
-}): ReactElement {
-  const saveChanges = useSaveChanges();
+  onStop: () => void;
+}
 
-  async function stopPlan(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: text.stopTitle,
-      message: text.stopMessage,
-      confirmLabel: text.stop,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await saveChanges(
-      [
-        patchRecord('medicationPlan', plan.id, {
-          active: false,
-          endDate: addDays(today, -1),
-          endReason: 'finished',
-        }),
-      ],
-      {
-        message: text.stopped,
-      },
-    );
-  }
-
+export function PlanCard({ plan, plans, today, onStop }: PlanCardProps): ReactElement {
+  const { startDate } = listPlanPeriods(plans).find((period) => period.plan === plan) ?? plan;
+  const nextChange = describePlanHistory(plans, today).find(
+    (item) => item.startDate > today && item.startDate > startDate,
+  );
   return (
     <SurfaceCard role="group" aria-label={text.title}>
       <CardHeader title={text.title} icon={ClipboardList} color="medication" />
       <View>
+        <Typography variant="label">{formatMedicine(plan)}</Typography>
         <Typography>
           {text.formatRoutine(
             medicineFormNames[plan.form],
@@ -63,16 +46,29 @@ export function PlanCard({
         </Typography>
         <Typography variant="caption">
           {text.formatStart(
-            formatDayAndMonth(plan.startDate, today),
-            plan.startDate <= today,
+            formatDayAndMonth(startDate, today),
+            startDate <= today,
             plan.remindersOn,
           )}
         </Typography>
       </View>
+      {nextChange && (
+        <NoticeBanner
+          message={text.formatNextChange(
+            nextChange.title,
+            formatDayAndMonth(nextChange.startDate, today),
+          )}
+        />
+      )}
       {plan.remindersOn && <NotificationAccessNotice />}
       <AdaptiveRow>
         <ActionButton label={text.edit} variant="tonal" size="compact" onPress={openPlanEditor} />
-        <ActionButton label={text.stop} variant="outlined" size="compact" onPress={stopPlan} />
+        <ActionButton
+          label={treatmentText.stop.title}
+          variant="outlined"
+          size="compact"
+          onPress={onStop}
+        />
       </AdaptiveRow>
     </SurfaceCard>
   );

@@ -1,8 +1,6 @@
-import type { LocalDate } from '@cairnwell/core/time';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { SurfaceCard, SwitchRow, TimePickerField } from '@/design';
-import { FormDateField } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText } from '@/i18n/medication';
 import { ShortcutTextField } from '../ShortcutTextField';
@@ -13,10 +11,11 @@ const COMMON_INTERVAL_DAYS = [7, 1];
 
 interface PlanScheduleFieldsProps {
   control: PlanFormControl;
-  today: LocalDate;
+  /** The date fields. */
+  children: ReactNode;
 }
 
-export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps): ReactElement {
+export function PlanScheduleFields({ control, children }: PlanScheduleFieldsProps): ReactElement {
   const doseTime = useController({ control, name: 'doseTime' });
   const remindersOn = useController({ control, name: 'remindersOn' });
 
@@ -33,7 +32,7 @@ export function PlanScheduleFields({ control, today }: PlanScheduleFieldsProps):
           label: formatInterval(dayCount),
         }))}
       />
-      <FormDateField control={control} name="startDate" label={text.startDate} today={today} />
+      {children}
       <TimePickerField
         label={text.doseTime}
         value={doseTime.field.value}

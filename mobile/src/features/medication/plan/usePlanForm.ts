@@ -1,44 +1,69 @@
+import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
 import {
-  buildPlanFields,
+  changePlan,
+  correctPlan,
+  createCorrectionFormValues,
   createPlanFormSchema,
   createPlanFormValues,
-  findCurrentPlan,
   findMedicineByBrand,
+  findNearestPlan,
   isMedicineChange,
+  removePlan,
+  type PlanFormOutput,
   type PlanFormValues,
-  type PlanSettings,
+  type PlanPeriod,
+  type PlanWrite,
 } from '@cairnwell/core/medication';
-import type { LocalDate } from '@cairnwell/core/time';
+import type { LocalDate, Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { createRecord, patchRecord, useRecords } from '@/data';
+import { requestConfirmation } from '@/design';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { confirmStrength } from '../confirmStrength';
+import { toPlanChanges } from '../planChanges';
 
-export type PlanFormControl = Control<PlanFormValues, unknown, PlanSettings>;
+const text = medicationText.plan;
 
-interface PlanForm {
+export type PlanFormControl = Control<PlanFormValues, unknown, PlanFormOutput>;
+
+export interface PlanFormSources {
+  plans: readonly MedicationPlan[];
+  doses: readonly DoseEntry[];
+  /** The period to correct in place. Without it, the form applies a change from a date. */
+  correctedPeriod: PlanPeriod | undefined;
+  today: LocalDate;
+}
+
+interface PlanFormState {
   control: PlanFormControl;
   drugName: string;
-  /** Saving would replace the current plan instead of editing it. */
+  /** Saving would start a different medicine. */
   isReplacingPlan: boolean;
   /** Fills in what follows from a medicine name. Call it before the name field changes. */
   applyMedicineDefaults: (drugName: string) => void;
+  setStartDate: (date: LocalDate | null) => void;
   submitForm: () => Promise<void>;
+  removePeriod: (planId: string) => Promise<boolean>;
 }
 
-export function usePlanForm(today: LocalDate): PlanForm {
-  const plans = useRecords('medicationPlan').records;
-  const currentPlan = findCurrentPlan(plans, today);
+export function usePlanForm({
+  plans,
+  doses,
+  correctedPeriod,
+  today,
+}: PlanFormSources): PlanFormState {
+  const storedPlan = correctedPeriod?.plan ?? findNearestPlan(plans, today);
   const { control, formState, getValues, handleSubmit, setValue } = useForm<
     PlanFormValues,
     unknown,
-    PlanSettings
+    PlanFormOutput
   >({
     resolver: zodResolver(createPlanFormSchema()),
-    defaultValues: createPlanFormValues(plans, today),
+    defaultValues: correctedPeriod
+      ? createCorrectionFormValues(correctedPeriod)
+      : createPlanFormValues(plans, doses, today),
   });
   const { isDirty, isSubmitted, touchedFields } = formState;
   const [drugName, form] = useWatch({ control, name: ['drugName', 'form'] });
@@ -46,39 +71,50 @@ export function usePlanForm(today: LocalDate): PlanForm {
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   // The last recognised name, because a half-typed one matches no medicine.
   const [previousMedicine, setPreviousMedicine] = useState(() => findMedicineByBrand(drugName));
+  const replacedPlan = correctedPeriod ? undefined : storedPlan;
 
   function applyMedicineDefaults(nextDrugName: string): void {
     const medicine = findMedicineByBrand(nextDrugName);
-    if (medicine && medicine !== previousMedicine) {
+    if (medicine && medicine !== previousMedicine && !correctedPeriod) {
       setPreviousMedicine(medicine);
       setValue('form', medicine.form);
       setValue('intervalDays', String(medicine.intervalDays), { shouldValidate: isSubmitted });
       // Strengths are not comparable between medicines.
       if (previousMedicine) setValue('doseMg', '');
     }
-    if (currentPlan && currentPlan.startDate < today && !touchedFields.startDate) {
-      const isNewPlan = isMedicineChange(currentPlan, {
-        drugName: nextDrugName,
-        form: getValues('form'),
-      });
-      setValue('startDate', isNewPlan ? today : currentPlan.startDate);
+    if (replacedPlan && !touchedFields.startDate) {
+      const nextMedicine = { drugName: nextDrugName, form: getValues('form') };
+      setValue('startDate', isMedicineChange(replacedPlan, nextMedicine) ? null : today);
     }
   }
 
-  async function savePlan(settings: PlanSettings, now: number): Promise<void> {
-    if (!(await confirmStrength(settings, currentPlan))) return;
-    const change =
-      currentPlan && !isMedicineChange(currentPlan, settings)
-        ? patchRecord('medicationPlan', currentPlan.id, settings)
-        : createRecord('medicationPlan', buildPlanFields(settings, plans, now));
-    await saveAndClose([change], { message: medicationText.plan.saved });
+  function listWrites({ endDate, ...values }: PlanFormOutput, now: Timestamp): PlanWrite[] {
+    const precedingDoseAt = doses.findLast(({ status }) => status === 'taken')?.takenAt ?? null;
+    const settings = { ...values, precedingDoseAt };
+    if (!correctedPeriod) return changePlan(plans, settings, now);
+    return correctPlan(plans, correctedPeriod.plan.id, {
+      ...settings,
+      ...(endDate && { endDate }),
+    });
+  }
+
+  async function savePlan(values: PlanFormOutput, now: Timestamp): Promise<void> {
+    if (!(await confirmStrength(values, storedPlan))) return;
+    const writes = listWrites(values, now);
+    const isReplacingHistory = writes.some(({ type }) => type === 'delete');
+    if (isReplacingHistory && !(await requestConfirmation(text.replaceHistory))) return;
+    await saveAndClose(toPlanChanges(writes), { message: text.saved });
   }
 
   return {
     control,
     drugName,
-    isReplacingPlan: currentPlan !== undefined && isMedicineChange(currentPlan, { drugName, form }),
+    isReplacingPlan:
+      replacedPlan !== undefined && isMedicineChange(replacedPlan, { drugName, form }),
     applyMedicineDefaults,
-    submitForm: () => handleSubmit((settings) => savePlan(settings, Date.now()))(),
+    setStartDate: (date) => setValue('startDate', date, { shouldValidate: isSubmitted }),
+    submitForm: () => handleSubmit((values) => savePlan(values, Date.now()))(),
+    removePeriod: (planId) =>
+      saveAndClose(toPlanChanges(removePlan(plans, planId)), { message: text.removed }),
   };
 }

@@ -26,9 +26,12 @@ function formatDoseDateTime(dose: DoseEntry): string {
 }
 
 /** A plan keeps `startDate` when its strength is edited, so a past one does not date the strength. */
-function describePlanStart(plan: MedicationPlan, { doses, today }: ReportSources): string | null {
+function describePlanStart(
+  plan: MedicationPlan,
+  { plans, doses, today }: ReportSources,
+): string | null {
   if (plan.startDate > today) return reportText.plan.formatStart(formatReportDate(plan.startDate));
-  const firstDose = listStrengthPeriods(doses).at(-1)?.firstDose;
+  const firstDose = listStrengthPeriods(doses, plans).at(-1)?.firstDose;
   if (firstDose?.doseMg !== plan.doseMg || !isSameMedicine(firstDose.drugName, plan.drugName))
     return null;
   return reportText.plan.formatStrengthStart(formatReportDate(getDoseDate(firstDose)));

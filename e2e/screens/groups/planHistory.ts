@@ -1,0 +1,16 @@
+import { resumeApp } from '../../support';
+import { DEMO_ACCOUNT } from '../accounts';
+import type { ScreenGroup } from '../screenState';
+import { chooseOption, waitForSheetToClose } from '../steps';
+
+// prettier-ignore
+export const PLAN_HISTORY_GROUPS: readonly ScreenGroup[] = [
+  { name: 'plan-history', account: DEMO_ACCOUNT, states: [
+    { name: 'plan-history', path: '/medication/history' },
+    { name: 'plan-correction', steps: [/^Mounjaro 5 mg/] },
+    { name: 'plan-new-medicine', path: '/medication/plan', steps: [chooseOption('Ozempic'), chooseOption('1 mg'), 'Save plan'], expectedText: 'Choose the date that your prescriber gave you.' },
+    { name: 'home-dose-taken', path: '/', steps: ['Log dose', 'Save dose'], expectedText: 'Taken today' },
+    { name: 'plan-stop', path: '/medication', steps: ['Pause or finish'] },
+    { name: 'medication-paused', steps: ['Pause treatment', waitForSheetToClose, (page) => page.clock.setSystemTime('2027-03-13T09:00'), resumeApp], expectedText: 'Finish treatment' },
+  ] },
+];

@@ -1,0 +1,1 @@
+export { PlanHistoryScreen as default } from '@/features/medication';

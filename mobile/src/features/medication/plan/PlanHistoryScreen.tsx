@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { useRecords, useToday } from '@/data';
+import { MenuRow, ScreenLayout, Typography, VirtualList } from '@/design';
+import { treatmentText } from '@/i18n/treatment';
+import { describePlanHistory } from '../describeTreatment';
+import { medicineFormIcons } from '../medicineFormIcons';
+import { NoPlanMessage } from '../NoPlanMessage';
+
+const text = treatmentText.history;
+
+export function PlanHistoryScreen(): ReactElement {
+  const items = describePlanHistory(useRecords('medicationPlan').records, useToday()).reverse();
+  return (
+    <ScreenLayout title={text.title} isScrollable={false}>
+      <VirtualList
+        items={items}
+        getKey={({ startDate }) => startDate}
+        header={items.length > 0 && <Typography variant="caption">{text.hint}</Typography>}
+        emptyContent={<NoPlanMessage />}
+        renderItem={({ title, dates, detail, plan, isFinish }) => (
+          <MenuRow
+            title={title}
+            titleVariant="label"
+            subtitle={detail ? `${dates}\n${detail}` : dates}
+            icon={plan ? medicineFormIcons[plan.form] : isFinish ? Flag : Pause}
+            color={plan ? 'medication' : 'textSecondary'}
+            onPress={
+              plan &&
+              (() => router.navigate({ pathname: '/medication/plan', params: { id: plan.id } }))
+            }
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+}
