@@ -1,7 +1,7 @@
 // Expo transpiles only this file; the hook lets it import other TypeScript modules.
 import 'tsx/cjs';
 import deepmerge from 'deepmerge';
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { createAccountsConfig } from './config/accounts';
 import { appearanceConfig } from './config/appearance';
 import { baseConfig } from './config/base';
@@ -16,7 +16,7 @@ import { watchConfig } from './config/watch';
 import { widgetsConfig } from './config/widgets';
 
 // Objects merge and arrays concatenate, so each area declares only its own plugins and permissions.
-export default deepmerge.all<ExpoConfig>([
+const areaConfig = deepmerge.all<ExpoConfig>([
   baseConfig,
   // Manifest changes run in reverse order, and this one edits what `healthConfig` adds.
   createAccountsConfig(process.env.EXPO_PUBLIC_API_URL),
@@ -31,3 +31,8 @@ export default deepmerge.all<ExpoConfig>([
   widgetsConfig,
   watchConfig,
 ]);
+
+/** `config` is app.json, to which `eas init` writes the project id and owner. */
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  return { ...config, ...areaConfig };
+}

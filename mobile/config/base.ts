@@ -1,14 +1,16 @@
-import { APP_IDENTIFIER } from '@cairnwell/core/appLinks';
+import { APP_IDENTIFIER, APP_SCHEME } from '@cairnwell/core/appLinks';
 import type { ExpoConfig } from 'expo/config';
 
 export const baseConfig: ExpoConfig = {
   name: 'Cairnwell',
   slug: 'cairnwell',
-  scheme: 'cairnwell',
+  scheme: APP_SCHEME,
   version: '1.0.0',
   platforms: ['ios', 'android'],
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    // The watch targets copy this at prebuild, before EAS writes its number to the phone app.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER || '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'en-GB' },
   },
@@ -23,5 +25,4 @@ export const baseConfig: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { reactCompiler: true, typedRoutes: true },
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
 };

@@ -4,6 +4,7 @@ import configPlugins from '@expo/config-plugins';
 import plist from 'plist';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runExpoCommand } from '../expoCli';
 import { BUILD_ENVIRONMENT, OUTPUT_DIRECTORY } from './buildSettings';
+import { checkEasBuild } from './checkEasBuild';
 import { checkEmbedding } from './checkEmbedding';
 import { checkSwiftSyntax } from './checkSwiftSyntax';
 import {
@@ -90,6 +91,7 @@ export async function checkPrebuild(areas: NativeExpectations[]): Promise<string
     ...compareNames(areas, 'iosUsageDescriptions', usageKeys),
     ...compareNames(areas, 'iosEntitlements', listPlistKeys(ENTITLEMENTS_PATH)),
     ...checkEmbedding(areas, PROJECT_DIRECTORY),
+    ...(await checkEasBuild(PROJECT_DIRECTORY)),
     ...(await checkSwiftSyntax()),
     ...areas
       .flatMap((area) => Object.entries(area.generatedFiles ?? {}))
