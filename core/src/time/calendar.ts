@@ -12,8 +12,29 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Returns a time zone's offset at `timestamp`, in minutes east of UTC. */
+export type OffsetResolver = (timestamp: Timestamp) => number;
+
+let getZoneOverride: () => OffsetResolver | undefined = () => undefined;
+
+/** For an engine whose `Date` can have a stale zone. `getOverride` returns undefined until it does. */
+export function setTimeZoneOverride(getOverride: () => OffsetResolver | undefined): void {
+  getZoneOverride = getOverride;
+}
+
+/** As `Date` does, uses the offset before a transition for a skipped or repeated time. */
+function resolveWallClock(wallClockMs: number, resolveOffset: OffsetResolver): Timestamp {
+  const earlierOffset = resolveOffset(wallClockMs - DAY_MS);
+  const validOffset = [earlierOffset, resolveOffset(wallClockMs + DAY_MS)].find(
+    (offset) => resolveOffset(wallClockMs - offset * MINUTE_MS) === offset,
+  );
+  return wallClockMs - (validOffset ?? earlierOffset) * MINUTE_MS;
+}
+
 /** Returns the device zone's offset east of UTC at `timestamp`. */
 export function getUtcOffsetMinutes(timestamp: Timestamp): number {
+  const resolveOffset = getZoneOverride();
+  if (resolveOffset) return resolveOffset(timestamp);
   // Subtraction from 0 avoids the negative zero that negation yields in GMT.
   return 0 - Math.round(new Date(timestamp).getTimezoneOffset());
 }
@@ -43,6 +64,8 @@ export function toLocalTime(
  * one hour; a time in the repeated autumn hour resolves to its first occurrence.
  */
 export function toTimestamp(date: LocalDate, time: LocalTime = '00:00'): Timestamp {
+  const resolveOffset = getZoneOverride();
+  if (resolveOffset) return resolveWallClock(Date.parse(`${date}T${time}Z`), resolveOffset);
   return dayjs(`${date}T${time}`).valueOf();
 }
 

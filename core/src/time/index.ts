@@ -10,12 +10,14 @@ export {
   MINUTE_MS,
   moveEntryTime,
   SECOND_MS,
+  setTimeZoneOverride,
   toLocalDate,
   toLocalTime,
   toTimestamp,
   type EntryTime,
   type LocalDate,
   type LocalTime,
+  type OffsetResolver,
   type Timestamp,
 } from './calendar';
 export { getSortTimestamp, isAfterNow, isFarFuture } from './entryRules';

@@ -15,12 +15,14 @@ import { createPdfService } from './pdf';
 import { createSecureStorage } from './secureStorage';
 import { createSpeechService } from './speech';
 import { createSystemService } from './system';
+import { followDeviceTimeZone } from './timeZone';
 import { createWatchService } from './watch';
 import { createWidgetService } from './widgets';
 
 export function createDeviceServices(): AppServices {
   // First, so that a failure in any other adapter is reported.
   const crashReporter = createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  followDeviceTimeZone();
   return {
     authBrowser,
     barcodeScanner,

@@ -1,5 +1,5 @@
 import type { CompanionSnapshot } from '@cairnwell/core/companion';
-import { addDays, toLocalDate, toTimestamp, type Timestamp } from '@cairnwell/core/time';
+import { addDays, toLocalDate, toLocalTime, toTimestamp, type Timestamp } from '@cairnwell/core/time';
 import dayjs from 'dayjs';
 import { companionText } from '@/i18n/companion';
 import type { WidgetKind } from './widgetCatalogue';
@@ -39,8 +39,9 @@ export function buildWidgetModel(
   }
   const content = describeSection(kind, snapshot, now);
   if (!content) return createEmptyWidgetModel(kind);
-  const isFromToday = toLocalDate(snapshot.generatedAt) === toLocalDate(now);
-  const time = dayjs(snapshot.generatedAt).format(isFromToday ? 'HH:mm' : 'D MMM, HH:mm');
+  const date = toLocalDate(snapshot.generatedAt);
+  const datePrefix = date === toLocalDate(now) ? '' : dayjs(date).format('D MMM, ');
+  const time = datePrefix + toLocalTime(snapshot.generatedAt);
   return createWidgetModel(kind, { ...content, updatedLabel: companionText.formatUpdated(time) });
 }
 

@@ -16,7 +16,7 @@ import {
   type LocationForSaving,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
-import { findZoneOffsetMinutes } from './timeZoneOffset';
+import { findZoneOffsetMinutes } from '../timeZoneOffset';
 
 export const WORKOUT_IDENTIFIER = 'HKWorkoutTypeIdentifier';
 export const ROUTE_IDENTIFIER = 'HKWorkoutRouteTypeIdentifier';

@@ -1,4 +1,4 @@
-import { formatFullDate, formatWeekday, toLocalDate } from '@cairnwell/core/time';
+import { formatFullDate, formatWeekday, toLocalDate, toLocalTime } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useNow, useToday } from '@/data';
@@ -45,7 +45,7 @@ export function HomeHeader({ displayName }: { displayName: string | null }): Rea
           <SyncNotice color="onHeader" fallback={dateLine} />
         </View>
         <Typography role="heading" variant={displayName ? 'title' : 'display'} color="onHeader">
-          {homeText.formatGreeting(new Date(now).getHours(), displayName)}
+          {homeText.formatGreeting(parseInt(toLocalTime(now), 10), displayName)}
         </Typography>
       </View>
       {!isStacked && <CairnMark size={52} color="onHeader" />}
