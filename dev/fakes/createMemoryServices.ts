@@ -15,7 +15,7 @@ export function createMemoryServices(overrides: Partial<FakeEnvironment> = {}): 
     fetch: (url) => Promise.reject(new TypeError(`overrides.fetch is required for url=${url}`)),
     DateTimePicker,
     filePicker: { pickTextFile: () => Promise.resolve(null) },
-    authBrowser: { requestIdentityProof: async () => null },
+    authBrowser: { isSupported: () => true, requestIdentityProof: async () => null },
     ...overrides,
   });
   return { ...services, getOpenPicker };

@@ -48,6 +48,11 @@ export async function startIdentityServer(port: number): Promise<IdentityServer>
     const originalUrl = request.url ?? '';
     const name = originalUrl.startsWith('/apple/') ? 'apple' : 'google';
     const url = originalUrl.replace(`/${name}/`, '/');
+    // Apple has redirected this document, so sign-in must not depend on it.
+    if (name === 'apple' && url.startsWith('/.well-known/')) {
+      response.writeHead(302, { location: '/moved' }).end();
+      return;
+    }
     // oidc-provider derives its mount path from the difference between these two.
     Object.assign(request, { originalUrl, url });
     const result = url.startsWith('/interaction/')

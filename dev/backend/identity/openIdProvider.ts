@@ -5,6 +5,7 @@ import { createMemoryAdapter } from './memoryAdapter';
 
 export const CLIENT_ID = 'cairnwell-development';
 const TTL_SECONDS = 3600;
+const APPLE_ROUTES = { authorization: '/auth/authorize', token: '/auth/token', revocation: '/auth/revoke', jwks: '/auth/keys' };
 const MODEL_NAMES = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'RefreshToken', 'Session'];
 
 /** Returns an issuer at `<origin>/<name>`, whose subject is the email address that the user enters. */
@@ -29,6 +30,7 @@ export function createOpenIdProvider(
         grant_types: ['authorization_code', 'implicit', 'refresh_token'],
       },
     ],
+    routes: name === 'apple' ? APPLE_ROUTES : {},
     jwks: { keys: [signingKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()], long: { path: `/${name}`, sameSite: 'lax' } },
     claims: { email: ['email', 'email_verified'] },

@@ -1,12 +1,25 @@
+import { AUTH_FALLBACK_URL } from '@cairnwell/core/appLinks';
 import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { dismissAuthSession, openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
+import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import type { AuthBrowserService } from '@/services';
 
 /** Android can report `dismiss` shortly before it delivers the link of a successful redirect. */
 const LINK_TIMEOUT_MS = 700;
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
+/**
+ * iOS reports every failure as `cancel`, with a localised `error`. Only the user's own cancellation
+ * has code 1 and no failure reason, which makes the description name the domain and the code.
+ */
+const USER_CANCELLATION_PATTERN = /WebAuthenticationSession\D*1(?!\d)/;
+
+/** Before iOS 17.4, the browser sheet can return only to a custom scheme, which any app can claim. */
+function isHttpsCallbackSupported(): boolean {
+  if (Platform.OS !== 'ios') return true;
+  const [major = 0, minor = 0] = Platform.Version.split('.').map(Number);
+  return major > 17 || (major === 17 && minor >= 4);
+}
 
 /** `AuthRequest.promptAsync` would stop at the server callback instead of at `returnUrl`. */
 async function waitForRedirect(
@@ -15,16 +28,15 @@ async function waitForRedirect(
 ): Promise<string | null> {
   const receivedUrls: string[] = [];
   const subscription = Linking.addEventListener('url', ({ url }) => {
-    if (!url.startsWith(returnUrl)) return;
-    receivedUrls.push(url);
-    // Before iOS 17.4, an HTTPS redirect arrives as a link and leaves the browser open.
-    if (Platform.OS === 'ios') dismissAuthSession();
+    if (url.startsWith(returnUrl) || url.startsWith(AUTH_FALLBACK_URL)) receivedUrls.push(url);
   });
   try {
     const result = await openAuthSessionAsync(authorizationUrl, returnUrl, {
       preferUniversalLinks: true,
     });
     if (result.type === 'success') return result.url;
+    if ('error' in result && typeof result.error === 'string' && !USER_CANCELLATION_PATTERN.test(result.error))
+      throw new Error(`authentication session failed with error=${result.error}`);
     if (result.type === WebBrowserResultType.DISMISS && receivedUrls.length === 0)
       await new Promise<void>((resolve) => setTimeout(resolve, LINK_TIMEOUT_MS));
     return receivedUrls[0] ?? null;
@@ -34,6 +46,7 @@ async function waitForRedirect(
 }
 
 export const authBrowser: AuthBrowserService = {
+  isSupported: isHttpsCallbackSupported,
   async requestIdentityProof({
     provider,
     clientId,

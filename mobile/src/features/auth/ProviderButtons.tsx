@@ -7,7 +7,7 @@ import {
 } from '@cairnwell/core/accounts';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { usePublicQuery, useSessionManager } from '@/data';
+import { isRequestError, usePublicQuery, useSessionManager } from '@/data';
 import {
   createThemedStyles,
   NoticeBanner,
@@ -32,7 +32,7 @@ export function ProviderButtons(): ReactElement | null {
   const signIn = useSignIn();
   const providers = usePublicQuery(listProvidersEndpoint, {})?.providers ?? [];
   const [selectedProvider, setSelectedProvider] = useState<IdentityProvider>();
-  const { isPending, errorMessage, submitRequest } = useOnlineSubmit(
+  const { isPending, error, errorMessage, submitRequest } = useOnlineSubmit(
     async (settings: ProviderSettings) => {
       setSelectedProvider(settings.provider);
       const body = await authBrowser.requestIdentityProof(settings);
@@ -43,9 +43,14 @@ export function ProviderButtons(): ReactElement | null {
   );
 
   if (providers.length === 0) return null;
+  if (!authBrowser.isSupported()) return <NoticeBanner message={authText.providersUnsupported} />;
+  const failureMessage =
+    errorMessage && selectedProvider && !isRequestError(error)
+      ? authText.formatProviderFailure(SIGN_IN_METHOD_NAMES[selectedProvider])
+      : errorMessage;
   return (
     <View style={styles.buttons}>
-      {errorMessage ? <NoticeBanner tone="error" message={errorMessage} /> : null}
+      {failureMessage ? <NoticeBanner tone="error" message={failureMessage} /> : null}
       {providers.map((settings) => {
         const { provider } = settings;
         const label = authText.formatProviderLabel(SIGN_IN_METHOD_NAMES[provider]);

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { ServerConfig } from '../../config';
 import { computeKeyedHash } from '../../keyedHash';
 import { createInvalidTokenError } from './identityTokens';
-import { createMetadataLoader, sendProviderRequest } from './openIdIssuer';
+import { createAppleMetadata, sendProviderRequest } from './openIdIssuer';
 import { getCallbackPath } from './relayRoutes';
 
 const tokenResponseSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
@@ -32,7 +32,7 @@ async function createClientCredentials(config: ServerConfig): Promise<Record<str
 }
 
 export function createAppleTokenClient(config: ServerConfig): AppleTokenClient {
-  const loadMetadata = createMetadataLoader(config.APPLE_ISSUER);
+  const metadata = createAppleMetadata(config.APPLE_ISSUER);
   const encryptionKey = Buffer.from(
     computeKeyedHash(config.AUTH_SECRET, 'refreshTokenKey'),
     'base64url',
@@ -40,7 +40,7 @@ export function createAppleTokenClient(config: ServerConfig): AppleTokenClient {
   return {
     async exchangeCode(code, subject) {
       if (!code) throw createInvalidTokenError();
-      const text = await sendProviderRequest((await loadMetadata()).token_endpoint, {
+      const text = await sendProviderRequest(metadata.token_endpoint, {
         ...(await createClientCredentials(config)),
         grant_type: 'authorization_code',
         redirect_uri: config.PUBLIC_URL + getCallbackPath('apple'),
@@ -56,7 +56,7 @@ export function createAppleTokenClient(config: ServerConfig): AppleTokenClient {
 
     async revokeToken(encryptedRefreshToken) {
       const { plaintext } = await compactDecrypt(encryptedRefreshToken, encryptionKey);
-      await sendProviderRequest((await loadMetadata()).revocation_endpoint, {
+      await sendProviderRequest(metadata.revocation_endpoint, {
         ...(await createClientCredentials(config)),
         token: Buffer.from(plaintext).toString(),
         token_type_hint: 'refresh_token',

@@ -7,7 +7,7 @@ import type { ServerConfig } from '../../config';
 import { usedNonces } from '../../db/schema/accounts';
 import type { AppDependencies } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
-import { createMetadataLoader, type MetadataLoader } from './openIdIssuer';
+import { createAppleMetadata, createMetadataLoader, type MetadataLoader } from './openIdIssuer';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 /** jose's codes for a key set that could not be fetched; its other codes describe the token. */
@@ -52,12 +52,12 @@ export function createProviderClients(config: ServerConfig): ProviderClient[] {
   const { APPLE_CLIENT_ID, APPLE_ISSUER, GOOGLE_CLIENT_ID, GOOGLE_ISSUER } = config;
   const clients: ProviderClient[] = [];
   if (APPLE_CLIENT_ID) {
-    const loadMetadata = createMetadataLoader(APPLE_ISSUER);
+    const metadata = createAppleMetadata(APPLE_ISSUER);
     clients.push({
       provider: 'apple',
       clientId: APPLE_CLIENT_ID,
       issuers: [APPLE_ISSUER],
-      loadMetadata,
+      loadMetadata: () => Promise.resolve(metadata),
     });
   }
   if (GOOGLE_CLIENT_ID) {

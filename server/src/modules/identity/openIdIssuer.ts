@@ -38,17 +38,31 @@ export async function sendProviderRequest(
   return text;
 }
 
-/** The loader caches a successful discovery. jose refreshes the keys when they rotate. */
+/** jose caches the keys, and refreshes them when they rotate. */
+function addKeySet(document: z.infer<typeof metadataSchema>): IssuerMetadata {
+  const getKey = createRemoteJWKSet(new URL(document.jwks_uri), {
+    timeoutDuration: PROVIDER_TIMEOUT_MS,
+  });
+  return { ...document, getKey };
+}
+
+/** Apple documents these paths, and has moved its discovery document without notice. */
+export function createAppleMetadata(issuer: string): IssuerMetadata {
+  return addKeySet({
+    authorization_endpoint: `${issuer}/auth/authorize`,
+    token_endpoint: `${issuer}/auth/token`,
+    revocation_endpoint: `${issuer}/auth/revoke`,
+    jwks_uri: `${issuer}/auth/keys`,
+  });
+}
+
+/** The loader caches a successful discovery. */
 export function createMetadataLoader(issuer: string): MetadataLoader {
   let metadata: IssuerMetadata | undefined;
   return async () => {
     if (metadata) return metadata;
     const text = await sendProviderRequest(`${issuer}/.well-known/openid-configuration`);
-    const document = metadataSchema.parse(JSON.parse(text));
-    const getKey = createRemoteJWKSet(new URL(document.jwks_uri), {
-      timeoutDuration: PROVIDER_TIMEOUT_MS,
-    });
-    metadata = { ...document, getKey };
+    metadata = addKeySet(metadataSchema.parse(JSON.parse(text)));
     return metadata;
   };
 }

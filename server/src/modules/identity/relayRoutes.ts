@@ -4,8 +4,7 @@ import formbody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { ServerConfig } from '../../config';
-import { html } from '../legal/html';
-import { PAGE_ROUTE_OPTIONS, sendPage } from '../legal/page';
+import { PAGE_ROUTE_OPTIONS } from '../legal/page';
 
 const relayedFieldsSchema = z
   .object({ state: z.string(), id_token: z.string(), code: z.string(), error: z.string() })
@@ -36,15 +35,4 @@ export function registerRelayRoutes(app: FastifyInstance, config: ServerConfig):
       });
     }
   });
-
-  // Shown only when the operating system did not hand the link to the app.
-  app.get(AUTH_RETURN_PATH, PAGE_ROUTE_OPTIONS, (_request, reply) =>
-    sendPage(
-      reply,
-      'Return to Cairnwell',
-      html`<p>
-        We couldn’t open the app from here. Close this page, open Cairnwell and sign in again.
-      </p>`,
-    ),
-  );
 }

@@ -16,6 +16,7 @@ import { registerAssociationRoutes } from './associationRoutes';
 import { createProviderClients, redeemIdentityToken, type ProviderClient } from './identityTokens';
 import { findOrCreateUser } from './providerUsers';
 import { getCallbackPath, getReturnUrl, registerRelayRoutes } from './relayRoutes';
+import { registerReturnPageRoutes } from './returnPageRoutes';
 
 export function registerIdentityRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { config, database, getNow } = dependencies;
@@ -76,5 +77,6 @@ export function registerIdentityRoutes(app: FastifyInstance, dependencies: AppDe
   }
 
   registerRelayRoutes(app, config);
+  registerReturnPageRoutes(app);
   registerAssociationRoutes(app, config);
 }

@@ -116,7 +116,7 @@ const STYLE_ELEMENT = html`<style>
   }
 </style>`;
 
-/** Sends a public page. It has no script, and loads nothing else. */
+/** Sends a public page. Its layout has no script, and loads nothing else. */
 export function sendPage(reply: FastifyReply, title: string, content: Html): FastifyReply {
   const page = html`<!doctype html>
     <html lang="en-GB">

@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { runInNewContext } from 'node:vm';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
   createIdentityProof,
@@ -105,6 +106,36 @@ it('relays only known fields, in the fragment of the configured address', async 
   expect(response.headers.location).toBe(
     'http://127.0.0.1/auth/return#state=a%0D%0Ab&id_token=token',
   );
+});
+
+it('offers Apple while its discovery document redirects', async () => {
+  const { issuer } = providers.apple;
+  const discovery = await fetch(`${issuer}/.well-known/openid-configuration`, { redirect: 'manual' });
+  expect(discovery.status).toBe(302);
+  expect((await server.sendRequest('GET', '/auth/providers')).body.providers[0]).toMatchObject({
+    provider: 'apple',
+    authorizationEndpoint: `${issuer}/auth/authorize`,
+  });
+});
+
+it.each([
+  ['#state=a&id_token=token', 'state=a&id_token=token'],
+  ['#state=a#Intent;package=other;end', 'state=a%23Intent%3Bpackage%3Dother%3Bend'],
+])('passes %s from the return page’s button to this package only', async (hash, expectedQuery) => {
+  const { body: page } = await server.app.inject('/auth/return');
+  expect(page).toContain('>Open Cairnwell</button>');
+  const { body: script } = await server.app.inject(/<script src="(.+?)"/.exec(page)[1]);
+  const button = new EventTarget();
+  const openedUrls = [];
+  runInNewContext(script, {
+    URLSearchParams,
+    document: { querySelector: () => button },
+    location: { hash, assign: (url) => openedUrls.push(url) },
+  });
+  button.dispatchEvent(new Event('click'));
+  expect(openedUrls).toEqual([
+    `intent://auth/return?${expectedQuery}#Intent;scheme=cairnwell;package=uk.cairnwell.app;end`,
+  ]);
 });
 
 it('associates the return link with the app', async () => {
