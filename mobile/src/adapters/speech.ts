@@ -13,6 +13,8 @@ import type {
   SpeechSession,
 } from '@/services';
 import { createPermissionService } from './permissionService';
+import { createAudioSession, type AudioSession } from './speechAudioSession';
+import { createTranscriptBuilder } from './speechTranscript';
 
 const LOCALE = 'en-GB';
 const MIN_CONTINUOUS_API_LEVEL = 33;
@@ -21,7 +23,8 @@ const VOLUME_INTERVAL_MS = 100;
 const MAX_VOLUME = 10;
 /** After `stop`, the latest transcript is used if no `end` event arrives within this time. */
 const STOP_TIMEOUT_MS = 3000;
-const MIN_RESTART_PAUSE_MS = 1000;
+/** How a missing or broken on-device model fails. iOS reports its codes 102, 300 and 1101 as these. */
+const MODEL_FAILURES: readonly ExpoSpeechRecognitionErrorCode[] = ['service-not-allowed', 'audio-capture', 'network', 'language-not-supported'];
 
 const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechErrorCode>> = {
   aborted: 'interrupted',
@@ -37,6 +40,7 @@ const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechErrorCod
   'too-many-requests': 'busy',
 };
 
+/** iOS lists every supported locale as installed, so only an attempt reveals a missing model. */
 async function isOnDeviceModelInstalled(crashReporter: CrashReporter): Promise<boolean> {
   if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return false;
   try {
@@ -61,31 +65,9 @@ function buildOptions(requiresOnDeviceRecognition: boolean): ExpoSpeechRecogniti
   };
 }
 
-/** Each final result ends a segment, and later results hold only the words after it. */
-function createTranscriptBuilder(): (text: string, isFinal: boolean) => string {
-  const segments: string[] = [];
-  let isSegmentOpen = false;
-  let changedAt = 0;
-  return (text, isFinal) => {
-    const lastSegment = segments.at(-1) ?? '';
-    // A final result that is delivered twice must not double the meal.
-    const isRepeat = text === lastSegment && (isFinal || isSegmentOpen);
-    if (text && !isRepeat) {
-      // On iOS 16 and 17, on-device recognition can restart after a pause without a final result.
-      const hasRestarted =
-        Date.now() - changedAt >= MIN_RESTART_PAUSE_MS && text.length * 2 < lastSegment.length;
-      if (isSegmentOpen && !hasRestarted) segments.pop();
-      segments.push(text);
-      isSegmentOpen = true;
-      changedAt = Date.now();
-    }
-    if (isFinal) isSegmentOpen = false;
-    return segments.join(' ');
-  };
-}
-
-function startSession(listener: SpeechListener, crashReporter: CrashReporter): SpeechSession {
-  let phase: 'preparing' | 'starting' | 'listening' | 'stopping' | 'closed' = 'preparing';
+function startSession(listener: SpeechListener, audioSession: AudioSession, crashReporter: CrashReporter): SpeechSession {
+  let phase: 'preparing' | 'starting' | 'listening' | 'retrying' | 'stopping' | 'closed' = 'preparing';
+  let recognizerState: 'unused' | 'onDevice' | 'online' | 'ended' = 'unused';
   const appendResult = createTranscriptBuilder();
   let transcript = '';
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
@@ -106,6 +88,11 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
     // Before `start`, an `aborted` error or an `end` event belongs to the previous session.
     ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
       if (error === 'aborted' && !hasStarted()) return;
+      const canRetry = recognizerState === 'onDevice' && transcript === '' && phase !== 'stopping';
+      if (canRetry && MODEL_FAILURES.includes(error)) {
+        phase = 'retrying';
+        return;
+      }
       const errorCode = ERROR_CODES[error] ?? 'unknown';
       // Silence after the last word, and stopping on Android, are both reported as errors.
       const isNormalEnd =
@@ -114,7 +101,13 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
       endSession(isNormalEnd ? null : errorCode);
     }),
     ExpoSpeechRecognitionModule.addListener('end', () => {
-      if (hasStarted()) endSession(null);
+      if (phase === 'retrying') {
+        recognizerState = 'ended';
+        startRecognizer(false);
+      } else if (hasStarted()) {
+        recognizerState = 'ended';
+        endSession(null);
+      }
     }),
   ];
 
@@ -123,9 +116,11 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
   }
 
   function closeSession(): void {
+    if (phase === 'closed') return;
     phase = 'closed';
     clearTimeout(stopTimer);
     for (const subscription of subscriptions) subscription.remove();
+    if (recognizerState !== 'unused') audioSession.releaseSession(recognizerState !== 'ended');
   }
 
   function endSession(errorCode: SpeechErrorCode | null): void {
@@ -153,18 +148,20 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
     ExpoSpeechRecognitionModule.stop();
   }
 
-  async function startRecognizer(): Promise<void> {
-    const isOnDevice = await isOnDeviceModelInstalled(crashReporter);
-    if (phase !== 'preparing') return;
+  function startRecognizer(isOnDevice: boolean): void {
     if (!isOnDevice && !ExpoSpeechRecognitionModule.isRecognitionAvailable()) {
       endSession('unavailable');
       return;
     }
     phase = 'starting';
+    recognizerState = isOnDevice ? 'onDevice' : 'online';
+    audioSession.cancelPendingRelease();
     ExpoSpeechRecognitionModule.start(buildOptions(isOnDevice));
   }
 
-  startRecognizer().catch((error: unknown) => {
+  isOnDeviceModelInstalled(crashReporter).then((isOnDevice) => {
+ if (phase === 'preparing') startRecognizer(isOnDevice);
+}).catch((error: unknown) => {
     crashReporter.reportError(error);
     endSession('unknown');
   });
@@ -172,11 +169,12 @@ function startSession(listener: SpeechListener, crashReporter: CrashReporter): S
 }
 
 export function createSpeechService(crashReporter: CrashReporter): SpeechService {
+  const audioSession = createAudioSession(crashReporter);
   return {
     ...createPermissionService(
       () => ExpoSpeechRecognitionModule.getPermissionsAsync(),
       () => ExpoSpeechRecognitionModule.requestPermissionsAsync(),
     ),
-    startListening: (listener) => startSession(listener, crashReporter),
+    startListening: (listener) => startSession(listener, audioSession, crashReporter),
   };
 }

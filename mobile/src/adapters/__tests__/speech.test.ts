@@ -1,19 +1,21 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import { createSpeechService } from '../speech';
 
-const mockListeners = new Map<string, (event: unknown) => void>();
+const mockListeners = new Map<(event: unknown) => void, string>();
 const mockGetPermissions = jest.fn();
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     addListener(name: string, listener: (event: unknown) => void) {
-      mockListeners.set(name, listener);
-      return { remove: () => mockListeners.delete(name) };
+      mockListeners.set(listener, name);
+      return { remove: () => mockListeners.delete(listener) };
     },
     getPermissionsAsync: () => mockGetPermissions(),
     abort: jest.fn(),
     getSupportedLocales: jest.fn(),
     isRecognitionAvailable: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     start: jest.fn(),
     stop: jest.fn(),
     supportsOnDeviceRecognition: () => true,
@@ -21,11 +23,11 @@ jest.mock('expo-speech-recognition', () => ({
 }));
 
 const recognizer = jest.mocked(ExpoSpeechRecognitionModule);
-const speech = createSpeechService({ reportError: jest.fn() });
+let speech;
 const listener = { onTranscript: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
 
 function emitEvent(name: string, event: unknown = null) {
-  mockListeners.get(name)?.(event);
+  for (const [handleEvent, eventName] of [...mockListeners]) if (eventName === name) handleEvent(event);
 }
 
 function emitResult(transcript: string, isFinal: boolean) {
@@ -42,6 +44,8 @@ async function startSession() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  mockListeners.clear();
+  speech = createSpeechService({ reportError: jest.fn() });
   recognizer.isRecognitionAvailable.mockReturnValue(true);
   recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-GB'], installedLocales: [] });
 });
@@ -149,4 +153,65 @@ test('keeps the words before a restart that had no final result, and a repeated 
   emitResult('and a pear', true);
   emitResult(' and a pear', true);
   expect(listener.onTranscript).toHaveBeenLastCalledWith('two slices of toast and a pear');
+});
+
+test.each([
+  ['stop', (session) => session.stop()],
+  ['cancel', (session) => session.cancel()],
+  ['an error', () => emitEvent('error', { error: 'network' })],
+])('after %s, releases the iOS audio session once the recogniser has ended', async (_name, endSession) => {
+  const session = await startSession();
+  endSession(session);
+  expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
+  emitEvent('end');
+  session.cancel();
+  expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[false, { notifyOthersOnDeactivation: true }]] : [],
+  );
+  expect(mockListeners.size).toBe(0);
+});
+
+test('a previous session’s end leaves the audio session of the next one active', async () => {
+  (await startSession()).cancel();
+  speech.startListening(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  emitEvent('end');
+  expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
+});
+
+describe('with a model that is listed as installed', () => {
+  const listOnDeviceFlags = () => recognizer.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition);
+
+  function emitFailure() {
+    emitEvent('error', { error: 'service-not-allowed' });
+    emitEvent('end');
+  }
+
+  beforeEach(async () => {
+    recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-GB'], installedLocales: ['en-GB'] });
+    await startSession();
+  });
+
+  test('continues online when the model is missing', () => {
+    emitFailure();
+    emitEvent('start');
+    emitResult('a pear', true);
+    emitEvent('end');
+    expect(listOnDeviceFlags()).toEqual([true, false]);
+    expect(listener.onTranscript).toHaveBeenCalledWith('a pear');
+    expect(listener.onEnd.mock.calls).toEqual([[null]]);
+  });
+
+  test('retries only once', () => {
+    emitFailure();
+    emitFailure();
+    expect(listOnDeviceFlags()).toEqual([true, false]);
+    expect(listener.onEnd.mock.calls).toEqual([['unavailable']]);
+  });
+
+  test('does not go online after the model has recognised speech', () => {
+    emitResult('a pear', false);
+    emitFailure();
+    expect(listOnDeviceFlags()).toEqual([true]);
+  });
 });
