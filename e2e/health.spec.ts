@@ -21,7 +21,7 @@ test(
     await page
       .getByRole('button', { name: 'Connected sources, Apple Health · Not connected' })
       .click();
-    await page.getByRole('button', { name: 'Grant access' }).click();
+    await page.getByRole('button', { name: 'Continue' }).click();
     const secondPage = await openSecondBrowser(account);
 
     await page.getByRole('switch', { name: 'Body fat from Smart scales' }).click();
@@ -51,7 +51,7 @@ test(
 test('denied access hides the summary and imports', async ({ page, openApp }) => {
   await openApp();
   const card = page.getByRole('group', { name: 'Movement' });
-  await card.getByRole('button', { name: 'Grant access' }).click();
+  await card.getByRole('button', { name: 'Show steps' }).click();
   await expect(card).toContainText('4,180 steps');
 
   await setHealthPermission(page, 'denied');
@@ -174,6 +174,6 @@ test('another account on the phone imports nothing until it asks', async ({ page
   const secondAccount = await openApp({ path: '/sources' });
   await expect(page.getByText('Connect Apple Health')).toBeVisible();
   expect(await secondAccount.listRecords('weightReading')).toEqual([]);
-  await page.getByRole('button', { name: 'Grant access' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect.poll(() => secondAccount.listRecords('weightReading')).toHaveLength(1);
 });

@@ -20,11 +20,14 @@ const embeddedConfigurationSchema = z.object({
 
 /** App Store Connect refuses an embedded target whose version or build differs from the app's. */
 function checkTargetVersions(projectDirectory: string): string[] {
-  const info = infoSchema.parse(plist.parse(readFileSync(path.join(projectDirectory, INFO_PLIST_PATH), 'utf8')));
+  const info = infoSchema.parse(
+    plist.parse(readFileSync(path.join(projectDirectory, INFO_PLIST_PATH), 'utf8')),
+  );
   const expected = `${info.CFBundleShortVersionString} (${BUILD_ENVIRONMENT.EAS_BUILD_IOS_BUILD_NUMBER})`;
   const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
   const configurations = Object.values(project.pbxXCBuildConfigurationSection()).flatMap(
-    (configuration) => embeddedConfigurationSchema.safeParse(configuration).data?.buildSettings ?? [],
+    (configuration) =>
+      embeddedConfigurationSchema.safeParse(configuration).data?.buildSettings ?? [],
   );
   if (configurations.length === 0) return ['no embedded target has a build configuration'];
   return configurations.flatMap((settings) => {

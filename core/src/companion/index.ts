@@ -17,6 +17,7 @@ export {
   type UndoTarget,
 } from './snapshot';
 export {
+  listWorkoutPauses,
   parseWatchMessage,
   watchEventSchema,
   type WatchEvent,

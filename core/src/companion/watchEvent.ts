@@ -10,6 +10,7 @@ import {
   waterEntrySchema,
   workoutSchema,
 } from '../entities';
+import type { TimeInterval } from '../health';
 import { SECOND_MS } from '../time';
 import { COMPANION_SCHEMA_VERSION } from './protocol';
 import { undoTargetSchema } from './snapshot';
@@ -37,12 +38,19 @@ const watchWorkoutSchema = z
     start: timestampSchema,
     end: timestampSchema,
     pausedSec: workoutSchema.shape.pausedSec,
+    /** Absent in the events of version 1.0.0. */
+    pauses: z.array(z.object({ start: timestampSchema, end: timestampSchema })).optional(),
     distanceM: workoutSchema.shape.distanceM.default(null),
     savedToHealth: z.boolean(),
     route: z.array(trackPointSchema).max(MAX_ROUTE_POINT_COUNT),
   })
   .refine(({ start, end, pausedSec }) => end - start >= pausedSec * SECOND_MS);
 export type WatchWorkout = z.infer<typeof watchWorkoutSchema>;
+
+/** Without `pauses`, one final pause of `pausedSec` gives the same duration. */
+export function listWorkoutPauses({ pauses, pausedSec, end }: WatchWorkout): TimeInterval[] {
+  return pauses ?? (pausedSec > 0 ? [{ start: end - pausedSec * SECOND_MS, end }] : []);
+}
 
 export const watchEventSchema = z.discriminatedUnion('type', [
   z.object({ ...eventShape, type: z.literal('addWater'), ml: waterEntrySchema.shape.ml }),

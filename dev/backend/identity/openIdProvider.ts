@@ -5,7 +5,12 @@ import { createMemoryAdapter } from './memoryAdapter';
 
 export const CLIENT_ID = 'cairnwell-development';
 const TTL_SECONDS = 3600;
-const APPLE_ROUTES = { authorization: '/auth/authorize', token: '/auth/token', revocation: '/auth/revoke', jwks: '/auth/keys' };
+const APPLE_ROUTES = {
+  authorization: '/auth/authorize',
+  token: '/auth/token',
+  revocation: '/auth/revoke',
+  jwks: '/auth/keys',
+};
 const MODEL_NAMES = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'RefreshToken', 'Session'];
 
 /** Returns an issuer at `<origin>/<name>`, whose subject is the email address that the user enters. */

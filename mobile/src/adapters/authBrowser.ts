@@ -35,7 +35,11 @@ async function waitForRedirect(
       preferUniversalLinks: true,
     });
     if (result.type === 'success') return result.url;
-    if ('error' in result && typeof result.error === 'string' && !USER_CANCELLATION_PATTERN.test(result.error))
+    if (
+      'error' in result &&
+      typeof result.error === 'string' &&
+      !USER_CANCELLATION_PATTERN.test(result.error)
+    )
       throw new Error(`authentication session failed with error=${result.error}`);
     if (result.type === WebBrowserResultType.DISMISS && receivedUrls.length === 0)
       await new Promise<void>((resolve) => setTimeout(resolve, LINK_TIMEOUT_MS));

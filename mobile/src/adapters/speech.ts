@@ -24,7 +24,12 @@ const MAX_VOLUME = 10;
 /** After `stop`, the latest transcript is used if no `end` event arrives within this time. */
 const STOP_TIMEOUT_MS = 3000;
 /** How a missing or broken on-device model fails. iOS reports its codes 102, 300 and 1101 as these. */
-const MODEL_FAILURES: readonly ExpoSpeechRecognitionErrorCode[] = ['service-not-allowed', 'audio-capture', 'network', 'language-not-supported'];
+const MODEL_FAILURES: readonly ExpoSpeechRecognitionErrorCode[] = [
+  'service-not-allowed',
+  'audio-capture',
+  'network',
+  'language-not-supported',
+];
 
 const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechErrorCode>> = {
   aborted: 'interrupted',
@@ -65,8 +70,13 @@ function buildOptions(requiresOnDeviceRecognition: boolean): ExpoSpeechRecogniti
   };
 }
 
-function startSession(listener: SpeechListener, audioSession: AudioSession, crashReporter: CrashReporter): SpeechSession {
-  let phase: 'preparing' | 'starting' | 'listening' | 'retrying' | 'stopping' | 'closed' = 'preparing';
+function startSession(
+  listener: SpeechListener,
+  audioSession: AudioSession,
+  crashReporter: CrashReporter,
+): SpeechSession {
+  let phase: 'preparing' | 'starting' | 'listening' | 'retrying' | 'stopping' | 'closed' =
+    'preparing';
   let recognizerState: 'unused' | 'onDevice' | 'online' | 'ended' = 'unused';
   const appendResult = createTranscriptBuilder();
   let transcript = '';
@@ -159,12 +169,14 @@ function startSession(listener: SpeechListener, audioSession: AudioSession, cras
     ExpoSpeechRecognitionModule.start(buildOptions(isOnDevice));
   }
 
-  isOnDeviceModelInstalled(crashReporter).then((isOnDevice) => {
- if (phase === 'preparing') startRecognizer(isOnDevice);
-}).catch((error: unknown) => {
-    crashReporter.reportError(error);
-    endSession('unknown');
-  });
+  isOnDeviceModelInstalled(crashReporter)
+    .then((isOnDevice) => {
+      if (phase === 'preparing') startRecognizer(isOnDevice);
+    })
+    .catch((error: unknown) => {
+      crashReporter.reportError(error);
+      endSession('unknown');
+    });
   return { stop: stopSession, cancel: cancelSession };
 }
 

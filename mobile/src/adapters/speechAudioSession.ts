@@ -20,7 +20,9 @@ export function createAudioSession(crashReporter: CrashReporter): AudioSession {
   function deactivateSession(): void {
     cancelPendingRelease();
     try {
-      ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+      ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
+        notifyOthersOnDeactivation: true,
+      });
     } catch (error) {
       crashReporter.reportError(error);
     }
@@ -30,7 +32,8 @@ export function createAudioSession(crashReporter: CrashReporter): AudioSession {
     cancelPendingRelease,
     releaseSession(isRecognizerRunning) {
       if (Platform.OS !== 'ios') return;
-      if (isRecognizerRunning) endSubscription ??= ExpoSpeechRecognitionModule.addListener('end', deactivateSession);
+      if (isRecognizerRunning)
+        endSubscription ??= ExpoSpeechRecognitionModule.addListener('end', deactivateSession);
       else deactivateSession();
     },
   };

@@ -22,4 +22,3 @@ export function createTranscriptBuilder(): (text: string, isFinal: boolean) => s
     return segments.join(' ');
   };
 }
-

@@ -1,9 +1,4 @@
-import {
-  DAY_MS,
-  SECOND_MS,
-  setTimeZoneOverride,
-  type OffsetResolver,
-} from '@cairnwell/core/time';
+import { DAY_MS, SECOND_MS, setTimeZoneOverride, type OffsetResolver } from '@cairnwell/core/time';
 import { memoize } from 'es-toolkit/function/memoize';
 import { getCalendars } from 'expo-localization';
 import { findZoneOffsetMinutes } from './timeZoneOffset';

@@ -58,6 +58,7 @@ export { isQuotaRejection } from './store/quotaRejections';
 export {
   listPartitionKeys,
   readLatestRecords,
+  readRecord,
   readRecords,
   selectDeviceValue,
   selectProfile,

@@ -8,7 +8,8 @@ export const authText = {
   createAccount: 'Create account',
   signIn: 'Sign in',
   providersUnsupported: 'Signing in with Apple or Google needs iOS 17.4 or later.',
-  formatProviderFailure: (providerName: string): string => `We couldn’t finish signing in with ${providerName}. Please try again in a few minutes.`,
+  formatProviderFailure: (providerName: string): string =>
+    `We couldn’t finish signing in with ${providerName}. Please try again in a few minutes.`,
   formatProviderLabel: (providerName: string): string => `Continue with ${providerName}`,
   newPassword: 'New password',
   forgotPassword: 'Forgotten your password?',

@@ -23,6 +23,8 @@ export interface HealthStore {
   provider: 'appleHealth' | 'healthConnect';
   /** The kinds that this provider stores. */
   kinds: readonly ImportKind[];
+  /** The store listing, where the provider is a separate app that this device can install. */
+  installUrl?: string;
   /** `granted` when at least one kind of data is readable. */
   getAccess(): Promise<HealthAccess>;
   /** Shows the system prompt if the system still allows it. */

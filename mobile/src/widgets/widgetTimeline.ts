@@ -1,5 +1,11 @@
 import type { CompanionSnapshot } from '@cairnwell/core/companion';
-import { addDays, toLocalDate, toLocalTime, toTimestamp, type Timestamp } from '@cairnwell/core/time';
+import {
+  addDays,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+  type Timestamp,
+} from '@cairnwell/core/time';
 import dayjs from 'dayjs';
 import { companionText } from '@/i18n/companion';
 import type { WidgetKind } from './widgetCatalogue';

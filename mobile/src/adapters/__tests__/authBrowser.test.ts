@@ -27,23 +27,26 @@ const SETTINGS = {
 
 const getParameter = (url, name) => new URL(url).searchParams.get(name);
 
-test.each([`${SETTINGS.returnUrl}#`, 'cairnwell://auth/return?'])('accepts %s after the browser reports dismiss', async (prefix) => {
-  const addListener = jest
-    .spyOn(Linking, 'addEventListener')
-    .mockReturnValue({ remove: jest.fn() });
-  jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => {
-    const link = `${prefix}state=${getParameter(url, 'state')}&id_token=token`;
-    setTimeout(() => addListener.mock.lastCall[1]({ url: link }));
-    return { type: 'dismiss' };
-  });
+test.each([`${SETTINGS.returnUrl}#`, 'cairnwell://auth/return?'])(
+  'accepts %s after the browser reports dismiss',
+  async (prefix) => {
+    const addListener = jest
+      .spyOn(Linking, 'addEventListener')
+      .mockReturnValue({ remove: jest.fn() });
+    jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => {
+      const link = `${prefix}state=${getParameter(url, 'state')}&id_token=token`;
+      setTimeout(() => addListener.mock.lastCall[1]({ url: link }));
+      return { type: 'dismiss' };
+    });
 
-  const proof = await authBrowser.requestIdentityProof(SETTINGS);
+    const proof = await authBrowser.requestIdentityProof(SETTINGS);
 
-  expect(proof.idToken).toBe('token');
-  expect(getParameter(jest.mocked(openAuthSessionAsync).mock.lastCall[0], 'nonce')).toBe(
-    createHash('sha256').update(proof.nonce).digest('hex'),
-  );
-});
+    expect(proof.idToken).toBe('token');
+    expect(getParameter(jest.mocked(openAuthSessionAsync).mock.lastCall[0], 'nonce')).toBe(
+      createHash('sha256').update(proof.nonce).digest('hex'),
+    );
+  },
+);
 
 test('refuses a response with the state of another request', async () => {
   jest.mocked(openAuthSessionAsync).mockResolvedValue({

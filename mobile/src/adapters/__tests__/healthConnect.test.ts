@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { healthConnectStore } from '../health/healthConnect';
 
 jest.mock('react-native-health-connect', () => ({
@@ -218,4 +219,16 @@ test('writes a session with pause segments, then its distance', async () => {
       ],
     ],
   ]);
+});
+
+test('links to the Play Store only on Android 9 to 13', () => {
+  const getVersion = jest.spyOn(Platform, 'Version', 'get');
+  const urls = [27, 28, 33, 34].map((apiLevel) => {
+    getVersion.mockReturnValue(apiLevel);
+    return healthConnectStore.installUrl;
+  });
+  getVersion.mockRestore();
+  const expectedUrl =
+    'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+  expect(urls).toEqual([undefined, expectedUrl, expectedUrl, undefined]);
 });

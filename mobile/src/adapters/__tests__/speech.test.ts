@@ -27,7 +27,8 @@ let speech;
 const listener = { onTranscript: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
 
 function emitEvent(name: string, event: unknown = null) {
-  for (const [handleEvent, eventName] of [...mockListeners]) if (eventName === name) handleEvent(event);
+  for (const [handleEvent, eventName] of [...mockListeners])
+    if (eventName === name) handleEvent(event);
 }
 
 function emitResult(transcript: string, isFinal: boolean) {
@@ -159,17 +160,20 @@ test.each([
   ['stop', (session) => session.stop()],
   ['cancel', (session) => session.cancel()],
   ['an error', () => emitEvent('error', { error: 'network' })],
-])('after %s, releases the iOS audio session once the recogniser has ended', async (_name, endSession) => {
-  const session = await startSession();
-  endSession(session);
-  expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
-  emitEvent('end');
-  session.cancel();
-  expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(
-    Platform.OS === 'ios' ? [[false, { notifyOthersOnDeactivation: true }]] : [],
-  );
-  expect(mockListeners.size).toBe(0);
-});
+])(
+  'after %s, releases the iOS audio session once the recogniser has ended',
+  async (_name, endSession) => {
+    const session = await startSession();
+    endSession(session);
+    expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
+    emitEvent('end');
+    session.cancel();
+    expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(
+      Platform.OS === 'ios' ? [[false, { notifyOthersOnDeactivation: true }]] : [],
+    );
+    expect(mockListeners.size).toBe(0);
+  },
+);
 
 test('a previous session’s end leaves the audio session of the next one active', async () => {
   (await startSession()).cancel();
@@ -180,7 +184,8 @@ test('a previous session’s end leaves the audio session of the next one active
 });
 
 describe('with a model that is listed as installed', () => {
-  const listOnDeviceFlags = () => recognizer.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition);
+  const listOnDeviceFlags = () =>
+    recognizer.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition);
 
   function emitFailure() {
     emitEvent('error', { error: 'service-not-allowed' });
@@ -188,7 +193,10 @@ describe('with a model that is listed as installed', () => {
   }
 
   beforeEach(async () => {
-    recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-GB'], installedLocales: ['en-GB'] });
+    recognizer.getSupportedLocales.mockResolvedValue({
+      locales: ['en-GB'],
+      installedLocales: ['en-GB'],
+    });
     await startSession();
   });
 

@@ -1,4 +1,5 @@
 import type { ActivityTotals, TimeInterval } from '@cairnwell/core/health';
+import { Platform } from 'react-native';
 import {
   aggregateRecord,
   openHealthConnectSettings,
@@ -8,6 +9,11 @@ import type { HealthAccess, HealthStore } from '@/services';
 import { hasPermission, readPermissions, toIsoInterval } from './healthConnectClient';
 import { readSamples } from './healthConnectSamples';
 import { readRoutePoints, requestRoutePoints, saveWorkout } from './healthConnectWorkouts';
+
+const PLAY_STORE_URL =
+  'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+/** Health Connect is a separate app on Android 9 to 13, and part of the system afterwards. */
+const INSTALLABLE_API_LEVELS = { min: 28, max: 33 };
 
 const PERMISSIONS: Parameters<typeof requestPermission>[0] = [
   { accessType: 'read', recordType: 'Weight' },
@@ -55,6 +61,11 @@ async function readActivityTotals(interval: TimeInterval): Promise<ActivityTotal
 export const healthConnectStore: HealthStore = {
   provider: 'healthConnect',
   kinds: ['weight', 'bodyFat', 'leanMass', 'workout'],
+  get installUrl() {
+    const apiLevel = Number(Platform.Version);
+    const { min, max } = INSTALLABLE_API_LEVELS;
+    return apiLevel >= min && apiLevel <= max ? PLAY_STORE_URL : undefined;
+  },
   getAccess,
   requestAccess,
   openSettings: async () => openHealthConnectSettings(),

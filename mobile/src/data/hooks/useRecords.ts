@@ -1,6 +1,5 @@
 import {
   countFutureEntries,
-  entityRegistry,
   type EntityName,
   type EntityRecord,
   type Profile,
@@ -16,11 +15,11 @@ import {
   listNewestLoadedKeys,
   listNextOlderKeys,
   listPartitionKeys,
+  listRecordKeys,
   selectDeviceValue,
   selectProfile,
   type RecordQuery,
 } from '../store/queries';
-import { getRecordPrefix } from '../store/storageKeys';
 import { getItems, type StoreState } from '../store/storeState';
 import { subscribeToClock, useToday } from './useClock';
 import { useCompleteHistory } from './useCompleteHistory';
@@ -151,13 +150,9 @@ export function useRecord<Name extends EntityName>(
   entity: Name,
   id: string | undefined,
 ): { record: EntityRecord<Name> | undefined; isLoading: boolean } {
-  const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) => {
-    if (!id) return [];
-    const keys = listPartitionKeys(state, entity);
-    return entityRegistry[entity].isLarge
-      ? keys.filter((key) => key === getRecordPrefix(entity) + id)
-      : keys;
-  });
+  const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) =>
+    id ? listRecordKeys(state, entity, id) : [],
+  );
   const record = useMemo(
     () => partitions.flatMap((partition) => partition).find((item) => item.id === id),
     [partitions, id],

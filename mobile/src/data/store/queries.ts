@@ -101,6 +101,31 @@ export async function readRecords<Name extends EntityName>(
   return buildReadResult(entity, records, futureCount);
 }
 
+/** Returns the partitions that can hold the record `id`. A large record has one of its own. */
+export function listRecordKeys(
+  state: StoreState,
+  entity: EntityName,
+  id: string,
+): readonly string[] {
+  const keys = listPartitionKeys(state, entity);
+  return entityRegistry[entity].isLarge
+    ? keys.filter((key) => key === getRecordPrefix(entity) + id)
+    : keys;
+}
+
+export async function readRecord<Name extends EntityName>(
+  store: LocalStore,
+  entity: Name,
+  id: string,
+): Promise<EntityRecord<Name> | undefined> {
+  const keys = listRecordKeys(store.state.getState(), entity, id);
+  await store.loadDocuments(keys);
+  const { documents } = store.state.getState();
+  return keys
+    .flatMap((key) => getItems<EntityRecord<Name>>(documents, key))
+    .find((record) => record.id === id);
+}
+
 /** Returns the newest partitions up to the first that has not been loaded. */
 export function listNewestLoadedKeys(state: StoreState, entity: EntityName): readonly string[] {
   const keys = listPartitionKeys(state, entity);

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { reportTaskError, selectDeviceValue, subscribeToRecords } from '@/data';
 import type { BackgroundTask } from '@/features/common';
+import { exportDueWorkouts } from '@/features/health';
 import { drainInbox } from './drainInbox';
 import { publishEmptySnapshot, publishSnapshot } from './publishSnapshot';
 
@@ -22,7 +23,8 @@ const enqueueTask = pLimit(1);
 
 /** Applies the watch's events, and keeps the widgets and the watch up to date. */
 export const companionTask: BackgroundTask = {
-  startTask({ store, account, syncEngine }, services) {
+  startTask(session, services) {
+    const { store, account, syncEngine } = session;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isQueued = false;
     let isStopped = false;
@@ -36,6 +38,7 @@ export const companionTask: BackgroundTask = {
         if (isStopped) return;
         await drainInbox(store, account.id, services);
         await publishSnapshot(store, account.id, services);
+        void exportDueWorkouts(session, services);
       }).catch((error: unknown) => reportTaskError(services.crashReporter, error));
     }
 

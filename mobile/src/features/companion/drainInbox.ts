@@ -1,4 +1,8 @@
-import { appendAcknowledgements, parseWatchMessage } from '@cairnwell/core/companion';
+import {
+  appendAcknowledgements,
+  listWorkoutPauses,
+  parseWatchMessage,
+} from '@cairnwell/core/companion';
 import {
   commitChanges,
   selectDeviceValue,
@@ -6,6 +10,7 @@ import {
   type LocalStore,
   type RecordChange,
 } from '@/data';
+import { queueWorkoutExport } from '@/features/health';
 import type { AppServices } from '@/services';
 import { resolveWatchEvent } from './resolveWatchEvent';
 
@@ -28,10 +33,13 @@ async function commitAndAcknowledge(
 async function applyMessage(store: LocalStore, accountId: string, json: string): Promise<void> {
   const message = parseWatchMessage(json, accountId);
   if (message.status === 'accepted') {
-    const changes = await resolveWatchEvent(store, message.event);
+    const { event } = message;
+    const changes = await resolveWatchEvent(store, event);
     // Without this, the watch would show an undone entry again until the entry's own event arrived.
     const undoneIds = changes.flatMap((change) => (change.type === 'delete' ? change.id : []));
-    await commitAndAcknowledge(store, changes, [message.event.id, ...undoneIds]);
+    await commitAndAcknowledge(store, changes, [event.id, ...undoneIds]);
+    if (event.type === 'saveWorkout' && !event.workout.savedToHealth)
+      await queueWorkoutExport(store, event.id, listWorkoutPauses(event.workout));
     return;
   }
   // The watch keeps an unacknowledged event, and resends it when its account signs in again.

@@ -25,7 +25,7 @@ async function resolveDose(store: LocalStore, event: EventOf<'logDose'>): Promis
 }
 
 function resolveWorkout({ id, workout, utcOffsetMinutes }: EventOf<'saveWorkout'>): RecordChange[] {
-  const { route, ...fields } = workout;
+  const { route, pauses, ...fields } = workout;
   const provenance = { source: 'watch', sourceLabel: null, externalId: null };
   return [
     insertRecord('workout', id, { ...fields, ...provenance, utcOffsetMinutes }),

@@ -21,6 +21,7 @@ import { useHealthStatus } from './healthAccess';
 import { HealthAccessPrompt } from './HealthAccessPrompt';
 import { SKIPPED_COUNTS_KEY, type SkippedCounts } from './importSamples';
 import { SourceSwitches } from './SourceSwitches';
+import { UnavailableNotice } from './UnavailableNotice';
 import { useHealthActions, useHealthStoreName } from './useHealthActions';
 
 export function ConnectedSourcesScreen(): ReactElement {
@@ -44,9 +45,7 @@ export function ConnectedSourcesScreen(): ReactElement {
         />
       )}
       {access === null && !hasImportFailed && <LoadingIndicator />}
-      {access === 'unavailable' && (
-        <NoticeBanner message={healthText.formatUnavailable(storeName)} />
-      )}
+      {access === 'unavailable' && <UnavailableNotice />}
       <HealthAccessPrompt />
       {access === 'granted' && (
         <>

@@ -2,7 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { ActionButton, CardHeader, SurfaceCard, Typography } from '@/design';
 import { healthText } from '@/i18n/health';
-import { useHealthStatus } from './healthAccess';
+import { useHealthStatus, useIsBeforeSystemPrompt } from './healthAccess';
 import { useHealthActions, useHealthStoreName } from './useHealthActions';
 
 /** Renders only while access can still be granted. */
@@ -10,6 +10,7 @@ export function HealthAccessPrompt(): ReactElement | null {
   const access = useHealthStatus((status) => status.access);
   const storeName = useHealthStoreName();
   const { grantAccess } = useHealthActions();
+  const isBeforeSystemPrompt = useIsBeforeSystemPrompt();
   if (access !== 'undetermined' && access !== 'denied') return null;
   return (
     <SurfaceCard>
@@ -18,7 +19,7 @@ export function HealthAccessPrompt(): ReactElement | null {
         {access === 'denied' ? healthText.formatDeniedMessage(storeName) : healthText.promptMessage}
       </Typography>
       <ActionButton
-        label={healthText.grantAccess}
+        label={isBeforeSystemPrompt ? healthText.continueToPrompt : healthText.grantAccess}
         variant="tonal"
         size="compact"
         onPress={grantAccess}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { readDatabaseValue } from '@/data';
 import type { AppServices, HealthAccess } from '@/services';
@@ -18,13 +19,21 @@ export const useHealthStatus = create<HealthStatus>(() => ({
   hasImportFailed: false,
 }));
 
+/**
+ * App Review guideline 5.1.1(iv) allows "Grant access" only after a denial. Health Connect does not
+ * report a denial, so Android always uses that label.
+ */
+export function useIsBeforeSystemPrompt(): boolean {
+  return useHealthStatus(({ access }) => Platform.OS !== 'android' && access !== 'denied');
+}
+
 export function writeHealthStoreOwner(services: AppServices, accountId: string): Promise<void> {
   return services.openDatabase(HEALTH_DATABASE_NAME).setMany({ [OWNER_KEY]: accountId });
 }
 
 /**
  * The system grants access to the app, not to an account. The first account to use the grant owns
- * it, so that another user of the phone imports nothing until they choose "Grant access".
+ * it, so that another user of the phone imports nothing until they request access.
  */
 export async function claimHealthStore(services: AppServices, accountId: string): Promise<boolean> {
   const ownerId = await readDatabaseValue(services.openDatabase(HEALTH_DATABASE_NAME), OWNER_KEY);

@@ -1,10 +1,10 @@
 export { ConnectedSourcesRow } from './ConnectedSourcesRow';
 export { ConnectedSourcesScreen } from './ConnectedSourcesScreen';
 export { exportWorkout } from './exportWorkout';
-export { useHealthStatus, writeHealthStoreOwner } from './healthAccess';
+export { useHealthStatus, useIsBeforeSystemPrompt, writeHealthStoreOwner } from './healthAccess';
 export { HealthAccessPrompt } from './HealthAccessPrompt';
 export { healthTask } from './healthTask';
 export { saveImportedRoute } from './importSamples';
-export { scheduleWorkoutExport } from './pendingExports';
+export { exportDueWorkouts, queueWorkoutExport, scheduleWorkoutExport } from './pendingExports';
 export { useActivitySummary } from './useActivitySummary';
 export { useHealthActions } from './useHealthActions';

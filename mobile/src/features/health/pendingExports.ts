@@ -1,8 +1,10 @@
+import type { TimeInterval } from '@cairnwell/core/health';
 import type { Timestamp } from '@cairnwell/core/time';
 import pLimit from 'p-limit';
 import {
   commitChanges,
   readLatestRecords,
+  readRecord,
   reportTaskError,
   selectDeviceValue,
   type ActiveSession,
@@ -18,6 +20,8 @@ const EXPORT_DELAY_MS = 8000;
 interface PendingExport {
   id: string;
   dueAt: Timestamp;
+  /** A stored workout has only their total. */
+  pauses?: readonly TimeInterval[];
 }
 
 const enqueueTask = pLimit(1);
@@ -38,7 +42,7 @@ async function writePendingExports(store: LocalStore, entries: PendingExport[]):
 export function exportDueWorkouts(session: ActiveSession, services: AppServices): Promise<void> {
   const { store } = session;
   return runExclusively(store, async () => {
-    for (const { id, dueAt } of listPendingExports(store)) {
+    for (const { id, dueAt, pauses = [] } of listPendingExports(store)) {
       if (dueAt > store.options.getNow()) continue;
       const isMatch = (candidate: { id: string }): boolean => candidate.id === id;
       const workouts = await readLatestRecords(store, 'workout', (records) =>
@@ -49,9 +53,25 @@ export function exportDueWorkouts(session: ActiveSession, services: AppServices)
         store,
         listPendingExports(store).filter((entry) => !isMatch(entry)),
       );
-      if (workout) await exportWorkout(session, services, { ...workout, pauses: [], route: [] });
+      if (!workout || workout.savedToHealth) continue;
+      const route = (await readRecord(store, 'workoutRoute', id))?.points ?? [];
+      await exportWorkout(session, services, { ...workout, pauses, route });
     }
   });
+}
+
+/** Marks a stored workout for the next `exportDueWorkouts`. Rejects if the mark is not stored. */
+export function queueWorkoutExport(
+  store: LocalStore,
+  id: string,
+  pauses: readonly TimeInterval[],
+): Promise<void> {
+  return enqueueTask(() =>
+    writePendingExports(store, [
+      ...listPendingExports(store).filter((entry) => entry.id !== id),
+      { id, dueAt: 0, pauses },
+    ]),
+  );
 }
 
 /**

@@ -6,7 +6,12 @@ import { View } from 'react-native';
 import { useRecords, useToday } from '@/data';
 import { ActionButton, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
-import { useActivitySummary, useHealthActions, useHealthStatus } from '@/features/health';
+import {
+  useActivitySummary,
+  useHealthActions,
+  useHealthStatus,
+  useIsBeforeSystemPrompt,
+} from '@/features/health';
 import { healthText } from '@/i18n/health';
 import { movementText } from '@/i18n/movement';
 import { RecordButton } from './recording/RecordButton';
@@ -22,6 +27,7 @@ export function MovementCard(): ReactElement {
     ({ access }) => access !== 'granted' && access !== 'unavailable',
   );
   const { grantAccess } = useHealthActions();
+  const isBeforeSystemPrompt = useIsBeforeSystemPrompt();
   const steps = summary?.steps ?? null;
 
   return (
@@ -47,7 +53,7 @@ export function MovementCard(): ReactElement {
       </View>
       {!summary && canGrantAccess && !statusText ? (
         <ActionButton
-          label={healthText.grantAccess}
+          label={isBeforeSystemPrompt ? healthText.showSteps : healthText.grantAccess}
           variant="tonal"
           size="compact"
           onPress={grantAccess}

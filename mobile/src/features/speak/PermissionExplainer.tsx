@@ -1,6 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ActionButton, NoticeBanner, ScreenLayout, StatusMessage, SurfaceCard } from '@/design';
 import { speakText } from '@/i18n/speak';
 
@@ -14,13 +15,18 @@ export function PermissionExplainer({
   onTypeInstead,
 }: PermissionExplainerProps): ReactElement {
   const text = speakText.explainer;
+  // App Review guideline 5.1.1(iv): an explanation must lead only to the system prompt.
+  const canDecline = Platform.OS !== 'ios';
   return (
     <ScreenLayout
       title={speakText.title}
+      onBack={canDecline ? undefined : null}
       footer={
         <>
           <ActionButton label={text.allow} onPress={onContinue} />
-          <ActionButton label={text.typeInstead} variant="outlined" onPress={onTypeInstead} />
+          {canDecline && (
+            <ActionButton label={text.typeInstead} variant="outlined" onPress={onTypeInstead} />
+          )}
         </>
       }
     >

@@ -1,4 +1,9 @@
-import { APP_IDENTIFIER, APP_SCHEME, AUTH_FALLBACK_URL, AUTH_RETURN_PATH } from '@cairnwell/core/appLinks';
+import {
+  APP_IDENTIFIER,
+  APP_SCHEME,
+  AUTH_FALLBACK_URL,
+  AUTH_RETURN_PATH,
+} from '@cairnwell/core/appLinks';
 import type { FastifyInstance } from 'fastify';
 import { html } from '../legal/html';
 import { PAGE_ROUTE_OPTIONS, sendPage } from '../legal/page';

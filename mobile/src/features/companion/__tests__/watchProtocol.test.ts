@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@cairnwell/core/time';
 import fc from 'fast-check';
 import { commitChanges, patchRecord, putRecord, readRecords } from '@/data';
 import { addDeletedAccountId } from '@/data/session/deletedAccounts';
+import { exportDueWorkouts } from '@/features/health';
 import { createDose, createDrink } from '../../../../../core/src/companion/__tests__/fixtures';
 import { createMemoryStateStorage } from '../../../../../dev/fakes/stateStorage';
 import { createWatchDevice } from '../../../../../dev/fakes/watch/watchDevice';
@@ -172,6 +173,31 @@ test('a workout is stored without a route when health and location are denied', 
     { type: 'ride', distanceM: null, savedToHealth: false },
   ]);
   expect(await readRecords(store, 'workoutRoute')).toEqual([]);
+});
+
+test.each([
+  ['its pauses', { pauses: [{ start: NOW - 20 * MINUTE_MS, end: NOW - 18 * MINUTE_MS }] }],
+  ['only their total, as in 1.0.0', {}],
+])('the phone exports once a workout that the watch could not, given %s', async (_name, fields) => {
+  const { services, store, watch, refreshPhone } = await createPhone();
+  services.permissions.setStatus('health', 'granted');
+  const start = NOW - 30 * MINUTE_MS;
+  const route = [
+    [51.5, -0.16, start],
+    [51.501, -0.16, start + MINUTE_MS],
+  ];
+  const workout = { type: 'walk', start, end: NOW, pausedSec: 120, route, ...fields };
+  const [unsavedMessage, savedMessage] = [false, true].map((savedToHealth) =>
+    createMessage({ type: 'saveWorkout', workout: { ...workout, savedToHealth } }),
+  );
+  for (const message of [unsavedMessage, savedMessage, unsavedMessage]) {
+    watch.addInboxMessage(message);
+    await refreshPhone();
+    await exportDueWorkouts({ store, account: { id: ACCOUNT_ID } }, services);
+  }
+  const { samples, routes } = services.healthStore.state.getState();
+  expect(samples).toMatchObject([{ start, end: NOW, pausedSec: 120 }]);
+  expect(routes).toEqual({ [JSON.parse(unsavedMessage).id]: route });
 });
 
 test('clearing user data empties the widgets, the inbox and the watch', async () => {

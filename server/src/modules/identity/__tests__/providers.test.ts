@@ -110,7 +110,9 @@ it('relays only known fields, in the fragment of the configured address', async 
 
 it('offers Apple while its discovery document redirects', async () => {
   const { issuer } = providers.apple;
-  const discovery = await fetch(`${issuer}/.well-known/openid-configuration`, { redirect: 'manual' });
+  const discovery = await fetch(`${issuer}/.well-known/openid-configuration`, {
+    redirect: 'manual',
+  });
   expect(discovery.status).toBe(302);
   expect((await server.sendRequest('GET', '/auth/providers')).body.providers[0]).toMatchObject({
     provider: 'apple',
