@@ -3,7 +3,7 @@ import { DAY_MS, toLocalDate, toLocalTime, type EntryTime, type Timestamp } from
 import { resolveDoseLinks, type TreatmentRecords } from './doseLinks';
 import { findMedicineByBrand, isSameMedicine } from './medicines';
 import { findNearestPlan, findPeriodOnDate, listPlanPeriods } from './periods';
-import { getDoseDate } from './plannedDates';
+import { compareDoses, getDoseDate } from './plannedDates';
 
 /** The fields of a dose that the user chooses. An absent link is proposed. */
 export interface DoseDetails
@@ -20,7 +20,7 @@ export function findLastInjection(
 ): DoseEntry | undefined {
   return doses
     .filter(({ injectionSite, takenAt }) => injectionSite !== null && takenAt < endTimestamp)
-    .sort((first, second) => first.takenAt - second.takenAt)
+    .sort(compareDoses)
     .at(-1);
 }
 

@@ -1,10 +1,18 @@
 import type { DoseEntry } from '../entities';
-import { addDays, countDaysBetween, toLocalDate, type LocalDate } from '../time';
+import { addDays, countDaysBetween, getSortTimestamp, toLocalDate, type LocalDate } from '../time';
 import { isSameMedicine } from './medicines';
 import { hasEndedBefore, type Course, type PlanPeriod } from './periods';
 
 export function getDoseDate(dose: Pick<DoseEntry, 'takenAt' | 'utcOffsetMinutes'>): LocalDate {
   return toLocalDate(dose.takenAt, dose.utcOffsetMinutes);
+}
+
+/** Orders oldest first. A dose without a time precedes the timed ones of its day. */
+export function compareDoses(first: DoseEntry, second: DoseEntry): number {
+  return (
+    getSortTimestamp(first.takenAt, first.hasTime) -
+    getSortTimestamp(second.takenAt, second.hasTime)
+  );
 }
 
 export function getLaterDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
@@ -33,7 +41,7 @@ export function listCourseDoses(
         (isSameMedicine(dose.drugName, drugName) &&
           !otherForms.some((otherCourse) => isLoggedUnder(otherCourse, dose))),
     )
-    .sort((first, second) => first.takenAt - second.takenAt);
+    .sort(compareDoses);
 }
 
 /** Returns the period of `course` on `date`; the first one for an earlier date. */

@@ -41,7 +41,8 @@ export const medicationText = {
       'A dose of your previous medicine was logged after you chose this start date. Check the date with your prescriber.',
     formatTakenToday: (time: string | null): string =>
       time ? `Taken today, ${time}` : 'Taken today',
-    formatNext: (dateTime: string): string => `next ${dateTime}`,
+    // The no-break spaces keep the day, month and time on one line.
+    formatNext: (dateTime: string): string => `next ${dateTime.replace(/(?<=[\d,]) /g, '\u00A0')}`,
     due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',

@@ -2,6 +2,7 @@ import { MAX_NOTE_LENGTH } from '@cairnwell/core/entities';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { useIsHistoryComplete } from '@/data';
 import {
   ActionButton,
   FormTextField,
@@ -46,7 +47,9 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
   // With large text, two pinned buttons and the keyboard would leave no room for the fields.
   const isStacked = useIsStackedLayout();
   const otherStatus = status === 'taken' ? 'skipped' : 'taken';
-  const statusButton = (
+  // A skip names a planned dose, which a partial history cannot give.
+  const isHistoryComplete = useIsHistoryComplete();
+  const statusButton = isHistoryComplete && (
     <ActionButton
       label={text.statusLabels[otherStatus]}
       variant="outlined"
@@ -75,7 +78,7 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
         dose={subject.dose}
         positionText={status === 'taken' ? supply.positionText : undefined}
       />
-      {outdatedPlan && (
+      {outdatedPlan && isHistoryComplete && (
         <RowGroup>
           <SwitchRow {...text.updatePlan} value={isPlanUpdated} onChange={setIsPlanUpdated} />
         </RowGroup>

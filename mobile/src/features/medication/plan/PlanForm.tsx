@@ -48,9 +48,7 @@ export function PlanForm({ planId, doses }: PlanFormProps): ReactElement {
   });
   const lastDose = doses.findLast(({ status }) => status === 'taken');
   const isChange = currentPeriod !== undefined && !correctedPeriod && !isReplacingPlan;
-  const isLastDoseRelevant = !correctedPeriod || correctedPeriod === periods.at(-1);
-  const lastDoseHint =
-    lastDose && isLastDoseRelevant ? describeLastDose(lastDose, today) : undefined;
+  const isLastDoseRelevant = correctedPeriod ? correctedPeriod === periods.at(-1) : !isChange;
 
   function setIsCorrection(isCorrection: boolean): void {
     const period = isCorrection ? currentPeriod : undefined;
@@ -96,11 +94,14 @@ export function PlanForm({ planId, doses }: PlanFormProps): ReactElement {
         />
       </SurfaceCard>
       <PlanScheduleFields control={control}>
+        {lastDose && isLastDoseRelevant && (
+          <NoticeBanner message={describeLastDose(lastDose, today)} />
+        )}
         <FormDateField
           control={control}
           name="startDate"
           label={isChange ? text.changeDate : text.startDate}
-          hint={isChange ? text.changeHint : lastDoseHint}
+          hint={isChange ? text.changeHint : undefined}
           today={today}
         />
         {openedPeriod?.plan.active === false && (

@@ -1,17 +1,24 @@
 import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
-import { MenuRow, ScreenLayout, Typography, VirtualList } from '@/design';
+import { MenuRow, ScreenLayout, Typography, useIsStackedLayout, VirtualList } from '@/design';
 import { treatmentText } from '@/i18n/treatment';
-import { describePlanHistory } from '../describeTreatment';
+import { describePlanHistory, type PlanHistoryItem } from '../describeTreatment';
 import { medicineFormIcons } from '../medicineFormIcons';
 import { NoPlanMessage } from '../NoPlanMessage';
 
 const text = treatmentText.history;
 
+function getIcon({ plan, isFinish }: Pick<PlanHistoryItem, 'plan' | 'isFinish'>): LucideIcon {
+  if (plan) return medicineFormIcons[plan.form];
+  return isFinish ? Flag : Pause;
+}
+
 export function PlanHistoryScreen(): ReactElement {
+  const isStacked = useIsStackedLayout();
   const items = describePlanHistory(useRecords('medicationPlan').records, useToday()).reverse();
   return (
     <ScreenLayout title={text.title} isScrollable={false}>
@@ -25,7 +32,7 @@ export function PlanHistoryScreen(): ReactElement {
             title={title}
             titleVariant="label"
             subtitle={detail ? `${dates}\n${detail}` : dates}
-            icon={plan ? medicineFormIcons[plan.form] : isFinish ? Flag : Pause}
+            icon={isStacked ? undefined : getIcon({ plan, isFinish })}
             color={plan ? 'medication' : 'textSecondary'}
             onPress={
               plan &&
