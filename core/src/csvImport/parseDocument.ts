@@ -14,9 +14,6 @@ const BINARY_PATTERN = /\0|^.{100000}/m;
 
 const hasDigit = ({ cells }: CsvLine): boolean => cells.some((cell) => /\d/.test(cell));
 
-const isUnsplit = ({ sourceCells }: CsvLine): boolean =>
-  sourceCells.length === 1 || /\d[;\t]\S/.test(sourceCells[0] ?? '');
-
 /** Explains a file whose content is not text or was too large to read. */
 export function findFileNameProblem(fileName: string): FileProblem | null {
   if (/\.(xls[xmb]?|numbers|ods)$/i.test(fileName)) return { code: 'spreadsheet' };
@@ -53,11 +50,14 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   if (!tables[0] || rowCount === 0) return { code: 'no_rows' };
   if (rowCount > MAX_IMPORT_ROW_COUNT) return { code: 'too_many_rows', rowCount };
 
-  const { headers } = tables[0];
+  const { headers, mapping } = tables[0];
   const firstLines = tables[0].lines.filter(hasDigit).slice(0, CHECKED_LINE_COUNT);
-  if (firstLines.every(isUnsplit)) return { code: 'no_delimiter' };
+  const isUnsplit = ({ sourceCells: cells }: CsvLine): boolean =>
+    cells.length < 2 ||
+    (mapping.date === undefined && !headers[1] && /\d[;\s]\w/.test(cells.join()));
   const splitLine = firstLines.find((line) => hasSplitDate(line, headers));
   if (splitLine) return { code: 'split_date', lineNumber: splitLine.lineNumber };
+  if (firstLines.every(isUnsplit)) return { code: 'no_delimiter' };
   const isOwnExport = text.includes(HISTORY_CSV_HEADER) && /:00[+-]\d\d:\d\d,/.test(text);
   return { lines, tables: tables.flatMap(splitIntoSeries), isOwnExport };
 }

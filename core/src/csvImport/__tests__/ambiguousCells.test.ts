@@ -121,3 +121,10 @@ testLayout(
   ['Date,Medication,Dosage,Unit', '2026-03-14,Mounjaro 5mg,1,count'],
   ['2026-03-14 Mounjaro 5 mg taken'],
 );
+
+testLayout(
+  'finds weights among zero placeholders without a header',
+  ['20260105,91.2', '20260106,0', '20260107,0', '20260108,0'],
+  ['2026-01-05 91.2 kg'],
+  { weightUnit: 'kg' },
+);

@@ -16,6 +16,7 @@ test.each([
   ['empty.csv', '', { code: 'no_rows' }],
   ['header.csv', 'Date,Weight\n', { code: 'no_rows' }],
   ['spaces.txt', 'Date Weight\n2026-03-01 90.2\n', { code: 'no_delimiter' }],
+  ['decimal-commas.txt', '2026-01-05 91,2\n2026-01-12 90,4', { code: 'no_delimiter' }],
   ['one-column.csv', '"Date,Kg"\n"14/03/2026,91.2"', { code: 'no_delimiter' }],
   ['month.csv', 'Date,Kg,Note\nMar 14, 2026,91.2', { code: 'split_date', lineNumber: 2 }],
   ['weekday.csv', 'Date,Kg\n\nSat, 14 Mar 2026,91.2', { code: 'split_date', lineNumber: 3 }],

@@ -44,9 +44,8 @@ function parseNumericDate(text: string): DateParts | null {
   const match = /^(\d{4}|\d\d?)[ ./-](\d\d?)[ ./-](\d{4}|\d\d?)$/.exec(text);
   if (!match?.[1] || !match[3]) return null;
   const month = Number(match[2]);
-  if (match[1].length === 4) {
+  if (match[1].length === 4)
     return { year: Number(match[1]), month, day: Number(match[3]), isOrderDependent: false };
-  }
   if (match[3].length === 1) return null;
   return { year: expandYear(match[3]), month, day: Number(match[1]), isOrderDependent: true };
 }

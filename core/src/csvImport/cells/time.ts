@@ -8,11 +8,6 @@ export interface ClockTime {
 
 const MINUTES_PER_DAY = 1440;
 const MAX_OFFSET_MINUTES = 14 * 60;
-const NAMED_TIMES = new Map([
-  ['noon', '12:00'],
-  ['midday', '12:00'],
-  ['midnight', '00:00'],
-]);
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.]?[0-5]\d(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?|hrs?)? ?(z|utc|gmt|bst)? ?(?:([+-])(\d{1,2}):?([0-5]\d)?)?$/;
 
@@ -31,7 +26,9 @@ export function convertDayFraction(fraction: number): ClockTime {
 export function parseTime(cell: string): ClockTime | null {
   const text = cell.toLowerCase();
   if (/^0\.\d{3,}$/.test(text)) return convertDayFraction(Number(text));
-  const match = TIME_PATTERN.exec(NAMED_TIMES.get(text) ?? text);
+  const match = TIME_PATTERN.exec(
+    text.replace(/^(noon|midday)$/, '12pm').replace('midnight', '12am'),
+  );
   if (!match) return null;
   const [, hourText, minuteText, meridiem, zone, sign, offsetHours, offsetMinutes] = match;
   if (!minuteText && !meridiem) return null;

@@ -60,8 +60,9 @@ export function findWeightColumn(columns: Column[]): Column | undefined {
 export function isUnlabelledWeight(column: Column): boolean {
   const { min, max } = UNLABELLED_WEIGHT_RANGE;
   const isPlausible = (cell: string): boolean => parseFloat(cell) >= min && parseFloat(cell) <= max;
-  const hasOtherText = column.label !== '' || column.samples.some((cell) => cell.includes(':'));
-  return !hasOtherText && !isCounter(column) && hasSamples(column, isPlausible);
+  const samples = column.samples.filter((cell) => Number(cell) !== 0);
+  const hasOtherText = column.label !== '' || samples.some((cell) => cell.includes(':'));
+  return !hasOtherText && !isCounter(column) && hasSamples({ ...column, samples }, isPlausible);
 }
 
 export function findPoundsColumn(columns: Column[], stones: Column): Column | undefined {

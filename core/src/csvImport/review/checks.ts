@@ -1,4 +1,4 @@
-import { group, median, pairs, sort, sum } from 'd3-array';
+import { extent, group, median, pairs, sort, sum } from 'd3-array';
 import { memoize } from 'es-toolkit/function/memoize';
 import { findMedicineByBrand, isSameMedicine, UK_MEDICINES } from '../../medication';
 import { DAY_MS } from '../../time';
@@ -26,34 +26,39 @@ const countDays = (first: RowTime, second: RowTime | undefined): number =>
   second ? Math.abs(first.timestamp - second.timestamp) / DAY_MS : Infinity;
 
 /** Returns the UK products that `drugName` may be: its brand, or every brand of its ingredient. */
-function listProducts(drugName: string): { intervalDays: number; strengthsMg: number[] }[] {
+function listProducts(drugName: string): typeof UK_MEDICINES {
   const [name = ''] = listKnownMedicines(drugName);
   const product = findMedicineByBrand(drugName) ?? findMedicineByBrand(name);
   const generics = UK_MEDICINES.filter(({ ingredient }) => ingredient === findIngredient(name));
-  return (product ? [product] : generics).map(({ brand, intervalDays, strengthsMg }) => ({
-    intervalDays,
-    strengthsMg: [...strengthsMg, ...(FORMER_STRENGTHS_MG.get(brand) ?? [])],
+  return (product ? [product] : generics).map((item) => ({
+    ...item,
+    strengthsMg: [...item.strengthsMg, ...(FORMER_STRENGTHS_MG.get(item.brand) ?? [])],
   }));
 }
 
-/** Returns the doses above every strength of their medicine, or below the lowest. */
+function isTakenDaily(doses: readonly Dose[]): boolean {
+  return (median(pairs(sortByTime(doses), countDays)) ?? Infinity) < 1.5;
+}
+
+/** An ingredient, or a name that may be a misspelt brand, has the weekly strengths unless daily. */
 function findUnlikelyStrengths(doses: readonly Dose[]): Dose[] {
   return [...group(doses, ({ drugName }) => drugName)].flatMap(([drugName, series]) => {
-    const strengths = listProducts(drugName).flatMap(({ strengthsMg }) => strengthsMg);
-    const [min, max] = [Math.min(...strengths), Math.max(...strengths)];
-    return series.filter(({ doseMg }) => strengths.length > 0 && (doseMg < min || doseMg > max));
+    const products = listProducts(drugName);
+    const weekly = (products[0] ? products : UK_MEDICINES).filter((item) => item.intervalDays > 1);
+    const candidates = weekly[0] && !isTakenDaily(series) ? weekly : products;
+    const [min = 0, max = Infinity] = extent(candidates.flatMap(({ strengthsMg }) => strengthsMg));
+    return series.filter(({ doseMg }) => doseMg < min || doseMg > max);
   });
 }
 
 /** `doses` share a medicine and a status. An unlisted medicine is weekly unless taken most days. */
 function findCloseDoses(doses: readonly Dose[]): Dose[] {
-  const steps = pairs(sortByTime(doses));
-  const isDaily = (median(steps, ([first, second]) => countDays(first, second)) ?? 0) < 1.5;
+  const defaultIntervalDays = isTakenDaily(doses) ? 1 : 7;
   const listCachedProducts = memoize(listProducts);
-  return steps.flatMap(([first, second]) => {
+  return pairs(sortByTime(doses)).flatMap(([first, second]) => {
     const products = listCachedProducts(second.drugName);
     const product = products.find(({ strengthsMg }) => strengthsMg.includes(second.doseMg));
-    const intervalDays = (product ?? products[0])?.intervalDays ?? (isDaily ? 1 : 7);
+    const intervalDays = (product ?? products[0])?.intervalDays ?? defaultIntervalDays;
     if (countDays(first, second) >= intervalDays / 2) return [];
     const isRepeat = getDayNumber(first) === getDayNumber(second) && first.doseMg === second.doseMg;
     return isRepeat && isSameMedicine(first.drugName, second.drugName) ? second : [first, second];
@@ -105,14 +110,15 @@ function findUnorderedDates(rows: readonly ImportRow[]): ImportRow[] {
   });
 }
 
-/** A mistyped year on the first or last line keeps the order, but is far from every other date. */
+/** A mistyped year on the first or last lines keeps the order, but is far from the other dates. */
 function findIsolatedDates(rows: readonly ImportRow[]): ImportRow[] {
-  const days = [...group(sortByTime(rows), getDayNumber).values()];
-  const isIsolated = (row: ImportRow, index: number): boolean =>
-    [-1, 1].every((offset) => countDays(row, days[index + offset]?.[0]) > MAX_DAYS_TO_NEAREST_ROW);
-  return days.length > 2
-    ? days.flatMap((day, index) => day.filter((row) => isIsolated(row, index)))
-    : [];
+  const runs: ImportRow[][] = [];
+  for (const row of sortByTime(rows)) {
+    if (countDays(row, runs.at(-1)?.at(-1)) > MAX_DAYS_TO_NEAREST_ROW) runs.push([]);
+    runs.at(-1)?.push(row);
+  }
+  const minorRuns = runs.filter((run) => run.length * 2 <= rows.length);
+  return minorRuns.filter((run) => group(run, getDayNumber).size <= 2).flat();
 }
 
 /** Groups doses by ingredient, and other entries by type. */
