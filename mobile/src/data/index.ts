@@ -11,6 +11,7 @@ export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { addGoalHistory } from './goalHistory';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
 export { PartialHistoryContext, useIsHistoryComplete } from './hooks/useCompleteHistory';
+export { useRecordGetter, type RecordGetter } from './hooks/useRecordGetter';
 export {
   useDayRecords,
   useDeviceValue,

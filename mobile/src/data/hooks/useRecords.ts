@@ -33,7 +33,8 @@ export interface RecordsResult<Name extends EntityName> {
 }
 
 /** Subscribes to the selected partitions and loads them. A read failure goes to the error boundary. */
-function usePartitions<Item>(selectKeys: (state: StoreState) => readonly string[]): {
+export function usePartitions<Item>(selectKeys: (state: StoreState) => readonly string[]): {
+  keys: readonly string[];
   partitions: (readonly Item[])[];
   isLoading: boolean;
 } {
@@ -54,7 +55,7 @@ function usePartitions<Item>(selectKeys: (state: StoreState) => readonly string[
   }, [store, keys, isLoading]);
 
   if (loadFailure) throw loadFailure.error;
-  return { partitions, isLoading };
+  return { keys, partitions, isLoading };
 }
 
 /** Follows the clock, and renders only when the count changes. */

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spaces, useIsStackedLayout } from '@/design';
-import type { HomeCard } from './homeCards';
+import type { TrackerDefinition } from '@/features/common';
 
-export function CardGrid({ cards }: { cards: readonly HomeCard[] }): ReactElement {
+export function CardGrid({ cards }: { cards: readonly TrackerDefinition[] }): ReactElement {
   const isStacked = useIsStackedLayout();
   return (
     <View style={styles.grid}>
-      {cards.map(({ tracker, width, Card }) => (
-        <View key={tracker} style={styles[isStacked ? 'full' : width]}>
+      {cards.map(({ tracker, cardWidth, Card }) => (
+        <View key={tracker} style={styles[isStacked ? 'full' : cardWidth]}>
           <Card />
         </View>
       ))}

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useProfile } from '@/data';
 import { ScreenLayout } from '@/design';
 import { HistoryGate, NoTrackersCard, runRefreshListeners } from '@/features/common';
+import { listEnabledTrackers } from '@/features/trackers';
 import { homeText } from '@/i18n/home';
 import { useServices } from '@/services';
 import { CardGrid } from './CardGrid';
 import { FirstLogPrompt } from './FirstLogPrompt';
-import { SIMPLE_CARDS, STANDARD_CARDS } from './homeCards';
 import { HomeHeader, SimpleHomeHeader } from './HomeHeader';
 
 /** Subscribes to the profile only. Each card reads its own records, so a log renders one card. */
@@ -14,9 +14,11 @@ export function HomeScreen(): ReactElement {
   const { simpleHome, enabledFeatures, displayName } = useProfile();
   const { crashReporter } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const cards = (simpleHome ? SIMPLE_CARDS : STANDARD_CARDS).filter(({ tracker }) =>
-    enabledFeatures.includes(tracker),
-  );
+  const cards = listEnabledTrackers(enabledFeatures).flatMap((definition) => {
+    if (!simpleHome) return definition;
+    const { SimpleCard } = definition;
+    return SimpleCard ? { ...definition, Card: SimpleCard, cardWidth: 'full' as const } : [];
+  });
   const hasHiddenTrackers = simpleHome && enabledFeatures.length > 0;
 
   async function refreshData(): Promise<void> {

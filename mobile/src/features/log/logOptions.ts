@@ -24,7 +24,7 @@ export interface LogOption {
 export const LOG_OPTIONS: readonly LogOption[] = [
   {
     tracker: 'medication',
-    title: logText.dose,
+    title: logText.tiles.dose,
     href: '/medication/dose',
     entity: 'doseEntry',
     isCounted: (record) => 'status' in record && record.status === 'taken',

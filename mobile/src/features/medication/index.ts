@@ -1,4 +1,4 @@
-export { NextDoseCard, SimpleNextDoseCard } from './NextDoseCard';
+export { medicationTracker } from './medicationTracker';
 export { DoseEntryScreen } from './dose/DoseEntryScreen';
 export { InjectionSiteThumbnail } from './dose/InjectionSiteThumbnail';
 export { MedicationOverviewScreen } from './overview/MedicationOverviewScreen';

@@ -1,6 +1,6 @@
 export { WorkoutDetailsScreen } from './detail/WorkoutDetailsScreen';
 export { WorkoutEntryScreen } from './entry/WorkoutEntryScreen';
-export { MovementCard } from './MovementCard';
+export { movementTracker } from './movementTracker';
 export { MovementOverviewScreen } from './overview/MovementOverviewScreen';
 export { RecordButton } from './recording/RecordButton';
 export { RecordingScreen } from './recording/RecordingScreen';

@@ -21,7 +21,7 @@ import {
   ScreenLayout,
   SurfaceCard,
 } from '@/design';
-import { useDiscardGuard, useSaveChanges } from '@/features/common';
+import { EntryDayNotice, useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { formatAddedMessage } from './formatting';
@@ -77,6 +77,7 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
       title={entry ? waterText.entry.editTitle : waterText.entry.addTitle}
       footer={<ActionButton label={commonText.save} onPress={submitForm} />}
     >
+      {!entry && <EntryDayNotice control={control} name="entryTime" />}
       <SurfaceCard>
         <FormTextField
           control={control}

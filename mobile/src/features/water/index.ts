@@ -1,5 +1,5 @@
 export { DrinkEntryScreen } from './DrinkEntryScreen';
 export { QuickDrinkButton } from './QuickDrinkButton';
-export { SimpleWaterCard, WaterCard } from './WaterCard';
+export { waterTracker } from './waterTracker';
 export { WaterDayScreen } from './WaterDayScreen';
 export { WaterGoalScreen } from './WaterGoalScreen';

@@ -1,4 +1,4 @@
 export { MeasurementEntryScreen } from './entry/MeasurementEntryScreen';
 export { MeasurementsScreen } from './history/MeasurementsScreen';
 export { createMeasurementSeries, describeReadings, formatReadingValue } from './measurementSeries';
-export { SimpleWeightCard, WeightCard } from './WeightCard';
+export { weightTracker } from './weightTracker';

@@ -1,3 +1,3 @@
 export { CheckinScreen } from './checkin/CheckinScreen';
 export { WellbeingScreen } from './history/WellbeingScreen';
-export { WellbeingCard } from './WellbeingCard';
+export { wellbeingTracker } from './wellbeingTracker';

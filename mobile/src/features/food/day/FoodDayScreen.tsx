@@ -1,5 +1,5 @@
 import { MEALS, type FoodEntry } from '@cairnwell/core/entities';
-import { addDays, type LocalDate } from '@cairnwell/core/time';
+import { addDays } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
@@ -7,7 +7,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useDayRecords, useToday } from '@/data';
 import { DayScreenLayout, LoadingIndicator, MenuRow, RowGroup } from '@/design';
-import { FutureEntryRows } from '@/features/common';
+import { FutureEntryRows, useEntryDay } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { AddFoodButtons } from '../AddFoodButtons';
@@ -17,10 +17,11 @@ import { MealCard } from './MealCard';
 
 export function FoodDayScreen(): ReactElement {
   const today = useToday();
-  const [selection, setSelection] = useState<{ date: LocalDate; selectedOn: LocalDate }>();
+  const initialDate = useEntryDay().earlierDate ?? today;
+  const [selection, setSelection] = useState({ date: initialDate, selectedOn: today });
   const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
   // A selection lapses when the date rolls over, so that new entries go to the new day.
-  const date = selection?.selectedOn === today ? selection.date : today;
+  const date = selection.selectedOn === today ? selection.date : today;
   const earlierDate = date < today ? date : undefined;
   const { records: entries, isLoading } = useDayRecords('foodEntry', date);
   const previousEntries = useDayRecords('foodEntry', addDays(date, -1)).records;

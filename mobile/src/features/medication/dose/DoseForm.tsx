@@ -14,6 +14,7 @@ import {
   SwitchRow,
   useIsStackedLayout,
 } from '@/design';
+import { EntryDayNotice } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
 import { useDoseSupply } from '../supply/useDoseSupply';
 import { DoseDetailsCard } from './DoseDetailsCard';
@@ -72,6 +73,7 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
       }
     >
       <NoticeBanner message={medicationText.clinicianBanner} />
+      <EntryDayNotice control={control} name="entryTime" />
       <DoseDetailsCard
         control={control}
         drugName={drugName}

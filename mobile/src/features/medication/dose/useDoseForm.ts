@@ -11,11 +11,12 @@ import {
   type DoseFormValues,
 } from '@cairnwell/core/medication';
 import { parseTypedNumber } from '@cairnwell/core/numbers';
-import { createEntryTime, toLocalDate, type LocalDate } from '@cairnwell/core/time';
+import { createEntryTime, toLocalDate, type EntryTime, type LocalDate } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useNow, useRecords } from '@/data';
+import { useEntryDay } from '@/features/common';
 import { useServices } from '@/services';
 
 /** The stored dose to edit, or the plan from which a new dose starts. */
@@ -35,14 +36,17 @@ interface DoseFormState {
   outdatedPlan: MedicationPlan | undefined;
 }
 
-function createDefaultValues({ dose, plan }: DoseSubject): DoseFormValues {
+function createDefaultValues(
+  { dose, plan }: DoseSubject,
+  initialEntryTime: EntryTime | null,
+): DoseFormValues {
   const { drugName, doseMg } = dose ?? plan;
   return {
     drugName,
     doseMg: String(doseMg),
     entryTime: dose
       ? { timestamp: dose.takenAt, utcOffsetMinutes: dose.utcOffsetMinutes, hasTime: dose.hasTime }
-      : null,
+      : initialEntryTime,
     status: dose?.status ?? 'taken',
     skipReason: dose?.skipReason ?? '',
     injectionSite: dose?.injectionSite ?? null,
@@ -56,11 +60,12 @@ export function useDoseForm(subject: DoseSubject): DoseFormState {
   const { dose } = subject;
   const { system } = useServices();
   const now = useNow();
+  const { initialEntryTime } = useEntryDay();
   // A new dose has its id from the start, so that a repeated tap does not report it as nearby.
   const [doseId] = useState(() => dose?.id ?? system.createId());
   const form = useForm<DoseFormValues, unknown, DoseDetails>({
     resolver: zodResolver(createDoseFormSchema(Date.now)),
-    defaultValues: createDefaultValues(subject),
+    defaultValues: createDefaultValues(subject, initialEntryTime),
   });
   const { control, getValues, setValue } = form;
   const [drugName, doseText, status, entryTime, plannedDate, packId] = useWatch({

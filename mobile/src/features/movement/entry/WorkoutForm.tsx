@@ -19,7 +19,7 @@ import {
   SurfaceCard,
   Typography,
 } from '@/design';
-import { useDiscardGuard, useSaveChanges } from '@/features/common';
+import { EntryDayNotice, useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
 import { scheduleWorkoutExport } from '@/features/health';
 import { commonText } from '@/i18n/common';
 import { movementText, workoutNames } from '@/i18n/movement';
@@ -32,9 +32,11 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
   const services = useServices();
   const today = useToday();
   const unit = useDistanceUnit();
+  const { initialEntryTime } = useEntryDay();
+  const initialInput = createWorkoutFormInput(unit, workout);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createWorkoutFormSchema(unit, Date.now, workout)),
-    defaultValues: createWorkoutFormInput(unit, workout),
+    defaultValues: { ...initialInput, startTime: initialInput.startTime ?? initialEntryTime },
   });
   const closeForm = useDiscardGuard(formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
@@ -58,6 +60,7 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
       title={workout ? text.editTitle : text.addTitle}
       footer={<ActionButton label={commonText.save} onPress={submitForm} />}
     >
+      {!workout && <EntryDayNotice control={control} name="startTime" />}
       <SurfaceCard>
         <FormOptionField
           control={control}

@@ -9,7 +9,7 @@ import { formatDayAndMonth } from '@cairnwell/core/time';
 import { useState, type ReactElement } from 'react';
 import { createRecord, useLatestRecords, useProfile, useToday } from '@/data';
 import { ActionButton, FormEntryTimeField, LoadingIndicator, ScreenLayout } from '@/design';
-import { useDiscardGuard, useSaveChanges } from '@/features/common';
+import { EntryDayNotice, useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
 import { weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 import { MeasurementValueFields } from './MeasurementValueFields';
@@ -26,7 +26,7 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
   const form = useMeasurementForm(
     kind,
     latestReading ? getReadingValue(latestReading) : null,
-    null,
+    useEntryDay().initialEntryTime,
   );
   const closeForm = useDiscardGuard(form.formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
@@ -46,6 +46,7 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
       title={weightText.formatAdd(kind)}
       footer={<ActionButton label={weightText.entry.formatSave(kind)} onPress={saveReading} />}
     >
+      <EntryDayNotice control={form.control} name="entryTime" />
       <MeasurementValueFields form={form} kind={kind} caption={caption}>
         <FormEntryTimeField control={form.control} name="entryTime" today={today} />
       </MeasurementValueFields>

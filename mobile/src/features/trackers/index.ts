@@ -1,0 +1,1 @@
+export { listEnabledTrackers } from './trackerDefinitions';
