@@ -8,6 +8,7 @@ import { MOVEMENT_GROUPS } from './groups/movement';
 import { ONBOARDING_GROUPS } from './groups/onboarding';
 import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
+import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
 import { TRACKER_GROUPS } from './groups/trackers';
@@ -20,6 +21,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...TREATMENT_GROUPS,
   ...PLAN_HISTORY_GROUPS,
   ...TRACKER_GROUPS,
+  ...PACKAGED_FOOD_GROUPS,
   ...SPEAK_GROUPS,
   ...MOVEMENT_GROUPS,
   ...COMMUNITY_GROUPS,

@@ -1,16 +1,45 @@
-import type { EntityFields } from '../entities';
-import type { Food } from './types';
+import type { CustomFood, EntityFields } from '../entities';
+import { createMetricSelection } from './portions';
+import type { Food, Portion } from './types';
 
-/** Presents a food that the user entered from a pack label like a catalogue food. */
-export function toFood(customFood: EntityFields<'customFood'> & { id: string }): Food {
-  const portion = { label: 'serving', pluralLabel: 'servings', grams: customFood.servingGrams };
+/** A pack within both limits, such as a sandwich or a ready meal, is offered whole. */
+const SINGLE_SERVING_PACK = { minGrams: 1, maxGrams: 500, maxKcal: 700 };
+
+type LabelFields = Pick<CustomFood, 'hasServing' | 'servingGrams' | 'packGrams' | 'kcalPer100g'>;
+
+function isSingleServingPack({ packGrams, kcalPer100g }: LabelFields): boolean {
+  const { minGrams, maxGrams, maxKcal } = SINGLE_SERVING_PACK;
+  return (
+    packGrams !== null &&
+    packGrams >= minGrams &&
+    packGrams <= maxGrams &&
+    (packGrams * kcalPer100g) / 100 <= maxKcal
+  );
+}
+
+function listLabelPortions({ hasServing, servingGrams, packGrams }: LabelFields): Portion[] {
+  const portions: Portion[] = [];
+  if (hasServing && servingGrams !== packGrams)
+    portions.push({ label: 'serving', pluralLabel: 'servings', grams: servingGrams });
+  if (packGrams) portions.push({ label: 'pack', pluralLabel: 'packs', grams: packGrams });
+  return portions;
+}
+
+/** Presents a food with a pack label, the user's own or a product's, like a catalogue food. */
+export function toFood(fields: EntityFields<'customFood'> & { id: string }): Food {
+  const customFood = { hasServing: true, packGrams: null, isDrink: false, ...fields };
+  const { name, brand } = customFood;
+  const portions = listLabelPortions(customFood);
+  const portion = (customFood.hasServing || isSingleServingPack(customFood)) && portions[0];
   return {
     id: customFood.id,
-    name: customFood.name,
+    name,
     group: 'custom',
-    aliases: [],
-    portions: [portion],
-    defaultSelection: { portion, count: 1 },
+    aliases: brand ? [`${brand} ${name}`] : [],
+    portions,
+    defaultSelection: portion
+      ? { portion, count: 1 }
+      : createMetricSelection(customFood, customFood.servingGrams),
     commonness: 5,
     kcalPer100g: customFood.kcalPer100g,
     proteinPer100g: customFood.proteinPer100g,
@@ -18,6 +47,6 @@ export function toFood(customFood: EntityFields<'customFood'> & { id: string }):
     carbohydratePer100g: customFood.carbohydratePer100g,
     fatPer100g: customFood.fatPer100g,
     isEstimate: false,
-    isDrink: false,
+    isDrink: customFood.isDrink,
   };
 }

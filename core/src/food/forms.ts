@@ -2,14 +2,12 @@ import * as z from 'zod';
 import { isSelectionInRange, type Portion, type PortionSelection } from '../catalogue';
 import {
   createTextSchema,
-  customFoodSchema,
   mealItemSchema,
   MAX_NAME_LENGTH,
   MAX_SAVED_MEAL_ITEM_COUNT,
   MEALS,
   PORTION_GRAMS_RANGE,
   profileSchema,
-  type DefaultedField,
   type EntityFields,
   type MealItem,
   type Meal,
@@ -31,7 +29,10 @@ const MAX_QUICK_ADD_NUTRIENT_GRAMS = 500;
 type TextFormSchema<Output> = z.ZodType<Output, Record<keyof Output, string>>;
 
 /** Parses typed text with `valueSchema`, whose bounds the error message states. */
-function createAmountSchema(valueSchema: z.ZodNumber, unit: string): z.ZodType<number, string> {
+export function createAmountSchema(
+  valueSchema: z.ZodNumber,
+  unit: string,
+): z.ZodType<number, string> {
   const [min, max] = [valueSchema.minValue, valueSchema.maxValue].map((bound) =>
     formatNumber(bound ?? 0),
   );
@@ -80,22 +81,6 @@ export function createQuickAddFormSchema(): TextFormSchema<
     kcal: createAmountSchema(z.number().min(0).max(MAX_QUICK_ADD_KCAL), 'kcal'),
     proteinG: gramsSchema,
     fibreG: gramsSchema,
-  });
-}
-
-export function createCustomFoodFormSchema(): TextFormSchema<
-  Omit<EntityFields<'customFood'>, DefaultedField<'customFood'>>
-> {
-  const { servingGrams, kcalPer100g, proteinPer100g } = customFoodSchema.shape;
-  const nutrientSchema = allowBlank(createAmountSchema(proteinPer100g.unwrap(), 'g'));
-  return z.object({
-    name: createTextSchema(MAX_NAME_LENGTH, 'Enter a name.'),
-    servingGrams: createAmountSchema(servingGrams, 'g'),
-    kcalPer100g: createAmountSchema(kcalPer100g, 'kcal'),
-    proteinPer100g: nutrientSchema,
-    fibrePer100g: nutrientSchema,
-    carbohydratePer100g: nutrientSchema,
-    fatPer100g: nutrientSchema,
   });
 }
 

@@ -1,5 +1,10 @@
 export {
   createCustomFoodFormSchema,
+  FOOD_KINDS,
+  getFoodKind,
+  type CustomFoodFormValues,
+} from './customFoodForm';
+export {
   createFoodGoalsFormSchema,
   createMealTimeFormSchema,
   createPortionFormSchema,
@@ -7,6 +12,7 @@ export {
   createSavedMealFormSchema,
   formatPortionRangeMessage,
   isPortionInRange,
+  type PortionFormValues,
 } from './forms';
 export { listRecentItems, QUICK_ADD_FOOD_REF, summarizeFoodUsage, type FoodUsage } from './history';
 export { createMealEntries, getMealAt, subtractItems, toMealItem, type MealTarget } from './meals';
@@ -32,6 +38,7 @@ export {
   stepCount,
   type WeighedMealItem,
 } from './portionEditing';
+export { listPortionPresets, type PortionPreset } from './portionPresets';
 export { toSavedMealFood, type FoodLibrary } from './savedMealFood';
 export { findSpokenTarget } from './spokenTarget';
-export { sumKcal, sumNutrient, type NutrientTotal } from './totals';
+export { NUTRIENTS, sumKcal, sumNutrient, type Nutrient, type NutrientTotal } from './totals';

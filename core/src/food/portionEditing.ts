@@ -12,6 +12,7 @@ import {
 } from '../catalogue';
 import type { CustomFood, MealItem } from '../entities';
 import { roundTo } from '../numbers';
+import { findCustomFood } from '../products';
 
 const METRIC_STEP = 10;
 const FRACTIONAL_COUNTS = [0.25, 0.5, 1, 1.5];
@@ -29,7 +30,7 @@ export function isMetricPortion(portion: Portion): boolean {
 }
 
 export function findFood(foodRef: string, customFoods: readonly CustomFood[]): Food | undefined {
-  const customFood = customFoods.find(({ id }) => id === foodRef);
+  const customFood = findCustomFood(customFoods, foodRef);
   return customFood ? toFood(customFood) : findFoodById(foodRef);
 }
 

@@ -1,6 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MealItem } from '../entities';
 
+export const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
+export type Nutrient = (typeof NUTRIENTS)[number];
+
 export interface NutrientTotal {
   /** Null when no item states the nutrient. */
   grams: number | null;
@@ -12,10 +15,7 @@ export function sumKcal(items: readonly MealItem[]): number {
   return sumBy(items, (item) => item.kcal);
 }
 
-export function sumNutrient(
-  items: readonly MealItem[],
-  nutrient: 'proteinG' | 'fibreG',
-): NutrientTotal {
+export function sumNutrient(items: readonly MealItem[], nutrient: Nutrient): NutrientTotal {
   const unknownCount = items.filter((item) => item[nutrient] === null).length;
   const grams = sumBy(items, (item) => item[nutrient] ?? 0);
   if (unknownCount > 0 && unknownCount === items.length) return { grams: null, isPartial: false };

@@ -77,6 +77,8 @@ function selectItems(food: Food, { quantity, nameTokens }: Clause): PortionSelec
     ? portions.find((portion) => isItemPortion(portion) || PIECE_LABELS.includes(portion.label))
     : undefined;
   const portion = itemPortion ?? piecePortion ?? defaultPortion;
+  // A count is never a number of grams, which is the default measure of a label without a serving.
+  if (!portion.pluralLabel) return scaleDefault(food, count);
   const handful = isVague && portion.grams < MIN_COUNTED_GRAMS && findPortion(food, 'handful');
   return handful ? { portion: handful, count: 1 } : { portion, count };
 }

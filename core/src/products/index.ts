@@ -12,3 +12,12 @@ export {
   type Product,
 } from './contracts';
 export { convertKjToKcal, findLabelProblem, type LabelProblem } from './label';
+export {
+  DEFAULT_SERVING_GRAMS,
+  findCustomFood,
+  findFoodByBarcode,
+  isStoredFood,
+  listPreferredFoods,
+  toCustomFood,
+  type PackagedFood,
+} from './customFoods';

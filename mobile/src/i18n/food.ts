@@ -1,4 +1,6 @@
 import type { Meal } from '@cairnwell/core/entities';
+import type { LabelProblem } from '@cairnwell/core/products';
+import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import { formatCount } from './common';
 
 export const mealNames: Record<Meal, string> = {
@@ -37,6 +39,8 @@ export const foodText = {
   actions: {
     search: 'Search',
     searchLabel: 'Search foods',
+    scan: 'Scan',
+    scanLabel: 'Scan a barcode',
     speak: 'Speak',
     speakLabel: 'Speak a meal',
   },
@@ -44,7 +48,7 @@ export const foodText = {
     totals: 'Totals',
     unknownProtein: 'protein unknown',
     partialTotal: '+ means that some foods don’t list this, so the total may be higher.',
-    empty: 'Nothing logged yet. Search for a food, or say what you had.',
+    empty: 'Nothing logged yet. Search for a food, scan a pack, or say what you had.',
     repeat: 'Same as yesterday',
     repeatEarlier: 'Same as day before',
     formatProtein: (grams: string): string => `${grams} protein`,
@@ -58,7 +62,7 @@ export const foodText = {
     day: 'Day',
   },
   dataCredit:
-    'Figures not marked as estimates come from McCance and Widdowson’s Composition of Foods, 2021, or from you. Contains public sector information licensed under the Open Government Licence v3.0.',
+    'Figures not marked as estimates come from McCance and Widdowson’s Composition of Foods, 2021, from Open Food Facts, or from you. Contains public sector information licensed under the Open Government Licence v3.0.',
   search: {
     title: 'Add food',
     label: 'Search foods',
@@ -75,7 +79,7 @@ export const foodText = {
     },
     noResults: {
       title: 'No foods found',
-      message: 'Try a simpler name, or add it yourself below.',
+      message: 'Try a simpler name, or add it yourself with the buttons above.',
     },
   },
   basket: {
@@ -90,16 +94,50 @@ export const foodText = {
   },
   quickAdd: {
     title: 'Quick add',
-    subtitle: 'Just the calories and protein',
   },
   customFood: {
     createTitle: 'Create a food',
     editTitle: 'Edit food',
-    subtitle: 'From the label on the pack',
+    brand: 'Brand',
+    kind: 'Kind',
+    kinds: { food: 'Food', drink: 'Drink', alcohol: 'Alcohol' },
     serving: 'One serving',
-    servingUnit: 'g or ml',
-    labelHeading: 'Per 100 g or 100 ml',
+    pack: 'Whole pack',
+    kilojoules: 'Or kilojoules',
     labelHint: 'Leave a figure blank if the label doesn’t give it.',
+    labelQuestion: {
+      title: 'Are these figures right?',
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Check them',
+      isDestructive: true,
+    },
+    formatLabelHeading: (unit: string): string => `Per 100 ${unit}`,
+    formatBarcode: (barcode: string): string => `Barcode ${barcode}`,
+    formatLabelProblem: (problem: LabelProblem): string =>
+      problem.type === 'excessWeight'
+        ? `The nutrients add up to ${formatGrams(problem.totalGrams)}, which is more than fits in 100 g.`
+        : `You entered ${formatKcal(problem.statedKcal)}, but these nutrients come to about ${formatKcal(problem.expectedKcal)}. Check that kJ and kcal aren’t swapped, and that every figure is from the same column.`,
+  },
+  product: {
+    results: 'Packaged foods',
+    searchFailed:
+      'Packaged foods can’t be searched just now. Those you have logged before still work.',
+    source: 'From Open Food Facts',
+    licence: 'ODbL',
+    ownFigures: 'Your figures',
+    correct: 'Doesn’t match the label?',
+    correctionNotice:
+      'Change what differs from your pack. We’ll use your version for this barcode from now on.',
+    portion: 'Portion',
+    presets: {
+      serving: 'Serving',
+      wholePack: 'Whole pack',
+      halfPack: 'Half',
+      quarterPack: 'Quarter',
+      grams: 'Grams',
+      millilitres: 'Millilitres',
+    },
+    formatPack: (amount: string): string => `${amount} pack`,
   },
   library: {
     title: 'My foods and meals',
@@ -107,7 +145,8 @@ export const foodText = {
     savedMeals: 'Saved meals',
     savedMeal: 'Saved meal',
     namePlaceholder: 'Such as “My usual”',
-    formatKcalPer100g: (kcal: string): string => `${kcal} kcal per 100 g`,
+    products: 'Packaged foods you have used',
+    formatEnergy: (kcal: string, amount: string): string => `${kcal} per ${amount}`,
     noCustomFoods: {
       title: 'No foods of your own yet',
       subtitle: 'Create one from the label on its pack, then find it by search or by voice.',

@@ -180,6 +180,10 @@ describe('forms', () => {
       fibrePer100g: '',
       carbohydratePer100g: '',
       fatPer100g: '',
+      brand: '',
+      kind: 'food',
+      packGrams: '',
+      kjPer100g: '',
     };
     expect(listMessages(createCustomFoodFormSchema().safeParse(values))).toEqual([
       'kcalPer100g: Enter an amount from 0 to 900 kcal.',

@@ -1,41 +1,61 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { ActionButton, AdaptiveRow } from '@/design';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActionButton, spaces } from '@/design';
 import { foodText } from '@/i18n/food';
+
+const ENTRY_METHODS = ['search', 'scan', 'speak'] as const;
+const METHOD_ICONS = { search: Search, scan: ScanBarcode, speak: Mic };
 
 interface AddFoodButtonProps {
   isMainAction?: boolean;
   earlierDate?: LocalDate;
 }
 
-export function SpeakButton({ isMainAction, earlierDate }: AddFoodButtonProps): ReactElement {
+function AddFoodButton({
+  method,
+  isMainAction,
+  earlierDate,
+  style,
+}: AddFoodButtonProps & {
+  method: (typeof ENTRY_METHODS)[number];
+  style?: ViewStyle;
+}): ReactElement {
+  const mainVariant = method === 'speak' ? 'filled' : 'outlined';
   return (
     <ActionButton
-      label={foodText.actions.speak}
-      accessibilityLabel={foodText.actions.speakLabel}
-      icon={Mic}
-      variant={isMainAction ? 'filled' : 'tonal'}
+      label={foodText.actions[method]}
+      accessibilityLabel={foodText.actions[`${method}Label`]}
+      icon={METHOD_ICONS[method]}
+      variant={isMainAction ? mainVariant : 'tonal'}
       size={isMainAction ? 'regular' : 'compact'}
-      onPress={() => router.navigate({ pathname: '/food/speak', params: { date: earlierDate } })}
+      onPress={() =>
+        router.navigate({ pathname: `/food/${method}`, params: { date: earlierDate } })
+      }
+      style={style}
     />
   );
 }
 
-export function AddFoodButtons({ isMainAction, earlierDate }: AddFoodButtonProps): ReactElement {
+export function SpeakButton(props: AddFoodButtonProps): ReactElement {
+  return <AddFoodButton {...props} method="speak" />;
+}
+
+export function AddFoodButtons(props: AddFoodButtonProps): ReactElement {
   return (
-    <AdaptiveRow>
-      <ActionButton
-        label={foodText.actions.search}
-        accessibilityLabel={foodText.actions.searchLabel}
-        icon={Search}
-        variant={isMainAction ? 'outlined' : 'tonal'}
-        size={isMainAction ? 'regular' : 'compact'}
-        onPress={() => router.navigate({ pathname: '/food/search', params: { date: earlierDate } })}
-      />
-      <SpeakButton isMainAction={isMainAction} earlierDate={earlierDate} />
-    </AdaptiveRow>
+    <View style={styles.row}>
+      {ENTRY_METHODS.map((method) => (
+        <AddFoodButton {...props} key={method} method={method} style={styles.button} />
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spaces.sm },
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: spaces.sm },
+});

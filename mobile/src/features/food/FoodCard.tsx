@@ -1,20 +1,27 @@
 import { sumKcal } from '@cairnwell/core/food';
-import { formatKcal } from '@cairnwell/core/units';
+import { formatNumber } from '@cairnwell/core/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDayRecords, useToday } from '@/data';
+import { useDayRecords, useProfile, useToday } from '@/data';
 import { spaces, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import { AddFoodButtons } from './AddFoodButtons';
+import { formatKcalSuffix } from './formatting';
 import { NutrientMeters } from './NutrientMeters';
 
 export function FoodCard(): ReactElement {
   const { records } = useDayRecords('foodEntry', useToday());
+  const { kcalGoal } = useProfile();
   return (
     <TrackerCard
       tracker="food"
       href="/food"
-      trailing={<Typography variant="label">{formatKcal(sumKcal(records))}</Typography>}
+      trailing={
+        <Typography variant="label">
+          {formatNumber(sumKcal(records))}{' '}
+          <Typography variant="caption">{formatKcalSuffix(kcalGoal)}</Typography>
+        </Typography>
+      }
     >
       <View style={styles.meters}>
         <NutrientMeters items={records} />

@@ -1,5 +1,5 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import { sumNutrient, type NutrientTotal } from '@cairnwell/core/food';
+import { sumNutrient, type Nutrient, type NutrientTotal } from '@cairnwell/core/food';
 import { formatNumber } from '@cairnwell/core/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,8 @@ import { AdaptiveRow, ProgressBar, spaces, Typography } from '@/design';
 import { foodText } from '@/i18n/food';
 
 interface NutrientMeterProps {
-  name: string;
-  total: NutrientTotal;
+  items: readonly MealItem[];
+  nutrient: Nutrient;
   goalGrams: number | null;
 }
 
@@ -18,7 +18,9 @@ function formatTotal({ grams, isPartial }: NutrientTotal, goalGrams: number | nu
   return `${formatNumber(grams)}${isPartial ? '+' : ''}${goalGrams ? ` / ${goalGrams}` : ''} g`;
 }
 
-function NutrientMeter({ name, total, goalGrams }: NutrientMeterProps): ReactElement {
+export function NutrientMeter({ items, nutrient, goalGrams }: NutrientMeterProps): ReactElement {
+  const name = foodText.nutrients[nutrient];
+  const total = sumNutrient(items, nutrient);
   return (
     <View style={styles.meter}>
       <View accessible style={[styles.labels, goalGrams !== null && styles.spreadLabels]}>
@@ -37,16 +39,8 @@ export function NutrientMeters({ items }: { items: readonly MealItem[] }): React
   const { proteinGoalG, fibreGoalG } = useProfile();
   return (
     <AdaptiveRow>
-      <NutrientMeter
-        name={foodText.nutrients.proteinG}
-        total={sumNutrient(items, 'proteinG')}
-        goalGrams={proteinGoalG}
-      />
-      <NutrientMeter
-        name={foodText.nutrients.fibreG}
-        total={sumNutrient(items, 'fibreG')}
-        goalGrams={fibreGoalG}
-      />
+      <NutrientMeter items={items} nutrient="proteinG" goalGrams={proteinGoalG} />
+      <NutrientMeter items={items} nutrient="fibreG" goalGrams={fibreGoalG} />
     </AdaptiveRow>
   );
 }

@@ -1,5 +1,6 @@
 import type { MealItem } from '@cairnwell/core/entities';
 import { sumKcal } from '@cairnwell/core/food';
+import { formatNumber } from '@cairnwell/core/numbers';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import { joinDetails } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
@@ -27,6 +28,24 @@ export function formatItemNutrition(item: MealItem): string {
     formatProtein(item),
     item.isEstimate && foodText.estimate,
   );
+}
+
+/** Returns "Kilnside · 1 serving · 199 kcal · 5 g protein", which never wraps after a number. */
+export function formatSuggestionDetails(item: MealItem, brand: string | null | undefined): string {
+  return joinDetails(brand, item.portionLabel, formatItemNutrition(item)).replace(
+    /(\d) /g,
+    '$1\u00a0',
+  );
+}
+
+/** Returns what follows a day's calories: "of 1,500 kcal", or "kcal" without a goal. */
+export function formatKcalSuffix(kcalGoal: number | null): string {
+  return kcalGoal === null ? 'kcal' : foodText.day.formatKcalGoal(formatKcal(kcalGoal));
+}
+
+/** Returns "45 g", or "330 ml" for a drink. */
+export function formatMetricAmount({ isDrink }: { isDrink: boolean }, grams: number): string {
+  return `${formatNumber(grams, 1)} ${isDrink ? 'ml' : 'g'}`;
 }
 
 /** Returns "3 foods · 318 kcal". */

@@ -7,6 +7,7 @@ const PARTIAL_HISTORY_ROUTES = [
   'ask',
   'settings',
   'medication/dose',
+  'food/scan',
   'food/search',
   'food/speak',
   'wellbeing/check-in',

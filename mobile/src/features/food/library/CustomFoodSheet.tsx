@@ -1,94 +1,97 @@
-import { toFood, type Food } from '@cairnwell/core/catalogue';
 import type { CustomFood } from '@cairnwell/core/entities';
-import { createCustomFoodFormSchema } from '@cairnwell/core/food';
+import { createCustomFoodFormSchema, getFoodKind } from '@cairnwell/core/food';
+import { findLabelProblem } from '@cairnwell/core/products';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { deleteRecord, putRecord } from '@/data';
-import { AdaptiveRow, Divider, FormTextField, Typography } from '@/design';
+import { NoticeBanner, requestConfirmation, Typography } from '@/design';
 import { useSaveChanges } from '@/features/common';
+import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
 import { formatAmountInput } from '../formatting';
-import { FormNutrientField } from '../FormNutrientField';
 import { FormSheet } from '../FormSheet';
+import { ProductCredit } from '../product/ProductCredit';
+import { LabelFields } from './LabelFields';
 
 interface CustomFoodSheetProps {
-  /** The food to edit. Without it the form creates one. */
-  customFood?: CustomFood;
-  initialName?: string;
-  onSaved?: (food: Food) => void;
+  /** What is known of the food. With an `id`, saving replaces that record. */
+  initialFields?: Partial<CustomFood>;
+  /** Says why the form has opened. */
+  notice?: string;
+  /** Offered with `notice` until the user types. */
+  onRetry?: () => unknown;
+  /** For a caller that goes on to use the food, which therefore cannot be removed or undone here. */
+  onSaved?: (food: CustomFood) => void;
   onClose: () => void;
 }
 
 export function CustomFoodSheet({
-  customFood,
-  initialName = '',
+  initialFields = {},
+  notice,
+  onRetry,
   onSaved,
   onClose,
 }: CustomFoodSheetProps): ReactElement {
   const { system } = useServices();
-  const saveAndClose = useSaveChanges({ onSaved: onClose });
+  const saveChanges = useSaveChanges({ once: true });
+  const { id, name = '', barcode = null, origin } = initialFields;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCustomFoodFormSchema()),
     defaultValues: {
-      name: customFood?.name ?? initialName,
-      servingGrams: formatAmountInput(customFood?.servingGrams),
-      kcalPer100g: formatAmountInput(customFood?.kcalPer100g),
-      fatPer100g: formatAmountInput(customFood?.fatPer100g),
-      carbohydratePer100g: formatAmountInput(customFood?.carbohydratePer100g),
-      fibrePer100g: formatAmountInput(customFood?.fibrePer100g),
-      proteinPer100g: formatAmountInput(customFood?.proteinPer100g),
+      name,
+      brand: initialFields.brand ?? '',
+      kind: getFoodKind(initialFields),
+      servingGrams: initialFields.hasServing ? formatAmountInput(initialFields.servingGrams) : '',
+      packGrams: formatAmountInput(initialFields.packGrams),
+      kcalPer100g: formatAmountInput(initialFields.kcalPer100g),
+      kjPer100g: '',
+      fatPer100g: formatAmountInput(initialFields.fatPer100g),
+      carbohydratePer100g: formatAmountInput(initialFields.carbohydratePer100g),
+      fibrePer100g: formatAmountInput(initialFields.fibrePer100g),
+      proteinPer100g: formatAmountInput(initialFields.proteinPer100g),
     },
   });
+  const text = foodText.customFood;
 
   const saveFood = handleSubmit(async (fields) => {
-    const id = customFood?.id ?? system.createId();
-    const message = foodText.formatSaved(fields.name);
-    if (await saveAndClose([putRecord('customFood', id, fields)], { message }))
-      onSaved?.(toFood({ ...fields, id }));
+    const problem = findLabelProblem(fields, { alcoholGrams: fields.isAlcoholic ? null : 0 });
+    if (
+      problem &&
+      !(await requestConfirmation({
+        ...text.labelQuestion,
+        message: text.formatLabelProblem(problem),
+      }))
+    )
+      return;
+    const food = { ...fields, barcode, id: id ?? system.createId(), updatedAt: 0 };
+    const message = onSaved ? undefined : foodText.formatSaved(food.name);
+    if (!(await saveChanges([putRecord('customFood', food.id, food)], { message }))) return;
+    onClose();
+    onSaved?.(food);
   });
 
-  function removeFood({ id, name }: CustomFood): Promise<boolean> {
+  async function removeFood(foodId: string): Promise<void> {
     const message = foodText.formatRemoved(name);
-    return saveAndClose([deleteRecord('customFood', id)], { message });
+    if (await saveChanges([deleteRecord('customFood', foodId)], { message })) onClose();
   }
 
-  const text = foodText.customFood;
+  const retryAction = onRetry && { label: commonText.retry, onPress: onRetry };
   return (
     <FormSheet
-      title={customFood ? text.editTitle : text.createTitle}
+      title={id && (origin === 'user' || !onSaved) ? text.editTitle : text.createTitle}
       hasUnsavedInput={formState.isDirty}
       onSubmit={saveFood}
-      onRemove={customFood && (() => removeFood(customFood))}
+      onRemove={id && !onSaved ? () => removeFood(id) : undefined}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={foodText.name} />
-      <FormTextField
-        control={control}
-        name="servingGrams"
-        label={text.serving}
-        unit={text.servingUnit}
-        inputMode="decimal"
-      />
-      <Divider />
-      <View>
-        <Typography variant="label" role="heading" color="textSecondary">
-          {text.labelHeading}
-        </Typography>
-        <Typography variant="caption">{text.labelHint}</Typography>
-      </View>
-      {/* In the order of a UK nutrition label. */}
-      <FormNutrientField control={control} name="kcalPer100g" nutrient="kcal" isRequired />
-      <AdaptiveRow>
-        <FormNutrientField control={control} name="fatPer100g" nutrient="fatG" />
-        <FormNutrientField control={control} name="carbohydratePer100g" nutrient="carbohydrateG" />
-      </AdaptiveRow>
-      <AdaptiveRow>
-        <FormNutrientField control={control} name="fibrePer100g" nutrient="fibreG" />
-        <FormNutrientField control={control} name="proteinPer100g" nutrient="proteinG" />
-      </AdaptiveRow>
+      {notice && (
+        <NoticeBanner message={notice} action={formState.isDirty ? undefined : retryAction} />
+      )}
+      <LabelFields control={control} />
+      {barcode && <Typography variant="caption">{text.formatBarcode(barcode)}</Typography>}
+      {origin === 'openFoodFacts' && <ProductCredit />}
     </FormSheet>
   );
 }

@@ -1,10 +1,13 @@
 import type { CustomFood, SavedMeal } from '@cairnwell/core/entities';
-import { formatNumber } from '@cairnwell/core/numbers';
+import { listPreferredFoods } from '@cairnwell/core/products';
+import { formatKcal } from '@cairnwell/core/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, MenuRow, RowGroup, ScreenLayout } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
-import { formatItemsSummary } from '../formatting';
+import { formatItemsSummary, formatMetricAmount } from '../formatting';
+import { ProductCredit } from '../product/ProductCredit';
 import { CustomFoodSheet } from './CustomFoodSheet';
 import { SavedMealSheet } from './SavedMealSheet';
 import { useRecordsByName } from './useRecordsByName';
@@ -13,11 +16,33 @@ type OpenSheet =
   { type: 'customFood'; customFood?: CustomFood } | { type: 'savedMeal'; savedMeal: SavedMeal };
 
 export function FoodLibraryScreen(): ReactElement {
-  const customFoods = useRecordsByName('customFood');
+  const customFoods = listPreferredFoods(useRecordsByName('customFood'));
   const savedMeals = useRecordsByName('savedMeal');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const text = foodText.library;
+
+  function renderFoodRows(origin: CustomFood['origin']): ReactElement[] {
+    return customFoods
+      .filter((customFood) => customFood.origin === origin)
+      .map((customFood) => (
+        <MenuRow
+          key={customFood.id}
+          title={customFood.name}
+          subtitle={joinDetails(
+            customFood.brand,
+            text.formatEnergy(
+              formatKcal(customFood.kcalPer100g),
+              formatMetricAmount(customFood, 100),
+            ),
+          )}
+          onPress={() => setSheet({ type: 'customFood', customFood })}
+        />
+      ));
+  }
+
+  const ownRows = renderFoodRows('user');
+  const productRows = renderFoodRows('openFoodFacts');
   return (
     <ScreenLayout
       title={text.title}
@@ -41,18 +66,12 @@ export function FoodLibraryScreen(): ReactElement {
         ))}
       </RowGroup>
       <RowGroup title={text.customFoods}>
-        {customFoods.length === 0 && <MenuRow {...text.noCustomFoods} />}
-        {customFoods.map((customFood) => (
-          <MenuRow
-            key={customFood.id}
-            title={customFood.name}
-            subtitle={text.formatKcalPer100g(formatNumber(customFood.kcalPer100g))}
-            onPress={() => setSheet({ type: 'customFood', customFood })}
-          />
-        ))}
+        {ownRows.length === 0 ? <MenuRow {...text.noCustomFoods} /> : ownRows}
       </RowGroup>
+      <RowGroup title={text.products}>{productRows}</RowGroup>
+      {productRows.length > 0 && <ProductCredit />}
       {sheet?.type === 'customFood' && (
-        <CustomFoodSheet customFood={sheet.customFood} onClose={closeSheet} />
+        <CustomFoodSheet initialFields={sheet.customFood} onClose={closeSheet} />
       )}
       {sheet?.type === 'savedMeal' && (
         <SavedMealSheet savedMeal={sheet.savedMeal} onClose={closeSheet} />

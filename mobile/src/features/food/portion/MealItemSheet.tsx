@@ -1,7 +1,9 @@
 import type { MealItem } from '@cairnwell/core/entities';
 import { hasWeight, resolveFood } from '@cairnwell/core/food';
+import { findCustomFood } from '@cairnwell/core/products';
 import type { ReactElement } from 'react';
 import { useRecords } from '@/data';
+import { ProductCredit } from '../product/ProductCredit';
 import type { ItemSheetProps } from './itemSheetProps';
 import { PortionSheet } from './PortionSheet';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -13,7 +15,10 @@ export function MealItemSheet({
 }: ItemSheetProps & { item: MealItem }): ReactElement {
   const customFoods = useRecords('customFood').records;
   return hasWeight(item) ? (
-    <PortionSheet {...sheetProps} item={item} food={resolveFood(item, customFoods)} />
+    <PortionSheet {...sheetProps} item={item} food={resolveFood(item, customFoods)}>
+      {sheetProps.children}
+      {findCustomFood(customFoods, item.foodRef)?.origin === 'openFoodFacts' && <ProductCredit />}
+    </PortionSheet>
   ) : (
     <QuickAddSheet {...sheetProps} item={item} />
   );

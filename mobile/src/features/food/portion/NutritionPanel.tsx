@@ -1,11 +1,11 @@
 import type { MealItem } from '@cairnwell/core/entities';
+import { NUTRIENTS } from '@cairnwell/core/food';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spaces, Tag, Typography, useIsStackedLayout } from '@/design';
 import { foodText } from '@/i18n/food';
 
-const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
 const NO_VALUE = '–';
 
 function formatNutrient(grams: number | null): string {

@@ -1,17 +1,22 @@
+import { toFood } from '@cairnwell/core/catalogue';
 import { MAX_NAME_LENGTH, type MealItem, type Meal } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
-import { formatKcal } from '@cairnwell/core/units';
+import { findCustomFood } from '@cairnwell/core/products';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
-import { ActionButton, RowGroup, SearchField, StatusMessage } from '@/design';
-import { commonText, joinDetails } from '@/i18n/common';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { ActionButton, IconButton, RowGroup, SearchField, spaces, StatusMessage } from '@/design';
+import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
+import { formatSuggestionDetails } from '../formatting';
 import { CustomFoodSheet } from '../library/CustomFoodSheet';
 import type { MealItemListProps } from '../portion/MealItemList';
 import { MealItemSheet } from '../portion/MealItemSheet';
 import { QuickAddSheet } from '../portion/QuickAddSheet';
-import { ManualEntryRows, type ManualEntryForm } from './ManualEntryRows';
+import { ProductCredit } from '../product/ProductCredit';
+import { ManualEntryButtons, type ManualEntryForm } from './ManualEntryButtons';
+import { ProductResults } from './ProductResults';
 import { SavedMealRows } from './SavedMealRows';
 import { SuggestionRow } from './SuggestionRow';
 import { listRecentSuggestions, listSearchSuggestions } from './suggestions';
@@ -20,17 +25,20 @@ import { useFoodHistory } from './useFoodHistory';
 /** About as many rows as fit above the keyboard. */
 const INITIAL_ROW_LIMIT = 6;
 const ROW_LIMIT_INCREMENT = 20;
+const MIN_PRODUCT_QUERY_LENGTH = 3;
 
 interface FoodSearchListProps extends MealItemListProps {
   /** Recent foods of this meal come first. */
   meal?: Meal;
   /** Replaces the recent foods while the search box is empty. */
   initialSuggestions?: { title: string; items: readonly MealItem[] };
-  /** Omits custom foods, saved meals and manual entry. Supply `initialSuggestions` with it. */
+  /** Omits custom foods, products, saved meals and manual entry. Supply `initialSuggestions` with it. */
   isCatalogueOnly?: boolean;
   autoFocus?: boolean;
   /** Sets the portion in which each food is offered. */
   adjustPortion?: (suggestion: MealItem) => MealItem;
+  /** Adds a Scan button beside the search box. */
+  onScan?: () => void;
 }
 
 /** A search box with every way to add to `items`. Its parent scrolls and spaces its children. */
@@ -42,6 +50,7 @@ export function FoodSearchList({
   isCatalogueOnly = false,
   autoFocus,
   adjustPortion = (suggestion) => suggestion,
+  onScan,
 }: FoodSearchListProps): ReactElement {
   const history = useFoodHistory();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -88,24 +97,40 @@ export function FoodSearchList({
   const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
   const text = foodText.search;
   const noResultsText = isCatalogueOnly ? text.noCatalogueResults : text.noResults;
+  const emptyMessage = suggestions.length === 0 && (
+    <StatusMessage icon={Search} color="food" {...(query ? noResultsText : text.firstUse)} />
+  );
+  const localItems = suggestions.slice(0, rowLimit);
+  const localFoods = localItems.map(({ foodRef }) => findCustomFood(history.customFoods, foodRef));
   return (
     <>
-      <SearchField
-        ref={inputRef}
-        label={text.label}
-
-        value={inputText}
-        onChangeText={changeText}
-        maxLength={MAX_NAME_LENGTH}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        onClear={clearSearch}
-      />
+      <View style={styles.searchRow}>
+        <View style={styles.searchField}>
+          <SearchField
+            ref={inputRef}
+            label={text.label}
+            value={inputText}
+            onChangeText={changeText}
+            maxLength={MAX_NAME_LENGTH}
+            autoFocus={autoFocus}
+            autoCorrect={false}
+            onClear={clearSearch}
+          />
+        </View>
+        {onScan && (
+          <IconButton
+            label={foodText.actions.scanLabel}
+            icon={ScanBarcode}
+            isTonal
+            onPress={onScan}
+          />
+        )}
+      </View>
       {!isCatalogueOnly && (query !== '' || !initialSuggestions) && (
         <SavedMealRows query={query} items={items} onChange={changeItems} />
       )}
       <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
-        {suggestions.slice(0, rowLimit).map((suggestion, index) => {
+        {localItems.map((suggestion, index) => {
           const addedItem = items.find(({ foodRef }) => foodRef === suggestion.foodRef);
           const item = addedItem ?? adjustPortion(suggestion);
           return (
@@ -113,11 +138,7 @@ export function FoodSearchList({
             <SuggestionRow
               key={index}
               name={item.name}
-              details={joinDetails(
-                item.portionLabel,
-                formatKcal(item.kcal),
-                item.isEstimate && foodText.estimate,
-              )}
+              details={formatSuggestionDetails(item, localFoods[index]?.brand)}
               isAdded={addedItem !== undefined}
               onPress={() => setEditedItem(item)}
               onToggle={() =>
@@ -136,10 +157,20 @@ export function FoodSearchList({
           />
         )}
       </RowGroup>
-      {suggestions.length === 0 && (
-        <StatusMessage icon={Search} color="food" {...(query ? noResultsText : text.firstUse)} />
+      {localFoods.some((food) => food?.origin === 'openFoodFacts') && <ProductCredit />}
+      {!isCatalogueOnly && <ManualEntryButtons onOpen={setOpenForm} />}
+      {isCatalogueOnly || query.length < MIN_PRODUCT_QUERY_LENGTH ? (
+        emptyMessage
+      ) : (
+        <ProductResults
+          query={query}
+          history={history}
+          localItems={localItems}
+          adjustPortion={adjustPortion}
+          onAdd={addItem}
+          emptyMessage={emptyMessage}
+        />
       )}
-      {!isCatalogueOnly && <ManualEntryRows onOpen={setOpenForm} />}
       {editedItem && (
         <MealItemSheet
           item={editedItem}
@@ -162,11 +193,16 @@ export function FoodSearchList({
       )}
       {openForm === 'customFood' && (
         <CustomFoodSheet
-          initialName={query}
-          onSaved={(food) => addItem(adjustPortion(buildSuggestedItem(food)))}
+          initialFields={{ name: query }}
+          onSaved={(food) => addItem(adjustPortion(buildSuggestedItem(toFood(food))))}
           onClose={closeSheet}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spaces.sm },
+  searchField: { flex: 1 },
+});

@@ -1,5 +1,7 @@
 import type { MealItem } from '@cairnwell/core/entities';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { ScreenLayout, Typography, useIsStackedLayout } from '@/design';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
@@ -24,6 +26,11 @@ export function FoodSearchScreen(): ReactElement {
     setInput(nextItems.length > 0 ? nextItems : undefined);
   }
 
+  function openScanner(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/food/scan', params: { ...target } });
+  }
+
   return (
     <ScreenLayout
       title={title}
@@ -45,6 +52,7 @@ export function FoodSearchScreen(): ReactElement {
         onChange={changeItems}
         meal={target.meal}
         autoFocus={!isRestored}
+        onScan={openScanner}
       />
       <Typography variant="caption" isCentered>
         {foodText.dataCredit}

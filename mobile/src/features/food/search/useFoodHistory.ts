@@ -1,6 +1,7 @@
 import { searchCatalogue, toFood, warmFoodIndex, type Food } from '@cairnwell/core/catalogue';
 import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
 import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
+import { listPreferredFoods } from '@cairnwell/core/products';
 import { addDays } from '@cairnwell/core/time';
 import { useEffect, useMemo } from 'react';
 import { useRecords, useToday } from '@/data';
@@ -8,8 +9,11 @@ import { useRecords, useToday } from '@/data';
 /** Bounds the entries that rank foods and supply last portions. */
 const HISTORY_DAY_COUNT = 120;
 
-export interface RecentFoodHistory extends FoodUsage {
+interface RecentFoodUsage extends FoodUsage {
   entries: readonly FoodEntry[];
+}
+
+export interface RecentFoodHistory extends RecentFoodUsage {
   customFoods: readonly CustomFood[];
   ownFoods: readonly Food[];
 }
@@ -28,15 +32,17 @@ function startIndexWarmUp(): () => void {
   return () => clearTimeout(timer);
 }
 
-/** Returns the user's data that search and the meal parser rank first, and prepares their index. */
-export function useFoodHistory(): RecentFoodHistory {
+export function useFoodUsage(): RecentFoodUsage {
   const startDate = addDays(useToday(), -HISTORY_DAY_COUNT);
   const entries = useRecords('foodEntry', { startDate }).records;
+  return useMemo(() => ({ entries, ...summarizeFoodUsage(entries) }), [entries]);
+}
+
+/** Returns the user's data that search and the meal parser rank first, and prepares their index. */
+export function useFoodHistory(): RecentFoodHistory {
+  const usage = useFoodUsage();
   const customFoods = useRecords('customFood').records;
-  const ownFoods = useMemo(() => customFoods.map(toFood), [customFoods]);
+  const ownFoods = useMemo(() => listPreferredFoods(customFoods).map(toFood), [customFoods]);
   useEffect(() => startIndexWarmUp(), []);
-  return useMemo(
-    () => ({ entries, customFoods, ownFoods, ...summarizeFoodUsage(entries) }),
-    [entries, customFoods, ownFoods],
-  );
+  return useMemo(() => ({ ...usage, customFoods, ownFoods }), [usage, customFoods, ownFoods]);
 }

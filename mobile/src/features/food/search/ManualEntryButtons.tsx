@@ -1,26 +1,32 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { MenuRow, RowGroup } from '@/design';
+import { ActionButton, AdaptiveRow } from '@/design';
 import { foodText } from '@/i18n/food';
 
 export type ManualEntryForm = 'quickAdd' | 'customFood';
 
-export function ManualEntryRows({
+export function ManualEntryButtons({
   onOpen,
 }: {
   onOpen: (form: ManualEntryForm) => void;
 }): ReactElement {
   return (
-    <RowGroup>
-      <MenuRow icon={Zap} color="food" {...foodText.quickAdd} onPress={() => onOpen('quickAdd')} />
-      <MenuRow
+    <AdaptiveRow>
+      <ActionButton
+        label={foodText.quickAdd.title}
+        icon={Zap}
+        variant="tonal"
+        size="compact"
+        onPress={() => onOpen('quickAdd')}
+      />
+      <ActionButton
+        label={foodText.customFood.createTitle}
         icon={PackagePlus}
-        color="food"
-        title={foodText.customFood.createTitle}
-        subtitle={foodText.customFood.subtitle}
+        variant="tonal"
+        size="compact"
         onPress={() => onOpen('customFood')}
       />
-    </RowGroup>
+    </AdaptiveRow>
   );
 }
