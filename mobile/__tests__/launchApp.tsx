@@ -1,6 +1,7 @@
 import './nativeModules';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
 import { listChangesEndpoint } from '@cairnwell/core/sync';
 import { configure, render } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
@@ -33,7 +34,12 @@ jest.mock('expo-linking', () => ({
 const fetchChanges = createContractFetch([
   [
     listChangesEndpoint,
-    () => ({ changes: seedVersions, cursor: `${seedVersions[0].id}:1`, hasMore: false }),
+    () => ({
+      schemaVersion: RECORD_SCHEMA_VERSION,
+      changes: seedVersions,
+      cursor: `${seedVersions[0].id}:1`,
+      hasMore: false,
+    }),
   ],
 ]);
 
