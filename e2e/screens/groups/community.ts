@@ -26,7 +26,7 @@ export const COMMUNITY_GROUPS: readonly ScreenGroup[] = [
     { name: 'idea', steps: [pressFirstButton(/^(Suggested|Planned), /)] },
     { name: 'idea-options', steps: ['Options'] },
     { name: 'idea-report', steps: [openNewIdea('Alex'), 'Options', 'Report this idea'] },
-    { name: 'idea-hide', steps: [openNewIdea(null), 'Options', 'Hide this idea', (page) => page.getByRole('dialog', { name: 'Hide this idea?' }).waitFor()] },
+    { name: 'idea-hide', steps: [openNewIdea(null), 'Options', 'Hide this idea'] },
     { name: 'idea-hidden', steps: ['Hide'], expectedText: 'Idea hidden' },
     { name: 'hidden-posts', path: '/settings/blocked-authors', expectedText: 'Hidden post' },
   ] },

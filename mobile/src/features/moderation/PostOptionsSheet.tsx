@@ -54,7 +54,12 @@ export function PostOptionsSheet({
   const { kind: authorKind, name: authorName } = post.author;
   // Blocking an anonymous author would reveal their other posts, so only this post is hidden.
   const blockText = authorName === null ? text.hide : moderationText.block;
-  const [isReporting, setIsReporting] = useState(false);
+  const titles = {
+    menu: moderationText.options,
+    report: text.report,
+    block: blockText.confirmation.title,
+  };
+  const [step, setStep] = useState<keyof typeof titles>('menu');
   const [isAlsoBlocking, setIsAlsoBlocking] = useState(false);
 
   function closePost(message: string): void {
@@ -71,9 +76,8 @@ export function PostOptionsSheet({
   const removal = useEndpointMutation(REMOVAL_ENDPOINTS[postKind], options);
   const error = report.error ?? block.error ?? removal.error;
 
-  async function blockPost(): Promise<void> {
-    if (await requestConfirmation({ ...blockText.confirmation, isDestructive: true }))
-      block.mutate({ body: reference }, { onSuccess: () => closePost(blockText.done) });
+  function blockPost(): void {
+    block.mutate({ body: reference }, { onSuccess: () => closePost(blockText.done) });
   }
 
   function finishReport(): void {
@@ -94,7 +98,15 @@ export function PostOptionsSheet({
 
   function renderContent(): ReactElement {
     if (report.isPending || block.isPending || removal.isPending) return <LoadingIndicator />;
-    if (isReporting) {
+    if (step === 'block') {
+      return (
+        <>
+          <Typography color="textSecondary">{blockText.confirmation.message}</Typography>
+          <ActionButton label={blockText.confirmation.confirmLabel} onPress={blockPost} />
+        </>
+      );
+    }
+    if (step === 'report') {
       return (
         <>
           <Typography color="textSecondary">{moderationText.report.message}</Typography>
@@ -125,13 +137,13 @@ export function PostOptionsSheet({
       </View>
     ) : (
       <View>
-        <MenuRow icon={Flag} title={text.report} onPress={() => setIsReporting(true)} />
+        <MenuRow icon={Flag} title={text.report} onPress={() => setStep('report')} />
         {authorKind !== 'official' && (
           <MenuRow
             icon={authorName === null ? EyeOff : UserX}
             color="error"
             title={blockText.action}
-            onPress={blockPost}
+            onPress={() => setStep('block')}
           />
         )}
       </View>
@@ -140,7 +152,7 @@ export function PostOptionsSheet({
 
   return (
     <BottomSheet
-      title={isReporting ? text.report : moderationText.options}
+      title={titles[step]}
       onClose={onClose}
       footer={error && <NoticeBanner tone="error" message={describeError(error)} />}
     >
