@@ -5,6 +5,7 @@ import { roundTo } from '@cairnwell/core/numbers';
 
 export const SCALE_SOURCE = { source: 'com.example.scales', sourceLabel: 'Smart scales' };
 export const FITNESS_SOURCE = { source: 'com.example.fitness', sourceLabel: 'Fitness band' };
+export const TODAY_STEP_COUNT = 4180;
 
 /** Richmond Park, London. */
 const CENTRE = { latitude: 51.443, longitude: -0.275 };

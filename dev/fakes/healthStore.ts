@@ -1,8 +1,15 @@
 import type { TrackPoint } from '@cairnwell/core/entities';
-import { OWN_SOURCE_ID, type ActivityTotals, type HealthSample } from '@cairnwell/core/health';
+import {
+  OWN_SOURCE_ID,
+  type ActivityTotals,
+  type HealthSample,
+  type StepTotal,
+} from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
+import { toLocalDate } from '@cairnwell/core/time';
 import type { StoreApi } from 'zustand/vanilla';
 import type { HealthStore, SystemService } from '@/services';
+import { TODAY_STEP_COUNT } from '../demoHealthData';
 import type { FakePermissions } from './permissions';
 import { createPersistedStore, type StateStorage } from './stateStorage';
 
@@ -14,6 +21,8 @@ interface HealthStoreState {
   /** By the workout's `externalId`. */
   routes: Record<string, TrackPoint[]>;
   activityTotals: ActivityTotals;
+  /** The days before today. */
+  stepHistory: StepTotal[];
   /** As in Health Connect, where each route of another app needs a prompt. */
   isRouteConsentRequired: boolean;
 }
@@ -32,7 +41,8 @@ export function createFakeHealthStore(
   const state = createPersistedStore<HealthStoreState>(storage, 'healthStore', {
     samples: [],
     routes: {},
-    activityTotals: { steps: 4180, activeKcal: 212 },
+    activityTotals: { steps: TODAY_STEP_COUNT, activeKcal: 212 },
+    stepHistory: [],
     isRouteConsentRequired: false,
   });
   const isGranted = (): boolean => permissions.getStatus('health') === 'granted';
@@ -66,6 +76,14 @@ export function createFakeHealthStore(
     },
     readActivityTotals: async () =>
       isGranted() ? state.getState().activityTotals : { steps: null, activeKcal: null },
+    async readDailySteps({ start, end }) {
+      if (!isGranted()) return [];
+      const { stepHistory, activityTotals } = state.getState();
+      return [
+        ...stepHistory,
+        { date: toLocalDate(end - 1), stepCount: activityTotals.steps ?? 0 },
+      ].filter(({ date, stepCount }) => date >= toLocalDate(start) && stepCount > 0);
+    },
     async readRoutePoints(externalId) {
       const points = getRoute(externalId);
       return points.length > 0 && state.getState().isRouteConsentRequired

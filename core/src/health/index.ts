@@ -1,4 +1,10 @@
 export { ACTIVITY_SUMMARY_KEY, type ActivitySummary, type ActivityTotals } from './activitySummary';
+export {
+  deriveDailyStepsId,
+  getStepImportStartDate,
+  listIncreasedStepTotals,
+  type StepTotal,
+} from './dailySteps';
 export { normalizeRoute, planSampleImport } from './importPlan';
 export {
   isOwnSource,

@@ -44,6 +44,8 @@ export interface CompletedWorkout extends TimeInterval {
   type: WorkoutKind;
   pauses: readonly TimeInterval[];
   distanceM: number | null;
+  /** `distanceM` covers only part of the duration. */
+  isDistancePartial?: boolean;
   route: readonly TrackPoint[];
 }
 

@@ -8,17 +8,18 @@ export {
   METRES_PER_UNIT,
   type DistanceUnit,
 } from './display';
+export { appendFixes, MAX_FIX_ACCURACY_M, type LocationFix } from './fixFilter';
 export { createWorkoutFormInput, createWorkoutFormSchema } from './form';
+export { areWorkoutsOverlapping, mergeOverlappingWorkouts, type MergedWorkout } from './overlaps';
 export {
-  appendFixes,
+  cancelInterruption,
   completeRecording,
   createRecording,
   getElapsedSec,
-  MAX_FIX_ACCURACY_M,
+  isRecordingPartial,
   pauseRecording,
   recoverRecording,
   resumeRecording,
-  type LocationFix,
   type Recording,
 } from './recording';
 export { calculateRouteBounds, calculateRouteDistanceM, downsampleRoute } from './route';

@@ -2,6 +2,8 @@ import type { TrackPoint } from '../entities';
 
 const EARTH_RADIUS_M = 6_371_009;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Consecutive fixes that are further apart indicate a loss of signal or an outlier. */
+export const MAX_CONTINUOUS_DISPLACEMENT_M = 150;
 
 export interface RouteBounds {
   /** Centre of the bounding box. */

@@ -3,9 +3,11 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import type { EntityFields, Workout } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
+import { mergeOverlappingWorkouts } from './overlaps';
 
 export interface WorkoutTotals {
   workoutCount: number;
+  strengthCount: number;
   durationSec: number;
   /** Null when no workout has a known distance. */
   distanceM: number | null;
@@ -45,9 +47,12 @@ export function listActiveIntervals({
     .filter((interval) => interval.end > interval.start);
 }
 
-export function calculateWorkoutTotals(workouts: readonly Workout[]): WorkoutTotals {
+/** Counts a workout from several sources once. */
+export function calculateWorkoutTotals(records: readonly Workout[]): WorkoutTotals {
+  const workouts = mergeOverlappingWorkouts(records);
   return {
     workoutCount: workouts.length,
+    strengthCount: workouts.filter(({ type }) => type === 'strength').length,
     durationSec: sumBy(workouts, getWorkoutDurationSec),
     distanceM: workouts.some(({ distanceM }) => distanceM !== null)
       ? sumBy(workouts, ({ distanceM }) => distanceM ?? 0)
@@ -62,7 +67,14 @@ export function groupWorkoutsByWeek(workouts: readonly Workout[]): WorkoutWeek[]
 }
 
 export function createWorkoutFields(
-  { type, start, end, pauses, distanceM }: Omit<CompletedWorkout, 'id' | 'route'>,
+  {
+    type,
+    start,
+    end,
+    pauses,
+    distanceM,
+    isDistancePartial = false,
+  }: Omit<CompletedWorkout, 'id' | 'route'>,
   utcOffsetMinutes: number,
 ): EntityFields<'workout'> {
   return {
@@ -72,6 +84,7 @@ export function createWorkoutFields(
     utcOffsetMinutes,
     pausedSec: sumPausedSec(pauses),
     distanceM,
+    isDistancePartial,
     savedToHealth: false,
     source: 'app',
     sourceLabel: null,

@@ -2,6 +2,7 @@ import { group } from 'd3-array';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
 import { sumKcal, sumNutrient } from '../food/totals';
+import { mergeOverlappingWorkouts } from '../movement/overlaps';
 import { getWorkoutDurationSec } from '../movement/workouts';
 import type { LocalDate } from '../time';
 import { sumWaterMl } from '../water/totals';
@@ -77,7 +78,16 @@ export function summarizeActivity(
   workouts: readonly EntityRecord<'workout'>[],
   range: SummaryRange,
 ): DailySummary {
-  return summarizeDays('workout', workouts, range, (dayWorkouts) => ({
+  return summarizeDays('workout', mergeOverlappingWorkouts(workouts), range, (dayWorkouts) => ({
     value: sumBy(dayWorkouts, getWorkoutDurationSec),
+  }));
+}
+
+export function summarizeSteps(
+  totals: readonly EntityRecord<'dailySteps'>[],
+  range: SummaryRange,
+): DailySummary {
+  return summarizeDays('dailySteps', totals, range, (dayTotals) => ({
+    value: sumBy(dayTotals, ({ stepCount }) => stepCount),
   }));
 }

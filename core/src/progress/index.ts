@@ -25,6 +25,7 @@ export {
   summarizeActivity,
   summarizeFluids,
   summarizeNutrient,
+  summarizeSteps,
   type DailySummary,
 } from './dailySummaries';
 export { isDateInRange, resolvePeriod, type SummaryRange } from './periods';

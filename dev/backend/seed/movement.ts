@@ -1,5 +1,9 @@
 import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
-import { planSampleImport, type MeasurementSample } from '@cairnwell/core/health';
+import {
+  deriveDailyStepsId,
+  planSampleImport,
+  type MeasurementSample,
+} from '@cairnwell/core/health';
 import { createWorkoutFields } from '@cairnwell/core/movement';
 import { roundTo } from '@cairnwell/core/numbers';
 import type { RecordVersion } from '@cairnwell/core/sync';
@@ -14,7 +18,12 @@ import {
   type LocalDate,
   type LocalTime,
 } from '@cairnwell/core/time';
-import { createDemoRoute, FITNESS_SOURCE, SCALE_SOURCE } from '../../demoHealthData';
+import {
+  createDemoRoute,
+  FITNESS_SOURCE,
+  SCALE_SOURCE,
+  TODAY_STEP_COUNT,
+} from '../../demoHealthData';
 import { createVersion, DEMO_DAY_COUNT, listSeedDates, type SeedContext } from './context';
 
 interface WorkoutTemplate {
@@ -90,12 +99,24 @@ function generateScaleReadings(
   );
 }
 
-/** Up to five workouts a week, and weekly body composition from connected scales. */
+function generateSteps({ now }: SeedContext, date: LocalDate, ageDays: number): RecordVersion {
+  const trend = 7200 - 2600 * Math.min(ageDays / DEMO_DAY_COUNT, 1);
+  const variation = 1500 * Math.sin(ageDays * 2.3) + 900 * Math.sin(ageDays * 0.9);
+  return createVersion('dailySteps', {
+    id: deriveDailyStepsId(date),
+    updatedAt: Math.min(now, toTimestamp(date, '22:00')),
+    date,
+    stepCount: ageDays === 0 ? TODAY_STEP_COUNT : Math.round(trend + variation),
+  });
+}
+
+/** Up to five workouts a week, daily steps, and weekly body composition from connected scales. */
 export function generateMovement(context: SeedContext): RecordVersion[] {
   return listSeedDates(context).flatMap((date) => {
     const ageDays = countDaysBetween(date, toLocalDate(context.now));
     return [
       ...generateWorkout(context, date, ageDays),
+      generateSteps(context, date, ageDays),
       ...generateScaleReadings(context, date, ageDays),
     ];
   });

@@ -3,6 +3,7 @@ import type {
   ActivityTotals,
   CompletedWorkout,
   HealthSample,
+  StepTotal,
   TimeInterval,
 } from '@cairnwell/core/health';
 import type { PermissionStatus } from './system';
@@ -34,6 +35,8 @@ export interface HealthStore {
   /** Reads the samples added after `cursor`. A kind without permission yields an empty page. */
   readSamples(kind: ImportKind, cursor: string | undefined): Promise<SamplePage>;
   readActivityTotals(interval: TimeInterval): Promise<ActivityTotals>;
+  /** `interval` runs between local midnights. A day without steps is omitted. */
+  readDailySteps(interval: TimeInterval): Promise<StepTotal[]>;
   /** Empty when the workout is unknown or has no route yet. */
   readRoutePoints(externalId: string): Promise<TrackPoint[] | 'consentRequired'>;
   /** Prompts for one route, so call it from a tap. Empty when the user refuses. */

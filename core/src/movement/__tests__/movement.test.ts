@@ -3,6 +3,7 @@ import { getFieldDefaults, workoutSchema, type TrackPoint } from '../../entities
 import {
   appendFixes,
   calculateWorkoutTotals,
+  cancelInterruption,
   completeRecording,
   createRecording,
   createWorkoutFields,
@@ -103,6 +104,65 @@ describe('recording', () => {
     expect([recording.points[0]?.[2], Math.round(recording.distanceM)]).toEqual([START, 70]);
   });
 
+  /** One fix every 5 s, at 1.4 m/s. */
+  function createWalkFixes(startSec: number, startM: number, distanceM: number, accuracyM = 5) {
+    return Array.from({ length: distanceM / 7 + 1 }, (_, index) =>
+      createFix(startSec + index * 5, startM + index * 7, accuracyM),
+    );
+  }
+
+  it.each([
+    ['1.5 km away', [createFix(1200, 2340, 40)]],
+    ['1.5 km away, long before the next fix', [createFix(900, 2340, 40)]],
+    ['repeated', [createFix(1190, 2340, 40), createFix(1200, 2390, 40)]],
+    ['reported as accurate', [createFix(1200, 2340, 5)]],
+    ['140 m away', [createFix(1200, 980, 40)]],
+  ])('drops an outlier after standing still: %s', (_, outliers) => {
+    const goodFixes = Array.from({ length: 300 }, (_, index) => createFix(1201 + index, 840));
+    const recording = appendFixes(started, [
+      ...createWalkFixes(0, 0, 840),
+      ...outliers,
+      ...goodFixes,
+    ]);
+    expect(completeRecording(recording, getTime(1500))).toMatchObject({
+      distanceM: 840,
+      isDistancePartial: false,
+    });
+  });
+
+  it.each([
+    ['only at the end', createWalkFixes(1085, 0, 1001), 1001, true],
+    ['only at the start', createWalkFixes(0, 0, 168), 168, true],
+    [
+      'lost for 20 minutes',
+      [...createWalkFixes(0, 0, 420), ...createWalkFixes(1500, 1000, 420)],
+      1420,
+      true,
+    ],
+    [
+      'lost in a tunnel',
+      [...createWalkFixes(0, 0, 840), ...createWalkFixes(750, 1050, 1470, 13)],
+      2520,
+      false,
+    ],
+  ])('measures 30 minutes with location %s', (_, fixes, distanceM, isDistancePartial) => {
+    expect(completeRecording(appendFixes(started, fixes), getTime(1800))).toMatchObject({
+      distanceM,
+      isDistancePartial,
+    });
+  });
+
+  it('keeps the time without signal while the process ran, or when the user confirms it', () => {
+    const recording = appendFixes(started, createWalkFixes(0, 0, 168));
+    const now = getTime(1320);
+    expect(
+      getElapsedSec(recoverRecording({ ...recording, heartbeatAt: getTime(1300) }, now), now),
+    ).toBe(1320);
+    expect(getElapsedSec(cancelInterruption(recoverRecording(recording, now), now), now)).toBe(
+      1320,
+    );
+  });
+
   it('rounds the fractional timestamps that iOS reports', () => {
     expect(appendFixes(started, [createFix(1.0004, 0)]).points).toEqual([[51, 0, getTime(1)]]);
   });
@@ -165,8 +225,8 @@ it('totals weeks from local Monday', () => {
   expect(
     weeks.map(({ weekStart, workouts }) => [weekStart, calculateWorkoutTotals(workouts)]),
   ).toEqual([
-    ['2027-06-07', { workoutCount: 2, durationSec: 1800, distanceM: 2000 }],
-    ['2027-05-31', { workoutCount: 1, durationSec: 600, distanceM: null }],
+    ['2027-06-07', { workoutCount: 2, strengthCount: 0, durationSec: 1800, distanceM: 2000 }],
+    ['2027-05-31', { workoutCount: 1, strengthCount: 0, durationSec: 600, distanceM: null }],
   ]);
 });
 

@@ -1,6 +1,7 @@
-import type { ActivityTotals, TimeInterval } from '@cairnwell/core/health';
+import type { ActivityTotals, StepTotal, TimeInterval } from '@cairnwell/core/health';
 import { Platform } from 'react-native';
 import {
+  aggregateGroupByPeriod,
   aggregateRecord,
   openHealthConnectSettings,
   requestPermission,
@@ -58,6 +59,19 @@ async function readActivityTotals(interval: TimeInterval): Promise<ActivityTotal
   return totals;
 }
 
+async function readDailySteps(interval: TimeInterval): Promise<StepTotal[]> {
+  if (!(await hasPermission('read', 'Steps'))) return [];
+  const groups = await aggregateGroupByPeriod({
+    recordType: 'Steps',
+    timeRangeFilter: { operator: 'between', ...toIsoInterval(interval) },
+    timeRangeSlicer: { period: 'DAYS', length: 1 },
+  });
+  // `startTime` is a local date and time without an offset.
+  return groups.flatMap(({ startTime, result: { COUNT_TOTAL: stepCount } }) =>
+    stepCount > 0 ? { date: startTime.slice(0, startTime.indexOf('T')), stepCount } : [],
+  );
+}
+
 export const healthConnectStore: HealthStore = {
   provider: 'healthConnect',
   kinds: ['weight', 'bodyFat', 'leanMass', 'workout'],
@@ -71,6 +85,7 @@ export const healthConnectStore: HealthStore = {
   openSettings: async () => openHealthConnectSettings(),
   readSamples,
   readActivityTotals,
+  readDailySteps,
   readRoutePoints,
   requestRoutePoints,
   saveWorkout,

@@ -1,11 +1,18 @@
 import type { ImportKind } from '@cairnwell/core/entities';
-import { isOwnSource, type HealthSample, type TimeInterval } from '@cairnwell/core/health';
+import {
+  isOwnSource,
+  type HealthSample,
+  type StepTotal,
+  type TimeInterval,
+} from '@cairnwell/core/health';
+import { toLocalDate } from '@cairnwell/core/time';
 import {
   AuthorizationRequestStatus,
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
   queryQuantitySamples,
   queryQuantitySamplesWithAnchor,
+  queryStatisticsCollectionForQuantity,
   queryStatisticsForQuantity,
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
@@ -123,6 +130,22 @@ async function readTotal(
   return sumQuantity ? Math.round(sumQuantity.quantity) : null;
 }
 
+async function readDailySteps({ start, end }: TimeInterval): Promise<StepTotal[]> {
+  const date = { startDate: new Date(start), endDate: new Date(end), strictStartDate: true };
+  const days = await queryStatisticsCollectionForQuantity(
+    STEPS_IDENTIFIER,
+    ['cumulativeSum'],
+    date.startDate,
+    { day: 1 },
+    { unit: 'count', filter: { date } },
+  );
+  return days.flatMap(({ startDate, sumQuantity }) =>
+    startDate && sumQuantity
+      ? { date: toLocalDate(startDate.getTime()), stepCount: Math.round(sumQuantity.quantity) }
+      : [],
+  );
+}
+
 export const healthKitStore: HealthStore = {
   provider: 'appleHealth',
   kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout'],
@@ -137,6 +160,7 @@ export const healthKitStore: HealthStore = {
     steps: await readTotal(STEPS_IDENTIFIER, 'count', interval),
     activeKcal: await readTotal(ENERGY_IDENTIFIER, 'kcal', interval),
   }),
+  readDailySteps,
   readRoutePoints,
   requestRoutePoints: readRoutePoints,
   saveWorkout: async (workout) => isHealthDataAvailable() && saveWorkout(workout),

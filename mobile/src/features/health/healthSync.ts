@@ -14,6 +14,7 @@ import {
 } from '@/data';
 import type { AppServices, HealthStore } from '@/services';
 import { refreshHealthAccess, useHealthStatus } from './healthAccess';
+import { importDailySteps } from './importDailySteps';
 import { importPendingRoutes, importSamples } from './importSamples';
 import { exportDueWorkouts } from './pendingExports';
 
@@ -82,6 +83,8 @@ async function runHealthSync(session: ActiveSession, services: AppServices): Pro
         continue;
       await importSamples(store, healthStore, kind).catch(handleError);
     }
+    if (listImportedTrackers(store).includes('movement'))
+      await importDailySteps(store, healthStore).catch(handleError);
     await importPendingRoutes(store, healthStore).catch(handleError);
   }
   useHealthStatus.setState({ isImporting: false, hasImportFailed: errors.length > 0 });

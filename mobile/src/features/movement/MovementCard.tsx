@@ -3,7 +3,7 @@ import { formatNumber } from '@cairnwell/core/numbers';
 import { getWeekStart } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRecords, useToday } from '@/data';
+import { useToday } from '@/data';
 import { ActionButton, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import {
@@ -16,11 +16,13 @@ import { healthText } from '@/i18n/health';
 import { movementText } from '@/i18n/movement';
 import { RecordButton } from './recording/RecordButton';
 import { useRecordingStatusText } from './recording/useRecorder';
+import { useWorkouts } from './useWorkouts';
 
 export function MovementCard(): ReactElement {
   const today = useToday();
-  const { records } = useRecords('workout', { startDate: getWeekStart(today), endDate: today });
-  const { workoutCount, durationSec } = calculateWorkoutTotals(records);
+  const { workoutCount, durationSec } = calculateWorkoutTotals(
+    useWorkouts(getWeekStart(today), today),
+  );
   const summary = useActivitySummary();
   const statusText = useRecordingStatusText();
   const canGrantAccess = useHealthStatus(

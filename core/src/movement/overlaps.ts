@@ -1,0 +1,97 @@
+import type { Workout, WorkoutKind } from '../entities';
+
+/** Of the shorter workout. */
+const MIN_OVERLAP_RATIO = 0.5;
+/** A record with this share of another's span covers the same workout. */
+const FULL_COVERAGE_RATIO = 0.8;
+/** Sources disagree about the type within each group. `other` matches every type. */
+const RELATED_TYPE_GROUPS: readonly (readonly WorkoutKind[])[] = [
+  ['walk', 'run'],
+  ['class', 'strength'],
+  ['class', 'yoga'],
+  ['class', 'ride'],
+  ['class', 'swim'],
+];
+
+/** One real workout, with the id and times of its primary record. Never store it. */
+export interface MergedWorkout extends Workout {
+  /** The stored records that describe it, the primary one first. */
+  records: [Workout, ...Workout[]];
+}
+
+function getSpanMs({ start, end }: Workout): number {
+  return end - start;
+}
+
+/** Whether two sources appear to describe one workout. It ignores `isSeparate`. */
+export function areWorkoutsOverlapping(first: Workout, second: Workout): boolean {
+  const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start);
+  const types = [first.type, second.type];
+  return (
+    first.source !== second.source &&
+    overlapMs >= MIN_OVERLAP_RATIO * Math.min(getSpanMs(first), getSpanMs(second)) &&
+    (first.type === second.type ||
+      types.includes('other') ||
+      RELATED_TYPE_GROUPS.some((group) => types.every((type) => group.includes(type))))
+  );
+}
+
+/** An edited record comes first, then the longest. This app's own wins if it is nearly as long. */
+function comparePriority(first: Workout, second: Workout): number {
+  const getWeightedSpanMs = (workout: Workout): number =>
+    getSpanMs(workout) * (workout.externalId === null ? 1 : FULL_COVERAGE_RATIO);
+  return (
+    Number(Boolean(second.original)) - Number(Boolean(first.original)) ||
+    getWeightedSpanMs(second) - getWeightedSpanMs(first) ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
+/** Takes what the primary record lacks from the others. */
+function combineRecords(records: MergedWorkout['records']): MergedWorkout {
+  const [primary] = records;
+  if (records.length === 1) return { ...primary, records };
+  const measured = primary.original
+    ? primary
+    : (records.find(({ distanceM, isDistancePartial }) => distanceM && !isDistancePartial) ??
+      primary);
+  const { type, activityName } = records.find((record) => record.type !== 'other') ?? primary;
+  return {
+    ...primary,
+    type,
+    activityName,
+    distanceM: measured.distanceM,
+    isDistancePartial:
+      measured.isDistancePartial || getSpanMs(measured) < FULL_COVERAGE_RATIO * getSpanMs(primary),
+    exercises: records.flatMap(({ exercises }) => exercises),
+    records,
+  };
+}
+
+function mergeCluster(cluster: Workout[]): MergedWorkout[] {
+  const groups: MergedWorkout['records'][] = [];
+  for (const workout of cluster.sort(comparePriority)) {
+    const group = groups.find(
+      ([primary]) =>
+        !primary.isSeparate && !workout.isSeparate && areWorkoutsOverlapping(primary, workout),
+    );
+    if (group) group.push(workout);
+    else groups.push([workout]);
+  }
+  return groups.map(combineRecords).sort((first, second) => first.start - second.start);
+}
+
+/**
+ * Returns each real workout once, in ascending time order. Records of one workout can start on
+ * either side of midnight, so pass one more day at each end of a range and filter the result.
+ */
+export function mergeOverlappingWorkouts(workouts: readonly Workout[]): MergedWorkout[] {
+  const clusters: Workout[][] = [];
+  let clusterEnd = -Infinity;
+  for (const workout of [...workouts].sort((first, second) => first.start - second.start)) {
+    if (workout.start >= clusterEnd) clusters.push([]);
+    clusters.at(-1)?.push(workout);
+    clusterEnd = Math.max(clusterEnd, workout.end);
+  }
+  return clusters.flatMap(mergeCluster);
+}
