@@ -22,7 +22,7 @@ test(
     await expectTotal(750);
     await expect.poll(() => account.listRecords('waterEntry')).toHaveLength(2);
     await page.clock.fastForward('09:00');
-    await pressButton(watch, 'Undo last drink');
+    await watch.getByRole('button', { name: /^Undo 250 ml at \d\d:\d\d$/ }).click();
     await expectTotal(500);
     await expectServerDrinks(account, [500]);
 
@@ -43,7 +43,7 @@ test('a dose logged out of range survives a relaunch and reaches the phone once'
   await watch.getByRole('switch', { name: 'Out of range' }).check();
   await pressButton(watch, 'Save dose');
   await page.reload();
-  await expect(watch).toContainText('Mon 15 Mar, 09:00');
+  await expect(watch).toContainText(/Taken today, \d\d:\d\dNext: Mon 15 Mar, 09:00/);
   await expect(watch).toContainText('Waiting for your iPhone');
   await pressButton(watch, 'Log dose');
   await expect(watch).toContainText('A dose is already logged: Today');
@@ -52,7 +52,7 @@ test('a dose logged out of range survives a relaunch and reaches the phone once'
 
   await watch.getByRole('switch', { name: 'Out of range' }).uncheck();
   await expect(app.getByText('Monday 15 March, 09:00')).toBeVisible();
-  await expect(widgets).toContainText('Mon 15 Mar, 09:00');
+  await expect(widgets).toContainText(/Taken today, \d\d:\d\dNext: Mon 15 Mar, 09:00/);
   await expect(watch).not.toContainText('Waiting for your iPhone');
   await expect
     .poll(async () => (await account.listRecords('doseEntry')).map(({ source }) => source).sort())

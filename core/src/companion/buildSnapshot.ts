@@ -19,6 +19,7 @@ import {
   getFirstRecentDate,
 } from './protocol';
 import type { CompanionSnapshot, SnapshotHeader, UndoTarget } from './snapshot';
+import { buildTreatmentSection } from './treatmentSection';
 
 /** Log records are in ascending time order, and need to reach back only as far as Home's do. */
 export interface SnapshotSource extends Pick<
@@ -81,7 +82,7 @@ function listUndoTargets(
 ): UndoTarget[] {
   return entries
     .filter((entry) => canUndoEntry(entry, now))
-    .map((entry) => ({ id: entry.id, entity, occurredAt: getEntryTimestamp(entry) }));
+    .map((entry) => ({ id: entry.id, entity, occurredAt: getEntryTimestamp(entry), ...('ml' in entry && { ml: entry.ml }) }));
 }
 
 /** The snapshot of a device on which nobody is signed in. */
@@ -103,11 +104,10 @@ export function buildEmptySnapshot(header: SnapshotHeader): CompanionSnapshot {
 
 export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): CompanionSnapshot {
   const { accountId, profile, doses, drinks, activity, acknowledgedEventIds } = source;
-  const { enabledFeatures } = profile;
+  const { enabledFeatures, discreetMode } = profile;
   const now = header.generatedAt;
-  const medication = enabledFeatures.includes('medication')
-    ? buildMedicationSection(source.plans, doses, profile, now, source.futureDoseAt)
-    : null;
+  const plans = enabledFeatures.includes('medication') ? source.plans : [];
+  const treatment = buildTreatmentSection(plans, doses, now);
   const water = enabledFeatures.includes('water') ? buildWaterSection(source, now) : null;
   const hasActivity = activity !== null && (activity.steps ?? activity.activeKcal) !== null;
   return {
@@ -116,13 +116,15 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
     accountId,
     enabledFeatures,
     distanceUnit: getDistanceUnit(profile.weightUnit),
-    medication,
+    isDiscreet: discreetMode,
+    medication: buildMedicationSection(plans, doses, profile, now, source.futureDoseAt),
+    treatment,
     water,
-    weight: enabledFeatures.includes('weight') ? buildWeightSection(source, now) : null,
+    weight: enabledFeatures.includes('weight') && !discreetMode ? buildWeightSection(source, now) : null,
     activity: enabledFeatures.includes('movement') && hasActivity ? activity : null,
     undoTargets: [
       ...listUndoTargets('waterEntry', water ? drinks : [], now),
-      ...listUndoTargets('doseEntry', medication ? doses : [], now),
+      ...listUndoTargets('doseEntry', treatment ? doses : [], now),
     ],
     acknowledgedEventIds,
   };

@@ -2,11 +2,9 @@ export { buildEmptySnapshot, buildSnapshot, type SnapshotSource } from './buildS
 export {
   appendAcknowledgements,
   canUndoEntry,
-  CLOCK_TOLERANCE_MS,
   COMPANION_SCHEMA_VERSION,
   getFirstRecentDate,
   isWithinUndoWindow,
-  UNDO_WINDOW_MS,
 } from './protocol';
 export {
   companionSnapshotSchema,
@@ -14,8 +12,10 @@ export {
   type DoseTimes,
   type MedicationSection,
   type SnapshotHeader,
+  type TakenDose,
   type UndoTarget,
 } from './snapshot';
+export { findMedicineOnDate } from './treatmentSection';
 export {
   listWorkoutPauses,
   parseWatchMessage,

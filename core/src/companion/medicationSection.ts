@@ -2,7 +2,7 @@ import type { DoseEntry, MedicationPlan, Profile } from '../entities';
 import {
   buildDoseFields,
   calculateSchedule,
-  formatMedicine,
+  findCurrentPlan,
   getDoseDate,
   listReminderTimes,
   type DoseSchedule,
@@ -18,6 +18,7 @@ import {
 } from '../time';
 import { getFirstRecentDate, isUndoableEntry } from './protocol';
 import type { DoseTimes, MedicationSection } from './snapshot';
+import { toPlannedMedicine } from './treatmentSection';
 
 /** For this many days without a new snapshot, the watch knows the dose after one that it logs. */
 const PROJECTED_DAY_COUNT = 35;
@@ -44,13 +45,14 @@ export function buildMedicationSection(
   const today = toLocalDate(now);
   const schedule = calculateSchedule(plans, doses, today);
   if (!schedule) return null;
-  const { plan } = schedule;
+  const getPlan = (date: LocalDate): MedicationPlan => findCurrentPlan(plans, date) ?? schedule.plan;
+  const plan = getPlan(today);
   const skips = doses.filter(({ status }) => status === 'skipped');
 
   /** The watch supplies `lastTakenAt`: only the date of a dose affects the other fields. */
   function projectDoseTimes(logDate: LocalDate): [LocalDate, DoseTimes][] {
     const entryTime = createEntryTime(toTimestamp(logDate, '12:00'));
-    const fields = buildDoseFields({ plans, doses: [], packs: [] }, { ...plan, entryTime }, now);
+    const fields = buildDoseFields({ plans, doses: [], packs: [] }, { ...getPlan(logDate), entryTime }, now);
     const nextSchedule = calculateSchedule(
       plans,
       [...skips, { ...fields, id: '', updatedAt: now }],
@@ -70,11 +72,8 @@ export function buildMedicationSection(
   );
   const otherDoses = doses.filter((dose) => !recentDoses.includes(dose));
   return {
-    planId: plan.id,
-    drugName: plan.drugName,
-    doseMg: plan.doseMg,
-    medicineLabel: formatMedicine(plan),
-    isMedicineVisible: profile.showMedicineInReminders,
+    ...toPlannedMedicine(plan),
+    isMedicineVisible: profile.showMedicineInReminders && !profile.discreetMode,
     nearbyDoseWindowMs: (plan.intervalDays * DAY_MS) / 2,
     times: toDoseTimes(schedule, now, futureDoseAt),
     timesByLogDate: Object.fromEntries(logDates.flatMap(projectDoseTimes)),

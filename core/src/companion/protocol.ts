@@ -4,9 +4,9 @@ import { addDays, MINUTE_MS, toLocalDate, type LocalDate, type Timestamp } from 
 /** Version of the snapshot and of watch events. The watch app declares the same value. */
 export const COMPANION_SCHEMA_VERSION = 1;
 export const UNDOABLE_ENTITIES = ['waterEntry', 'doseEntry'] as const;
-export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
+const UNDO_WINDOW_MS = 10 * MINUTE_MS;
 /** How far the clock of the device that made an entry may be ahead of the watch's. */
-export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 /** An event whose id has been evicted is resent by the watch and acknowledged again. */
 const MAX_ACKNOWLEDGED_EVENT_COUNT = 300;
 

@@ -2,14 +2,17 @@ import * as z from 'zod';
 import {
   idSchema,
   localDateSchema,
+  PLAN_END_REASONS,
   timestampSchema,
   TRACKERS,
   VOLUME_UNITS,
   WEIGHT_UNITS,
 } from '../entities';
+import { localTimeSchema } from '../entities/fields';
 import { COMPANION_SCHEMA_VERSION, UNDOABLE_ENTITIES } from './protocol';
 
-// mobile/targets/watch/Model/CompanionSnapshot.swift declares the same fields.
+// mobile/targets/watch/Model/CompanionSnapshot.swift declares the same fields. One that version
+// 1.0.0 lacked is optional, because the watch and the Android widgets store the last snapshot.
 
 const doseTimesSchema = z.object({
   dueAt: timestampSchema,
@@ -21,11 +24,17 @@ const doseTimesSchema = z.object({
 });
 export type DoseTimes = z.infer<typeof doseTimesSchema>;
 
-const medicationSectionSchema = z.object({
+const plannedMedicineSchema = z.object({
   planId: idSchema,
   drugName: z.string(),
   doseMg: z.number(),
   medicineLabel: z.string(),
+});
+export type PlannedMedicine = z.infer<typeof plannedMedicineSchema>;
+
+const medicationSectionSchema = z.object({
+  // On the date of `generatedAt`. `findMedicineOnDate` gives it for any date.
+  ...plannedMedicineSchema.shape,
   /** Whether widgets and the complication, which others can see, may show `medicineLabel`. */
   isMedicineVisible: z.boolean(),
   /** A second dose less than this long after `lastTakenAt` gets a warning. */
@@ -39,10 +48,23 @@ const medicationSectionSchema = z.object({
 });
 export type MedicationSection = z.infer<typeof medicationSectionSchema>;
 
+const treatmentSectionSchema = z.object({
+  /** The plan periods from yesterday on, oldest first. `endDate` is inclusive. */
+  medicines: z.array(plannedMedicineSchema.extend({ endDate: localDateSchema.nullable() })),
+  /** Why the last period ends, if it does. */
+  endReason: z.enum(PLAN_END_REASONS).nullable(),
+  /** Doses taken since yesterday, oldest first. `time` is null when only the date is known. */
+  takenDoses: z.array(z.object({ id: idSchema, date: localDateSchema, time: localTimeSchema.nullable() })),
+});
+export type TreatmentSection = z.infer<typeof treatmentSectionSchema>;
+export type TakenDose = TreatmentSection['takenDoses'][number];
+
 export const undoTargetSchema = z.object({
   id: idSchema,
   entity: z.enum(UNDOABLE_ENTITIES),
   occurredAt: timestampSchema,
+  /** The size of a drink. */
+  ml: z.int().optional(),
 });
 export type UndoTarget = z.infer<typeof undoTargetSchema>;
 
@@ -59,7 +81,12 @@ export const companionSnapshotSchema = z.object({
   accountId: idSchema.nullable(),
   enabledFeatures: z.array(z.enum(TRACKERS)),
   distanceUnit: z.enum(['mi', 'km']),
+  /** With this, `weight` is null and `isMedicineVisible` is false. */
+  isDiscreet: z.boolean().optional(),
+  /** Null when no further dose is planned. */
   medication: medicationSectionSchema.nullable(),
+  /** Null when there has never been a plan. */
+  treatment: treatmentSectionSchema.nullish(),
   water: z
     .object({
       unit: z.enum(VOLUME_UNITS),

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { HealthStore, InboxMessage, WatchService } from '@/services';
 import type { FakePermissions } from '../permissions';
 import { createPersistedStore, type StateStorage } from '../stateStorage';
+import { listCourseFixes } from './simulatedCourse';
 import { createWatchDevice, type WatchDevice } from './watchDevice';
 import { createWatchRecorder, type WatchRecorder } from './watchRecorder';
 
@@ -42,7 +43,14 @@ export function createFakeWatch(
   return {
     state,
     device,
-    recorder: createWatchRecorder(storage, device, permissions, healthStore),
+    recorder: createWatchRecorder(storage, device, {
+      requestPermissions() {
+        permissions.requestPermission('health');
+        permissions.requestPermission('location');
+      },
+      listNewFixes: (recording, now) => permissions.getStatus('location') === 'granted' ? listCourseFixes(recording, now) : [],
+      saveWorkout: (workout) => healthStore.saveWorkout(workout),
+    }),
     addInboxMessage,
     setInRange(isInRange) {
       state.setState({ isInRange });

@@ -1,13 +1,17 @@
 import {
   COMPANION_SCHEMA_VERSION,
   companionSnapshotSchema,
+  findMedicineOnDate,
   type WatchEvent,
   type WatchWorkout,
 } from '@cairnwell/core/companion';
-import { getUtcOffsetMinutes } from '@cairnwell/core/time';
+import { getUtcOffsetMinutes, SECOND_MS, toLocalDate } from '@cairnwell/core/time';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPersistedStore, type StateStorage } from '../stateStorage';
 import { applySnapshot, findUndoTarget, getDoseTimes, type StoredWatchState } from './watchState';
+
+/** The Undo button moves on to the previous entry, which a double tap would also remove. */
+const MIN_UNDO_INTERVAL_MS = SECOND_MS;
 
 type EventHeader = Omit<WatchEvent, 'type'>;
 
@@ -31,13 +35,16 @@ export function createWatchDevice(
     outbox: [],
     heldEvents: [],
   });
+  let lastUndoAt = 0;
 
   function addReminderTimes(event: WatchEvent): WatchEvent {
     const isDoseUndo = event.type === 'undoEntry' && event.target.entity === 'doseEntry';
     if (event.type !== 'logDose' && !isDoseUndo) return event;
     const { snapshot, outbox } = state.getState();
+    if (!snapshot?.medication) return event;
+    // No projection follows the last dose of a treatment, whose own reminder must still go.
     const times = getDoseTimes({ snapshot, outbox: [...outbox, event] });
-    return { ...event, reminderTimes: times?.reminderTimes };
+    return { ...event, reminderTimes: times?.reminderTimes ?? [] };
   }
 
   function recordEvent(createEvent: (header: EventHeader) => WatchEvent, ownerId?: string): void {
@@ -76,12 +83,15 @@ export function createWatchDevice(
       if (water) recordEvent((header) => ({ ...header, type: 'addWater', ml: water.quickDrinkMl }));
     },
     logDose() {
-      const medication = state.getState().snapshot?.medication;
-      if (!medication) return;
-      const { planId, drugName, doseMg } = medication;
+      const { snapshot } = state.getState();
+      const medicine = snapshot?.medication && findMedicineOnDate(snapshot, toLocalDate(Date.now()));
+      if (!medicine) return;
+      const { planId, drugName, doseMg } = medicine;
       recordEvent((header) => ({ ...header, type: 'logDose', planId, drugName, doseMg }));
     },
     undoLastEntry() {
+      if (Math.abs(Date.now() - lastUndoAt) < MIN_UNDO_INTERVAL_MS) return;
+      lastUndoAt = Date.now();
       const target = findUndoTarget(state.getState(), Date.now());
       if (target) recordEvent((header) => ({ ...header, type: 'undoEntry', target }));
     },

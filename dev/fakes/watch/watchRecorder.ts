@@ -1,32 +1,20 @@
+import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
 import {
-  MAX_ROUTE_POINT_COUNT,
-  type TrackPoint,
-  type RecordedWorkoutKind,
-} from '@cairnwell/core/entities';
-import type { CompletedWorkout } from '@cairnwell/core/health';
-import {
+  appendFixes,
   completeRecording,
   createRecording,
-  downsampleRoute,
-  getElapsedSec,
-  listActiveIntervals,
   pauseRecording,
+  recoverRecording,
   resumeRecording,
   sumPausedSec,
+  type LocationFix,
   type Recording,
 } from '@cairnwell/core/movement';
-import { SECOND_MS, type Timestamp } from '@cairnwell/core/time';
+import type { Timestamp } from '@cairnwell/core/time';
 import type { StoreApi } from 'zustand/vanilla';
 import type { HealthStore } from '@/services';
-import type { FakePermissions } from '../permissions';
 import { createPersistedStore, type StateStorage } from '../stateStorage';
 import type { WatchDevice } from './watchDevice';
-
-const METRES_PER_SECOND: Record<RecordedWorkoutKind, number> = { walk: 1.4, run: 2.8, ride: 5.5 };
-const FIX_INTERVAL_SEC = 5;
-/** A circle in Hyde Park. */
-const COURSE = { latitude: 51.5085, longitude: -0.165, radiusM: 300 };
-const METRES_PER_DEGREE = { latitude: 111_250, longitude: 69_400 };
 
 interface RecorderState {
   recording: Recording | null;
@@ -36,46 +24,39 @@ interface RecorderState {
   endedAt: Timestamp | null;
 }
 
-/** Stands in for the watch app's `WorkoutRecorder`, moving at a steady speed round `COURSE`. */
+interface WatchSensors extends Pick<HealthStore, 'saveWorkout'> {
+  requestPermissions(): void;
+  /** Returns the fixes up to `now` that `recording` has not received. */
+  listNewFixes(recording: Recording, now: Timestamp): LocationFix[];
+}
+
+/** Stands in for the watch app's `WorkoutRecorder`, with the phone's recording rules. */
 export interface WatchRecorder {
   state: StoreApi<RecorderState>;
-  /** Null without location permission. */
+  /** Null without a route. */
   getDistanceM(recording: Recording, now: Timestamp): number | null;
   startWorkout(type: RecordedWorkoutKind): void;
+  addFixes(fixes: readonly LocationFix[]): void;
   setPaused(isPaused: boolean): void;
+  /** What the watch app does at launch. */
+  recoverWorkout(): void;
   endWorkout(): void;
   saveWorkout(): Promise<void>;
   discardWorkout(): void;
 }
 
-function buildRoute(workout: CompletedWorkout & { type: RecordedWorkoutKind }): TrackPoint[] {
-  const stepRadians = (METRES_PER_SECOND[workout.type] * FIX_INTERVAL_SEC) / COURSE.radiusM;
-  const points: TrackPoint[] = [];
-  for (const { start, end } of listActiveIntervals(workout)) {
-    for (let timestamp = start; timestamp < end; timestamp += FIX_INTERVAL_SEC * SECOND_MS) {
-      const angle = points.length * stepRadians;
-      points.push([
-        COURSE.latitude + (COURSE.radiusM * Math.sin(angle)) / METRES_PER_DEGREE.latitude,
-        COURSE.longitude + (COURSE.radiusM * Math.cos(angle)) / METRES_PER_DEGREE.longitude,
-        timestamp,
-      ]);
-    }
-  }
-  return downsampleRoute(points, MAX_ROUTE_POINT_COUNT);
-}
-
-export function createWatchRecorder(
-  storage: StateStorage,
-  device: WatchDevice,
-  permissions: FakePermissions,
-  healthStore: HealthStore,
-): WatchRecorder {
+export function createWatchRecorder(storage: StateStorage, device: WatchDevice, sensors: WatchSensors): WatchRecorder {
   const idleState: RecorderState = { recording: null, accountId: null, endedAt: null };
   const state = createPersistedStore(storage, 'watchRecorder', idleState);
 
-  function getDistanceM(recording: Recording, now: Timestamp): number | null {
-    if (permissions.getStatus('location') !== 'granted') return null;
-    return getElapsedSec(recording, now) * METRES_PER_SECOND[recording.type];
+  function applyNewFixes(recording: Recording, now: Timestamp): Recording {
+    return appendFixes(recording, sensors.listNewFixes(recording, now));
+  }
+
+  function updateRecording(transform: (recording: Recording, now: Timestamp) => Recording): void {
+    const { recording, endedAt } = state.getState();
+    const now = Date.now();
+    if (recording && !endedAt) state.setState({ recording: transform(applyNewFixes(recording, now), now) });
   }
 
   device.state.subscribe(({ snapshot }) => {
@@ -85,41 +66,34 @@ export function createWatchRecorder(
 
   return {
     state,
-    getDistanceM,
+    getDistanceM: (recording, now) => completeRecording(applyNewFixes(recording, now), now).distanceM,
     startWorkout(type) {
-      permissions.requestPermission('health');
-      permissions.requestPermission('location');
-      state.setState({
-        recording: createRecording(crypto.randomUUID(), type, Date.now()),
-        accountId: device.state.getState().snapshot?.accountId ?? null,
-      });
+      sensors.requestPermissions();
+      state.setState({ recording: createRecording(crypto.randomUUID(), type, Date.now()), accountId: device.state.getState().snapshot?.accountId ?? null });
     },
-    setPaused(isPaused) {
-      const updateRecording = isPaused ? pauseRecording : resumeRecording;
-      state.setState(({ recording }) => ({
-        recording: recording && updateRecording(recording, Date.now()),
-      }));
+    addFixes: (fixes) => updateRecording((recording) => appendFixes(recording, fixes)),
+    setPaused: (isPaused) => updateRecording(isPaused ? pauseRecording : resumeRecording),
+    recoverWorkout: () => updateRecording(recoverRecording),
+    endWorkout() {
+      updateRecording(pauseRecording);
+      state.setState({ endedAt: Date.now() });
     },
-    endWorkout: () => void state.setState({ endedAt: Date.now() }),
     discardWorkout: () => void state.setState(idleState),
     async saveWorkout() {
       const { recording, accountId, endedAt } = state.getState();
       if (!recording || !accountId || !endedAt) return;
       state.setState(idleState);
       const workout = completeRecording(recording, endedAt);
-      const { id, type, start, end, pauses } = workout;
-      const distanceM = getDistanceM(recording, endedAt);
-      const route = distanceM === null ? [] : buildRoute(workout);
-      const savedToHealth = await healthStore.saveWorkout({ ...workout, distanceM, route });
-      const pausedSec = sumPausedSec(pauses);
+      const { id, start, end, pauses, distanceM, route } = workout;
       device.saveWorkout(id, accountId, {
-        type,
+        type: recording.type,
         start,
         end,
-        pausedSec,
+        pausedSec: sumPausedSec(pauses),
+        pauses: [...pauses],
         distanceM,
-        savedToHealth,
-        route,
+        savedToHealth: await sensors.saveWorkout(workout),
+        route: [...route],
       });
     },
   };

@@ -1,13 +1,14 @@
-// mobile/targets/watch/Model/WatchState.swift has the same logic. Change both together.
+// mobile/targets/watch/Model/WatchState.swift has the same logic. `npm run test:watch` compares them.
 import {
   isWithinUndoWindow,
   type CompanionSnapshot,
   type DoseTimes,
   type MedicationSection,
+  type TakenDose,
   type UndoTarget,
   type WatchEvent,
 } from '@cairnwell/core/companion';
-import { toLocalDate, type LocalDate, type Timestamp } from '@cairnwell/core/time';
+import { toLocalDate, toLocalTime, type LocalDate, type Timestamp } from '@cairnwell/core/time';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** What the watch displays: the phone's snapshot, plus unacknowledged events, minus pending undos. */
@@ -77,9 +78,19 @@ export function getDoseTimes(state: WatchState): DoseTimes | undefined {
   const medication = state.snapshot?.medication;
   const dose = findLatestDose(state);
   if (!medication || !dose) return medication?.timesWithoutRecentDoses;
-  return dose.takenAt === medication.times.lastTakenAt
+  const isCountedByPhone = dose.takenAt === medication.times.lastTakenAt || dose.id === medication.recentDoses.at(-1)?.id;
+  return isCountedByPhone
     ? medication.times
     : medication.timesByLogDate[dose.date];
+}
+
+/** Oldest first. */
+export function listTakenDoses(state: WatchState): TakenDose[] {
+  const pendingDoses = state.outbox
+    .filter(({ type }) => type === 'logDose')
+    .map((event) => ({ id: event.id, date: getEventDate(event), time: toLocalTime(event.occurredAt, event.utcOffsetMinutes) }));
+  const undoneIds = listUndoneIds(state);
+  return [...(state.snapshot?.treatment?.takenDoses ?? []), ...pendingDoses].filter(({ id }) => !undoneIds.includes(id));
 }
 
 /** Returns the time of the last dose if another at `now` would be within half an interval of it. */
@@ -90,8 +101,9 @@ export function findNearbyDoseTime(state: WatchState, now: Timestamp): Timestamp
 }
 
 export function findUndoTarget(state: WatchState, now: Timestamp): UndoTarget | undefined {
-  const pendingTargets = state.outbox.flatMap(({ type, id, occurredAt }): UndoTarget | [] => {
-    if (type === 'addWater') return { id, occurredAt, entity: 'waterEntry' };
+  const pendingTargets = state.outbox.flatMap((event): UndoTarget | [] => {
+    const { type, id, occurredAt } = event;
+    if (type === 'addWater') return { id, occurredAt, entity: 'waterEntry', ml: event.ml };
     return type === 'logDose' ? { id, occurredAt, entity: 'doseEntry' } : [];
   });
   const undoneIds = listUndoneIds(state);

@@ -8,8 +8,9 @@ import {
 } from '@cairnwell/core/time';
 import dayjs from 'dayjs';
 import { companionText } from '@/i18n/companion';
+import { describeMedication } from './doseContent';
 import type { WidgetKind } from './widgetCatalogue';
-import { describeMedication, describeWater, describeWeight } from './widgetContent';
+import { describeWater, describeWeight } from './widgetContent';
 import {
   createEmptyWidgetModel,
   createWidgetModel,
@@ -19,15 +20,17 @@ import {
 
 function describeSection(
   kind: WidgetKind,
-  { medication, water, weight }: CompanionSnapshot,
+  snapshot: CompanionSnapshot,
   now: Timestamp,
 ): WidgetContent | null {
+  const { water, weight, isDiscreet } = snapshot;
   switch (kind) {
     case 'medication':
-      return medication && describeMedication(medication, now);
+      return describeMedication(snapshot, now);
     case 'water':
       return water && describeWater(water, now);
     case 'weight':
+      if (isDiscreet) return { value: companionText.hidden, detail: companionText.hiddenHint };
       return weight && describeWeight(weight, now);
   }
 }
@@ -61,12 +64,14 @@ export function buildWidgetTimeline(
   kind: WidgetKind,
   snapshot: CompanionSnapshot,
 ): { timestamp: Timestamp; model: WidgetModel }[] {
-  const { generatedAt, medication } = snapshot;
+  const { generatedAt, medication, treatment } = snapshot;
   const timestamps = [generatedAt, ...listAdjacentMidnights(generatedAt)];
   if (kind === 'medication' && medication) {
     const { dueAt, overdueAt } = medication.times;
     timestamps.push(dueAt, overdueAt, ...listAdjacentMidnights(dueAt));
   }
+  const endDate = treatment?.medicines.at(-1)?.endDate;
+  if (kind === 'medication' && endDate) timestamps.push(toTimestamp(addDays(endDate, 1)));
   return [...new Set(timestamps)]
     .filter((timestamp) => timestamp >= generatedAt)
     .sort((first, second) => first - second)

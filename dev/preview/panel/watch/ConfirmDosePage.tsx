@@ -1,3 +1,4 @@
+import { findMedicineOnDate } from '@cairnwell/core/companion';
 import { formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { findNearbyDoseTime } from '../../../fakes/watch/watchState';
@@ -13,7 +14,7 @@ export function ConfirmDosePage({ watch, state, now, openPage }: WatchPageProps)
 
   return (
     <>
-      <strong>{state.snapshot.medication?.medicineLabel}</strong>
+      <strong>{findMedicineOnDate(state.snapshot, toLocalDate(now))?.medicineLabel}</strong>
       <p>
         {nearbyDoseTime
           ? `A dose is already logged: ${formatRelativeDateTime(nearbyDoseTime, toLocalDate(now))}. Log another?`

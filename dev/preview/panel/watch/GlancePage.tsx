@@ -1,10 +1,11 @@
+import { findMedicineOnDate } from '@cairnwell/core/companion';
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatRelativeDateTime, toLocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
 import type { ReactElement, ReactNode } from 'react';
 import { palettes, type ColorName } from '@/design';
-import { describeMedication } from '@/widgets/widgetContent';
-import { findUndoTarget, getDoseTimes, sumWaterMl } from '../../../fakes/watch/watchState';
+import { findUndoTarget, sumWaterMl } from '../../../fakes/watch/watchState';
+import { describeDose, describeUndo } from '../../../fakes/watch/watchText';
 import type { WatchPageProps } from './pageProps';
 
 function Card(props: { title: string; color: ColorName; children: ReactNode }): ReactElement {
@@ -17,19 +18,15 @@ function Card(props: { title: string; color: ColorName; children: ReactNode }): 
 }
 
 function DoseCard({ state, now, openPage }: WatchPageProps): ReactElement | null {
-  const { medication } = state.snapshot;
-  if (!medication) return null;
-  const times = getDoseTimes(state);
-  const { value, detail } = times
-    ? describeMedication({ ...medication, times }, now)
-    : { value: 'Dose logged', detail: 'Open Cairnwell on your iPhone for the next one.' };
+  const content = describeDose(state, now);
+  if (!content) return null;
+  const { value, detail } = content;
+  const medicine = state.snapshot.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
   return (
     <Card title="Next dose" color="medication">
       <strong>{value}</strong>
       {detail && <p>{detail}</p>}
-      <button className="primary" onClick={() => openPage('confirmDose')}>
-        Log dose
-      </button>
+      {medicine && <button className="primary" onClick={() => openPage('confirmDose')}>Log dose</button>}
     </Card>
   );
 }
@@ -66,7 +63,7 @@ export function GlancePage(props: WatchPageProps): ReactElement {
       <WaterCard {...props} />
       {undoTarget && (
         <button onClick={() => watch.device.undoLastEntry()}>
-          Undo last {undoTarget.entity === 'doseEntry' ? 'dose' : 'drink'}
+          {describeUndo(state, undoTarget)}
         </button>
       )}
       {activity?.date === today && (

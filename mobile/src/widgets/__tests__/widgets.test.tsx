@@ -8,7 +8,9 @@ import {
   createSnapshot,
   HEADER,
   NOW,
+  PLAN,
 } from '../../../../core/src/companion/__tests__/fixtures';
+import releasedSnapshot from '../../../../core/src/companion/__tests__/snapshot-1.0.0.json';
 import { iosWidgets } from '../iosWidgets';
 import { WIDGET_CATALOGUE } from '../widgetCatalogue';
 import { renderIosLayout } from './renderIosLayout';
@@ -73,6 +75,8 @@ const skippedDoses = [
   createDose('2027-03-08T09:00', { status: 'skipped' }),
 ];
 const loggedDoses = [createDose('2027-03-08T09:00')];
+const createEndedPlans = (endDate, endReason) => [{ ...PLAN, active: false, endDate, endReason }];
+const discreetProfile = { discreetMode: true, showMedicineInReminders: true };
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -90,6 +94,13 @@ describe.each([
     ['medication', '03-10T11:00', { doses: skippedDoses }, 'Next dose|Dose skipped|Skipped on 8 March. Next reminder 15 March, 20:00|Updated 8 Mar, 11:00'],
     ['medication', '03-13T23:59', { doses: loggedDoses }, 'Next dose|Mon 15 Mar, 20:00|Updated 8 Mar, 11:00'],
     ['medication', '03-14T00:00', { doses: loggedDoses }, 'Next dose|Tomorrow, 20:00|Updated 8 Mar, 11:00'],
+    ['medication', '03-08T23:59', { doses: loggedDoses }, 'Next dose|Taken today, 09:00|Next: Mon 15 Mar, 20:00|Updated 11:00'],
+    ['medication', '03-09T00:00', { doses: loggedDoses }, 'Next dose|Mon 15 Mar, 20:00|Updated 8 Mar, 11:00'],
+    ['medication', '03-08T11:00', { plans: createEndedPlans('2027-03-02', 'paused') }, 'Next dose|Paused|No further dose is planned|Updated 11:00'],
+    ['medication', '03-21T00:00', { plans: createEndedPlans('2027-03-20', 'finished') }, 'Next dose|Finished|No further dose is planned|Updated 8 Mar, 11:00'],
+    ['medication', '03-08T11:00', { plans: [] }, 'Next dose|Open to set up'],
+    ['medication', '03-08T11:00', { profile: discreetProfile }, 'Next dose|Today, 20:00|Updated 11:00'],
+    ['weight', '03-08T11:00', { profile: discreetProfile }, 'Weight|Hidden|Open Cairnwell to see it|Updated 11:00'],
     ['water', '03-08T23:59', {}, 'Water|1,250 ml|of 2,000 ml|Updated 11:00'],
     ['water', '03-09T00:00', {}, 'Water|0 ml|of 2,000 ml|Updated 8 Mar, 11:00'],
     ['water', '03-08T11:00', { profile: { volumeUnit: 'flOz' } }, 'Water|44 fl oz|of 70.4 fl oz|Updated 11:00'],
@@ -106,6 +117,11 @@ describe.each([
   test('an empty snapshot shows "Open to set up"', async () => {
     const { texts } = await renderWidget('medication', buildEmptySnapshot(HEADER), NOW);
     expect(texts).toEqual(['Next dose', 'Open to set up']);
+  });
+
+  test('a snapshot stored by 1.0.0 is still drawn', async () => {
+    const { texts } = await renderWidget('medication', releasedSnapshot, NOW);
+    expect(texts).toEqual(['Next dose', 'Today, 20:00', 'Updated 11:00']);
   });
 
   test('a switched-off tracker links to its setting', async () => {
