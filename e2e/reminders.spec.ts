@@ -88,7 +88,7 @@ test('banners ask again for notifications and for exact times', async ({ page, o
   await page.clock.runFor(1000);
   expect(await listReminders(page)).toEqual([]);
 
-  await pressButton(page, 'Allow notifications');
+  await pressButton(page, 'Continue');
   await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
   await pressButton(page, 'Allow exact times');
   await expect(page.getByText('Reminders may arrive late')).toBeHidden();

@@ -82,7 +82,12 @@ function listUndoTargets(
 ): UndoTarget[] {
   return entries
     .filter((entry) => canUndoEntry(entry, now))
-    .map((entry) => ({ id: entry.id, entity, occurredAt: getEntryTimestamp(entry), ...('ml' in entry && { ml: entry.ml }) }));
+    .map((entry) => ({
+      id: entry.id,
+      entity,
+      occurredAt: getEntryTimestamp(entry),
+      ...('ml' in entry && { ml: entry.ml }),
+    }));
 }
 
 /** The snapshot of a device on which nobody is signed in. */
@@ -120,7 +125,8 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
     medication: buildMedicationSection(plans, doses, profile, now, source.futureDoseAt),
     treatment,
     water,
-    weight: enabledFeatures.includes('weight') && !discreetMode ? buildWeightSection(source, now) : null,
+    weight:
+      enabledFeatures.includes('weight') && !discreetMode ? buildWeightSection(source, now) : null,
     activity: enabledFeatures.includes('movement') && hasActivity ? activity : null,
     undoTargets: [
       ...listUndoTargets('waterEntry', water ? drinks : [], now),

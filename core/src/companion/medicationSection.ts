@@ -45,14 +45,19 @@ export function buildMedicationSection(
   const today = toLocalDate(now);
   const schedule = calculateSchedule(plans, doses, today);
   if (!schedule) return null;
-  const getPlan = (date: LocalDate): MedicationPlan => findCurrentPlan(plans, date) ?? schedule.plan;
+  const getPlan = (date: LocalDate): MedicationPlan =>
+    findCurrentPlan(plans, date) ?? schedule.plan;
   const plan = getPlan(today);
   const skips = doses.filter(({ status }) => status === 'skipped');
 
   /** The watch supplies `lastTakenAt`: only the date of a dose affects the other fields. */
   function projectDoseTimes(logDate: LocalDate): [LocalDate, DoseTimes][] {
     const entryTime = createEntryTime(toTimestamp(logDate, '12:00'));
-    const fields = buildDoseFields({ plans, doses: [], packs: [] }, { ...getPlan(logDate), entryTime }, now);
+    const fields = buildDoseFields(
+      { plans, doses: [], packs: [] },
+      { ...getPlan(logDate), entryTime },
+      now,
+    );
     const nextSchedule = calculateSchedule(
       plans,
       [...skips, { ...fields, id: '', updatedAt: now }],

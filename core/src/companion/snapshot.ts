@@ -54,7 +54,9 @@ const treatmentSectionSchema = z.object({
   /** Why the last period ends, if it does. */
   endReason: z.enum(PLAN_END_REASONS).nullable(),
   /** Doses taken since yesterday, oldest first. `time` is null when only the date is known. */
-  takenDoses: z.array(z.object({ id: idSchema, date: localDateSchema, time: localTimeSchema.nullable() })),
+  takenDoses: z.array(
+    z.object({ id: idSchema, date: localDateSchema, time: localTimeSchema.nullable() }),
+  ),
 });
 export type TreatmentSection = z.infer<typeof treatmentSectionSchema>;
 export type TakenDose = TreatmentSection['takenDoses'][number];

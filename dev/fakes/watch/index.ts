@@ -48,7 +48,8 @@ export function createFakeWatch(
         permissions.requestPermission('health');
         permissions.requestPermission('location');
       },
-      listNewFixes: (recording, now) => permissions.getStatus('location') === 'granted' ? listCourseFixes(recording, now) : [],
+      listNewFixes: (recording, now) =>
+        permissions.getStatus('location') === 'granted' ? listCourseFixes(recording, now) : [],
       saveWorkout: (workout) => healthStore.saveWorkout(workout),
     }),
     addInboxMessage,

@@ -17,7 +17,8 @@ export function listCourseFixes(recording: Recording, now: Timestamp): LocationF
     const angle = (getElapsedSec(recording, timestamp) * METRES_PER_SECOND[type]) / COURSE.radiusM;
     fixes.push({
       latitude: COURSE.latitude + (COURSE.radiusM * Math.sin(angle)) / METRES_PER_DEGREE.latitude,
-      longitude: COURSE.longitude + (COURSE.radiusM * Math.cos(angle)) / METRES_PER_DEGREE.longitude,
+      longitude:
+        COURSE.longitude + (COURSE.radiusM * Math.cos(angle)) / METRES_PER_DEGREE.longitude,
       timestamp,
       accuracyM: 5,
     });

@@ -84,7 +84,8 @@ export function createWatchDevice(
     },
     logDose() {
       const { snapshot } = state.getState();
-      const medicine = snapshot?.medication && findMedicineOnDate(snapshot, toLocalDate(Date.now()));
+      const medicine =
+        snapshot?.medication && findMedicineOnDate(snapshot, toLocalDate(Date.now()));
       if (!medicine) return;
       const { planId, drugName, doseMg } = medicine;
       recordEvent((header) => ({ ...header, type: 'logDose', planId, drugName, doseMg }));

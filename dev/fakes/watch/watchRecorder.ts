@@ -45,7 +45,11 @@ export interface WatchRecorder {
   discardWorkout(): void;
 }
 
-export function createWatchRecorder(storage: StateStorage, device: WatchDevice, sensors: WatchSensors): WatchRecorder {
+export function createWatchRecorder(
+  storage: StateStorage,
+  device: WatchDevice,
+  sensors: WatchSensors,
+): WatchRecorder {
   const idleState: RecorderState = { recording: null, accountId: null, endedAt: null };
   const state = createPersistedStore(storage, 'watchRecorder', idleState);
 
@@ -56,7 +60,8 @@ export function createWatchRecorder(storage: StateStorage, device: WatchDevice, 
   function updateRecording(transform: (recording: Recording, now: Timestamp) => Recording): void {
     const { recording, endedAt } = state.getState();
     const now = Date.now();
-    if (recording && !endedAt) state.setState({ recording: transform(applyNewFixes(recording, now), now) });
+    if (recording && !endedAt)
+      state.setState({ recording: transform(applyNewFixes(recording, now), now) });
   }
 
   device.state.subscribe(({ snapshot }) => {
@@ -66,10 +71,14 @@ export function createWatchRecorder(storage: StateStorage, device: WatchDevice, 
 
   return {
     state,
-    getDistanceM: (recording, now) => completeRecording(applyNewFixes(recording, now), now).distanceM,
+    getDistanceM: (recording, now) =>
+      completeRecording(applyNewFixes(recording, now), now).distanceM,
     startWorkout(type) {
       sensors.requestPermissions();
-      state.setState({ recording: createRecording(crypto.randomUUID(), type, Date.now()), accountId: device.state.getState().snapshot?.accountId ?? null });
+      state.setState({
+        recording: createRecording(crypto.randomUUID(), type, Date.now()),
+        accountId: device.state.getState().snapshot?.accountId ?? null,
+      });
     },
     addFixes: (fixes) => updateRecording((recording) => appendFixes(recording, fixes)),
     setPaused: (isPaused) => updateRecording(isPaused ? pauseRecording : resumeRecording),

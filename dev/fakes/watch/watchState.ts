@@ -78,19 +78,24 @@ export function getDoseTimes(state: WatchState): DoseTimes | undefined {
   const medication = state.snapshot?.medication;
   const dose = findLatestDose(state);
   if (!medication || !dose) return medication?.timesWithoutRecentDoses;
-  const isCountedByPhone = dose.takenAt === medication.times.lastTakenAt || dose.id === medication.recentDoses.at(-1)?.id;
-  return isCountedByPhone
-    ? medication.times
-    : medication.timesByLogDate[dose.date];
+  const isCountedByPhone =
+    dose.takenAt === medication.times.lastTakenAt || dose.id === medication.recentDoses.at(-1)?.id;
+  return isCountedByPhone ? medication.times : medication.timesByLogDate[dose.date];
 }
 
 /** Oldest first. */
 export function listTakenDoses(state: WatchState): TakenDose[] {
   const pendingDoses = state.outbox
     .filter(({ type }) => type === 'logDose')
-    .map((event) => ({ id: event.id, date: getEventDate(event), time: toLocalTime(event.occurredAt, event.utcOffsetMinutes) }));
+    .map((event) => ({
+      id: event.id,
+      date: getEventDate(event),
+      time: toLocalTime(event.occurredAt, event.utcOffsetMinutes),
+    }));
   const undoneIds = listUndoneIds(state);
-  return [...(state.snapshot?.treatment?.takenDoses ?? []), ...pendingDoses].filter(({ id }) => !undoneIds.includes(id));
+  return [...(state.snapshot?.treatment?.takenDoses ?? []), ...pendingDoses].filter(
+    ({ id }) => !undoneIds.includes(id),
+  );
 }
 
 /** Returns the time of the last dose if another at `now` would be within half an interval of it. */

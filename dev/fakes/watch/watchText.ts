@@ -17,7 +17,10 @@ export function describeDose(state: WatchState, now: Timestamp): WidgetContent |
   return snapshot && describeMedication(snapshot, now, times, takenDoses);
 }
 
-export function describeUndo({ snapshot }: WatchState, { entity, ml, occurredAt }: UndoTarget): string {
+export function describeUndo(
+  { snapshot }: WatchState,
+  { entity, ml, occurredAt }: UndoTarget,
+): string {
   const noun = entity === 'doseEntry' ? 'dose' : 'drink';
   const name = ml && snapshot?.water ? formatDrinkVolume(ml, snapshot.water.unit) : noun;
   return `Undo ${name} at ${toLocalTime(occurredAt)}`;

@@ -4,7 +4,6 @@ export const companionText = {
   trackerOffHint: 'Turn it on in Settings',
   due: 'Due, not logged yet',
   overdueNote: 'Not logged. Check your leaflet or ask your clinician.',
-  formatTakenToday: (time: string | null): string => (time ? `Taken today, ${time}` : 'Taken today'),
   formatNextDose: (dateTime: string): string => `Next: ${dateTime}`,
   endReasons: { paused: 'Paused', finished: 'Finished' },
   nonePlanned: 'None planned',

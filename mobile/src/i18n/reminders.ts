@@ -42,7 +42,7 @@ export const remindersText = {
   access: {
     denied: 'Notifications are off for Cairnwell, so reminders won’t appear on this phone.',
     undetermined: 'Cairnwell needs your permission to show reminders on this phone.',
-    allow: 'Allow notifications',
+    allow: 'Continue',
     inexact: 'Reminders may arrive late unless you allow “Alarms & reminders” for Cairnwell.',
     allowExact: 'Allow exact times',
   },

@@ -4,14 +4,24 @@ import {
   type DoseTimes,
   type TakenDose,
 } from '@cairnwell/core/companion';
-import { formatCompactDate, formatDayAndMonth, toLocalDate, toLocalTime, type LocalDate, type Timestamp } from '@cairnwell/core/time';
+import {
+  formatCompactDate,
+  formatDayAndMonth,
+  toLocalDate,
+  toLocalTime,
+  type LocalDate,
+  type Timestamp,
+} from '@cairnwell/core/time';
 import { companionText } from '@/i18n/companion';
 import { medicationText } from '@/i18n/medication';
 import type { WidgetContent } from './widgetModel';
 
-export function describeTakenToday(doses: readonly TakenDose[], today: LocalDate): string | undefined {
+export function describeTakenToday(
+  doses: readonly TakenDose[],
+  today: LocalDate,
+): string | undefined {
   const dose = doses.findLast(({ date }) => date === today);
-  return dose && companionText.formatTakenToday(dose.time);
+  return dose && medicationText.schedule.formatTakenToday(dose.time);
 }
 
 /**
@@ -32,7 +42,9 @@ export function describeMedication(
   if (!times || hasEnded) {
     const endReason = hasEnded ? treatment?.endReason : null;
     const value = takenText ?? (endReason && companionText.endReasons[endReason]);
-    return value ? { value, detail: companionText.nonePlannedNote } : { value: companionText.nonePlanned };
+    return value
+      ? { value, detail: companionText.nonePlannedNote }
+      : { value: companionText.nonePlanned };
   }
 
   const { dueAt, overdueAt, skippedDate, reminderTimes } = times;

@@ -1,10 +1,6 @@
 import type { CompanionSnapshot } from '@cairnwell/core/companion';
 import { WEIGHT_SUMMARY_DAY_COUNT } from '@cairnwell/core/measurements';
-import {
-  formatCompactDate,
-  toLocalDate,
-  type Timestamp,
-} from '@cairnwell/core/time';
+import { formatCompactDate, toLocalDate, type Timestamp } from '@cairnwell/core/time';
 import { formatDrinkVolume, formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { waterText } from '@/i18n/water';

@@ -6,7 +6,11 @@ import { companionText } from '@/i18n/companion';
 import { createMemoryStateStorage } from '../../../dev/fakes/stateStorage';
 import { createWatchDevice } from '../../../dev/fakes/watch/watchDevice';
 import { createWatchRecorder } from '../../../dev/fakes/watch/watchRecorder';
-import { findNearbyDoseTime, findUndoTarget, sumWaterMl } from '../../../dev/fakes/watch/watchState';
+import {
+  findNearbyDoseTime,
+  findUndoTarget,
+  sumWaterMl,
+} from '../../../dev/fakes/watch/watchState';
 import { describeDose, describeUndo } from '../../../dev/fakes/watch/watchText';
 
 function launchWatch(storage) {
@@ -30,7 +34,8 @@ function describeWorkout({ recording, endedAt }, now) {
 function readResult({ device, recorder }, now) {
   const state = device.state.getState();
   const { value, detail } = describeDose(state, now) ?? { value: companionText.setUp };
-  const medicine = state.snapshot?.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
+  const medicine =
+    state.snapshot?.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
   const undoTarget = findUndoTarget(state, now);
   return {
     waterMl: sumWaterMl(state, now),

@@ -41,7 +41,9 @@ test.each(WATCH_CASES)('%s', async (_name, steps) => {
   for (const [index, { dose, complication, outbox, reminderIds }] of results.entries()) {
     const { expectedShortText = expect.stringMatching(/^.{1,6}$/) } = steps[index];
     expect(complication).toEqual([expectedShortText, ...dose]);
-    expect(reminderIds).toEqual((outbox.at(-1)?.reminderTimes ?? []).map((time) => getDoseReminderId(time)));
+    expect(reminderIds).toEqual(
+      (outbox.at(-1)?.reminderTimes ?? []).map((time) => getDoseReminderId(time)),
+    );
   }
 });
 
@@ -53,17 +55,22 @@ test.each([
   const noiseArbitrary = fc.noBias(
     fc.record({
       northM: fc.integer({ min: -4, max: 4 }),
-      eastM: fc.oneof({ weight: 20, arbitrary: fc.integer({ min: -4, max: 4 }) }, fc.integer({ min: -400, max: 400 })),
+      eastM: fc.oneof(
+        { weight: 20, arbitrary: fc.integer({ min: -4, max: 4 }) },
+        fc.integer({ min: -400, max: 400 }),
+      ),
       accuracyM: fc.constantFrom(-1, 4, 5, 5, 8, 8, 12, 30, 65),
     }),
   );
   // The first fix is 500 m out, and the last two minutes are stationary.
-  const fixes = fc.sample(noiseArbitrary, { seed: 20270308, numRuns: 600 }).map(({ northM, eastM, accuracyM }, index) => ({
-    latitude: 51.5 + (Math.min(index, 480) * speedMPerSec + (index ? northM : 500)) / 111_195,
-    longitude: -0.16 + eastM / 69_220,
-    timestamp: NOW + index * 1000,
-    accuracyM: index ? accuracyM : 10,
-  }));
+  const fixes = fc
+    .sample(noiseArbitrary, { seed: 20270308, numRuns: 600 })
+    .map(({ northM, eastM, accuracyM }, index) => ({
+      latitude: 51.5 + (Math.min(index, 480) * speedMPerSec + (index ? northM : 500)) / 111_195,
+      longitude: -0.16 + eastM / 69_220,
+      timestamp: NOW + index * 1000,
+      accuracyM: index ? accuracyM : 10,
+    }));
   expect((await recordWorkout(type, '11:10', { fixes })).route.length).toBeGreaterThan(10);
 });
 
@@ -81,13 +88,30 @@ test('a draft stored by 1.0.0 is paused at its last point', () => {
     verticalAccuracy: 5,
     date: toSwiftDate(time),
   }));
-  const json = JSON.stringify({ id: crypto.randomUUID(), accountId: ACCOUNT_ID, type: 'walk', startDate: toSwiftDate('11:00'), pausedSeconds: 120, route, routeDistanceM: 1112, savedToHealth: false });
+  const json = JSON.stringify({
+    id: crypto.randomUUID(),
+    accountId: ACCOUNT_ID,
+    type: 'walk',
+    startDate: toSwiftDate('11:00'),
+    pausedSeconds: 120,
+    route,
+    routeDistanceM: 1112,
+    savedToHealth: false,
+  });
   const steps = expandSteps([
     { at: '11:00', action: 'receiveSnapshot', snapshot: '1.0.0' },
     { at: '11:30', action: 'loadDraft', json },
-    { at: '18:00', action: 'relaunch', expected: { workout: { status: 'interrupted', activeSec: 1680 } } },
+    {
+      at: '18:00',
+      action: 'relaunch',
+      expected: { workout: { status: 'interrupted', activeSec: 1680 } },
+    },
     { at: '18:00', action: 'endWorkout' },
-    { at: '18:00', action: 'saveWorkout', expected: { outbox: [{ workout: { pausedSec: 120, distanceM: 1112 } }] } },
+    {
+      at: '18:00',
+      action: 'saveWorkout',
+      expected: { outbox: [{ workout: { pausedSec: 120, distanceM: 1112 } }] },
+    },
   ]);
   const results = runSwiftSteps(steps);
   expectResults(steps, results);

@@ -26,7 +26,11 @@ export function buildSwiftRunner() {
   rmSync(sourceDirectory, { recursive: true, force: true });
   cpSync(path.join(ROOT_DIRECTORY, 'scripts/watch/runner'), PACKAGE_DIRECTORY, options);
   for (const sourcePath of SOURCE_PATHS)
-    cpSync(path.join(MOBILE_DIRECTORY, sourcePath), path.join(sourceDirectory, path.basename(sourcePath)), options);
+    cpSync(
+      path.join(MOBILE_DIRECTORY, sourcePath),
+      path.join(sourceDirectory, path.basename(sourcePath)),
+      options,
+    );
   runSwift(['build'], { stdio: 'inherit' });
 }
 

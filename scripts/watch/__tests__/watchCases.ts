@@ -1,6 +1,12 @@
 import { buildEmptySnapshot, watchEventSchema } from '@cairnwell/core/companion';
 import { expect } from 'vitest';
-import { createDose, createDrink, createSnapshot, HEADER, PLAN } from '../../../core/src/companion/__tests__/fixtures';
+import {
+  createDose,
+  createDrink,
+  createSnapshot,
+  HEADER,
+  PLAN,
+} from '../../../core/src/companion/__tests__/fixtures';
 import releasedSnapshot from '../../../core/src/companion/__tests__/snapshot-1.0.0.json';
 import doseCases from './cases/doses.json';
 import waterCases from './cases/water.json';
@@ -25,8 +31,18 @@ function buildCaseSnapshot(source, now, stepIndex) {
     profile,
     acknowledgedEventIds: acknowledgedSteps.map(getStepId),
     ...(plans && { plans: plans.map((fields) => ({ ...PLAN, ...fields })) }),
-    ...(doses && { doses: doses.map(({ at, step, ...fields }) => ({ ...createDose(toDateTime(at), fields), ...getIdentity(step) })) }),
-    ...(drinks && { drinks: drinks.map(({ at, step, ml }) => ({ ...createDrink(toDateTime(at), ml), ...getIdentity(step) })) }),
+    ...(doses && {
+      doses: doses.map(({ at, step, ...fields }) => ({
+        ...createDose(toDateTime(at), fields),
+        ...getIdentity(step),
+      })),
+    }),
+    ...(drinks && {
+      drinks: drinks.map(({ at, step, ml }) => ({
+        ...createDrink(toDateTime(at), ml),
+        ...getIdentity(step),
+      })),
+    }),
   });
   return { ...snapshot, revision };
 }

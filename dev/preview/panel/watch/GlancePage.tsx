@@ -21,12 +21,17 @@ function DoseCard({ state, now, openPage }: WatchPageProps): ReactElement | null
   const content = describeDose(state, now);
   if (!content) return null;
   const { value, detail } = content;
-  const medicine = state.snapshot.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
+  const medicine =
+    state.snapshot.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
   return (
     <Card title="Next dose" color="medication">
       <strong>{value}</strong>
       {detail && <p>{detail}</p>}
-      {medicine && <button className="primary" onClick={() => openPage('confirmDose')}>Log dose</button>}
+      {medicine && (
+        <button className="primary" onClick={() => openPage('confirmDose')}>
+          Log dose
+        </button>
+      )}
     </Card>
   );
 }

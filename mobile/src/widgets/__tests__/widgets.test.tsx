@@ -72,7 +72,7 @@ async function renderOnAndroid(kind, snapshot, now) {
 const OVERDUE_NOTE = 'Not logged. Check your leaflet or ask your clinician.';
 const skippedDoses = [
   createDose('2027-03-01T20:00'),
-  createDose('2027-03-08T09:00', { status: 'skipped' }),
+  createDose('2027-03-08T09:00', { status: 'skipped', plannedDate: '2027-03-08' }),
 ];
 const loggedDoses = [createDose('2027-03-08T09:00')];
 const createEndedPlans = (endDate, endReason) => [{ ...PLAN, active: false, endDate, endReason }];
