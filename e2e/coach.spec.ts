@@ -177,6 +177,7 @@ test(
     // With the history unreachable, only a cache could supply messages.
     await page.route(MESSAGES_URL, (route) => route.abort());
     await submitLogin(page, await createAccount({ profile: CONSENTED.profile }));
+    await getButton(page, 'Switch account').click();
     await page.getByRole('tab', { name: 'Ask' }).click();
     await expect(getButton(page, 'Try again')).toBeVisible();
     await expect(page.getByText(QUESTION)).toHaveCount(0);
