@@ -1,3 +1,4 @@
+export { calculateBmi } from './bmi';
 export {
   formatAmount,
   formatMeasurement,

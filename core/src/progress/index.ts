@@ -34,3 +34,11 @@ export {
   summarizeWeightChange,
   type WeightChange,
 } from './weightChange';
+export {
+  isInsideMaintenanceRange,
+  summarizeMaintenance,
+  type MaintenanceRange,
+  type MaintenanceSummary,
+} from './maintenance';
+export { findStartingWeight, summarizeTotalChange } from './totalChange';
+export { calculateTreatmentWeek } from './treatmentWeek';

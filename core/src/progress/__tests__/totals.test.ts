@@ -1,0 +1,86 @@
+import { describe, expect, test } from 'vitest';
+import { calculateBmi } from '../../measurements';
+import { createDose, createPlan } from '../../medication/__tests__/fixtures';
+import { calculateTreatmentWeek, summarizeMaintenance, summarizeTotalChange } from '..';
+import { createWeight } from './fixtures';
+
+describe('summarizeTotalChange', () => {
+  const weights = [
+    createWeight('2025-01-01', 90),
+    createWeight('2027-02-27', 100.04),
+    createWeight('2027-03-09', 99),
+    createWeight('2027-06-01', 93.36),
+  ];
+
+  test.each([
+    [null, '2025-01-01', 3.4],
+    ['2027-03-01', '2027-02-27', -6.6],
+    ['2027-03-08', '2027-03-09', -5.6],
+    ['2027-06-01', '2027-06-01', null],
+  ])('with progressStartDate=%s starts on %s', (progressStartDate, id, changeKg) => {
+    const profile = { progressStartDate, weightUnit: 'kg' } as const;
+    expect(summarizeTotalChange(weights, profile, '2027-06-10')).toMatchObject({
+      startReading: { id },
+      changeKg,
+    });
+  });
+
+  test('returns null before the starting weight', () => {
+    const profile = { progressStartDate: '2027-03-08', weightUnit: 'kg' } as const;
+    expect(summarizeTotalChange(weights, profile, '2027-03-01')).toBeNull();
+  });
+});
+
+describe('calculateTreatmentWeek', () => {
+  const history = { plans: [createPlan()], doses: [], progressStartDate: null };
+
+  test.each([
+    ['2027-02-28', null],
+    ['2027-03-01', 1],
+    ['2027-03-07', 1],
+    ['2027-03-08', 2],
+  ])('on %s is %s', (date, expected) => {
+    expect(calculateTreatmentWeek(history, date)).toBe(expected);
+  });
+
+  test('counts from an earlier dose, or from progressStartDate', () => {
+    const doses = [createDose('2027-02-01T09:00Z')];
+    expect(calculateTreatmentWeek({ ...history, doses }, '2027-03-01')).toBe(5);
+    expect(
+      calculateTreatmentWeek({ ...history, doses, progressStartDate: '2027-01-04' }, '2027-03-01'),
+    ).toBe(9);
+  });
+
+  test('is null without a plan and after the end', () => {
+    const plans = [createPlan({ active: false, endDate: '2027-03-20', endReason: 'finished' })];
+    expect(calculateTreatmentWeek({ ...history, plans }, '2027-03-21')).toBeNull();
+    expect(calculateTreatmentWeek({ ...history, plans: [] }, '2027-03-21')).toBeNull();
+  });
+});
+
+describe('summarizeMaintenance', () => {
+  const range = { minKg: 70, maxKg: 73, startDate: '2027-03-01' };
+  const weights = [
+    createWeight('2027-02-28', 72),
+    createWeight('2027-03-01', 74),
+    createWeight('2027-03-07', 72.08),
+    createWeight('2027-03-15', 73.1),
+    createWeight('2027-03-22', 70),
+  ];
+
+  test.each([
+    [{ endDate: '2027-03-06' }, 0, 0],
+    [{ endDate: '2027-03-27' }, 1, 2],
+    [{ endDate: '2027-03-28' }, 2, 3],
+    [{ startDate: '2027-03-02', endDate: '2027-03-28' }, 1, 2],
+  ])('in %o counts %i of %i weeks', (dateRange, insideWeekCount, weighedWeekCount) => {
+    expect(summarizeMaintenance(weights, range, dateRange, 'kg')).toEqual({
+      insideWeekCount,
+      weighedWeekCount,
+    });
+  });
+});
+
+test('calculates BMI to one decimal place', () => {
+  expect(calculateBmi(86.6, 168)).toBe(30.7);
+});

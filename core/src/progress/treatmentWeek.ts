@@ -1,0 +1,33 @@
+import type { DoseEntry, MedicationPlan } from '../entities';
+import { findPlanOnDate, getDoseDate, listPlanPeriods } from '../medication';
+import { countDaysBetween, type LocalDate } from '../time';
+
+interface TreatmentHistory {
+  plans: readonly MedicationPlan[];
+  /** In ascending time order. Only the first taken dose is read. */
+  doses: readonly DoseEntry[];
+  progressStartDate: LocalDate | null;
+}
+
+/** Returns the user's own start date, or else the first planned or taken dose. */
+function findTreatmentStartDate(history: TreatmentHistory): LocalDate | undefined {
+  if (history.progressStartDate) return history.progressStartDate;
+  const firstDose = history.doses.find(({ status }) => status === 'taken');
+  const planStartDate = listPlanPeriods(history.plans)[0]?.startDate;
+  return [planStartDate, firstDose && getDoseDate(firstDose)].sort()[0];
+}
+
+/**
+ * Week 1 is the start date and the six days after it, and breaks are counted. Returns null before
+ * the start, and while treatment is paused or finished.
+ */
+export function calculateTreatmentWeek(history: TreatmentHistory, date: LocalDate): number | null {
+  const startDate = findTreatmentStartDate(history);
+  const planStartDate = listPlanPeriods(history.plans)[0]?.startDate;
+  if (!startDate || !planStartDate || date < startDate) return null;
+  const isInTreatment =
+    date < planStartDate
+      ? history.doses.some(({ status }) => status === 'taken')
+      : findPlanOnDate(history.plans, date) !== undefined;
+  return isInTreatment ? Math.floor(countDaysBetween(startDate, date) / 7) + 1 : null;
+}
