@@ -86,10 +86,9 @@ export interface RowSource extends Omit<CsvLine, 'cells'> {
 /** Why a row needs review. */
 export type ReviewReason = 'note' | 'status' | 'stones' | 'strength' | 'interval' | 'jump' | 'date';
 
-export interface DoseValue extends Pick<DoseEntry, 'drugName' | 'doseMg' | 'status'> {
+export interface DoseValue extends Pick<DoseEntry, 'drugName' | 'doseMg' | 'status' | 'note'> {
   type: 'dose';
   injectionSite: DoseEntry['injectionSite'];
-  note: string | null;
 }
 export interface MeasurementValue {
   type: 'weight' | 'bodyFat' | 'waist';
@@ -110,11 +109,12 @@ export type RowValue = (DoseValue | MeasurementValue | SymptomValue) & {
 };
 export type ImportRow = RowSource & RowTime & RowValue;
 
-export type RowProblem =
+export type RowProblem = { details?: Pick<DoseValue, 'injectionSite' | 'note'> } & (
   | { field: 'date'; code: 'invalid_date' | 'future_date' }
   | { field: 'weight'; code: 'weight_out_of_range' }
   | { field: 'weight' | 'dose'; code: 'unknown_unit' }
-  | { field: MeasurementValue['type'] | 'dose' | 'drugName'; code: 'invalid_value' };
+  | { field: MeasurementValue['type'] | 'dose' | 'drugName'; code: 'invalid_value' }
+);
 /** `time` and `value` hold the part that could be read, if any. */
 export type RowError = RowSource &
   RowProblem & { type: RowValue['type']; time?: RowTime; value?: RowValue };

@@ -28,7 +28,7 @@ export const importReviewText = {
   formatSelected(rows: readonly ImportRow[]): string {
     const parts = Object.entries(ENTRY_NOUNS).flatMap(([type, noun]) => {
       const count = rows.filter((row) => row.type === type).length;
-      return count > 0 ? formatCount(count, noun) : [];
+      return count > 0 ? formatCount(count, noun).replace(' ', '\u00A0') : [];
     });
     const lastPart = parts.pop() ?? 'Nothing to import';
     return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
@@ -43,6 +43,8 @@ export const importReviewText = {
   undecidedHint: 'A row to check is left out until you decide.',
   acceptAll: 'Accept the rest as shown',
   problemHint: 'A row with a problem is left out unless you correct it.',
+  formatUnusedNotes: (count: number): string =>
+    `${formatCount(count, 'note')} left out. A note is kept only with a dose.`,
   formatUnread: (count: number): string =>
     `${formatCount(count, 'other line')} left out, listed at the end.`,
   unreadLine: 'Nothing imported from this line',

@@ -100,7 +100,7 @@ test.each([
 
 describe('reviewRows', () => {
   const result = readText(
-    'Date,Jab\n2026-03-01,Wegovy 1mg\n2026-03-08,Wegovy\n2026-03-15,Wegovy 17mg\n2026-02-30,Wegovy 1mg',
+    'Date,Jab,Site,Notes\n2026-03-01,Wegovy 1mg\n2026-03-08,Wegovy,Left arm,away\n2026-03-15,Wegovy 17mg\n2026-02-30,Wegovy 1mg',
   );
 
   test('lists the rows that need review, then the errors, then the rest', () => {
@@ -121,7 +121,15 @@ describe('reviewRows', () => {
     const storedEntries = readText('Date,Jab\n2026-03-22,Wegovy 1mg').rows;
     expect(reviewRows(result, corrections, storedEntries)).toMatchObject([
       { row: { lineNumber: 4, doseMg: 1.7 }, match: null },
-      { row: { doseMg: 1, status: 'skipped', timestamp: Date.parse('2026-03-08T12:00Z') } },
+      {
+        row: {
+          doseMg: 1,
+          status: 'skipped',
+          injectionSite: 'armLeft',
+          note: 'away',
+          timestamp: Date.parse('2026-03-08T12:00Z'),
+        },
+      },
       { row: { lineNumber: 5, hasTime: false }, match: 'existing' },
       { row: { lineNumber: 2 } },
     ]);

@@ -36,7 +36,7 @@ export function applyCorrection(
   if (base && source.value) return { ...base, ...source.value, ...fields };
   if (!base || type === 'symptom' || !(fields.doseMg ?? fields.value)) return source;
   if (type !== 'dose') return { ...base, type, value: 0, ...fields };
-  return { ...base, ...BLANK_DOSE, type, status: 'taken', ...fields };
+  return { ...base, ...BLANK_DOSE, ...source.details, type, status: 'taken', ...fields };
 }
 
 export function createCorrectionFormSchema(

@@ -107,18 +107,17 @@ export function createDoseReader(
       listMedicines(getCell(table, line, 'type'))[0];
     if (ownName && mapping.type === undefined) currentName = ownName;
     if (status === 'noDose') return null;
-    if (typeof doseMg !== 'number') return doseMg;
-    const drugName = ownName || currentName || requestOption('drugName', amountCell)?.trim();
-    if (!drugName) return null;
-    if (!parseName(drugName).success) return { field: 'drugName', code: 'invalid_value' };
-
     const siteCell = getCell(table, line, 'site');
     const injectionSite = siteCell ? parseInjectionSite(siteCell) : null;
     // A site that the app does not offer is kept in the note.
     const noteCell = getCell(table, line, 'notes') && line.sourceCells[mapping.notes ?? -1]?.trim();
     const note = [noteCell, !injectionSite && siteCell].filter(Boolean).join('\n') || null;
-    const details = { drugName, doseMg, injectionSite, note };
-    const dose: DoseValue = { type: 'dose', status: status ?? 'taken', ...details };
+    const details = { injectionSite, note };
+    if (typeof doseMg !== 'number') return { ...doseMg, details };
+    const drugName = ownName || currentName || requestOption('drugName', amountCell)?.trim();
+    if (!drugName) return null;
+    if (!parseName(drugName).success) return { field: 'drugName', code: 'invalid_value' };
+    const dose = { type: 'dose', status: status ?? 'taken', drugName, doseMg, ...details } as const;
     if (!status) return { ...dose, cellReason: 'status' };
     return hasDoubtfulText(line, role, dose) ? { ...dose, cellReason: 'note' } : dose;
   };

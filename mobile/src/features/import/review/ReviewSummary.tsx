@@ -17,6 +17,22 @@ interface ReviewSummaryProps {
   onAcceptAll: () => void;
 }
 
+/** Counts the cells of the note column that no dose keeps. */
+function countUnusedNotes(tables: readonly CsvTable[], items: Review['items']): number {
+  const sources = items.flatMap((item) =>
+    'row' in item ? item.row : 'error' in item ? item.error : [],
+  );
+  const lineNumbers = new Set(
+    tables.flatMap(({ lines, mapping: { notes } }) =>
+      lines.flatMap(({ cells, lineNumber }) =>
+        notes !== undefined && cells[notes] ? lineNumber : [],
+      ),
+    ),
+  );
+  for (const { type, lineNumber } of sources) if (type === 'dose') lineNumbers.delete(lineNumber);
+  return lineNumbers.size;
+}
+
 export function ReviewSummary({
   fileName,
   tables,
@@ -25,6 +41,7 @@ export function ReviewSummary({
 }: ReviewSummaryProps): ReactElement {
   const isStacked = useIsStackedLayout();
   const unmappedText = useMemo(() => formatUnmappedColumns(tables), [tables]);
+  const unusedNoteCount = countUnusedNotes(tables, items);
   const flaggedCount = items.filter((item) => 'row' in item && item.reason).length;
   return (
     <SurfaceCard>
@@ -40,6 +57,9 @@ export function ReviewSummary({
       {flaggedCount > 0 && <Typography variant="captionStrong">{text.undecidedHint}</Typography>}
       {counts.problem > 0 && <Typography variant="caption">{text.problemHint}</Typography>}
       {unmappedText ? <Typography variant="caption">{unmappedText}</Typography> : null}
+      {unusedNoteCount > 0 && (
+        <Typography variant="caption">{text.formatUnusedNotes(unusedNoteCount)}</Typography>
+      )}
       {unreadLineCount > 0 && (
         <Typography variant="caption">{text.formatUnread(unreadLineCount)}</Typography>
       )}
