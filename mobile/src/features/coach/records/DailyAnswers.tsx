@@ -13,6 +13,7 @@ import { LoadingIndicator } from '@/design';
 import { DayColumns, extendRangeForChart } from './DayColumns';
 import { describeDailyAmount, describeWorkouts } from './describeFigures';
 import { FigureText } from './FigureText';
+import { useWorkoutsAround } from './useWorkoutsAround';
 
 interface DailyAnswerProps {
   tracker: 'food' | 'water' | 'movement';
@@ -75,7 +76,7 @@ export function FluidsAnswer({ range }: { range: SummaryRange }): ReactElement {
 }
 
 export function WorkoutsAnswer({ range }: { range: SummaryRange }): ReactElement {
-  const { records, isLoading } = useRecords('workout', extendRangeForChart(range));
+  const { records, isLoading } = useWorkoutsAround(extendRangeForChart(range));
   if (isLoading) return <LoadingIndicator />;
   return (
     <DailyAnswer

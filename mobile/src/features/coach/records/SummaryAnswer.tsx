@@ -19,6 +19,7 @@ import {
   describeWorkouts,
 } from './describeFigures';
 import { SUMMARY_TRACKERS } from './topics';
+import { useWorkoutsAround } from './useWorkoutsAround';
 
 export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement {
   const { enabledFeatures, weightUnit, volumeUnit } = useProfile();
@@ -26,7 +27,7 @@ export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement 
   const weights = useRecords('weightReading');
   const foods = useRecords('foodEntry', range);
   const drinks = useRecords('waterEntry', range);
-  const workouts = useRecords('workout', range);
+  const workouts = useWorkoutsAround(range);
   if ([weights, foods, drinks, workouts].some(({ isLoading }) => isLoading))
     return <LoadingIndicator />;
 
