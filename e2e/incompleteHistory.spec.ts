@@ -4,7 +4,7 @@ import { failSecondPage, restoreChangeFeed } from './support/firstPull';
 import { buildDose, fillPickerField, getNextDoseCard, WEEKLY_PLAN } from './support/medication';
 import { listReminders } from './support/reminders';
 import { launchSession } from './support/session';
-import { addQuickDrink, expectServerDrinks, expectWaterProgress } from './support/water';
+import { expectServerDrinks, expectWaterProgress } from './support/water';
 import { createReading } from './support/weight';
 
 function readWidgetSnapshot(page: Page) {
@@ -35,8 +35,10 @@ test(
     await expect(page.getByText(/Overdue|Offline|15 st/)).toHaveCount(0);
 
     await page.getByRole('button', { name: 'Log something now' }).click();
-    await addQuickDrink(page);
-    await page.getByRole('button', { name: 'Dose, Loading' }).click();
+    await page.getByRole('button', { name: 'Log drink' }).click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('250');
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await page.getByRole('button', { name: 'Log dose' }).click();
     await page.getByRole('button', { name: 'Save dose' }).click();
     await expectServerDrinks(account, [250]);
     await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(3);

@@ -131,7 +131,7 @@ test('a user with medication off sees no dose on any tab or when starting an imp
   await logWeight(page, 12, 12);
   const expectedTextByTab = {
     Progress: '1.1% since 1 March',
-    Log: 'Last logged 1 March',
+    Log: 'Entered by you',
     Ask: 'Meet your coach',
     Settings: '5 of 6 on',
   };

@@ -83,7 +83,7 @@ test.describe('values from a newer release', { tag: '@record-safety' }, () => {
       '/movement': '30 min',
       '/wellbeing': 'Other',
       '/progress': '90 kg',
-      '/summary': /Other1 of 1 check-in.*1 dose taken/,
+      '/summary': /Other1 day.*1 dose taken/,
       '/settings': 'System',
       '/settings/trackers': 'Water',
       '/settings/reminders': 'Weigh-in',

@@ -44,24 +44,26 @@ test(
     await expect(page.getByText('Mounjaro 5 mg2 doses from 1 February3.5 kg down')).toBeVisible();
 
     await getDoseCycleLink(page).click();
-    await expect(page.getByText('From 7 check-ins after 2 doses')).toBeVisible();
+    await expect(page.getByText('From 7 days of entries after 2 doses')).toBeVisible();
     await expectBars(page, [
-      'Dose day: 0 of 2 check-ins',
-      '1 day after: 2 of 2 check-ins',
+      'Dose day: 0 of 2 days',
+      '1 day after: 2 of 2 days',
       '1 day after: 2.5 of 5 · 2 check-ins',
     ]);
     await page.getByRole('radio', { name: 'Headache · 1' }).click();
     await page.getByRole('radio', { name: 'Energy' }).click();
-    await expectBars(page, ['1 day after: 0 of 2 check-ins', '1 day after: 2 of 5 · 2 check-ins']);
+    await expectBars(page, ['1 day after: 0 of 2 days', '1 day after: 2 of 5 · 2 check-ins']);
   },
 );
 
-test('a daily-tablet user has no days since a dose', async ({ page, openApp }) => {
+test('a daily-tablet user sees how they felt by week', async ({ page, openApp }) => {
   const medicationPlan = [{ ...WEEKLY_PLAN, form: 'tablet' as const, intervalDays: 1 }];
   await openApp({ path: '/progress', records: { ...TREATMENT_RECORDS, medicationPlan } });
   await expect(getTimeline(page)).toContainText('13.2 lb down');
   await expect(page.getByText('Week by week')).toBeVisible();
-  await expect(getDoseCycleLink(page)).toBeHidden();
+  await getDoseCycleLink(page).click();
+  await expectBars(page, ['Week of 22 February: 2 of 7 days', 'Week of 1 March: 1 of 7 days']);
+  await expect(page.getByText('Dose day')).toBeHidden();
 });
 
 test('with medication off, only the enabled trackers show, week by week', async ({

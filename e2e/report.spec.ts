@@ -26,7 +26,8 @@ test(
         'Change6 kg down13.2 lb down · 6%',
         '4 doses taken. 1 skipped.',
         '<b>Away</b> & ill',
-        'Nausea3 of 7 check-ins',
+        'Nausea3 daysLast on 2 Mar 2027',
+        '24 Feb 2027HeadacheNot rated',
       ])
         await expect(content).toContainText(expectedText);
       await expect(content).not.toContainText('Argued with Jo');
@@ -43,7 +44,7 @@ test('the PDF holds only the chosen period and sections', async ({ page, openApp
   await expect(documentPage.getByRole('heading', { level: 2 })).toHaveText([
     'Weight',
     'Symptoms',
-    'Check-in notes',
+    'Check-in and symptom notes',
   ]);
   await expect(documentPage.getByText('First in this period96.5 kg')).toBeVisible();
   await expect(documentPage.getByRole('cell', { name: 'Argued with Jo' })).toBeVisible();

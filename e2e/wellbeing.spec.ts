@@ -40,9 +40,9 @@ test('answers move to an empty earlier day but never over a stored one', async (
   openApp,
 }) => {
   const account = await openApp({ records, path: '/wellbeing/check-in?date=2072-01-01' });
-  await page.getByRole('textbox', { name: 'Note' }).fill('Long walk');
   await pressButton(page, 'Save check-in');
-  await expect(page.getByText('Choose your mood.')).toBeVisible();
+  await expect(page.getByText('Answer at least one question')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Long walk');
   await chooseRatings(page, 5, 5);
   await pressButton(page, 'Previous day');
   await page.getByRole('button', { name: 'Choose a day, Yesterday' }).click();

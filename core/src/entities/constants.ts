@@ -120,6 +120,7 @@ export type Meal = (typeof MEALS)[number];
 export type WorkoutKind = (typeof WORKOUT_TYPES)[number];
 export type RecordedWorkoutKind = (typeof RECORDED_WORKOUT_TYPES)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
+export type SymptomSeverity = (typeof SYMPTOM_SEVERITIES)[number];
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** Storage unit and inclusive range of each measurement kind. */

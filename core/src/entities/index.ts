@@ -51,6 +51,7 @@ export {
   type RecordedWorkoutKind,
   type ReminderKind,
   type Symptom,
+  type SymptomSeverity,
   type TextSize,
   type ThemePreference,
   type Tracker,

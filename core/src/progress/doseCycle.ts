@@ -1,96 +1,140 @@
 import { group } from 'd3-array';
-import { mean } from 'es-toolkit/math/mean';
-import {
-  SYMPTOMS,
-  type DoseEntry,
-  type MedicationPlan,
-  type Symptom,
-  type WellbeingCheckin,
-} from '../entities';
-import { getDoseDate, isDailyMedicine, listPlanPeriods } from '../medication';
-import { countDaysBetween, type LocalDate } from '../time';
+import type { DoseEntry, MedicationPlan, SymptomEntry, WellbeingCheckin } from '../entities';
+import { findNearestPlan, getDoseDate, isDailyMedicine, isSameMedicine } from '../medication';
+import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../time';
+import { listDaySymptoms, type DaySymptom } from '../wellbeing';
 
 export const DOSE_CYCLE_WINDOW_DAY_COUNT = 180;
-export const MIN_DOSE_CYCLE_CHECKIN_COUNT = 7;
+export const MIN_DOSE_CYCLE_DAY_COUNT = 7;
 export const MIN_DOSE_CYCLE_DOSE_COUNT = 2;
 
-export interface SymptomCount {
-  symptom: Symptom;
-  count: number;
-  lastDate: LocalDate;
+/** Lists are in ascending time order. */
+interface DoseCycleSources {
+  plans: readonly MedicationPlan[];
+  doses: readonly DoseEntry[];
+  checkins: readonly WellbeingCheckin[];
+  symptomEntries: readonly SymptomEntry[];
 }
 
-export interface CheckinSummary {
-  checkinCount: number;
-  /** Means of the ratings, 1 to 5. */
-  mood: number;
-  energy: number;
-  /** Logged symptoms only, most frequent first. */
-  symptoms: SymptomCount[];
+export interface DayGroup {
+  /** Calendar days, logged or not: someone who logs only symptoms has no record of a good day. */
+  dayCount: number;
+  checkins: WellbeingCheckin[];
+  symptoms: DaySymptom[];
 }
 
-export interface DoseCycleDay extends CheckinSummary {
-  /** Calendar days since the last taken dose; 0 is the day of the dose. */
-  dayOffset: number;
-  /** Also holds every later day, such as those after a skipped dose. */
-  includesLaterDays: boolean;
-}
-
-export interface DoseCycle extends CheckinSummary {
+export interface DoseCycle extends DayGroup {
+  loggedDayCount: number;
   doseCount: number;
-  /** Days with a check-in, in ascending order. */
-  days: DoseCycleDay[];
+  /** By days since the last taken dose; days from the interval onwards share a group. Empty on a daily plan. */
+  days: (DayGroup & { dayOffset: number; includesLaterDays: boolean })[];
+  /** Newest first. Empty unless the plan is daily. */
+  weeks: (DayGroup & { weekStart: LocalDate })[];
+  /** Days within one interval of a dose, in the order of first use. */
+  strengths: (DayGroup & Pick<DoseEntry, 'drugName' | 'doseMg'>)[];
 }
 
-/** `checkins` is not empty, and is in ascending date order. */
-export function summarizeCheckins(checkins: readonly WellbeingCheckin[]): CheckinSummary {
-  return {
-    checkinCount: checkins.length,
-    mood: mean(checkins.flatMap(({ mood }) => mood ?? [])),
-    energy: mean(checkins.flatMap(({ energy }) => energy ?? [])),
-    symptoms: SYMPTOMS.flatMap((symptom) => {
-      const matches = checkins.filter(({ symptoms }) => symptoms.includes(symptom));
-      const lastMatch = matches.at(-1);
-      return lastMatch ? { symptom, count: matches.length, lastDate: lastMatch.date } : [];
-    }).sort((first, second) => second.count - first.count),
-  };
+interface TreatmentDay extends Omit<DayGroup, 'dayCount'> {
+  date: LocalDate;
+  dose: DoseEntry;
+  dayOffset: number;
+  intervalDays: number;
 }
 
 /** An imported dose has no plan, so its medicine decides. */
-function isDailyDose(dose: DoseEntry, plans: readonly MedicationPlan[]): boolean {
+function getIntervalDays(dose: DoseEntry, plans: readonly MedicationPlan[]): number {
   const plan = plans.find(({ id }) => id === dose.planId);
-  return plan ? plan.intervalDays === 1 : isDailyMedicine(dose.drugName);
+  return plan?.intervalDays ?? (isDailyMedicine(dose.drugName) ? 1 : 7);
 }
 
-/**
- * Groups `checkins` by days since the last taken dose. Returns null for a daily plan and for too
- * few check-ins or doses. `doses` and `checkins` are in ascending time order.
- */
-export function summarizeDoseCycle(
-  plans: readonly MedicationPlan[],
-  doses: readonly DoseEntry[],
-  checkins: readonly WellbeingCheckin[],
-): DoseCycle | null {
-  const intervalDays = listPlanPeriods(plans).at(-1)?.plan.intervalDays ?? 7;
-  if (intervalDays === 1) return null;
+/** Lists each date from the first wellbeing record to `today` that follows a taken dose. */
+function listTreatmentDays(
+  { plans, doses, checkins, symptomEntries }: DoseCycleSources,
+  today: LocalDate,
+): TreatmentDay[] {
+  const checkinsByDate = group(checkins, ({ date }) => date);
+  const symptomsByDate = group(listDaySymptoms(checkins, symptomEntries), ({ date }) => date);
+  const [startDate] = [...checkinsByDate.keys(), ...symptomsByDate.keys()].sort();
+  if (!startDate) return [];
   const takenDoses = doses
     .filter(({ status }) => status === 'taken')
-    .map((dose) => ({ date: getDoseDate(dose), isDaily: isDailyDose(dose, plans) }));
-  const matches = checkins.flatMap((checkin) => {
-    const dose = takenDoses.findLast(({ date }) => date <= checkin.date);
-    if (!dose || dose.isDaily) return [];
-    const dayOffset = Math.min(countDaysBetween(dose.date, checkin.date), intervalDays);
-    return { ...checkin, doseDate: dose.date, dayOffset };
+    .map((dose) => ({
+      dose,
+      doseDate: getDoseDate(dose),
+      intervalDays: getIntervalDays(dose, plans),
+    }));
+  return Array.from({ length: countDaysBetween(startDate, today) + 1 }, (_, index) =>
+    addDays(startDate, index),
+  ).flatMap((date) => {
+    const lastDose = takenDoses.findLast(({ doseDate }) => doseDate <= date);
+    if (!lastDose) return [];
+    return {
+      ...lastDose,
+      date,
+      dayOffset: countDaysBetween(lastDose.doseDate, date),
+      checkins: checkinsByDate.get(date) ?? [],
+      symptoms: symptomsByDate.get(date) ?? [],
+    };
   });
-  const doseCount = new Set(matches.map(({ doseDate }) => doseDate)).size;
-  if (matches.length < MIN_DOSE_CYCLE_CHECKIN_COUNT || doseCount < MIN_DOSE_CYCLE_DOSE_COUNT)
-    return null;
-  const days = [...group(matches, ({ dayOffset }) => dayOffset)]
-    .map(([dayOffset, dayCheckins]) => ({
+}
+
+function mergeDays(days: readonly TreatmentDay[]): DayGroup {
+  return {
+    dayCount: days.length,
+    checkins: days.flatMap(({ checkins }) => checkins),
+    symptoms: days.flatMap(({ symptoms }) => symptoms),
+  };
+}
+
+function groupByDayOffset(days: readonly TreatmentDay[], intervalDays: number): DoseCycle['days'] {
+  const cycleDays = days.filter((day) => day.intervalDays > 1);
+  return [...group(cycleDays, ({ dayOffset }) => Math.min(dayOffset, intervalDays))]
+    .map(([dayOffset, groupDays]) => ({
+      ...mergeDays(groupDays),
       dayOffset,
       includesLaterDays: dayOffset === intervalDays,
-      ...summarizeCheckins(dayCheckins),
     }))
     .sort((first, second) => first.dayOffset - second.dayOffset);
-  return { ...summarizeCheckins(matches), doseCount, days };
+}
+
+function groupByWeek(days: readonly TreatmentDay[]): DoseCycle['weeks'] {
+  return [...group(days, ({ date }) => getWeekStart(date))]
+    .map(([weekStart, groupDays]) => ({ ...mergeDays(groupDays), weekStart }))
+    .reverse();
+}
+
+function groupByStrength(days: readonly TreatmentDay[]): DoseCycle['strengths'] {
+  const coveredDays = days.filter(({ dayOffset, intervalDays }) => dayOffset < intervalDays);
+  const findFirstDose = ({ dose }: TreatmentDay): DoseEntry =>
+    coveredDays.find(
+      (day) => day.dose.doseMg === dose.doseMg && isSameMedicine(day.dose.drugName, dose.drugName),
+    )?.dose ?? dose;
+  return [...group(coveredDays, findFirstDose)].map(([{ drugName, doseMg }, groupDays]) => ({
+    ...mergeDays(groupDays),
+    drugName,
+    doseMg,
+  }));
+}
+
+/** Groups check-ins and symptoms by the dose before them. Returns null for too few days or doses. */
+export function summarizeDoseCycle(sources: DoseCycleSources, today: LocalDate): DoseCycle | null {
+  const days = listTreatmentDays(sources, today);
+  const loggedDays = days.filter(({ checkins, symptoms }) => checkins.length + symptoms.length > 0);
+  const doseCount = new Set(loggedDays.map(({ dose }) => dose)).size;
+  const lastDay = days.at(-1);
+  if (
+    !lastDay ||
+    loggedDays.length < MIN_DOSE_CYCLE_DAY_COUNT ||
+    doseCount < MIN_DOSE_CYCLE_DOSE_COUNT
+  )
+    return null;
+  const { intervalDays } = findNearestPlan(sources.plans, today) ?? lastDay;
+  return {
+    ...mergeDays(days),
+    loggedDayCount: loggedDays.length,
+    doseCount,
+    days: intervalDays > 1 ? groupByDayOffset(days, intervalDays) : [],
+    weeks: intervalDays > 1 ? [] : groupByWeek(days),
+    strengths: groupByStrength(days),
+  };
 }

@@ -1,11 +1,10 @@
 export {
   DOSE_CYCLE_WINDOW_DAY_COUNT,
-  MIN_DOSE_CYCLE_CHECKIN_COUNT,
+  MIN_DOSE_CYCLE_DAY_COUNT,
   MIN_DOSE_CYCLE_DOSE_COUNT,
-  summarizeCheckins,
   summarizeDoseCycle,
+  type DayGroup,
   type DoseCycle,
-  type DoseCycleDay,
 } from './doseCycle';
 export {
   calculateMilestones,

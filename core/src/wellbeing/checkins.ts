@@ -10,13 +10,15 @@ import {
 import { createOptionalTextSchema } from '../forms';
 import type { LocalDate } from '../time';
 
-/** The values of `mood` and `energy`, lowest first. */
+/** The values of each scale, lowest first. */
 export const CHECKIN_RATINGS = [1, 2, 3, 4, 5] as const;
-export type CheckinScale = 'mood' | 'energy';
+export const CHECKIN_SCALES = ['mood', 'energy', 'appetite', 'foodNoise'] as const;
+export type CheckinScale = (typeof CHECKIN_SCALES)[number];
 
-export type CheckinAnswers = Omit<EntityFields<'wellbeingCheckin'>, 'date'>;
+export type CheckinAnswers = Required<Omit<EntityFields<'wellbeingCheckin'>, 'date'>>;
 
 export interface CheckinFormValues extends Record<CheckinScale, number | null> {
+  isPeriodDay: boolean;
   symptoms: Symptom[];
   note: string;
 }
@@ -31,15 +33,18 @@ export function toggleSymptom(symptoms: readonly Symptom[], symptom: Symptom): S
   return SYMPTOMS.filter((candidate) => symptoms.includes(candidate) !== (candidate === symptom));
 }
 
-function createRatingSchema(scale: CheckinScale): z.ZodType<number, number | null> {
-  return wellbeingCheckinSchema.shape[scale].nullable().pipe(z.number(`Choose your ${scale}.`));
+/** Any one answer makes a check-in. */
+export function hasAnyAnswer(answers: CheckinAnswers): boolean {
+  return (
+    CHECKIN_SCALES.some((scale) => answers[scale] !== null) ||
+    answers.isPeriodDay ||
+    answers.symptoms.length > 0 ||
+    answers.note !== null
+  );
 }
 
 export function createCheckinFormSchema(): z.ZodType<CheckinAnswers, CheckinFormValues> {
-  return z.object({
-    mood: createRatingSchema('mood'),
-    energy: createRatingSchema('energy'),
-    symptoms: wellbeingCheckinSchema.shape.symptoms,
-    note: createOptionalTextSchema(MAX_NOTE_LENGTH),
-  });
+  return wellbeingCheckinSchema
+    .omit({ id: true, updatedAt: true, date: true })
+    .extend({ note: createOptionalTextSchema(MAX_NOTE_LENGTH) });
 }

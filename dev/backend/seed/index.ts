@@ -6,6 +6,7 @@ import { generateMedication } from './medication';
 import { generateMovement } from './movement';
 import { generateProfile } from './profile';
 import { generateSupply } from './supply';
+import { generateSymptoms } from './symptoms';
 import { generateWater } from './water';
 import { generateWeight } from './weight';
 import { generateWellbeing } from './wellbeing';
@@ -18,6 +19,7 @@ const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
   water: generateWater,
   weight: generateWeight,
   wellbeing: generateWellbeing,
+  symptoms: generateSymptoms,
 };
 
 /** Deterministic for equal arguments. A `dayCount` of 0 yields only the profile. */

@@ -10,6 +10,8 @@ import { listTakenDoses } from './takenDoses';
 interface DayPattern {
   meanMood: number;
   meanEnergy: number;
+  meanAppetite: number;
+  meanFoodNoise: number;
   symptomProbabilities: Partial<Record<Symptom, number>>;
   notes: readonly string[];
 }
@@ -19,6 +21,8 @@ const NOTE_PROBABILITY = 0.2;
 const AFTER_DOSE_PATTERN: DayPattern = {
   meanMood: 3.3,
   meanEnergy: 2.5,
+  meanAppetite: 1.7,
+  meanFoodNoise: 1.5,
   symptomProbabilities: {
     nausea: 0.55,
     fatigue: 0.4,
@@ -32,6 +36,8 @@ const AFTER_DOSE_PATTERN: DayPattern = {
 const OTHER_DAY_PATTERN: DayPattern = {
   meanMood: 4,
   meanEnergy: 3.7,
+  meanAppetite: 2.9,
+  meanFoodNoise: 2.6,
   symptomProbabilities: { nausea: 0.06, fatigue: 0.08, constipation: 0.1, headache: 0.05 },
   notes: ['Long walk along the canal.', 'Slept well.', 'Dinner out with friends.'],
 };
@@ -47,9 +53,8 @@ export function generateWellbeing(context: SeedContext): RecordVersion[] {
     .filter(() => getRandom() < CHECKIN_PROBABILITY)
     .map((date) => {
       const isAfterDose = doseDates.has(addDays(date, -1)) || doseDates.has(addDays(date, -2));
-      const { meanMood, meanEnergy, symptomProbabilities, notes } = isAfterDose
-        ? AFTER_DOSE_PATTERN
-        : OTHER_DAY_PATTERN;
+      const { meanMood, meanEnergy, meanAppetite, meanFoodNoise, symptomProbabilities, notes } =
+        isAfterDose ? AFTER_DOSE_PATTERN : OTHER_DAY_PATTERN;
       const note = notes[Math.floor(getRandom() * notes.length)] ?? null;
       return createVersion('wellbeingCheckin', {
         id: getCheckinId(date),
@@ -57,6 +62,8 @@ export function generateWellbeing(context: SeedContext): RecordVersion[] {
         date,
         mood: sampleRating(meanMood),
         energy: sampleRating(meanEnergy),
+        appetite: sampleRating(meanAppetite),
+        foodNoise: sampleRating(meanFoodNoise),
         symptoms: SYMPTOMS.filter((symptom) => getRandom() < (symptomProbabilities[symptom] ?? 0)),
         note: getRandom() < NOTE_PROBABILITY ? note : null,
       });

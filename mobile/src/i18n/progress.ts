@@ -52,30 +52,4 @@ export const progressText = {
     formatEmpty: (weekCount: number): string =>
       `Nothing in the last ${weekCount} weeks. Log an entry to start this chart.`,
   },
-  doseCycle: {
-    link: 'How you felt after each dose',
-    title: 'How you felt',
-    formatBasis: (checkinCount: number, doseCount: number, dayCount: number): string =>
-      `From ${formatCount(checkinCount, 'check-in')} after ${formatCount(doseCount, 'dose')} in the last ${dayCount} days. It shows what you logged, not what caused it.`,
-    symptoms: 'Symptoms',
-    symptomChoice: 'Symptom',
-    noSymptoms: 'You logged no symptoms in these check-ins.',
-    formatSymptomTotal: (name: string, count: number, checkinCount: number): string =>
-      `${name} in ${count} of ${formatCount(checkinCount, 'check-in')}`,
-    formatShare: (count: number, checkinCount: number): string =>
-      `${count} of ${formatCount(checkinCount, 'check-in')}`,
-    ratings: 'Mood and energy',
-    ratingChoice: 'Rating',
-    formatRatingTotal: (name: string, average: string): string =>
-      `${name} averaged ${average} out of 5`,
-    formatAverage: (average: string, checkinCount: number): string =>
-      `${average} of 5 · ${formatCount(checkinCount, 'check-in')}`,
-    formatDay(dayOffset: number, includesLaterDays: boolean): string {
-      if (includesLaterDays) return `${dayOffset} or more days after`;
-      return dayOffset === 0 ? 'Dose day' : `${formatCount(dayOffset, 'day')} after`;
-    },
-    emptyTitle: 'Nothing to show yet',
-    formatEmptyMessage: (checkinCount: number, doseCount: number): string =>
-      `This page needs ${checkinCount} check-ins across ${doseCount} doses. It isn’t shown for daily plans.`,
-  },
 };

@@ -66,16 +66,4 @@ export const reportText = {
     statuses: { taken: 'Taken', skipped: 'Skipped' },
     empty: 'No doses recorded in this period.',
   },
-  symptoms: {
-    checkins: 'Check-ins',
-    averageMood: 'Average mood',
-    averageEnergy: 'Average energy',
-    formatRating: (average: string): string => `${average} out of 5`,
-    symptom: 'Symptom',
-    count: 'Logged in',
-    lastDate: 'Last logged',
-    none: 'No symptoms logged in these check-ins.',
-    empty: 'No check-ins recorded in this period.',
-  },
-  notes: { title: 'Check-in notes', note: 'Note', empty: 'No notes recorded in this period.' },
 };

@@ -1,6 +1,15 @@
-import type { Symptom } from '@cairnwell/core/entities';
-import type { CheckinScale } from '@cairnwell/core/wellbeing';
-import { joinDetails } from './common';
+import type {
+  CustomSymptom,
+  Symptom,
+  SymptomSeverity,
+  WellbeingCheckin,
+} from '@cairnwell/core/entities';
+import {
+  CHECKIN_SCALES,
+  type CheckinScale,
+  type SymptomReference,
+} from '@cairnwell/core/wellbeing';
+import { formatCount, joinDetails } from './common';
 
 export const symptomNames: Record<Symptom, string> = {
   nausea: 'Nausea',
@@ -21,11 +30,32 @@ export const symptomNames: Record<Symptom, string> = {
   other: 'Other',
 };
 
-export const scaleNames: Record<CheckinScale, string> = { mood: 'Mood', energy: 'Energy' };
+/** A custom symptom that has not synced yet reads "Other". */
+export function formatSymptomName(
+  { symptom, customSymptomId }: SymptomReference,
+  customSymptoms: readonly CustomSymptom[],
+): string {
+  return customSymptoms.find(({ id }) => id === customSymptomId)?.name ?? symptomNames[symptom];
+}
+
+export const severityNames: Record<SymptomSeverity, string> = {
+  mild: 'Mild',
+  moderate: 'Moderate',
+  severe: 'Severe',
+};
+
+export const scaleNames: Record<CheckinScale, string> = {
+  mood: 'Mood',
+  energy: 'Energy',
+  appetite: 'Appetite',
+  foodNoise: 'Food noise',
+};
 
 const RATING_NAMES: Record<CheckinScale, readonly string[]> = {
   mood: ['Very low', 'Low', 'OK', 'Good', 'Great'],
   energy: ['Very low', 'Low', 'OK', 'Good', 'High'],
+  appetite: ['Very low', 'Low', 'Medium', 'Strong', 'Intense'],
+  foodNoise: ['Silent', 'Quiet', 'Some', 'Loud', 'Non-stop'],
 };
 
 export function formatRating(scale: CheckinScale, rating: number): string {
@@ -38,24 +68,35 @@ export function formatRatingPhrase(scale: CheckinScale, rating: number): string 
 }
 
 /** Returns "Good mood · Low energy". */
-export function formatRatings({ mood, energy }: Record<CheckinScale, number | null>): string {
+export function formatRatings(ratings: Record<CheckinScale, number | null>): string {
   return joinDetails(
-    mood !== null && formatRatingPhrase('mood', mood),
-    energy !== null && formatRatingPhrase('energy', energy),
+    ...CHECKIN_SCALES.map((scale) => {
+      const rating = ratings[scale];
+      return rating !== null && formatRatingPhrase(scale, rating);
+    }),
   );
+}
+
+/** Returns the check-in's answers other than its ratings and note. */
+export function listCheckinTags(checkin: WellbeingCheckin, tracksPeriodDays: boolean): string[] {
+  const names = checkin.symptoms.map((symptom) => symptomNames[symptom]);
+  return tracksPeriodDays && checkin.isPeriodDay ? [...names, wellbeingText.periodDay] : names;
 }
 
 export const wellbeingText = {
   checkIn: 'Check in',
-  prompt: 'How are you feeling today?',
-  editToday: 'Edit today’s check-in',
+  checkedIn: 'Checked in',
+  options: { link: 'Options', title: 'Wellbeing options' },
   editTitle: 'Edit check-in',
   symptoms: 'Symptoms, if any',
   note: 'Note',
   notePlaceholder: 'Anything to add?',
   save: 'Save check-in',
   saved: 'Check-in saved',
-  ratingsMissing: 'A check-in needs both mood and energy.',
+  answerMissing: 'Answer at least one question to save a check-in.',
+  foodNoiseHint: 'How much you found yourself thinking about food.',
+  periodDay: 'Period day',
+  periodSetting: { title: 'Track period days', subtitle: 'Adds a question to your check-in' },
   remove: 'Remove check-in',
   removed: 'Check-in removed',
   history: 'History',
@@ -65,7 +106,24 @@ export const wellbeingText = {
   formatRatingLabel: (name: string, rating: number): string => `${name}, ${rating} of 5`,
   empty: {
     title: 'No check-ins yet',
-    message: 'Tap Check in to note your mood, energy and any symptoms. It takes a few seconds.',
+    message:
+      'Check in to note your mood, energy or appetite, or add a symptom when you notice one.',
   },
   help: { title: 'Feeling unwell or worried?', subtitle: 'See who you can call' },
+};
+
+export const wellbeingReportText = {
+  formatLastDate: (date: string): string => `Last on ${date}`,
+  formatAverageLabel: (scaleName: string): string => `Average ${scaleName.toLowerCase()}`,
+  formatAverage: (average: string): string => `${average} out of 5`,
+  formatBasis: (checkinCount: number, highestName: string): string =>
+    `${formatCount(checkinCount, 'check-in')}; 5 is ${highestName.toLowerCase()}`,
+  symptom: 'Symptom',
+  severity: 'Own rating',
+  notRated: 'Not rated',
+  none: 'No symptoms logged in this period.',
+  empty: 'No check-ins or symptoms recorded in this period.',
+  notesTitle: 'Check-in and symptom notes',
+  note: 'Note',
+  noNotes: 'No notes recorded in this period.',
 };

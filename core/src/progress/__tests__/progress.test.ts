@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_PROFILE, profileSchema } from '../../entities';
-import { createDose, createPlan, createSkip } from '../../medication/__tests__/fixtures';
+import { createDose, createSkip } from '../../medication/__tests__/fixtures';
 import { addDays } from '../../time';
 import { convertStonesToKg } from '../../units';
 import {
@@ -10,7 +10,6 @@ import {
   listStrengthChanges,
   listWeeklyProtein,
   listWeeklyWater,
-  summarizeDoseCycle,
 } from '..';
 import { createWeight } from './fixtures';
 
@@ -131,53 +130,5 @@ describe('weekly values', () => {
       { value: null, loggedDayCount: 1 },
       { value: 40, isPartial: true },
     ]);
-  });
-});
-
-describe('summarizeDoseCycle', () => {
-  const doses = [
-    createDose('2027-02-01T20:00'),
-    createDose('2027-02-08T20:00'),
-    createSkip('2027-02-15T20:00'),
-  ];
-  const checkins = [-1, 0, 1, 6, 7, 8, 14, 16].map((dayIndex) => ({
-    date: addDays('2027-02-01', dayIndex),
-    mood: dayIndex === 1 ? 1 : 4,
-    energy: 3,
-    symptoms: dayIndex % 7 === 1 ? ['nausea'] : [],
-  }));
-
-  it('counts from the last taken dose and pools the days after a skip', () => {
-    expect(summarizeDoseCycle([createPlan()], doses, checkins)).toMatchObject({
-      checkinCount: 7,
-      doseCount: 2,
-      days: [
-        { dayOffset: 0, checkinCount: 2, mood: 4, symptoms: [] },
-        { dayOffset: 1, checkinCount: 2, mood: 2.5, symptoms: [{ symptom: 'nausea', count: 2 }] },
-        { dayOffset: 6, checkinCount: 1, includesLaterDays: false },
-        { dayOffset: 7, checkinCount: 2, includesLaterDays: true },
-      ],
-    });
-  });
-
-  it.each([
-    ['Saxenda', undefined],
-    ['Victoza', undefined],
-    ['Liraglutide', undefined],
-    ['Rybelsus', undefined],
-    ['Semaglutide', 7],
-    ['Unlisted', 7],
-  ])('for imported doses of %s, has checkinCount=%s', (drugName, expectedCount) => {
-    const importedDoses = doses.map((dose) => ({ ...dose, drugName, planId: null }));
-    expect(summarizeDoseCycle([], importedDoses, checkins)?.checkinCount).toBe(expectedCount);
-  });
-
-  it('is null with too little data, on a daily plan and for a former daily plan’s doses', () => {
-    const dailyPlan = createPlan({ intervalDays: 1 });
-    const laterPlan = createPlan({ id: 'plan-2', createdAt: 2 });
-    expect(summarizeDoseCycle([createPlan()], doses, checkins.slice(0, -1))).toBeNull();
-    expect(summarizeDoseCycle([createPlan()], doses.slice(0, 1), checkins)).toBeNull();
-    expect(summarizeDoseCycle([dailyPlan], doses, checkins)).toBeNull();
-    expect(summarizeDoseCycle([dailyPlan, laterPlan], doses, checkins)).toBeNull();
   });
 });

@@ -8,7 +8,7 @@ import { usePartitions } from './useRecords';
 
 export type RecordGetter = <Name extends EntityName>(entity: Name) => EntityRecord<Name>[];
 
-/** Reads several entities at once. The range applies to log entities and must end by today. */
+/** Reads several entities at once, in stored order. A range applies only to a log entity. */
 export function useRecordGetter(
   queries: readonly { entity: EntityName; startDate: LocalDate; endDate: LocalDate }[],
 ): { getRecords: RecordGetter; isLoading: boolean } {

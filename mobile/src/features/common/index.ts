@@ -11,6 +11,7 @@ export { DraftNotice } from './forms/DraftNotice';
 export type { DraftStorage } from './forms/draftStorage';
 export { EntryDayNotice } from './forms/EntryDayNotice';
 export { FormDateField } from './forms/FormDateField';
+export { FormSheet, type FormSheetProps } from './forms/FormSheet';
 export { FormWeightField } from './forms/FormWeightField';
 export { useDiscardGuard } from './forms/useDiscardGuard';
 export { useDraftStorage } from './forms/useDraftStorage';

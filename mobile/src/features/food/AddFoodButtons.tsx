@@ -41,7 +41,7 @@ function AddFoodButton({
   );
 }
 
-export function SpeakButton(props: AddFoodButtonProps): ReactElement {
+function SpeakButton(props: AddFoodButtonProps): ReactElement {
   return <AddFoodButton {...props} method="speak" />;
 }
 

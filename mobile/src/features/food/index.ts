@@ -1,6 +1,5 @@
-export { SpeakButton } from './AddFoodButtons';
 export { FoodDayScreen } from './day/FoodDayScreen';
-export { FoodCard } from './FoodCard';
+export { foodTracker } from './foodTracker';
 export { FoodGoalsScreen } from './FoodGoalsScreen';
 export { formatItemNutrition, formatItemsSummary } from './formatting';
 export { CustomFoodSheet } from './library/CustomFoodSheet';

@@ -1,26 +1,59 @@
-import type { ReactElement } from 'react';
-import { useProfile } from '@/data';
-import { RowGroup, ScreenLayout } from '@/design';
-import { NoTrackersCard } from '@/features/common';
-import { RecipesRow } from '@/features/recipes';
+import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StorePausedContext, useProfile, useToday } from '@/data';
+import { ActionButton, ScreenLayout } from '@/design';
+import { HistoryGate, NoTrackersCard } from '@/features/common';
+import { joinLabelParts } from '@/i18n/common';
 import { logText } from '@/i18n/log';
-import { LogOptionCard } from './LogOptionCard';
-import { LOG_OPTIONS } from './logOptions';
+import { Diary } from './diary/Diary';
+import { LogTiles } from './LogTiles';
+import { TrackerLinks } from './TrackerLinks';
+import { listTrackerLogs } from './trackerLogs';
 
 export function LogScreen(): ReactElement {
-  const { enabledFeatures } = useProfile();
-  const options = LOG_OPTIONS.filter(({ tracker }) => enabledFeatures.includes(tracker));
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const logs = listTrackerLogs(useProfile());
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  // A selection lapses when the date rolls over, so that new entries go to the new day.
+  const date = selection.selectedOn === today ? selection.date : today;
+  const selectDate = (nextDate: LocalDate): void =>
+    setSelection({ date: nextDate, selectedOn: today });
+
+  if (logs.length === 0) {
+    return (
+      <ScreenLayout isTab title={logText.title}>
+        <NoTrackersCard />
+      </ScreenLayout>
+    );
+  }
+  const dayText = logText.formatForDay(formatCompactDate(date, today));
   return (
-    <ScreenLayout isTab title={logText.title}>
-      {options.length === 0 && <NoTrackersCard />}
-      {options.map((option) => (
-        <LogOptionCard key={option.title} option={option} />
-      ))}
-      {enabledFeatures.includes('food') && (
-        <RowGroup>
-          <RecipesRow />
-        </RowGroup>
-      )}
+    <ScreenLayout
+      isTab
+      title={logText.title}
+      headerTrailing={
+        date < today && (
+          <ActionButton
+            label={dayText}
+            accessibilityLabel={joinLabelParts(dayText, logText.backToToday)}
+            icon={X}
+            size="compact"
+            onPress={() => selectDate(today)}
+          />
+        )
+      }
+    >
+      <LogTiles logs={logs} date={date} today={today} />
+      <HistoryGate>
+        {/* A hidden diary does no work when an entry is logged elsewhere. */}
+        <StorePausedContext value={!isFocused}>
+          <Diary logs={logs} date={date} today={today} onSelectDate={selectDate} />
+        </StorePausedContext>
+      </HistoryGate>
+      <TrackerLinks logs={logs} />
     </ScreenLayout>
   );
 }

@@ -2,7 +2,6 @@ export { WorkoutDetailsScreen } from './detail/WorkoutDetailsScreen';
 export { WorkoutEntryScreen } from './entry/WorkoutEntryScreen';
 export { movementTracker } from './movementTracker';
 export { MovementOverviewScreen } from './overview/MovementOverviewScreen';
-export { RecordButton } from './recording/RecordButton';
 export { RecordingScreen } from './recording/RecordingScreen';
 export { recordingTask } from './recording/recordingTask';
 export { getWorkoutRecorder } from './recording/workoutRecorder';

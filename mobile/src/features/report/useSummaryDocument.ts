@@ -16,7 +16,10 @@ export function useSummaryDocument({
   const doses = useRecords('doseEntry');
   const readings = useRecords('weightReading', { startDate });
   const checkins = useRecords('wellbeingCheckin', { startDate });
-  if (doses.isLoading || readings.isLoading || checkins.isLoading) return null;
+  const symptomEntries = useRecords('symptomEntry', { startDate });
+  const customSymptoms = useRecords('customSymptom');
+  if (doses.isLoading || readings.isLoading || checkins.isLoading || symptomEntries.isLoading)
+    return null;
   return createSummaryDocument(
     {
       profile,
@@ -26,6 +29,8 @@ export function useSummaryDocument({
       doses: doses.records,
       weights: filterReadingsByKind(readings.records, 'weight'),
       checkins: checkins.records,
+      symptomEntries: symptomEntries.records,
+      customSymptoms: customSymptoms.records,
     },
     listAvailableSections(profile.enabledFeatures).filter((name) => includedSections[name]),
   );

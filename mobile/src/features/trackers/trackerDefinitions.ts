@@ -1,6 +1,6 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import type { TrackerDefinition } from '@/features/common';
-import { foodTracker } from './foodTracker';
+import { foodTracker } from '@/features/food';
 import { medicationTracker } from '@/features/medication';
 import { movementTracker } from '@/features/movement';
 import { waterTracker } from '@/features/water';

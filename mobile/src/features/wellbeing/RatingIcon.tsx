@@ -12,6 +12,16 @@ const MOUTH_PATHS = [
   'M7.5 13.5H16.5A4.5 4.5 0 0 1 7.5 13.5Z',
 ];
 const CHARGE_WIDTH_PER_RATING = 2.8;
+const PORTION_RADIUS_PER_RATING = 1.45;
+/** Position and relative height of each bar of the sound wave. */
+const WAVE_BARS = [
+  [4, 0.4],
+  [8, 0.75],
+  [12, 1],
+  [16, 0.6],
+  [20, 0.35],
+] as const;
+const WAVE_HEIGHT_PER_RATING = 5;
 
 interface RatingIconProps {
   scale: CheckinScale;
@@ -20,7 +30,60 @@ interface RatingIconProps {
   color?: ColorName;
 }
 
-/** A face for mood and a battery for energy. The shape, not the colour, shows the rating. */
+function RatingShape({
+  scale,
+  rating,
+  tint,
+}: Pick<RatingIconProps, 'scale' | 'rating'> & { tint: string }): ReactElement {
+  switch (scale) {
+    case 'mood':
+      return (
+        <>
+          <Circle cx={12} cy={12} r={10} />
+          <Path d="M9 8.8V10M15 8.8V10" />
+          <Path d={MOUTH_PATHS[rating - 1]} />
+        </>
+      );
+    case 'energy':
+      return (
+        <>
+          <Rect x={1.5} y={6} width={19} height={12} rx={3} />
+          <Path d="M23 10.5V13.5" />
+          <Rect
+            x={4}
+            y={8.5}
+            width={rating * CHARGE_WIDTH_PER_RATING}
+            height={7}
+            rx={1}
+            fill={tint}
+            stroke="none"
+          />
+        </>
+      );
+    case 'appetite':
+      return (
+        <>
+          <Circle cx={12} cy={12} r={10} />
+          <Circle
+            cx={12}
+            cy={12}
+            r={rating * PORTION_RADIUS_PER_RATING}
+            fill={tint}
+            stroke="none"
+          />
+        </>
+      );
+    case 'foodNoise': {
+      const barPaths = WAVE_BARS.map(([x, fraction]) => {
+        const height = (rating - 1) * WAVE_HEIGHT_PER_RATING * fraction + 0.1;
+        return `M${x} ${12 - height / 2}v${height}`;
+      });
+      return <Path d={barPaths.join('')} strokeWidth={2} />;
+    }
+  }
+}
+
+/** A face, battery, plate or sound wave. The shape, not the colour, shows the rating. */
 export function RatingIcon({
   scale,
   rating,
@@ -40,27 +103,7 @@ export function RatingIcon({
       strokeLinejoin="round"
       aria-hidden
     >
-      {scale === 'mood' ? (
-        <>
-          <Circle cx={12} cy={12} r={10} />
-          <Path d="M9 8.8V10M15 8.8V10" />
-          <Path d={MOUTH_PATHS[rating - 1]} />
-        </>
-      ) : (
-        <>
-          <Rect x={1.5} y={6} width={19} height={12} rx={3} />
-          <Path d="M23 10.5V13.5" />
-          <Rect
-            x={4}
-            y={8.5}
-            width={rating * CHARGE_WIDTH_PER_RATING}
-            height={7}
-            rx={1}
-            fill={tint}
-            stroke="none"
-          />
-        </>
-      )}
+      <RatingShape scale={scale} rating={rating} tint={tint} />
     </Svg>
   );
 }

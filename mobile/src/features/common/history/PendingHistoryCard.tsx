@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { selectReceivedRecordCount, useActiveSession, useStoreState, useSyncStatus } from '@/data';
@@ -12,6 +12,7 @@ const text = historyText.pending;
 export function PendingHistoryCard(): ReactElement {
   const { syncEngine } = useActiveSession();
   const { settledPhase } = useSyncStatus();
+  const isLogTab = usePathname() === '/log';
   const recordCount = useStoreState(selectReceivedRecordCount);
   const recoveryAction =
     settledPhase === 'unauthorized'
@@ -25,7 +26,7 @@ export function PendingHistoryCard(): ReactElement {
       {settledPhase !== 'idle' && (
         <NoticeBanner message={text[settledPhase]} action={recoveryAction} />
       )}
-      <ActionButton label={text.log} onPress={() => router.navigate('/log')} />
+      {!isLogTab && <ActionButton label={text.log} onPress={() => router.navigate('/log')} />}
     </SurfaceCard>
   );
 }

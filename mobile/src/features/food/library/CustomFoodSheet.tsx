@@ -11,7 +11,7 @@ import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
 import { formatAmountInput } from '../formatting';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '@/features/common';
 import { ProductCredit } from '../product/ProductCredit';
 import { LabelFields } from './LabelFields';
 

@@ -8,7 +8,7 @@ import { FieldFrame, FormTextField } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '@/features/common';
 import { MealItemList } from '../portion/MealItemList';
 
 interface SavedMealSheetProps {

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { OptionGroup } from '@/design';
 import { foodText } from '@/i18n/food';
 import { formatMetricAmount } from '../formatting';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '@/features/common';
 import { AmountStepper } from './AmountStepper';
 import type { ItemSheetProps } from './itemSheetProps';
 import { NutritionPanel } from './NutritionPanel';

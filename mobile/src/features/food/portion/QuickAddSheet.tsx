@@ -7,7 +7,7 @@ import { AdaptiveRow, FormTextField } from '@/design';
 import { foodText } from '@/i18n/food';
 import { formatAmountInput } from '../formatting';
 import { FormNutrientField } from '../FormNutrientField';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '@/features/common';
 import type { ItemSheetProps } from './itemSheetProps';
 
 const NEW_ITEM_FIELDS = {

@@ -1,5 +1,5 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import type { FormSheetProps } from '../FormSheet';
+import type { FormSheetProps } from '@/features/common';
 
 /** `children` are further fields, and `hasUnsavedInput` says whether they have changed. */
 export interface ItemSheetProps extends Omit<FormSheetProps, 'title' | 'onSubmit'> {

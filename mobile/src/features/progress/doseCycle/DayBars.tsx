@@ -1,37 +1,30 @@
-import type { DoseCycleDay } from '@cairnwell/core/progress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, spaces, SurfaceCard, Typography, useIsStackedLayout } from '@/design';
-import { progressText } from '@/i18n/progress';
+import type { NamedDayGroup } from './groupings';
 
 interface DayBarsProps {
   title: string;
-  days: readonly DoseCycleDay[];
-  getBar: (day: DoseCycleDay) => { fraction: number; text: string };
+  groups: readonly NamedDayGroup[];
+  getBar: (group: NamedDayGroup) => { fraction: number; text: string };
 }
 
-/** One bar for each day since a dose. */
-export function DayBars({ title, days, getBar }: DayBarsProps): ReactElement {
+/** One bar for each group of days. */
+export function DayBars({ title, groups, getBar }: DayBarsProps): ReactElement {
   const isStacked = useIsStackedLayout();
   return (
     <SurfaceCard>
       <Typography variant="label">{title}</Typography>
-      {days.map((day) => {
-        const dayName = progressText.doseCycle.formatDay(day.dayOffset, day.includesLaterDays);
-        const { fraction, text } = getBar(day);
+      {groups.map((group) => {
+        const { name } = group;
+        const { fraction, text } = getBar(group);
         return (
-          <View
-            key={day.dayOffset}
-            accessible
-            role="img"
-            aria-label={`${dayName}: ${text}`}
-            style={styles.bar}
-          >
+          <View key={name} accessible role="img" aria-label={`${name}: ${text}`} style={styles.bar}>
             <View style={!isStacked && styles.labelRow}>
-              <Typography variant="captionStrong">{dayName}</Typography>
+              <Typography variant="captionStrong">{name}</Typography>
               <Typography variant="caption">{text}</Typography>
             </View>
-            <ProgressBar label={dayName} fraction={fraction} color="wellbeing" />
+            <ProgressBar label={name} fraction={fraction} color="wellbeing" />
           </View>
         );
       })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { trackerIcons } from '@/design';
-import { progressText } from '@/i18n/progress';
+import { doseCycleText } from '@/i18n/doseCycle';
 import { LinkCard } from '../LinkCard';
 import { useDoseCycle } from './useDoseCycle';
 
@@ -8,7 +8,7 @@ export function DoseCycleLink(): ReactElement | null {
   if (!useDoseCycle().cycle) return null;
   return (
     <LinkCard
-      title={progressText.doseCycle.link}
+      title={doseCycleText.link}
       icon={trackerIcons.wellbeing}
       color="wellbeing"
       href="/how-you-felt"

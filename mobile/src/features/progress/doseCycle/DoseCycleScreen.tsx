@@ -1,13 +1,20 @@
-import type { Symptom } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
 import {
   DOSE_CYCLE_WINDOW_DAY_COUNT,
-  MIN_DOSE_CYCLE_CHECKIN_COUNT,
+  MIN_DOSE_CYCLE_DAY_COUNT,
   MIN_DOSE_CYCLE_DOSE_COUNT,
   type DoseCycle,
 } from '@cairnwell/core/progress';
-import { CHECKIN_RATINGS, type CheckinScale } from '@cairnwell/core/wellbeing';
+import {
+  averageRating,
+  CHECKIN_RATINGS,
+  CHECKIN_SCALES,
+  countSymptomDays,
+  getSymptomKey,
+  type CheckinScale,
+} from '@cairnwell/core/wellbeing';
 import { useState, type ReactElement } from 'react';
+import { useRecords, useToday } from '@/data';
 import {
   LoadingIndicator,
   NoticeBanner,
@@ -19,70 +26,120 @@ import {
   trackerIcons,
   Typography,
 } from '@/design';
-import { progressText } from '@/i18n/progress';
-import { scaleNames, symptomNames } from '@/i18n/wellbeing';
+import { HelpLinks } from '@/features/wellbeing';
+import { doseCycleText as text } from '@/i18n/doseCycle';
+import { formatSymptomName, scaleNames } from '@/i18n/wellbeing';
 import { DayBars } from './DayBars';
+import { listGroupings, type NamedDayGroup } from './groupings';
 import { useDoseCycle } from './useDoseCycle';
 
-const text = progressText.doseCycle;
-const SCALES: readonly CheckinScale[] = ['mood', 'energy'];
+interface BarsProps {
+  cycle: DoseCycle;
+  groups: readonly NamedDayGroup[];
+}
 
-function SymptomBars({ cycle }: { cycle: DoseCycle }): ReactElement {
-  const [chosenSymptom, setChosenSymptom] = useState<Symptom>();
-  const total =
-    cycle.symptoms.find(({ symptom }) => symptom === chosenSymptom) ?? cycle.symptoms[0];
+function SymptomBars({ cycle, groups }: BarsProps): ReactElement {
+  const customSymptoms = useRecords('customSymptom').records;
+  const [chosenKey, setChosenKey] = useState<string>();
+  const counts = countSymptomDays(cycle.symptoms);
+  const total = counts.find((count) => getSymptomKey(count) === chosenKey) ?? counts[0];
   if (!total)
     return (
       <SurfaceCard>
         <Typography>{text.noSymptoms}</Typography>
       </SurfaceCard>
     );
+  const key = getSymptomKey(total);
   return (
     <>
       <OptionGroup
         label={text.symptomChoice}
-        options={cycle.symptoms.map(({ symptom, count }) => ({
-          value: symptom,
-          label: `${symptomNames[symptom]} · ${count}`,
+        options={counts.map((count) => ({
+          value: getSymptomKey(count),
+          label: `${formatSymptomName(count, customSymptoms)} · ${count.dayCount}`,
         }))}
-        value={total.symptom}
-        onChange={setChosenSymptom}
+        value={key}
+        onChange={setChosenKey}
       />
       <DayBars
         title={text.formatSymptomTotal(
-          symptomNames[total.symptom],
-          total.count,
-          cycle.checkinCount,
+          formatSymptomName(total, customSymptoms),
+          total.dayCount,
+          cycle.dayCount,
         )}
-        days={cycle.days}
-        getBar={({ symptoms, checkinCount }) => {
-          const count = symptoms.find(({ symptom }) => symptom === total.symptom)?.count ?? 0;
-          return { fraction: count / checkinCount, text: text.formatShare(count, checkinCount) };
+        groups={groups}
+        getBar={({ symptoms, dayCount }) => {
+          const count = symptoms.filter((symptom) => getSymptomKey(symptom) === key).length;
+          return { fraction: count / dayCount, text: text.formatShare(count, dayCount) };
         }}
       />
     </>
   );
 }
 
-function RatingBars({ cycle }: { cycle: DoseCycle }): ReactElement {
-  const [scale, setScale] = useState<CheckinScale>('mood');
+function RatingBars({ cycle, groups }: BarsProps): ReactElement {
+  const [scale, setScale] = useState<CheckinScale>(
+    averageRating(cycle.checkins, 'appetite') ? 'appetite' : 'mood',
+  );
+  const total = averageRating(cycle.checkins, scale);
   return (
     <>
       <OptionGroup
         label={text.ratingChoice}
         appearance="segments"
-        options={SCALES.map((value) => ({ value, label: scaleNames[value] }))}
+        options={CHECKIN_SCALES.map((value) => ({ value, label: scaleNames[value] }))}
         value={scale}
         onChange={setScale}
       />
-      <DayBars
-        title={text.formatRatingTotal(scaleNames[scale], formatNumber(cycle[scale], 1))}
-        days={cycle.days}
-        getBar={(day) => ({
-          fraction: day[scale] / CHECKIN_RATINGS.length,
-          text: text.formatAverage(formatNumber(day[scale], 1), day.checkinCount),
-        })}
+      {total ? (
+        <DayBars
+          title={text.formatRatingTotal(scaleNames[scale], formatNumber(total.average, 1))}
+          groups={groups}
+          getBar={({ checkins }) => {
+            const rating = averageRating(checkins, scale);
+            if (!rating) return { fraction: 0, text: text.notRated };
+            return {
+              fraction: rating.average / CHECKIN_RATINGS.length,
+              text: text.formatAverage(formatNumber(rating.average, 1), rating.checkinCount),
+            };
+          }}
+        />
+      ) : (
+        <SurfaceCard>
+          <Typography>{text.formatNoRatings(scaleNames[scale])}</Typography>
+        </SurfaceCard>
+      )}
+    </>
+  );
+}
+
+function DoseCycleContent({ cycle }: { cycle: DoseCycle }): ReactElement {
+  const groupings = listGroupings(cycle, useToday());
+  const [chosenLabel, setChosenLabel] = useState<string>();
+  const grouping = groupings.find(({ label }) => label === chosenLabel) ?? groupings[0];
+  const groups = grouping?.groups ?? [];
+  return (
+    <>
+      <NoticeBanner
+        message={text.formatBasis(
+          cycle.loggedDayCount,
+          cycle.doseCount,
+          DOSE_CYCLE_WINDOW_DAY_COUNT,
+        )}
       />
+      {groupings.length > 1 && (
+        <OptionGroup
+          label={text.groupingChoice}
+          appearance="segments"
+          options={groupings.map(({ label }) => ({ value: label, label }))}
+          value={grouping?.label}
+          onChange={setChosenLabel}
+        />
+      )}
+      <SectionTitle>{text.symptoms}</SectionTitle>
+      <SymptomBars cycle={cycle} groups={groups} />
+      <SectionTitle>{text.ratings}</SectionTitle>
+      <RatingBars cycle={cycle} groups={groups} />
     </>
   );
 }
@@ -98,28 +155,12 @@ export function DoseCycleScreen(): ReactElement {
             icon={trackerIcons.wellbeing}
             color="wellbeing"
             title={text.emptyTitle}
-            message={text.formatEmptyMessage(
-              MIN_DOSE_CYCLE_CHECKIN_COUNT,
-              MIN_DOSE_CYCLE_DOSE_COUNT,
-            )}
+            message={text.formatEmptyMessage(MIN_DOSE_CYCLE_DAY_COUNT, MIN_DOSE_CYCLE_DOSE_COUNT)}
           />
         </SurfaceCard>
       )}
-      {cycle && (
-        <>
-          <NoticeBanner
-            message={text.formatBasis(
-              cycle.checkinCount,
-              cycle.doseCount,
-              DOSE_CYCLE_WINDOW_DAY_COUNT,
-            )}
-          />
-          <SectionTitle>{text.symptoms}</SectionTitle>
-          <SymptomBars cycle={cycle} />
-          <SectionTitle>{text.ratings}</SectionTitle>
-          <RatingBars cycle={cycle} />
-        </>
-      )}
+      {cycle && <DoseCycleContent cycle={cycle} />}
+      <HelpLinks />
     </ScreenLayout>
   );
 }

@@ -11,13 +11,21 @@ import { useIsTrackerEnabled, useRecords, useToday } from '@/data';
 export function useDoseCycle(): { cycle: DoseCycle | null; isLoading: boolean } {
   const isMedicationEnabled = useIsTrackerEnabled('medication');
   const isWellbeingEnabled = useIsTrackerEnabled('wellbeing');
-  const startDate = addDays(useToday(), 1 - DOSE_CYCLE_WINDOW_DAY_COUNT);
+  const today = useToday();
+  const startDate = addDays(today, 1 - DOSE_CYCLE_WINDOW_DAY_COUNT);
   const plans = useRecords('medicationPlan');
   const doses = useRecords('doseEntry', {
     startDate: addDays(startDate, -INTERVAL_DAYS_RANGE.max),
   });
   const checkins = useRecords('wellbeingCheckin', { startDate });
-  const isLoading = doses.isLoading || checkins.isLoading;
+  const symptomEntries = useRecords('symptomEntry', { startDate });
+  const isLoading = doses.isLoading || checkins.isLoading || symptomEntries.isLoading;
   if (isLoading || !isMedicationEnabled || !isWellbeingEnabled) return { cycle: null, isLoading };
-  return { cycle: summarizeDoseCycle(plans.records, doses.records, checkins.records), isLoading };
+  const sources = {
+    plans: plans.records,
+    doses: doses.records,
+    checkins: checkins.records,
+    symptomEntries: symptomEntries.records,
+  };
+  return { cycle: summarizeDoseCycle(sources, today), isLoading };
 }

@@ -1,4 +1,10 @@
-import type { MedicationPlan, Profile, WellbeingCheckin } from '@cairnwell/core/entities';
+import type {
+  CustomSymptom,
+  MedicationPlan,
+  Profile,
+  SymptomEntry,
+  WellbeingCheckin,
+} from '@cairnwell/core/entities';
 import type { ReportDocument, ReportSection } from '@cairnwell/core/report';
 import type { LocalDate } from '@cairnwell/core/time';
 import dayjs from 'dayjs';
@@ -13,6 +19,8 @@ export interface ReportSources extends TimelineSources {
   profile: Profile;
   plans: readonly MedicationPlan[];
   checkins: readonly WellbeingCheckin[];
+  symptomEntries: readonly SymptomEntry[];
+  customSymptoms: readonly CustomSymptom[];
 }
 
 /** Returns "8 Mar 2027". A document is read later, so a date is never relative or without a year. */

@@ -1,41 +1,81 @@
+import { getRecordDate } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
-import { summarizeCheckins } from '@cairnwell/core/progress';
-import { progressText } from '@/i18n/progress';
+import { countDaysBetween } from '@cairnwell/core/time';
+import {
+  averageRating,
+  CHECKIN_RATINGS,
+  CHECKIN_SCALES,
+  countSymptomDays,
+  listDaySymptoms,
+} from '@cairnwell/core/wellbeing';
+import { formatCount } from '@/i18n/common';
 import { reportSectionNames, reportText } from '@/i18n/report';
-import { symptomNames } from '@/i18n/wellbeing';
+import {
+  formatRating,
+  formatSymptomName,
+  scaleNames,
+  severityNames,
+  wellbeingReportText as text,
+} from '@/i18n/wellbeing';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
 
-export function createSymptomsSection({ checkins }: ReportSources): SummarySection {
-  const text = reportText.symptoms;
+export function createSymptomsSection({
+  checkins,
+  symptomEntries,
+  customSymptoms,
+}: ReportSources): SummarySection {
   const title = reportSectionNames.symptoms;
-  if (checkins.length === 0) return { title, message: text.empty };
-  const { checkinCount, mood, energy, symptoms } = summarizeCheckins(checkins);
+  if (checkins.length + symptomEntries.length === 0) return { title, message: text.empty };
+  const daySymptoms = listDaySymptoms(checkins, symptomEntries);
   const facts = [
-    { label: text.checkins, value: formatNumber(checkinCount) },
-    { label: text.averageMood, value: text.formatRating(formatNumber(mood, 1)) },
-    { label: text.averageEnergy, value: text.formatRating(formatNumber(energy, 1)) },
+    ...countSymptomDays(daySymptoms).map((count) => ({
+      label: formatSymptomName(count, customSymptoms),
+      value: formatCount(count.dayCount, 'day'),
+      detail: text.formatLastDate(formatReportDate(count.lastDate)),
+    })),
+    ...CHECKIN_SCALES.flatMap((scale) => {
+      const rating = averageRating(checkins, scale);
+      if (!rating) return [];
+      return {
+        label: text.formatAverageLabel(scaleNames[scale]),
+        value: text.formatAverage(formatNumber(rating.average, 1)),
+        detail: text.formatBasis(rating.checkinCount, formatRating(scale, CHECKIN_RATINGS.length)),
+      };
+    }),
   ];
-  if (symptoms.length === 0) return { title, facts, message: text.none };
+  if (daySymptoms.length === 0) return { title, facts, message: text.none };
   const columns = [
-    { title: text.symptom, widthPercent: 34 },
-    { title: text.count, widthPercent: 34 },
-    { title: text.lastDate, widthPercent: 32 },
+    { title: reportText.date, widthPercent: 30 },
+    { title: text.symptom, widthPercent: 36 },
+    { title: text.severity, widthPercent: 34 },
   ];
-  const rows = symptoms.map(({ symptom, count, lastDate }) => [
-    symptomNames[symptom],
-    progressText.doseCycle.formatShare(count, checkinCount),
-    formatReportDate(lastDate),
+  const rows = daySymptoms.map((day) => [
+    formatReportDate(day.date),
+    formatSymptomName(day, customSymptoms),
+    day.severities.map((severity) => severityNames[severity]).join(', ') || text.notRated,
   ]);
-  return { title, facts, table: { columns, rows } };
+  return { title, facts, table: { columns, rows: rows.reverse() } };
 }
 
-export function createNotesSection({ checkins }: ReportSources): SummarySection {
-  const text = reportText.notes;
-  const rows = checkins.flatMap(({ date, note }) => (note ? [[formatReportDate(date), note]] : []));
-  if (rows.length === 0) return { title: text.title, message: text.empty };
+export function createNotesSection({
+  checkins,
+  symptomEntries,
+  customSymptoms,
+}: ReportSources): SummarySection {
+  const rows = [
+    ...checkins,
+    ...symptomEntries.map((entry) => ({
+      date: getRecordDate('symptomEntry', entry),
+      note: entry.note && `${formatSymptomName(entry, customSymptoms)}: ${entry.note}`,
+    })),
+  ]
+    .flatMap(({ date, note }) => (note ? { date, note } : []))
+    .sort((first, second) => countDaysBetween(first.date, second.date))
+    .map(({ date, note }) => [formatReportDate(date), note]);
+  if (rows.length === 0) return { title: text.notesTitle, message: text.noNotes };
   const columns = [
     { title: reportText.date, widthPercent: 22 },
     { title: text.note, widthPercent: 78 },
   ];
-  return { title: text.title, table: { columns, rows: rows.reverse() } };
+  return { title: text.notesTitle, table: { columns, rows } };
 }

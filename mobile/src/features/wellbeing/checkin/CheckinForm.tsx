@@ -1,16 +1,20 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useProfile } from '@/data';
 import {
   ActionButton,
   DayNavigator,
   FormTextField,
   IconButton,
+  RowGroup,
   ScreenLayout,
   SurfaceCard,
+  SwitchRow,
 } from '@/design';
 import { wellbeingText as text } from '@/i18n/wellbeing';
-import { HelpLink } from '../HelpLink';
+import { HelpLinks } from '../HelpLinks';
 import { RatingField } from './RatingField';
 import { SymptomsField } from './SymptomsField';
 import { useCheckinForm, type CheckinDay } from './useCheckinForm';
@@ -24,6 +28,7 @@ interface CheckinFormProps {
 export function CheckinForm({ initialDay, today, onDirtyChange }: CheckinFormProps): ReactElement {
   const { date, checkin, control, isDirty, changeDate, submitForm, removeCheckin } =
     useCheckinForm(initialDay);
+  const { tracksPeriodDays } = useProfile();
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   return (
     <ScreenLayout
@@ -41,6 +46,26 @@ export function CheckinForm({ initialDay, today, onDirtyChange }: CheckinFormPro
         <RatingField control={control} scale="energy" />
       </SurfaceCard>
       <SurfaceCard>
+        <RatingField control={control} scale="appetite" />
+        <RatingField control={control} scale="foodNoise" hint={text.foodNoiseHint} />
+      </SurfaceCard>
+      {tracksPeriodDays && (
+        <RowGroup>
+          <Controller
+            control={control}
+            name="isPeriodDay"
+            render={({ field: { value, onChange } }) => (
+              <SwitchRow
+                title={text.periodDay}
+                titleVariant="label"
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
+        </RowGroup>
+      )}
+      <SurfaceCard>
         <SymptomsField control={control} />
         <FormTextField
           control={control}
@@ -50,7 +75,7 @@ export function CheckinForm({ initialDay, today, onDirtyChange }: CheckinFormPro
           multiline
         />
       </SurfaceCard>
-      <HelpLink />
+      <HelpLinks />
     </ScreenLayout>
   );
 }

@@ -11,6 +11,7 @@ import {
   Typography,
   useIsStackedLayout,
 } from '@/design';
+import { joinDetails } from '@/i18n/common';
 import { formatRating, scaleNames, wellbeingText } from '@/i18n/wellbeing';
 import { useServices } from '@/services';
 import { RatingIcon } from '../RatingIcon';
@@ -19,10 +20,11 @@ import type { CheckinFormControl } from './useCheckinForm';
 interface RatingFieldProps {
   control: CheckinFormControl;
   scale: CheckinScale;
+  hint?: string;
 }
 
 /** Five options in one row. Where their names would not fit, the chosen name is shown below. */
-export function RatingField({ control, scale }: RatingFieldProps): ReactElement {
+export function RatingField({ control, scale, hint }: RatingFieldProps): ReactElement {
   const styles = useStyles();
   const { system } = useServices();
   const isStacked = useIsStackedLayout();
@@ -39,7 +41,7 @@ export function RatingField({ control, scale }: RatingFieldProps): ReactElement 
   return (
     <FieldFrame
       label={scaleNames[scale]}
-      hint={isStacked && value ? formatRating(scale, value) : undefined}
+      hint={joinDetails(isStacked && value !== null && formatRating(scale, value), hint)}
       error={error?.message}
     >
       <View role="radiogroup" aria-label={scaleNames[scale]} style={styles.options}>

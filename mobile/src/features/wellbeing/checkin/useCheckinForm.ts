@@ -3,6 +3,7 @@ import type { LocalDate } from '@cairnwell/core/time';
 import {
   createCheckinFormSchema,
   getCheckinId,
+  hasAnyAnswer,
   type CheckinAnswers,
   type CheckinFormValues,
 } from '@cairnwell/core/wellbeing';
@@ -40,6 +41,9 @@ function buildFormValues(checkin: WellbeingCheckin | undefined): CheckinFormValu
   return {
     mood: checkin?.mood ?? null,
     energy: checkin?.energy ?? null,
+    appetite: checkin?.appetite ?? null,
+    foodNoise: checkin?.foodNoise ?? null,
+    isPeriodDay: checkin?.isPeriodDay ?? false,
     symptoms: checkin?.symptoms ?? [],
     note: checkin?.note ?? '',
   };
@@ -80,19 +84,13 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
     loadDay(nextDate).catch((error: unknown) => reportActionFailure(crashReporter, error));
   }
 
-  const submitForm = handleSubmit(
-    (answers) =>
-      saveAndClose(
-        [editRecord('wellbeingCheckin', checkinId, checkin ?? {}, { ...answers, date })],
-        {
-          message: wellbeingText.saved,
-        },
-      ),
-    // The ratings may have scrolled out of view, and cannot take focus as a text field does.
-    ({ mood, energy }) => {
-      if (mood ?? energy) showToast({ message: wellbeingText.ratingsMissing });
-    },
-  );
+  const submitForm = handleSubmit((answers) => {
+    if (!hasAnyAnswer(answers)) return showToast({ message: wellbeingText.answerMissing });
+    // An unanswered question is no change, so another device's answer to it survives.
+    const initialAnswers = checkin ?? { ...buildFormValues(undefined), note: null };
+    const change = editRecord('wellbeingCheckin', checkinId, initialAnswers, { ...answers, date });
+    return saveAndClose([change], { message: wellbeingText.saved });
+  });
 
   return {
     date,

@@ -2,9 +2,10 @@ import type { WellbeingCheckin } from '@cairnwell/core/entities';
 import { formatRelativeDate, type LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useProfile } from '@/data';
 import { MenuRow, spaces, Tag, Typography, WrapRow } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
-import { formatRatings, symptomNames } from '@/i18n/wellbeing';
+import { formatRatings, listCheckinTags } from '@/i18n/wellbeing';
 import { openCheckin } from '../openCheckin';
 
 interface CheckinRowProps {
@@ -15,18 +16,18 @@ interface CheckinRowProps {
 export function CheckinRow({ checkin, today }: CheckinRowProps): ReactElement {
   const title = formatRelativeDate(checkin.date, today);
   const ratings = formatRatings(checkin);
-  const symptoms = checkin.symptoms.map((symptom) => symptomNames[symptom]);
+  const tags = listCheckinTags(checkin, useProfile().tracksPeriodDays);
   return (
     <MenuRow
       title={title}
       subtitle={ratings}
-      accessibilityLabel={joinLabelParts(title, ratings, ...symptoms, checkin.note)}
+      accessibilityLabel={joinLabelParts(title, ratings, ...tags, checkin.note)}
       onPress={() => openCheckin(checkin.date)}
     >
-      {symptoms.length > 0 && (
+      {tags.length > 0 && (
         <WrapRow style={styles.detail}>
-          {symptoms.map((symptom) => (
-            <Tag key={symptom} label={symptom} />
+          {tags.map((tag) => (
+            <Tag key={tag} label={tag} />
           ))}
         </WrapRow>
       )}

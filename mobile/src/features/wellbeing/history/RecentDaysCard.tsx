@@ -1,4 +1,5 @@
 import { addDays, formatRelativeDate, formatWeekday, type LocalDate } from '@cairnwell/core/time';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,12 +42,15 @@ export function RecentDaysCard({ today }: { today: LocalDate }): ReactElement {
           return (
             <View key={date} style={styles.day}>
               <PressTarget
-                label={`${formatRelativeDate(date, today)}: ${checkin ? formatRatings(checkin) : text.noCheckin}`}
+                label={`${formatRelativeDate(date, today)}: ${checkin ? formatRatings(checkin) || text.checkedIn : text.noCheckin}`}
                 onPress={() => openCheckin(date)}
                 style={styles.target}
               >
                 {checkin ? (
                   <View style={[styles.column, styles.filledColumn]}>
+                    {(checkin.mood ?? checkin.energy) === null && (
+                      <Check size={20} color={colors.wellbeing} />
+                    )}
                     {checkin.mood !== null && (
                       <RatingIcon scale="mood" rating={checkin.mood} size={28} />
                     )}

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, BottomSheet } from '@/design';
-import { confirmDiscard } from '@/features/common';
+import { confirmDiscard } from './confirmDiscard';
 import { commonText } from '@/i18n/common';
 
 export interface FormSheetProps {

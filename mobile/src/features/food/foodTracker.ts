@@ -1,5 +1,5 @@
 import type { TrackerDefinition } from '@/features/common';
-import { FoodCard } from '@/features/food';
+import { FoodCard } from './FoodCard';
 import { foodLog } from './foodLog';
 
 export const foodTracker: TrackerDefinition = {

@@ -1,0 +1,1 @@
+export { SymptomEntryScreen as default } from '@/features/wellbeing';

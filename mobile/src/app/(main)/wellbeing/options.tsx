@@ -1,0 +1,1 @@
+export { WellbeingOptionsScreen as default } from '@/features/wellbeing';

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MenuRow, RowGroup } from '@/design';
+import { logText } from '@/i18n/log';
+import type { EnabledLog } from './trackerLogs';
+
+/** Reaches every tracker, also one that has no card on Simple Home. */
+export function TrackerLinks({ logs }: { logs: readonly EnabledLog[] }): ReactElement {
+  return (
+    <RowGroup title={logText.linksTitle}>
+      {logs.flatMap(({ tracker, links }) =>
+        links.map(({ title, icon, href }) => (
+          <MenuRow
+            key={title}
+            title={title}
+            icon={icon}
+            color={tracker}
+            onPress={() => router.navigate(href)}
+          />
+        )),
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Profile, Tracker } from '@cairnwell/core/entities';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { TrackerLog } from '@/features/common';
+import { listEnabledTrackers } from '@/features/trackers';
+
+export interface EnabledLog extends TrackerLog {
+  tracker: Tracker;
+}
+
+/** Removes medicine names, body weights and the treatment's icons. */
+function applyDiscreetMode(log: EnabledLog): EnabledLog {
+  const replaceIcon = <Item extends { icon: LucideIcon }>(item: Item): Item =>
+    log.tracker === 'medication' ? { ...item, icon: CalendarCheck } : item;
+  return {
+    ...log,
+    tiles: log.tiles.map(replaceIcon),
+    links: log.links.map(replaceIcon),
+    listEntries: (getRecords, profile) =>
+      log
+        .listEntries(getRecords, profile)
+        .map((entry) =>
+          entry.discreetTitle
+            ? { ...entry, title: entry.discreetTitle, details: undefined }
+            : entry,
+        )
+        .map(replaceIcon),
+  };
+}
+
+export function listTrackerLogs({ enabledFeatures, discreetMode }: Profile): EnabledLog[] {
+  const logs = listEnabledTrackers(enabledFeatures).map(({ tracker, getLog }) => ({
+    tracker,
+    ...getLog(),
+  }));
+  return discreetMode ? logs.map(applyDiscreetMode) : logs;
+}

@@ -1,0 +1,1 @@
+export { default as symptomIcon } from 'lucide-react-native/icons/activity';
