@@ -93,6 +93,7 @@ export function createFakeHealthStore(
     requestRoutePoints: async (externalId) => getRoute(externalId),
     async saveWorkout({ id, type, start, end, pauses, distanceM, route }) {
       if (!isGranted()) return false;
+      if (state.getState().samples.some(({ externalId }) => externalId === id)) return true;
       const pausedSec = sumPausedSec(pauses);
       const origin = { externalId: id, source: OWN_SOURCE_ID, sourceLabel: 'Cairnwell' };
       if (route.length > 0) setRoute(id, route);

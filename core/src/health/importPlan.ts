@@ -13,20 +13,22 @@ import {
 import { isEstimatedKind } from '../measurements';
 import { downsampleRoute } from '../movement/route';
 import { roundTo } from '../numbers';
-import { getUtcOffsetMinutes } from '../time';
+import { getUtcOffsetMinutes, type Timestamp } from '../time';
 import {
   isOwnSource,
   type HealthSample,
   type MeasurementSample,
   type ExerciseSample,
 } from './samples';
-import { isImportEnabled } from './sources';
+import { findSourceSetting } from './sources';
 
 export interface SampleImportPlan {
   readings: WeightReading[];
   workouts: Workout[];
   /** Samples that fail validation, such as a weight outside the allowed range. */
   skippedCount: number;
+  /** By the id of a disabled setting, the time of the oldest sample that it excluded. */
+  earliestExcludedTimes: Record<string, Timestamp>;
 }
 
 /** The id is equal on every device, so that a sample is stored once and its tombstone holds. */
@@ -64,7 +66,7 @@ function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
     ...sample,
     ...createRecordIdentity(sample),
     utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.start),
-    activityName: null,
+    activityName: sample.activityName ?? null,
     isDistancePartial: false,
     isSeparate: false,
     exercises: [],
@@ -73,14 +75,36 @@ function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
   } satisfies Workout).data;
 }
 
-/** Converts `samples` to records, omitting this app's own and those of a disabled source. */
+/** Converts `samples` to records, omitting this app's own and those of a disabled source or period. */
 export function planSampleImport(
   samples: readonly HealthSample[],
   settings: readonly SourceSetting[],
+  previousExcludedTimes: SampleImportPlan['earliestExcludedTimes'] = {},
 ): SampleImportPlan {
-  const plan: SampleImportPlan = { readings: [], workouts: [], skippedCount: 0 };
+  const earliestExcludedTimes = { ...previousExcludedTimes };
+  const plan: SampleImportPlan = {
+    readings: [],
+    workouts: [],
+    skippedCount: 0,
+    earliestExcludedTimes,
+  };
   for (const sample of samples) {
-    if (isOwnSource(sample.source) || !isImportEnabled(settings, sample.source, sample.kind))
+    if (isOwnSource(sample.source)) continue;
+    const setting = findSourceSetting(settings, sample.source, sample.kind);
+    const time = sample.kind === 'workout' ? sample.start : sample.measuredAt;
+    if (setting?.importEnabled === false) {
+      earliestExcludedTimes[setting.id] = Math.max(
+        0,
+        Math.min(time, earliestExcludedTimes[setting.id] ?? time),
+      );
+      continue;
+    }
+    // Release 1.0.0 enables a setting without closing its period.
+    if (
+      setting?.disabledPeriods.some(
+        ({ start, end }) => time >= start && time < (end ?? setting.updatedAt),
+      )
+    )
       continue;
     const record =
       sample.kind === 'workout' ? parseWorkoutSample(sample) : parseMeasurementSample(sample);

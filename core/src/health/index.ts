@@ -16,4 +16,11 @@ export {
   type SampleOrigin,
   type TimeInterval,
 } from './samples';
-export { deriveSourceSettingId, listConnectedSources } from './sources';
+export {
+  deriveSourceSettingId,
+  findSourceSetting,
+  getImportTracker,
+  listConnectedSources,
+  listMissingSourceSettings,
+  switchSourceSetting,
+} from './sources';

@@ -32,6 +32,8 @@ export interface TimeInterval {
 export interface ExerciseSample extends SampleOrigin, TimeInterval {
   kind: 'workout';
   type: WorkoutKind;
+  /** Narrows `type`, such as "Tennis". */
+  activityName?: string;
   pausedSec: number;
   distanceM: number | null;
 }

@@ -1,11 +1,18 @@
 import {
   deriveRecordId,
   IMPORT_KINDS,
+  type EntityFields,
   type ImportKind,
   type SourceSetting,
+  type Tracker,
   type WeightReading,
   type Workout,
 } from '../entities';
+import type { Timestamp } from '../time';
+
+const MAX_DISABLED_PERIOD_COUNT = 1000;
+
+type ImportedRecord = WeightReading | Workout;
 
 export interface ConnectedSource {
   source: string;
@@ -17,20 +24,77 @@ export function deriveSourceSettingId(source: string, kind: ImportKind): string 
   return deriveRecordId('sourceSetting', source, kind);
 }
 
-/** A source without a setting is imported. */
-export function isImportEnabled(
+function getImportKind(record: ImportedRecord): ImportKind {
+  return 'kind' in record ? record.kind : 'workout';
+}
+
+/** Returns the tracker that must be enabled for `kind` to be imported. */
+export function getImportTracker(kind: ImportKind): Tracker {
+  if (kind === 'workout') return 'movement';
+  return kind === 'bloodPressure' || kind === 'glucose' ? 'readings' : 'weight';
+}
+
+export function findSourceSetting(
   settings: readonly SourceSetting[],
   source: string,
   kind: ImportKind,
-): boolean {
-  return !settings.some(
-    (setting) => setting.source === source && setting.kind === kind && !setting.importEnabled,
-  );
+): SourceSetting | undefined {
+  return settings.find((setting) => setting.source === source && setting.kind === kind);
+}
+
+/** Returns an enabled setting for each source and kind without one, so that its switch outlives its records. */
+export function listMissingSourceSettings(
+  records: readonly ImportedRecord[],
+  settings: readonly SourceSetting[],
+): SourceSetting[] {
+  const allSettings = [...settings];
+  for (const record of records) {
+    const { source, sourceLabel } = record;
+    const kind = getImportKind(record);
+    if (record.externalId === null || findSourceSetting(allSettings, source, kind)) continue;
+    const identity = { id: deriveSourceSettingId(source, kind), updatedAt: 0 };
+    allSettings.push({
+      ...identity,
+      source,
+      sourceLabel,
+      kind,
+      importEnabled: true,
+      disabledPeriods: [],
+    });
+  }
+  return allSettings.slice(settings.length);
+}
+
+/**
+ * Opens or closes a disabled period. `earliestExcludedAt` is the time of the oldest sample that
+ * arrived during it, which can precede the switch.
+ */
+export function switchSourceSetting(
+  setting: SourceSetting | undefined,
+  importEnabled: boolean,
+  now: Timestamp,
+  earliestExcludedAt: Timestamp = now,
+): Pick<EntityFields<'sourceSetting'>, 'importEnabled' | 'disabledPeriods'> {
+  const periods = setting?.disabledPeriods ?? [];
+  // A setting that release 1.0.0 disabled has no period.
+  const disabledAt =
+    periods.find(({ end }) => end === null)?.start ??
+    (setting?.importEnabled === false ? setting.updatedAt : now);
+  const period = {
+    start: Math.min(disabledAt, earliestExcludedAt),
+    end: importEnabled ? now : null,
+  };
+  return {
+    importEnabled,
+    disabledPeriods: [...periods.filter(({ end }) => end !== null), period].slice(
+      -MAX_DISABLED_PERIOD_COUNT,
+    ),
+  };
 }
 
 /** Lists, by label, each source that has an imported record or a setting. */
 export function listConnectedSources(
-  records: readonly (WeightReading | Workout)[],
+  records: readonly ImportedRecord[],
   settings: readonly SourceSetting[],
 ): ConnectedSource[] {
   const sources = new Map<string, { label: string; recordCounts: Map<ImportKind, number> }>();
@@ -47,7 +111,7 @@ export function listConnectedSources(
 
   for (const setting of settings) addCount(setting, setting.kind, 0);
   for (const record of records) {
-    if (record.externalId !== null) addCount(record, 'kind' in record ? record.kind : 'workout', 1);
+    if (record.externalId !== null) addCount(record, getImportKind(record), 1);
   }
   return [...sources]
     .map(([source, { label, recordCounts }]) => ({
@@ -55,7 +119,7 @@ export function listConnectedSources(
       label,
       kinds: IMPORT_KINDS.filter((kind) => recordCounts.has(kind)).map((kind) => ({
         kind,
-        isEnabled: isImportEnabled(settings, source, kind),
+        isEnabled: findSourceSetting(settings, source, kind)?.importEnabled ?? true,
         recordCount: recordCounts.get(kind) ?? 0,
       })),
     }))

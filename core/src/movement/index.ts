@@ -32,5 +32,6 @@ export {
   listActiveIntervals,
   listDailyWorkoutTotals,
   sumPausedSec,
+  toExportedWorkout,
   type WorkoutWeek,
 } from './workouts';

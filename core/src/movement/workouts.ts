@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { EntityFields, Workout } from '../entities';
+import type { EntityFields, TrackPoint, Workout } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
 import { mergeOverlappingWorkouts } from './overlaps';
@@ -90,6 +90,19 @@ export function createWorkoutFields(
     sourceLabel: null,
     externalId: null,
   };
+}
+
+/** Omits a partial distance, from which the health store would derive a false pace. */
+export function toExportedWorkout(
+  workout: Workout,
+  pauses: readonly TimeInterval[],
+  route: readonly TrackPoint[],
+): CompletedWorkout {
+  const { id, type, start, end, pausedSec, original } = workout;
+  // An edit can move a workout away from the times of its pauses.
+  const finalPauses = pausedSec > 0 ? [{ start: end - pausedSec * SECOND_MS, end }] : [];
+  const distanceM = workout.isDistancePartial ? null : workout.distanceM;
+  return { id, type, start, end, pauses: original ? finalPauses : pauses, distanceM, route };
 }
 
 /** Returns the totals of each day of the week, Monday first. */

@@ -19,6 +19,22 @@ export const androidSourceNames = new Map([
   ['fi.polar.polarflow', 'Polar Flow'],
 ]);
 
+/** Replaces a health store's own name for an activity, given in lower case. */
+export const activityNames = new Map([
+  ['biking stationary', 'Exercise bike'],
+  ['elliptical', 'Cross-trainer'],
+  ['football american', 'American football'],
+  ['football australian', 'Australian football'],
+  ['high intensity interval training', 'HIIT'],
+  ['hiking', 'Hike'],
+  ['jump rope', 'Skipping'],
+  ['running treadmill', 'Treadmill run'],
+  ['soccer', 'Football'],
+  ['swim bike run', 'Triathlon'],
+  ['swimming open water', 'Open-water swim'],
+  ['track and field', 'Athletics'],
+]);
+
 export const healthText = {
   title: 'Connected sources',
   accessNames: {
@@ -34,6 +50,8 @@ export const healthText = {
   manageAccess: 'Manage access',
   importNow: 'Import now',
   importFinished: 'Everything is up to date',
+  formatLeftOut: (trackerNames: readonly string[]): string =>
+    `Nothing was imported for ${trackerNames.join(' or ')}, which you’ve turned off in Settings`,
   importFailed: 'Some data couldn’t be imported. Cairnwell will try again when you next open it.',
   workouts: 'Workouts',
   formatPromptTitle: (storeName: string): string => `Connect ${storeName}`,
@@ -44,7 +62,8 @@ export const healthText = {
   formatNotGranted: (storeName: string): string => `No access to ${storeName}`,
   formatUnavailable: (storeName: string): string =>
     `${storeName} isn’t on this phone, or needs an update. You can still add readings and workouts yourself.`,
-  switchNotice: 'Turning a source off stops future imports. What you already have stays.',
+  switchNotice:
+    'Turning a source off keeps out whatever it records until you turn it on again. What you already have stays.',
   empty: {
     title: 'No sources yet',
     formatMessage: (storeName: string): string =>

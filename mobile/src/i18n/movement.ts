@@ -92,6 +92,7 @@ export const recordingText = {
   searching: 'Finding your location…',
   tracking: 'Mapping your route. You can lock your screen.',
   interrupted: 'Cairnwell was closed, so your workout was paused. Everything up to then is here.',
+  cancelInterruption: 'I kept going',
   discard: {
     title: 'Discard this workout?',
     message: 'Its time and route will not be saved.',

@@ -41,6 +41,6 @@ export interface HealthStore {
   readRoutePoints(externalId: string): Promise<TrackPoint[] | 'consentRequired'>;
   /** Prompts for one route, so call it from a tap. Empty when the user refuses. */
   requestRoutePoints(externalId: string): Promise<TrackPoint[]>;
-  /** Writes under this app's source id. Resolves with false when writing is not permitted. */
+  /** Writes under this app's source id, once per `id`. Resolves with false when writing is not permitted. */
   saveWorkout(workout: CompletedWorkout): Promise<boolean>;
 }

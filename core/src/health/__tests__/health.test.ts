@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { listConnectedSources, normalizeRoute, planSampleImport } from '..';
+import { listConnectedSources, normalizeRoute, planSampleImport, switchSourceSetting } from '..';
 
 const TIME = Date.parse('2027-06-10T07:00:00Z');
 const ORIGIN = { externalId: 'a', source: 'com.scales', sourceLabel: 'Scales' };
@@ -88,6 +88,26 @@ it('omits only the disabled kind of the disabled source', () => {
     ['other', 'bodyFat'],
   ]);
   expect(plan.skippedCount).toBe(0);
+});
+
+it('excludes the samples of a disabled period from a later full read', () => {
+  const samples = [-5, -2, 3, 12].map((offsetMs) => ({ ...BODY_FAT, measuredAt: TIME + offsetMs }));
+  const disabled = { ...DISABLED_SETTING, ...switchSourceSetting(undefined, false, TIME) };
+  const { earliestExcludedTimes } = planSampleImport(samples.slice(1, 3), [disabled]);
+  const enabled = {
+    ...disabled,
+    ...switchSourceSetting(disabled, true, TIME + 10, earliestExcludedTimes.setting),
+  };
+  expect(
+    planSampleImport(samples, [enabled]).readings.map(({ measuredAt }) => measuredAt - TIME),
+  ).toEqual([-5, 12]);
+});
+
+it('starts the period of a setting from release 1.0.0 at its last update', () => {
+  expect(
+    switchSourceSetting({ ...DISABLED_SETTING, updatedAt: 5, disabledPeriods: [] }, true, 9)
+      .disabledPeriods,
+  ).toEqual([{ start: 5, end: 9 }]);
 });
 
 it('imports two walks on one day and none that the phone or watch app wrote', () => {

@@ -3,6 +3,7 @@ import { healthConnectStore } from '../health/healthConnect';
 
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual<object>('react-native-health-connect/src/constants'),
+  aggregateGroupByPeriod: jest.fn(),
   aggregateRecord: jest.fn(),
   getChanges: jest.fn(),
   getGrantedPermissions: jest.fn(),
@@ -145,10 +146,26 @@ test('reads a session with its pauses, zone and distance', async () => {
       { startTime: '2027-03-08T10:01:00Z', endTime: '2027-03-08T10:03:00Z', segmentType: 39 },
     ],
   };
-  library.readRecords.mockResolvedValue({ records: [session, { ...session, exerciseType: 83 }] });
+  library.readRecords.mockResolvedValue({
+    records: [session, ...[83, 81, 73, 999].map((exerciseType) => ({ ...session, exerciseType }))],
+  });
   library.aggregateRecord.mockResolvedValue({ DISTANCE: { inMeters: 700 }, dataOrigins: [] });
   expect((await healthConnectStore.readSamples('workout', undefined)).samples).toMatchObject([
     { type: 'walk', pausedSec: 120, distanceM: 700, utcOffsetMinutes: 240 },
+    { type: 'yoga' },
+    { type: 'strength', activityName: 'Weightlifting' },
+    { type: 'swim', activityName: 'Open-water swim' },
+    { type: 'other' },
+  ]);
+});
+
+test('reads steps by local day', async () => {
+  library.aggregateGroupByPeriod.mockResolvedValue([
+    { startTime: '2027-03-06T00:00', result: { COUNT_TOTAL: 0, dataOrigins: [] } },
+    { startTime: '2027-03-07T00:00', result: { COUNT_TOTAL: 6200, dataOrigins: ['android'] } },
+  ]);
+  expect(await healthConnectStore.readDailySteps({ start: 0, end: START })).toEqual([
+    { date: '2027-03-07', stepCount: 6200 },
   ]);
 });
 

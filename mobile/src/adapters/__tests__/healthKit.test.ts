@@ -3,12 +3,19 @@ import { healthKitStore } from '../health/healthKit';
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
   AuthorizationStatus: { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 },
-  WorkoutActivityType: { cycling: 13, hiking: 24, running: 37, walking: 52 },
+  WorkoutActivityType: {
+    walking: 52,
+    20: 'functionalStrengthTraining',
+    41: 'soccer',
+    47: 'tableTennis',
+    52: 'walking',
+  },
   authorizationStatusFor: jest.fn(),
   getRequestStatusForAuthorization: jest.fn(),
   isHealthDataAvailable: jest.fn(),
   queryQuantitySamples: jest.fn(),
   queryQuantitySamplesWithAnchor: jest.fn(),
+  queryStatisticsCollectionForQuantity: jest.fn(),
   queryStatisticsForQuantity: jest.fn(),
   queryWorkoutSamples: jest.fn(),
   queryWorkoutSamplesWithAnchor: jest.fn(),
@@ -140,7 +147,7 @@ test('pages past deletions, keeps the anchor on an empty page and propagates err
   await expect(healthKitStore.readSamples('weight', 'b')).rejects.toThrow('inaccessible');
 });
 
-test('derives pauses from the duration and omits other activities', async () => {
+test('derives pauses from the duration and keeps every activity', async () => {
   const walk = {
     ...SAMPLE,
     metadata: { HKMetadataKeySyncIdentifier: 'walk-1' },
@@ -149,12 +156,19 @@ test('derives pauses from the duration and omits other activities', async () => 
     totalDistance: { unit: 'meters', quantity: 700 },
   };
   library.queryWorkoutSamplesWithAnchor.mockResolvedValue({
-    workouts: [walk, { ...walk, workoutActivityType: 57 }],
+    workouts: [
+      walk,
+      ...[20, 41, 47, 999].map((workoutActivityType) => ({ ...walk, workoutActivityType })),
+    ],
     deletedSamples: [],
     newAnchor: 'b',
   });
   expect((await healthKitStore.readSamples('workout', undefined)).samples).toMatchObject([
     { type: 'walk', pausedSec: 120, distanceM: 700, externalId: 'UUID-1', stableId: 'walk-1' },
+    { type: 'strength' },
+    { type: 'other', activityName: 'Football' },
+    { type: 'other', activityName: 'Table tennis' },
+    { type: 'other' },
   ]);
 });
 
@@ -192,7 +206,17 @@ test('reads totals from statistics, with null for no data', async () => {
   });
 });
 
-test('writes one workout per active interval, and nothing without permission', async () => {
+test('reads steps by local day', async () => {
+  library.queryStatisticsCollectionForQuantity.mockResolvedValue([
+    { startDate: new Date(2027, 5, 10), sumQuantity: { unit: 'count', quantity: 6200.4 } },
+    { startDate: new Date(2027, 5, 11) },
+  ]);
+  expect(await healthKitStore.readDailySteps({ start: 0, end: START })).toEqual([
+    { date: '2027-06-10', stepCount: 6200 },
+  ]);
+});
+
+test('writes a paused workout as one, also on a retry, and nothing without permission', async () => {
   const workout = {
     id: 'id-1',
     type: 'walk',
@@ -210,17 +234,18 @@ test('writes one workout per active interval, and nothing without permission', a
   library.authorizationStatusFor.mockReturnValue(1);
   expect(await healthKitStore.saveWorkout(workout)).toBe(false);
 
-  const saveWorkoutRoute = jest.fn();
+  const saveWorkoutRoute = jest.fn().mockRejectedValueOnce(new Error('route not saved'));
   library.authorizationStatusFor.mockReturnValue(2);
   library.saveWorkoutSample.mockResolvedValue({ saveWorkoutRoute });
-  expect(await healthKitStore.saveWorkout(workout)).toBe(true);
-  const totalsAndMetadata = [{ distance: expect.closeTo(111.2, 1) }, { HKExternalUUID: 'id-1' }];
-  expect(library.saveWorkoutSample.mock.calls).toEqual([
-    [52, [], new Date(0), new Date(60_000), ...totalsAndMetadata],
-    [52, [], new Date(180_000), new Date(300_000), ...totalsAndMetadata],
+  await expect(healthKitStore.saveWorkout(workout)).rejects.toThrow('route not saved');
+  library.queryWorkoutSamples.mockResolvedValue([
+    { metadata: { HKExternalUUID: 'id-1' }, saveWorkoutRoute, getWorkoutRoutes: async () => [] },
   ]);
-  expect(saveWorkoutRoute.mock.calls).toMatchObject([
-    [[{ latitude: 51 }, { latitude: 51.001 }]],
-    [[{ latitude: 51.003 }, { latitude: 51.004 }]],
+  expect(await healthKitStore.saveWorkout(workout)).toBe(true);
+  expect(library.saveWorkoutSample.mock.calls).toEqual([
+    [52, [], new Date(0), new Date(180_000), { distance: 222 }, { HKExternalUUID: 'id-1' }],
+  ]);
+  expect(saveWorkoutRoute.mock.lastCall[0].map(({ date }) => date.getTime())).toEqual([
+    0, 60_000, 60_000, 180_000,
   ]);
 });

@@ -1,4 +1,4 @@
-import type { ImportKind, WorkoutKind } from '@cairnwell/core/entities';
+import type { ImportKind } from '@cairnwell/core/entities';
 import type { HealthSample, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
 import {
@@ -13,6 +13,7 @@ import {
 import * as z from 'zod';
 import { androidSourceNames } from '@/i18n/health';
 import type { SamplePage } from '@/services';
+import { classifyActivity } from './activityTypes';
 import { hasPermission } from './healthConnectClient';
 
 type ImportedRecordType = 'Weight' | 'BodyFat' | 'LeanBodyMass' | 'ExerciseSession';
@@ -39,14 +40,9 @@ const RECORD_READERS: Partial<Record<ImportKind, RecordReader>> = {
 const MEASUREMENT_PAGE_SIZE = 200;
 /** Each session costs one more request, for its distance, and requests are rate-limited. */
 const SESSION_PAGE_SIZE = 50;
-const IMPORTED_TYPES: Partial<Record<number, WorkoutKind>> = {
-  [ExerciseType.RUNNING]: 'run',
-  [ExerciseType.RUNNING_TREADMILL]: 'run',
-  [ExerciseType.WALKING]: 'walk',
-  [ExerciseType.HIKING]: 'walk',
-  [ExerciseType.BIKING]: 'ride',
-  [ExerciseType.BIKING_STATIONARY]: 'ride',
-};
+const EXERCISE_TYPE_NAMES = new Map<number, string>(
+  Object.entries(ExerciseType).map(([name, value]) => [value, name]),
+);
 const INACTIVE_SEGMENT_TYPES: readonly number[] = [
   ExerciseSegmentType.PAUSE,
   ExerciseSegmentType.REST,
@@ -86,9 +82,7 @@ async function readSessionDistanceM(
 async function toExerciseSample(
   session: RecordResult<'ExerciseSession'>,
   canReadDistance: boolean,
-): Promise<ExerciseSample | undefined> {
-  const type = IMPORTED_TYPES[session.exerciseType];
-  if (!type) return undefined;
+): Promise<ExerciseSample> {
   const origin = getSampleOrigin(session.metadata, session.startZoneOffset);
   const pauses = (session.segments ?? [])
     .filter(({ segmentType }) => INACTIVE_SEGMENT_TYPES.includes(segmentType))
@@ -96,7 +90,7 @@ async function toExerciseSample(
   return {
     ...origin,
     kind: 'workout',
-    type,
+    ...classifyActivity(EXERCISE_TYPE_NAMES.get(session.exerciseType)),
     start: Date.parse(session.startTime),
     end: Date.parse(session.endTime),
     pausedSec: sumPausedSec(pauses),
@@ -105,10 +99,7 @@ async function toExerciseSample(
 }
 
 /** `readRecords` omits `recordType`, so records are distinguished by their fields. */
-async function toSample(
-  record: ImportedRecord,
-  canReadDistance: boolean,
-): Promise<HealthSample | undefined> {
+async function toSample(record: ImportedRecord, canReadDistance: boolean): Promise<HealthSample> {
   if ('exerciseType' in record) return toExerciseSample(record, canReadDistance);
   const fields = {
     ...getSampleOrigin(record.metadata, record.zoneOffset),
@@ -126,11 +117,7 @@ async function createPage(
 ): Promise<SamplePage> {
   const canReadDistance = await hasPermission('read', 'Distance');
   const samples = await Promise.all(records.map((record) => toSample(record, canReadDistance)));
-  return {
-    samples: samples.filter((sample) => sample !== undefined),
-    cursor: JSON.stringify(cursor),
-    hasMore,
-  };
+  return { samples, cursor: JSON.stringify(cursor), hasMore };
 }
 
 /** The changes token is taken first, so that a record written during the backfill is not missed. */

@@ -70,7 +70,7 @@ async function getAccess(): Promise<HealthAccess> {
   return hasForeignSample(await queryWorkoutSamples({ limit: PAGE_SIZE })) ? 'granted' : 'denied';
 }
 
-/** `changeCount` includes deletions and unsupported workouts, which also fill a page. */
+/** `changeCount` includes deletions, which also fill a page. */
 function createPage(
   samples: HealthSample[],
   changeCount: number,
@@ -94,8 +94,7 @@ async function readSamples(kind: ImportKind, anchor: string | undefined): Promis
     // Reading may be refused. `newAnchor` would then skip the hidden workouts after a later grant.
     if (workouts.length > 0 && changeCount < PAGE_SIZE && !hasForeignSample(workouts))
       return { samples: [], cursor: anchor, hasMore: false };
-    const samples = workouts.flatMap((workout) => toExerciseSample(workout) ?? []);
-    return createPage(samples, changeCount, anchor, newAnchor);
+    return createPage(workouts.map(toExerciseSample), changeCount, anchor, newAnchor);
   }
   if (!isQuantityKind(kind)) throw new RangeError(`HealthKit has no kind=${kind}`);
   const { identifier, unit, factor } = QUANTITY_TYPES[kind];

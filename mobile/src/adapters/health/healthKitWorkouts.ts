@@ -1,10 +1,6 @@
 import type { TrackPoint, WorkoutKind } from '@cairnwell/core/entities';
 import type { CompletedWorkout, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
-import {
-  calculateRouteDistanceM,
-  listActiveIntervals,
-  MAX_FIX_ACCURACY_M,
-} from '@cairnwell/core/movement';
+import { listActiveIntervals, MAX_FIX_ACCURACY_M } from '@cairnwell/core/movement';
 import { SECOND_MS } from '@cairnwell/core/time';
 import {
   AuthorizationStatus,
@@ -17,6 +13,7 @@ import {
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
 import { findZoneOffsetMinutes } from '../timeZoneOffset';
+import { classifyActivity } from './activityTypes';
 
 export const WORKOUT_IDENTIFIER = 'HKWorkoutTypeIdentifier';
 export const ROUTE_IDENTIFIER = 'HKWorkoutRouteTypeIdentifier';
@@ -30,12 +27,6 @@ const ACTIVITY_TYPES: Record<WorkoutKind, WorkoutActivityType> = {
   class: WorkoutActivityType.mixedCardio,
   yoga: WorkoutActivityType.yoga,
   other: WorkoutActivityType.other,
-};
-const IMPORTED_TYPES: Partial<Record<WorkoutActivityType, WorkoutKind>> = {
-  [WorkoutActivityType.running]: 'run',
-  [WorkoutActivityType.walking]: 'walk',
-  [WorkoutActivityType.hiking]: 'walk',
-  [WorkoutActivityType.cycling]: 'ride',
 };
 
 export function getSampleOrigin({
@@ -60,16 +51,13 @@ export function getSampleOrigin({
   };
 }
 
-/** Returns undefined for an activity other than a run, walk or ride. */
-export function toExerciseSample(workout: WorkoutProxyTyped): ExerciseSample | undefined {
-  const type = IMPORTED_TYPES[workout.workoutActivityType];
-  if (!type) return undefined;
+export function toExerciseSample(workout: WorkoutProxyTyped): ExerciseSample {
   const start = workout.startDate.getTime();
   const end = workout.endDate.getTime();
   return {
     ...getSampleOrigin(workout),
     kind: 'workout',
-    type,
+    ...classifyActivity(WorkoutActivityType[workout.workoutActivityType]),
     start,
     end,
     // The library reports `duration`, which excludes pauses, in seconds and distance in metres.
@@ -109,25 +97,48 @@ function canWrite(identifier: typeof WORKOUT_IDENTIFIER | typeof ROUTE_IDENTIFIE
   return authorizationStatusFor(identifier) === AuthorizationStatus.sharingAuthorized;
 }
 
-/** The library cannot write pause events, so each active interval becomes one workout. */
+/** HealthKit returns this app's own samples even when reading is refused. */
+async function findSavedWorkout({
+  id,
+  start,
+  end,
+}: CompletedWorkout): Promise<WorkoutProxyTyped | undefined> {
+  const workouts = await queryWorkoutSamples({
+    filter: { date: { startDate: new Date(start), endDate: new Date(end) } },
+    limit: 0,
+  });
+  return workouts.find(({ metadata }) => metadata.HKExternalUUID === id);
+}
+
+/**
+ * The library cannot write pause events, so the active intervals are joined: duration and pace are
+ * exact, and the end is earlier by the paused time.
+ */
 export async function saveWorkout(workout: CompletedWorkout): Promise<boolean> {
-  if (!canWrite(WORKOUT_IDENTIFIER)) return false;
-  const intervals = listActiveIntervals(workout);
-  for (const { start, end } of intervals) {
-    const points = workout.route.filter(
-      ([, , timestamp]) => timestamp >= start && timestamp <= end,
-    );
-    const distance = intervals.length > 1 ? calculateRouteDistanceM(points) : workout.distanceM;
-    const savedWorkout = await saveWorkoutSample(
-      ACTIVITY_TYPES[workout.type],
+  const { id, type, start, distanceM, route } = workout;
+  const locations: LocationForSaving[] = [];
+  let end = start;
+  for (const interval of listActiveIntervals(workout)) {
+    for (const [latitude, longitude, timestamp] of route) {
+      if (timestamp >= interval.start && timestamp <= interval.end)
+        locations.push(toLocation([latitude, longitude, end + timestamp - interval.start]));
+    }
+    end += interval.end - interval.start;
+  }
+  if (end === start || !canWrite(WORKOUT_IDENTIFIER)) return false;
+  const earlierCopy = await findSavedWorkout(workout);
+  if (earlierCopy && (await earlierCopy.getWorkoutRoutes()).length > 0) return true;
+  const savedWorkout =
+    earlierCopy ??
+    (await saveWorkoutSample(
+      ACTIVITY_TYPES[type],
       [],
       new Date(start),
       new Date(end),
-      distance ? { distance } : undefined,
-      { HKExternalUUID: workout.id },
-    );
-    if (points.length > 1 && canWrite(ROUTE_IDENTIFIER))
-      await savedWorkout.saveWorkoutRoute(points.map(toLocation));
-  }
-  return intervals.length > 0;
+      distanceM ? { distance: distanceM } : undefined,
+      { HKExternalUUID: id },
+    ));
+  if (locations.length > 1 && canWrite(ROUTE_IDENTIFIER))
+    await savedWorkout.saveWorkoutRoute(locations);
+  return true;
 }

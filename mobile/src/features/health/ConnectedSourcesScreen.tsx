@@ -1,8 +1,10 @@
+import { DEFAULT_TRACKERS } from '@cairnwell/core/entities';
+import { getImportTracker } from '@cairnwell/core/health';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDeviceValue } from '@/data';
+import { useDeviceValue, useProfile } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
@@ -15,8 +17,9 @@ import {
   Tag,
   Typography,
 } from '@/design';
-import { commonText } from '@/i18n/common';
+import { commonText, trackerNames } from '@/i18n/common';
 import { healthText } from '@/i18n/health';
+import { useServices } from '@/services';
 import { useHealthStatus } from './healthAccess';
 import { HealthAccessPrompt } from './HealthAccessPrompt';
 import { SKIPPED_COUNTS_KEY, type SkippedCounts } from './importSamples';
@@ -28,11 +31,24 @@ export function ConnectedSourcesScreen(): ReactElement {
   const { access, isImporting, hasImportFailed } = useHealthStatus();
   const storeName = useHealthStoreName();
   const { openSettings, runImport } = useHealthActions();
+  const { healthStore } = useServices();
+  const { enabledFeatures } = useProfile();
   const skippedCounts = useDeviceValue<SkippedCounts>(SKIPPED_COUNTS_KEY) ?? {};
   const skippedCount = sumBy(Object.values(skippedCounts), (count) => count);
 
   async function importAndNotify(): Promise<void> {
-    if (await runImport()) showToast({ message: healthText.importFinished });
+    if (!(await runImport())) return;
+    const importedTrackers = healthStore.kinds.map(getImportTracker);
+    // A tracker that is off by default is not one that the user expects data for.
+    const disabledNames = DEFAULT_TRACKERS.filter(
+      (tracker) => importedTrackers.includes(tracker) && !enabledFeatures.includes(tracker),
+    ).map((tracker) => trackerNames[tracker]);
+    showToast({
+      message:
+        disabledNames.length > 0
+          ? healthText.formatLeftOut(disabledNames)
+          : healthText.importFinished,
+    });
   }
 
   return (

@@ -1,8 +1,14 @@
 import type { ImportKind } from '@cairnwell/core/entities';
-import { deriveSourceSettingId, listConnectedSources } from '@cairnwell/core/health';
+import {
+  deriveSourceSettingId,
+  findSourceSetting,
+  listConnectedSources,
+  switchSourceSetting,
+} from '@cairnwell/core/health';
+import { omit } from 'es-toolkit/object/omit';
 import Plug from 'lucide-react-native/icons/plug';
 import type { ReactElement } from 'react';
-import { putRecord, useRecords } from '@/data';
+import { putRecord, useActiveSession, useDeviceValue, useRecords } from '@/data';
 import {
   LoadingIndicator,
   NoticeBanner,
@@ -15,6 +21,7 @@ import { useSaveChanges } from '@/features/common';
 import { healthText } from '@/i18n/health';
 import { vitalNames } from '@/i18n/readings';
 import { measurementNames } from '@/i18n/weight';
+import { EXCLUDED_TIMES_KEY, type ExcludedTimes } from './importSamples';
 
 function getKindName(kind: ImportKind): string {
   return { ...measurementNames, ...vitalNames, workout: healthText.workouts }[kind];
@@ -24,12 +31,33 @@ export function SourceSwitches({ storeName }: { storeName: string }): ReactEleme
   const readings = useRecords('weightReading');
   const workouts = useRecords('workout');
   const settings = useRecords('sourceSetting');
+  const { store } = useActiveSession();
+  const excludedTimes = useDeviceValue<ExcludedTimes>(EXCLUDED_TIMES_KEY) ?? {};
   const saveChanges = useSaveChanges();
   if (readings.isLoading || workouts.isLoading) return <LoadingIndicator />;
   const sources = listConnectedSources(
     [...readings.records, ...workouts.records],
     settings.records,
   );
+
+  function switchSource(
+    source: string,
+    sourceLabel: string,
+    kind: ImportKind,
+    importEnabled: boolean,
+  ): Promise<boolean> {
+    const id = deriveSourceSettingId(source, kind);
+    const setting = findSourceSetting(settings.records, source, kind);
+    const fields = switchSourceSetting(
+      setting,
+      importEnabled,
+      store.options.getNow(),
+      excludedTimes[id],
+    );
+    return saveChanges([putRecord('sourceSetting', id, { source, sourceLabel, kind, ...fields })], {
+      deviceValues: { [EXCLUDED_TIMES_KEY]: omit(excludedTimes, [id]) },
+    });
+  }
 
   if (sources.length === 0) {
     return (
@@ -54,16 +82,7 @@ export function SourceSwitches({ storeName }: { storeName: string }): ReactEleme
               subtitle={healthText.formatRecordCount(recordCount, kind === 'workout')}
               accessibilityLabel={healthText.formatSwitchLabel(getKindName(kind), label)}
               value={isEnabled}
-              onChange={(importEnabled) =>
-                saveChanges([
-                  putRecord('sourceSetting', deriveSourceSettingId(source, kind), {
-                    source,
-                    sourceLabel: label,
-                    kind,
-                    importEnabled,
-                  }),
-                ])
-              }
+              onChange={(importEnabled) => switchSource(source, label, kind, importEnabled)}
             />
           ))}
         </RowGroup>

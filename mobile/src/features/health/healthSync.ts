@@ -1,5 +1,9 @@
-import { DEFAULT_PROFILE, type Tracker } from '@cairnwell/core/entities';
-import { ACTIVITY_SUMMARY_KEY, type ActivitySummary } from '@cairnwell/core/health';
+import { DEFAULT_PROFILE, IMPORT_KINDS, type Tracker } from '@cairnwell/core/entities';
+import {
+  ACTIVITY_SUMMARY_KEY,
+  getImportTracker,
+  type ActivitySummary,
+} from '@cairnwell/core/health';
 import { addDays, toLocalDate, toTimestamp } from '@cairnwell/core/time';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/shallow';
@@ -17,6 +21,9 @@ import { refreshHealthAccess, useHealthStatus } from './healthAccess';
 import { importDailySteps } from './importDailySteps';
 import { importPendingRoutes, importSamples } from './importSamples';
 import { exportDueWorkouts } from './pendingExports';
+import { upgradeImports } from './upgradeImports';
+
+const SYNC_TIMEOUT_MS = 3000;
 
 const enqueueTask = pLimit(1);
 
@@ -25,8 +32,8 @@ export function listImportedTrackers(store: LocalStore): Tracker[] {
   const state = store.state.getState();
   const profile = selectProfile(state);
   if (profile === DEFAULT_PROFILE || !selectIsHistoryComplete(state)) return [];
-  return profile.enabledFeatures.filter(
-    (tracker) => tracker === 'weight' || tracker === 'movement',
+  return profile.enabledFeatures.filter((tracker) =>
+    IMPORT_KINDS.some((kind) => getImportTracker(kind) === tracker),
   );
 }
 
@@ -60,8 +67,19 @@ async function updateActivitySummary(
   await commitChanges(store, [], { deviceValues: { [ACTIVITY_SUMMARY_KEY]: summary } });
 }
 
+/** Brings source switches from other devices. Offline or after the timeout, the stored ones apply. */
+function waitForSync({ syncEngine }: ActiveSession): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+    void syncEngine.requestSync().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 async function runHealthSync(session: ActiveSession, services: AppServices): Promise<boolean> {
-  const { account, store, syncEngine } = session;
+  const { account, store } = session;
   const { healthStore, crashReporter } = services;
   const errors: unknown[] = [];
   function handleError(error: unknown): void {
@@ -76,14 +94,15 @@ async function runHealthSync(session: ActiveSession, services: AppServices): Pro
   await exportDueWorkouts(session, services);
   if (access === 'granted') {
     useHealthStatus.setState({ isImporting: true });
-    // Brings source switches from other devices. Offline, the stored ones apply.
-    await syncEngine.requestSync();
+    await waitForSync(session);
+    const trackers = listImportedTrackers(store);
+    if (trackers.length > 0)
+      await upgradeImports(store, healthStore, trackers.includes('movement')).catch(handleError);
     for (const kind of healthStore.kinds) {
-      if (!listImportedTrackers(store).includes(kind === 'workout' ? 'movement' : 'weight'))
-        continue;
-      await importSamples(store, healthStore, kind).catch(handleError);
+      if (listImportedTrackers(store).includes(getImportTracker(kind)))
+        await importSamples(store, healthStore, kind).catch(handleError);
     }
-    if (listImportedTrackers(store).includes('movement'))
+    if (trackers.includes('movement'))
       await importDailySteps(store, healthStore).catch(handleError);
     await importPendingRoutes(store, healthStore).catch(handleError);
   }

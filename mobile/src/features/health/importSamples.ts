@@ -1,5 +1,10 @@
 import type { ImportKind, TrackPoint } from '@cairnwell/core/entities';
-import { normalizeRoute, planSampleImport } from '@cairnwell/core/health';
+import {
+  listMissingSourceSettings,
+  normalizeRoute,
+  planSampleImport,
+  type HealthSample,
+} from '@cairnwell/core/health';
 import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
 import {
   commitChanges,
@@ -11,6 +16,7 @@ import {
 import type { HealthStore, SamplePage } from '@/services';
 
 export const SKIPPED_COUNTS_KEY = 'skippedSampleCounts';
+export const EXCLUDED_TIMES_KEY = 'earliestExcludedTimes';
 const PENDING_ROUTES_KEY = 'pendingRoutes';
 /** An older workout's route is read when the workout is opened. */
 const ROUTE_IMPORT_WINDOW_MS = 30 * DAY_MS;
@@ -18,6 +24,12 @@ const ROUTE_IMPORT_WINDOW_MS = 30 * DAY_MS;
 const ROUTE_RETRY_WINDOW_MS = 2 * DAY_MS;
 
 export type SkippedCounts = Partial<Record<ImportKind, number>>;
+export type ExcludedTimes = Record<string, Timestamp>;
+
+interface ImportOptions {
+  cursorKey?: string;
+  isIncluded?: (sample: HealthSample) => boolean;
+}
 
 interface PendingRoute {
   id: string;
@@ -25,7 +37,7 @@ interface PendingRoute {
   end: Timestamp;
 }
 
-function getCursorKey(kind: ImportKind): string {
+export function getCursorKey(kind: ImportKind): string {
   return `healthCursor.${kind}`;
 }
 
@@ -34,10 +46,23 @@ function listPendingRoutes(store: LocalStore): PendingRoute[] {
 }
 
 /** The cursor is committed with its page, so that an interruption neither skips nor repeats it. */
-async function commitPage(store: LocalStore, kind: ImportKind, page: SamplePage): Promise<void> {
+async function commitPage(
+  store: LocalStore,
+  kind: ImportKind,
+  page: SamplePage,
+  cursorKey: string,
+): Promise<void> {
   const settings = await readRecords(store, 'sourceSetting');
-  const { readings, workouts, skippedCount } = planSampleImport(page.samples, settings);
-  const deviceValues: Record<string, unknown> = { [getCursorKey(kind)]: page.cursor };
+  const { readings, workouts, skippedCount, earliestExcludedTimes } = planSampleImport(
+    page.samples,
+    settings,
+    selectDeviceValue<ExcludedTimes>(store.state.getState(), EXCLUDED_TIMES_KEY),
+  );
+  const newSettings = listMissingSourceSettings([...readings, ...workouts], settings);
+  const deviceValues: Record<string, unknown> = {
+    [cursorKey]: page.cursor,
+    [EXCLUDED_TIMES_KEY]: earliestExcludedTimes,
+  };
   if (skippedCount > 0 || page.isRestart) {
     const counts = selectDeviceValue<SkippedCounts>(store.state.getState(), SKIPPED_COUNTS_KEY);
     const previousCount = page.isRestart ? 0 : (counts?.[kind] ?? 0);
@@ -55,6 +80,7 @@ async function commitPage(store: LocalStore, kind: ImportKind, page: SamplePage)
     [
       ...readings.map((reading) => insertRecord('weightReading', reading.id, reading)),
       ...workouts.map((workout) => insertRecord('workout', workout.id, workout)),
+      ...newSettings.map((setting) => insertRecord('sourceSetting', setting.id, setting)),
     ],
     { deviceValues },
   );
@@ -64,11 +90,18 @@ export async function importSamples(
   store: LocalStore,
   healthStore: HealthStore,
   kind: ImportKind,
+  { cursorKey = getCursorKey(kind), isIncluded = () => true }: ImportOptions = {},
 ): Promise<void> {
   for (;;) {
-    const cursor = selectDeviceValue<string>(store.state.getState(), getCursorKey(kind));
+    const cursor = selectDeviceValue<string>(store.state.getState(), cursorKey);
     const page = await healthStore.readSamples(kind, cursor);
-    if (page.cursor !== cursor) await commitPage(store, kind, page);
+    if (page.cursor !== cursor)
+      await commitPage(
+        store,
+        kind,
+        { ...page, samples: page.samples.filter(isIncluded) },
+        cursorKey,
+      );
     if (!page.hasMore) return;
     // Lets input and rendering run between pages.
     await new Promise((resolve) => setTimeout(resolve));

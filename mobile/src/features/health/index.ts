@@ -1,6 +1,5 @@
 export { ConnectedSourcesRow } from './ConnectedSourcesRow';
 export { ConnectedSourcesScreen } from './ConnectedSourcesScreen';
-export { exportWorkout } from './exportWorkout';
 export { useHealthStatus, useIsBeforeSystemPrompt, writeHealthStoreOwner } from './healthAccess';
 export { HealthAccessPrompt } from './HealthAccessPrompt';
 export { healthTask } from './healthTask';

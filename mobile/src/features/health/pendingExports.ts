@@ -1,10 +1,9 @@
 import type { TimeInterval } from '@cairnwell/core/health';
-import type { Timestamp } from '@cairnwell/core/time';
+import { DAY_MS, type Timestamp } from '@cairnwell/core/time';
 import pLimit from 'p-limit';
 import {
   commitChanges,
   readLatestRecords,
-  readRecord,
   reportTaskError,
   selectDeviceValue,
   type ActiveSession,
@@ -16,6 +15,7 @@ import { exportWorkout } from './exportWorkout';
 const PENDING_EXPORTS_KEY = 'pendingWorkoutExports';
 /** Longer than the Undo toast shows, so that an undone workout never reaches the health store. */
 const EXPORT_DELAY_MS = 8000;
+const RETRY_WINDOW_MS = 7 * DAY_MS;
 
 interface PendingExport {
   id: string;
@@ -38,7 +38,7 @@ async function writePendingExports(store: LocalStore, entries: PendingExport[]):
   await commitChanges(store, [], { deviceValues: { [PENDING_EXPORTS_KEY]: entries } });
 }
 
-/** Never rejects. An entry is removed before its copy, so that an interruption cannot repeat it. */
+/** Never rejects. A copy that fails or is refused stays queued for `RETRY_WINDOW_MS`. */
 export function exportDueWorkouts(session: ActiveSession, services: AppServices): Promise<void> {
   const { store } = session;
   return runExclusively(store, async () => {
@@ -49,13 +49,15 @@ export function exportDueWorkouts(session: ActiveSession, services: AppServices)
         records.some(isMatch),
       );
       const workout = workouts.find(isMatch);
+      const isSettled =
+        !workout ||
+        workout.savedToHealth ||
+        (await exportWorkout(session, services, workout, pauses));
+      if (!isSettled && store.options.getNow() - dueAt < RETRY_WINDOW_MS) continue;
       await writePendingExports(
         store,
         listPendingExports(store).filter((entry) => !isMatch(entry)),
       );
-      if (!workout || workout.savedToHealth) continue;
-      const route = (await readRecord(store, 'workoutRoute', id))?.points ?? [];
-      await exportWorkout(session, services, { ...workout, pauses, route });
     }
   });
 }
@@ -69,7 +71,7 @@ export function queueWorkoutExport(
   return enqueueTask(() =>
     writePendingExports(store, [
       ...listPendingExports(store).filter((entry) => entry.id !== id),
-      { id, dueAt: 0, pauses },
+      { id, dueAt: store.options.getNow(), pauses },
     ]),
   );
 }

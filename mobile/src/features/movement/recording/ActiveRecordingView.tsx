@@ -14,7 +14,7 @@ import {
   ScreenLayout,
 } from '@/design';
 import { useSaveChanges } from '@/features/common';
-import { exportWorkout } from '@/features/health';
+import { exportDueWorkouts, queueWorkoutExport } from '@/features/health';
 import { movementText, recordingText, workoutNames } from '@/i18n/movement';
 import { useServices } from '@/services';
 import { RouteMapCard } from '../RouteMapCard';
@@ -41,8 +41,11 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
     if (!(await saveOnce(changes, { message: movementText.formatSaved(type), canUndo: false })))
       return;
     router.replace({ pathname: '/movement/workout', params: { id } });
+    await queueWorkoutExport(session.store, id, workout.pauses).catch(
+      session.store.options.reportError,
+    );
     await runCommand((recorder) => recorder.clearWorkout());
-    await exportWorkout(session, services, workout);
+    await exportDueWorkouts(session, services);
   }
 
   async function discardWorkout(): Promise<void> {
@@ -81,7 +84,15 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
         )
       }
     >
-      {wasInterrupted && <NoticeBanner message={recordingText.interrupted} />}
+      {wasInterrupted && (
+        <NoticeBanner
+          message={recordingText.interrupted}
+          action={{
+            label: recordingText.cancelInterruption,
+            onPress: () => runCommand((recorder) => recorder.cancelInterruption()),
+          }}
+        />
+      )}
       <RecordingReadout recording={recording} />
       <LocationNotice />
       {isPaused && points.length > 1 && <RouteMapCard points={points} />}

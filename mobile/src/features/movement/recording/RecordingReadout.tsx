@@ -4,6 +4,7 @@ import {
   formatSpeed,
   formatStopwatch,
   getElapsedSec,
+  isRecordingPartial,
   type Recording,
 } from '@cairnwell/core/movement';
 import { SECOND_MS } from '@cairnwell/core/time';
@@ -16,7 +17,7 @@ import { useDistanceUnit } from '../useDistanceUnit';
 import { workoutIcons } from '../workoutTypes';
 import { useRecorderState } from './useRecorder';
 
-function useElapsedSec(recording: Recording): number {
+function useStopwatchTime(recording: Recording): number {
   const [now, setNow] = useState(Date.now);
   const isRunning = recording.pausedAt === null;
   useEffect(() => {
@@ -25,13 +26,15 @@ function useElapsedSec(recording: Recording): number {
     const timer = setInterval(() => setNow(Date.now()), SECOND_MS / 2);
     return () => clearInterval(timer);
   }, [isRunning]);
-  return getElapsedSec(recording, now);
+  return now;
 }
 
 export function RecordingReadout({ recording }: { recording: Recording }): ReactElement {
   const { type, distanceM, points, pausedAt } = recording;
   const unit = useDistanceUnit();
-  const elapsedSec = useElapsedSec(recording);
+  const now = useStopwatchTime(recording);
+  const elapsedSec = getElapsedSec(recording, now);
+  const formatRate = type === 'ride' ? formatSpeed : formatPace;
   const isLocationDenied = useRecorderState((state) => state.isLocationDenied);
   const isRunning = pausedAt === null;
   return (
@@ -61,7 +64,9 @@ export function RecordingReadout({ recording }: { recording: Recording }): React
             <Statistic
               isCentered
               label={type === 'ride' ? movementText.speed : movementText.pace}
-              value={(type === 'ride' ? formatSpeed : formatPace)(distanceM, elapsedSec, unit)}
+              value={
+                isRecordingPartial(recording, now) ? null : formatRate(distanceM, elapsedSec, unit)
+              }
             />
           </AdaptiveRow>
         </>

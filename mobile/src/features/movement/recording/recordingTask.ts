@@ -8,6 +8,7 @@ export const recordingTask: BackgroundTask = {
   startTask({ store }, services) {
     const recorder = getWorkoutRecorder(services);
     void recorder.restoreWorkout();
+    const stopHeartbeat = recorder.startHeartbeat();
     const unsubscribeFromResume = subscribeToResume(() => void recorder.restoreWorkout());
     // With Movement off no screen shows the recording, so location updates must not continue.
     const unsubscribeFromProfile = subscribeToRecords(store, ['profile'], () => {
@@ -15,6 +16,7 @@ export const recordingTask: BackgroundTask = {
       recorder.pauseWorkout().catch(store.options.reportError);
     });
     return () => {
+      stopHeartbeat();
       unsubscribeFromResume();
       unsubscribeFromProfile();
     };

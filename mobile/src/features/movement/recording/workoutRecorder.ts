@@ -1,6 +1,7 @@
 import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
 import {
   appendFixes,
+  cancelInterruption,
   createRecording,
   pauseRecording,
   recoverRecording,
@@ -17,6 +18,8 @@ import {
   writeRecording,
   type OwnedRecording,
 } from './recordingStorage';
+
+const HEARTBEAT_INTERVAL_MS = 30_000;
 
 type RecorderServices = Pick<AppServices, 'openDatabase' | 'location' | 'system' | 'crashReporter'>;
 
@@ -59,6 +62,25 @@ export class WorkoutRecorder {
 
   resumeWorkout(): Promise<void> {
     return this.applyTransition(resumeRecording);
+  }
+
+  cancelInterruption(): Promise<void> {
+    return this.applyTransition(cancelInterruption);
+  }
+
+  /** Records that the process is running, so that recovery keeps the time without a signal. */
+  startHeartbeat(): () => void {
+    const timer = setInterval(() => {
+      this.runExclusively(async () => {
+        const { active } = this.state.getState();
+        if (active?.recording.pausedAt !== null) return;
+        await this.storeRecording({
+          ...active,
+          recording: { ...active.recording, heartbeatAt: Date.now() },
+        });
+      }).catch(this.reportError);
+    }, HEARTBEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
   }
 
   /** Never rejects. After a failed write the fixes stay in memory, and the next write stores them. */
