@@ -2,7 +2,6 @@ import {
   summarizeActivity,
   summarizeFluids,
   summarizeNutrient,
-  summarizeWeightChange,
   type SummaryRange,
 } from '@cairnwell/core/progress';
 import { formatDrinkVolume, formatGrams } from '@cairnwell/core/units';
@@ -19,12 +18,13 @@ import {
   describeWorkouts,
 } from './describeFigures';
 import { SUMMARY_TRACKERS } from './topics';
+import { useWeightChange } from './useWeightChange';
 import { useWorkoutsAround } from './useWorkoutsAround';
 
 export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement {
   const { enabledFeatures, weightUnit, volumeUnit } = useProfile();
   const today = useToday();
-  const weights = useRecords('weightReading');
+  const weights = useWeightChange(range);
   const foods = useRecords('foodEntry', range);
   const drinks = useRecords('waterEntry', range);
   const workouts = useWorkoutsAround(range);
@@ -34,11 +34,10 @@ export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement 
   const formatProtein = (grams: number): string =>
     coachText.records.formatProtein(formatGrams(grams));
   const formatFluids = (ml: number): string => formatDrinkVolume(ml, volumeUnit);
-  const weightChange = summarizeWeightChange(weights.records, range, weightUnit);
   const protein = summarizeNutrient(foods.records, range, 'proteinG');
   const fluids = summarizeFluids(drinks.records, range, volumeUnit);
   const figures = {
-    weight: describeWeightChange(weightChange, range, weightUnit, today),
+    weight: describeWeightChange(weights.change, range, weightUnit, today),
     food: describeDailyAmount(protein, range, formatProtein, today),
     water: describeDailyAmount(fluids, range, formatFluids, today),
     movement: describeWorkouts(summarizeActivity(workouts.records, range), range, today),

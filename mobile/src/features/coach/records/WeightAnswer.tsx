@@ -1,11 +1,12 @@
 import { calculateTrend, getReadingValue } from '@cairnwell/core/measurements';
-import { summarizeWeightChange, type SummaryRange } from '@cairnwell/core/progress';
+import type { SummaryRange } from '@cairnwell/core/progress';
 import type { ReactElement } from 'react';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useProfile, useToday } from '@/data';
 import { LoadingIndicator } from '@/design';
 import { Sparkline } from '@/design/charts';
 import { describeWeight, describeWeightChange } from './describeFigures';
 import { FigureText } from './FigureText';
+import { useWeightChange } from './useWeightChange';
 
 interface WeightAnswerProps {
   range: SummaryRange;
@@ -16,9 +17,8 @@ interface WeightAnswerProps {
 export function WeightAnswer({ range, showsLatest }: WeightAnswerProps): ReactElement {
   const { weightUnit } = useProfile();
   const today = useToday();
-  const { records, isLoading } = useRecords('weightReading');
+  const { change, isLoading } = useWeightChange(range);
   if (isLoading) return <LoadingIndicator />;
-  const change = summarizeWeightChange(records, range, weightUnit);
   const figure =
     change && showsLatest
       ? describeWeight(change.endReading, weightUnit, today)
