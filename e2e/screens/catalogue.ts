@@ -1,5 +1,6 @@
 import { COACH_GROUPS } from './groups/coach';
 import { COMMUNITY_GROUPS } from './groups/community';
+import { DIARY_GROUPS } from './groups/diary';
 import { DRAFT_GROUPS } from './groups/drafts';
 import { EMPTY_GROUPS } from './groups/empty';
 import { FAILURE_GROUPS } from './groups/failures';
@@ -21,6 +22,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...TREATMENT_GROUPS,
   ...PLAN_HISTORY_GROUPS,
   ...TRACKER_GROUPS,
+  ...DIARY_GROUPS,
   ...PACKAGED_FOOD_GROUPS,
   ...SPEAK_GROUPS,
   ...MOVEMENT_GROUPS,
