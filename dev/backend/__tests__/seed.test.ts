@@ -21,7 +21,8 @@ it.each(['00:05', '08:20', '23:55'])('generates no future entry at %s', (time) =
   const now = Date.parse(`2027-01-07T${time}:00Z`);
   const futureVersions = generateSeedVersions(30, now).filter(({ entity, record, updatedAt }) => {
     if (updatedAt > now) return true;
-    if (entity === 'wellbeingCheckin' || entity === 'dailySteps') return getRecordDate(entity, record) > '2027-01-07';
+    if (entity === 'wellbeingCheckin' || entity === 'dailySteps')
+      return getRecordDate(entity, record) > '2027-01-07';
     return entityRegistry[entity].getTimestamp?.(record) > now;
   });
   expect(futureVersions).toEqual([]);
