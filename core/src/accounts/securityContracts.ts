@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api';
-import { timestampSchema } from '../entities';
+import { localDateSchema, timestampSchema } from '../entities';
 import {
   newPasswordSchema,
   passwordSchema,
@@ -21,11 +21,13 @@ export const deletionFormSchema = z.object({
 export const accountDetailsEndpoint = {
   method: 'GET',
   path: '/account',
-  summary: 'Get the sign-in method and the time of consent',
+  summary: 'Get the sign-in method, date of birth and time of consent',
   access: 'active',
   response: z.object({
     signInMethod: z.enum(SIGN_IN_METHODS),
     consentedAt: timestampSchema.nullable(),
+    /** The date of birth. A 1.0.0 server omits it. */
+    dob: localDateSchema.nullish(),
   }),
 } satisfies Endpoint;
 

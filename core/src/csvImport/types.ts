@@ -1,5 +1,5 @@
 import type { DoseEntry, Symptom } from '../entities';
-import type { EntryTime } from '../time';
+import type { EntryTime, LocalDate } from '../time';
 
 export const HISTORY_CSV_HEADER = 'date,type,value,unit,medication,status\r\n';
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
@@ -73,6 +73,11 @@ export interface ImportOptions {
 }
 export type ImportOptionName = keyof ImportOptions;
 
+export interface ReadOptions extends ImportOptions {
+  /** A row with an earlier date is an error. */
+  dateOfBirth?: LocalDate;
+}
+
 export interface RowTime extends EntryTime {
   /** False when only the date is known; `timestamp` is then local noon. */
   hasTime: boolean;
@@ -110,7 +115,7 @@ export type RowValue = (DoseValue | MeasurementValue | SymptomValue) & {
 export type ImportRow = RowSource & RowTime & RowValue;
 
 export type RowProblem = { details?: Pick<DoseValue, 'injectionSite' | 'note'> } & (
-  | { field: 'date'; code: 'invalid_date' | 'future_date' }
+  | { field: 'date'; code: 'invalid_date' | 'future_date' | 'before_birth' }
   | { field: 'weight'; code: 'weight_out_of_range' }
   | { field: 'weight' | 'dose'; code: 'unknown_unit' }
   | { field: MeasurementValue['type'] | 'dose' | 'drugName'; code: 'invalid_value' }

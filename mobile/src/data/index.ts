@@ -7,6 +7,7 @@ export {
   isRequestError,
 } from './api/apiError';
 export { subscribeToResume } from './appLifecycle';
+export { fetchDateOfBirth, useDateOfBirth } from './dateOfBirth';
 export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { addGoalHistory } from './goalHistory';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';

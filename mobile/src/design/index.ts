@@ -30,6 +30,7 @@ export { FormEntryTimeField } from './forms/FormEntryTimeField';
 export { FormOptionField } from './forms/FormOptionField';
 export { FormTextField } from './forms/FormTextField';
 export { DatePickerField, TimePickerField } from './forms/PickerFields';
+export { DateOfBirthContext } from './forms/PickerTarget';
 export { SearchField } from './forms/SearchField';
 export { TextField } from './forms/TextField';
 export type { LabelledAction } from './labelledAction';

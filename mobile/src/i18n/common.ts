@@ -35,6 +35,7 @@ export const commonText = {
     unavailable: 'Cairnwell isn’t responding just now. Please try again in a few minutes.',
     unexpected: 'Something went wrong. Please try again.',
     saveFailed: 'Couldn’t save that. Check that your phone has free storage, then try again.',
+    beforeBirth: 'That date is before you were born. Choose a later one.',
     recordDeleted: 'That entry has already been removed.',
   },
 };

@@ -80,6 +80,7 @@ export const importReviewText = {
 
 export function describeRowProblem({ field, code }: RowProblem): string {
   const { weight, bodyFat, waist } = MEASUREMENT_RANGES;
+  if (code === 'before_birth') return 'The date is before you were born';
   if (code === 'future_date') return 'The date is in the future';
   if (code === 'weight_out_of_range')
     return `The weight is outside ${weight.min} to ${weight.max} kg`;

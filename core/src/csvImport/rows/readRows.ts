@@ -12,7 +12,7 @@ import { proposeStatuses, type StatusMeanings } from './readStatus';
 import { createTimeReader } from './readTime';
 import { readWeights } from './readWeights';
 
-export interface ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
+export interface ReadOptions, ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
   /** What the file does not state, each with the first cell that needs it, answered or not. */
   questions: Map<keyof ImportOptions, string>;
   /** The distinct values of the person column. */
@@ -87,7 +87,7 @@ function* readEntries(
 }
 
 /** Reads every table of `document` through its mapping. */
-export function readRows(document: CsvDocument, options: ImportOptions, now: number): ReadResult {
+export function readRows(document: CsvDocument, options: ReadOptions, now: number): ReadResult {
   const { tables, isOwnExport } = document;
   const names = tables.flatMap(
     (table) => table.person ?? table.lines.map((line) => getCell(table, line, 'person')),
@@ -105,7 +105,7 @@ export function readRows(document: CsvDocument, options: ImportOptions, now: num
   const dateOrder = detectDateOrder(document, dateCells.flat());
 
   for (const [index, table] of tables.entries()) {
-    const readTime = createTimeReader(table, dateOrder, requestOption, now);
+    const readTime = createTimeReader(table, dateOrder, requestOption, now, options.dateOfBirth);
     const entries = readEntries(table, dateCells[index] ?? [], answers, statuses, requestOption);
     for (const { line, key, type, dateCell, timeCell, value } of entries) {
       const { lineNumber, sourceCells } = line;

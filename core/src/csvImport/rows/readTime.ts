@@ -30,6 +30,7 @@ export function createTimeReader(
   provenOrder: DateOrder | null,
   requestOption: RequestOption,
   now: Timestamp,
+  dateOfBirth: LocalDate | undefined,
 ): (dateCell: string, timeCell: string) => RowTime | RowProblem | null {
   const headers = `${getHeader(table, 'date')} ${getHeader(table, 'time')}`;
   const isUtc = /(utc|gmt)(?![a-z/+-])/i.test(headers);
@@ -46,6 +47,7 @@ export function createTimeReader(
     // A word such as "morning" is no time, whereas a malformed number is an error.
     const clockTime = parseTime(timeCell) ?? (/\d/.test(timeCell) ? null : parts.clockTime);
     if (!date || clockTime === null) return INVALID_DATE;
+    if (dateOfBirth && date < dateOfBirth) return { field: 'date', code: 'before_birth' };
     const time = createRowTime(date, clockTime, isUtc);
     return isAfterNow(time, now) ? { field: 'date', code: 'future_date' } : time;
   };

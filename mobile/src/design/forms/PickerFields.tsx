@@ -5,10 +5,11 @@ import {
   toTimestamp,
   type LocalDate,
   type LocalTime,
+  type Timestamp,
 } from '@cairnwell/core/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonText } from '@/i18n/common';
 import { Typography } from '../components/Typography';
@@ -25,13 +26,21 @@ interface FieldText {
   error?: string;
 }
 
-function PickerField({ hint, error, ...pickerProps }: PickerProps & FieldText): ReactElement {
+function PickerField({ hint, error: fieldError, onChange, ...pickerProps }: PickerProps & FieldText): ReactElement {
   const styles = useFieldStyles();
   const { colors } = useAppTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
+  const [pickerError, setPickerError] = useState<string>();
+  const error = pickerError ?? fieldError;
+
+  function handleChange(timestamp: Timestamp): void {
+    setPickerError(undefined);
+    onChange(timestamp);
+  }
+
   return (
     <FieldFrame label={pickerProps.label} hint={hint} error={error}>
-      <PickerTarget {...pickerProps} style={[styles.box, Boolean(error) && styles.invalidBox]}>
+      <PickerTarget {...pickerProps} onChange={handleChange} onError={setPickerError} style={[styles.box, Boolean(error) && styles.invalidBox]}>
         <View>
           <Icon size={18} color={colors.textSecondary} />
         </View>

@@ -1,8 +1,13 @@
-import { toTimestamp, type LocalDate, type Timestamp } from '@cairnwell/core/time';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { toLocalDate, toTimestamp, type LocalDate, type Timestamp } from '@cairnwell/core/time';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import { commonText } from '@/i18n/common';
 import { useServices } from '@/services';
 import { PressTarget } from '../components/PressTarget';
+import { showToast } from '../overlays/toast';
+
+/** Every date picker below the provider refuses an earlier date. */
+export const DateOfBirthContext = createContext<LocalDate | undefined>(undefined);
 
 export interface PickerProps {
   label: string;
@@ -14,6 +19,17 @@ export interface PickerProps {
   onChange: (timestamp: Timestamp) => void;
 }
 
+interface PickerTargetProps extends PickerProps {
+  /** Receives the reason for a refused value. Defaults to showing a toast. */
+  onError?: (message: string) => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function showErrorToast(message: string): void {
+  showToast({ message });
+}
+
 /** A control that opens the platform's date or time picker. */
 export function PickerTarget({
   label,
@@ -22,10 +38,12 @@ export function PickerTarget({
   getTimestamp,
   maximumDate,
   onChange,
+  onError = showErrorToast,
   style,
   children,
-}: PickerProps & { style: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
+}: PickerTargetProps): ReactElement {
   const { DateTimePicker } = useServices();
+  const dateOfBirth = use(DateOfBirthContext);
   const [initialValue, setInitialValue] = useState<Date | null>(null);
 
   function openPicker(): void {
@@ -35,7 +53,9 @@ export function PickerTarget({
 
   function handleConfirm(value: Date): void {
     setInitialValue(null);
-    onChange(value.getTime());
+    if (mode === 'date' && dateOfBirth && toLocalDate(value.getTime()) < dateOfBirth)
+      onError(commonText.errors.beforeBirth);
+    else onChange(value.getTime());
   }
 
   return (

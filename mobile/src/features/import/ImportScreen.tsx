@@ -1,5 +1,6 @@
 import { readRows } from '@cairnwell/core/csvImport';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useDateOfBirth } from '@/data';
 import { useDiscardGuard } from '@/features/common';
 import { excludeDrugNames, type ImportDraft } from './importDraft';
 import { MappingStep } from './mapping/MappingStep';
@@ -20,9 +21,10 @@ function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElem
   const [isReviewing, setIsReviewing] = useState(false);
   // Held here, so that a change to the columns or answers keeps them.
   const [decisions, setDecisions] = useState(NO_DECISIONS);
+  const dateOfBirth = useDateOfBirth();
   const result = useMemo(
-    () => readRows(document, options, pickedAt),
-    [document, options, pickedAt],
+    () => readRows(document, { ...options, dateOfBirth }, pickedAt),
+    [document, options, dateOfBirth, pickedAt],
   );
   const filteredResult = useMemo(
     () => ({ ...result, rows: excludeDrugNames(result.rows, excludedDrugNames) }),

@@ -1,3 +1,4 @@
+export { dateOfBirthTask } from './dateOfBirthTask';
 export { ProfileDetailsFields } from './ProfileDetailsFields';
 export { ProfileDetailsScreen } from './ProfileDetailsScreen';
 export { ProfileOverviewScreen } from './ProfileOverviewScreen';

@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { Platform, Text, View } from 'react-native';
+import { Platform, Text, useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   fontFamilies,
@@ -21,6 +21,11 @@ import { shellText } from '@/i18n/shell';
 /** iOS has no tab trait: VoiceOver announces a button as a tab when its parent is a `tabbar`. */
 const IS_IOS = Platform.OS === 'ios';
 
+const LABEL_FONT_SIZE = 12;
+const MAX_LABEL_FONT_SIZE = 18;
+/** The width of the five labels in bold with their gaps, in units of the font size. */
+const LABEL_ROW_WIDTH_EM = 19;
+
 const TABS = [
   { routeName: 'index', label: shellText.tabs.home, Icon: House },
   { routeName: 'progress', label: shellText.tabs.progress, Icon: ChartLine },
@@ -31,7 +36,11 @@ const TABS = [
 
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = Math.floor(
+    Math.min(LABEL_FONT_SIZE * textScale * fontScale, width / LABEL_ROW_WIDTH_EM, MAX_LABEL_FONT_SIZE),
+  );
   const unreadCount = useUnreadUpdateCount();
   return (
     <View
@@ -54,7 +63,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
             onPress={() => navigateToTab(route.key)}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            style={styles.tab}
+            style={[styles.tab, fontSize > LABEL_FONT_SIZE ? styles.fittedTab : styles.equalTab]}
           >
             <View
               style={
@@ -65,9 +74,9 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               {hasBadge && <View style={styles.badge} />}
             </View>
             <Text
-              maxFontSizeMultiplier={1.15}
+              allowFontScaling={false}
               numberOfLines={1}
-              style={[styles.label, isSelected && styles.selectedLabel]}
+              style={[styles.label, { fontSize, lineHeight: fontSize + 6 }, isSelected && styles.selectedLabel]}
             >
               {label}
             </Text>
@@ -85,7 +94,9 @@ const useStyles = createThemedStyles(({ colors, borderWidth, containerBorder }) 
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, height: 62 },
+  tab: { alignItems: 'center', justifyContent: 'flex-end', gap: 2, height: 62 },
+  equalTab: { flex: 1 },
+  fittedTab: { flexGrow: 1 },
   icon: {
     width: 54,
     height: 30,
@@ -111,12 +122,9 @@ const useStyles = createThemedStyles(({ colors, borderWidth, containerBorder }) 
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
-  // Five labels share the width, so they do not follow the text size setting.
   label: {
     flexShrink: 0,
     fontFamily: fontFamilies.semibold,
-    fontSize: 12,
-    lineHeight: 18,
     color: colors.textSecondary,
   },
   selectedLabel: { fontFamily: fontFamilies.bold, color: colors.accent },

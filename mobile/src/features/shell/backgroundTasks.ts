@@ -3,6 +3,7 @@ import type { BackgroundTask } from '@/features/common';
 import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
 import { recordingTask } from '@/features/movement';
+import { dateOfBirthTask } from '@/features/profile';
 import { reminderTask } from '@/features/reminders';
 import { roadmapTask } from '@/features/roadmap';
 import { timelinePreloadTask } from '@/features/timeline';
@@ -18,6 +19,7 @@ export function listBackgroundTasks(): readonly BackgroundTask[] {
     companionTask,
     sharedFilesTask,
     roadmapTask,
+    dateOfBirthTask,
     timelinePreloadTask,
   ];
 }

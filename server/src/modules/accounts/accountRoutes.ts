@@ -21,7 +21,8 @@ export function registerAccountRoutes(app: FastifyInstance, dependencies: AppDep
   registerEndpoint(app, accountDetailsEndpoint, async ({ session }) => {
     const match = await findIdentityByUserId(database, session.userId);
     if (!match) throw createAccountDeletedError();
-    return { signInMethod: match.identity.provider, consentedAt: match.user.consentedAt };
+    const { consentedAt, dob } = match.user;
+    return { signInMethod: match.identity.provider, consentedAt, dob };
   });
 
   registerEndpoint(app, ageGateEndpoint, ({ body, session }) =>
