@@ -27,7 +27,7 @@ test('stones and pounds display as typed, and are stored in kg', async ({ page, 
   await page.getByRole('textbox', { name: 'Weight, pounds' }).fill('9.25');
   await page.getByRole('button', { name: 'Save weight' }).click();
   await expect(page.getByRole('group', { name: 'Weight' })).toContainText('13 st 9.25 lb');
-  await expect(page.getByText('4.75 lb down in 30 days')).toBeVisible();
+  await expect(page.getByText('4.8 lb down since 10 Feb')).toBeVisible();
   await expect
     .poll(() => account.listRecords('weightReading'))
     .toContainEqual(expect.objectContaining({ value: 86.7497, unit: 'kg' }));

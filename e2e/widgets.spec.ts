@@ -22,7 +22,7 @@ test(
     await app.getByRole('textbox', { name: /^Weight/ }).fill('88.5');
     await app.getByRole('button', { name: 'Save weight' }).click();
     await expect(waterWidget).toHaveAccessibleName(/^Water, 250 ml/);
-    await expect(weightWidget).toHaveAccessibleName(/88.5 kg, 1.5 kg down in 30 days/);
+    await expect(weightWidget).toHaveAccessibleName(/88.5 kg, 1.5 kg down since 20 Feb/);
     await expectServerDrinks(account, []);
 
     await page.clock.fastForward('30:00');

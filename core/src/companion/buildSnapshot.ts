@@ -7,8 +7,9 @@ import {
   type WaterEntry,
   type WeightReading,
 } from '../entities';
-import { getReadingDate, summarizeWeight } from '../measurements';
+import { getReadingDate } from '../measurements';
 import { getDistanceUnit } from '../movement';
+import { summarizeWeight } from '../progress';
 import { toLocalDate, type Timestamp } from '../time';
 import { QUICK_DRINK_ML, sumWaterMl } from '../water';
 import { buildMedicationSection } from './medicationSection';
@@ -64,14 +65,15 @@ function buildWeightSection(
   { profile, readings }: SnapshotSource,
   now: Timestamp,
 ): CompanionSnapshot['weight'] {
-  const summary = summarizeWeight(readings, toLocalDate(now));
+  const summary = summarizeWeight(readings, toLocalDate(now), profile.weightUnit);
   if (!summary) return null;
-  const { latestKg, latestReading, changeKg } = summary;
+  const { latestKg, latestReading, change } = summary;
   return {
     unit: profile.weightUnit,
     latestKg,
     latestDate: getReadingDate(latestReading),
-    changeKg,
+    changeKg: change?.changeKg ?? null,
+    ...(change && { changeStartDate: change.startDate }),
   };
 }
 

@@ -103,8 +103,9 @@ export const companionSnapshotSchema = z.object({
       unit: z.enum(WEIGHT_UNITS),
       latestKg: z.number(),
       latestDate: localDateSchema,
-      /** Over the 30 days before `generatedAt`. */
       changeKg: z.number().nullable(),
+      /** The date of the weight nearest to 30 days before `generatedAt`. */
+      changeStartDate: localDateSchema.optional(),
     })
     .nullable(),
   activity: z

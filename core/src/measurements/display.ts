@@ -1,5 +1,5 @@
-import type { MeasurementKind, WeightUnit } from '../entities';
-import { formatNumber } from '../numbers';
+import { MEASUREMENT_RANGES, type MeasurementKind, type WeightUnit } from '../entities';
+import { formatNumber, roundTo } from '../numbers';
 import {
   convertCmToInches,
   convertInchesToCm,
@@ -40,9 +40,10 @@ function createIdentityUnit(symbol: DisplayUnit['symbol']): DisplayUnit {
 export function getDisplayUnit(kind: MeasurementKind, weightUnit: WeightUnit): DisplayUnit {
   if (kind === 'bodyFat') return createIdentityUnit('%');
   if (kind === 'bmi') return createIdentityUnit('');
-  if (weightUnit === 'kg') return createIdentityUnit(kind === 'waist' ? 'cm' : 'kg');
+  const isLength = MEASUREMENT_RANGES[kind].unit === 'cm';
+  if (weightUnit === 'kg') return createIdentityUnit(isLength ? 'cm' : 'kg');
   if (kind === 'weight') return STONES_AND_POUNDS;
-  return kind === 'waist'
+  return isLength
     ? { symbol: 'in', convertToAmount: convertCmToInches, convertToStoredValue: convertInchesToCm }
     : { symbol: 'lb', convertToAmount: convertKgToPounds, convertToStoredValue: convertPoundsToKg };
 }
@@ -60,6 +61,20 @@ export function formatMeasurement(
   if (kind === 'weight') return formatBodyWeight(value, weightUnit);
   const unit = getDisplayUnit(kind, weightUnit);
   return formatAmount(unit.convertToAmount(value), unit);
+}
+
+/** Subtracts the values as displayed, to one decimal place. All three are in the storage unit. */
+export function calculateDisplayedChange(
+  kind: MeasurementKind,
+  startValue: number,
+  endValue: number,
+  weightUnit: WeightUnit,
+): number {
+  const { usesStones, convertToAmount, convertToStoredValue } = getDisplayUnit(kind, weightUnit);
+  // Pounds beside stones keep a scale's quarters.
+  const getAmount = (value: number): number => roundTo(convertToAmount(value), usesStones ? 2 : 1);
+  const change = roundTo(getAmount(endValue) - getAmount(startValue), 2);
+  return Math.sign(change) * convertToStoredValue(roundTo(Math.abs(change), 1));
 }
 
 /** Returns "4 lb down", "1.5 cm up" or "No change". */

@@ -1,5 +1,6 @@
 export { calculateBmi } from './bmi';
 export {
+  calculateDisplayedChange,
   formatAmount,
   formatMeasurement,
   formatMeasurementChange,
@@ -29,9 +30,6 @@ export {
   CHART_RANGES,
   getRangeStartDate,
   hasWeightReading,
-  summarizeWeight,
-  WEIGHT_SUMMARY_DAY_COUNT,
   type ChartRange,
-  type WeightSummary,
 } from './summary';
 export { calculateTrend, type TimedValue } from './trend';

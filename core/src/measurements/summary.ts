@@ -1,8 +1,7 @@
-import type { WeightReading } from '../entities';
+import type { WeightReading, WeightUnit } from '../entities';
 import { addDays, type LocalDate } from '../time';
-import { filterReadingsByKind, getReadingDate, getReadingValue } from './readings';
-
-export const WEIGHT_SUMMARY_DAY_COUNT = 30;
+import { calculateDisplayedChange } from './display';
+import { getReadingValue } from './readings';
 
 export const CHART_RANGES = [7, 30, 90, 'all'] as const;
 /** A number of days, or the whole history. */
@@ -13,43 +12,22 @@ export function getRangeStartDate(range: number | 'all', today: LocalDate): Loca
   return range === 'all' ? undefined : addDays(today, 1 - range);
 }
 
-/** Returns the last value minus the first, or null for fewer than two `readings`. */
-export function calculateChange(readings: readonly WeightReading[]): number | null {
+/** Returns the last value minus the first as displayed, or null for fewer than two `readings`. */
+export function calculateChange(
+  readings: readonly WeightReading[],
+  weightUnit: WeightUnit,
+): number | null {
   const first = readings[0];
   const last = readings.at(-1);
-  return first && last && first !== last ? getReadingValue(last) - getReadingValue(first) : null;
-}
-
-export interface WeightSummary {
-  latestReading: WeightReading;
-  latestKg: number;
-  /** The weights of the last 30 days, oldest first. */
-  recentReadings: WeightReading[];
-  /** The change across `recentReadings`; negative for a loss. */
-  changeKg: number | null;
-}
-
-/** Returns null without a weight. `readings` are of any kind, in ascending time order. */
-export function summarizeWeight(
-  readings: readonly WeightReading[],
-  today: LocalDate,
-): WeightSummary | null {
-  const weights = filterReadingsByKind(readings, 'weight');
-  const latestReading = weights.at(-1);
-  if (!latestReading) return null;
-  const startDate = addDays(today, -WEIGHT_SUMMARY_DAY_COUNT);
-  const recentReadings = weights.slice(
-    weights.findLastIndex((reading) => getReadingDate(reading) < startDate) + 1,
+  if (!first || !last || first === last) return null;
+  return calculateDisplayedChange(
+    last.kind,
+    getReadingValue(first),
+    getReadingValue(last),
+    weightUnit,
   );
-  return {
-    latestReading,
-    latestKg: getReadingValue(latestReading),
-    recentReadings,
-    changeKg: calculateChange(recentReadings),
-  };
 }
 
-/** Whether the newest months are enough for `summarizeWeight`. */
 export function hasWeightReading(readings: readonly WeightReading[]): boolean {
   return readings.some((reading) => reading.kind === 'weight');
 }

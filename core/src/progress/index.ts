@@ -41,3 +41,10 @@ export {
 } from './maintenance';
 export { findStartingWeight, summarizeTotalChange } from './totalChange';
 export { calculateTreatmentWeek } from './treatmentWeek';
+export {
+  hasWeightSummaryHistory,
+  isNearSummaryStart,
+  summarizeWeight,
+  WEIGHT_SUMMARY_DAY_COUNT,
+  type WeightSummary,
+} from './weightSummary';

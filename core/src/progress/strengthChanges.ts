@@ -1,4 +1,4 @@
-import type { DoseEntry, MedicationPlan, WeightReading } from '../entities';
+import type { DoseEntry, MedicationPlan, WeightReading, WeightUnit } from '../entities';
 import { calculateChange, listStrengthPeriods } from '../measurements';
 import { DAY_MS, type Timestamp } from '../time';
 
@@ -31,6 +31,7 @@ export function listStrengthChanges(
   doses: readonly DoseEntry[],
   weights: readonly WeightReading[],
   plans: readonly MedicationPlan[],
+  unit: WeightUnit,
 ): StrengthChange[] {
   return listStrengthPeriods(doses, plans).map(({ start, end, firstDose, doseCount }) => {
     const readings = weights.filter(
@@ -39,7 +40,7 @@ export function listStrengthChanges(
     );
     const first = findNearestReading(readings, start);
     const last = findNearestReading(readings, end);
-    const changeKg = first && last ? calculateChange([first, last]) : null;
+    const changeKg = first && last ? calculateChange([first, last], unit) : null;
     return { firstDose, doseCount, changeKg };
   });
 }

@@ -1,12 +1,11 @@
 import { minBy } from 'es-toolkit/array/minBy';
 import type { WeightReading, WeightUnit } from '../entities';
 import {
+  calculateDisplayedChange,
   filterReadingsByKind,
-  getDisplayUnit,
   getReadingDate,
   getReadingValue,
 } from '../measurements';
-import { roundTo } from '../numbers';
 import { countDaysBetween } from '../time';
 import { isDateInRange, type SummaryRange } from './periods';
 
@@ -16,10 +15,7 @@ export function calculateDisplayedChangeKg(
   endKg: number,
   unit: WeightUnit,
 ): number {
-  if (unit === 'kg') return roundTo(roundTo(endKg, 1) - roundTo(startKg, 1), 1);
-  const { convertToAmount, convertToStoredValue } = getDisplayUnit('weight', unit);
-  const pounds = convertToAmount(endKg) - convertToAmount(startKg);
-  return Math.sign(pounds) * convertToStoredValue(roundTo(Math.abs(pounds), 1));
+  return calculateDisplayedChange('weight', startKg, endKg, unit);
 }
 
 export interface WeightChange {

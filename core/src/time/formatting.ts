@@ -14,6 +14,11 @@ export function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
   return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
 }
 
+/** Returns "9 Feb", with the year appended when it differs from the year of `today`. */
+export function formatDayAndShortMonth(date: LocalDate, today: LocalDate): string {
+  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
+}
+
 /** Returns "Monday". */
 export function formatWeekday(date: LocalDate): string {
   return dayjs(date).format('dddd');

@@ -24,6 +24,7 @@ export { getSortTimestamp, isAfterNow, isFarFuture } from './entryRules';
 export {
   formatCompactDate,
   formatDayAndMonth,
+  formatDayAndShortMonth,
   formatEntryTime,
   formatFullDate,
   formatRelativeDate,

@@ -4,7 +4,8 @@ import { formatNumber, roundTo } from '../numbers';
 /** The imperial fluid ounce. */
 export const ML_PER_FLUID_OUNCE = 28.4131;
 
-export const VOLUME_UNIT_SYMBOLS: Record<VolumeUnit, string> = { ml: 'ml', flOz: 'fl oz' };
+/** A no-break space keeps "fl oz" on one line. */
+export const VOLUME_UNIT_SYMBOLS: Record<VolumeUnit, string> = { ml: 'ml', flOz: 'fl\u00A0oz' };
 
 /** Returns whole millilitres, as they are stored. */
 export function convertVolumeToMl(amount: number, unit: VolumeUnit): number {

@@ -45,13 +45,14 @@ export function formatBodyWeight(kg: number, unit: WeightUnit): string {
 /** Returns the magnitude of `differenceKg` without zero parts: "1.8 kg", "4 lb" or "2 st". */
 export function formatWeightDifference(differenceKg: number, unit: WeightUnit): string {
   const kg = Math.abs(differenceKg);
-  if (unit === 'stLb') {
-    const { stones, pounds } = splitIntoStonesAndPounds(kg);
-    if (stones === 0) return `${pounds} lb`;
-    // "1 st down" would read as an ordinal.
-    if (pounds === 0) return `${stones} stone`;
-  }
-  return formatBodyWeight(kg, unit);
+  if (unit === 'kg') return formatBodyWeight(kg, unit);
+  // Hundredths are rounded, because "9.11 lb" would read as stones and pounds.
+  const parts = splitIntoStonesAndPounds(kg);
+  const roundedKg = convertStonesToKg(parts.stones, roundTo(parts.pounds, 1));
+  const { stones, pounds } = splitIntoStonesAndPounds(roundedKg);
+  if (stones === 0) return `${pounds} lb`;
+  // "1 st down" would read as an ordinal.
+  return pounds === 0 ? `${stones} stone` : formatBodyWeight(roundedKg, unit);
 }
 
 /** Appends the direction of `change` to `magnitudeText`, unless that text has rounded to zero. */

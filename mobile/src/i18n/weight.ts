@@ -1,4 +1,7 @@
-import type { MeasurementKind, WeightReading } from '@cairnwell/core/entities';
+import type { MeasurementKind, WeightReading, WeightUnit } from '@cairnwell/core/entities';
+import { isNearSummaryStart, WEIGHT_SUMMARY_DAY_COUNT } from '@cairnwell/core/progress';
+import { formatDayAndShortMonth, type LocalDate } from '@cairnwell/core/time';
+import { formatWeightChange } from '@cairnwell/core/units';
 import { formatCount } from './common';
 
 export const measurementNames: Record<MeasurementKind, string> = {
@@ -24,6 +27,18 @@ function getInlineName(kind: MeasurementKind): string {
   return kind === 'bmi' ? measurementNames.bmi : measurementNames[kind].toLowerCase();
 }
 
+/** Returns "4 lb down in 30 days" or "4 lb down since 9 Feb". */
+export function formatRecentChange(
+  { changeKg, startDate }: { changeKg: number; startDate: LocalDate },
+  unit: WeightUnit,
+  today: LocalDate,
+): string {
+  const period = isNearSummaryStart(startDate, today)
+    ? `in ${WEIGHT_SUMMARY_DAY_COUNT} days`
+    : `since ${formatDayAndShortMonth(startDate, today)}`;
+  return `${formatWeightChange(changeKg, unit)} ${period}`;
+}
+
 export const weightText = {
   title: 'Weight & measurements',
   kind: 'Measurement',
@@ -38,7 +53,7 @@ export const weightText = {
   card: {
     empty: 'No weight yet',
     emptyHint: 'Add one to start your chart.',
-    formatChange: (change: string, dayCount: number): string => `${change} in ${dayCount} days`,
+    lastLogged: 'Last logged',
   },
   empty: {
     formatTitle: (kind: MeasurementKind): string => `No ${getInlineName(kind)} readings yet`,

@@ -1,10 +1,9 @@
 import type { CompanionSnapshot } from '@cairnwell/core/companion';
-import { WEIGHT_SUMMARY_DAY_COUNT } from '@cairnwell/core/measurements';
 import { formatCompactDate, toLocalDate, type Timestamp } from '@cairnwell/core/time';
-import { formatDrinkVolume, formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { waterText } from '@/i18n/water';
-import { weightText } from '@/i18n/weight';
+import { formatRecentChange } from '@/i18n/weight';
 import type { WidgetContent } from './widgetModel';
 
 export function describeWater(
@@ -21,17 +20,20 @@ export function describeWater(
 }
 
 export function describeWeight(
-  { latestKg, latestDate, changeKg, unit }: NonNullable<CompanionSnapshot['weight']>,
+  {
+    latestKg,
+    latestDate,
+    changeKg,
+    changeStartDate,
+    unit,
+  }: NonNullable<CompanionSnapshot['weight']>,
   now: Timestamp,
 ): WidgetContent {
   return {
     value: formatBodyWeight(latestKg, unit),
     detail:
-      changeKg === null
+      changeKg === null || !changeStartDate
         ? formatCompactDate(latestDate, toLocalDate(now))
-        : weightText.card.formatChange(
-            formatWeightChange(changeKg, unit),
-            WEIGHT_SUMMARY_DAY_COUNT,
-          ),
+        : formatRecentChange({ changeKg, startDate: changeStartDate }, unit, toLocalDate(now)),
   };
 }

@@ -50,7 +50,7 @@ test('eight drinks of 8 fl oz add up to 64 fl oz', () => {
   const drinks = Array.from({ length: 8 }, () => createDrink('2027-03-08T09:00', 227));
   const { water } = createSnapshot({ drinks, profile: { volumeUnit: 'flOz' } });
   const totalMl = sumBy(water?.drinks ?? [], ({ ml }) => ml);
-  expect(formatDrinkVolume(totalMl, 'flOz')).toBe('64 fl oz');
+  expect(formatDrinkVolume(totalMl, 'flOz')).toBe('64 fl\u00A0oz');
 });
 
 test('only own entries of the last 10 minutes are undo targets', () => {

@@ -2,7 +2,15 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { parseDate } from '../cells/date';
 import { parseTime } from '../cells/time';
 import { MAX_IMPORT_ENTRY_COUNT } from '../types';
-import type { CsvDocument, CsvLine, CsvTable, ImportOptions, ImportRow, RowError } from '../types';
+import type {
+  CsvDocument,
+  CsvLine,
+  CsvTable,
+  ImportOptions,
+  ReadOptions,
+  ImportRow,
+  RowError,
+} from '../types';
 import { classifyLines } from './classifyLines';
 import { getCell, isZero, type RequestOption, type ValueResult } from './context';
 import { detectDateOrder, listDateCells } from './dateCells';
@@ -12,7 +20,7 @@ import { proposeStatuses, type StatusMeanings } from './readStatus';
 import { createTimeReader } from './readTime';
 import { readWeights } from './readWeights';
 
-export interface ReadOptions, ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
+export interface ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
   /** What the file does not state, each with the first cell that needs it, answered or not. */
   questions: Map<keyof ImportOptions, string>;
   /** The distinct values of the person column. */

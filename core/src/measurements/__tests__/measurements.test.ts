@@ -9,7 +9,6 @@ import {
   getDisplayUnit,
   listStrengthPeriods,
   parseMeasurementInput,
-  summarizeWeight,
 } from '..';
 import {
   MEASUREMENT_KINDS,
@@ -28,24 +27,6 @@ function createEntry(date: string, value: number) {
 function createReading(date: string, value: number, kind: MeasurementKind = 'weight') {
   return { id: PROFILE_ID, updatedAt: 0, ...createManualReading(kind, createEntry(date, value)) };
 }
-
-describe('summarizeWeight', () => {
-  test('compares the corrected latest weight with the first of the last 30 days', () => {
-    const readings = [
-      createReading('2027-05-10', 99),
-      createReading('2027-05-11', 95),
-      { ...createReading('2027-06-09', 39), correctedValue: 93 },
-      createReading('2027-06-10', 101, 'waist'),
-    ];
-    expect(summarizeWeight(readings, '2027-06-10')).toMatchObject({ latestKg: 93, changeKg: -2 });
-  });
-
-  test('reports no change without two recent weights, and nothing without a weight', () => {
-    const readings = [createReading('2026-01-01', 99), createReading('2026-01-08', 98)];
-    expect(summarizeWeight(readings, '2027-06-10')).toMatchObject({ latestKg: 98, changeKg: null });
-    expect(summarizeWeight([createReading('2027-06-10', 30, 'bmi')], '2027-06-10')).toBeNull();
-  });
-});
 
 describe('createCorrection', () => {
   const reading = createReading('2027-03-01', 90.72);

@@ -90,6 +90,7 @@ it('measures each strength between the readings nearest to its ends', () => {
       { ...createWeight('2027-01-31', 69), correctedValue: 96 },
     ],
     [],
+    'kg',
   );
   expect(
     changes.map(({ firstDose, doseCount, changeKg }) => [firstDose.doseMg, doseCount, changeKg]),

@@ -75,7 +75,7 @@ test('a gain and an equal loss differ only in direction', () => {
   fc.assert(
     fc.property(createNumberArbitrary(0, 325), weightUnitArbitrary, (kg, unit) => {
       const gainText = formatWeightChange(kg, unit);
-      expect(gainText).toMatch(/^(No change|(\d+(\.\d\d?)? (kg|st|stone|lb) ){1,2}up)$/);
+      expect(gainText).toMatch(/^(No change|(\d+(\.\d)? (kg|st|stone|lb) ){1,2}up)$/);
       expect(formatWeightChange(-kg, unit)).toBe(gainText.replace('up', 'down'));
     }),
   );

@@ -55,7 +55,9 @@ describe('weight', () => {
     [-1.8144, 'stLb', '4 lb down'],
     [-18.5974, 'stLb', '2 st 13 lb down'],
     [-6.3503, 'stLb', '1 stone down'],
-    [86.7497 - 88.9042, 'stLb', '4.75 lb down'],
+    [86.7497 - 88.9042, 'stLb', '4.8 lb down'],
+    [-4.132296, 'stLb', '9.1 lb down'],
+    [-6.332256, 'stLb', '1 stone down'],
     [1.84, 'kg', '1.8 kg up'],
     [-0.04, 'kg', 'No change'],
     [0.01, 'stLb', 'No change'],
@@ -95,7 +97,7 @@ describe('weight input', () => {
 
 test('fluid ounces are imperial', () => {
   expect(convertVolumeToMl(20, 'flOz')).toBe(568);
-  expect(formatDrinkVolume(250, 'flOz')).toBe('8.8 fl oz');
+  expect(formatDrinkVolume(250, 'flOz')).toBe('8.8 fl\u00A0oz');
   expect(formatDrinkVolume(1250, 'ml')).toBe('1,250 ml');
 });
 

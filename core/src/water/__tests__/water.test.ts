@@ -102,7 +102,7 @@ describe('typed amounts', () => {
   });
 
   test('the range is stated in fluid ounces', () => {
-    expect(parseDrink('176', 'flOz')).toBe('Enter an amount from 0.1 to 175.9 fl oz.');
+    expect(parseDrink('176', 'flOz')).toBe('Enter an amount from 0.1 to 175.9 fl\u00A0oz.');
   });
 
   test.each([1, 200, 300, 5000])('an unchanged amount in fluid ounces keeps %i ml', (storedMl) => {

@@ -26,7 +26,12 @@ interface FieldText {
   error?: string;
 }
 
-function PickerField({ hint, error: fieldError, onChange, ...pickerProps }: PickerProps & FieldText): ReactElement {
+function PickerField({
+  hint,
+  error: fieldError,
+  onChange,
+  ...pickerProps
+}: PickerProps & FieldText): ReactElement {
   const styles = useFieldStyles();
   const { colors } = useAppTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
@@ -40,7 +45,12 @@ function PickerField({ hint, error: fieldError, onChange, ...pickerProps }: Pick
 
   return (
     <FieldFrame label={pickerProps.label} hint={hint} error={error}>
-      <PickerTarget {...pickerProps} onChange={handleChange} onError={setPickerError} style={[styles.box, Boolean(error) && styles.invalidBox]}>
+      <PickerTarget
+        {...pickerProps}
+        onChange={handleChange}
+        onError={setPickerError}
+        style={[styles.box, Boolean(error) && styles.invalidBox]}
+      >
         <View>
           <Icon size={18} color={colors.textSecondary} />
         </View>

@@ -7,8 +7,8 @@ import {
   type SnapshotSource,
 } from '@cairnwell/core/companion';
 import { ACTIVITY_SUMMARY_KEY, type ActivitySummary } from '@cairnwell/core/health';
-import { hasWeightReading } from '@cairnwell/core/measurements';
 import { getDoseDate, hasScheduleHistory } from '@cairnwell/core/medication';
+import { hasWeightSummaryHistory } from '@cairnwell/core/progress';
 import { isFarFuture, toLocalDate, type Timestamp } from '@cairnwell/core/time';
 import {
   DEVICE_DATABASE_NAME,
@@ -54,7 +54,9 @@ async function readSource(
   });
   const newestDoses = await readRecords(store, 'doseEntry', { startDate, includeFuture: true });
   const drinks = await readRecords(store, 'waterEntry', { startDate });
-  const readings = await readLatestRecords(store, 'weightReading', hasWeightReading);
+  const readings = await readLatestRecords(store, 'weightReading', (records) =>
+    hasWeightSummaryHistory(records, toLocalDate(now)),
+  );
   const state = store.state.getState();
   return {
     accountId,

@@ -23,7 +23,7 @@ export function StrengthChangesCard({
   const today = useToday();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const plans = useRecords('medicationPlan').records;
-  const changes = listStrengthChanges(doses, weights, plans).reverse();
+  const changes = listStrengthChanges(doses, weights, plans, weightUnit).reverse();
   if (changes.every(({ changeKg }) => changeKg === null)) return null;
   const text = progressText.strengths;
   return (

@@ -1,6 +1,12 @@
 import { DEFAULT_PROFILE } from '@cairnwell/core/entities';
 import { useState, type ReactElement } from 'react';
-import { ActiveSessionContext, selectProfile, useDateOfBirth, useSession, useStoreState } from '@/data';
+import {
+  ActiveSessionContext,
+  selectProfile,
+  useDateOfBirth,
+  useSession,
+  useStoreState,
+} from '@/data';
 import { DateOfBirthContext } from '@/design';
 import { WelcomeRedirect } from '@/features/auth';
 import { ProfileSetup } from '@/features/onboarding';
@@ -9,7 +15,11 @@ import { ScreenStack } from './ScreenStack';
 function ProfileGate(): ReactElement {
   // Selects a boolean, so that saves do not re-render the navigator.
   const hasProfile = useStoreState((state) => selectProfile(state) !== DEFAULT_PROFILE);
-  return (<DateOfBirthContext value={useDateOfBirth()}>{hasProfile ? <ScreenStack /> : <ProfileSetup />}</DateOfBirthContext>);
+  return (
+    <DateOfBirthContext value={useDateOfBirth()}>
+      {hasProfile ? <ScreenStack /> : <ProfileSetup />}
+    </DateOfBirthContext>
+  );
 }
 
 export function SignedInLayout(): ReactElement {

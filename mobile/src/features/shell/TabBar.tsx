@@ -39,7 +39,11 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
   const { colors, textScale } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   const fontSize = Math.floor(
-    Math.min(LABEL_FONT_SIZE * textScale * fontScale, width / LABEL_ROW_WIDTH_EM, MAX_LABEL_FONT_SIZE),
+    Math.min(
+      LABEL_FONT_SIZE * textScale * fontScale,
+      width / LABEL_ROW_WIDTH_EM,
+      MAX_LABEL_FONT_SIZE,
+    ),
   );
   const unreadCount = useUnreadUpdateCount();
   return (
@@ -76,7 +80,11 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
             <Text
               allowFontScaling={false}
               numberOfLines={1}
-              style={[styles.label, { fontSize, lineHeight: fontSize + 6 }, isSelected && styles.selectedLabel]}
+              style={[
+                styles.label,
+                { fontSize, lineHeight: fontSize + 6 },
+                isSelected && styles.selectedLabel,
+              ]}
             >
               {label}
             </Text>

@@ -1,37 +1,34 @@
+import { getReadingDate } from '@cairnwell/core/measurements';
 import {
-  getReadingDate,
-  hasWeightReading,
+  hasWeightSummaryHistory,
   summarizeWeight,
-  WEIGHT_SUMMARY_DAY_COUNT,
   type WeightSummary,
-} from '@cairnwell/core/measurements';
+} from '@cairnwell/core/progress';
 import { formatRelativeDate } from '@cairnwell/core/time';
-import { formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
+import { formatBodyWeight } from '@cairnwell/core/units';
 import { useLatestRecords, useProfile, useToday } from '@/data';
 import { commonText } from '@/i18n/common';
-import { weightText } from '@/i18n/weight';
+import { formatRecentChange, weightText } from '@/i18n/weight';
 
-/** Returns what Home shows about weight, without loading the whole history. */
+/** Returns what Home shows about weight, from the newest months. Discreet mode has no `summary`. */
 export function useWeightSummary(): {
   summary: WeightSummary | null;
   value: string;
   detail?: string;
 } {
   const today = useToday();
-  const { weightUnit } = useProfile();
-  const { records, isLoading } = useLatestRecords('weightReading', hasWeightReading);
-  const summary = summarizeWeight(records, today);
-  if (isLoading) return { summary, value: commonText.loading };
+  const { weightUnit, discreetMode } = useProfile();
+  const { records, isLoading } = useLatestRecords('weightReading', (readings) =>
+    hasWeightSummaryHistory(readings, today),
+  );
+  const summary = summarizeWeight(records, today, weightUnit);
+  if (isLoading) return { summary: null, value: commonText.loading };
   if (!summary) return { summary, value: weightText.card.empty, detail: weightText.card.emptyHint };
+  const latestDate = formatRelativeDate(getReadingDate(summary.latestReading), today);
+  if (discreetMode) return { summary: null, value: weightText.card.lastLogged, detail: latestDate };
   return {
     summary,
     value: formatBodyWeight(summary.latestKg, weightUnit),
-    detail:
-      summary.changeKg === null
-        ? formatRelativeDate(getReadingDate(summary.latestReading), today)
-        : weightText.card.formatChange(
-            formatWeightChange(summary.changeKg, weightUnit),
-            WEIGHT_SUMMARY_DAY_COUNT,
-          ),
+    detail: summary.change ? formatRecentChange(summary.change, weightUnit, today) : latestDate,
   };
 }

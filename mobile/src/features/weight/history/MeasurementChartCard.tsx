@@ -39,7 +39,7 @@ export function MeasurementChartCard({
       </SurfaceCard>
     );
   }
-  const change = calculateChange(readings);
+  const change = calculateChange(readings, weightUnit);
   const detail =
     change === null
       ? formatEntryTime(last.measuredAt, last, today)
