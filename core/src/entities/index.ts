@@ -60,7 +60,7 @@ export {
   type WorkoutKind,
 } from './constants';
 export { compareByCreation } from './creationOrder';
-export { DEFAULT_PROFILE, getFieldDefaults, type DefaultedField } from './defaults';
+export { DEFAULT_PROFILE, getFieldDefaults } from './defaults';
 export { deriveRecordId } from './derivedId';
 export { canMoveEntry, countFutureEntries, moveEntry, sortDateOnlyFirst } from './entryTimes';
 export {
