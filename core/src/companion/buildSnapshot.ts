@@ -122,7 +122,7 @@ export function buildSnapshot(header: SnapshotHeader, source: SnapshotSource): C
     schemaVersion: COMPANION_SCHEMA_VERSION,
     accountId,
     enabledFeatures,
-    distanceUnit: getDistanceUnit(profile.weightUnit),
+    distanceUnit: getDistanceUnit(profile),
     isDiscreet: discreetMode,
     medication: buildMedicationSection(plans, doses, profile, now, source.futureDoseAt),
     treatment,

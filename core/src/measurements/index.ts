@@ -22,6 +22,7 @@ export {
   getReadingValue,
   isEstimatedKind,
   isManualReading,
+  revertCorrection,
   type MeasurementEntry,
 } from './readings';
 export { listStrengthPeriods, STRENGTH_PERIOD_EXTENSION_DAY_COUNT } from './strengthPeriods';

@@ -5,7 +5,7 @@ import {
   type WeightReading,
   type WeightUnit,
 } from '../entities';
-import { toLocalDate, type EntryTime, type LocalDate } from '../time';
+import { getUtcOffsetMinutes, toLocalDate, type EntryTime, type LocalDate } from '../time';
 import { formatMeasurement } from './display';
 
 const BODY_COMPOSITION_KINDS: readonly MeasurementKind[] = ['bodyFat', 'muscleMass', 'leanMass'];
@@ -76,8 +76,22 @@ export function createCorrection(
     fields.correctedValue = formatValue(value) === formatValue(reading.value) ? null : value;
   }
   if (isManualReading(reading) && entryTime.timestamp !== reading.measuredAt) {
+    const originalMeasuredAt = reading.originalMeasuredAt ?? reading.measuredAt;
+    fields.originalMeasuredAt =
+      originalMeasuredAt === entryTime.timestamp ? null : originalMeasuredAt;
     fields.measuredAt = entryTime.timestamp;
     fields.utcOffsetMinutes = entryTime.utcOffsetMinutes;
   }
   return fields;
+}
+
+/** Returns the fields that undo every correction of `reading`. */
+export function revertCorrection({
+  originalMeasuredAt: measuredAt,
+}: WeightReading): Partial<EntityFields<'weightReading'>> {
+  return {
+    correctedValue: null,
+    originalMeasuredAt: null,
+    ...(measuredAt !== null && { measuredAt, utcOffsetMinutes: getUtcOffsetMinutes(measuredAt) }),
+  };
 }

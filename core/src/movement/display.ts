@@ -1,4 +1,4 @@
-import type { WeightUnit } from '../entities';
+import type { Profile } from '../entities';
 import { formatNumber } from '../numbers';
 
 export type DistanceUnit = 'mi' | 'km';
@@ -8,9 +8,12 @@ export const METRES_PER_UNIT: Record<DistanceUnit, number> = { mi: 1609.344, km:
 /** Below this distance, GPS error dominates a pace or speed. */
 const MIN_PACE_DISTANCE_M = 50;
 
-/** People who weigh themselves in stones also measure distance in miles. */
-export function getDistanceUnit(weightUnit: WeightUnit): DistanceUnit {
-  return weightUnit === 'kg' ? 'km' : 'mi';
+/** Unless they choose, people who weigh themselves in stones also measure distance in miles. */
+export function getDistanceUnit({
+  distanceUnit,
+  weightUnit,
+}: Pick<Profile, 'distanceUnit' | 'weightUnit'>): DistanceUnit {
+  return distanceUnit ?? (weightUnit === 'kg' ? 'km' : 'mi');
 }
 
 /** Returns "3.11 mi", with a no-break space. */

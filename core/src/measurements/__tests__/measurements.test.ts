@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   calculateTrend,
   createCorrection,
+  revertCorrection,
   createManualReading,
   createMeasurementInput,
   formatMeasurement,
@@ -47,10 +48,25 @@ describe('createCorrection', () => {
     ).toEqual({ correctedValue: null });
   });
 
+  test('restores the first time after two moves', () => {
+    const moved = ['2027-02-01', '2027-02-02'].reduce(
+      (current, date) => ({
+        ...current,
+        ...createCorrection(current, createEntry(date, 90.72), 'kg'),
+      }),
+      reading,
+    );
+    expect(revertCorrection(moved)).toMatchObject({
+      measuredAt: Date.parse('2027-03-01T00:30Z'),
+      originalMeasuredAt: null,
+    });
+  });
+
   test('moves a manual reading, but not an imported one', () => {
     const entry = createEntry('2027-02-01', 90.72);
     expect(createCorrection(reading, entry, 'kg')).toEqual({
       measuredAt: Date.parse('2027-02-01T00:30Z'),
+      originalMeasuredAt: Date.parse('2027-03-01T00:30Z'),
       utcOffsetMinutes: 0,
     });
     expect(createCorrection({ ...reading, source: 'import' }, entry, 'kg')).toEqual({});

@@ -3,6 +3,7 @@ import {
   formatDuration,
   getDistanceUnit,
   getWorkoutDurationSec,
+  mergeOverlappingWorkouts,
 } from '@cairnwell/core/movement';
 import { trackerIcons } from '@/design';
 import type { TrackerLog } from '@/features/common';
@@ -21,8 +22,9 @@ export const movementLog: TrackerLog = {
   ],
   links: [{ title: trackerNames.movement, icon: trackerIcons.movement, href: '/movement' }],
   entities: ['workout'],
-  listEntries: (getRecords, { weightUnit }) =>
-    getRecords('workout').map((workout) => {
+  marginDayCount: 1,
+  listEntries: (getRecords, profile) =>
+    mergeOverlappingWorkouts(getRecords('workout')).map((workout) => {
       const { id, type, start, utcOffsetMinutes, distanceM } = workout;
       return {
         id,
@@ -31,7 +33,7 @@ export const movementLog: TrackerLog = {
         title: workoutNames[type],
         details: joinDetails(
           formatDuration(getWorkoutDurationSec(workout)),
-          distanceM ? formatDistance(distanceM, getDistanceUnit(weightUnit)) : null,
+          distanceM ? formatDistance(distanceM, getDistanceUnit(profile)) : null,
         ),
         href: { pathname: '/movement/workout', params: { id } },
       };

@@ -4,6 +4,7 @@ import {
   formatMeasurement,
   getReadingValue,
   isManualReading,
+  revertCorrection,
 } from '@cairnwell/core/measurements';
 import { formatEntryTime } from '@cairnwell/core/time';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -21,6 +22,7 @@ import {
 } from '@/design';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { weightText } from '@/i18n/weight';
+import { describeOriginal } from '../describeOriginal';
 import { formatReadingValue } from '../measurementSeries';
 import { MeasurementValueFields } from './MeasurementValueFields';
 import { useMeasurementForm } from './useMeasurementForm';
@@ -38,6 +40,7 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
   const closeForm = useDiscardGuard(form.formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const originalValue = formatMeasurement(kind, reading.value, weightUnit);
+  const original = describeOriginal(reading, weightUnit, today);
   const time = formatEntryTime(measuredAt, reading, today);
 
   const saveCorrection = form.handleSubmit((entry) => {
@@ -47,7 +50,7 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
   });
 
   function restoreOriginal(): Promise<boolean> {
-    return saveAndClose([patchRecord('weightReading', id, { correctedValue: null })], {
+    return saveAndClose([patchRecord('weightReading', id, revertCorrection(reading))], {
       message: text.restored,
     });
   }
@@ -83,10 +86,10 @@ export function CorrectionForm({ reading }: { reading: WeightReading }): ReactEl
             <Typography variant="caption">{text.keepsDate}</Typography>
           </MenuRow>
         )}
-        {reading.correctedValue !== null && (
+        {original !== '' && (
           <MenuRow
             title={text.restore}
-            subtitle={originalValue}
+            subtitle={original}
             icon={RotateCcw}
             onPress={restoreOriginal}
           />

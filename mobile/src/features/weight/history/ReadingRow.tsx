@@ -1,5 +1,4 @@
 import type { WeightReading, WeightUnit } from '@cairnwell/core/entities';
-import { formatMeasurement } from '@cairnwell/core/measurements';
 import { formatEntryTime, type LocalDate } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MenuRow, spaces, Tag, Typography, WrapRow } from '@/design';
 import { joinDetails, joinLabelParts } from '@/i18n/common';
 import { weightText } from '@/i18n/weight';
+import { describeOriginal } from '../describeOriginal';
 import { formatReadingValue } from '../measurementSeries';
 
 interface ReadingRowProps {
@@ -20,10 +20,8 @@ export function ReadingRow({ reading, weightUnit, today }: ReadingRowProps): Rea
   const time = formatEntryTime(reading.measuredAt, reading, today);
   const source = weightText.formatSource(reading);
   const estimate = reading.isEstimate ? weightText.estimate : null;
-  const correction =
-    reading.correctedValue === null
-      ? null
-      : weightText.formatCorrected(formatMeasurement(reading.kind, reading.value, weightUnit));
+  const original = describeOriginal(reading, weightUnit, today);
+  const correction = original ? weightText.formatCorrected(original) : null;
   return (
     <MenuRow
       title={value}
