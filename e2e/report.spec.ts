@@ -18,7 +18,9 @@ test(
       documentPage.locator('body'),
     ]) {
       for (const expectedText of [
-        'Sam · 8 Dec 2026 to 8 Mar 2027',
+        /Sam · Born \d+ \w+ 19\d\d · 9 Dec 2026 to 8 Mar 2027/,
+        'Starting weight100 kg',
+        'Total change6 kg down',
         'Self-recorded',
         'Current planMounjaro 7.5 mgInjection · Weekly at 09:00',
         'Last dose takenMounjaro 7.5 mg1 Mar 2027, 09:00',
@@ -42,6 +44,7 @@ test('the PDF holds only the chosen period and sections', async ({ page, openApp
   for (const name of ['Plan', 'Doses', 'Notes']) await page.getByRole('checkbox', { name }).click();
   const documentPage = await shareSummary(page);
   await expect(documentPage.getByRole('heading', { level: 2 })).toHaveText([
+    'Overall',
     'Weight',
     'Symptoms',
     'Check-in and symptom notes',
@@ -68,6 +71,7 @@ test('with medication off the PDF has no treatment, and a failure can be retried
   await page.clock.fastForward(1000);
   const documentPage = await shareSummary(page);
   await expect(documentPage.locator('section')).toHaveText([
+    /^\s*Overall\s+Height[^B]*$/,
     'Weight No weights recorded in this period.',
   ]);
 });

@@ -1,10 +1,10 @@
-import type { EntityFields } from '@cairnwell/core/entities';
 import { expect, test } from './support';
 import { pressButton } from './support/accountSteps';
-import { fillPickerField, WEEKLY_PLAN, WEEKLY_PLAN_RECORDS } from './support/medication';
+import { buildDose, fillPickerField, WEEKLY_PLAN, WEEKLY_PLAN_RECORDS } from './support/medication';
 import { listReminders } from './support/reminders';
 
-const PACK: EntityFields<'supplyPack'> = {
+const PACK = {
+  id: '6f1c2f0e-5b1d-4c55-9a53-0d7f3f6f7a02',
   drugName: 'Mounjaro',
   doseCount: 4,
   openedDate: '2027-03-01',
@@ -12,10 +12,14 @@ const PACK: EntityFields<'supplyPack'> = {
   reorderLeadDays: null,
   createdAt: 1,
 };
+const RECORDS = {
+  medicationPlan: [WEEKLY_PLAN],
+  doseEntry: [buildDose('2027-03-01T09:00', { packId: PACK.id })],
+};
 
 test(
   'doses left and the reorder reminder follow the dose log',
-  { tag: '@journey' },
+  { tag: ['@journey', '@treatment-history'] },
   async ({ page, openApp }) => {
     await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/medication' });
     await pressButton(page, /^Track your pen/);
@@ -36,14 +40,30 @@ test(
   },
 );
 
-test('the next pen starts with one tap while logging a dose', async ({ page, openApp }) => {
-  await openApp({
-    records: { ...WEEKLY_PLAN_RECORDS, supplyPack: [{ ...PACK, doseCount: 1 }] },
-    path: '/medication/dose',
-  });
-  await pressButton(page, 'Start next pen');
-  await expect(page.getByText('dose 1 of 1 in this pen')).toBeVisible();
-});
+for (const [cause, fields] of [
+  ['an empty pen', { doseCount: 1 }],
+  ['a pen of another strength', { doseMg: 5 }],
+] as const) {
+  test(
+    `a dose after ${cause} asks which pen it is from`,
+    { tag: '@treatment-history' },
+    async ({ page, openApp }) => {
+      const spare = { ...PACK, id: crypto.randomUUID(), doseMg: 7.5, openedDate: null };
+      await openApp({
+        records: { ...RECORDS, supplyPack: [{ ...PACK, ...fields }, spare] },
+        path: '/medication',
+      });
+      await pressButton(page, 'Log dose');
+      await pressButton(page, 'Save dose');
+      const sheet = page.getByRole('dialog', { name: 'Which pen?' });
+      await expect(sheet.getByRole('button', { name: /^A new pen/ })).toBeVisible();
+      await pressButton(sheet, /Unopened/);
+      await expect(page.getByRole('group', { name: 'Your pen' })).toContainText(
+        '3 doses left1 of 4 used · Opened 8 March',
+      );
+    },
+  );
+}
 
 test('a use-by date before the next dose shows a notice until the pen is replaced', async ({
   page,
@@ -51,7 +71,7 @@ test('a use-by date before the next dose shows a notice until the pen is replace
 }) => {
   await openApp({
     now: '2027-03-03T11:00',
-    records: { ...WEEKLY_PLAN_RECORDS, supplyPack: [{ ...PACK, useByDate: '2027-03-07' }] },
+    records: { ...RECORDS, supplyPack: [{ ...PACK, useByDate: '2027-03-07' }] },
   });
   await expect(page.getByRole('group', { name: 'Next dose' })).toContainText(
     'use-by date, 7 March',
@@ -67,7 +87,7 @@ test('a use-by date before the next dose shows a notice until the pen is replace
   await expect(card).toContainText('4 doses left');
   await expect(card).not.toContainText('use-by date');
 
-  await pressButton(card, 'Edit pen');
+  await pressButton(page, /^Stock/);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 3000 });
   await pressButton(page, 'Stop tracking supply');
   await expect(page.getByRole('button', { name: /^Track your pen/ })).toBeVisible();

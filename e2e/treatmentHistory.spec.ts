@@ -7,6 +7,8 @@ import {
   WEEKLY_PLAN,
   WEEKLY_PLAN_RECORDS as records,
 } from './support/medication';
+import { shareSummary } from './support/progress';
+import { listReminders } from './support/reminders';
 
 test.describe('treatment history', { tag: '@treatment-history' }, () => {
   test('treatment is paused offline, resumed on another phone and finished', async ({
@@ -108,5 +110,43 @@ test.describe('treatment history', { tag: '@treatment-history' }, () => {
     await expect
       .poll(() => account.listRecords('doseEntry'))
       .toMatchObject([{ drugName: 'Wegovy', planId: wegovy.id, note: 'Stung a little' }]);
+  });
+
+  test('questions collected before a date reach Home, the reminder and the summary', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ records, path: '/medication/reviews' });
+    await pressButton(page, 'Add a question');
+    await page.getByRole('textbox', { name: 'Your question' }).fill('Is <b>this</b> normal?');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Add a review');
+    await fillPickerField(page, 'Date', '2027-03-12');
+    await page.getByRole('textbox', { name: 'Who it is with' }).fill('Dr Shah');
+    await pressButton(page, 'Save');
+    await expect.poll(() => listReminders(page, 'appointment')).toEqual(['2027-03-11T10:00']);
+    await page.goto('/');
+    await pressButton(page, 'Your next review, Friday 12 March · Dr Shah · 1 question');
+    await pressButton(page, /^Summary for your clinician/);
+    const body = (await shareSummary(page)).locator('body');
+    await expect(body).toContainText('Is <b>this</b> normal?');
+    await expect(body).toContainText('1 dose taken. None skipped. 4 planned doses not logged.');
+  });
+
+  test('the summary for a new provider fits one page after two years', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ dayCount: 730, path: '/summary' });
+    await page.getByRole('radio', { name: 'Changing provider' }).click();
+    const documentPage = await shareSummary(page);
+    await expect(documentPage.getByRole('heading', { level: 2 })).toHaveText([
+      'Medication',
+      'Recent pens and packs',
+      'Overall',
+      'Recent weights',
+    ]);
+    const pdf = await documentPage.pdf({ preferCSSPageSize: true });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   });
 });

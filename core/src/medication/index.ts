@@ -15,7 +15,7 @@ export {
   getDoseForm,
   type DoseDetails,
 } from './doses';
-export { createDoseFormSchema, type DoseFormValues } from './doseForm';
+export { createDoseFormSchema, createStrengthSchema, type DoseFormValues } from './doseForm';
 export {
   DOSE_FRACTION_DIGIT_COUNT,
   findMedicineByBrand,

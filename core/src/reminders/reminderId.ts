@@ -2,7 +2,7 @@ import { REMINDER_KINDS } from '../entities/constants';
 import type { DoseSchedule } from '../medication';
 
 const DOSE_ID_PREFIX = 'dose-';
-const REMINDER_TOPICS = ['dose', 'reorder', ...REMINDER_KINDS] as const;
+const REMINDER_TOPICS = ['dose', 'reorder', 'appointment', ...REMINDER_KINDS] as const;
 export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
 
 /**

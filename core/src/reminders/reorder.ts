@@ -1,6 +1,5 @@
-import type { DoseEntry, MedicationPlan, SupplyPack } from '../entities';
-import { calculateSchedule, type DoseSchedule } from '../medication';
-import { calculateSupply } from '../supply';
+import { calculateSchedule, type DoseSchedule, type TreatmentRecords } from '../medication';
+import { findShortfall, listStock } from '../supply';
 import { addDays, toLocalDate, toTimestamp, type LocalDate, type Timestamp } from '../time';
 
 const REORDER_TIME = '10:00';
@@ -16,25 +15,25 @@ function getNextReorderDate(timestamp: Timestamp): LocalDate {
 }
 
 /**
- * Returns the date of the reorder notification. Early or backdated doses can move the pack's
+ * Returns the date of the reorder notification. Early or backdated doses can move the stock's
  * `reorderDate` from the future into the past; the notification then follows those doses instead
  * of being dropped.
  */
 export function calculateReorderReminderDate(
-  pack: SupplyPack,
-  doses: readonly DoseEntry[],
+  { plans, doses, packs }: TreatmentRecords,
   schedule: DoseSchedule,
-  plans: readonly MedicationPlan[],
+  today: LocalDate,
 ): LocalDate | null {
-  const { reorderDate } = calculateSupply(pack, doses, schedule);
+  const reorderDate = findShortfall(listStock(packs, doses), schedule, today)?.reorderDate ?? null;
   if (!reorderDate || doses.length === 0) return reorderDate;
   const nextDate = getNextReorderDate(Math.max(...doses.map(({ createdAt }) => createdAt)));
   if (reorderDate >= nextDate) return reorderDate;
 
-  const previousReorderTime = getReorderTime(addDays(nextDate, -1));
-  const olderDoses = doses.filter(({ createdAt }) => createdAt < previousReorderTime);
-  const previousSchedule = calculateSchedule(plans, olderDoses, nextDate);
+  const previousDay = addDays(nextDate, -1);
+  const olderDoses = doses.filter(({ createdAt }) => createdAt < getReorderTime(previousDay));
+  const previousSchedule = calculateSchedule(plans, olderDoses, previousDay);
   const previousDate =
-    previousSchedule && calculateSupply(pack, olderDoses, previousSchedule).reorderDate;
+    previousSchedule &&
+    findShortfall(listStock(packs, olderDoses), previousSchedule, previousDay)?.reorderDate;
   return previousDate && previousDate >= nextDate ? nextDate : reorderDate;
 }

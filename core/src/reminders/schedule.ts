@@ -1,6 +1,6 @@
-import type { Profile } from '../entities';
+import type { Appointment, Profile } from '../entities';
 import { formatMedicine, listUpcomingDoses, type DoseSchedule } from '../medication';
-import type { LocalDate, LocalTime, Timestamp } from '../time';
+import { addDays, type LocalDate, type LocalTime, type Timestamp } from '../time';
 import { getDoseReminderId, type ReminderTopic } from './reminderId';
 import { getReorderTime } from './reorder';
 import { ISO_WEEKDAYS, listHabitSettings, type HabitSetting } from './settings';
@@ -31,6 +31,7 @@ export interface ReminderSources {
   habitSettings: readonly HabitSetting[];
   doseSchedule?: DoseSchedule;
   reorderDate?: LocalDate | null;
+  appointments?: readonly Appointment[];
 }
 
 function listMedicationReminders(
@@ -61,6 +62,23 @@ function listMedicationReminders(
   return reminders;
 }
 
+function listAppointmentReminders(
+  { profile, appointments = [] }: ReminderSources,
+  now: Timestamp,
+): Reminder[] {
+  if (!profile.enabledFeatures.includes('medication')) return [];
+  const timestamps = appointments.flatMap(({ date, reminderLeadDays }) =>
+    reminderLeadDays === null ? [] : getReorderTime(addDays(date, -reminderLeadDays)),
+  );
+  return [...new Set(timestamps)]
+    .filter((timestamp) => timestamp > now)
+    .map((timestamp) => ({
+      id: `appointment-${timestamp}`,
+      topic: 'appointment',
+      trigger: { type: 'date', timestamp },
+    }));
+}
+
 function listHabitReminders({ kind: topic, times, weekdays }: HabitSetting): Reminder[] {
   return times.flatMap((time): Reminder[] =>
     weekdays.length === ISO_WEEKDAYS.length
@@ -78,5 +96,9 @@ export function calculateReminders(sources: ReminderSources, now: Timestamp): Re
   const habitReminders = listHabitSettings(sources.habitSettings, sources.profile.enabledFeatures)
     .filter(({ enabled }) => enabled)
     .flatMap(listHabitReminders);
-  return [...listMedicationReminders(sources, now), ...habitReminders].slice(0, MAX_PENDING_COUNT);
+  return [
+    ...listMedicationReminders(sources, now),
+    ...listAppointmentReminders(sources, now),
+    ...habitReminders,
+  ].slice(0, MAX_PENDING_COUNT);
 }

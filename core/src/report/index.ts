@@ -4,6 +4,7 @@ export {
   DEFAULT_REPORT_OPTIONS,
   listAvailableSections,
   REPORT_PERIODS,
+  REPORT_PRESETS,
   type ReportOptions,
   type ReportPeriod,
   type ReportSectionName,

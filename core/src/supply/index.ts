@@ -1,15 +1,28 @@
+export { findMissedUseByDate, findOpenItem, findShortfall, getReorderLeadDays } from './forecast';
 export {
   createPackFormSchema,
   createPackFormValues,
+  formatPrice,
   type PackFormValues,
   type PackSettings,
 } from './form';
 export {
-  buildNextPackFields,
+  findTemplatePack,
+  getNextCreationTime,
+  listUnassignedDoses,
+  openPack,
+} from './packChanges';
+export {
   calculateDoseNumber,
-  calculateSupply,
-  findMissedUseByDate,
-  findPack,
+  calculateSpend,
+  findNewestPack,
+  getLastUsableDate,
+  getStockStartDate,
+  isPackSuitable,
   isPastUseBy,
-  listMedicinePacks,
+  isSupplyTracked,
+  listStock,
+  PACK_STATUSES,
+  type PackStatus,
+  type StockItem,
 } from './packs';

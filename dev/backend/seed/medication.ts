@@ -13,6 +13,7 @@ const DRUG_NAME = 'Mounjaro';
 const DOSE_TIME = '20:00';
 const INTERVAL_DAYS = 7;
 const SKIPPED_DOSE_INDEX = 17;
+const OPEN_PEN_DOSE_COUNT = 2;
 
 const STRENGTH_STEPS = [
   { firstDoseIndex: 0, doseMg: 2.5 },
@@ -48,6 +49,7 @@ export function generateMedication({
     },
   );
 
+  const packId = createId();
   const doses = Array.from({ length: doseCount }, (_, doseIndex) => {
     const dueAt = toTimestamp(addDays(startDate, doseIndex * INTERVAL_DAYS), DOSE_TIME);
     const takenAt = dueAt + Math.floor(getRandom() * 35) * MINUTE_MS;
@@ -68,6 +70,7 @@ export function generateMedication({
       skipReason: isSkipped ? 'Away from home' : null,
       plannedDate: isSkipped ? toLocalDate(dueAt) : null,
       injectionSite: isSkipped ? null : injectionSite,
+      packId: !isSkipped && doseIndex >= doseCount - OPEN_PEN_DOSE_COUNT ? packId : null,
       source: 'app',
       importBatchId: null,
     });

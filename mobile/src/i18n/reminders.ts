@@ -52,6 +52,7 @@ export const remindersText = {
 export const notificationText = {
   dose: { title: 'Your reminder', body: 'You have something planned. Tap to open it.' },
   reorder: { title: 'Your reminder', body: 'You have something to check. Tap to open it.' },
+  appointment: { title: 'Your reminder', body: 'You have something coming up. Tap to open it.' },
   water: { title: 'Water', body: 'Had a drink? Tap to log it.' },
   weighIn: { title: 'Weigh-in', body: 'Tap to add today’s reading.' },
   checkIn: { title: 'Check-in', body: 'How are you feeling today?' },

@@ -2,6 +2,7 @@ import type { ReportPeriod, ReportSectionName, WeightSampling } from '@cairnwell
 import { formatCount } from './common';
 
 export const reportSectionNames: Record<ReportSectionName, string> = {
+  questions: 'Questions',
   plan: 'Plan',
   weight: 'Weight',
   doses: 'Doses',
@@ -25,6 +26,8 @@ const WEIGHT_CAPTIONS: Record<WeightSampling, string> = {
 export const reportText = {
   link: 'Summary for your clinician',
   title: 'Clinician summary',
+  preset: 'What it is for',
+  presets: { review: 'For a review', changingProvider: 'Changing provider' },
   period: 'Period',
   sections: 'Include',
   preview: 'Preview',
@@ -39,8 +42,28 @@ export const reportText = {
     `${startDate ?? 'All records'} to ${endDate}`,
   notice: 'Self-recorded in the Cairnwell app. These records have not been checked by a clinician.',
   date: 'Date',
+  formatBirth: (date: string): string => `Born ${date}`,
+  formatPrepared: (date: string): string => `Prepared ${date}`,
+  overview: {
+    title: 'Overall',
+    startingWeight: 'Starting weight',
+    totalChange: 'Total change',
+    height: 'Height',
+    bmi: 'BMI',
+  },
+  questions: {
+    title: 'My questions',
+    question: 'Question',
+    formatReview: (date: string): string => `For the review on ${date}`,
+  },
+  packs: { title: 'Recent pens and packs', purchase: 'Bought', use: 'Use' },
   plan: {
     title: 'Medication',
+    started: 'Started',
+    history: 'Plan history',
+    recentHistory: 'Latest plan history',
+    dates: 'Dates',
+    plan: 'Plan',
     current: 'Current plan',
     lastDose: 'Last dose taken',
     none: 'None recorded',
@@ -49,6 +72,7 @@ export const reportText = {
   },
   weight: {
     first: 'First in this period',
+    recent: 'Recent weights',
     latest: 'Latest',
     change: 'Change',
     kg: 'Kilograms',
@@ -64,6 +88,10 @@ export const reportText = {
     status: 'Status',
     details: 'Details',
     statuses: { taken: 'Taken', skipped: 'Skipped' },
+    unlogged: 'Not logged',
+    planned: 'Planned',
+    formatUnloggedCount: (count: number): string =>
+      count === 0 ? '' : `${formatCount(count, 'planned dose')} not logged.`,
     empty: 'No doses recorded in this period.',
   },
 };

@@ -1,9 +1,14 @@
 import type { MedicineForm } from '@cairnwell/core/entities';
-import { formatCount } from './common';
+import { formatCount, joinDetails } from './common';
 
 const PACK_NAMES: Record<MedicineForm, string> = { injection: 'pen', tablet: 'pack' };
 
+function formatPosition(doseNumber: number, doseCount: number): string {
+  return `dose ${doseNumber} of ${doseCount}`;
+}
+
 export const supplyText = {
+  formatPosition,
   formatTitle: (form: MedicineForm): string => `Your ${PACK_NAMES[form]}`,
   formatTrack: (form: MedicineForm): string => `Track your ${PACK_NAMES[form]}`,
   trackHint: 'See doses left and get a reminder to reorder',
@@ -20,9 +25,18 @@ export const supplyText = {
   formatUseByNotice: (form: MedicineForm, date: string, dose: 'next' | 'current'): string =>
     `This ${PACK_NAMES[form]}’s use-by date, ${date}, is before ${dose === 'next' ? 'your next' : 'this'} dose. Check the leaflet or ask your pharmacist.`,
   formatDoseNumber: (form: MedicineForm, doseNumber: number, doseCount: number): string =>
-    `dose ${doseNumber} of ${doseCount} in this ${PACK_NAMES[form]}`,
-  formatFinished: (form: MedicineForm): string =>
-    `Every dose in your last ${PACK_NAMES[form]} is logged.`,
+    `${formatPosition(doseNumber, doseCount)} in this ${PACK_NAMES[form]}`,
+  formatExpiry: (date: string, isPast: boolean): string =>
+    `${isPast ? 'Expired' : 'Expires'} ${date}`,
+  formatNoneOpen: (form: MedicineForm, medicine: string): string =>
+    `No ${medicine} ${PACK_NAMES[form]} open`,
+  formatWhich: (form: MedicineForm): string => `Which ${PACK_NAMES[form]}?`,
+  formatNew: (form: MedicineForm): string => `A new ${PACK_NAMES[form]}`,
+  untracked: 'Not from my stock',
+  choose: 'Choose',
+  formatUnassigned: (form: MedicineForm, date: string): string =>
+    `Which ${PACK_NAMES[form]} was your dose on ${date} from?`,
+  formatAdd: (form: MedicineForm): string => `Add a ${PACK_NAMES[form]}`,
   formatStartNext: (form: MedicineForm): string => `Start next ${PACK_NAMES[form]}`,
   formatStarted: (form: MedicineForm): string => `New ${PACK_NAMES[form]} started`,
   formatUnfinished: (form: MedicineForm, count: number): string =>
@@ -33,7 +47,27 @@ export const supplyText = {
   saved: 'Supply saved',
   stop: 'Stop tracking supply',
   stopped: 'Supply is no longer tracked',
-  title: 'Supply',
+  remove: 'Remove from stock',
+  removed: 'Removed from stock',
+  stock: 'Stock',
+  emptyStock: 'Nothing in stock',
+  formatSpareCount: (form: MedicineForm, count: number): string =>
+    count === 0 ? 'No spares' : formatCount(count, `unopened ${PACK_NAMES[form]}`),
+  spend: 'Total spend',
+  formatSpent: (price: string): string => `${price} spent`,
+  formatSpendBasis: (form: MedicineForm, pricedCount: number, unpricedCount: number): string =>
+    joinDetails(
+      `For ${formatCount(pricedCount, PACK_NAMES[form])}`,
+      unpricedCount > 0 && `${unpricedCount} more without a price`,
+    ),
+  status: 'Status',
+  statuses: { open: 'Open', unopened: 'Unopened', finished: 'Finished' },
+  spareCount: 'How many?',
+  purchase: 'From the box and receipt (optional)',
+  expiryDate: 'Expiry date',
+  pharmacy: 'Pharmacy',
+  formatPriceLabel: (form: MedicineForm): string => `Price per ${PACK_NAMES[form]}`,
+  purchaseDate: 'Bought on',
   doseCount: 'Doses when new',
   doseCountHints: {
     injection: 'As on the label. For single-use pens, count the pens in the box.',
@@ -43,9 +77,8 @@ export const supplyText = {
   openedDateHint: 'Doses logged on or after this date are counted.',
   useByDate: 'Use by',
   useByDateHint: 'Optional. The leaflet says how long it keeps once opened.',
-  clearUseByDate: 'Clear use-by date',
   reorder: 'Remind me to reorder',
-  reorderHint: 'How long before you need the next one.',
+  reorderHint: 'How long before your stock runs out, spares included.',
   formatLeadTime(dayCount: number | null): string {
     if (dayCount === null) return 'Off';
     return dayCount % 7 === 0 ? formatCount(dayCount / 7, 'week') : formatCount(dayCount, 'day');

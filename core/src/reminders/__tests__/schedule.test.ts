@@ -10,7 +10,12 @@ import {
 } from '..';
 import { DEFAULT_PROFILE, type DoseEntry, type MedicationPlan } from '../../entities';
 import { calculateSchedule } from '../../medication';
-import { createDose, createPlan, createSkip } from '../../medication/__tests__/fixtures';
+import {
+  createDose,
+  createPack,
+  createPlan,
+  createSkip,
+} from '../../medication/__tests__/fixtures';
 
 const NOW = Date.parse('2027-03-01T08:00');
 const SIX_WEEKDAYS = [1, 2, 3, 4, 5, 6];
@@ -26,16 +31,7 @@ const SOURCES: ReminderSources = {
   doseSchedule: calculateSchedule([createPlan({ intervalDays: 1 })], [], '2027-03-01'),
   reorderDate: '2027-03-20',
 };
-const PACK = {
-  id: 'pack-1',
-  updatedAt: 1,
-  createdAt: 1,
-  drugName: 'Mounjaro',
-  doseCount: 4,
-  openedDate: '2027-03-01',
-  useByDate: null,
-  reorderLeadDays: 7,
-};
+const PACK = createPack();
 
 function listDoseTimes(plan: Partial<MedicationPlan>, doses: DoseEntry[], now: string) {
   const sources = {
@@ -139,11 +135,13 @@ it.each([
   ['three evenings before', '2027-03-19T20:00', '2027-03-20'],
 ])('keeps one reorder reminder when the last dose is logged %s', (_, dateTime, expectedDate) => {
   const doses = ['2027-03-01T09:00', '2027-03-08T09:00', '2027-03-15T09:00', dateTime].map((time) =>
-    createDose(time, { createdAt: Date.parse(time) }),
+    createDose(time, { packId: PACK.id, createdAt: Date.parse(time) }),
   );
   const plans = [createPlan()];
   const schedule = calculateSchedule(plans, doses, '2027-03-22');
-  expect(calculateReorderReminderDate(PACK, doses, schedule, plans)).toBe(expectedDate);
+  expect(
+    calculateReorderReminderDate({ plans, doses, packs: [PACK] }, schedule, '2027-03-22'),
+  ).toBe(expectedDate);
 });
 
 it.each([
@@ -157,8 +155,12 @@ it.each([
     // Moves `reorderDate` from 5 to 4 March, after that day's notification time.
     ['2027-03-03T08:00', '2027-03-04T20:00'],
     [takenAt, createdAt],
-  ].map(([doseTime, logTime]) => createDose(doseTime, { createdAt: Date.parse(logTime) }));
+  ].map(([doseTime, logTime]) =>
+    createDose(doseTime, { packId: PACK.id, createdAt: Date.parse(logTime) }),
+  );
   const plans = [createPlan({ intervalDays: 1 })];
   const schedule = calculateSchedule(plans, doses, '2027-03-05');
-  expect(calculateReorderReminderDate(pack, doses, schedule, plans)).toBe('2027-03-05');
+  expect(
+    calculateReorderReminderDate({ plans, doses, packs: [pack] }, schedule, '2027-03-05'),
+  ).toBe('2027-03-05');
 });

@@ -1,75 +1,88 @@
 import { expect, it } from 'vitest';
 import {
-  buildNextPackFields,
   calculateDoseNumber,
-  calculateSupply,
+  calculateSpend,
   createPackFormSchema,
-  findPack,
+  createPackFormValues,
+  findShortfall,
+  formatPrice,
   isPastUseBy,
+  listStock,
+  openPack,
 } from '..';
-import type { DoseEntry, SupplyPack } from '../../entities';
 import { calculateSchedule } from '../../medication';
 import {
   createDose,
   createImportedDose,
+  createPack,
   createPlan,
   createSkip,
 } from '../../medication/__tests__/fixtures';
 import { addDays } from '../../time';
 
-const PACK: SupplyPack = {
-  id: 'pack-1',
-  updatedAt: 1,
-  createdAt: 10,
-  drugName: 'Mounjaro',
-  doseCount: 4,
-  openedDate: '2027-03-01',
-  useByDate: '2027-03-31',
-  reorderLeadDays: 10,
-};
+const PACK = createPack({ reorderLeadDays: 10 });
+const createSpare = (overrides = {}) => ({ ...PACK, id: 'spare', openedDate: null, ...overrides });
 
 function createWeeklyDoses(count: number) {
   return Array.from({ length: count }, (_, index) =>
-    createDose(`${addDays('2027-03-01', 7 * index)}T09:00`),
+    createDose(`${addDays('2027-03-01', 7 * index)}T09:00`, { packId: PACK.id }),
   );
 }
 
-function getSupply(doses: DoseEntry[]) {
-  return calculateSupply(PACK, doses, calculateSchedule([createPlan()], doses, '2027-03-20'));
+function getShortfall(packs, doses, today, plans = [createPlan()]) {
+  return findShortfall(listStock(packs, doses), calculateSchedule(plans, doses, today), today);
 }
 
-it('counts only taken doses of the medicine from the opened date on', () => {
+it('counts only the taken doses that name the pack', () => {
   const doses = [
     createDose('2027-02-22T09:00'),
-    createDose('2027-03-01T00:10'),
-    createImportedDose('2027-03-08T09:00', 'tirzepatide'),
+    ...createWeeklyDoses(2),
     createImportedDose('2027-03-09T09:00', 'Wegovy'),
     createSkip('2027-03-15T09:00'),
   ];
-  expect(getSupply(doses)).toMatchObject({
-    remainingCount: 2,
-    runOutDate: '2027-04-05',
+  expect(listStock([PACK], doses)).toMatchObject([{ remainingCount: 2, status: 'open' }]);
+  expect(getShortfall([PACK], doses, '2027-03-16')).toMatchObject({
+    date: '2027-04-05',
+    reorderDate: '2027-03-26',
+  });
+});
+
+it.each(['2027-02-15T09:00', '2027-01-04T09:00'])(
+  'takes no missed dose from the pack after a last dose at %s',
+  (lastTakenAt) => {
+    expect(getShortfall([PACK], [createDose(lastTakenAt)], '2027-03-01')).toMatchObject({
+      date: '2027-03-29',
+      reorderDate: '2027-03-19',
+    });
+  },
+);
+
+it('keeps asking for a pack after a dose that came from none', () => {
+  const doses = [...createWeeklyDoses(4), createDose('2027-03-29T09:00')];
+  expect(getShortfall([PACK], doses, '2027-03-29')).toMatchObject({
+    date: '2027-04-05',
     reorderDate: '2027-03-26',
   });
 });
 
 it.each([
-  ['after the next dose', '2027-02-15T09:00'],
-  ['after a break', '2027-01-04T09:00'],
-])('counts the run-out date of a pack opened %s from its opened date', (_, lastTakenAt) => {
-  expect(getSupply([createDose(lastTakenAt)])).toMatchObject({
-    remainingCount: 4,
-    runOutDate: '2027-03-29',
-    reorderDate: '2027-03-19',
-  });
+  ['no spare', [PACK], '2027-03-29'],
+  ['a spare', [PACK, createSpare()], '2027-04-26'],
+  ['a spare of another strength', [PACK, createSpare({ doseMg: 7.5 })], '2027-03-29'],
+  ['a spare that expires', [PACK, createSpare({ expiryDate: '2027-04-05' })], '2027-04-12'],
+  ['a use-by date and three doses left', [{ ...PACK, useByDate: '2027-03-12' }], '2027-03-15'],
+])('with %s, needs the next pack for the right dose', (_, packs, expected) => {
+  expect(getShortfall(packs, createWeeklyDoses(1), '2027-03-02').date).toBe(expected);
 });
 
-it('stops the reorder reminder once more doses are logged than the pack held', () => {
-  expect(getSupply(createWeeklyDoses(4))).toMatchObject({
-    remainingCount: 0,
-    reorderDate: '2027-03-19',
-  });
-  expect(getSupply(createWeeklyDoses(5))).toMatchObject({ remainingCount: 0, reorderDate: null });
+it('needs a pack for a planned strength, and none when treatment ends first', () => {
+  const change = createPlan({ id: 'plan-2', doseMg: 7.5, startDate: '2027-03-15' });
+  expect(
+    getShortfall([PACK], createWeeklyDoses(1), '2027-03-02', [createPlan(), change]),
+  ).toMatchObject({ date: '2027-03-15', plan: { doseMg: 7.5 } });
+  expect(
+    getShortfall([PACK], [], '2027-03-01', [createPlan({ active: false, endDate: '2027-03-22' })]),
+  ).toBeUndefined();
 });
 
 it.each([
@@ -78,50 +91,64 @@ it.each([
   ['2027-03-08T09:00', '2027-03-09T09:00', 2],
 ])('numbers dose id=%s at %s as %d', (id, dateTime, expectedNumber) => {
   expect(
-    calculateDoseNumber(PACK, createWeeklyDoses(3), { id, takenAt: Date.parse(dateTime) }),
+    calculateDoseNumber(createWeeklyDoses(3), {
+      id,
+      takenAt: Date.parse(dateTime),
+      packId: PACK.id,
+    }),
   ).toBe(expectedNumber);
 });
 
-it.each([
-  [4, '2027-03-22', '2027-03-23'],
-  [4, '2027-03-29', '2027-03-29'],
-  [2, '2027-03-10', '2027-03-10'],
-  [5, '2027-04-01', '2027-03-29'],
-  [8, '2027-04-20', '2027-04-20'],
-  [10, '2027-05-04', '2027-04-26'],
-])('after %d doses, a pack started on %s opens on %s', (doseCount, date, openedDate) => {
-  expect(buildNextPackFields(PACK, createWeeklyDoses(doseCount), date, 5)).toEqual({
-    drugName: 'Mounjaro',
-    doseCount: 4,
-    reorderLeadDays: 10,
-    openedDate,
-    useByDate: null,
-    createdAt: 11,
-  });
-});
-
-it('finds the pack of a medicine and date', () => {
-  const packs = [{ ...PACK, id: 'pack-2', createdAt: 20, openedDate: '2027-03-29' }, PACK];
-  expect(findPack(packs, 'mounjaro®')?.id).toBe('pack-2');
-  expect(findPack(packs, 'Mounjaro', '2027-03-28')?.id).toBe('pack-1');
-  expect(findPack(packs, 'Mounjaro', '2027-02-28')).toBeUndefined();
-  expect(findPack(packs, 'Wegovy')).toBeUndefined();
+it('opens a spare or adds a pack, and finishes the empty one', () => {
+  const stock = listStock(
+    [{ ...PACK, useByDate: '2027-03-31' }, createSpare()],
+    createWeeklyDoses(4),
+  );
+  const listWrites = (packId) =>
+    openPack(stock, { packId, drugName: 'Mounjaro', doseMg: 7.5, openedDate: '2027-03-29' }, 5).map(
+      ({ id, fields }) => [id, fields],
+    );
+  expect(listWrites('spare')).toEqual([
+    ['pack-1', { isFinished: true }],
+    ['spare', { openedDate: '2027-03-29' }],
+  ]);
+  expect(listWrites('new')[1]).toEqual([
+    'new',
+    {
+      drugName: 'Mounjaro',
+      doseMg: 7.5,
+      doseCount: 4,
+      reorderLeadDays: 10,
+      openedDate: '2027-03-29',
+      useByDate: null,
+      createdAt: 11,
+    },
+  ]);
+  expect(listWrites('pack-1')).toEqual([]);
 });
 
 it('includes the use-by date in the life of the pack', () => {
-  expect(isPastUseBy(PACK, '2027-03-31')).toBe(false);
-  expect(isPastUseBy(PACK, '2027-04-01')).toBe(true);
+  const pack = { ...PACK, useByDate: '2027-03-31' };
+  expect([isPastUseBy(pack, '2027-03-31'), isPastUseBy(pack, '2027-04-01')]).toEqual([false, true]);
+});
+
+const parseForm = (overrides) =>
+  createPackFormSchema().safeParse({
+    ...createPackFormValues(createPlan(), [], undefined, '2027-03-01'),
+    ...overrides,
+  });
+
+it('adds up prices exactly, and counts the packs that have one', () => {
+  const packs = ['£149.99', '1,100.1', ''].map((price) => parseForm({ price }).data);
+  const { totalPence, pricedCount } = calculateSpend(packs);
+  expect([formatPrice(totalPence), pricedCount]).toEqual(['£1,250.09', 2]);
 });
 
 it.each([
   [{ doseCount: '4.5' }, 'Enter a whole number from 1 to 365.'],
   [{ doseCount: '0' }, 'Enter a whole number from 1 to 365.'],
-  [
-    { doseCount: '4', useByDate: '2027-02-28' },
-    'This is before the opened date. Check both dates.',
-  ],
+  [{ price: '-1' }, 'Enter a price in pounds, such as 149.99.'],
+  [{ useByDate: '2027-02-28' }, 'This is before the opened date. Check both dates.'],
 ])('explains invalid values %j', (overrides, expectedMessage) => {
-  expect(createPackFormSchema().safeParse({ ...PACK, ...overrides }).error?.issues).toMatchObject([
-    { message: expectedMessage },
-  ]);
+  expect(parseForm(overrides).error?.issues).toMatchObject([{ message: expectedMessage }]);
 });

@@ -117,19 +117,32 @@ export function commitChanges(
 
 /**
  * Returns the changes that undo `appliedChanges`. A finally deleted record returns under a new id;
- * records that shared an id, such as a workout and its route, share the new one.
+ * records that shared an id, such as a workout and its route, share the new one, and so does
+ * a field that referred to it.
  */
 export function invertChanges(
   appliedChanges: readonly AppliedChange[],
   createId: () => string,
 ): RecordChange[] {
-  const newIds = new Map(appliedChanges.map(({ next }) => [next.id, createId()]));
+  const newIds = new Map<unknown, string>(
+    appliedChanges
+      .filter(({ next }) => isFinalTombstone(next))
+      .map(({ next }) => [next.id, createId()]),
+  );
   return appliedChanges.flatMap(({ previous, next }): RecordChange | [] => {
     const { entity, id } = next;
     if (next.record && entityRegistry[entity].fieldMerge)
       return { type: 'revert', entity, id, previous, next };
     if (!previous?.record) return next.record ? deleteRecord(entity, id) : [];
+    const references = Object.entries(previous.record).flatMap(([field, value]) =>
+      field !== 'id' && newIds.has(value) ? [[field, newIds.get(value)]] : [],
+    );
     const restoredId = isFinalTombstone(next) ? newIds.get(id) : undefined;
-    return { type: 'restore', entity, id: restoredId ?? id, version: previous };
+    return {
+      type: 'restore',
+      entity,
+      id: restoredId ?? id,
+      version: { ...previous, record: { ...previous.record, ...Object.fromEntries(references) } },
+    };
   });
 }

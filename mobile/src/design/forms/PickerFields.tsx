@@ -85,13 +85,15 @@ export function DatePickerField({
 }
 
 interface TimePickerFieldProps extends FieldText {
-  /** Null shows "Now". */
   value: LocalTime | null;
+  /** Shown for a null `value`. Defaults to "Now". */
+  placeholder?: string;
   onChange: (time: LocalTime) => void;
 }
 
 export function TimePickerField({
   value,
+  placeholder = commonText.now,
   onChange,
   ...fieldProps
 }: TimePickerFieldProps): ReactElement {
@@ -99,7 +101,7 @@ export function TimePickerField({
     <PickerField
       {...fieldProps}
       mode="time"
-      valueText={value ?? commonText.now}
+      valueText={value ?? placeholder}
       getTimestamp={() => toTimestamp(TIME_PICKER_DATE, value ?? toLocalTime(Date.now()))}
       onChange={(timestamp) => onChange(toLocalTime(timestamp))}
     />

@@ -1,9 +1,13 @@
 export { medicationTracker } from './medicationTracker';
+export { describePlanHistory } from './describeTreatment';
 export { DoseEntryScreen } from './dose/DoseEntryScreen';
 export { InjectionSiteThumbnail } from './dose/InjectionSiteThumbnail';
 export { MedicationOverviewScreen } from './overview/MedicationOverviewScreen';
 export { PlanEditorScreen } from './plan/PlanEditorScreen';
 export { PlanHistoryScreen } from './plan/PlanHistoryScreen';
+export { ReviewsScreen } from './reviews/ReviewsScreen';
 export { PackEditorScreen } from './supply/PackEditorScreen';
 export { useDoseSchedule } from './useDoseSchedule';
 export { useNextDoseSummary } from './useNextDoseSummary';
+export { StockScreen } from './supply/StockScreen';
+export { formatPackName } from './supply/describePack';

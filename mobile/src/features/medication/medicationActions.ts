@@ -7,8 +7,8 @@ export function openPlanEditor(): void {
   router.navigate('/medication/plan');
 }
 
-export function openPackEditor(): void {
-  router.navigate('/medication/supply');
+export function openPackEditor(packId?: string): void {
+  router.navigate({ pathname: '/medication/supply', params: { id: packId } });
 }
 
 export const setUpPlanAction: LabelledAction = {

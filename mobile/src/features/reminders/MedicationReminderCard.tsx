@@ -1,11 +1,12 @@
 import type { MedicationPlan } from '@cairnwell/core/entities';
 import { formatMedicine } from '@cairnwell/core/medication';
+import { findNewestPack } from '@cairnwell/core/supply';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { patchRecord, useProfile } from '@/data';
+import { patchRecord, useProfile, useRecords } from '@/data';
 import { MenuRow, RowGroup, SwitchRow, trackerIcons, useIsStackedLayout } from '@/design';
 import { useSaveChanges, useUpdateProfile } from '@/features/common';
 import { formatInterval } from '@/i18n/medication';
@@ -24,6 +25,8 @@ export function MedicationReminderCard({
   reorderLeadDays,
 }: MedicationReminderCardProps): ReactElement {
   const { showMedicineInReminders } = useProfile();
+  const plans = useRecords('medicationPlan').records;
+  const packs = useRecords('supplyPack').records;
   const saveChanges = useSaveChanges();
   const updateProfile = useUpdateProfile();
   const isStacked = useIsStackedLayout();
@@ -52,7 +55,11 @@ export function MedicationReminderCard({
         }
         value={plan.remindersOn}
         onChange={(remindersOn) =>
-          saveChanges([patchRecord('medicationPlan', plan.id, { remindersOn })])
+          saveChanges(
+            plans
+              .filter(({ startDate }) => startDate >= plan.startDate)
+              .map(({ id }) => patchRecord('medicationPlan', id, { remindersOn })),
+          )
         }
       />
       <MenuRow
@@ -63,7 +70,12 @@ export function MedicationReminderCard({
             ? text.off
             : text.formatReorderRoutine(supplyText.formatLeadTime(reorderLeadDays))
         }
-        onPress={() => router.navigate('/medication/supply')}
+        onPress={() =>
+          router.navigate({
+            pathname: '/medication/supply',
+            params: { id: findNewestPack(packs.filter(({ isFinished }) => !isFinished))?.id },
+          })
+        }
       />
       <View>
         <SwitchRow

@@ -32,11 +32,13 @@ const SOURCE_ENTITIES: readonly EntityName[] = [
   'medicationPlan',
   'doseEntry',
   'supplyPack',
+  'appointment',
   'reminderSetting',
 ];
 const TOPIC_ROUTES: Record<ReminderTopic, Href> = {
   dose: '/medication/dose',
   reorder: '/medication',
+  appointment: '/medication/reviews',
   water: '/water',
   weighIn: '/weight/entry',
   checkIn: '/wellbeing/check-in',

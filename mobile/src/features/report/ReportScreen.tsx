@@ -2,6 +2,7 @@ import {
   DEFAULT_REPORT_OPTIONS,
   listAvailableSections,
   REPORT_PERIODS,
+  REPORT_PRESETS,
 } from '@cairnwell/core/report';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
@@ -22,10 +23,11 @@ import { SharePdfButton } from './SharePdfButton';
 import { useSummaryDocument } from './useSummaryDocument';
 
 export function ReportScreen(): ReactElement {
+  const [preset, setPreset] = useState(DEFAULT_REPORT_OPTIONS.preset);
   const [period, setPeriod] = useState(DEFAULT_REPORT_OPTIONS.period);
   const [includedSections, setIncludedSections] = useState(DEFAULT_REPORT_OPTIONS.includedSections);
   const sectionNames = listAvailableSections(useProfile().enabledFeatures);
-  const summary = useSummaryDocument({ period, includedSections });
+  const summary = useSummaryDocument({ preset, period, includedSections });
   if (sectionNames.length === 0) {
     return (
       <ScreenLayout title={reportText.title}>
@@ -35,27 +37,40 @@ export function ReportScreen(): ReactElement {
   }
   return (
     <ScreenLayout title={reportText.title} footer={<SharePdfButton summary={summary} />}>
-      <OptionGroup
-        label={reportText.period}
-        appearance="segments"
-        options={REPORT_PERIODS.map((value) => ({ value, label: reportPeriodNames[value] }))}
-        value={period}
-        onChange={setPeriod}
-      />
-      <SectionTitle>{reportText.sections}</SectionTitle>
-      <WrapRow role="group" aria-label={reportText.sections}>
-        {sectionNames.map((name) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={reportSectionNames[name]}
-            isSelected={includedSections[name]}
-            onPress={() =>
-              setIncludedSections((current) => ({ ...current, [name]: !current[name] }))
-            }
+      {sectionNames.includes('plan') && (
+        <OptionGroup
+          label={reportText.preset}
+          appearance="segments"
+          options={REPORT_PRESETS.map((value) => ({ value, label: reportText.presets[value] }))}
+          value={preset}
+          onChange={setPreset}
+        />
+      )}
+      {preset === 'review' && (
+        <>
+          <OptionGroup
+            label={reportText.period}
+            appearance="segments"
+            options={REPORT_PERIODS.map((value) => ({ value, label: reportPeriodNames[value] }))}
+            value={period}
+            onChange={setPeriod}
           />
-        ))}
-      </WrapRow>
+          <SectionTitle>{reportText.sections}</SectionTitle>
+          <WrapRow role="group" aria-label={reportText.sections}>
+            {sectionNames.map((name) => (
+              <Chip
+                key={name}
+                role="checkbox"
+                label={reportSectionNames[name]}
+                isSelected={includedSections[name]}
+                onPress={() =>
+                  setIncludedSections((current) => ({ ...current, [name]: !current[name] }))
+                }
+              />
+            ))}
+          </WrapRow>
+        </>
+      )}
       {summary?.sections.length === 0 ? (
         <StatusMessage
           icon={FileText}

@@ -1,37 +1,60 @@
-import { filterReadingsByKind, getRangeStartDate } from '@cairnwell/core/measurements';
+import {
+  filterReadingsByKind,
+  getRangeStartDate,
+  getReadingDate,
+} from '@cairnwell/core/measurements';
 import { listAvailableSections, type ReportOptions } from '@cairnwell/core/report';
-import { useProfile, useRecords, useToday } from '@/data';
-import { createSummaryDocument } from './document/createSummaryDocument';
+import { toLocalDate } from '@cairnwell/core/time';
+import { useDateOfBirth, useNow, useProfile, useRecords } from '@/data';
+import {
+  createProviderChangeDocument,
+  createSummaryDocument,
+} from './document/createSummaryDocument';
 import type { SummaryDocument } from './document/sources';
 
 /** Returns null until every record of the period has loaded, so a partial summary is never shared. */
 export function useSummaryDocument({
+  preset,
   period,
   includedSections,
 }: ReportOptions): SummaryDocument | null {
   const profile = useProfile();
-  const today = useToday();
+  const dateOfBirth = useDateOfBirth();
+  const now = useNow();
+  const today = toLocalDate(now);
   const startDate = getRangeStartDate(period, today);
   const plans = useRecords('medicationPlan');
   const doses = useRecords('doseEntry');
-  const readings = useRecords('weightReading', { startDate });
+  const readings = useRecords('weightReading');
+  const packs = useRecords('supplyPack');
+  const appointments = useRecords('appointment');
+  const questions = useRecords('reviewQuestion');
   const checkins = useRecords('wellbeingCheckin', { startDate });
   const symptomEntries = useRecords('symptomEntry', { startDate });
   const customSymptoms = useRecords('customSymptom');
   if (doses.isLoading || readings.isLoading || checkins.isLoading || symptomEntries.isLoading)
     return null;
+  const allWeights = filterReadingsByKind(readings.records, 'weight');
+  const sources = {
+    now,
+    dateOfBirth,
+    profile,
+    today,
+    startDate,
+    plans: plans.records,
+    doses: doses.records,
+    packs: packs.records,
+    appointments: appointments.records,
+    questions: questions.records,
+    allWeights,
+    weights: allWeights.filter((reading) => getReadingDate(reading) >= (startDate ?? '')),
+    checkins: checkins.records,
+    symptomEntries: symptomEntries.records,
+    customSymptoms: customSymptoms.records,
+  };
+  if (preset === 'changingProvider') return createProviderChangeDocument(sources);
   return createSummaryDocument(
-    {
-      profile,
-      today,
-      startDate,
-      plans: plans.records,
-      doses: doses.records,
-      weights: filterReadingsByKind(readings.records, 'weight'),
-      checkins: checkins.records,
-      symptomEntries: symptomEntries.records,
-      customSymptoms: customSymptoms.records,
-    },
+    sources,
     listAvailableSections(profile.enabledFeatures).filter((name) => includedSections[name]),
   );
 }

@@ -1,17 +1,21 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DatePickerField, type FormFieldProps } from '@/design';
+import { ActionButton, DatePickerField, type FormFieldProps } from '@/design';
+import { commonText } from '@/i18n/common';
 
 interface DateFieldOptions {
   label: string;
   hint?: string;
   today: LocalDate;
+  /** For an optional date. */
+  isClearable?: boolean;
 }
 
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
+  isClearable,
   ...pickerProps
 }: FormFieldProps<Values, Output, LocalDate | null> & DateFieldOptions): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -23,11 +27,21 @@ export function FormDateField<Values extends FieldValues, Output>({
   }
 
   return (
-    <DatePickerField
-      {...pickerProps}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={changeDate}
-    />
+    <>
+      <DatePickerField
+        {...pickerProps}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={changeDate}
+      />
+      {isClearable && field.value !== null && (
+        <ActionButton
+          label={commonText.formatClearDate(pickerProps.label)}
+          variant="plain"
+          size="compact"
+          onPress={() => field.onChange(null)}
+        />
+      )}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import {
   ActionButton,
   FormTextField,
   IconButton,
+  MenuRow,
   NoticeBanner,
   RowGroup,
   ScreenLayout,
@@ -16,7 +17,9 @@ import {
 } from '@/design';
 import { EntryDayNotice } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
-import { useDoseSupply } from '../supply/useDoseSupply';
+import { supplyText } from '@/i18n/supply';
+import { PackSheet } from '../supply/PackSheet';
+import { useDosePack } from '../supply/useDosePack';
 import { DoseDetailsCard } from './DoseDetailsCard';
 import { InjectionSiteCard } from './InjectionSiteCard';
 import { SkipCard } from './SkipCard';
@@ -26,11 +29,12 @@ import { useSaveDose } from './useSaveDose';
 const text = medicationText.dose;
 
 export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
-  const { form, doseId, medicineForm, links, skippableDates, outdatedPlan } = useDoseForm(subject);
+  const { form, doseId, doseMg, medicineForm, links, skippableDates, outdatedPlan } =
+    useDoseForm(subject);
   const { control, handleSubmit, setValue } = form;
-  const [drugName, status, entryTime] = useWatch({
+  const [drugName, status, entryTime, chosenPackId] = useWatch({
     control,
-    name: ['drugName', 'status', 'entryTime'],
+    name: ['drugName', 'status', 'entryTime', 'packId'],
   });
   const { saveDose, removeDose } = useSaveDose(
     doseId,
@@ -44,7 +48,25 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
       isPlanUpdated ? outdatedPlan : undefined,
     ),
   );
-  const supply = useDoseSupply({ doseId, drugName, form: medicineForm, entryTime });
+  const supply = useDosePack({
+    ...links,
+    id: doseId,
+    drugName,
+    doseMg,
+    form: medicineForm,
+    entryTime,
+  });
+  const [packSheetPurpose, setPackSheetPurpose] = useState<'change' | 'save'>();
+  const packTitle = supplyText.formatWhich(medicineForm);
+  const isPackUnknown =
+    status === 'taken' && !subject.dose && chosenPackId === undefined && supply.isChoiceNeeded;
+
+  async function choosePack(packId: string | null): Promise<void> {
+    setValue('packId', packId, { shouldDirty: true });
+    setPackSheetPurpose(undefined);
+    if (packSheetPurpose === 'save') await submitForm();
+  }
+
   // With large text, two pinned buttons and the keyboard would leave no room for the fields.
   const isStacked = useIsStackedLayout();
   const otherStatus = status === 'taken' ? 'skipped' : 'taken';
@@ -67,7 +89,10 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
       }
       footer={
         <>
-          <ActionButton label={text.saveLabels[status]} onPress={submitForm} />
+          <ActionButton
+            label={text.saveLabels[status]}
+            onPress={isPackUnknown ? () => setPackSheetPurpose('save') : submitForm}
+          />
           {!isStacked && statusButton}
         </>
       }
@@ -85,9 +110,24 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
           <SwitchRow {...text.updatePlan} value={isPlanUpdated} onChange={setIsPlanUpdated} />
         </RowGroup>
       )}
-      {status === 'taken' && !subject.dose && supply.notice && <NoticeBanner {...supply.notice} />}
+      {status === 'taken' && !subject.dose && supply.notice && (
+        <NoticeBanner message={supply.notice} />
+      )}
       {status === 'taken' && medicineForm === 'injection' && (
         <InjectionSiteCard control={control} doseId={doseId} />
+      )}
+      {status === 'taken' && supply.options.length > 0 && (
+        <RowGroup>
+          <MenuRow
+            title={packTitle}
+            value={
+              isPackUnknown
+                ? supplyText.choose
+                : supply.options.find(({ packId }) => packId === links.packId)?.title
+            }
+            onPress={() => setPackSheetPurpose('change')}
+          />
+        </RowGroup>
       )}
       {links.plannedDate && (
         <SkipCard
@@ -106,6 +146,14 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
         />
       </SurfaceCard>
       {isStacked && statusButton}
+      {packSheetPurpose && (
+        <PackSheet
+          title={packTitle}
+          options={supply.options}
+          onSelect={choosePack}
+          onClose={() => setPackSheetPurpose(undefined)}
+        />
+      )}
     </ScreenLayout>
   );
 }

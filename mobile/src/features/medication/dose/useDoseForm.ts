@@ -28,6 +28,8 @@ export type DoseFormControl = Control<DoseFormValues, unknown, DoseDetails>;
 interface DoseFormState {
   form: UseFormReturn<DoseFormValues, unknown, DoseDetails>;
   doseId: string;
+  /** 0 while the typed strength is not a number. */
+  doseMg: number;
   medicineForm: MedicineForm;
   /** What would be stored now: the user's choices, or else the proposals. */
   links: Pick<DoseEntry, 'planId' | 'plannedDate' | 'packId'>;
@@ -106,6 +108,7 @@ export function useDoseForm(subject: DoseSubject): DoseFormState {
   return {
     form,
     doseId,
+    doseMg,
     medicineForm: getDoseForm(
       {
         ...links,

@@ -10,6 +10,7 @@ import {
   type DoseDetails,
   type TreatmentRecords,
 } from '@cairnwell/core/medication';
+import { listStock, openPack } from '@cairnwell/core/supply';
 import { toLocalDate, type LocalDate, type Timestamp } from '@cairnwell/core/time';
 import {
   createRecord,
@@ -72,9 +73,18 @@ export function useSaveDose(
     if (!(await confirmStrength(details, dose ?? plans.find(({ id }) => id === fields.planId))))
       return;
     if (!isTimeAccepted && !(await confirmDoseTime(records, timestamp, today))) return;
+    const { packId } = details;
+    const packChanges =
+      packId && details.status === 'taken'
+        ? openPack(
+            listStock(packs, doses),
+            { ...details, packId, openedDate: getDoseDate(fields) },
+            now,
+          )
+        : [];
     if (dose) {
       await saveAndClose(
-        [patchRecord('doseEntry', doseId, buildDosePatch(records, dose, details))],
+        [...packChanges, patchRecord('doseEntry', doseId, buildDosePatch(records, dose, details))],
         { message: text.updated },
       );
       return;
@@ -91,9 +101,12 @@ export function useSaveDose(
       ? calculateSchedule(plans, [...doses, { ...fields, id: doseId, updatedAt: now }], today)
       : undefined;
     const outcome = outdatedPlan ? text.savedWithPlan : text.savedMessages[details.status];
-    await saveAndClose([...toPlanChanges(planWrites), createRecord('doseEntry', fields, doseId)], {
-      message: schedule ? text.formatSaved(outcome, formatDueTime(schedule, today)) : outcome,
-    });
+    await saveAndClose(
+      [...toPlanChanges(planWrites), ...packChanges, createRecord('doseEntry', fields, doseId)],
+      {
+        message: schedule ? text.formatSaved(outcome, formatDueTime(schedule, today)) : outcome,
+      },
+    );
   }
 
   return {

@@ -1,6 +1,7 @@
 import {
   findCurrentPlan,
   findDoubleDoseIds,
+  findNearestPlan,
   getDoseForm,
   listCountedDoses,
   listTreatmentBreaks,
@@ -25,6 +26,7 @@ import { treatmentText } from '@/i18n/treatment';
 import { logDoseAction, resumeAction, setUpPlanAction } from '../medicationActions';
 import { medicineFormIcons } from '../medicineFormIcons';
 import { NoPlanMessage } from '../NoPlanMessage';
+import { ReviewRow } from '../reviews/ReviewRows';
 import { SupplySection } from '../supply/SupplySection';
 import { DoseRow } from './DoseRow';
 import { PlanSection } from './PlanSection';
@@ -56,8 +58,11 @@ export function MedicationOverviewScreen(): ReactElement {
       {lastTakenDose && doubleDoseIds.has(lastTakenDose.id) && (
         <NoticeBanner message={text.doubleNotice} />
       )}
-      {plan && <SupplySection plan={plan} />}
+      {hasPlan && (
+        <SupplySection form={(plan ?? findNearestPlan(plans, today))?.form ?? 'injection'} />
+      )}
       {hasPlan && <PlanSection plans={plans} today={today} />}
+      <ReviewRow />
       <NoticeBanner message={medicationText.clinicianBanner} />
       {hasDoses && <WeightTimelineCard />}
       {(hasDoses || plan) && <SectionTitle>{text.title}</SectionTitle>}

@@ -1,20 +1,18 @@
-import { calculateSupply, findMissedUseByDate } from '@cairnwell/core/supply';
+import { findMissedUseByDate } from '@cairnwell/core/supply';
 import { formatDayAndMonth } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data';
 import { NoticeBanner } from '@/design';
 import { supplyText } from '@/i18n/supply';
 import { useDoseSchedule } from '../useDoseSchedule';
-import { usePack } from './usePack';
+import { useStock } from './useStock';
 
-/** Shows only while the current pack's use-by date falls before the next dose. */
+/** Shows only while the open pack's use-by date falls before the next dose. */
 export function ExpiryNotice(): ReactElement | null {
   const today = useToday();
   const { schedule } = useDoseSchedule();
-  const packState = usePack(schedule?.plan.drugName ?? '');
-  if (!schedule || !packState || packState.isLoading) return null;
-  const supply = calculateSupply(packState.pack, packState.doses, schedule);
-  const date = findMissedUseByDate(supply, schedule, today);
+  const { stock, isLoading } = useStock();
+  const date = schedule && !isLoading && findMissedUseByDate(stock, schedule, today);
   if (!date) return null;
   const dateText = formatDayAndMonth(date, today);
   return (

@@ -1,4 +1,5 @@
-import { findCurrentPlan } from '@cairnwell/core/medication';
+import { findCurrentPlan, findNearestPlan } from '@cairnwell/core/medication';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import { ActionButton, ScreenLayout } from '@/design';
@@ -7,12 +8,15 @@ import { setUpPlanAction } from '../medicationActions';
 import { NoPlanMessage } from '../NoPlanMessage';
 import { PackForm } from './PackForm';
 
-/** Edits the current pen or pack of the plan's medicine, or records the first. */
+/** Edits the pen or pack with the `id` parameter, or adds one. */
 export function PackEditorScreen(): ReactElement {
-  const plan = findCurrentPlan(useRecords('medicationPlan').records, useToday());
-  if (plan) return <PackForm key={plan.id} plan={plan} />;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const today = useToday();
+  const plans = useRecords('medicationPlan').records;
+  const plan = findCurrentPlan(plans, today) ?? findNearestPlan(plans, today);
+  if (plan) return <PackForm key={id} plan={plan} packId={id} />;
   return (
-    <ScreenLayout title={supplyText.title} footer={<ActionButton {...setUpPlanAction} />}>
+    <ScreenLayout title={supplyText.stock} footer={<ActionButton {...setUpPlanAction} />}>
       <NoPlanMessage />
     </ScreenLayout>
   );

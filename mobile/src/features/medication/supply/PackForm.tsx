@@ -1,26 +1,66 @@
-import type { MedicationPlan } from '@cairnwell/core/entities';
-import type { ReactElement } from 'react';
+import { MAX_NAME_LENGTH, type MedicationPlan } from '@cairnwell/core/entities';
+import { PACK_STATUSES } from '@cairnwell/core/supply';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '@/data';
-import { ActionButton, FormOptionField, FormTextField, ScreenLayout, SurfaceCard } from '@/design';
+import {
+  ActionButton,
+  FieldFrame,
+  FormOptionField,
+  FormTextField,
+  IconButton,
+  OptionGroup,
+  ScreenLayout,
+  SectionTitle,
+  SurfaceCard,
+} from '@/design';
 import { FormDateField } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { supplyText as text } from '@/i18n/supply';
+import { MedicineField } from '../MedicineField';
+import { StrengthField } from '../StrengthField';
 import { usePackForm } from './usePackForm';
 
 const REORDER_LEAD_DAYS = [null, 3, 7, 10, 14, 21];
+const SPARE_COUNTS = [1, 2, 3, 4];
 
-export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
+export function PackForm({
+  plan,
+  packId,
+}: {
+  plan: MedicationPlan;
+  packId: string | undefined;
+}): ReactElement {
   const today = useToday();
-  const { control, isEditing, clearUseByDate, submitForm, stopTracking } = usePackForm(plan, today);
-  const hasUseByDate = useWatch({ control, name: 'useByDate' }) !== null;
-  const reorderLeadDays = useWatch({ control, name: 'reorderLeadDays' });
+  const { control, changeStatus, submitForm, removePack } = usePackForm(plan, packId);
+  const [status, drugName, reorderLeadDays] = useWatch({
+    control,
+    name: ['status', 'drugName', 'reorderLeadDays'],
+  });
+  const [spareCount, setSpareCount] = useState(1);
   return (
     <ScreenLayout
-      title={text.formatTitle(plan.form)}
-      footer={<ActionButton label={text.formatSave(plan.form)} onPress={submitForm} />}
+      title={removePack ? text.formatEdit(plan.form) : text.formatAdd(plan.form)}
+      headerTrailing={
+        removePack && (
+          <IconButton label={text.remove} icon={Trash} color="error" onPress={removePack} />
+        )
+      }
+      footer={
+        <ActionButton label={text.formatSave(plan.form)} onPress={() => submitForm(spareCount)} />
+      }
     >
+      <OptionGroup
+        label={text.status}
+        appearance="segments"
+        value={status}
+        onChange={changeStatus}
+        options={PACK_STATUSES.map((value) => ({ value, label: text.statuses[value] }))}
+      />
       <SurfaceCard>
+        <MedicineField control={control} name="drugName" drugNames={[]} />
+        <StrengthField control={control} name="doseMg" drugName={drugName} />
         <FormTextField
           control={control}
           name="doseCount"
@@ -28,28 +68,67 @@ export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
           hint={text.doseCountHints[plan.form]}
           inputMode="numeric"
         />
-        <FormDateField
-          control={control}
-          name="openedDate"
-          label={text.openedDate}
-          hint={text.openedDateHint}
-          today={today}
-        />
-        <FormDateField
-          control={control}
-          name="useByDate"
-          label={text.useByDate}
-          hint={text.useByDateHint}
-          today={today}
-        />
-        {hasUseByDate && (
-          <ActionButton
-            label={text.clearUseByDate}
-            variant="plain"
-            size="compact"
-            onPress={clearUseByDate}
+        {status === 'unopened' && !removePack && (
+          <FieldFrame label={text.spareCount}>
+            <OptionGroup
+              label={text.spareCount}
+              appearance="segments"
+              value={spareCount}
+              onChange={setSpareCount}
+              options={SPARE_COUNTS.map((value) => ({ value, label: String(value) }))}
+            />
+          </FieldFrame>
+        )}
+        {status !== 'unopened' && (
+          <FormDateField
+            control={control}
+            name="openedDate"
+            label={text.openedDate}
+            hint={removePack ? undefined : text.openedDateHint}
+            today={today}
           />
         )}
+        {status !== 'unopened' && (
+          <FormDateField
+            control={control}
+            name="useByDate"
+            label={text.useByDate}
+            hint={text.useByDateHint}
+            today={today}
+            isClearable
+          />
+        )}
+      </SurfaceCard>
+      <SectionTitle>{text.purchase}</SectionTitle>
+      <SurfaceCard>
+        <FormDateField
+          control={control}
+          name="expiryDate"
+          label={text.expiryDate}
+          today={today}
+          isClearable
+        />
+        <FormTextField
+          control={control}
+          name="pharmacy"
+          label={text.pharmacy}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="price"
+          label={text.formatPriceLabel(plan.form)}
+          unit="£"
+          inputMode="decimal"
+        />
+        <FormDateField
+          control={control}
+          name="purchaseDate"
+          label={text.purchaseDate}
+          today={today}
+          isClearable
+        />
       </SurfaceCard>
       <SurfaceCard>
         <FormOptionField
@@ -61,7 +140,6 @@ export function PackForm({ plan }: { plan: MedicationPlan }): ReactElement {
         />
         {reorderLeadDays !== null && <NotificationAccessNotice isUnsaved />}
       </SurfaceCard>
-      {isEditing && <ActionButton label={text.stop} variant="destructive" onPress={stopTracking} />}
     </ScreenLayout>
   );
 }

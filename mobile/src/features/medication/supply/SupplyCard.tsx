@@ -1,6 +1,7 @@
-import type { DoseSchedule } from '@cairnwell/core/medication';
-import { calculateSupply } from '@cairnwell/core/supply';
+import { formatMedicine, getDoseDate, type DoseSchedule } from '@cairnwell/core/medication';
+import { findOpenItem, findShortfall, type StockItem } from '@cairnwell/core/supply';
 import { formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
@@ -11,7 +12,6 @@ import {
   AdaptiveRow,
   CardHeader,
   NoticeBanner,
-  requestConfirmation,
   spaces,
   SurfaceCard,
   Typography,
@@ -20,79 +20,91 @@ import { NotificationAccessNotice } from '@/features/reminders';
 import { joinDetails } from '@/i18n/common';
 import { supplyText as text } from '@/i18n/supply';
 import { openPackEditor } from '../medicationActions';
+import { formatPackDates } from './describePack';
 import { DoseMeter } from './DoseMeter';
 import { ExpiryNotice } from './ExpiryNotice';
-import type { PackState } from './usePack';
+import { useStartNextPack } from './useStartNextPack';
 
 interface SupplyCardProps {
-  packState: PackState;
+  stock: readonly StockItem[];
   schedule: DoseSchedule;
 }
 
-export function SupplyCard({ packState, schedule }: SupplyCardProps): ReactElement {
+export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
   const today = useToday();
-  const { pack, doses, startNextPack } = packState;
-  const { form, remindersOn } = schedule.plan;
-  const { remainingCount, isExceeded, runOutDate, reorderDate } = calculateSupply(
-    pack,
-    doses,
-    schedule,
-  );
-  const isReorderPending = reorderDate !== null && reorderDate > today;
+  const { plan, lastTakenDose } = schedule;
+  const { form, remindersOn } = plan;
+  const item = findOpenItem(stock, plan);
+  const startNextPack = useStartNextPack(stock, plan);
+  const shortfall = findShortfall(stock, schedule, today);
+  const reorderDate = shortfall?.reorderDate;
+  const isReorderPending = reorderDate && reorderDate > today;
   const formatDate = (date: LocalDate): string => formatDayAndMonth(date, today);
-  const details = [
-    text.formatUsed(pack.doseCount - remainingCount, pack.doseCount),
-    pack.openedDate && text.formatOpened(formatDate(pack.openedDate), pack.openedDate <= today),
-    pack.useByDate && text.formatUseBy(formatDate(pack.useByDate)),
-  ];
-
-  async function confirmNextPack(): Promise<void> {
-    const isConfirmed =
-      remainingCount === 0 ||
-      (await requestConfirmation({
-        title: text.formatUnfinished(form, remainingCount),
-        message: text.unfinishedMessage,
-        confirmLabel: text.formatStartNext(form),
-      }));
-    if (isConfirmed) await startNextPack(form);
-  }
+  const hasOtherOpenPack = !item && stock.some(({ status }) => status === 'open');
+  // The dose form asks which pack a dose came from, but the watch cannot.
+  const unassignedDose =
+    lastTakenDose?.source === 'watch' && !lastTakenDose.packId && !item && lastTakenDose;
 
   return (
     <SurfaceCard role="group" aria-label={text.formatTitle(form)}>
       <CardHeader title={text.formatTitle(form)} icon={Package} color="medication" />
       <View style={styles.summary}>
-        <Typography variant="title">{text.formatRemaining(remainingCount)}</Typography>
-        <DoseMeter doseCount={pack.doseCount} remainingCount={remainingCount} />
-        <Typography variant="caption">{joinDetails(...details)}</Typography>
+        <Typography variant="title">
+          {hasOtherOpenPack
+            ? text.formatNoneOpen(form, formatMedicine(plan))
+            : text.formatRemaining(item?.remainingCount ?? 0)}
+        </Typography>
+        {item && <DoseMeter doseCount={item.pack.doseCount} remainingCount={item.remainingCount} />}
+        {item && (
+          <Typography variant="caption">
+            {joinDetails(
+              text.formatUsed(item.pack.doseCount - item.remainingCount, item.pack.doseCount),
+              formatPackDates({ ...item.pack, expiryDate: null }, today),
+            )}
+          </Typography>
+        )}
       </View>
-      {!isExceeded && runOutDate >= today && (
+      {shortfall && shortfall.date >= today && (
         <View>
-          <Typography>{text.formatRunOut(form, formatDate(runOutDate))}</Typography>
-          {isReorderPending && (
-            <Typography variant="caption">
-              {text.formatReorderReminder(formatDate(reorderDate))}
-            </Typography>
-          )}
+          <Typography>
+            {text.formatRunOut(shortfall.plan.form, formatDate(shortfall.date))}
+          </Typography>
+          <Typography variant="caption">
+            {joinDetails(
+              formatMedicine(shortfall.plan),
+              isReorderPending && text.formatReorderReminder(formatDate(reorderDate)),
+            )}
+          </Typography>
         </View>
       )}
-      {reorderDate !== null && !isReorderPending && (
-        <NoticeBanner icon={Bell} message={text.reorderDue} />
+      {unassignedDose && (
+        <NoticeBanner
+          message={text.formatUnassigned(form, formatDate(getDoseDate(unassignedDose)))}
+          action={{
+            label: text.choose,
+            onPress: () =>
+              router.navigate({ pathname: '/medication/dose', params: { id: unassignedDose.id } }),
+          }}
+        />
       )}
+      {reorderDate && !isReorderPending && <NoticeBanner icon={Bell} message={text.reorderDue} />}
       <ExpiryNotice />
       {/* With dose reminders on, the plan card shows this notice. */}
       {isReorderPending && !remindersOn && <NotificationAccessNotice />}
       <AdaptiveRow>
-        <ActionButton
-          label={text.formatEdit(form)}
-          variant="tonal"
-          size="compact"
-          onPress={openPackEditor}
-        />
+        {item && (
+          <ActionButton
+            label={text.formatEdit(form)}
+            variant="tonal"
+            size="compact"
+            onPress={() => openPackEditor(item.pack.id)}
+          />
+        )}
         <ActionButton
           label={text.formatStartNext(form)}
-          variant={remainingCount === 0 ? 'filled' : 'outlined'}
+          variant={item ? 'outlined' : 'filled'}
           size="compact"
-          onPress={confirmNextPack}
+          onPress={startNextPack}
         />
       </AdaptiveRow>
     </SurfaceCard>

@@ -1,61 +1,108 @@
-import type { MedicationPlan } from '@cairnwell/core/entities';
+import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
 import {
   createPackFormSchema,
   createPackFormValues,
-  listMedicinePacks,
+  findNewestPack,
+  getNextCreationTime,
+  listUnassignedDoses,
   type PackFormValues,
   type PackSettings,
+  type PackStatus,
 } from '@cairnwell/core/supply';
-import type { LocalDate, Timestamp } from '@cairnwell/core/time';
+import type { Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord, useRecords } from '@/data';
+import {
+  createRecord,
+  deleteRecord,
+  editRecord,
+  patchRecord,
+  readRecords,
+  useActiveSession,
+  useRecords,
+  useToday,
+  type RecordChange,
+} from '@/data';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { supplyText } from '@/i18n/supply';
 
 interface PackFormState {
   control: Control<PackFormValues, unknown, PackSettings>;
-  isEditing: boolean;
-  clearUseByDate: () => void;
-  submitForm: () => Promise<unknown>;
-  /** Removes every pack of the medicine, so that a finished one does not become current again. */
-  stopTracking: () => Promise<boolean>;
+  changeStatus: (status: PackStatus) => void;
+  /** A new, unopened pack is stored `spareCount` times. */
+  submitForm: (spareCount: number) => Promise<unknown>;
+  /** Absent for a new pack. */
+  removePack?: () => Promise<boolean>;
 }
 
-export function usePackForm(plan: MedicationPlan, today: LocalDate): PackFormState {
-  const packs = listMedicinePacks(useRecords('supplyPack').records, plan.drugName);
-  // Fixed at opening, so that the values are not saved to a newer pack that arrives by sync.
-  const [pack] = useState(packs.at(-1));
-  const { control, formState, handleSubmit, setValue } = useForm<
+function assignDoses(doses: readonly DoseEntry[], packId: string | null): RecordChange[] {
+  return doses.map(({ id }) => patchRecord('doseEntry', id, { packId }));
+}
+
+export function usePackForm(plan: MedicationPlan, packId: string | undefined): PackFormState {
+  const today = useToday();
+  const packs = useRecords('supplyPack').records;
+  const { store } = useActiveSession();
+  const [pack] = useState(packs.find(({ id }) => id === packId));
+  const { control, formState, getValues, handleSubmit, setValue } = useForm<
     PackFormValues,
     unknown,
     PackSettings
   >({
     resolver: zodResolver(createPackFormSchema()),
-    defaultValues: createPackFormValues(plan, pack, today),
+    defaultValues: createPackFormValues(plan, packs, pack, today),
   });
-  const { isDirty, isSubmitted } = formState;
-  const closeForm = useDiscardGuard(isDirty);
+  const closeForm = useDiscardGuard(formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
-  function savePack(settings: PackSettings, now: Timestamp): Promise<boolean> {
-    const change = pack
-      ? patchRecord('supplyPack', pack.id, settings)
-      : createRecord('supplyPack', { ...settings, drugName: plan.drugName, createdAt: now });
-    return saveAndClose([change], { message: supplyText.saved });
+  async function savePack(
+    settings: PackSettings,
+    spareCount: number,
+    now: Timestamp,
+  ): Promise<boolean> {
+    const message = supplyText.saved;
+    if (!pack) {
+      const fields = { ...settings, createdAt: getNextCreationTime(packs, now) };
+      const length = settings.openedDate || settings.isFinished ? 1 : spareCount;
+      const newPacks = Array.from({ length }, () => ({
+        ...fields,
+        id: store.options.createId(),
+        updatedAt: now,
+      }));
+      const doses = await readRecords(store, 'doseEntry');
+      const changes = newPacks.flatMap((newPack) => [
+        createRecord('supplyPack', fields, newPack.id),
+        ...assignDoses(listUnassignedDoses(newPack, doses), newPack.id),
+      ]);
+      return saveAndClose(changes, { message });
+    }
+    const { reorderLeadDays } = settings;
+    const newestPack = findNewestPack(packs) ?? pack;
+    const leadChanges =
+      newestPack.reorderLeadDays === reorderLeadDays
+        ? []
+        : [patchRecord('supplyPack', newestPack.id, { reorderLeadDays })];
+    return saveAndClose([editRecord('supplyPack', pack.id, pack, settings), ...leadChanges], {
+      message,
+    });
+  }
+
+  async function removePack(id: string): Promise<boolean> {
+    const doses = (await readRecords(store, 'doseEntry')).filter((dose) => dose.packId === id);
+    return saveAndClose([deleteRecord('supplyPack', id), ...assignDoses(doses, null)], {
+      message: supplyText.removed,
+    });
   }
 
   return {
     control,
-    isEditing: pack !== undefined,
-    clearUseByDate: () =>
-      setValue('useByDate', null, { shouldDirty: true, shouldValidate: isSubmitted }),
-    submitForm: () => handleSubmit((settings) => savePack(settings, Date.now()))(),
-    stopTracking: () =>
-      saveAndClose(
-        packs.map(({ id }) => deleteRecord('supplyPack', id)),
-        { message: supplyText.stopped },
-      ),
+    changeStatus(status) {
+      setValue('status', status, { shouldDirty: true });
+      if (status === 'open') setValue('openedDate', getValues('openedDate') ?? today);
+    },
+    submitForm: (spareCount) =>
+      handleSubmit((settings) => savePack(settings, spareCount, Date.now()))(),
+    removePack: pack && (() => removePack(pack.id)),
   };
 }

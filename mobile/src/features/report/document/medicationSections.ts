@@ -5,10 +5,13 @@ import {
   findDoubleDoseIds,
   formatMedicine,
   formatStrength,
+  getCountedDate,
   getDoseDate,
   isSameMedicine,
+  listUnloggedDoses,
 } from '@cairnwell/core/medication';
 import { toLocalTime } from '@cairnwell/core/time';
+import { describePlanHistory } from '@/features/medication';
 import { describeDoses, listDosesInRange } from '@/features/timeline';
 import { joinDetails } from '@/i18n/common';
 import {
@@ -21,11 +24,12 @@ import { reportText } from '@/i18n/report';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
 
 function formatDoseDateTime(dose: DoseEntry): string {
-  const date = formatReportDate(getDoseDate(dose));
-  return dose.hasTime ? `${date}, ${toLocalTime(dose.takenAt, dose.utcOffsetMinutes)}` : date;
+  const date = formatReportDate(getCountedDate(dose));
+  const hasTime = dose.hasTime && dose.status === 'taken';
+  return hasTime ? `${date}, ${toLocalTime(dose.takenAt, dose.utcOffsetMinutes)}` : date;
 }
 
-/** A plan keeps `startDate` when its strength is edited, so a past one does not date the strength. */
+/** A new dose time also starts a period, so the doses date the strength and `startDate` does not. */
 function describePlanStart(
   plan: MedicationPlan,
   { plans, doses, today }: ReportSources,
@@ -43,22 +47,36 @@ function describePlan(plan: MedicationPlan, sources: ReportSources): string {
     formatInterval(plan.intervalDays),
     plan.doseTime,
   );
-  return [routine, describePlanStart(plan, sources)].filter(Boolean).join(' · ');
+  return joinDetails(routine, describePlanStart(plan, sources));
 }
 
-/** The last dose is shown even when it precedes the period. */
-export function createPlanSection(sources: ReportSources): SummarySection {
-  const { plans, doses } = sources;
+/** Covers the whole treatment, whatever the period. */
+export function createPlanSection(sources: ReportSources, maxRowCount = Infinity): SummarySection {
+  const { plans, doses, today } = sources;
   const text = reportText.plan;
-  const plan = findCurrentPlan(plans, sources.today);
-  const lastDose = doses.findLast(({ status }) => status === 'taken');
+  const plan = findCurrentPlan(plans, today);
+  const takenDoses = doses.filter(({ status }) => status === 'taken');
+  const [firstDose, lastDose] = [takenDoses[0], takenDoses.at(-1)];
+  const history = describePlanHistory(plans, today, formatReportDate);
+  const doseStart = firstDose && {
+    startDate: getDoseDate(firstDose),
+    title: formatMedicine(firstDose),
+  };
+  const start =
+    doseStart && doseStart.startDate <= (history[0]?.startDate ?? today) ? doseStart : history[0];
+  const rows = history
+    .slice(-maxRowCount)
+    .map(({ dates, title, detail }) => [dates, title, detail ?? '']);
   return {
     title: text.title,
     facts: [
+      ...(start && start.startDate <= today
+        ? [{ label: text.started, value: formatReportDate(start.startDate), detail: start.title }]
+        : []),
       {
         label: text.current,
-        value: plan ? formatMedicine(plan) : text.none,
-        detail: plan && describePlan(plan, sources),
+        value: plan ? formatMedicine(plan) : (history.at(-1)?.title ?? text.none),
+        detail: plan ? describePlan(plan, sources) : history.at(-1)?.dates,
       },
       {
         label: text.lastDose,
@@ -66,33 +84,63 @@ export function createPlanSection(sources: ReportSources): SummarySection {
         detail: lastDose && formatDoseDateTime(lastDose),
       },
     ],
+    table:
+      rows.length < 2
+        ? undefined
+        : {
+            caption: history.length > rows.length ? text.recentHistory : text.history,
+            columns: [
+              { title: text.dates, widthPercent: 36 },
+              { title: text.plan, widthPercent: 28 },
+              { title: reportText.doses.details, widthPercent: 36 },
+            ],
+            rows: rows.reverse(),
+          },
   };
 }
 
-export function createDosesSection(sources: ReportSources): SummarySection {
+/** A dose's note is the user's private text, so it is included only with `hasNotes`. */
+export function createDosesSection(sources: ReportSources, hasNotes: boolean): SummarySection {
+  const { plans, startDate = '', now } = sources;
   const text = reportText.doses;
   const doses = listDosesInRange(sources);
-  if (doses.length === 0) return { title: text.title, message: text.empty };
-  const doubleDoseIds = findDoubleDoseIds(sources.plans, doses);
-  const rows = doses.map((dose) => {
-    const details = [
-      dose.skipReason,
-      dose.injectionSite && injectionSiteNames[dose.injectionSite],
-      dose.source === 'import' && medicationText.log.sources.import,
-      doubleDoseIds.has(dose.id) && medicationText.log.double,
-    ];
-    return [
-      formatDoseDateTime(dose),
-      dose.drugName,
-      formatStrength(dose.doseMg),
-      text.statuses[dose.status],
-      joinDetails(...details),
-    ];
-  });
+  const unloggedDoses = listUnloggedDoses(plans, sources.doses, now).filter(
+    ({ date }) => date >= startDate,
+  );
+  const doubleDoseIds = findDoubleDoseIds(plans, sources.doses);
+  const rows = [
+    ...doses.map((dose) => ({
+      date: getCountedDate(dose),
+      cells: [
+        formatDoseDateTime(dose),
+        dose.drugName,
+        formatStrength(dose.doseMg),
+        text.statuses[dose.status],
+        joinDetails(
+          dose.skipReason,
+          dose.injectionSite && injectionSiteNames[dose.injectionSite],
+          dose.source === 'import' && medicationText.log.sources.import,
+          doubleDoseIds.has(dose.id) && medicationText.log.double,
+          hasNotes && dose.note,
+        ),
+      ],
+    })),
+    ...unloggedDoses.map(({ date, plan }) => ({
+      date,
+      cells: [
+        formatReportDate(date),
+        plan.drugName,
+        formatStrength(plan.doseMg),
+        text.unlogged,
+        text.planned,
+      ],
+    })),
+  ];
+  if (rows.length === 0) return { title: text.title, message: text.empty };
   return {
     title: text.title,
     table: {
-      caption: describeDoses(doses),
+      caption: `${describeDoses(doses)} ${text.formatUnloggedCount(unloggedDoses.length)}`.trim(),
       columns: [
         { title: reportText.date, widthPercent: 22 },
         { title: text.medicine, widthPercent: 22 },
@@ -100,7 +148,10 @@ export function createDosesSection(sources: ReportSources): SummarySection {
         { title: text.status, widthPercent: 13 },
         { title: text.details, widthPercent: 30 },
       ],
-      rows: rows.reverse(),
+      rows: rows
+        .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+        .map(({ cells }) => cells)
+        .reverse(),
     },
   };
 }

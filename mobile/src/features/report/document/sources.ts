@@ -1,12 +1,15 @@
 import type {
+  Appointment,
   CustomSymptom,
-  MedicationPlan,
   Profile,
+  ReviewQuestion,
+  SupplyPack,
   SymptomEntry,
+  WeightReading,
   WellbeingCheckin,
 } from '@cairnwell/core/entities';
 import type { ReportDocument, ReportSection } from '@cairnwell/core/report';
-import type { LocalDate } from '@cairnwell/core/time';
+import type { LocalDate, Timestamp } from '@cairnwell/core/time';
 import dayjs from 'dayjs';
 import type { TimeSeriesChartProps } from '@/design/charts';
 import type { TimelineSources } from '@/features/timeline';
@@ -17,7 +20,12 @@ export type SummarySection = ReportSection<TimeSeriesChartProps>;
 /** Lists are in ascending time order. `weights` and `checkins` cover the period; `doses` is complete. */
 export interface ReportSources extends TimelineSources {
   profile: Profile;
-  plans: readonly MedicationPlan[];
+  now: Timestamp;
+  dateOfBirth: LocalDate | undefined;
+  allWeights: readonly WeightReading[];
+  packs: readonly SupplyPack[];
+  appointments: readonly Appointment[];
+  questions: readonly ReviewQuestion[];
   checkins: readonly WellbeingCheckin[];
   symptomEntries: readonly SymptomEntry[];
   customSymptoms: readonly CustomSymptom[];

@@ -1,10 +1,15 @@
-import type { WeightReading } from '@cairnwell/core/entities';
+import type { WeightReading, WeightUnit } from '@cairnwell/core/entities';
 import { getReadingDate, getReadingValue } from '@cairnwell/core/measurements';
+import { calculateDisplayedChangeKg } from '@cairnwell/core/progress';
 import { sampleWeights, type ReportFact } from '@cairnwell/core/report';
+import { getWeekStart } from '@cairnwell/core/time';
 import { formatBodyWeight, formatWeightChange } from '@cairnwell/core/units';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { createTimeline, formatChangePercentage } from '@/features/timeline';
 import { reportSectionNames, reportText } from '@/i18n/report';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
+
+const RECENT_WEEK_COUNT = 5;
 
 function formatReading(reading: WeightReading): [date: string, kg: string, stones: string] {
   const kg = getReadingValue(reading);
@@ -15,9 +20,43 @@ function formatReading(reading: WeightReading): [date: string, kg: string, stone
   ];
 }
 
-function createReadingFact(label: string, reading: WeightReading): ReportFact {
+export function createReadingFact(label: string, reading: WeightReading): ReportFact {
   const [date, kg, stones] = formatReading(reading);
   return { label, value: kg, detail: `${stones} · ${date}` };
+}
+
+/** Each unit's change is the difference of the figures shown in that unit. */
+function getChangeKg(first: WeightReading, reading: WeightReading, unit: WeightUnit): number {
+  return calculateDisplayedChangeKg(getReadingValue(first), getReadingValue(reading), unit);
+}
+
+export function createChangeFact(
+  label: string,
+  first: WeightReading,
+  latest: WeightReading,
+): ReportFact {
+  const changeKg = getChangeKg(first, latest, 'kg');
+  const stones = formatWeightChange(getChangeKg(first, latest, 'stLb'), 'stLb');
+  return {
+    label,
+    value: formatWeightChange(changeKg, 'kg'),
+    detail: `${stones} · ${formatChangePercentage(changeKg, first)}`,
+  };
+}
+
+/** Returns no section without a weight. */
+export function createRecentWeightSections({ allWeights }: ReportSources): SummarySection[] {
+  const text = reportText.weight;
+  const readings = uniqBy([...allWeights].reverse(), (reading) =>
+    getWeekStart(getReadingDate(reading)),
+  ).slice(0, RECENT_WEEK_COUNT);
+  if (readings.length === 0) return [];
+  const columns = [
+    { title: reportText.date, widthPercent: 36 },
+    { title: text.kg, widthPercent: 28 },
+    { title: text.stones, widthPercent: 36 },
+  ];
+  return [{ title: text.recent, table: { columns, rows: readings.map(formatReading) } }];
 }
 
 /** Leads with kg, which prescribers record, whatever the user's own unit. */
@@ -30,9 +69,6 @@ export function createWeightSection(sources: ReportSources): SummarySection {
   const latestFact = createReadingFact(text.latest, latest);
   if (first === latest) return { title, facts: [latestFact] };
 
-  const getChangeKg = (reading: WeightReading): number =>
-    getReadingValue(reading) - getReadingValue(first);
-  const changeKg = getChangeKg(latest);
   const chart = createTimeline(sources, {
     ...sources.profile,
     weightUnit: 'kg',
@@ -44,11 +80,7 @@ export function createWeightSection(sources: ReportSources): SummarySection {
     facts: [
       createReadingFact(text.first, first),
       latestFact,
-      {
-        label: text.change,
-        value: formatWeightChange(changeKg, 'kg'),
-        detail: `${formatWeightChange(changeKg, 'stLb')} · ${formatChangePercentage(changeKg, first)}`,
-      },
+      createChangeFact(text.change, first, latest),
     ],
     // Without `startDate` the axis begins at the first entry, so a short history fills the width.
     chart: chart && { ...chart, data: { ...chart.data, startDate: undefined } },
@@ -61,7 +93,7 @@ export function createWeightSection(sources: ReportSources): SummarySection {
       rows: readings
         .map((reading) => [
           ...formatReading(reading),
-          formatWeightChange(getChangeKg(reading), 'kg'),
+          formatWeightChange(getChangeKg(first, reading, 'kg'), 'kg'),
         ])
         .reverse(),
     },

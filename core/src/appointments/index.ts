@@ -1,0 +1,10 @@
+export {
+  findImminentAppointment,
+  listOpenQuestions,
+  listUpcomingAppointments,
+} from './appointments';
+export {
+  createAppointmentFormSchema,
+  createQuestionFormSchema,
+  type AppointmentFormValues,
+} from './forms';

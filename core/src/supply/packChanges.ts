@@ -1,0 +1,78 @@
+import type { DoseEntry, EntityFields, SupplyPack } from '../entities';
+import { getDoseDate, isSameMedicine } from '../medication';
+import type { LocalDate, Timestamp } from '../time';
+import { findNewestPack, isPackSuitable, type StockItem } from './packs';
+
+type PackFields = EntityFields<'supplyPack'>;
+
+export type PackWrite = { entity: 'supplyPack'; id: string } & (
+  { type: 'create'; fields: PackFields } | { type: 'patch'; fields: Partial<PackFields> }
+);
+
+/** The result exceeds every pack's `createdAt`, even when `now` is behind. */
+export function getNextCreationTime(packs: readonly SupplyPack[], now: Timestamp): Timestamp {
+  return Math.max(now, (findNewestPack(packs)?.createdAt ?? 0) + 1);
+}
+
+/** Returns the pack whose size an unlisted pack of `drugName` is assumed to have. */
+export function findTemplatePack(
+  packs: readonly SupplyPack[],
+  drugName: string,
+): SupplyPack | undefined {
+  return findNewestPack(packs.filter((pack) => isSameMedicine(pack.drugName, drugName)));
+}
+
+/**
+ * Opens the spare with `packId` on `openedDate`, or adds a pack like the last one under that id.
+ * Empty packs become finished. A use-by date is on the new label, and is not guessed.
+ */
+export function openPack(
+  stock: readonly StockItem[],
+  {
+    packId: id,
+    drugName,
+    doseMg,
+    openedDate,
+  }: Pick<DoseEntry, 'drugName' | 'doseMg'> & { packId: string; openedDate: LocalDate },
+  now: Timestamp,
+): PackWrite[] {
+  const entity = 'supplyPack';
+  const packs = stock.map(({ pack }) => pack);
+  const storedPack = packs.find((pack) => pack.id === id);
+  const template = storedPack ?? findTemplatePack(packs, drugName);
+  if (!template || storedPack?.openedDate) return [];
+  const closures = stock
+    .filter(({ pack, status }) => status === 'finished' && !pack.isFinished)
+    .map(({ pack }): PackWrite => ({
+      entity,
+      type: 'patch',
+      id: pack.id,
+      fields: { isFinished: true },
+    }));
+  if (storedPack) return [...closures, { entity, type: 'patch', id, fields: { openedDate } }];
+  const fields = {
+    drugName,
+    doseMg,
+    openedDate,
+    doseCount: template.doseCount,
+    useByDate: null,
+    reorderLeadDays: findNewestPack(packs)?.reorderLeadDays ?? null,
+    createdAt: getNextCreationTime(packs, now),
+  };
+  return [...closures, { entity, type: 'create', id, fields }];
+}
+
+/** Returns the doses that a newly recorded `pack` takes: those since its opening that name none. */
+export function listUnassignedDoses(pack: SupplyPack, doses: readonly DoseEntry[]): DoseEntry[] {
+  const { openedDate } = pack;
+  return doses
+    .filter(
+      (dose) =>
+        dose.status === 'taken' &&
+        dose.packId === null &&
+        openedDate !== null &&
+        getDoseDate(dose) >= openedDate &&
+        isPackSuitable(pack, dose),
+    )
+    .slice(0, pack.doseCount);
+}

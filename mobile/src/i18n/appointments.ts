@@ -1,0 +1,31 @@
+import { formatCount } from './common';
+
+export const appointmentText = {
+  title: 'Reviews',
+  next: 'Your next review',
+  hint: 'Appointments, and questions to ask',
+  noDate: 'No date yet. You can collect questions now.',
+  add: 'Add a review',
+  edit: 'Edit review',
+  saved: 'Review saved',
+  removed: 'Review removed',
+  past: 'Earlier reviews',
+  date: 'Date',
+  time: 'Time',
+  noTime: 'Optional',
+  clinician: 'Who it is with',
+  clinicianPlaceholder: 'GP, nurse or pharmacy',
+  reminder: 'Remind me before',
+  summaryHint: 'Your records and questions, as a PDF',
+  formatReminder: (leadTime: string): string => `Reminder ${leadTime} before`,
+  formatQuestionCount: (count: number): string => formatCount(count, 'question'),
+  question: {
+    add: 'Add a question',
+    edit: 'Edit question',
+    label: 'Your question',
+    isAsked: 'I’ve asked this',
+    asked: 'Questions you’ve asked',
+    saved: 'Question saved',
+    removed: 'Question removed',
+  },
+};
