@@ -92,7 +92,12 @@ export const challenges = pgTable('challenges', {
 /** One row per mail sent for a challenge; the resend gap and the daily cap count these. */
 export const codeDeliveries = pgTable(
   'code_deliveries',
-  { emailHash: text().notNull(), sentAt: timestampMs().notNull() },
+  {
+    emailHash: text().notNull(),
+    /** Keyed hash of the email and the requester's network. Null in rows written by 1.0.0. */
+    requesterHash: text(),
+    sentAt: timestampMs().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.emailHash, table.sentAt] })],
 );
 

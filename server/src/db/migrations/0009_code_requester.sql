@@ -1,0 +1,1 @@
+ALTER TABLE "code_deliveries" ADD COLUMN "requester_hash" text;
