@@ -48,5 +48,6 @@ export function toFood(fields: EntityFields<'customFood'> & { id: string }): Foo
     fatPer100g: customFood.fatPer100g,
     isEstimate: false,
     isDrink: customFood.isDrink,
+    isFluid: customFood.isDrink && !customFood.isAlcoholic,
   };
 }

@@ -1,7 +1,7 @@
 import { listBreadsAndGrains } from './data/breadsAndGrains';
 import { listCookingIngredients } from './data/cookingIngredients';
 import { listDairy } from './data/dairy';
-import { listDrinks } from './data/drinks';
+import { listDrinks, listNonFluidDrinks } from './data/drinks';
 import { listEggs } from './data/eggs';
 import { listFish } from './data/fish';
 import { listFruit } from './data/fruit';
@@ -34,9 +34,12 @@ function decodeFoods(): Food[] {
     ['sweetsAndSnacks', listSweetsAndSnacks()],
     ['saucesAndSpreads', listSaucesAndSpreads()],
     ['saucesAndSpreads', listCookingIngredients()],
-    ['drinks', listDrinks()],
   ];
-  return rowGroups.flatMap(([group, rows]) => rows.map((row) => decodeFoodRow(row, group)));
+  return [
+    ...rowGroups.flatMap(([group, rows]) => rows.map((row) => decodeFoodRow(row, group))),
+    ...listDrinks().map((row) => ({ ...decodeFoodRow(row, 'drinks'), isFluid: true })),
+    ...listNonFluidDrinks().map((row) => decodeFoodRow(row, 'drinks')),
+  ];
 }
 
 function getFoodsById(): ReadonlyMap<string, Food> {

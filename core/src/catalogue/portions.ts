@@ -72,5 +72,7 @@ export function buildMealItem(food: Food, selection: PortionSelection): MealItem
     carbohydrateG: scaleNutrient(food.carbohydratePer100g),
     fatG: scaleNutrient(food.fatPer100g),
     isEstimate: food.isEstimate,
+    ...(food.isFluid && { fluidMl: Math.round(grams) }),
+    ...(food.servingGrams !== undefined && { servingGrams: food.servingGrams }),
   };
 }

@@ -52,6 +52,10 @@ export interface Food {
   isEstimate: boolean;
   /** Measured in ml. */
   isDrink: boolean;
+  /** A non-alcoholic drink, whose volume counts towards the day's fluids. */
+  isFluid?: boolean;
+  /** For a recipe. Each logged item keeps it, because the recipe may be out of reach later. */
+  servingGrams?: number;
   /** For a saved meal, the items that `defaultSelection` is logged as. */
   components?: readonly MealItem[];
 }

@@ -2,6 +2,7 @@ import { group } from 'd3-array';
 import {
   getRecordDate,
   type DoseEntry,
+  type FoodEntry,
   type MedicationPlan,
   type Profile,
   type WaterEntry,
@@ -11,7 +12,7 @@ import { getReadingDate } from '../measurements';
 import { getDistanceUnit } from '../movement';
 import { summarizeWeight } from '../progress';
 import { toLocalDate, type Timestamp } from '../time';
-import { QUICK_DRINK_ML, sumWaterMl } from '../water';
+import { listDrinks, QUICK_DRINK_ML, sumWaterMl } from '../water';
 import { buildMedicationSection } from './medicationSection';
 import {
   canUndoEntry,
@@ -34,11 +35,13 @@ export interface SnapshotSource extends Pick<
   /** The time of the first dose that `doses` omits for being more than 24 hours ahead. */
   futureDoseAt?: Timestamp;
   drinks: readonly WaterEntry[];
+  /** The drinks among them count towards fluids, but the watch cannot undo them. */
+  foods?: readonly FoodEntry[];
   readings: readonly WeightReading[];
 }
 
 function buildWaterSection(
-  { profile, drinks }: SnapshotSource,
+  { profile, drinks, foods = [] }: SnapshotSource,
   now: Timestamp,
 ): CompanionSnapshot['water'] {
   const firstDate = getFirstRecentDate(now);
@@ -47,7 +50,7 @@ function buildWaterSection(
     unit,
     goalMl: profile.waterGoalMl,
     quickDrinkMl: QUICK_DRINK_ML,
-    drinks: [...group(drinks, (drink) => getRecordDate('waterEntry', drink))]
+    drinks: [...group(listDrinks(drinks, foods), (drink) => getRecordDate('waterEntry', drink))]
       .filter(([date]) => date >= firstDate)
       .flatMap(([date, dayDrinks]) => {
         const sumFirstDrinks = (count: number): number =>

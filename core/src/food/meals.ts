@@ -32,7 +32,7 @@ export function getMealAt(timestamp: Timestamp): Meal {
 }
 
 export function toMealItem(entry: FoodEntry): MealItem {
-  const { id, updatedAt, meal, at, utcOffsetMinutes, viaVoice, ...item } = entry;
+  const { id, updatedAt, meal, at, utcOffsetMinutes, viaVoice, createdAt, ...item } = entry;
   return item;
 }
 
@@ -50,6 +50,7 @@ export function createMealEntries(
     at,
     utcOffsetMinutes: getUtcOffsetMinutes(at),
     viaVoice,
+    createdAt: now,
   }));
 }
 

@@ -38,7 +38,10 @@ export function findFood(foodRef: string, customFoods: readonly CustomFood[]): F
 export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomFood[]): Food {
   const scaleTo100g = (amount: number | null): number | null =>
     amount === null ? null : (amount * 100) / item.grams;
-  const portion = { label: 'portion', pluralLabel: 'portions', grams: item.grams };
+  const portion = item.servingGrams
+    ? { label: 'serving', pluralLabel: 'servings', grams: item.servingGrams }
+    : { label: 'portion', pluralLabel: 'portions', grams: item.grams };
+  const isFluid = Boolean(item.fluidMl);
   return (
     findFood(item.foodRef, customFoods) ?? {
       id: item.foodRef,
@@ -54,7 +57,9 @@ export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomF
       carbohydratePer100g: scaleTo100g(item.carbohydrateG),
       fatPer100g: scaleTo100g(item.fatG),
       isEstimate: item.isEstimate,
-      isDrink: false,
+      isDrink: isFluid,
+      isFluid,
+      servingGrams: item.servingGrams ?? undefined,
     }
   );
 }

@@ -5,6 +5,7 @@ import { sumKcal, sumNutrient } from '../food/totals';
 import { mergeOverlappingWorkouts } from '../movement/overlaps';
 import { getWorkoutDurationSec } from '../movement/workouts';
 import type { LocalDate } from '../time';
+import type { Drink } from '../water/drinks';
 import { sumWaterMl } from '../water/totals';
 import { isDateInRange, type SummaryRange } from './periods';
 
@@ -64,7 +65,7 @@ export function summarizeNutrient(
 
 /** Values are ml. */
 export function summarizeFluids(
-  entries: readonly EntityRecord<'waterEntry'>[],
+  entries: readonly Drink[],
   range: SummaryRange,
   unit: VolumeUnit,
 ): DailySummary {

@@ -1,5 +1,6 @@
 import type { EntityRecord, VolumeUnit } from '../entities';
 import { addDays, getWeekStart, type LocalDate } from '../time';
+import type { Drink } from '../water';
 import {
   summarizeActivity,
   summarizeFluids,
@@ -44,7 +45,7 @@ function listWeeklyValues(
 
 /** Values are ml per logged day. */
 export function listWeeklyWater(
-  entries: readonly EntityRecord<'waterEntry'>[],
+  entries: readonly Drink[],
   today: LocalDate,
   unit: VolumeUnit,
 ): WeeklyValue[] {

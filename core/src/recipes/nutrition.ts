@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { buildMealItem, toFood, type Food } from '../catalogue';
-import type { MealItem } from '../entities';
+import { PORTION_GRAMS_RANGE, type MealItem } from '../entities';
 import { sumKcal, type WeighedMealItem } from '../food';
 import { roundTo } from '../numbers';
 
@@ -44,7 +44,11 @@ export function createRecipeFood({ id, title, servingCount, ingredients }: Recip
     carbohydratePer100g: calculateNutrient('carbohydrateG'),
     fatPer100g: calculateNutrient('fatG'),
   });
-  return { ...food, isEstimate: ingredients.some((item) => item.isEstimate) };
+  return {
+    ...food,
+    servingGrams: Math.min(servingGrams, PORTION_GRAMS_RANGE.max),
+    isEstimate: ingredients.some((item) => item.isEstimate),
+  };
 }
 
 /** The server, the form's preview and the food log all take a serving's figures from here. */

@@ -1,10 +1,10 @@
-import type { EntityFields, WaterEntry } from '../entities';
+import type { EntityFields, FoodEntry, WaterEntry } from '../entities';
 import { createEntryTime, toTimestamp, type EntryTime, type LocalDate } from '../time';
 
 /** The amount that one tap logs, in either volume unit and on every surface. */
 export const QUICK_DRINK_ML = 250;
 
-export const DRINK_PRESETS = [
+export const DRINK_SIZES = [
   { name: 'glass', ml: 200 },
   { name: 'mug', ml: 300 },
   { name: 'can', ml: 330 },
@@ -25,14 +25,30 @@ export function createBackdatedDrinkTime(date: LocalDate): EntryTime {
   return createEntryTime(toTimestamp(date, '12:00'));
 }
 
-/** An inserted entry, such as one from the watch, has an `updatedAt` of 0. */
-function getWriteTimestamp(entry: WaterEntry): number {
-  return Math.max(entry.updatedAt, entry.at);
+/** One contribution to a day's fluids. */
+export interface Drink extends WaterEntry {
+  /** The record that `id` names when the drink has food value. Null for a `waterEntry`. */
+  foodEntry: FoodEntry | null;
 }
 
-/** Returns the entry that was written last. A backdated one need not have the latest `at`. */
-export function findLastWrittenDrink(entries: readonly WaterEntry[]): WaterEntry | undefined {
-  return [...entries]
-    .sort((left, right) => getWriteTimestamp(left) - getWriteTimestamp(right))
+/** Returns everything that counts towards fluids, each once, in ascending time order. */
+export function listDrinks(
+  waterEntries: readonly WaterEntry[],
+  foodEntries: readonly FoodEntry[],
+): Drink[] {
+  const foodDrinks = foodEntries.flatMap((foodEntry): Drink | [] => {
+    const { id, updatedAt, name, fluidMl: ml, at, utcOffsetMinutes, createdAt } = foodEntry;
+    if (!ml) return [];
+    return { id, updatedAt, name, ml, at, utcOffsetMinutes, createdAt, source: 'app', foodEntry };
+  });
+  return [...waterEntries.map((entry) => ({ ...entry, foodEntry: null })), ...foodDrinks].sort(
+    (left, right) => left.at - right.at,
+  );
+}
+
+/** A backdated drink need not have the latest `at`. One without `createdAt` counts as added at `at`. */
+export function findLastAddedDrink(drinks: readonly Drink[]): Drink | undefined {
+  return [...drinks]
+    .sort((left, right) => (left.createdAt ?? left.at) - (right.createdAt ?? right.at))
     .at(-1);
 }

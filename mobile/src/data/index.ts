@@ -12,6 +12,8 @@ export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { addGoalHistory } from './goalHistory';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
 export { PartialHistoryContext, useIsHistoryComplete } from './hooks/useCompleteHistory';
+export { useDrinks } from './hooks/useDrinks';
+export { useGoalOnDate } from './hooks/useGoalOnDate';
 export { useRecordGetter, type RecordGetter } from './hooks/useRecordGetter';
 export {
   useDayRecords,

@@ -1,15 +1,19 @@
 import { describe, expect, test } from 'vitest';
 import {
+  calculateRemainingMl,
   calculateWaterAverage,
   createBackdatedDrinkTime,
   createDrinkFields,
   createDrinkFormSchema,
   createWaterGoalFormSchema,
-  findLastWrittenDrink,
+  findLastAddedDrink,
+  listDrinks,
   listDailyWaterTotals,
   sumWaterMl,
 } from '..';
+import { findFoodById } from '../../catalogue';
 import type { VolumeUnit } from '../../entities';
+import { buildSuggestedItem, createMealEntries } from '../../food';
 import { createEntryTime } from '../../time';
 import { formatVolumeAmount } from '../../units';
 
@@ -76,13 +80,43 @@ test('a drink added to an earlier day has the UTC offset of that day', () => {
   });
 });
 
-test('the last written drink can be backdated or inserted', () => {
-  const backdated = createDrink(100, '2027-06-10T07:00Z', Date.parse('2027-06-10T11:00Z'));
-  const immediate = createDrink(200, '2027-06-10T10:00Z');
+test('the last added drink can be backdated or inserted, and an edit does not make one last', () => {
+  const backdated = {
+    ...createDrink(100, '2027-06-10T07:00Z'),
+    createdAt: Date.parse('2027-06-10T11:00Z'),
+  };
+  const edited = createDrink(200, '2027-06-10T10:00Z', NOW);
   const inserted = createDrink(300, '2027-06-10T12:00Z', 0);
-  expect(findLastWrittenDrink([backdated, immediate])).toBe(backdated);
-  expect(findLastWrittenDrink([backdated, immediate, inserted])).toBe(inserted);
-  expect(findLastWrittenDrink([])).toBeUndefined();
+  expect(findLastAddedDrink(listDrinks([backdated, edited], []))?.ml).toBe(100);
+  expect(findLastAddedDrink(listDrinks([backdated, edited, inserted], []))?.ml).toBe(300);
+  expect(findLastAddedDrink([])).toBeUndefined();
+});
+
+test.each([
+  [5, 200, 1000, 0],
+  [3, 330, 990, 0],
+  [5, 300, 1500, 0],
+  [4, 200, 1000, 199],
+])(
+  '%i drinks of %i ml leave, of a goal of %i ml shown in fl oz, %i ml',
+  (drinkCount, ml, goalMl, expected) => {
+    const totalMl = sumWaterMl(Array(drinkCount).fill({ ml }), 'flOz');
+    expect(calculateRemainingMl(totalMl, goalMl, 'flOz')).toBe(expected);
+  },
+);
+
+test('fluids are water and the non-alcoholic drinks among foods, in time order', () => {
+  const items = ['tea-with-milk', 'lager', 'alcohol-free-wine', 'banana', 'condensed-milk'].map(
+    (id) => buildSuggestedItem(findFoodById(id)),
+  );
+  const foods = createMealEntries(items, { meal: 'snack' }, NOW);
+  const water = [createDrink(100, '2027-06-10T07:00Z'), createDrink(300, '2027-06-10T18:00Z')];
+  expect(listDrinks(water, foods).map(({ name, ml }) => [name, ml])).toEqual([
+    [undefined, 100],
+    ['Tea with milk', 260],
+    ['Alcohol-free wine', 175],
+    [undefined, 300],
+  ]);
 });
 
 describe('typed amounts', () => {

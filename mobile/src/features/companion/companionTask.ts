@@ -15,6 +15,7 @@ const SNAPSHOT_ENTITIES: readonly EntityName[] = [
   'medicationPlan',
   'doseEntry',
   'waterEntry',
+  'foodEntry',
   'weightReading',
 ];
 

@@ -54,6 +54,7 @@ async function readSource(
   });
   const newestDoses = await readRecords(store, 'doseEntry', { startDate, includeFuture: true });
   const drinks = await readRecords(store, 'waterEntry', { startDate });
+  const foods = await readRecords(store, 'foodEntry', { startDate });
   const readings = await readLatestRecords(store, 'weightReading', (records) =>
     hasWeightSummaryHistory(records, toLocalDate(now)),
   );
@@ -65,6 +66,7 @@ async function readSource(
     doses,
     futureDoseAt: newestDoses.find(({ takenAt }) => isFarFuture(takenAt, now))?.takenAt,
     drinks,
+    foods,
     readings,
     activity: selectDeviceValue<ActivitySummary>(state, ACTIVITY_SUMMARY_KEY) ?? null,
     acknowledgedEventIds: getAcknowledgedEventIds(store),

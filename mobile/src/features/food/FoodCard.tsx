@@ -10,7 +10,8 @@ import { formatKcalSuffix } from './formatting';
 import { NutrientMeters } from './NutrientMeters';
 
 export function FoodCard(): ReactElement {
-  const { records } = useDayRecords('foodEntry', useToday());
+  const today = useToday();
+  const { records } = useDayRecords('foodEntry', today);
   const { kcalGoal } = useProfile();
   return (
     <TrackerCard
@@ -24,7 +25,7 @@ export function FoodCard(): ReactElement {
       }
     >
       <View style={styles.meters}>
-        <NutrientMeters items={records} />
+        <NutrientMeters items={records} date={today} />
       </View>
       <AddFoodButtons />
     </TrackerCard>

@@ -1,9 +1,10 @@
 import type { MealItem } from '@cairnwell/core/entities';
 import { sumNutrient, type Nutrient, type NutrientTotal } from '@cairnwell/core/food';
 import { formatNumber } from '@cairnwell/core/numbers';
+import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/data';
+import { useGoalOnDate } from '@/data';
 import { AdaptiveRow, ProgressBar, spaces, Typography } from '@/design';
 import { foodText } from '@/i18n/food';
 
@@ -34,9 +35,16 @@ export function NutrientMeter({ items, nutrient, goalGrams }: NutrientMeterProps
   );
 }
 
-/** Protein and fibre totals, each with a bar if the user has set its goal. */
-export function NutrientMeters({ items }: { items: readonly MealItem[] }): ReactElement {
-  const { proteinGoalG, fibreGoalG } = useProfile();
+/** Protein and fibre totals, each with a bar if it had a goal on `date`. */
+export function NutrientMeters({
+  items,
+  date,
+}: {
+  items: readonly MealItem[];
+  date: LocalDate;
+}): ReactElement {
+  const proteinGoalG = useGoalOnDate('proteinGoalG', date);
+  const fibreGoalG = useGoalOnDate('fibreGoalG', date);
   return (
     <AdaptiveRow>
       <NutrientMeter items={items} nutrient="proteinG" goalGrams={proteinGoalG} />

@@ -1,3 +1,4 @@
+export { EntrySheet } from './day/EntrySheet';
 export { FoodDayScreen } from './day/FoodDayScreen';
 export { foodTracker } from './foodTracker';
 export { FoodGoalsScreen } from './FoodGoalsScreen';

@@ -8,7 +8,7 @@ import {
 } from '@cairnwell/core/progress';
 import { formatGrams, formatDrinkVolume } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useDrinks, useProfile, useRecords, useToday } from '@/data';
 import { SectionTitle } from '@/design';
 import { progressText } from '@/i18n/progress';
 import { WeeklyCard } from './WeeklyCard';
@@ -23,7 +23,7 @@ export function WeeklyCards(): ReactElement | null {
   const { enabledFeatures, volumeUnit } = useProfile();
   const today = useToday();
   const range = { startDate: getFirstWeekStart(today) };
-  const drinks = useRecords('waterEntry', range);
+  const drinks = useDrinks(range);
   const foods = useRecords('foodEntry', range);
   const workouts = useRecords('workout', range);
   const isLoading = drinks.isLoading || foods.isLoading || workouts.isLoading;

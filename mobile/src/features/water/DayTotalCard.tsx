@@ -1,6 +1,11 @@
-import type { WaterEntry } from '@cairnwell/core/entities';
+import type { LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
-import { findLastWrittenDrink, sumWaterMl } from '@cairnwell/core/water';
+import {
+  calculateRemainingMl,
+  findLastAddedDrink,
+  sumWaterMl,
+  type Drink,
+} from '@cairnwell/core/water';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,9 +14,10 @@ import { ActionButton, SurfaceCard, Typography } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { waterText } from '@/i18n/water';
 import { GoalGauge } from './GoalGauge';
+import { useWaterGoalMl } from './useWaterGoalMl';
 
-function UndoDrinkButton({ entry }: { entry: WaterEntry }): ReactElement {
-  const amount = formatDrinkVolume(entry.ml, useProfile().volumeUnit);
+function UndoDrinkButton({ drink }: { drink: Drink }): ReactElement {
+  const amount = formatDrinkVolume(drink.ml, useProfile().volumeUnit);
   const saveChanges = useSaveChanges();
   return (
     <ActionButton
@@ -20,8 +26,8 @@ function UndoDrinkButton({ entry }: { entry: WaterEntry }): ReactElement {
       variant="tonal"
       size="compact"
       onPress={() =>
-        saveChanges([deleteRecord('waterEntry', entry.id)], {
-          message: waterText.formatRemoved(amount),
+        saveChanges([deleteRecord(drink.foodEntry ? 'foodEntry' : 'waterEntry', drink.id)], {
+          message: waterText.formatRemoved(drink.name ?? amount),
         })
       }
       style={styles.undoButton}
@@ -29,19 +35,26 @@ function UndoDrinkButton({ entry }: { entry: WaterEntry }): ReactElement {
   );
 }
 
-export function DayTotalCard({ entries }: { entries: readonly WaterEntry[] }): ReactElement {
-  const { waterGoalMl, volumeUnit } = useProfile();
-  const totalMl = sumWaterMl(entries, volumeUnit);
-  const lastEntry = findLastWrittenDrink(entries);
+interface DayTotalCardProps {
+  drinks: readonly Drink[];
+  date: LocalDate;
+}
+
+export function DayTotalCard({ drinks, date }: DayTotalCardProps): ReactElement {
+  const { volumeUnit } = useProfile();
+  const goalMl = useWaterGoalMl(date);
+  const totalMl = sumWaterMl(drinks, volumeUnit);
+  const remainingMl = calculateRemainingMl(totalMl, goalMl, volumeUnit);
+  const lastDrink = findLastAddedDrink(drinks);
   return (
     <SurfaceCard>
-      <GoalGauge totalMl={totalMl} size="large" />
+      <GoalGauge totalMl={totalMl} goalMl={goalMl} size="large" />
       <Typography variant="label" isCentered>
-        {totalMl >= waterGoalMl
+        {remainingMl === 0
           ? waterText.goalReached
-          : waterText.formatRemaining(formatDrinkVolume(waterGoalMl - totalMl, volumeUnit))}
+          : waterText.formatRemaining(formatDrinkVolume(remainingMl, volumeUnit))}
       </Typography>
-      {lastEntry && <UndoDrinkButton entry={lastEntry} />}
+      {lastDrink && <UndoDrinkButton drink={lastDrink} />}
     </SurfaceCard>
   );
 }

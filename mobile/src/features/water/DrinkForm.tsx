@@ -5,13 +5,13 @@ import {
   createBackdatedDrinkTime,
   createDrinkFields,
   createDrinkFormSchema,
-  DRINK_PRESETS,
+  DRINK_SIZES,
 } from '@cairnwell/core/water';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord, useProfile } from '@/data';
+import { deleteRecord, patchRecord, useProfile } from '@/data';
 import {
   ActionButton,
   FieldFrame,
@@ -24,6 +24,7 @@ import {
 import { EntryDayNotice, useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
+import { createWaterRecord } from './createWaterRecord';
 import { formatAddedMessage } from './formatting';
 import { formatVolumeInput, getVolumeInputProps } from './volumeInput';
 
@@ -44,14 +45,17 @@ function getInitialTime(
 
 export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactElement {
   const { volumeUnit } = useProfile();
+  // The stored or chosen size, which its text in fl oz would round.
+  const [exactMl, setExactMl] = useState(entry?.ml);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createDrinkFormSchema(volumeUnit, Date.now, entry?.ml)),
+    resolver: zodResolver(createDrinkFormSchema(volumeUnit, Date.now, exactMl)),
     defaultValues: {
       amount: entry ? formatVolumeInput(entry.ml, volumeUnit) : '',
       entryTime: getInitialTime(entry, earlierDate),
     },
   });
   const typedAmount = useWatch({ control, name: 'amount' });
+  const typedSize = DRINK_SIZES.find(({ ml }) => formatVolumeInput(ml, volumeUnit) === typedAmount);
   const closeForm = useDiscardGuard(formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
@@ -61,10 +65,18 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
       ? saveAndClose([patchRecord('waterEntry', entry.id, fields)], {
           message: waterText.entry.updated,
         })
-      : saveAndClose([createRecord('waterEntry', fields)], {
+      : saveAndClose([createWaterRecord(fields)], {
           message: formatAddedMessage(fields, volumeUnit),
         });
   });
+
+  function selectSize(ml: number): void {
+    setExactMl(ml);
+    setValue('amount', formatVolumeInput(ml, volumeUnit), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
 
   function removeDrink({ id, ml }: WaterEntry): Promise<boolean> {
     return saveAndClose([deleteRecord('waterEntry', id)], {
@@ -89,14 +101,12 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
         <FieldFrame label={waterText.entry.presets}>
           <OptionGroup
             label={waterText.entry.presets}
-            options={DRINK_PRESETS.map(({ name, ml }) => ({
-              value: formatVolumeInput(ml, volumeUnit),
+            options={DRINK_SIZES.map(({ name, ml }) => ({
+              value: ml,
               label: `${waterText.presetNames[name]} ${formatDrinkVolume(ml, volumeUnit)}`,
             }))}
-            value={typedAmount}
-            onChange={(amount) =>
-              setValue('amount', amount, { shouldDirty: true, shouldValidate: true })
-            }
+            value={typedSize?.ml}
+            onChange={selectSize}
           />
         </FieldFrame>
       </SurfaceCard>

@@ -1,34 +1,53 @@
-import type { WaterEntry } from '@cairnwell/core/entities';
+import type { FoodEntry } from '@cairnwell/core/entities';
 import { toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatDrinkVolume } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatKcal } from '@cairnwell/core/units';
+import type { Drink } from '@cairnwell/core/water';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useProfile } from '@/data';
+import { useState, type ReactElement } from 'react';
+import { useIsTrackerEnabled, useProfile } from '@/data';
 import { MenuRow, RowGroup } from '@/design';
+import { EntrySheet } from '@/features/food';
+import { joinDetails } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 
 interface DrinkListProps {
-  /** The entries of `date`, in ascending time order. */
-  entries: readonly WaterEntry[];
+  /** The drinks of `date`, in ascending time order. */
+  drinks: readonly Drink[];
   date: LocalDate;
 }
 
-export function DrinkList({ entries, date }: DrinkListProps): ReactElement {
+export function DrinkList({ drinks, date }: DrinkListProps): ReactElement {
   const { volumeUnit } = useProfile();
+  const isFoodEnabled = useIsTrackerEnabled('food');
+  const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
+
+  function describeDrink({ name, foodEntry, source }: Drink): string | undefined {
+    const kcal = isFoodEnabled && foodEntry && formatKcal(foodEntry.kcal);
+    return joinDetails(name, kcal, source === 'watch' && waterText.fromWatch) || undefined;
+  }
+
+  function editDrink({ id, foodEntry }: Drink): void {
+    if (foodEntry) setEditedEntry(foodEntry);
+    else router.navigate({ pathname: '/water/entry', params: { id, date } });
+  }
+
   return (
-    <RowGroup title={waterText.drinks}>
-      {entries.length === 0 && (
-        <MenuRow title={waterText.empty.title} subtitle={waterText.empty.message} />
-      )}
-      {[...entries].reverse().map(({ id, ml, at, utcOffsetMinutes, source }) => (
-        <MenuRow
-          key={id}
-          title={toLocalTime(at, utcOffsetMinutes)}
-          subtitle={source === 'watch' ? waterText.fromWatch : undefined}
-          value={formatDrinkVolume(ml, volumeUnit)}
-          onPress={() => router.navigate({ pathname: '/water/entry', params: { id, date } })}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup title={waterText.drinks}>
+        {drinks.length === 0 && (
+          <MenuRow title={waterText.empty.title} subtitle={waterText.empty.message} />
+        )}
+        {[...drinks].reverse().map((drink) => (
+          <MenuRow
+            key={drink.id}
+            title={toLocalTime(drink.at, drink.utcOffsetMinutes)}
+            subtitle={describeDrink(drink)}
+            value={formatDrinkVolume(drink.ml, volumeUnit)}
+            onPress={() => editDrink(drink)}
+          />
+        ))}
+      </RowGroup>
+      {editedEntry && <EntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
+    </>
   );
 }

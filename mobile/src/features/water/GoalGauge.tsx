@@ -14,12 +14,13 @@ const MAX_DIAMETER = 240;
 
 interface GoalGaugeProps {
   totalMl: number;
+  goalMl: number;
   size: keyof typeof DIAMETERS;
 }
 
 /** The ring grows with the text size, so that its figures stay inside it. */
-export function GoalGauge({ totalMl, size }: GoalGaugeProps): ReactElement {
-  const { waterGoalMl, volumeUnit } = useProfile();
+export function GoalGauge({ totalMl, goalMl, size }: GoalGaugeProps): ReactElement {
+  const { volumeUnit } = useProfile();
   const { textScale } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const diameter = Math.min(DIAMETERS[size] * textScale * fontScale, MAX_DIAMETER);
@@ -28,15 +29,15 @@ export function GoalGauge({ totalMl, size }: GoalGaugeProps): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={formatWaterProgress(totalMl, waterGoalMl, volumeUnit)}
+      aria-label={formatWaterProgress(totalMl, goalMl, volumeUnit)}
       style={[styles.gauge, { width: diameter, height: diameter }]}
     >
-      <GaugeDrawing fraction={Math.min(totalMl / waterGoalMl, 1)} />
+      <GaugeDrawing fraction={Math.min(totalMl / goalMl, 1)} />
       <Typography variant={size === 'large' ? 'display' : 'label'} style={styles.total}>
         {formatVolumeAmount(totalMl, volumeUnit)}
       </Typography>
       <Typography variant="caption" isCentered>
-        {waterText.formatGoalSuffix(formatGoal(waterGoalMl, volumeUnit))}
+        {waterText.formatGoalSuffix(formatGoal(goalMl, volumeUnit))}
       </Typography>
     </View>
   );

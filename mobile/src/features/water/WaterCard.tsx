@@ -1,6 +1,6 @@
 import { sumWaterMl } from '@cairnwell/core/water';
 import type { ReactElement } from 'react';
-import { useDayRecords, useProfile, useToday } from '@/data';
+import { useDrinks, useProfile, useToday } from '@/data';
 import { SimpleTrackerCard, TrackerCard } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { formatWaterProgress } from './formatting';
@@ -10,12 +10,13 @@ import { useQuickDrinkAction } from './useQuickDrinkAction';
 
 function useTodayTotalMl(): number {
   const { volumeUnit } = useProfile();
-  return sumWaterMl(useDayRecords('waterEntry', useToday()).records, volumeUnit);
+  const today = useToday();
+  return sumWaterMl(useDrinks({ startDate: today, endDate: today }).records, volumeUnit);
 }
 
 /** Holds the subscription, so that a drink renders the gauge and not the card around it. */
 function TodayGauge(): ReactElement {
-  return <GoalGauge totalMl={useTodayTotalMl()} size="compact" />;
+  return <GoalGauge totalMl={useTodayTotalMl()} goalMl={useProfile().waterGoalMl} size="compact" />;
 }
 
 export function WaterCard(): ReactElement {

@@ -3,7 +3,7 @@ import { formatDrinkVolume } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
-import { useDayRecords, useProfile, useToday } from '@/data';
+import { useDrinks, useProfile, useToday } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
@@ -23,7 +23,7 @@ import { WaterWeekCard } from './WaterWeekCard';
 function WaterDay({ today }: { today: LocalDate }): ReactElement {
   const { waterGoalMl, volumeUnit } = useProfile();
   const [date, setDate] = useState(today);
-  const { records, isLoading } = useDayRecords('waterEntry', date);
+  const { records, isLoading } = useDrinks({ startDate: date, endDate: date });
   const earlierDate = date < today ? date : undefined;
   return (
     <DayScreenLayout
@@ -49,9 +49,9 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
         <LoadingIndicator />
       ) : (
         <>
-          <DayTotalCard entries={records} />
+          <DayTotalCard drinks={records} date={date} />
           <WaterWeekCard selectedDate={date} today={today} />
-          <DrinkList entries={records} date={date} />
+          <DrinkList drinks={records} date={date} />
         </>
       )}
       <RowGroup>

@@ -7,6 +7,7 @@ import {
 } from '@cairnwell/core/time';
 import { formatDrinkVolume, formatVolumeAmount } from '@cairnwell/core/units';
 import {
+  calculateRemainingMl,
   calculateWaterAverage,
   listDailyWaterTotals,
   type DailyWaterTotal,
@@ -14,7 +15,7 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useProfile, useRecords } from '@/data';
+import { useDrinks, useProfile } from '@/data';
 import {
   CardHeader,
   createThemedStyles,
@@ -26,11 +27,12 @@ import {
   useAppTheme,
 } from '@/design';
 import { waterText } from '@/i18n/water';
+import { useWaterGoalMl } from './useWaterGoalMl';
 
 const DAY_COUNT = 7;
 const BAR_HEIGHT = 56;
 
-/** The bar's full height is the daily goal. */
+/** The bar's full height is the goal of that day. */
 function DayBar({
   date,
   totalMl,
@@ -38,7 +40,9 @@ function DayBar({
 }: DailyWaterTotal & { isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { waterGoalMl, volumeUnit } = useProfile();
+  const { volumeUnit } = useProfile();
+  const goalMl = useWaterGoalMl(date);
+  const isGoalReached = calculateRemainingMl(totalMl, goalMl, volumeUnit) === 0;
   const isStacked = useIsStackedLayout();
   const variant = isSelected ? 'captionStrong' : 'caption';
   return (
@@ -49,8 +53,8 @@ function DayBar({
         </Typography>
       )}
       <View style={styles.track}>
-        <View style={[styles.fill, { height: BAR_HEIGHT * Math.min(totalMl / waterGoalMl, 1) }]}>
-          {totalMl >= waterGoalMl && <Check size={14} strokeWidth={3} color={colors.surface} />}
+        <View style={[styles.fill, { height: BAR_HEIGHT * Math.min(totalMl / goalMl, 1) }]}>
+          {isGoalReached && <Check size={14} strokeWidth={3} color={colors.surface} />}
         </View>
       </View>
       <Typography variant={variant}>{formatWeekday(date).slice(0, isStacked ? 1 : 3)}</Typography>
@@ -70,7 +74,7 @@ export function WaterWeekCard({ selectedDate, today }: WaterWeekCardProps): Reac
   const { volumeUnit } = useProfile();
   const endDate = addDays(selectedDate, countDaysBetween(selectedDate, today) % DAY_COUNT);
   const startDate = addDays(endDate, 1 - DAY_COUNT);
-  const { records } = useRecords('waterEntry', { startDate, endDate });
+  const { records } = useDrinks({ startDate, endDate });
   const totals = listDailyWaterTotals(records, startDate, DAY_COUNT, volumeUnit);
   const average = calculateWaterAverage(totals);
   const summary = totals

@@ -1,10 +1,11 @@
 import { createEntryTime, type LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
 import { createBackdatedDrinkTime, createDrinkFields, QUICK_DRINK_ML } from '@cairnwell/core/water';
-import { createRecord, useProfile } from '@/data';
+import { useProfile } from '@/data';
 import type { LabelledAction } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { waterText } from '@/i18n/water';
+import { createWaterRecord } from './createWaterRecord';
 import { formatAddedMessage } from './formatting';
 
 /** Logs `QUICK_DRINK_ML` at the time of the tap, or on `earlierDate` when it is given. */
@@ -17,7 +18,7 @@ export function useQuickDrinkAction(earlierDate?: LocalDate): LabelledAction {
       ? createBackdatedDrinkTime(earlierDate)
       : createEntryTime(Date.now());
     const fields = createDrinkFields(QUICK_DRINK_ML, entryTime);
-    return saveChanges([createRecord('waterEntry', fields)], {
+    return saveChanges([createWaterRecord(fields)], {
       message: formatAddedMessage(fields, volumeUnit),
     });
   }

@@ -8,7 +8,7 @@ import {
 } from '@cairnwell/core/progress';
 import { formatDrinkVolume, formatGrams, formatKcal } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useDrinks, useProfile, useRecords, useToday } from '@/data';
 import { LoadingIndicator } from '@/design';
 import { DayColumns, extendRangeForChart } from './DayColumns';
 import { describeDailyAmount, describeWorkouts } from './describeFigures';
@@ -63,7 +63,7 @@ export function NutrientAnswer({ range, nutrient }: NutrientAnswerProps): ReactE
 
 export function FluidsAnswer({ range }: { range: SummaryRange }): ReactElement {
   const { volumeUnit } = useProfile();
-  const { records, isLoading } = useRecords('waterEntry', extendRangeForChart(range));
+  const { records, isLoading } = useDrinks(extendRangeForChart(range));
   if (isLoading) return <LoadingIndicator />;
   return (
     <DailyAnswer

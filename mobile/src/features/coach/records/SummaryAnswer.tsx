@@ -7,7 +7,7 @@ import {
 import { formatDrinkVolume, formatGrams } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useDrinks, useProfile, useRecords, useToday } from '@/data';
 import { LoadingIndicator, MenuRow, trackerIcons, Typography } from '@/design';
 import { coachText } from '@/i18n/coach';
 import { trackerNames } from '@/i18n/common';
@@ -26,7 +26,7 @@ export function SummaryAnswer({ range }: { range: SummaryRange }): ReactElement 
   const today = useToday();
   const weights = useWeightChange(range);
   const foods = useRecords('foodEntry', range);
-  const drinks = useRecords('waterEntry', range);
+  const drinks = useDrinks(range);
   const workouts = useWorkoutsAround(range);
   if ([weights, foods, drinks, workouts].some(({ isLoading }) => isLoading))
     return <LoadingIndicator />;

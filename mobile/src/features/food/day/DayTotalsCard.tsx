@@ -1,16 +1,23 @@
 import type { FoodEntry } from '@cairnwell/core/entities';
 import { NUTRIENTS, sumKcal, sumNutrient } from '@cairnwell/core/food';
 import { formatNumber } from '@cairnwell/core/numbers';
+import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '@/data';
+import { useGoalOnDate } from '@/data';
 import { AdaptiveRow, ProgressBar, SurfaceCard, Typography, WrapRow } from '@/design';
 import { foodText } from '@/i18n/food';
 import { formatKcalSuffix } from '../formatting';
 import { NutrientMeter, NutrientMeters } from '../NutrientMeters';
 
-export function DayTotalsCard({ entries }: { entries: readonly FoodEntry[] }): ReactElement {
-  const { kcalGoal } = useProfile();
+export function DayTotalsCard({
+  entries,
+  date,
+}: {
+  entries: readonly FoodEntry[];
+  date: LocalDate;
+}): ReactElement {
+  const kcalGoal = useGoalOnDate('kcalGoal', date);
   const kcal = sumKcal(entries);
   const hasPartialTotal = NUTRIENTS.some((nutrient) => sumNutrient(entries, nutrient).isPartial);
   return (
@@ -22,7 +29,7 @@ export function DayTotalsCard({ entries }: { entries: readonly FoodEntry[] }): R
       {kcalGoal !== null && (
         <ProgressBar label={foodText.nutrients.kcal} fraction={kcal / kcalGoal} color="food" />
       )}
-      <NutrientMeters items={entries} />
+      <NutrientMeters items={entries} date={date} />
       <AdaptiveRow>
         <NutrientMeter items={entries} nutrient="carbohydrateG" goalGrams={null} />
         <NutrientMeter items={entries} nutrient="fatG" goalGrams={null} />

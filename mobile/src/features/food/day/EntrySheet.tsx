@@ -29,7 +29,15 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   function saveEntry(item: MealItem): Promise<unknown> {
     const submitForm = handleSubmit(({ meal, entryTime: { timestamp, utcOffsetMinutes } }) =>
       saveAndClose(
-        [patchRecord('foodEntry', entry.id, { ...item, meal, at: timestamp, utcOffsetMinutes })],
+        [
+          patchRecord('foodEntry', entry.id, {
+            fluidMl: null,
+            ...item,
+            meal,
+            at: timestamp,
+            utcOffsetMinutes,
+          }),
+        ],
         { message: foodText.formatSaved(item.name) },
       ),
     );

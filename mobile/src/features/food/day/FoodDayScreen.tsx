@@ -38,7 +38,7 @@ export function FoodDayScreen(): ReactElement {
         <LoadingIndicator />
       ) : (
         <>
-          <DayTotalsCard entries={entries} />
+          <DayTotalsCard entries={entries} date={date} />
           {MEALS.map((meal) => (
             <MealCard
               key={meal}

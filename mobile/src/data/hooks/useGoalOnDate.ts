@@ -1,0 +1,9 @@
+import type { GoalField } from '@cairnwell/core/entities';
+import { findGoalOnDate } from '@cairnwell/core/goals';
+import type { LocalDate } from '@cairnwell/core/time';
+import { useProfile, useRecords } from './useRecords';
+
+/** Returns the goal that applied on `date`. Null means that none was set. */
+export function useGoalOnDate(field: GoalField, date: LocalDate): number | null {
+  return findGoalOnDate(useProfile(), useRecords('goalChange').records, field, date);
+}
