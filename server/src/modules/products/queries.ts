@@ -53,6 +53,11 @@ function prepareStatements(database: Database) {
       .orderBy(desc(isLikely), desc(productTerms.productCount))
       .limit(MAX_CORRECTION_COUNT)
       .prepare('select_product_corrections'),
+    selectKnownTerms: database
+      .select({ term: productTerms.term })
+      .from(productTerms)
+      .where(sql`${productTerms.term} = any(${sql.placeholder('terms')})`)
+      .prepare('select_known_product_terms'),
   };
 }
 
@@ -87,6 +92,17 @@ async function listCorrections(database: Database, term: string): Promise<string
   return rows.filter((row) => row.isLikely === rows[0]?.isLikely).map((row) => row.term);
 }
 
+/** Keeps only splits into known terms: with many operands PostgreSQL scans the whole table. */
+async function listSplitOperands(database: Database, term: string): Promise<string[]> {
+  const splits = listCompoundSplits(term);
+  if (splits.length === 0) return [];
+  const rows = await getStatements(database).selectKnownTerms.execute({ terms: splits.flat() });
+  const knownTerms = new Set(rows.map((row) => row.term));
+  return splits
+    .filter((parts) => parts.every((part) => knownTerms.has(part)))
+    .map((parts) => parts.join(' & '));
+}
+
 function buildMatchCondition(operands: readonly string[]): SQL {
   return sql`${searchVector} @@ ${operands.join(' & ')}::tsquery`;
 }
@@ -98,7 +114,7 @@ export async function searchProducts(database: Database, query: string): Promise
   const corrections = await Promise.all(
     terms.map(async (term) => [
       ...(await listCorrections(database, term)),
-      ...listCompoundSplits(term).map((parts) => parts.join(' & ')),
+      ...(await listSplitOperands(database, term)),
     ]),
   );
   const hasSelectiveTerm = terms.some((term) => term.length >= MIN_PREFIX_LENGTH);
