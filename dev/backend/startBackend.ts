@@ -79,7 +79,12 @@ export async function startBackend({
     const app = await startServer(config, { getNow });
     cleanupTasks.push(() => app.close());
     if (seedDemoAccount) {
-      const seedOptions = { ...DEMO_ACCOUNT, dayCount: DEMO_DAY_COUNT, now: getNow() };
+      const seedOptions = {
+        ...DEMO_ACCOUNT,
+        dayCount: DEMO_DAY_COUNT,
+        hasAllTrackers: true,
+        now: getNow(),
+      };
       const { account } = await seedAccount(databaseUrl, seedOptions);
       await seedCommunity(databaseUrl, account.id, seedOptions.now);
       await seedProducts(databaseUrl);

@@ -7,6 +7,7 @@ import { FAILURE_GROUPS } from './groups/failures';
 import { IMPORT_GROUPS } from './groups/import';
 import { MOVEMENT_GROUPS } from './groups/movement';
 import { ONBOARDING_GROUPS } from './groups/onboarding';
+import { OTHER_MEDICINE_GROUPS } from './groups/otherMedicines';
 import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
 import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
@@ -22,6 +23,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...TREATMENT_GROUPS,
   ...PLAN_HISTORY_GROUPS,
   ...TRACKER_GROUPS,
+  ...OTHER_MEDICINE_GROUPS,
   ...DIARY_GROUPS,
   ...PACKAGED_FOOD_GROUPS,
   ...SPEAK_GROUPS,

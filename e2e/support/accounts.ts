@@ -26,6 +26,8 @@ export interface AccountOptions {
   now?: string | Timestamp;
   /** Days of demo history. The default, 0, seeds only the demo profile. */
   dayCount?: number;
+  /** As in the demo account, also enables and seeds the trackers that are off by default. */
+  hasAllTrackers?: boolean;
   profile?: Partial<EntityFields<'profile'>>;
   records?: SeedRecords;
   email?: string;
@@ -99,8 +101,9 @@ async function putRecords(
 export async function requestCredentials(
   { email, password, now }: Pick<TestAccount, 'email' | 'password' | 'now'>,
   dayCount = 0,
+  hasAllTrackers = false,
 ): Promise<Credentials> {
-  const body = JSON.stringify({ email, password, now, dayCount });
+  const body = JSON.stringify({ email, password, now, dayCount, hasAllTrackers });
   const response = await fetch(PREVIEW_URL + SEED_PATH, { method: 'POST', body });
   if (!response.ok) throw new Error(`seeding email=${email} failed: ${await response.text()}`);
   return credentialsSchema.parse(await response.json());
@@ -114,7 +117,11 @@ export function createEmailAddress(): string {
 export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
   const { email = createEmailAddress(), password = TEST_PASSWORD } = options;
   const now = new Date(options.now ?? DEFAULT_NOW).getTime();
-  const credentials = await requestCredentials({ email, password, now }, options.dayCount);
+  const credentials = await requestCredentials(
+    { email, password, now },
+    options.dayCount,
+    options.hasAllTrackers,
+  );
   const sendRequest = createRequestSender(credentials.token);
   if (options.profile) {
     const profile = (await listRecords(sendRequest, 'profile')).map((seeded) => ({

@@ -6,10 +6,11 @@ import {
   type MedicineSchedule,
 } from '../entities';
 import {
-  getUtcOffsetMinutes,
+  createEntryTime,
   HOUR_MS,
   toLocalDate,
   toTimestamp,
+  type EntryTime,
   type LocalDate,
   type LocalTime,
   type Timestamp,
@@ -18,6 +19,8 @@ import { isDoseDate, listSchedulesOnDate } from './schedules';
 
 /** A late-evening dose that is ticked within this time, after midnight, was taken just then. */
 const MAX_OVERNIGHT_DELAY_MS = 4 * HOUR_MS;
+
+export type MedicineDoseFields = Required<EntityFields<'medicineDose'>>;
 
 export interface DueMedicineDose {
   /** The id under which to store its `medicineDose`. Equal on every device. */
@@ -72,25 +75,37 @@ export function listUnloggedMedicineDoses(
   return [...dueDoses.values()];
 }
 
-/** A dose taken today is timed `now`. One of an earlier day, or a skip, keeps its scheduled time. */
-export function buildMedicineDoseFields(
-  { schedule, date, time, dueAt }: DueMedicineDose,
-  status: MedicineDose['status'],
-  now: Timestamp,
-): Required<EntityFields<'medicineDose'>> {
-  const { medicineId, name, amount, unit } = schedule;
-  const isCurrent = date === toLocalDate(now) || now - dueAt <= MAX_OVERNIGHT_DELAY_MS;
-  const at = status === 'taken' && isCurrent ? now : Math.min(dueAt, now);
+/** Returns a dose that was taken as needed, or in addition to those scheduled. */
+export function buildUnscheduledDoseFields(
+  { medicineId, name, amount, unit }: MedicineSchedule,
+  { timestamp, utcOffsetMinutes }: EntryTime,
+): MedicineDoseFields {
   return {
     medicineId,
     name,
     amount,
     unit,
+    scheduledDate: null,
+    scheduledTime: null,
+    status: 'taken',
+    at: timestamp,
+    utcOffsetMinutes,
+    note: null,
+  };
+}
+
+/** A dose taken today is timed `now`. One of an earlier day, or a skip, keeps its scheduled time. */
+export function buildMedicineDoseFields(
+  { schedule, date, time, dueAt }: DueMedicineDose,
+  status: MedicineDose['status'],
+  now: Timestamp,
+): MedicineDoseFields {
+  const isCurrent = date === toLocalDate(now) || now - dueAt <= MAX_OVERNIGHT_DELAY_MS;
+  const at = status === 'taken' && isCurrent ? now : Math.min(dueAt, now);
+  return {
+    ...buildUnscheduledDoseFields(schedule, createEntryTime(at)),
     scheduledDate: date,
     scheduledTime: time,
     status,
-    at,
-    utcOffsetMinutes: getUtcOffsetMinutes(at),
-    note: null,
   };
 }

@@ -1,8 +1,32 @@
+export {
+  getMedicineDoseDate,
+  listChecklistItems,
+  type ChecklistItem,
+  type MedicineDetails,
+} from './checklist';
 export { formatOtherMedicine } from './display';
+export { createMedicineDoseFormSchema, createMedicineDoseFormValues } from './doseForm';
 export {
   buildMedicineDoseFields,
+  buildUnscheduledDoseFields,
   listDueMedicineDoses,
   listUnloggedMedicineDoses,
   type DueMedicineDose,
+  type MedicineDoseFields,
 } from './dueDoses';
+export {
+  listEffectivePeriods,
+  listOtherMedicines,
+  summarizeMedicinePeriods,
+  type OtherMedicine,
+} from './medicines';
+export { changeSchedule, stopMedicine, type ScheduleSettings } from './scheduleChanges';
+export {
+  createScheduleFormSchema,
+  createScheduleFormValues,
+  FREQUENCY_OPTIONS,
+  ISO_WEEKDAYS,
+  suggestDoseTime,
+  type ScheduleFormValues,
+} from './scheduleForm';
 export { listSchedulesOnDate } from './schedules';

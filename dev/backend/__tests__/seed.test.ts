@@ -7,24 +7,26 @@ const NOW = Date.parse('2027-01-07T11:00:00Z');
 it.each([7, 182, 730])(
   'generates valid, unique, repeatable records for dayCount=%d',
   (dayCount) => {
-    const versions = generateSeedVersions(dayCount, NOW);
+    const versions = generateSeedVersions(dayCount, NOW, true);
     const invalidVersions = versions.filter(
       ({ entity, record }) => !entityRegistry[entity].getSchema().safeParse(record).success,
     );
     expect(invalidVersions).toEqual([]);
     expect(new Set(versions.map(({ entity, id }) => entity + id)).size).toBe(versions.length);
-    expect(generateSeedVersions(dayCount, NOW)).toEqual(versions);
+    expect(generateSeedVersions(dayCount, NOW, true)).toEqual(versions);
   },
 );
 
 it.each(['00:05', '08:20', '23:55'])('generates no future entry at %s', (time) => {
   const now = Date.parse(`2027-01-07T${time}:00Z`);
-  const futureVersions = generateSeedVersions(30, now).filter(({ entity, record, updatedAt }) => {
-    if (updatedAt > now) return true;
-    if (entity === 'wellbeingCheckin' || entity === 'dailySteps')
-      return getRecordDate(entity, record) > '2027-01-07';
-    return entityRegistry[entity].getTimestamp?.(record) > now;
-  });
+  const futureVersions = generateSeedVersions(30, now, true).filter(
+    ({ entity, record, updatedAt }) => {
+      if (updatedAt > now) return true;
+      if (entity === 'wellbeingCheckin' || entity === 'dailySteps')
+        return getRecordDate(entity, record) > '2027-01-07';
+      return entityRegistry[entity].getTimestamp?.(record) > now;
+    },
+  );
   expect(futureVersions).toEqual([]);
 });
 

@@ -4,9 +4,11 @@ import { createSeedContext, type SeedGenerator } from './context';
 import { generateFood } from './food';
 import { generateMedication } from './medication';
 import { generateMovement } from './movement';
+import { generateOtherMedicines } from './otherMedicines';
 import { generateProfile } from './profile';
 import { generateSupply } from './supply';
 import { generateSymptoms } from './symptoms';
+import { generateVitals } from './vitals';
 import { generateWater } from './water';
 import { generateWeight } from './weight';
 import { generateWellbeing } from './wellbeing';
@@ -22,9 +24,23 @@ const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
   symptoms: generateSymptoms,
 };
 
+/** For the trackers that are off by default. */
+const OPTIONAL_GENERATORS: Record<string, SeedGenerator> = {
+  otherMedicines: generateOtherMedicines,
+  vitals: generateVitals,
+};
+
 /** Deterministic for equal arguments. A `dayCount` of 0 yields only the profile. */
-export function generateSeedVersions(dayCount: number, now: Timestamp): RecordVersion[] {
-  const generators = { profile: generateProfile, ...(dayCount > 0 && HISTORY_GENERATORS) };
+export function generateSeedVersions(
+  dayCount: number,
+  now: Timestamp,
+  hasAllTrackers = false,
+): RecordVersion[] {
+  const generators: Record<string, SeedGenerator> = {
+    profile: (context) => generateProfile(context, hasAllTrackers),
+    ...(dayCount > 0 && HISTORY_GENERATORS),
+    ...(dayCount > 0 && hasAllTrackers && OPTIONAL_GENERATORS),
+  };
   return Object.entries(generators).flatMap(([namespace, generateVersions]) =>
     generateVersions(createSeedContext(namespace, dayCount, now)),
   );

@@ -1,9 +1,12 @@
-import { DEFAULT_PROFILE } from '@cairnwell/core/entities';
+import { DEFAULT_PROFILE, TRACKERS } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { DAY_MS } from '@cairnwell/core/time';
 import { createVersion, type SeedContext } from './context';
 
-export function generateProfile({ dayCount, now }: SeedContext): RecordVersion[] {
+export function generateProfile(
+  { dayCount, now }: SeedContext,
+  hasAllTrackers: boolean,
+): RecordVersion[] {
   return [
     createVersion('profile', {
       ...DEFAULT_PROFILE,
@@ -14,6 +17,7 @@ export function generateProfile({ dayCount, now }: SeedContext): RecordVersion[]
       proteinGoalG: 90,
       fibreGoalG: 30,
       weightUnit: 'stLb',
+      ...(hasAllTrackers && { enabledFeatures: [...TRACKERS] }),
     }),
   ];
 }

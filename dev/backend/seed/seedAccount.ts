@@ -20,6 +20,8 @@ interface SeedOptions {
   /** Days of history; 0 seeds only the profile. */
   dayCount: number;
   now?: Timestamp;
+  /** Also enables and seeds the trackers that are off by default. */
+  hasAllTrackers?: boolean;
 }
 
 async function storeVersions(
@@ -40,9 +42,9 @@ async function storeVersions(
 
 async function createSeededUser(
   database: Database,
-  { email, password, dayCount, now }: Required<SeedOptions>,
+  { email, password, dayCount, now, hasAllTrackers }: SeedOptions & { now: Timestamp },
 ): Promise<User> {
-  const versions = generateSeedVersions(dayCount, now);
+  const versions = generateSeedVersions(dayCount, now, hasAllTrackers);
   const user = await createUser(
     database,
     { email, dob: '1976-05-14', consentedAt: now, createdAt: now },

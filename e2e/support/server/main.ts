@@ -14,6 +14,7 @@ const seedRequestSchema = z.object({
   password: z.string(),
   dayCount: z.int().min(0),
   now: z.int(),
+  hasAllTrackers: z.boolean().optional(),
 });
 
 const [exportDirectory, backend] = await Promise.all([

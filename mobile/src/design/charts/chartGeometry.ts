@@ -110,7 +110,7 @@ export function createChartGeometry(
       position: scaleY(tick),
     })),
     dotsPath: createDotsPath(decimateCoordinates(pointTargets, 1.5 * dotRadius), dotRadius),
-    trendPath: createTrendPath(trend) ?? '',
+    trendPath: [trend, series.secondaryTrend ?? []].map((items) => createTrendPath(items)).join(''),
     goalY: goal && goal.value >= axis.min && goal.value <= axis.max ? scaleY(goal.value) : null,
     markerPaths: createMarkerPaths(markers, scaleX, markerY),
     bandRow: { top: bandTop, height: bandHeight, bands: visibleBands },

@@ -3,6 +3,8 @@ import type { TrackerDefinition } from '@/features/common';
 import { foodTracker } from '@/features/food';
 import { medicationTracker } from '@/features/medication';
 import { movementTracker } from '@/features/movement';
+import { otherMedicinesTracker } from '@/features/otherMedicines';
+import { readingsTracker } from '@/features/readings';
 import { waterTracker } from '@/features/water';
 import { weightTracker } from '@/features/weight';
 import { wellbeingTracker } from '@/features/wellbeing';
@@ -13,8 +15,10 @@ const TRACKER_DEFINITIONS: readonly TrackerDefinition[] = [
   waterTracker,
   weightTracker,
   foodTracker,
+  otherMedicinesTracker,
   movementTracker,
   wellbeingTracker,
+  readingsTracker,
 ];
 
 export function listEnabledTrackers(enabledFeatures: readonly Tracker[]): TrackerDefinition[] {

@@ -9,6 +9,7 @@ import { getReadingValue } from '@cairnwell/core/measurements';
 import { formatNumber } from '@cairnwell/core/numbers';
 import { formatRelativeDate, toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
+import { formatVital } from '@cairnwell/core/vitals';
 import { joinDetails } from '@/i18n/common';
 
 function describeContent(record: EntityRecord, profile: Profile): string | null {
@@ -16,6 +17,7 @@ function describeContent(record: EntityRecord, profile: Profile): string | null 
   if ('drugName' in record) return record.drugName;
   if ('name' in record) return record.name;
   if ('fileName' in record) return record.fileName;
+  if ('diastolicMmHg' in record) return formatVital(record.kind, record);
   if (!('correctedValue' in record)) return null;
   const value = getReadingValue(record);
   return record.kind === 'weight'

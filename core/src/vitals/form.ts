@@ -1,0 +1,130 @@
+import * as z from 'zod';
+import { MAX_NOTE_LENGTH, vitalReadingSchema, type VitalReading } from '../entities';
+import {
+  allowBlank,
+  createEntryTimeSchema,
+  createOptionalTextSchema,
+  createTypedNumberSchema,
+} from '../forms';
+import type { EntryTime, Timestamp } from '../time';
+import { formatVitalFigure, type VitalKind } from './display';
+import type { VitalEntry } from './readings';
+
+/** These bounds catch typing and unit mistakes. They say nothing about health. */
+const NUMBER_FIELDS = {
+  systolic: { min: 40, max: 300, message: 'Enter a whole number from 40 to 300.' },
+  diastolic: { min: 20, max: 200, message: 'Enter a whole number from 20 to 200.' },
+  pulse: { min: 20, max: 250, message: 'Enter a whole number from 20 to 250.' },
+  glucose: { min: 0.5, max: 50, message: 'Enter it in mmol/L, from 0.5 to 50, not in mg/dL.' },
+  hba1c: {
+    min: 16,
+    max: 250,
+    message: 'Enter it in mmol/mol, a whole number from 16 to 250, not as a percentage.',
+  },
+};
+type NumberField = keyof typeof NUMBER_FIELDS;
+
+export interface VitalFormValues extends Record<NumberField, string> {
+  kind: VitalKind;
+  glucoseTiming: VitalReading['glucoseTiming'];
+  entryTime: EntryTime | null;
+  note: string;
+}
+
+function getStoredNumbers(reading?: VitalReading): Partial<Record<NumberField, number | null>> {
+  if (!reading) return {};
+  const { kind, value, diastolicMmHg, pulseBpm } = reading;
+  return kind === 'bloodPressure'
+    ? { systolic: value, diastolic: diastolicMmHg, pulse: pulseBpm }
+    : { [kind]: value };
+}
+
+function formatStoredNumber(field: NumberField, reading?: VitalReading): string {
+  const value = getStoredNumbers(reading)[field];
+  return reading && value ? formatVitalFigure(reading.kind, { value, diastolicMmHg: null }) : '';
+}
+
+/** `kind` and `entryTime` apply to a new reading. */
+export function createVitalFormValues(
+  kind: VitalKind,
+  entryTime: EntryTime | null,
+  reading?: VitalReading,
+): VitalFormValues {
+  return {
+    kind: reading?.kind ?? kind,
+    systolic: formatStoredNumber('systolic', reading),
+    diastolic: formatStoredNumber('diastolic', reading),
+    pulse: formatStoredNumber('pulse', reading),
+    glucose: formatStoredNumber('glucose', reading),
+    hba1c: formatStoredNumber('hba1c', reading),
+    glucoseTiming: reading?.glucoseTiming ?? null,
+    entryTime: reading
+      ? { timestamp: reading.measuredAt, utcOffsetMinutes: reading.utcOffsetMinutes }
+      : entryTime,
+    note: reading?.note ?? '',
+  };
+}
+
+/** A figure of `reading` that was not edited keeps its stored precision, and is always accepted. */
+export function createVitalFormSchema(
+  getNow: () => Timestamp,
+  reading?: VitalReading,
+): z.ZodType<VitalEntry, VitalFormValues> {
+  function createNumberSchema(field: NumberField): z.ZodType<number, string> {
+    const { min, max, message } = NUMBER_FIELDS[field];
+    const rangeSchema = (field === 'glucose' ? z.number() : z.int()).min(min).max(max);
+    const storedValue = getStoredNumbers(reading)[field];
+    if (!storedValue) return createTypedNumberSchema(rangeSchema, message);
+    const storedSchema = z
+      .literal(Number(formatStoredNumber(field, reading)))
+      .transform(() => storedValue);
+    return createTypedNumberSchema(storedSchema.or(rangeSchema), message);
+  }
+
+  const baseSchema = z.object({
+    systolic: z.string(),
+    diastolic: z.string(),
+    pulse: z.string(),
+    glucose: z.string(),
+    hba1c: z.string(),
+    glucoseTiming: vitalReadingSchema.shape.glucoseTiming,
+    entryTime: createEntryTimeSchema(getNow),
+    note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+  });
+  const bloodPressureSchema = baseSchema
+    .extend({
+      kind: z.literal('bloodPressure'),
+      systolic: createNumberSchema('systolic'),
+      diastolic: createNumberSchema('diastolic'),
+      pulse: allowBlank(createNumberSchema('pulse')),
+    })
+    .refine(({ systolic, diastolic }) => systolic > diastolic, {
+      path: ['diastolic'],
+      message: 'The top number is always the higher one. Check that they aren’t swapped.',
+    });
+  return z
+    .custom<VitalFormValues>()
+    .pipe(
+      z.discriminatedUnion('kind', [
+        bloodPressureSchema,
+        baseSchema.extend({ kind: z.literal('glucose'), glucose: createNumberSchema('glucose') }),
+        baseSchema.extend({ kind: z.literal('hba1c'), hba1c: createNumberSchema('hba1c') }),
+      ]),
+    )
+    .transform((values): VitalEntry => {
+      const entry = {
+        kind: values.kind,
+        diastolicMmHg: null,
+        pulseBpm: null,
+        glucoseTiming: null,
+        measuredAt: values.entryTime.timestamp,
+        utcOffsetMinutes: values.entryTime.utcOffsetMinutes,
+        note: values.note,
+      };
+      if (values.kind === 'hba1c') return { ...entry, value: values.hba1c };
+      if (values.kind === 'glucose')
+        return { ...entry, value: values.glucose, glucoseTiming: values.glucoseTiming };
+      const { systolic, diastolic, pulse } = values;
+      return { ...entry, value: systolic, diastolicMmHg: diastolic, pulseBpm: pulse };
+    });
+}

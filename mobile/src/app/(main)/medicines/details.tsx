@@ -1,0 +1,1 @@
+export { MedicineDetailsScreen as default } from '@/features/otherMedicines';

@@ -1,0 +1,1 @@
+export { MedicineDoseScreen as default } from '@/features/otherMedicines';

@@ -1,0 +1,1 @@
+export { MedicineDayScreen as default } from '@/features/otherMedicines';

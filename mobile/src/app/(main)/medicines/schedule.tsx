@@ -1,0 +1,1 @@
+export { MedicineScheduleScreen as default } from '@/features/otherMedicines';

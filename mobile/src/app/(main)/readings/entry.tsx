@@ -1,0 +1,1 @@
+export { VitalEntryScreen as default } from '@/features/readings';

@@ -1,0 +1,5 @@
+export { describeVitalContext, describeVitalRange } from './descriptions';
+export { ReadingsScreen } from './ReadingsScreen';
+export { readingsTracker } from './readingsTracker';
+export { createVitalChart } from './vitalChart';
+export { VitalEntryScreen } from './VitalEntryScreen';
