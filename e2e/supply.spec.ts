@@ -90,6 +90,7 @@ test('a use-by date before the next dose shows a notice until the pen is replace
   await pressButton(page, /^Stock/);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 3000 });
   await pressButton(page, 'Stop tracking supply');
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Track your pen/ })).toBeVisible();
 });
 

@@ -21,7 +21,7 @@ test.describe('treatment history', { tag: '@treatment-history' }, () => {
     await pressButton(page, 'Save dose');
     await expect(page.getByText('Dose logged. Next dose Monday 15 March, 09:00')).toBeVisible();
     await expect(getNextDoseCard(page)).toContainText(
-      /Taken today, 11:0\dMounjaro 7.5 mg · next Monday 15 March, 09:00/,
+      /Taken today, 11:0\dMounjaro 7.5 mg · next Monday 15\sMarch,\s09:00/,
     );
 
     await goOffline(page);

@@ -21,17 +21,17 @@ export function formatPackDates(
   );
 }
 
+/** One line each for the pack's state, its dates and its purchase. */
 export function describeStockItem(
   { pack, status, remainingCount }: StockItem,
   today: LocalDate,
 ): string {
-  return joinDetails(
-    status === 'open' ? text.formatRemaining(remainingCount) : text.statuses[status],
-    formatPackDates(
-      status === 'finished' ? { ...pack, useByDate: null, expiryDate: null } : pack,
-      today,
-    ),
-    pack.pharmacy,
-    pack.pricePence !== null && formatPrice(pack.pricePence),
-  );
+  const state = status === 'open' ? text.formatRemaining(remainingCount) : text.statuses[status];
+  return [
+    joinDetails(state, formatPackDates({ ...pack, useByDate: null, expiryDate: null }, today)),
+    status !== 'finished' && formatPackDates({ ...pack, openedDate: null }, today),
+    joinDetails(pack.pharmacy, pack.pricePence !== null && formatPrice(pack.pricePence)),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

@@ -9,7 +9,7 @@ import { createTimeline, formatChangePercentage } from '@/features/timeline';
 import { reportSectionNames, reportText } from '@/i18n/report';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
 
-const RECENT_WEEK_COUNT = 5;
+const RECENT_WEEK_COUNT = 4;
 
 function formatReading(reading: WeightReading): [date: string, kg: string, stones: string] {
   const kg = getReadingValue(reading);
