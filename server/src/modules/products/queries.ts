@@ -47,7 +47,8 @@ function prepareStatements(database: Database) {
         and(
           sql`${prefixCount} <= ${MAX_TYPO_PRODUCT_COUNT}`,
           sql`${productTerms.productCount} > ${prefixCount} * ${MIN_CORRECTION_FREQUENCY_RATIO}`,
-          sql`${productTerms.deletionVariants} && ${sql.placeholder('candidateVariants')}`,
+          // The subquery hides the array's length, for which the planner would skip the index.
+          sql`${productTerms.deletionVariants} && (select ${sql.placeholder('candidateVariants')}::text[])`,
         ),
       )
       .orderBy(desc(isLikely), desc(productTerms.productCount))
@@ -92,7 +93,7 @@ async function listCorrections(database: Database, term: string): Promise<string
   return rows.filter((row) => row.isLikely === rows[0]?.isLikely).map((row) => row.term);
 }
 
-/** Keeps only splits into known terms: with many operands PostgreSQL scans the whole table. */
+/** Keeps only splits into known terms, since each operand is evaluated again for every match. */
 async function listSplitOperands(database: Database, term: string): Promise<string[]> {
   const splits = listCompoundSplits(term);
   if (splits.length === 0) return [];
