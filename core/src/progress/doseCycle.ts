@@ -23,7 +23,7 @@ export interface DayGroup {
   symptoms: DaySymptom[];
 }
 
-export interface DoseCycle extends DayGroup {
+export interface DoseCycle {
   loggedDayCount: number;
   doseCount: number;
   /** By days since the last taken dose; days from the interval onwards share a group. Empty on a daily plan. */
@@ -130,7 +130,6 @@ export function summarizeDoseCycle(sources: DoseCycleSources, today: LocalDate):
     return null;
   const { intervalDays } = findNearestPlan(sources.plans, today) ?? lastDay;
   return {
-    ...mergeDays(days),
     loggedDayCount: loggedDays.length,
     doseCount,
     days: intervalDays > 1 ? groupByDayOffset(days, intervalDays) : [],

@@ -5,7 +5,7 @@ export const symptomText = {
   editTitle: 'Edit symptom',
   choice: 'What did you notice?',
   severity: 'How strong was it?',
-  severityPrompt: 'How strong was it? Tap one to save.',
+  severityPrompt: 'How strong? Tap to save',
   formatSaveAs: (severity: string): string => `Save as ${severity.toLowerCase()}`,
   formatSaved: (name: string): string => `${name} saved`,
   remove: 'Remove symptom',

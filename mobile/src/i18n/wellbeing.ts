@@ -55,7 +55,7 @@ const RATING_NAMES: Record<CheckinScale, readonly string[]> = {
   mood: ['Very low', 'Low', 'OK', 'Good', 'Great'],
   energy: ['Very low', 'Low', 'OK', 'Good', 'High'],
   appetite: ['Very low', 'Low', 'Medium', 'Strong', 'Intense'],
-  foodNoise: ['Silent', 'Quiet', 'Some', 'Loud', 'Non-stop'],
+  foodNoise: ['Zero', 'Quiet', 'Some', 'Loud', 'Non-stop'],
 };
 
 export function formatRating(scale: CheckinScale, rating: number): string {

@@ -1,4 +1,9 @@
-import { addDays, countDaysBetween, formatRelativeDate } from '@cairnwell/core/time';
+import {
+  addDays,
+  countDaysBetween,
+  formatCompactDate,
+  formatRelativeDate,
+} from '@cairnwell/core/time';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement } from 'react';
@@ -24,8 +29,9 @@ import { useDiaryEntries } from './useDiaryEntries';
 /** The week strip, and the entries of the day that it selects. */
 export function DayCard({ logs, date, today, onSelectDate }: DiaryProps): ReactElement {
   const text = logText.diary;
+  const isStacked = useIsStackedLayout();
   // Seven columns would be narrower than a thumb on a small screen.
-  const dayCount = useIsStackedLayout() ? 5 : 7;
+  const dayCount = isStacked ? 5 : 7;
   const dates = listStripDates(date, today, dayCount);
   const { entriesByDate, isLoading } = useDiaryEntries(
     logs,
@@ -58,7 +64,7 @@ export function DayCard({ logs, date, today, onSelectDate }: DiaryProps): ReactE
           onPress={() => moveSelection(-dayCount)}
         />
         <Typography variant="label" role="heading" isCentered style={styles.heading}>
-          {formatRelativeDate(date, today)}
+          {(isStacked ? formatCompactDate : formatRelativeDate)(date, today)}
         </Typography>
         <IconButton
           label={text.laterDays}

@@ -13,6 +13,7 @@ import {
   getSymptomKey,
   type CheckinScale,
 } from '@cairnwell/core/wellbeing';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState, type ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import {
@@ -34,14 +35,13 @@ import { listGroupings, type NamedDayGroup } from './groupings';
 import { useDoseCycle } from './useDoseCycle';
 
 interface BarsProps {
-  cycle: DoseCycle;
   groups: readonly NamedDayGroup[];
 }
 
-function SymptomBars({ cycle, groups }: BarsProps): ReactElement {
+function SymptomBars({ groups }: BarsProps): ReactElement {
   const customSymptoms = useRecords('customSymptom').records;
   const [chosenKey, setChosenKey] = useState<string>();
-  const counts = countSymptomDays(cycle.symptoms);
+  const counts = countSymptomDays(groups.flatMap(({ symptoms }) => symptoms));
   const total = counts.find((count) => getSymptomKey(count) === chosenKey) ?? counts[0];
   if (!total)
     return (
@@ -65,7 +65,7 @@ function SymptomBars({ cycle, groups }: BarsProps): ReactElement {
         title={text.formatSymptomTotal(
           formatSymptomName(total, customSymptoms),
           total.dayCount,
-          cycle.dayCount,
+          sumBy(groups, ({ dayCount }) => dayCount),
         )}
         groups={groups}
         getBar={({ symptoms, dayCount }) => {
@@ -77,11 +77,12 @@ function SymptomBars({ cycle, groups }: BarsProps): ReactElement {
   );
 }
 
-function RatingBars({ cycle, groups }: BarsProps): ReactElement {
+function RatingBars({ groups }: BarsProps): ReactElement {
+  const allCheckins = groups.flatMap(({ checkins }) => checkins);
   const [scale, setScale] = useState<CheckinScale>(
-    averageRating(cycle.checkins, 'appetite') ? 'appetite' : 'mood',
+    averageRating(allCheckins, 'appetite') ? 'appetite' : 'mood',
   );
-  const total = averageRating(cycle.checkins, scale);
+  const total = averageRating(allCheckins, scale);
   return (
     <>
       <OptionGroup
@@ -137,9 +138,9 @@ function DoseCycleContent({ cycle }: { cycle: DoseCycle }): ReactElement {
         />
       )}
       <SectionTitle>{text.symptoms}</SectionTitle>
-      <SymptomBars cycle={cycle} groups={groups} />
+      <SymptomBars groups={groups} />
       <SectionTitle>{text.ratings}</SectionTitle>
-      <RatingBars cycle={cycle} groups={groups} />
+      <RatingBars groups={groups} />
     </>
   );
 }

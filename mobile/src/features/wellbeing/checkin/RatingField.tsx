@@ -35,7 +35,8 @@ export function RatingField({ control, scale, hint }: RatingFieldProps): ReactEl
 
   function selectRating(rating: number): void {
     system.playHaptic('selection');
-    onChange(rating);
+    // Every question is optional, so a second tap withdraws the answer.
+    onChange(rating === value ? null : rating);
   }
 
   return (

@@ -24,7 +24,10 @@ export function CustomSymptomSheet({
 }: CustomSymptomSheetProps): ReactElement {
   const text = symptomText.custom;
   const { system } = useServices();
-  const otherSymptoms = useRecords('customSymptom').records.filter(({ id }) => id !== symptom?.id);
+  // Compared by name, because two offline devices can each add the same one.
+  const otherSymptoms = useRecords('customSymptom').records.filter(
+    ({ name }) => name.toLowerCase() !== symptom?.name.toLowerCase(),
+  );
   // Adding the name of a retired symptom restores it, so that its entries stay together.
   const existingNames = otherSymptoms
     .filter(({ isRetired }) => symptom ?? !isRetired)

@@ -57,6 +57,11 @@ function SeverityButtons({
 export function SymptomForm({ entry }: { entry?: SymptomEntry }): ReactElement {
   const today = useToday();
   const { control, submitForm, submitWithSeverity, removeEntry } = useSymptomForm(entry);
+  const choiceCard = (
+    <SurfaceCard>
+      <SymptomChoiceField control={control} storedChoice={entry} />
+    </SurfaceCard>
+  );
   return (
     <ScreenLayout
       title={entry ? text.editTitle : text.add}
@@ -79,9 +84,7 @@ export function SymptomForm({ entry }: { entry?: SymptomEntry }): ReactElement {
       }
     >
       <EntryDayNotice control={control} name="entryTime" />
-      <SurfaceCard>
-        <SymptomChoiceField control={control} storedChoice={entry} />
-      </SurfaceCard>
+      {!entry && choiceCard}
       <SurfaceCard>
         {entry && (
           <FormOptionField
@@ -101,6 +104,7 @@ export function SymptomForm({ entry }: { entry?: SymptomEntry }): ReactElement {
           multiline
         />
       </SurfaceCard>
+      {entry && choiceCard}
       <HelpLinks />
     </ScreenLayout>
   );
