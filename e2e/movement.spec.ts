@@ -101,13 +101,39 @@ test('a recording survives termination, and another user never sees it', async (
   await expect(page.getByRole('timer')).toHaveText('5:00');
   await expect(page.getByRole('group', { name: 'Distance, 0.5 km' })).toBeVisible();
 
+  await pressButton(page, 'I kept going');
+  await expect(page.getByRole('timer')).toHaveText('3:00:00');
+
   await openApp({ path: '/movement/record' });
   await pressButton(page, 'Start walk');
   await pressButton(page, 'Pause');
+  await pressButton(page, 'Finish and save');
+  await expect(page.getByRole('dialog')).toContainText('Save such a short workout?');
+  await pressButton(page, 'Go back');
   await pressButton(page, 'Discard workout');
   await pressButton(page, 'Discard');
   await expect(page.getByText('No workouts this week')).toBeVisible();
 });
+
+test(
+  'time without a signal survives a relaunch, and gives no pace',
+  { tag: '@exercise' },
+  async ({ page, openApp }) => {
+    await openApp({ path: '/movement' });
+    await startWalk(page);
+    await sendFix(page, '12:00', 0);
+    await sendFix(page, '12:02', 170);
+    await page.clock.setFixedTime('2027-03-08T12:22:00Z');
+    await page.clock.fastForward('00:30');
+    await pressButton(page, 'Back');
+    await page.goto('/movement/record');
+    await expect(page.getByRole('timer')).toHaveText('22:00');
+    await pressButton(page, 'Pause');
+    await pressButton(page, 'Finish and save');
+    await expect(page.getByRole('group', { name: 'Partial distance, 0.11 mi' })).toBeVisible();
+    await expect(page.getByRole('group', { name: /^Pace/ })).toBeHidden();
+  },
+);
 
 test('figures show without tiles, and removal takes the route with it', async ({
   page,

@@ -1,6 +1,17 @@
 import * as z from 'zod';
-import { createRangeSchema, WORKOUT_TYPES, type Workout, type WorkoutKind } from '../entities';
-import { allowBlank, createEntryTimeSchema, createTypedNumberSchema } from '../forms';
+import {
+  createRangeSchema,
+  MAX_NAME_LENGTH,
+  WORKOUT_TYPES,
+  type Workout,
+  type WorkoutKind,
+} from '../entities';
+import {
+  allowBlank,
+  createEntryTimeSchema,
+  createOptionalTextSchema,
+  createTypedNumberSchema,
+} from '../forms';
 import { roundTo } from '../numbers';
 import { MINUTE_MS, SECOND_MS, type EntryTime, type Timestamp } from '../time';
 import { METRES_PER_UNIT, type DistanceUnit } from './display';
@@ -11,6 +22,7 @@ const DISTANCE_RANGE = { min: 0.01, max: 1000 };
 
 export interface WorkoutFormInput {
   type: WorkoutKind;
+  activityName: string;
   durationMinutes: string;
   distance: string;
   /** Null means that the workout has just ended. */
@@ -19,14 +31,16 @@ export interface WorkoutFormInput {
 
 export type WorkoutFormOutput = Pick<
   Workout,
-  'type' | 'start' | 'end' | 'utcOffsetMinutes' | 'distanceM'
+  'type' | 'activityName' | 'start' | 'end' | 'utcOffsetMinutes' | 'distanceM'
 >;
 
 export function createWorkoutFormInput(unit: DistanceUnit, workout?: Workout): WorkoutFormInput {
-  if (!workout) return { type: 'walk', durationMinutes: '', distance: '', startTime: null };
+  if (!workout)
+    return { type: 'walk', activityName: '', durationMinutes: '', distance: '', startTime: null };
   const distance = roundTo((workout.distanceM ?? 0) / METRES_PER_UNIT[unit], 2);
   return {
     type: workout.type,
+    activityName: workout.activityName ?? '',
     durationMinutes: String(Math.max(1, Math.round(getWorkoutDurationSec(workout) / 60))),
     distance: distance > 0 ? String(distance) : '',
     startTime: { timestamp: workout.start, utcOffsetMinutes: workout.utcOffsetMinutes },
@@ -44,6 +58,7 @@ export function createWorkoutFormSchema(
   return z
     .object({
       type: z.enum(WORKOUT_TYPES),
+      activityName: createOptionalTextSchema(MAX_NAME_LENGTH),
       durationMinutes: createTypedNumberSchema(
         createRangeSchema(DURATION_MINUTES_RANGE),
         'Enter a time from 1 to 1,440 minutes.',
@@ -56,24 +71,28 @@ export function createWorkoutFormSchema(
       ),
       startTime: entryTimeSchema.nullable(),
     })
-    .transform(({ type, durationMinutes, distance, startTime }, context) => {
-      const spanMs =
-        storedWorkout && durationMinutes === Number(initialInput.durationMinutes)
-          ? storedWorkout.end - storedWorkout.start
-          : Math.round(durationMinutes * MINUTE_MS) + (storedWorkout?.pausedSec ?? 0) * SECOND_MS;
-      const { timestamp, utcOffsetMinutes } = entryTimeSchema.parse(startTime);
-      const start = startTime ? timestamp : timestamp - spanMs;
-      if (start + spanMs > getNow()) {
-        context.addIssue({
-          code: 'custom',
-          path: ['startTime'],
-          message: 'This workout would end in the future. Choose an earlier start.',
-        });
-      }
-      const distanceM =
-        storedWorkout && distance === Number(initialInput.distance)
-          ? storedWorkout.distanceM
-          : distance && Math.round(distance * METRES_PER_UNIT[unit]);
-      return { type, start, end: start + spanMs, utcOffsetMinutes, distanceM };
-    });
+    .transform(
+      ({ type, activityName: typedName, durationMinutes, distance, startTime }, context) => {
+        const spanMs =
+          storedWorkout && durationMinutes === Number(initialInput.durationMinutes)
+            ? storedWorkout.end - storedWorkout.start
+            : Math.round(durationMinutes * MINUTE_MS) + (storedWorkout?.pausedSec ?? 0) * SECOND_MS;
+        const { timestamp, utcOffsetMinutes } = entryTimeSchema.parse(startTime);
+        const start = startTime ? timestamp : timestamp - spanMs;
+        if (start + spanMs > getNow()) {
+          context.addIssue({
+            code: 'custom',
+            path: ['startTime'],
+            message: 'This workout would end in the future. Choose an earlier start.',
+          });
+        }
+        const distanceM =
+          storedWorkout && (distance ?? 0) === Number(initialInput.distance)
+            ? storedWorkout.distanceM
+            : distance && Math.round(distance * METRES_PER_UNIT[unit]);
+        const storedName = type === storedWorkout?.type ? storedWorkout.activityName : null;
+        const activityName = type === 'other' ? typedName : storedName;
+        return { type, activityName, start, end: start + spanMs, utcOffsetMinutes, distanceM };
+      },
+    );
 }

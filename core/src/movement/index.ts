@@ -1,3 +1,4 @@
+export { createWorkoutCorrection, findWorkoutAnomaly, type WorkoutFigures } from './corrections';
 export {
   formatDistance,
   formatDuration,
@@ -9,7 +10,7 @@ export {
   type DistanceUnit,
 } from './display';
 export { appendFixes, MAX_FIX_ACCURACY_M, type LocationFix } from './fixFilter';
-export { createWorkoutFormInput, createWorkoutFormSchema } from './form';
+export { createWorkoutFormInput, createWorkoutFormSchema, type WorkoutFormOutput } from './form';
 export { areWorkoutsOverlapping, mergeOverlappingWorkouts, type MergedWorkout } from './overlaps';
 export {
   cancelInterruption,
@@ -23,12 +24,14 @@ export {
   type Recording,
 } from './recording';
 export { calculateRouteBounds, calculateRouteDistanceM, downsampleRoute } from './route';
+export { createWeeklyTargetFormSchema, findWeeklyTarget, type WeeklyTarget } from './weeklyTarget';
 export {
   calculateWorkoutTotals,
   createWorkoutFields,
   getWorkoutDate,
   getWorkoutDurationSec,
   groupWorkoutsByWeek,
+  isDistanceActivity,
   listActiveIntervals,
   listDailyWorkoutTotals,
   sumPausedSec,

@@ -1,9 +1,9 @@
 import { group } from 'd3-array';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { EntityFields, TrackPoint, Workout } from '../entities';
+import type { EntityFields, TrackPoint, Workout, WorkoutKind } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
-import { mergeOverlappingWorkouts } from './overlaps';
+import { mergeOverlappingWorkouts, type MergedWorkout } from './overlaps';
 
 export interface WorkoutTotals {
   workoutCount: number;
@@ -16,7 +16,7 @@ export interface WorkoutTotals {
 export interface WorkoutWeek {
   weekStart: LocalDate;
   /** Newest first. */
-  workouts: Workout[];
+  workouts: MergedWorkout[];
 }
 
 /** Excludes pauses. */
@@ -26,6 +26,10 @@ export function getWorkoutDurationSec({
   pausedSec,
 }: Pick<Workout, 'start' | 'end' | 'pausedSec'>): number {
   return Math.floor((end - start) / SECOND_MS) - pausedSec;
+}
+
+export function isDistanceActivity(type: WorkoutKind): boolean {
+  return type !== 'strength' && type !== 'class' && type !== 'yoga';
 }
 
 export function getWorkoutDate(workout: Workout): LocalDate {
@@ -60,9 +64,11 @@ export function calculateWorkoutTotals(records: readonly Workout[]): WorkoutTota
   };
 }
 
-/** Weeks start on Monday; the newest comes first. `workouts` are in ascending time order. */
+/** Weeks start on Monday; the newest comes first. */
 export function groupWorkoutsByWeek(workouts: readonly Workout[]): WorkoutWeek[] {
-  const groups = group([...workouts].reverse(), (workout) => getWeekStart(getWorkoutDate(workout)));
+  const groups = group(mergeOverlappingWorkouts(workouts).reverse(), (workout) =>
+    getWeekStart(getWorkoutDate(workout)),
+  );
   return [...groups].map(([weekStart, weekWorkouts]) => ({ weekStart, workouts: weekWorkouts }));
 }
 

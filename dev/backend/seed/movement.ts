@@ -25,6 +25,7 @@ import {
   TODAY_STEP_COUNT,
 } from '../../demoHealthData';
 import { createVersion, DEMO_DAY_COUNT, listSeedDates, type SeedContext } from './context';
+import { generateStrengthSessions } from './strength';
 
 interface WorkoutTemplate {
   type: RecordedWorkoutKind;
@@ -110,9 +111,9 @@ function generateSteps({ now }: SeedContext, date: LocalDate, ageDays: number): 
   });
 }
 
-/** Up to five workouts a week, daily steps, and weekly body composition from connected scales. */
+/** Up to seven workouts a week, daily steps, and weekly body composition from connected scales. */
 export function generateMovement(context: SeedContext): RecordVersion[] {
-  return listSeedDates(context).flatMap((date) => {
+  const dailyVersions = listSeedDates(context).flatMap((date) => {
     const ageDays = countDaysBetween(date, toLocalDate(context.now));
     return [
       ...generateWorkout(context, date, ageDays),
@@ -120,4 +121,5 @@ export function generateMovement(context: SeedContext): RecordVersion[] {
       ...generateScaleReadings(context, date, ageDays),
     ];
   });
+  return [...dailyVersions, ...generateStrengthSessions(context)];
 }

@@ -1,5 +1,7 @@
 import type { Workout, WorkoutKind } from '@cairnwell/core/entities';
-import { formatCount } from './common';
+import type { WeeklyTarget } from '@cairnwell/core/movement';
+import { formatNumber } from '@cairnwell/core/numbers';
+import { formatCount, joinLabelParts } from './common';
 
 export const workoutNames: Record<WorkoutKind, string> = {
   walk: 'Walk',
@@ -11,6 +13,20 @@ export const workoutNames: Record<WorkoutKind, string> = {
   yoga: 'Yoga',
   other: 'Other',
 };
+
+export function getWorkoutName({
+  type,
+  activityName,
+}: Pick<Workout, 'type'> & Partial<Workout>): string {
+  return activityName ?? (type === 'other' ? 'Workout' : workoutNames[type]);
+}
+
+export function formatSourceNames(records: readonly Workout[]): string {
+  const names = records.map(
+    ({ source, sourceLabel }) => sourceLabel ?? (source === 'watch' ? 'Watch' : 'Cairnwell'),
+  );
+  return [...new Set(names)].join(' and ');
+}
 
 export const movementText = {
   workout: 'Workout',
@@ -32,11 +48,14 @@ export const movementText = {
   formatWorkoutCount: (count: number): string => formatCount(count, 'workout'),
   formatWeekSummary: (count: number): string =>
     `${count === 0 ? 'No workouts' : formatCount(count, 'workout')} this week`,
-  formatSaved: (type: WorkoutKind): string => `${workoutNames[type]} saved`,
-  formatRemoved: (type: WorkoutKind): string => `${workoutNames[type]} removed`,
+  formatSaved: (name: string): string => `${name} saved`,
+  formatRemoved: (name: string): string => `${name} removed`,
+  formatPartialDistance: (distance: string): string => `at least ${distance}`,
+  edited: 'Edited',
+  grantHealthAccess: 'Grant access to health data',
   empty: {
     title: 'No workouts yet',
-    message: 'Record a walk, run or ride, or add one you’ve already done.',
+    message: 'Record a walk, run, ride or strength session, or add anything you’ve already done.',
   },
   missing: {
     title: 'This workout is gone',
@@ -50,6 +69,17 @@ export const movementText = {
         ? `From ${sourceLabel}`
         : `Logged ${source === 'watch' ? 'on your watch' : 'in Cairnwell'}`,
     formatPaused: (duration: string): string => `Excludes ${duration} paused`,
+    partialDistance: 'Partial distance',
+    partialNotice: 'Only part of this workout was measured, so it has no pace.',
+    formatOriginal: (values: string): string => `Originally: ${values}`,
+    countedOnce: 'Counted once',
+    separate: 'Count separately',
+    separateHint: 'If these were different workouts',
+    separated: 'Now counted separately',
+    merge: 'Count as one workout',
+    formatMergeHint: (records: readonly Workout[]): string =>
+      `It overlaps a workout from ${formatSourceNames(records)}`,
+    merged: 'Now counted once',
     routeMap: 'Map of your route',
     mapUnavailable: 'The map can’t be shown right now. Your route is safe.',
     routeConsent: 'This workout has a route. Your phone will ask before sharing it.',
@@ -64,10 +94,58 @@ export const movementText = {
     addTitle: 'Add a workout',
     editTitle: 'Edit workout',
     type: 'Activity',
+    activityName: 'What was it? (optional)',
     minutesUnit: 'min',
     distance: 'Distance (optional)',
     start: 'Started',
     startHint: 'Leave this as it is if you’ve just finished.',
+  },
+};
+
+export const anomalyText = {
+  titles: {
+    tooShort: 'Save such a short workout?',
+    tooLong: 'Was it really that long?',
+    tooFast: 'Is that distance right?',
+  },
+  formatMessage: (figures: string, speed: string | null): string =>
+    `This would be saved as ${figures}${speed ? `, an average of ${speed}` : ''}.`,
+  confirm: 'Save anyway',
+  cancel: 'Go back',
+};
+
+export const targetText = {
+  title: 'Weekly target',
+  set: 'Set a weekly target',
+  setHint: 'Minutes, strength sessions or both',
+  explanation:
+    'Choose what suits you, or leave either blank. Earlier weeks keep the target they had.',
+  exercise: 'Exercise of any kind',
+  minutes: 'Minutes',
+  strength: 'Strength sessions',
+  saved: 'Weekly target saved',
+  formatProgress: (value: number, target: number): string =>
+    `${formatNumber(value)} of ${formatNumber(target)}`,
+  formatTarget({
+    weeklyExerciseMinutes: minutes,
+    weeklyStrengthSessions: sessionCount,
+  }: WeeklyTarget): string | null {
+    const parts = joinLabelParts(
+      minutes ? `${formatNumber(minutes)} min` : null,
+      sessionCount ? formatCount(sessionCount, 'strength session') : null,
+    );
+    return parts ? `Target: ${parts}` : null;
+  },
+};
+
+export const stepText = {
+  history: 'Step history',
+  formatSteps: (count: number): string => formatCount(Math.round(count), 'step'),
+  formatAverage: (dayCount: number): string =>
+    `Daily average over ${formatCount(dayCount, 'day')} with steps, before today`,
+  empty: {
+    title: 'No steps yet',
+    message: 'Each day’s steps appear here once your health app shares them.',
   },
 };
 

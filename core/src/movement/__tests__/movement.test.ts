@@ -242,11 +242,18 @@ it('totals each local day of a week', () => {
 
 describe('form', () => {
   const schema = createWorkoutFormSchema('mi', () => START);
-  const input = { type: 'run', durationMinutes: '30', distance: '2,5', startTime: null };
+  const input = {
+    type: 'run',
+    activityName: '',
+    durationMinutes: '30',
+    distance: '2,5',
+    startTime: null,
+  };
 
   it('ends now when no start is chosen', () => {
     expect(schema.parse(input)).toEqual({
       type: 'run',
+      activityName: null,
       start: getTime(-1800),
       end: START,
       utcOffsetMinutes: 0,

@@ -2,9 +2,9 @@ import { calculateWorkoutTotals, formatDuration } from '@cairnwell/core/movement
 import { formatNumber } from '@cairnwell/core/numbers';
 import { getWeekStart } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/data';
-import { ActionButton, Typography } from '@/design';
+import { MIN_TARGET_SIZE, PressTarget, spaces, Typography } from '@/design';
 import { TrackerCard } from '@/features/common';
 import {
   useActivitySummary,
@@ -15,7 +15,7 @@ import {
 import { healthText } from '@/i18n/health';
 import { movementText } from '@/i18n/movement';
 import { RecordButton } from './recording/RecordButton';
-import { useRecordingStatusText } from './recording/useRecorder';
+import { useWorkoutInProgress } from './useWorkoutInProgress';
 import { useWorkouts } from './useWorkouts';
 
 export function MovementCard(): ReactElement {
@@ -24,12 +24,14 @@ export function MovementCard(): ReactElement {
     useWorkouts(getWeekStart(today), today),
   );
   const summary = useActivitySummary();
-  const statusText = useRecordingStatusText();
+  const statusText = useWorkoutInProgress()?.statusText;
   const canGrantAccess = useHealthStatus(
     ({ access }) => access !== 'granted' && access !== 'unavailable',
   );
   const { grantAccess } = useHealthActions();
-  const isBeforeSystemPrompt = useIsBeforeSystemPrompt();
+  const promptLabel = useIsBeforeSystemPrompt()
+    ? healthText.showSteps
+    : movementText.grantHealthAccess;
   const steps = summary?.steps ?? null;
 
   return (
@@ -53,16 +55,19 @@ export function MovementCard(): ReactElement {
           <Typography variant="caption">{movementText.formatWeekSummary(workoutCount)}</Typography>
         )}
       </View>
-      {!summary && canGrantAccess && !statusText ? (
-        <ActionButton
-          label={isBeforeSystemPrompt ? healthText.showSteps : healthText.grantAccess}
-          variant="tonal"
-          size="compact"
-          onPress={grantAccess}
-        />
-      ) : (
-        <RecordButton />
+      {!summary && canGrantAccess && !statusText && (
+        <PressTarget label={promptLabel} onPress={grantAccess} style={styles.prompt}>
+          <Typography variant="captionStrong" color="accent" style={styles.promptText}>
+            {promptLabel}
+          </Typography>
+        </PressTarget>
       )}
+      <RecordButton />
     </TrackerCard>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: MIN_TARGET_SIZE, marginVertical: -spaces.sm, justifyContent: 'center' },
+  promptText: { textDecorationLine: 'underline' },
+});

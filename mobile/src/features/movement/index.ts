@@ -5,3 +5,7 @@ export { MovementOverviewScreen } from './overview/MovementOverviewScreen';
 export { RecordingScreen } from './recording/RecordingScreen';
 export { recordingTask } from './recording/recordingTask';
 export { getWorkoutRecorder } from './recording/workoutRecorder';
+export { StepHistoryScreen } from './steps/StepHistoryScreen';
+export { ExerciseHistoryScreen } from './strength/ExerciseHistoryScreen';
+export { ExerciseListScreen } from './strength/ExerciseListScreen';
+export { StrengthSessionScreen } from './strength/StrengthSessionScreen';

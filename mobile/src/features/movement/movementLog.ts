@@ -1,15 +1,11 @@
-import {
-  formatDistance,
-  formatDuration,
-  getDistanceUnit,
-  getWorkoutDurationSec,
-  mergeOverlappingWorkouts,
-} from '@cairnwell/core/movement';
+import { getDistanceUnit, mergeOverlappingWorkouts } from '@cairnwell/core/movement';
 import { trackerIcons } from '@/design';
 import type { TrackerLog } from '@/features/common';
 import { joinDetails, trackerNames } from '@/i18n/common';
 import { logText } from '@/i18n/log';
-import { workoutNames } from '@/i18n/movement';
+import { getWorkoutName, movementText } from '@/i18n/movement';
+import { strengthText } from '@/i18n/strength';
+import { formatWorkoutFigures } from './formatWorkoutFigures';
 import { workoutIcons } from './workoutTypes';
 
 export const movementLog: TrackerLog = {
@@ -25,15 +21,16 @@ export const movementLog: TrackerLog = {
   marginDayCount: 1,
   listEntries: (getRecords, profile) =>
     mergeOverlappingWorkouts(getRecords('workout')).map((workout) => {
-      const { id, type, start, utcOffsetMinutes, distanceM } = workout;
+      const { id, type, start, utcOffsetMinutes, exercises } = workout;
       return {
         id,
         time: { timestamp: start, utcOffsetMinutes },
         icon: workoutIcons[type],
-        title: workoutNames[type],
+        title: getWorkoutName(workout),
         details: joinDetails(
-          formatDuration(getWorkoutDurationSec(workout)),
-          distanceM ? formatDistance(distanceM, getDistanceUnit(profile)) : null,
+          formatWorkoutFigures(workout, getDistanceUnit(profile)),
+          exercises.length > 0 ? strengthText.formatExerciseCount(exercises.length) : null,
+          workout.original && movementText.edited,
         ),
         href: { pathname: '/movement/workout', params: { id } },
       };

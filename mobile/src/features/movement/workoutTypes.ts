@@ -21,7 +21,7 @@ export const workoutIcons: Record<WorkoutKind, LucideIcon> = {
   other: Timer,
 };
 
-export const WORKOUT_TYPE_OPTIONS = (['walk', 'run', 'ride'] as const).map((value) => ({
+export const WORKOUT_TYPE_OPTIONS = (['walk', 'run', 'ride', 'strength'] as const).map((value) => ({
   value,
   label: workoutNames[value],
 }));

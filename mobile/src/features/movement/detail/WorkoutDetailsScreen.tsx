@@ -1,28 +1,22 @@
-import type { Workout } from '@cairnwell/core/entities';
+import type { MergedWorkout } from '@cairnwell/core/movement';
 import { formatRelativeDateTime } from '@cairnwell/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { deleteRecord, useToday } from '@/data';
-import {
-  ActionButton,
-  CardHeader,
-  MenuRow,
-  requestConfirmation,
-  RowGroup,
-  ScreenLayout,
-  SurfaceCard,
-} from '@/design';
+import { ActionButton, CardHeader, requestConfirmation, ScreenLayout, SurfaceCard } from '@/design';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { commonText } from '@/i18n/common';
-import { movementText, workoutNames } from '@/i18n/movement';
+import { getWorkoutName, movementText } from '@/i18n/movement';
 import { WorkoutLoader } from '../WorkoutLoader';
 import { workoutIcons } from '../workoutTypes';
+import { WorkoutExercises } from './WorkoutExercises';
 import { WorkoutRouteView } from './WorkoutRouteView';
+import { WorkoutSources } from './WorkoutSources';
 import { WorkoutStatistics } from './WorkoutStatistics';
 
-function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
-  const { id, type, start, utcOffsetMinutes, savedToHealth } = workout;
+function WorkoutDetails({ workout }: { workout: MergedWorkout }): ReactElement {
+  const { id, type, start, utcOffsetMinutes, records } = workout;
   const text = movementText.detail;
   const today = useToday();
   const closeForm = useDiscardGuard(false);
@@ -31,19 +25,21 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
   async function removeWorkout(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: text.removeTitle,
-      message: text.formatRemoveMessage(savedToHealth),
+      message: text.formatRemoveMessage(records.some(({ savedToHealth }) => savedToHealth)),
       confirmLabel: commonText.remove,
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await saveAndClose([deleteRecord('workout', id), deleteRecord('workoutRoute', id)], {
-      message: movementText.formatRemoved(type),
-    });
+    const deletions = records.flatMap((record) => [
+      deleteRecord('workout', record.id),
+      deleteRecord('workoutRoute', record.id),
+    ]);
+    await saveAndClose(deletions, { message: movementText.formatRemoved(getWorkoutName(workout)) });
   }
 
   return (
     <ScreenLayout
-      title={workoutNames[type]}
+      title={getWorkoutName(workout)}
       headerTrailing={
         <ActionButton
           label={text.edit}
@@ -53,7 +49,7 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
         />
       }
     >
-      <WorkoutRouteView workout={workout} />
+      <WorkoutRouteView records={records} />
       <SurfaceCard>
         <CardHeader
           icon={workoutIcons[type]}
@@ -62,12 +58,8 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
         />
         <WorkoutStatistics workout={workout} />
       </SurfaceCard>
-      <RowGroup>
-        <MenuRow
-          title={text.formatSource(workout)}
-          subtitle={savedToHealth ? text.inHealthStore : undefined}
-        />
-      </RowGroup>
+      <WorkoutExercises workout={workout} />
+      <WorkoutSources workout={workout} />
       <ActionButton
         label={commonText.remove}
         icon={Trash}

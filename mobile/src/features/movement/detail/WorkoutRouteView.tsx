@@ -49,15 +49,23 @@ function RouteImporter({
   );
 }
 
+/** Shows the first route among the `records` of one workout. */
 export function WorkoutRouteView({
-  workout: { id, externalId },
+  records,
 }: {
-  workout: Workout;
+  records: readonly Workout[];
 }): ReactElement | null {
-  const { record: route, isLoading } = useRecord('workoutRoute', id);
+  const [workout, ...otherRecords] = records;
+  const { record: route, isLoading } = useRecord('workoutRoute', workout?.id);
   const hasAccess = useHealthStatus(({ access }) => access === 'granted');
   if (route) return <RouteMapCard points={route.points} />;
-  return !isLoading && hasAccess && externalId ? (
-    <RouteImporter id={id} externalId={externalId} />
-  ) : null;
+  if (!workout || isLoading) return null;
+  return (
+    <>
+      {hasAccess && workout.externalId !== null && (
+        <RouteImporter id={workout.id} externalId={workout.externalId} />
+      )}
+      <WorkoutRouteView records={otherRecords} />
+    </>
+  );
 }

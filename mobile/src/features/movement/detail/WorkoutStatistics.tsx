@@ -1,4 +1,4 @@
-import type { Workout } from '@cairnwell/core/entities';
+import { RECORDED_WORKOUT_TYPES, type Workout } from '@cairnwell/core/entities';
 import {
   formatDistance,
   formatDuration,
@@ -9,14 +9,19 @@ import {
   type DistanceUnit,
 } from '@cairnwell/core/movement';
 import type { ReactElement } from 'react';
-import { AdaptiveRow, Divider } from '@/design';
+import { AdaptiveRow, Divider, Typography } from '@/design';
 import { movementText } from '@/i18n/movement';
 import { Statistic } from '../Statistic';
 import { useDistanceUnit } from '../useDistanceUnit';
 
 export function WorkoutStatistics({ workout }: { workout: Workout }): ReactElement {
   const preferredUnit = useDistanceUnit();
-  const { distanceM, pausedSec } = workout;
+  const { distanceM, pausedSec, isDistancePartial } = workout;
+  const showsDistance =
+    distanceM !== null || RECORDED_WORKOUT_TYPES.some((type) => type === workout.type);
+  const distanceLabel = isDistancePartial
+    ? movementText.detail.partialDistance
+    : movementText.distance;
   const durationSec = getWorkoutDurationSec(workout);
 
   function renderInBothUnits(
@@ -35,9 +40,10 @@ export function WorkoutStatistics({ workout }: { workout: Workout }): ReactEleme
   return (
     <>
       <AdaptiveRow>
-        {renderInBothUnits(movementText.distance, (unit) =>
-          distanceM === null ? null : formatDistance(distanceM, unit),
-        )}
+        {showsDistance &&
+          renderInBothUnits(distanceLabel, (unit) =>
+            distanceM === null ? null : formatDistance(distanceM, unit),
+          )}
         <Statistic
           label={movementText.duration}
           value={formatStopwatch(durationSec)}
@@ -46,7 +52,10 @@ export function WorkoutStatistics({ workout }: { workout: Workout }): ReactEleme
           }
         />
       </AdaptiveRow>
-      {distanceM !== null && (
+      {isDistancePartial && (
+        <Typography variant="caption">{movementText.detail.partialNotice}</Typography>
+      )}
+      {distanceM !== null && !isDistancePartial && (
         <>
           <Divider />
           <AdaptiveRow>

@@ -1,14 +1,18 @@
-import { WORKOUT_TYPES, type Workout } from '@cairnwell/core/entities';
+import { WORKOUT_TYPES } from '@cairnwell/core/entities';
 import {
-  createWorkoutFields,
+  createWorkoutCorrection,
   createWorkoutFormInput,
   createWorkoutFormSchema,
+  isDistanceActivity,
+  type MergedWorkout,
+  type WorkoutFormOutput,
 } from '@cairnwell/core/movement';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { createRecord, patchRecord, useActiveSession, useToday } from '@/data';
+import { patchRecord, useToday, type RecordChange } from '@/data';
 import {
   ActionButton,
   AdaptiveRow,
@@ -20,39 +24,44 @@ import {
   Typography,
 } from '@/design';
 import { EntryDayNotice, useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
-import { scheduleWorkoutExport } from '@/features/health';
 import { commonText } from '@/i18n/common';
-import { movementText, workoutNames } from '@/i18n/movement';
-import { useServices } from '@/services';
+import { getWorkoutName, movementText, workoutNames } from '@/i18n/movement';
+import { strengthText } from '@/i18n/strength';
 import { useDistanceUnit } from '../useDistanceUnit';
+import { workoutIcons } from '../workoutTypes';
+import { confirmWorkout } from './confirmWorkout';
+import { useWorkoutCreation } from './useWorkoutCreation';
 
-export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
+export function WorkoutForm({ workout }: { workout?: MergedWorkout }): ReactElement {
   const text = movementText.entry;
-  const session = useActiveSession();
-  const services = useServices();
   const today = useToday();
   const unit = useDistanceUnit();
-  const { initialEntryTime } = useEntryDay();
-  const initialInput = createWorkoutFormInput(unit, workout);
+  const { earlierDate, initialEntryTime } = useEntryDay();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createWorkoutFormSchema(unit, Date.now, workout)),
-    defaultValues: { ...initialInput, startTime: initialInput.startTime ?? initialEntryTime },
+    defaultValues: {
+      ...createWorkoutFormInput(unit, workout),
+      ...(!workout && { startTime: initialEntryTime }),
+    },
   });
-  const closeForm = useDiscardGuard(formState.isDirty);
+  const [type, distance] = useWatch({ control, name: ['type', 'distance'] });
+  // In a new workout, the choice of a type alone is no input to lose.
+  const closeForm = useDiscardGuard(
+    Object.keys(formState.dirtyFields).some((name) => workout !== undefined || name !== 'type'),
+  );
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
+  const prepareWorkout = useWorkoutCreation();
+
+  async function prepareChange(fields: WorkoutFormOutput): Promise<RecordChange | null> {
+    if (!workout) return prepareWorkout(fields);
+    if (!(await confirmWorkout({ ...workout, ...fields }, unit))) return null;
+    return patchRecord('workout', workout.id, createWorkoutCorrection(workout, fields));
+  }
 
   const submitForm = handleSubmit(async (fields) => {
-    const id = workout?.id ?? services.system.createId();
-    const change = workout
-      ? patchRecord('workout', id, fields)
-      : createRecord(
-          'workout',
-          createWorkoutFields({ ...fields, pauses: [] }, fields.utcOffsetMinutes),
-          id,
-        );
-    // Scheduled first, so that termination after the save cannot lose the copy.
-    if (!workout) await scheduleWorkoutExport(session, services, id);
-    await saveAndClose([change], { message: movementText.formatSaved(fields.type) });
+    const change = await prepareChange(fields);
+    if (change)
+      await saveAndClose([change], { message: movementText.formatSaved(getWorkoutName(fields)) });
   });
 
   return (
@@ -68,6 +77,20 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
           label={text.type}
           options={WORKOUT_TYPES.map((value) => ({ value, label: workoutNames[value] }))}
         />
+        {type === 'other' && (
+          <FormTextField control={control} name="activityName" label={text.activityName} />
+        )}
+        {type === 'strength' && !workout && (
+          <ActionButton
+            label={strengthText.logSets}
+            icon={workoutIcons.strength}
+            variant="tonal"
+            size="compact"
+            onPress={() =>
+              router.replace({ pathname: '/movement/strength', params: { date: earlierDate } })
+            }
+          />
+        )}
         <AdaptiveRow>
           <FormTextField
             control={control}
@@ -76,13 +99,15 @@ export function WorkoutForm({ workout }: { workout?: Workout }): ReactElement {
             unit={text.minutesUnit}
             inputMode="numeric"
           />
-          <FormTextField
-            control={control}
-            name="distance"
-            label={text.distance}
-            unit={unit}
-            inputMode="decimal"
-          />
+          {(isDistanceActivity(type) || distance !== '') && (
+            <FormTextField
+              control={control}
+              name="distance"
+              label={text.distance}
+              unit={unit}
+              inputMode="decimal"
+            />
+          )}
         </AdaptiveRow>
       </SurfaceCard>
       <SurfaceCard>

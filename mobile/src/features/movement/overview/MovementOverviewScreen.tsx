@@ -9,7 +9,9 @@ import {
   ActionButton,
   AdaptiveRow,
   LoadingIndicator,
+  MenuRow,
   NoticeBanner,
+  RowGroup,
   ScreenLayout,
   StatusMessage,
   SurfaceCard,
@@ -17,21 +19,27 @@ import {
 } from '@/design';
 import { FutureEntryRows, runRefreshListeners } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
-import { movementText, recordingText } from '@/i18n/movement';
+import { movementText, recordingText, stepText } from '@/i18n/movement';
+import { strengthText } from '@/i18n/strength';
 import { useServices } from '@/services';
-import { useRecordingStatusText } from '../recording/useRecorder';
 import { useDistanceUnit } from '../useDistanceUnit';
+import { useWorkoutInProgress } from '../useWorkoutInProgress';
+import { workoutIcons } from '../workoutTypes';
 import { ActivityCard } from './ActivityCard';
+import { TargetCard } from './TargetCard';
+import { TargetSheet } from './TargetSheet';
 import { WeekCard } from './WeekCard';
 
 function MovementActions(): ReactElement {
-  const statusText = useRecordingStatusText();
-  const openRecorder = (): void => router.navigate('/movement/record');
-  if (statusText) {
+  const workoutInProgress = useWorkoutInProgress();
+  if (workoutInProgress) {
     return (
       <>
-        <NoticeBanner icon={Timer} message={statusText} />
-        <ActionButton label={recordingText.openWorkout} onPress={openRecorder} />
+        <NoticeBanner icon={Timer} message={workoutInProgress.statusText} />
+        <ActionButton
+          label={recordingText.openWorkout}
+          onPress={() => router.navigate(workoutInProgress.href)}
+        />
       </>
     );
   }
@@ -46,7 +54,7 @@ function MovementActions(): ReactElement {
         label={movementText.record}
         accessibilityLabel={movementText.recordWorkout}
         icon={Play}
-        onPress={openRecorder}
+        onPress={() => router.navigate('/movement/record')}
       />
     </AdaptiveRow>
   );
@@ -58,6 +66,7 @@ export function MovementOverviewScreen(): ReactElement {
   const { crashReporter } = useServices();
   const { records, isLoading } = useRecords('workout');
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isEditingTarget, setIsEditingTarget] = useState(false);
 
   function refreshData(): void {
     setIsRefreshing(true);
@@ -80,12 +89,28 @@ export function MovementOverviewScreen(): ReactElement {
           <>
             <FutureEntryRows entity="workout" />
             <ActivityCard />
+            <TargetCard onEdit={() => setIsEditingTarget(true)} />
+            <RowGroup>
+              <MenuRow
+                icon={workoutIcons.walk}
+                color="movement"
+                title={stepText.history}
+                onPress={() => router.navigate('/movement/steps')}
+              />
+              <MenuRow
+                icon={workoutIcons.strength}
+                color="movement"
+                title={strengthText.yourExercises}
+                onPress={() => router.navigate('/movement/exercises')}
+              />
+            </RowGroup>
           </>
         }
         emptyContent={isLoading ? <LoadingIndicator /> : emptyMessage}
         onRefresh={refreshData}
         isRefreshing={isRefreshing}
       />
+      {isEditingTarget && <TargetSheet onClose={() => setIsEditingTarget(false)} />}
     </ScreenLayout>
   );
 }

@@ -1,11 +1,12 @@
-import type { Workout } from '@cairnwell/core/entities';
 import {
   calculateWorkoutTotals,
+  findWeeklyTarget,
   formatDistance,
   formatDuration,
   getWorkoutDate,
   getWorkoutDurationSec,
   type DistanceUnit,
+  type MergedWorkout,
   type WorkoutWeek,
 } from '@cairnwell/core/movement';
 import {
@@ -19,9 +20,11 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProfile, useRecords } from '@/data';
 import { MenuRow, RowGroup, spaces, Typography, useIsStackedLayout } from '@/design';
 import { joinDetails } from '@/i18n/common';
-import { movementText, workoutNames } from '@/i18n/movement';
+import { formatSourceNames, getWorkoutName, movementText, targetText } from '@/i18n/movement';
+import { formatWorkoutDistance } from '../formatWorkoutFigures';
 import { workoutIcons } from '../workoutTypes';
 import { WeekBars } from './WeekBars';
 
@@ -40,15 +43,16 @@ function WorkoutListItem({
   workout,
   unit,
   today,
-}: DisplayProps & { workout: Workout }): ReactElement {
-  const { id, type, start, utcOffsetMinutes, distanceM, sourceLabel } = workout;
+}: DisplayProps & { workout: MergedWorkout }): ReactElement {
+  const { id, type, start, utcOffsetMinutes, sourceLabel, records, original } = workout;
+  const sourceNames = records.length > 1 ? formatSourceNames(records) : sourceLabel;
   const time = `${formatCompactDate(getWorkoutDate(workout), today)}, ${toLocalTime(start, utcOffsetMinutes)}`;
   return (
     <MenuRow
       icon={workoutIcons[type]}
       color="movement"
-      title={joinDetails(workoutNames[type], distanceM ? formatDistance(distanceM, unit) : null)}
-      subtitle={joinDetails(time, sourceLabel)}
+      title={joinDetails(getWorkoutName(workout), formatWorkoutDistance(workout, unit))}
+      subtitle={joinDetails(time, sourceNames, original && movementText.edited)}
       value={formatDuration(getWorkoutDurationSec(workout))}
       onPress={() => router.navigate({ pathname: '/movement/workout', params: { id } })}
     />
@@ -62,6 +66,10 @@ export function WeekCard({
 }: DisplayProps & { week: WorkoutWeek }): ReactElement {
   const isStacked = useIsStackedLayout();
   const { workoutCount, durationSec, distanceM } = calculateWorkoutTotals(week.workouts);
+  const { records: goalChanges } = useRecords('goalChange');
+  const target = targetText.formatTarget(
+    findWeeklyTarget(useProfile(), goalChanges, week.weekStart),
+  );
   return (
     <RowGroup>
       <View style={styles.header}>
@@ -76,6 +84,7 @@ export function WeekCard({
               distanceM ? formatDistance(distanceM, unit, 1) : null,
             )}
           </Typography>
+          {target !== null && <Typography variant="caption">{target}</Typography>}
         </View>
         {!isStacked && <WeekBars {...week} />}
       </View>

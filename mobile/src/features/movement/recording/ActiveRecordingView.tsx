@@ -17,7 +17,9 @@ import { useSaveChanges } from '@/features/common';
 import { exportDueWorkouts, queueWorkoutExport } from '@/features/health';
 import { movementText, recordingText, workoutNames } from '@/i18n/movement';
 import { useServices } from '@/services';
+import { confirmWorkout } from '../entry/confirmWorkout';
 import { RouteMapCard } from '../RouteMapCard';
+import { useDistanceUnit } from '../useDistanceUnit';
 import { LocationNotice } from './LocationNotice';
 import { RecordingReadout } from './RecordingReadout';
 import { useRecorderCommand } from './useRecorder';
@@ -25,6 +27,7 @@ import { useRecorderCommand } from './useRecorder';
 export function ActiveRecordingView({ recording }: { recording: Recording }): ReactElement {
   const session = useActiveSession();
   const services = useServices();
+  const unit = useDistanceUnit();
   const runCommand = useRecorderCommand();
   const saveOnce = useSaveChanges({ once: true });
   const { id, type, points, wasInterrupted } = recording;
@@ -32,13 +35,18 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
 
   async function finishWorkout(): Promise<void> {
     const workout = completeRecording(recording, Date.now());
+    const fields = createWorkoutFields(workout, recording.utcOffsetMinutes);
+    if (!(await confirmWorkout(fields, unit))) return;
     // The recording's id makes this idempotent if the app ends before the recording is cleared.
-    const changes = [
-      insertRecord('workout', id, createWorkoutFields(workout, recording.utcOffsetMinutes)),
-    ];
+    const changes = [insertRecord('workout', id, fields)];
     if (workout.route.length > 0)
       changes.push(insertRecord('workoutRoute', id, { points: [...workout.route] }));
-    if (!(await saveOnce(changes, { message: movementText.formatSaved(type), canUndo: false })))
+    if (
+      !(await saveOnce(changes, {
+        message: movementText.formatSaved(workoutNames[type]),
+        canUndo: false,
+      }))
+    )
       return;
     router.replace({ pathname: '/movement/workout', params: { id } });
     await queueWorkoutExport(session.store, id, workout.pauses).catch(

@@ -1,4 +1,5 @@
 import type { RecordedWorkoutKind } from '@cairnwell/core/entities';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActiveSession } from '@/data';
@@ -11,6 +12,7 @@ import {
   SurfaceCard,
 } from '@/design';
 import { movementText, recordingText } from '@/i18n/movement';
+import { strengthText } from '@/i18n/strength';
 import { WORKOUT_TYPE_OPTIONS, workoutIcons } from '../workoutTypes';
 import { ActiveRecordingView } from './ActiveRecordingView';
 import { LocationNotice } from './LocationNotice';
@@ -19,15 +21,29 @@ import { useRecorderCommand, useRecorderState, useRecording } from './useRecorde
 function RecordingSetup(): ReactElement {
   const { account } = useActiveSession();
   const runCommand = useRecorderCommand();
-  const [type, setType] = useState<RecordedWorkoutKind>('walk');
+  const [type, setType] = useState<RecordedWorkoutKind | 'strength'>('walk');
+  const isStrength = type === 'strength';
+
+  async function startWorkout(): Promise<void> {
+    if (type === 'strength') router.replace('/movement/strength');
+    else await runCommand((recorder) => recorder.startWorkout(account.id, type));
+  }
+
   return (
     <ScreenLayout
       title={movementText.recordWorkout}
       footer={
-        <ActionButton
-          label={recordingText.formatStart(type)}
-          onPress={() => runCommand((recorder) => recorder.startWorkout(account.id, type))}
-        />
+        <>
+          <ActionButton
+            label={movementText.addByHand}
+            variant="plain"
+            onPress={() => router.replace('/movement/entry')}
+          />
+          <ActionButton
+            label={isStrength ? strengthText.start : recordingText.formatStart(type)}
+            onPress={startWorkout}
+          />
+        </>
       }
     >
       <OptionGroup
@@ -37,9 +53,13 @@ function RecordingSetup(): ReactElement {
         value={type}
         onChange={setType}
       />
-      <LocationNotice />
+      {!isStrength && <LocationNotice />}
       <SurfaceCard style={styles.card}>
-        <StatusMessage icon={workoutIcons[type]} color="movement" {...recordingText.ready} />
+        <StatusMessage
+          icon={workoutIcons[type]}
+          color="movement"
+          {...(isStrength ? strengthText : recordingText).ready}
+        />
       </SurfaceCard>
     </ScreenLayout>
   );

@@ -1,0 +1,1 @@
+export { ExerciseListScreen as default } from '@/features/movement';

@@ -1,0 +1,1 @@
+export { StepHistoryScreen as default } from '@/features/movement';

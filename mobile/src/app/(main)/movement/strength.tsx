@@ -1,0 +1,1 @@
+export { StrengthSessionScreen as default } from '@/features/movement';
