@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { HealthAccessPrompt, useHealthStatus } from '@/features/health';
+import { CameraExplainer } from '@/features/scan/CameraExplainer';
 import { PermissionExplainer } from '@/features/speak/PermissionExplainer';
 
 jest.mock('@/features/health/useHealthActions', () => ({
@@ -12,7 +13,7 @@ jest.mock('@/features/health/useHealthActions', () => ({
 
 const isIos = Platform.OS === 'ios';
 
-function expectButtons(names: string[]) {
+function expectButtons(names: (string | RegExp)[]) {
   expect(screen.getAllByRole('button')).toHaveLength(names.length);
   for (const name of names) expect(screen.getByRole('button', { name })).toBeTruthy();
 }
@@ -22,6 +23,16 @@ test('on iOS, the microphone explainer leads only to the system prompt', async (
     index: () => <PermissionExplainer onContinue={jest.fn()} onTypeInstead={jest.fn()} />,
   });
   expectButtons(isIos ? ['Continue'] : ['Back', 'Continue', 'Type instead']);
+});
+
+test.each([
+  ['undetermined', !isIos],
+  ['denied', true],
+])('with camera access=%s, canDecline=%p', async (access, canDecline) => {
+  await renderRouter({
+    index: () => <CameraExplainer access={access} onEnableCamera={jest.fn()} onTypeNumber={jest.fn()} />,
+  });
+  expectButtons(canDecline ? ['Back', access === 'denied' ? /settings/i : 'Continue', 'Type the number'] : ['Continue']);
 });
 
 test.each([

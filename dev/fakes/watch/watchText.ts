@@ -11,8 +11,8 @@ export function describeDose(state: WatchState, now: Timestamp): WidgetContent |
   const times = getDoseTimes(state);
   const takenDoses = listTakenDoses(state);
   if (snapshot?.medication && !times) {
-    const value = describeTakenToday(takenDoses, toLocalDate(now)) ?? 'Dose logged';
-    return { value, detail: 'Open Cairnwell on your iPhone to update.' };
+    const content = describeTakenToday(takenDoses, toLocalDate(now)) ?? { value: 'Dose logged' };
+    return { ...content, detail: 'Open Cairnwell on your iPhone to update.' };
   }
   return snapshot && describeMedication(snapshot, now, times, takenDoses);
 }

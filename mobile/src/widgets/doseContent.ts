@@ -19,9 +19,10 @@ import type { WidgetContent } from './widgetModel';
 export function describeTakenToday(
   doses: readonly TakenDose[],
   today: LocalDate,
-): string | undefined {
+): WidgetContent | undefined {
   const dose = doses.findLast(({ date }) => date === today);
-  return dose && medicationText.schedule.formatTakenToday(dose.time);
+  const text = medicationText.schedule;
+  return dose && { title: text.doseTitle, value: text.formatTakenToday(dose.time) };
 }
 
 /**
@@ -37,14 +38,13 @@ export function describeMedication(
   const { medication, treatment } = snapshot;
   if (!medication && !treatment) return null;
   const today = toLocalDate(now);
-  const takenText = describeTakenToday(takenDoses, today);
+  const takenContent = describeTakenToday(takenDoses, today);
   const hasEnded = !findMedicineOnDate(snapshot, today);
   if (!times || hasEnded) {
     const endReason = hasEnded ? treatment?.endReason : null;
-    const value = takenText ?? (endReason && companionText.endReasons[endReason]);
-    return value
-      ? { value, detail: companionText.nonePlannedNote }
-      : { value: companionText.nonePlanned };
+    const detail = companionText.nonePlannedNote;
+    if (takenContent) return { ...takenContent, detail };
+    return endReason ? { value: companionText.endReasons[endReason], detail } : { value: companionText.nonePlanned };
   }
 
   const { dueAt, overdueAt, skippedDate, reminderTimes } = times;
@@ -54,7 +54,7 @@ export function describeMedication(
   const dueTime = toLocalTime(dueAt);
   const value = `${formatCompactDate(dueDate, today)}, ${dueTime}`;
   if (now >= dueAt) return { value, detail: companionText.due };
-  if (takenText) return { value: takenText, detail: companionText.formatNextDose(value) };
+  if (takenContent) return { ...takenContent, detail: companionText.formatNextDose(value) };
   if (skippedDate) {
     const detail = text.formatSkippedNote(
       formatDayAndMonth(skippedDate, today),

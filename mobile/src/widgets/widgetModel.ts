@@ -4,6 +4,8 @@ import { WIDGET_CATALOGUE, type WidgetKind } from './widgetCatalogue';
 
 /** An absent field is omitted, never null or undefined: iOS stores it in a property list. */
 export interface WidgetContent {
+  /** Replaces the catalogue's title. */
+  title?: string;
   value: string;
   detail?: string;
   /** From 0 to 1. */
@@ -24,7 +26,7 @@ export function createWidgetModel(
   content: WidgetContent & Pick<WidgetModel, 'updatedLabel'>,
   path: string = kind,
 ): WidgetModel {
-  const { title } = WIDGET_CATALOGUE[kind];
+  const title = content.title ?? WIDGET_CATALOGUE[kind].title;
   const lines = [title, content.value, content.detail, content.updatedLabel];
   return {
     ...content,

@@ -20,11 +20,11 @@ function Card(props: { title: string; color: ColorName; children: ReactNode }): 
 function DoseCard({ state, now, openPage }: WatchPageProps): ReactElement | null {
   const content = describeDose(state, now);
   if (!content) return null;
-  const { value, detail } = content;
+  const { title = 'Next dose', value, detail } = content;
   const medicine =
     state.snapshot.medication && findMedicineOnDate(state.snapshot, toLocalDate(now));
   return (
-    <Card title="Next dose" color="medication">
+    <Card title={title} color="medication">
       <strong>{value}</strong>
       {detail && <p>{detail}</p>}
       {medicine && (

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ActionButton, NoticeBanner, ScreenLayout, StatusMessage, SurfaceCard } from '@/design';
+import { canSkipSystemPrompt } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { scanText } from '@/i18n/scan';
 
@@ -28,15 +29,17 @@ export function CameraExplainer({
   progress,
 }: CameraExplainerProps): ReactElement {
   const isFirstUse = access === 'undetermined';
+  const canDecline = !isFirstUse || canSkipSystemPrompt();
   const privacyMessage =
     Platform.OS === 'android' ? `${scanText.privacy} ${scanText.androidPrivacy}` : scanText.privacy;
   return (
     <ScreenLayout
       title={scanText.title}
+      onBack={canDecline ? undefined : null}
       footer={
         <>
           <ActionButton label={ACTION_LABELS[access]} onPress={onEnableCamera} />
-          <ActionButton label={scanText.typeNumber} variant="outlined" onPress={onTypeNumber} />
+          {canDecline && <ActionButton label={scanText.typeNumber} variant="outlined" onPress={onTypeNumber} />}
         </>
       }
     >

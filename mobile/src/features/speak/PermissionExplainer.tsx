@@ -1,8 +1,8 @@
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { ActionButton, NoticeBanner, ScreenLayout, StatusMessage, SurfaceCard } from '@/design';
+import { canSkipSystemPrompt } from '@/features/common';
 import { speakText } from '@/i18n/speak';
 
 interface PermissionExplainerProps {
@@ -15,8 +15,7 @@ export function PermissionExplainer({
   onTypeInstead,
 }: PermissionExplainerProps): ReactElement {
   const text = speakText.explainer;
-  // App Review guideline 5.1.1(iv): an explanation must lead only to the system prompt.
-  const canDecline = Platform.OS !== 'ios';
+  const canDecline = canSkipSystemPrompt();
   return (
     <ScreenLayout
       title={speakText.title}

@@ -94,7 +94,7 @@ describe.each([
     ['medication', '03-10T11:00', { doses: skippedDoses }, 'Next dose|Dose skipped|Skipped on 8 March. Next reminder 15 March, 20:00|Updated 8 Mar, 11:00'],
     ['medication', '03-13T23:59', { doses: loggedDoses }, 'Next dose|Mon 15 Mar, 20:00|Updated 8 Mar, 11:00'],
     ['medication', '03-14T00:00', { doses: loggedDoses }, 'Next dose|Tomorrow, 20:00|Updated 8 Mar, 11:00'],
-    ['medication', '03-08T23:59', { doses: loggedDoses }, 'Next dose|Taken today, 09:00|Next: Mon 15 Mar, 20:00|Updated 11:00'],
+    ['medication', '03-08T23:59', { doses: loggedDoses }, 'Dose|Taken today, 09:00|Next: Mon 15 Mar, 20:00|Updated 11:00'],
     ['medication', '03-09T00:00', { doses: loggedDoses }, 'Next dose|Mon 15 Mar, 20:00|Updated 8 Mar, 11:00'],
     ['medication', '03-08T11:00', { plans: createEndedPlans('2027-03-02', 'paused') }, 'Next dose|Paused|No further dose is planned|Updated 11:00'],
     ['medication', '03-21T00:00', { plans: createEndedPlans('2027-03-20', 'finished') }, 'Next dose|Finished|No further dose is planned|Updated 8 Mar, 11:00'],

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { subscribeToResume } from '@/data';
 import { useServices, type PermissionService, type PermissionStatus } from '@/services';
 
@@ -45,4 +46,9 @@ export function useDevicePermission(service: PermissionService): DevicePermissio
     refreshStatus,
     requestPermission: () => adoptStatus(service.requestPermission()),
   };
+}
+
+/** App Review guideline 5.1.1(iv): on iOS, an explanation must lead only to the system prompt. */
+export function canSkipSystemPrompt(): boolean {
+  return Platform.OS !== 'ios';
 }
