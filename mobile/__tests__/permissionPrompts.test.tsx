@@ -30,9 +30,15 @@ test.each([
   ['denied', true],
 ])('with camera access=%s, canDecline=%p', async (access, canDecline) => {
   await renderRouter({
-    index: () => <CameraExplainer access={access} onEnableCamera={jest.fn()} onTypeNumber={jest.fn()} />,
+    index: () => (
+      <CameraExplainer access={access} onEnableCamera={jest.fn()} onTypeNumber={jest.fn()} />
+    ),
   });
-  expectButtons(canDecline ? ['Back', access === 'denied' ? /settings/i : 'Continue', 'Type the number'] : ['Continue']);
+  expectButtons(
+    canDecline
+      ? ['Back', access === 'denied' ? /settings/i : 'Continue', 'Type the number']
+      : ['Continue'],
+  );
 });
 
 test.each([

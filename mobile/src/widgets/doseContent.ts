@@ -44,7 +44,9 @@ export function describeMedication(
     const endReason = hasEnded ? treatment?.endReason : null;
     const detail = companionText.nonePlannedNote;
     if (takenContent) return { ...takenContent, detail };
-    return endReason ? { value: companionText.endReasons[endReason], detail } : { value: companionText.nonePlanned };
+    return endReason
+      ? { value: companionText.endReasons[endReason], detail }
+      : { value: companionText.nonePlanned };
   }
 
   const { dueAt, overdueAt, skippedDate, reminderTimes } = times;

@@ -72,7 +72,10 @@ test.each([
       accuracyM: index ? accuracyM : 10,
     }));
   // After 100 s without signal, these fixes are misplaced: three are accepted, then retracted.
-  for (const [gapIndex, misplacedCount] of [[300, 3], [100, 1]]) {
+  for (const [gapIndex, misplacedCount] of [
+    [300, 3],
+    [100, 1],
+  ]) {
     const misplacedFixes = fixes
       .slice(gapIndex + 100, gapIndex + 100 + misplacedCount)
       .map((fix) => ({ ...fix, longitude: -0.16 + (450 * speedMPerSec) / 69_220, accuracyM: 30 }));

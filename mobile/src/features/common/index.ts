@@ -3,7 +3,11 @@ export { SimpleTrackerCard } from './cards/SimpleTrackerCard';
 export { TrackerCard } from './cards/TrackerCard';
 export { openAppSettings } from './device/openAppSettings';
 export { reportActionFailure } from './device/reportActionFailure';
-export { canSkipSystemPrompt, useDevicePermission, type DevicePermission } from './device/useDevicePermission';
+export {
+  canSkipSystemPrompt,
+  useDevicePermission,
+  type DevicePermission,
+} from './device/useDevicePermission';
 export { useDeviceStatus, type DeviceStatusSource } from './device/useDeviceStatus';
 export { ChipScroller } from './forms/ChipScroller';
 export { confirmDiscard } from './forms/confirmDiscard';

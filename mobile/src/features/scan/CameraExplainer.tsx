@@ -39,7 +39,9 @@ export function CameraExplainer({
       footer={
         <>
           <ActionButton label={ACTION_LABELS[access]} onPress={onEnableCamera} />
-          {canDecline && <ActionButton label={scanText.typeNumber} variant="outlined" onPress={onTypeNumber} />}
+          {canDecline && (
+            <ActionButton label={scanText.typeNumber} variant="outlined" onPress={onTypeNumber} />
+          )}
         </>
       }
     >
