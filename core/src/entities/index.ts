@@ -121,12 +121,7 @@ export {
   type WeeklyNote,
 } from './schemas/progress';
 export { supplyPackSchema, type SupplyPack } from './schemas/supply';
-export {
-  customSymptomSchema,
-  symptomEntrySchema,
-  type CustomSymptom,
-  type SymptomEntry,
-} from './schemas/symptom';
+export { symptomEntrySchema, type CustomSymptom, type SymptomEntry } from './schemas/symptom';
 export { vitalReadingSchema, type VitalReading } from './schemas/vitalReading';
 export { waterEntrySchema, type WaterEntry } from './schemas/water';
 export { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';

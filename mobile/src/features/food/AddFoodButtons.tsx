@@ -41,10 +41,6 @@ function AddFoodButton({
   );
 }
 
-function SpeakButton(props: AddFoodButtonProps): ReactElement {
-  return <AddFoodButton {...props} method="speak" />;
-}
-
 export function AddFoodButtons(props: AddFoodButtonProps): ReactElement {
   return (
     <View style={styles.row}>

@@ -6,12 +6,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { deleteRecord, putRecord } from '@/data';
 import { NoticeBanner, requestConfirmation, Typography } from '@/design';
-import { useSaveChanges } from '@/features/common';
+import { useSaveChanges, FormSheet } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { useServices } from '@/services';
 import { formatAmountInput } from '../formatting';
-import { FormSheet } from '@/features/common';
 import { ProductCredit } from '../product/ProductCredit';
 import { LabelFields } from './LabelFields';
 

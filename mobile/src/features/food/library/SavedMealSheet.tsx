@@ -5,10 +5,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord } from '@/data';
 import { FieldFrame, FormTextField } from '@/design';
-import { useSaveChanges } from '@/features/common';
+import { useSaveChanges, FormSheet } from '@/features/common';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
-import { FormSheet } from '@/features/common';
 import { MealItemList } from '../portion/MealItemList';
 
 interface SavedMealSheetProps {
