@@ -6,7 +6,6 @@ export {
   formatSpeed,
   formatStopwatch,
   getDistanceUnit,
-  METRES_PER_UNIT,
   type DistanceUnit,
 } from './display';
 export { appendFixes, MAX_FIX_ACCURACY_M, type LocationFix } from './fixFilter';
