@@ -4,13 +4,15 @@ export const REPORT_PERIODS = [30, 90, 365, 'all'] as const;
 /** A number of days, or the whole history. */
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
-const REPORT_SECTION_NAMES = ['questions', 'plan', 'weight', 'symptoms', 'doses', 'notes'] as const;
+const REPORT_SECTION_NAMES = ['questions', 'plan', 'otherMedicines', 'weight', 'readings', 'symptoms', 'doses', 'notes'] as const;
 export type ReportSectionName = (typeof REPORT_SECTION_NAMES)[number];
 
 const SECTION_TRACKERS: Record<ReportSectionName, Tracker> = {
   questions: 'medication',
   plan: 'medication',
+  otherMedicines: 'otherMedicines',
   weight: 'weight',
+  readings: 'readings',
   doses: 'medication',
   symptoms: 'wellbeing',
   notes: 'wellbeing',
@@ -32,7 +34,9 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   includedSections: {
     questions: true,
     plan: true,
+    otherMedicines: true,
     weight: true,
+    readings: true,
     doses: true,
     symptoms: true,
     notes: false,

@@ -8,30 +8,24 @@ import {
 } from '../forms';
 import type { EntryTime, Timestamp } from '../time';
 import { formatVitalFigure, type VitalKind } from './display';
+import { VITAL_RANGES, type VitalField } from './ranges';
 import type { VitalEntry } from './readings';
 
-/** These bounds catch typing and unit mistakes. They say nothing about health. */
-const NUMBER_FIELDS = {
-  systolic: { min: 40, max: 300, message: 'Enter a whole number from 40 to 300.' },
-  diastolic: { min: 20, max: 200, message: 'Enter a whole number from 20 to 200.' },
-  pulse: { min: 20, max: 250, message: 'Enter a whole number from 20 to 250.' },
-  glucose: { min: 0.5, max: 50, message: 'Enter it in mmol/L, from 0.5 to 50, not in mg/dL.' },
-  hba1c: {
-    min: 16,
-    max: 250,
-    message: 'Enter it in mmol/mol, a whole number from 16 to 250, not as a percentage.',
-  },
-};
-type NumberField = keyof typeof NUMBER_FIELDS;
+function formatRangeError(field: VitalField): string {
+  const range = `from ${VITAL_RANGES[field].min} to ${VITAL_RANGES[field].max}`;
+  if (field === 'glucose') return `Enter it in mmol/L, ${range}, not in mg/dL.`;
+  if (field === 'hba1c') return `Enter it in mmol/mol, a whole number ${range}, not as a percentage.`;
+  return `Enter a whole number ${range}.`;
+}
 
-export interface VitalFormValues extends Record<NumberField, string> {
+export interface VitalFormValues extends Record<VitalField, string> {
   kind: VitalKind;
   glucoseTiming: VitalReading['glucoseTiming'];
   entryTime: EntryTime | null;
   note: string;
 }
 
-function getStoredNumbers(reading?: VitalReading): Partial<Record<NumberField, number | null>> {
+function getStoredNumbers(reading?: VitalReading): Partial<Record<VitalField, number | null>> {
   if (!reading) return {};
   const { kind, value, diastolicMmHg, pulseBpm } = reading;
   return kind === 'bloodPressure'
@@ -39,7 +33,7 @@ function getStoredNumbers(reading?: VitalReading): Partial<Record<NumberField, n
     : { [kind]: value };
 }
 
-function formatStoredNumber(field: NumberField, reading?: VitalReading): string {
+function formatStoredNumber(field: VitalField, reading?: VitalReading): string {
   const value = getStoredNumbers(reading)[field];
   return reading && value ? formatVitalFigure(reading.kind, { value, diastolicMmHg: null }) : '';
 }
@@ -70,8 +64,9 @@ export function createVitalFormSchema(
   getNow: () => Timestamp,
   reading?: VitalReading,
 ): z.ZodType<VitalEntry, VitalFormValues> {
-  function createNumberSchema(field: NumberField): z.ZodType<number, string> {
-    const { min, max, message } = NUMBER_FIELDS[field];
+  function createNumberSchema(field: VitalField): z.ZodType<number, string> {
+    const { min, max } = VITAL_RANGES[field];
+    const message = formatRangeError(field);
     const rangeSchema = (field === 'glucose' ? z.number() : z.int()).min(min).max(max);
     const storedValue = getStoredNumbers(reading)[field];
     if (!storedValue) return createTypedNumberSchema(rangeSchema, message);

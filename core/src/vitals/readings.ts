@@ -39,7 +39,9 @@ export function correctVital(
 }
 
 /** Systolic and diastolic pressure are summarised separately. */
-export interface VitalSummary extends Record<'average' | 'lowest' | 'highest', VitalValues> {
+export interface VitalSummary extends Record<'lowest' | 'highest', VitalValues> {
+  /** Null for HbA1c, each result of which already covers months. */
+  average: VitalValues | null;
   count: number;
   latest: VitalReading;
 }
@@ -57,7 +59,7 @@ export function summarizeVitals(readings: readonly VitalReading[]): VitalSummary
   return {
     count: readings.length,
     latest,
-    average: aggregateValues(mean),
+    average: latest.kind === 'hba1c' ? null : aggregateValues(mean),
     lowest: aggregateValues((items) => min(items)),
     highest: aggregateValues((items) => max(items)),
   };

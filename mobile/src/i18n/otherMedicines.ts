@@ -1,5 +1,5 @@
 import type { MedicineSchedule } from '@cairnwell/core/entities';
-import { formatCount } from './common';
+import { formatCount, joinLabelParts } from './common';
 
 const UNIT_NAMES: Record<MedicineSchedule['unit'], string> = {
   mg: 'mg',
@@ -106,6 +106,16 @@ export const otherMedicinesText = {
         ? 'Its schedule and reminders will be removed.'
         : `This also removes its ${formatCount(doseCount, 'logged dose')}. A stopped medicine keeps its history.`,
     formatRemoved: (name: string): string => `${name} removed`,
+  },
+  report: {
+    caption: 'Doses are those logged in this period. A dose that was not logged may still have been taken.',
+    dates: 'Dates',
+    counts: 'Doses',
+    formatCounts: (takenCount: number, skippedCount: number): string =>
+      takenCount + skippedCount === 0
+        ? 'None logged'
+        : joinLabelParts(`${takenCount} taken`, skippedCount > 0 && `${skippedCount} skipped`),
+    empty: 'No other medicines recorded in this period.',
   },
   dose: {
     addTitle: 'Log a dose',

@@ -40,6 +40,13 @@ export const readingsText = {
     `systolic ${systolic}, diastolic ${diastolic}`,
   formatChartSummary: (name: string, count: number, range: string, latest: string): string =>
     `${name} chart. ${formatCount(count, 'reading')}: ${range}. The latest is ${latest}.`,
+  report: {
+    latest: 'Latest',
+    details: 'Details',
+    formatRange: (range: string): string => `Lowest to highest: ${range}`,
+    formatLatestRows: (count: number): string => `The latest ${count} readings`,
+    empty: 'No readings recorded in this period.',
+  },
   form: {
     editTitle: 'Edit reading',
     systolic: 'Top (systolic)',

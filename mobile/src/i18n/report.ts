@@ -4,7 +4,9 @@ import { formatCount } from './common';
 export const reportSectionNames: Record<ReportSectionName, string> = {
   questions: 'Questions',
   plan: 'Plan',
+  otherMedicines: 'Other medicines',
   weight: 'Weight',
+  readings: 'Readings',
   doses: 'Doses',
   symptoms: 'Symptoms',
   notes: 'Notes',
@@ -36,7 +38,7 @@ export const reportText = {
   formatShowMore: (count: number): string => `Show ${formatCount(count, 'more row')}`,
   emptyTitle: 'Nothing to include',
   noSections: 'Choose at least one section above.',
-  noTrackers: 'Turn on Medication, Weight or Wellbeing in Settings to make a summary.',
+  noTrackers: 'Turn on a tracker such as Medication or Weight in Settings to make a summary.',
   documentTitle: 'Health summary',
   formatPeriod: (startDate: string | undefined, endDate: string): string =>
     `${startDate ?? 'All records'} to ${endDate}`,

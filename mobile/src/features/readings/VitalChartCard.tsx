@@ -34,7 +34,7 @@ export function VitalChartCard({ kind, range }: VitalChartCardProps): ReactEleme
         detail={formatRelativeDateTime(latest.measuredAt, today, latest.utcOffsetMinutes)}
       />
       <TimeSeriesChart {...createVitalChart(readings, summary, today, startDate)} />
-      {count > 1 && kind !== 'hba1c' && (
+      {count > 1 && average && (
         <Typography variant="caption">
           {readingsText.formatAverage(count)}: {formatVital(kind, average)}
         </Typography>

@@ -4,7 +4,7 @@ import {
   getReadingDate,
 } from '@cairnwell/core/measurements';
 import { listAvailableSections, type ReportOptions } from '@cairnwell/core/report';
-import { toLocalDate } from '@cairnwell/core/time';
+import { addDays, toLocalDate } from '@cairnwell/core/time';
 import { useDateOfBirth, useNow, useProfile, useRecords } from '@/data';
 import {
   createProviderChangeDocument,
@@ -32,8 +32,13 @@ export function useSummaryDocument({
   const checkins = useRecords('wellbeingCheckin', { startDate });
   const symptomEntries = useRecords('symptomEntry', { startDate });
   const customSymptoms = useRecords('customSymptom');
-  if (doses.isLoading || readings.isLoading || checkins.isLoading || symptomEntries.isLoading)
-    return null;
+  const medicineSchedules = useRecords('medicineSchedule');
+  const medicineDoses = useRecords('medicineDose', {
+    startDate: startDate && addDays(startDate, -1),
+  });
+  const vitals = useRecords('vitalReading', { startDate });
+  const logs = [doses, readings, checkins, symptomEntries, medicineDoses, vitals];
+  if (logs.some(({ isLoading }) => isLoading)) return null;
   const allWeights = filterReadingsByKind(readings.records, 'weight');
   const sources = {
     now,
@@ -51,6 +56,9 @@ export function useSummaryDocument({
     checkins: checkins.records,
     symptomEntries: symptomEntries.records,
     customSymptoms: customSymptoms.records,
+    medicineSchedules: medicineSchedules.records,
+    medicineDoses: medicineDoses.records,
+    vitals: vitals.records,
   };
   if (preset === 'changingProvider') return createProviderChangeDocument(sources);
   return createSummaryDocument(

@@ -2,7 +2,9 @@ import type { ReportSectionName } from '@cairnwell/core/report';
 import { joinDetails } from '@/i18n/common';
 import { reportText } from '@/i18n/report';
 import { createDosesSection, createPlanSection } from './medicationSections';
+import { createOtherMedicinesSection } from './otherMedicinesSection';
 import { createOverviewSections } from './overviewSection';
+import { createReadingSections } from './readingSections';
 import { createPackSections, createQuestionSections } from './reviewSections';
 import {
   formatReportDate,
@@ -51,6 +53,8 @@ export function createSummaryDocument(
   const sectionFactories: Record<ReportSectionName, () => SummarySection | SummarySection[]> = {
     questions: () => createQuestionSections(sources),
     plan: () => createPlanSection(sources),
+    otherMedicines: () => createOtherMedicinesSection(sources),
+    readings: () => createReadingSections(sources),
     weight: () => [
       ...createOverviewSections(sources),
       createWeightSection({ ...sources, doses: chartDoses }),

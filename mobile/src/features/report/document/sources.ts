@@ -1,10 +1,13 @@
 import type {
   Appointment,
   CustomSymptom,
+  MedicineDose,
+  MedicineSchedule,
   Profile,
   ReviewQuestion,
   SupplyPack,
   SymptomEntry,
+  VitalReading,
   WeightReading,
   WellbeingCheckin,
 } from '@cairnwell/core/entities';
@@ -29,6 +32,9 @@ export interface ReportSources extends TimelineSources {
   checkins: readonly WellbeingCheckin[];
   symptomEntries: readonly SymptomEntry[];
   customSymptoms: readonly CustomSymptom[];
+  medicineSchedules: readonly MedicineSchedule[];
+  medicineDoses: readonly MedicineDose[];
+  vitals: readonly VitalReading[];
 }
 
 /** Returns "8 Mar 2027". A document is read later, so a date is never relative or without a year. */
