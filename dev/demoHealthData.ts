@@ -5,6 +5,7 @@ import { roundTo } from '@cairnwell/core/numbers';
 
 export const SCALE_SOURCE = { source: 'com.example.scales', sourceLabel: 'Smart scales' };
 export const FITNESS_SOURCE = { source: 'com.example.fitness', sourceLabel: 'Fitness band' };
+export const MONITOR_SOURCE = { source: 'com.example.monitor', sourceLabel: 'Home monitor' };
 export const TODAY_STEP_COUNT = 4180;
 
 /** Richmond Park, London. */

@@ -1,5 +1,6 @@
 import type { TrackPoint } from '@cairnwell/core/entities';
 import {
+  getImportTracker,
   OWN_SOURCE_ID,
   type ActivityTotals,
   type HealthSample,
@@ -25,6 +26,8 @@ interface HealthStoreState {
   stepHistory: StepTotal[];
   /** As in Health Connect, where each route of another app needs a prompt. */
   isRouteConsentRequired: boolean;
+  /** Blood pressure and glucose are unreadable until a request has included them. */
+  hasRequestedVitals: boolean;
 }
 
 export interface FakeHealthStore extends HealthStore {
@@ -44,6 +47,7 @@ export function createFakeHealthStore(
     activityTotals: { steps: TODAY_STEP_COUNT, activeKcal: 212 },
     stepHistory: [],
     isRouteConsentRequired: false,
+    hasRequestedVitals: false,
   });
   const isGranted = (): boolean => permissions.getStatus('health') === 'granted';
   const getRoute = (externalId: string): TrackPoint[] =>
@@ -62,13 +66,18 @@ export function createFakeHealthStore(
     addSamples,
     setRoute,
     provider: 'appleHealth',
-    kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout'],
+    kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout', 'bloodPressure', 'glucose'],
     getAccess: async () => permissions.getStatus('health'),
-    requestAccess: async () => permissions.requestPermission('health'),
+    async requestAccess({ includesVitals }) {
+      if (includesVitals) state.setState({ hasRequestedVitals: true });
+      return permissions.requestPermission('health');
+    },
+    canRequestVitals: async () => !state.getState().hasRequestedVitals,
     openSettings: () => system.openAppSettings(),
     async readSamples(kind, cursor) {
       const offset = Number(cursor ?? 0);
-      const samples = (isGranted() ? state.getState().samples : [])
+      const isRequested = getImportTracker(kind) !== 'readings' || state.getState().hasRequestedVitals;
+      const samples = (isGranted() && isRequested ? state.getState().samples : [])
         .filter((sample) => sample.kind === kind)
         .slice(offset, offset + PAGE_SIZE);
       const hasMore = samples.length > 0;

@@ -15,5 +15,5 @@ export async function grantDemoHealthAccess(
   const { account } = credentialsSchema.parse(await response.clone().json());
   if (account.email !== DEMO_ACCOUNT.email) return;
   await writeHealthStoreOwner(services, account.id);
-  services.permissions.requestPermission('health');
+  await services.healthStore.requestAccess({ includesVitals: true });
 }

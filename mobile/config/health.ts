@@ -4,6 +4,8 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'READ_WEIGHT',
   'READ_BODY_FAT',
   'READ_LEAN_BODY_MASS',
+  'READ_BLOOD_PRESSURE',
+  'READ_BLOOD_GLUCOSE',
   'READ_STEPS',
   'READ_ACTIVE_CALORIES_BURNED',
   'READ_EXERCISE',
@@ -23,7 +25,7 @@ export const healthConfig: Partial<ExpoConfig> = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Cairnwell shows your steps and active energy, and saves your body measurements, workouts and routes to your account.',
+          'Cairnwell shows your steps and active energy, and saves your body measurements, workouts and routes to your account. If you turn on Readings, it also saves your blood pressure and glucose.',
         NSHealthUpdateUsageDescription:
           'Cairnwell adds the workouts you record, and their routes, to Health.',
         background: false,

@@ -3,10 +3,12 @@ import {
   MAX_ROUTE_POINT_COUNT,
   MEASUREMENT_RANGES,
   trackPointSchema,
+  vitalReadingSchema,
   weightReadingSchema,
   workoutSchema,
   type TrackPoint,
   type SourceSetting,
+  type VitalReading,
   type WeightReading,
   type Workout,
 } from '../entities';
@@ -14,16 +16,19 @@ import { isEstimatedKind } from '../measurements';
 import { downsampleRoute } from '../movement/route';
 import { roundTo } from '../numbers';
 import { getUtcOffsetMinutes, type Timestamp } from '../time';
+import { isPlausibleVital } from '../vitals/ranges';
 import {
   isOwnSource,
   type HealthSample,
   type MeasurementSample,
   type ExerciseSample,
+  type VitalSample,
 } from './samples';
 import { findSourceSetting } from './sources';
 
 export interface SampleImportPlan {
   readings: WeightReading[];
+  vitals: VitalReading[];
   workouts: Workout[];
   /** Samples that fail validation, such as a weight outside the allowed range. */
   skippedCount: number;
@@ -61,6 +66,21 @@ function parseMeasurementSample(sample: MeasurementSample): WeightReading | unde
   } satisfies WeightReading).data;
 }
 
+function parseVitalSample(sample: VitalSample): VitalReading | undefined {
+  const reading = vitalReadingSchema.safeParse({
+    ...sample,
+    ...createRecordIdentity(sample),
+    value: roundTo(sample.value, 3),
+    diastolicMmHg: sample.diastolicMmHg ?? null,
+    pulseBpm: null,
+    glucoseTiming: sample.glucoseTiming ?? null,
+    utcOffsetMinutes: sample.utcOffsetMinutes ?? getUtcOffsetMinutes(sample.measuredAt),
+    note: null,
+    original: null,
+  } satisfies VitalReading).data;
+  return reading && isPlausibleVital(reading) ? reading : undefined;
+}
+
 function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
   return workoutSchema.safeParse({
     ...sample,
@@ -75,6 +95,18 @@ function parseWorkoutSample(sample: ExerciseSample): Workout | undefined {
   } satisfies Workout).data;
 }
 
+function parseSample(sample: HealthSample): WeightReading | VitalReading | Workout | undefined {
+  switch (sample.kind) {
+    case 'workout':
+      return parseWorkoutSample(sample);
+    case 'bloodPressure':
+    case 'glucose':
+      return parseVitalSample(sample);
+    default:
+      return parseMeasurementSample(sample);
+  }
+}
+
 /** Converts `samples` to records, omitting this app's own and those of a disabled source or period. */
 export function planSampleImport(
   samples: readonly HealthSample[],
@@ -84,6 +116,7 @@ export function planSampleImport(
   const earliestExcludedTimes = { ...previousExcludedTimes };
   const plan: SampleImportPlan = {
     readings: [],
+    vitals: [],
     workouts: [],
     skippedCount: 0,
     earliestExcludedTimes,
@@ -106,9 +139,9 @@ export function planSampleImport(
       )
     )
       continue;
-    const record =
-      sample.kind === 'workout' ? parseWorkoutSample(sample) : parseMeasurementSample(sample);
+    const record = parseSample(sample);
     if (!record) plan.skippedCount += 1;
+    else if ('diastolicMmHg' in record) plan.vitals.push(record);
     else if ('kind' in record) plan.readings.push(record);
     else plan.workouts.push(record);
   }

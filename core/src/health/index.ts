@@ -15,6 +15,7 @@ export {
   type MeasurementSample,
   type SampleOrigin,
   type TimeInterval,
+  type VitalSample,
 } from './samples';
 export {
   deriveSourceSettingId,

@@ -1,5 +1,5 @@
 import { APP_IDENTIFIER } from '../appLinks';
-import type { MeasurementKind, TrackPoint, WorkoutKind } from '../entities';
+import type { MeasurementKind, TrackPoint, VitalReading, WorkoutKind } from '../entities';
 import type { Timestamp } from '../time';
 
 /** The phone app's bundle id. The watch app's id extends it. */
@@ -24,6 +24,13 @@ export interface MeasurementSample extends SampleOrigin {
   measuredAt: Timestamp;
 }
 
+export interface VitalSample extends SampleOrigin, Partial<Pick<VitalReading, 'diastolicMmHg' | 'glucoseTiming'>> {
+  kind: 'bloodPressure' | 'glucose';
+  /** Systolic pressure in mmHg, or glucose in mmol/L. */
+  value: number;
+  measuredAt: Timestamp;
+}
+
 export interface TimeInterval {
   start: Timestamp;
   end: Timestamp;
@@ -38,7 +45,7 @@ export interface ExerciseSample extends SampleOrigin, TimeInterval {
   distanceM: number | null;
 }
 
-export type HealthSample = MeasurementSample | ExerciseSample;
+export type HealthSample = MeasurementSample | VitalSample | ExerciseSample;
 
 /** A workout that this app made. `pauses` are ascending and do not overlap. */
 export interface CompletedWorkout extends TimeInterval {

@@ -5,6 +5,7 @@ import {
   type ImportKind,
   type SourceSetting,
   type Tracker,
+  type VitalReading,
   type WeightReading,
   type Workout,
 } from '../entities';
@@ -12,7 +13,7 @@ import type { Timestamp } from '../time';
 
 const MAX_DISABLED_PERIOD_COUNT = 1000;
 
-type ImportedRecord = WeightReading | Workout;
+type ImportedRecord = WeightReading | VitalReading | Workout;
 
 export interface ConnectedSource {
   source: string;
@@ -24,8 +25,10 @@ export function deriveSourceSettingId(source: string, kind: ImportKind): string 
   return deriveRecordId('sourceSetting', source, kind);
 }
 
-function getImportKind(record: ImportedRecord): ImportKind {
-  return 'kind' in record ? record.kind : 'workout';
+/** Undefined for a record that did not come from a health store. */
+function getImportKind(record: ImportedRecord): ImportKind | undefined {
+  const kind = 'kind' in record ? record.kind : 'workout';
+  return record.externalId === null || kind === 'hba1c' ? undefined : kind;
 }
 
 /** Returns the tracker that must be enabled for `kind` to be imported. */
@@ -51,7 +54,7 @@ export function listMissingSourceSettings(
   for (const record of records) {
     const { source, sourceLabel } = record;
     const kind = getImportKind(record);
-    if (record.externalId === null || findSourceSetting(allSettings, source, kind)) continue;
+    if (!kind || findSourceSetting(allSettings, source, kind)) continue;
     const identity = { id: deriveSourceSettingId(source, kind), updatedAt: 0 };
     allSettings.push({
       ...identity,
@@ -111,7 +114,8 @@ export function listConnectedSources(
 
   for (const setting of settings) addCount(setting, setting.kind, 0);
   for (const record of records) {
-    if (record.externalId !== null) addCount(record, getImportKind(record), 1);
+    const kind = getImportKind(record);
+    if (kind) addCount(record, kind, 1);
   }
   return [...sources]
     .map(([source, { label, recordCounts }]) => ({

@@ -39,6 +39,7 @@ export const healthText = {
   title: 'Connected sources',
   accessNames: {
     granted: 'Connected',
+    withoutVitals: 'Blood pressure and glucose not connected',
     undetermined: 'Not connected',
     denied: 'No access',
     unavailable: 'Not available on this phone',
@@ -62,6 +63,11 @@ export const healthText = {
   formatNotGranted: (storeName: string): string => `No access to ${storeName}`,
   formatUnavailable: (storeName: string): string =>
     `${storeName} isn’t on this phone, or needs an update. You can still add readings and workouts yourself.`,
+  vitals: {
+    title: 'Blood pressure and glucose',
+    message: 'Bring in readings from your monitor, meter and other apps. What you import is saved to your account.',
+    notGranted: 'No access to blood pressure or glucose',
+  },
   switchNotice:
     'Turning a source off keeps out whatever it records until you turn it on again. What you already have stays.',
   empty: {

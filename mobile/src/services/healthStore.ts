@@ -28,8 +28,10 @@ export interface HealthStore {
   installUrl?: string;
   /** `granted` when at least one kind of data is readable. */
   getAccess(): Promise<HealthAccess>;
-  /** Shows the system prompt if the system still allows it. */
-  requestAccess(): Promise<HealthAccess>;
+  /** Shows the system prompt if the system still allows it. Vitals are blood pressure and glucose. */
+  requestAccess(scope: { includesVitals: boolean }): Promise<HealthAccess>;
+  /** True while a request that includes vitals could give access to them. */
+  canRequestVitals(): Promise<boolean>;
   /** Opens the system screen where the user changes this app's access. */
   openSettings(): Promise<void>;
   /** Reads the samples added after `cursor`. A kind without permission yields an empty page. */

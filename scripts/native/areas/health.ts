@@ -2,6 +2,8 @@ import { ANDROID_MANIFEST_PATH, type NativeExpectations } from '../expectations'
 
 const READ_TYPES = [
   'ACTIVE_CALORIES_BURNED',
+  'BLOOD_GLUCOSE',
+  'BLOOD_PRESSURE',
   'BODY_FAT',
   'DISTANCE',
   'EXERCISE',

@@ -4,13 +4,17 @@ import { roundTo } from '@cairnwell/core/numbers';
 import { MINUTE_MS } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { createDemoRoute, FITNESS_SOURCE, SCALE_SOURCE } from '../../../demoHealthData';
+import { createDemoRoute, FITNESS_SOURCE, MONITOR_SOURCE, SCALE_SOURCE } from '../../../demoHealthData';
 import type { SectionProps } from './sectionProps';
 
 const SCALE_READINGS = [
   { kind: 'weight', value: 88 },
   { kind: 'bodyFat', value: 33 },
   { kind: 'leanMass', value: 58.5 },
+] as const;
+const VITAL_READINGS = [
+  { kind: 'bloodPressure', value: 126, diastolicMmHg: 81 },
+  { kind: 'glucose', value: 6.111, glucoseTiming: 'beforeMeal' },
 ] as const;
 const WALK = { durationMs: 35 * MINUTE_MS, distanceM: 3000, steps: 3900, activeKcal: 160 };
 
@@ -19,6 +23,17 @@ export function HealthStoreSection({
 }: SectionProps): ReactElement {
   const { samples, routes, activityTotals } = useStore(healthStore.state);
   const savedWorkout = samples.findLast(({ source }) => isOwnSource(source));
+
+  function addVitalReadings(): void {
+    healthStore.addSamples(
+      VITAL_READINGS.map((values) => ({
+        ...MONITOR_SOURCE,
+        ...values,
+        externalId: system.createId(),
+        measuredAt: Date.now(),
+      })),
+    );
+  }
 
   function addScaleReadings(): void {
     healthStore.addSamples(
@@ -63,6 +78,7 @@ export function HealthStoreSection({
     <>
       <div className="row">
         <button onClick={addScaleReadings}>Add scale readings</button>
+        <button onClick={addVitalReadings}>Add blood pressure and glucose</button>
         <button onClick={addWalk}>Add a walk</button>
       </div>
       <p>Samples in the store: {samples.length}. The app imports them once it has access.</p>

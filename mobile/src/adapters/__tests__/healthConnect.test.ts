@@ -53,7 +53,7 @@ beforeEach(() => {
 
 test('reports refusal and a provider that needs an update', async () => {
   grantPermissions('read');
-  expect(await healthConnectStore.requestAccess()).toBe('denied');
+  expect(await healthConnectStore.requestAccess({ includesVitals: false })).toBe('denied');
   library.getSdkStatus.mockResolvedValue(2);
   expect(await healthConnectStore.getAccess()).toBe('unavailable');
 });

@@ -30,6 +30,11 @@ const PERMISSIONS: Parameters<typeof requestPermission>[0] = [
   { accessType: 'write', recordType: 'Distance' },
 ];
 
+const VITAL_PERMISSIONS = [
+  { accessType: 'read', recordType: 'BloodPressure' },
+  { accessType: 'read', recordType: 'BloodGlucose' },
+] as const;
+
 /** Health Connect does not report whether a missing permission was refused or never requested. */
 async function getAccess(): Promise<HealthAccess> {
   const permissions = await readPermissions();
@@ -37,10 +42,16 @@ async function getAccess(): Promise<HealthAccess> {
   return permissions.some(({ accessType }) => accessType === 'read') ? 'granted' : 'undetermined';
 }
 
-async function requestAccess(): Promise<HealthAccess> {
+async function requestAccess({ includesVitals }: { includesVitals: boolean }): Promise<HealthAccess> {
   if (!(await readPermissions())) return 'unavailable';
-  await requestPermission(PERMISSIONS);
+  await requestPermission([...PERMISSIONS, ...(includesVitals ? VITAL_PERMISSIONS : [])]);
   return (await getAccess()) === 'granted' ? 'granted' : 'denied';
+}
+
+/** A user who granted one of the two has answered the prompt. */
+async function canRequestVitals(): Promise<boolean> {
+  const recordTypes = (await readPermissions())?.map(({ recordType }) => recordType);
+  return VITAL_PERMISSIONS.every(({ recordType }) => recordTypes?.includes(recordType) === false);
 }
 
 /** The library reports a missing aggregate as zero with no `dataOrigins`. */
@@ -74,7 +85,7 @@ async function readDailySteps(interval: TimeInterval): Promise<StepTotal[]> {
 
 export const healthConnectStore: HealthStore = {
   provider: 'healthConnect',
-  kinds: ['weight', 'bodyFat', 'leanMass', 'workout'],
+  kinds: ['weight', 'bodyFat', 'leanMass', 'workout', 'bloodPressure', 'glucose'],
   get installUrl() {
     const apiLevel = Number(Platform.Version);
     const { min, max } = INSTALLABLE_API_LEVELS;
@@ -82,6 +93,7 @@ export const healthConnectStore: HealthStore = {
   },
   getAccess,
   requestAccess,
+  canRequestVitals,
   openSettings: async () => openHealthConnectSettings(),
   readSamples,
   readActivityTotals,

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@cairnwell/core/entities';
-import type { HealthSample, SampleOrigin, ExerciseSample } from '@cairnwell/core/health';
+import type { HealthSample, SampleOrigin, ExerciseSample, VitalSample } from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
 import {
   aggregateRecord,
@@ -7,6 +7,7 @@ import {
   ExerciseType,
   getChanges,
   readRecords,
+  RelationToMeal,
   type Metadata,
   type RecordResult,
 } from 'react-native-health-connect';
@@ -16,7 +17,7 @@ import type { SamplePage } from '@/services';
 import { classifyActivity } from './activityTypes';
 import { hasPermission } from './healthConnectClient';
 
-type ImportedRecordType = 'Weight' | 'BodyFat' | 'LeanBodyMass' | 'ExerciseSession';
+type ImportedRecordType = 'Weight' | 'BodyFat' | 'LeanBodyMass' | 'BloodPressure' | 'BloodGlucose' | 'ExerciseSession';
 type ImportedRecord = { [Type in ImportedRecordType]: RecordResult<Type> }[ImportedRecordType];
 type ReadOptions = Parameters<typeof readRecords>[1];
 
@@ -32,6 +33,14 @@ const RECORD_READERS: Partial<Record<ImportKind, RecordReader>> = {
     recordType: 'LeanBodyMass',
     readPage: (options) => readRecords('LeanBodyMass', options),
   },
+  bloodPressure: {
+    recordType: 'BloodPressure',
+    readPage: (options) => readRecords('BloodPressure', options),
+  },
+  glucose: {
+    recordType: 'BloodGlucose',
+    readPage: (options) => readRecords('BloodGlucose', options),
+  },
   workout: {
     recordType: 'ExerciseSession',
     readPage: (options) => readRecords('ExerciseSession', options),
@@ -43,6 +52,11 @@ const SESSION_PAGE_SIZE = 50;
 const EXERCISE_TYPE_NAMES = new Map<number, string>(
   Object.entries(ExerciseType).map(([name, value]) => [value, name]),
 );
+const GLUCOSE_TIMINGS = new Map<number, VitalSample['glucoseTiming']>([
+  [RelationToMeal.FASTING, 'fasting'],
+  [RelationToMeal.BEFORE_MEAL, 'beforeMeal'],
+  [RelationToMeal.AFTER_MEAL, 'afterMeal'],
+]);
 const INACTIVE_SEGMENT_TYPES: readonly number[] = [
   ExerciseSegmentType.PAUSE,
   ExerciseSegmentType.REST,
@@ -107,6 +121,18 @@ async function toSample(record: ImportedRecord, canReadDistance: boolean): Promi
   };
   if ('weight' in record) return { ...fields, kind: 'weight', value: record.weight.inKilograms };
   if ('mass' in record) return { ...fields, kind: 'leanMass', value: record.mass.inKilograms };
+  if ('systolic' in record) {
+    return {
+      ...fields,
+      kind: 'bloodPressure',
+      value: record.systolic.inMillimetersOfMercury,
+      diastolicMmHg: record.diastolic.inMillimetersOfMercury,
+    };
+  }
+  if ('level' in record) {
+    const glucoseTiming = GLUCOSE_TIMINGS.get(record.relationToMeal);
+    return { ...fields, kind: 'glucose', value: record.level.inMillimolesPerLiter, glucoseTiming };
+  }
   return { ...fields, kind: 'bodyFat', value: record.percentage };
 }
 

@@ -21,6 +21,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore, SamplePage } from '@/services';
+import { canRequestVitals, readBloodPressure, readGlucose, VITAL_IDENTIFIERS } from './healthKitVitals';
 import {
   getSampleOrigin,
   readRoutePoints,
@@ -64,7 +65,8 @@ async function getAccess(): Promise<HealthAccess> {
   if (!isHealthDataAvailable()) return 'unavailable';
   const requestStatus = await getRequestStatusForAuthorization(AUTHORIZATION);
   if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'undetermined';
-  for (const identifier of QUANTITY_IDENTIFIERS) {
+  const vitalIdentifiers = (await canRequestVitals()) ? [] : VITAL_IDENTIFIERS;
+  for (const identifier of [...QUANTITY_IDENTIFIERS, ...vitalIdentifiers]) {
     if (hasForeignSample(await queryQuantitySamples(identifier, { limit: 1 }))) return 'granted';
   }
   return hasForeignSample(await queryWorkoutSamples({ limit: PAGE_SIZE })) ? 'granted' : 'denied';
@@ -95,6 +97,13 @@ async function readSamples(kind: ImportKind, anchor: string | undefined): Promis
     if (workouts.length > 0 && changeCount < PAGE_SIZE && !hasForeignSample(workouts))
       return { samples: [], cursor: anchor, hasMore: false };
     return createPage(workouts.map(toExerciseSample), changeCount, anchor, newAnchor);
+  }
+  if (kind === 'bloodPressure' || kind === 'glucose') {
+    // HealthKit fails a query for a type whose authorisation has not been requested.
+    if (await canRequestVitals()) return { samples: [], cursor: anchor, hasMore: false };
+    const readChanges = kind === 'glucose' ? readGlucose : readBloodPressure;
+    const { samples, deletedCount, newAnchor } = await readChanges({ anchor, limit: PAGE_SIZE });
+    return createPage(samples, samples.length + deletedCount, anchor, newAnchor);
   }
   if (!isQuantityKind(kind)) throw new RangeError(`HealthKit has no kind=${kind}`);
   const { identifier, unit, factor } = QUANTITY_TYPES[kind];
@@ -147,12 +156,14 @@ async function readDailySteps({ start, end }: TimeInterval): Promise<StepTotal[]
 
 export const healthKitStore: HealthStore = {
   provider: 'appleHealth',
-  kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout'],
+  kinds: ['weight', 'bodyFat', 'leanMass', 'waist', 'bmi', 'workout', 'bloodPressure', 'glucose'],
   getAccess,
-  async requestAccess() {
-    if (isHealthDataAvailable()) await requestAuthorization(AUTHORIZATION);
+  async requestAccess({ includesVitals }) {
+    const toRead = [...AUTHORIZATION.toRead, ...(includesVitals ? VITAL_IDENTIFIERS : [])];
+    if (isHealthDataAvailable()) await requestAuthorization({ ...AUTHORIZATION, toRead });
     return getAccess();
   },
+  canRequestVitals,
   openSettings: () => Linking.openURL('x-apple-health://'),
   readSamples,
   readActivityTotals: async (interval) => ({

@@ -3,17 +3,18 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { MenuRow } from '@/design';
 import { healthText } from '@/i18n/health';
-import { useHealthStatus } from './healthAccess';
+import { useHealthStatus, useNeedsVitalAccess } from './healthAccess';
 import { useHealthStoreName } from './useHealthActions';
 
 export function ConnectedSourcesRow(): ReactElement {
   const access = useHealthStatus((status) => status.access);
+  const shownAccess = useNeedsVitalAccess() ? 'withoutVitals' : access;
   const storeName = useHealthStoreName();
   return (
     <MenuRow
       icon={HeartPulse}
       title={healthText.title}
-      subtitle={access ? `${storeName} · ${healthText.accessNames[access]}` : storeName}
+      subtitle={shownAccess ? `${storeName} · ${healthText.accessNames[shownAccess]}` : storeName}
       onPress={() => router.navigate('/sources')}
     />
   );

@@ -26,6 +26,7 @@ import { SKIPPED_COUNTS_KEY, type SkippedCounts } from './importSamples';
 import { SourceSwitches } from './SourceSwitches';
 import { UnavailableNotice } from './UnavailableNotice';
 import { useHealthActions, useHealthStoreName } from './useHealthActions';
+import { VitalAccessPrompt } from './VitalAccessPrompt';
 
 export function ConnectedSourcesScreen(): ReactElement {
   const { access, isImporting, hasImportFailed } = useHealthStatus();
@@ -63,6 +64,7 @@ export function ConnectedSourcesScreen(): ReactElement {
       {access === null && !hasImportFailed && <LoadingIndicator />}
       {access === 'unavailable' && <UnavailableNotice />}
       <HealthAccessPrompt />
+      <VitalAccessPrompt />
       {access === 'granted' && (
         <>
           <SurfaceCard>

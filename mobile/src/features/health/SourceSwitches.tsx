@@ -29,14 +29,15 @@ function getKindName(kind: ImportKind): string {
 
 export function SourceSwitches({ storeName }: { storeName: string }): ReactElement {
   const readings = useRecords('weightReading');
+  const vitals = useRecords('vitalReading');
   const workouts = useRecords('workout');
   const settings = useRecords('sourceSetting');
   const { store } = useActiveSession();
   const excludedTimes = useDeviceValue<ExcludedTimes>(EXCLUDED_TIMES_KEY) ?? {};
   const saveChanges = useSaveChanges();
-  if (readings.isLoading || workouts.isLoading) return <LoadingIndicator />;
+  if (readings.isLoading || vitals.isLoading || workouts.isLoading) return <LoadingIndicator />;
   const sources = listConnectedSources(
-    [...readings.records, ...workouts.records],
+    [...readings.records, ...vitals.records, ...workouts.records],
     settings.records,
   );
 

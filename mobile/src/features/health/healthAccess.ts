@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
-import { readDatabaseValue } from '@/data';
+import { readDatabaseValue, useIsTrackerEnabled } from '@/data';
 import type { AppServices, HealthAccess } from '@/services';
 
 const HEALTH_DATABASE_NAME = 'cairnwell-health-store';
@@ -9,12 +9,14 @@ const OWNER_KEY = 'ownerId';
 interface HealthStatus {
   /** Null until the health store has answered. */
   access: HealthAccess | null;
+  canRequestVitals: boolean;
   isImporting: boolean;
   hasImportFailed: boolean;
 }
 
 export const useHealthStatus = create<HealthStatus>(() => ({
   access: null,
+  canRequestVitals: false,
   isImporting: false,
   hasImportFailed: false,
 }));
@@ -25,6 +27,14 @@ export const useHealthStatus = create<HealthStatus>(() => ({
  */
 export function useIsBeforeSystemPrompt(): boolean {
   return useHealthStatus(({ access }) => Platform.OS !== 'android' && access !== 'denied');
+}
+
+/** True when the store is connected, but not for the Readings tracker, which is on. */
+export function useNeedsVitalAccess(): boolean {
+  const isEnabled = useIsTrackerEnabled('readings');
+  return useHealthStatus(
+    ({ access, canRequestVitals }) => isEnabled && access === 'granted' && canRequestVitals,
+  );
 }
 
 export function writeHealthStoreOwner(services: AppServices, accountId: string): Promise<void> {
@@ -49,6 +59,7 @@ export async function refreshHealthAccess(
   let access = await services.healthStore.getAccess();
   if (access === 'granted' && !(await claimHealthStore(services, accountId)))
     access = 'undetermined';
-  useHealthStatus.setState({ access });
+  const canRequestVitals = await services.healthStore.canRequestVitals();
+  useHealthStatus.setState({ access, canRequestVitals });
   return access;
 }

@@ -53,12 +53,12 @@ async function commitPage(
   cursorKey: string,
 ): Promise<void> {
   const settings = await readRecords(store, 'sourceSetting');
-  const { readings, workouts, skippedCount, earliestExcludedTimes } = planSampleImport(
+  const { readings, vitals, workouts, skippedCount, earliestExcludedTimes } = planSampleImport(
     page.samples,
     settings,
     selectDeviceValue<ExcludedTimes>(store.state.getState(), EXCLUDED_TIMES_KEY),
   );
-  const newSettings = listMissingSourceSettings([...readings, ...workouts], settings);
+  const newSettings = listMissingSourceSettings([...readings, ...vitals, ...workouts], settings);
   const deviceValues: Record<string, unknown> = {
     [cursorKey]: page.cursor,
     [EXCLUDED_TIMES_KEY]: earliestExcludedTimes,
@@ -79,6 +79,7 @@ async function commitPage(
     store,
     [
       ...readings.map((reading) => insertRecord('weightReading', reading.id, reading)),
+      ...vitals.map((reading) => insertRecord('vitalReading', reading.id, reading)),
       ...workouts.map((workout) => insertRecord('workout', workout.id, workout)),
       ...newSettings.map((setting) => insertRecord('sourceSetting', setting.id, setting)),
     ],

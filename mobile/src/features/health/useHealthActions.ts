@@ -1,10 +1,10 @@
-import { useActiveSession } from '@/data';
+import { useActiveSession, useIsTrackerEnabled } from '@/data';
 import { showToast } from '@/design';
 import { reportActionFailure } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { healthStoreNames, healthText } from '@/i18n/health';
 import { useServices } from '@/services';
-import { useHealthStatus, writeHealthStoreOwner } from './healthAccess';
+import { useHealthStatus, useNeedsVitalAccess, writeHealthStoreOwner } from './healthAccess';
 import { syncHealthStore } from './healthSync';
 
 interface HealthActions {
@@ -22,7 +22,8 @@ export function useHealthStoreName(): string {
 export function useHealthActions(): HealthActions {
   const session = useActiveSession();
   const services = useServices();
-
+  const includesVitals = useIsTrackerEnabled('readings');
+  const needsVitalAccess = useNeedsVitalAccess();
   const wasDenied = useHealthStatus(({ access }) => access === 'denied');
 
   const handleError = (error: unknown): void => reportActionFailure(services.crashReporter, error);
@@ -31,12 +32,13 @@ export function useHealthActions(): HealthActions {
 
   async function requestAccess(): Promise<void> {
     await writeHealthStoreOwner(services, session.account.id);
-    const access = await services.healthStore.requestAccess();
+    const access = await services.healthStore.requestAccess({ includesVitals });
+    const areVitalsRefused = needsVitalAccess && (await services.healthStore.canRequestVitals());
     // After a refusal the system shows no prompt, so its settings are the only way.
     if (access === 'denied' && wasDenied) await openSettings();
-    else if (access === 'denied') {
+    else if (access === 'denied' || areVitalsRefused) {
       showToast({
-        message: healthText.formatNotGranted(healthStoreNames[services.healthStore.provider]),
+        message: areVitalsRefused ? healthText.vitals.notGranted : healthText.formatNotGranted(healthStoreNames[services.healthStore.provider]),
         action: { label: commonText.openSettings, onPress: openSettings },
       });
     }

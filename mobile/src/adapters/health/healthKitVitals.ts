@@ -1,0 +1,85 @@
+import type { VitalSample } from '@cairnwell/core/health';
+import { convertGlucoseToMmolPerL } from '@cairnwell/core/vitals';
+import {
+  AuthorizationRequestStatus,
+  BloodGlucoseMealTime,
+  getRequestStatusForAuthorization,
+  isHealthDataAvailable,
+  queryCorrelationSamplesWithAnchor,
+  queryQuantitySamplesWithAnchor,
+  type CorrelationSample,
+  type QueryOptionsWithAnchor,
+} from '@kingstinct/react-native-healthkit';
+import { getSampleOrigin } from './healthKitWorkouts';
+
+const SYSTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureSystolic';
+const DIASTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureDiastolic';
+const GLUCOSE_IDENTIFIER = 'HKQuantityTypeIdentifierBloodGlucose';
+/** HealthKit authorises the members of a correlation, not the correlation type. */
+export const VITAL_IDENTIFIERS = [
+  SYSTOLIC_IDENTIFIER,
+  DIASTOLIC_IDENTIFIER,
+  GLUCOSE_IDENTIFIER,
+] as const;
+
+/** A correlation query takes no `unit`: its members arrive in the user's preferred one. */
+const MM_HG_PER_UNIT: Partial<Record<string, number>> = { mmHg: 1, kPa: 7.50062 };
+
+interface VitalChanges {
+  samples: VitalSample[];
+  deletedCount: number;
+  newAnchor: string;
+}
+
+export async function canRequestVitals(): Promise<boolean> {
+  if (!isHealthDataAvailable()) return false;
+  const status = await getRequestStatusForAuthorization({ toRead: VITAL_IDENTIFIERS });
+  return status !== AuthorizationRequestStatus.unnecessary;
+}
+
+/** NaN, which the import counts as skipped, for a missing member or an unknown unit. */
+function getPressureMmHg(members: CorrelationSample['objects'], identifier: string): number {
+  const member = members.find((item) => 'quantity' in item && item.quantityType === identifier);
+  return member && 'quantity' in member
+    ? member.quantity * (MM_HG_PER_UNIT[member.unit] ?? NaN)
+    : NaN;
+}
+
+export async function readBloodPressure(options: QueryOptionsWithAnchor): Promise<VitalChanges> {
+  const { correlations, deletedSamples, newAnchor } = await queryCorrelationSamplesWithAnchor(
+    'HKCorrelationTypeIdentifierBloodPressure',
+    options,
+  );
+  const samples = correlations.map(
+    (correlation): VitalSample => ({
+      ...getSampleOrigin(correlation),
+      kind: 'bloodPressure',
+      value: getPressureMmHg(correlation.objects, SYSTOLIC_IDENTIFIER),
+      diastolicMmHg: getPressureMmHg(correlation.objects, DIASTOLIC_IDENTIFIER),
+      measuredAt: correlation.startDate.getTime(),
+    }),
+  );
+  return { samples, deletedCount: deletedSamples.length, newAnchor };
+}
+
+function toGlucoseTiming(mealTime: unknown): VitalSample['glucoseTiming'] {
+  if (mealTime === BloodGlucoseMealTime.preprandial) return 'beforeMeal';
+  return mealTime === BloodGlucoseMealTime.postprandial ? 'afterMeal' : undefined;
+}
+
+export async function readGlucose(options: QueryOptionsWithAnchor): Promise<VitalChanges> {
+  const response = await queryQuantitySamplesWithAnchor(GLUCOSE_IDENTIFIER, {
+    ...options,
+    unit: 'mg/dL',
+  });
+  const samples = response.samples.map(
+    (sample): VitalSample => ({
+      ...getSampleOrigin(sample),
+      kind: 'glucose',
+      value: convertGlucoseToMmolPerL(sample.quantity),
+      glucoseTiming: toGlucoseTiming(sample.metadata.HKBloodGlucoseMealTime),
+      measuredAt: sample.startDate.getTime(),
+    }),
+  );
+  return { samples, deletedCount: response.deletedSamples.length, newAnchor: response.newAnchor };
+}
