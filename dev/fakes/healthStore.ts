@@ -76,7 +76,8 @@ export function createFakeHealthStore(
     openSettings: () => system.openAppSettings(),
     async readSamples(kind, cursor) {
       const offset = Number(cursor ?? 0);
-      const isRequested = getImportTracker(kind) !== 'readings' || state.getState().hasRequestedVitals;
+      const isRequested =
+        getImportTracker(kind) !== 'readings' || state.getState().hasRequestedVitals;
       const samples = (isGranted() && isRequested ? state.getState().samples : [])
         .filter((sample) => sample.kind === kind)
         .slice(offset, offset + PAGE_SIZE);

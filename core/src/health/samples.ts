@@ -24,7 +24,8 @@ export interface MeasurementSample extends SampleOrigin {
   measuredAt: Timestamp;
 }
 
-export interface VitalSample extends SampleOrigin, Partial<Pick<VitalReading, 'diastolicMmHg' | 'glucoseTiming'>> {
+export interface VitalSample
+  extends SampleOrigin, Partial<Pick<VitalReading, 'diastolicMmHg' | 'glucoseTiming'>> {
   kind: 'bloodPressure' | 'glucose';
   /** Systolic pressure in mmHg, or glucose in mmol/L. */
   value: number;

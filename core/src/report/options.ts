@@ -4,7 +4,16 @@ export const REPORT_PERIODS = [30, 90, 365, 'all'] as const;
 /** A number of days, or the whole history. */
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
-const REPORT_SECTION_NAMES = ['questions', 'plan', 'otherMedicines', 'weight', 'readings', 'symptoms', 'doses', 'notes'] as const;
+const REPORT_SECTION_NAMES = [
+  'questions',
+  'plan',
+  'otherMedicines',
+  'weight',
+  'readings',
+  'symptoms',
+  'doses',
+  'notes',
+] as const;
 export type ReportSectionName = (typeof REPORT_SECTION_NAMES)[number];
 
 const SECTION_TRACKERS: Record<ReportSectionName, Tracker> = {

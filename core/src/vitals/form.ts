@@ -14,7 +14,8 @@ import type { VitalEntry } from './readings';
 function formatRangeError(field: VitalField): string {
   const range = `from ${VITAL_RANGES[field].min} to ${VITAL_RANGES[field].max}`;
   if (field === 'glucose') return `Enter it in mmol/L, ${range}, not in mg/dL.`;
-  if (field === 'hba1c') return `Enter it in mmol/mol, a whole number ${range}, not as a percentage.`;
+  if (field === 'hba1c')
+    return `Enter it in mmol/mol, a whole number ${range}, not as a percentage.`;
   return `Enter a whole number ${range}.`;
 }
 

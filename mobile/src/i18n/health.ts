@@ -65,7 +65,8 @@ export const healthText = {
     `${storeName} isn’t on this phone, or needs an update. You can still add readings and workouts yourself.`,
   vitals: {
     title: 'Blood pressure and glucose',
-    message: 'Bring in readings from your monitor, meter and other apps. What you import is saved to your account.',
+    message:
+      'Bring in readings from your monitor, meter and other apps. What you import is saved to your account.',
     notGranted: 'No access to blood pressure or glucose',
   },
   switchNotice:

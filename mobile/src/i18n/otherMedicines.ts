@@ -108,7 +108,8 @@ export const otherMedicinesText = {
     formatRemoved: (name: string): string => `${name} removed`,
   },
   report: {
-    caption: 'Doses are those logged in this period. A dose that was not logged may still have been taken.',
+    caption:
+      'Doses are those logged in this period. A dose that was not logged may still have been taken.',
     dates: 'Dates',
     counts: 'Doses',
     formatCounts: (takenCount: number, skippedCount: number): string =>

@@ -4,7 +4,12 @@ import { roundTo } from '@cairnwell/core/numbers';
 import { MINUTE_MS } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { createDemoRoute, FITNESS_SOURCE, MONITOR_SOURCE, SCALE_SOURCE } from '../../../demoHealthData';
+import {
+  createDemoRoute,
+  FITNESS_SOURCE,
+  MONITOR_SOURCE,
+  SCALE_SOURCE,
+} from '../../../demoHealthData';
 import type { SectionProps } from './sectionProps';
 
 const SCALE_READINGS = [

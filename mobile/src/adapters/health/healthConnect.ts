@@ -42,7 +42,11 @@ async function getAccess(): Promise<HealthAccess> {
   return permissions.some(({ accessType }) => accessType === 'read') ? 'granted' : 'undetermined';
 }
 
-async function requestAccess({ includesVitals }: { includesVitals: boolean }): Promise<HealthAccess> {
+async function requestAccess({
+  includesVitals,
+}: {
+  includesVitals: boolean;
+}): Promise<HealthAccess> {
   if (!(await readPermissions())) return 'unavailable';
   await requestPermission([...PERMISSIONS, ...(includesVitals ? VITAL_PERMISSIONS : [])]);
   return (await getAccess()) === 'granted' ? 'granted' : 'denied';

@@ -1,5 +1,10 @@
 import type { ImportKind } from '@cairnwell/core/entities';
-import type { HealthSample, SampleOrigin, ExerciseSample, VitalSample } from '@cairnwell/core/health';
+import type {
+  HealthSample,
+  SampleOrigin,
+  ExerciseSample,
+  VitalSample,
+} from '@cairnwell/core/health';
 import { sumPausedSec } from '@cairnwell/core/movement';
 import {
   aggregateRecord,
@@ -17,7 +22,8 @@ import type { SamplePage } from '@/services';
 import { classifyActivity } from './activityTypes';
 import { hasPermission } from './healthConnectClient';
 
-type ImportedRecordType = 'Weight' | 'BodyFat' | 'LeanBodyMass' | 'BloodPressure' | 'BloodGlucose' | 'ExerciseSession';
+type ImportedRecordType =
+  'Weight' | 'BodyFat' | 'LeanBodyMass' | 'BloodPressure' | 'BloodGlucose' | 'ExerciseSession';
 type ImportedRecord = { [Type in ImportedRecordType]: RecordResult<Type> }[ImportedRecordType];
 type ReadOptions = Parameters<typeof readRecords>[1];
 

@@ -21,7 +21,12 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore, SamplePage } from '@/services';
-import { canRequestVitals, readBloodPressure, readGlucose, VITAL_IDENTIFIERS } from './healthKitVitals';
+import {
+  canRequestVitals,
+  readBloodPressure,
+  readGlucose,
+  VITAL_IDENTIFIERS,
+} from './healthKitVitals';
 import {
   getSampleOrigin,
   readRoutePoints,

@@ -50,15 +50,13 @@ export async function readBloodPressure(options: QueryOptionsWithAnchor): Promis
     'HKCorrelationTypeIdentifierBloodPressure',
     options,
   );
-  const samples = correlations.map(
-    (correlation): VitalSample => ({
-      ...getSampleOrigin(correlation),
-      kind: 'bloodPressure',
-      value: getPressureMmHg(correlation.objects, SYSTOLIC_IDENTIFIER),
-      diastolicMmHg: getPressureMmHg(correlation.objects, DIASTOLIC_IDENTIFIER),
-      measuredAt: correlation.startDate.getTime(),
-    }),
-  );
+  const samples = correlations.map((correlation): VitalSample => ({
+    ...getSampleOrigin(correlation),
+    kind: 'bloodPressure',
+    value: getPressureMmHg(correlation.objects, SYSTOLIC_IDENTIFIER),
+    diastolicMmHg: getPressureMmHg(correlation.objects, DIASTOLIC_IDENTIFIER),
+    measuredAt: correlation.startDate.getTime(),
+  }));
   return { samples, deletedCount: deletedSamples.length, newAnchor };
 }
 
@@ -72,14 +70,12 @@ export async function readGlucose(options: QueryOptionsWithAnchor): Promise<Vita
     ...options,
     unit: 'mg/dL',
   });
-  const samples = response.samples.map(
-    (sample): VitalSample => ({
-      ...getSampleOrigin(sample),
-      kind: 'glucose',
-      value: convertGlucoseToMmolPerL(sample.quantity),
-      glucoseTiming: toGlucoseTiming(sample.metadata.HKBloodGlucoseMealTime),
-      measuredAt: sample.startDate.getTime(),
-    }),
-  );
+  const samples = response.samples.map((sample): VitalSample => ({
+    ...getSampleOrigin(sample),
+    kind: 'glucose',
+    value: convertGlucoseToMmolPerL(sample.quantity),
+    glucoseTiming: toGlucoseTiming(sample.metadata.HKBloodGlucoseMealTime),
+    measuredAt: sample.startDate.getTime(),
+  }));
   return { samples, deletedCount: response.deletedSamples.length, newAnchor: response.newAnchor };
 }

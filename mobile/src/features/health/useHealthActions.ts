@@ -38,7 +38,9 @@ export function useHealthActions(): HealthActions {
     if (access === 'denied' && wasDenied) await openSettings();
     else if (access === 'denied' || areVitalsRefused) {
       showToast({
-        message: areVitalsRefused ? healthText.vitals.notGranted : healthText.formatNotGranted(healthStoreNames[services.healthStore.provider]),
+        message: areVitalsRefused
+          ? healthText.vitals.notGranted
+          : healthText.formatNotGranted(healthStoreNames[services.healthStore.provider]),
         action: { label: commonText.openSettings, onPress: openSettings },
       });
     }
