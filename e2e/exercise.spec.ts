@@ -33,7 +33,7 @@ test(
     await pressButton(page, 'Add set, Squat');
     await getTextbox(page, 'kg, Squat, set 2').fill('8.75');
     await pressButton(page, 'Add an exercise');
-    await getTextbox(page, 'Search, or name your own').fill('Wall press');
+    await getTextbox(page, 'Find or name one').fill('Wall press');
     await page.getByRole('button', { name: 'Add “Wall press”' }).click();
     await getTextbox(page, 'Reps, Wall press, set 1').fill('12');
     for (const checkbox of await page.getByRole('checkbox').all()) await doubleTap(checkbox);
@@ -94,7 +94,7 @@ test(
       { ...createWalkSample('b', '08:01'), source: 'com.strava', sourceLabel: 'Strava' },
     ]);
     await setHealthPermission(page, 'granted');
-    await page.getByRole('button', { name: 'Set a weekly target' }).click();
+    await page.getByRole('button', { name: 'weekly target' }).click();
     await getTextbox(page, 'Exercise of any kind').fill('150');
     await pressButton(page, 'Save');
     await expect(page.getByRole('group', { name: 'Minutes, 30 of 150' })).toBeVisible();

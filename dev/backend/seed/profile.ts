@@ -16,6 +16,8 @@ export function generateProfile(
       goalWeightKg: 76.2,
       proteinGoalG: 90,
       fibreGoalG: 30,
+      weeklyExerciseMinutes: 150,
+      weeklyStrengthSessions: 2,
       weightUnit: 'stLb',
       ...(hasAllTrackers && { enabledFeatures: [...TRACKERS] }),
     }),

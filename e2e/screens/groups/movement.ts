@@ -34,7 +34,7 @@ export const MOVEMENT_GROUPS: readonly ScreenGroup[] = [
     { name: 'home-health-denied', steps: [setPermission('health', 'denied'), (page) => page.getByRole('group', { name: 'Movement' }).scrollIntoViewIfNeeded()] },
     { name: 'step-history-empty', path: '/movement/steps' },
     { name: 'exercise-list-empty', path: '/movement/exercises' },
-    { name: 'weekly-target', path: '/movement', steps: [/^Set a weekly target/] },
+    { name: 'weekly-target', path: '/movement', steps: [/weekly target/i] },
     { name: 'workout-merged', path: '/sources', steps: [addOverlappingWalks, setPermission('health', 'granted'), 'Back', 'Movement', /Strava/] },
     { name: 'strength-ready', path: '/movement/record', steps: [chooseOption('Strength')] },
     { name: 'strength-choose-exercise', steps: ['Start strength session', 'Add an exercise'] },

@@ -48,7 +48,7 @@ export const strengthText = {
   repeat: 'Repeat this session',
   alreadyInProgress: 'You already have a session in progress. Finish or discard it first.',
   addExercise: 'Add an exercise',
-  searchExercises: 'Search, or name your own',
+  searchExercises: 'Find or name one',
   formatCreateExercise: (name: string): string => `Add “${name}”`,
   createExerciseHint: 'Your own exercise',
   alreadyAdded: 'That exercise is already in this session.',

@@ -1,5 +1,6 @@
+import { useSession } from '@/data';
 import { requestConfirmation } from '@/design';
-import { getWorkoutRecorder } from '@/features/movement';
+import { hasUnsavedWorkout } from '@/features/movement';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
 
@@ -13,9 +14,11 @@ type ConfirmSignOut = (
 /** Shows `prompt`, or a warning when `unsyncedCount` writes or an unsaved workout would be lost. */
 export function useSignOutConfirmation(): ConfirmSignOut {
   const services = useServices();
+  const session = useSession();
+  const store = session.status === 'active' ? session.store : undefined;
   return (unsyncedCount, { title, message } = text) => {
     const warnings = [
-      getWorkoutRecorder(services).state.getState().active && text.workoutMessage,
+      hasUnsavedWorkout(services, store) && text.workoutMessage,
       unsyncedCount > 0 && text.formatUnsyncedMessage(unsyncedCount),
     ].filter(Boolean);
     if (warnings.length === 0)

@@ -68,6 +68,6 @@ export function MovementCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: MIN_TARGET_SIZE, marginVertical: -spaces.sm, justifyContent: 'center' },
+  prompt: { minHeight: MIN_TARGET_SIZE, marginTop: -spaces.sm, justifyContent: 'center' },
   promptText: { textDecorationLine: 'underline' },
 });

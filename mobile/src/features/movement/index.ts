@@ -1,5 +1,6 @@
 export { WorkoutDetailsScreen } from './detail/WorkoutDetailsScreen';
 export { WorkoutEntryScreen } from './entry/WorkoutEntryScreen';
+export { hasUnsavedWorkout } from './hasUnsavedWorkout';
 export { movementTracker } from './movementTracker';
 export { MovementOverviewScreen } from './overview/MovementOverviewScreen';
 export { RecordingScreen } from './recording/RecordingScreen';

@@ -11,7 +11,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
-  IconButton,
   navigateBack,
   NoticeBanner,
   requestConfirmation,
@@ -92,16 +91,6 @@ export function ActiveSessionView({
   return (
     <ScreenLayout
       title={strengthText.title}
-      headerTrailing={
-        hasExercises && (
-          <IconButton
-            label={strengthText.discardSession}
-            icon={Trash}
-            color="error"
-            onPress={discardSession}
-          />
-        )
-      }
       footer={hasExercises && <ActionButton label={strengthText.finish} onPress={requestFinish} />}
     >
       {restoredDraft && (repeatedWorkout ?? initialEntryTime) && hasExercises && (
@@ -118,6 +107,14 @@ export function ActiveSessionView({
         earlierWorkouts={workouts}
         onChange={changeExercises}
       />
+      {hasExercises && (
+        <ActionButton
+          label={strengthText.discardSession}
+          icon={Trash}
+          variant="destructive"
+          onPress={discardSession}
+        />
+      )}
       {isFinishing && result && (
         <FinishSessionSheet
           draft={draft}
