@@ -102,7 +102,11 @@ test('a quick add joins an earlier day, and its blank fibre is unknown', async (
   await page.getByRole('textbox', { name: 'Protein' }).fill('');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Totals' })).toHaveText(
-    '650of 1,600 kcalProtein32 gFibreUnknownCarbohydrateUnknownFatUnknown',
+    '650kcalProtein32 / 90 gFibreUnknownCarbohydrateUnknownFatUnknown',
+  );
+  await getButton(page, 'Next day').click();
+  await expect(page.getByRole('group', { name: 'Totals' })).toContainText(
+    'of 1,600 kcalProtein0 g',
   );
 });
 

@@ -10,6 +10,7 @@ import { ONBOARDING_GROUPS } from './groups/onboarding';
 import { OTHER_MEDICINE_GROUPS } from './groups/otherMedicines';
 import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
+import { COOKING_GROUPS } from './groups/cooking';
 import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
@@ -26,6 +27,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...OTHER_MEDICINE_GROUPS,
   ...DIARY_GROUPS,
   ...PACKAGED_FOOD_GROUPS,
+  ...COOKING_GROUPS,
   ...SPEAK_GROUPS,
   ...MOVEMENT_GROUPS,
   ...COMMUNITY_GROUPS,

@@ -22,6 +22,7 @@ import {
 import { formatNumber } from '../numbers';
 import type { EntryTime, Timestamp } from '../time';
 
+const MIN_KCAL_GOAL = 800;
 const MAX_QUICK_ADD_KCAL = 10_000;
 const MAX_QUICK_ADD_NUTRIENT_GRAMS = 500;
 
@@ -98,12 +99,22 @@ export function createSavedMealFormSchema(): z.ZodType<
   });
 }
 
-export function createFoodGoalsFormSchema(): TextFormSchema<
-  Pick<Profile, 'kcalGoal' | 'proteinGoalG' | 'fibreGoalG'>
-> {
+/** An unchanged `storedKcalGoal` is accepted even below `MIN_KCAL_GOAL`. */
+export function createFoodGoalsFormSchema(
+  storedKcalGoal?: number | null,
+): TextFormSchema<Pick<Profile, 'kcalGoal' | 'proteinGoalG' | 'fibreGoalG'>> {
   const { kcalGoal, proteinGoalG, fibreGoalG } = profileSchema.shape;
+  const maxKcal = kcalGoal.unwrap().maxValue ?? Infinity;
   return z.object({
-    kcalGoal: allowBlank(createAmountSchema(kcalGoal.unwrap(), 'kcal')),
+    kcalGoal: allowBlank(
+      createTypedNumberSchema(
+        z.int().max(maxKcal),
+        `Enter a whole number from ${MIN_KCAL_GOAL} to ${formatNumber(maxKcal)} kcal.`,
+      ).refine(
+        (kcal) => kcal >= MIN_KCAL_GOAL || kcal === storedKcalGoal,
+        `Cairnwell can’t set a goal under ${MIN_KCAL_GOAL} kcal. Please talk to your clinician about eating less than that.`,
+      ),
+    ),
     proteinGoalG: allowBlank(createAmountSchema(proteinGoalG.unwrap(), 'g')),
     fibreGoalG: allowBlank(createAmountSchema(fibreGoalG.unwrap(), 'g')),
   });

@@ -5,6 +5,7 @@ export {
   type CustomFoodFormValues,
 } from './customFoodForm';
 export {
+  createAmountSchema,
   createFoodGoalsFormSchema,
   createMealTimeFormSchema,
   createPortionFormSchema,
@@ -36,9 +37,10 @@ export {
   resolveFood,
   restoreSelection,
   stepCount,
+  type FoodLibrary,
   type WeighedMealItem,
 } from './portionEditing';
 export { listPortionPresets, type PortionPreset } from './portionPresets';
-export { toSavedMealFood, type FoodLibrary } from './savedMealFood';
+export { rebuildItems, toSavedMealFood } from './savedMealFood';
 export { findSpokenTarget } from './spokenTarget';
 export { NUTRIENTS, sumKcal, sumNutrient, type Nutrient, type NutrientTotal } from './totals';

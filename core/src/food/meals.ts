@@ -54,15 +54,18 @@ export function createMealEntries(
   }));
 }
 
-/** Returns `items` without the last item of the same food for each of `removedItems`. */
+/** For each of `removedItems`, omits the last item of its food, in the same amount if there is one. */
 export function subtractItems(
   items: readonly MealItem[],
   removedItems: readonly MealItem[],
 ): MealItem[] {
   const reversedItems = [...items].reverse();
-  for (const { foodRef, name } of removedItems) {
-    const index = reversedItems.findIndex((item) => item.foodRef === foodRef && item.name === name);
-    if (index >= 0) reversedItems.splice(index, 1);
+  for (const { foodRef, name, grams } of removedItems) {
+    const candidates = reversedItems.filter(
+      (item) => item.foodRef === foodRef && item.name === name,
+    );
+    const match = candidates.find((item) => item.grams === grams) ?? candidates[0];
+    if (match) reversedItems.splice(reversedItems.indexOf(match), 1);
   }
   return reversedItems.reverse();
 }

@@ -8,9 +8,10 @@ import {
   resolveFood,
   restoreSelection,
   transferSelection,
+  type FoodLibrary,
   type WeighedMealItem,
 } from './portionEditing';
-import { expandSavedMeal, type FoodLibrary } from './savedMealFood';
+import { expandSavedMeal } from './savedMealFood';
 
 /** A phrase of a transcript and the user's edits to it. Each review shows as at least one card. */
 export interface PhraseReview {
@@ -98,11 +99,10 @@ export function applyPhraseAmount(
   review: PhraseReview,
   index: number,
   replacement: MealItem,
-  { ownFoods, customFoods }: FoodLibrary,
+  library: FoodLibrary,
 ): MealItem {
   if (!hasWeight(replacement)) return replacement;
-  const findItemFood = (item: WeighedMealItem): Food =>
-    ownFoods.find(({ id }) => id === item.foodRef) ?? resolveFood(item, customFoods);
+  const findItemFood = (item: WeighedMealItem): Food => resolveFood(item, library);
   const food = findItemFood(replacement);
   const item = review.items?.[index];
   const selection =

@@ -29,13 +29,23 @@ export function isMetricPortion(portion: Portion): boolean {
   return portion.pluralLabel === undefined;
 }
 
-export function findFood(foodRef: string, customFoods: readonly CustomFood[]): Food | undefined {
-  const customFood = findCustomFood(customFoods, foodRef);
-  return customFood ? toFood(customFood) : findFoodById(foodRef);
+/** The user's own foods, as they are matched and as they are stored. */
+export interface FoodLibrary {
+  ownFoods: readonly Food[];
+  customFoods: readonly CustomFood[];
 }
 
-/** Returns the food of `item`. A recipe or a removed custom food is derived from `item` itself. */
-export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomFood[]): Food {
+export function findFood(
+  foodRef: string,
+  { ownFoods, customFoods }: FoodLibrary,
+): Food | undefined {
+  const customFood = findCustomFood(customFoods, foodRef);
+  if (customFood) return toFood(customFood);
+  return ownFoods.find(({ id }) => id === foodRef) ?? findFoodById(foodRef);
+}
+
+/** Returns the food of `item`. A shared recipe or a removed food is derived from `item` itself. */
+export function resolveFood(item: WeighedMealItem, library: FoodLibrary): Food {
   const scaleTo100g = (amount: number | null): number | null =>
     amount === null ? null : (amount * 100) / item.grams;
   const portion = item.servingGrams
@@ -43,7 +53,7 @@ export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomF
     : { label: 'portion', pluralLabel: 'portions', grams: item.grams };
   const isFluid = Boolean(item.fluidMl);
   return (
-    findFood(item.foodRef, customFoods) ?? {
+    findFood(item.foodRef, library) ?? {
       id: item.foodRef,
       name: item.name,
       group: 'custom',
@@ -66,9 +76,12 @@ export function resolveFood(item: WeighedMealItem, customFoods: readonly CustomF
 
 /** Recovers the household measure of `item`, or its weight if `food` has no such measure. */
 export function restoreSelection(food: Food, item: WeighedMealItem): PortionSelection {
+  // Two servings stay two servings after the recipe is divided differently.
+  const getLoggedGrams = ({ label, grams }: Portion): number =>
+    label === 'serving' ? (item.servingGrams ?? grams) : grams;
   return (
     food.portions
-      .map((portion) => ({ portion, count: roundTo(item.grams / portion.grams, 2) }))
+      .map((portion) => ({ portion, count: roundTo(item.grams / getLoggedGrams(portion), 2) }))
       .find((selection) => formatSelection(selection) === item.portionLabel) ??
     createMetricSelection(food, item.grams)
   );

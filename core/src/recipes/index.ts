@@ -14,13 +14,28 @@ export {
   type RecipeSort,
   type RecipeSummary,
 } from './contracts';
-export { calculateServing, createRecipeFood } from './nutrition';
 export {
-  recipeFormSchema,
+  buildDefaultItem,
+  calculateServing,
+  createRecipeFood,
+  listMainFoodRefs,
+  toPrivateRecipeFood,
+} from './nutrition';
+export {
+  privateRecipeFormSchema,
+  recipeYieldSchema,
+  sharedRecipeFormSchema,
+  toRecipeFormValues,
+  type RecipeFields,
+  type RecipeFormValues,
+} from './recipeForm';
+export {
+  joinAuthorText,
   recipeInputSchema,
   resolveIngredients,
   SERVING_COUNT_RANGE,
   splitSteps,
-  type RecipeFormValues,
+  toIngredientLists,
+  type IngredientLists,
   type RecipeInput,
 } from './recipeInput';

@@ -24,7 +24,7 @@ function formatRangeMessage(rangeMl: { min: number; max: number }, unit: VolumeU
 }
 
 /** Parses text in `unit` to ml. An unchanged amount keeps `storedMl`, which fl oz would round. */
-function createVolumeSchema(
+export function createVolumeSchema(
   rangeMl: { min: number; max: number },
   unit: VolumeUnit,
   storedMl: number | undefined,

@@ -9,6 +9,13 @@ export {
 } from './drinks';
 export { createDrinkFormSchema, createWaterGoalFormSchema } from './forms';
 export {
+  buildBuiltInPreset,
+  BUILT_IN_DRINKS,
+  createDrinkPresetFormSchema,
+  type BuiltInDrink,
+  type DrinkPresetFields,
+} from './presets';
+export {
   calculateRemainingMl,
   calculateWaterAverage,
   listDailyWaterTotals,

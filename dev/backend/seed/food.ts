@@ -1,6 +1,6 @@
-import { findFoodById } from '@cairnwell/core/catalogue';
+import { buildMealItem, createMetricSelection, findFoodById } from '@cairnwell/core/catalogue';
 import { MEALS, type MealItem, type Meal } from '@cairnwell/core/entities';
-import { buildSuggestedItem, createMealEntries } from '@cairnwell/core/food';
+import { createMealEntries } from '@cairnwell/core/food';
 import type { RecordVersion } from '@cairnwell/core/sync';
 import { MINUTE_MS, toTimestamp, type LocalTime } from '@cairnwell/core/time';
 import { createVersion, listSeedDates, type SeedContext } from './context';
@@ -39,13 +39,13 @@ const MEAL_PLANS: Record<Meal, { time: LocalTime; menus: string[][] }> = {
 const MAX_DELAY_MINUTES = 40;
 const VOICE_PROBABILITY = 0.4;
 
-function buildCatalogueItem(id: string): MealItem {
+function buildCatalogueItem(id: string, grams?: number): MealItem {
   const food = findFoodById(id);
   if (!food) throw new RangeError(`Food id=${id} is not in the catalogue`);
-  return buildSuggestedItem(food);
+  return buildMealItem(food, grams ? createMetricSelection(food, grams) : food.defaultSelection);
 }
 
-export function generateFood(context: SeedContext): RecordVersion[] {
+function generateEntries(context: SeedContext): RecordVersion[] {
   const { now, createId, getRandom } = context;
   return listSeedDates(context)
     .flatMap((date) =>
@@ -55,7 +55,7 @@ export function generateFood(context: SeedContext): RecordVersion[] {
         const at =
           toTimestamp(date, time) + Math.floor(getRandom() * MAX_DELAY_MINUTES) * MINUTE_MS;
         return createMealEntries(
-          foodIds.map(buildCatalogueItem),
+          foodIds.map((id) => buildCatalogueItem(id)),
           { meal },
           at,
           getRandom() < VOICE_PROBABILITY,
@@ -66,4 +66,46 @@ export function generateFood(context: SeedContext): RecordVersion[] {
     .map((fields) =>
       createVersion('foodEntry', { ...fields, id: createId(), updatedAt: fields.at }),
     );
+}
+
+function generateLibrary({ now, createId }: SeedContext): RecordVersion[] {
+  const timestamps = { createdAt: now, updatedAt: now };
+  const gramsByFoodId = {
+    'chicken-breast-raw': 600,
+    'tinned-tomatoes': 800,
+    'kidney-beans': 240,
+    onion: 150,
+    'olive-oil': 15,
+  };
+  return [
+    createVersion('privateRecipe', {
+      id: createId(),
+      ...timestamps,
+      title: 'Sunday chicken pot',
+      ingredients: Object.entries(gramsByFoodId).map(([id, grams]) =>
+        buildCatalogueItem(id, grams),
+      ),
+      textIngredients: ['Smoked paprika, to taste'],
+      steps: 'Brown the chicken and onion in the oil.\nAdd the rest and simmer for 40 minutes.',
+      servingCount: 6,
+      cookedGrams: 1500,
+    }),
+    createVersion('savedMeal', {
+      id: createId(),
+      updatedAt: now,
+      name: 'Soup and a roll',
+      items: [buildCatalogueItem('lentil-soup'), buildCatalogueItem('wholemeal-roll')],
+    }),
+    createVersion('drinkPreset', {
+      id: createId(),
+      ...timestamps,
+      name: 'Desk bottle',
+      ml: 600,
+      item: null,
+    }),
+  ];
+}
+
+export function generateFood(context: SeedContext): RecordVersion[] {
+  return [...generateEntries(context), ...generateLibrary(context)];
 }

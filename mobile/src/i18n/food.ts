@@ -19,6 +19,7 @@ export const foodText = {
   unknown: 'Unknown',
   optional: 'Optional',
   recipes: 'Recipes',
+  ownRecipes: 'My recipes',
   nutrients: {
     kcal: 'Calories',
     proteinG: 'Protein',
@@ -72,10 +73,6 @@ export const foodText = {
     firstUse: {
       title: 'What did you have?',
       message: 'Type a food or drink. Those that you log will be waiting here next time.',
-    },
-    noCatalogueResults: {
-      title: 'No foods found',
-      message: 'Try a simpler name, or a similar food.',
     },
     noResults: {
       title: 'No foods found',
@@ -144,6 +141,7 @@ export const foodText = {
     customFoods: 'My foods',
     savedMeals: 'Saved meals',
     savedMeal: 'Saved meal',
+    fractions: { quarter: '¼', half: 'Half', threeQuarters: '¾', all: 'All' },
     namePlaceholder: 'Such as “My usual”',
     products: 'Packaged foods you have used',
     formatEnergy: (kcal: string, amount: string): string => `${kcal} per ${amount}`,

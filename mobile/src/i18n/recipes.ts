@@ -1,3 +1,4 @@
+import type { MealItem } from '@cairnwell/core/entities';
 import { formatNumber } from '@cairnwell/core/numbers';
 import type { RecipeSort } from '@cairnwell/core/recipes';
 import { formatGrams, formatKcal } from '@cairnwell/core/units';
@@ -32,7 +33,10 @@ export const recipesText = {
     `${formatKcal(kcal)} · ${proteinG === null ? 'protein unknown' : `${formatGrams(proteinG)} protein`}`,
   details: {
     title: 'Recipe',
-    perServing: 'Per serving',
+    formatBasis: ({ servingGrams, portionLabel }: MealItem): string =>
+      `Per ${servingGrams ? 'serving' : portionLabel}`,
+    formatCookedWeight: (grams: number): string => `${formatNumber(grams)}\u00A0g cooked`,
+    notCounted: 'Not counted in the figures',
     formatBodyWeight: (grams: number): string => `${formatNumber(grams)}\u00A0g`,
     formatAverageDifficulty: (average: string): string => `Difficulty ${average} out of 5`,
     ingredients: 'Ingredients',
@@ -41,6 +45,20 @@ export const recipesText = {
     logAsFood: 'Log as food',
     log: 'Add to food log',
     edit: 'Edit recipe',
+  },
+  own: {
+    create: 'New recipe',
+    save: 'Save recipe',
+    privacy: 'Only you can see this',
+    empty: {
+      title: 'No recipes of your own yet',
+      message:
+        'Add what goes in the pot once, then log a serving or any weight by search or by voice. They stay private.',
+    },
+    missing: { title: 'This recipe isn’t here', message: 'It may have been removed.' },
+    share: { title: 'Share a copy', subtitle: 'You can check it before others see it' },
+    sharedCopy: { title: 'Your shared copy', subtitle: 'Changes here don’t alter it' },
+    shareNotice: 'Everyone on Cairnwell will be able to see this copy. Your own stays private.',
   },
   rating: {
     prompt: 'Made it? Rate it',
@@ -59,6 +77,11 @@ export const recipesText = {
   form: {
     title: 'Recipe name',
     servingCount: 'Servings',
+    cookedWeight: 'Cooked weight',
+    yieldHint: 'Give either, or both. To log by the gram, weigh the whole dish once it’s cooked.',
+    textIngredients: 'Other ingredients',
+    textIngredientsHint:
+      'One on each line, such as “a pinch of salt”. These aren’t counted in the figures.',
     addIngredients: 'Add ingredients',
     suggestions: 'Tap a food to set its amount',
     formatDone: (count: number): string =>

@@ -24,6 +24,14 @@ export const waterText = {
     missing: { title: 'This drink isn’t here', message: 'It may have been moved or removed.' },
   },
   presetNames: { glass: 'Glass', mug: 'Mug', can: 'Can', bottle: 'Bottle', pint: 'Pint' },
+  presets: {
+    label: 'Add a drink',
+    names: { tea: 'Tea', coffee: 'Coffee', squash: 'Squash' },
+    create: 'Your own drink',
+    ownTitle: 'Edit your own drinks',
+    namePlaceholder: 'Such as “Gym bottle”',
+    figuresHint: 'Add the figures for the whole drink, and it will count in Food too.',
+  },
   goal: {
     title: 'Daily goal',
     label: 'Water each day',

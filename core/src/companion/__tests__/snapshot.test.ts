@@ -46,6 +46,14 @@ test('250 ml at 00:30 BST counts on 10 June', () => {
   expect(snapshot.water?.drinks).toMatchObject([{ ml: 250, date: '2027-06-10' }]);
 });
 
+test('a drink logged as food counts towards water, and is no undo target', () => {
+  const foods = [{ ...createDrink('2027-03-08T10:59', 1), name: 'Tea', fluidMl: 260 }];
+  expect(createSnapshot({ drinks: [], doses: [], foods })).toMatchObject({
+    water: { drinks: [{ ml: 260 }] },
+    undoTargets: [],
+  });
+});
+
 test('eight drinks of 8 fl oz add up to 64 fl oz', () => {
   const drinks = Array.from({ length: 8 }, () => createDrink('2027-03-08T09:00', 227));
   const { water } = createSnapshot({ drinks, profile: { volumeUnit: 'flOz' } });

@@ -123,7 +123,7 @@ describe('portions', () => {
   });
 
   it('rescales an item whose food has been removed', () => {
-    const food = resolveFood(createItem(), []);
+    const food = resolveFood(createItem(), { customFoods: [], ownFoods: [] });
     expect(buildMealItem(food, { portion: GRAM, count: 20 })).toMatchObject({
       kcal: 80,
       proteinG: 4,
@@ -202,3 +202,16 @@ describe('forms', () => {
     ).toEqual(['proteinGoalG: Enter a whole number from 1 to 500 g.']);
   });
 });
+
+it.each([
+  ['800', null, true],
+  ['799', null, false],
+  ['600', 600, true],
+  ['650', 600, false],
+])(
+  'a calorie goal of %s, with %s stored, is accepted: %s',
+  (kcalGoal, storedKcalGoal, expected) => {
+    const values = { kcalGoal, proteinGoalG: '', fibreGoalG: '' };
+    expect(createFoodGoalsFormSchema(storedKcalGoal).safeParse(values).success).toBe(expected);
+  },
+);

@@ -49,7 +49,10 @@ const SAVED_MEALS = [
 const EMPTY_LIBRARY = { customFoods: [], ownFoods: [] };
 const LIBRARY = {
   customFoods: [ZING_BAR],
-  ownFoods: [toFood(ZING_BAR), ...SAVED_MEALS.map((meal) => toSavedMealFood(meal, [ZING_BAR]))],
+  ownFoods: [
+    toFood(ZING_BAR),
+    ...SAVED_MEALS.map((meal) => toSavedMealFood(meal, { customFoods: [ZING_BAR], ownFoods: [] })),
+  ],
 };
 
 function reviewMeal(

@@ -43,7 +43,10 @@ it('prefers the user’s version to a later copy from another phone', () => {
   const otherFoods = ['first', 'second'].map((id) => ({ ...createCopy(id), barcode: null }));
   const foods = [{ ...createCopy('copy'), updatedAt: 2 }, ownFood, ...otherFoods];
   expect(findFoodByBarcode(foods, BARCODE)).toBe(ownFood);
-  expect(findFood('copy', foods)).toMatchObject({ id: 'own', kcalPer100g: 410 });
+  expect(findFood('copy', { customFoods: foods, ownFoods: [] })).toMatchObject({
+    id: 'own',
+    kcalPer100g: 410,
+  });
   expect(listPreferredFoods(foods).map(({ id }) => id)).toEqual(['own', 'first', 'second']);
 });
 

@@ -14,7 +14,7 @@ import { FormNutrientField } from './FormNutrientField';
 export function FoodGoalsScreen(): ReactElement {
   const [initialProfile] = useState(useProfile());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createFoodGoalsFormSchema()),
+    resolver: zodResolver(createFoodGoalsFormSchema(initialProfile.kcalGoal)),
     defaultValues: {
       kcalGoal: formatAmountInput(initialProfile.kcalGoal),
       proteinGoalG: formatAmountInput(initialProfile.proteinGoalG),

@@ -1,8 +1,10 @@
-import { getRecordDate, type FoodEntry } from '@cairnwell/core/entities';
+import { getRecordDate, type FoodEntry, type VolumeUnit } from '@cairnwell/core/entities';
 import { sumKcal, sumNutrient } from '@cairnwell/core/food';
-import { formatGrams, formatKcal } from '@cairnwell/core/units';
+import { formatDrinkVolume, formatGrams, formatKcal } from '@cairnwell/core/units';
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Coffee from 'lucide-react-native/icons/coffee';
 import { trackerIcons } from '@/design';
 import type { DiaryEntry, TrackerLog } from '@/features/common';
 import { joinDetails, trackerNames } from '@/i18n/common';
@@ -18,17 +20,33 @@ function formatMealProtein(entries: readonly FoodEntry[]): string | null {
   return isPartial ? logText.formatAtLeast(protein) : protein;
 }
 
+function createBaseEntry(entry: FoodEntry): Pick<DiaryEntry, 'id' | 'time' | 'href'> {
+  return {
+    id: entry.id,
+    time: { timestamp: entry.at, utcOffsetMinutes: entry.utcOffsetMinutes },
+    href: { pathname: '/food', params: { date: getRecordDate('foodEntry', entry) } },
+  };
+}
+
 /** `entries` are those of one meal on one date, oldest first. */
 function createMealEntry(entries: readonly FoodEntry[]): DiaryEntry | [] {
   const [firstEntry] = entries;
   if (!firstEntry) return [];
   return {
-    id: firstEntry.id,
-    time: { timestamp: firstEntry.at, utcOffsetMinutes: firstEntry.utcOffsetMinutes },
+    ...createBaseEntry(firstEntry),
     icon,
     title: mealNames[firstEntry.meal],
     details: joinDetails(formatKcal(sumKcal(entries)), formatMealProtein(entries)),
-    href: { pathname: '/food', params: { date: getRecordDate('foodEntry', firstEntry) } },
+  };
+}
+
+/** Drinks between meals are spread over the day, so each has its own row. */
+function createDrinkEntry(entry: FoodEntry, unit: VolumeUnit): DiaryEntry {
+  return {
+    ...createBaseEntry(entry),
+    icon: Coffee,
+    title: entry.name,
+    details: joinDetails(formatDrinkVolume(entry.fluidMl ?? 0, unit), formatKcal(entry.kcal)),
   };
 }
 
@@ -45,8 +63,15 @@ export const foodLog: TrackerLog = {
     { title: foodText.recipes, icon: ChefHat, href: '/recipes' },
   ],
   entities: ['foodEntry'],
-  listEntries: (getRecords) =>
-    Object.values(
-      groupBy(getRecords('foodEntry'), (entry) => getRecordDate('foodEntry', entry) + entry.meal),
-    ).flatMap(createMealEntry),
+  listEntries(getRecords, { volumeUnit }) {
+    const [drinks, foods] = partition(
+      getRecords('foodEntry'),
+      ({ meal, fluidMl }) => meal === 'snack' && Boolean(fluidMl),
+    );
+    const meals = groupBy(foods, (entry) => getRecordDate('foodEntry', entry) + entry.meal);
+    return [
+      ...drinks.map((entry) => createDrinkEntry(entry, volumeUnit)),
+      ...Object.values(meals).flatMap(createMealEntry),
+    ];
+  },
 };

@@ -2,12 +2,22 @@ import { MAX_POST_TITLE_LENGTH } from '@cairnwell/core/moderation';
 import { listRecipesEndpoint, RECIPE_SORTS, type RecipeSort } from '@cairnwell/core/recipes';
 import { router } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useInfiniteEndpointQuery } from '@/data';
-import { ActionButton, OptionGroup, ScreenLayout, SearchField, StatusMessage } from '@/design';
+import {
+  ActionButton,
+  MenuRow,
+  OptionGroup,
+  RowGroup,
+  ScreenLayout,
+  SearchField,
+  StatusMessage,
+} from '@/design';
 import { useDebouncedValue } from '@/features/common';
 import { PostFeed } from '@/features/posts';
+import { foodText } from '@/i18n/food';
 import { recipeSortNames, recipesText } from '@/i18n/recipes';
 import { RecipeCard } from './RecipeCard';
 
@@ -48,9 +58,16 @@ export function RecipeFeedScreen(): ReactElement {
         emptyContent={<StatusMessage icon={ChefHat} color="food" {...recipesText.empty} />}
         header={
           <>
+            <RowGroup>
+              <MenuRow
+                icon={CookingPot}
+                color="food"
+                title={foodText.ownRecipes}
+                onPress={() => router.navigate('/recipes/own')}
+              />
+            </RowGroup>
             <SearchField
               label={recipesText.search}
-
               value={inputText}
               onChangeText={setInputText}
               maxLength={MAX_POST_TITLE_LENGTH}

@@ -10,10 +10,14 @@ export function ServingCard({ serving }: { serving: WeighedMealItem }): ReactEle
   return (
     <SurfaceCard>
       <CardHeader
-        title={text.perServing}
+        title={text.formatBasis(serving)}
         icon={Utensils}
         color="food"
-        trailing={<Typography variant="caption">{text.formatBodyWeight(serving.grams)}</Typography>}
+        trailing={
+          serving.servingGrams !== undefined && (
+            <Typography variant="caption">{text.formatBodyWeight(serving.grams)}</Typography>
+          )
+        }
       />
       <NutritionPanel item={serving} />
     </SurfaceCard>

@@ -62,7 +62,9 @@ export function useSpokenMeal(): SpokenMeal {
   const { customFoods, ownFoods, usageCounts } = useFoodHistory();
   const savedMeals = useRecords('savedMeal').records;
   const library = useMemo(() => {
-    const mealFoods = savedMeals.map((savedMeal) => toSavedMealFood(savedMeal, customFoods));
+    const mealFoods = savedMeals.map((savedMeal) =>
+      toSavedMealFood(savedMeal, { customFoods, ownFoods }),
+    );
     return { customFoods, ownFoods: [...ownFoods, ...mealFoods] };
   }, [customFoods, ownFoods, savedMeals]);
   const form = useMealForm<SpokenInput>('spokenMealDraft', ({ transcript, startDate = today }) =>

@@ -17,6 +17,8 @@ import { trackerNames } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { DayTotalCard } from './DayTotalCard';
 import { DrinkList } from './DrinkList';
+import { DrinkPresetsCard } from './presets/DrinkPresetsCard';
+import { OwnPresetRows } from './presets/OwnPresetRows';
 import { QuickDrinkButton } from './QuickDrinkButton';
 import { WaterWeekCard } from './WaterWeekCard';
 
@@ -50,10 +52,12 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
       ) : (
         <>
           <DayTotalCard drinks={records} date={date} />
+          <DrinkPresetsCard earlierDate={earlierDate} />
           <WaterWeekCard selectedDate={date} today={today} />
           <DrinkList drinks={records} date={date} />
         </>
       )}
+      <OwnPresetRows />
       <RowGroup>
         <MenuRow
           icon={Target}

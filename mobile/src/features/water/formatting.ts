@@ -13,7 +13,8 @@ export function formatWaterProgress(totalMl: number, goalMl: number, unit: Volum
 
 /** Names the drink's date unless it is today. */
 export function formatAddedMessage(drink: EntityFields<'waterEntry'>, unit: VolumeUnit): string {
-  const amount = formatDrinkVolume(drink.ml, unit);
+  const volume = formatDrinkVolume(drink.ml, unit);
+  const amount = drink.name ? `${drink.name}, ${volume}` : volume;
   const date = toLocalDate(drink.at, drink.utcOffsetMinutes);
   const today = toLocalDate(Date.now());
   return date === today

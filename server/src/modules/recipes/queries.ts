@@ -1,5 +1,6 @@
 import {
   calculateServing,
+  listMainFoodRefs,
   resolveIngredients,
   type Recipe,
   type RecipeInput,
@@ -21,7 +22,6 @@ import {
 } from '../moderation/posts';
 import { buildSearchConditions, buildSearchVector } from './search';
 
-const MAIN_INGREDIENT_COUNT = 5;
 const SORT_KEY_NAMES = {
   topRated: 'ratingSortKey',
   newest: 'sequenceNumber',
@@ -31,7 +31,7 @@ const SORT_KEY_NAMES = {
 
 type RecipeValues = Omit<typeof recipes.$inferInsert, 'searchVector'> & { searchVector: SQL };
 
-/** Derives nutrition and search terms from the catalogue; no figure comes from the client. */
+/** Derives nutrition and search terms from the ingredients. No catalogue food takes the client's figures. */
 export function buildRecipeValues(id: string, input: RecipeInput): RecipeValues {
   const contents = { ...input, id, ingredients: resolveIngredients(input.ingredients) };
   const serving = calculateServing(contents);
@@ -52,10 +52,7 @@ function toSummary(row: typeof recipes.$inferSelect, userId: string): RecipeSumm
     ratingCount,
     averageStars: ratingCount > 0 ? row.starTotal / ratingCount : null,
     averageDifficulty: ratingCount > 0 ? row.difficultyTotal / ratingCount : null,
-    mainFoodRefs: [...row.ingredients]
-      .sort((first, second) => (second.grams ?? 0) - (first.grams ?? 0))
-      .slice(0, MAIN_INGREDIENT_COUNT)
-      .map(({ foodRef }) => foodRef),
+    mainFoodRefs: listMainFoodRefs(row.ingredients),
   };
 }
 

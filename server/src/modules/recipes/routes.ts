@@ -1,6 +1,7 @@
 import {
   deleteRecipeEndpoint,
   getRecipeEndpoint,
+  joinAuthorText,
   listRecipesEndpoint,
   putRecipeEndpoint,
   rateRecipeEndpoint,
@@ -27,7 +28,13 @@ export function registerRecipeRoutes(app: FastifyInstance, dependencies: AppDepe
 
   registerEndpoint(app, putRecipeEndpoint, async ({ params, body, session: { userId } }) => {
     const access = { postId: params.id, userId };
-    await checkPost(access, { title: body.title, steps: body.steps, authorName: body.authorName });
+    const { title, steps, authorName } = body;
+    await checkPost(access, {
+      title,
+      steps,
+      authorName,
+      ingredients: joinAuthorText(body.ingredients),
+    });
     await upsertRecipe(database, access, body, getNow());
     return getRecipe(database, access);
   });

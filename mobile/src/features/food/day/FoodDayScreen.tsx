@@ -3,6 +3,7 @@ import { addDays } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useDayRecords, useToday } from '@/data';
@@ -51,6 +52,12 @@ export function FoodDayScreen(): ReactElement {
         </>
       )}
       <RowGroup>
+        <MenuRow
+          icon={CookingPot}
+          color="food"
+          title={foodText.ownRecipes}
+          onPress={() => router.navigate('/recipes/own')}
+        />
         <MenuRow
           icon={ChefHat}
           color="food"

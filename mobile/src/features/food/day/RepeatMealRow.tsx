@@ -1,5 +1,5 @@
 import type { FoodEntry } from '@cairnwell/core/entities';
-import { toMealItem, type MealTarget } from '@cairnwell/core/food';
+import { rebuildItems, toMealItem, type MealTarget } from '@cairnwell/core/food';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AdaptiveRow, spaces, Typography } from '@/design';
@@ -7,6 +7,7 @@ import { useSaveChanges } from '@/features/common';
 import { foodText, mealNames } from '@/i18n/food';
 import { formatItemNames } from '../formatting';
 import { logMealItems } from '../logMealItems';
+import { useFoodLibrary } from '../useFoodLibrary';
 
 interface RepeatMealRowProps {
   target: MealTarget;
@@ -17,6 +18,7 @@ interface RepeatMealRowProps {
 /** Saves once per mount, and is mounted only while its meal is empty. */
 export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): ReactElement {
   const saveOnce = useSaveChanges({ once: true });
+  const library = useFoodLibrary();
   const label = target.date ? foodText.day.repeatEarlier : foodText.day.repeat;
   return (
     <View style={styles.row}>
@@ -29,7 +31,9 @@ export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): 
           accessibilityLabel={`${mealNames[target.meal]}: ${label}`}
           variant="tonal"
           size="compact"
-          onPress={() => logMealItems(saveOnce, previousEntries.map(toMealItem), target)}
+          onPress={() =>
+            logMealItems(saveOnce, rebuildItems(previousEntries.map(toMealItem), library), target)
+          }
         />
       </AdaptiveRow>
     </View>

@@ -11,13 +11,14 @@ import { ProductCredit } from '../product/ProductCredit';
 import { CustomFoodSheet } from './CustomFoodSheet';
 import { SavedMealSheet } from './SavedMealSheet';
 import { useRecordsByName } from './useRecordsByName';
+import { useSavedMeals } from './useSavedMeals';
 
 type OpenSheet =
   { type: 'customFood'; customFood?: CustomFood } | { type: 'savedMeal'; savedMeal: SavedMeal };
 
 export function FoodLibraryScreen(): ReactElement {
   const customFoods = listPreferredFoods(useRecordsByName('customFood'));
-  const savedMeals = useRecordsByName('savedMeal');
+  const savedMeals = useSavedMeals();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const text = foodText.library;

@@ -2,8 +2,8 @@ import type { MealItem } from '@cairnwell/core/entities';
 import { hasWeight, resolveFood } from '@cairnwell/core/food';
 import { findCustomFood } from '@cairnwell/core/products';
 import type { ReactElement } from 'react';
-import { useRecords } from '@/data';
 import { ProductCredit } from '../product/ProductCredit';
+import { useFoodLibrary } from '../useFoodLibrary';
 import type { ItemSheetProps } from './itemSheetProps';
 import { PortionSheet } from './PortionSheet';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -13,11 +13,13 @@ export function MealItemSheet({
   item,
   ...sheetProps
 }: ItemSheetProps & { item: MealItem }): ReactElement {
-  const customFoods = useRecords('customFood').records;
+  const library = useFoodLibrary();
   return hasWeight(item) ? (
-    <PortionSheet {...sheetProps} item={item} food={resolveFood(item, customFoods)}>
+    <PortionSheet {...sheetProps} item={item} food={resolveFood(item, library)}>
       {sheetProps.children}
-      {findCustomFood(customFoods, item.foodRef)?.origin === 'openFoodFacts' && <ProductCredit />}
+      {findCustomFood(library.customFoods, item.foodRef)?.origin === 'openFoodFacts' && (
+        <ProductCredit />
+      )}
     </PortionSheet>
   ) : (
     <QuickAddSheet {...sheetProps} item={item} />

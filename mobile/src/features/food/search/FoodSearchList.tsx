@@ -32,8 +32,8 @@ interface FoodSearchListProps extends MealItemListProps {
   meal?: Meal;
   /** Replaces the recent foods while the search box is empty. */
   initialSuggestions?: { title: string; items: readonly MealItem[] };
-  /** Omits custom foods, products, saved meals and manual entry. Supply `initialSuggestions` with it. */
-  isCatalogueOnly?: boolean;
+  /** Omits saved meals and quick add, whose items may have no weight. Supply `initialSuggestions` with it. */
+  isWeightRequired?: boolean;
   autoFocus?: boolean;
   /** Sets the portion in which each food is offered. */
   adjustPortion?: (suggestion: MealItem) => MealItem;
@@ -47,7 +47,7 @@ export function FoodSearchList({
   onChange,
   meal,
   initialSuggestions,
-  isCatalogueOnly = false,
+  isWeightRequired = false,
   autoFocus,
   adjustPortion = (suggestion) => suggestion,
   onScan,
@@ -63,13 +63,9 @@ export function FoodSearchList({
   const suggestions = useMemo(
     () =>
       query
-        ? listSearchSuggestions(
-            query,
-            isCatalogueOnly ? { ...history, ownFoods: [] } : history,
-            rowLimit + 1,
-          )
+        ? listSearchSuggestions(query, history, rowLimit + 1)
         : (initialSuggestions?.items ?? listRecentSuggestions(meal, history, rowLimit + 1)),
-    [query, history, rowLimit, meal, initialSuggestions, isCatalogueOnly],
+    [query, history, rowLimit, meal, initialSuggestions],
   );
 
   function changeText(text: string): void {
@@ -96,9 +92,8 @@ export function FoodSearchList({
   const addItem = (item: MealItem): void => changeItems([...items, item]);
   const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
   const text = foodText.search;
-  const noResultsText = isCatalogueOnly ? text.noCatalogueResults : text.noResults;
   const emptyMessage = suggestions.length === 0 && (
-    <StatusMessage icon={Search} color="food" {...(query ? noResultsText : text.firstUse)} />
+    <StatusMessage icon={Search} color="food" {...(query ? text.noResults : text.firstUse)} />
   );
   const localItems = suggestions.slice(0, rowLimit);
   const localFoods = localItems.map(({ foodRef }) => findCustomFood(history.customFoods, foodRef));
@@ -126,7 +121,7 @@ export function FoodSearchList({
           />
         )}
       </View>
-      {!isCatalogueOnly && (query !== '' || !initialSuggestions) && (
+      {!isWeightRequired && (query !== '' || !initialSuggestions) && (
         <SavedMealRows query={query} items={items} onChange={changeItems} />
       )}
       <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
@@ -158,8 +153,8 @@ export function FoodSearchList({
         )}
       </RowGroup>
       {localFoods.some((food) => food?.origin === 'openFoodFacts') && <ProductCredit />}
-      {!isCatalogueOnly && <ManualEntryButtons onOpen={setOpenForm} />}
-      {isCatalogueOnly || query.length < MIN_PRODUCT_QUERY_LENGTH ? (
+      <ManualEntryButtons hasQuickAdd={!isWeightRequired} onOpen={setOpenForm} />
+      {query.length < MIN_PRODUCT_QUERY_LENGTH ? (
         emptyMessage
       ) : (
         <ProductResults

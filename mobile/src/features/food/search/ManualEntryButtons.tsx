@@ -7,19 +7,23 @@ import { foodText } from '@/i18n/food';
 export type ManualEntryForm = 'quickAdd' | 'customFood';
 
 export function ManualEntryButtons({
+  hasQuickAdd,
   onOpen,
 }: {
+  hasQuickAdd: boolean;
   onOpen: (form: ManualEntryForm) => void;
 }): ReactElement {
   return (
     <AdaptiveRow>
-      <ActionButton
-        label={foodText.quickAdd.title}
-        icon={Zap}
-        variant="tonal"
-        size="compact"
-        onPress={() => onOpen('quickAdd')}
-      />
+      {hasQuickAdd && (
+        <ActionButton
+          label={foodText.quickAdd.title}
+          icon={Zap}
+          variant="tonal"
+          size="compact"
+          onPress={() => onOpen('quickAdd')}
+        />
+      )}
       <ActionButton
         label={foodText.customFood.createTitle}
         icon={PackagePlus}

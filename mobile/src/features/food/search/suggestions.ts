@@ -1,6 +1,6 @@
 import { searchCatalogue } from '@cairnwell/core/catalogue';
 import type { MealItem, Meal } from '@cairnwell/core/entities';
-import { buildSuggestedItem, findFood, listRecentItems } from '@cairnwell/core/food';
+import { buildSuggestedItem, listRecentItems, rebuildItems } from '@cairnwell/core/food';
 import type { RecentFoodHistory } from './useFoodHistory';
 
 export function listSearchSuggestions(
@@ -16,13 +16,8 @@ export function listSearchSuggestions(
 /** A food that still exists gets its current figures, since the user may have corrected them. */
 export function listRecentSuggestions(
   meal: Meal | undefined,
-  { entries, customFoods }: RecentFoodHistory,
+  history: RecentFoodHistory,
   limit: number,
 ): MealItem[] {
-  return listRecentItems(entries, meal)
-    .slice(0, limit)
-    .map((item) => {
-      const food = findFood(item.foodRef, customFoods);
-      return food ? buildSuggestedItem(food, item) : item;
-    });
+  return rebuildItems(listRecentItems(history.entries, meal).slice(0, limit), history);
 }

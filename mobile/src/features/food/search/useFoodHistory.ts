@@ -1,10 +1,10 @@
-import { searchCatalogue, toFood, warmFoodIndex, type Food } from '@cairnwell/core/catalogue';
-import type { CustomFood, FoodEntry } from '@cairnwell/core/entities';
-import { summarizeFoodUsage, type FoodUsage } from '@cairnwell/core/food';
-import { listPreferredFoods } from '@cairnwell/core/products';
+import { searchCatalogue, warmFoodIndex } from '@cairnwell/core/catalogue';
+import type { FoodEntry } from '@cairnwell/core/entities';
+import { summarizeFoodUsage, type FoodLibrary, type FoodUsage } from '@cairnwell/core/food';
 import { addDays } from '@cairnwell/core/time';
 import { useEffect, useMemo } from 'react';
 import { useRecords, useToday } from '@/data';
+import { useFoodLibrary } from '../useFoodLibrary';
 
 /** Bounds the entries that rank foods and supply last portions. */
 const HISTORY_DAY_COUNT = 120;
@@ -13,10 +13,7 @@ interface RecentFoodUsage extends FoodUsage {
   entries: readonly FoodEntry[];
 }
 
-export interface RecentFoodHistory extends RecentFoodUsage {
-  customFoods: readonly CustomFood[];
-  ownFoods: readonly Food[];
-}
+export type RecentFoodHistory = RecentFoodUsage & FoodLibrary;
 
 /** A discarded search evaluates the ranking modules, which the first keystroke would otherwise do. */
 function loadSearchCode(): void {
@@ -41,8 +38,7 @@ export function useFoodUsage(): RecentFoodUsage {
 /** Returns the user's data that search and the meal parser rank first, and prepares their index. */
 export function useFoodHistory(): RecentFoodHistory {
   const usage = useFoodUsage();
-  const customFoods = useRecords('customFood').records;
-  const ownFoods = useMemo(() => listPreferredFoods(customFoods).map(toFood), [customFoods]);
+  const library = useFoodLibrary();
   useEffect(() => startIndexWarmUp(), []);
-  return useMemo(() => ({ ...usage, customFoods, ownFoods }), [usage, customFoods, ownFoods]);
+  return useMemo(() => ({ ...usage, ...library }), [usage, library]);
 }

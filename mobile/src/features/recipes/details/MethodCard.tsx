@@ -1,4 +1,4 @@
-import { splitSteps, type Recipe } from '@cairnwell/core/recipes';
+import { splitSteps } from '@cairnwell/core/recipes';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +7,11 @@ import { recipesText } from '@/i18n/recipes';
 
 const text = recipesText.details;
 
-export function MethodCard({ recipe }: { recipe: Recipe }): ReactElement {
+export function MethodCard({ steps }: { steps: string }): ReactElement {
   return (
     <SurfaceCard>
       <CardHeader title={text.method} icon={CookingPot} color="food" />
-      {splitSteps(recipe.steps).map((step, index) => (
+      {splitSteps(steps).map((step, index) => (
         <View key={index} accessible style={styles.step}>
           <Typography variant="label" color="food" isCentered style={styles.stepNumber}>
             {index + 1}

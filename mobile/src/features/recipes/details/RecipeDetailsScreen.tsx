@@ -1,4 +1,9 @@
-import { calculateServing, getRecipeEndpoint } from '@cairnwell/core/recipes';
+import {
+  calculateServing,
+  createRecipeFood,
+  getRecipeEndpoint,
+  toIngredientLists,
+} from '@cairnwell/core/recipes';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useEndpointQuery } from '@/data';
@@ -36,10 +41,12 @@ export function RecipeDetailsScreen(): ReactElement {
         <>
           <RecipeHeaderCard recipe={recipe} />
           <ServingCard serving={calculateServing(recipe)} />
-          <IngredientsCard recipe={recipe} />
-          <MethodCard recipe={recipe} />
+          <IngredientsCard recipe={{ ...recipe, ...toIngredientLists(recipe.ingredients) }} />
+          <MethodCard steps={recipe.steps} />
           <RatingCard recipe={recipe} />
-          {isLogging && <ServingSheet recipe={recipe} onClose={() => setIsLogging(false)} />}
+          {isLogging && (
+            <ServingSheet food={createRecipeFood(recipe)} onClose={() => setIsLogging(false)} />
+          )}
         </>
       )}
     </ScreenLayout>

@@ -45,7 +45,7 @@ export function IngredientsField({ items, error, onChange }: IngredientsFieldPro
           footer={<ActionButton label={text.formatDone(items.length)} onPress={closeSheet} />}
         >
           <FoodSearchList
-            isCatalogueOnly
+            isWeightRequired
             autoFocus
             items={items}
             onChange={onChange}

@@ -46,7 +46,36 @@ it('computes nutrition from the catalogue, whatever the client sends', async () 
   });
 });
 
+it('counts the author’s own food as an estimate, and free text not at all', async () => {
+  const ownFood = {
+    foodRef: 'author',
+    name: 'Relish',
+    grams: 50,
+    portionLabel: '50 g',
+    kcal: 100,
+    proteinG: 2,
+    fibreG: null,
+    carbohydrateG: null,
+    fatG: null,
+  };
+  const ingredients = [...RECIPE_INPUT.ingredients, ownFood, { foodRef: 'text', text: 'Salt' }];
+  expect(await shareRecipe(reader, { ingredients })).toMatchObject({
+    kcalPerServing: 193,
+    proteinPerServing: 15.1,
+    ingredients: [
+      { isEstimate: false },
+      { name: 'Relish', isEstimate: true },
+      { name: 'Salt', grams: null },
+    ],
+  });
+});
+
 it.each([
+  [
+    'ingredients',
+    [...RECIPE_INPUT.ingredients, { foodRef: 'text', text: 'sh1t' }],
+    'Others will read this. Please reword “sh1t”.',
+  ],
   ['title', 'x'.repeat(81), 'Use 80 characters or fewer.'],
   ['steps', 'x'.repeat(4001), 'Use 4000 characters or fewer.'],
   ['steps', 'a\0b', 'This has a character that cannot be saved.'],

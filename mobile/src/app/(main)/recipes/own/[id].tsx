@@ -1,0 +1,1 @@
+export { PrivateRecipeScreen as default } from '@/features/recipes';

@@ -1,0 +1,1 @@
+export { PrivateRecipeEditorScreen as default } from '@/features/recipes';

@@ -1,0 +1,1 @@
+export { PrivateRecipeListScreen as default } from '@/features/recipes';
