@@ -3,6 +3,7 @@ import {
   completeRegistration,
   getField,
   pressButton,
+  skipSetupSteps,
   startRegistration,
   submitAge,
   submitLogin,
@@ -79,6 +80,7 @@ test(
     await pressButton(page, 'I agree');
     await page.getByRole('switch', { name: 'Medication' }).click();
     await pressButton(page, 'Continue');
+    await skipSetupSteps(page, 1);
     await getField(page, 'Name').fill('Priya');
     await getField(page, 'Height, feet').fill('5.6');
     await getField(page, 'Goal weight, stones').fill('11');
@@ -94,7 +96,7 @@ test(
     await secondPage.goto('/sign-in');
     await submitLogin(secondPage, login);
     await secondPage.getByRole('tab', { name: 'Settings' }).click();
-    await expect(secondPage.getByRole('button', { name: 'Trackers, 5 of 6 on' })).toBeVisible();
+    await expect(secondPage.getByRole('button', { name: 'Trackers, 5 of 8 on' })).toBeVisible();
     await pressButton(secondPage, /^Profile, Priya/);
     await expect(secondPage.getByRole('button', { name: 'Height, 5 ft 6 in' })).toBeVisible();
     await expect(secondPage.getByRole('button', { name: 'Goal weight, 11 st 0 lb' })).toBeVisible();
@@ -109,7 +111,7 @@ test('a link cannot skip the Age Gate or consent, and details can be skipped', a
   await page.goto('/profile');
   await pressButton(page, 'I agree');
   await pressButton(page, 'Continue');
-  await pressButton(page, 'Skip for now');
+  await skipSetupSteps(page);
   await expect(page.getByRole('button', { name: 'Name, Not set' })).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ import {
   test,
   type TestAccount,
 } from './support';
-import { getField, pressButton } from './support/accountSteps';
+import { getField, pressButton, skipSetupSteps } from './support/accountSteps';
 import { queryDatabase } from './support/database';
 import { readStoredValue } from './support/device';
 import { openSession } from './support/session';
@@ -92,12 +92,13 @@ test.describe('edits that did not see each other', { tag: '@record-safety' }, ()
 
     await toggleSwitch(page, 'Water');
     await pressButton(page, 'Continue');
+    await skipSetupSteps(page, 2);
     await getField(page, 'Name').fill('Jo');
     await pressButton(page, 'Finish');
     await expectServerProfile(account, { displayName: 'Jo' });
 
     await secondPage.clock.fastForward('10:00');
-    await pressButton(secondPage, 'Skip for now');
+    await skipSetupSteps(secondPage);
     await expect(secondPage.getByRole('group', { name: 'Water' })).toBeVisible();
     await goOnline(secondPage);
     await expect(secondPage.getByRole('heading', { name: /Jo$/ })).toBeVisible();

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, resumeApp, test } from './support';
-import { completeRegistration, getField, pressButton, submitAge } from './support/accountSteps';
+import {
+  completeRegistration,
+  getField,
+  pressButton,
+  skipSetupSteps,
+  submitAge,
+} from './support/accountSteps';
 import { getNextDoseCard } from './support/medication';
 import { listReminders } from './support/reminders';
 import { addQuickDrink, expectWaterProgress } from './support/water';
@@ -13,6 +19,10 @@ async function signUp(page: Page, disabledTrackers: string[]): Promise<void> {
   await pressButton(page, 'I agree');
   for (const name of disabledTrackers) await page.getByRole('switch', { name }).click();
   await pressButton(page, 'Continue');
+  await skipSetupSteps(
+    page,
+    ['Medication', 'Weight'].filter((name) => !disabledTrackers.includes(name)).length,
+  );
   await expect(getField(page, 'Name')).toBeVisible();
 }
 
@@ -40,7 +50,7 @@ async function logWeight(page: Page, stones: number, pounds: number): Promise<vo
   await getField(page, 'Weight, stones').fill(String(stones));
   await getField(page, 'Weight, pounds').fill(String(pounds));
   await pressButton(page, 'Save weight');
-  await expect(page.getByText(`${stones} st ${pounds} lb saved`)).toBeVisible();
+  await expect(page.getByText(`${stones} st ${pounds} lb saved`).last()).toBeVisible();
 }
 
 function openTab(page: Page, name: string): Promise<void> {
@@ -64,7 +74,7 @@ test(
     await resumeAt(page, '2027-03-09T14:00');
     await expect(getNextDoseCard(page)).toContainText('Overdue');
     await pressButton(page, 'Log dose');
-    await pressButton(page, 'Change dose, date or time');
+    await pressButton(page, 'Change medicine, dose, date or time');
     await page.getByRole('radio', { name: '5 mg', exact: true }).click();
     await page.getByRole('switch', { name: 'Update my plan too' }).click();
     await pressButton(page, 'Save dose');
@@ -75,6 +85,7 @@ test(
     await logDose(page);
     await resumeAt(page, '2027-03-22T08:00');
     await logWeight(page, 15, 0);
+    await pressButton(page.getByRole('dialog', { name: 'One stone on your cairn' }), 'Continue');
     await openTab(page, 'Progress');
     await expect(page.getByText('6.3% since 1 March')).toBeVisible();
     await expect(page.getByText('One stone on your cairn')).toBeVisible();
@@ -94,7 +105,7 @@ test('a daily-tablet user without the weight tracker skips a day', async ({ page
   await pressButton(page, 'Skip for now');
   await createPlan(page, 'Rybelsus', '4 mg');
   await logDose(page);
-  await expect(getNextDoseCard(page)).toContainText('Tomorrow, 09:00');
+  await expect(getNextDoseCard(page)).toContainText('next Tuesday 2 March, 09:00');
   await expect.poll(() => listReminders(page, 'dose')).toHaveLength(42);
 
   await resumeAt(page, '2027-03-03T08:00');
@@ -112,7 +123,7 @@ test('a daily-tablet user without the weight tracker skips a day', async ({ page
   await openTab(page, 'Progress');
   await expect(page.getByText('2 doses taken', { exact: true })).toBeVisible();
   await openTab(page, 'Settings');
-  await expect(page.getByRole('button', { name: 'Trackers, 4 of 6 on' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Trackers, 4 of 8 on' })).toBeVisible();
   await expect(page.locator('#root')).not.toContainText(
     /weight|workout|Connected sources|How you felt/i,
   );
@@ -133,7 +144,7 @@ test('a user with medication off sees no dose on any tab or when starting an imp
     Progress: '1.1% since 1 March',
     Log: 'Entered by you',
     Ask: 'Meet your coach',
-    Settings: '5 of 6 on',
+    Settings: '5 of 8 on',
   };
   for (const [tab, expectedText] of Object.entries(expectedTextByTab)) {
     await openTab(page, tab);

@@ -37,7 +37,9 @@ test(
   async ({ page, openApp }) => {
     await openApp({ path: '/progress', profile: { weightUnit: 'kg' }, records: TREATMENT_RECORDS });
     await expect(getTimeline(page)).toContainText('6 kg down6% since 1 February');
-    await expect(getMilestones(page)).toHaveText('One stone on your cairn4 kg to the next one');
+    await expect(getMilestones(page)).toHaveText(
+      'One stone on your cairn4 kg to your second milestone',
+    );
     await expect(
       page.getByText('Mounjaro 7.5 mg2 doses from 22 February2.5 kg down'),
     ).toBeVisible();
@@ -113,9 +115,9 @@ test('two years of data show the whole change, and a hidden cairn stays hidden',
   await openApp({ path: '/progress', dayCount: 730 });
   await expect(getTimeline(page)).toContainText('2 st 13 lb down17.4% since 8 March 2025');
   await expect(page.getByText('91 doses from 2 June 2025')).toBeVisible();
-  await expect(getMilestones(page)).toHaveText('Two stones on your cairn1 lb to the next one');
+  await expect(getMilestones(page)).toHaveText('Two stones on your cairn1 lb to your third stone');
   await page.getByRole('button', { name: 'Hide milestones' }).click();
-  await expect(page.getByText('Hidden until your next milestone')).toBeVisible();
+  await expect(page.getByText('Total and milestones hidden')).toBeVisible();
   await page.reload();
   await expect(getDoseCycleLink(page)).toBeVisible();
   await expect(getMilestones(page)).toBeHidden();
@@ -138,6 +140,6 @@ test('a goal below a BMI of 18.5 is refused, and a reached goal turns to mainten
   await goalField.fill('94');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(getMilestones(page)).toHaveText(
-    'You reached your goalNow it’s about keeping steady around 94 kg',
+    'You reached your goalNow it’s about keeping steady around 94 kgChoose a maintenance range',
   );
 });

@@ -1,5 +1,5 @@
 import { createAccount, createEmailAddress, expect, test } from './support';
-import { getField, pressButton, submitAge } from './support/accountSteps';
+import { getField, pressButton, skipSetupSteps, submitAge } from './support/accountSteps';
 import { openProviderPage, signInWithProvider } from './support/providers';
 
 for (const providerName of ['Apple', 'Google']) {
@@ -12,7 +12,7 @@ for (const providerName of ['Apple', 'Google']) {
     await submitAge(page, 50);
     await pressButton(page, 'I agree');
     await pressButton(page, 'Continue');
-    await pressButton(page, 'Skip for now');
+    await skipSetupSteps(page);
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 
     await page.goto('/profile/security');

@@ -3,19 +3,16 @@ import { expect, goOffline, goOnline, test } from './support';
 import { pressButton } from './support/accountSteps';
 import { createFoodEntry, expectServerFoods, getSearchField } from './support/food';
 import { getNextDoseCard, WEEKLY_PLAN_RECORDS } from './support/medication';
+import { startTapCounter } from './support/taps';
 import { expectServerDrinks } from './support/water';
 import { createReading } from './support/weight';
 
 /** Returns the number of taps that the page received during `runTask`. */
 async function countTaps(page: Page, runTask: () => Promise<void>): Promise<number> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    addEventListener('pointerdown', () => state.tapCount++, { capture: true });
-    return state;
-  });
+  const getTapCount = await startTapCounter(page);
   await runTask();
   await expect(page.getByRole('button', { name: 'Undo', exact: true })).toBeVisible();
-  const tapCount = await counter.evaluate((state) => state.tapCount);
+  const tapCount = await getTapCount();
   await pressButton(page, 'Dismiss');
   return tapCount;
 }

@@ -14,6 +14,7 @@ import { COOKING_GROUPS } from './groups/cooking';
 import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
+import { TOTAL_CHANGE_GROUPS } from './groups/totalChange';
 import { TRACKER_GROUPS } from './groups/trackers';
 import { TREATMENT_GROUPS } from './groups/treatment';
 import type { ScreenGroup } from './screenState';
@@ -25,6 +26,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...PLAN_HISTORY_GROUPS,
   ...TRACKER_GROUPS,
   ...OTHER_MEDICINE_GROUPS,
+  ...TOTAL_CHANGE_GROUPS,
   ...DIARY_GROUPS,
   ...PACKAGED_FOOD_GROUPS,
   ...COOKING_GROUPS,

@@ -50,3 +50,8 @@ export async function submitAge(page: Page, age: number): Promise<void> {
   await getField(page, 'Year').fill(String(new Date().getFullYear() - age));
   await pressButton(page, 'Continue');
 }
+
+/** Skips `stepCount` steps of setup. With the default trackers, three follow the Feature Picker. */
+export async function skipSetupSteps(page: Page, stepCount = 3): Promise<void> {
+  for (let index = 0; index < stepCount; index++) await pressButton(page, 'Skip for now');
+}

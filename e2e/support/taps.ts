@@ -141,3 +141,13 @@ export async function repeatEveryTap(page: Page, excludedLabels: RegExp): Promis
     await clearLatestTap(page);
   });
 }
+
+/** Returns a function that reads how many taps `page` has received since this call. */
+export async function startTapCounter(page: Page): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    addEventListener('pointerdown', () => state.tapCount++, { capture: true });
+    return state;
+  });
+  return () => counter.evaluate((state) => state.tapCount);
+}

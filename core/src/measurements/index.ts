@@ -1,4 +1,4 @@
-export { calculateBmi } from './bmi';
+export { calculateBmi, listChartReadings } from './bmi';
 export {
   calculateDisplayedChange,
   formatAmount,

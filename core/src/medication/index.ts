@@ -44,8 +44,10 @@ export {
   createCorrectionFormValues,
   createPlanFormSchema,
   createPlanFormValues,
+  createPrescriptionSchema,
   type PlanFormOutput,
   type PlanFormValues,
+  type Prescription,
 } from './planForm';
 export {
   calculateSchedule,

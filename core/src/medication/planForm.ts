@@ -92,15 +92,27 @@ export function createPlanFormValues(
   };
 }
 
-export function createPlanFormSchema(): z.ZodType<PlanFormOutput, PlanFormValues> {
+export type Prescription = Omit<PlanFormOutput, 'startDate' | 'endDate' | 'precedingDoseAt'>;
+
+/** Parses the fields of a plan other than its dates. */
+export function createPrescriptionSchema(): z.ZodObject<{
+  [Name in keyof Prescription]: z.ZodType<Prescription[Name], PlanFormValues[Name]>;
+}> {
   return medicationPlanSchema
-    .pick({ drugName: true, form: true, endDate: true, doseTime: true, remindersOn: true })
+    .pick({ drugName: true, form: true, doseTime: true, remindersOn: true })
     .extend({
       doseMg: createStrengthSchema(),
       intervalDays: createTypedNumberSchema(
         medicationPlanSchema.shape.intervalDays,
         `Enter a whole number of days from ${INTERVAL_DAYS_RANGE.min} to ${INTERVAL_DAYS_RANGE.max}.`,
       ),
+    });
+}
+
+export function createPlanFormSchema(): z.ZodType<PlanFormOutput, PlanFormValues> {
+  return createPrescriptionSchema()
+    .extend({
+      endDate: medicationPlanSchema.shape.endDate,
       startDate: localDateSchema
         .nullable()
         .refine((date) => date !== null, 'Choose the date that your prescriber gave you.')

@@ -7,16 +7,9 @@ import {
   type WeightUnit,
 } from '../entities';
 import { createOptionalTextSchema } from '../forms';
-import { calculateMinGoalWeightKg, isGoalWeightAllowed } from '../progress/goalWeight';
-import {
-  convertKgToPounds,
-  convertStonesToKg,
-  createOptionalWeightInputSchema,
-  createWeightInput,
-  formatBodyWeight,
-  KG_PER_STONE,
-  type WeightInput,
-} from '../units';
+import { isGoalWeightAllowed } from '../progress/goalWeight';
+import { createOptionalWeightInputSchema, createWeightInput, type WeightInput } from '../units';
+import { formatGoalFloorMessage } from './goalFloor';
 import {
   createHeightInput,
   createOptionalHeightInputSchema,
@@ -45,16 +38,10 @@ export function createProfileDetailsInput(details: ProfileDetails): ProfileDetai
   };
 }
 
-/** Rounds up to 0.1 kg or a whole pound, so that typing the suggested weight is accepted. */
-function formatMinGoalWeight(heightCm: number, unit: WeightUnit): string {
-  const minKg = calculateMinGoalWeightKg(heightCm);
-  if (unit === 'kg') return formatBodyWeight(Math.ceil(minKg * 10) / 10, unit);
-  const pounds = Math.ceil(convertKgToPounds(minKg % KG_PER_STONE));
-  return formatBodyWeight(convertStonesToKg(Math.floor(minKg / KG_PER_STONE), pounds), unit);
-}
-
+/** `maintenanceMinKg` is the lower bound of the stored maintenance range, which a height can invalidate. */
 export function createProfileDetailsSchema(
   weightUnit: WeightUnit,
+  maintenanceMinKg: number | null = null,
 ): z.ZodType<ProfileDetails, ProfileDetailsInput> {
   return z
     .object({
@@ -64,14 +51,61 @@ export function createProfileDetailsSchema(
       goalWeightKg: createOptionalWeightInputSchema(weightUnit),
     })
     .superRefine((details, context) => {
-      if (details.heightCm === null || isGoalWeightAllowed(details)) return;
-      const minWeight = formatMinGoalWeight(details.heightCm, weightUnit);
-      context.addIssue({
-        code: 'custom',
-        path: ['goalWeightKg'],
-        message: `For your height, Cairnwell supports goals of ${minWeight} or more. If you’re not sure what to aim for, your clinician can help.`,
-      });
+      const { heightCm } = details;
+      if (heightCm === null) return;
+      if (!isGoalWeightAllowed(details)) {
+        const message = formatGoalFloorMessage(heightCm, weightUnit);
+        context.addIssue({ code: 'custom', path: ['goalWeightKg'], message });
+      }
+      if (!isGoalWeightAllowed({ heightCm, goalWeightKg: maintenanceMinKg })) {
+        const message =
+          'Your maintenance range is too low for this height. Change the range first.';
+        context.addIssue({ code: 'custom', path: ['heightCm'], message });
+      }
     });
+}
+
+/** Parses each field alone. An invalid one, or a goal below the BMI floor, becomes null. */
+export function parseValidProfileDetails(input: ProfileDetailsInput): ProfileDetails {
+  const { weightUnit } = input;
+  const details = {
+    weightUnit,
+    displayName: createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH)
+      .catch(null)
+      .parse(input.displayName),
+    heightCm: createOptionalHeightInputSchema(weightUnit).catch(null).parse(input.heightCm),
+    goalWeightKg: createOptionalWeightInputSchema(weightUnit).catch(null).parse(input.goalWeightKg),
+  };
+  return isGoalWeightAllowed(details) ? details : { ...details, goalWeightKg: null };
+}
+
+function convertInput<Input>(
+  input: Input,
+  [sourceUnit, targetUnit]: [WeightUnit, WeightUnit],
+  createSchema: (unit: WeightUnit) => z.ZodType<number | null, Input>,
+  createInput: (value: number | null) => Input,
+): Input {
+  const sourceSchema = createSchema(sourceUnit);
+  const source = sourceSchema.safeParse(input);
+  const target = createSchema(targetUnit).safeParse(input);
+  // Equivalent text is kept, so that switching back and forth adds no rounding error.
+  const isEquivalent =
+    target.success && sourceSchema.safeParse(createInput(target.data)).data === source.data;
+  return !source.success || isEquivalent ? input : createInput(source.data);
+}
+
+/** Carries a typed weight over to `targetUnit`. Invalid text stays in its own unit. */
+export function convertWeightInput(
+  input: WeightInput,
+  sourceUnit: WeightUnit,
+  targetUnit: WeightUnit,
+): WeightInput {
+  return convertInput(
+    input,
+    [sourceUnit, targetUnit],
+    createOptionalWeightInputSchema,
+    createWeightInput,
+  );
 }
 
 /** Carries the typed measurements over to `targetUnit`. Invalid text stays in its own unit. */
@@ -79,29 +113,17 @@ export function convertProfileDetailsInput(
   details: ProfileDetailsInput,
   targetUnit: WeightUnit,
 ): ProfileDetailsInput {
-  function convertInput<Input>(
-    input: Input,
-    createSchema: (unit: WeightUnit) => z.ZodType<number | null, Input>,
-    createInput: (value: number | null) => Input,
-  ): Input {
-    const sourceSchema = createSchema(details.weightUnit);
-    const source = sourceSchema.safeParse(input);
-    const target = createSchema(targetUnit).safeParse(input);
-    // Equivalent text is kept, so that switching back and forth adds no rounding error.
-    const isEquivalent =
-      target.success && sourceSchema.safeParse(createInput(target.data)).data === source.data;
-    return !source.success || isEquivalent ? input : createInput(source.data);
-  }
-
+  const { heightCm, goalWeightKg, weightUnit } = details;
   return {
     ...details,
     weightUnit: targetUnit,
-    heightCm: convertInput(details.heightCm, createOptionalHeightInputSchema, createHeightInput),
-    goalWeightKg: convertInput(
-      details.goalWeightKg,
-      createOptionalWeightInputSchema,
-      createWeightInput,
+    heightCm: convertInput(
+      heightCm,
+      [weightUnit, targetUnit],
+      createOptionalHeightInputSchema,
+      createHeightInput,
     ),
+    goalWeightKg: convertWeightInput(goalWeightKg, weightUnit, targetUnit),
   };
 }
 
@@ -110,11 +132,5 @@ export function buildProfilePatch(
   details: ProfileDetails,
   editedNames: readonly string[],
 ): Partial<EntityFields<'profile'>> {
-  const editedFields = Object.fromEntries(
-    Object.entries(details).filter(([name]) => editedNames.includes(name)),
-  );
-  // Milestones are counted towards one goal, so a dismissal does not apply to the next.
-  return editedNames.includes('goalWeightKg')
-    ? { ...editedFields, dismissedMilestoneCount: null }
-    : editedFields;
+  return Object.fromEntries(Object.entries(details).filter(([name]) => editedNames.includes(name)));
 }

@@ -6,12 +6,7 @@ export {
   type DayGroup,
   type DoseCycle,
 } from './doseCycle';
-export {
-  calculateMilestones,
-  countMilestones,
-  isMilestoneDismissed,
-  type Milestones,
-} from './milestones';
+export { calculateMilestones, findNewMilestone, type Milestones } from './milestones';
 export { listStrengthChanges } from './strengthChanges';
 export {
   getFirstWeekStart,

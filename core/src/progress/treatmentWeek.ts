@@ -13,13 +13,15 @@ interface TreatmentHistory {
 function findTreatmentStartDate(history: TreatmentHistory): LocalDate | undefined {
   if (history.progressStartDate) return history.progressStartDate;
   const firstDose = history.doses.find(({ status }) => status === 'taken');
+  // Only setup stores a dose without a time by hand, and it follows an unknown number of others.
+  if (firstDose?.source === 'app' && !firstDose.hasTime) return undefined;
   const planStartDate = listPlanPeriods(history.plans)[0]?.startDate;
   return [planStartDate, firstDose && getDoseDate(firstDose)].sort()[0];
 }
 
 /**
  * Week 1 is the start date and the six days after it, and breaks are counted. Returns null before
- * the start, and while treatment is paused or finished.
+ * the start, when that is unknown, and while treatment is paused or finished.
  */
 export function calculateTreatmentWeek(history: TreatmentHistory, date: LocalDate): number | null {
   const startDate = findTreatmentStartDate(history);

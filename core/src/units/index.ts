@@ -32,5 +32,6 @@ export {
   createOptionalWeightInputSchema,
   createWeightInput,
   createWeightInputSchema,
+  isStonesTextComplete,
   type WeightInput,
 } from './weightInput';

@@ -27,6 +27,11 @@ export function createWeightInput(kg: number | null): WeightInput {
   return { kg: formatNumber(kg, 1), stones: String(stones), pounds: String(pounds) };
 }
 
+/** True when one more digit would exceed the highest weight, so that typing can move to pounds. */
+export function isStonesTextComplete(text: string): boolean {
+  return /^\d+$/.test(text) && Number(text) * 10 * KG_PER_STONE > MEASUREMENT_RANGES.weight.max;
+}
+
 function validateRange(kg: number | null, unit: WeightUnit): WeightParseResult {
   const { min, max } = MEASUREMENT_RANGES.weight;
   if (kg !== null && kg >= min && kg <= max) return { kg };
@@ -43,8 +48,9 @@ function parseWeightInput(input: WeightInput, unit: WeightUnit): WeightParseResu
   const stones = parseTypedNumber(input.stones.trim() || '0');
   const pounds = parseTypedNumber(input.pounds.trim() || '0');
   if (stones === null || pounds === null) return validateRange(null, unit);
-  // "13.5" may mean 13 st 5 lb or 13 st 7 lb.
-  if (!Number.isInteger(stones)) return { message: 'Enter whole stones, and the rest in pounds.' };
+  // "13.5" may mean 13 st 5 lb or 13 st 7 lb. Its ".5" is in `pounds` if the focus has advanced.
+  if (!Number.isInteger(stones) || /^[.,]/.test(input.pounds))
+    return { message: 'Enter whole stones, and the rest in pounds.' };
   if (stones > 0 && pounds >= POUNDS_PER_STONE) {
     return { message: `Enter fewer than ${POUNDS_PER_STONE} pounds.` };
   }

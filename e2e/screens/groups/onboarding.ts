@@ -2,7 +2,7 @@ import { TEST_PASSWORD } from '../../../dev/testPasswords';
 import { goOffline, goOnline } from '../../support';
 import { submitAge } from '../../support/accountSteps';
 import type { ScreenGroup } from '../screenState';
-import { enterEmailedCode, fillField, submitSignUp } from '../steps';
+import { chooseOption, enterEmailedCode, fillField, submitSignUp } from '../steps';
 
 // prettier-ignore
 export const ONBOARDING_GROUPS: readonly ScreenGroup[] = [
@@ -17,7 +17,10 @@ export const ONBOARDING_GROUPS: readonly ScreenGroup[] = [
     { name: 'age-gate', steps: [enterEmailedCode], expectedText: 'When were you born?' },
     { name: 'consent', steps: [(page) => submitAge(page, 50)], expectedText: 'Your health information' },
     { name: 'feature-picker', steps: ['I agree'], expectedText: 'What would you like to track?' },
-    { name: 'first-details', steps: ['Continue'], expectedText: 'Skip for now' },
+    { name: 'setup-medication', steps: ['Continue'], expectedText: 'What were you prescribed?' },
+    { name: 'setup-last-dose', steps: [chooseOption('Mounjaro'), chooseOption('7.5 mg'), chooseOption('Yesterday')] },
+    { name: 'setup-weight', steps: ['Continue'], expectedText: 'Your weight' },
+    { name: 'first-details', steps: ['Continue'], expectedText: 'Nearly there' },
   ] },
   { name: 'under-age', account: null, states: [
     { name: 'sign-up', path: '/sign-up' },

@@ -9,6 +9,7 @@ function getGreeting(hour: number): string {
 export const homeText = {
   formatGreeting: (hour: number, displayName: string | null): string =>
     displayName ? `${getGreeting(hour)}, ${displayName}` : getGreeting(hour),
+  formatWeek: (weekNumber: number): string => `Week ${weekNumber}`,
   firstLog: {
     title: 'Log your first entry',
     message: 'Start with any card below.',

@@ -16,6 +16,7 @@ export const profileText = {
   },
   units: 'Units',
   goalWeight: 'Goal weight',
+  goalHint: 'With a height and a goal, your cairn grows as you go.',
   saved: 'Details saved',
 };
 

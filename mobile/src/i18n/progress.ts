@@ -1,8 +1,4 @@
-import type { WeightUnit } from '@cairnwell/core/entities';
 import { formatCount } from './common';
-
-const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
-const STEP_NAMES: Record<WeightUnit, string> = { kg: '5 kg', stLb: 'stone' };
 
 export const progressText = {
   title: 'Progress',
@@ -12,24 +8,6 @@ export const progressText = {
     doseMessage: 'Log a dose and it appears on your timeline.',
     doseAction: 'Open Medication',
     disabledMessage: 'Turn on Weight to see how it changes over time.',
-  },
-  milestones: {
-    title: 'Milestones',
-    hide: 'Hide milestones',
-    hidden: 'Hidden until your next milestone',
-    setupTitle: 'Build your cairn',
-    formatSetupMessage: (unit: WeightUnit): string =>
-      `Each ${STEP_NAMES[unit]} towards your goal adds a stone.`,
-    setupAction: 'Add height and goal',
-    formatStones: (count: number): string =>
-      count === 0
-        ? 'Your cairn starts here'
-        : `${COUNT_WORDS[count - 1] ?? count} ${count === 1 ? 'stone' : 'stones'} on your cairn`,
-    formatNextStone: (remaining: string, count: number): string =>
-      `${remaining} to the ${count === 0 ? 'first milestone' : 'next one'}`,
-    formatGoalDistance: (remaining: string): string => `${remaining} to your goal`,
-    goalReached: 'You reached your goal',
-    formatMaintenance: (goal: string): string => `Now it’s about keeping steady around ${goal}`,
   },
   strengths: {
     title: 'Change during each dose strength',

@@ -1,4 +1,5 @@
 import type { TextSize, ThemePreference, VolumeUnit, WeightUnit } from '@cairnwell/core/entities';
+import type { DistanceUnit } from '@cairnwell/core/movement';
 
 export const settingsText = {
   title: 'Settings',
@@ -22,6 +23,7 @@ export const settingsText = {
     title: 'Units',
     weight: 'Weight and height',
     volume: 'Drinks',
+    distance: 'Distance',
     formatExample: (value: string): string => `For example, ${value}`,
     note: 'Changing a unit changes how your entries are shown. The entries stay the same.',
   },
@@ -41,9 +43,11 @@ export const themeNames: Record<ThemePreference, string> = {
   highContrast: 'High contrast',
 };
 
-export const unitSummaries: Record<WeightUnit | VolumeUnit, string> = {
+export const unitSummaries: Record<WeightUnit | VolumeUnit | DistanceUnit, string> = {
   stLb: 'Stones and pounds',
   kg: 'Kilograms',
   ml: 'Millilitres',
   flOz: 'Fluid ounces',
+  mi: 'Miles',
+  km: 'Kilometres',
 };

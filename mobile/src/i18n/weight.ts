@@ -55,6 +55,12 @@ export const weightText = {
     emptyHint: 'Add one to start your chart.',
     lastLogged: 'Last logged',
   },
+  bmi: {
+    formatSource: (height: string): string =>
+      `Worked out from your height, ${height}, and each weight that you log.`,
+    needsHeight: 'With your height, Cairnwell works out your BMI from each weight.',
+    addHeight: 'Add height',
+  },
   empty: {
     formatTitle: (kind: MeasurementKind): string => `No ${getInlineName(kind)} readings yet`,
     message: 'Add your first reading and your chart starts here.',

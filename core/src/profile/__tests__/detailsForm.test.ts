@@ -90,7 +90,7 @@ describe('goal weight', () => {
   });
 });
 
-it('patches only edited fields, and resets the milestone dismissal for a new goal', () => {
+it('patches only edited fields', () => {
   const details = {
     displayName: 'Sam',
     heightCm: 170,
@@ -100,6 +100,5 @@ it('patches only edited fields, and resets the milestone dismissal for a new goa
   expect(buildProfilePatch(details, ['displayName'])).toEqual({ displayName: 'Sam' });
   expect(buildProfilePatch(details, ['goalWeightKg'])).toEqual({
     goalWeightKg: 75,
-    dismissedMilestoneCount: null,
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { calculateBmi } from '../../measurements';
+import { calculateBmi, listChartReadings } from '../../measurements';
 import { createDose, createPlan } from '../../medication/__tests__/fixtures';
 import { calculateTreatmentWeek, summarizeMaintenance, summarizeTotalChange } from '..';
 import { createWeight } from './fixtures';
@@ -83,4 +83,18 @@ describe('summarizeMaintenance', () => {
 
 test('calculates BMI to one decimal place', () => {
   expect(calculateBmi(86.6, 168)).toBe(30.7);
+});
+
+test('derives BMI from each weight, and keeps a stored one on a date without a weight', () => {
+  const readings = [
+    { ...createWeight('2027-03-01', 33), kind: 'bmi' },
+    { ...createWeight('2027-03-02', 32), kind: 'bmi' },
+    { ...createWeight('2027-03-02', 68.6), correctedValue: 86.6 },
+  ];
+  const listValues = (heightCm) =>
+    listChartReadings(readings, 'bmi', heightCm).map(({ value }) => value);
+  expect([listValues(168), listValues(null)]).toEqual([
+    [33, 30.7],
+    [33, 32],
+  ]);
 });

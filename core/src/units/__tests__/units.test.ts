@@ -84,6 +84,7 @@ describe('weight input', () => {
     ['kg', { stones: '14' }, 'Enter a weight.'],
     ['stLb', { stones: '13', pounds: '14' }, 'Enter fewer than 14 pounds.'],
     ['stLb', { stones: '13.5' }, 'Enter whole stones, and the rest in pounds.'],
+    ['stLb', { stones: '13', pounds: '.5' }, 'Enter whole stones, and the rest in pounds.'],
     ['stLb', { stones: '13', pounds: 'x' }, 'Enter a weight between 4 and 55 st.'],
   ] as const)('refuses %s %o', (unit, input, message) => {
     const { error } = createWeightInputSchema(unit).safeParse({ ...blankInput, ...input });

@@ -43,6 +43,8 @@ export interface ChartSeries {
   /** For readings of two figures, both of which are in `points`. */
   secondaryTrend?: readonly TimedValue[];
   goal?: { value: number; label: string };
+  /** A horizontal band of values. The axis always includes it. */
+  targetRange?: { min: number; max: number; label: string };
   axisFormat: ValueAxisFormat;
 }
 

@@ -34,6 +34,7 @@ export interface ChartGeometry {
   trendPath: string;
   /** Null when there is no goal, or it lies outside the axis. */
   goalY: number | null;
+  targetRangePath: string;
   markerPaths: { filledPath: string; hollowPath: string };
   bandRow: { top: number; height: number; bands: BandGeometry[] };
   timeRow: { centerY: number; labels: AxisLabel[] };
@@ -64,7 +65,7 @@ export function createChartGeometry(
   fontSize: number,
 ): ChartGeometry {
   const { series, markers = [], bands = [] } = data;
-  const { points, trend, goal, axisFormat } = series;
+  const { points, trend, goal, targetRange, axisFormat } = series;
   const axis = createValueAxis(series, MAX_VALUE_TICK_COUNT);
   const labelWidths = axis.ticks.map((tick) =>
     estimateTextWidth(axisFormat.formatTick(tick), fontSize),
@@ -112,6 +113,10 @@ export function createChartGeometry(
     dotsPath: createDotsPath(decimateCoordinates(pointTargets, 1.5 * dotRadius), dotRadius),
     trendPath: [trend, series.secondaryTrend ?? []].map((items) => createTrendPath(items)).join(''),
     goalY: goal && goal.value >= axis.min && goal.value <= axis.max ? scaleY(goal.value) : null,
+    targetRangePath:
+      targetRange && points.length > 0
+        ? `M${plot.left},${scaleY(targetRange.max)}H${plot.right}V${scaleY(targetRange.min)}H${plot.left}Z`
+        : '',
     markerPaths: createMarkerPaths(markers, scaleX, markerY),
     bandRow: { top: bandTop, height: bandHeight, bands: visibleBands },
     timeRow: {

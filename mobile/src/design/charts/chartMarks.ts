@@ -17,6 +17,7 @@ export function listMarkPaths(geometry: ChartGeometry): [MarkName, string][] {
   const createRulePath = (y: number): string => `M${plot.left},${y}H${plot.right}`;
   const paths: [MarkName, string][] = [
     ['grid', valueLabels.map(({ position }) => createRulePath(position)).join('')],
+    ['targetRange', geometry.targetRangePath],
     ['goal', goalY === null ? '' : createRulePath(goalY)],
     ['point', geometry.dotsPath],
     ['trend', geometry.trendPath],
@@ -27,12 +28,14 @@ export function listMarkPaths(geometry: ChartGeometry): [MarkName, string][] {
 }
 
 export function listLegendEntries(
-  { series: { goal } }: ChartData,
+  { series: { goal, targetRange } }: ChartData,
   geometry: ChartGeometry,
 ): LegendEntry[] {
   const entries: LegendEntry[] = [];
   if (geometry.trendPath) entries.push({ mark: 'trend', label: chartText.trend });
   if (goal && geometry.goalY !== null) entries.push({ mark: 'goal', label: goal.label });
+  if (targetRange && geometry.targetRangePath)
+    entries.push({ mark: 'targetRange', label: targetRange.label });
   if (geometry.markerPaths.filledPath) entries.push({ mark: 'marker', label: chartText.marker });
   if (geometry.markerPaths.hollowPath)
     entries.push({ mark: 'hollowMarker', label: chartText.hollowMarker });
@@ -44,6 +47,7 @@ export function getLegendSymbol(mark: LegendMarkName): {
   width: number;
   height: number;
 } {
+  if (mark === 'targetRange') return { path: 'M1,1H17V9H1Z', width: 18, height: 10 };
   return mark === 'trend' || mark === 'goal'
     ? { path: 'M2,5H16', width: 18, height: 10 }
     : { path: createDotsPath([{ x: 5, y: 5 }], 3.5), width: 10, height: 10 };

@@ -1,7 +1,7 @@
 import type { FillProps, StrokeProps } from 'react-native-svg';
 import type { AppTheme } from '../theme';
 
-export type LegendMarkName = 'trend' | 'goal' | 'marker' | 'hollowMarker';
+export type LegendMarkName = 'trend' | 'goal' | 'targetRange' | 'marker' | 'hollowMarker';
 export type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
 
 /** The paint of each mark, which the chart and its legend share. */
@@ -13,6 +13,12 @@ export function getMarkStyles({
   return {
     grid: { stroke: colors.track, strokeWidth: 1 },
     goal: { stroke: colors.textSecondary, strokeWidth: 1.5, strokeDasharray: '5 4' },
+    targetRange: {
+      fill: colors.accent,
+      fillOpacity: 0.12,
+      stroke: colors.accent,
+      strokeWidth: 0.75,
+    },
     point: { fill: colors.weight, fillOpacity: isHighContrast ? 0.6 : 0.34 },
     latestPoint: { fill: colors.weight, stroke: colors.surface, strokeWidth: 2 },
     trend: {

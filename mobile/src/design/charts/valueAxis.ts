@@ -13,9 +13,10 @@ export interface ValueAxis {
   ticks: number[];
 }
 
-function getExtent({ points, goal }: ChartSeries): [number, number] {
+function getExtent({ points, goal, targetRange }: ChartSeries): [number, number] {
   const min = points.reduce((result, { value }) => Math.min(result, value), Infinity);
   const max = points.reduce((result, { value }) => Math.max(result, value), -Infinity);
+  if (targetRange) return [Math.min(min, targetRange.min), Math.max(max, targetRange.max)];
   if (!goal) return [min, max];
   const goalDistance = Math.max(min - goal.value, goal.value - max);
   if (goalDistance > (max - min) * MAX_GOAL_DISTANCE_RATIO) return [min, max];

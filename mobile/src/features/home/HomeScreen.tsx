@@ -3,6 +3,7 @@ import { useProfile } from '@/data';
 import { ScreenLayout } from '@/design';
 import { HistoryGate, NoTrackersCard, runRefreshListeners } from '@/features/common';
 import { listEnabledTrackers } from '@/features/trackers';
+import { MilestoneOverlay, useIsProgressShown } from '@/features/weight';
 import { homeText } from '@/i18n/home';
 import { useServices } from '@/services';
 import { CardGrid } from './CardGrid';
@@ -11,7 +12,8 @@ import { HomeHeader, SimpleHomeHeader } from './HomeHeader';
 
 /** Subscribes to the profile only. Each card reads its own records, so a log renders one card. */
 export function HomeScreen(): ReactElement {
-  const { simpleHome, enabledFeatures, displayName } = useProfile();
+  const { simpleHome, enabledFeatures } = useProfile();
+  const isProgressShown = useIsProgressShown();
   const { crashReporter } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const cards = listEnabledTrackers(enabledFeatures).flatMap((definition) => {
@@ -34,13 +36,14 @@ export function HomeScreen(): ReactElement {
       onRefresh={refreshData}
       isRefreshing={isRefreshing}
     >
-      {simpleHome ? <SimpleHomeHeader /> : <HomeHeader displayName={displayName} />}
+      {simpleHome ? <SimpleHomeHeader /> : <HomeHeader />}
       {cards.length === 0 ? (
         <NoTrackersCard text={hasHiddenTrackers ? homeText.noSimpleTrackers : undefined} />
       ) : (
         <HistoryGate>
           <FirstLogPrompt />
           <CardGrid cards={cards} />
+          {isProgressShown && <MilestoneOverlay />}
         </HistoryGate>
       )}
     </ScreenLayout>

@@ -11,3 +11,6 @@ export { useDoseSchedule } from './useDoseSchedule';
 export { useNextDoseSummary } from './useNextDoseSummary';
 export { StockScreen } from './supply/StockScreen';
 export { formatPackName } from './supply/describePack';
+export { confirmStrength } from './confirmStrength';
+export { MedicineField } from './MedicineField';
+export { StrengthField } from './StrengthField';

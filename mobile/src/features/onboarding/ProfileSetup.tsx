@@ -3,7 +3,7 @@ import { useActiveSession, useIsHistoryComplete } from '@/data';
 import { ProviderButtons, SignInForm, SignOutButton } from '@/features/auth';
 import { authText } from '@/i18n/auth';
 import { FirstSyncStatus } from './FirstSyncStatus';
-import { NewProfileSteps } from './NewProfileSteps';
+import { NewProfileSteps } from './setup/NewProfileSteps';
 
 /**
  * Shown while the device holds no profile. Only a complete pull proves that the account has none;

@@ -11,11 +11,13 @@ import type { ProfileDetailsForm } from './useProfileDetailsForm';
 interface ProfileDetailsFieldsProps {
   form: ProfileDetailsForm;
   isWeightEnabled: boolean;
+  isUnitHidden?: boolean;
 }
 
 export function ProfileDetailsFields({
   form,
   isWeightEnabled,
+  isUnitHidden = false,
 }: ProfileDetailsFieldsProps): ReactElement {
   const { control } = form;
   const { field: unitField } = useController({ control, name: 'weightUnit' });
@@ -42,21 +44,24 @@ export function ProfileDetailsFields({
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FieldFrame label={profileText.units}>
-        <OptionGroup
-          label={profileText.units}
-          appearance="segments"
-          options={bodyUnitOptions}
-          value={unitField.value}
-          onChange={changeUnit}
-        />
-      </FieldFrame>
+      {!isUnitHidden && (
+        <FieldFrame label={profileText.units}>
+          <OptionGroup
+            label={profileText.units}
+            appearance="segments"
+            options={bodyUnitOptions}
+            value={unitField.value}
+            onChange={changeUnit}
+          />
+        </FieldFrame>
+      )}
       <HeightField control={control} weightUnit={unitField.value} />
       {(isWeightEnabled || hasGoalFailed) && (
         <FormWeightField
           control={control}
           name="goalWeightKg"
           label={profileText.goalWeight}
+          hint={profileText.goalHint}
           unit={unitField.value}
         />
       )}

@@ -1,5 +1,10 @@
 import { PROFILE_ID } from '@cairnwell/core/entities';
-import { buildProfilePatch, type ProfileDetails } from '@cairnwell/core/profile';
+import {
+  buildProfilePatch,
+  buildWeightUnitPatch,
+  createProfileDetailsInput,
+  type ProfileDetails,
+} from '@cairnwell/core/profile';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { patchRecord, useIsTrackerEnabled, useProfile } from '@/data';
@@ -11,14 +16,21 @@ import { ProfileDetailsFields } from './ProfileDetailsFields';
 import { useProfileDetailsForm } from './useProfileDetailsForm';
 
 export function ProfileDetailsScreen(): ReactElement {
-  const form = useProfileDetailsForm(useProfile());
+  const profile = useProfile();
+  const form = useProfileDetailsForm(
+    createProfileDetailsInput(profile),
+    profile.maintenanceRange?.minKg ?? null,
+  );
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const isWeightEnabled = useIsTrackerEnabled('weight');
   const closeForm = useDiscardGuard(isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
 
   function saveDetails(details: ProfileDetails): Promise<boolean> {
-    const fields = buildProfilePatch(details, Object.keys(dirtyFields));
+    const fields = {
+      ...buildProfilePatch(details, Object.keys(dirtyFields)),
+      ...(dirtyFields.weightUnit && buildWeightUnitPatch(profile, details.weightUnit)),
+    };
     return saveAndClose([patchRecord('profile', PROFILE_ID, fields)], {
       message: profileText.saved,
     });

@@ -1,5 +1,4 @@
 import {
-  createProfileDetailsInput,
   createProfileDetailsSchema,
   type ProfileDetails,
   type ProfileDetailsInput,
@@ -9,10 +8,17 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 export type ProfileDetailsForm = UseFormReturn<ProfileDetailsInput, unknown, ProfileDetails>;
 
-export function useProfileDetailsForm(initialDetails: ProfileDetails): ProfileDetailsForm {
+export function useProfileDetailsForm(
+  defaultValues: ProfileDetailsInput,
+  maintenanceMinKg: number | null,
+): ProfileDetailsForm {
   return useForm<ProfileDetailsInput, unknown, ProfileDetails>({
     resolver: (values, context, options) =>
-      zodResolver(createProfileDetailsSchema(values.weightUnit))(values, context, options),
-    defaultValues: createProfileDetailsInput(initialDetails),
+      zodResolver(createProfileDetailsSchema(values.weightUnit, maintenanceMinKg))(
+        values,
+        context,
+        options,
+      ),
+    defaultValues,
   });
 }

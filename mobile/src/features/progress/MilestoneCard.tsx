@@ -1,11 +1,5 @@
-import { PROFILE_ID, type WeightReading, type WeightUnit } from '@cairnwell/core/entities';
-import {
-  calculateMilestones,
-  countMilestones,
-  isMilestoneDismissed,
-  type Milestones,
-} from '@cairnwell/core/progress';
-import { formatBodyWeight, formatWeightDifference } from '@cairnwell/core/units';
+import { PROFILE_ID, type WeightReading } from '@cairnwell/core/entities';
+import { calculateMilestones } from '@cairnwell/core/progress';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -20,31 +14,15 @@ import {
   useIsStackedLayout,
 } from '@/design';
 import { useSaveChanges } from '@/features/common';
-import { progressText } from '@/i18n/progress';
-import { MilestoneCairn } from './MilestoneCairn';
+import { describeMilestones, ProgressCairn, useMaintenanceHeadline } from '@/features/weight';
+import { maintenanceText, milestoneText as text } from '@/i18n/weightProgress';
 
-const text = progressText.milestones;
-
-function describeMilestones(
-  milestones: Milestones,
-  unit: WeightUnit,
-): { title: string; detail: string } {
-  if (milestones.status === 'needsDetails')
-    return { title: text.setupTitle, detail: text.formatSetupMessage(unit) };
-  if (milestones.status === 'maintaining') {
-    const goal = formatBodyWeight(milestones.goalWeightKg, unit);
-    return { title: text.goalReached, detail: text.formatMaintenance(goal) };
-  }
-  const { status, stoneCount, remainingKg } = milestones;
-  const remaining = formatWeightDifference(remainingKg, unit);
-  return {
-    title: text.formatStones(stoneCount),
-    detail:
-      status === 'towardGoal'
-        ? text.formatGoalDistance(remaining)
-        : text.formatNextStone(remaining, stoneCount),
-  };
-}
+const NEXT_STEPS = {
+  needsDetails: { label: text.setupAction, href: '/profile/details' },
+  maintaining: { label: maintenanceText.choose, href: '/weight/maintenance' },
+  towardStone: undefined,
+  towardGoal: undefined,
+} as const;
 
 export function MilestoneCard({
   weights,
@@ -54,35 +32,37 @@ export function MilestoneCard({
   const profile = useProfile();
   const saveChanges = useSaveChanges();
   const isStacked = useIsStackedLayout();
+  const maintenanceHeadline = useMaintenanceHeadline();
   const milestones = calculateMilestones(weights, profile);
-  if (!milestones || isMilestoneDismissed(milestones, profile.dismissedMilestoneCount)) return null;
-  const milestoneCount = countMilestones(milestones);
+  const headline =
+    maintenanceHeadline ?? (milestones && describeMilestones(milestones, profile.weightUnit));
+  if (!headline || weights.length === 0 || profile.hideTotalChange) return null;
+  const nextStep = milestones && !maintenanceHeadline && NEXT_STEPS[milestones.status];
 
-  const dismissCard = (): Promise<boolean> =>
-    saveChanges([patchRecord('profile', PROFILE_ID, { dismissedMilestoneCount: milestoneCount })], {
+  const hideCard = (): Promise<boolean> =>
+    saveChanges([patchRecord('profile', PROFILE_ID, { hideTotalChange: true })], {
       message: text.hidden,
     });
-  const { title, detail } = describeMilestones(milestones, profile.weightUnit);
   const description = (
     <View accessible>
-      <Typography variant="label">{title}</Typography>
-      <Typography variant="caption">{detail}</Typography>
+      <Typography variant="label">{headline.title}</Typography>
+      <Typography variant="caption">{headline.detail}</Typography>
     </View>
   );
   return (
     <SurfaceCard role="group" aria-label={text.title}>
       <View style={styles.row}>
-        <MilestoneCairn stoneCount={milestones.stoneCount} />
+        <ProgressCairn milestones={milestones} size={52} />
         <View style={styles.description}>{!isStacked && description}</View>
-        <IconButton label={text.hide} icon={X} color="textSecondary" onPress={dismissCard} />
+        <IconButton label={text.hide} icon={X} color="textSecondary" onPress={hideCard} />
       </View>
       {isStacked && description}
-      {milestones.status === 'needsDetails' && (
+      {nextStep && (
         <ActionButton
-          label={text.setupAction}
+          label={nextStep.label}
           variant="tonal"
           size="compact"
-          onPress={() => router.navigate('/profile/details')}
+          onPress={() => router.navigate(nextStep.href)}
         />
       )}
     </SurfaceCard>

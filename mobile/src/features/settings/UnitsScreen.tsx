@@ -1,4 +1,6 @@
-import { VOLUME_UNITS } from '@cairnwell/core/entities';
+import { DISTANCE_UNITS, VOLUME_UNITS } from '@cairnwell/core/entities';
+import { formatDistance, getDistanceUnit } from '@cairnwell/core/movement';
+import { buildWeightUnitPatch } from '@cairnwell/core/profile';
 import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
 import type { ReactElement } from 'react';
 import { useProfile } from '@/data';
@@ -17,6 +19,7 @@ import { settingsText, unitSummaries } from '@/i18n/settings';
 
 const EXAMPLE_WEIGHT_KG = 86.64;
 const EXAMPLE_VOLUME_ML = 250;
+const EXAMPLE_DISTANCE_M = 5000;
 
 export function UnitsScreen(): ReactElement {
   const text = settingsText.units;
@@ -31,7 +34,7 @@ export function UnitsScreen(): ReactElement {
           appearance="segments"
           options={bodyUnitOptions}
           value={profile.weightUnit}
-          onChange={(weightUnit) => updateProfile({ weightUnit })}
+          onChange={(weightUnit) => updateProfile(buildWeightUnitPatch(profile, weightUnit))}
         />
         <Typography variant="caption">
           {text.formatExample(formatBodyWeight(EXAMPLE_WEIGHT_KG, profile.weightUnit))}
@@ -48,6 +51,19 @@ export function UnitsScreen(): ReactElement {
         />
         <Typography variant="caption">
           {text.formatExample(formatDrinkVolume(EXAMPLE_VOLUME_ML, profile.volumeUnit))}
+        </Typography>
+      </SurfaceCard>
+      <SurfaceCard>
+        <CardHeader title={text.distance} icon={trackerIcons.movement} color="movement" />
+        <OptionGroup
+          label={text.distance}
+          appearance="segments"
+          options={DISTANCE_UNITS.map((value) => ({ value, label: unitSummaries[value] }))}
+          value={getDistanceUnit(profile)}
+          onChange={(distanceUnit) => updateProfile({ distanceUnit })}
+        />
+        <Typography variant="caption">
+          {text.formatExample(formatDistance(EXAMPLE_DISTANCE_M, getDistanceUnit(profile)))}
         </Typography>
       </SurfaceCard>
       <NoticeBanner message={text.note} />

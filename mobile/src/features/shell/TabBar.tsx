@@ -24,7 +24,7 @@ const IS_IOS = Platform.OS === 'ios';
 const LABEL_FONT_SIZE = 12;
 const MAX_LABEL_FONT_SIZE = 18;
 /** The width of the five labels in bold with their gaps, in units of the font size. */
-const LABEL_ROW_WIDTH_EM = 19;
+const LABEL_ROW_WIDTH_EM = 21;
 
 const TABS = [
   { routeName: 'index', label: shellText.tabs.home, Icon: House },

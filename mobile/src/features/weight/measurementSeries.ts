@@ -17,6 +17,7 @@ import {
   type ValueAxisFormat,
 } from '@/design/charts';
 import { weightText } from '@/i18n/weight';
+import { maintenanceText } from '@/i18n/weightProgress';
 
 /** In pounds: the divisors of a stone, then whole stones. */
 const STONE_AXIS_STEPS = [1, 2, 7, 14, 28, 70, 140, 280];
@@ -40,7 +41,7 @@ export function formatReadingValue(reading: WeightReading, weightUnit: WeightUni
 export function createMeasurementSeries(
   kind: MeasurementKind,
   readings: readonly WeightReading[],
-  { weightUnit, goalWeightKg }: Profile,
+  { weightUnit, goalWeightKg, maintenanceRange }: Profile,
   today: LocalDate,
 ): ChartSeries {
   const unit = getDisplayUnit(kind, weightUnit);
@@ -53,6 +54,16 @@ export function createMeasurementSeries(
     }),
   }));
   const series = { points, trend: calculateTrend(points), axisFormat: getAxisFormat(unit) };
+  if (kind === 'weight' && maintenanceRange) {
+    const targetRange = {
+      min: unit.convertToAmount(maintenanceRange.minKg),
+      max: unit.convertToAmount(maintenanceRange.maxKg),
+      label: maintenanceText.formatLegend(
+        maintenanceText.formatRange(maintenanceRange, weightUnit),
+      ),
+    };
+    return { ...series, targetRange };
+  }
   if (kind !== 'weight' || goalWeightKg === null) return series;
   const label = weightText.chart.formatGoal(formatBodyWeight(goalWeightKg, weightUnit));
   return { ...series, goal: { value: unit.convertToAmount(goalWeightKg), label } };

@@ -8,6 +8,7 @@ interface DateFieldOptions {
   label: string;
   hint?: string;
   today: LocalDate;
+  maximumDate?: LocalDate;
   /** For an optional date. */
   isClearable?: boolean;
 }

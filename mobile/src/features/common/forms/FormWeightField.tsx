@@ -1,8 +1,8 @@
 import type { WeightUnit } from '@cairnwell/core/entities';
-import type { WeightInput } from '@cairnwell/core/units';
-import type { ReactElement } from 'react';
+import { isStonesTextComplete, type WeightInput } from '@cairnwell/core/units';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { FieldFrame, spaces, TextField, type FormFieldProps } from '@/design';
 import { weightFieldText } from '@/i18n/weightField';
 
@@ -29,6 +29,12 @@ export function FormWeightField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const input: WeightInput = value;
   const error = fieldState.error?.message;
+  const poundsRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function changeStones(stones: string): void {
+    onChange({ ...input, stones });
+    if (isStonesTextComplete(stones)) poundsRef.current?.focus();
+  }
 
   function getInputProps(part: keyof WeightInput): TextInputProps {
     return {
@@ -59,6 +65,7 @@ export function FormWeightField<Values extends FieldValues, Output>({
           <TextField
             {...getInputProps('stones')}
             ref={ref}
+            onChangeText={changeStones}
             label={weightFieldText.formatStonesLabel(label)}
             isLabelHidden
             isInvalid={Boolean(error)}
@@ -68,6 +75,7 @@ export function FormWeightField<Values extends FieldValues, Output>({
         <View style={styles.part}>
           <TextField
             {...getInputProps('pounds')}
+            ref={poundsRef}
             label={weightFieldText.formatPoundsLabel(label)}
             isLabelHidden
             isInvalid={Boolean(error)}

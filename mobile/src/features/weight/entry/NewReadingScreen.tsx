@@ -6,7 +6,7 @@ import {
   getReadingValue,
 } from '@cairnwell/core/measurements';
 import { formatDayAndMonth } from '@cairnwell/core/time';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { createRecord, useLatestRecords, useProfile, useToday } from '@/data';
 import { ActionButton, FormEntryTimeField, LoadingIndicator, ScreenLayout } from '@/design';
 import { EntryDayNotice, useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
@@ -28,6 +28,8 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
     latestReading ? getReadingValue(latestReading) : null,
     useEntryDay().initialEntryTime,
   );
+  const { setFocus } = form;
+  useEffect(() => setFocus(kind === 'weight' ? 'weight' : 'amount'), [setFocus, kind]);
   const closeForm = useDiscardGuard(form.formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const saveReading = form.handleSubmit((entry) =>

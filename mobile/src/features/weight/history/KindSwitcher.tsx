@@ -4,7 +4,18 @@ import { ChipScroller } from '@/features/common';
 import { measurementNames, weightText } from '@/i18n/weight';
 
 /** The kinds that people measure by hand come first. */
-const ORDERED_KINDS = [...new Set<MeasurementKind>(['weight', 'waist', ...MEASUREMENT_KINDS])];
+const ORDERED_KINDS = [
+  ...new Set<MeasurementKind>([
+    'weight',
+    'waist',
+    'hips',
+    'chest',
+    'arm',
+    'thigh',
+    'bmi',
+    ...MEASUREMENT_KINDS,
+  ]),
+];
 
 interface KindSwitcherProps {
   value: MeasurementKind;

@@ -1,15 +1,19 @@
 import {
   filterReadingsByKind,
   getRangeStartDate,
+  hasWeightReading,
   isEstimatedKind,
+  listChartReadings,
   type ChartRange,
 } from '@cairnwell/core/measurements';
 import { router, useLocalSearchParams } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useProfile, useRecords, useToday } from '@/data';
 import {
   ActionButton,
   LoadingIndicator,
+  MenuRow,
   NoticeBanner,
   RowGroup,
   ScreenLayout,
@@ -23,7 +27,9 @@ import { RangeSelector } from '@/design/charts';
 import { FutureEntryRows } from '@/features/common';
 import { ConnectedSourcesRow } from '@/features/health';
 import { weightText } from '@/i18n/weight';
+import { totalText } from '@/i18n/weightProgress';
 import { parseKindParam } from '../parseKindParam';
+import { BmiNotice } from './BmiNotice';
 import { KindSwitcher } from './KindSwitcher';
 import { MeasurementChartCard } from './MeasurementChartCard';
 import { ReadingRow } from './ReadingRow';
@@ -34,18 +40,21 @@ export function MeasurementsScreen(): ReactElement {
   const [kind, setKind] = useState(parseKindParam(params.kind));
   const [range, setRange] = useState<ChartRange>('all');
   const today = useToday();
-  const { weightUnit } = useProfile();
+  const { weightUnit, heightCm } = useProfile();
   const startDate = getRangeStartDate(range, today);
   const { records, isLoading } = useRecords('weightReading');
   const { records: recordsInRange } = useRecords('weightReading', { startDate });
   const readings = isLoading ? [] : filterReadingsByKind(records, kind).reverse();
+  const isDerived = kind === 'bmi' && heightCm !== null;
+  const hasChart = readings.length > 0 || (isDerived && !isLoading && hasWeightReading(records));
+  const entryKind = isDerived ? 'weight' : kind;
 
   const emptyMessage = (
     <SurfaceCard>
       <StatusMessage
         icon={trackerIcons.weight}
         color="weight"
-        title={weightText.empty.formatTitle(kind)}
+        title={weightText.empty.formatTitle(entryKind)}
         message={weightText.empty.message}
       />
     </SurfaceCard>
@@ -55,18 +64,27 @@ export function MeasurementsScreen(): ReactElement {
       <FutureEntryRows entity="weightReading" />
       <KindSwitcher value={kind} onChange={setKind} />
       {isEstimatedKind(kind) && <NoticeBanner message={weightText.estimateNotice} />}
-      {readings.length > 0 && (
+      {kind === 'bmi' && <BmiNotice />}
+      {hasChart && (
         <>
           <RangeSelector value={range} onChange={setRange} />
           <MeasurementChartCard
-            readings={filterReadingsByKind(recordsInRange, kind)}
+            readings={listChartReadings(recordsInRange, kind, heightCm)}
             startDate={startDate}
             today={today}
           />
         </>
       )}
-      {readings.length === 0 && (isLoading ? <LoadingIndicator /> : emptyMessage)}
+      {isLoading && <LoadingIndicator />}
+      {!isLoading && !hasChart && entryKind !== 'bmi' && emptyMessage}
       <RowGroup>
+        {kind === 'weight' && (
+          <MenuRow
+            icon={Flag}
+            title={totalText.title}
+            onPress={() => router.navigate('/weight/total')}
+          />
+        )}
         <ConnectedSourcesRow />
       </RowGroup>
       {readings.length > 0 && <SectionTitle>{weightText.readings}</SectionTitle>}
@@ -79,8 +97,10 @@ export function MeasurementsScreen(): ReactElement {
       isScrollable={false}
       footer={
         <ActionButton
-          label={weightText.formatAdd(kind)}
-          onPress={() => router.navigate({ pathname: '/weight/entry', params: { kind } })}
+          label={weightText.formatAdd(entryKind)}
+          onPress={() =>
+            router.navigate({ pathname: '/weight/entry', params: { kind: entryKind } })
+          }
         />
       }
     >

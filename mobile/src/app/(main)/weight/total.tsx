@@ -1,0 +1,1 @@
+export { TotalChangeScreen as default } from '@/features/weight';
