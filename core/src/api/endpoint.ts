@@ -11,6 +11,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Media type under which the caller sends the JSON `body`. Defaults to `application/json`. */
+  bodyType?: string;
   response: z.ZodType;
   /** Media type of a response that the server streams and the caller receives as text. */
   fileType?: string;

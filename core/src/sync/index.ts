@@ -28,6 +28,7 @@ export {
   getPushEndpoint,
   parseServerVersion,
   pullEndpoint,
+  VERSIONED_BATCH_TYPE,
   type PushResult,
 } from './tolerantContracts';
 export { restoreUnknownValues, toKnownRecord } from './unknownValues';

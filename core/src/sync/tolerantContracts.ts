@@ -35,12 +35,19 @@ const pushResponseSchema = z.object({
 });
 export type PushResult = z.infer<typeof pushResponseSchema>['results'][number];
 
+/**
+ * Only a server that checks a batch's `schemaVersion` accepts this media type. Any other would store
+ * the records without their newer fields, and the retry would then lose the tie.
+ */
+export const VERSIONED_BATCH_TYPE = 'application/vnd.cairnwell.batch+json';
+
 type PushEndpoint = Omit<ReturnType<typeof getBatchWriteEndpoint>, 'response'> & {
+  bodyType: string;
   response: typeof pushResponseSchema;
 };
 
 export function getPushEndpoint(entity: EntityName): PushEndpoint {
-  return { ...getBatchWriteEndpoint(entity), response: pushResponseSchema };
+  return { ...getBatchWriteEndpoint(entity), bodyType: VERSIONED_BATCH_TYPE, response: pushResponseSchema };
 }
 
 export const pullEndpoint = {

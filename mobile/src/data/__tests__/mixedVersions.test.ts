@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { entityRegistry, RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
 import { omit } from 'es-toolkit/object/omit';
+import { fastify } from 'fastify';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestServer } from '../../../../server/src/__tests__/harness';
 import { createSampleRecord } from '../../../../server/src/__tests__/sampleRecords';
@@ -108,6 +109,22 @@ test.each([undefined, RECORD_SCHEMA_VERSION - 1])(
     expect(await readConvergedRecords('waterEntry')).toHaveLength(3);
   },
 );
+
+test('a replica that ignores schemaVersion cannot store a write without its newer fields', async () => {
+  const { phone, readConvergedRecords } = await createClientPair(server);
+  const olderReplica = fastify().post('/water-entries/batch', async ({ url, headers, body }) => {
+    const writes = body.writes.map((write) => ({ ...write, record: omit(write.record, ['name']) }));
+    const { authorization } = headers;
+    const request = { method: 'POST', url, headers: { authorization }, payload: { writes } };
+    return omit((await server.app.inject(request)).json(), ['schemaVersion']);
+  });
+  phone.network.fetch = createInjectingFetch(olderReplica);
+  await phone.saveChanges(createRecord('waterEntry', { ...createWaterFields(250), name: 'Tea' }));
+  await expect(phone.syncStore()).rejects.toThrow();
+
+  phone.network.fetch = fetchFromServer;
+  expect(await readConvergedRecords('waterEntry')).toMatchObject([{ ml: 250, name: 'Tea' }]);
+});
 
 describe('after an upgrade', () => {
   const markAsOlderRelease = ({ database }) =>

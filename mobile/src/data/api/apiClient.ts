@@ -65,7 +65,7 @@ export function createApiClient({ network, token, onUnauthorized }: ApiClientOpt
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     const headers: Record<string, string> = {};
     if (token) headers.authorization = `Bearer ${token}`;
-    if (input.body !== undefined) headers['content-type'] = 'application/json';
+    if (input.body !== undefined) headers['content-type'] = endpoint.bodyType ?? 'application/json';
     let status: number | undefined;
     try {
       const response = await network.fetch(network.apiUrl + buildPath(endpoint.path, input), {

@@ -1,4 +1,4 @@
-import { listChangesEndpoint, parseCursor } from '@cairnwell/core/sync';
+import { parseCursor, pullEndpoint } from '@cairnwell/core/sync';
 import type { ApiClient } from '../api/apiClient';
 import { getPullPosition } from '../store/cursor';
 import type { LocalStore } from '../store/localStore';
@@ -13,7 +13,7 @@ async function hasEpochChanged(store: LocalStore, api: ApiClient): Promise<boole
   const { cursor } = await store.runTransaction(getPullPosition);
   if (!cursor) return true;
   const page = await api.sendRequest(
-    listChangesEndpoint,
+    pullEndpoint,
     { query: { limit: 1 } },
     SYNC_REQUEST_OPTIONS,
   );

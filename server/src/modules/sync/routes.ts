@@ -11,6 +11,7 @@ import {
   MAX_LARGE_BATCH_WRITE_COUNT,
   MAX_SYNC_BODY_BYTES,
   undoImportBatchEndpoint,
+  VERSIONED_BATCH_TYPE,
 } from '@cairnwell/core/sync';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies';
@@ -84,6 +85,7 @@ function registerEntityRoutes(
 
 export function registerSyncRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { config, database, getNow } = dependencies;
+  app.addContentTypeParser(VERSIONED_BATCH_TYPE, { parseAs: 'string' }, app.getDefaultJsonParser('error', 'error'));
   const consumeUpload = createUploadLimiter(config.UPLOAD_LIMIT_MB * MEGABYTE_BYTES);
   for (const entity of ENTITY_NAMES) registerEntityRoutes(app, dependencies, entity, consumeUpload);
 
