@@ -62,13 +62,14 @@ export async function applyStorageQuota(
   scope: WriteScope,
   { results, changes }: MergedWrites,
   { quotaBytes, storedByteCount, storedVersions }: QuotaState,
-): Promise<MergedWrites & { storedByteCount: number }> {
+): Promise<MergedWrites & { storedByteCount: number | null }> {
   const storedById = new Map(storedVersions.map((version) => [version.id, version]));
   const estimateGrowth = (change: RecordVersion): number =>
     Math.max(0, estimateBytes(change) - estimateBytes(storedById.get(change.id)));
   const totalGrowth = sumBy(changes, estimateGrowth);
+  if (totalGrowth === 0) return { results, changes, storedByteCount };
   let byteCount =
-    storedByteCount === null || (totalGrowth > 0 && storedByteCount + totalGrowth > quotaBytes)
+    storedByteCount === null || storedByteCount + totalGrowth > quotaBytes
       ? await measureStoredBytes(scope)
       : storedByteCount;
 

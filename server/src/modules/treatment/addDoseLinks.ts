@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { doseEntrySchema, getFieldDefaults, type DoseEntry } from '@cairnwell/core/entities';
 import { proposeDoseLinks } from '@cairnwell/core/medication';
 import type { Write } from '../sync/mergeWrite';
@@ -5,7 +6,7 @@ import type { WriteScope, WriteSnapshot } from '../sync/writeQueries';
 import { readTreatmentRecords } from './readTreatmentRecords';
 
 /** Covers the largest pack, and bounds the work of one request. */
-const MAX_RECORD_COUNT = 500;
+const MAX_RECORD_COUNTS = { plans: 50, doses: 500, packs: 50 };
 
 /** Returns the dose if `record` is a valid one that omits the link which its status needs. */
 function parseUnlinkedDose(record: unknown): DoseEntry | undefined {
@@ -29,14 +30,18 @@ export async function addDoseLinks(
   });
   if (!unlinkedDoses.some(Boolean)) return writes;
 
-  const records = await readTreatmentRecords(scope, MAX_RECORD_COUNT);
+  const records = await readTreatmentRecords(scope, MAX_RECORD_COUNTS);
   const doses = [...records.doses];
-  return writes.map((write, index) => {
+  const linkedWrites = [...writes];
+  for (const [index, write] of writes.entries()) {
     const dose = unlinkedDoses[index];
-    if (!dose) return write;
+    if (!dose) continue;
     const { plannedDate, packId } = proposeDoseLinks({ ...records, doses }, dose);
     const record = { ...dose, plannedDate, packId };
     doses.push(record);
-    return { ...write, record };
-  });
+    linkedWrites[index] = { ...write, record };
+    // A full batch would otherwise block every other request for hundreds of milliseconds.
+    await setImmediate();
+  }
+  return linkedWrites;
 }
