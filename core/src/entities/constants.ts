@@ -147,5 +147,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_SKIP_REASON_LENGTH = 300;
 export const MAX_NOTE_LENGTH = 2000;
+/** Leaves room for the notes of several devices, which a merge joins. */
+export const MAX_MERGED_NOTE_LENGTH = 4 * MAX_NOTE_LENGTH;
 export const MAX_SAVED_MEAL_ITEM_COUNT = 50;
 export const MAX_ROUTE_POINT_COUNT = 20_000;

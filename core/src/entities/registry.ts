@@ -284,6 +284,7 @@ export const entityRegistry: { [Name in EntityName]: EntityDefinition<Name> } = 
     path: 'goal-changes',
     getSchema: () => goalChangeSchema,
     deletePolicy: 'lastWriteWins',
+    getTimestamp: getNoonTimestamp,
   },
   weeklyNote: {
     path: 'weekly-notes',

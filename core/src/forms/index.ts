@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { createTextSchema, utcOffsetMinutesSchema } from '../entities';
+import {
+  createTextSchema,
+  MAX_MERGED_NOTE_LENGTH,
+  MAX_NOTE_LENGTH,
+  utcOffsetMinutesSchema,
+} from '../entities';
 import { parseTypedNumber } from '../numbers';
 import { createEntryTime, isAfterNow, type EntryTime, type Timestamp } from '../time';
 
@@ -53,4 +58,12 @@ export function createEntryTimeFormSchema(
   getNow: () => Timestamp,
 ): z.ZodType<{ entryTime: EntryTime }, { entryTime: EntryTime | null }> {
   return z.object({ entryTime: createEntryTimeSchema(getNow) });
+}
+
+/** For a field whose concurrent edits are joined, which can take `storedNote` past the usual limit. */
+export function createMergedNoteSchema(
+  storedNote?: string | null,
+): z.ZodType<string | null, string> {
+  const isJoined = (storedNote?.length ?? 0) > MAX_NOTE_LENGTH;
+  return createOptionalTextSchema(isJoined ? MAX_MERGED_NOTE_LENGTH : MAX_NOTE_LENGTH);
 }

@@ -47,7 +47,11 @@ type PushEndpoint = Omit<ReturnType<typeof getBatchWriteEndpoint>, 'response'> &
 };
 
 export function getPushEndpoint(entity: EntityName): PushEndpoint {
-  return { ...getBatchWriteEndpoint(entity), bodyType: VERSIONED_BATCH_TYPE, response: pushResponseSchema };
+  return {
+    ...getBatchWriteEndpoint(entity),
+    bodyType: VERSIONED_BATCH_TYPE,
+    response: pushResponseSchema,
+  };
 }
 
 export const pullEndpoint = {

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 import {
   deriveRecordId,
-  MAX_NOTE_LENGTH,
   SYMPTOMS,
   wellbeingCheckinSchema,
   type EntityFields,
   type Symptom,
 } from '../entities';
-import { createOptionalTextSchema } from '../forms';
+import { createMergedNoteSchema } from '../forms';
 import type { LocalDate } from '../time';
 
 /** The values of each scale, lowest first. */
@@ -43,8 +42,10 @@ export function hasAnyAnswer(answers: CheckinAnswers): boolean {
   );
 }
 
-export function createCheckinFormSchema(): z.ZodType<CheckinAnswers, CheckinFormValues> {
+export function createCheckinFormSchema(
+  storedNote?: string | null,
+): z.ZodType<CheckinAnswers, CheckinFormValues> {
   return wellbeingCheckinSchema
     .omit({ id: true, updatedAt: true, date: true })
-    .extend({ note: createOptionalTextSchema(MAX_NOTE_LENGTH) });
+    .extend({ note: createMergedNoteSchema(storedNote) });
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { GOAL_FIELDS, MAX_NOTE_LENGTH } from '../constants';
+import { GOAL_FIELDS, MAX_MERGED_NOTE_LENGTH } from '../constants';
 import { createTextSchema, localDateSchema, recordShape } from '../fields';
 
 /** The profile holds today's goal. This holds the one that applied until the day before `date`. */
@@ -15,6 +15,6 @@ export type GoalChange = z.infer<typeof goalChangeSchema>;
 export const weeklyNoteSchema = z.object({
   ...recordShape,
   date: localDateSchema,
-  text: createTextSchema(MAX_NOTE_LENGTH).nullable(),
+  text: createTextSchema(MAX_MERGED_NOTE_LENGTH).nullable(),
 });
 export type WeeklyNote = z.infer<typeof weeklyNoteSchema>;

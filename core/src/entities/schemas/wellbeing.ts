@@ -1,9 +1,6 @@
 import * as z from 'zod';
-import { MAX_NOTE_LENGTH, SYMPTOMS } from '../constants';
+import { MAX_MERGED_NOTE_LENGTH, SYMPTOMS } from '../constants';
 import { createTextSchema, localDateSchema, recordShape } from '../fields';
-
-/** Leaves room for the notes of several devices, which a merge joins. */
-const MAX_MERGED_NOTE_LENGTH = 4 * MAX_NOTE_LENGTH;
 
 const scoreSchema = z.int().min(1).max(5).nullable();
 

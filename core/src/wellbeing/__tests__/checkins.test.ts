@@ -42,3 +42,10 @@ it('explains a note that is too long', () => {
   const { error } = createCheckinFormSchema().safeParse({ ...VALUES, note: 'a'.repeat(2001) });
   expect(error?.issues.map(({ message }) => message)).toEqual(['Use 2000 characters or fewer.']);
 });
+
+it('accepts an edit of a note that a merge took past the limit', () => {
+  const note = 'a'.repeat(3001);
+  expect(createCheckinFormSchema(note).parse({ ...VALUES, note: `${note}b` }).note).toHaveLength(
+    3002,
+  );
+});

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PROFILE, MAX_TIMESTAMP, PROFILE_ID } from '@cairnwell/core/entities';
+import { findGoalOnDate } from '@cairnwell/core/goals';
 import { getCheckinId } from '@cairnwell/core/wellbeing';
 import { describe, expect, test } from 'vitest';
 import { createTestServer } from '../../../../server/src/__tests__/harness';
 import { createSampleRecord } from '../../../../server/src/__tests__/sampleRecords';
+import { addGoalHistory } from '../goalHistory';
 import { invertChanges } from '../store/commitChanges';
 import { deleteRecord, editRecord, patchRecord, retryVersion } from '../store/recordChanges';
 import { NOW } from './support';
@@ -219,4 +221,23 @@ test.each([
   }
   await phone.saveChanges(deleteRecord(entity, record.id));
   expect(await readConvergedRecords(entity)).toEqual([]);
+});
+
+test('two weekly notes of the maximum length are both kept', async () => {
+  const { phone, tablet, readConvergedRecords } = await createClientPair(server);
+  const id = randomUUID();
+  const saveNote = (text) => editRecord('weeklyNote', id, {}, { date: '2027-06-07', text });
+  await phone.saveChanges(saveNote('a'.repeat(2000)));
+  await tablet.saveChanges(saveNote('b'.repeat(2000)));
+  expect((await readConvergedRecords('weeklyNote'))[0].text).toHaveLength(4001);
+});
+
+test('a goal changed with the clock a year ahead does not hold back today’s', async () => {
+  const { phone, readConvergedRecords } = await createDevices({ waterGoalMl: 2000 });
+  phone.clock.now = Date.parse('2028-06-10T12:00:00Z');
+  await phone.saveChanges(...addGoalHistory(phone.store, [patchProfile({ waterGoalMl: 2500 })]));
+  phone.clock.now = NOW;
+  const [profile] = await readConvergedRecords('profile');
+  const changes = await readConvergedRecords('goalChange');
+  expect(findGoalOnDate(profile, changes, 'waterGoalMl', '2027-06-10')).toBe(2500);
 });

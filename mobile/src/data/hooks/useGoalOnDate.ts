@@ -5,5 +5,6 @@ import { useProfile, useRecords } from './useRecords';
 
 /** Returns the goal that applied on `date`. Null means that none was set. */
 export function useGoalOnDate(field: GoalField, date: LocalDate): number | null {
-  return findGoalOnDate(useProfile(), useRecords('goalChange').records, field, date);
+  const { records } = useRecords('goalChange', { startDate: date });
+  return findGoalOnDate(useProfile(), records, field, date);
 }

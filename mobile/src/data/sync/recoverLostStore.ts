@@ -12,11 +12,7 @@ import { SYNC_REQUEST_OPTIONS } from './requestOptions';
 async function hasEpochChanged(store: LocalStore, api: ApiClient): Promise<boolean> {
   const { cursor } = await store.runTransaction(getPullPosition);
   if (!cursor) return true;
-  const page = await api.sendRequest(
-    pullEndpoint,
-    { query: { limit: 1 } },
-    SYNC_REQUEST_OPTIONS,
-  );
+  const page = await api.sendRequest(pullEndpoint, { query: { limit: 1 } }, SYNC_REQUEST_OPTIONS);
   return parseCursor(page.cursor).epoch !== parseCursor(cursor).epoch;
 }
 

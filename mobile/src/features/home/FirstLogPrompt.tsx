@@ -6,7 +6,9 @@ import { listPartitionKeys, useStoreState } from '@/data';
 import { CairnMark, SurfaceCard, Typography } from '@/design';
 import { homeText } from '@/i18n/home';
 
-const LOG_ENTITIES = ENTITY_NAMES.filter((entity) => entityRegistry[entity].getTimestamp);
+const LOG_ENTITIES = ENTITY_NAMES.filter(
+  (entity) => entityRegistry[entity].getTimestamp && entity !== 'goalChange',
+);
 
 /** After the first entry it keeps its height until Home loses focus, so that no card moves. */
 export function FirstLogPrompt(): ReactElement | null {

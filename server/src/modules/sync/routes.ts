@@ -85,7 +85,11 @@ function registerEntityRoutes(
 
 export function registerSyncRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { config, database, getNow } = dependencies;
-  app.addContentTypeParser(VERSIONED_BATCH_TYPE, { parseAs: 'string' }, app.getDefaultJsonParser('error', 'error'));
+  app.addContentTypeParser(
+    VERSIONED_BATCH_TYPE,
+    { parseAs: 'string' },
+    app.getDefaultJsonParser('error', 'error'),
+  );
   const consumeUpload = createUploadLimiter(config.UPLOAD_LIMIT_MB * MEGABYTE_BYTES);
   for (const entity of ENTITY_NAMES) registerEntityRoutes(app, dependencies, entity, consumeUpload);
 

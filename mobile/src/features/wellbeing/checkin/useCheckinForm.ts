@@ -58,7 +58,7 @@ export function useCheckinForm(initialDay: CheckinDay): CheckinFormState {
     unknown,
     CheckinAnswers
   >({
-    resolver: zodResolver(createCheckinFormSchema()),
+    resolver: zodResolver(createCheckinFormSchema(checkin?.note)),
     defaultValues: buildFormValues(checkin),
   });
   const { isDirty } = formState;
