@@ -1,7 +1,7 @@
 import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StorePausedContext, useProfile, useToday } from '@/data';
 import { ActionButton, ScreenLayout } from '@/design';
 import { HistoryGate, NoTrackersCard } from '@/features/common';
@@ -15,6 +15,8 @@ import { listTrackerLogs } from './trackerLogs';
 export function LogScreen(): ReactElement {
   const today = useToday();
   const isFocused = useIsFocused();
+  // The links are usually below the fold, so they render after the first frame.
+  const hasPainted = useDeferredValue(true, false);
   const logs = listTrackerLogs(useProfile());
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
   // A selection lapses when the date rolls over, so that new entries go to the new day.
@@ -53,7 +55,7 @@ export function LogScreen(): ReactElement {
           <Diary logs={logs} date={date} today={today} onSelectDate={selectDate} />
         </StorePausedContext>
       </HistoryGate>
-      <TrackerLinks logs={logs} />
+      {hasPainted && <TrackerLinks logs={logs} />}
     </ScreenLayout>
   );
 }
