@@ -17,6 +17,7 @@ import { SPEAK_GROUPS } from './groups/speak';
 import { TOTAL_CHANGE_GROUPS } from './groups/totalChange';
 import { TRACKER_GROUPS } from './groups/trackers';
 import { TREATMENT_GROUPS } from './groups/treatment';
+import { WEEKLY_REVIEW_GROUPS } from './groups/weeklyReview';
 import type { ScreenGroup } from './screenState';
 
 /** Every screen, with its empty, error and offline states and its main sheets and dialogs. */
@@ -24,6 +25,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...ONBOARDING_GROUPS,
   ...TREATMENT_GROUPS,
   ...PLAN_HISTORY_GROUPS,
+  ...WEEKLY_REVIEW_GROUPS,
   ...TRACKER_GROUPS,
   ...OTHER_MEDICINE_GROUPS,
   ...TOTAL_CHANGE_GROUPS,

@@ -9,13 +9,6 @@ export {
 export { calculateMilestones, findNewMilestone, type Milestones } from './milestones';
 export { listStrengthChanges } from './strengthChanges';
 export {
-  getFirstWeekStart,
-  listWeeklyActivity,
-  listWeeklyProtein,
-  listWeeklyWater,
-  type WeeklyValue,
-} from './weeklyValues';
-export {
   summarizeActivity,
   summarizeFluids,
   summarizeNutrient,

@@ -15,10 +15,4 @@ export {
   type BuiltInDrink,
   type DrinkPresetFields,
 } from './presets';
-export {
-  calculateRemainingMl,
-  calculateWaterAverage,
-  listDailyWaterTotals,
-  sumWaterMl,
-  type DailyWaterTotal,
-} from './totals';
+export { calculateRemainingMl, sumWaterMl } from './totals';

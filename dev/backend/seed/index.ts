@@ -10,6 +10,7 @@ import { generateSupply } from './supply';
 import { generateSymptoms } from './symptoms';
 import { generateVitals } from './vitals';
 import { generateWater } from './water';
+import { generateWeeklyNotes } from './weeklyNotes';
 import { generateWeight } from './weight';
 import { generateWellbeing } from './wellbeing';
 
@@ -22,6 +23,7 @@ const HISTORY_GENERATORS: Record<string, SeedGenerator> = {
   weight: generateWeight,
   wellbeing: generateWellbeing,
   symptoms: generateSymptoms,
+  weeklyNotes: generateWeeklyNotes,
 };
 
 /** For the trackers that are off by default. */

@@ -18,7 +18,15 @@ export const progressText = {
   },
   weekly: {
     title: 'Week by week',
-    titles: { water: 'Water', food: 'Protein', movement: 'Activity' },
+    titles: {
+      protein: 'Protein',
+      calories: 'Calories',
+      fibre: 'Fibre',
+      fluids: 'Water',
+      activity: 'Active minutes',
+      steps: 'Steps',
+    },
+    formatGoal: (amount: string): string => `Goal ${amount}`,
     thisWeek: 'This week so far',
     lastWeek: 'Last week',
     formatWeek: (date: string): string => `Week of ${date}`,

@@ -7,8 +7,8 @@ import {
   calculateMilestones,
   findNewMilestone,
   listStrengthChanges,
-  listWeeklyProtein,
-  listWeeklyWater,
+  summarizeFluids,
+  summarizeNutrient,
 } from '..';
 import { createWeight } from './fixtures';
 
@@ -123,6 +123,11 @@ it('measures each strength between the readings nearest to its ends', () => {
 });
 
 describe('weekly values', () => {
+  const WEEKS = [
+    { startDate: '2027-05-24', endDate: '2027-05-30' },
+    { startDate: '2027-05-31', endDate: '2027-06-06' },
+    { startDate: '2027-06-07', endDate: '2027-06-13' },
+  ];
   const createEntry = (dateTime, fields) => ({
     at: Date.parse(dateTime),
     utcOffsetMinutes: 60,
@@ -135,10 +140,10 @@ describe('weekly values', () => {
       createEntry('2027-06-06T23:30', { ml: 2000 }),
       createEntry('2027-06-07T00:30', { ml: 250 }),
     ];
-    expect(listWeeklyWater(entries, '2027-06-10', 'ml').slice(-3)).toEqual([
-      { weekStart: '2027-05-24', value: null, loggedDayCount: 0 },
-      { weekStart: '2027-05-31', value: 1500, loggedDayCount: 2 },
-      { weekStart: '2027-06-07', value: 250, loggedDayCount: 1 },
+    expect(WEEKS.map((week) => summarizeFluids(entries, week, 'ml'))).toMatchObject([
+      { average: null, days: [] },
+      { average: 1500, days: [{}, {}] },
+      { average: 250, days: [{}] },
     ]);
   });
 
@@ -148,9 +153,11 @@ describe('weekly values', () => {
       createEntry('2027-06-08T10:00', { proteinG: 40 }),
       createEntry('2027-06-08T13:00', { proteinG: null }),
     ];
-    expect(listWeeklyProtein(entries, '2027-06-10').slice(-2)).toMatchObject([
-      { value: null, loggedDayCount: 1 },
-      { value: 40, isPartial: true },
+    expect(
+      WEEKS.slice(1).map((week) => summarizeNutrient(entries, week, 'proteinG')),
+    ).toMatchObject([
+      { average: null, days: [{}] },
+      { average: 40, isPartial: true },
     ]);
   });
 });

@@ -1,16 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import {
   calculateRemainingMl,
-  calculateWaterAverage,
   createBackdatedDrinkTime,
   createDrinkFields,
   createDrinkFormSchema,
   createWaterGoalFormSchema,
   findLastAddedDrink,
   listDrinks,
-  listDailyWaterTotals,
   sumWaterMl,
 } from '..';
+import { summarizeFluids } from '../../progress';
 import { findFoodById } from '../../catalogue';
 import type { VolumeUnit } from '../../entities';
 import { buildSuggestedItem, createMealEntries } from '../../food';
@@ -32,16 +31,17 @@ function parseDrink(amount: string, unit: VolumeUnit, storedMl?: number) {
 }
 
 describe('daily totals', () => {
+  const WEEK = { startDate: '2027-06-04', endDate: '2027-06-10' };
+
   test('count each drink on the date where it was logged', () => {
     const entries = [
       createDrink(300, '2027-06-09T23:59+01:00'),
       createDrink(250, '2027-06-10T00:30+01:00'),
       { ...createDrink(100, '2027-06-10T01:00+04:00'), utcOffsetMinutes: 240 },
     ];
-    expect(listDailyWaterTotals(entries, '2027-06-08', 3, 'ml')).toEqual([
-      { date: '2027-06-08', totalMl: 0 },
-      { date: '2027-06-09', totalMl: 300 },
-      { date: '2027-06-10', totalMl: 350 },
+    expect(summarizeFluids(entries, WEEK, 'ml').days).toEqual([
+      { date: '2027-06-09', value: 300 },
+      { date: '2027-06-10', value: 350 },
     ]);
   });
 
@@ -61,11 +61,8 @@ describe('daily totals', () => {
       createDrink(1000, '2027-06-05T12:00Z'),
       createDrink(2000, '2027-06-09T12:00Z'),
     ];
-    expect(calculateWaterAverage(listDailyWaterTotals(entries, '2027-06-04', 7, 'ml'))).toEqual({
-      averageMl: 1500,
-      loggedDayCount: 2,
-    });
-    expect(calculateWaterAverage(listDailyWaterTotals([], '2027-06-04', 7, 'ml'))).toBeNull();
+    expect(summarizeFluids(entries, WEEK, 'ml')).toMatchObject({ average: 1500, days: [{}, {}] });
+    expect(summarizeFluids([], WEEK, 'ml').average).toBeNull();
   });
 });
 

@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProfile } from '@/data';
 import { spaces, useIsStackedLayout } from '@/design';
 import type { TrackerDefinition } from '@/features/common';
+import { ReviewPrompt } from '@/features/weeklyReview';
 
 export function CardGrid({ cards }: { cards: readonly TrackerDefinition[] }): ReactElement {
   const isStacked = useIsStackedLayout();
+  const { simpleHome } = useProfile();
+  const promptIndex = cards[0]?.tracker === 'medication' ? 1 : 0;
+  const cells = cards.map(({ tracker, cardWidth, Card }) => (
+    <View key={tracker} style={styles[isStacked ? 'full' : cardWidth]}>
+      <Card />
+    </View>
+  ));
   return (
     <View style={styles.grid}>
-      {cards.map(({ tracker, cardWidth, Card }) => (
-        <View key={tracker} style={styles[isStacked ? 'full' : cardWidth]}>
-          <Card />
-        </View>
-      ))}
+      {cells.slice(0, promptIndex)}
+      {!simpleHome && <ReviewPrompt />}
+      {cells.slice(promptIndex)}
     </View>
   );
 }

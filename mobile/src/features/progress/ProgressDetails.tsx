@@ -1,9 +1,11 @@
 import { filterReadingsByKind } from '@cairnwell/core/measurements';
 import { listAvailableSections } from '@cairnwell/core/report';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useProfile, useRecords } from '@/data';
 import { reportText } from '@/i18n/report';
+import { weeklyReviewText } from '@/i18n/weeklyReview';
 import { DoseCycleLink } from './doseCycle/DoseCycleLink';
 import { LinkCard } from './LinkCard';
 import { MilestoneCard } from './MilestoneCard';
@@ -23,6 +25,9 @@ export function ProgressDetails(): ReactElement | null {
   return (
     <>
       <MilestoneCard weights={weights} />
+      {enabledFeatures.length > 0 && (
+        <LinkCard title={weeklyReviewText.listTitle} icon={CalendarDays} href="/weeks" />
+      )}
       {listAvailableSections(enabledFeatures).length > 0 && (
         <LinkCard title={reportText.link} icon={FileText} href="/summary" />
       )}

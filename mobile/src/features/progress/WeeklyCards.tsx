@@ -1,58 +1,34 @@
 import type { Tracker } from '@cairnwell/core/entities';
-import { formatDuration } from '@cairnwell/core/movement';
-import {
-  getFirstWeekStart,
-  listWeeklyActivity,
-  listWeeklyProtein,
-  listWeeklyWater,
-} from '@cairnwell/core/progress';
-import { formatGrams, formatDrinkVolume } from '@cairnwell/core/units';
+import { addDays, getWeekStart } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
-import { useDrinks, useProfile, useRecords, useToday } from '@/data';
+import { useToday } from '@/data';
 import { SectionTitle } from '@/design';
 import { progressText } from '@/i18n/progress';
+import { useDailyMetrics } from './useDailyMetrics';
 import { WeeklyCard } from './WeeklyCard';
 
 const WEEKLY_TRACKERS: readonly Tracker[] = ['water', 'food', 'movement'];
+const WEEK_COUNT = 6;
 
 export function hasWeeklyTracker(trackers: readonly Tracker[]): boolean {
   return WEEKLY_TRACKERS.some((tracker) => trackers.includes(tracker));
 }
 
 export function WeeklyCards(): ReactElement | null {
-  const { enabledFeatures, volumeUnit } = useProfile();
   const today = useToday();
-  const range = { startDate: getFirstWeekStart(today) };
-  const drinks = useDrinks(range);
-  const foods = useRecords('foodEntry', range);
-  const workouts = useRecords('workout', range);
-  const isLoading = drinks.isLoading || foods.isLoading || workouts.isLoading;
-  if (isLoading || !hasWeeklyTracker(enabledFeatures)) return null;
-  const text = progressText.weekly;
+  const startDate = addDays(getWeekStart(today), -7 * (WEEK_COUNT - 1));
+  const metrics = useDailyMetrics({ startDate, endDate: today });
+  if (!metrics?.length) return null;
+  const weeks = Array.from({ length: WEEK_COUNT }, (_, index) => ({
+    startDate: addDays(startDate, 7 * index),
+    endDate: addDays(startDate, 7 * index + 6),
+  }));
   return (
     <>
-      <SectionTitle>{text.title}</SectionTitle>
-      {enabledFeatures.includes('water') && (
-        <WeeklyCard
-          tracker="water"
-          weeks={listWeeklyWater(drinks.records, today, volumeUnit)}
-          formatValue={(ml) => text.formatDailyAverage(formatDrinkVolume(ml, volumeUnit))}
-        />
-      )}
-      {enabledFeatures.includes('food') && (
-        <WeeklyCard
-          tracker="food"
-          weeks={listWeeklyProtein(foods.records, today)}
-          formatValue={(grams) => text.formatDailyAverage(formatGrams(grams))}
-        />
-      )}
-      {enabledFeatures.includes('movement') && (
-        <WeeklyCard
-          tracker="movement"
-          weeks={listWeeklyActivity(workouts.records, today)}
-          formatValue={formatDuration}
-        />
-      )}
+      <SectionTitle>{progressText.weekly.title}</SectionTitle>
+      {metrics.map((metric) => (
+        <WeeklyCard key={metric.name} metric={metric} weeks={weeks} />
+      ))}
     </>
   );
 }

@@ -1,0 +1,3 @@
+export { summarizeWeekSymptoms } from './symptoms';
+export { listReviewWeeks, type ReviewWeek } from './weeks';
+export { summarizeWeekWeight, type WeekWeight } from './weight';

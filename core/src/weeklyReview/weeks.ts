@@ -1,0 +1,59 @@
+import type { DoseEntry, MedicationPlan } from '../entities';
+import { findPeriodOnDate, getDoseDate, isDailyMedicine, listPlanPeriods } from '../medication';
+import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../time';
+
+/** An early or late dose moves the end of a week by up to this many days. */
+const MAX_SHIFT_DAY_COUNT = 3;
+/** After this long without a dose, weeks return to Mondays. */
+const MAX_DOSE_GAP_DAY_COUNT = 14;
+
+/** Both dates are inclusive. */
+export interface ReviewWeek {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+function listWeeklyDoseDates(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+): LocalDate[] {
+  const periods = listPlanPeriods(plans);
+  return doses.flatMap((dose) => {
+    const date = getDoseDate(dose);
+    const plan = findPeriodOnDate(periods, date)?.plan;
+    const isWeekly = plan ? plan.intervalDays % 7 === 0 : !isDailyMedicine(dose.drugName);
+    return isWeekly && dose.status === 'taken' ? date : [];
+  });
+}
+
+/**
+ * Returns the weeks that ended before `today`, oldest first, from the one that holds `firstDate`.
+ * They run from one weekly dose to the next, or else from Monday, and leave no day out. `doses`
+ * are in ascending time order.
+ */
+export function listReviewWeeks(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+  firstDate: LocalDate,
+  today: LocalDate,
+): ReviewWeek[] {
+  const doseDates = listWeeklyDoseDates(plans, doses);
+  const weeks: ReviewWeek[] = [];
+  let startDate = doseDates.includes(firstDate) ? firstDate : getWeekStart(firstDate);
+  let doseIndex = 0;
+  for (;;) {
+    const earliestDate = addDays(startDate, 7 - MAX_SHIFT_DAY_COUNT);
+    const latestDate = addDays(startDate, 7 + MAX_SHIFT_DAY_COUNT);
+    while ((doseDates[doseIndex] ?? earliestDate) < earliestDate) doseIndex += 1;
+    const [lastDoseDate, nextDoseDate] = [doseDates[doseIndex - 1], doseDates[doseIndex]];
+    const gapDayCount = lastDoseDate ? countDaysBetween(lastDoseDate, latestDate) : Infinity;
+    const usualDate =
+      gapDayCount <= MAX_DOSE_GAP_DAY_COUNT + MAX_SHIFT_DAY_COUNT
+        ? addDays(latestDate, -(gapDayCount % 7))
+        : getWeekStart(latestDate);
+    const nextStartDate = nextDoseDate && nextDoseDate <= latestDate ? nextDoseDate : usualDate;
+    if (nextStartDate > today) return weeks;
+    if (nextStartDate > firstDate) weeks.push({ startDate, endDate: addDays(nextStartDate, -1) });
+    startDate = nextStartDate;
+  }
+}

@@ -1,0 +1,17 @@
+import { DEMO_ACCOUNT, NEW_ACCOUNT } from '../accounts';
+import type { ScreenGroup } from '../screenState';
+
+// prettier-ignore
+export const WEEKLY_REVIEW_GROUPS: readonly ScreenGroup[] = [
+  { name: 'weekly-review', account: DEMO_ACCOUNT, states: [
+    { name: 'home-week-ready', path: '/', expectedText: 'is ready' },
+    { name: 'weeks', path: '/weeks' },
+    { name: 'week', path: '/weeks/review', expectedText: 'protein a day' },
+    { name: 'week-days', steps: [/protein a day/] },
+    { name: 'week-win', steps: [/^A win this week/] },
+    { name: 'week-progress', path: '/progress', steps: [(page) => page.getByRole('radiogroup', { name: 'Fibre' }).scrollIntoViewIfNeeded()] },
+  ] },
+  { name: 'weekly-review-empty', account: NEW_ACCOUNT, states: [
+    { name: 'weeks-empty', path: '/weeks', expectedText: 'No weeks yet' },
+  ] },
+];

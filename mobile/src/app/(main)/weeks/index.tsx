@@ -1,0 +1,1 @@
+export { WeekListScreen as default } from '@/features/weeklyReview';

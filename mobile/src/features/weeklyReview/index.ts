@@ -1,0 +1,3 @@
+export { ReviewPrompt } from './ReviewPrompt';
+export { WeekListScreen } from './WeekListScreen';
+export { WeeklyReviewScreen } from './WeeklyReviewScreen';

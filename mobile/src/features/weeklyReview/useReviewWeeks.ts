@@ -1,0 +1,53 @@
+import { getRecordDate, type DoseEntry, type EntityName } from '@cairnwell/core/entities';
+import { calculateTreatmentWeek } from '@cairnwell/core/progress';
+import { addDays, type LocalDate } from '@cairnwell/core/time';
+import { listReviewWeeks, type ReviewWeek } from '@cairnwell/core/weeklyReview';
+import { useIsTrackerEnabled, useNearestRecords, useProfile, useRecords, useToday } from '@/data';
+
+const acceptRecord = (): boolean => true;
+const isTaken = ({ status }: DoseEntry): boolean => status === 'taken';
+
+/** Returns the date of the oldest record, `today` if there is none, and undefined while loading. */
+function useFirstDate(entity: EntityName): LocalDate | undefined {
+  const today = useToday();
+  const {
+    records: [record],
+    isLoading,
+  } = useNearestRecords(entity, null, acceptRecord);
+  if (isLoading) return undefined;
+  return record ? getRecordDate(entity, record) : today;
+}
+
+/** Returns the ended weeks from `firstDate` on, oldest first, or undefined while loading. */
+export function useWeeksFrom(firstDate: LocalDate | undefined): ReviewWeek[] | undefined {
+  const today = useToday();
+  const isMedicationEnabled = useIsTrackerEnabled('medication');
+  const plans = useRecords('medicationPlan').records;
+  const { records: doses, isLoading } = useRecords('doseEntry', { startDate: firstDate ?? today });
+  if (!firstDate || isLoading) return undefined;
+  return listReviewWeeks(plans, isMedicationEnabled ? doses : [], firstDate, today);
+}
+
+export function useAllWeeks(): ReviewWeek[] | undefined {
+  const firstDates = [
+    useFirstDate('doseEntry'),
+    useFirstDate('weightReading'),
+    useFirstDate('waterEntry'),
+    useFirstDate('foodEntry'),
+    useFirstDate('workout'),
+    useFirstDate('wellbeingCheckin'),
+    useFirstDate('symptomEntry'),
+  ];
+  return useWeeksFrom(firstDates.includes(undefined) ? undefined : firstDates.sort()[0]);
+}
+
+/** Returns the function that numbers a week by the treatment week in which most of it lies. */
+export function useWeekNumbers(): (week: ReviewWeek) => number | null {
+  const { progressStartDate, enabledFeatures } = useProfile();
+  const plans = useRecords('medicationPlan').records;
+  const { records: doses, isLoading } = useNearestRecords('doseEntry', null, isTaken);
+  return ({ startDate }) =>
+    isLoading || !enabledFeatures.includes('medication')
+      ? null
+      : calculateTreatmentWeek({ plans, doses, progressStartDate }, addDays(startDate, 3));
+}

@@ -1,0 +1,51 @@
+import { formatCount } from './common';
+
+function formatList(items: readonly (string | number)[]): string {
+  return items.join(', ').replace(/, ([^,]*)$/, ' and $1');
+}
+
+export const weeklyReviewText = {
+  title: 'Weekly review',
+  listTitle: 'Weekly reviews',
+  formatTitle: (weekNumber: number | null): string =>
+    weekNumber === null ? 'Your week' : `Week ${weekNumber}`,
+  formatReady: (weekNumber: number | null): string =>
+    weekNumber === null ? 'Your week is ready' : `Your week ${weekNumber} is ready`,
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  emptyTitle: 'No weeks yet',
+  emptyMessage: 'Your first review appears when a week with entries has ended.',
+  weight: {
+    title: 'Average weight',
+    none: 'No weigh-ins this week',
+    formatChange: (change: string, week: string): string => `${change} on ${week}`,
+    formatWeekNumber: (weekNumber: number): string => `week ${weekNumber}`,
+    formatBasis: (readingCount: number, dayCount: number): string =>
+      `from ${formatCount(readingCount, 'weigh-in')}${dayCount < readingCount ? ` on ${formatCount(dayCount, 'day')}` : ''}`,
+    formatRate: (change: string, weekCount: number): string =>
+      `${change} a week over the last ${weekCount} weeks`,
+    formatNoChange: (weekCount: number): string => `No change over the last ${weekCount} weeks`,
+  },
+  nutrients: { protein: 'protein', fibre: 'fibre' },
+  formatPrevious: (amount: string): string => `was ${amount}`,
+  formatGoalDays: (dayCount: number): string => `goal on ${formatCount(dayCount, 'day')}`,
+  formatWorkouts: (workoutCount: number, strengthCount: number): string =>
+    `${formatCount(workoutCount, 'workout')}${strengthCount > 0 ? `, ${strengthCount} strength` : ''}`,
+  formatActiveTime: (duration: string, dayCount: number): string =>
+    `${duration} on ${formatCount(dayCount, 'day')}`,
+  noSymptoms: 'No symptoms logged',
+  formatSymptom: (name: string, dayCount: number): string =>
+    `${name} on ${formatCount(dayCount, 'day')}`,
+  formatDayOffsets(dayOffsets: readonly number[]): string {
+    const laterOffsets = dayOffsets.filter((offset) => offset > 0);
+    const later = `${formatList(laterOffsets)} ${laterOffsets.join() === '1' ? 'day' : 'days'} after your dose`;
+    if (laterOffsets.length === dayOffsets.length) return later;
+    return laterOffsets.length === 0 ? 'On dose day' : `Dose day, and ${later}`;
+  },
+  win: {
+    title: 'A win this week',
+    prompt: 'Add something that went well',
+    label: 'Your win',
+    saved: 'Win saved',
+  },
+};
