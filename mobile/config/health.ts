@@ -25,7 +25,7 @@ export const healthConfig: Partial<ExpoConfig> = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Cairnwell shows your steps and active energy, and saves your body measurements, workouts and routes to your account. If you turn on Readings, it also saves your blood pressure and glucose.',
+          'Cairnwell shows your active energy, and saves your steps, body measurements, workouts and routes to your account. If you turn on Readings, it also saves your blood pressure and glucose.',
         NSHealthUpdateUsageDescription:
           'Cairnwell adds the workouts you record, and their routes, to Health.',
         background: false,

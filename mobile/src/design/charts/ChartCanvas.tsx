@@ -1,13 +1,20 @@
 import { Fragment, type ReactElement } from 'react';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import type { ColorName } from '../palettes';
 import { useAppTheme } from '../theme';
 import type { ChartGeometry } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 import { BAND_RADIUS, listMarkPaths } from './chartMarks';
 import { getMarkStyles } from './markStyles';
 
-export function ChartCanvas({ geometry }: { geometry: ChartGeometry }): ReactElement {
-  const marks = getMarkStyles(useAppTheme());
+export function ChartCanvas({
+  geometry,
+  color,
+}: {
+  geometry: ChartGeometry;
+  color?: ColorName;
+}): ReactElement {
+  const marks = getMarkStyles(useAppTheme(), color);
   const { width, height, fontSize, valueLabels, bandRow, timeRow } = geometry;
   const latestPoint = geometry.pointTargets.at(-1);
   return (

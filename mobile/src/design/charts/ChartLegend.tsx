@@ -2,13 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Typography } from '../components/Typography';
+import type { ColorName } from '../palettes';
 import { useAppTheme } from '../theme';
 import { spaces } from '../tokens';
 import { getLegendSymbol, type LegendEntry } from './chartMarks';
 import { getMarkStyles } from './markStyles';
 
-export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {
-  const marks = getMarkStyles(useAppTheme());
+export function ChartLegend({
+  entries,
+  color,
+}: {
+  entries: readonly LegendEntry[];
+  color?: ColorName;
+}): ReactElement {
+  const marks = getMarkStyles(useAppTheme(), color);
   return (
     <View style={styles.legend}>
       {entries.map(({ mark, label }) => {

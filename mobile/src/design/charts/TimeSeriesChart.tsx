@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../palettes';
 import { ChartCanvas } from './ChartCanvas';
 import type { ChartData } from './chartData';
 import { createChartGeometry } from './chartGeometry';
@@ -13,10 +14,12 @@ export interface TimeSeriesChartProps {
   data: ChartData;
   /** What a screen reader says in place of the picture. */
   summary: string;
+  /** Defaults to `weight`. */
+  color?: ColorName;
 }
 
 /** Readings with their trend, above optional rows of markers and bands on the same time axis. */
-export function TimeSeriesChart({ data, summary }: TimeSeriesChartProps): ReactElement {
+export function TimeSeriesChart({ data, summary, color }: TimeSeriesChartProps): ReactElement {
   const { width, fontSize, handleLayout } = useChartMetrics();
   const geometry = useMemo(
     () => createChartGeometry(data, width, fontSize),
@@ -26,8 +29,8 @@ export function TimeSeriesChart({ data, summary }: TimeSeriesChartProps): ReactE
   return (
     <View accessible role="img" aria-label={summary} onLayout={handleLayout} {...responderProps}>
       <View style={styles.content}>
-        <ChartCanvas geometry={geometry} />
-        <ChartLegend entries={listLegendEntries(data, geometry)} />
+        <ChartCanvas color={color} geometry={geometry} />
+        <ChartLegend color={color} entries={listLegendEntries(data, geometry)} />
         {target && <ChartTooltip target={target} geometry={geometry} />}
       </View>
     </View>

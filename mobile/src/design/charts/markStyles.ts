@@ -1,14 +1,15 @@
 import type { FillProps, StrokeProps } from 'react-native-svg';
+import type { ColorName } from '../palettes';
 import type { AppTheme } from '../theme';
 
 export type LegendMarkName = 'trend' | 'goal' | 'targetRange' | 'marker' | 'hollowMarker';
 export type MarkName = LegendMarkName | 'grid' | 'point' | 'latestPoint' | 'band';
 
 /** The paint of each mark, which the chart and its legend share. */
-export function getMarkStyles({
-  name,
-  colors,
-}: AppTheme): Record<MarkName, FillProps & StrokeProps> {
+export function getMarkStyles(
+  { name, colors }: AppTheme,
+  color: ColorName = 'weight',
+): Record<MarkName, FillProps & StrokeProps> {
   const isHighContrast = name === 'highContrast';
   return {
     grid: { stroke: colors.track, strokeWidth: 1 },
@@ -19,11 +20,11 @@ export function getMarkStyles({
       stroke: colors.accent,
       strokeWidth: 0.75,
     },
-    point: { fill: colors.weight, fillOpacity: isHighContrast ? 0.6 : 0.34 },
-    latestPoint: { fill: colors.weight, stroke: colors.surface, strokeWidth: 2 },
+    point: { fill: colors[color], fillOpacity: isHighContrast ? 0.6 : 0.34 },
+    latestPoint: { fill: colors[color], stroke: colors.surface, strokeWidth: 2 },
     trend: {
       fill: 'none',
-      stroke: colors.weight,
+      stroke: colors[color],
       strokeWidth: 2.5,
       strokeLinecap: 'round',
       strokeLinejoin: 'round',

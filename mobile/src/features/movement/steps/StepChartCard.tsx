@@ -46,6 +46,7 @@ export function StepChartCard({ totals }: { totals: readonly DailySteps[] }): Re
         <>
           <ChartHeadline {...headline} />
           <TimeSeriesChart
+            color="movement"
             data={{ startDate, endDate: today, series }}
             summary={`${headline.title}. ${headline.detail}`}
           />

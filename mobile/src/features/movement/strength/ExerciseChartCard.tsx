@@ -41,6 +41,7 @@ export function ExerciseChartCard({
       />
       <Typography variant="captionStrong">{strengthText.measures[measure]}</Typography>
       <TimeSeriesChart
+        color="movement"
         data={{ endDate: today, series: { points, trend: points, axisFormat: AXIS_FORMAT } }}
         summary={strengthText.formatChartSummary(
           strengthText.measures[measure],
