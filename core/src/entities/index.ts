@@ -90,7 +90,6 @@ export {
 } from './schemas/appointment';
 export {
   customFoodSchema,
-  drinkPresetSchema,
   mealItemSchema,
   privateRecipeSchema,
   type CustomFood,

@@ -20,7 +20,6 @@ export function formatDifficulty(score: number): string {
 
 export const recipesText = {
   title: 'Recipes',
-  rowSubtitle: 'Small, protein-rich meals to cook and log',
   share: 'Share',
   shareLabel: 'Share a recipe',
   search: 'Search recipes',

@@ -4,4 +4,3 @@ export { PrivateRecipeEditorScreen } from './own/PrivateRecipeEditorScreen';
 export { PrivateRecipeListScreen } from './own/PrivateRecipeListScreen';
 export { PrivateRecipeScreen } from './own/PrivateRecipeScreen';
 export { RecipeFeedScreen } from './RecipeFeedScreen';
-export { RecipesRow } from './RecipesRow';
