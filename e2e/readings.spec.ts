@@ -35,6 +35,28 @@ test.describe('readings', { tag: '@other-medicines' }, () => {
     },
   );
 
+  test('a day of sensor readings is one diary row, and a correction can be reversed', async ({
+    page,
+    openApp,
+  }) => {
+    const vitalReading = Array.from({ length: 50 }, (_, index) => ({
+      ...SAMPLE,
+      externalId: String(index),
+      kind: 'glucose' as const,
+      value: 5 + index / 10,
+      measuredAt: SAMPLE.measuredAt - index * 300_000,
+      utcOffsetMinutes: 0,
+    }));
+    await openApp({ hasAllTrackers: true, records: { vitalReading }, path: '/log' });
+    await pressButton(page, /Glucose · 50 readings.*5\.0 to 9\.9 mmol\/L/);
+    await pressButton(page, /^5\.0 mmol/);
+    await getField(page, 'Glucose').fill('4,2');
+    await pressButton(page, 'Save glucose');
+    await pressButton(page, /^4\.2 mmol.*Corrected, was 5\.0/);
+    await pressButton(page, 'Restore original');
+    await expect(page.getByRole('button', { name: /^5\.0 mmol.*Home monitor$/ })).toBeVisible();
+  });
+
   test('access is requested only once the tracker is on, and a removal holds', async ({
     page,
     openApp,

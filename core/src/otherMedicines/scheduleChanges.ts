@@ -62,9 +62,11 @@ export function changeSchedule(
       ? { entity, type: 'patch', id, fields: { remindersOn } }
       : [];
   });
-  return continuedId
-    ? writes
-    : [...writes, { entity, type: 'create', fields: { ...settings, createdAt: now } }];
+  if (continuedId) return writes;
+  // A medicine's earliest `createdAt` numbers it in discreet mode, so a replacement inherits it.
+  const isReplacement = writes.filter(({ type }) => type === 'delete').length === periods.length;
+  const createdAt = (isReplacement ? periods[0]?.createdAt : undefined) ?? now;
+  return [...writes, { entity, type: 'create', fields: { ...settings, createdAt } }];
 }
 
 /** Makes `lastDate` the medicine's last day, and cancels the changes planned after it. */

@@ -73,7 +73,8 @@ export function generateOtherMedicines(context: SeedContext): RecordVersion[] {
   const doses = listSeedDates(context).flatMap((date) => {
     const scheduledDoses = listDueMedicineDoses(schedules, date).map((due) => {
       const loggedAt = due.dueAt + Math.floor(getRandom() * 25) * MINUTE_MS;
-      const status = getRandom() < SKIP_PROBABILITY ? 'skipped' : 'taken';
+      const status =
+        getRandom() < SKIP_PROBABILITY && date < toLocalDate(now) ? 'skipped' : 'taken';
       return { id: due.id, ...buildMedicineDoseFields(due, status, loggedAt) };
     });
     if (getRandom() >= AS_NEEDED_PROBABILITY) return scheduledDoses;

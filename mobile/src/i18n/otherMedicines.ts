@@ -13,6 +13,7 @@ const UNIT_NAMES: Record<MedicineSchedule['unit'], string> = {
   other: 'doses',
 };
 
+/** A form's toast names no medicine, because it can outlast the form and show on a discreet Home. */
 export const otherMedicinesText = {
   title: 'Medicines',
   add: 'Add a medicine',
@@ -33,7 +34,7 @@ export const otherMedicinesText = {
   discreetTitles: { taken: 'Medicine taken', skipped: 'Medicine skipped' },
   empty: {
     title: 'No medicines yet',
-    message: 'Add anything else that you take, and tick it off each day.',
+    message: 'Add what else you take, and tick it off each day.',
   },
   checklist: {
     title: 'Doses',
@@ -95,6 +96,7 @@ export const otherMedicinesText = {
   stop: {
     title: 'Stop this medicine',
     confirm: 'Stop',
+    formatSaved: (date: string): string => `Last day set to ${date}`,
     hint: 'Its doses stay on your list up to and including this day. Its history is kept.',
     formatTooEarly: (date: string): string => `Choose ${date}, its first day, or later.`,
   },
@@ -105,7 +107,7 @@ export const otherMedicinesText = {
       doseCount === 0
         ? 'Its schedule and reminders will be removed.'
         : `This also removes its ${formatCount(doseCount, 'logged dose')}. A stopped medicine keeps its history.`,
-    formatRemoved: (name: string): string => `${name} removed`,
+    removed: 'Medicine removed',
   },
   report: {
     caption:
@@ -124,7 +126,6 @@ export const otherMedicinesText = {
     status: 'Status',
     amount: 'Amount (optional)',
     note: 'Note (optional)',
-    /** They name no medicine, because the form can close onto Home in discreet mode. */
     saved: { taken: 'Dose saved', skipped: 'Dose skipped' },
     formatTaken: (medicine: string): string => `${medicine} taken`,
     removed: 'Dose removed',

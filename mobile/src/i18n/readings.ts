@@ -23,7 +23,7 @@ export const readingsText = {
   corrected: 'Corrected',
   lastReading: 'Last reading',
   noReadings: 'None yet',
-  cardHint: 'Keep your blood pressure, glucose and HbA1c in one place.',
+  cardHint: 'Blood pressure, glucose and HbA1c, in one place.',
   empty: {
     bloodPressure: {
       title: 'No blood pressure yet',
@@ -33,6 +33,7 @@ export const readingsText = {
     hba1c: { title: 'No HbA1c yet', message: 'Add the result of a blood test.' },
   },
   formatPulse: (pulseBpm: number): string => `Pulse ${Math.round(pulseBpm)}`,
+  formatCount: (count: number): string => formatCount(count, 'reading'),
   formatAverage: (count: number): string => `Average of ${formatCount(count, 'reading')}`,
   formatRange: (lowest: string, highest: string): string =>
     lowest === highest ? lowest : `${lowest} to ${highest}`,

@@ -71,6 +71,14 @@ describe('changeSchedule', () => {
     ]);
   });
 
+  it('keeps the creation time when the only period is replaced', () => {
+    const settings = parseForm({ startDate: '2027-02-01' }).data;
+    expect(changeSchedule([current], settings, NOW)).toMatchObject([
+      { type: 'delete', id: 'current' },
+      { type: 'create', fields: { startDate: '2027-02-01', createdAt: 0 } },
+    ]);
+  });
+
   it('postpones a period that has not begun', () => {
     const settings = parseForm({ startDate: '2027-03-25' }, planned).data;
     expect(changeSchedule([current, planned], settings, NOW)).toMatchObject([

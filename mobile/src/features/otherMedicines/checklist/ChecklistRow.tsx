@@ -38,7 +38,7 @@ export function ChecklistRow({
   const { colors } = useAppTheme();
   const Icon = MARK_ICONS[mark];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLarge && styles.largeRow]}>
       <PressTarget label={joinLabelParts(title, detail)} onPress={onPress} style={styles.text}>
         <Typography variant={isLarge ? 'label' : 'body'}>{title}</Typography>
         <Typography variant={isLarge ? 'body' : 'caption'}>{detail}</Typography>
@@ -65,6 +65,7 @@ export function ChecklistRow({
 
 const useStyles = createThemedStyles(({ colors, name }) => ({
   row: { flexDirection: 'row', gap: spaces.sm, paddingVertical: spaces.xs },
+  largeRow: { paddingVertical: spaces.sm },
   text: { flex: 1, justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
   markTarget: { alignItems: 'flex-end', justifyContent: 'center', minWidth: 56 },
   mark: {

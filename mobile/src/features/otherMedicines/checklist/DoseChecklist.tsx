@@ -10,7 +10,7 @@ import { createEntryTime } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createRecord, deleteRecord, putRecord, useToday } from '@/data';
+import { createRecord, deleteRecord, putRecord, useProfile, useToday } from '@/data';
 import { Typography } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { joinDetails } from '@/i18n/common';
@@ -21,7 +21,7 @@ import type { Checklist } from './useChecklist';
 
 interface DoseChecklistProps {
   checklist: Checklist;
-  /** Names no medicine, in rows, accessible names or toasts. */
+  /** Names no medicine in its rows. Toasts, which outlast a screen, follow the profile. */
   isDiscreet?: boolean;
   isLarge?: boolean;
 }
@@ -33,15 +33,16 @@ export function DoseChecklist({
 }: DoseChecklistProps): ReactElement {
   const isToday = date === useToday();
   const saveChanges = useSaveChanges();
-  const getTitle = (medicine: MedicineDetails): string =>
-    isDiscreet ? getMedicineAlias(schedules, medicine.medicineId) : formatOtherMedicine(medicine);
+  const { discreetMode } = useProfile();
+  const getTitle = (medicine: MedicineDetails, usesAlias = isDiscreet): string =>
+    usesAlias ? getMedicineAlias(schedules, medicine.medicineId) : formatOtherMedicine(medicine);
   const openForm = (params: { id: string } | { medicineId: string }): void =>
     router.navigate({ pathname: '/medicines/entry', params: { ...params, date } });
 
   async function toggleDose({ id, medicine, due, dose }: ChecklistItem): Promise<void> {
     if (due) {
       const fields = buildMedicineDoseFields(due, 'taken', Date.now());
-      const message = text.dose.formatTaken(getTitle(medicine));
+      const message = text.dose.formatTaken(getTitle(medicine, discreetMode));
       await saveChanges([putRecord('medicineDose', id, fields)], { message });
     } else if (dose.status === 'skipped' || dose.note) {
       // One tap must not erase what the user entered in the form.
@@ -52,7 +53,7 @@ export function DoseChecklist({
   async function addDose(schedule: MedicineSchedule): Promise<void> {
     if (!isToday) return openForm({ medicineId: schedule.medicineId });
     const fields = buildUnscheduledDoseFields(schedule, createEntryTime(Date.now()));
-    const message = text.dose.formatTaken(getTitle(schedule));
+    const message = text.dose.formatTaken(getTitle(schedule, discreetMode));
     await saveChanges([createRecord('medicineDose', fields)], { message });
   }
 

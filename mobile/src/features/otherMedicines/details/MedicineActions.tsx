@@ -31,7 +31,7 @@ export function MedicineActions({ medicine }: { medicine: OtherMedicine }): Reac
         ...periods.map(({ id }) => deleteRecord('medicineSchedule', id)),
         ...doses.map(({ id }) => deleteRecord('medicineDose', id)),
       ],
-      { message: text.remove.formatRemoved(schedule.name) },
+      { message: text.remove.removed },
     );
   }
 

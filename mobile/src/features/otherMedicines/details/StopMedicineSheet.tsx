@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useToday } from '@/data';
 import { ActionButton, BottomSheet, DatePickerField } from '@/design';
 import { useSaveChanges } from '@/features/common';
-import { joinDetails } from '@/i18n/common';
 import { otherMedicinesText as text } from '@/i18n/otherMedicines';
 
 interface StopMedicineSheetProps {
@@ -21,10 +20,7 @@ export function StopMedicineSheet({
   const saveAndClose = useSaveChanges({ onSaved: onClose });
   const { startDate } = periods[0] ?? schedule;
   const isTooEarly = lastDate < startDate;
-  const message = joinDetails(
-    schedule.name,
-    text.list.formatEnd(formatDayAndMonth(lastDate, today)),
-  );
+  const message = text.stop.formatSaved(formatDayAndMonth(lastDate, today));
   return (
     <BottomSheet
       title={text.stop.title}
