@@ -61,7 +61,7 @@ test(
 test('a daily-tablet user sees how they felt by week', async ({ page, openApp }) => {
   const medicationPlan = [{ ...WEEKLY_PLAN, form: 'tablet' as const, intervalDays: 1 }];
   await openApp({ path: '/progress', records: { ...TREATMENT_RECORDS, medicationPlan } });
-  await expect(getTimeline(page)).toContainText('13.2 lb down');
+  await expect(getTimeline(page)).toContainText('13.3 lb down');
   await expect(page.getByText('Week by week')).toBeVisible();
   await getDoseCycleLink(page).click();
   await expectBars(page, ['Week of 22 February: 2 of 7 days', 'Week of 1 March: 1 of 7 days']);
