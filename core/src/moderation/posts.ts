@@ -19,6 +19,8 @@ export const postSchema = z.object({
   title: z.string(),
   author: authorSchema,
   createdAt: timestampSchema,
+  /** A restore undid an edit, so only the author sees the post until they save it again. */
+  isWithheld: z.boolean().optional(),
 });
 export type Post = z.infer<typeof postSchema>;
 

@@ -91,6 +91,8 @@ export const moderationText = {
       message: 'To block someone, open one of their recipes or ideas and choose Options.',
     },
   },
+  withheld:
+    'Sorry, we lost your last edit when we restored our service. Only you can see this earlier version until you save or share it again.',
   unavailable: {
     title: 'This is no longer available',
     message: 'Its author or a moderator may have removed it.',

@@ -23,6 +23,8 @@ export const postColumns = {
   isOfficial: boolean().notNull().default(false),
   title: text().notNull(),
   hidden: boolean().notNull().default(false),
+  /** A restore returned text that was since replaced. Only the author sees it until they save it. */
+  isWithheld: boolean().notNull().default(false),
   createdAt: timestampMs()
     .notNull()
     .default(sql`now()`),

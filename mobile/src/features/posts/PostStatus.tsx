@@ -1,8 +1,9 @@
+import type { Post } from '@cairnwell/core/moderation';
 import type { UseQueryResult } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/data';
-import { navigateBack, StatusMessage } from '@/design';
+import { navigateBack, NoticeBanner, StatusMessage } from '@/design';
 import { QueryStatus } from '@/features/common';
 import { moderationText } from '@/i18n/moderation';
 
@@ -16,7 +17,9 @@ export function getAvailablePost<Item>(query: UseQueryResult<Item>): Item | unde
   return isUnavailable(query) ? undefined : query.data;
 }
 
-export function PostStatus({ query }: { query: UseQueryResult }): ReactElement {
+export function PostStatus({ query }: { query: UseQueryResult<Post> }): ReactElement {
+  if (query.isSuccess && query.data.isWithheld)
+    return <NoticeBanner icon={EyeOff} message={moderationText.withheld} />;
   if (!isUnavailable(query)) return <QueryStatus query={query} />;
   const { action, ...text } = moderationText.unavailable;
   return (

@@ -24,8 +24,9 @@ function getAuthorKind({ isOfficial, authorId }: PostRow, userId: string): Autho
 }
 
 export function toPost(row: PostRow, userId: string): Post {
-  const { id, title, createdAt, authorName } = row;
-  return { id, title, createdAt, author: { kind: getAuthorKind(row, userId), name: authorName } };
+  const { id, title, createdAt, authorName, isWithheld } = row;
+  const author = { kind: getAuthorKind(row, userId), name: authorName };
+  return { id, title, createdAt, author, ...(isWithheld && { isWithheld }) };
 }
 
 export function createPostUnavailableError(): HttpError {
@@ -34,13 +35,13 @@ export function createPostUnavailableError(): HttpError {
 }
 
 /**
- * The condition of every query for posts: not hidden by staff, and neither reported nor blocked by
+ * The condition of every query for posts: not hidden or withheld, and neither reported nor blocked by
  * `userId`. A block extends only from a named post to named posts; hiding a second anonymous post
  * would reveal who wrote it.
  */
 export function isVisibleTo(table: PostTable, userId: string): SQL {
   const reportedId = table === recipes ? postReports.recipeId : postReports.roadmapItemId;
-  return sql`not ${table.hidden}
+  return sql`not ${table.hidden} and (not ${table.isWithheld} or ${table.authorId} = ${userId})
     and ${table.id} not in (
       select unnest(${authorBlocks.formerlyNamedPostIds} || ${authorBlocks.postId})
       from ${authorBlocks} where ${authorBlocks.userId} = ${userId})

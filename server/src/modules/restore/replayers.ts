@@ -29,7 +29,7 @@ function createRowDeleter(userColumn: PgColumn, keyColumn: PgColumn): Replayer {
 }
 
 function createPostUpdater(
-  values: { authorId: null } | { authorName: null } | { hidden: boolean },
+  values: { authorId: null } | { authorName: null } | { hidden: boolean } | { isWithheld: true },
 ): Replayer {
   return async ({ database }, hashes) => {
     for (const table of Object.values(postTables))
@@ -106,6 +106,7 @@ export const replayersByType: Readonly<Record<string, Replayer>> = {
   postDeleted: deletePosts,
   postAnonymized: createPostUpdater({ authorId: null }),
   postNameRemoved: createPostUpdater({ authorName: null }),
+  postEdited: createPostUpdater({ isWithheld: true }),
   postHidden: createPostUpdater({ hidden: true }),
   postUnhidden: createPostUpdater({ hidden: false }),
 };

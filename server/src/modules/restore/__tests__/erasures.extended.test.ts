@@ -57,7 +57,7 @@ beforeAll(async () => {
   reader = await signIn(replicas[1]);
   deletedUser = await signIn(replicas[1]);
   revokedToken = (await signIn(replicas[0], author.email)).token;
-  for (const name of ['deleted', 'unnamed', 'hidden', 'reinstated', 'kept'])
+  for (const name of ['deleted', 'unnamed', 'hidden', 'reinstated', 'kept', 'edited'])
     recipes[name] = await shareRecipe(author, { authorName: 'Alex' });
   for (const name of ['withdrawn', 'planned'])
     ideas[name] = await shareIdea(author, { authorName: 'Alex' });
@@ -96,6 +96,10 @@ beforeAll(async () => {
   await author.sendWrite('DELETE', ideaPath);
   await author.sendWrite('DELETE', `/recipes/${recipes.deleted.id}`);
   await author.sendWrite('PUT', `/recipes/${recipes.unnamed.id}`, RECIPE_INPUT);
+  await author.sendWrite('PUT', `/recipes/${recipes.edited.id}`, {
+    ...RECIPE_INPUT,
+    steps: 'Mix.',
+  });
   await changePassword(author);
   await setCoachConsent(author, null);
   await author.sendWrite('POST', '/water-entries/batch', {
@@ -139,6 +143,17 @@ it('keeps posts withdrawn, deleted, anonymous and hidden', async () => {
     name: null,
   });
   expect(await readAuthor(`/recipes/${recipes.reinstated.id}`)).toMatchObject({ name: 'Alex' });
+});
+
+it('shows a post’s replaced text only to its author, until they save it again', async () => {
+  const path = `/recipes/${recipes.edited.id}`;
+  expect((await reader.sendRequest('GET', path)).status).toBe(404);
+  expect(JSON.stringify(await readBody(reader, '/recipes?sort=newest'))).not.toContain(
+    recipes.edited.id,
+  );
+  expect(await readBody(author, path)).toMatchObject({ isWithheld: true });
+  await author.sendWrite('PUT', path, { ...RECIPE_INPUT, steps: 'Mix.' });
+  expect(await readBody(reader, path)).toMatchObject({ steps: 'Mix.' });
 });
 
 it('does not return a withdrawn vote or follow, or a replaced rating', async () => {
