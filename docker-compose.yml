@@ -19,7 +19,7 @@ services:
       ERASURE_LOG_DIRECTORY: /var/lib/cairnwell/erasures
       HOST: 0.0.0.0
       PORT: 3000
-      # Connections from the host arrive from the network's gateway.
+      # Required. A proxy on the host connects from the network's gateway; add any CDN in front of it.
       TRUSTED_PROXIES: ${TRUSTED_PROXIES:-172.28.0.1}
     volumes:
       # A restore replays this log, so it must outlive every backup of postgres-data.

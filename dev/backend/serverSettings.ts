@@ -8,6 +8,7 @@ export const DEV_SERVER_SETTINGS = {
   OPERATOR_NAME: 'Example Operator Ltd',
   OPERATOR_ADDRESS: '1 Example Street, Leeds',
   OPERATOR_EMAIL: 'privacy@cairnwell.test',
+  TRUSTED_PROXIES: 'none',
   DATABASE_POOL_SIZE: '5',
   ERASURE_LOG_DIRECTORY: path.join(import.meta.dirname, '../../.cache/erasures'),
   LOG_LEVEL: 'warn',

@@ -9,12 +9,11 @@ const MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10;
 
 const countSchema = z.coerce.number().int().positive();
 
-function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
   return z
     .string()
     .transform((list) => list.split(',').map((item) => item.trim()))
-    .pipe(z.array(itemSchema))
-    .default([]);
+    .pipe(z.array(itemSchema));
 }
 
 const environmentSchema = z.object({
@@ -41,19 +40,31 @@ const environmentSchema = z.object({
   ...identitySettingsShape,
   ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
     z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be a SHA-256 fingerprint'),
-  ),
+  ).default([]),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   CORS_ORIGINS: createListSchema(
     z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
-  ),
-  TRUSTED_PROXIES: createListSchema(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or CIDR range'),
-  ),
+  ).default([]),
+  /** No default is safe: unless a proxy is listed, all of its clients share one rate limit. */
+  TRUSTED_PROXIES: z
+    .string('is required: the reverse proxy’s addresses, or "none" if clients connect directly')
+    .pipe(
+      z.union(
+        [
+          z.literal('none').transform((): string[] => []),
+          createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+        ],
+        'must be "none", or IP addresses and CIDR ranges',
+      ),
+    ),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   SIGN_IN_LIMIT_PER_ACCOUNT: countSchema.default(10),
   SIGN_IN_LIMIT_PER_ADDRESS: countSchema.default(200),
-  MAIL_LIMIT_PER_ADDRESS: countSchema.default(30),
+  /** A carrier's address is shared by thousands of subscribers. */
+  MAIL_LIMIT_PER_ADDRESS: countSchema.default(300),
+  /** Below the app's 15 s request timeout. */
+  MAIL_WAIT_MS: countSchema.max(14_000).default(10_000),
   /** Per account. Ten years of heavy use take 88 MB. */
   STORAGE_QUOTA_MB: countSchema.default(500),
   UPLOAD_LIMIT_MB: countSchema.default(200),

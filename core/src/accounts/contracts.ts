@@ -47,7 +47,12 @@ export const registerEndpoint = {
   path: '/auth/register',
   summary: 'Start an email registration and send its code',
   access: 'public',
-  body: z.object({ email: emailSchema, password: newPasswordSchema }),
+  body: z.object({
+    email: emailSchema,
+    password: newPasswordSchema,
+    /** The caller's previous challenge. Within its resend gap, its code confirms `password`. */
+    challengeId: idSchema.optional(),
+  }),
   response: codeChallengeSchema,
 } satisfies Endpoint;
 
@@ -95,7 +100,11 @@ export const ageGateEndpoint = {
   path: '/account/age-gate',
   summary: 'Submit the date of birth',
   access: 'pending',
-  body: z.object({ dob: localDateSchema }),
+  body: z.object({
+    dob: localDateSchema,
+    /** The device's offset, so that a birthday starts at the user's midnight. */
+    utcOffsetMinutes: z.int().min(-720).max(840).optional(),
+  }),
   response: accountSchema,
 } satisfies Endpoint;
 

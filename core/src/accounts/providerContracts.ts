@@ -30,7 +30,11 @@ export const listProvidersEndpoint = {
   path: '/auth/providers',
   summary: 'List the configured identity providers',
   access: 'public',
-  response: z.object({ providers: z.array(providerSettingsSchema) }),
+  response: z.object({
+    providers: z.array(providerSettingsSchema),
+    /** Configured providers that the server cannot reach. Absent when there are none. */
+    unavailableProviders: z.array(z.enum(IDENTITY_PROVIDERS)).optional(),
+  }),
 } satisfies Endpoint;
 
 const providerSignInContract = {

@@ -38,6 +38,7 @@ export const forgotPasswordEndpoint = {
   summary: 'Start a password reset and send its code',
 } satisfies Endpoint;
 
+/** Also has the error code `password_unchanged`. */
 export const resetPasswordEndpoint = {
   ...verifyCodeEndpoint,
   path: '/auth/reset-password',

@@ -10,14 +10,23 @@ const VALID_ENVIRONMENT = {
   OPERATOR_NAME: 'Example Ltd',
   OPERATOR_ADDRESS: '1 Example Street, Leeds',
   OPERATOR_EMAIL: 'privacy@example.test',
+  TRUSTED_PROXIES: 'none',
 };
 
-it('trusts no proxy and no origin by default', () => {
+it('trusts no proxy for "none", and no origin by default', () => {
   expect(parseConfig({ ...VALID_ENVIRONMENT, PORT: '' })).toMatchObject({
     PORT: 3000,
     CORS_ORIGINS: [],
     TRUSTED_PROXIES: [],
   });
+});
+
+it('needs an explicit choice of proxies', () => {
+  const parseProxies = (TRUSTED_PROXIES) =>
+    parseConfig({ ...VALID_ENVIRONMENT, TRUSTED_PROXIES }).TRUSTED_PROXIES;
+  expect(parseProxies('192.0.2.1, 2001:db8::/32')).toEqual(['192.0.2.1', '2001:db8::/32']);
+  expect(() => parseProxies('')).toThrow('or "none" if clients connect directly');
+  expect(() => parseProxies('proxy')).toThrow('must be "none", or IP addresses and CIDR ranges');
 });
 
 it.each(Object.keys(VALID_ENVIRONMENT))('requires %s', (name) => {

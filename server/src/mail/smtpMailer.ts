@@ -1,9 +1,16 @@
 import { createTransport } from 'nodemailer';
-import type { Mailer } from './mailer';
+import * as z from 'zod';
+import { RecipientRejectedError, type Mailer } from './mailer';
 
-/** Below the app's 15 s request timeout, so that the user sees the reason for a failure. */
+/** Per step. Below the default `MAIL_WAIT_MS`, so that a silent server is reported as an outage. */
 const SMTP_TIMEOUT_MS = 8000;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
+
+/** Enhanced status 5.7.x is a policy refusal, such as denied relaying, and not about the address. */
+const recipientRejectionSchema = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^(501|55[013])(?![ -]5\.7\.)/),
+});
 
 /** `smtps://` uses implicit TLS; `smtp://` requires STARTTLS unless the host is loopback. */
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
@@ -24,7 +31,12 @@ export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer
   return {
     async sendMail(recipient, content) {
       const from = { name: 'Cairnwell', address: senderAddress };
-      await transport.sendMail({ ...content, from, to: recipient });
+      try {
+        await transport.sendMail({ ...content, from, to: recipient });
+      } catch (cause) {
+        if (!recipientRejectionSchema.safeParse(cause).success) throw cause;
+        throw new RecipientRejectedError('SMTP server refused command=RCPT TO', { cause });
+      }
     },
   };
 }

@@ -26,7 +26,7 @@ export function registerAccountRoutes(app: FastifyInstance, dependencies: AppDep
   });
 
   registerEndpoint(app, ageGateEndpoint, ({ body, session }) =>
-    applyAgeGate(dependencies, session.account, body.dob),
+    applyAgeGate(dependencies, session.account, body),
   );
 
   registerEndpoint(app, consentEndpoint, async ({ session }): Promise<Account> => {

@@ -13,7 +13,7 @@ import { HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { createChallengeService } from './challengeService';
 import { runWithPassword } from './passwordCheck';
-import { createAuthRateLimiters } from './rateLimiters';
+import { consumeSignInAttempt, createAuthRateLimiters, resetSignInAttempts } from './rateLimiters';
 import { createSession, revokeSession, revokeUserSessions } from './sessions';
 import { createUser } from './userQueries';
 
@@ -48,15 +48,17 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: AppDepend
   });
 
   registerEndpoint(app, loginEndpoint, async ({ body, request }) => {
-    await limiters.signInByAddress.consumeAttempt(getClientNetwork(request));
-    const credentials = await runWithPassword(
-      database,
-      limiters.signInByAccount,
-      body,
-      (transaction, user) => createSession(transaction, user, getNow()),
+    const network = getClientNetwork(request);
+    await consumeSignInAttempt(limiters, body.email, network);
+    const credentials = await runWithPassword(database, body, (transaction, user) =>
+      createSession(transaction, user, getNow()),
     );
-    if (credentials) return credentials;
-    throw new HttpError(401, 'invalid_credentials', 'That email or password isn’t right.');
+    if (!credentials) {
+      throw new HttpError(401, 'invalid_credentials', 'That email or password isn’t right.');
+    }
+    await resetSignInAttempts(limiters, body.email, network);
+    await limiters.signInByAddress.refundAttempt(network);
+    return credentials;
   });
 
   registerEndpoint(app, logoutAllEndpoint, async ({ session }) => {

@@ -27,6 +27,14 @@ export async function upsertChallenge(
     .onConflictDoUpdate({ target: challenges.id, set: { codeHash, attemptCount, expiresAt } });
 }
 
+export async function updateChallengePassword(
+  executor: QueryExecutor,
+  challengeId: string,
+  passwordHash: string,
+): Promise<void> {
+  await executor.update(challenges).set({ passwordHash }).where(eq(challenges.id, challengeId));
+}
+
 /** One atomic statement, so that parallel attempts each get a different `attemptCount`. */
 export async function incrementAttemptCount(
   executor: QueryExecutor,

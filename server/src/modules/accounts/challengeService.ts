@@ -13,25 +13,28 @@ import type { AppDependencies } from '../../dependencies';
 import { getClientNetwork } from '../../http/clientNetwork';
 import { HttpError } from '../../http/httpError';
 import { computeKeyedHash } from '../../keyedHash';
+import { createChallengeMailSender } from './challengeDelivery';
 import { composeAccountStatusMail, composeCodeMail } from './challengeMail';
 import {
   deleteChallenge,
   findChallenge,
   incrementAttemptCount,
+  updateChallengePassword,
   upsertChallenge,
   type Challenge,
   type ChallengePurpose,
 } from './challengeQueries';
-import { releaseDelivery, reserveDelivery } from './deliveryQuota';
-import { computePasswordHash } from './passwords';
+import { computePasswordHash, matchesPasswordHash } from './passwords';
+import { assertPasswordStrength } from './passwordStrength';
 import { createAuthRateLimiters } from './rateLimiters';
 import { findIdentityByEmail } from './userQueries';
 
 /** Emailed codes. Replies and work done are the same whether or not the email has an account. */
 interface ChallengeService {
+  /** Within the resend gap of `challengeId`, it replaces that challenge's password and sends nothing. */
   startChallenge(
     request: FastifyRequest,
-    input: { purpose: ChallengePurpose; email: string; password?: string },
+    input: { purpose: ChallengePurpose; email: string; password?: string; challengeId?: string },
   ): Promise<CodeChallenge>;
   resendCode(request: FastifyRequest, challengeId: string): Promise<CodeChallenge>;
   /** Deletes and returns the challenge if `code` is correct; otherwise throws an `HttpError`. */
@@ -61,14 +64,29 @@ function isEligibleForCode(purpose: ChallengePurpose, method: SignInMethod | und
 }
 
 export function createChallengeService(dependencies: AppDependencies): ChallengeService {
-  const { config, database, mailer, getNow } = dependencies;
+  const { config, database, getNow } = dependencies;
   const limiters = createAuthRateLimiters(dependencies);
+  const sendMail = createChallengeMailSender(dependencies);
   const hashCode = (challengeId: string, code: string): string =>
     computeKeyedHash(config.AUTH_SECRET, 'code', challengeId, code);
+
+  /** A reset to the current password keeps the current hash, which redemption then refuses. */
+  async function hashNewPassword(
+    { purpose, email }: Pick<Challenge, 'purpose' | 'email'>,
+    password: string,
+  ): Promise<string> {
+    const newHash = await computePasswordHash(password);
+    if (purpose !== 'passwordReset') return newHash;
+    const currentHash = (await findIdentityByEmail(database, email))?.identity.passwordHash;
+    return (await matchesPasswordHash(password, currentHash)) && currentHash
+      ? currentHash
+      : newHash;
+  }
 
   async function issueCode(
     request: FastifyRequest,
     challenge: Pick<Challenge, 'id' | 'purpose' | 'email' | 'passwordHash'>,
+    password?: string,
   ): Promise<CodeChallenge> {
     const { id, purpose, email } = challenge;
     const method = (await findIdentityByEmail(database, email))?.identity.provider;
@@ -76,36 +94,40 @@ export function createChallengeService(dependencies: AppDependencies): Challenge
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const mail = isEligible ? composeCodeMail(purpose, code) : composeAccountStatusMail(method);
 
-    const now = getNow();
-    const emailHash = computeKeyedHash(config.AUTH_SECRET, 'email', email);
-    await reserveDelivery(database, emailHash, now);
-    try {
-      await mailer.sendMail(email, mail);
-    } catch (error) {
-      request.log.error({ err: error }, 'mail delivery failed');
-      await releaseDelivery(database, emailHash, now);
-      const message = 'We couldn’t send the email. Check the address and try again.';
-      throw new HttpError(503, 'mail_unavailable', message);
-    }
-    // Stored after sending, so that a failed delivery never resets the attempt count.
+    await sendMail(request, email, mail);
+    // After sending, so that a refusal costs no hashing and a failure never resets the attempt count.
     await upsertChallenge(database, {
       ...challenge,
+      passwordHash: password ? await hashNewPassword(challenge, password) : challenge.passwordHash,
       codeHash: isEligible ? hashCode(id, code) : null,
       attemptCount: 0,
-      expiresAt: now + CODE_LIFETIME_SECONDS * SECOND_MS,
+      expiresAt: getNow() + CODE_LIFETIME_SECONDS * SECOND_MS,
     });
     return { challengeId: id, resendAfterSeconds: CODE_RESEND_GAP_SECONDS };
   }
 
+  function countResendSeconds({ expiresAt }: Challenge): number {
+    const lifetimeSeconds = Math.ceil((expiresAt - getNow()) / SECOND_MS);
+    return lifetimeSeconds - (CODE_LIFETIME_SECONDS - CODE_RESEND_GAP_SECONDS);
+  }
+
   return {
-    async startChallenge(request, { purpose, email, password }) {
-      await limiters.mailByAddress.consumeAttempt(getClientNetwork(request));
-      const passwordHash = password === undefined ? null : await computePasswordHash(password);
-      return issueCode(request, { id: randomUUID(), purpose, email, passwordHash });
+    async startChallenge(request, { purpose, email, password, challengeId }) {
+      if (password) assertPasswordStrength(password, 'password');
+      const earlier = challengeId ? await findChallenge(database, challengeId) : undefined;
+      if (password && earlier?.purpose === purpose && earlier.email === email) {
+        const resendAfterSeconds = countResendSeconds(earlier);
+        if (resendAfterSeconds > 0) {
+          await limiters.signInByAddress.consumeAttempt(getClientNetwork(request));
+          const passwordHash = await hashNewPassword(earlier, password);
+          await updateChallengePassword(database, earlier.id, passwordHash);
+          return { challengeId: earlier.id, resendAfterSeconds };
+        }
+      }
+      return issueCode(request, { id: randomUUID(), purpose, email, passwordHash: null }, password);
     },
 
     async resendCode(request, challengeId) {
-      await limiters.mailByAddress.consumeAttempt(getClientNetwork(request));
       const challenge = await findChallenge(database, challengeId);
       if (!challenge) throw createChallengeNotFoundError();
       return issueCode(request, challenge);
@@ -125,6 +147,7 @@ export function createChallengeService(dependencies: AppDependencies): Challenge
         throw createAttemptError(remainingCount);
       }
       if (!(await deleteChallenge(database, challengeId))) throw createChallengeNotFoundError();
+      await limiters.signInByAddress.refundAttempt(getClientNetwork(request));
       return challenge;
     },
   };

@@ -1,18 +1,24 @@
 import { CODE_RESEND_GAP_SECONDS } from '@cairnwell/core/accounts';
-import { DAY_MS, SECOND_MS, type Timestamp } from '@cairnwell/core/time';
+import { DAY_MS, HOUR_MS, SECOND_MS, type Timestamp } from '@cairnwell/core/time';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { codeDeliveries } from '../../db/schema/accounts';
 import { createRateLimitError } from '../../http/httpError';
 
-const MAX_DAILY_DELIVERY_COUNT = 10;
+/** Per email and requesting network, so that a stranger's requests leave the owner's allowance. */
+const MAX_DAILY_REQUESTER_COUNT = 10;
+/** Past this many a day from all networks, one mail an hour bounds both spam and code guessing. */
+const MAX_UNTHROTTLED_COUNT = 30;
 
-/** Records a delivery at `now`, or throws 429 within the resend gap or past the daily cap. */
-export function reserveDelivery(
-  executor: QueryExecutor,
-  emailHash: string,
-  now: Timestamp,
-): Promise<void> {
+export interface Delivery {
+  emailHash: string;
+  requesterHash: string;
+  sentAt: Timestamp;
+}
+
+/** Records `delivery`, or throws 429 within the resend gap or past the requester's daily cap. */
+export function reserveDelivery(executor: QueryExecutor, delivery: Delivery): Promise<void> {
+  const { emailHash, requesterHash, sentAt: now } = delivery;
   return executor.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${emailHash}, 0))`);
     const deliveries = await transaction
@@ -21,23 +27,29 @@ export function reserveDelivery(
       .where(and(eq(codeDeliveries.emailHash, emailHash), gt(codeDeliveries.sentAt, now - DAY_MS)))
       .orderBy(desc(codeDeliveries.sentAt));
 
-    const deliveryAtCap = deliveries[MAX_DAILY_DELIVERY_COUNT - 1];
+    const ownDeliveries = deliveries.filter((other) => other.requesterHash === requesterHash);
+    const deliveryAtCap = ownDeliveries[MAX_DAILY_REQUESTER_COUNT - 1];
     if (deliveryAtCap) {
-      const reason = 'We have sent too many codes to this address.';
+      const reason =
+        'Too many codes for this address were requested on this Wi-Fi or mobile network.';
       throw createRateLimitError(deliveryAtCap.sentAt + DAY_MS - now, reason);
     }
-    const resendAt = (deliveries[0]?.sentAt ?? 0) + CODE_RESEND_GAP_SECONDS * SECOND_MS;
+    const isThrottled = deliveries.length >= MAX_UNTHROTTLED_COUNT;
+    const gapMs = isThrottled ? HOUR_MS : CODE_RESEND_GAP_SECONDS * SECOND_MS;
+    const resendAt = (deliveries[0]?.sentAt ?? 0) + gapMs;
     if (resendAt > now) {
-      throw createRateLimitError(resendAt - now, 'We have just emailed this address.');
+      const reason = isThrottled
+        ? 'We have sent a lot of codes to this address.'
+        : 'We have just emailed this address.';
+      throw createRateLimitError(resendAt - now, reason);
     }
-    await transaction.insert(codeDeliveries).values({ emailHash, sentAt: now });
+    await transaction.insert(codeDeliveries).values(delivery);
   });
 }
 
 export async function releaseDelivery(
   executor: QueryExecutor,
-  emailHash: string,
-  sentAt: Timestamp,
+  { emailHash, sentAt }: Delivery,
 ): Promise<void> {
   await executor
     .delete(codeDeliveries)

@@ -1,5 +1,4 @@
 import type { QueryExecutor } from '../../db/database';
-import type { RateLimiter } from '../../http/rateLimiter';
 import { matchesPasswordHash } from './passwords';
 import { findIdentity, lockUser, type User } from './userQueries';
 
@@ -9,15 +8,12 @@ import { findIdentity, lockUser, type User } from './userQueries';
  */
 export async function runWithPassword<Result>(
   executor: QueryExecutor,
-  accountLimiter: RateLimiter,
   { email, password }: { email: string; password: string },
   task: (transaction: QueryExecutor, user: User) => Promise<Result>,
 ): Promise<Result | undefined> {
-  await accountLimiter.consumeAttempt(email);
   const match = await findIdentity(executor, 'email', email);
   const isPasswordCorrect = await matchesPasswordHash(password, match?.identity.passwordHash);
   if (!match || !isPasswordCorrect) return undefined;
-  await accountLimiter.resetAttempts(email);
   return executor.transaction(async (transaction) => {
     await lockUser(transaction, match.user.id);
     const current = await findIdentity(transaction, 'email', email);

@@ -8,13 +8,15 @@ import type { FastifyInstance } from 'fastify';
 import type { QueryExecutor } from '../../db/database';
 import { identities } from '../../db/schema/accounts';
 import type { AppDependencies } from '../../dependencies';
-import { createValidationError } from '../../http/httpError';
+import { getClientNetwork } from '../../http/clientNetwork';
+import { createValidationError, HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { deleteChallengesByEmail } from './challengeQueries';
 import { createChallengeService } from './challengeService';
 import { runWithPassword } from './passwordCheck';
-import { computePasswordHash } from './passwords';
-import { createAuthRateLimiters } from './rateLimiters';
+import { computePasswordHash, normalizePassword } from './passwords';
+import { assertPasswordStrength } from './passwordStrength';
+import { createAuthRateLimiters, resetSignInAttempts } from './rateLimiters';
 import { createAccountDeletedError, createSession, revokeUserSessions } from './sessions';
 import { findIdentity, lockUser, type User } from './userQueries';
 
@@ -33,7 +35,7 @@ async function replacePassword(
 export function registerPasswordRoutes(app: FastifyInstance, dependencies: AppDependencies): void {
   const { database, getNow } = dependencies;
   const challengeService = createChallengeService(dependencies);
-  const { signInByAccount } = createAuthRateLimiters(dependencies);
+  const limiters = createAuthRateLimiters(dependencies);
 
   registerEndpoint(app, forgotPasswordEndpoint, ({ body, request }) =>
     challengeService.startChallenge(request, { ...body, purpose: 'passwordReset' }),
@@ -44,35 +46,40 @@ export function registerPasswordRoutes(app: FastifyInstance, dependencies: AppDe
       ...body,
       purpose: 'passwordReset',
     });
-    await signInByAccount.resetAttempts(email);
+    await resetSignInAttempts(limiters, email, getClientNetwork(request));
     return database.transaction(async (transaction) => {
       const match = await findIdentity(transaction, 'email', email);
       const user = match && (await lockUser(transaction, match.user.id));
       if (!user) throw createAccountDeletedError();
+      if (passwordHash === match.identity.passwordHash) {
+        const message =
+          'That is already your password. Sign in with it, or choose a different one.';
+        throw new HttpError(400, 'password_unchanged', message);
+      }
       await replacePassword(transaction, user, passwordHash);
       return createSession(transaction, user, getNow());
     });
   });
 
   registerEndpoint(app, changePasswordEndpoint, async ({ body, session }) => {
-    const login = { email: session.account.email ?? '', password: body.currentPassword };
-    const response = await runWithPassword(
-      database,
-      signInByAccount,
-      login,
-      async (transaction, user) => {
-        await replacePassword(
-          transaction,
-          user,
-          await computePasswordHash(body.newPassword),
-          session.tokenHash,
-        );
-        return {};
-      },
-    );
-    if (response) return response;
-    throw createValidationError([
-      { path: ['currentPassword'], message: 'That password isn’t right.' },
-    ]);
+    const { currentPassword, newPassword } = body;
+    if (normalizePassword(newPassword) === normalizePassword(currentPassword)) {
+      const message = 'Choose a password that is different from your current one.';
+      throw createValidationError([{ path: ['newPassword'], message }]);
+    }
+    assertPasswordStrength(newPassword, 'newPassword');
+    await limiters.passwordChangeBySession.consumeAttempt(session.tokenHash);
+    const login = { email: session.account.email ?? '', password: currentPassword };
+    const response = await runWithPassword(database, login, async (transaction, user) => {
+      const passwordHash = await computePasswordHash(newPassword);
+      await replacePassword(transaction, user, passwordHash, session.tokenHash);
+      return {};
+    });
+    if (!response) {
+      const message = 'That password isn’t right.';
+      throw createValidationError([{ path: ['currentPassword'], message }]);
+    }
+    await limiters.passwordChangeBySession.resetAttempts(session.tokenHash);
+    return response;
   });
 }

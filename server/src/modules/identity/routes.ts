@@ -44,7 +44,10 @@ export function registerIdentityRoutes(app: FastifyInstance, dependencies: AppDe
       if (result.status === 'fulfilled') providers.push(result.value);
       else request.log.error({ err: result.reason }, 'identity provider discovery failed');
     }
-    return { providers };
+    const unavailableProviders = clients
+      .map(({ provider }) => provider)
+      .filter((provider) => !providers.some((settings) => settings.provider === provider));
+    return { providers, ...(unavailableProviders.length > 0 && { unavailableProviders }) };
   });
 
   for (const client of clients) {
@@ -72,6 +75,7 @@ export function registerIdentityRoutes(app: FastifyInstance, dependencies: AppDe
         provider,
         encryptedRefreshToken,
       });
+      await signInByAddress.refundAttempt(getClientNetwork(request));
       return createSession(database, user, getNow());
     });
   }

@@ -34,6 +34,19 @@ describe('age gate and consent', () => {
     expect((await submitLogin(user.email)).errorCode).toBe('invalid_credentials');
   });
 
+  it('starts an 18th birthday at midnight in the device’s zone', async () => {
+    clock.now = Date.parse('2027-06-10T15:00:00Z');
+    const submitOffset = async (utcOffsetMinutes) => {
+      const { sendRequest } = await createPendingUser();
+      return (
+        await sendRequest('POST', '/account/age-gate', { dob: '2009-06-11', utcOffsetMinutes })
+      ).status;
+    };
+    expect(await submitOffset(600)).toBe(200);
+    expect(await submitOffset(60)).toBe(403);
+    expect(await submitOffset(1440)).toBe(400);
+  });
+
   it('keeps the account when the date is in the future', async () => {
     const user = await createPendingUser();
     expect((await submitDob(user, '2076-05-14')).body.error.fields).toEqual({

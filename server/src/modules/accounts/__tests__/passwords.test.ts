@@ -102,3 +102,46 @@ it('tells a device that was signed out remotely when the account is later delete
   await server.createClient(token)('DELETE', '/account');
   expect(await readErrorCode()).toBe('account_deleted');
 });
+
+it.each(['1234567890', 'Password123', 'qwertyuiop', '1111111111', 'abcdefghijk', 'cairnwell1'])(
+  'refuses %s as a new password',
+  async (password) => {
+    const message = 'That password is too easy to guess. Try three random words.';
+    const { email, sendRequest } = await server.createActiveUser();
+    const readFields = async (path, body) =>
+      (await sendRequest('POST', path, body)).body.error.fields;
+    expect(await readFields('/auth/register', { email, password })).toEqual({ password: message });
+    expect(await readFields('/auth/forgot-password', { email, password })).toEqual({
+      password: message,
+    });
+    const change = { currentPassword: PASSWORD, newPassword: password };
+    expect(await readFields('/account/password', change)).toEqual({ newPassword: message });
+  },
+);
+
+it('refuses the current password as the new one, in a reset only after the code', async () => {
+  const user = await createUserWithTwoTokens();
+  const change = { currentPassword: PASSWORD, newPassword: PASSWORD };
+  expect((await user.sendRequest('POST', '/account/password', change)).body.error.fields).toEqual({
+    newPassword: 'Choose a password that is different from your current one.',
+  });
+  const challenge = await startReset(user.email, PASSWORD);
+  expect((await submitReset(challenge)).errorCode).toBe('password_unchanged');
+});
+
+it('lets only a challenge’s holder repeat it within the resend gap, with the same code', async () => {
+  const { email } = await server.createActiveUser();
+  const challenge = await startReset(email);
+  const otherChallenge = { challengeId: (await server.startRegistration()).challengeId };
+  const repeatReset = ({ challengeId }) =>
+    server.sendRequest('POST', '/auth/forgot-password', { email, password: PASSWORD, challengeId });
+  server.clock.now += 2000;
+  expect((await repeatReset(otherChallenge)).status).toBe(429);
+  expect((await repeatReset(challenge)).body).toEqual({
+    challengeId: challenge.challengeId,
+    resendAfterSeconds: 58,
+  });
+  expect(server.listMails(email)).toHaveLength(1);
+  await submitReset(challenge);
+  expect((await submitLogin(email, PASSWORD)).status).toBe(200);
+});

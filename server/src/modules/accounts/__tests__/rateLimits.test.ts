@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { OTHER_TEST_PASSWORD } from '../../../../../dev/testPasswords';
 import { createEmail, createTestServer, PASSWORD } from '../../../__tests__/harness';
 
@@ -23,14 +23,18 @@ async function collectStatuses(path, attempts) {
   return statuses;
 }
 
-it('limits failed sign-ins per account across addresses, and resets on success', async () => {
+it('counts neither refusals nor failed mail against a network', async () => {
+  const forwardedFor = '198.51.100.200';
+  const repeated = { forwardedFor, email: createEmail() };
+  vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('connection refused'));
+  const attempts = [repeated, repeated, repeated, repeated, { forwardedFor }, { forwardedFor }];
+  expect(await collectStatuses('/auth/register', attempts)).toEqual([503, 200, 429, 429, 200, 429]);
+});
+
+it('does not count successful sign-ins against a network', async () => {
   const { email } = await server.createPendingUser();
-  const attempts = ['wrong', PASSWORD, 'wrong', 'wrong', PASSWORD].map((password, index) => ({
-    email,
-    password,
-    forwardedFor: `198.51.100.${index}`,
-  }));
-  expect(await collectStatuses('/auth/login', attempts)).toEqual([401, 200, 401, 401, 429]);
+  const attempts = Array(3).fill({ email, password: PASSWORD, forwardedFor: '198.51.100.201' });
+  expect(await collectStatuses('/auth/login', attempts)).toEqual([200, 200, 200]);
 });
 
 it('ignores X-Forwarded-For from an untrusted peer', async () => {
