@@ -33,6 +33,7 @@ test(
     await account.sendRequest('POST', '/auth/logout-all');
     await addQuickDrink(page);
     await pressButton(page, 'Sign in again to sync');
+    await pressButton(page, 'Use a different account');
     await signInWithProvider(page, 'Apple', createEmailAddress());
     await expect(page.getByRole('dialog')).toContainText('1 change can’t sync');
     await pressButton(page, 'Go back');

@@ -4,6 +4,7 @@ import deepmerge from 'deepmerge';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { createAccountsConfig } from './config/accounts';
 import { appearanceConfig } from './config/appearance';
+import { appLockConfig } from './config/appLock';
 import { baseConfig } from './config/base';
 import { cameraConfig } from './config/camera';
 import { crashReportingConfig } from './config/crashReporting';
@@ -21,6 +22,7 @@ const areaConfig = deepmerge.all<ExpoConfig>([
   // Manifest changes run in reverse order, and this one edits what `healthConfig` adds.
   createAccountsConfig(process.env.EXPO_PUBLIC_API_URL),
   appearanceConfig,
+  appLockConfig,
   cameraConfig,
   crashReportingConfig,
   healthConfig,

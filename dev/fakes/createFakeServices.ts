@@ -7,6 +7,7 @@ import {
 } from './barcodeScanner';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
 import { createFakeDatabases, type FakeDatabases } from './databases';
+import { createFakeDeviceSecurity, type FakeDeviceSecurity } from './deviceSecurity';
 import { createFakeHealthStore, type FakeHealthStore } from './healthStore';
 import { createFakeFileSharing, type FakeFileSharing } from './fileSharing';
 import { createFakeLocation, type FakeLocation } from './location';
@@ -30,6 +31,7 @@ export interface FakeEnvironment
   storage: StateStorage;
   RouteDrawing?: AppServices['RouteMapView'];
   CameraFeed?: ComponentType<CameraFeedProps>;
+  setAppVisibility?: (isVisible: boolean) => void;
   onError?: (error: unknown) => void;
   onOpenUrl?: (url: string) => void;
   onShareFile?: (file: SharedFile) => void;
@@ -41,6 +43,7 @@ export interface FakeServices extends AppServices {
   barcodeScanner: FakeBarcodeScanner;
   crashReporter: FakeCrashReporter;
   databases: FakeDatabases;
+  deviceSecurity: FakeDeviceSecurity;
   healthStore: FakeHealthStore;
   fileSharing: FakeFileSharing;
   location: FakeLocation;
@@ -68,6 +71,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,
     DateTimePicker: environment.DateTimePicker,
+    deviceSecurity: createFakeDeviceSecurity(storage, environment.setAppVisibility),
     filePicker: environment.filePicker,
     fileSharing: createFakeFileSharing(environment.onShareFile),
     location: createFakeLocation(storage, permissions),

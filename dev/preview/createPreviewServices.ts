@@ -10,6 +10,7 @@ import { downloadFile } from './downloadFile';
 import { openPrintDialog } from './openPrintDialog';
 import { grantDemoHealthAccess } from './grantDemoHealthAccess';
 import { resumeOnHealthChange } from './resumeOnHealthChange';
+import { setAppVisibility } from './setAppVisibility';
 
 export function createPreviewServices(): FakeServices {
   const services: FakeServices = createFakeServices({
@@ -26,6 +27,7 @@ export function createPreviewServices(): FakeServices {
     CameraFeed: BrowserCameraFeed,
     filePicker: browserFilePicker,
     authBrowser,
+    setAppVisibility,
     onShareFile: downloadFile,
     onSharePdf: openPrintDialog,
     onError: (error) => console.error(error),

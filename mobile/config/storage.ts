@@ -10,5 +10,6 @@ export const storageConfig: Partial<ExpoConfig> = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  plugins: [['expo-secure-store', { faceIDPermission: false }]],
+  // `faceIDPermission: false` would delete the description that the app lock needs.
+  plugins: ['expo-secure-store'],
 };

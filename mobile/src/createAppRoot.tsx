@@ -4,6 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { SessionManager, SessionManagerContext, useSession, useSessionManager } from '@/data';
 import { DoubleTapBoundary, loadFonts } from '@/design';
 import { getWorkoutRecorder } from '@/features/movement';
+import { getAppLock, useAppLockState } from '@/features/privacy';
 import { AppThemeProvider, CrashBoundary, FailureView, useBackgroundTasks } from '@/features/shell';
 import { commonText } from '@/i18n/common';
 import { shellText } from '@/i18n/shell';
@@ -13,8 +14,9 @@ import { routeContext } from './routeContext';
 function SessionRouter(): ReactElement | null {
   const sessionManager = useSessionManager();
   const { status } = useSession();
+  const isLockLoaded = useAppLockState((state) => state.isLoaded);
   useBackgroundTasks();
-  if (status === 'loading') return null;
+  if (status === 'loading' || !isLockLoaded) return null;
   if (status !== 'failed') return <ExpoRoot context={routeContext} />;
   return (
     <FailureView
@@ -30,6 +32,7 @@ export function createAppRoot(services: AppServices): ComponentType {
   const fontsLoadedStore = createStore(() => false);
   services.location.setFixHandler((fixes) => getWorkoutRecorder(services).addFixes(fixes));
   void sessionManager.restoreSession();
+  getAppLock(services);
   void loadFonts()
     .catch((error: unknown) => services.crashReporter.reportError(error))
     .then(() => fontsLoadedStore.setState(true));

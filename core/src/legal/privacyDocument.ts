@@ -9,20 +9,30 @@ export const privacyDocument: LegalDocument = {
   title: 'Privacy policy',
   summary:
     'We keep what you log so that you can see it on your devices. We never sell it or use it for adverts. You can take a copy or delete it at any time.',
-  updatedOn: '7 January 2027',
+  updatedOn: '8 January 2027',
   sections: [
     {
       heading: 'What we keep',
       blocks: [
         [
           'Your account: email address, date of birth, when you joined and gave consent, and either a one-way hash of your password or the identifier that Apple or Google gives us. For Apple we also keep an encrypted token, only to disconnect Cairnwell when you delete your account.',
-          'Your health records: medication plans, doses and supplies, body measurements, food, water, workouts and their routes, and wellbeing check-ins with their notes.',
-          'Your settings, reminders and the profile details you choose to add.',
+          'Your treatment: plans, pauses, doses, injection sites, pens and packs with their details, appointments, your clinician’s name and the questions you save.',
+          'Other medicines, their schedules and doses, and blood pressure and blood glucose readings.',
+          'Body measurements, daily steps, workouts with their routes and exercises, food and drinks, including alcohol, and your own foods, their barcodes and private recipes.',
+          'Check-ins, symptoms, period days if you turn them on, weekly notes, and any note you add to an entry.',
+          'Your settings, reminders, current and earlier goals, and the profile details you choose to add.',
+          'When each entry or part of one last changed, and roughly how much you store. A check-in remembers a symptom that you unticked until you remove that check-in.',
           'The name of each file you import, and the rows you confirm. The file itself stays on your phone.',
-          'Your conversation with the coach, and any reply you report with the question before it. A report stays when you clear the conversation.',
+          'Your conversation with the coach, including the topic and period of a question about your records, and any reply you report with the question before it. A report stays when you clear the conversation.',
           'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
         ],
-        'Your records are stored on your phone and on our server. Widgets and the watch app hold a summary. Signing out on a phone clears that phone, its widgets and its watch. A phone that is signed out from another device, or through lack of use, keeps its copy.',
+        'Your records are stored on your phone and on our server. Unsaved drafts stay on your phone, and widgets and the watch app hold a summary. Signing out on a phone clears that phone, its widgets and its watch, except that the watch keeps entries it hasn’t sent, hidden, until you sign in again or the phone learns that your account is deleted. A phone that is signed out from another device, or through lack of use, keeps its copy.',
+      ],
+    },
+    {
+      heading: 'App lock and discreet mode',
+      blocks: [
+        'App lock asks your phone to check your face, fingerprint or passcode. Cairnwell learns only whether the check passed. Discreet mode changes what is shown, and not what is stored.',
       ],
     },
     {
@@ -36,7 +46,7 @@ export const privacyDocument: LegalDocument = {
     {
       heading: 'Apple Health and Health Connect',
       blocks: [
-        'If you allow it, Cairnwell reads body measurements, workouts, routes, steps and active energy, and saves the workouts you record. Imported measurements and workouts become part of your records. We use them only to show them to you, and never for advertising.',
+        'If you allow it, Cairnwell reads body measurements, blood pressure, blood glucose, workouts, routes, steps and active energy, and saves the workouts you record. Imported measurements, readings, daily steps and workouts become part of your records. We use them only to show them to you, and never for advertising.',
         'You can stop future imports from any source, or take back access in your phone’s settings.',
       ],
     },
@@ -66,7 +76,8 @@ export const privacyDocument: LegalDocument = {
       heading: 'How long we keep it',
       blocks: [
         'We keep your records until you remove them or delete your account. Deleting your account signs out every device at once. Your data is normally erased within minutes, and always within 30 days. Recipes and ideas that you shared stay, with no link to you.',
-        'When you delete or withdraw something, or change your password, we keep the kind of change, its time and a one-way hash of its identifier for as long as our backups, so that restoring one doesn’t undo it.',
+        'When you delete or withdraw something, or change your password, we keep the kind of change, its time and a one-way hash of its identifier for as long as our backups, so that restoring one doesn’t undo it. That includes the hash of a deleted account.',
+        `If you are under ${MINIMUM_AGE_YEARS}, we delete the account at once. The phone keeps only the time at which that happened, so that it can refuse new accounts for 24 hours.`,
         `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use.`,
       ],
     },

@@ -5,8 +5,7 @@ import { PreviewPanel } from './PreviewPanel';
 /** The top centre of every screen is margin or title, never a control. */
 const TOGGLE_STYLE: CSSProperties = {
   position: 'fixed',
-  top: 0,
-  left: 'calc(50% - 24px)',
+  inset: '0 auto auto calc(50% - 24px)',
   width: 48,
   padding: 0,
   border: 0,
@@ -21,6 +20,11 @@ function showDialog(dialog: HTMLDialogElement | null): void {
   dialog?.showModal();
 }
 
+/** The lock screen is a modal, and the panel controls how its prompt answers. */
+function showAboveModals(button: HTMLButtonElement | null): void {
+  button?.showPopover();
+}
+
 /** With inline requires, no panel module is evaluated until the button is pressed. */
 export function PanelToggle({ services }: { services: FakeServices }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -31,7 +35,9 @@ export function PanelToggle({ services }: { services: FakeServices }): ReactElem
     </dialog>
   ) : (
     <button
+      ref={showAboveModals}
       id="preview-toggle"
+      popover="manual"
       aria-label="Open the dev panel"
       style={TOGGLE_STYLE}
       onClick={() => setIsOpen(true)}

@@ -33,6 +33,6 @@ export const RECORD_SAFETY_GROUPS: readonly ScreenGroup[] = [
   ] },
   { name: 'leaving-account', account: {}, states: [
     { name: 'sign-out-during-workout', path: '/movement/record', steps: ['Start walk', 'Pause', (page) => page.evaluate(() => window.cairnwellRouter.navigate('/profile')), 'Sign out'], expectedText: 'Your workout isn’t saved' },
-    { name: 'switch-account', steps: ['Stay signed in', (page) => page.goto('/'), revokeSession, resumeApp, 'Sign in again to sync', (page) => signInWithProvider(page, 'Apple', createEmailAddress())], expectedText: 'This is a different account' },
+    { name: 'switch-account', steps: ['Stay signed in', (page) => page.goto('/'), revokeSession, resumeApp, 'Sign in again to sync', 'Use a different account', (page) => signInWithProvider(page, 'Apple', createEmailAddress())], expectedText: 'This is a different account' },
   ] },
 ];

@@ -4,6 +4,7 @@ import { authBrowser } from './authBrowser';
 import { barcodeScanner } from './barcodeScanner';
 import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceSecurity } from './deviceSecurity';
 import { fileSharing } from './fileSharing';
 import { filePicker } from './filePicker';
 import { GoogleRouteMap } from './GoogleRouteMap';
@@ -28,6 +29,7 @@ export function createDeviceServices(): AppServices {
     barcodeScanner,
     crashReporter,
     DateTimePicker: DeviceDateTimePicker,
+    deviceSecurity,
     filePicker,
     fileSharing,
     // A getter, so that the health library is evaluated after the first screen has painted.

@@ -1,3 +1,4 @@
+export { fetchAccountDetails, useDateOfBirth, useSignInMethod } from './accountDetails';
 export type { ApiClient } from './api/apiClient';
 export {
   ApiError,
@@ -7,7 +8,6 @@ export {
   isRequestError,
 } from './api/apiError';
 export { subscribeToResume } from './appLifecycle';
-export { fetchDateOfBirth, useDateOfBirth } from './dateOfBirth';
 export { DEVICE_DATABASE_NAME, readDatabaseValue } from './deviceDatabase';
 export { addGoalHistory } from './goalHistory';
 export { subscribeToClock, useNow, useToday } from './hooks/useClock';
@@ -42,13 +42,14 @@ export {
   useEndpointMutation,
   useEndpointQuery,
   useInfiniteEndpointQuery,
+  usePublicEndpointQuery,
 } from './online/endpointHooks';
+export { getQueryClient, mountQueryClient, useAppQueryClient } from './online/queryClients';
 export { useUserQueryClient } from './online/useUserQueryClient';
 export { listDeletedAccountIds } from './session/deletedAccounts';
 export { flushOutbox } from './session/flushOutbox';
 export { isSameUser } from './session/retainedAccounts';
 export { SessionManager, type ActiveSession } from './session/sessionManager';
-export { usePublicQuery } from './session/usePublicQuery';
 export { commitChanges, invertChanges, type CommitOptions } from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export {

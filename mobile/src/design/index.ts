@@ -4,6 +4,7 @@ export { BackButton } from './components/BackButton';
 export { CairnMark } from './components/CairnMark';
 export { CardHeader } from './components/CardHeader';
 export { Chip, WrapRow } from './components/Chip';
+export { ConcealableView } from './components/ConcealableView';
 export { DayNavigator } from './components/DayNavigator';
 export { DayScreenLayout } from './components/DayScreenLayout';
 export { Divider } from './components/Divider';
@@ -40,7 +41,7 @@ export { BottomSheet } from './overlays/BottomSheet';
 export { requestConfirmation, settleConfirmation } from './overlays/confirmation';
 export { ConfirmationOutlet } from './overlays/ConfirmationOutlet';
 export { FullScreenOverlay } from './overlays/FullScreenOverlay';
-export { OverlayScope } from './overlays/OverlayHost';
+export { OverlayHost, OverlayScope } from './overlays/OverlayHost';
 export { dismissToast, showToast } from './overlays/toast';
 export { applyOpacity, palettes, type ColorName } from './palettes';
 export { isMotionReduced, subscribeToReducedMotion } from './reducedMotion';
@@ -56,5 +57,5 @@ export {
   type AppTheme,
 } from './theme';
 export { fontFamilies, MIN_TARGET_SIZE, radii, spaces } from './tokens';
-export { trackerIcons } from './trackerIcons';
+export { discreetDoseIcon, trackerIcons } from './trackerIcons';
 export { useAnnouncement } from './useAnnouncement';

@@ -1,5 +1,6 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Heart from 'lucide-react-native/icons/heart';
@@ -20,3 +21,6 @@ export const trackerIcons: Record<Tracker, LucideIcon> = {
   otherMedicines: Pill,
   readings: HeartPulse,
 };
+
+/** Replaces the syringe and the tablet in discreet mode. */
+export const discreetDoseIcon: LucideIcon = CalendarCheck;

@@ -10,6 +10,9 @@ export const authText = {
   providersUnsupported: 'Signing in with Apple or Google needs iOS 17.4 or later.',
   formatProviderFailure: (providerName: string): string =>
     `We couldn’t finish signing in with ${providerName}. Please try again in a few minutes.`,
+  formatProvidersUnavailable: (providerNames: readonly string[], reason: string | null): string =>
+    `Signing in with ${providerNames.join(' or ')} isn’t available just now. ${reason ?? 'We couldn’t reach them.'}`,
+  useOtherAccount: 'Use a different account',
   formatProviderLabel: (providerName: string): string => `Continue with ${providerName}`,
   newPassword: 'New password',
   forgotPassword: 'Forgotten your password?',

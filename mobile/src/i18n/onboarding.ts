@@ -16,7 +16,7 @@ export const onboardingText = {
   underAge: {
     title: 'Cairnwell is for adults',
     introduction:
-      'Sorry, you need to be 18 or over. We’ve deleted the account you started and haven’t kept your date of birth.',
+      'Sorry, you need to be 18 or over. We’ve deleted the account you started and haven’t kept your date of birth. After an under-18 date, a phone can’t set up an account for 24 hours.',
     supportTitle: 'If you’d like to talk',
     support:
       'A GP, a school nurse or an adult you trust can help with questions about food, weight or how you feel. Childline is free and confidential on 0800 1111.',
@@ -27,7 +27,7 @@ export const onboardingText = {
     points: {
       content: {
         title: 'What we keep',
-        body: 'The medication, body measurements, food, water, movement and wellbeing that you log or import.',
+        body: 'What you log or import: medicines, appointments, measurements, blood pressure and glucose, food, drinks, movement, symptoms, mood, periods and notes.',
       },
       purpose: {
         title: 'What it’s for',

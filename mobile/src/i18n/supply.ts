@@ -22,6 +22,8 @@ export const supplyText = {
     `Next ${PACK_NAMES[form]} needed for ${date}`,
   formatReorderReminder: (date: string): string => `Reorder reminder on ${date}`,
   reorderDue: 'Time to reorder, if you haven’t already.',
+  formatDiscreetUseByNotice: (date: string): string =>
+    `A use-by date, ${date}, is before your next dose. Check the leaflet or ask your pharmacist.`,
   formatUseByNotice: (form: MedicineForm, date: string, dose: 'next' | 'current'): string =>
     `This ${PACK_NAMES[form]}’s use-by date, ${date}, is before ${dose === 'next' ? 'your next' : 'this'} dose. Check the leaflet or ask your pharmacist.`,
   formatDoseNumber: (form: MedicineForm, doseNumber: number, doseCount: number): string =>

@@ -10,6 +10,7 @@ export const treatmentText = {
     finished: 'Treatment finished',
     stopped: 'Treatment stopped',
   },
+  formatLastDoseDate: (date: string): string => `Last dose: ${date}`,
   formatLastDose: (medicine: string, date: string): string => `Last dose: ${medicine}, ${date}`,
   stop: {
     title: 'Pause or finish',

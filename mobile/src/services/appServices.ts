@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { BarcodeScanner } from './barcodeScanner';
 import type { WatchService, WidgetService } from './companion';
+import type { DeviceSecurityService } from './deviceSecurity';
 import type { FilePicker } from './filePicker';
 import type { AuthBrowserService } from './authBrowser';
 import type { FileSharingService } from './fileSharing';
@@ -16,6 +17,7 @@ import type { CrashReporter, DateTimePicker, NetworkService, SystemService } fro
 export interface AppServices {
   openDatabase(name: string): KeyValueDatabase;
   secureStorage: SecureStorage;
+  deviceSecurity: DeviceSecurityService;
   network: NetworkService;
   notifications: NotificationService;
   speech: SpeechService;

@@ -11,3 +11,4 @@ export type * from './healthStore';
 export type * from './filePicker';
 export type * from './location';
 export type * from './pdf';
+export type * from './deviceSecurity';

@@ -1,6 +1,7 @@
 import type { NativeExpectations } from '../expectations';
 import { accountsExpectations } from './accounts';
 import { appearanceExpectations } from './appearance';
+import { appLockExpectations } from './appLock';
 import { baseExpectations } from './base';
 import { cameraExpectations } from './camera';
 import { healthExpectations } from './health';
@@ -14,6 +15,7 @@ import { widgetsExpectations } from './widgets';
 export const NATIVE_AREAS: NativeExpectations[] = [
   accountsExpectations,
   appearanceExpectations,
+  appLockExpectations,
   baseExpectations,
   cameraExpectations,
   healthExpectations,

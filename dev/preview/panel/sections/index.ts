@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AccountSection } from './AccountSection';
+import { AppLockSection } from './AppLockSection';
 import { CameraSection } from './CameraSection';
 import { HealthStoreSection } from './HealthStoreSection';
 import { LocationSection } from './LocationSection';
@@ -22,4 +23,5 @@ export const PANEL_SECTIONS: readonly { title: string; Section: ComponentType<Se
   { title: 'Reminders', Section: RemindersSection },
   { title: 'Speech', Section: SpeechSection },
   { title: 'Camera', Section: CameraSection },
+  { title: 'App lock', Section: AppLockSection },
 ];

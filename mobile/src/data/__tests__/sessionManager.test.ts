@@ -55,6 +55,19 @@ test('an account deleted elsewhere wipes the device', async () => {
   expect(await services.secureStorage.getItem('credentials')).toBeNull();
 });
 
+test('a token that was signed out offline is revoked after a relaunch', async () => {
+  const user = await server.createActiveUser();
+  const { services, manager } = await signInWithQueuedDrink(user);
+  services.network.setOffline(true);
+  await manager.signOut();
+  expect((await user.sendRequest('GET', '/account')).status).toBe(200);
+
+  services.network.setOffline(false);
+  await new SessionManager(services).revokePendingTokens();
+  expect((await user.sendRequest('GET', '/account')).status).toBe(401);
+  expect(await services.secureStorage.getItem('pendingRevocations')).toBeNull();
+});
+
 test('the stored session opens without a connection', async () => {
   const { services, session } = await signInWithQueuedDrink(await server.createActiveUser());
   session.syncEngine.stop();

@@ -11,7 +11,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../hooks/useSession';
+import { useApi, useSessionManager } from '../hooks/useSession';
+import { useAppQueryClient } from './queryClients';
 import { useUserQueryClient } from './useUserQueryClient';
 
 interface EndpointQueryOptions {
@@ -55,6 +56,21 @@ export function useEndpointQuery<Contract extends Endpoint>(
       placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     },
     useUserQueryClient(),
+  );
+}
+
+/** For an endpoint that needs no token, on a screen that also shows while signed out. */
+export function usePublicEndpointQuery<Contract extends Endpoint>(
+  endpoint: Contract,
+  input: EndpointInput<Contract>,
+): UseQueryResult<EndpointResponse<Contract>> {
+  const { publicApi } = useSessionManager();
+  return useQuery<EndpointResponse<Contract>>(
+    {
+      queryKey: getEndpointKey(endpoint, input),
+      queryFn: () => publicApi.sendRequest(endpoint, input),
+    },
+    useAppQueryClient(),
   );
 }
 

@@ -1,4 +1,4 @@
-import { logoutEndpoint, type Account, type Credentials } from '@cairnwell/core/accounts';
+import type { Account, Credentials } from '@cairnwell/core/accounts';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices, KeyValueDatabase } from '@/services';
@@ -9,6 +9,7 @@ import { recoverLostStore } from '../sync/recoverLostStore';
 import { SyncEngine } from '../sync/syncEngine';
 import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
 import { addDeletedAccountId } from './deletedAccounts';
+import { addPendingRevocation, sendPendingRevocations } from './pendingRevocations';
 import {
   addRetainedAccount,
   isAccountDeleted,
@@ -87,18 +88,25 @@ export class SessionManager {
     });
   }
 
-  /** Erases this user's data from the device, then revokes the token if the server is reachable. */
+  /** Erases this user's data from the device. The token is revoked once the server is reachable. */
   async signOut(): Promise<void> {
     const session = this.state.getState();
+    if ('token' in session)
+      await addPendingRevocation(this.services.secureStorage, session.token).catch(
+        this.reportError,
+      );
     await this.clearSession('signedOut');
-    if ('token' in session) this.revokeToken(session.token);
+    void this.revokePendingTokens();
   }
 
-  /** For a token that the device does not hold. If the request fails, the token expires by itself. */
-  revokeToken(token: string): void {
-    createApiClient({ network: this.services.network, token })
-      .sendRequest(logoutEndpoint, {})
-      .catch(this.reportDefect);
+  /** For a token that is not the session's. It does not wait for the server. */
+  async revokeToken(token: string): Promise<void> {
+    await addPendingRevocation(this.services.secureStorage, token);
+    void this.revokePendingTokens();
+  }
+
+  revokePendingTokens(): Promise<void> {
+    return sendPendingRevocations(this.services).catch(this.reportDefect);
   }
 
   /** Erases the store of each retained account that has been deleted. It needs no session. */

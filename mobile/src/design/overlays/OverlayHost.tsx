@@ -1,6 +1,14 @@
-import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { ConcealableView, IsConcealedContext } from '../components/ConcealableView';
 import { DoubleTapBoundary } from '../taps/DoubleTapBoundary';
 
 interface OverlayHostProps {
@@ -34,16 +42,23 @@ export function OverlayHost({
   children,
 }: OverlayHostProps): ReactElement | null {
   const isHidden = use(IsHiddenContext);
+  const isConcealed = use(IsConcealedContext);
+  // An open overlay stays mounted while concealed. A new one waits, or it would be above the cover.
+  const [wasPresented, setWasPresented] = useState(false);
+  const isPresented = !isHidden && (wasPresented || !isConcealed);
+  if (isPresented !== wasPresented) setWasPresented(isPresented);
 
   // A `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
   useLayoutEffect(() => {
-    if (!isHidden && Keyboard.isVisible()) Keyboard.dismiss();
-  }, [isHidden]);
+    if (isPresented && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isPresented]);
 
-  if (isHidden) return null;
+  if (!isPresented) return null;
   const content = (
     <View collapsable={false} onAccessibilityEscape={onRequestClose} style={styles.content}>
-      <DoubleTapBoundary>{children}</DoubleTapBoundary>
+      <ConcealableView isConcealed={isConcealed}>
+        <DoubleTapBoundary>{children}</DoubleTapBoundary>
+      </ConcealableView>
     </View>
   );
   // iOS can freeze when a `Modal` unmounts during its presentation, or together with a nested one.
@@ -53,7 +68,7 @@ export function OverlayHost({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      aria-label={isConcealed ? undefined : label}
       onRequestClose={onRequestClose}
     >
       {content}

@@ -34,7 +34,9 @@ interface CodeEntryFormProps {
 function getRecoveryAction(error: unknown): 'retype' | 'resend' | 'restart' | null {
   if (hasErrorCode(error, 'code_incorrect')) return 'retype';
   if (hasErrorCode(error, 'code_locked') || hasErrorCode(error, 'code_expired')) return 'resend';
-  return hasErrorCode(error, 'challenge_not_found') ? 'restart' : null;
+  const isEnded =
+    hasErrorCode(error, 'challenge_not_found') || hasErrorCode(error, 'password_unchanged');
+  return isEnded ? 'restart' : null;
 }
 
 export function CodeEntryForm({ challenge, onBack, onVerified }: CodeEntryFormProps): ReactElement {
@@ -52,9 +54,8 @@ export function CodeEntryForm({ challenge, onBack, onVerified }: CodeEntryFormPr
         throw error;
       });
     dismissToast();
-    const isSignedIn = await signIn(credentials);
-    clearPendingChallenge(services);
-    if (isSignedIn) onVerified?.();
+    if (await signIn(credentials)) onVerified?.();
+    else clearPendingChallenge(services);
   });
   const recoveryAction = getRecoveryAction(submission.error);
   const isCodeUsable = recoveryAction === null || recoveryAction === 'retype';

@@ -1,7 +1,7 @@
 import { forgotPasswordEndpoint, registerEndpoint } from '@cairnwell/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession, useSessionManager } from '@/data';
 import { navigateBack } from '@/design';
@@ -11,7 +11,7 @@ import { useServices } from '@/services';
 import { CodeEntryForm } from './CodeEntryForm';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
 import {
-  clearPendingChallenge,
+  dismissPendingChallenge,
   restorePendingChallenge,
   setPendingChallenge,
   usePendingChallenge,
@@ -37,13 +37,18 @@ export function NewPasswordFlow({ purpose, text, onVerified }: NewPasswordFlowPr
   const { email: typedEmail } = useLocalSearchParams<{ email?: string }>();
   const accountEmail = session.status === 'active' ? session.account.email : null;
   const accountId = session.status === 'active' ? session.account.id : undefined;
+  // Signed out, an earlier challenge may be for a mistyped email, so the form comes first.
+  const [isEditing, setIsEditing] = useState(accountEmail === null);
   const form = useForm({
     resolver: zodResolver(endpoint.body),
     defaultValues: { email: accountEmail ?? typedEmail ?? '', password: '' },
   });
   const submission = useOnlineSubmit(async (body: EmailCredentials) => {
-    const response = await publicApi.sendRequest(endpoint, { body });
+    const response = await publicApi.sendRequest(endpoint, {
+      body: { ...body, challengeId: challenge?.challengeId },
+    });
     setPendingChallenge(services, { purpose, email: body.email, accountId }, response);
+    setIsEditing(false);
   }, form);
   const submitForm = form.handleSubmit(submission.submitRequest);
 
@@ -55,12 +60,21 @@ export function NewPasswordFlow({ purpose, text, onVerified }: NewPasswordFlowPr
     );
   }, [services, accountId]);
 
-  if (challenge?.purpose === purpose && challenge.email === (accountEmail ?? challenge.email)) {
+  function returnToForm(): void {
+    dismissPendingChallenge(services);
+    setIsEditing(true);
+  }
+
+  if (
+    !isEditing &&
+    challenge?.purpose === purpose &&
+    challenge.email === (accountEmail ?? challenge.email)
+  ) {
     return (
       <CodeEntryForm
         key={challenge.resendAt}
         challenge={challenge}
-        onBack={() => clearPendingChallenge(services)}
+        onBack={returnToForm}
         onVerified={onVerified}
       />
     );

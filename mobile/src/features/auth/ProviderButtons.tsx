@@ -1,4 +1,5 @@
 import {
+  IDENTITY_PROVIDERS,
   listProvidersEndpoint,
   providerSignInEndpoints,
   SIGN_IN_METHOD_NAMES,
@@ -7,9 +8,10 @@ import {
 } from '@cairnwell/core/accounts';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { isRequestError, usePublicQuery, useSessionManager } from '@/data';
+import { isRequestError, usePublicEndpointQuery, useSessionManager } from '@/data';
 import {
   createThemedStyles,
+  LoadingIndicator,
   NoticeBanner,
   PressTarget,
   radii,
@@ -17,20 +19,28 @@ import {
   Typography,
   useAppTheme,
 } from '@/design';
-import { useOnlineSubmit } from '@/features/common';
+import { describeError, useOnlineSubmit } from '@/features/common';
 import { authText } from '@/i18n/auth';
+import { commonText } from '@/i18n/common';
 import { useServices } from '@/services';
 import { ProviderLogo } from './ProviderLogo';
 import { useSignIn } from './useSignIn';
 
-/** One button per provider that the server has configured. The layouts react to the new session. */
-export function ProviderButtons(): ReactElement | null {
+/** A button for `provider`, or for each one that the server offers. The layouts react to the new session. */
+export function ProviderButtons(props: { provider?: IdentityProvider }): ReactElement | null {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { authBrowser } = useServices();
   const sessionManager = useSessionManager();
   const signIn = useSignIn();
-  const providers = usePublicQuery(listProvidersEndpoint, {})?.providers ?? [];
+  const query = usePublicEndpointQuery(listProvidersEndpoint, {});
+  const isOffered = (provider: IdentityProvider): boolean =>
+    provider === (props.provider ?? provider);
+  const providers = query.data?.providers.filter(({ provider }) => isOffered(provider)) ?? [];
+  const hasFailed = !query.data && query.errorUpdateCount > 0;
+  const missingNames = (hasFailed ? IDENTITY_PROVIDERS : (query.data?.unavailableProviders ?? []))
+    .filter(isOffered)
+    .map((provider) => SIGN_IN_METHOD_NAMES[provider]);
   const [selectedProvider, setSelectedProvider] = useState<IdentityProvider>();
   const { isPending, error, errorMessage, submitRequest } = useOnlineSubmit(
     async (settings: ProviderSettings) => {
@@ -42,7 +52,8 @@ export function ProviderButtons(): ReactElement | null {
     },
   );
 
-  if (providers.length === 0) return null;
+  if (providers.length === 0 && missingNames.length === 0)
+    return props.provider && query.isPending ? <LoadingIndicator /> : null;
   if (!authBrowser.isSupported()) return <NoticeBanner message={authText.providersUnsupported} />;
   const failureMessage =
     errorMessage && selectedProvider && !isRequestError(error)
@@ -51,6 +62,18 @@ export function ProviderButtons(): ReactElement | null {
   return (
     <View style={styles.buttons}>
       {failureMessage ? <NoticeBanner tone="error" message={failureMessage} /> : null}
+      {missingNames.length > 0 && (
+        <NoticeBanner
+          message={authText.formatProvidersUnavailable(
+            missingNames,
+            query.error && describeError(query.error),
+          )}
+          action={{
+            label: query.isFetching ? commonText.loading : commonText.retry,
+            onPress: () => query.refetch(),
+          }}
+        />
+      )}
       {providers.map((settings) => {
         const { provider } = settings;
         const label = authText.formatProviderLabel(SIGN_IN_METHOD_NAMES[provider]);

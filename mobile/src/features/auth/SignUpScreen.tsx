@@ -11,7 +11,7 @@ import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
 import { EmailField, PasswordField, type EmailCredentials } from './CredentialFields';
 import {
-  clearPendingChallenge,
+  dismissPendingChallenge,
   setPendingChallenge,
   usePendingChallenge,
 } from './pendingChallenge';
@@ -28,9 +28,11 @@ export function SignUpScreen(): ReactElement {
     defaultValues: { email: '', password: '' },
   });
   const submission = useOnlineSubmit(async (body: EmailCredentials) => {
-    // Unchanged details return to the code already sent; the resend gap would refuse another.
+    // Unchanged details return to the code already sent.
     if (body.email !== challenge?.email || body.password !== registeredPassword) {
-      const response = await publicApi.sendRequest(registerEndpoint, { body });
+      const response = await publicApi.sendRequest(registerEndpoint, {
+        body: { ...body, challengeId: challenge?.challengeId },
+      });
       setPendingChallenge(services, { purpose: 'registration', email: body.email }, response);
       setRegisteredPassword(body.password);
     }
@@ -38,7 +40,7 @@ export function SignUpScreen(): ReactElement {
   }, form);
   const submitForm = form.handleSubmit(submission.submitRequest);
 
-  useEffect(() => () => clearPendingChallenge(services), [services]);
+  useEffect(() => () => dismissPendingChallenge(services), [services]);
 
   return (
     <StepLayout

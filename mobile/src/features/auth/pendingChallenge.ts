@@ -37,9 +37,14 @@ export function setPendingChallenge(
     .catch((error: unknown) => crashReporter.reportError(error));
 }
 
-export function clearPendingChallenge({ secureStorage, crashReporter }: ChallengeServices): void {
-  usePendingChallenge.setState(null, true);
+/** The next launch no longer asks for the code. This launch can still repeat the request. */
+export function dismissPendingChallenge({ secureStorage, crashReporter }: ChallengeServices): void {
   secureStorage.removeItem(STORAGE_KEY).catch((error: unknown) => crashReporter.reportError(error));
+}
+
+export function clearPendingChallenge(services: ChallengeServices): void {
+  usePendingChallenge.setState(null, true);
+  dismissPendingChallenge(services);
 }
 
 /**

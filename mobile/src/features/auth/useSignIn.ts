@@ -4,6 +4,7 @@ import { requestConfirmation } from '@/design';
 import { getWorkoutRecorder } from '@/features/movement';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
+import { clearPendingChallenge } from './pendingChallenge';
 
 /** Asks before `credentials` replace another user's session, and resolves with false if declined. */
 export function useSignIn(): (credentials: Credentials) => Promise<boolean> {
@@ -21,11 +22,12 @@ export function useSignIn(): (credentials: Credentials) => Promise<boolean> {
       ];
       const message = sentences.filter(Boolean).join(' ');
       if (!(await requestConfirmation({ ...prompt, message, isDestructive: true }))) {
-        sessionManager.revokeToken(credentials.token);
+        await sessionManager.revokeToken(credentials.token);
         return false;
       }
     }
     await sessionManager.signIn(credentials);
+    clearPendingChallenge(services);
     return true;
   };
 }

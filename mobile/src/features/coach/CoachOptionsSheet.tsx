@@ -6,7 +6,7 @@ import Power from 'lucide-react-native/icons/power';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useEndpointMutation, useProfile, usePublicQuery } from '@/data';
+import { useEndpointMutation, useProfile, usePublicEndpointQuery } from '@/data';
 import {
   BottomSheet,
   LoadingIndicator,
@@ -27,7 +27,7 @@ export function CoachOptionsSheet({ onCleared, onClose }: CoachOptionsSheetProps
   const text = coachText.options;
   const { coachConsentAt } = useProfile();
   const updateProfile = useUpdateProfile();
-  const operator = usePublicQuery(operatorEndpoint, {});
+  const operator = usePublicEndpointQuery(operatorEndpoint, {}).data;
 
   function openImport(): void {
     onClose();

@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePublicQuery } from '@/data';
+import { usePublicEndpointQuery } from '@/data';
 import { ActionButton, MenuRow, SurfaceCard, Typography } from '@/design';
 import { useUpdateProfile } from '@/features/common';
 import { coachText } from '@/i18n/coach';
@@ -15,7 +15,7 @@ export function ConsentCard(): ReactElement {
   const { title, message, formatSharing, needsConnection, records, control, agree } =
     coachText.consent;
   const updateProfile = useUpdateProfile();
-  const operator = usePublicQuery(operatorEndpoint, {});
+  const operator = usePublicEndpointQuery(operatorEndpoint, {}).data;
   return (
     <SurfaceCard>
       <CoachGreeting title={title} message={message} />

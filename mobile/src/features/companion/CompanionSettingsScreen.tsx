@@ -1,16 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
-import { useIsTrackerEnabled } from '@/data';
+import { useAppQueryClient, useIsTrackerEnabled } from '@/data';
 import { CardHeader, ScreenLayout, SurfaceCard, Typography } from '@/design';
-import { useDeviceStatus, type DeviceStatusSource } from '@/features/common';
 import { companionText } from '@/i18n/companion';
-
-const PAIRING_SOURCE: DeviceStatusSource<boolean> = { readStatus: ({ watch }) => watch.isPaired() };
+import { useServices } from '@/services';
 
 export function CompanionSettingsScreen(): ReactElement {
   const text = companionText.settings;
-  const isPaired = useDeviceStatus(PAIRING_SOURCE);
+  const { watch } = useServices();
+  const { data: isPaired } = useQuery(
+    { queryKey: ['watchPairing'], queryFn: () => watch.isPaired(), staleTime: 0 },
+    useAppQueryClient(),
+  );
   const isMedicationEnabled = useIsTrackerEnabled('medication');
   return (
     <ScreenLayout title={text.title}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useProfile } from '@/data';
 import { ScreenLayout } from '@/design';
 import { HistoryGate, NoTrackersCard, runRefreshListeners } from '@/features/common';
+import { LockOfferCard } from '@/features/privacy';
 import { listEnabledTrackers } from '@/features/trackers';
 import { MilestoneOverlay, useIsProgressShown } from '@/features/weight';
 import { homeText } from '@/i18n/home';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactElement {
         <NoTrackersCard text={hasHiddenTrackers ? homeText.noSimpleTrackers : undefined} />
       ) : (
         <HistoryGate>
+          <LockOfferCard />
           <FirstLogPrompt />
           <CardGrid cards={cards} />
           {isProgressShown && <MilestoneOverlay />}

@@ -6,7 +6,7 @@ import {
 } from '@cairnwell/core/legal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePublicQuery } from '@/data';
+import { usePublicEndpointQuery } from '@/data';
 import { createThemedStyles, radii, spaces, Typography } from '@/design';
 import { legalText } from '@/i18n/legal';
 import { BulletList } from './BulletList';
@@ -15,7 +15,7 @@ import { BulletList } from './BulletList';
 export function LegalDocumentView({ slug }: { slug: LegalSlug }): ReactElement {
   const styles = useStyles();
   const { summary, updatedOn, sections } = legalDocuments[slug];
-  const operator = usePublicQuery(operatorEndpoint, {});
+  const operator = usePublicEndpointQuery(operatorEndpoint, {}).data;
   return (
     <View style={styles.document}>
       {/* Focusable, so that a keyboard can scroll a document that has no controls. */}

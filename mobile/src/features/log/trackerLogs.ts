@@ -1,6 +1,6 @@
 import type { Profile, Tracker } from '@cairnwell/core/entities';
 import type { LucideIcon } from 'lucide-react-native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { discreetDoseIcon } from '@/design';
 import type { TrackerLog } from '@/features/common';
 import { listEnabledTrackers } from '@/features/trackers';
 
@@ -11,7 +11,7 @@ export interface EnabledLog extends TrackerLog {
 /** Removes medicine names, body weights and the treatment's icons. */
 function applyDiscreetMode(log: EnabledLog): EnabledLog {
   const replaceIcon = <Item extends { icon: LucideIcon }>(item: Item): Item =>
-    log.tracker === 'medication' ? { ...item, icon: CalendarCheck } : item;
+    log.tracker === 'medication' ? { ...item, icon: discreetDoseIcon } : item;
   return {
     ...log,
     tiles: log.tiles.map(replaceIcon),

@@ -1,4 +1,3 @@
-import type { MedicineForm } from '@cairnwell/core/entities';
 import {
   formatMedicine,
   getDoseDate,
@@ -7,9 +6,11 @@ import {
   isStartDateUnconfirmed,
   listTreatmentBreaks,
 } from '@cairnwell/core/medication';
-import { toLocalDate, toLocalTime } from '@cairnwell/core/time';
-import { useFutureRecords, useNow, useRecords } from '@/data';
-import type { LabelledAction } from '@/design';
+import { formatFullDate, toLocalDate, toLocalTime } from '@cairnwell/core/time';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+import type { LucideIcon } from 'lucide-react-native';
+import { useFutureRecords, useNow, useProfile, useRecords } from '@/data';
+import { discreetDoseIcon, type LabelledAction } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { treatmentText } from '@/i18n/treatment';
@@ -22,17 +23,19 @@ import {
   resumeAction,
   setUpPlanAction,
 } from './medicationActions';
+import { medicineFormIcons } from './medicineFormIcons';
 import { useDoseSchedule } from './useDoseSchedule';
 
 const text = medicationText.schedule;
 
 interface NextDoseSummary {
   title: string;
-  /** Never names the medicine; `detail` does. */
   headline: string;
   detail?: string;
   note?: string;
-  form?: MedicineForm;
+  /** Replaces `detail` in discreet mode. No other field names the medicine. */
+  discreetDetail?: string;
+  icon?: LucideIcon;
   isTakenToday?: true;
   /** Absent when there is nothing to do. */
   action?: LabelledAction;
@@ -54,7 +57,7 @@ export function useNextDoseSummary(): NextDoseSummary {
   const prompts = { ...(hasFutureDose && { note: text.futureDoseNote }), ...startCheck };
   const lastBreak = listTreatmentBreaks(plans).at(-1);
   const stopHeadline = lastBreak && treatmentText.stopHeadlines[lastBreak.reason ?? 'stopped'];
-  const lastForm = lastDose && getDoseForm(lastDose, plans);
+  const lastIcon = lastDose && medicineFormIcons[getDoseForm(lastDose, plans)];
   if (lastDose && getDoseDate(lastDose) === today && (schedule || lastBreak)) {
     const time = lastDose.hasTime ? toLocalTime(lastDose.takenAt, lastDose.utcOffsetMinutes) : null;
     return {
@@ -64,7 +67,8 @@ export function useNextDoseSummary(): NextDoseSummary {
         formatMedicine(lastDose),
         schedule ? text.formatNext(formatDueTime(schedule, today)) : stopHeadline,
       ),
-      form: lastForm,
+      discreetDetail: schedule ? text.formatNext(formatDueTime(schedule, today)) : stopHeadline,
+      icon: lastIcon,
       isTakenToday: true,
       ...prompts,
     };
@@ -78,7 +82,8 @@ export function useNextDoseSummary(): NextDoseSummary {
       headline: isOverdueDoubtful ? text.futureDoseHeadline : headline,
       detail: joinDetails(formatMedicine(schedule.plan), countdown),
       note,
-      form: schedule.plan.form,
+      discreetDetail: countdown,
+      icon: medicineFormIcons[schedule.plan.form],
       action: isOverdueDoubtful ? checkDoseAction : logDoseAction,
       ...prompts,
     };
@@ -88,10 +93,20 @@ export function useNextDoseSummary(): NextDoseSummary {
       title: text.doseTitle,
       headline: stopHeadline,
       detail: lastDose && describeLastDose(lastDose, today),
-      form: lastForm,
+      discreetDetail:
+        lastDose && treatmentText.formatLastDoseDate(formatFullDate(getDoseDate(lastDose), today)),
+      icon: lastIcon,
       action: lastBreak.reason === 'paused' ? resumeAction : undefined,
     };
   }
   const { title, summary } = medicationText.noPlan;
   return { title: text.title, headline: title, detail: summary, action: setUpPlanAction };
+}
+
+/** The summary for Home, which follows discreet mode. */
+export function useHomeDoseSummary(): NextDoseSummary {
+  const summary = useNextDoseSummary();
+  if (!useProfile().discreetMode) return summary;
+  const detail = summary.discreetDetail && upperFirst(summary.discreetDetail);
+  return { ...summary, detail, icon: discreetDoseIcon };
 }

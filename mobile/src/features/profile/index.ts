@@ -1,4 +1,4 @@
-export { dateOfBirthTask } from './dateOfBirthTask';
+export { accountDetailsTask } from './accountDetailsTask';
 export { ProfileDetailsFields } from './ProfileDetailsFields';
 export { ProfileDetailsScreen } from './ProfileDetailsScreen';
 export { ProfileOverviewScreen } from './ProfileOverviewScreen';

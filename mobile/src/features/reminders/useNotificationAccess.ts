@@ -1,12 +1,15 @@
-import { useDeviceStatus, type DeviceStatusSource } from '@/features/common';
-import type { NotificationAccess } from '@/services';
-
-const ACCESS_SOURCE: DeviceStatusSource<NotificationAccess> = {
-  readStatus: ({ notifications }) => notifications.getAccess(),
-  subscribeToChanges: ({ notifications }, listener) => notifications.subscribeToAccess(listener),
-};
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAppQueryClient } from '@/data';
+import { useServices, type NotificationAccess } from '@/services';
 
 /** Undefined until the system has answered. Follows changes made in the system's settings. */
 export function useNotificationAccess(): NotificationAccess | undefined {
-  return useDeviceStatus(ACCESS_SOURCE);
+  const { notifications } = useServices();
+  const { data, refetch } = useQuery(
+    { queryKey: ['notificationAccess'], queryFn: () => notifications.getAccess(), staleTime: 0 },
+    useAppQueryClient(),
+  );
+  useEffect(() => notifications.subscribeToAccess(() => void refetch()), [notifications, refetch]);
+  return data;
 }

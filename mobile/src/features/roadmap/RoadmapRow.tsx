@@ -3,7 +3,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
 import { MenuRow, Tag } from '@/design';
 import { roadmapText } from '@/i18n/roadmap';
-import { useRefreshUnreadCount } from './unreadCountRefresh';
+import { useRefreshUnreadCount } from './unreadCountQuery';
 import { useUnreadUpdateCount } from './useUnreadUpdateCount';
 
 export function RoadmapRow(): ReactElement {

@@ -15,7 +15,7 @@ import { ChipScroller } from '@/features/common';
 import { PostFeed } from '@/features/posts';
 import { roadmapFilterNames, roadmapSortNames, roadmapText } from '@/i18n/roadmap';
 import { RoadmapCard } from './RoadmapCard';
-import { useRefreshUnreadCount } from './unreadCountRefresh';
+import { useRefreshUnreadCount } from './unreadCountQuery';
 import { useUnreadUpdateCount } from './useUnreadUpdateCount';
 
 const SORT_OPTIONS = ROADMAP_SORTS.map((value) => ({ value, label: roadmapSortNames[value] }));

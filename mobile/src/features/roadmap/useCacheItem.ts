@@ -6,7 +6,7 @@ import {
 } from '@cairnwell/core/roadmap';
 import type { InfiniteData } from '@tanstack/react-query';
 import { getEndpointKey, useUserQueryClient } from '@/data';
-import { useRefreshUnreadCount } from './unreadCountRefresh';
+import { useRefreshUnreadCount } from './unreadCountQuery';
 
 type ItemPages = InfiniteData<EndpointResponse<typeof listRoadmapEndpoint>>;
 

@@ -6,6 +6,7 @@ import { ConnectedSourcesRow } from '@/features/health';
 import { HelpRow } from '@/features/help';
 import { ImportHistoryRow } from '@/features/import';
 import { BlockedAuthorsRow } from '@/features/moderation';
+import { PrivacyRow } from '@/features/privacy';
 import { ProfileRow } from '@/features/profile';
 import { RemindersRow } from '@/features/reminders';
 import { RoadmapRow } from '@/features/roadmap';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
     <ScreenLayout title={settingsText.title} isTab>
       <RowGroup>
         <ProfileRow />
+        <PrivacyRow />
       </RowGroup>
       <RowGroup title={settingsText.sections.preferences}>
         <TrackersRow />

@@ -7,6 +7,7 @@ import {
   subscribeToReducedMotion,
   useAppTheme,
 } from '@/design';
+import { AppLockGate } from '@/features/privacy';
 import { useServices } from '@/services';
 
 /** A question concerns the screen that asked it, so opening another screen cancels it. */
@@ -30,8 +31,10 @@ export function AppLayout(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <SafeAreaInsetsContext value={safeAreaInsets ?? measuredInsets}>
-        <Slot />
-        <ScreenConfirmation />
+        <AppLockGate>
+          <Slot />
+          <ScreenConfirmation />
+        </AppLockGate>
       </SafeAreaInsetsContext>
     </ThemeProvider>
   );

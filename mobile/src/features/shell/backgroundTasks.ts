@@ -3,7 +3,8 @@ import type { BackgroundTask } from '@/features/common';
 import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
 import { recordingTask } from '@/features/movement';
-import { dateOfBirthTask } from '@/features/profile';
+import { lockOfferTask } from '@/features/privacy';
+import { accountDetailsTask } from '@/features/profile';
 import { reminderTask } from '@/features/reminders';
 import { roadmapTask } from '@/features/roadmap';
 import { timelinePreloadTask } from '@/features/timeline';
@@ -19,7 +20,8 @@ export function listBackgroundTasks(): readonly BackgroundTask[] {
     companionTask,
     sharedFilesTask,
     roadmapTask,
-    dateOfBirthTask,
+    accountDetailsTask,
+    lockOfferTask,
     timelinePreloadTask,
   ];
 }

@@ -9,7 +9,7 @@ import {
 import { dismissToast, settleConfirmation } from '@/design';
 import { useServices, type AppServices, type Unsubscribe } from '@/services';
 import { listBackgroundTasks } from './backgroundTasks';
-import { useDeletedAccountErasure } from './useDeletedAccountErasure';
+import { useEndedSessionCleanup } from './useEndedSessionCleanup';
 
 /** Long enough for the first screen to paint. */
 const START_DELAY_MS = 100;
@@ -38,7 +38,7 @@ export function useBackgroundTasks(): void {
   const session = useSession();
   const services = useServices();
   const accountId = session.status === 'active' ? session.account.id : '';
-  useDeletedAccountErasure();
+  useEndedSessionCleanup();
 
   useEffect(
     () => () => {

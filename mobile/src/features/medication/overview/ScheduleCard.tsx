@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardHeader, SurfaceCard, Typography } from '@/design';
-import { medicineFormIcons } from '../medicineFormIcons';
 import { useNextDoseSummary } from '../useNextDoseSummary';
 
 export function ScheduleCard(): ReactElement {
-  const { title, headline, detail, note, form } = useNextDoseSummary();
+  const { title, headline, detail, note, icon } = useNextDoseSummary();
   return (
     <SurfaceCard role="group" aria-label={title}>
-      <CardHeader title={title} icon={form && medicineFormIcons[form]} color="medication" />
+      <CardHeader title={title} icon={icon} color="medication" />
       <View>
         <Typography variant="title">{headline}</Typography>
         <Typography color="textSecondary">{detail}</Typography>

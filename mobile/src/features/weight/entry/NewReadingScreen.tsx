@@ -10,7 +10,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { createRecord, useLatestRecords, useProfile, useToday } from '@/data';
 import { ActionButton, FormEntryTimeField, LoadingIndicator, ScreenLayout } from '@/design';
 import { EntryDayNotice, useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
-import { weightText } from '@/i18n/weight';
+import { measurementNames, weightText } from '@/i18n/weight';
 import { formatReadingValue } from '../measurementSeries';
 import { MeasurementValueFields } from './MeasurementValueFields';
 import { useMeasurementForm } from './useMeasurementForm';
@@ -22,7 +22,7 @@ interface NewReadingFormProps {
 
 function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElement {
   const today = useToday();
-  const { weightUnit } = useProfile();
+  const { weightUnit, discreetMode } = useProfile();
   const form = useMeasurementForm(
     kind,
     latestReading ? getReadingValue(latestReading) : null,
@@ -34,7 +34,9 @@ function NewReadingForm({ kind, latestReading }: NewReadingFormProps): ReactElem
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
   const saveReading = form.handleSubmit((entry) =>
     saveAndClose([createRecord('weightReading', createManualReading(kind, entry))], {
-      message: weightText.entry.formatSaved(formatMeasurement(kind, entry.value, weightUnit)),
+      message: weightText.entry.formatSaved(
+        discreetMode ? measurementNames[kind] : formatMeasurement(kind, entry.value, weightUnit),
+      ),
     }),
   );
   const caption = latestReading
