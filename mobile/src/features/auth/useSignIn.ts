@@ -1,7 +1,7 @@
 import type { Credentials } from '@cairnwell/core/accounts';
 import { isSameUser, selectUnsyncedCount, useSessionManager } from '@/data';
 import { requestConfirmation } from '@/design';
-import { getWorkoutRecorder } from '@/features/movement';
+import { hasUnsavedWorkout } from '@/features/movement';
 import { authText } from '@/i18n/auth';
 import { useServices } from '@/services';
 import { clearPendingChallenge } from './pendingChallenge';
@@ -18,7 +18,7 @@ export function useSignIn(): (credentials: Credentials) => Promise<boolean> {
       const sentences = [
         prompt.message,
         unsyncedCount > 0 && formatUnsyncedMessage(unsyncedCount),
-        getWorkoutRecorder(services).state.getState().active && authText.signOut.workoutMessage,
+        hasUnsavedWorkout(services, session.store) && authText.signOut.workoutMessage,
       ];
       const message = sentences.filter(Boolean).join(' ');
       if (!(await requestConfirmation({ ...prompt, message, isDestructive: true }))) {
