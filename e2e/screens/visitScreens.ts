@@ -32,7 +32,7 @@ export async function visitColorSchemes(
 }
 
 /** Closes every screen above `rootPath`, with its unsaved input and its toast. */
-async function returnToRoot(page: Page, rootPath: string): Promise<void> {
+export async function returnToRoot(page: Page, rootPath: string): Promise<void> {
   const discardButton = page.getByRole('dialog').getByLabel('Discard', { exact: true });
   await page
     .getByLabel('Dismiss', { exact: true })
