@@ -16,6 +16,10 @@ export const WEEKLY_PLAN: MedicationPlan = {
   doseTime: '09:00',
   remindersOn: true,
   active: true,
+  endDate: null,
+  endReason: null,
+  precedingDoseAt: null,
+  splitFromPlanId: null,
 };
 
 /** Returns a taken dose of `WEEKLY_PLAN` at the London time `dateTime`. */
