@@ -32,12 +32,6 @@ export function sortDateOnlyFirst<Name extends EntityName>(
   return [...records].sort((left, right) => getSortKey(left) - getSortKey(right));
 }
 
-/** False for a record whose id derives from its date, such as a check-in or a scheduled dose. */
-export function canMoveEntry(record: EntityRecord): boolean {
-  if ('scheduledDate' in record && record.scheduledDate !== null) return false;
-  return TIME_FIELDS.some((field) => field in record);
-}
-
 /** Returns `record` as it would be had it been made at `entryTime`. A duration keeps its length. */
 export function moveEntry<Name extends EntityName>(
   entity: Name,
@@ -45,7 +39,7 @@ export function moveEntry<Name extends EntityName>(
   { timestamp, utcOffsetMinutes }: EntryTime,
 ): EntityRecord<Name> {
   const { getTimestamp } = entityRegistry[entity];
-  if (!getTimestamp || !canMoveEntry(record))
+  if (!getTimestamp || !TIME_FIELDS.some((field) => field in record))
     throw new TypeError(`entity=${entity} id=${record.id} has no time that can change`);
   const shiftMs = timestamp - getTimestamp(record);
   const times = Object.entries(record).flatMap(([field, value]) =>

@@ -63,7 +63,7 @@ export {
 export { compareByCreation } from './creationOrder';
 export { DEFAULT_PROFILE, getFieldDefaults } from './defaults';
 export { deriveRecordId } from './derivedId';
-export { canMoveEntry, countFutureEntries, moveEntry, sortDateOnlyFirst } from './entryTimes';
+export { countFutureEntries, moveEntry, sortDateOnlyFirst } from './entryTimes';
 export {
   createRangeSchema,
   createTextSchema,

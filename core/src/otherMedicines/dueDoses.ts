@@ -31,6 +31,10 @@ export interface DueMedicineDose {
   dueAt: Timestamp;
 }
 
+export function getScheduledDoseId(medicineId: string, date: LocalDate, time: LocalTime): string {
+  return deriveRecordId('medicineDose', medicineId, date, time);
+}
+
 /** Returns the doses scheduled on `date`, logged or not, by time and then by name. */
 export function listDueMedicineDoses(
   schedules: readonly MedicineSchedule[],
@@ -40,7 +44,7 @@ export function listDueMedicineDoses(
     .filter((schedule) => isDoseDate(schedule, date))
     .flatMap((schedule) =>
       [...new Set(schedule.times)].map((time) => ({
-        id: deriveRecordId('medicineDose', schedule.medicineId, date, time),
+        id: getScheduledDoseId(schedule.medicineId, date, time),
         schedule,
         date,
         time,

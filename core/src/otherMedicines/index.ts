@@ -9,6 +9,7 @@ export { createMedicineDoseFormSchema, createMedicineDoseFormValues } from './do
 export {
   buildMedicineDoseFields,
   buildUnscheduledDoseFields,
+  getScheduledDoseId,
   listDueMedicineDoses,
   listUnloggedMedicineDoses,
   type DueMedicineDose,

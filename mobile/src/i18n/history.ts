@@ -17,7 +17,8 @@ export const historyText = {
       count === 1 ? 'Check this date' : `Check ${formatCount(count, 'date')}`,
     explanation:
       'A phone or scale may have had the wrong date. This entry is left out of your figures until its date is right.',
-    removeHint: 'Remove it, then log it again on the right day.',
+    alreadyLogged:
+      'You’ve already logged this for that day. Choose another day, or remove this one.',
     save: 'Save new date',
     saved: 'Date changed',
     removed: 'Entry removed',

@@ -28,7 +28,11 @@ export function FormEntryTimeField<Values extends FieldValues, Output>({
   control,
   name,
   today,
-}: FormFieldProps<Values, Output, EntryTime | null> & { today: LocalDate }): ReactElement {
+  isDateOnly,
+}: FormFieldProps<Values, Output, EntryTime | null> & {
+  today: LocalDate;
+  isDateOnly?: boolean;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const entryTime: EntryTime | null = field.value;
   const date = entryTime ? toLocalDate(entryTime.timestamp, entryTime.utcOffsetMinutes) : today;
@@ -43,11 +47,13 @@ export function FormEntryTimeField<Values extends FieldValues, Output>({
           maximumDate={today}
           onChange={(nextDate) => field.onChange(resolveEntryTime(entryTime, nextDate, time))}
         />
-        <TimePickerField
-          label={commonText.time}
-          value={time}
-          onChange={(nextTime) => field.onChange(resolveEntryTime(entryTime, date, nextTime))}
-        />
+        {!isDateOnly && (
+          <TimePickerField
+            label={commonText.time}
+            value={time}
+            onChange={(nextTime) => field.onChange(resolveEntryTime(entryTime, date, nextTime))}
+          />
+        )}
       </AdaptiveRow>
     </FieldFrame>
   );

@@ -1,4 +1,4 @@
-import { canMoveEntry, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
+import type { EntityName, EntityRecord } from '@cairnwell/core/entities';
 import { createEntryTimeFormSchema } from '@cairnwell/core/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,7 +9,7 @@ import { ActionButton, BottomSheet, FormEntryTimeField, Typography } from '@/des
 import { commonText } from '@/i18n/common';
 import { historyText } from '@/i18n/history';
 import { useSaveChanges } from '../records/useSaveChanges';
-import { buildMoveChange } from './buildMoveChange';
+import { buildMoveChanges } from './buildMoveChanges';
 
 const text = historyText.future;
 
@@ -29,29 +29,29 @@ export function FutureEntrySheet({
   const { store } = useActiveSession();
   const today = useToday();
   const saveChanges = useSaveChanges({ onSaved: onClose });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createEntryTimeFormSchema(Date.now)),
     defaultValues: { entryTime: null },
   });
-  const isMovable = canMoveEntry(record);
-  const saveTime = handleSubmit(async ({ entryTime }) =>
-    saveChanges([await buildMoveChange(store, entity, record, entryTime)], {
-      message: text.saved,
-    }),
-  );
+  const saveTime = handleSubmit(async ({ entryTime }) => {
+    const changes = await buildMoveChanges(store, entity, record, entryTime);
+    if (changes) await saveChanges(changes, { message: text.saved });
+    else setError('entryTime', { message: text.alreadyLogged });
+  });
   return (
     <BottomSheet
       title={text.flag}
       onClose={onClose}
-      footer={isMovable && <ActionButton label={text.save} onPress={saveTime} />}
+      footer={<ActionButton label={text.save} onPress={saveTime} />}
     >
       <Typography variant="label">{description}</Typography>
       <Typography color="textSecondary">{text.explanation}</Typography>
-      {isMovable ? (
-        <FormEntryTimeField control={control} name="entryTime" today={today} />
-      ) : (
-        <Typography>{text.removeHint}</Typography>
-      )}
+      <FormEntryTimeField
+        control={control}
+        name="entryTime"
+        today={today}
+        isDateOnly={entity === 'wellbeingCheckin'}
+      />
       <ActionButton
         label={commonText.remove}
         icon={Trash}

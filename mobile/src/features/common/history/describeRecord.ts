@@ -11,11 +11,13 @@ import { formatRelativeDate, toLocalDate, type LocalDate } from '@cairnwell/core
 import { formatDrinkVolume, formatBodyWeight } from '@cairnwell/core/units';
 import { formatVital } from '@cairnwell/core/vitals';
 import { joinDetails } from '@/i18n/common';
+import { formatSymptomName } from '@/i18n/wellbeing';
 
 function describeContent(record: EntityRecord, profile: Profile): string | null {
   if ('ml' in record) return formatDrinkVolume(record.ml, profile.volumeUnit);
   if ('drugName' in record) return record.drugName;
   if ('name' in record) return record.name;
+  if ('severity' in record) return formatSymptomName(record, []);
   if ('fileName' in record) return record.fileName;
   if ('diastolicMmHg' in record) return formatVital(record.kind, record);
   if (!('correctedValue' in record)) return null;
