@@ -16,6 +16,7 @@ test(
   { tag: '@record-safety' },
   async ({ page }) => {
     const account = await createAccount({
+      profile: { dismissedMilestoneCount: 2 },
       records: { medicationPlan: [WEEKLY_PLAN], doseEntry: [buildDose('2026-05-04T09:00')] },
     });
     await account.putRecords({ weightReading: [createReading('2026-05-04', 101)] });
