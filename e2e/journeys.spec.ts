@@ -78,7 +78,9 @@ test(
     await page.getByRole('radio', { name: '5 mg', exact: true }).click();
     await page.getByRole('switch', { name: 'Update my plan too' }).click();
     await pressButton(page, 'Save dose');
-    await expect(getNextDoseCard(page)).toContainText('Tuesday 16 March, 09:00Mounjaro 5 mg');
+    await expect(getNextDoseCard(page)).toContainText(
+      'Mounjaro 5 mg · next Tuesday 16 March, 09:00',
+    );
     await logWeight(page, 15, 8);
 
     await resumeAt(page, '2027-03-16T09:00');

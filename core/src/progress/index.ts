@@ -21,12 +21,7 @@ export {
   summarizeWeightChange,
   type WeightChange,
 } from './weightChange';
-export {
-  isInsideMaintenanceRange,
-  summarizeMaintenance,
-  type MaintenanceRange,
-  type MaintenanceSummary,
-} from './maintenance';
+export { summarizeMaintenance, type MaintenanceRange } from './maintenance';
 export { findStartingWeight, summarizeTotalChange } from './totalChange';
 export { calculateTreatmentWeek } from './treatmentWeek';
 export {

@@ -8,7 +8,7 @@ import { calculateDisplayedChangeKg } from './weightChange';
 
 export type MaintenanceRange = NonNullable<Profile['maintenanceRange']>;
 
-export interface MaintenanceSummary {
+interface MaintenanceSummary {
   /** Weeks whose average weight lay inside the range. */
   insideWeekCount: number;
   /** Weeks with at least one weight. A week without one is neither inside nor outside. */
@@ -16,7 +16,7 @@ export interface MaintenanceSummary {
 }
 
 /** Compares as `unit` displays the weights. Both bounds are inclusive. */
-export function isInsideMaintenanceRange(
+function isInsideMaintenanceRange(
   weightKg: number,
   { minKg, maxKg }: MaintenanceRange,
   unit: WeightUnit,
