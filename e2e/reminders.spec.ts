@@ -15,7 +15,8 @@ function listReminderTexts(page: Page): Promise<string[]> {
     ...new Set(
       window.cairnwellPreview.notifications.state
         .getState()
-        .pending.map(({ title, body }) => `${title}: ${body}`),
+        .pending.filter(({ body }) => !body.includes('about to stop'))
+        .map(({ title, body }) => `${title}: ${body}`),
     ),
   ]);
 }
@@ -126,7 +127,14 @@ test('habit reminders repeat, and end with their tracker', async ({ page, openAp
 test('a tap opens the matching screen, also from a cold start', async ({ page, openApp }) => {
   await openApp({ records });
   await page.evaluate(() =>
-    window.cairnwellPreview.notifications.state.setState({ tappedId: 'dose-1804496400000' }),
+    window.cairnwellPreview.notifications.state.setState({
+      launchResponse: {
+        id: 'dose-1804496400000',
+        action: 'open',
+        deliveryId: '1',
+        isForeground: true,
+      },
+    }),
   );
   await page.reload();
   await expect(page.getByRole('button', { name: 'Save dose' })).toBeVisible();
@@ -163,12 +171,17 @@ test('logging a dose removes its delivered reminder', async ({ page, openApp }) 
   await openApp({ records });
   await page.evaluate(() =>
     window.cairnwellPreview.notifications.state.setState({
-      deliveredIds: ['dose-1804496400000', 'water-10:00'],
+      delivered: [
+        { id: 'dose-1804496400000', title: 'Your reminder', body: '', hasActions: true },
+        { id: 'water-10:00', title: 'Water', body: '', hasActions: false },
+      ],
       pending: [],
     }),
   );
   const listDeliveredIds = () =>
-    page.evaluate(() => window.cairnwellPreview.notifications.state.getState().deliveredIds);
+    page.evaluate(() =>
+      window.cairnwellPreview.notifications.state.getState().delivered.map(({ id }) => id),
+    );
   await resumeApp(page);
   await expectNextDoses(page, ['2027-03-15T09:00', '2027-03-22T09:00']);
   expect(await listDeliveredIds()).toHaveLength(2);

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppServices, NetworkService, PdfSource, SharedFile } from '@/services';
+import { createFakeBackgroundRefresh, type FakeBackgroundRefresh } from './backgroundRefresh';
 import {
   createFakeBarcodeScanner,
   type CameraFeedProps,
@@ -40,6 +41,7 @@ export interface FakeEnvironment
 
 /** The app's services, with the controls that the preview panel and tests use. */
 export interface FakeServices extends AppServices {
+  backgroundRefresh: FakeBackgroundRefresh;
   barcodeScanner: FakeBarcodeScanner;
   crashReporter: FakeCrashReporter;
   databases: FakeDatabases;
@@ -67,6 +69,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
   const healthStore = createFakeHealthStore(storage, permissions, system);
   return {
     authBrowser: environment.authBrowser,
+    backgroundRefresh: createFakeBackgroundRefresh(storage),
     barcodeScanner: createFakeBarcodeScanner(permissions, environment.CameraFeed),
     crashReporter: createFakeCrashReporter(environment.onError),
     databases,

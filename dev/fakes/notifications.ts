@@ -1,19 +1,30 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { LocalNotification, NotificationService } from '@/services';
+import type {
+  LocalNotification,
+  NotificationContent,
+  NotificationService,
+  ReminderResponse,
+} from '@/services';
+import { simulateCall, type CallBehavior } from './callBehavior';
 import type { FakePermissions } from './permissions';
 import { createPersistedStore, type StateStorage } from './stateStorage';
 
 interface NotificationState {
   pending: readonly LocalNotification[];
-  deliveredIds: readonly string[];
-  /** A tap that the app has not received. Set it before a launch to simulate a cold start. */
-  tappedId: string | null;
+  delivered: readonly NotificationContent[];
+  /** A response that the app has not received. Set it before a launch to simulate a cold start. */
+  launchResponse: ReminderResponse | null;
+  schedulingBehavior: CallBehavior;
   hasExactTiming: boolean;
 }
 
 export interface FakeNotifications extends NotificationService {
   state: StoreApi<NotificationState>;
+  /** Moves a pending notification to the tray, whatever its trigger's time. */
+  fireNotification(id: string): void;
   tapNotification(id: string): void;
+  /** Resolves when the background handler has, unless `response.isForeground`. */
+  sendResponse(response: ReminderResponse): Promise<void>;
 }
 
 export function createFakeNotifications(
@@ -22,24 +33,51 @@ export function createFakeNotifications(
 ): FakeNotifications {
   const state = createPersistedStore<NotificationState>(storage, 'notifications', {
     pending: [],
-    deliveredIds: [],
-    tappedId: null,
+    delivered: [],
+    launchResponse: null,
+    schedulingBehavior: 'succeed',
     hasExactTiming: true,
   });
-  const tapListeners = new Set<(id: string) => void>();
+  const responseListeners = new Set<(response: ReminderResponse) => void>();
+  let handleBackgroundResponse: ((response: ReminderResponse) => Promise<void>) | undefined;
 
   function listOtherNotifications(id: string): LocalNotification[] {
     return state.getState().pending.filter((notification) => notification.id !== id);
   }
 
-  function tapNotification(id: string): void {
-    state.setState({ tappedId: tapListeners.size > 0 ? null : id });
-    tapListeners.forEach((listener) => listener(id));
+  function removeDelivered(isMatch: (notification: NotificationContent) => boolean): void {
+    state.setState(({ delivered }) => ({ delivered: delivered.filter((item) => !isMatch(item)) }));
+  }
+
+  function addDelivered(notification: NotificationContent): void {
+    removeDelivered(({ id }) => id === notification.id);
+    state.setState(({ delivered }) => ({ delivered: [notification, ...delivered] }));
+  }
+
+  function notifyListeners(response: ReminderResponse): void {
+    state.setState({ launchResponse: responseListeners.size > 0 ? null : response });
+    responseListeners.forEach((listener) => listener(response));
+  }
+
+  /** As on Android, a background action reaches the subscribers as well as the handler. */
+  async function sendResponse(response: ReminderResponse): Promise<void> {
+    if (response.action === 'open') removeDelivered(({ id }) => id === response.id);
+    notifyListeners(response);
+    if (!response.isForeground) await handleBackgroundResponse?.(response);
   }
 
   return {
     state,
-    tapNotification,
+    sendResponse,
+    tapNotification: (id) =>
+      void sendResponse({ id, action: 'open', deliveryId: id, isForeground: true }),
+    fireNotification(id) {
+      const notification = state.getState().pending.find((pending) => pending.id === id);
+      if (!notification) throw new RangeError(`id=${id} is not a pending notification`);
+      if (notification.trigger.type === 'date')
+        state.setState({ pending: listOtherNotifications(id) });
+      addDelivered(notification);
+    },
     getAccess: async () => ({
       status: permissions.getStatus('notifications'),
       hasExactTiming: state.getState().hasExactTiming,
@@ -58,23 +96,24 @@ export function createFakeNotifications(
     listPending: async () =>
       state
         .getState()
-        .pending.map(({ id, title, body }) => ({ id, title, body, needsRescheduling: false })),
+        .pending.map(({ trigger, ...content }) => ({ ...content, needsRescheduling: false })),
     async scheduleNotification(notification) {
+      await simulateCall(state.getState().schedulingBehavior, 'scheduleNotification');
       state.setState({ pending: [...listOtherNotifications(notification.id), notification] });
     },
     cancelNotification: async (id) => void state.setState({ pending: listOtherNotifications(id) }),
-    async dismissDelivered(isMatch) {
-      state.setState(({ deliveredIds }) => ({
-        deliveredIds: deliveredIds.filter((id) => !isMatch(id)),
-      }));
-    },
+    presentNotification: async (notification) => addDelivered(notification),
+    dismissDelivered: async (isMatch) => removeDelivered(isMatch),
     clearNotifications: async () =>
-      void state.setState({ pending: [], deliveredIds: [], tappedId: null }),
-    subscribeToTaps(listener) {
-      tapListeners.add(listener);
-      const { tappedId } = state.getState();
-      if (tappedId) tapNotification(tappedId);
-      return () => void tapListeners.delete(listener);
+      void state.setState({ pending: [], delivered: [], launchResponse: null }),
+    subscribeToResponses(listener) {
+      responseListeners.add(listener);
+      const { launchResponse } = state.getState();
+      if (launchResponse) notifyListeners(launchResponse);
+      return () => void responseListeners.delete(listener);
+    },
+    setBackgroundResponseHandler(handler) {
+      handleBackgroundResponse = handler;
     },
   };
 }

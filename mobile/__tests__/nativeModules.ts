@@ -49,6 +49,10 @@ Object.assign(globalThis.expo.modules, {
     deleteValueWithKeyAsync: async (key) => keychain.delete(key),
   },
   ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: true }) },
+  ExpoBackgroundNotificationTasksModule: { registerTaskAsync: async () => null },
+  // Status 1 is `Restricted`.
+  ExpoBackgroundTask: { getStatusAsync: async () => 1, unregisterTaskAsync: async () => undefined },
+  ExpoNotificationCategoriesModule: { setNotificationCategoryAsync: async () => ({}) },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async (_id, channel) => channel },
   ExpoNotificationPermissionsModule: {

@@ -42,7 +42,8 @@ test('a widget link opens its tracker above Home, and every route renders', asyn
 
   await launchApp('cairnwell:///water');
 
-  expect(jest.requireActual('expo-task-manager').isTaskDefined('workout-location')).toBe(true);
+  for (const taskName of ['workout-location', 'reminder-action', 'background-refresh'])
+    expect(jest.requireActual('expo-task-manager').isTaskDefined(taskName)).toBe(true);
   const taskNames = registerHeadlessTask.mock.calls.map(([name]) => name);
   expect(taskNames.includes('RNWidgetBackgroundTask')).toBe(Platform.OS === 'android');
   expect(await screen.findByRole('heading', { name: 'Water' })).toBeVisible();

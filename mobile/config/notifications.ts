@@ -14,5 +14,6 @@ export const notificationsConfig: Partial<ExpoConfig> = {
         enableRemoteNotifications: false,
       },
     ],
+    'expo-background-task',
   ],
 };

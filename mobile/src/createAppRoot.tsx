@@ -5,7 +5,13 @@ import { SessionManager, SessionManagerContext, useSession, useSessionManager } 
 import { DoubleTapBoundary, loadFonts } from '@/design';
 import { getWorkoutRecorder } from '@/features/movement';
 import { getAppLock, useAppLockState } from '@/features/privacy';
-import { AppThemeProvider, CrashBoundary, FailureView, useBackgroundTasks } from '@/features/shell';
+import {
+  AppThemeProvider,
+  CrashBoundary,
+  FailureView,
+  runInBackground,
+  useBackgroundTasks,
+} from '@/features/shell';
 import { commonText } from '@/i18n/common';
 import { shellText } from '@/i18n/shell';
 import { ServicesContext, type AppServices } from '@/services';
@@ -31,6 +37,10 @@ export function createAppRoot(services: AppServices): ComponentType {
   const sessionManager = new SessionManager(services);
   const fontsLoadedStore = createStore(() => false);
   services.location.setFixHandler((fixes) => getWorkoutRecorder(services).addFixes(fixes));
+  services.backgroundRefresh.setRefreshHandler(() => runInBackground(sessionManager, services));
+  services.notifications.setBackgroundResponseHandler(async (response) => {
+    await runInBackground(sessionManager, services, response);
+  });
   void sessionManager.restoreSession();
   getAppLock(services);
   void loadFonts()

@@ -1,16 +1,30 @@
 export {
+  addSnooze,
+  DEFAULT_REPEAT_MINUTES,
+  getFollowUpStartDate,
+  REPEAT_MINUTE_OPTIONS,
+  SNOOZE_MINUTES,
+} from './followUps';
+export { listCoveredDoses } from './medicineSeries';
+export {
+  canNameMedicines,
+  type OtherMedicineRecords,
+  type Reminder,
+  type ReminderProfile,
+  type ReminderSources,
+  type ReminderTrigger,
+  type Snooze,
+} from './reminder';
+export {
   findReminderTopic,
   getDoseReminderId,
-  isObsoleteDoseReminder,
+  getFollowUpId,
+  parseDoseNotificationId,
+  type DoseNotification,
   type ReminderTopic,
 } from './reminderId';
 export { calculateReorderReminderDate } from './reorder';
-export {
-  calculateReminders,
-  type Reminder,
-  type ReminderSources,
-  type ReminderTrigger,
-} from './schedule';
+export { calculateReminders, isObsoleteReminder } from './schedule';
 export {
   addReminderTime,
   getHabitSettingId,
@@ -21,3 +35,4 @@ export {
   toggleWeekday,
   type HabitSetting,
 } from './settings';
+export { resolveTakenDose, resolveTakenMedicines } from './takenAction';

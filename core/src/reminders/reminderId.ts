@@ -1,25 +1,46 @@
 import { REMINDER_KINDS } from '../entities/constants';
-import type { DoseSchedule } from '../medication';
+import type { Timestamp } from '../time';
 
-const DOSE_ID_PREFIX = 'dose-';
-const REMINDER_TOPICS = ['dose', 'reorder', 'appointment', ...REMINDER_KINDS] as const;
+/** `dose` is the GLP-1 plan's, and `medicine` covers the other medicines due at one instant. */
+const DOSE_TOPICS = ['dose', 'medicine'] as const;
+const REMINDER_TOPICS = [...DOSE_TOPICS, 'reorder', 'appointment', ...REMINDER_KINDS] as const;
 export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
 
-/**
- * Returns the notification identifier of the dose due at `timestamp`, in epoch milliseconds.
- * The native watch bridge uses it to cancel a reminder while the app is closed.
- */
-export function getDoseReminderId(timestamp: number): string {
-  return `${DOSE_ID_PREFIX}${timestamp}`;
+export interface DoseReference {
+  topic: (typeof DOSE_TOPICS)[number];
+  dueAt: Timestamp;
 }
 
-/** True for the reminder of a dose that has been logged or skipped, or whose plan has stopped. */
-export function isObsoleteDoseReminder(
-  reminderId: string,
-  schedule: DoseSchedule | undefined,
-): boolean {
-  if (!reminderId.startsWith(DOSE_ID_PREFIX)) return false;
-  return !schedule || Number(reminderId.slice(DOSE_ID_PREFIX.length)) < schedule.dueAt;
+export interface DoseNotification extends DoseReference {
+  id: string;
+  /** Later than `dueAt` for a follow-up. */
+  triggerAt: Timestamp;
+}
+
+/**
+ * Returns the identifier of the first notification of the dose due at `dueAt`. The native watch
+ * bridge builds this and `getFollowUpId` too, to move reminders while the app is closed.
+ */
+export function getDoseReminderId(
+  dueAt: Timestamp,
+  topic: DoseReference['topic'] = 'dose',
+): string {
+  return `${topic}-${dueAt}`;
+}
+
+export function getFollowUpId(
+  { topic, dueAt }: DoseReference,
+  kind: 'repeat' | 'snooze' | 'review',
+  triggerAt: Timestamp,
+): string {
+  return `${getDoseReminderId(dueAt, topic)}-${kind}-${triggerAt}`;
+}
+
+/** Returns undefined unless `id` is that of a dose's notification or of a follow-up to it. */
+export function parseDoseNotificationId(id: string): DoseNotification | undefined {
+  const [, prefix, dueAt, triggerAt = dueAt] = /^(\w+)-(\d+)(?:-\w+-(\d+))?$/.exec(id) ?? [];
+  const topic = DOSE_TOPICS.find((candidate) => candidate === prefix);
+  return topic && { id, topic, dueAt: Number(dueAt), triggerAt: Number(triggerAt) };
 }
 
 /** An identifier is its topic, a hyphen and its trigger. */

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '@/services';
 import { authBrowser } from './authBrowser';
+import { createBackgroundRefreshService } from './backgroundRefresh';
 import { barcodeScanner } from './barcodeScanner';
 import { createCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
@@ -26,6 +27,7 @@ export function createDeviceServices(): AppServices {
   followDeviceTimeZone();
   return {
     authBrowser,
+    backgroundRefresh: createBackgroundRefreshService(),
     barcodeScanner,
     crashReporter,
     DateTimePicker: DeviceDateTimePicker,

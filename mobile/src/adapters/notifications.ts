@@ -19,12 +19,18 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationChannel,
-  type NotificationResponse,
+  type NotificationContentInput,
+  type NotificationRequest,
   type SchedulableNotificationTriggerInput,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { remindersText } from '@/i18n/reminders';
-import type { NotificationService, PermissionStatus } from '@/services';
+import type { NotificationContent, NotificationService, PermissionStatus } from '@/services';
+import {
+  ACTION_CATEGORY_ID,
+  createResponseService,
+  registerActions,
+} from './notificationResponses';
 
 const CHANNEL_ID = 'reminders';
 
@@ -68,25 +74,46 @@ function toTriggerInput(trigger: ReminderTrigger): SchedulableNotificationTrigge
     : { type: WEEKLY, weekday: (trigger.weekday % 7) + 1, ...time };
 }
 
-function subscribeToTaps(listener: (id: string) => void): () => void {
-  function reportTap(response: NotificationResponse): void {
-    clearLastNotificationResponse();
-    listener(response.notification.request.identifier);
-  }
-  const subscription = addNotificationResponseReceivedListener(reportTap);
-  const launchResponse = getLastNotificationResponse();
-  if (launchResponse) reportTap(launchResponse);
-  return () => subscription.remove();
+function toContent({ identifier, content }: NotificationRequest): NotificationContent {
+  return {
+    id: identifier,
+    title: content.title ?? '',
+    body: content.body ?? '',
+    hasActions: content.categoryIdentifier === ACTION_CATEGORY_ID,
+  };
 }
 
+function toContentInput({
+  title,
+  body,
+  hasActions,
+}: NotificationContent): NotificationContentInput {
+  return {
+    title,
+    body,
+    sound: true,
+    ...(hasActions && { categoryIdentifier: ACTION_CATEGORY_ID }),
+  };
+}
+
+/** Call it while the entry module is evaluated: a headless launch looks the task up right after. */
 export function createNotificationService(): NotificationService {
   const accessListeners = new Set<() => void>();
   // Android drops alarms on a force stop or a revoked exact-alarm permission, but the library
   // keeps listing them. Only those set by this process under the current permission are certain.
   const confirmedIds = new Set<string>();
   let hasExactTiming: boolean | undefined;
+  let actionRegistration: Promise<void> | undefined;
+
+  function registerActionsOnce(): Promise<void> {
+    return (actionRegistration ??= registerActions().catch((error: unknown) => {
+      actionRegistration = undefined;
+      throw error;
+    }));
+  }
 
   return {
+    ...createResponseService(),
     async getAccess() {
       const [channel, permission, exactPermission] = await Promise.all([
         configureDelivery(),
@@ -118,30 +145,40 @@ export function createNotificationService(): NotificationService {
       return () => void accessListeners.delete(listener);
     },
     async listPending() {
-      return (await getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
-        id: identifier,
-        title: content.title ?? '',
-        body: content.body ?? '',
-        needsRescheduling: Platform.OS === 'android' && !confirmedIds.has(identifier),
+      return (await getAllScheduledNotificationsAsync()).map((request) => ({
+        ...toContent(request),
+        needsRescheduling: Platform.OS === 'android' && !confirmedIds.has(request.identifier),
       }));
     },
-    async scheduleNotification({ id, title, body, trigger }) {
+    async scheduleNotification(notification) {
+      // In parallel, so that a failed registration costs the buttons and not the reminder.
+      await Promise.all([
+        notification.hasActions && registerActionsOnce(),
+        scheduleNotificationAsync({
+          identifier: notification.id,
+          content: toContentInput(notification),
+          trigger: { ...toTriggerInput(notification.trigger), channelId: CHANNEL_ID },
+        }),
+      ]);
+      confirmedIds.add(notification.id);
+    },
+    async presentNotification(notification) {
       await scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true },
-        trigger: { ...toTriggerInput(trigger), channelId: CHANNEL_ID },
+        identifier: notification.id,
+        content: toContentInput(notification),
+        trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
-      confirmedIds.add(id);
     },
     cancelNotification: (id) => cancelScheduledNotificationAsync(id),
     async dismissDelivered(isMatch) {
-      const ids = (await getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
-      await Promise.all(ids.filter(isMatch).map((id) => dismissNotificationAsync(id)));
+      const delivered = (await getPresentedNotificationsAsync()).map(({ request }) =>
+        toContent(request),
+      );
+      await Promise.all(delivered.filter(isMatch).map(({ id }) => dismissNotificationAsync(id)));
     },
     async clearNotifications() {
       clearLastNotificationResponse();
       await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);
     },
-    subscribeToTaps,
   };
 }

@@ -50,7 +50,12 @@ export { listDeletedAccountIds } from './session/deletedAccounts';
 export { flushOutbox } from './session/flushOutbox';
 export { isSameUser } from './session/retainedAccounts';
 export { SessionManager, type ActiveSession } from './session/sessionManager';
-export { commitChanges, invertChanges, type CommitOptions } from './store/commitChanges';
+export {
+  commitChanges,
+  hasStoredVersion,
+  invertChanges,
+  type CommitOptions,
+} from './store/commitChanges';
 export { selectPullPosition } from './store/cursor';
 export {
   selectIsHistoryComplete,

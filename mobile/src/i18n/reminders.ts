@@ -22,6 +22,20 @@ export const remindersText = {
   noPlan: 'Set up your plan to get dose reminders',
   showMedicine: 'Name my medicine',
   showMedicineHint: 'Others may see it on your lock screen, widgets and watch face',
+  showMedicineDiscreet: 'Discreet mode is on, so names stay hidden',
+  otherMedicinesOff: 'Turn them on for each medicine',
+  formatMedicineCount: (count: number): string =>
+    `On for ${count} ${count === 1 ? 'medicine' : 'medicines'}`,
+  repeat: 'Remind me again',
+  repeatHint: 'Once more, if a dose isn’t logged',
+  repeatDelay: 'After',
+  formatDelay: (minutes: number): string =>
+    minutes % 60 === 0 ? `${minutes / 60} ${minutes === 60 ? 'hour' : 'hours'}` : `${minutes} min`,
+  actions: { taken: 'Taken', snooze: 'Snooze' },
+  formatLogged: (count: number): string => (count === 1 ? 'Dose logged' : `${count} doses logged`),
+  formatSnoozed: (minutes: number): string => `We’ll remind you again in ${minutes} minutes`,
+  alreadyLogged: 'That’s already logged',
+  needsReview: 'Not logged yet. Please check the details.',
   preview: 'How it will look',
   days: 'Days',
   addTime: 'Add a time',
@@ -37,7 +51,8 @@ export const remindersText = {
   },
   noTrackers: {
     title: 'Nothing to remind you about',
-    message: 'Turn on Medication, Water, Weight or Wellbeing to set reminders for them.',
+    message:
+      'Turn on Medication, Other medicines, Water, Weight or Wellbeing to set reminders for them.',
   },
   access: {
     denied: 'Notifications are off for Cairnwell, so reminders won’t appear on this phone.',
@@ -48,20 +63,36 @@ export const remindersText = {
   },
 };
 
-/** Anyone near the phone can read these, so only the `formatNamed` ones refer to treatment. */
+const NEUTRAL_TITLE = 'Your reminder';
+const PLANNED_TEXT = { title: NEUTRAL_TITLE, body: 'You have something planned. Tap to open it.' };
+
+/** Anyone near the phone can read these, so only `namedNotificationText` refers to treatment. */
 export const notificationText = {
-  dose: { title: 'Your reminder', body: 'You have something planned. Tap to open it.' },
-  reorder: { title: 'Your reminder', body: 'You have something to check. Tap to open it.' },
-  appointment: { title: 'Your reminder', body: 'You have something coming up. Tap to open it.' },
+  dose: PLANNED_TEXT,
+  medicine: PLANNED_TEXT,
+  reorder: { title: NEUTRAL_TITLE, body: 'You have something to check. Tap to open it.' },
+  appointment: { title: NEUTRAL_TITLE, body: 'You have something coming up. Tap to open it.' },
   water: { title: 'Water', body: 'Had a drink? Tap to log it.' },
   weighIn: { title: 'Weigh-in', body: 'Tap to add today’s reading.' },
+  discreetWeighIn: { title: NEUTRAL_TITLE, body: 'You have something to log. Tap to open it.' },
   checkIn: { title: 'Check-in', body: 'How are you feeling today?' },
-  formatNamedDose: (medicine: string): { title: string; body: string } => ({
+  notSaved: { title: NEUTRAL_TITLE, body: 'That isn’t saved yet. Tap to check the details.' },
+  formatPlannedCount: (count: number): string =>
+    `You have ${count} things planned. Tap to open them.`,
+  aboutToStop: 'These reminders are about to stop. Open Cairnwell to keep them coming.',
+};
+
+export const namedNotificationText = {
+  dose: {
     title: 'Dose reminder',
-    body: `${medicine} is on your plan for today. Tap to log it.`,
-  }),
-  formatNamedReorder: (medicine: string): { title: string; body: string } => ({
+    formatBody: (names: string): string => `${names} is on your plan for today. Tap to log it.`,
+  },
+  medicine: {
+    title: 'Medicine reminder',
+    formatBody: (names: string): string => `On your list: ${names}.`,
+  },
+  reorder: {
     title: 'Reorder reminder',
-    body: `You asked to be reminded to reorder ${medicine}.`,
-  }),
+    formatBody: (names: string): string => `You asked to be reminded to reorder ${names}.`,
+  },
 };

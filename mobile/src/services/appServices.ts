@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { BackgroundRefreshService } from './backgroundRefresh';
 import type { BarcodeScanner } from './barcodeScanner';
 import type { WatchService, WidgetService } from './companion';
 import type { DeviceSecurityService } from './deviceSecurity';
@@ -20,6 +21,7 @@ export interface AppServices {
   deviceSecurity: DeviceSecurityService;
   network: NetworkService;
   notifications: NotificationService;
+  backgroundRefresh: BackgroundRefreshService;
   speech: SpeechService;
   barcodeScanner: BarcodeScanner;
   system: SystemService;

@@ -1,6 +1,7 @@
 export * from './appServices';
 export type * from './companion';
 export type * from './authBrowser';
+export type * from './backgroundRefresh';
 export type * from './fileSharing';
 export type * from './notifications';
 export type * from './barcodeScanner';

@@ -6,13 +6,27 @@ export interface NotificationText {
   body: string;
 }
 
-export interface LocalNotification extends NotificationText {
+export interface NotificationContent extends NotificationText {
   id: string;
+  /** Offers Taken and Snooze. */
+  hasActions: boolean;
+}
+
+export interface LocalNotification extends NotificationContent {
   trigger: ReminderTrigger;
 }
 
-export interface PendingNotification extends NotificationText {
+export interface ReminderResponse {
   id: string;
+  /** `open` is a tap on the notification itself. */
+  action: 'open' | 'taken' | 'snooze';
+  /** Equal when the system reports one press more than once. */
+  deliveryId: string;
+  /** False when the app stays out of sight, so that no screen or toast can answer. */
+  isForeground: boolean;
+}
+
+export interface PendingNotification extends NotificationContent {
   /** The system lists the notification but may have dropped its alarm. */
   needsRescheduling: boolean;
 }
@@ -35,11 +49,18 @@ export interface NotificationService {
   listPending(): Promise<PendingNotification[]>;
   /** Replaces a pending notification that has the same id. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Shows a notification at once. */
+  presentNotification(notification: NotificationContent): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   /** Removes the matching delivered notifications from the lock screen and the tray. */
-  dismissDelivered(isMatch: (id: string) => boolean): Promise<void>;
+  dismissDelivered(isMatch: (notification: NotificationContent) => boolean): Promise<void>;
   /** Removes every pending and delivered notification, and any tap not yet reported. */
   clearNotifications(): Promise<void>;
-  /** Reports the id of each tapped notification once, including one that launched the app. */
-  subscribeToTaps(listener: (id: string) => void): Unsubscribe;
+  /** Reports each tap and action, including one that launched the app. */
+  subscribeToResponses(listener: (response: ReminderResponse) => void): Unsubscribe;
+  /**
+   * Receives an action that does not open the app; subscribers may receive it too. Set it while
+   * the entry module is evaluated. The system keeps the process alive until `handler` settles.
+   */
+  setBackgroundResponseHandler(handler: (response: ReminderResponse) => Promise<void>): void;
 }

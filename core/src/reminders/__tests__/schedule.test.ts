@@ -3,6 +3,7 @@ import {
   addReminderTime,
   calculateReminders,
   calculateReorderReminderDate,
+  canNameMedicines,
   findReminderTopic,
   toggleWeekday,
   type HabitSetting,
@@ -85,7 +86,13 @@ it('fits six weeks of daily doses and the largest habit routines', () => {
 
 it('gives doses priority within 64 notifications', () => {
   const habitSettings = LARGEST_SETTINGS.map((setting) => ({ ...setting, weekdays: SIX_WEEKDAYS }));
-  expect(countByTopic({ habitSettings })).toEqual({ dose: 42, reorder: 1, water: 21 });
+  expect(countByTopic({ habitSettings })).toEqual({
+    dose: 8,
+    reorder: 1,
+    water: 48,
+    weighIn: 6,
+    checkIn: 1,
+  });
 });
 
 it('omits switched-off trackers, disabled habits and a past reorder date', () => {
@@ -97,20 +104,17 @@ it('omits switched-off trackers, disabled habits and a past reorder date', () =>
 });
 
 it.each([
-  [false, []],
-  [true, ['Mounjaro 5 mg', 'Mounjaro']],
-])(
-  'names the medicine for showMedicineInReminders=%s',
-  (showMedicineInReminders, expectedNames) => {
-    const reminders = calculateReminders(
-      { ...SOURCES, profile: { ...DEFAULT_PROFILE, showMedicineInReminders } },
-      NOW,
-    );
-    expect([...new Set(reminders.flatMap(({ medicine }) => medicine ?? []))]).toEqual(
-      expectedNames,
-    );
-  },
-);
+  [{}, false],
+  [{ showMedicineInReminders: true }, true],
+  [{ showMedicineInReminders: true, discreetMode: true }, false],
+])('allows medicine names for profile %j: %s', (fields, expected) => {
+  expect(canNameMedicines({ ...DEFAULT_PROFILE, ...fields })).toBe(expected);
+});
+
+it('gives a dose reminder the strength, and a reorder reminder only the name', () => {
+  const names = calculateReminders(SOURCES, NOW).flatMap(({ medicines }) => medicines ?? []);
+  expect([...new Set(names)]).toEqual(['Mounjaro 5 mg', 'Mounjaro']);
+});
 
 it('gives each reminder a unique id that identifies its topic', () => {
   const reminders = calculateReminders(SOURCES, NOW);

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useToday } from '@/data';
 import { formatIsoWeekday } from '@/i18n/reminders';
+import { NotificationTray } from './NotificationTray';
 import type { SectionProps } from './sectionProps';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -18,24 +19,33 @@ function getSortKey(trigger: ReminderTrigger): number {
   return trigger.type === 'date' ? trigger.timestamp : 0;
 }
 
-export function RemindersSection({ services: { notifications } }: SectionProps): ReactElement {
+export function RemindersSection({ services }: SectionProps): ReactElement {
+  const { notifications, backgroundRefresh } = services;
   const today = useToday();
+  const [refreshStatus, setRefreshStatus] = useState('');
   const { pending } = useStore(notifications.state);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleNotifications = [...pending]
     .sort((first, second) => getSortKey(first.trigger) - getSortKey(second.trigger))
     .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT);
+
+  async function runRefresh(): Promise<void> {
+    setRefreshStatus('Running…');
+    setRefreshStatus((await backgroundRefresh.runRefresh()) ? 'Finished' : 'Failed');
+  }
+
   return (
     <>
+      <NotificationTray services={services} />
       <p>
-        {pending.length > 0 ? `${pending.length} pending. Tap one to open it.` : 'None pending.'}
+        {pending.length > 0 ? `${pending.length} pending. Press one to fire it.` : 'None pending.'}
       </p>
       {visibleNotifications.map(({ id, title, body, trigger }) => (
         <button
           key={id}
           type="button"
           style={{ textAlign: 'left' }}
-          onClick={() => notifications.tapNotification(id)}
+          onClick={() => notifications.fireNotification(id)}
         >
           {formatTrigger(trigger, today)}
           <br />
@@ -49,6 +59,12 @@ export function RemindersSection({ services: { notifications } }: SectionProps):
           {isExpanded ? 'Show fewer' : 'Show all'}
         </button>
       )}
+      <div className="row">
+        <button type="button" onClick={() => void runRefresh()}>
+          Run background refresh
+        </button>
+        <small aria-live="polite">{refreshStatus}</small>
+      </div>
     </>
   );
 }

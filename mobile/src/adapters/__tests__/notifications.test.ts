@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { createNotificationService } from '../notifications';
 
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly' },
@@ -14,7 +15,9 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -122,19 +125,24 @@ test('reports the launching tap and later taps, and clears each', () => {
   );
   library.getLastNotificationResponse.mockReturnValue(buildResponse('dose-1'));
   const listener = jest.fn();
-  const unsubscribe = createNotificationService().subscribeToTaps(listener);
+  const unsubscribe = createNotificationService().subscribeToResponses(({ id, action }) =>
+    listener(id, action),
+  );
   nativeListeners.forEach((nativeListener) => nativeListener(buildResponse('water-1')));
   unsubscribe();
-  expect(listener.mock.calls).toEqual([['dose-1'], ['water-1']]);
+  expect(listener.mock.calls).toEqual([
+    ['dose-1', 'open'],
+    ['water-1', 'open'],
+  ]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
   expect(nativeListeners.size).toBe(0);
 });
 
 test('dismisses only matching delivered notifications', async () => {
   library.getPresentedNotificationsAsync.mockResolvedValue(
-    ['dose-1', 'water-1'].map((identifier) => ({ request: { identifier } })),
+    ['dose-1', 'water-1'].map((identifier) => ({ request: { identifier, content: CONTENT } })),
   );
-  await createNotificationService().dismissDelivered((id) => id === 'dose-1');
+  await createNotificationService().dismissDelivered(({ id }) => id === 'dose-1');
   expect(library.dismissNotificationAsync.mock.calls).toEqual([['dose-1']]);
 });
 
@@ -142,4 +150,62 @@ test('clears delivered notifications as well as pending ones', async () => {
   await createNotificationService().clearNotifications();
   expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
   expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+const DOSE_NOTIFICATION = {
+  id: 'dose-1',
+  ...CONTENT,
+  hasActions: true,
+  trigger: { type: 'date', timestamp: 1 },
+} as const;
+
+test.each([
+  ['android', false, [['reminder-action']]],
+  ['ios', true, []],
+] as const)(
+  'registers Taken and Snooze once on %s',
+  async (os, opensAppToForeground, expectedTasks) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    const service = createNotificationService();
+    await service.scheduleNotification(DOSE_NOTIFICATION);
+    await service.scheduleNotification(DOSE_NOTIFICATION);
+    expect(library.setNotificationCategoryAsync.mock.calls).toEqual([
+      [
+        'doseActions',
+        [
+          { identifier: 'taken', buttonTitle: 'Taken', options: { opensAppToForeground } },
+          { identifier: 'snooze', buttonTitle: 'Snooze', options: { opensAppToForeground } },
+        ],
+      ],
+    ]);
+    expect(library.registerTaskAsync.mock.calls).toEqual(expectedTasks);
+    expect(library.scheduleNotificationAsync.mock.calls[0][0].content.categoryIdentifier).toBe(
+      'doseActions',
+    );
+  },
+);
+
+test('schedules the reminder when its actions fail to register, and retries them', async () => {
+  const service = createNotificationService();
+  library.registerTaskAsync.mockRejectedValueOnce(new Error('refused'));
+  await expect(service.scheduleNotification(DOSE_NOTIFICATION)).rejects.toThrow('refused');
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  await service.scheduleNotification(DOSE_NOTIFICATION);
+  expect(library.setNotificationCategoryAsync).toHaveBeenCalledTimes(1);
+});
+
+test('passes a headless action to the handler, and ignores other task payloads', async () => {
+  const handler = jest.fn();
+  createNotificationService().setBackgroundResponseHandler(handler);
+  const [[, runTask]] = jest.requireMock('expo-task-manager').defineTask.mock.calls;
+  await runTask({ data: { notification: null, data: {} } });
+  await runTask({
+    data: {
+      actionIdentifier: 'taken',
+      notification: { date: 5, request: { identifier: 'dose-1' } },
+    },
+  });
+  expect(handler.mock.calls).toEqual([
+    [{ id: 'dose-1', action: 'taken', deliveryId: 'dose-1@5', isForeground: false }],
+  ]);
 });

@@ -74,6 +74,11 @@ export class SessionManager {
     });
   }
 
+  /** Resolves when the transitions requested so far have ended. */
+  waitForTransitions(): Promise<void> {
+    return this.enqueueTask(() => undefined);
+  }
+
   /** An expired user's database is kept when another user signs in, for that user's return. */
   signIn(credentials: Credentials): Promise<void> {
     return this.enqueueTask(() => this.adoptCredentials(credentials));

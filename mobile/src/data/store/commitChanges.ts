@@ -71,6 +71,17 @@ async function listImportDeletions(
   return deletions;
 }
 
+/** True when `id` has been stored or deleted, so that `insertRecord` would have no effect. */
+export function hasStoredVersion(
+  store: LocalStore,
+  entity: EntityName,
+  id: string,
+): Promise<boolean> {
+  return store.runTransaction(async (transaction) =>
+    (await findVersions(transaction, entity, [id])).has(id),
+  );
+}
+
 /**
  * Validates `changes` and stores them with their outbox entry in one atomic write. New records of
  * one commit share their `updatedAt`. Resolves, once they are on disk, with the effective changes.

@@ -65,6 +65,17 @@ export class SyncEngine {
     return this.queuedRun;
   }
 
+  /** As `requestSync`, but resolves after `timeoutMs` at the latest. The run itself continues. */
+  waitForSync(timeoutMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, timeoutMs);
+      void this.requestSync().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.timer);

@@ -31,7 +31,7 @@ export { useDebouncedValue } from './online/useDebouncedValue';
 export { useOnlineSubmit } from './online/useOnlineSubmit';
 export { useRecoveryAction } from './online/useRecoveryAction';
 export { RecordLoader } from './records/RecordLoader';
-export { useSaveChanges } from './records/useSaveChanges';
+export { saveChanges, useSaveChanges } from './records/useSaveChanges';
 export { useUpdateProfile } from './records/useUpdateProfile';
 export type { BackgroundTask } from './tasks/backgroundTask';
 export { runRefreshListeners, subscribeToRefresh } from './tasks/refreshListeners';

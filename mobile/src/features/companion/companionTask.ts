@@ -2,9 +2,10 @@ import type { EntityName } from '@cairnwell/core/entities';
 import { ACTIVITY_SUMMARY_KEY } from '@cairnwell/core/health';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
-import { reportTaskError, selectDeviceValue, subscribeToRecords } from '@/data';
+import { reportTaskError, selectDeviceValue, subscribeToRecords, type ActiveSession } from '@/data';
 import type { BackgroundTask } from '@/features/common';
 import { exportDueWorkouts } from '@/features/health';
+import type { AppServices } from '@/services';
 import { drainInbox } from './drainInbox';
 import { publishEmptySnapshot, publishSnapshot } from './publishSnapshot';
 
@@ -22,10 +23,36 @@ const SNAPSHOT_ENTITIES: readonly EntityName[] = [
 /** Shared by all sessions, so that a snapshot in progress cannot follow the sign-out's empty one. */
 const enqueueTask = pLimit(1);
 
+async function exchangeData(
+  { store, account }: ActiveSession,
+  services: AppServices,
+): Promise<void> {
+  await drainInbox(store, account.id, services);
+  await publishSnapshot(store, account.id, services);
+}
+
+export function receiveWatchEntries(
+  { store, account }: ActiveSession,
+  services: AppServices,
+): Promise<void> {
+  return enqueueTask(() => drainInbox(store, account.id, services));
+}
+
+/** One pass of `companionTask`, for a run without a screen. */
+export function renewCompanions(
+  session: ActiveSession,
+  services: AppServices,
+  isStopped: () => boolean,
+): Promise<void> {
+  return enqueueTask(async () => {
+    if (!isStopped()) await exchangeData(session, services);
+  });
+}
+
 /** Applies the watch's events, and keeps the widgets and the watch up to date. */
 export const companionTask: BackgroundTask = {
   startTask(session, services) {
-    const { store, account, syncEngine } = session;
+    const { store, syncEngine } = session;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isQueued = false;
     let isStopped = false;
@@ -37,8 +64,7 @@ export const companionTask: BackgroundTask = {
       enqueueTask(async () => {
         isQueued = false;
         if (isStopped) return;
-        await drainInbox(store, account.id, services);
-        await publishSnapshot(store, account.id, services);
+        await exchangeData(session, services);
         void exportDueWorkouts(session, services);
       }).catch((error: unknown) => reportTaskError(services.crashReporter, error));
     }

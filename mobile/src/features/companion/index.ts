@@ -1,3 +1,3 @@
 export { CompanionRow } from './CompanionRow';
 export { CompanionSettingsScreen } from './CompanionSettingsScreen';
-export { companionTask } from './companionTask';
+export { companionTask, receiveWatchEntries, renewCompanions } from './companionTask';

@@ -1,19 +1,14 @@
 import type { MedicationPlan } from '@cairnwell/core/entities';
-import { formatMedicine } from '@cairnwell/core/medication';
 import { findNewestPack } from '@cairnwell/core/supply';
 import { router } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { patchRecord, useProfile, useRecords } from '@/data';
+import { patchRecord, useRecords } from '@/data';
 import { MenuRow, RowGroup, SwitchRow, trackerIcons, useIsStackedLayout } from '@/design';
-import { useSaveChanges, useUpdateProfile } from '@/features/common';
+import { useSaveChanges } from '@/features/common';
 import { formatInterval } from '@/i18n/medication';
 import { remindersText as text } from '@/i18n/reminders';
 import { supplyText } from '@/i18n/supply';
-import { describeReminder } from './describeReminder';
-import { NotificationPreview } from './NotificationPreview';
 
 interface MedicationReminderCardProps {
   plan: MedicationPlan | undefined;
@@ -24,11 +19,9 @@ export function MedicationReminderCard({
   plan,
   reorderLeadDays,
 }: MedicationReminderCardProps): ReactElement {
-  const { showMedicineInReminders } = useProfile();
   const plans = useRecords('medicationPlan').records;
   const packs = useRecords('supplyPack').records;
   const saveChanges = useSaveChanges();
-  const updateProfile = useUpdateProfile();
   const isStacked = useIsStackedLayout();
   if (!plan) {
     return (
@@ -42,7 +35,6 @@ export function MedicationReminderCard({
       </RowGroup>
     );
   }
-  const medicine = showMedicineInReminders ? formatMedicine(plan) : undefined;
   return (
     <RowGroup>
       <SwitchRow
@@ -77,16 +69,6 @@ export function MedicationReminderCard({
           })
         }
       />
-      <View>
-        <SwitchRow
-          icon={isStacked ? undefined : Eye}
-          title={text.showMedicine}
-          subtitle={text.showMedicineHint}
-          value={showMedicineInReminders}
-          onChange={(isShown) => updateProfile({ showMedicineInReminders: isShown })}
-        />
-        <NotificationPreview {...describeReminder({ topic: 'dose', medicine })} />
-      </View>
     </RowGroup>
   );
 }

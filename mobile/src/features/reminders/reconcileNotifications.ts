@@ -1,8 +1,8 @@
-import type { LocalNotification, NotificationService, PendingNotification } from '@/services';
+import type { LocalNotification, NotificationContent, NotificationService } from '@/services';
 
 /** The id encodes the trigger, so equal keys mean equal notifications. */
-function getContentKey({ id, title, body }: LocalNotification | PendingNotification): string {
-  return JSON.stringify([id, title, body]);
+function getContentKey({ id, title, body, hasActions }: NotificationContent): string {
+  return JSON.stringify([id, title, body, hasActions]);
 }
 
 /**

@@ -1,13 +1,5 @@
 import type { EntityName } from '@cairnwell/core/entities';
 import {
-  calculateReminders,
-  findReminderTopic,
-  isObsoleteDoseReminder,
-  type ReminderTopic,
-} from '@cairnwell/core/reminders';
-import { router, type Href } from 'expo-router';
-import pLimit from 'p-limit';
-import {
   commitChanges,
   reportTaskError,
   selectDeviceValue,
@@ -20,9 +12,8 @@ import { openAppSettings, type BackgroundTask } from '@/features/common';
 import { commonText } from '@/i18n/common';
 import { remindersText } from '@/i18n/reminders';
 import type { AppServices } from '@/services';
-import { describeReminder } from './describeReminder';
-import { readReminderSources } from './readReminderSources';
-import { reconcileNotifications } from './reconcileNotifications';
+import { answerReminder } from './answerReminder';
+import { clearReminders, renewReminders } from './renewReminders';
 
 /** Lets the tap that caused a change paint first, and joins a burst of changes. */
 const RECONCILE_DELAY_MS = 100;
@@ -34,23 +25,11 @@ const SOURCE_ENTITIES: readonly EntityName[] = [
   'supplyPack',
   'appointment',
   'reminderSetting',
+  'medicineSchedule',
+  'medicineDose',
+  'weightReading',
+  'wellbeingCheckin',
 ];
-const TOPIC_ROUTES: Record<ReminderTopic, Href> = {
-  dose: '/medication/dose',
-  reorder: '/medication',
-  appointment: '/medication/reviews',
-  water: '/water',
-  weighIn: '/weight/entry',
-  checkIn: '/wellbeing/check-in',
-};
-
-/** Shared by all sessions, so that a reconciliation in progress cannot outlast a sign-out. */
-const enqueueTask = pLimit(1);
-
-function openReminder(reminderId: string): void {
-  const topic = findReminderTopic(reminderId);
-  if (topic) router.navigate(TOPIC_ROUTES[topic]);
-}
 
 /** Prompts once per account and device. After that, only the user's own tap prompts. */
 async function promptOnce(store: LocalStore, services: AppServices): Promise<void> {
@@ -66,11 +45,12 @@ async function promptOnce(store: LocalStore, services: AppServices): Promise<voi
 }
 
 /**
- * Keeps the pending notifications equal to the user's reminders, and opens the screen of a tapped
- * one. It asks for permission when the first reminder exists, whether saved here or synchronised.
+ * Keeps the pending notifications equal to the user's reminders, and answers their taps and
+ * actions. It asks for permission when the first reminder exists, whether saved here or synchronised.
  */
 export const reminderTask: BackgroundTask = {
-  startTask({ store }, services) {
+  startTask(session, services) {
+    const { store } = session;
     const { notifications, crashReporter } = services;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isStopped = false;
@@ -79,33 +59,16 @@ export const reminderTask: BackgroundTask = {
     const reportError = (error: unknown): void => reportTaskError(crashReporter, error);
 
     async function reconcileReminders(): Promise<void> {
-      const { status } = await notifications.getAccess();
-      const sources = await readReminderSources(store);
-      const reminders = calculateReminders(sources, Date.now());
-      if (isStopped) return;
-      if (status === 'undetermined' && reminders.length > 0 && !hasPrompted) {
-        hasPrompted = true;
-        // Not awaited: the queue must not wait for the user's answer.
-        promptOnce(store, services).catch(reportError);
-      }
-      await reconcileNotifications(
-        notifications,
-        reminders.map(({ id, trigger, ...subject }) => ({
-          id,
-          trigger,
-          ...describeReminder(subject),
-        })),
-        status === 'granted',
-      );
-      await notifications.dismissDelivered((id) =>
-        isObsoleteDoseReminder(id, sources.doseSchedule),
-      );
+      const { needsPermission } = await renewReminders(store, services, () => isStopped);
+      if (!needsPermission || hasPrompted) return;
+      hasPrompted = true;
+      await promptOnce(store, services);
     }
 
     function requestReconciliation(): void {
       timer ??= setTimeout(() => {
         timer = undefined;
-        enqueueTask(reconcileReminders).catch(reportError);
+        reconcileReminders().catch(reportError);
       }, RECONCILE_DELAY_MS);
     }
 
@@ -114,7 +77,9 @@ export const reminderTask: BackgroundTask = {
       subscribeToRecords(store, SOURCE_ENTITIES, requestReconciliation),
       subscribeToResume(requestReconciliation),
       notifications.subscribeToAccess(requestReconciliation),
-      notifications.subscribeToTaps(openReminder),
+      notifications.subscribeToResponses((response) => {
+        answerReminder(session, services, response).then(reconcileReminders).catch(reportError);
+      }),
     ];
     return () => {
       isStopped = true;
@@ -123,5 +88,5 @@ export const reminderTask: BackgroundTask = {
     };
   },
 
-  clearUserData: ({ notifications }) => enqueueTask(() => notifications.clearNotifications()),
+  clearUserData: clearReminders,
 };

@@ -8,6 +8,7 @@ import { accountDetailsTask } from '@/features/profile';
 import { reminderTask } from '@/features/reminders';
 import { roadmapTask } from '@/features/roadmap';
 import { timelinePreloadTask } from '@/features/timeline';
+import { backgroundRefreshTask } from './backgroundRuns';
 import { syncTask } from './syncTask';
 
 /** A function, so that the tasks' modules are evaluated after the first screen has painted. */
@@ -15,6 +16,7 @@ export function listBackgroundTasks(): readonly BackgroundTask[] {
   return [
     syncTask,
     reminderTask,
+    backgroundRefreshTask,
     healthTask,
     recordingTask,
     companionTask,

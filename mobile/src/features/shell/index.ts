@@ -1,4 +1,5 @@
 export { AppThemeProvider } from './AppThemeProvider';
+export { runInBackground } from './backgroundRuns';
 export { CrashBoundary } from './CrashBoundary';
 export { FailureView } from './FailureView';
 export { NotFoundScreen } from './NotFoundScreen';

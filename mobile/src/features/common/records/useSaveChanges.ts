@@ -26,7 +26,8 @@ export type SaveChanges = (
   options?: SaveOptions,
 ) => Promise<boolean>;
 
-async function saveChanges(
+/** `SaveChanges` for a user action that has no screen. */
+export async function saveChanges(
   store: LocalStore,
   services: AppServices,
   changes: readonly RecordChange[],

@@ -1,0 +1,52 @@
+import {
+  calculateReminders,
+  isObsoleteReminder,
+  parseDoseNotificationId,
+} from '@cairnwell/core/reminders';
+import pLimit from 'p-limit';
+import type { LocalStore } from '@/data';
+import type { AppServices } from '@/services';
+import { describeReminder, hasHiddenDetails } from './describeReminder';
+import { readReminderSources } from './readReminderSources';
+import { reconcileNotifications } from './reconcileNotifications';
+
+/** Shared by all sessions, so that a renewal in progress cannot outlast a sign-out. */
+const enqueueTask = pLimit(1);
+
+/**
+ * Makes the system's notifications equal the user's reminders. The first pull of `store` must have
+ * ended. `needsPermission` is true when a reminder exists and the user has not been asked.
+ */
+export function renewReminders(
+  store: LocalStore,
+  { notifications }: AppServices,
+  isStopped: () => boolean,
+): Promise<{ needsPermission: boolean }> {
+  return enqueueTask(async () => {
+    const { status } = await notifications.getAccess();
+    const sources = await readReminderSources(store);
+    if (isStopped()) return { needsPermission: false };
+    const now = store.options.getNow();
+    const reminders = calculateReminders(sources, now);
+    await reconcileNotifications(
+      notifications,
+      reminders.map(({ id, trigger, ...subject }) => ({
+        id,
+        trigger,
+        hasActions: parseDoseNotificationId(id) !== undefined,
+        ...describeReminder(subject, sources.profile),
+      })),
+      status === 'granted',
+    );
+    await notifications.dismissDelivered(
+      (delivered) =>
+        isObsoleteReminder(delivered.id, sources, now) ||
+        hasHiddenDetails(delivered, sources.profile),
+    );
+    return { needsPermission: status === 'undetermined' && reminders.length > 0 };
+  });
+}
+
+export function clearReminders({ notifications }: AppServices): Promise<void> {
+  return enqueueTask(() => notifications.clearNotifications());
+}
