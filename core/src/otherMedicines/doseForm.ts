@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DOSE_STATUSES, MAX_NOTE_LENGTH } from '../entities';
+import { MAX_NOTE_LENGTH, medicineDoseSchema } from '../entities';
 import { createEntryTimeSchema, createOptionalTextSchema } from '../forms';
 import {
   countDaysBetween,
@@ -50,7 +50,7 @@ export function createMedicineDoseFormSchema(
     Math.abs(countDaysBetween(scheduledDate, toLocalDate(timestamp, utcOffsetMinutes))) <= 1;
   const valuesSchema = z
     .object({
-      status: z.enum(DOSE_STATUSES),
+      status: medicineDoseSchema.shape.status,
       amount: createAmountSchema(),
       entryTime: createEntryTimeSchema(getNow).refine(
         isNearSchedule,

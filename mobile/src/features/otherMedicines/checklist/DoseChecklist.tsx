@@ -10,7 +10,14 @@ import { createEntryTime } from '@cairnwell/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createRecord, deleteRecord, putRecord, useProfile, useToday } from '@/data';
+import {
+  createRecord,
+  deleteRecord,
+  putRecord,
+  useActiveSession,
+  useProfile,
+  useToday,
+} from '@/data';
 import { Typography } from '@/design';
 import { useSaveChanges } from '@/features/common';
 import { joinDetails } from '@/i18n/common';
@@ -32,6 +39,7 @@ export function DoseChecklist({
   isLarge = false,
 }: DoseChecklistProps): ReactElement {
   const isToday = date === useToday();
+  const { store } = useActiveSession();
   const saveChanges = useSaveChanges();
   const { discreetMode } = useProfile();
   const getTitle = (medicine: MedicineDetails, usesAlias = isDiscreet): string =>
@@ -41,7 +49,7 @@ export function DoseChecklist({
 
   async function toggleDose({ id, medicine, due, dose }: ChecklistItem): Promise<void> {
     if (due) {
-      const fields = buildMedicineDoseFields(due, 'taken', Date.now());
+      const fields = buildMedicineDoseFields(due, 'taken', store.options.getNow());
       const message = text.dose.formatTaken(getTitle(medicine, discreetMode));
       await saveChanges([putRecord('medicineDose', id, fields)], { message });
     } else if (dose.status === 'skipped' || dose.note) {
@@ -52,7 +60,7 @@ export function DoseChecklist({
 
   async function addDose(schedule: MedicineSchedule): Promise<void> {
     if (!isToday) return openForm({ medicineId: schedule.medicineId });
-    const fields = buildUnscheduledDoseFields(schedule, createEntryTime(Date.now()));
+    const fields = buildUnscheduledDoseFields(schedule, createEntryTime(store.options.getNow()));
     const message = text.dose.formatTaken(getTitle(schedule, discreetMode));
     await saveChanges([createRecord('medicineDose', fields)], { message });
   }
