@@ -33,7 +33,10 @@ export function VitalChartCard({ kind, range }: VitalChartCardProps): ReactEleme
         title={formatVital(kind, latest)}
         detail={formatRelativeDateTime(latest.measuredAt, today, latest.utcOffsetMinutes)}
       />
-      <TimeSeriesChart {...createVitalChart(readings, summary, today, startDate)} />
+      <TimeSeriesChart
+        color="readings"
+        {...createVitalChart(readings, summary, today, startDate)}
+      />
       {count > 1 && average && (
         <Typography variant="caption">
           {readingsText.formatAverage(count)}: {formatVital(kind, average)}
