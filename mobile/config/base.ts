@@ -5,7 +5,7 @@ export const baseConfig: ExpoConfig = {
   name: 'Cairnwell',
   slug: 'cairnwell',
   scheme: APP_SCHEME,
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   ios: {
     bundleIdentifier: APP_IDENTIFIER,

@@ -1,6 +1,6 @@
 // This module imports no schema library, because the device applies these defaults at launch.
 import { DEFAULT_TRACKERS, PROFILE_ID } from './constants';
-import type { EntityName, EntityRecord } from './registry';
+import type { EntityName, EntityRecord } from './recordTypes';
 import type { Profile } from './schemas/profile';
 
 type FieldDefaults = { [Name in EntityName]?: Partial<EntityRecord<Name>> };

@@ -1,5 +1,6 @@
 import { getSortTimestamp, isFarFuture, type EntryTime, type Timestamp } from '../time';
-import { entityRegistry, type EntityName, type EntityRecord } from './registry';
+import type { EntityName, EntityRecord } from './recordTypes';
+import { entityRegistry } from './registry';
 
 /** The fields in which log entities say when an entry happened. */
 const TIME_FIELDS = ['at', 'takenAt', 'measuredAt', 'start', 'end'];

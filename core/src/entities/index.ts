@@ -72,14 +72,12 @@ export {
   timestampSchema,
   utcOffsetMinutesSchema,
 } from './fields';
+export type { EntityFields, EntityName, EntityRecord } from './recordTypes';
 export {
   ENTITY_NAMES,
   entityRegistry,
   getRecordDate,
   isEntityName,
-  type EntityFields,
-  type EntityName,
-  type EntityRecord,
   type FieldMergePolicy,
 } from './registry';
 export {
@@ -114,23 +112,15 @@ export {
   type MedicineSchedule,
 } from './schemas/otherMedicine';
 export { profileSchema, type Profile } from './schemas/profile';
-export {
-  goalChangeSchema,
-  weeklyNoteSchema,
-  type GoalChange,
-  type WeeklyNote,
-} from './schemas/progress';
+export { type GoalChange, type WeeklyNote } from './schemas/progress';
 export { supplyPackSchema, type SupplyPack } from './schemas/supply';
 export { symptomEntrySchema, type CustomSymptom, type SymptomEntry } from './schemas/symptom';
 export { vitalReadingSchema, type VitalReading } from './schemas/vitalReading';
 export { waterEntrySchema, type WaterEntry } from './schemas/water';
 export { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
 export {
-  customExerciseSchema,
-  dailyStepsSchema,
   trackPointSchema,
   workoutSchema,
-  type CustomExercise,
   type DailySteps,
   type TrackPoint,
   type Workout,

@@ -1,111 +1,32 @@
 import type * as z from 'zod';
 import { HOUR_MS, toLocalDate, type LocalDate, type Timestamp } from '../time';
-import type { DefaultedField } from './defaults';
-import {
-  appointmentSchema,
-  reviewQuestionSchema,
-  type Appointment,
-  type ReviewQuestion,
-} from './schemas/appointment';
+import type { EntityName, EntityRecord } from './recordTypes';
+import { appointmentSchema, reviewQuestionSchema } from './schemas/appointment';
 import {
   customFoodSchema,
   drinkPresetSchema,
   foodEntrySchema,
   privateRecipeSchema,
   savedMealSchema,
-  type CustomFood,
-  type DrinkPreset,
-  type FoodEntry,
-  type PrivateRecipe,
-  type SavedMeal,
 } from './schemas/food';
-import { importBatchSchema, type ImportBatch } from './schemas/importBatch';
-import {
-  sourceSettingSchema,
-  weightReadingSchema,
-  type SourceSetting,
-  type WeightReading,
-} from './schemas/measurement';
-import {
-  doseEntrySchema,
-  medicationPlanSchema,
-  type DoseEntry,
-  type MedicationPlan,
-} from './schemas/medication';
-import {
-  medicineDoseSchema,
-  medicineScheduleSchema,
-  type MedicineDose,
-  type MedicineSchedule,
-} from './schemas/otherMedicine';
-import { profileSchema, type Profile } from './schemas/profile';
-import {
-  goalChangeSchema,
-  weeklyNoteSchema,
-  type GoalChange,
-  type WeeklyNote,
-} from './schemas/progress';
-import { reminderSettingSchema, type ReminderSetting } from './schemas/reminder';
-import { supplyPackSchema, type SupplyPack } from './schemas/supply';
-import {
-  customSymptomSchema,
-  symptomEntrySchema,
-  type CustomSymptom,
-  type SymptomEntry,
-} from './schemas/symptom';
-import { vitalReadingSchema, type VitalReading } from './schemas/vitalReading';
-import { waterEntrySchema, type WaterEntry } from './schemas/water';
-import { wellbeingCheckinSchema, type WellbeingCheckin } from './schemas/wellbeing';
+import { importBatchSchema } from './schemas/importBatch';
+import { sourceSettingSchema, weightReadingSchema } from './schemas/measurement';
+import { doseEntrySchema, medicationPlanSchema } from './schemas/medication';
+import { medicineDoseSchema, medicineScheduleSchema } from './schemas/otherMedicine';
+import { profileSchema } from './schemas/profile';
+import { goalChangeSchema, weeklyNoteSchema } from './schemas/progress';
+import { reminderSettingSchema } from './schemas/reminder';
+import { supplyPackSchema } from './schemas/supply';
+import { customSymptomSchema, symptomEntrySchema } from './schemas/symptom';
+import { vitalReadingSchema } from './schemas/vitalReading';
+import { waterEntrySchema } from './schemas/water';
+import { wellbeingCheckinSchema } from './schemas/wellbeing';
 import {
   customExerciseSchema,
   dailyStepsSchema,
   workoutRouteSchema,
   workoutSchema,
-  type CustomExercise,
-  type DailySteps,
-  type Workout,
-  type WorkoutRoute,
 } from './schemas/workout';
-
-interface EntityRecordMap {
-  profile: Profile;
-  medicationPlan: MedicationPlan;
-  importBatch: ImportBatch;
-  doseEntry: DoseEntry;
-  supplyPack: SupplyPack;
-  weightReading: WeightReading;
-  sourceSetting: SourceSetting;
-  waterEntry: WaterEntry;
-  foodEntry: FoodEntry;
-  customFood: CustomFood;
-  savedMeal: SavedMeal;
-  workout: Workout;
-  workoutRoute: WorkoutRoute;
-  wellbeingCheckin: WellbeingCheckin;
-  reminderSetting: ReminderSetting;
-  appointment: Appointment;
-  reviewQuestion: ReviewQuestion;
-  medicineSchedule: MedicineSchedule;
-  medicineDose: MedicineDose;
-  vitalReading: VitalReading;
-  symptomEntry: SymptomEntry;
-  customSymptom: CustomSymptom;
-  privateRecipe: PrivateRecipe;
-  drinkPreset: DrinkPreset;
-  customExercise: CustomExercise;
-  dailySteps: DailySteps;
-  goalChange: GoalChange;
-  weeklyNote: WeeklyNote;
-}
-
-export type EntityName = keyof EntityRecordMap;
-export type EntityRecord<Name extends EntityName = EntityName> = EntityRecordMap[Name];
-/** The fields that a caller supplies. The store assigns `id`, `updatedAt` and omitted defaults. */
-export type EntityFields<Name extends EntityName> = Omit<
-  EntityRecord<Name>,
-  'id' | 'updatedAt' | DefaultedField<Name>
-> &
-  Partial<Pick<EntityRecord<Name>, DefaultedField<Name> & keyof EntityRecord<Name>>>;
 
 /** A field that no list names merges alone, and its later change wins. */
 export interface FieldMergePolicy<Field = string> {

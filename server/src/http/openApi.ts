@@ -19,7 +19,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Cairnwell API', version: '1.0.0' },
+      info: { title: 'Cairnwell API', version: '1.1.0' },
       components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: createJsonSchemaTransform({ schemaRegistry }),
