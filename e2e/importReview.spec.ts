@@ -153,3 +153,19 @@ test(
       .toMatchObject([{ value: 89.4 }, { correctedValue: 90, hasTime: false }]);
   },
 );
+
+test(
+  'asks what yes and no mean under an unrecognised header',
+  { tag },
+  async ({ page, openApp }) => {
+    const account = await openApp({ profile, path: '/import' });
+    const text = 'Date,Jab,Forgot?\n2026-11-02,Mounjaro 5mg,no\n2026-11-09,Mounjaro 5mg,yes';
+    await chooseImportFile(page, 'jabs.csv', text);
+    await expect(page.getByText('They are under “Forgot?”.')).toBeVisible();
+    await chooseAnswer(page, '“no”', 'Taken');
+    await chooseAnswer(page, '“yes”', 'No dose');
+    await pressButton(page, 'Review rows');
+    await pressButton(page, 'Import 1 entry');
+    await expect.poll(() => account.listRecords('doseEntry')).toMatchObject([{ status: 'taken' }]);
+  },
+);

@@ -3,7 +3,7 @@ import { parseWrittenDate } from './cells/date';
 import { findTables, orientLines } from './layout/findTables';
 import { splitIntoSeries } from './layout/splitIntoSeries';
 import { splitLines } from './layout/splitLines';
-import { HISTORY_CSV_HEADER, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from './types';
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from './types';
 import type { CsvDocument, CsvLine, FileProblem } from './types';
 
 const CHECKED_LINE_COUNT = 10;
@@ -11,6 +11,7 @@ const CHECKED_LINE_COUNT = 10;
 const MAX_TABLE_COUNT = 24;
 /** A NUL, or a line far longer than any table's. */
 const BINARY_PATTERN = /\0|^.{100000}/m;
+const OWN_HEADER_PATTERN = /^\uFEFF?date,type,value,unit,medication,status(,site,note)?\r\n/;
 
 const hasDigit = ({ cells }: CsvLine): boolean => cells.some((cell) => /\d/.test(cell));
 
@@ -58,6 +59,6 @@ export function parseDocument(fileName: string, text: string): CsvDocument | Fil
   const splitLine = firstLines.find((line) => hasSplitDate(line, headers));
   if (splitLine) return { code: 'split_date', lineNumber: splitLine.lineNumber };
   if (firstLines.every(isUnsplit)) return { code: 'no_delimiter' };
-  const isOwnExport = text.includes(HISTORY_CSV_HEADER) && /:00[+-]\d\d:\d\d,/.test(text);
+  const isOwnExport = OWN_HEADER_PATTERN.test(text) && /:00[+-]\d\d:\d\d,/.test(text);
   return { lines, tables: tables.flatMap(splitIntoSeries), isOwnExport };
 }

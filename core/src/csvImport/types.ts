@@ -1,7 +1,6 @@
-import type { DoseEntry, Symptom } from '../entities';
+import type { DoseEntry, SymptomEntry } from '../entities';
 import type { EntryTime, LocalDate } from '../time';
 
-export const HISTORY_CSV_HEADER = 'date,type,value,unit,medication,status\r\n';
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_IMPORT_COLUMN_COUNT = 200;
@@ -100,13 +99,10 @@ export interface MeasurementValue {
   /** In kg, % or cm. */
   value: number;
 }
-export interface SymptomValue {
+export interface SymptomValue extends Pick<SymptomEntry, 'symptom' | 'severity' | 'note'> {
   type: 'symptom';
-  symptom: Symptom;
   /** The column's header. */
   name: string;
-  severity: 'mild' | 'moderate' | 'severe' | null;
-  note: string | null;
 }
 /** `cellReason` is set when the line's own cells leave the value in doubt. */
 export type RowValue = (DoseValue | MeasurementValue | SymptomValue) & {

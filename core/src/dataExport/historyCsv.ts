@@ -1,9 +1,11 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import Papa from 'papaparse';
-import { HISTORY_CSV_HEADER, MAX_IMPORT_ROW_COUNT } from '../csvImport/types';
+import { MAX_IMPORT_ROW_COUNT } from '../csvImport/types';
 import type { DoseEntry, WeightReading } from '../entities';
 import { getReadingValue } from '../measurements';
 import { MINUTE_MS, toLocalDate, toLocalTime, type Timestamp } from '../time';
+
+export const HISTORY_CSV_HEADER = 'date,type,value,unit,medication,status,site,note\r\n';
 
 /** The first characters that make a spreadsheet evaluate a cell. Such a cell gets an apostrophe. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
@@ -32,6 +34,8 @@ export function formatDoseRows(doses: readonly DoseEntry[]): string {
       'mg',
       dose.drugName,
       dose.status,
+      dose.injectionSite ?? '',
+      dose.note ?? '',
     ]),
   );
 }
@@ -46,6 +50,8 @@ export function formatWeightRows(readings: readonly WeightReading[]): string {
         'weight',
         getReadingValue(reading),
         'kg',
+        '',
+        '',
         '',
         '',
       ]),

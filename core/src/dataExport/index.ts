@@ -1,3 +1,7 @@
-export { HISTORY_CSV_HEADER } from '../csvImport/types';
 export { exportEndpoints, type ExportFormat } from './contracts';
-export { formatDoseRows, formatWeightRows, listImportableParts } from './historyCsv';
+export {
+  formatDoseRows,
+  formatWeightRows,
+  HISTORY_CSV_HEADER,
+  listImportableParts,
+} from './historyCsv';

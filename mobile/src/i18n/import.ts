@@ -82,7 +82,8 @@ export const importText = {
       { value: 'in', label: 'Inches' },
     ] as const,
     statuses: 'What do these mean?',
-    statusesHint: 'They are in the column that says whether a dose was taken.',
+    formatStatusesHint: (columnNames: readonly string[]): string =>
+      `They are under “${columnNames.join('” and “')}”. If that isn’t about taking the dose, choose Taken for each.`,
     formatStatusCell: (cell: string): string => (cell ? `“${cell}”` : 'Left blank'),
     statusMeanings: [
       { value: 'taken', label: 'Taken' },
@@ -174,7 +175,7 @@ export function describeFileProblem(problem: FileProblem): { title: string; mess
       return {
         title: 'The columns can’t be told apart',
         message:
-          'They need commas, semicolons or tabs between them, not spaces. Delete any title above the headings, or open the file in a spreadsheet and save it as CSV.',
+          'They need commas, semicolons or tabs between them, not spaces. Open the file in a spreadsheet and save it as CSV.',
       };
     case 'split_date':
       return {

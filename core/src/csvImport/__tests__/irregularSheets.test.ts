@@ -152,3 +152,45 @@ testLayout(
   ['Date,Weight (kg)', 'Week 1 - 14/01/2026,90', '20260314091205,88'],
   ['2026-01-14 90 kg', '2026-03-14T09:12 88 kg'],
 );
+
+for (const delimiter of [';', '\t']) {
+  testLayout(
+    `a bare title above two columns separated by ${JSON.stringify(delimiter)}`,
+    ['Weight log (kg)', '', 'Date;Weight', '14.03.2026;95,4', '21.03.2026;94,8'].map((line) =>
+      line.replace(';', delimiter),
+    ),
+    ['2026-03-14 95.4 kg', '2026-03-21 94.8 kg'],
+  );
+}
+
+for (const [header, takenCell, skippedCell] of [
+  ['Sorted', 'yes', 'no'],
+  ['Forgot?', '', 'y'],
+  ['In the bag', 'true', 'false'],
+  ['Compliance', '1', '0'],
+  ['', '✓', ''],
+]) {
+  testLayout(
+    `marks under the unrecognised header "${header}" need the user's meanings`,
+    [
+      `Date,Medication,Dose,${header}`,
+      `14/10/2026,Mounjaro,5mg,${takenCell}`,
+      `21/10/2026,Mounjaro,5mg,${skippedCell}`,
+    ],
+    ['2026-10-14 Mounjaro 5 mg taken', '2026-10-21 Mounjaro 5 mg skipped'],
+    {
+      statuses: new Map([
+        [takenCell, 'taken'],
+        [skippedCell, 'skipped'],
+      ]),
+    },
+  );
+}
+
+for (const note of ['left pen at home', 'pen was faulty', 'waiting for the pharmacy']) {
+  testLayout(
+    `the supply problem "${note}" needs review`,
+    ['Date,Medication,Dose,Comments', `14/10/2026,Mounjaro,5mg,${note}`],
+    ['2026-10-14 Mounjaro 5 mg taken ?note'],
+  );
+}

@@ -112,6 +112,6 @@ test('an exported history imports unchanged', () => {
     '2026-06-10T23:30:00-03:30,weight,91.171,kg,,',
   ];
   const { doses, readings } = storeLines(...lines);
-  expect(HISTORY_CSV_HEADER).toBe('date,type,value,unit,medication,status\r\n');
-  expect(formatDoseRows(doses) + formatWeightRows(readings)).toBe(`${lines.join('\r\n')}\r\n`);
+  expect(HISTORY_CSV_HEADER).toBe('date,type,value,unit,medication,status,site,note\r\n');
+  expect(formatDoseRows(doses) + formatWeightRows(readings)).toBe(`${lines.join(',,\r\n')},,\r\n`);
 });

@@ -58,3 +58,21 @@ test('a batch links its doses in date order, and fills a pack no further than it
     ],
   );
 });
+
+test.each([
+  ['Injection-site reaction', 'injectionSiteReaction'],
+  ['Feeling cold', 'feelingCold'],
+  ['Poor sleep', 'poorSleep'],
+  ['Hair loss', 'hairLoss'],
+  ['Dizziness', 'dizziness'],
+  ['Headaches', 'headache'],
+  ['Tiredness', 'fatigue'],
+  ['Sulphur burps', 'burping'],
+  ['Tummy ache', 'stomachPain'],
+  ['Nausea or vomiting', 'other'],
+])('reads the header %s as the symptom %s', (header, symptom) => {
+  expect(readText(`Date,Jab,${header}\n2026-03-01,Wegovy 1mg,mild`).rows).toMatchObject([
+    { type: 'dose', note: null },
+    { symptom, severity: 'mild' },
+  ]);
+});

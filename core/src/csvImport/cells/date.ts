@@ -15,30 +15,14 @@ export interface DateParts {
 const MAX_DATE_LENGTH = 80;
 const MIN_YEAR = 1971;
 const SPREADSHEET_EPOCH = '1899-12-30';
-const MONTH_NAMES = [
-  'january',
-  'february',
-  'march',
-  'april',
-  'may',
-  'june',
-  'july',
-  'august',
-  'september',
-  'october',
-  'november',
-  'december',
-];
+const MONTH_NAMES = `january february march april may june july august september october
+  november december`.split(/\s+/);
 const FILLER_PATTERN =
   /\b(?:(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|the|of|at|on|w\/[ce])\b\.?|\([^()]*\)|\[[^[\]]*\]|[,@]/g;
 const WEEK_LABEL_PATTERN = /^(week|wk) ?\d{1,3} ?[:–-] /;
 const SAME_DAY_RANGE_PATTERN = /^(\S{8,} )(\S+) - \1.*$/;
 const TIME_PATTERN =
   /(?:^| )((?:\d{1,2}[:h]\d\d[\d:.]*(?: ?[ap]\.? ?m\b\.?)?|\d{1,2}(?:\.\d\d)? ?[ap]\.?m\b\.?|\d{1,2}\.\d\d$|\d{6}(?=z|$))(?: ?(?:z|utc|gmt|bst))?(?: ?[+-]\d[\d:]*)?)(?= |$)/;
-
-function expandYear(text: string): number {
-  return Number(text) + (text.length === 2 ? 2000 : 0);
-}
 
 function parseNumericDate(text: string): DateParts | null {
   const match = /^(\d{4}|\d\d?)[ ./-](\d\d?)[ ./-](\d{4}|\d\d?)$/.exec(text);
@@ -47,7 +31,8 @@ function parseNumericDate(text: string): DateParts | null {
   if (match[1].length === 4)
     return { year: Number(match[1]), month, day: Number(match[3]), isOrderDependent: false };
   if (match[3].length === 1) return null;
-  return { year: expandYear(match[3]), month, day: Number(match[1]), isOrderDependent: true };
+  const year = Number(match[3].padStart(4, '20'));
+  return { year, month, day: Number(match[1]), isOrderDependent: true };
 }
 
 function parseCalendarDate(text: string): DateParts | null {
@@ -94,9 +79,7 @@ export function parseDate(cell: string): DateParts | null {
   if (!dayCount) return parseWrittenDate(separateCompactDate(cell));
   const parts = parseWrittenDate(addDays(SPREADSHEET_EPOCH, Number(dayCount)));
   const dayFraction = Number(`0.${fraction ?? 0}`);
-  return parts && dayFraction > 0
-    ? { ...parts, clockTime: convertDayFraction(dayFraction) }
-    : parts;
+  return parts && dayFraction ? { ...parts, clockTime: convertDayFraction(dayFraction) } : parts;
 }
 
 /** Returns null when `parts` name no calendar day in `dateOrder`. */

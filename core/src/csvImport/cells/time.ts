@@ -24,11 +24,9 @@ export function convertDayFraction(fraction: number): ClockTime {
 
 /** Parses "8:30", "8.30pm", "0830" or "08:30:15+01:00", dropping seconds. Null for other text. */
 export function parseTime(cell: string): ClockTime | null {
-  const text = cell.toLowerCase();
+  const text = cell.toLowerCase().replace('midnight', '12am');
   if (/^0\.\d{3,}$/.test(text)) return convertDayFraction(Number(text));
-  const match = TIME_PATTERN.exec(
-    text.replace(/^(noon|midday)$/, '12pm').replace('midnight', '12am'),
-  );
+  const match = TIME_PATTERN.exec(text.replace(/^(noon|midday)$/, '12pm'));
   if (!match) return null;
   const [, hourText, minuteText, meridiem, zone, sign, offsetHours, offsetMinutes] = match;
   if (!minuteText && !meridiem) return null;

@@ -62,10 +62,8 @@ function convertStonesAndPounds(stonesText: string, poundsText = '0'): number | 
 }
 
 /** Returns kg, or null when the numbers are not a weight in `unit`. */
-export function convertWeightCell(
-  { numberText, poundsText }: WeightCell,
-  unit: SourceWeightUnit,
-): number | null {
+export function convertWeightCell(cell: WeightCell, unit: SourceWeightUnit): number | null {
+  const { numberText, poundsText } = cell;
   if (poundsText !== undefined) {
     return unit === 'st' || unit === 'stLb' ? convertStonesAndPounds(numberText, poundsText) : null;
   }

@@ -8,13 +8,23 @@ import { isSynonym, type Concept } from './synonyms';
 
 const isMark = (cell: string): boolean => parseBoolean(cell) !== undefined || /^x$/i.test(cell);
 
+/** False when `label` has a word that may name another subject, as in "Exercise done?". */
+export function isStatusLabel(label: string): boolean {
+  return label.split(' ').every((word) => isSynonym(word, 'statusWord') || findIngredient(word));
+}
+
+/** True for marks that may be the status, under a header that does not say what they mean. */
+function isUnexplainedMarkColumn(column: Column): boolean {
+  if (hasHeader(column, 'otherQuestion', 'symptom', 'otherMeasurement', 'notes')) return false;
+  const cells = [...new Set(column.samples)];
+  return cells.every(isMark) && (cells.length > 1 || !/\d/.test(cells.join()));
+}
+
 function isStatusColumn(column: Column): boolean {
   const hasTaken = column.samples.some((cell) => parseStatusWord(cell) === 'taken');
   if (hasTaken && hasSamples(column, parseStatusWord))
     return !hasHeader(column, 'notes', 'remarks');
-  // A yes or no under "Exercise done?" or "Dose increased?" says nothing about taking the dose.
-  const words = column.label.split(' ');
-  if (!words.every((word) => isSynonym(word, 'statusWord') || findIngredient(word))) return false;
+  if (!isStatusLabel(column.label)) return false;
   return hasHeader(column, 'status', 'skipped')
     ? hasSamples(column, (cell) => isMark(cell) || !/\d/.test(cell))
     : hasSamples(column, (cell) => isMark(cell) && !/\d/.test(cell));
@@ -22,7 +32,8 @@ function isStatusColumn(column: Column): boolean {
 
 function detectDoseDetails(columns: Column[], value?: Column, unit?: Column): ColumnMapping {
   const notes = columns.filter((column) => hasHeader(column, 'notes'));
-  const remarks = columns.find((item) => hasHeader(item, 'remarks') && !hasSamples(item, isMark));
+  const prose = columns.filter((item) => !hasHeader(item, 'symptom') && !hasSamples(item, isMark));
+  const remarks = prose.find((column) => hasHeader(column, 'remarks'));
   const isTabletCount = (column: Column): boolean =>
     hasHeader(column, 'count') &&
     hasSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
@@ -32,9 +43,10 @@ function detectDoseDetails(columns: Column[], value?: Column, unit?: Column): Co
   const isSite = (column: Column): boolean =>
     !notes.includes(column) &&
     (hasHeader(column, 'site') || hasSamples(column, parseInjectionSite));
+  // A report may put a dose's status where a measurement has its value.
+  const status = (value ? [...columns, value] : columns).find(isStatusColumn);
   return {
-    // A report may put a dose's status where a measurement has its value.
-    status: (value ? [...columns, value] : columns).find(isStatusColumn)?.index,
+    status: (status ?? columns.find(isUnexplainedMarkColumn))?.index,
     tabletCount: columns.find(isTabletCount)?.index,
     site: columns.find(isSite)?.index,
     notes: (notes.find((column) => hasHeader(column, 'doseEvent')) ?? notes[0] ?? remarks)?.index,

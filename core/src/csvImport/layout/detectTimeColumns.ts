@@ -28,10 +28,8 @@ function scoreDateColumn(column: Column): number {
 }
 
 /** The dose and weight columns may each have a date of their own. */
-export function detectDateColumns(
-  columns: Column[],
-  { dose, weight }: ColumnMapping,
-): ColumnMapping {
+export function detectDateColumns(columns: Column[], mapping: ColumnMapping): ColumnMapping {
+  const { dose, weight } = mapping;
   const candidates = columns.filter(isDateColumn);
   const date = greatest(candidates, scoreDateColumn);
   if (!date) {

@@ -8,6 +8,9 @@ const MAX_CELL_LENGTH = 250;
 const PLACEHOLDER_PATTERN = /^([-–—_?./]+|#?n\/?a|null|nil|none|nan|undefined|tb[cd])$/i;
 /** Spreadsheet escapes that keep a cell from being evaluated. */
 const ESCAPE_PATTERN = /^'(?=[=+@\d-])|^=?"(.*)"$/;
+/** A line without a delimiter, such as a title, would mislead papaparse's guess. */
+const TITLE_LINE_PATTERN = /^[^;\t,|"\n\u2028\u2029]*\n/gm;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
 
 function normalizeCell(cell: string): string {
   const text = cell.trim().slice(0, MAX_CELL_LENGTH).replace(/\s+/g, ' ');
@@ -22,10 +25,12 @@ export function splitLines(fileText: string): CsvLine[] | FileProblem {
   const lines: CsvLine[] = [];
   let problem: FileProblem | undefined;
   let [endIndex, endLineNumber] = [0, 1];
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH).replace(TITLE_LINE_PATTERN, '');
+  // The first wins a tie, as between the semicolon and the decimal comma of "04.05.2025;101,8".
+  const config = { delimitersToGuess: [';', '\t', ',', '|'], skipEmptyLines: true };
   Papa.parse<string[]>(text, {
-    // The first wins a tie, as between the semicolon and the decimal comma of "04.05.2025;101,8".
-    delimitersToGuess: [';', '\t', ',', '|'],
-    skipEmptyLines: true,
+    ...config,
+    delimiter: Papa.parse(sample, { ...config, preview: 1 }).meta.delimiter,
     step: ({ data, errors, meta }, parser) => {
       const sourceCells = data.slice(0, MAX_IMPORT_COLUMN_COUNT);
       endLineNumber += countNewlines(text.slice(endIndex, meta.cursor - 1));

@@ -55,7 +55,7 @@ const SYNONYMS = {
   bodyFat: [/body ?fat|^(% )?(fat|bf)( %| percent\w*| rat(e|io)| mass.*)|^bf$/, /free|trend|goal/],
   waist: [/waist/, DERIVED, /ratio|hip/],
   symptom: [
-    /nause|sick|vomit|constipat|diarrh|fatigue|tired|headache|migraine|heartburn|reflux|indigest|belch|burp|bloat|dizz|(stomach|abdominal) (pain|ache)|site reaction|hair loss|mood swings|metallic taste|food noise|suppressed appetite/,
+    /nause|sick|vomit|constipat|diarrh|fatigue|tired|headache|migraine|heartburn|reflux|indigest|belch|burp|bloat|dizz|(stomach|tummy|abdominal) ?(pain|ache)|site reaction|hair loss|feeling cold|poor sleep|insomnia|mood swings|metallic taste|food noise|suppressed appetite/,
     /note|comment/,
   ],
   timeOfDay: [/\b(morning|evening|night|am|pm)\b/],
@@ -82,6 +82,10 @@ const SYNONYMS = {
   status: [/status|taken|\b(state|action|outcome|adherence|take|took|had|done|given)\b|ed\b/],
   statusWord: [
     /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|do|on|time|schedule|ok|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no|1|0)$/,
+  ],
+  /** A yes or no under such a header says nothing about taking the dose. */
+  otherQuestion: [
+    /effect|symptom|pain|bruis|hung|exercis|workout|gym|walk|alcohol|period|increas|new|weigh|remind/,
   ],
   skipped: [/skip|missed|not taken/, /reason|why|meal|^taken/],
   site: [/\b(site|location|where|area|spot)\b/, /reaction|pain|next/],

@@ -29,11 +29,8 @@ export function isZero(text: string): boolean {
 }
 
 /** True when an unquoted decimal comma has split the number in `role` across two cells. */
-export function isSplitNumber(
-  { headers, mapping }: CsvTable,
-  line: CsvLine,
-  role: ColumnRole,
-): boolean {
+export function isSplitNumber(table: CsvTable, line: CsvLine, role: ColumnRole): boolean {
+  const { headers, mapping } = table;
   const index = mapping[role] ?? headers.length;
   if (!headers[index] || line.cells.length <= headers.length || mapping.pounds) return false;
   return /^\d+,\d\d?( ?[a-z]+)?$/i.test(line.cells.slice(index, index + 2).join());

@@ -4,12 +4,7 @@ import { DOSE_FRACTION_DIGIT_COUNT, isSameMedicine } from '../../medication';
 import { roundTo } from '../../numbers';
 import { parseWrittenDate } from '../cells/date';
 import * as doseCell from '../cells/dose';
-import {
-  hasMissedDoseWord,
-  isDoubtfulNote,
-  parseBoolean,
-  parseInjectionSite,
-} from '../cells/words';
+import * as words from '../cells/words';
 import { findPreambleDrugName } from '../layout/preamble';
 import { normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
@@ -78,19 +73,19 @@ export function createDoseReader(
 
   /** True when text anywhere on `line` might contradict `dose`. */
   function hasDoubtfulText(line: CsvLine, role: ColumnRole, dose: DoseValue): boolean {
-    if (isDoubtfulNote(dose.note ?? '', dose.status)) return true;
+    if (words.isDoubtfulNote(dose.note ?? '', dose.status)) return true;
     if (dose.status === 'skipped') return false;
     if (role !== 'drugName' && splitWords(getCell(table, line, role)).hasFreeText) return true;
     const isPenStrength = role === 'drugName' || /pen|vial|strength/i.test(getHeader(table, role));
     return line.cells.some((cell, index) => {
-      if (!cell || index === mapping.status || parseBoolean(cell) === false) return false;
+      if (!cell || index === mapping.status || words.parseBoolean(cell) === false) return false;
       const header = headers[index] ?? '';
       const names = index === mapping.notes ? listMedicines(cell) : [];
       if (names.some((name) => !isSameMedicine(name, dose.drugName))) return true;
       const isPartOfPen = isPenStrength && /clicks|units (drawn|injected)/i.test(header);
       const isProse = !mappedIndices.includes(index) && /[a-z] .*[a-z]/i.test(cell);
-      if (isProse && !parseWrittenDate(cell) && isDoubtfulNote(cell, 'taken')) return true;
-      return isPartOfPen || hasMissedDoseWord(cell) || /skip|miss(ed|ing)|not tak/i.test(header);
+      if (isProse && !parseWrittenDate(cell) && words.isDoubtfulNote(cell, 'taken')) return true;
+      return isPartOfPen || words.hasMissedDoseWord(cell) || /skip|\bmiss|not tak/i.test(header);
     });
   }
 
@@ -108,10 +103,11 @@ export function createDoseReader(
     if (ownName && mapping.type === undefined) currentName = ownName;
     if (status === 'noDose') return null;
     const siteCell = getCell(table, line, 'site');
-    const injectionSite = siteCell ? parseInjectionSite(siteCell) : null;
+    const injectionSite = siteCell ? words.parseInjectionSite(siteCell) : null;
     // A site that the app does not offer is kept in the note.
     const noteCell = getCell(table, line, 'notes') && line.sourceCells[mapping.notes ?? -1]?.trim();
-    const note = [noteCell, !injectionSite && siteCell].filter(Boolean).join('\n') || null;
+    const unescapedNote = noteCell?.replace(/^'(?=[=+@-])/, '');
+    const note = [unescapedNote, !injectionSite && siteCell].filter(Boolean).join('\n') || null;
     const details = { injectionSite, note };
     if (typeof doseMg !== 'number') return { ...doseMg, details };
     const drugName = ownName || currentName || requestOption('drugName', amountCell)?.trim();

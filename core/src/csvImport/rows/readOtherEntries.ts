@@ -1,4 +1,4 @@
-import { MEASUREMENT_RANGES, SYMPTOMS } from '../../entities';
+import { MEASUREMENT_RANGES, SYMPTOM_SEVERITIES, SYMPTOMS, type Symptom } from '../../entities';
 import { parseTypedNumber, roundTo } from '../../numbers';
 import { convertInchesToCm } from '../../units';
 import { convertWeightCell, findWeightUnit } from '../cells/weight';
@@ -7,7 +7,15 @@ import type { CsvLine, CsvTable, SymptomValue } from '../types';
 import type { ClassifiedLine } from './classifyLines';
 import { getCell, getHeader, isZero, type RequestOption, type ValueResult } from './context';
 
-const SEVERITIES = ['mild', 'moderate', 'severe'] as const;
+/** Matched against the lower-case letters of a header. Any other name is a custom symptom. */
+const SYMPTOM_SYNONYMS: Partial<Record<Symptom, RegExp>> = {
+  fatigue: /^tired(ness)?$/,
+  diarrhoea: /^diarrhea$/,
+  heartburn: /^(acid)?reflux$/,
+  burping: /^(sul(ph|f)ur)?(burps?|belching)$/,
+  stomachPain: /^(stomach|tummy|abdominal)(pain|ache)$/,
+  poorSleep: /^insomnia$/,
+};
 const AMOUNT_PATTERN = /^([\d.,]+) ?(%|kg|lbs?|cm|in|inch(?:es)?|["”])?$/i;
 
 /** Reads body fat or a waist. A fat mass becomes a percentage of `weight`, the line's own. */
@@ -43,13 +51,12 @@ export function readSymptom(table: CsvTable, line: CsvLine, index: number): Symp
   const [header, cell] = [table.headers[index] ?? '', line.cells[index]];
   const name = header.replace(/ ?\(.*|\?$/, '');
   if (!name || !cell || parseBoolean(cell) === false) return null;
-  const id = name
-    .toLowerCase()
-    .replace(/ /g, '')
-    .replace('rrhea', 'rrhoea')
-    .replace('belch', 'burp');
-  const symptom = SYMPTOMS.find((item) => item.toLowerCase() === id) ?? 'other';
-  const severity = SEVERITIES.find((item) => item === cell.toLowerCase()) ?? null;
+  const letters = name.toLowerCase().replace(/[^a-z]/g, '');
+  const isNamed = (id: Symptom): unknown =>
+    [letters, letters.replace(/s$/, '')].includes(id.toLowerCase()) ||
+    SYMPTOM_SYNONYMS[id]?.test(letters);
+  const symptom = SYMPTOMS.find(isNamed) ?? 'other';
+  const severity = SYMPTOM_SEVERITIES.find((item) => item === cell.toLowerCase()) ?? null;
   const isMark = severity !== null || (!/\d/.test(cell) && parseBoolean(cell));
   return { type: 'symptom', symptom, name, severity, note: isMark ? null : `${header}: ${cell}` };
 }

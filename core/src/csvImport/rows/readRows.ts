@@ -1,16 +1,8 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { parseDate } from '../cells/date';
 import { parseTime } from '../cells/time';
-import { MAX_IMPORT_ENTRY_COUNT } from '../types';
-import type {
-  CsvDocument,
-  CsvLine,
-  CsvTable,
-  ImportOptions,
-  ReadOptions,
-  ImportRow,
-  RowError,
-} from '../types';
+import { MAX_IMPORT_ENTRY_COUNT, type ReadOptions } from '../types';
+import type { CsvDocument, CsvLine, CsvTable, ImportOptions, ImportRow, RowError } from '../types';
 import { classifyLines } from './classifyLines';
 import { getCell, isZero, type RequestOption, type ValueResult } from './context';
 import { detectDateOrder, listDateCells } from './dateCells';

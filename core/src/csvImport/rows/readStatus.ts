@@ -1,4 +1,5 @@
 import { parseBoolean, parseStatusWord } from '../cells/words';
+import { isStatusLabel } from '../layout/detectMapping';
 import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, StatusMeaning } from '../types';
 import { getCell, getHeader } from './context';
@@ -12,7 +13,7 @@ export function proposeStatuses(table: CsvTable, doseLines: readonly CsvLine[]):
   const label = normalizeLabel(getHeader(table, 'status'));
   function proposeMeaning(cell: string): StatusMeaning | undefined {
     const flag = parseBoolean(cell);
-    if (flag === undefined) return parseStatusWord(cell);
+    if (flag === undefined || !isStatusLabel(label)) return parseStatusWord(cell);
     if (flag !== isSynonym(label, 'skipped')) return 'taken';
     return isSynonym(label, 'doseDay') ? 'noDose' : 'skipped';
   }

@@ -39,11 +39,9 @@ export function createTimeReader(
     const parts = parseDate(century + dateCell);
     if (!parts) return INVALID_DATE;
     const isAmbiguous = parts.isOrderDependent && parts.day !== parts.month;
-    const dateOrder = isAmbiguous
-      ? (provenOrder ?? requestOption('dateOrder', dateCell))
-      : 'dayFirst';
-    if (!dateOrder) return null;
-    const date = resolveDate(parts, dateOrder);
+    const order = isAmbiguous ? (provenOrder ?? requestOption('dateOrder', dateCell)) : 'dayFirst';
+    if (!order) return null;
+    const date = resolveDate(parts, order);
     // A word such as "morning" is no time, whereas a malformed number is an error.
     const clockTime = parseTime(timeCell) ?? (/\d/.test(timeCell) ? null : parts.clockTime);
     if (!date || clockTime === null) return INVALID_DATE;

@@ -100,3 +100,28 @@ it('sends no backdated, close or outlying record of an export to review', () => 
     );
   expect(importRows(rowText)).toHaveLength(10);
 });
+
+it.each([
+  'Stung, "a bit"\nFine by Monday',
+  '- missed the bus',
+  '=SUM(A1)',
+  '90 kg',
+  'Wegovy 2.4 mg',
+  '14 March 2027',
+  'left arm',
+  'skipped',
+  'yes',
+  'a | b',
+])('reads back the site and the note %j', (note) => {
+  const dose = { drugName: 'Mounjaro', doseMg: 5, status: 'taken', injectionSite: 'thighRight' };
+  const time = { takenAt: NOW, utcOffsetMinutes: 0, hasTime: true };
+  expect(importRows(formatDoseRows([{ ...dose, ...time, note }]))).toMatchObject([
+    { ...dose, note, timestamp: NOW },
+  ]);
+});
+
+it('recognises an export of 1.0.0, which has no site or note', () => {
+  const text =
+    'date,type,value,unit,medication,status\r\n2027-03-01T09:00:00+00:00,weight,90,kg,,\r\n';
+  expect(parseDocument('cairnwell.csv', text).isOwnExport).toBe(true);
+});

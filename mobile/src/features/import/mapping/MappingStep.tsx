@@ -81,6 +81,7 @@ export function MappingStep({
           ),
       )}
       <StatusQuestion
+        tables={tables}
         statuses={result.statuses}
         isSubmitted={isSubmitted}
         onChange={(cell, meaning) => {

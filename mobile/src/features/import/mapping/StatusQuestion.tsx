@@ -1,10 +1,12 @@
-import type { ReadResult, StatusMeaning } from '@cairnwell/core/csvImport';
+import type { CsvTable, ReadResult, StatusMeaning } from '@cairnwell/core/csvImport';
 import type { ReactElement } from 'react';
 import { CardHeader, FieldFrame, OptionGroup, SurfaceCard, Typography } from '@/design';
 import { importText } from '@/i18n/import';
 import { MAX_STATUS_COUNT } from '../importDraft';
+import { listStatusColumnNames } from './formatColumn';
 
 interface StatusQuestionProps {
+  tables: readonly CsvTable[];
   statuses: ReadResult['statuses'];
   isSubmitted: boolean;
   onChange: (cell: string, meaning: StatusMeaning) => void;
@@ -12,6 +14,7 @@ interface StatusQuestionProps {
 
 /** Maps each distinct cell of the status column. Only an unambiguous word is preselected. */
 export function StatusQuestion({
+  tables,
   statuses,
   isSubmitted,
   onChange,
@@ -21,7 +24,9 @@ export function StatusQuestion({
   return (
     <SurfaceCard>
       <CardHeader title={text.statuses} />
-      <Typography variant="caption">{text.statusesHint}</Typography>
+      <Typography variant="caption">
+        {text.formatStatusesHint(listStatusColumnNames(tables))}
+      </Typography>
       {[...statuses].slice(0, MAX_STATUS_COUNT).map(([cell, meaning]) => (
         <FieldFrame
           key={cell}

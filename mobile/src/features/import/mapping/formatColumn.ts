@@ -6,9 +6,16 @@ import {
 } from '@cairnwell/core/csvImport';
 import { importText } from '@/i18n/import';
 
-export function formatColumnName(column: Column | undefined): string {
+export function formatColumnName(column: Pick<Column, 'header' | 'index'> | undefined): string {
   if (!column) return importText.mapping.notUsed;
   return column.header || importText.mapping.formatColumnName(column.index + 1);
+}
+
+export function listStatusColumnNames(tables: readonly CsvTable[]): string[] {
+  const names = tables.flatMap(({ headers, mapping: { status: index } }) =>
+    index === undefined ? [] : formatColumnName({ index, header: headers[index] ?? '' }),
+  );
+  return [...new Set(names)];
 }
 
 export function formatSamples({ samples }: Column): string {

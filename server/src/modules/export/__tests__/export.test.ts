@@ -23,7 +23,7 @@ it('writes doses and weights as CSV in which no cell is a formula', async () => 
   const user = await server.createActiveUser();
   await user.pushRecords('doseEntry', [
     createSampleRecord('doseEntry'),
-    createSampleRecord('doseEntry', { drugName: '=SUM(1,2)', status: 'taken' }),
+    createSampleRecord('doseEntry', { drugName: '=SUM(1,2)', status: 'taken', note: '+1' }),
   ]);
   await user.pushRecords('weightReading', [
     createSampleRecord('weightReading'),
@@ -33,11 +33,11 @@ it('writes doses and weights as CSV in which no cell is a formula', async () => 
   const response = await requestExport(user, 'csv');
   expect(response.headers['content-type']).toBe('text/csv; charset=utf-8');
   expect(response.body.split('\r\n')).toEqual([
-    'date,type,value,unit,medication,status',
-    '2027-06-10T00:30:00+01:00,dose,0.25,mg,Wegovy,skipped',
-    `2027-06-10T00:30:00+01:00,dose,0.25,mg,"'=SUM(1,2)",taken`,
-    '2027-06-09,weight,88.45,kg,,',
-    '2027-06-09T20:00:00-03:30,weight,88.9042,kg,,',
+    'date,type,value,unit,medication,status,site,note',
+    '2027-06-10T00:30:00+01:00,dose,0.25,mg,Wegovy,skipped,armLeft,',
+    `2027-06-10T00:30:00+01:00,dose,0.25,mg,"'=SUM(1,2)",taken,armLeft,"'+1"`,
+    '2027-06-09,weight,88.45,kg,,,,',
+    '2027-06-09T20:00:00-03:30,weight,88.9042,kg,,,,',
     '',
   ]);
 });
