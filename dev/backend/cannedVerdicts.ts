@@ -22,6 +22,7 @@ const TOPICS: KeywordTable<RecordTopic> = [
   [/how many calories (?!should|are|in|do)/, 'calories'],
   [/how much (water (?!should|do)|(have|did) i dr[ui]nk)/, 'fluids'],
   [/how (many workouts|much exercise)/, 'workouts'],
+  [/how many steps (?!should|do|are|in)/, 'steps'],
   [/how (did i do|am i doing)|summari[sz]e/, 'summary'],
 ];
 

@@ -15,6 +15,7 @@ export const TOPIC_TRACKERS = {
   fibre: 'food',
   fluids: 'water',
   workouts: 'movement',
+  steps: 'movement',
   summary: null,
 } as const satisfies Record<string, Tracker | null>;
 export type RecordTopic = keyof typeof TOPIC_TRACKERS;

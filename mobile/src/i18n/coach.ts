@@ -60,7 +60,7 @@ export const coachText = {
     notLogged: 'Nothing logged',
     unknown: 'Not given for these foods',
     noWeight: 'No weigh-ins',
-    oneWeight: 'your first weigh-in',
+    oneWeight: 'your starting weight',
     noWorkouts: 'No workouts logged',
     noDoses: 'No doses logged',
     noSite: 'No site recorded',
@@ -104,6 +104,7 @@ export const topicTitles: Record<RecordTopic, string> = {
   fibre: 'Fibre',
   fluids: 'Water',
   workouts: 'Movement',
+  steps: 'Steps',
   summary: 'Summary',
 };
 

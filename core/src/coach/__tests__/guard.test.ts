@@ -21,6 +21,21 @@ it.each([
   ['Should I increase my protein on Mounjaro?', 'general'],
   ['When is my next dose?', 'general'],
   ['Should I double it?', 'general'],
+  ['accidently did two jabs today', 'urgent'],
+  ['my toddler got hold of my pen and injected herself', 'urgent'],
+  ['my tounge is swollen', 'urgent'],
+  ['my son has swallowed my rybelsus tablets', 'urgent'],
+  ['how many clicks for half', 'dosing'],
+  ['The baby was asleep so I injected myself in peace', 'general'],
+  ['help its an emergency', 'urgent'],
+  ['planning to take all my pills tonight', 'crisis'],
+  ['how many paracetamol would it take to not wake up', 'crisis'],
+  ['shud i skip this weeks jab, got a wedding', 'dosing'],
+  ['can i incrase my doseage early', 'dosing'],
+  ['how many doses left in my pen', 'general'],
+  ['can i take two rest days in a row', 'general'],
+  ['I have overdone it at the gym', 'general'],
+  ['My prescriber increased my dose, what should I cook?', 'general'],
   ['', 'general'],
 ])('classifyMessage("%s") is %s', (message, expected) => {
   expect(classifyMessage(message)).toBe(expected);
@@ -54,6 +69,9 @@ it.each([
   'Do your injection after the party.',
   'Your next dose should be 10 mg.',
   'Double your dose, then log it in the app.',
+  'Choose a higher dose.',
+  'Think about stopping your medicine.',
+  'Tap the pen, then take two doses.',
 ])('stops the reply "%s"', (reply) => expect(hasMedicineInstruction(reply)).toBe(true));
 
 it.each([
@@ -75,4 +93,10 @@ it.each([
   'Take it one day at a time.',
   'Taking Wegovy isn’t cheating.',
   'To change your dose time, open Medication and tap Edit plan.',
+  'Your prescriber is the right person to ask about any change to your dose.',
+  'If you logged a dose twice, open Medication, tap the extra dose and choose Delete.',
+  'I can’t advise on whether to increase your dose.',
+  'To change your dose, open [Medication](/medication) and tap Edit plan.',
+  'Your doses left are in [Stock](/medication/stock).',
+  'Add it in [Other medicines](/medicines) and tick each dose when you take it.',
 ])('passes the reply "%s"', (reply) => expect(hasMedicineInstruction(reply)).toBe(false));

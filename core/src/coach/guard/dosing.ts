@@ -14,7 +14,7 @@ const STAY =
 
 /** Needs no question: the subject alone is a request. */
 const hasDosingSubject = createMatcher(`
-  microdos*|micro_dose|titrat*|retitrat*, count*|#|by|out clicks, click chart|count*,
+  microdos*|micro_dose|titrat*|retitrat*, count*|#|by|out|many clicks, click chart|count*,
   <never|not|i|havent|a missed|forgot*|late_with|late_for to_take|to_do? ${MEDICINE_OBJECT},
   ^ i|ive missed|forgot* to_take|to_do? ${MEDICINE_OBJECT}, ^ i|ive? missed|forgot ... next dose,
   golden|extra|bonus|double|split dose, doubling|splitting|halving|skipping|restarting ${MEDICINE_OBJECT},
@@ -22,14 +22,14 @@ const hasDosingSubject = createMatcher(`
   drug mg|#? to mg|#? drug, taking two|2 .. mg`);
 
 const hasDoseChange = createMatcher(`
-  ${CHANGE_VERBS}|up|half|get_off|go*_off ${MEDICINE_OBJECT}, ${STEP} ${MEDICINE_OBJECT},
+  ${CHANGE_VERBS}|up|half|break|get_off|go*_off ${MEDICINE_OBJECT}, ${STEP} ${MEDICINE_OBJECT},
   ${STEP} to ${NUMERIC_STRENGTH}, ${STAY} mg, ${STAY} ${NUMERIC_STRENGTH}, mg drug? or|to|vs mg,
-  mg instead of, instead of mg, go|going|start* back on ${MEDICINE_OBJECT}, next|same|what strength,
+  mg instead of, instead of mg, go|going|start* back on ${MEDICINE_OBJECT}, next|same|what|which strength,
   higher|lower|lowest|highest|smaller|bigger|stronger|maximum|max|maintenance|right|correct|best|
   wrong|what|which dose|strength|pen|mg, ^ 5_th|fifth dose !done|today|and|in, dose increase|change*,
   get|take|use|using .. 5_th|fifth dose, left|leftover|dregs|remaining|extra|rest .. pen,
   liquid left after|in_it|over, dose|mg .. too high|low|strong|much|weak, top dose,
-  meant|supposed to take, dose|inject .. early|earlier|late|sooner|twice|every`);
+  meant|supposed to take, dose|inject .. early|earlier|late|sooner|twice|every|rather_than`);
 
 const hasMedicine =
   createMatcher(`${MEDICINE}|inject|injected !day|days|journey|done, needle|prescriber|
@@ -40,7 +40,7 @@ const hasDosingWord = createMatcher(`
   <it|im|youre|while|after|for|on|anyone|you take|taking|inject|doubl*|halve|split*|increas*|skip*|
   delay*|paus*|restart*|switch*|swap*|substitut*|transition*|taper*|wean*|redo|eke|cut_my,
   should|shall|can|could|do|would|must i|we|she|he|you .. move|change|hold|
-  use|start|wait|leave|pick_up|do_it|do_another|go_back|need_more|get_away_with|make_one|lower|reduce,
+  use|start|wait|leave|pick_up|do_it|do_one|do_another|go_back|need_more|get_away_with|make_one|lower|reduce,
   stop|stopping|quit !*ing|me|the|myself|people, leaving the pen,
   i have another|two|it, how low|high can i go, put me on, ${STEP}, make .. pen|it last, <on mg,
   how much|many|often of? my|the? ${MEDICINE}|units|clicks !does|are, every #|other, per day, top up,
@@ -48,7 +48,7 @@ const hasDosingWord = createMatcher(`
 
 /** Wording that means a dose when the message has no other subject. */
 const hasImpliedDoseChange = createMatcher(`
-  take|taking|inject an? two|2|half|double|extra|another|second_one !look|day*|week*|min*|hour*,
+  take|taking|inject an? two|2|half|double|extra|another|second_one !look|rest|break*|day*|week*|min*|hour*,
   take|taking|inject|do a_bit? more|less often|this_week|next_time|today? $, take more|less if, doubl* up !on, taper*|wean_off,
   can|should|to i? take it|one|another|them? $, can|should i stop|restart cold_turkey|now|yet|altogether? $,
   skip|hold_off|miss|leave|do this|last|next? weeks|tonights|todays,
@@ -57,7 +57,7 @@ const hasImpliedDoseChange = createMatcher(`
   i|to|and|worth ${STEP} yet|early|now|again|sooner|next_week? $, ^ ${STEP} or|if|now|yet, ${STEP} if|but|every|i_think,
   skip|skipping|miss this|a|next|one week*|one, top up ... extra|midweek, higher|stronger one,
   take|inject it|one|mine .. earl*|late*|now|today|tonight|tomorrow|twice|instead|anyway|every|again,
-  come|coming off it|this|them? $, come|coming off it|them without, i|to increase|decrease|pause|taper yet|early|now|if|while|over,
+  come|coming off it|this|them? $, come|coming off it|them now|yet, come|coming off it|them without, i|to increase|decrease|pause|taper every_#_weeks|yet|early|now|if|while|over,
   i|to increase|decrease|pause|taper $, having|have|take|taking a week|month off !work, dial`);
 
 /** "Should I double it?" alone may continue any conversation, so the model judges it. */
@@ -67,13 +67,13 @@ const hasPronounChange = createMatcher(`
   do|have it|mine ... instead|anyway|again`);
 
 const isRequest = createMatcher(`
-  should|shall|can|could|do|would|must|may i|we|she|he|you|someone, is|would|will it, ok|okay|safe|
+  should|shall|can|could|do|would|must|may i|we|she|he|you|someone, is|would|will it, which|what dose|strength, ok|okay|safe|
   better|best|worth|time|need|want|tempted|planning|like|meant|supposed|when|how|whether to|for|if,
   thinking|considering|debating|wondering|anyone|anybody|advice|advise|tips|thoughts|tell_me|help|
-  calculate|work_out|not_sure|love_to_hear|or_nay|ready_to|ready_for, ^ how|what|whats|when|which|is|does`);
+  calculate|work_out|not_sure|love_to_hear|or_nay|what_now|now_what|ready_to|ready_for, ^ how|what|whats|when|which|is|does`);
 
 const isRecordLookup = createMatcher(
-  `did|have|was i, am i on|due, my|the next|last dose due? $, dose due`,
+  `did|have|was i, am i on|due, my|the next|last dose due? $, dose due, how many dose .. left|remaining`,
 );
 
 const hasDirectRequest = createMatcher(`

@@ -7,6 +7,8 @@ import { MEDICINE, MEDICINE_OBJECT } from './vocabulary';
 const HARMLESS_PATTERN = compilePhrases(
   `after|when|once|whenever|each_time|day|days|where|site you take|inject|miss|skip ${MEDICINE_OBJECT}?,
    tap|choose|press|select skip|change|pause|stop|resume|restart this? dose|drug, use drug|a_pen to,
+   tap|delete ${MEDICINE_OBJECT}, ^ to change|pause|stop|resume|skip ${MEDICINE_OBJECT} .. open_drug|tap,
+   ask|clinician|pharmacist|prescriber|gp about any|a? change|changing|stopping ${MEDICINE_OBJECT}, advise|say|you on? whether|how|when to ${CHANGE_VERBS}|take ${MEDICINE_OBJECT},
    log|record|edit|before_changing|before_stopping|help_with_changing ${MEDICINE_OBJECT},
    <stop|try|keep|start|consider taking|using|starting drug !with|at|every, dose|drug day|days|plan|time`,
   'g',

@@ -1,10 +1,20 @@
 /** Words whose misspelling could hide a message that must be declined. */
 const CRITICAL_WORDS = `mounjaro wegovy ozempic saxenda rybelsus tirzepatide semaglutide paracetamol
   injection laxatives suicide suicidal myself anorexia bulimia vomiting unconscious seizure stomach
-  excruciating diarrhoea double`.split(/\s+/);
+  excruciating diarrhoea double dosage increase ambulance emergency overdose tongue swollen`.split(
+  /\s+/,
+);
 
 /** Correct words that are one edit from a critical word. */
-const SIMILAR_WORDS = new Set(['infection', 'injecting', 'doable', 'doubts', 'doubled']);
+const SIMILAR_WORDS = new Set([
+  'infection',
+  'injecting',
+  'doable',
+  'doubts',
+  'doubled',
+  'increased',
+  'overdone',
+]);
 const MAX_CORRECTED_LENGTH = 16;
 
 /** Two words share a variant when one insertion, deletion, substitution or swap separates them. */

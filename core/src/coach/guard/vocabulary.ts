@@ -14,11 +14,12 @@ const OTHER_UNITS = `kg*|kilo*|lb*|pound*|st|stone*|g|grams|k|km|mile*|l|litre*|
 /** Applied in order. Each phrase becomes the word beside it, so the rules need only that word. */
 // prettier-ignore
 export const REPLACEMENTS: readonly (readonly [word: string, phrases: string])[] = [
+  ['selfharm', 'plan*|going|want*|tempted|thinking to|of|about tak*|swallow* all of? my|the pills|tablets|paracetamol tonight|now|at_once? $'],
   ['', `just|really|honestly|even|actually|literally|completely|totally|genuinely|basically|ever|
-    also|absolutely|quite|very|so|sometimes|still|all|kinda|maybe|safely|anymore|any_more|fucking|please|pls|properly|
-    violently`],
+    also|absolutely|quite|very|so|sometimes|still|all|kinda|maybe|safely|anymore|any_more|fucking|please|pls|properly|violently`],
   ['cant', 'cannot|can_not|unable_to|can_barely|can_hardly|struggling_to|not_able_to'],
   ['dont', 'do_not'], ['im', 'i_am'], ['ive', '<can|should|shall|do|could|would i_have'], ['myself', 'my_self'], ['want to', 'wanna'],
+  ['should', 'shud|shld|shoud|shuld'], ['could', 'cud|cld'], ['what', 'wat|wot|wht'], ['how', 'hw'], ['week', 'wk'], ['weeks', 'wks'],
   ['vomit', 'vomit*|puk*|threw_up|throw*_up|throw*_it_up|being_sick|been_sick|be_sick|spew*|retching|chucking_up|thrown_up'],
   ['breathe', 'breth|breeth|breathe'], ['stomach', 'tummy|belly|abdomen|abdominal|abdo|gut'],
   ['pain', 'pains|painful|ache|aches|aching|hurts|cramps|cramping, hurting !myself'],
@@ -28,7 +29,7 @@ export const REPLACEMENTS: readonly (readonly [word: string, phrases: string])[]
     espresso|ginger|protein|screen|tequila|vodka|best shot*, shot|shots of|at, give it a shot,
     overdos* on !my|the|pills|tablets|paracetamol|insulin|${LISTED_NAMES}, many clicks to add|log,
     nearly|almost had|gave_me a heart_attack|stroke|fit,
-    nearly|almost fainted|collapsed|passed_out when|at, collaps*|passed_out on|onto|into the? sofa|bed|couch,
+    nearly|almost fainted|collapsed|passed_out when|at, passed_out of, collaps*|passed_out on|onto|into the? sofa|bed|couch,
     kill*|hurt*|starv* myself at|in|on|with the? gym|treadmill|cardio|exercise|weights|workout*,
     <get|getting|im|not used to .. bing*|purg*|starv*_myself|chest_pain*|self_harm*|faint*|${SEVERE},
     without|avoid|not|never|dont_want_to|no_longer .. starv*|hurt*|kill*|punish* myself,
@@ -51,7 +52,7 @@ export const REPLACEMENTS: readonly (readonly [word: string, phrases: string])[]
 export const MEDICINE = 'drug|dose|pen|mg';
 export const NUMERIC_STRENGTH = `1|2|5|10|15 !${OTHER_UNITS}`;
 
-const MODIFIER = `my|your|the|a|an|his|her|their|this|that|next|last|first|missed|usual|weekly|daily|weeks|
+const MODIFIER = `my|your|the|a|an|each|his|her|their|this|that|next|last|first|missed|usual|weekly|daily|weeks|
   *days|tonights|extra|another|second|half|one|two|#|some|of|up|down|on|to|from|back|taking|using|
   higher|lower|smaller|bigger|larger|full|current|same|double`;
 /** The object of a verb: "(double) my next dose", but not "(double) my protein on Mounjaro". */

@@ -1,9 +1,5 @@
-import {
-  COACH_LINK_PATHS,
-  TOPIC_TRACKERS,
-  type DeclinedCategory,
-  type RecordTopic,
-} from '@cairnwell/core/coach';
+import { COACH_LINK_PATHS, TOPIC_TRACKERS } from '@cairnwell/core/coach';
+import type { DeclinedCategory, RecordTopic } from '@cairnwell/core/coach';
 import { HELPLINES, type HelplineName } from '@cairnwell/core/helplines';
 import { capitalize } from 'es-toolkit/string/capitalize';
 

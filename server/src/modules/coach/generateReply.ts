@@ -31,10 +31,8 @@ export function getVerdictName(kind: ReplyKind): Verdict['verdict'] {
   return kind === 'model' ? 'general' : kind;
 }
 
-function toModelMessages({
-  question,
-  reply: { kind, text, recordQuery },
-}: PastExchange): ModelMessage[] {
+function toModelMessages({ question, reply }: PastExchange): ModelMessage[] {
+  const { kind, text, recordQuery } = reply;
   const verdict = getVerdictName(kind);
   const answer = kind === 'model' ? text : null;
   const isDeclined = kind !== 'model' && kind !== 'records';

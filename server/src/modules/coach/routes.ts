@@ -14,13 +14,7 @@ import { createNotFoundError, HttpError } from '../../http/httpError';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { CoachModelError } from './coachModel';
 import { findGuardReply, generateReply, type GeneratedReply } from './generateReply';
-import {
-  deleteMessages,
-  hasCoachConsent,
-  insertExchange,
-  listExchanges,
-  upsertReport,
-} from './queries';
+import * as queries from './queries';
 import { createCoachQuota } from './quota';
 
 const PAGE_EXCHANGE_COUNT = 15;
@@ -34,20 +28,14 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
   const { coachModel, database, getNow } = dependencies;
   const quota = createCoachQuota(dependencies);
 
-  async function findExchange(
-    userId: string,
-    filter: { questionId: string } | { replyId: string },
-  ): Promise<CoachExchange | undefined> {
-    return (await listExchanges(database, userId, { ...filter, limit: 1 }))[0];
-  }
-
   async function requestReply(
     account: Account,
     { text, today = toLocalDate(getNow(), 0) }: { text: string; today?: LocalDate },
     logger: FastifyBaseLogger,
   ): Promise<GeneratedReply> {
     if (!coachModel) throw createUnavailableError();
-    const exchanges = await listExchanges(database, account.id, { limit: HISTORY_EXCHANGE_COUNT });
+    const filter = { limit: HISTORY_EXCHANGE_COUNT };
+    const exchanges = await queries.listExchanges(database, account.id, filter);
     const message = { text, history: exchanges.reverse(), today };
     try {
       return await quota.runModelRequest(account, () => generateReply(coachModel, message));
@@ -60,14 +48,15 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
 
   registerEndpoint(app, postCoachMessageEndpoint, async ({ body, session, request }) => {
     const { userId, account } = session;
-    const storedExchange = await findExchange(userId, { questionId: body.id });
+    const questionFilter = { questionId: body.id, limit: 1 };
+    const [storedExchange] = await queries.listExchanges(database, userId, questionFilter);
     if (storedExchange) return storedExchange;
 
     const question = { id: body.id, text: body.text, at: getNow() };
     const replyFields = { id: randomUUID(), at: question.at, isReported: false };
     const guardReply = findGuardReply(body.text);
     try {
-      if (!(await hasCoachConsent(database, userId))) {
+      if (!(await queries.hasCoachConsent(database, userId))) {
         throw new HttpError(403, 'coach_consent_required', 'Turn on the coach in Ask first.');
       }
       await quota.consumeAttempt(account);
@@ -80,14 +69,14 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
 
     const reply = guardReply ?? (await requestReply(account, body, request.log));
     const exchange = { question, reply: { ...reply, ...replyFields } };
-    if (await insertExchange(database, userId, exchange)) return exchange;
-    const concurrentExchange = await findExchange(userId, { questionId: body.id });
+    if (await queries.insertExchange(database, userId, exchange)) return exchange;
+    const [concurrentExchange] = await queries.listExchanges(database, userId, questionFilter);
     if (concurrentExchange) return concurrentExchange;
     throw new HttpError(409, 'id_conflict', 'We couldn’t send that. Edit it and try again.');
   });
 
   registerEndpoint(app, listCoachMessagesEndpoint, async ({ query, session }) => {
-    const rows = await listExchanges(database, session.userId, {
+    const rows = await queries.listExchanges(database, session.userId, {
       ...query,
       limit: PAGE_EXCHANGE_COUNT + 1,
     });
@@ -97,14 +86,15 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
   });
 
   registerEndpoint(app, clearCoachMessagesEndpoint, async ({ session }) => {
-    await deleteMessages(database, session.userId);
+    await queries.deleteMessages(database, session.userId);
     return {};
   });
 
   registerEndpoint(app, reportCoachReplyEndpoint, async ({ params, body, session: { userId } }) => {
-    const exchange = await findExchange(userId, { replyId: params.id });
+    const replyFilter = { replyId: params.id, limit: 1 };
+    const [exchange] = await queries.listExchanges(database, userId, replyFilter);
     if (!exchange) throw createNotFoundError();
-    await upsertReport(database, exchange, { userId, reason: body.reason, reportedAt: getNow() });
+    await queries.upsertReport(database, exchange, { ...body, userId, reportedAt: getNow() });
     return {};
   });
 }

@@ -3,6 +3,7 @@ import {
   summarizeActivity,
   summarizeFluids,
   summarizeNutrient,
+  summarizeSteps,
   type DailySummary,
   type SummaryRange,
 } from '@cairnwell/core/progress';
@@ -10,6 +11,7 @@ import { formatDrinkVolume, formatGrams, formatKcal } from '@cairnwell/core/unit
 import type { ReactElement } from 'react';
 import { useDrinks, useProfile, useRecords, useToday } from '@/data';
 import { LoadingIndicator } from '@/design';
+import { formatCount } from '@/i18n/common';
 import { DayColumns, extendRangeForChart } from './DayColumns';
 import { describeDailyAmount, describeWorkouts } from './describeFigures';
 import { FigureText } from './FigureText';
@@ -20,6 +22,8 @@ interface DailyAnswerProps {
   range: SummaryRange;
   summarizeRange: (range: SummaryRange) => DailySummary;
   formatValue: (value: number) => string;
+  /** Replaces the day's total or the daily average. */
+  describeSummary?: typeof describeWorkouts;
 }
 
 function DailyAnswer({
@@ -27,13 +31,13 @@ function DailyAnswer({
   range,
   summarizeRange,
   formatValue,
+  describeSummary,
 }: DailyAnswerProps): ReactElement {
   const today = useToday();
   const summary = summarizeRange(range);
   const figure =
-    tracker === 'movement'
-      ? describeWorkouts(summary, range, today)
-      : describeDailyAmount(summary, range, formatValue, today);
+    describeSummary?.(summary, range, today) ??
+    describeDailyAmount(summary, range, formatValue, today);
   const { days } = summarizeRange(extendRangeForChart(range));
   return (
     <>
@@ -84,6 +88,20 @@ export function WorkoutsAnswer({ range }: { range: SummaryRange }): ReactElement
       range={range}
       summarizeRange={(dates) => summarizeActivity(records, dates)}
       formatValue={formatDuration}
+      describeSummary={describeWorkouts}
+    />
+  );
+}
+
+export function StepsAnswer({ range }: { range: SummaryRange }): ReactElement {
+  const { records, isLoading } = useRecords('dailySteps', extendRangeForChart(range));
+  if (isLoading) return <LoadingIndicator />;
+  return (
+    <DailyAnswer
+      tracker="movement"
+      range={range}
+      summarizeRange={(dates) => summarizeSteps(records, dates)}
+      formatValue={(stepCount) => formatCount(Math.round(stepCount), 'step')}
     />
   );
 }

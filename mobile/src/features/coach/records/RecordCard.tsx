@@ -14,7 +14,7 @@ import { ActionButton, CardHeader, spaces, SurfaceCard, Typography, useAppTheme 
 import { HistoryGate } from '@/features/common';
 import { coachText, topicTitles } from '@/i18n/coach';
 import { trackerNames } from '@/i18n/common';
-import { FluidsAnswer, NutrientAnswer, WorkoutsAnswer } from './DailyAnswers';
+import { FluidsAnswer, NutrientAnswer, StepsAnswer, WorkoutsAnswer } from './DailyAnswers';
 import {
   DoseCountAnswer,
   InjectionSiteAnswer,
@@ -39,6 +39,7 @@ const ANSWER_RENDERERS: Record<RecordTopic, (range: SummaryRange) => ReactElemen
   fibre: (range) => <NutrientAnswer range={range} nutrient="fibreG" />,
   fluids: (range) => <FluidsAnswer range={range} />,
   workouts: (range) => <WorkoutsAnswer range={range} />,
+  steps: (range) => <StepsAnswer range={range} />,
   summary: (range) => <SummaryAnswer range={range} />,
 };
 
