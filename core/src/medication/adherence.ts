@@ -10,8 +10,9 @@ import {
 } from '../time';
 import { isSameMedicine } from './medicines';
 import { findPeriodOnDate, listCourses, listPlanPeriods } from './periods';
-import { findDateAfterDose, getDoseDate, listCourseDoses, listPlannedDates } from './plannedDates';
+import { getDoseDate, getLaterDate, listCourseDoses, listFormulaResults, listPlannedDates } from './plannedDates';
 import type { PlannedDose } from './schedule';
+import { getMarginDayCount, mapSkippedDates } from './skips';
 
 /** Returns the date under which a dose is listed and counted: for a skip, that of the planned dose. */
 export function getCountedDate(dose: DoseEntry): LocalDate {
@@ -28,8 +29,8 @@ export function listCountedDoses(
   return entries
     .filter(({ dose, date }, index) => {
       if (dose.status !== 'skipped') return true;
-      const intervalDays = findPeriodOnDate(periods, date)?.plan.intervalDays ?? 1;
-      const marginDayCount = Math.ceil(intervalDays / 2) - 1;
+      const intervalDays = findPeriodOnDate(periods, date)?.plan.intervalDays;
+      const marginDayCount = getMarginDayCount(intervalDays);
       const [startDate, endDate] = [addDays(date, -marginDayCount), addDays(date, marginDayCount)];
       return !entries.some(
         (other, otherIndex) =>
@@ -44,12 +45,13 @@ export function listCountedDoses(
 
 /**
  * Lists the planned doses, oldest first, that are over a day late and were neither skipped nor
- * taken within half an interval. Dates before the user's first record do not count.
+ * taken within half an interval. Dates before `minDate` or the user's first record do not count.
  */
 export function listUnloggedDoses(
   plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
   now: Timestamp,
+  minDate: LocalDate = '',
 ): PlannedDose[] {
   const firstRecordDate = toLocalDate(
     doses.reduce(
@@ -57,20 +59,26 @@ export function listUnloggedDoses(
       Math.min(now, ...plans.map(({ createdAt }) => createdAt)),
     ),
   );
+  const startDate = getLaterDate(firstRecordDate, minDate);
   return listCourses(plans).flatMap((course, _, courses) => {
     const courseDoses = listCourseDoses(course, courses, doses);
     const takenDoses = courseDoses.filter(({ status }) => status === 'taken');
+    const skippedDates = mapSkippedDates(course, courseDoses);
     const loggedDates = new Set(courseDoses.map(getCountedDate));
     return [undefined, ...takenDoses].flatMap((takenDose, index) => {
       const nextDose = takenDoses[index];
       const endDate = nextDose ? getDoseDate(nextDose) : toLocalDate(now);
-      const dates = listPlannedDates(course, findDateAfterDose(course, takenDose), {
-        startDate: firstRecordDate,
-        endDate,
-      });
+      if (endDate < startDate) return [];
+      const dates = listFormulaResults(course, takenDose, skippedDates).reduce<LocalDate[]>(
+        (earlierDates, result) => [
+          ...earlierDates.filter((date) => date < result.startDate),
+          ...listPlannedDates(course, result.nextDate, { startDate, endDate }),
+        ],
+        [],
+      );
       return dates.flatMap((date) => {
         const plan = findPeriodOnDate(course, date)?.plan;
-        if (!plan || loggedDates.has(date)) return [];
+        if (!plan || loggedDates.has(date) || skippedDates.has(date)) return [];
         const timestamp = toTimestamp(date, plan.doseTime);
         const isUnlogged = nextDose
           ? countDaysBetween(date, endDate) >= plan.intervalDays / 2

@@ -2,6 +2,7 @@ import type { DoseEntry } from '../entities';
 import { addDays, countDaysBetween, getSortTimestamp, toLocalDate, type LocalDate } from '../time';
 import { isSameMedicine } from './medicines';
 import { hasEndedBefore, type Course, type PlanPeriod } from './periods';
+import type { SkippedDates } from './skips';
 
 export function getDoseDate(dose: Pick<DoseEntry, 'takenAt' | 'utcOffsetMinutes'>): LocalDate {
   return toLocalDate(dose.takenAt, dose.utcOffsetMinutes);
@@ -67,7 +68,7 @@ export function findFollowingDate(
 }
 
 /** The next-dose formula. After a dose from before `course`, it is not before the course starts. */
-export function findDateAfterDose(
+function findDateAfterDose(
   course: Course,
   takenDose: DoseEntry | undefined,
 ): LocalDate | undefined {
@@ -75,6 +76,34 @@ export function findDateAfterDose(
   if (!takenDose) return startDate;
   const date = findFollowingDate(course, getDoseDate(takenDose));
   return date && !isLoggedUnder(course, takenDose) ? getLaterDate(date, startDate) : date;
+}
+
+interface FormulaResult {
+  /** The date from which the result holds. */
+  startDate: LocalDate;
+  /** Absent past the end of the course. */
+  nextDate: LocalDate | undefined;
+}
+
+/**
+ * Lists the successive results of the next-dose formula after `takenDose`. There is more than one
+ * when the interval is lengthened while the dose is late, by enough that it is no longer late.
+ */
+export function listFormulaResults(
+  course: Course,
+  takenDose: DoseEntry | undefined,
+  skippedDates: SkippedDates,
+): FormulaResult[] {
+  const nextDate = findDateAfterDose(course, takenDose);
+  const firstResult = { startDate: '', nextDate };
+  if (!takenDose || !nextDate || skippedDates.has(nextDate)) return [firstResult];
+  const date = getDoseDate(takenDose);
+  const laterResults = course.flatMap(({ startDate, plan }, index) =>
+    startDate > nextDate && countDaysBetween(date, startDate) <= plan.intervalDays
+      ? { startDate, nextDate: findFollowingDate(course.slice(index), date) }
+      : [],
+  );
+  return [firstResult, ...laterResults];
 }
 
 /** Returns the first planned date from `startDate` on, in a time that does not depend on the gap. */

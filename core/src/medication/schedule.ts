@@ -3,14 +3,15 @@ import { addDays, DAY_MS, toLocalDate, toTimestamp, type LocalDate, type Timesta
 import { hasEndedBefore, listCourses, type Course } from './periods';
 import {
   findCoursePeriod,
-  findDateAfterDose,
   findFollowingDate,
   generatePlannedDates,
   getDoseDate,
   getLaterDate,
   listCourseDoses,
+  listFormulaResults,
   listPlannedDates,
 } from './plannedDates';
+import { mapSkippedDates, type SkippedDates } from './skips';
 
 /** How far ahead a dose other than the next one can be skipped. */
 export const MAX_ADVANCE_SKIP_DAY_COUNT = 14;
@@ -23,7 +24,7 @@ export interface RemainingCourse {
   lastTakenDose: DoseEntry | undefined;
   /** The result of the next-dose formula, which skips do not enter. Absent past the course's end. */
   nextDate: LocalDate | undefined;
-  skippedDates: ReadonlySet<LocalDate>;
+  skippedDates: SkippedDates;
 }
 
 export interface PlannedDose {
@@ -55,21 +56,14 @@ export function listRemainingCourses(
   today: LocalDate,
 ): RemainingCourse[] {
   return listCourses(plans).flatMap((course, _, courses) => {
-    const periods = course.filter((period) => !hasEndedBefore(period, today));
-    if (periods.length === 0) return [];
+    if (course.every((period) => hasEndedBefore(period, today))) return [];
     const courseDoses = listCourseDoses(course, courses, doses);
     const lastTakenDose = courseDoses.findLast(({ status }) => status === 'taken');
-    const plannedDate = findDateAfterDose(course, lastTakenDose);
-    const skippedDates = new Set(
-      courseDoses.flatMap((dose) => (dose.status === 'skipped' && dose.plannedDate) || []),
+    const skippedDates = mapSkippedDates(course, courseDoses);
+    const result = listFormulaResults(course, lastTakenDose, skippedDates).findLast(
+      ({ startDate }) => startDate <= today,
     );
-    // An interval that was lengthened while the dose was late still applies to it.
-    const earliestDate =
-      lastTakenDose && plannedDate && !skippedDates.has(plannedDate)
-        ? findFollowingDate(periods, getDoseDate(lastTakenDose))
-        : plannedDate;
-    const nextDate = plannedDate && earliestDate && getLaterDate(plannedDate, earliestDate);
-    return { course, lastTakenDose, nextDate, skippedDates };
+    return { course, lastTakenDose, nextDate: result?.nextDate, skippedDates };
   });
 }
 
@@ -78,7 +72,7 @@ function findLastSkippedDate(
   { course, nextDate, skippedDates }: RemainingCourse,
   today: LocalDate,
 ): LocalDate | undefined {
-  const [startDate] = [...skippedDates].sort();
+  const [startDate] = [...skippedDates.keys()].sort();
   if (!startDate) return undefined;
   let skippedDate = listPlannedDates(course, nextDate, { startDate, endDate: today }).findLast(
     (date) => skippedDates.has(date),
@@ -99,7 +93,7 @@ export function calculateSchedule(
 ): DoseSchedule | undefined {
   const remainingCourses = listRemainingCourses(plans, doses, today);
   for (const [index, remainingCourse] of remainingCourses.entries()) {
-    const { course } = remainingCourse;
+    const { course, skippedDates } = remainingCourse;
     const skippedDate = findLastSkippedDate(remainingCourse, today);
     const date = skippedDate ? findFollowingDate(course, skippedDate) : remainingCourse.nextDate;
     const duePeriod = date && findCoursePeriod(course, date);
@@ -110,7 +104,7 @@ export function calculateSchedule(
       plan: period.plan,
       dueAt,
       overdueAt: dueAt + DAY_MS + 1,
-      skippedDate: skippedDate ?? null,
+      skippedDate: (skippedDate && skippedDates.get(skippedDate)) ?? null,
       lastTakenDose: remainingCourse.lastTakenDose,
       remainingCourses: [
         { ...remainingCourse, nextDate: date },

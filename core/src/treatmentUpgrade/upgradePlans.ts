@@ -8,11 +8,14 @@ function listPlanDoses(
   nextPlan: MedicationPlan | undefined,
   doses: readonly DoseEntry[],
 ): DoseEntry[] {
+  // An edit can have moved `nextPlan.startDate` past that plan's first dose.
+  const endTime = doses.find(({ planId }) => planId === nextPlan?.id)?.takenAt ?? Infinity;
   return doses.filter((dose) => {
     if (dose.planId !== null) return dose.planId === plan.id;
     const date = getDoseDate(dose);
     return (
       date >= plan.startDate &&
+      dose.takenAt < endTime &&
       (!nextPlan || date < nextPlan.startDate) &&
       isSameMedicine(dose.drugName, plan.drugName)
     );
@@ -86,19 +89,22 @@ export function upgradePlans(
   const earlierDoses: DoseEntry[] = [];
   return plans.flatMap((plan, index) => {
     const nextPlan = plans[index + 1];
-    const planDoses = listPlanDoses(plan, nextPlan, doses);
-    const lastTakenDose = earlierDoses.findLast(({ status }) => status === 'taken');
+    const lastTakenDose = earlierDoses.findLast(
+      ({ status, source }) => status === 'taken' && source !== 'import',
+    );
+    const planDoses = listPlanDoses(plan, nextPlan, doses).filter(
+      ({ takenAt }) => takenAt >= (lastTakenDose?.takenAt ?? -Infinity),
+    );
+    const lastTakenIndex = planDoses.findLastIndex(({ status }) => status === 'taken');
     earlierDoses.push(...planDoses);
     // Schema version 1 counted the first dose of a plan from the last dose of the plan before it.
-    const delayDayCount = planDoses.some(({ status }) => status === 'taken')
-      ? 1
-      : plan.intervalDays;
+    const delayDayCount = lastTakenIndex < 0 ? plan.intervalDays : 1;
     const startDate = lastTakenDose
       ? getLaterDate(plan.startDate, addDays(getDoseDate(lastTakenDose), delayDayCount))
       : plan.startDate;
     const active = plan.active && !nextPlan;
-    // A skip after the last taken dose does not show that an ended plan still held.
-    const endIndex = planDoses.findLastIndex(({ status }) => active || status === 'taken') + 1;
+    // Skips alone do not show that a plan had started, or that an ended one still held.
+    const endIndex = active && lastTakenIndex >= 0 ? planDoses.length : lastTakenIndex + 1;
     const runs = listDoseRuns(planDoses.slice(0, endIndex), plan.intervalDays);
     return splitPlan({ ...plan, startDate, active }, runs);
   });

@@ -13,6 +13,27 @@ import { upgradePlans } from './upgradePlans';
 const MAX_EARLY_SKIP_DAY_COUNT = 3;
 
 /**
+ * Schema version 1 logged a backdated dose under the newest plan. One that precedes a taken dose of
+ * an older plan did not move the next dose, and loses its `planId` so that it still does not.
+ */
+function unlinkBackdatedDoses(
+  plans: readonly MedicationPlan[],
+  doses: readonly DoseEntry[],
+): DoseEntry[] {
+  const lastTakenTimes = plans.map(
+    ({ id }) =>
+      doses.findLast(({ planId, status }) => planId === id && status === 'taken')?.takenAt,
+  );
+  return doses.map((dose) => {
+    const planIndex = plans.findIndex(({ id }) => id === dose.planId);
+    const isBackdated = lastTakenTimes.some(
+      (takenAt = -Infinity, index) => index < planIndex && takenAt > dose.takenAt,
+    );
+    return isBackdated ? { ...dose, planId: null } : dose;
+  });
+}
+
+/**
  * Gives each skip the date that schema version 1 cancelled for it: the latest dose planned on or
  * before the skip or, when none was outstanding, the one due within a few days.
  */
@@ -20,7 +41,7 @@ function assignPlannedDates(
   plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
 ): DoseEntry[] {
-  let previous: { date: LocalDate; planId: string | null; isSkip?: true } | undefined;
+  let previous: { date: LocalDate; planId: string | null; skipDate?: LocalDate } | undefined;
   return doses.map((dose) => {
     const date = getDoseDate(dose);
     const plan =
@@ -31,6 +52,8 @@ function assignPlannedDates(
       return dose;
     }
     if (!plan) return { ...dose, plannedDate: date };
+    if (previous?.skipDate === date && previous.planId === plan.id)
+      return { ...dose, plannedDate: previous.date };
 
     const { intervalDays, startDate } = plan;
     const nextDate = previous ? addDays(previous.date, intervalDays) : startDate;
@@ -38,7 +61,7 @@ function assignPlannedDates(
     const lateDayCount = countDaysBetween(dueDate, date);
     const marginDayCount = Math.min(intervalDays / 2, MAX_EARLY_SKIP_DAY_COUNT);
     if (-lateDayCount > marginDayCount) {
-      const repeatedDate = previous?.isSkip ? previous.date : date;
+      const repeatedDate = previous?.skipDate ? previous.date : date;
       const isRepeat = countDaysBetween(repeatedDate, date) <= marginDayCount;
       return { ...dose, plannedDate: isRepeat ? repeatedDate : date };
     }
@@ -46,7 +69,7 @@ function assignPlannedDates(
     previous = {
       date: addDays(dueDate, intervalCount * intervalDays),
       planId: plan.id,
-      isSkip: true,
+      skipDate: date,
     };
     return { ...dose, plannedDate: previous.date };
   });
@@ -68,17 +91,28 @@ function assignPackIds(packs: readonly SupplyPack[], doses: readonly DoseEntry[]
   });
 }
 
-/** A pack's strength stays unknown unless all of its doses agree. */
-function upgradePacks(packs: readonly SupplyPack[], doses: readonly DoseEntry[]): SupplyPack[] {
-  return packs.map((pack, index) => {
+/**
+ * Schema version 1 tracked only the newest pack of the medicine of `newestPlan`. A pack's strength
+ * stays unknown unless all of its doses agree.
+ */
+function upgradePacks(
+  packs: readonly SupplyPack[],
+  doses: readonly DoseEntry[],
+  newestPlan: MedicationPlan | undefined,
+): SupplyPack[] {
+  const trackedPack = packs.findLast(({ drugName }) =>
+    isSameMedicine(drugName, newestPlan?.drugName ?? drugName),
+  );
+  return packs.map((pack) => {
     const packDoses = doses.filter(({ packId }) => packId === pack.id);
     const [doseMg = null, otherDoseMg] = new Set(packDoses.map((dose) => dose.doseMg));
+    // The newest pack holds the reorder setting.
+    const { reorderLeadDays } = (pack === packs.at(-1) && trackedPack) || pack;
     return {
       ...pack,
       doseMg: otherDoseMg === undefined ? doseMg : null,
-      isFinished: packs
-        .slice(index + 1)
-        .some(({ drugName }) => isSameMedicine(drugName, pack.drugName)),
+      isFinished: pack !== trackedPack,
+      reorderLeadDays,
     };
   });
 }
@@ -96,11 +130,11 @@ export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersio
   const sortedDoses = [...records.doses].sort(
     (first, second) => first.takenAt - second.takenAt || compareByCreation(first, second),
   );
-  const doses = assignPackIds(packs, assignPlannedDates(plans, sortedDoses));
+  const doses = assignPackIds(packs, assignPlannedDates(plans, unlinkBackdatedDoses(plans, sortedDoses)));
   const results = [
     { entity: 'medicationPlan', stored: plans, upgraded: upgradePlans(plans, doses) },
     { entity: 'doseEntry', stored: sortedDoses, upgraded: doses },
-    { entity: 'supplyPack', stored: packs, upgraded: upgradePacks(packs, doses) },
+    { entity: 'supplyPack', stored: packs, upgraded: upgradePacks(packs, doses, plans.at(-1)) },
   ] as const;
   return results.flatMap(({ entity, stored, upgraded }) => {
     const storedById = new Map(stored.map((record) => [record.id, record]));

@@ -174,6 +174,32 @@ describe('adherence', () => {
     ]);
   });
 
+  it.each([
+    [14, '2027-03-10', '2027-03-15', ['2027-03-08', '2027-03-15', '2027-03-29']],
+    [10, '2027-03-10', '2027-03-11', ['2027-03-08', '2027-03-11', '2027-03-21']],
+    [10, '2027-03-20', '2027-03-08', ['2027-03-08', '2027-03-15', '2027-03-25']],
+  ])(
+    'lists the overdue date when intervalDays=%d applies from %s to a late dose',
+    (intervalDays, startDate, expectedDueDate, expectedDates) => {
+      const plans = [weeklyPlan, createNextPlan({ intervalDays, startDate })];
+      expect(getDueDate(plans, [firstDose], '2027-03-31')).toBe(expectedDueDate);
+      expect(
+        listUnloggedDoses(plans, [firstDose], Date.parse('2027-03-31')).map(({ date }) => date),
+      ).toEqual(expectedDates);
+    },
+  );
+
+  it('keeps a skip in force when the dose before it is taken a day late', () => {
+    const doses = [
+      createSkip('2027-03-05T09:00', { plannedDate: '2027-03-15' }),
+      createDose('2027-03-09T09:00'),
+      firstDose,
+    ];
+    expect(calculateSchedule([weeklyPlan], doses, '2027-03-18').skippedDate).toBe('2027-03-15');
+    expect(getDueDate([weeklyPlan], doses, '2027-03-18')).toBe('2027-03-23');
+    expect(listUnloggedDoses([weeklyPlan], doses, Date.parse('2027-03-18'))).toEqual([]);
+  });
+
   it('lists planned doses that were neither taken, even late, nor skipped', () => {
     const doses = [
       firstDose,

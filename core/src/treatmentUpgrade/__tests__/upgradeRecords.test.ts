@@ -180,3 +180,52 @@ it('assigns doses to pens, and leaves the strength of a mixed pen unknown', () =
     { doseMg: null, isFinished: false },
   ]);
 });
+
+const wegovyPlan = createPlan({
+  id: 'plan-2',
+  createdAt: 2,
+  drugName: 'Wegovy',
+  startDate: '2027-03-09',
+});
+
+it('keeps the next dose when an earlier one was backdated under a new medicine', () => {
+  const backdatedDose = createDose('2027-03-01T09:00', { drugName: 'Wegovy', planId: 'plan-2' });
+  const records = applyUpgrade(
+    [createPlan(), wegovyPlan],
+    [backdatedDose, createDose('2027-03-08T09:00')],
+  );
+  expect(getDueDate(records, '2027-03-10')).toBe('2027-03-15');
+});
+
+it('does not start tracking supply from the pen of an earlier medicine', () => {
+  const { packs } = applyUpgrade([createPlan(), wegovyPlan], createDoses('2027-03-01', 2), [
+    createPack(),
+  ]);
+  expect(packs).toMatchObject([{ isFinished: true }]);
+});
+
+it('keeps a start date that was postponed after a skip', () => {
+  const skip = createSkip('2027-03-01T09:00', { doseMg: 2.5, plannedDate: null });
+  const records = applyUpgrade([createPlan({ startDate: '2027-03-25' })], [skip]);
+  expect(getDueDate(records, '2027-03-04')).toBe('2027-03-25');
+});
+
+it('cancels one dose for two skips of one day', () => {
+  const skips = ['08', '09'].map((hour) =>
+    createSkip(`2027-03-13T${hour}:00`, { plannedDate: null }),
+  );
+  const records = applyUpgrade([createPlan()], [...createDoses('2027-03-01', 1), ...skips]);
+  expect(getDueDate(records, '2027-03-13')).toBe('2027-03-15');
+});
+
+it('keeps the current plan when an imported dose precedes its edited start date', () => {
+  const { plans } = applyUpgrade(
+    [createPlan({ active: false }), createPlan({ id: 'plan-2', createdAt: 2, startDate: '2027-04-05' })],
+    [
+      ...createDoses('2027-03-01', 2, { doseMg: 2.5 }),
+      ...createDoses('2027-03-15', 2, { planId: 'plan-2' }),
+      createDose('2027-03-28T09:00', { source: 'import', planId: null }),
+    ],
+  );
+  expect(findCurrentPlan(plans, '2027-04-05').id).toBe('plan-2');
+});
