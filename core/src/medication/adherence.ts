@@ -10,7 +10,13 @@ import {
 } from '../time';
 import { isSameMedicine } from './medicines';
 import { findPeriodOnDate, listCourses, listPlanPeriods } from './periods';
-import { getDoseDate, getLaterDate, listCourseDoses, listFormulaResults, listPlannedDates } from './plannedDates';
+import {
+  getDoseDate,
+  getLaterDate,
+  listCourseDoses,
+  listFormulaResults,
+  listPlannedDates,
+} from './plannedDates';
 import type { PlannedDose } from './schedule';
 import { getMarginDayCount, mapSkippedDates } from './skips';
 

@@ -7,6 +7,7 @@ import {
 } from '../entities';
 import { addDays, countDaysBetween, MINUTE_MS, type LocalDate } from '../time';
 import { isSameMedicine } from './medicines';
+import { countPackDoses, isPackSuitable, isPastUseBy } from './packUse';
 import { findNearestPlan, findPlanOnDate } from './periods';
 import { getDoseDate, getLaterDate, listPlannedDates } from './plannedDates';
 import { listRemainingCourses, MAX_ADVANCE_SKIP_DAY_COUNT } from './schedule';
@@ -69,27 +70,27 @@ function proposePlannedDate(
   );
 }
 
-export function countPackDoses(pack: SupplyPack, doses: readonly DoseEntry[]): number {
-  return doses.filter(({ packId, status }) => packId === pack.id && status === 'taken').length;
-}
-
-/** The oldest open pack of that strength with a dose left. It is often recorded after its first dose. */
+/**
+ * The oldest open pack of that strength with a dose left, preferring one that is in date. It is
+ * often recorded after its first dose.
+ */
 function proposePackId(
   { packs, doses }: TreatmentRecords,
   draft: DoseDraft,
   intervalDays: number,
 ): string | null {
-  const latestOpenedDate = addDays(getDoseDate(draft), intervalDays - 1);
+  const date = getDoseDate(draft);
+  const latestOpenedDate = addDays(date, intervalDays - 1);
   const candidates = packs.filter(
     (pack) =>
       !pack.isFinished &&
       pack.openedDate !== null &&
       pack.openedDate <= latestOpenedDate &&
-      (pack.doseMg === null || pack.doseMg === draft.doseMg) &&
-      isSameMedicine(pack.drugName, draft.drugName) &&
+      isPackSuitable(pack, draft) &&
       countPackDoses(pack, doses) < pack.doseCount,
   );
-  return candidates.sort(compareByCreation)[0]?.id ?? null;
+  candidates.sort(compareByCreation);
+  return (candidates.find((pack) => !isPastUseBy(pack, date)) ?? candidates[0])?.id ?? null;
 }
 
 /**

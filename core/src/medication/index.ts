@@ -1,6 +1,5 @@
 export { getCountedDate, listCountedDoses, listUnloggedDoses } from './adherence';
 export {
-  countPackDoses,
   listSkippableDates,
   proposeDoseLinks,
   resolveDoseLinks,
@@ -26,10 +25,12 @@ export {
   isSameMedicine,
   UK_MEDICINES,
 } from './medicines';
+export { countPackDoses } from './packUse';
 export {
   findCurrentPlan,
   findNearestPlan,
   findPeriodOnDate,
+  findPlannedStop,
   findPlanOnDate,
   isMedicineChange,
   isUnrecordedBreak,
@@ -39,7 +40,15 @@ export {
   type TreatmentBreak,
 } from './periods';
 export { getDoseDate, getLaterDate } from './plannedDates';
-export { changePlan, correctPlan, removePlan, stopTreatment, type PlanWrite } from './planChanges';
+export {
+  cancelStop,
+  changePlan,
+  correctPlan,
+  listMisnamedPacks,
+  removePlan,
+  stopTreatment,
+  type PlanWrite,
+} from './planChanges';
 export {
   createCorrectionFormValues,
   createPlanFormSchema,

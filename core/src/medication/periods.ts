@@ -126,6 +126,16 @@ export function listTreatmentBreaks(plans: readonly MedicationPlan[]): Treatment
   });
 }
 
+/** Returns the pause or finish that starts after `today`, if no restart follows it. */
+export function findPlannedStop(
+  plans: readonly MedicationPlan[],
+  today: LocalDate,
+): TreatmentBreak | undefined {
+  return listTreatmentBreaks(plans).find(
+    ({ startDate, endDate }) => startDate > today && endDate === null,
+  );
+}
+
 /** True when the gap between two doses is a break, although no plan records one. */
 export function isUnrecordedBreak(
   date: LocalDate,

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object/pick';
-import type { EntityFields, MedicationPlan } from '../entities';
+import type { EntityFields, MedicationPlan, SupplyPack } from '../entities';
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../time';
+import { isSameMedicine } from './medicines';
 import {
   findPeriodOnDate,
   hasEndedBefore,
@@ -18,6 +19,7 @@ const SETTING_FIELDS = [
   'remindersOn',
   'precedingDoseAt',
 ] as const;
+const OPEN_END = { active: true, endDate: null, endReason: null };
 
 /** The fields of a plan that its form supplies. */
 export type PlanSettings = Pick<PlanFields, (typeof SETTING_FIELDS)[number]>;
@@ -51,7 +53,7 @@ export function changePlan(
   const isEndPlanned = plan?.endReason && !plan.active && (plan.endDate ?? '') >= today;
   const end = isEndPlanned
     ? { active: false, endDate: plan.endDate, endReason: plan.endReason }
-    : { active: true, endDate: null, endReason: null };
+    : OPEN_END;
 
   const isSamePeriod =
     plan &&
@@ -67,6 +69,31 @@ export function changePlan(
   return [{ type: 'create', fields: { ...settings, ...end, createdAt } }, ...laterWrites];
 }
 
+function listCoursePlans(plans: readonly MedicationPlan[], planId: string): MedicationPlan[] {
+  const course = listCourses(plans).find((periods) =>
+    periods.some(({ plan }) => plan.id === planId),
+  );
+  return course?.map(({ plan }) => plan) ?? [];
+}
+
+/** Lists the packs that would match no plan once the name of `plan` is corrected to `drugName`. */
+export function listMisnamedPacks(
+  plans: readonly MedicationPlan[],
+  packs: readonly SupplyPack[],
+  plan: MedicationPlan,
+  drugName: string,
+): SupplyPack[] {
+  const coursePlans = listCoursePlans(plans, plan.id);
+  const otherNames = listPlanPeriods(plans)
+    .filter((period) => !coursePlans.includes(period.plan))
+    .map((period) => period.plan.drugName);
+  return packs.filter(
+    (pack) =>
+      isSameMedicine(pack.drugName, plan.drugName) &&
+      ![drugName, ...otherNames].some((name) => isSameMedicine(pack.drugName, name)),
+  );
+}
+
 /** Corrects a mistake in one period. A corrected name or form applies to its whole course. */
 export function correctPlan(
   plans: readonly MedicationPlan[],
@@ -74,17 +101,23 @@ export function correctPlan(
   fields: PlanSettings & Pick<PlanFields, 'endDate' | 'endReason'>,
 ): PlanWrite[] {
   const { drugName, form, startDate } = fields;
-  const course = listCourses(plans).find((periods) =>
-    periods.some(({ plan }) => plan.id === planId),
-  );
-  const otherWrites = (course ?? []).flatMap(({ plan, endDate }, index): PlanWrite | [] => {
-    // An inferred period has an end of its own, which must follow the start of the next one.
+  const periods = listPlanPeriods(plans);
+  const previous = periods[periods.findIndex(({ plan }) => plan.id === planId) - 1];
+  const coursePlans = listCoursePlans(plans, planId);
+  const lastDate = addDays(startDate, -1);
+  const otherWrites = periods.flatMap((period): PlanWrite | [] => {
+    const { plan, endDate } = period;
+    const isInCourse = plan.id !== planId && coursePlans.includes(plan);
+    const isRenamed = isInCourse && (plan.drugName !== drugName || plan.form !== form);
+    // An end of its own follows the corrected start, unless a break still separates the two.
     const isMoved =
-      course?.[index + 1]?.plan.id === planId && !plan.active && endDate !== addDays(startDate, -1);
-    if (plan.id === planId || (!isMoved && plan.drugName === drugName && plan.form === form))
-      return [];
-    const end = isMoved && { endDate: addDays(startDate, -1) };
-    return { type: 'patch', id: plan.id, fields: { drugName, form, ...end } };
+      period === previous &&
+      !plan.active &&
+      endDate !== lastDate &&
+      (isInCourse || !hasEndedBefore(period, startDate));
+    if (!isRenamed && !isMoved) return [];
+    const patch = { ...(isRenamed && { drugName, form }), ...(isMoved && { endDate: lastDate }) };
+    return { type: 'patch', id: plan.id, fields: patch };
   });
   return [{ type: 'patch', id: planId, fields }, ...otherWrites];
 }
@@ -106,6 +139,12 @@ export function stopTreatment(
     { type: 'patch', id: period.plan.id, fields: { active: false, endDate, endReason } },
     ...deletions,
   ];
+}
+
+/** Lets the last period continue without an end. */
+export function cancelStop(plans: readonly MedicationPlan[]): PlanWrite[] {
+  const id = listPlanPeriods(plans).at(-1)?.plan.id;
+  return id ? [{ type: 'patch', id, fields: OPEN_END }] : [];
 }
 
 /** Removes a period. The one that it followed without a break continues in its place. */

@@ -10,7 +10,7 @@ import { createTypedNumberSchema } from '../forms';
 import { toLocalTime, type LocalDate } from '../time';
 import { createStrengthSchema } from './doseForm';
 import { findMedicineByBrand, isDailyMedicine, isSameMedicine } from './medicines';
-import { findCurrentPlan, findNearestPlan, type PlanPeriod } from './periods';
+import { findCurrentPlan, findNearestPlan, listPlanPeriods, type PlanPeriod } from './periods';
 import type { PlanSettings } from './planChanges';
 import { getDoseDate } from './plannedDates';
 
@@ -109,14 +109,29 @@ export function createPrescriptionSchema(): z.ZodObject<{
     });
 }
 
-export function createPlanFormSchema(): z.ZodType<PlanFormOutput, PlanFormValues> {
+/** A correction keeps its period between the adjacent ones, or another would become current. */
+export function createPlanFormSchema(
+  plans: readonly MedicationPlan[] = [],
+  correctedPlanId?: string,
+): z.ZodType<PlanFormOutput, PlanFormValues> {
+  const periods = listPlanPeriods(plans);
+  const index = periods.findIndex(({ plan }) => plan.id === correctedPlanId);
+  const [previous, next] = index < 0 ? [] : [periods[index - 1], periods[index + 1]];
+  const isBeforeNext = (date: LocalDate | null): boolean => !next || !date || date < next.startDate;
+  const lateMessage =
+    'Your next period has started by then. Choose an earlier date, or correct that one first.';
   return createPrescriptionSchema()
     .extend({
-      endDate: medicationPlanSchema.shape.endDate,
+      endDate: medicationPlanSchema.shape.endDate.refine(isBeforeNext, lateMessage),
       startDate: localDateSchema
         .nullable()
         .refine((date) => date !== null, 'Choose the date that your prescriber gave you.')
-        .pipe(localDateSchema),
+        .pipe(localDateSchema)
+        .refine(isBeforeNext, lateMessage)
+        .refine(
+          (date) => !previous || date > previous.startDate,
+          'Your previous period starts on or after this. Choose a later date, or correct that one first.',
+        ),
     })
     .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
       path: ['endDate'],

@@ -1,15 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MedicationPlan, SupplyPack } from '../entities';
 import { getLaterDate, listUpcomingDoses, type DoseSchedule } from '../medication';
+import { getLastUsableDate, isPackSuitable, isPastUseBy } from '../medication/packUse';
 import { addDays, toLocalDate, toTimestamp, type LocalDate } from '../time';
-import {
-  findNewestPack,
-  getLastUsableDate,
-  isPackSuitable,
-  isPastUseBy,
-  isSupplyTracked,
-  type StockItem,
-} from './packs';
+import { findNewestPack, isSupplyTracked, type StockItem } from './packs';
 
 export interface Shortfall {
   /** Date and plan of the first planned dose that no pack covers. */
@@ -52,12 +46,14 @@ export function findShortfall(
   return undefined;
 }
 
-/** Returns the open pack from which a dose of `plan` would come. */
+/** Returns the open pack from which a dose of `plan` would come on `date`. */
 export function findOpenItem(
   stock: readonly StockItem[],
   plan: MedicationPlan,
+  date: LocalDate,
 ): StockItem | undefined {
-  return stock.find(({ pack, status }) => status === 'open' && isPackSuitable(pack, plan));
+  const items = stock.filter(({ pack, status }) => status === 'open' && isPackSuitable(pack, plan));
+  return items.find(({ pack }) => !isPastUseBy(pack, date)) ?? items[0];
 }
 
 /** Returns the open pack's last usable date if that is before the next dose, or before `today`. */
@@ -66,8 +62,7 @@ export function findMissedUseByDate(
   { plan, dueAt }: DoseSchedule,
   today: LocalDate,
 ): LocalDate | null {
-  const pack = findOpenItem(stock, plan)?.pack;
-  return pack && isPastUseBy(pack, getLaterDate(toLocalDate(dueAt), today))
-    ? getLastUsableDate(pack)
-    : null;
+  const date = getLaterDate(toLocalDate(dueAt), today);
+  const pack = findOpenItem(stock, plan, date)?.pack;
+  return pack && isPastUseBy(pack, date) ? getLastUsableDate(pack) : null;
 }

@@ -1,3 +1,4 @@
+export { getLastUsableDate, isPackSuitable, isPastUseBy } from '../medication/packUse';
 export { findMissedUseByDate, findOpenItem, findShortfall, getReorderLeadDays } from './forecast';
 export {
   createPackFormSchema,
@@ -16,10 +17,7 @@ export {
   calculateDoseNumber,
   calculateSpend,
   findNewestPack,
-  getLastUsableDate,
   getStockStartDate,
-  isPackSuitable,
-  isPastUseBy,
   isSupplyTracked,
   listStock,
   PACK_STATUSES,

@@ -1,7 +1,13 @@
-import type { DoseEntry, EntityFields, SupplyPack } from '../entities';
+import {
+  INTERVAL_DAYS_RANGE,
+  type DoseEntry,
+  type EntityFields,
+  type SupplyPack,
+} from '../entities';
 import { getDoseDate, isSameMedicine } from '../medication';
-import type { LocalDate, Timestamp } from '../time';
-import { findNewestPack, isPackSuitable, type StockItem } from './packs';
+import { isPackSuitable } from '../medication/packUse';
+import { countDaysBetween, type LocalDate, type Timestamp } from '../time';
+import { findNewestPack, type StockItem } from './packs';
 
 type PackFields = EntityFields<'supplyPack'>;
 
@@ -22,9 +28,16 @@ export function findTemplatePack(
   return findNewestPack(packs.filter((pack) => isSameMedicine(pack.drugName, drugName)));
 }
 
+/** A pack that stayed open would make `getStockStartDate` reach back further every day. */
+function isEmptyOrDisused({ status, lastUseDate }: StockItem, date: LocalDate): boolean {
+  return (
+    status === 'finished' || countDaysBetween(lastUseDate ?? date, date) > INTERVAL_DAYS_RANGE.max
+  );
+}
+
 /**
  * Opens the spare with `packId` on `openedDate`, or adds a pack like the last one under that id.
- * Empty packs become finished. A use-by date is on the new label, and is not guessed.
+ * Empty and disused packs become finished. A use-by date is on the new label, and is not guessed.
  */
 export function openPack(
   stock: readonly StockItem[],
@@ -42,7 +55,7 @@ export function openPack(
   const template = storedPack ?? findTemplatePack(packs, drugName);
   if (!template || storedPack?.openedDate) return [];
   const closures = stock
-    .filter(({ pack, status }) => status === 'finished' && !pack.isFinished)
+    .filter((item) => !item.pack.isFinished && isEmptyOrDisused(item, openedDate))
     .map(({ pack }): PackWrite => ({
       entity,
       type: 'patch',

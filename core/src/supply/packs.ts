@@ -5,7 +5,7 @@ import {
   type DoseEntry,
   type SupplyPack,
 } from '../entities';
-import { countPackDoses, isSameMedicine } from '../medication';
+import { countPackDoses, getDoseDate, getLaterDate } from '../medication';
 import { addDays, type LocalDate } from '../time';
 
 export const PACK_STATUSES = ['open', 'unopened', 'finished'] as const;
@@ -16,23 +16,8 @@ export interface StockItem {
   pack: SupplyPack;
   status: PackStatus;
   remainingCount: number;
-}
-
-/** Returns the earlier of the use-by and expiry dates. That date is still within the pack's life. */
-export function getLastUsableDate({ useByDate, expiryDate }: SupplyPack): LocalDate | null {
-  return useByDate && expiryDate && expiryDate < useByDate ? expiryDate : (useByDate ?? expiryDate);
-}
-
-export function isPastUseBy(pack: SupplyPack, date: LocalDate): boolean {
-  return (getLastUsableDate(pack) ?? date) < date;
-}
-
-/** A pack of unknown strength suits any. */
-export function isPackSuitable(
-  pack: SupplyPack,
-  { drugName, doseMg }: Pick<DoseEntry, 'drugName' | 'doseMg'>,
-): boolean {
-  return (pack.doseMg ?? doseMg) === doseMg && isSameMedicine(pack.drugName, drugName);
+  /** Date of the latest dose from an open pack, or else of its opening. */
+  lastUseDate?: LocalDate;
 }
 
 function compareByUse(first: StockItem, second: StockItem): number {
@@ -52,7 +37,12 @@ export function listStock(packs: readonly SupplyPack[], doses: readonly DoseEntr
         ? 0
         : Math.max(0, pack.doseCount - countPackDoses(pack, doses));
       if (remainingCount === 0) return { pack, remainingCount, status: 'finished' };
-      return { pack, remainingCount, status: pack.openedDate ? 'open' : 'unopened' };
+      if (!pack.openedDate) return { pack, remainingCount, status: 'unopened' };
+      const lastUseDate = doses
+        .filter(({ packId }) => packId === pack.id)
+        .map(getDoseDate)
+        .reduce(getLaterDate, pack.openedDate);
+      return { pack, remainingCount, status: 'open', lastUseDate };
     })
     .sort(compareByUse);
 }

@@ -130,7 +130,10 @@ export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersio
   const sortedDoses = [...records.doses].sort(
     (first, second) => first.takenAt - second.takenAt || compareByCreation(first, second),
   );
-  const doses = assignPackIds(packs, assignPlannedDates(plans, unlinkBackdatedDoses(plans, sortedDoses)));
+  const doses = assignPackIds(
+    packs,
+    assignPlannedDates(plans, unlinkBackdatedDoses(plans, sortedDoses)),
+  );
   const results = [
     { entity: 'medicationPlan', stored: plans, upgraded: upgradePlans(plans, doses) },
     { entity: 'doseEntry', stored: sortedDoses, upgraded: doses },

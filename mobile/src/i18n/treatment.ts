@@ -11,6 +11,10 @@ export const treatmentText = {
     stopped: 'Treatment stopped',
   },
   formatLastDoseDate: (date: string): string => `Last dose: ${date}`,
+  formatPlannedStop: (isPause: boolean, date: string): string =>
+    `${isPause ? 'Pausing' : 'Finishing'} on ${date}`,
+  cancelStop: 'Cancel this',
+  stopCancelled: 'Your plan carries on',
   formatLastDose: (medicine: string, date: string): string => `Last dose: ${medicine}, ${date}`,
   stop: {
     title: 'Pause or finish',

@@ -1,15 +1,26 @@
 import { expect, it } from 'vitest';
 import {
   calculateSchedule,
+  cancelStop,
   changePlan,
   correctPlan,
+  createCorrectionFormValues,
+  createPlanFormSchema,
   createPlanFormValues,
+  findPlannedStop,
   isStartDateUnconfirmed,
+  listMisnamedPacks,
   listPlanPeriods,
   removePlan,
   stopTreatment,
 } from '..';
-import { applyPlanWrites, createDose, createImportedDose, createPlan } from './fixtures';
+import {
+  applyPlanWrites,
+  createDose,
+  createImportedDose,
+  createPack,
+  createPlan,
+} from './fixtures';
 
 const NOW = Date.parse('2027-03-10T12:00');
 const plan = createPlan();
@@ -106,4 +117,50 @@ it('prefills a first plan from the latest run of imported doses', () => {
     startDate: '2027-03-02',
     doseTime: '07:15',
   });
+});
+
+it('cancels a pause that has not started', () => {
+  const plans = applyStop([plan], '2027-03-20', 'paused');
+  expect(findPlannedStop(plans, '2027-03-19').startDate).toBe('2027-03-20');
+  expect(findPlannedStop(plans, '2027-03-20')).toBeUndefined();
+  expect(applyPlanWrites(plans, cancelStop(plans))).toEqual([plan]);
+});
+
+const inferredPlans = [
+  createPlan({
+    id: 'plan-0',
+    doseMg: 2.5,
+    active: false,
+    endDate: '2027-03-08',
+    splitFromPlanId: 'plan-1',
+  }),
+  createPlan({ startDate: '2027-06-07' }),
+];
+
+it.each([
+  ['2027-05-01', ['Mounjaro 2.5 09:00 03-01 03-08', 'Mounjaro 5 09:00 05-01']],
+  ['2027-03-05', ['Mounjaro 2.5 09:00 03-01 03-04', 'Mounjaro 5 09:00 03-05']],
+])('corrects the start after an inferred break to %s', (startDate, expected) => {
+  const writes = correctPlan(inferredPlans, 'plan-1', { ...plan, startDate });
+  expect(describePeriods(applyPlanWrites(inferredPlans, writes))).toEqual(expected);
+});
+
+it.each([
+  [1, { startDate: '2027-03-01' }, 'startDate'],
+  [0, { startDate: '2027-06-07', endDate: null }, 'startDate'],
+  [0, { endDate: '2027-06-07' }, 'endDate'],
+])('refuses to move period index=%d past its neighbour with %j', (index, values, fieldName) => {
+  const period = listPlanPeriods(inferredPlans)[index];
+  const result = createPlanFormSchema(inferredPlans, period.plan.id).safeParse({
+    ...createCorrectionFormValues(period),
+    ...values,
+  });
+  expect(result.error.issues).toMatchObject([{ path: [fieldName] }]);
+});
+
+it('renames the packs of a corrected name, unless another course has that name', () => {
+  const packs = [createPack(), createPack({ drugName: 'Wegovy' })];
+  expect(listMisnamedPacks([plan], packs, plan, 'Zepbound')).toEqual([packs[0]]);
+  expect(listMisnamedPacks([plan], packs, plan, 'mounjaro')).toEqual([]);
+  expect(listMisnamedPacks(inferredPlans, packs, inferredPlans[1], 'Zepbound')).toEqual([]);
 });

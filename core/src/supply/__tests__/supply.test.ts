@@ -4,13 +4,14 @@ import {
   calculateSpend,
   createPackFormSchema,
   createPackFormValues,
+  findOpenItem,
   findShortfall,
   formatPrice,
   isPastUseBy,
   listStock,
   openPack,
 } from '..';
-import { calculateSchedule } from '../../medication';
+import { calculateSchedule, proposeDoseLinks } from '../../medication';
 import {
   createDose,
   createImportedDose,
@@ -125,6 +126,29 @@ it('opens a spare or adds a pack, and finishes the empty one', () => {
     },
   ]);
   expect(listWrites('pack-1')).toEqual([]);
+});
+
+it.each([
+  ['2027-06-06', ['spare']],
+  ['2027-06-07', ['pack-1', 'spare']],
+])('finishes a pen last used on 8 March only after 90 days: %s', (openedDate, expectedIds) => {
+  const stock = listStock([PACK, createSpare({ doseMg: 7.5 })], createWeeklyDoses(2));
+  const writes = openPack(
+    stock,
+    { packId: 'spare', drugName: 'Mounjaro', doseMg: 7.5, openedDate },
+    5,
+  );
+  expect(writes.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it('prefers an open pen that is in date to an older one that is not', () => {
+  const packs = [
+    { ...PACK, useByDate: '2027-03-07' },
+    createPack({ id: 'pack-2', createdAt: 11, openedDate: '2027-03-08' }),
+  ];
+  const records = { plans: [createPlan()], doses: [], packs };
+  expect(proposeDoseLinks(records, createDose('2027-03-08T09:00')).packId).toBe('pack-2');
+  expect(findOpenItem(listStock(packs, []), createPlan(), '2027-03-08').pack.id).toBe('pack-2');
 });
 
 it('includes the use-by date in the life of the pack', () => {

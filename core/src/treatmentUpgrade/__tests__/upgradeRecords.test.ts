@@ -220,7 +220,10 @@ it('cancels one dose for two skips of one day', () => {
 
 it('keeps the current plan when an imported dose precedes its edited start date', () => {
   const { plans } = applyUpgrade(
-    [createPlan({ active: false }), createPlan({ id: 'plan-2', createdAt: 2, startDate: '2027-04-05' })],
+    [
+      createPlan({ active: false }),
+      createPlan({ id: 'plan-2', createdAt: 2, startDate: '2027-04-05' }),
+    ],
     [
       ...createDoses('2027-03-01', 2, { doseMg: 2.5 }),
       ...createDoses('2027-03-15', 2, { planId: 'plan-2' }),

@@ -32,6 +32,13 @@ export function describeLastDose(dose: DoseEntry, today: LocalDate): string {
   return text.formatLastDose(formatMedicine(dose), formatFullDate(getDoseDate(dose), today));
 }
 
+/** Returns "Treatment paused" or, before its date, "Pausing on 12 March". */
+export function describeStop({ reason, startDate }: TreatmentBreak, today: LocalDate): string {
+  return reason && startDate > today
+    ? text.formatPlannedStop(reason === 'paused', formatDayAndMonth(startDate, today))
+    : text.stopHeadlines[reason ?? 'stopped'];
+}
+
 /** Lists periods and breaks, oldest first. */
 export function describePlanHistory(
   plans: readonly MedicationPlan[],

@@ -15,7 +15,7 @@ import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { treatmentText } from '@/i18n/treatment';
 import { describeSchedule, formatDueTime } from './describeSchedule';
-import { describeLastDose } from './describeTreatment';
+import { describeLastDose, describeStop } from './describeTreatment';
 import {
   checkDoseAction,
   createCheckStartAction,
@@ -56,7 +56,7 @@ export function useNextDoseSummary(): NextDoseSummary {
     };
   const prompts = { ...(hasFutureDose && { note: text.futureDoseNote }), ...startCheck };
   const lastBreak = listTreatmentBreaks(plans).at(-1);
-  const stopHeadline = lastBreak && treatmentText.stopHeadlines[lastBreak.reason ?? 'stopped'];
+  const stopHeadline = lastBreak && describeStop(lastBreak, today);
   const lastIcon = lastDose && medicineFormIcons[getDoseForm(lastDose, plans)];
   if (lastDose && getDoseDate(lastDose) === today && (schedule || lastBreak)) {
     const time = lastDose.hasTime ? toLocalTime(lastDose.takenAt, lastDose.utcOffsetMinutes) : null;
@@ -96,7 +96,8 @@ export function useNextDoseSummary(): NextDoseSummary {
       discreetDetail:
         lastDose && treatmentText.formatLastDoseDate(formatFullDate(getDoseDate(lastDose), today)),
       icon: lastIcon,
-      action: lastBreak.reason === 'paused' ? resumeAction : undefined,
+      action:
+        lastBreak.reason === 'paused' && lastBreak.startDate <= today ? resumeAction : undefined,
     };
   }
   const { title, summary } = medicationText.noPlan;

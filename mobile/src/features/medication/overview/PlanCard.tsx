@@ -1,4 +1,9 @@
-import { formatMedicine, listPlanPeriods } from '@cairnwell/core/medication';
+import {
+  cancelStop,
+  findPlannedStop,
+  formatMedicine,
+  listPlanPeriods,
+} from '@cairnwell/core/medication';
 import type { MedicationPlan } from '@cairnwell/core/entities';
 import { formatDayAndMonth, type LocalDate } from '@cairnwell/core/time';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -12,11 +17,13 @@ import {
   SurfaceCard,
   Typography,
 } from '@/design';
+import { useSaveChanges } from '@/features/common';
 import { NotificationAccessNotice } from '@/features/reminders';
 import { formatInterval, medicationText, medicineFormNames } from '@/i18n/medication';
 import { treatmentText } from '@/i18n/treatment';
-import { describePlanHistory } from '../describeTreatment';
+import { describePlanHistory, describeStop } from '../describeTreatment';
 import { openPlanEditor } from '../medicationActions';
+import { toPlanChanges } from '../planChanges';
 
 const text = medicationText.plan;
 
@@ -28,6 +35,8 @@ interface PlanCardProps {
 }
 
 export function PlanCard({ plan, plans, today, onStop }: PlanCardProps): ReactElement {
+  const saveChanges = useSaveChanges();
+  const plannedStop = findPlannedStop(plans, today);
   const { startDate } = listPlanPeriods(plans).find((period) => period.plan === plan) ?? plan;
   const nextChange = describePlanHistory(plans, today).find(
     (item) => item.startDate > today && item.startDate > startDate,
@@ -52,12 +61,24 @@ export function PlanCard({ plan, plans, today, onStop }: PlanCardProps): ReactEl
           )}
         </Typography>
       </View>
-      {nextChange && (
+      {nextChange && nextChange.startDate !== plannedStop?.startDate && (
         <NoticeBanner
           message={text.formatNextChange(
             nextChange.title,
             formatDayAndMonth(nextChange.startDate, today),
           )}
+        />
+      )}
+      {plannedStop && (
+        <NoticeBanner
+          message={describeStop(plannedStop, today)}
+          action={{
+            label: treatmentText.cancelStop,
+            onPress: () =>
+              saveChanges(toPlanChanges(cancelStop(plans)), {
+                message: treatmentText.stopCancelled,
+              }),
+          }}
         />
       )}
       {plan.remindersOn && <NotificationAccessNotice />}

@@ -8,6 +8,7 @@ import {
   findMedicineByBrand,
   findNearestPlan,
   isMedicineChange,
+  listMisnamedPacks,
   removePlan,
   type PlanFormOutput,
   type PlanFormValues,
@@ -18,6 +19,7 @@ import type { LocalDate, Timestamp } from '@cairnwell/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
+import { patchRecord, useRecords } from '@/data';
 import { requestConfirmation } from '@/design';
 import { useDiscardGuard, useSaveChanges } from '@/features/common';
 import { medicationText } from '@/i18n/medication';
@@ -54,13 +56,14 @@ export function usePlanForm({
   correctedPeriod,
   today,
 }: PlanFormSources): PlanFormState {
+  const packs = useRecords('supplyPack').records;
   const storedPlan = correctedPeriod?.plan ?? findNearestPlan(plans, today);
   const { control, formState, getValues, handleSubmit, setValue } = useForm<
     PlanFormValues,
     unknown,
     PlanFormOutput
   >({
-    resolver: zodResolver(createPlanFormSchema()),
+    resolver: zodResolver(createPlanFormSchema(plans, correctedPeriod?.plan.id)),
     defaultValues: correctedPeriod
       ? createCorrectionFormValues(correctedPeriod)
       : createPlanFormValues(plans, doses, today),
@@ -103,7 +106,13 @@ export function usePlanForm({
     const writes = listWrites(values, now);
     const isReplacingHistory = writes.some(({ type }) => type === 'delete');
     if (isReplacingHistory && !(await requestConfirmation(text.replaceHistory))) return;
-    await saveAndClose(toPlanChanges(writes), { message: text.saved });
+    const misnamedPacks = correctedPeriod
+      ? listMisnamedPacks(plans, packs, correctedPeriod.plan, values.drugName)
+      : [];
+    const packChanges = misnamedPacks.map(({ id }) =>
+      patchRecord('supplyPack', id, { drugName: values.drugName }),
+    );
+    await saveAndClose([...toPlanChanges(writes), ...packChanges], { message: text.saved });
   }
 
   return {

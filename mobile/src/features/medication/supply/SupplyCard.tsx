@@ -34,7 +34,7 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
   const today = useToday();
   const { plan, lastTakenDose } = schedule;
   const { form, remindersOn } = plan;
-  const item = findOpenItem(stock, plan);
+  const item = findOpenItem(stock, plan, today);
   const startNextPack = useStartNextPack(stock, plan);
   const shortfall = findShortfall(stock, schedule, today);
   const reorderDate = shortfall?.reorderDate;

@@ -33,7 +33,7 @@ export function useStartNextPack(
     );
     // The size of a new medicine's pack is unknown.
     if (writes.length === 0) return openPackEditor();
-    const item = findOpenItem(stock, plan);
+    const item = findOpenItem(stock, plan, today);
     const isConfirmed =
       !item ||
       (await requestConfirmation({

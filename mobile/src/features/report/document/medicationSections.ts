@@ -104,9 +104,7 @@ export function createDosesSection(sources: ReportSources, hasNotes: boolean): S
   const { plans, startDate = '', now } = sources;
   const text = reportText.doses;
   const doses = listDosesInRange(sources);
-  const unloggedDoses = listUnloggedDoses(plans, sources.doses, now).filter(
-    ({ date }) => date >= startDate,
-  );
+  const unloggedDoses = listUnloggedDoses(plans, sources.doses, now, startDate);
   const doubleDoseIds = findDoubleDoseIds(plans, sources.doses);
   const rows = [
     ...doses.map((dose) => ({
