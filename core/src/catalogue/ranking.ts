@@ -39,7 +39,7 @@ const descriptorTerms = new Set(
 
 /** A head noun that decides the food whatever precedes it: "summer fruits squash" is a squash. */
 const categoryTerms = extractTerms(`squash cordial juice smoothie milkshake tea crisps soup
-  yoghurt pizza cake biscuit cookie granola cereal jam gravy dressing`);
+  yoghurt pizza cake biscuit cookie granola cereal muesli jam gravy dressing sandwich wrap burger pasty`);
 
 /** Returns the terms that can name a food: not the sugar of "sugar free" or "no sugar", nor a number. */
 export function listContentTerms(terms: readonly string[]): string[] {

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '../entities/constants';
 import { getFoodIndexes, type FoodIndex, type FoodLabel } from './foodIndex';
+import { findImpliedFood } from './impliedFood';
 import { findHeadTerm, listContentTerms, rankFoods } from './ranking';
 import { correctSpelling, joinCompounds, splitCompound } from './spelling';
 import { extractTerms, listTerms, replaceSynonyms, splitTokens, type Token } from './tokens';
@@ -15,6 +16,7 @@ const CORRECTION_COST_PER_LETTER = 0.29;
 const MAX_CORRECTION_COST = 2;
 /** A shorter unknown word is as often another word as a typo: "deal" is not "dal". */
 const MIN_RELIABLE_CORRECTION_LENGTH = 6;
+const MEAT_FREE_TERMS = ['vegetarian', 'vegan', 'quorn'];
 
 function isIndexedPrefix(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => !index.labelsByTerm.atPrefix(term).keys().next().done);
@@ -43,6 +45,10 @@ function resolveQueryTerms(token: Token, indexes: readonly FoodIndex[]): string[
   return correction ? [correction] : listTerms(parts ?? [token]);
 }
 
+function hasEveryTerm(label: FoodLabel, terms: readonly string[]): boolean {
+  return terms.every((term) => label.terms.some((labelTerm) => labelTerm.startsWith(term)));
+}
+
 /**
  * Returns a test of whether a label fairly answers the query `terms`. One that lacks a content term
  * must be a more general name for what was typed ("muffin" for "raspberry muffin"), or share the
@@ -54,9 +60,11 @@ function createRelevanceTest(
 ): (label: FoodLabel) => boolean {
   const contentTerms = listContentTerms(terms);
   const headTerm = findHeadTerm(terms) ?? '';
-  return ({ terms: labelTerms, isName }) => {
-    if (contentTerms.every((term) => labelTerms.some((labelTerm) => labelTerm.startsWith(term))))
-      return true;
+  const isMeatFree = terms.some((term) => MEAT_FREE_TERMS.includes(term));
+  return (label) => {
+    const { terms: labelTerms, isName, food } = label;
+    if (isMeatFree && (food.group === 'meat' || food.group === 'fish')) return false;
+    if (hasEveryTerm(label, contentTerms)) return true;
     const sharedTerms = contentTerms.filter(
       (term) => labelTerms.includes(term) && reliableTerms.includes(term),
     );
@@ -93,8 +101,11 @@ export function searchCatalogue(query: string, options: FoodHistory & { limit: n
     MIN_QUERY_COVERAGE,
     (results[0]?.queryCoverage ?? 0) * MIN_RELATIVE_COVERAGE,
   );
-  return results
+  const foods = results
     .filter((result) => result.queryCoverage >= minCoverage)
     .slice(0, options.limit)
     .map((result) => result.label.food);
+  if (results[0] && hasEveryTerm(results[0].label, listContentTerms(terms))) return foods;
+  const impliedFood = findImpliedFood(terms, indexes);
+  return impliedFood ? [...new Set([impliedFood, ...foods])].slice(0, options.limit) : foods;
 }

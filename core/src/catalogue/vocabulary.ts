@@ -44,6 +44,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   breaded: 'in breadcrumbs, breadcrumbed',
   cereal: 'serial',
   chocolate: 'choc, choco, choccy',
+  cola: 'coke, coca cola',
   'couple of': 'pair of',
   dal: `${SPELLINGS.dal}, doll`,
   dry: 'uncooked',

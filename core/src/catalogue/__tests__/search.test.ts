@@ -37,6 +37,14 @@ describe('searchCatalogue', () => {
     ['a cooking ingredient', 'stock cube', 'Stock cube'],
     ['a dish on toast', 'beans on toast', 'Beans on toast'],
     ['the head noun', 'raspberry muffin', 'Blueberry muffin'],
+    ['a redundant head noun', 'mocha coffee', 'Mocha'],
+    ['a redundant head noun after a brand', 'weetabix cereal', 'Weetabix'],
+    ['a flavour of the same group', 'toffee biscuit', 'Sweet biscuit'],
+    ['a dish of an unlisted vegetable', 'parsnip curry', 'Vegetable curry'],
+    ['a dish of an unlisted fish', 'haddock curry', 'Fish curry'],
+    ['an unlisted fruit flavour', 'plum yoghurt', 'Fruit yoghurt'],
+    ['a flavour after a drink', 'lucozade orange', 'Lucozade'],
+    ['a sugar claim with a brand', 'sugar free coke', 'Diet cola'],
   ])('handles %s', (_, query, expected) => {
     expect(findFirstName(query)).toBe(expected);
   });
@@ -54,6 +62,14 @@ describe('searchCatalogue', () => {
     expect(findFirstName('milk', { usageCounts })).toBe('Oat milk');
     expect(findFirstName('whole milk', { usageCounts })).toBe('Whole milk');
   });
+
+  it.each(['vegan salami', 'veggie gammon', 'vegan tuna'])(
+    'offers no meat or fish for "%s"',
+    (query) => {
+      const foods = searchCatalogue(query, { limit: 20 });
+      expect(foods.filter(({ group }) => group === 'meat' || group === 'fish')).toEqual([]);
+    },
+  );
 
   it('finds custom foods', () => {
     const ownFoods = ['Mum’s granola', '寿司', 'Thé vert'].map((name) =>

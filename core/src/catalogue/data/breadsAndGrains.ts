@@ -18,6 +18,7 @@ export const listBreadsAndGrains = (): FoodRow[] => [
   ['wholemeal-toast', 'Wholemeal toast', '11-982', [255, 11.2, 8.2, 49.2, 2.9], 4, [], { slice: 33, 'thick slice': 42, 'thin slice': 25 }],
   ['brown-toast', 'Brown toast', '11-1136', [266, 10.1, 6.4, 54, 2.6], 3, [], { slice: 33, 'thick slice': 42, 'thin slice': 25 }],
   ['buttered-toast', 'Buttered toast', null, [360, 8, 2.3, 45, 17], 3, [], { slice: 41 }],
+  ['buttered-bread', 'Buttered bread', null, [300, 6.9, 2.1, 39, 13], 3, ['bread butter'], { slice: 42 }],
   ['sandwich-bread-buttered', 'Sandwich bread, buttered', null, [300, 6.9, 2.1, 39, 13], 1, [], { slice: 42 }, 2],
   ['fried-bread', 'Fried bread', '11-1137', [498, 8.1, 2.5, 46.8, 32.2], 1, ['fried slice'], { slice: 45 }],
   ['french-toast', 'French toast', null, [250, 9.5, 1.4, 24, 13], 2, ['eggy bread'], { slice: 70 }, 2],

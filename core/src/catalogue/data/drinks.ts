@@ -89,7 +89,7 @@ export const listDrinks = (): FoodRow[] => [
   ['diet-cola', 'Diet cola', '17-505', [1, 0, 0, 0, 0], 5, ['diet coke', 'coke zero', 'pepsi max', 'diet pepsi', 'sugar free cola'], { can: 330, glass: 250, bottle: 500 }],
   ['lemonade', 'Lemonade', '17-179', [22, 0, 0, 5.8, 0], 3, ['sprite', '7up'], { can: 330, glass: 250, bottle: 500 }],
   ['diet-lemonade', 'Diet lemonade', '17-673', [2, 0, 0, 0.6, 0], 3, ['sprite zero', 'fanta zero', 'diet fizzy drink', 'sugar free lemonade', 'diet irn bru'], { can: 330, glass: 250, bottle: 500 }],
-  ['fizzy-orange', 'Fizzy orange', '17-735', [27, 0, 0, 7.2, 0], 2, ['fanta', 'tango', 'fizzy drink', 'pop', 'fizzy pop', 'orangeade', 'san pellegrino', 'lilt', 'rubicon', 'orangina'], { can: 330, glass: 250, bottle: 500 }],
+  ['fizzy-orange', 'Fizzy orange', '17-735', [27, 0, 0, 7.2, 0], 2, ['fanta', 'tango', 'fizzy drink', 'pop', 'fizzy pop', 'orangeade', 'san pellegrino', 'lilt', 'rubicon', 'orangina', 'soft drink'], { can: 330, glass: 250, bottle: 500 }],
   ['irn-bru', 'Irn-Bru', null, [19, 0, 0, 4.5, 0], 2, ['iron brew'], { can: 330, glass: 250, bottle: 500 }],
   ['dr-pepper', 'Dr Pepper', null, [19, 0, 0, 4.6, 0], 2, ['doctor pepper'], { can: 330, glass: 250, bottle: 500 }],
   ['vimto', 'Vimto, ready to drink', null, [19, 0, 0, 4.6, 0], 2, ['vimto', 'vimto squash'], { glass: 250, can: 330, bottle: 500 }],

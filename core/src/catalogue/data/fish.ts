@@ -68,6 +68,7 @@ export const listFish = (): FoodRow[] => [
   ['mixed-seafood', 'Mixed seafood', '16-454', [87, 15.6, 0, 2.9, 1.5], 1, ['seafood'], { portion: 100 }],
   ['smoked-mackerel-pate', 'Smoked mackerel pâté', null, [310, 13, 0, 1.5, 28], 1, ['mackerel pate', 'salmon pate'], { portion: 40, tablespoon: 25 }],
   ['fish-paste', 'Fish paste', '16-450', [170, 15.3, 2.6, 3.7, 10.5], 1, ['salmon paste'], { portion: 20 }],
+  ['sprats', 'Sprats, fried', '16-219', [415, 24.9, 0, 0, 35], 1, ['sprats'], { portion: 100 }],
   ['langoustines', 'Langoustines', '16-425', [86, 19.7, 0, 0, 0.8], 1, [], { portion: 100 }],
   ['skate', 'Skate', '16-144', [79, 18.9, 0, 0, 0.5], 1, [], { wing: 170 }],
   ['cod-roe', 'Cod roe', '16-301', [189, 12.4, 0.2, 8.9, 11.8], 1, ['roe'], { portion: 100 }],

@@ -44,6 +44,7 @@ export const listHomeDishes = (): FoodRow[] => [
   ['sausage-casserole', 'Sausage casserole', '19-484', [165, 11.9, 1.6, 5.2, 10.9], 3, ['sausage stew', 'sausage and bean casserole'], { portion: 300, bowl: 300, tablespoon: 40, carton: 350 }],
   ['pork-casserole', 'Pork casserole', '19-612', [100, 11, 0.5, 7.5, 2.9], 2, [], { portion: 300, bowl: 300, tablespoon: 40, carton: 350 }],
   ['vegetable-casserole', 'Vegetable casserole', '15-638', [52, 2.1, 2.4, 10.6, 0.4], 2, ['vegetable stew'], { portion: 350, bowl: 350, plate: 400, 'ready meal': 400, tablespoon: 40 }],
+  ['fish-stew', 'Fish stew', null, [75, 9, 1, 4.5, 2.2], 1, ['fish casserole', 'bouillabaisse'], { portion: 350, bowl: 350, tablespoon: 40 }],
   ['bean-casserole', 'Bean casserole', '15-713', [48, 3, 1.8, 8.4, 0.6], 1, ['bean stew', 'lentil stew', 'chickpea stew'], { portion: 350, bowl: 350, plate: 400, 'ready meal': 400, tablespoon: 40 }],
   ['beef-bourguignon', 'Beef bourguignon', '19-471', [140, 13.8, 0.4, 2.5, 6.2], 2, [], { portion: 300, bowl: 300, tablespoon: 40, carton: 350 }],
   ['beef-stroganoff', 'Beef stroganoff', '19-551', [171, 15.3, 0.6, 2.5, 11.2], 2, ['stroganoff'], { portion: 300, bowl: 300, tablespoon: 40, carton: 350 }],

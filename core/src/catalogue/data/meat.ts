@@ -112,5 +112,5 @@ export const listMeat = (): FoodRow[] => [
   ['chicken-parmo', 'Chicken parmo', null, [250, 17, 0.7, 13, 14.5], 1, ['parmo', 'chicken parmigiana', 'chicken parmesan'], { portion: 350 }],
   ['char-siu-pork', 'Char siu pork', null, [220, 24, 0.2, 9, 9.5], 1, ['char siu'], { portion: 150 }],
   ['garlic-sausage', 'Garlic sausage', null, [230, 15, 0.3, 3, 17.5], 1, ['mortadella'], { slice: 12 }, 3],
-  ['meat-paste', 'Meat paste', '19-506', [192, 15.7, 2.2, 2.3, 13.4], 1, ['potted beef', 'beef paste'], { portion: 20 }],
+  ['meat-paste', 'Meat paste', '19-506', [192, 15.7, 2.2, 2.3, 13.4], 1, ['potted beef', 'beef paste', 'chicken paste'], { portion: 20 }],
 ];

@@ -61,7 +61,7 @@ export const listVegetables = (): FoodRow[] => [
   ['cress', 'Cress', '13-297', [13, 1.6, 1.1, 0.4, 0.6], 1, [], { tablespoon: 5 }],
   ['green-salad', 'Green salad', '15-648', [13, 1, 1.1, 1.6, 0.4], 5, ['salad', 'side salad', 'mixed salad', 'salad leaves', 'mixed leaves', 'garden salad'], { portion: 80, bowl: 120, handful: 30, bag: 120 }],
   ['celery', 'Celery', '13-636', [9, 0.5, 1.5, 1.4, 0.1], 3, [], { stick: 40 }],
-  ['red-pepper', 'Red pepper', '13-524', [21, 0.8, 2.2, 4.3, 0.2], 4, ['peppers', 'bell pepper', 'sweet pepper', 'mixed peppers'], { portion: 80, pepper: 150, slice: 10 }],
+  ['red-pepper', 'Red pepper', '13-524', [21, 0.8, 2.2, 4.3, 0.2], 4, ['peppers', 'bell pepper', 'sweet pepper', 'mixed peppers', 'capsicum'], { portion: 80, pepper: 150, slice: 10 }],
   ['green-pepper', 'Green pepper', '13-318', [15, 0.8, 1.6, 2.6, 0.3], 2, [], { portion: 80, pepper: 150, slice: 10 }],
   ['yellow-pepper', 'Yellow pepper', '13-526', [23, 0.8, 2.2, 4.6, 0.2], 2, ['orange pepper'], { portion: 80, pepper: 150, slice: 10 }],
   ['radishes', 'Radishes', '13-656', [12, 0.7, 1.1, 1.4, 0.4], 2, [], { portion: 40, radish: 8 }],
