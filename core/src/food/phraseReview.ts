@@ -23,20 +23,27 @@ export interface PhraseReview {
   /** What `items` becomes when an excluded phrase is included. */
   excludedItems?: MealItem[] | null;
   isExcludedByParser?: boolean;
-  /** True until the user has confirmed or edited an unusual amount. */
-  hasUnusualAmount?: boolean;
+  /** Why the amount is questioned. Absent once the user has confirmed or edited it. */
+  amountWarning?: 'unusual' | 'ambiguous';
 }
 
-function createReview(
-  { text, match, alternatives }: MealPhrase,
-  library: FoodLibrary,
-): PhraseReview {
+function findAmountWarning({
+  match,
+  isAmountAmbiguous,
+}: MealPhrase): PhraseReview['amountWarning'] {
+  if (!match) return undefined;
+  if (isAmountAmbiguous) return 'ambiguous';
+  return isSelectionUnusual(match.food, match.selection) ? 'unusual' : undefined;
+}
+
+function createReview(phrase: MealPhrase, library: FoodLibrary): PhraseReview {
+  const { text, match, alternatives } = phrase;
   const matches = match ? [match, ...alternatives] : alternatives;
   return {
     text,
     items: match && expandSavedMeal(buildMealItem(match.food, match.selection), library),
     candidates: matches.map(({ food, selection }) => buildMealItem(food, selection)),
-    hasUnusualAmount: !!match && isSelectionUnusual(match.food, match.selection),
+    amountWarning: findAmountWarning(phrase),
   };
 }
 
@@ -113,10 +120,9 @@ export function applyPhraseAmount(
 }
 
 export function isPhraseResolved(review: PhraseReview): boolean {
-  const { items, hasUnusualAmount } = review;
+  const { items, amountWarning } = review;
   return (
-    isPhraseExcluded(review) ||
-    (items !== null && items.every(isPortionInRange) && !hasUnusualAmount)
+    isPhraseExcluded(review) || (items !== null && items.every(isPortionInRange) && !amountWarning)
   );
 }
 

@@ -32,6 +32,8 @@ export interface Clause {
   unknownTokens: Token[];
   /** `nameTokens` starts with another food that flavours this one: "leek pie". */
   hasFlavour?: boolean;
+  /** `quantity` may belong to the previous clause. */
+  isAmountAmbiguous?: boolean;
   /** The share of `quantity` that was eaten: 0.5 after "but I only ate half". */
   eatenFraction?: number;
   /** The transcript between the previous clause and this one. */

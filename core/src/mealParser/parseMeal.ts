@@ -50,6 +50,7 @@ export function parseMeal(transcript: string, history: FoodHistory = {}): MealPa
       match,
       alternatives: listAlternatives(clause, indexes, history.usageCounts).map(createMatch),
       issue: match && !isSelectionInRange(match.selection) ? 'quantityOutOfRange' : null,
+      isAmountAmbiguous: clause.isAmountAmbiguous,
     };
   };
   if (clauses.length === 0) {

@@ -42,6 +42,11 @@ function isPostfixList(clauses: readonly Clause[], index: number): boolean {
   return !hasNoun(clause) || fitsPreviousFood || isPostfixList(clauses, index + 1);
 }
 
+/** True for "chicken 150 g rice". "Of", or a unit that fits only one of the foods, settles it. */
+function isUnitShared({ quantity: { isVolume }, food }: Clause, previous: Clause): boolean {
+  return [food, previous.food].every((candidate) => !!candidate?.isDrink === isVolume);
+}
+
 /** In "oats 40 g milk 200 ml" each amount was read with the next food, so each moves back by one. */
 export function shiftPostfixQuantities(originalClauses: readonly Clause[]): Clause[] {
   const clauses = originalClauses.map((clause) => ({ ...clause }));
@@ -49,9 +54,12 @@ export function shiftPostfixQuantities(originalClauses: readonly Clause[]): Clau
   clauses.forEach((clause, index) => {
     const previous = clauses[index - 1];
     if (!previous) return;
-    const isMovable =
-      hasNoun(clause) && isAdjacentAmount(clause) && !isQuantityStated(previous.quantity);
+    const isBetweenFoods = hasNoun(clause) && isAdjacentAmount(clause);
+    const isMovable = isBetweenFoods && !isQuantityStated(previous.quantity);
     isShifting = isMovable && (isShifting || isPostfixList(clauses, index));
+    const isPreviousOpen = isUnquantified(previous) || previous.isAmountAmbiguous;
+    clause.isAmountAmbiguous =
+      isBetweenFoods && !isShifting && isPreviousOpen && isUnitShared(clause, previous);
     if (!isShifting) return;
     [previous.quantity, clause.quantity] = [clause.quantity, {}];
     clause.start = previous.end = clause.nameTokens[0]?.start ?? clause.start;

@@ -14,6 +14,8 @@ export interface MealPhrase {
   alternatives: FoodMatch[];
   /** Set when `match.selection` is outside `PORTION_GRAMS_RANGE` and cannot be saved as it is. */
   issue: 'quantityOutOfRange' | null;
+  /** The amount stands between two foods and may belong to either. */
+  isAmountAmbiguous?: boolean;
 }
 
 /** Every content word of the transcript is in the `text` of one of these phrases. */

@@ -52,8 +52,11 @@ export const speakText = {
     confirmAmount: 'Yes, that’s right',
     noItems: 'Nothing to save yet.',
     formatInclude: (text: string): string => `Include ${text}`,
-    formatUnusualAmount: (portion: string): string =>
-      `That’s an unusual amount. Did you have ${portion}?`,
+    amountWarnings: {
+      unusual: (portion: string): string => `That’s an unusual amount. Did you have ${portion}?`,
+      ambiguous: (portion: string): string =>
+        `Was the ${portion} for this food? If not, change the amounts.`,
+    },
     editFigures: 'Edit figures',
     formatAlternatives: (phrase: string): string => `Suggestions for ${phrase}`,
     formatUnresolved: (count: number): string =>

@@ -169,6 +169,18 @@ describe('mergePhraseReviews', () => {
   ])('reports "%s" as resolved=%s', (transcript, expected) => {
     expect(reviewMeal(transcript).map(isPhraseResolved)).toEqual([expected]);
   });
+
+  it.each([
+    ['chicken 150 grams rice 100 grams broccoli', [true, false, false]],
+    ['chicken 150 grams rice 100 grams', [true, true]],
+    ['150g chicken 100g rice', [true, true]],
+    ['chicken 150g of rice', [true, true]],
+    ['chicken, 150g rice', [true, true]],
+    ['a banana 40g oats', [true, true]],
+    ['toast 200ml milk', [true, true]],
+  ])('questions only a weight that fits both neighbours in "%s"', (transcript, expected) => {
+    expect(reviewMeal(transcript).map(isPhraseResolved)).toEqual(expected);
+  });
 });
 
 describe('saved meals', () => {

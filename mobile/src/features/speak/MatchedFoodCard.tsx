@@ -1,5 +1,9 @@
 import type { MealItem } from '@cairnwell/core/entities';
-import { formatPortionRangeMessage, isPortionInRange } from '@cairnwell/core/food';
+import {
+  formatPortionRangeMessage,
+  isPortionInRange,
+  type PhraseReview,
+} from '@cairnwell/core/food';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,8 +17,8 @@ interface MatchedFoodCardProps {
   item: MealItem;
   /** The words that `item` was matched from. */
   quotedText: string;
-  /** Given while the amount is unusual and unconfirmed. */
-  onConfirmAmount?: () => void;
+  amountWarning: PhraseReview['amountWarning'];
+  onConfirmAmount: () => void;
   onChangePortion: (item: MealItem) => void;
   onChangeFood: () => void;
   onRemove: () => void;
@@ -23,6 +27,7 @@ interface MatchedFoodCardProps {
 export function MatchedFoodCard({
   item,
   quotedText,
+  amountWarning,
   onConfirmAmount,
   onChangePortion,
   onChangeFood,
@@ -39,9 +44,9 @@ export function MatchedFoodCard({
       quotedText={quotedText}
       notice={
         isInRange &&
-        onConfirmAmount && (
+        amountWarning && (
           <NoticeBanner
-            message={text.formatUnusualAmount(item.portionLabel ?? item.name)}
+            message={text.amountWarnings[amountWarning](item.portionLabel ?? item.name)}
             action={{ label: text.confirmAmount, onPress: onConfirmAmount }}
           />
         )

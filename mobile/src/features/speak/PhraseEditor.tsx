@@ -46,7 +46,7 @@ export function PhraseEditor({ review, library, onChange }: PhraseEditorProps): 
       />
     );
   }
-  const confirmedReview = { ...review, hasUnusualAmount: false };
+  const confirmedReview = { ...review, amountWarning: undefined };
   return (
     <>
       {review.items === null && (
@@ -66,7 +66,8 @@ export function PhraseEditor({ review, library, onChange }: PhraseEditorProps): 
           key={index}
           item={item}
           quotedText={quotedText}
-          onConfirmAmount={review.hasUnusualAmount ? () => onChange(confirmedReview) : undefined}
+          amountWarning={review.amountWarning}
+          onConfirmAmount={() => onChange(confirmedReview)}
           onChangePortion={(editedItem) =>
             onChange(replacePhraseItem(confirmedReview, index, [editedItem], library))
           }
