@@ -16,7 +16,14 @@ export {
   type PortionFormValues,
 } from './forms';
 export { listRecentItems, QUICK_ADD_FOOD_REF, summarizeFoodUsage, type FoodUsage } from './history';
-export { createMealEntries, getMealAt, subtractItems, toMealItem, type MealTarget } from './meals';
+export {
+  createMealEntries,
+  getMealAt,
+  listRepeatableEntries,
+  subtractItems,
+  toMealItem,
+  type MealTarget,
+} from './meals';
 export {
   applyPhraseAmount,
   includePhrase,
@@ -43,4 +50,11 @@ export {
 export { listPortionPresets, type PortionPreset } from './portionPresets';
 export { rebuildItems, toSavedMealFood } from './savedMealFood';
 export { findSpokenTarget } from './spokenTarget';
-export { NUTRIENTS, sumKcal, sumNutrient, type Nutrient, type NutrientTotal } from './totals';
+export {
+  isSnackDrink,
+  NUTRIENTS,
+  sumKcal,
+  sumNutrient,
+  type Nutrient,
+  type NutrientTotal,
+} from './totals';

@@ -8,6 +8,7 @@ import {
   type LocalTime,
   type Timestamp,
 } from '../time';
+import { isSnackDrink } from './totals';
 
 /** The time given to entries that are added to an earlier day. */
 const BACKDATED_MEAL_TIMES: Record<Meal, LocalTime> = {
@@ -34,6 +35,17 @@ export function getMealAt(timestamp: Timestamp): Meal {
 export function toMealItem(entry: FoodEntry): MealItem {
   const { id, updatedAt, meal, at, utcOffsetMinutes, viaVoice, createdAt, ...item } = entry;
   return item;
+}
+
+/**
+ * Returns the `previousEntries` of a meal to offer again while `entries` has no food. Snack drinks
+ * are logged one at a time, so they are not repeated and do not withdraw the offer.
+ */
+export function listRepeatableEntries(
+  entries: readonly FoodEntry[],
+  previousEntries: readonly FoodEntry[],
+): FoodEntry[] {
+  return entries.every(isSnackDrink) ? previousEntries.filter((entry) => !isSnackDrink(entry)) : [];
 }
 
 /** Entries share one instant; the store keeps equal instants in the order in which they were added. */

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { MealItem } from '../entities';
+import type { FoodEntry, MealItem } from '../entities';
 
 export const NUTRIENTS = ['proteinG', 'fibreG', 'carbohydrateG', 'fatG'] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
@@ -9,6 +9,11 @@ export interface NutrientTotal {
   grams: number | null;
   /** Some items do not state the nutrient, so `grams` is a lower bound. */
   isPartial: boolean;
+}
+
+/** True for a drink outside the main meals, which is how Water's presets are logged. */
+export function isSnackDrink({ meal, fluidMl }: FoodEntry): boolean {
+  return meal === 'snack' && Boolean(fluidMl);
 }
 
 export function sumKcal(items: readonly MealItem[]): number {

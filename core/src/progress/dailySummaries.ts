@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
-import { sumKcal, sumNutrient } from '../food/totals';
+import { isSnackDrink, sumKcal, sumNutrient } from '../food/totals';
 import { mergeOverlappingWorkouts } from '../movement/overlaps';
 import { getWorkoutDurationSec } from '../movement/workouts';
 import type { LocalDate } from '../time';
@@ -50,13 +50,19 @@ function summarizeDays<Name extends EntityName>(
   };
 }
 
-/** Values are kcal or grams. */
+/**
+ * Values are kcal or grams. In a range of several days, a day with only snack drinks is unlogged:
+ * a tea that was logged for its fluid would otherwise be averaged as a whole day's food.
+ */
 export function summarizeNutrient(
   entries: readonly EntityRecord<'foodEntry'>[],
   range: SummaryRange,
   nutrient: 'kcal' | Parameters<typeof sumNutrient>[1],
 ): DailySummary {
-  return summarizeDays('foodEntry', entries, range, (dayEntries) => {
+  const countedEntries = [...group(entries, (entry) => getRecordDate('foodEntry', entry)).values()]
+    .filter((dayEntries) => range.startDate === range.endDate || !dayEntries.every(isSnackDrink))
+    .flat();
+  return summarizeDays('foodEntry', countedEntries, range, (dayEntries) => {
     if (nutrient === 'kcal') return { value: sumKcal(dayEntries) };
     const { grams, isPartial } = sumNutrient(dayEntries, nutrient);
     return { value: grams, isPartial };

@@ -10,6 +10,7 @@ import {
   getMealAt,
   listPortions,
   listRecentItems,
+  listRepeatableEntries,
   resolveFood,
   restoreSelection,
   stepCount,
@@ -215,3 +216,12 @@ it.each([
     expect(createFoodGoalsFormSchema(storedKcalGoal).safeParse(values).success).toBe(expected);
   },
 );
+
+it('repeats a snack without its drinks, until the meal has food', () => {
+  const tea = createItem(1, { meal: 'snack', fluidMl: 260 });
+  const oatBar = createItem(1, { meal: 'snack' });
+  const breakfastTea = { ...tea, meal: 'breakfast' };
+  expect(listRepeatableEntries([tea], [tea, oatBar, tea])).toEqual([oatBar]);
+  expect(listRepeatableEntries([oatBar], [oatBar])).toEqual([]);
+  expect(listRepeatableEntries([], [breakfastTea])).toEqual([breakfastTea]);
+});

@@ -53,6 +53,18 @@ describe('daily summaries', () => {
     expect(summarizeFluids([createEntry(TODAY, { ml: 750 })], WEEK, 'ml').average).toBe(750);
   });
 
+  it('does not average a day with only snack drinks as a day of food', () => {
+    const tea = { kcal: 18, meal: 'snack', fluidMl: 260 };
+    const entries = [
+      createEntry('2027-03-08', { kcal: 1382, meal: 'dinner' }),
+      createEntry('2027-03-08', tea),
+      createEntry('2027-03-09', { kcal: 800, meal: 'lunch', fluidMl: 1000 }),
+      createEntry(TODAY, tea),
+    ];
+    expect(summarizeNutrient(entries, WEEK, 'kcal').average).toBe(1100);
+    expect(summarizeNutrient(entries, { startDate: TODAY, endDate: TODAY }, 'kcal').total).toBe(18);
+  });
+
   it('marks a lower bound, and never gives zero for an unknown', () => {
     expect(summarizeNutrient(foods, WEEK, 'proteinG')).toMatchObject({
       average: 60,

@@ -1,5 +1,5 @@
 import { getRecordDate, type FoodEntry, type VolumeUnit } from '@cairnwell/core/entities';
-import { sumKcal, sumNutrient } from '@cairnwell/core/food';
+import { isSnackDrink, sumKcal, sumNutrient } from '@cairnwell/core/food';
 import { formatDrinkVolume, formatGrams, formatKcal } from '@cairnwell/core/units';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { partition } from 'es-toolkit/array/partition';
@@ -64,10 +64,7 @@ export const foodLog: TrackerLog = {
   ],
   entities: ['foodEntry'],
   listEntries(getRecords, { volumeUnit }) {
-    const [drinks, foods] = partition(
-      getRecords('foodEntry'),
-      ({ meal, fluidMl }) => meal === 'snack' && Boolean(fluidMl),
-    );
+    const [drinks, foods] = partition(getRecords('foodEntry'), isSnackDrink);
     const meals = groupBy(foods, (entry) => getRecordDate('foodEntry', entry) + entry.meal);
     return [
       ...drinks.map((entry) => createDrinkEntry(entry, volumeUnit)),

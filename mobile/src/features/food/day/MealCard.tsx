@@ -1,5 +1,5 @@
 import type { FoodEntry, Meal } from '@cairnwell/core/entities';
-import { sumKcal, toMealItem, type MealTarget } from '@cairnwell/core/food';
+import { listRepeatableEntries, sumKcal, toMealItem, type MealTarget } from '@cairnwell/core/food';
 import { formatKcal } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -49,6 +49,7 @@ export function MealCard({
   const [isSavingMeal, setIsSavingMeal] = useState(false);
   const { meal, date } = target;
   const hasEntries = entries.length > 0;
+  const repeatableEntries = listRepeatableEntries(entries, previousEntries);
   const total = hasEntries && (
     <Typography variant="caption">{formatKcal(sumKcal(entries))}</Typography>
   );
@@ -79,8 +80,8 @@ export function MealCard({
       />
       {isStacked && total}
       <MealItemRows items={entries} onPress={(entry) => onEditEntry(entry)} />
-      {!hasEntries && previousEntries.length > 0 && (
-        <RepeatMealRow key={date} target={target} previousEntries={previousEntries} />
+      {repeatableEntries.length > 0 && (
+        <RepeatMealRow key={date} target={target} previousEntries={repeatableEntries} />
       )}
       {isSavingMeal && (
         <SavedMealSheet

@@ -15,7 +15,7 @@ interface RepeatMealRowProps {
   previousEntries: readonly FoodEntry[];
 }
 
-/** Saves once per mount, and is mounted only while its meal is empty. */
+/** Saves once per mount, and is mounted only while its meal has no food. */
 export function RepeatMealRow({ target, previousEntries }: RepeatMealRowProps): ReactElement {
   const saveOnce = useSaveChanges({ once: true });
   const library = useFoodLibrary();
