@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, test } from './support';
+import { doubleTap, expect, goOffline, goOnline, resumeApp, test } from './support';
 import { getField, pressButton } from './support/accountSteps';
 import { createFoodEntry, expectServerFoods, getButton, getSearchField } from './support/food';
+import { getDemoBarcode, scanCode } from './support/scanner';
 import { createDrink, expectServerDrinks, expectWaterProgress } from './support/water';
 
 const TAGS = { tag: '@packaged-food' };
@@ -19,9 +20,9 @@ async function createOwnFood(page: Page, name: string, grams: string, kcal: stri
 }
 
 test(
-  'a private recipe is written offline, logged by search and shared later',
+  'a private recipe is written offline, logged by search, shared, and spoken on another phone',
   { tag: ['@packaged-food', '@journey'] },
-  async ({ page, openApp }) => {
+  async ({ page, openApp, openSecondBrowser }) => {
     const account = await openApp({ path: '/food' });
     await goOffline(page);
     await pressButton(page, 'My recipes');
@@ -60,6 +61,15 @@ test(
       await expect(getVisibleText(page, text)).toBeVisible();
     await pressButton(page, 'Back');
     await expect(getButton(page, /^Your shared copy/)).toBeVisible();
+
+    const secondPage = await openSecondBrowser(account);
+    await goOffline(secondPage);
+    await pressButton(secondPage, 'Speak a meal');
+    await pressButton(secondPage, 'Type instead');
+    await getField(secondPage, 'What you had').fill('two servings of zorblat stew');
+    await pressButton(secondPage, 'Find foods');
+    await pressButton(secondPage, /^Save to/);
+    await expect(secondPage.getByRole('group', { name: 'Food' })).toContainText('1,100 kcal');
   },
 );
 
@@ -87,6 +97,30 @@ test('a drink is one entry in Water, Food and the Diary', TAGS, async ({ page, o
   await page.goto('/log');
   await expect(getButton(page, /Tea with milk.*520 ml · 36 kcal/)).toHaveCount(1);
 });
+
+test(
+  'a scanned drink and a preset from the Log tab count towards fluids on both phones',
+  TAGS,
+  async ({ page, openApp, openSecondBrowser }) => {
+    const account = await openApp();
+    await pressButton(page, 'Scan a barcode');
+    await pressButton(page, 'Continue');
+    await scanCode(page, getDemoBarcode('shake'));
+    await pressButton(page, 'Add to lunch');
+    await expectWaterProgress(page, '330 of 2,000 ml');
+    await expectServerFoods(account, [{ kcal: 185, fluidMl: 330 }]);
+
+    const secondPage = await openSecondBrowser(account);
+    await expectWaterProgress(secondPage, '330 of 2,000 ml');
+    await secondPage.goto('/log');
+    await pressButton(secondPage, 'Log drink');
+    await doubleTap(getButton(secondPage, 'Add Tea, 260 ml'));
+    await expect(getButton(secondPage, /Tea with milk.*260 ml · 18 kcal/)).toHaveCount(1);
+    await expect.poll(() => account.listRecords('foodEntry')).toHaveLength(2);
+    await resumeApp(page);
+    await expectWaterProgress(page, '590 of 2,000 ml');
+  },
+);
 
 test(
   'saved meals follow a corrected food, halve, and toggle separately',

@@ -1,5 +1,11 @@
 import type { EntityFields, FoodEntry, WaterEntry } from '../entities';
-import { createEntryTime, toTimestamp, type EntryTime, type LocalDate } from '../time';
+import {
+  createEntryTime,
+  toTimestamp,
+  type EntryTime,
+  type LocalDate,
+  type Timestamp,
+} from '../time';
 
 /** The amount that one tap logs, in either volume unit and on every surface. */
 export const QUICK_DRINK_ML = 250;
@@ -23,6 +29,14 @@ export function createDrinkFields(
 /** Returns the default time of a drink that is added to an earlier `date`: local noon. */
 export function createBackdatedDrinkTime(date: LocalDate): EntryTime {
   return createEntryTime(toTimestamp(date, '12:00'));
+}
+
+/** Returns the time of a drink that one tap logs: `now`, unless `earlierDate` is on screen. */
+export function createQuickDrinkTime(
+  earlierDate: LocalDate | undefined,
+  now: Timestamp,
+): EntryTime {
+  return earlierDate ? createBackdatedDrinkTime(earlierDate) : createEntryTime(now);
 }
 
 /** One contribution to a day's fluids. */

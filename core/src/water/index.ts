@@ -1,6 +1,7 @@
 export {
   createBackdatedDrinkTime,
   createDrinkFields,
+  createQuickDrinkTime,
   DRINK_SIZES,
   findLastAddedDrink,
   listDrinks,

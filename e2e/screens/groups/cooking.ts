@@ -17,5 +17,6 @@ export const COOKING_GROUPS: readonly ScreenGroup[] = [
     { name: 'own-recipe-errors', steps: [fillField('Servings', ''), 'Save recipe'], expectedText: 'Give it a title.' },
     { name: 'water-presets', path: '/water', steps: [/^Add Tea/], expectedText: 'Tea with milk' },
     { name: 'water-own-drink', steps: ['Your own drink'] },
+    { name: 'drink-form-presets', path: '/water/entry', expectedText: 'Squash' },
   ] },
 ];

@@ -1,5 +1,5 @@
 import type { WaterEntry } from '@cairnwell/core/entities';
-import type { EntryTime, LocalDate } from '@cairnwell/core/time';
+import { createEntryTime, type EntryTime, type LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
 import {
   createBackdatedDrinkTime,
@@ -26,6 +26,7 @@ import { commonText } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { createWaterRecord } from './createWaterRecord';
 import { formatAddedMessage } from './formatting';
+import { DrinkPresetsCard } from './presets/DrinkPresetsCard';
 import { formatVolumeInput, getVolumeInputProps } from './volumeInput';
 
 interface DrinkFormProps {
@@ -47,7 +48,7 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
   const { volumeUnit } = useProfile();
   // The stored or chosen size, which its text in fl oz would round.
   const [exactMl, setExactMl] = useState(entry?.ml);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, trigger, formState } = useForm({
     resolver: zodResolver(createDrinkFormSchema(volumeUnit, Date.now, exactMl)),
     defaultValues: {
       amount: entry ? formatVolumeInput(entry.ml, volumeUnit) : '',
@@ -78,6 +79,11 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
     });
   }
 
+  async function resolveEntryTime(): Promise<EntryTime | undefined> {
+    if (!(await trigger('entryTime'))) return undefined;
+    return getValues('entryTime') ?? createEntryTime(Date.now());
+  }
+
   function removeDrink({ id, ml }: WaterEntry): Promise<boolean> {
     return saveAndClose([deleteRecord('waterEntry', id)], {
       message: waterText.formatRemoved(formatDrinkVolume(ml, volumeUnit)),
@@ -90,6 +96,7 @@ export function DrinkForm({ entry, earlierDate, today }: DrinkFormProps): ReactE
       footer={<ActionButton label={commonText.save} onPress={submitForm} />}
     >
       {!entry && <EntryDayNotice control={control} name="entryTime" />}
+      {!entry && <DrinkPresetsCard resolveEntryTime={resolveEntryTime} onLogged={closeForm} />}
       <SurfaceCard>
         <FormTextField
           control={control}

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
+import { createQuickDrinkTime } from '@cairnwell/core/water';
 import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
@@ -52,7 +53,9 @@ function WaterDay({ today }: { today: LocalDate }): ReactElement {
       ) : (
         <>
           <DayTotalCard drinks={records} date={date} />
-          <DrinkPresetsCard earlierDate={earlierDate} />
+          <DrinkPresetsCard
+            resolveEntryTime={() => createQuickDrinkTime(earlierDate, Date.now())}
+          />
           <WaterWeekCard selectedDate={date} today={today} />
           <DrinkList drinks={records} date={date} />
         </>

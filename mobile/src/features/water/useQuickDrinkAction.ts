@@ -1,6 +1,6 @@
-import { createEntryTime, type LocalDate } from '@cairnwell/core/time';
+import type { LocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
-import { createBackdatedDrinkTime, createDrinkFields, QUICK_DRINK_ML } from '@cairnwell/core/water';
+import { createDrinkFields, createQuickDrinkTime, QUICK_DRINK_ML } from '@cairnwell/core/water';
 import { useProfile } from '@/data';
 import type { LabelledAction } from '@/design';
 import { useSaveChanges } from '@/features/common';
@@ -14,9 +14,7 @@ export function useQuickDrinkAction(earlierDate?: LocalDate): LabelledAction {
   const saveChanges = useSaveChanges();
 
   function addDrink(): Promise<boolean> {
-    const entryTime = earlierDate
-      ? createBackdatedDrinkTime(earlierDate)
-      : createEntryTime(Date.now());
+    const entryTime = createQuickDrinkTime(earlierDate, Date.now());
     const fields = createDrinkFields(QUICK_DRINK_ML, entryTime);
     return saveChanges([createWaterRecord(fields)], {
       message: formatAddedMessage(fields, volumeUnit),

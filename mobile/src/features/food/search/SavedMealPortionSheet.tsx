@@ -38,7 +38,6 @@ export function SavedMealPortionSheet({
     >
       <OptionGroup
         label={foodText.portion.amount}
-        appearance="segments"
         options={FRACTION_OPTIONS}
         value={fraction}
         onChange={setFraction}

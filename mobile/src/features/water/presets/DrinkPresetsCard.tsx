@@ -1,4 +1,3 @@
-import type { LocalDate } from '@cairnwell/core/time';
 import { buildBuiltInPreset, BUILT_IN_DRINKS, type BuiltInDrink } from '@cairnwell/core/water';
 import type { LucideIcon } from 'lucide-react-native';
 import Citrus from 'lucide-react-native/icons/citrus';
@@ -11,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spaces, SurfaceCard } from '@/design';
 import { waterText } from '@/i18n/water';
-import { DrinkPresetButton } from './DrinkPresetButton';
+import { DrinkPresetButton, type PresetLoggingProps } from './DrinkPresetButton';
 import { DrinkPresetSheet } from './DrinkPresetSheet';
 import { DrinkTile } from './DrinkTile';
 import { useOwnPresets } from './useOwnPresets';
@@ -22,11 +21,7 @@ const BUILT_IN_ICONS: Record<BuiltInDrink, LucideIcon> = {
   squash: Citrus,
 };
 
-export function DrinkPresetsCard({
-  earlierDate,
-}: {
-  earlierDate: LocalDate | undefined;
-}): ReactElement {
+export function DrinkPresetsCard(loggingProps: PresetLoggingProps): ReactElement {
   const text = waterText.presets;
   const ownPresets = useOwnPresets();
   const [isCreating, setIsCreating] = useState(false);
@@ -37,7 +32,7 @@ export function DrinkPresetsCard({
           key={drink}
           preset={buildBuiltInPreset(drink, text.names[drink])}
           icon={BUILT_IN_ICONS[drink]}
-          earlierDate={earlierDate}
+          {...loggingProps}
         />
       ))}
       {ownPresets.map((preset) => (
@@ -45,7 +40,7 @@ export function DrinkPresetsCard({
           key={preset.id}
           preset={preset}
           icon={preset.item ? CupSoda : GlassWater}
-          earlierDate={earlierDate}
+          {...loggingProps}
         />
       ))}
       <DrinkTile
