@@ -72,8 +72,10 @@ export {
   readRecord,
   readRecords,
   selectDeviceValue,
+  selectHasDraft,
   selectProfile,
   subscribeToRecords,
+  type DraftName,
 } from './store/queries';
 export {
   createRecord,

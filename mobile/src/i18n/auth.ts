@@ -89,6 +89,8 @@ export const authText = {
       'Your records stay in your account, and are removed from this phone until you sign in again.',
     workoutTitle: 'Your workout isn’t saved',
     workoutMessage: 'The workout you’re recording will be lost unless you finish it first.',
+    draftTitle: 'You have an unsaved draft',
+    draftMessage: 'Signing out erases any drafts, such as an unfinished meal or recipe.',
     unsyncedTitle: 'Some changes haven’t synced',
     formatUnsyncedMessage: (changeCount: number): string =>
       `${formatCount(changeCount, 'change is', 'changes are')} only on this phone, and will be lost if you sign out now.`,

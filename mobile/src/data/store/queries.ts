@@ -184,3 +184,10 @@ export function selectProfile(state: StoreState): Profile {
 export function selectDeviceValue<Value>(state: StoreState, name: string): Value | undefined {
   return getValue<Value>(state.documents, DEVICE_VALUE_PREFIX + name);
 }
+
+/** Names a device value that holds unsaved input. */
+export type DraftName = `${string}Draft` | `${string}Draft.${string}`;
+
+export function selectHasDraft(state: StoreState): boolean {
+  return listKeys(state, DEVICE_VALUE_PREFIX).some((key) => /Draft(\.|$)/.test(key));
+}

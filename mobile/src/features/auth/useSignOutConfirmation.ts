@@ -1,4 +1,4 @@
-import { useSession } from '@/data';
+import { selectHasDraft, useSession } from '@/data';
 import { requestConfirmation } from '@/design';
 import { hasUnsavedWorkout } from '@/features/movement';
 import { authText } from '@/i18n/auth';
@@ -11,17 +11,19 @@ type ConfirmSignOut = (
   prompt?: { title: string; message: string },
 ) => Promise<boolean>;
 
-/** Shows `prompt`, or a warning when `unsyncedCount` writes or an unsaved workout would be lost. */
+/** Shows `prompt`, or a warning when `unsyncedCount` writes, a workout or a draft would be lost. */
 export function useSignOutConfirmation(): ConfirmSignOut {
   const services = useServices();
   const session = useSession();
   const store = session.status === 'active' ? session.store : undefined;
   return (unsyncedCount, { title, message } = text) => {
+    const hasDraft = store !== undefined && selectHasDraft(store.state.getState());
     const warnings = [
-      hasUnsavedWorkout(services, store) && text.workoutMessage,
-      unsyncedCount > 0 && text.formatUnsyncedMessage(unsyncedCount),
-    ].filter(Boolean);
-    if (warnings.length === 0)
+      unsyncedCount > 0 && { title: text.unsyncedTitle, message: text.formatUnsyncedMessage(unsyncedCount) },
+      hasUnsavedWorkout(services, store) && { title: text.workoutTitle, message: text.workoutMessage },
+      hasDraft && { title: text.draftTitle, message: text.draftMessage },
+    ].filter((warning) => warning !== false);
+    if (!warnings[0])
       return requestConfirmation({
         title,
         message,
@@ -29,8 +31,8 @@ export function useSignOutConfirmation(): ConfirmSignOut {
         cancelLabel: text.cancel,
       });
     return requestConfirmation({
-      title: unsyncedCount > 0 ? text.unsyncedTitle : text.workoutTitle,
-      message: warnings.join(' '),
+      title: warnings[0].title,
+      message: warnings.map((warning) => warning.message).join(' '),
       confirmLabel: text.confirmUnsynced,
       cancelLabel: text.cancel,
       isDestructive: true,

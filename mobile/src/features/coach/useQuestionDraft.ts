@@ -46,16 +46,17 @@ async function postQuestion(
 export function useQuestionDraft({ exchanges, addExchange }: Conversation): QuestionDraft {
   const session = useActiveSession();
   const { system } = useServices();
-  const [restoredDraft, { storeDraft }] = useDraftStorage<StoredDraft>('coachDraft');
+  const [restoredDraft, { storeDraft, deleteDraft }] = useDraftStorage<StoredDraft>('coachDraft');
   const [text, setText] = useState(restoredDraft?.text ?? '');
   const [unconfirmedQuestion, setUnconfirmedQuestion] = useState(
     restoredDraft?.unconfirmedQuestion ?? null,
   );
   const hasMounted = useRef(false);
   useEffect(() => {
-    if (hasMounted.current) storeDraft({ text, unconfirmedQuestion });
-    hasMounted.current = true;
-  }, [storeDraft, text, unconfirmedQuestion]);
+    if (!hasMounted.current) hasMounted.current = true;
+    else if (text || unconfirmedQuestion) storeDraft({ text, unconfirmedQuestion });
+    else void deleteDraft();
+  }, [storeDraft, deleteDraft, text, unconfirmedQuestion]);
 
   const { submitRequest, isPending, error } = useOnlineSubmit(async (questionText: string) => {
     // A retry repeats the id, so a question whose response was lost is not posted twice.

@@ -2,6 +2,7 @@ import type { MealItem } from '@cairnwell/core/entities';
 import type { MealTarget } from '@cairnwell/core/food';
 import { toLocalDate } from '@cairnwell/core/time';
 import { useState } from 'react';
+import type { DraftName } from '@/data';
 import { useDiscardGuard, useDraftStorage, useSaveChanges } from '@/features/common';
 import { logMealItems } from './logMealItems';
 import { useMealTarget } from './useMealTarget';
@@ -38,7 +39,7 @@ function resolveTargetDate({ meal, date }: MealTarget): Required<MealTarget> {
  * unless the user has chosen a target.
  */
 export function useMealForm<Input>(
-  draftName: string,
+  draftName: DraftName,
   findTarget?: (input: Input) => Partial<MealTarget>,
 ): MealForm<Input> {
   const [restoredDraft, storage] = useDraftStorage<MealDraft<Input>>(draftName);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { DraftName } from '@/data';
 import { useDraftStorage, type DraftStorage } from '@/features/common';
 import { useServices } from '@/services';
 
@@ -16,7 +17,7 @@ interface InitialDraft<Values> extends FormDraft<Values> {
 
 /** Reads the stored draft once. Without one, it returns `defaultValues` and `postId` or a new id. */
 export function useInitialDraft<Values>(
-  name: string,
+  name: DraftName,
   defaultValues: Values,
   postId?: string,
 ): InitialDraft<Values> {
