@@ -85,9 +85,9 @@ export function createAuthenticator({ database, getNow }: AppDependencies): Auth
     const tokenHash = hashToken(token);
     const [row] = await sessionQuery.execute({ tokenHash });
     const now = getNow();
-    if (!row || row.expiresAt <= now) throw createUnauthorizedError();
+    if (!row) throw createUnauthorizedError();
     if (!row.user || row.user.deletedAt !== null) throw createAccountDeletedError();
-    if (row.isRevoked) throw createUnauthorizedError();
+    if (row.isRevoked || row.expiresAt <= now) throw createUnauthorizedError();
 
     const expiresAt = now + SESSION_LIFETIME_MS;
     if (expiresAt - row.expiresAt >= SESSION_RENEWAL_INTERVAL_MS) {

@@ -110,10 +110,19 @@ describe('sessions', () => {
     expect(statuses).toEqual([200, 200, 401]);
   });
 
+  it('tells a device whose token has expired that the account was deleted', async () => {
+    const user = await createPendingUser();
+    clock.now += 400 * DAY_MS;
+    await deleteExpiredRows(server.database, clock.now);
+    expect((await requestChanges(user)).errorCode).toBe('unauthorized');
+    await server.createClient((await submitLogin(user.email)).body.token)('DELETE', '/account');
+    expect((await requestChanges(user)).errorCode).toBe('account_deleted');
+  });
+
   it('deletes expired rows and keeps current ones', async () => {
     await server.startRegistration();
     await createActiveUser();
-    clock.now += 181 * DAY_MS;
+    clock.now += 3831 * DAY_MS;
     const { email } = await server.startRegistration();
     const user = await createActiveUser();
     await deleteExpiredRows(server.database, clock.now);
