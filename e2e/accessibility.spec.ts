@@ -23,16 +23,11 @@ const COLOR_RULES: axe.RunOptions = { runOnly: ['color-contrast', 'link-in-text-
 async function auditScreen(page: Page, name: string, options: axe.RunOptions) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const violations = await page.evaluate(async (runOptions) => {
-    // react-native-web removes the role of a sheet that a dialog covers, but not its `aria-modal`.
-    const exclude = 'body:has([role=dialog]) [aria-modal]:not([role])';
-    const results = await window.axe?.run(
-      { exclude },
-      {
-        ...runOptions,
-        resultTypes: ['violations'],
-        preload: false,
-      },
-    );
+    const results = await window.axe?.run({
+      ...runOptions,
+      resultTypes: ['violations'],
+      preload: false,
+    });
     return results?.violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
     );

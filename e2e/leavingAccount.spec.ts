@@ -51,10 +51,14 @@ test(
   },
 );
 
-test('signing out with a draft warns first', { tag: '@record-safety' }, async ({ page, openApp }) => {
-  await openApp({ path: '/roadmap/suggest' });
-  await page.getByRole('textbox').first().fill('A shopping list');
-  await page.evaluate(() => window.cairnwellRouter.navigate('/profile'));
-  await pressButton(page, 'Sign out');
-  await expect(page.getByRole('dialog')).toContainText('You have an unsaved draft');
-});
+test(
+  'signing out with a draft warns first',
+  { tag: '@record-safety' },
+  async ({ page, openApp }) => {
+    await openApp({ path: '/roadmap/suggest' });
+    await page.getByRole('textbox').first().fill('A shopping list');
+    await page.evaluate(() => window.cairnwellRouter.navigate('/profile'));
+    await pressButton(page, 'Sign out');
+    await expect(page.getByRole('dialog')).toContainText('You have an unsaved draft');
+  },
+);

@@ -31,6 +31,9 @@ export const RECORD_SAFETY_GROUPS: readonly ScreenGroup[] = [
     { name: 'medication-future-dose', path: '/medication' },
     { name: 'future-entry-sheet', steps: [/Dated in the future/] },
   ] },
+  { name: 'stacked-overlays', account: { dayCount: 30 }, states: [
+    { name: 'confirmation-over-sheet', path: '/medication/reviews', steps: [/^Add (a )?question/, (page) => page.getByRole('textbox').fill('Blood tests?'), 'Close'], expectedText: 'Discard your changes?' },
+  ] },
   { name: 'leaving-account', account: {}, states: [
     { name: 'sign-out-during-workout', path: '/movement/record', steps: ['Start walk', 'Pause', (page) => page.evaluate(() => window.cairnwellRouter.navigate('/profile')), 'Sign out'], expectedText: 'Your workout isn’t saved' },
     { name: 'switch-account', steps: ['Stay signed in', (page) => page.goto('/'), revokeSession, resumeApp, 'Sign in again to sync', 'Use a different account', (page) => signInWithProvider(page, 'Apple', createEmailAddress())], expectedText: 'This is a different account' },

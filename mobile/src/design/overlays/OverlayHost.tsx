@@ -10,6 +10,7 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ConcealableView, IsConcealedContext } from '../components/ConcealableView';
 import { DoubleTapBoundary } from '../taps/DoubleTapBoundary';
+import { useIsCovered } from './useIsCovered';
 
 interface OverlayHostProps {
   label: string;
@@ -47,6 +48,7 @@ export function OverlayHost({
   const [wasPresented, setWasPresented] = useState(false);
   const isPresented = !isHidden && (wasPresented || !isConcealed);
   if (isPresented !== wasPresented) setWasPresented(isPresented);
+  const isCovered = useIsCovered(isPresented);
 
   // A `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
   useLayoutEffect(() => {
@@ -68,6 +70,7 @@ export function OverlayHost({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-hidden={isCovered}
       aria-label={isConcealed ? undefined : label}
       onRequestClose={onRequestClose}
     >

@@ -19,8 +19,14 @@ export function useSignOutConfirmation(): ConfirmSignOut {
   return (unsyncedCount, { title, message } = text) => {
     const hasDraft = store !== undefined && selectHasDraft(store.state.getState());
     const warnings = [
-      unsyncedCount > 0 && { title: text.unsyncedTitle, message: text.formatUnsyncedMessage(unsyncedCount) },
-      hasUnsavedWorkout(services, store) && { title: text.workoutTitle, message: text.workoutMessage },
+      unsyncedCount > 0 && {
+        title: text.unsyncedTitle,
+        message: text.formatUnsyncedMessage(unsyncedCount),
+      },
+      hasUnsavedWorkout(services, store) && {
+        title: text.workoutTitle,
+        message: text.workoutMessage,
+      },
       hasDraft && { title: text.draftTitle, message: text.draftMessage },
     ].filter((warning) => warning !== false);
     if (!warnings[0])

@@ -9,7 +9,9 @@ const EXPIRED_SESSION_RETENTION_MS = 3650 * DAY_MS;
 
 /** An expired challenge can be resent for one day. */
 export async function deleteExpiredRows(executor: QueryExecutor, now: Timestamp): Promise<void> {
-  await executor.delete(sessions).where(lte(sessions.expiresAt, now - EXPIRED_SESSION_RETENTION_MS));
+  await executor
+    .delete(sessions)
+    .where(lte(sessions.expiresAt, now - EXPIRED_SESSION_RETENTION_MS));
   await executor.delete(challenges).where(lte(challenges.expiresAt, now - DAY_MS));
   await executor.delete(codeDeliveries).where(lte(codeDeliveries.sentAt, now - DAY_MS));
   await executor.delete(usedNonces).where(lte(usedNonces.expiresAt, now));
