@@ -86,6 +86,24 @@ test.describe('reminder actions', { tag: '@other-medicines' }, () => {
     },
   );
 
+  test('a delivered reminder stops naming a medicine once that is logged', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ ...ACCOUNT, now, profile: { showMedicineInReminders: true } });
+    await expect
+      .poll(() => listBodies(page, 'pending', MEDICINE_ID))
+      .toEqual(['On your list: Metformin 500 mg · Ramipril 5 mg.']);
+    await page.evaluate(
+      (id) => window.cairnwellPreview.notifications.fireNotification(id),
+      MEDICINE_ID,
+    );
+    await page.getByRole('checkbox', { name: /Metformin.* at 08:00/ }).click();
+    await expect
+      .poll(() => listBodies(page, 'delivered'))
+      .toEqual(['On your list: Ramipril 5 mg.']);
+  });
+
   test('Taken that launches the app logs the GLP-1 dose, with Undo', async ({ page, openApp }) => {
     const account = await openApp({ ...ACCOUNT, now: '2027-03-08T09:05' });
     await expect.poll(() => listReminders(page)).toHaveLength(64);

@@ -45,12 +45,12 @@ export function createFakeNotifications(
     return state.getState().pending.filter((notification) => notification.id !== id);
   }
 
-  function removeDelivered(isMatch: (notification: NotificationContent) => boolean): void {
-    state.setState(({ delivered }) => ({ delivered: delivered.filter((item) => !isMatch(item)) }));
+  function removeDelivered(id: string): void {
+    state.setState(({ delivered }) => ({ delivered: delivered.filter((item) => item.id !== id) }));
   }
 
   function addDelivered(notification: NotificationContent): void {
-    removeDelivered(({ id }) => id === notification.id);
+    removeDelivered(notification.id);
     state.setState(({ delivered }) => ({ delivered: [notification, ...delivered] }));
   }
 
@@ -61,7 +61,7 @@ export function createFakeNotifications(
 
   /** As on Android, a background action reaches the subscribers as well as the handler. */
   async function sendResponse(response: ReminderResponse): Promise<void> {
-    if (response.action === 'open') removeDelivered(({ id }) => id === response.id);
+    if (response.action === 'open') removeDelivered(response.id);
     notifyListeners(response);
     if (!response.isForeground) await handleBackgroundResponse?.(response);
   }
@@ -103,7 +103,9 @@ export function createFakeNotifications(
     },
     cancelNotification: async (id) => void state.setState({ pending: listOtherNotifications(id) }),
     presentNotification: async (notification) => addDelivered(notification),
-    dismissDelivered: async (isMatch) => removeDelivered(isMatch),
+    listDelivered: async () => [...state.getState().delivered],
+    updateDelivered: async (notification) => addDelivered(notification),
+    dismissDelivered: async (id) => removeDelivered(id),
     clearNotifications: async () =>
       void state.setState({ pending: [], delivered: [], launchResponse: null }),
     subscribeToResponses(listener) {

@@ -97,6 +97,15 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
 }));
+jest.mock('expo-camera', () => ({
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+  },
+}));
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  supportedAuthenticationTypesAsync: async () => [],
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: mockRandomUUID,

@@ -4,7 +4,7 @@ import type { ReminderSources, Snooze } from './reminder';
 import { getDoseReminderId, getFollowUpId, type DoseReference } from './reminderId';
 
 export const SNOOZE_MINUTES = 15;
-export const REPEAT_MINUTE_OPTIONS = [15, 30, 60, 120] as const;
+export const REPEAT_MINUTE_OPTIONS = [15, 30, 60] as const;
 export const DEFAULT_REPEAT_MINUTES = 30;
 const FOLLOW_UP_DAY_COUNT = 7;
 

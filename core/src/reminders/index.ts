@@ -19,6 +19,7 @@ export {
   findReminderTopic,
   getDoseReminderId,
   getFollowUpId,
+  isAwaitingDelivery,
   parseDoseNotificationId,
   type DoseNotification,
   type ReminderTopic,

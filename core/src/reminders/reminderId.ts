@@ -1,10 +1,11 @@
 import { REMINDER_KINDS } from '../entities/constants';
-import type { Timestamp } from '../time';
+import { HOUR_MS, type Timestamp } from '../time';
 
 /** `dose` is the GLP-1 plan's, and `medicine` covers the other medicines due at one instant. */
 const DOSE_TOPICS = ['dose', 'medicine'] as const;
 const REMINDER_TOPICS = [...DOSE_TOPICS, 'reorder', 'appointment', ...REMINDER_KINDS] as const;
 export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
+const MAX_DELIVERY_DELAY_MS = 3 * HOUR_MS;
 
 export interface DoseReference {
   topic: (typeof DOSE_TOPICS)[number];
@@ -46,4 +47,10 @@ export function parseDoseNotificationId(id: string): DoseNotification | undefine
 /** An identifier is its topic, a hyphen and its trigger. */
 export function findReminderTopic(reminderId: string): ReminderTopic | undefined {
   return REMINDER_TOPICS.find((topic) => reminderId.startsWith(`${topic}-`));
+}
+
+/** True when the dated trigger in `reminderId` has passed, and an inexact alarm may still fire. */
+export function isAwaitingDelivery(reminderId: string, now: Timestamp): boolean {
+  const delayMs = now - Number(reminderId.split('-').at(-1));
+  return delayMs >= 0 && delayMs <= MAX_DELIVERY_DELAY_MS;
 }

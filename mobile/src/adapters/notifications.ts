@@ -1,6 +1,5 @@
 import type { ReminderTrigger } from '@cairnwell/core/reminders';
 import {
-  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
@@ -9,7 +8,6 @@ import {
   dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getExactAlarmPermissionsAsync,
-  getLastNotificationResponse,
   getPermissionsAsync,
   getPresentedNotificationsAsync,
   requestExactAlarmPermissionsAsync,
@@ -37,12 +35,15 @@ const CHANNEL_ID = 'reminders';
 /** Idempotent. Returns the Android channel with the importance that the user has given it. */
 async function configureDelivery(): Promise<NotificationChannel | null> {
   setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const isAlerting = request.content.data?.isUpdate !== true;
+      return {
+        shouldShowBanner: isAlerting,
+        shouldShowList: true,
+        shouldPlaySound: isAlerting,
+        shouldSetBadge: false,
+      };
+    },
   });
   if (Platform.OS !== 'android') return null;
   return setNotificationChannelAsync(CHANNEL_ID, {
@@ -94,6 +95,15 @@ function toContentInput({
     sound: true,
     ...(hasActions && { categoryIdentifier: ACTION_CATEGORY_ID }),
   };
+}
+
+/** Replaces a delivered notification that has the same `identifier`. */
+async function presentContent(
+  identifier: string,
+  content: NotificationContentInput,
+): Promise<void> {
+  const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+  await scheduleNotificationAsync({ identifier, content, trigger });
 }
 
 /** Call it while the entry module is evaluated: a headless launch looks the task up right after. */
@@ -162,20 +172,19 @@ export function createNotificationService(): NotificationService {
       ]);
       confirmedIds.add(notification.id);
     },
-    async presentNotification(notification) {
-      await scheduleNotificationAsync({
-        identifier: notification.id,
-        content: toContentInput(notification),
-        trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
-      });
-    },
+    presentNotification: (notification) =>
+      presentContent(notification.id, toContentInput(notification)),
     cancelNotification: (id) => cancelScheduledNotificationAsync(id),
-    async dismissDelivered(isMatch) {
-      const delivered = (await getPresentedNotificationsAsync()).map(({ request }) =>
-        toContent(request),
-      );
-      await Promise.all(delivered.filter(isMatch).map(({ id }) => dismissNotificationAsync(id)));
-    },
+    listDelivered: async () =>
+      (await getPresentedNotificationsAsync()).map(({ request }) => toContent(request)),
+    updateDelivered: (notification) =>
+      presentContent(notification.id, {
+        ...toContentInput(notification),
+        sound: false,
+        interruptionLevel: 'passive',
+        data: { isUpdate: true },
+      }),
+    dismissDelivered: (id) => dismissNotificationAsync(id),
     async clearNotifications() {
       clearLastNotificationResponse();
       await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);

@@ -29,8 +29,7 @@ export const remindersText = {
   repeat: 'Remind me again',
   repeatHint: 'Once more, if a dose isn’t logged',
   repeatDelay: 'After',
-  formatDelay: (minutes: number): string =>
-    minutes % 60 === 0 ? `${minutes / 60} ${minutes === 60 ? 'hour' : 'hours'}` : `${minutes} min`,
+  formatDelay: (minutes: number): string => (minutes === 60 ? '1 hour' : `${minutes} min`),
   actions: { taken: 'Taken', snooze: 'Snooze' },
   formatLogged: (count: number): string => (count === 1 ? 'Dose logged' : `${count} doses logged`),
   formatSnoozed: (minutes: number): string => `We’ll remind you again in ${minutes} minutes`,

@@ -52,8 +52,11 @@ export interface NotificationService {
   /** Shows a notification at once. */
   presentNotification(notification: NotificationContent): Promise<void>;
   cancelNotification(id: string): Promise<void>;
-  /** Removes the matching delivered notifications from the lock screen and the tray. */
-  dismissDelivered(isMatch: (notification: NotificationContent) => boolean): Promise<void>;
+  /** The notifications on the lock screen and in the tray. */
+  listDelivered(): Promise<NotificationContent[]>;
+  /** Changes the text of a delivered notification, without a sound or a banner. */
+  updateDelivered(notification: NotificationContent): Promise<void>;
+  dismissDelivered(id: string): Promise<void>;
   /** Removes every pending and delivered notification, and any tap not yet reported. */
   clearNotifications(): Promise<void>;
   /** Reports each tap and action, including one that launched the app. */

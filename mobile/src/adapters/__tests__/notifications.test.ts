@@ -138,11 +138,17 @@ test('reports the launching tap and later taps, and clears each', () => {
   expect(nativeListeners.size).toBe(0);
 });
 
-test('dismisses only matching delivered notifications', async () => {
+test('lists, silently updates and dismisses a delivered notification', async () => {
   library.getPresentedNotificationsAsync.mockResolvedValue(
     ['dose-1', 'water-1'].map((identifier) => ({ request: { identifier, content: CONTENT } })),
   );
-  await createNotificationService().dismissDelivered(({ id }) => id === 'dose-1');
+  const service = createNotificationService();
+  const [notification] = await service.listDelivered();
+  await service.updateDelivered(notification);
+  expect(library.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ identifier: 'dose-1', content: { ...CONTENT, sound: false } }],
+  ]);
+  await service.dismissDelivered(notification.id);
   expect(library.dismissNotificationAsync.mock.calls).toEqual([['dose-1']]);
 });
 

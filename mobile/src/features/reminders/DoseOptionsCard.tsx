@@ -72,4 +72,4 @@ export function DoseOptionsCard({
   );
 }
 
-const styles = StyleSheet.create({ delays: { paddingBottom: spaces.md } });
+const styles = StyleSheet.create({ delays: { paddingTop: spaces.sm, paddingBottom: spaces.md } });

@@ -132,7 +132,7 @@ export async function answerReminder(
   if (!notification || response.action === 'open') return openReminder(store, response.id);
   // Android leaves a notification in the tray after one of its buttons is pressed.
   services.notifications
-    .dismissDelivered(({ id }) => id === response.id)
+    .dismissDelivered(response.id)
     .catch((error: unknown) => services.crashReporter.reportError(error));
   if (await enqueueTask(() => applyAction(session, services, response, notification))) return;
   if (response.isForeground) {

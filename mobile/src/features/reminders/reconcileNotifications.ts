@@ -8,12 +8,13 @@ function getContentKey({ id, title, body, hasActions }: NotificationContent): st
 /**
  * Makes the pending notifications equal `expectedNotifications`, changing only those that differ.
  * Unless `canSchedule`, it only cancels. A failed call does not stop the others; the first failure
- * is thrown once all have settled.
+ * is thrown once all have settled. One that `isDelayed` is past due, and is left to fire.
  */
 export async function reconcileNotifications(
   service: NotificationService,
   expectedNotifications: readonly LocalNotification[],
   canSchedule: boolean,
+  isDelayed: (pending: NotificationContent) => boolean,
 ): Promise<void> {
   const pendingNotifications = await service.listPending();
   const expectedKeys = new Set(expectedNotifications.map(getContentKey));
@@ -23,7 +24,7 @@ export async function reconcileNotifications(
   // Cancellations finish first, so that the pending count never exceeds the system's limit.
   const cancelResults = await Promise.allSettled(
     pendingNotifications
-      .filter((pending) => !expectedKeys.has(getContentKey(pending)))
+      .filter((pending) => !expectedKeys.has(getContentKey(pending)) && !isDelayed(pending))
       .map(({ id }) => service.cancelNotification(id)),
   );
   const scheduleResults = await Promise.allSettled(

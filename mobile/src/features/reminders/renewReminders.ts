@@ -1,12 +1,13 @@
 import {
   calculateReminders,
-  isObsoleteReminder,
+  isAwaitingDelivery,
   parseDoseNotificationId,
 } from '@cairnwell/core/reminders';
 import pLimit from 'p-limit';
 import type { LocalStore } from '@/data';
 import type { AppServices } from '@/services';
-import { describeReminder, hasHiddenDetails } from './describeReminder';
+import { reconcileDelivered, shouldDismiss } from './deliveredReminders';
+import { describeReminder } from './describeReminder';
 import { readReminderSources } from './readReminderSources';
 import { reconcileNotifications } from './reconcileNotifications';
 
@@ -23,7 +24,7 @@ export function renewReminders(
   isStopped: () => boolean,
 ): Promise<{ needsPermission: boolean }> {
   return enqueueTask(async () => {
-    const { status } = await notifications.getAccess();
+    const { status, hasExactTiming } = await notifications.getAccess();
     const sources = await readReminderSources(store);
     if (isStopped()) return { needsPermission: false };
     const now = store.options.getNow();
@@ -37,12 +38,12 @@ export function renewReminders(
         ...describeReminder(subject, sources.profile),
       })),
       status === 'granted',
+      (pending) =>
+        !hasExactTiming &&
+        isAwaitingDelivery(pending.id, now) &&
+        !shouldDismiss(pending, sources, now),
     );
-    await notifications.dismissDelivered(
-      (delivered) =>
-        isObsoleteReminder(delivered.id, sources, now) ||
-        hasHiddenDetails(delivered, sources.profile),
-    );
+    await reconcileDelivered(notifications, sources, now);
     return { needsPermission: status === 'undetermined' && reminders.length > 0 };
   });
 }

@@ -5,7 +5,7 @@ import { writeCredentials } from '@/data/session/credentialStorage';
 import { ACCOUNT_ID, PLAN } from '../../../../../core/src/companion/__tests__/fixtures';
 import { createContractFetch } from '../../../../../dev/fakes/contractFetch';
 import { createMemoryServices } from '../../../../../dev/fakes/createMemoryServices';
-import { runInBackground } from '../backgroundRuns';
+import { backgroundRefreshTask, runInBackground } from '../backgroundRuns';
 
 const DUE_AT = Date.parse('2027-03-08T09:00Z');
 const TAKEN = { id: `dose-${DUE_AT}`, action: 'taken', deliveryId: '1', isForeground: false };
@@ -157,4 +157,31 @@ test('a run fails when scheduling does, and the next one recovers', async () => 
   services.notifications.state.setState({ schedulingBehavior: 'succeed' });
   await runTask();
   expect(listPendingIds()).toHaveLength(26);
+});
+
+test('a refresh keeps a reminder that an inexact alarm has yet to deliver', async () => {
+  jest.setSystemTime(DUE_AT - 60_000);
+  const { services, launchProcess, listPendingIds } = await createOfflinePhone();
+  services.notifications.state.setState({ hasExactTiming: false });
+  jest.setSystemTime(DUE_AT + 60_000);
+  const { runTask } = launchProcess();
+  await runTask();
+  expect(listPendingIds()).toContain(TAKEN.id);
+  await runTask(TAKEN);
+  expect(listPendingIds()).not.toContain(TAKEN.id);
+});
+
+test.each([
+  [{}, true, 0],
+  [{ isRestricted: true }, false, 0],
+  [{ behavior: 'fail' }, false, 1],
+  [{ behavior: 'hang' }, false, 0],
+])('registers the refresh on a system with %j', async (systemState, isEnabled, errorCount) => {
+  const { services } = await createPhone();
+  const reportError = jest.spyOn(services.crashReporter, 'reportError');
+  services.backgroundRefresh.state.setState(systemState);
+  backgroundRefreshTask.startTask(undefined, services);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(services.backgroundRefresh.state.getState().isEnabled).toBe(isEnabled);
+  expect(reportError).toHaveBeenCalledTimes(errorCount);
 });
