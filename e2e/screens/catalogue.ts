@@ -12,6 +12,7 @@ import { RECORD_SAFETY_GROUPS } from './groups/recordSafety';
 import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
 import { COOKING_GROUPS } from './groups/cooking';
 import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
+import { PRIVACY_GROUPS } from './groups/privacy';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
 import { TOTAL_CHANGE_GROUPS } from './groups/totalChange';
@@ -38,6 +39,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...IMPORT_GROUPS,
   ...COACH_GROUPS,
   ...SETTINGS_GROUPS,
+  ...PRIVACY_GROUPS,
   ...EMPTY_GROUPS,
   ...DRAFT_GROUPS,
   ...FAILURE_GROUPS,

@@ -21,7 +21,7 @@ export const privacyDocument: LegalDocument = {
           'Body measurements, daily steps, workouts with their routes and exercises, food and drinks, including alcohol, and your own foods, their barcodes and private recipes.',
           'Check-ins, symptoms, period days if you turn them on, weekly notes, and any note you add to an entry.',
           'Your settings, reminders, current and earlier goals, and the profile details you choose to add.',
-          'When each entry or part of one last changed, and roughly how much you store. A check-in remembers a symptom that you unticked until you remove that check-in.',
+          'When each entry or part of one last changed, the original values of an imported entry that you corrected, when a source was switched off, and roughly how much you store. A check-in remembers a symptom that you unticked until you remove that check-in.',
           'The name of each file you import, and the rows you confirm. The file itself stays on your phone.',
           'Your conversation with the coach, including the topic and period of a question about your records, and any reply you report with the question before it. A report stays when you clear the conversation.',
           'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
@@ -46,7 +46,7 @@ export const privacyDocument: LegalDocument = {
     {
       heading: 'Apple Health and Health Connect',
       blocks: [
-        'If you allow it, Cairnwell reads body measurements, blood pressure, blood glucose, workouts, routes, steps and active energy, and saves the workouts you record. Imported measurements, readings, daily steps and workouts become part of your records. We use them only to show them to you, and never for advertising.',
+        'If you allow it, Cairnwell reads body measurements, blood pressure, blood glucose, workouts, routes, steps and active energy, and saves the workouts you record. Imported measurements, readings, workouts and daily step totals, starting with up to a year of steps, become part of your account’s records. Active energy for the day stays on your phone. We use them only to show them to you, and never for advertising.',
         'You can stop future imports from any source, or take back access in your phone’s settings.',
       ],
     },

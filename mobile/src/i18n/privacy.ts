@@ -1,10 +1,8 @@
-import type { UnlockMethod } from '@/services';
-
 const NO_SCREEN_LOCK = 'Set a passcode in your phone’s settings first';
 
-export const unlockMethodSummaries: Record<UnlockMethod, string> = {
-  faceId: 'Open with Face ID or your passcode',
-  touchId: 'Open with Touch ID or your passcode',
+export const unlockMethodSummaries = {
+  faceId: 'Open with Face\u00A0ID or your passcode',
+  touchId: 'Open with Touch\u00A0ID or your passcode',
   biometrics: 'Open with your fingerprint, face or passcode',
   passcode: 'Open with your phone’s passcode',
   none: NO_SCREEN_LOCK,
@@ -39,18 +37,18 @@ export const privacyText = {
   lockOffer: {
     title: 'Keep this to yourself?',
     message:
-      'Cairnwell can ask for your face, fingerprint or passcode when it opens. You can change this in Settings.',
+      'Open Cairnwell with your face, fingerprint or passcode. You can change this in Settings.',
     accept: 'Lock the app',
     decline: 'No, thanks',
   },
   discreet: {
     title: 'Discreet mode',
-    subtitle: 'Hide medicine names and your weight',
+    subtitle: 'Hide medicines and weight',
     note: 'On Home, the Log tab, widgets, your watch face and notifications, on all your devices. You still see everything inside each tracker.',
     offer: {
       title: 'Turn on discreet mode too?',
       message:
-        'Widgets, your watch and notifications show outside the lock. Discreet mode hides medicine names and your weight there, and on Home and the Log tab.',
+        'It hides medicine names and your weight on Home, Log, widgets, your watch and notifications.',
       confirmLabel: 'Turn on discreet mode',
     },
   },

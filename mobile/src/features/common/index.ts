@@ -8,7 +8,6 @@ export {
   useDevicePermission,
   type DevicePermission,
 } from './device/useDevicePermission';
-export { useDeviceStatus, type DeviceStatusSource } from './device/useDeviceStatus';
 export { ChipScroller } from './forms/ChipScroller';
 export { confirmDiscard } from './forms/confirmDiscard';
 export { DraftNotice } from './forms/DraftNotice';

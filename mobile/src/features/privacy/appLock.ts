@@ -77,8 +77,8 @@ export class AppLock {
   }
 
   async scheduleOffer(): Promise<void> {
-    const { offer } = await this.enqueueTask(() => this.state.getState().settings);
-    if (!offer) await this.updateSettings({ offer: 'pending' });
+    const { offer, isEnabled } = await this.enqueueTask(() => this.state.getState().settings);
+    if (!offer && !isEnabled) await this.updateSettings({ offer: 'pending' });
   }
 
   /** iOS is `inactive` under a system dialog and in the app switcher, which is not time away. */
