@@ -141,7 +141,7 @@ export const foodText = {
     customFoods: 'My foods',
     savedMeals: 'Saved meals',
     savedMeal: 'Saved meal',
-    fractions: { quarter: 'Quarter', half: 'Half', threeQuarters: 'Three quarters', all: 'All' },
+    fractions: { quarter: '¼', half: 'Half', threeQuarters: '¾', all: 'All' },
     namePlaceholder: 'Such as “My usual”',
     products: 'Packaged foods you have used',
     formatEnergy: (kcal: string, amount: string): string => `${kcal} per ${amount}`,

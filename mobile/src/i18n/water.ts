@@ -16,7 +16,7 @@ export const waterText = {
   fromWatch: 'From your watch',
   empty: { title: 'No drinks logged', message: 'Add one with the buttons below.' },
   entry: {
-    addTitle: 'Add water',
+    addTitle: 'Add a drink',
     editTitle: 'Edit drink',
     amount: 'Amount',
     presets: 'Common sizes',
