@@ -17,7 +17,7 @@ export const privacyDocument: LegalDocument = {
         [
           'Your account: email address, date of birth, when you joined and gave consent, and either a one-way hash of your password or the identifier that Apple or Google gives us. For Apple we also keep an encrypted token, only to disconnect Cairnwell when you delete your account.',
           'Your treatment: plans, pauses, doses, injection sites, pens and packs with their details, appointments, your clinician’s name and the questions you save.',
-          'Other medicines, their schedules and doses, and blood pressure and blood glucose readings.',
+          'Other medicines, their schedules and doses, and blood pressure, pulse, blood glucose and HbA1c readings.',
           'Body measurements, daily steps, workouts with their routes and exercises, food and drinks, including alcohol, and your own foods, their barcodes and private recipes.',
           'Check-ins, symptoms, period days if you turn them on, weekly notes, and any note you add to an entry.',
           'Your settings, reminders, current and earlier goals, and the profile details you choose to add.',
@@ -26,7 +26,7 @@ export const privacyDocument: LegalDocument = {
           'Your conversation with the coach, including the topic and period of a question about your records, and any reply you report with the question before it. A report stays when you clear the conversation.',
           'Your recipes, roadmap ideas, ratings, votes, follows, reports and blocks.',
         ],
-        'Your records are stored on your phone and on our server. Unsaved drafts stay on your phone, and widgets and the watch app hold a summary. Signing out on a phone clears that phone, its widgets and its watch, except that the watch keeps entries it hasn’t sent, hidden, until you sign in again or the phone learns that your account is deleted. A phone that is signed out from another device, or through lack of use, keeps its copy.',
+        'Your records are stored on your phone and on our server. Unsaved drafts and snoozed reminders stay on your phone, and widgets and the watch app hold a summary. Signing out on a phone clears that phone, its widgets and its watch, except that the watch keeps entries it hasn’t sent, hidden, until you sign in again or the phone learns that your account is deleted. A phone that is signed out from another device, or through lack of use, keeps its copy.',
       ],
     },
     {
