@@ -12,4 +12,6 @@ export { reviewRows, type ReviewedRow } from './review/reviewRows';
 export { listUnreadLines, readRows, type ReadResult } from './rows/readRows';
 export { COLUMN_ROLES, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_COLUMN_COUNT } from './types';
 export { MAX_IMPORT_ENTRY_COUNT, MAX_IMPORT_ROW_COUNT } from './types';
-export type * from './types';
+export type { ColumnMapping, ColumnRole, CsvDocument, CsvLine, CsvTable } from './types';
+export type { DateOrder, FileProblem, ImportOptionName, ImportOptions, ImportRow } from './types';
+export type { ReviewReason, RowError, RowProblem, RowSource, StatusMeaning } from './types';

@@ -1,5 +1,5 @@
 import type { DoseEntry, SymptomEntry } from '../entities';
-import type { EntryTime, LocalDate } from '../time';
+import type { EntryTime } from '../time';
 
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 5000;
@@ -71,11 +71,6 @@ export interface ImportOptions {
   statuses?: ReadonlyMap<string, StatusMeaning>;
 }
 export type ImportOptionName = keyof ImportOptions;
-
-export interface ReadOptions extends ImportOptions {
-  /** A row with an earlier date is an error. */
-  dateOfBirth?: LocalDate;
-}
 
 export interface RowTime extends EntryTime {
   /** False when only the date is known; `timestamp` is then local noon. */

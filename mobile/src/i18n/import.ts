@@ -175,7 +175,7 @@ export function describeFileProblem(problem: FileProblem): { title: string; mess
       return {
         title: 'The columns can’t be told apart',
         message:
-          'They need commas, semicolons or tabs between them, not spaces. Open the file in a spreadsheet and save it as CSV.',
+          'They need commas, semicolons or tabs between them, not spaces. Delete any title above the headings, or open the file in a spreadsheet and save it as CSV.',
       };
     case 'split_date':
       return {

@@ -187,10 +187,33 @@ for (const [header, takenCell, skippedCell] of [
   );
 }
 
-for (const note of ['left pen at home', 'pen was faulty', 'waiting for the pharmacy']) {
+for (const note of [
+  'left pen at home',
+  'pen was faulty',
+  'waiting for the pharmacy',
+  'too ill',
+  '❌',
+]) {
   testLayout(
-    `the supply problem "${note}" needs review`,
+    `the note "${note}" needs review`,
     ['Date,Medication,Dose,Comments', `14/10/2026,Mounjaro,5mg,${note}`],
     ['2026-10-14 Mounjaro 5 mg taken ?note'],
   );
 }
+
+testLayout(
+  'a no under "On time?", among marks and free text, needs the user\'s meaning',
+  ['Date,Jab,On time?', '14/10/2026,Wegovy 1mg,no', '21/10/2026,Wegovy 1mg,just about'],
+  ['2026-10-14 Wegovy 1 mg taken', '2026-10-21 Wegovy 1 mg taken'],
+  {
+    statuses: new Map([
+      ['no', 'taken'],
+      ['just about', 'taken'],
+    ]),
+  },
+);
+testLayout(
+  'a weight that another cell labels as a target needs review',
+  ['Date,Weight (kg),Notes', '14/10/2026,95,nearly at my goal', '21/10/2026,93,Target'],
+  ['2026-10-14 95 kg', '2026-10-21 93 kg ?note'],
+);

@@ -9,6 +9,7 @@ test.each([
   ['Weight (kg),BMI,Fat', '90,31,0', []],
   ['Weight (kg),Calories,Fat', '90,1500,60', []],
   ['Waist (cm),Waist to hip ratio', '101,0.9', ['101 cm']],
+  ['Weight (kg),Nausea,Headache', '90,not at all,0/10', []],
   ['Waist (in)', '40', ['101.6 cm']],
   ['Waist', '40', ['101.6 cm']],
   ['Type,Value,Unit', 'waist,101,cm', ['101 cm']],

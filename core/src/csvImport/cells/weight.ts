@@ -64,9 +64,8 @@ function convertStonesAndPounds(stonesText: string, poundsText = '0'): number | 
 /** Returns kg, or null when the numbers are not a weight in `unit`. */
 export function convertWeightCell(cell: WeightCell, unit: SourceWeightUnit): number | null {
   const { numberText, poundsText } = cell;
-  if (poundsText !== undefined) {
-    return unit === 'st' || unit === 'stLb' ? convertStonesAndPounds(numberText, poundsText) : null;
-  }
+  const isStones = unit === 'st' || unit === 'stLb';
+  if (poundsText) return isStones ? convertStonesAndPounds(numberText, poundsText) : null;
   if (unit === 'stLb') {
     const [, stonesText = '', remainder] = /^(\d+)(?:[.,](.+))?$/.exec(numberText) ?? [];
     return convertStonesAndPounds(stonesText, remainder);

@@ -5,7 +5,7 @@ const SKIPPED_PATTERN =
 const TAKEN_PATTERN =
   /^(taken?|took|done|given|injected|administered|completed?|confirmed|(taken[ _-])?(late|early|on[ _-]time))$/i;
 const MISSED_DOSE_PATTERN =
-  /\b(miss|skip|forg[eo]t|paus|stop|omit|cancel|postpon|delay|fail|leak|jam|misfir|wast|order|fault|expir|froze|shortage|unavail|wait|hospital)|\b((with)?held|hold|off|break|ran out|empty|broken?|(left|lost) (\w+ )?(pen|it)|too \w+ to|out of|half|partial|double|extra|instead|due|planned|(not|n.?t|no|never) (tak\w+|inject\w*|had|jab|dose|shot))\b|n.t (take|inject|have|do)/i;
+  /[✗✘❌✖]|\b(miss|skip|forg[eo]t|paus|stop|omit|cancel|postpon|delay|fail|leak|jam|misfir|wast|order|fault|expir|froze|shortage|unavail|wait|hospital)|\b((with)?held|hold|off|break|ran out|empty|broken?|(left|lost) (\w+ )?(pen|it)|too (\w+ to|ill|sick|unwell|poorly)|out of|half|partial|double|extra|instead|due|planned|(not|n.?t|no|never) (tak\w+|inject\w*|had|jab|dose|shot))\b|n.t (take|inject|have|do)/i;
 const NEGATION_OR_NUMBER_PATTERN =
   /[\d½¼¾]|n['’]t\b|\b(no|not|non?e|nothing|never|neither|without|unable|cannot|(did|could|was|have|had|do|wo|ca)nt|one|two|three|twice|quarter)\b/i;
 
@@ -28,9 +28,8 @@ export function parseInjectionSite(cell: string): InjectionSiteId | null {
     .replace(/abdomen|tummy|belly/, 'stomach')
     .replace('leg', 'thigh');
   const area = text.match(/stomach|thigh|arm/g)?.join();
-  const side = text
-    .match(/left|right|\b[lr]\b/g)
-    ?.map((word) => (word[0] === 'l' ? 'Left' : 'Right'));
+  const sideWords = text.match(/left|right|\b[lr]\b/g);
+  const side = sideWords?.map((word) => (word[0] === 'l' ? 'Left' : 'Right'));
   return INJECTION_SITE_IDS.find((id) => id === `${area}${side?.join()}`) ?? null;
 }
 

@@ -16,8 +16,8 @@ export function isStatusLabel(label: string): boolean {
 /** True for marks that may be the status, under a header that does not say what they mean. */
 function isUnexplainedMarkColumn(column: Column): boolean {
   if (hasHeader(column, 'otherQuestion', 'symptom', 'otherMeasurement', 'notes')) return false;
-  const cells = [...new Set(column.samples)];
-  return cells.every(isMark) && (cells.length > 1 || !/\d/.test(cells.join()));
+  const isBinary = [...new Set(column.samples)].sort().join() === '0,1';
+  return isBinary || hasSamples(column, (cell) => isMark(cell) && !/\d/.test(cell));
 }
 
 function isStatusColumn(column: Column): boolean {

@@ -100,7 +100,7 @@ export function detectValueColumns(columns: Column[], lines: readonly CsvLine[])
   const hasOtherAmounts = weight && (mapping.dose ?? mapping.value) !== undefined;
   if (hasOtherAmounts && !weightUnit?.samples.some(findDoseUnit))
     mapping.weightUnit = weightUnit?.index;
-  mapping.unit = listUnmappedColumns(weightUnit ? [weightUnit, ...units] : units, mapping)[0]
-    ?.index;
+  const rankedUnits = weightUnit ? [weightUnit, ...units] : units;
+  mapping.unit = listUnmappedColumns(rankedUnits, mapping)[0]?.index;
   return { ...mapping, pounds: weight && findPoundsColumn(listUnused(), weight)?.index };
 }

@@ -107,9 +107,8 @@ export function findTables(lines: readonly CsvLine[]): CsvTable[] {
   const tables = blocks.filter(isImportable);
   if (!tables[0]) {
     const table = greatest(blocks, (block) => block.lines.filter(hasValue).length);
-    return table
-      ? [{ ...table, preamble: describeTopLines(Math.max(lines.findIndex(hasDate), 0)) }]
-      : [];
+    const preamble = describeTopLines(Math.max(lines.findIndex(hasDate), 0));
+    return table ? [{ ...table, preamble }] : [];
   }
   const filePreamble = describeTopLines(tables[0].startIndex);
   const groups = group(tables, ({ headers, preamble }) =>

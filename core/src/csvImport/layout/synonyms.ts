@@ -81,7 +81,7 @@ const SYNONYMS = {
   name: [/^((first|full|nick|product|item) ?)?name$|^product$/],
   status: [/status|taken|\b(state|action|outcome|adherence|take|took|had|done|given)\b|ed\b/],
   statusWord: [
-    /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|do|on|time|schedule|ok|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no|1|0)$/,
+    /status$|taken$|^((is|was)?(skip(ped)?|missed)|state|action|outcome|adherence|take|took|done|given|inject\w*|jab(bed)?|administered|completed?|dose|shot|tablet|pill|med\w*|intake|(to)?day|confirmed|tick(ed)?|this|week|yet|did|do|ok|was|is|has|had|have|not|you|i|it|my|your|the|or|y|n|yes|no|1|0)$/,
   ],
   /** A yes or no under such a header says nothing about taking the dose. */
   otherQuestion: [

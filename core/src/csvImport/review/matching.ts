@@ -23,11 +23,10 @@ function isSameEntry(first: Entry, second: Entry): boolean {
   const isSameDay = getDayNumber(first) === getDayNumber(second);
   if (first.type === 'dose' && second.type === 'dose' && first.status === second.status)
     return isSameDay && isSameMedicine(first.drugName, second.drugName);
-  if (first.type === 'symptom' && second.type === 'symptom' && first.symptom === second.symptom)
-    return (
-      isSameDay &&
-      (first.symptom !== 'other' || first.name.toLowerCase() === second.name.toLowerCase())
-    );
+  if (first.type === 'symptom' && second.type === 'symptom' && first.symptom === second.symptom) {
+    const isSameName = first.name.toLowerCase() === second.name.toLowerCase();
+    return isSameDay && (first.symptom !== 'other' || isSameName);
+  }
   if (!('value' in first && 'value' in second) || first.type !== second.type) return false;
   const isNear = Math.abs(first.timestamp - second.timestamp) <= HOUR_MS;
   const isSameTime = first.hasTime && second.hasTime ? isNear : isSameDay;

@@ -50,7 +50,8 @@ export function readMeasurement(
 export function readSymptom(table: CsvTable, line: CsvLine, index: number): SymptomValue | null {
   const [header, cell] = [table.headers[index] ?? '', line.cells[index]];
   const name = header.replace(/ ?\(.*|\?$/, '');
-  if (!name || !cell || parseBoolean(cell) === false) return null;
+  const isAbsent = /^(absent|not at all|not present|0 ?\/ ?\d+)$/i.test(cell ?? '');
+  if (!name || !cell || isAbsent || parseBoolean(cell) === false) return null;
   const letters = name.toLowerCase().replace(/[^a-z]/g, '');
   const isNamed = (id: Symptom): unknown =>
     [letters, letters.replace(/s$/, '')].includes(id.toLowerCase()) ||

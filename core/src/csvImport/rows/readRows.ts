@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import type { LocalDate } from '../../time';
 import { parseDate } from '../cells/date';
 import { parseTime } from '../cells/time';
-import { MAX_IMPORT_ENTRY_COUNT, type ReadOptions } from '../types';
+import { MAX_IMPORT_ENTRY_COUNT } from '../types';
 import type { CsvDocument, CsvLine, CsvTable, ImportOptions, ImportRow, RowError } from '../types';
 import { classifyLines } from './classifyLines';
 import { getCell, isZero, type RequestOption, type ValueResult } from './context';
@@ -25,6 +26,8 @@ export interface ReadResult extends Pick<CsvDocument, 'isOwnExport'> {
   hasTooManyEntries: boolean;
 }
 
+/** A row dated before `dateOfBirth` is an error. */
+type ReadOptions = ImportOptions & { dateOfBirth?: LocalDate };
 type EntryCells = Record<'key' | 'dateCell' | 'timeCell', string>;
 type Entry = EntryCells & { line: CsvLine; type: ImportRow['type']; value: ValueResult };
 

@@ -16,6 +16,7 @@ import type { RequestOption, ValueResult } from './context';
 
 const UNMEASURED_PATTERN =
   /\b(goal|target|aim|predicted|projected|forecast|guess|estimated?|average)\b/i;
+const UNMEASURED_LABEL_PATTERN = /^(goal|target|predicted|projected|forecast|estimated?|guess)$/i;
 
 /** Returns the weight of each of `lines`, or undefined where it has none. */
 export function readWeights(
@@ -69,7 +70,11 @@ export function readWeights(
     if (value < min || value > max) return { field: 'weight', code: 'weight_out_of_range' };
     if (unit === 'stLb' && fraction === '1' && !hasPaddedPounds)
       return { type: 'weight', value, cellReason: 'stones' };
-    const isUnmeasured = [text, line.cells[0]].some((item) => UNMEASURED_PATTERN.test(item ?? ''));
+    // A label with a cell to its right belongs to that cell, as in a summary box.
+    const isOwnLabel = (item: string, index: number): boolean =>
+      UNMEASURED_LABEL_PATTERN.test(item) && !line.cells[index + 1];
+    const label = line.cells.find(isOwnLabel) ?? line.cells[0];
+    const isUnmeasured = UNMEASURED_PATTERN.test(`${text} ${label}`);
     return { type: 'weight', value, cellReason: isUnmeasured ? 'note' : undefined };
   });
 }

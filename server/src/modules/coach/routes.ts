@@ -5,7 +5,6 @@ import {
   listCoachMessagesEndpoint,
   postCoachMessageEndpoint,
   reportCoachReplyEndpoint,
-  type CoachExchange,
 } from '@cairnwell/core/coach';
 import { toLocalDate, type LocalDate } from '@cairnwell/core/time';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
