@@ -78,7 +78,7 @@ export const privacyDocument: LegalDocument = {
         'We keep your records until you remove them or delete your account. Deleting your account signs out every device at once. Your data is normally erased within minutes, and always within 30 days. Recipes and ideas that you shared stay, with no link to you.',
         'When you delete or withdraw something, or change your password, we keep the kind of change, its time and a one-way hash of its identifier for as long as our backups, so that restoring one doesn’t undo it. That includes the hash of a deleted account.',
         `If you are under ${MINIMUM_AGE_YEARS}, we delete the account at once. The phone keeps only the time at which that happened, so that it can refuse new accounts for 24 hours.`,
-        `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use.`,
+        `An account that is never finished is deleted after ${PENDING_ACCOUNT_LIFETIME_DAYS} days, and an unconfirmed email address after about a day. A device is signed out after ${SESSION_LIFETIME_DAYS} days without use. We keep a random code for it for ten more years, so that it can still be told to erase a deleted account.`,
       ],
     },
     {
