@@ -18,13 +18,11 @@ import {
 } from '@cairnwell/core/units';
 import { useDrinks, useProfile, useRecords } from '@/data';
 import { formatCount } from '@/i18n/common';
-import { progressText } from '@/i18n/progress';
-
-const text = progressText.weekly;
+import type { progressText } from '@/i18n/progress';
 
 /** A quantity that is totalled by day, as Progress and the weekly review show it. */
 export interface DailyMetric {
-  name: keyof typeof text.titles;
+  name: keyof typeof progressText.weekly.titles;
   tracker: 'food' | 'water' | 'movement';
   /** Whether a week is stated, and its goal set, as a daily average or as a total. */
   figure: 'average' | 'total';

@@ -1,4 +1,3 @@
-import { expect, it } from 'vitest';
 import {
   formatMonth,
   getMonthStart,
@@ -6,7 +5,7 @@ import {
   listStripDates,
 } from '../diary/calendarDates';
 
-it.each([
+test.each([
   ['2027-03-30', 7, '2027-03-24', '2027-03-30'],
   ['2027-03-24', 7, '2027-03-24', '2027-03-30'],
   ['2027-03-23', 7, '2027-03-17', '2027-03-23'],
@@ -16,11 +15,11 @@ it.each([
   expect([dates[0], dates.at(-1)]).toEqual([startDate, endDate]);
 });
 
-it('covers a month that starts on a Sunday', () => {
+test('covers a month that starts on a Sunday', () => {
   const dates = listMonthGridDates(getMonthStart('2027-08-31'));
   expect([dates[0], dates.at(-1)]).toEqual(['2027-07-26', '2027-09-05']);
 });
 
-it('steps into an earlier year and names it', () => {
+test('steps into an earlier year and names it', () => {
   expect(formatMonth(getMonthStart('2027-01-31', -2), '2027-01-31')).toBe('November 2026');
 });
