@@ -75,6 +75,19 @@ describe('HealthKit', () => {
     expect(await healthKitStore.getAccess()).toBe('granted');
   });
 
+  test('imports glucose when the prompt omitted blood pressure', async () => {
+    library.getRequestStatusForAuthorization.mockImplementation(async ({ toRead }) =>
+      toRead.join().includes('BloodPressure') ? 1 : 2,
+    );
+    library.queryQuantitySamplesWithAnchor.mockResolvedValue({
+      samples: [{ ...sample, quantity: 90 }],
+      deletedSamples: [],
+    });
+    expect((await importVitals(healthKitStore, 'glucose')).rows).toHaveLength(1);
+    expect((await importVitals(healthKitStore, 'bloodPressure')).rows).toEqual([]);
+    expect(await healthKitStore.canRequestVitals()).toBe(true);
+  });
+
   test('shows 110 mg/dL as 6.1 mmol/L', async () => {
     library.queryQuantitySamplesWithAnchor.mockResolvedValue({
       samples: [{ ...sample, quantity: 110, metadata: { HKBloodGlucoseMealTime: 2 } }],

@@ -23,6 +23,8 @@ import { Linking } from 'react-native';
 import type { HealthAccess, HealthStore, SamplePage } from '@/services';
 import {
   canRequestVitals,
+  hasRequestedVital,
+  listRequestedVitalIdentifiers,
   readBloodPressure,
   readGlucose,
   VITAL_IDENTIFIERS,
@@ -70,7 +72,7 @@ async function getAccess(): Promise<HealthAccess> {
   if (!isHealthDataAvailable()) return 'unavailable';
   const requestStatus = await getRequestStatusForAuthorization(AUTHORIZATION);
   if (requestStatus !== AuthorizationRequestStatus.unnecessary) return 'undetermined';
-  const vitalIdentifiers = (await canRequestVitals()) ? [] : VITAL_IDENTIFIERS;
+  const vitalIdentifiers = await listRequestedVitalIdentifiers();
   for (const identifier of [...QUANTITY_IDENTIFIERS, ...vitalIdentifiers]) {
     if (hasForeignSample(await queryQuantitySamples(identifier, { limit: 1 }))) return 'granted';
   }
@@ -104,8 +106,7 @@ async function readSamples(kind: ImportKind, anchor: string | undefined): Promis
     return createPage(workouts.map(toExerciseSample), changeCount, anchor, newAnchor);
   }
   if (kind === 'bloodPressure' || kind === 'glucose') {
-    // HealthKit fails a query for a type whose authorisation has not been requested.
-    if (await canRequestVitals()) return { samples: [], cursor: anchor, hasMore: false };
+    if (!(await hasRequestedVital(kind))) return { samples: [], cursor: anchor, hasMore: false };
     const readChanges = kind === 'glucose' ? readGlucose : readBloodPressure;
     const { samples, deletedCount, newAnchor } = await readChanges({ anchor, limit: PAGE_SIZE });
     return createPage(samples, samples.length + deletedCount, anchor, newAnchor);

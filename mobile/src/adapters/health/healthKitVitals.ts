@@ -15,12 +15,12 @@ import { getSampleOrigin } from './healthKitWorkouts';
 const SYSTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureSystolic';
 const DIASTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureDiastolic';
 const GLUCOSE_IDENTIFIER = 'HKQuantityTypeIdentifierBloodGlucose';
-/** HealthKit authorises the members of a correlation, not the correlation type. */
-export const VITAL_IDENTIFIERS = [
-  SYSTOLIC_IDENTIFIER,
-  DIASTOLIC_IDENTIFIER,
-  GLUCOSE_IDENTIFIER,
-] as const;
+/** HealthKit authorises a correlation's members. iOS 26 crashes if a call names only one of them. */
+const IDENTIFIERS_BY_KIND = {
+  bloodPressure: [SYSTOLIC_IDENTIFIER, DIASTOLIC_IDENTIFIER],
+  glucose: [GLUCOSE_IDENTIFIER],
+} as const;
+export const VITAL_IDENTIFIERS = Object.values(IDENTIFIERS_BY_KIND).flat();
 
 /** A correlation query takes no `unit`: its members arrive in the user's preferred one. */
 const MM_HG_PER_UNIT: Partial<Record<string, number>> = { mmHg: 1, kPa: 7.50062 };
@@ -31,10 +31,25 @@ interface VitalChanges {
   newAnchor: string;
 }
 
+/**
+ * HealthKit fails a query for a type whose authorisation has not been requested. Each `kind` is
+ * checked separately, because iOS 26 can omit blood pressure from the prompt that grants glucose.
+ */
+export async function hasRequestedVital(kind: keyof typeof IDENTIFIERS_BY_KIND): Promise<boolean> {
+  const status = await getRequestStatusForAuthorization({ toRead: IDENTIFIERS_BY_KIND[kind] });
+  return status === AuthorizationRequestStatus.unnecessary;
+}
+
+export async function listRequestedVitalIdentifiers(): Promise<typeof VITAL_IDENTIFIERS> {
+  return [
+    ...((await hasRequestedVital('bloodPressure')) ? IDENTIFIERS_BY_KIND.bloodPressure : []),
+    ...((await hasRequestedVital('glucose')) ? IDENTIFIERS_BY_KIND.glucose : []),
+  ];
+}
+
 export async function canRequestVitals(): Promise<boolean> {
   if (!isHealthDataAvailable()) return false;
-  const status = await getRequestStatusForAuthorization({ toRead: VITAL_IDENTIFIERS });
-  return status !== AuthorizationRequestStatus.unnecessary;
+  return (await listRequestedVitalIdentifiers()).length < VITAL_IDENTIFIERS.length;
 }
 
 /** NaN, which the import counts as skipped, for a missing member or an unknown unit. */
