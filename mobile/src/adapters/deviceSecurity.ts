@@ -22,6 +22,16 @@ const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = [
   'system_cancel',
 ];
 
+/** The app also unmounts when Android destroys its activity, and the flag with it. */
+async function clearSecureFlag(): Promise<void> {
+  try {
+    await allowScreenCaptureAsync();
+  } catch (error) {
+    if (!(error instanceof Error && 'code' in error && error.code === 'ERR_MISSING_ACTIVITY'))
+      throw error;
+  }
+}
+
 /** No key is bound to a biometric, so changing or removing one cannot make stored data unreadable. */
 export const deviceSecurity: DeviceSecurityService = {
   async getUnlockMethod() {
@@ -44,7 +54,7 @@ export const deviceSecurity: DeviceSecurityService = {
 
   setAppSwitcherProtection(isEnabled) {
     if (Platform.OS !== 'ios')
-      return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+      return isEnabled ? preventScreenCaptureAsync() : clearSecureFlag();
     return isEnabled
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : disableAppSwitcherProtectionAsync();

@@ -17,6 +17,8 @@ const { NONE, SECRET, BIOMETRIC_STRONG } = LocalAuthentication.SecurityLevel;
 const { FINGERPRINT, FACIAL_RECOGNITION } = LocalAuthentication.AuthenticationType;
 const isIos = Platform.OS === 'ios';
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   [{ success: true }, SECRET, 'confirmed'],
   [{ error: 'user_cancel' }, SECRET, 'cancelled'],
@@ -49,4 +51,13 @@ test('protects the app switcher with the call that the platform has', async () =
   await deviceSecurity.setAppSwitcherProtection(false);
   expect(ScreenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
   expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
+
+test('removing the protection succeeds without an activity, and rejects on another failure', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  ScreenCapture.allowScreenCaptureAsync
+    .mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_MISSING_ACTIVITY' }))
+    .mockRejectedValueOnce(new Error('window failure'));
+  await expect(deviceSecurity.setAppSwitcherProtection(false)).resolves.toBeUndefined();
+  await expect(deviceSecurity.setAppSwitcherProtection(false)).rejects.toThrow('window failure');
 });

@@ -45,10 +45,14 @@ export class AppLock {
   private absence: { startedAt: Timestamp; minDelayMs: number; isFromPrompt: boolean } | null =
     null;
   private isPromptOpen = false;
+  private hasReadFailed = false;
 
   constructor(private readonly services: LockServices) {}
 
-  /** Never rejects. A setting that cannot be read counts as enabled. */
+  /**
+   * Never rejects. A setting that cannot be read, as before the phone's first unlock, counts as
+   * enabled and is read again on each return to the app.
+   */
   loadSettings(): Promise<void> {
     return this.enqueueTask(async () => {
       let settings: AppLockSettings;
@@ -56,11 +60,13 @@ export class AppLock {
         const text = await this.services.secureStorage.getItem(STORAGE_KEY);
         // Only `updateSettings` writes the value, so the launch path loads no schema.
         settings = text ? (JSON.parse(text) as AppLockSettings) : DEFAULT_SETTINGS;
+        this.hasReadFailed = false;
       } catch (error) {
+        this.hasReadFailed = true;
         this.services.crashReporter.reportError(error);
         settings = { ...DEFAULT_SETTINGS, isEnabled: true };
       }
-      this.state.setState({ settings, isLoaded: true, isLocked: settings.isEnabled });
+      this.applySettings(settings);
     });
   }
 
@@ -69,11 +75,16 @@ export class AppLock {
     return this.enqueueTask(async () => {
       const settings = { ...this.state.getState().settings, ...changes };
       await this.services.secureStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
-      this.state.setState(({ isLocked }) => ({
-        settings,
-        isLocked: isLocked && settings.isEnabled,
-      }));
+      this.applySettings(settings);
     });
+  }
+
+  private applySettings(settings: AppLockSettings): void {
+    this.state.setState(({ isLocked }) => ({
+      settings,
+      isLoaded: true,
+      isLocked: isLocked && settings.isEnabled,
+    }));
   }
 
   async scheduleOffer(): Promise<void> {
@@ -92,6 +103,7 @@ export class AppLock {
     }
     const { startedAt, minDelayMs, isFromPrompt } = this.absence;
     this.absence = null;
+    if (this.hasReadFailed) void this.loadSettings();
     this.state.setState(({ settings, isLocked }) => {
       const delayMs = Math.max(settings.delayMinutes * MINUTE_MS, minDelayMs);
       const isDue = now < startedAt || now - startedAt >= delayMs;

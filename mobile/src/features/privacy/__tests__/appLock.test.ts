@@ -75,3 +75,26 @@ test('an unreadable setting locks, and a failed write changes nothing', async ()
   jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('read failed'));
   expect((await launchLock(services)).getState().isLocked).toBe(true);
 });
+
+test.each([true, false])(
+  'a setting of isEnabled=%s that a background launch could not read applies on return',
+  async (isEnabled) => {
+    const { lock: firstLock, services } = await launchLock();
+    await firstLock.updateSettings({ isEnabled, delayMinutes: 0 });
+    jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('read failed'));
+    const { lock, getState } = await launchLock(services);
+    leaveApp(lock, 0);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getState()).toMatchObject({ isLocked: isEnabled, settings: { delayMinutes: 0 } });
+  },
+);
+
+test('a setting that stays unreadable does not lock again after the prompt', async () => {
+  const services = createMemoryServices();
+  jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('read failed'));
+  const { lock, getState } = await launchLock(services);
+  await lock.authenticateOwner('Unlock');
+  leaveApp(lock, 100);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getState().isLocked).toBe(false);
+});
