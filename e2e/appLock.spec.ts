@@ -3,6 +3,7 @@ import { expect, goOffline, test } from './support';
 import { getField, pressButton, submitLogin } from './support/accountSteps';
 import { leaveApp, setAppVisibility, setDeviceSecurity } from './support/appLock';
 import { getNextDoseCard, WEEKLY_PLAN_RECORDS as records } from './support/medication';
+import { scanCode } from './support/scanner';
 
 const tag = '@privacy';
 
@@ -143,5 +144,36 @@ test(
     await pressButton(page, 'Unlock');
     await pressButton(page, 'Turn off app lock and open');
     await expect(getNextDoseCard(page)).toContainText('Mounjaro');
+  },
+);
+
+test(
+  'the camera stops under the lock, and the Undo of a reminder’s Taken appears after it',
+  { tag },
+  async ({ page, openApp }) => {
+    const account = await openApp({ records, now: '2027-03-08T09:05', path: '/settings/privacy' });
+    await enableLock(page);
+    await page.evaluate(() => window.cairnwellRouter.push('/food/scan'));
+    await pressButton(page, 'Continue');
+    await scanCode(page, 'no barcode');
+    await leaveApp(page, '01:00');
+    await expectOnlyLockScreen(page);
+    expect(await page.evaluate(() => window.cairnwellPreview.barcodeScanner.emitCode(''))).toBe(
+      false,
+    );
+
+    await page.evaluate(() =>
+      window.cairnwellPreview.notifications.sendResponse({
+        id: `dose-${Date.parse('2027-03-08T09:00Z')}`,
+        action: 'taken',
+        isForeground: true,
+        deliveryId: 'delivery',
+      }),
+    );
+    await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(2);
+    await page.clock.fastForward('00:20');
+    await unlockApp(page);
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+    await scanCode(page, 'no barcode');
   },
 );

@@ -1,14 +1,18 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
 import {
   ActionButton,
   BottomSheet,
   ConfirmationOutlet,
+  deferToasts,
+  dismissToast,
   DoubleTapBoundary,
   requestConfirmation,
   ScreenLayout,
+  showToast,
   TextField,
 } from '@/design';
 
@@ -34,6 +38,43 @@ test('iOS presents no modal for two nested sheets and a dialog', async () => {
   expect(listHostViews('Modal')).toHaveLength(isIos ? 0 : 3);
   await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
   expect(handleAnswer).toHaveBeenCalledWith(true);
+});
+
+test('only the topmost sheet draws a toast, and the screen draws it after the last closes', async () => {
+  const useSheetCount = create(() => 1);
+  await renderRouter({
+    index: function SheetScreen() {
+      const sheetCount = useSheetCount();
+      return (
+        <ScreenLayout title="Food">
+          {sheetCount > 0 && (
+            <BottomSheet title="Choose a food" onClose={jest.fn()}>
+              <View testID="nested">
+                {sheetCount > 1 && <BottomSheet title="Portion" onClose={jest.fn()} />}
+              </View>
+            </BottomSheet>
+          )}
+        </ScreenLayout>
+      );
+    },
+  });
+  await act(() => showToast({ message: 'Saved' }));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  await act(() => useSheetCount.setState(2));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  expect(within(screen.getByTestId('nested')).getAllByText('Saved')).toHaveLength(1);
+  await act(() => useSheetCount.setState(0));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  await act(dismissToast);
+});
+
+test('a deferred toast that is dismissed, as at sign-out, never appears', async () => {
+  await render(<BottomSheet title="Portion" onClose={jest.fn()} />);
+  const resumeToasts = deferToasts();
+  showToast({ message: 'Saved' });
+  await act(dismissToast);
+  await act(resumeToasts);
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('iOS scrolls to the focused field when the keyboard shortens the form', async () => {

@@ -53,8 +53,7 @@ export const deviceSecurity: DeviceSecurityService = {
   },
 
   setAppSwitcherProtection(isEnabled) {
-    if (Platform.OS !== 'ios')
-      return isEnabled ? preventScreenCaptureAsync() : clearSecureFlag();
+    if (Platform.OS !== 'ios') return isEnabled ? preventScreenCaptureAsync() : clearSecureFlag();
     return isEnabled
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : disableAppSwitcherProtectionAsync();

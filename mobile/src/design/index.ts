@@ -4,7 +4,7 @@ export { BackButton } from './components/BackButton';
 export { CairnMark } from './components/CairnMark';
 export { CardHeader } from './components/CardHeader';
 export { Chip, WrapRow } from './components/Chip';
-export { ConcealableView } from './components/ConcealableView';
+export { ConcealableView, IsConcealedContext } from './components/ConcealableView';
 export { DayNavigator } from './components/DayNavigator';
 export { DayScreenLayout } from './components/DayScreenLayout';
 export { Divider } from './components/Divider';
@@ -42,7 +42,7 @@ export { requestConfirmation, settleConfirmation } from './overlays/confirmation
 export { ConfirmationOutlet } from './overlays/ConfirmationOutlet';
 export { FullScreenOverlay } from './overlays/FullScreenOverlay';
 export { OverlayHost, OverlayScope } from './overlays/OverlayHost';
-export { dismissToast, showToast } from './overlays/toast';
+export { deferToasts, dismissToast, showToast } from './overlays/toast';
 export { applyOpacity, palettes, type ColorName } from './palettes';
 export { isMotionReduced, subscribeToReducedMotion } from './reducedMotion';
 export { createPressHandler } from './taps/doubleTap';

@@ -11,7 +11,7 @@ import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { spaces } from '../tokens';
 import { DraggableSheet } from './DraggableSheet';
 import { OverlayHost } from './OverlayHost';
-import { ToastOutlet } from './ToastOutlet';
+import { OverlayToastOutlet } from './ToastOutlet';
 
 /** The header does not scroll, and a title can be a 120-character food or recipe name. */
 const MAX_TITLE_LINE_COUNT = 3;
@@ -68,7 +68,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
             </View>
           </DraggableSheet>
           <View style={[styles.toastArea, { top: insets.top, bottom: sheetHeight }]}>
-            <ToastOutlet />
+            <OverlayToastOutlet />
           </View>
         </View>
       </KeyboardAvoidingView>

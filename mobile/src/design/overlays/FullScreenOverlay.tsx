@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
 import { spaces } from '../tokens';
 import { OverlayHost } from './OverlayHost';
-import { ToastOutlet } from './ToastOutlet';
+import { OverlayToastOutlet } from './ToastOutlet';
 
 interface FullScreenOverlayProps {
   label: string;
@@ -30,7 +30,7 @@ export function FullScreenOverlay({
         <ScrollView contentContainerStyle={styles.scrollContent}>
           <View style={styles.content}>
             {children}
-            <ToastOutlet />
+            <OverlayToastOutlet />
           </View>
           <View style={styles.footer}>{footer}</View>
         </ScrollView>

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useId, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { PressTarget } from '../components/PressTarget';
@@ -9,11 +10,32 @@ import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
 import { dismissToast, useToastStore } from './toast';
 
+/** The mounted `OverlayToastOutlet` elements, with the topmost last. */
+const useOutletStore = create<{ outletIds: readonly string[] }>(() => ({ outletIds: [] }));
+
+/** A screen's outlet. It is empty while an overlay has one. */
+export function ToastOutlet(): ReactElement | null {
+  return useOutletStore(({ outletIds }) => outletIds.length === 0) ? <ToastView /> : null;
+}
+
+/** An overlay's outlet. It is empty while a later overlay has one. */
+export function OverlayToastOutlet(): ReactElement | null {
+  const outletId = useId();
+  useLayoutEffect(() => {
+    useOutletStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, outletId] }));
+    return () =>
+      useOutletStore.setState(({ outletIds }) => ({
+        outletIds: outletIds.filter((id) => id !== outletId),
+      }));
+  }, [outletId]);
+  return useOutletStore(({ outletIds }) => outletIds.at(-1) === outletId) ? <ToastView /> : null;
+}
+
 /**
  * Draws the current toast at the bottom of its parent. A stacked layout puts it at the top, because
  * there it is tall enough to cover the button under the user's thumb.
  */
-export function ToastOutlet(): ReactElement | null {
+function ToastView(): ReactElement | null {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const toast = useToastStore((state) => state.toast);

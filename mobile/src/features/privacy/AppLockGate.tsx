@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useSession } from '@/data';
-import { ConcealableView } from '@/design';
+import { ConcealableView, deferToasts } from '@/design';
 import { useServices } from '@/services';
 import { LockScreen } from './LockScreen';
 import { PrivacyCover } from './PrivacyCover';
@@ -27,6 +27,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
     setProtection(true);
     return () => setProtection(false);
   }, [isEnabled, deviceSecurity, crashReporter]);
+
+  // On iOS a reminder's Taken opens the app, and its Undo would expire under the lock.
+  useEffect(() => (isLocked ? deferToasts() : undefined), [isLocked]);
 
   return (
     <>

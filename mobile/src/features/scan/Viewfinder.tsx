@@ -1,13 +1,14 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
   applyOpacity,
   createTheme,
   IconButton,
+  IsConcealedContext,
   palettes,
   radii,
   ScreenLayout,
@@ -37,6 +38,7 @@ export function Viewfinder({
   const { textScale } = useAppTheme();
   const theme = useMemo(() => ({ ...createTheme('dark', 1), textScale }), [textScale]);
   const isFocused = useIsFocused();
+  const isConcealed = use(IsConcealedContext);
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
     <ThemeContext value={theme}>
@@ -53,7 +55,7 @@ export function Viewfinder({
         }
       >
         <View style={styles.camera}>
-          {isFocused && <ScannerView {...scannerProps} isTorchOn={isTorchOn} />}
+          {isFocused && !isConcealed && <ScannerView {...scannerProps} isTorchOn={isTorchOn} />}
           <View style={styles.overlay}>
             <View style={styles.frame} />
             {progress || (
