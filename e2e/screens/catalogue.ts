@@ -13,6 +13,7 @@ import { PLAN_HISTORY_GROUPS } from './groups/planHistory';
 import { COOKING_GROUPS } from './groups/cooking';
 import { PACKAGED_FOOD_GROUPS } from './groups/packagedFoods';
 import { PRIVACY_GROUPS } from './groups/privacy';
+import { REMINDER_GROUPS } from './groups/reminders';
 import { SETTINGS_GROUPS } from './groups/settings';
 import { SPEAK_GROUPS } from './groups/speak';
 import { TOTAL_CHANGE_GROUPS } from './groups/totalChange';
@@ -39,6 +40,7 @@ export const SCREEN_GROUPS: readonly ScreenGroup[] = [
   ...IMPORT_GROUPS,
   ...COACH_GROUPS,
   ...SETTINGS_GROUPS,
+  ...REMINDER_GROUPS,
   ...PRIVACY_GROUPS,
   ...EMPTY_GROUPS,
   ...DRAFT_GROUPS,
