@@ -7,7 +7,7 @@ module.exports = (config) => ({
   bundleIdentifier: '.watchkitapp',
   deploymentTarget: '10.0',
   icon: '../../assets/watch-icon.png',
-  frameworks: ['CoreLocation', 'HealthKit', 'WatchConnectivity', 'WidgetKit'],
+  frameworks: ['CoreLocation', 'HealthKit', 'UserNotifications', 'WatchConnectivity', 'WidgetKit'],
   entitlements: {
     'com.apple.developer.healthkit': true,
     'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`],
