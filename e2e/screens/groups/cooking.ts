@@ -1,6 +1,10 @@
 import { DEMO_ACCOUNT, NEW_ACCOUNT } from '../accounts';
-import type { ScreenGroup } from '../screenState';
+import type { ScreenGroup, Step } from '../screenState';
 import { fillField, waitForSheetToClose } from '../steps';
+
+/** For a row that the viewport cuts, axe compares only part of its text with its name. */
+const scrollToDrinkRow: Step = (page) =>
+  page.getByRole('button', { name: /Tea with milk/ }).scrollIntoViewIfNeeded();
 
 // prettier-ignore
 export const COOKING_GROUPS: readonly ScreenGroup[] = [
@@ -15,7 +19,7 @@ export const COOKING_GROUPS: readonly ScreenGroup[] = [
     { name: 'own-recipes-empty', path: '/recipes/own' },
     { name: 'own-recipe-editor', steps: ['New recipe'] },
     { name: 'own-recipe-errors', steps: [fillField('Servings', ''), 'Save recipe'], expectedText: 'Give it a title.' },
-    { name: 'water-presets', path: '/water', steps: [/^Add Tea/], expectedText: 'Tea with milk' },
+    { name: 'water-presets', path: '/water', steps: [/^Add Tea/, scrollToDrinkRow], expectedText: 'Tea with milk' },
     { name: 'water-own-drink', steps: ['Your own drink'] },
     { name: 'drink-form-presets', path: '/water/entry', expectedText: 'Squash' },
   ] },
