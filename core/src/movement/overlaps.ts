@@ -47,6 +47,17 @@ function comparePriority(first: Workout, second: Workout): number {
   );
 }
 
+/** Unless edited, a strength record decides, so that merging removes no session from the target. */
+function findTypeRecord(records: MergedWorkout['records']): Workout {
+  const [primary] = records;
+  if (primary.original) return primary;
+  return (
+    records.find(({ type }) => type === 'strength') ??
+    records.find(({ type, activityName }) => type !== 'other' || activityName) ??
+    primary
+  );
+}
+
 /** Takes what the primary record lacks from the others. */
 function combineRecords(records: MergedWorkout['records']): MergedWorkout {
   const [primary] = records;
@@ -55,7 +66,7 @@ function combineRecords(records: MergedWorkout['records']): MergedWorkout {
     ? primary
     : (records.find(({ distanceM, isDistancePartial }) => distanceM && !isDistancePartial) ??
       primary);
-  const { type, activityName } = records.find((record) => record.type !== 'other') ?? primary;
+  const { type, activityName } = findTypeRecord(records);
   return {
     ...primary,
     type,

@@ -134,3 +134,18 @@ it('counts a workout once in totals, also across midnight', () => {
     { date: '2027-03-07', value: 1800 },
   ]);
 });
+
+it.each([
+  ['a strength session inside a longer class', { type: 'class' }, 'strength', 'strength'],
+  ['tennis with a detected walk', { type: 'other', activityName: 'Tennis' }, 'walk', 'other'],
+  ['an unnamed workout with a walk', { type: 'other' }, 'walk', 'walk'],
+  ['a workout that was edited to other', { type: 'other', original: {} }, 'walk', 'other'],
+  ['a workout that was edited to class', { type: 'class', original: {} }, 'strength', 'class'],
+])('determines the type of %s', (_, primaryFields, secondaryType, expectedType) => {
+  expect(
+    mergeOverlappingWorkouts([
+      createWorkout('band', 0, 60, primaryFields),
+      createWorkout('app', 10, 50, { type: secondaryType }),
+    ]),
+  ).toMatchObject([{ type: expectedType, activityName: primaryFields.activityName ?? null }]);
+});
