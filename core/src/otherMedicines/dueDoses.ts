@@ -18,7 +18,7 @@ import {
 import { isDoseDate, listSchedulesOnDate } from './schedules';
 
 /** A late-evening dose that is ticked within this time, after midnight, was taken just then. */
-const MAX_OVERNIGHT_DELAY_MS = 4 * HOUR_MS;
+export const MAX_OVERNIGHT_DELAY_MS = 4 * HOUR_MS;
 
 export type MedicineDoseFields = Required<EntityFields<'medicineDose'>>;
 

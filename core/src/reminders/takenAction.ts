@@ -7,14 +7,11 @@ import {
   listUpcomingDoses,
   type TreatmentRecords,
 } from '../medication';
-import { buildMedicineDoseFields, listDueMedicineDoses } from '../otherMedicines';
-import { createEntryTime, HOUR_MS, toLocalDate, toTimestamp, type Timestamp } from '../time';
+import { buildMedicineDoseFields, listDueMedicineDoses, MAX_OVERNIGHT_DELAY_MS } from '../otherMedicines/dueDoses';
+import { createEntryTime, toLocalDate, toTimestamp, type Timestamp } from '../time';
 import { listCoveredDoses } from './medicineSeries';
 import type { OtherMedicineRecords } from './reminder';
 import type { DoseNotification } from './reminderId';
-
-/** How long a late-evening reminder stays current after its due time, across midnight. */
-const MAX_OVERNIGHT_DELAY_MS = 4 * HOUR_MS;
 
 export interface TakenResolution<Entity extends 'doseEntry' | 'medicineDose'> {
   /** The app cannot know which dose was taken, or when, so the user confirms it in the form. */
@@ -69,7 +66,8 @@ export function resolveTakenMedicines(
     );
     return { needsReview: !isScheduled, records: [] };
   }
-  const dueAgainIds = listDueMedicineDoses(records.schedules, toLocalDate(now))
+  const dueAgainIds = [...new Set([toLocalDate(dueAt), toLocalDate(now)])]
+    .flatMap((date) => listDueMedicineDoses(records.schedules, date))
     .filter((due) => due.dueAt > dueAt && due.dueAt <= now)
     .map(({ schedule }) => schedule.medicineId);
   const isSuperseded = coveredDoses.some(

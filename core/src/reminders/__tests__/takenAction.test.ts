@@ -70,3 +70,11 @@ it('does not log a medicine that was added after the notification', () => {
     resolveTakenMedicines(notification, { schedules, doses: [] }, Date.parse('2027-03-08T08:05')),
   ).toEqual({ needsReview: true, records: [] });
 });
+
+it('needs review after midnight when the medicine was due again before it', () => {
+  const schedules = [createSchedule({ times: ['21:00', '23:30'] })];
+  const notification = parseDoseNotificationId(`medicine-${Date.parse('2027-03-08T21:00')}`);
+  expect(
+    resolveTakenMedicines(notification, { schedules, doses: [] }, Date.parse('2027-03-09T00:10')),
+  ).toEqual({ needsReview: true, records: [] });
+});
