@@ -17,6 +17,7 @@ import { downsampleRoute } from '../movement/route';
 import { roundTo } from '../numbers';
 import { getUtcOffsetMinutes, type Timestamp } from '../time';
 import { isPlausibleVital } from '../vitals/ranges';
+import { downsampleSensorReadings } from '../vitals/sensorReadings';
 import {
   isOwnSource,
   type HealthSample,
@@ -145,7 +146,7 @@ export function planSampleImport(
     else if ('kind' in record) plan.readings.push(record);
     else plan.workouts.push(record);
   }
-  return plan;
+  return { ...plan, vitals: downsampleSensorReadings(plan.vitals) };
 }
 
 /** Returns the valid points of an imported route in time order, within the stored size limit. */

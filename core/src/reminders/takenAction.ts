@@ -7,7 +7,11 @@ import {
   listUpcomingDoses,
   type TreatmentRecords,
 } from '../medication';
-import { buildMedicineDoseFields, listDueMedicineDoses, MAX_OVERNIGHT_DELAY_MS } from '../otherMedicines/dueDoses';
+import {
+  buildMedicineDoseFields,
+  listDueMedicineDoses,
+  MAX_OVERNIGHT_DELAY_MS,
+} from '../otherMedicines/dueDoses';
 import { createEntryTime, toLocalDate, toTimestamp, type Timestamp } from '../time';
 import { listCoveredDoses } from './medicineSeries';
 import type { OtherMedicineRecords } from './reminder';

@@ -8,3 +8,4 @@ export {
   type VitalEntry,
   type VitalSummary,
 } from './readings';
+export { hasSensorReadings } from './sensorReadings';

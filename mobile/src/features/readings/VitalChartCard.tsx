@@ -1,6 +1,11 @@
 import { getRangeStartDate, type ChartRange } from '@cairnwell/core/measurements';
 import { formatRelativeDateTime } from '@cairnwell/core/time';
-import { formatVital, summarizeVitals, type VitalKind } from '@cairnwell/core/vitals';
+import {
+  formatVital,
+  hasSensorReadings,
+  summarizeVitals,
+  type VitalKind,
+} from '@cairnwell/core/vitals';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import { SurfaceCard, Typography } from '@/design';
@@ -41,6 +46,9 @@ export function VitalChartCard({ kind, range }: VitalChartCardProps): ReactEleme
         <Typography variant="caption">
           {readingsText.formatAverage(count)}: {formatVital(kind, average)}
         </Typography>
+      )}
+      {hasSensorReadings(readings) && (
+        <Typography variant="caption">{readingsText.sensorNote}</Typography>
       )}
     </SurfaceCard>
   );

@@ -1,6 +1,6 @@
 import { VITAL_KINDS, type VitalReading } from '@cairnwell/core/entities';
 import { toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatVital, summarizeVitals } from '@cairnwell/core/vitals';
+import { formatVital, hasSensorReadings, summarizeVitals } from '@cairnwell/core/vitals';
 import { createVitalChart, describeVitalContext, describeVitalRange } from '@/features/readings';
 import { readingsText, vitalNames } from '@/i18n/readings';
 import { reportSectionNames, reportText } from '@/i18n/report';
@@ -47,7 +47,8 @@ function createKindSections(readings: readonly VitalReading[], today: LocalDate)
   };
   const chart =
     count >= MIN_CHART_READING_COUNT ? createVitalChart(readings, summary, today) : undefined;
-  return [{ title, facts, chart, table }];
+  const message = hasSensorReadings(readings) ? readingsText.sensorNote : undefined;
+  return [{ title, facts, message, chart, table }];
 }
 
 export function createReadingSections({ vitals, today }: ReportSources): SummarySection[] {
