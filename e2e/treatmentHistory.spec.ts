@@ -120,17 +120,20 @@ test.describe('treatment history', { tag: '@treatment-history' }, () => {
     await pressButton(page, 'Add a question');
     await page.getByRole('textbox', { name: 'Your question' }).fill('Is <b>this</b> normal?');
     await pressButton(page, 'Save');
-    await pressButton(page, 'Add a review');
+    await pressButton(page, 'Add an appointment');
     await fillPickerField(page, 'Date', '2027-03-12');
     await page.getByRole('textbox', { name: 'Who it is with' }).fill('Dr Shah');
     await pressButton(page, 'Save');
     await expect.poll(() => listReminders(page, 'appointment')).toEqual(['2027-03-11T10:00']);
     await page.goto('/');
-    await pressButton(page, 'Your next review, Friday 12 March · Dr Shah · 1 question');
+    await pressButton(page, 'Your next appointment, Friday 12 March · Dr Shah · 1 question');
     await pressButton(page, /^Summary for your clinician/);
     const body = (await shareSummary(page)).locator('body');
     await expect(body).toContainText('Is <b>this</b> normal?');
     await expect(body).toContainText('1 dose taken. None skipped. 4 planned doses not logged.');
+    await pressButton(page, 'Back');
+    await page.getByRole('checkbox', { name: 'Asked: Is <b>this</b> normal?' }).click();
+    await expect(page.getByRole('heading', { name: 'Questions you’ve asked' })).toBeVisible();
   });
 
   test('the summary for a new provider fits one page after two years', async ({

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import {
   compareByCreation,
   INTERVAL_DAYS_RANGE,
@@ -44,6 +45,7 @@ export function listSkippableDates(
 /**
  * A skip that was given a date, by the user or by a file, names the dose planned nearest to it. One
  * logged now names the dose that was missed before today if there is one, and otherwise the next.
+ * If a nearer dose is already skipped, it repeats that skip, so that no later dose is cancelled unasked.
  */
 function proposePlannedDate(
   records: TreatmentRecords,
@@ -64,10 +66,12 @@ function proposePlannedDate(
       .filter(({ drugName }) => isSameMedicine(drugName, draft.drugName))
       .map(({ plannedDate }) => plannedDate),
   );
-  const firstDate = missedDate ?? date;
-  return (
-    dates.find((plannedDate) => plannedDate >= firstDate && !skippedDates.has(plannedDate)) ?? date
-  );
+  const candidates = dates.filter((plannedDate) => plannedDate >= (missedDate ?? date));
+  const nextDate = candidates.find((plannedDate) => !skippedDates.has(plannedDate)) ?? date;
+  if (nextDate <= date) return nextDate;
+  const getDistance = (plannedDate: LocalDate): number =>
+    Math.abs(countDaysBetween(plannedDate, date));
+  return minBy(candidates, getDistance) ?? nextDate;
 }
 
 /**

@@ -129,6 +129,15 @@ describe('proposed links', () => {
     expect(logDose({ doses: [firstDose] }, dateTime, skip, loggedAt).plannedDate).toBe(expected);
   });
 
+  it.each([
+    ['2027-03-08T12:00', '2027-03-08'],
+    ['2027-03-10T12:00', '2027-03-08'],
+    ['2027-03-14T12:00', '2027-03-15'],
+  ])('of a second skip at %s name %s', (dateTime, expected) => {
+    const doses = [firstDose, createSkip('2027-03-08T09:00')];
+    expect(logDose({ doses }, dateTime, skip).plannedDate).toBe(expected);
+  });
+
   it('offer the missed doses and those of the next two weeks', () => {
     expect(
       listSkippableDates(

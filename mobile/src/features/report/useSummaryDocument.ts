@@ -1,8 +1,4 @@
-import {
-  filterReadingsByKind,
-  getRangeStartDate,
-  getReadingDate,
-} from '@cairnwell/core/measurements';
+import { filterReadingsByKind, getRangeStartDate } from '@cairnwell/core/measurements';
 import { listAvailableSections, type ReportOptions } from '@cairnwell/core/report';
 import { addDays, toLocalDate } from '@cairnwell/core/time';
 import { useDateOfBirth, useNow, useProfile, useRecords } from '@/data';
@@ -26,6 +22,7 @@ export function useSummaryDocument({
   const plans = useRecords('medicationPlan');
   const doses = useRecords('doseEntry');
   const readings = useRecords('weightReading');
+  const periodReadings = useRecords('weightReading', { startDate });
   const packs = useRecords('supplyPack');
   const appointments = useRecords('appointment');
   const questions = useRecords('reviewQuestion');
@@ -52,7 +49,7 @@ export function useSummaryDocument({
     appointments: appointments.records,
     questions: questions.records,
     allWeights,
-    weights: allWeights.filter((reading) => getReadingDate(reading) >= (startDate ?? '')),
+    weights: filterReadingsByKind(periodReadings.records, 'weight'),
     checkins: checkins.records,
     symptomEntries: symptomEntries.records,
     customSymptoms: customSymptoms.records,

@@ -8,6 +8,7 @@ import { appointmentText as text } from '@/i18n/appointments';
 import { joinDetails } from '@/i18n/common';
 import { supplyText } from '@/i18n/supply';
 import { formatAppointmentTime } from './describeAppointment';
+import { QuestionRow } from './QuestionRow';
 
 interface AppointmentCardProps {
   /** Absent while questions are collected without a date. */
@@ -38,7 +39,11 @@ export function AppointmentCard({
         onPress={onEdit}
       />
       {questions.map((question) => (
-        <MenuRow key={question.id} title={question.text} onPress={() => onEditQuestion(question)} />
+        <QuestionRow
+          key={question.id}
+          question={question}
+          onEdit={() => onEditQuestion(question)}
+        />
       ))}
       <ActionButton
         label={text.question.add}

@@ -11,6 +11,7 @@ import { reportText } from '@/i18n/report';
 import { AppointmentCard } from './AppointmentCard';
 import { AppointmentSheet } from './AppointmentSheet';
 import { formatAppointmentTime } from './describeAppointment';
+import { QuestionRow } from './QuestionRow';
 import { QuestionSheet } from './QuestionSheet';
 
 interface OpenSheet {
@@ -59,10 +60,10 @@ export function ReviewsScreen(): ReactElement {
           .filter(({ isAsked }) => isAsked)
           .reverse()
           .map((question) => (
-            <MenuRow
+            <QuestionRow
               key={question.id}
-              title={question.text}
-              onPress={() => setSheet({ type: 'question', question })}
+              question={question}
+              onEdit={() => setSheet({ type: 'question', question })}
             />
           ))}
       </RowGroup>

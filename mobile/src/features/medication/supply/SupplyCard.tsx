@@ -40,7 +40,7 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
   const reorderDate = shortfall?.reorderDate;
   const isReorderPending = reorderDate && reorderDate > today;
   const formatDate = (date: LocalDate): string => formatDayAndMonth(date, today);
-  const hasOtherOpenPack = !item && stock.some(({ status }) => status === 'open');
+  const hasOtherStock = !item && stock.some(({ status }) => status !== 'finished');
   // The dose form asks which pack a dose came from, but the watch cannot.
   const unassignedDose =
     lastTakenDose?.source === 'watch' && !lastTakenDose.packId && !item && lastTakenDose;
@@ -50,7 +50,7 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
       <CardHeader title={text.formatTitle(form)} icon={Package} color="medication" />
       <View style={styles.summary}>
         <Typography variant="title">
-          {hasOtherOpenPack
+          {hasOtherStock
             ? text.formatNoneOpen(form, formatMedicine(plan))
             : text.formatRemaining(item?.remainingCount ?? 0)}
         </Typography>

@@ -19,10 +19,10 @@ const MARK_ICONS = { unlogged: undefined, taken: Check, skipped: Minus, add: Plu
 
 interface ChecklistRowProps {
   title: string;
-  detail: string;
+  detail?: string;
   mark: keyof typeof MARK_ICONS;
   markAction: LabelledAction;
-  isLarge: boolean;
+  isLarge?: boolean;
   onPress: () => void;
 }
 
@@ -41,7 +41,7 @@ export function ChecklistRow({
     <View style={[styles.row, isLarge && styles.largeRow]}>
       <PressTarget label={joinLabelParts(title, detail)} onPress={onPress} style={styles.text}>
         <Typography variant={isLarge ? 'label' : 'body'}>{title}</Typography>
-        <Typography variant={isLarge ? 'body' : 'caption'}>{detail}</Typography>
+        {detail ? <Typography variant={isLarge ? 'body' : 'caption'}>{detail}</Typography> : null}
       </PressTarget>
       <PressTarget
         {...markAction}

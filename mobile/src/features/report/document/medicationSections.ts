@@ -10,7 +10,7 @@ import {
   isSameMedicine,
   listUnloggedDoses,
 } from '@cairnwell/core/medication';
-import { toLocalTime } from '@cairnwell/core/time';
+import { addDays, toLocalTime, type LocalDate } from '@cairnwell/core/time';
 import { describePlanHistory } from '@/features/medication';
 import { describeDoses, listDosesInRange } from '@/features/timeline';
 import { joinDetails } from '@/i18n/common';
@@ -21,6 +21,7 @@ import {
   medicineFormNames,
 } from '@/i18n/medication';
 import { reportText } from '@/i18n/report';
+import { treatmentText } from '@/i18n/treatment';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
 
 function formatDoseDateTime(dose: DoseEntry): string {
@@ -50,20 +51,38 @@ function describePlan(plan: MedicationPlan, sources: ReportSources): string {
   return joinDetails(routine, describePlanStart(plan, sources));
 }
 
+/** Imported doses can show strengths from before the first plan. */
+function describeEarlierStrengths(
+  takenDoses: readonly DoseEntry[],
+  firstPlanDate: LocalDate,
+): ReturnType<typeof describePlanHistory> {
+  const { formatDates, inferred } = treatmentText.history;
+  const doses = takenDoses.filter((dose) => getDoseDate(dose) < firstPlanDate);
+  return listStrengthPeriods(doses, []).map(({ firstDose, doseCount }) => {
+    const startDate = getDoseDate(firstDose);
+    const endDate = getDoseDate(doses[doses.indexOf(firstDose) + doseCount - 1] ?? firstDose);
+    return {
+      startDate,
+      title: formatMedicine(firstDose),
+      dates: formatDates(formatReportDate(startDate), formatReportDate(endDate)),
+      detail: inferred,
+    };
+  });
+}
+
 /** Covers the whole treatment, whatever the period. */
 export function createPlanSection(sources: ReportSources, maxRowCount = Infinity): SummarySection {
   const { plans, doses, today } = sources;
   const text = reportText.plan;
   const plan = findCurrentPlan(plans, today);
   const takenDoses = doses.filter(({ status }) => status === 'taken');
-  const [firstDose, lastDose] = [takenDoses[0], takenDoses.at(-1)];
-  const history = describePlanHistory(plans, today, formatReportDate);
-  const doseStart = firstDose && {
-    startDate: getDoseDate(firstDose),
-    title: formatMedicine(firstDose),
-  };
-  const start =
-    doseStart && doseStart.startDate <= (history[0]?.startDate ?? today) ? doseStart : history[0];
+  const lastDose = takenDoses.at(-1);
+  const planHistory = describePlanHistory(plans, today, formatReportDate);
+  const history = [
+    ...describeEarlierStrengths(takenDoses, planHistory[0]?.startDate ?? addDays(today, 1)),
+    ...planHistory,
+  ];
+  const [start] = history;
   const rows = history
     .slice(-maxRowCount)
     .map(({ dates, title, detail }) => [dates, title, detail ?? '']);
@@ -75,8 +94,8 @@ export function createPlanSection(sources: ReportSources, maxRowCount = Infinity
         : []),
       {
         label: text.current,
-        value: plan ? formatMedicine(plan) : (history.at(-1)?.title ?? text.none),
-        detail: plan ? describePlan(plan, sources) : history.at(-1)?.dates,
+        value: plan ? formatMedicine(plan) : (planHistory.at(-1)?.title ?? text.none),
+        detail: plan ? describePlan(plan, sources) : planHistory.at(-1)?.dates,
       },
       {
         label: text.lastDose,
