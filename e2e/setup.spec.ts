@@ -80,6 +80,22 @@ test.describe('setup', { tag: '@weekly-review' }, () => {
     await expect.poll(() => account.listRecords('profile')).toMatchObject([{ weightUnit: 'kg' }]);
   });
 
+  test('Skip asks before it omits an incomplete answer', async ({ page }) => {
+    await openSetup(page);
+    await pressButton(page, 'Continue');
+    await chooseOptions(page, 'Mounjaro', '5 mg');
+    await skipSetupSteps(page, 1);
+    await pressButton(page, 'Complete it');
+    await expect(page.getByRole('alert')).toContainText('Choose a date.');
+    await chooseOptions(page, 'Thursday');
+    await skipSetupSteps(page, 1);
+    await getField(page, 'Starting weight, stones').fill('16');
+    await skipSetupSteps(page, 1);
+    await pressButton(page, 'Leave it out');
+    await skipSetupSteps(page, 1);
+    await expect(getNextDoseCard(page)).toContainText('Mounjaro 5 mg');
+  });
+
   test('Import my history opens the import above Home', async ({ page }) => {
     await openSetup(page);
     await pressButton(page, 'Continue');

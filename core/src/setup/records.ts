@@ -104,7 +104,8 @@ function buildWeights(
 /** Uses every valid answer of an enabled tracker, also from a step that was skipped. */
 export function buildSetupRecords(draft: SetupDraft, now: Timestamp): SetupRecords {
   const { enabledFeatures, answers, details, reminderKinds } = draft;
-  const { progressStartDate } = answers;
+  // Before the first dose the date is only that of the starting weight, and must start no treatment week.
+  const progressStartDate = answers.hasStarted ? answers.progressStartDate : null;
   const profile = { ...parseValidProfileDetails(details), enabledFeatures, progressStartDate };
   const weights = buildWeights(draft, now);
   // Stones that were earned before setup are not new.

@@ -63,6 +63,24 @@ export const onboardingText = {
   finish: 'Finish',
   skip: 'Skip for now',
   importHistory: 'Import my history',
+  incomplete: {
+    steps: {
+      medication: {
+        title: 'Leave out your medicine?',
+        message: 'To save it we need its strength and the date of a dose. You can also add it later.',
+      },
+      weight: {
+        title: 'Leave out this weight?',
+        message: 'A weight that’s unfinished, or a starting weight without its date, can’t be saved.',
+      },
+      details: {
+        title: 'Leave out this answer?',
+        message: 'One of your answers needs checking before it can be saved. We’ll keep the rest.',
+      },
+    },
+    confirmLabel: 'Leave it out',
+    cancelLabel: 'Complete it',
+  },
   startDate: 'Start date',
   formatStep: (stepNumber: number, stepCount: number): string =>
     `Step ${stepNumber} of ${stepCount}`,

@@ -4,7 +4,7 @@ import { createProfileDetailsInput } from '../../profile';
 import { calculateTreatmentWeek } from '../../progress';
 import { toTimestamp } from '../../time';
 import { createWeightInput } from '../../units';
-import { buildSetupRecords, createSetupAnswers, createSetupStepSchema, listSetupSteps } from '..';
+import { buildSetupRecords, createSetupAnswers, createSetupStepSchema, listIncompleteSteps, listSetupSteps } from '..';
 
 const TODAY = '2027-03-08';
 const ANSWERS = {
@@ -71,6 +71,25 @@ test('logs no dose before treatment has started', () => {
     plans: [{ startDate: '2027-03-11' }],
     doses: [],
   });
+});
+
+test('the date of a starting weight does not start the weeks of a treatment that is still planned', () => {
+  const { plans, doses, profile, weights } = buildRecords({ hasStarted: false, doseDate: '2027-03-11' });
+  expect(calculateTreatmentWeek({ plans, doses, ...profile }, '2027-03-11')).toBe(1);
+  expect(weights).toHaveLength(2);
+});
+
+test.each([
+  [{}, {}, []],
+  [createSetupAnswers(TODAY), {}, []],
+  [{ doseDate: null }, {}, ['medication']],
+  [{ doseMg: '' }, {}, ['medication']],
+  [{ progressStartDate: null }, {}, ['weight']],
+  [{ weight: createWeightInput(9) }, {}, ['weight']],
+  [{}, { goalWeightKg: createWeightInput(40) }, ['details']],
+])('case %#: lists the steps whose input would be omitted', (answers, details, expected) => {
+  const draft = { answers: { ...ANSWERS, ...answers }, details: { ...DETAILS, ...details } };
+  expect(listIncompleteSteps(draft, listSetupSteps(['medication', 'weight']))).toEqual(expected);
 });
 
 test('keeps the valid answers of skipped steps', () => {

@@ -1,3 +1,4 @@
+import { listIncompleteSteps } from '@cairnwell/core/setup';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { ActionButton, spaces, Typography, useIsStackedLayout } from '@/design';
@@ -34,6 +35,12 @@ export function SetupStepLayout({
     return () => subscription.remove();
   }, []);
 
+  /** If the user stays to correct an answer, submitting marks the fields that need it. */
+  async function leaveStep(openTarget: () => Promise<boolean>): Promise<void> {
+    const { draft } = flow;
+    if (!(await openTarget()) && listIncompleteSteps(draft, [draft.step]).length > 0) await onSubmit();
+  }
+
   return (
     <StepLayout
       title={title}
@@ -48,7 +55,7 @@ export function SetupStepLayout({
             label={text.skip}
             variant="plain"
             size="compact"
-            onPress={flow.openNextStep}
+            onPress={() => leaveStep(flow.openNextStep)}
           />
         </View>
       }
@@ -56,7 +63,7 @@ export function SetupStepLayout({
     >
       {children}
       {!isLastStep && (
-        <ActionButton label={text.importHistory} variant="plain" onPress={flow.openImport} />
+        <ActionButton label={text.importHistory} variant="plain" onPress={() => leaveStep(flow.openImport)} />
       )}
     </StepLayout>
   );

@@ -4,14 +4,18 @@ import { getHabitSettingId } from '@cairnwell/core/reminders';
 import {
   buildSetupRecords,
   createSetupAnswers,
+  listIncompleteSteps,
   listSetupSteps,
   type SetupDraft,
+  type SetupStep,
 } from '@cairnwell/core/setup';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { editRecord, insertRecord, useToday, type RecordChange } from '@/data';
+import { requestConfirmation } from '@/design';
 import { useDraftStorage, useSaveChanges } from '@/features/common';
 import { confirmStrength } from '@/features/medication';
+import { onboardingText } from '@/i18n/onboarding';
 import { useServices } from '@/services';
 
 const DRAFT_KEY = 'setupDraft';
@@ -23,10 +27,10 @@ export interface SetupFlow {
   stepCount: number;
   updateDraft: (fields: Partial<SetupDraft>) => void;
   openPreviousStep: () => void;
-  /** Finishes after the last step. */
-  openNextStep: () => Promise<void>;
-  /** Finishes with the answers so far. */
-  openImport: () => Promise<void>;
+  /** Finishes after the last step. Resolves with false if the user chose to correct an answer. */
+  openNextStep: () => Promise<boolean>;
+  /** Finishes with the answers so far. Resolves like `openNextStep`. */
+  openImport: () => Promise<boolean>;
 }
 
 /** Only what differs from `initialProfile` is written, so a profile from another device survives. */
@@ -43,8 +47,11 @@ function listSetupChanges(draft: SetupDraft, initialProfile: Profile): RecordCha
   ];
 }
 
-/** A skipped step keeps its answers, so an unlisted strength is confirmed however the step is left. */
-async function confirmStep(draft: SetupDraft): Promise<boolean> {
+/** However `steps` are left, asks before it omits an incomplete answer or keeps an unlisted strength. */
+async function confirmSteps(draft: SetupDraft, steps: readonly SetupStep[]): Promise<boolean> {
+  const { steps: stepText, ...labels } = onboardingText.incomplete;
+  for (const step of listIncompleteSteps(draft, steps))
+    if (!(await requestConfirmation({ ...stepText[step], ...labels }))) return false;
   const [plan] = draft.step === 'medication' ? buildSetupRecords(draft, Date.now()).plans : [];
   return !plan || confirmStrength(plan, undefined);
 }
@@ -85,13 +92,16 @@ export function useSetupFlow(): SetupFlow {
     updateDraft,
     openPreviousStep: () => updateDraft({ step: steps[stepIndex - 1] ?? 'features' }),
     async openNextStep() {
-      if (!(await confirmStep(draft))) return;
+      if (!(await confirmSteps(draft, [draft.step]))) return false;
       const step = steps[stepIndex + 1];
       if (step) updateDraft({ step });
       else await finishSetup();
+      return true;
     },
     async openImport() {
-      if ((await confirmStep(draft)) && (await finishSetup())) router.navigate('/import');
+      if (!(await confirmSteps(draft, steps.slice(stepIndex)))) return false;
+      if (await finishSetup()) router.navigate('/import');
+      return true;
     },
   };
 }
