@@ -60,6 +60,31 @@ test.describe('total change', { tag: '@weekly-review' }, () => {
     await expect(page.getByText('1 week in range')).toBeVisible();
   });
 
+  test('after a regain, Home never counts stones from a part of the history', async ({ page, openApp }) => {
+    const weightsByDate = { '2026-01-05': 100, '2026-06-01': 88, '2026-12-01': 94, '2027-02-10': 96, '2027-03-01': 97 };
+    await openApp({
+      profile: { weightUnit: 'kg', goalWeightKg: 70 },
+      records: { weightReading: Object.entries(weightsByDate).map(([date, kg]) => createReading(date, kg)) },
+    });
+    const details = new Set<string>();
+    await page.exposeFunction('recordDetail', (detail: string) => details.add(detail));
+    await page.addInitScript(`new MutationObserver(() => {
+      const [detail] = document.body?.textContent.match(/\\d+.kg to your \\w+ milestone/) ?? [];
+      if (detail) recordDetail(detail.replace(/\\s/g, ' '));
+    }).observe(document, { subtree: true, childList: true, characterData: true })`);
+    await page.reload();
+    await expect.poll(() => [...details]).toEqual(['12 kg to your third milestone']);
+  });
+
+  test('weeks in range count from the start of maintenance, over a year ago', async ({ page, openApp }) => {
+    await openApp({
+      profile: { maintenanceRange: { minKg: 70, maxKg: 74, startDate: '2025-06-02' } },
+      records: { weightReading: ['2025-06-03', '2025-09-01', '2027-02-01'].map((date) => createReading(date, 72)) },
+    });
+    await expect(page.getByText('3 weeks in range')).toBeVisible();
+    await expect(page.getByText('Of 3 weeks with a weigh-in since 2 June 2025')).toBeVisible();
+  });
+
   test('discreet mode shows no weight, change, week or milestone on Home', async ({
     page,
     openApp,

@@ -2,8 +2,7 @@ import { group } from 'd3-array';
 import { meanBy } from 'es-toolkit/math/meanBy';
 import type { Profile, WeightReading, WeightUnit } from '../entities';
 import { filterReadingsByKind, getReadingDate, getReadingValue } from '../measurements';
-import { countDaysBetween } from '../time';
-import type { SummaryRange } from './periods';
+import { countDaysBetween, type LocalDate } from '../time';
 import { calculateDisplayedChangeKg } from './weightChange';
 
 export type MaintenanceRange = NonNullable<Profile['maintenanceRange']>;
@@ -28,23 +27,22 @@ function isInsideMaintenanceRange(
 }
 
 /**
- * Weeks run from `maintenanceRange.startDate`, and count when all seven days lie in `dateRange`.
+ * Weeks run from `maintenanceRange.startDate`, and count once they end by `endDate`.
  * `readings` are of any kind.
  */
 export function summarizeMaintenance(
   readings: readonly WeightReading[],
   maintenanceRange: MaintenanceRange,
-  dateRange: SummaryRange,
+  endDate: LocalDate,
   unit: WeightUnit,
 ): MaintenanceSummary {
   const { startDate } = maintenanceRange;
-  const firstIndex = Math.max(0, countDaysBetween(startDate, dateRange.startDate ?? startDate) / 7);
-  const lastIndex = (countDaysBetween(startDate, dateRange.endDate) - 6) / 7;
+  const lastIndex = (countDaysBetween(startDate, endDate) - 6) / 7;
   const weightsByWeek = group(filterReadingsByKind(readings, 'weight'), (weight) =>
     Math.floor(countDaysBetween(startDate, getReadingDate(weight)) / 7),
   );
   const averages = [...weightsByWeek]
-    .filter(([weekIndex]) => weekIndex >= firstIndex && weekIndex <= lastIndex)
+    .filter(([weekIndex]) => weekIndex >= 0 && weekIndex <= lastIndex)
     .map(([, weights]) => meanBy(weights, getReadingValue));
   return {
     insideWeekCount: averages.filter((kg) => isInsideMaintenanceRange(kg, maintenanceRange, unit))

@@ -1,10 +1,11 @@
+import type { WeightReading } from '@cairnwell/core/entities';
 import { getReadingDate } from '@cairnwell/core/measurements';
-import { findNewMilestone, summarizeTotalChange } from '@cairnwell/core/progress';
+import { findNewMilestone, summarizeTotalChange, type NewMilestone } from '@cairnwell/core/progress';
 import { formatDayAndMonth } from '@cairnwell/core/time';
 import { formatWeightChange } from '@cairnwell/core/units';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useProfile, useToday } from '@/data';
 import {
   ActionButton,
   FullScreenOverlay,
@@ -17,18 +18,20 @@ import { weightText } from '@/i18n/weight';
 import { maintenanceText, milestoneText as text } from '@/i18n/weightProgress';
 import { useProgressReadings } from './useProgressReadings';
 
-/** Reads every month, because an older weight may have reached the milestone before. */
-function VerifiedMilestone(): ReactElement | null {
+interface MilestoneDialogProps {
+  milestone: NewMilestone;
+  readings: readonly WeightReading[];
+}
+
+function MilestoneDialog({ milestone, readings }: MilestoneDialogProps): ReactElement | null {
   const today = useToday();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const isStacked = useIsStackedLayout();
   // Closes the overlay even when the dismissal cannot be stored.
   const [isClosed, setIsClosed] = useState(false);
-  const { records, isLoading } = useRecords('weightReading');
-  const milestone = findNewMilestone(records, profile, today);
-  const total = summarizeTotalChange(records, profile, today);
-  if (isLoading || isClosed || !milestone || !total?.changeKg) return null;
+  const total = summarizeTotalChange(readings, profile, today);
+  if (isClosed || !total?.changeKg) return null;
 
   const isGoal = milestone.type === 'goal';
   const title = isGoal ? text.goalReached : text.formatStones(milestone.stoneCount);
@@ -80,7 +83,8 @@ function VerifiedMilestone(): ReactElement | null {
 export function MilestoneOverlay(): ReactElement | null {
   const today = useToday();
   const profile = useProfile();
-  const { readings, isLoading } = useProgressReadings();
-  if (isLoading || profile.maintenanceRange) return null;
-  return findNewMilestone(readings, profile, today) && <VerifiedMilestone />;
+  const { readings, isComplete } = useProgressReadings();
+  if (!isComplete || profile.maintenanceRange) return null;
+  const milestone = findNewMilestone(readings, profile, today);
+  return milestone && <MilestoneDialog milestone={milestone} readings={readings} />;
 }

@@ -1,22 +1,18 @@
-import { getLaterDate } from '@cairnwell/core/medication';
 import { summarizeMaintenance } from '@cairnwell/core/progress';
-import { addDays, formatDayAndMonth } from '@cairnwell/core/time';
+import { formatDayAndMonth } from '@cairnwell/core/time';
 import { useProfile, useRecords, useToday } from '@/data';
 import { maintenanceText as text } from '@/i18n/weightProgress';
 import { BLANK_HEADLINE, type Headline } from './headline';
-
-/** Bounds what Home reads. */
-const MAX_COUNTED_DAY_COUNT = 365;
 
 /** Returns the weeks inside the maintenance range, or null without a range. */
 export function useMaintenanceHeadline(): Headline | null {
   const today = useToday();
   const { maintenanceRange: range, weightUnit } = useProfile();
-  const startDate = getLaterDate(range?.startDate ?? today, addDays(today, -MAX_COUNTED_DAY_COUNT));
+  const startDate = range?.startDate ?? today;
   const { records, isLoading } = useRecords('weightReading', { startDate });
   if (!range) return null;
   if (isLoading) return BLANK_HEADLINE;
-  const summary = summarizeMaintenance(records, range, { startDate, endDate: today }, weightUnit);
+  const summary = summarizeMaintenance(records, range, today, weightUnit);
   if (summary.weighedWeekCount === 0)
     return { title: text.started, detail: text.formatLegend(text.formatRange(range, weightUnit)) };
   return {

@@ -21,15 +21,16 @@ export function useProgressHeadline(): (Headline & { milestones: Milestones | nu
   const today = useToday();
   const profile = useProfile();
   const { weightUnit } = profile;
-  const { readings, isLoading } = useProgressReadings();
+  const { readings, isLoading, isComplete } = useProgressReadings();
   const maintenanceHeadline = useMaintenanceHeadline();
   if (isLoading) return { ...BLANK_HEADLINE, milestones: null };
-  const milestones = calculateMilestones(readings, profile);
+  const milestones = isComplete ? calculateMilestones(readings, profile) : null;
   if (maintenanceHeadline) return { ...maintenanceHeadline, milestones };
   const total = summarizeTotalChange(readings, profile, today);
   if (!total || total.changeKg === null) return null;
 
   const title = formatWeightChange(total.changeKg, weightUnit);
+  if (!isComplete) return { ...BLANK_HEADLINE, title, milestones };
   if (!milestones || milestones.status === 'needsDetails')
     return { title, detail: describeStart(total.startReading, weightUnit, today), milestones };
   const detail =
