@@ -17,6 +17,7 @@ export {
 } from './symptomForms';
 export {
   getSymptomKey,
+  listBuiltInSymptoms,
   listDaySymptoms,
   listSymptomChoices,
   type DaySymptom,

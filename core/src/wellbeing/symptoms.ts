@@ -4,6 +4,7 @@ import {
   type CustomSymptom,
   type SymptomEntry,
   type SymptomSeverity,
+  type Tracker,
   type WellbeingCheckin,
 } from '../entities';
 import { countDaysBetween, toLocalDate, type LocalDate } from '../time';
@@ -42,16 +43,22 @@ export function listDaySymptoms(
     .sort((first, second) => countDaysBetween(second.date, first.date));
 }
 
+/** Lists the built-in symptoms. The one about injections needs the medication tracker. */
+export function listBuiltInSymptoms(trackers: readonly Tracker[]): SymptomReference['symptom'][] {
+  return SYMPTOMS.filter((symptom) => symptom !== 'injectionSiteReaction' || trackers.includes('medication'));
+}
+
 /** Lists the symptoms to offer: the most recently logged first, then the user's own, then the rest. */
 export function listSymptomChoices(
   recentSymptoms: readonly SymptomReference[],
   customSymptoms: readonly CustomSymptom[],
+  trackers: readonly Tracker[],
 ): SymptomReference[] {
   const choices = [
     ...customSymptoms
       .filter(({ isRetired }) => !isRetired)
       .map(({ id }): SymptomReference => ({ symptom: 'other', customSymptomId: id })),
-    ...SYMPTOMS.map((symptom) => ({ symptom, customSymptomId: null })),
+    ...listBuiltInSymptoms(trackers).map((symptom) => ({ symptom, customSymptomId: null })),
   ];
   const recentKeys = recentSymptoms.map(getSymptomKey);
   const getLastIndex = (choice: SymptomReference): number =>

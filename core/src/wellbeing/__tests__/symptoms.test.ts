@@ -54,13 +54,22 @@ it('averages only the answers that were given', () => {
 });
 
 it('offers recent symptoms first and no retired one', () => {
-  const keys = listSymptomChoices(ENTRIES, [
+  const customSymptoms = [
     { id: 'dryMouth', isRetired: false },
     { id: 'cramp', isRetired: false },
     { id: 'hiccups', isRetired: true },
-  ]).map(getSymptomKey);
+  ];
+  const keys = listSymptomChoices(ENTRIES, customSymptoms, []).map(getSymptomKey);
   expect(keys.slice(0, 4)).toEqual(['nausea', 'cramp', 'dryMouth', 'constipation']);
   expect(keys).not.toContain('hiccups');
+});
+
+it.each([
+  [['wellbeing', 'medication'], true],
+  [['wellbeing'], false],
+])('with trackers %j, offering an injection-site reaction is %s', (trackers, expected) => {
+  const keys = listSymptomChoices([], [], trackers).map(getSymptomKey);
+  expect(keys.includes('injectionSiteReaction')).toBe(expected);
 });
 
 it.each([

@@ -1,8 +1,9 @@
-import { SYMPTOMS } from '@cairnwell/core/entities';
-import { toggleSymptom } from '@cairnwell/core/wellbeing';
-import type { ReactElement } from 'react';
+import { listBuiltInSymptoms, toggleSymptom } from '@cairnwell/core/wellbeing';
+import { union } from 'es-toolkit/array/union';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useProfile } from '@/data';
 import { Chip, FieldFrame, useAppTheme, WrapRow } from '@/design';
 import { symptomNames, wellbeingText } from '@/i18n/wellbeing';
 import type { CheckinFormControl } from './useCheckinForm';
@@ -12,12 +13,15 @@ const MIN_GRID_WIDTH = 384;
 
 export function SymptomsField({ control }: { control: CheckinFormControl }): ReactElement {
   const { value, onChange } = useController({ control, name: 'symptoms' }).field;
+  const { enabledFeatures } = useProfile();
+  // A stored symptom keeps its chip, also after it is cleared.
+  const [symptoms] = useState(() => union(listBuiltInSymptoms(enabledFeatures), value));
   const { width, fontScale } = useWindowDimensions();
   const isGrid = width / (useAppTheme().textScale * fontScale) >= MIN_GRID_WIDTH;
   return (
     <FieldFrame label={wellbeingText.symptoms}>
       <WrapRow role="group" aria-label={wellbeingText.symptoms}>
-        {SYMPTOMS.map((symptom) => (
+        {symptoms.map((symptom) => (
           <View key={symptom} style={[styles.cell, isGrid && styles.gridCell]}>
             <Chip
               role="checkbox"

@@ -9,7 +9,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useRecords, useToday } from '@/data';
+import { useProfile, useRecords, useToday } from '@/data';
 import { ActionButton, Chip, FieldFrame, WrapRow } from '@/design';
 import { symptomText } from '@/i18n/symptoms';
 import { formatSymptomName } from '@/i18n/wellbeing';
@@ -42,7 +42,8 @@ export function SymptomChoiceField({
     fieldState: { error },
   } = useController({ control, name: 'choice' });
   const customSymptoms = useRecords('customSymptom').records;
-  const choices = listSymptomChoices(useRecentSymptoms(), customSymptoms);
+  const { enabledFeatures } = useProfile();
+  const choices = listSymptomChoices(useRecentSymptoms(), customSymptoms, enabledFeatures);
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>

@@ -3,7 +3,7 @@ import type { EntryTime } from '@cairnwell/core/time';
 import { createSymptomFormSchema, type SymptomFormValues } from '@cairnwell/core/wellbeing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord, useRecords } from '@/data';
+import { createRecord, deleteRecord, patchRecord, useProfile, useRecords } from '@/data';
 import { showToast } from '@/design';
 import { useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
 import { symptomText } from '@/i18n/symptoms';
@@ -34,6 +34,7 @@ function createDefaultValues(
 
 export function useSymptomForm(entry: SymptomEntry | undefined): SymptomFormState {
   const customSymptoms = useRecords('customSymptom').records;
+  const { discreetMode } = useProfile();
   const { initialEntryTime } = useEntryDay();
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSymptomFormSchema(Date.now, entry)),
@@ -51,7 +52,7 @@ export function useSymptomForm(entry: SymptomEntry | undefined): SymptomFormStat
         ],
         {
           message: symptomText.formatSaved(
-            formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
+            discreetMode ? symptomText.name : formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
           ),
         },
       ),
