@@ -63,7 +63,21 @@ test(
     await expect(otherPage.getByText('is ready')).toBeHidden();
     await otherPage.getByRole('tab', { name: 'Progress' }).click();
     await pressButton(otherPage, 'Weekly reviews');
-    await pressButton(otherPage, '4–10 March, Week 2');
-    await expect(otherPage.getByText('Walked up Box Hill')).toBeVisible();
+    await pressButton(otherPage, '4–10 March, Week 2 · 89.4 kg on average, Walked up Box Hill');
+    await expect(otherPage.getByLabel('A win this week, Walked up Box Hill')).toBeVisible();
   },
 );
+
+test('a tracker that is off adds no week', { tag: '@weekly-review' }, async ({ page, openApp }) => {
+  await openApp({
+    profile: { enabledFeatures: ['food'] },
+    records: {
+      weightReading: [createReading('2027-03-05', 89.6)],
+      waterEntry: [createDrink('2027-03-06', 2080)],
+    },
+  });
+  await expect(page.getByRole('group', { name: 'Food' })).toBeVisible();
+  await expect(page.getByText('is ready')).toBeHidden();
+  await page.goto('/weeks');
+  await expect(page.getByText('No weeks yet')).toBeVisible();
+});

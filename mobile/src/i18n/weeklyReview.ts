@@ -18,6 +18,7 @@ export const weeklyReviewText = {
   weight: {
     title: 'Average weight',
     none: 'No weigh-ins this week',
+    formatAverage: (weight: string): string => `${weight} on average`,
     formatChange: (change: string, week: string): string => `${change} on ${week}`,
     formatWeekNumber: (weekNumber: number): string => `week ${weekNumber}`,
     formatBasis: (readingCount: number, dayCount: number): string =>
@@ -27,13 +28,14 @@ export const weeklyReviewText = {
     formatNoChange: (weekCount: number): string => `No change over the last ${weekCount} weeks`,
   },
   nutrients: { protein: 'protein', fibre: 'fibre' },
-  formatPrevious: (amount: string): string => `was ${amount}`,
+  formatPrevious: (amount: string, isLowerBound: boolean): string => `was ${isLowerBound ? 'at least ' : ''}${amount}`,
   formatGoalDays: (dayCount: number): string => `goal on ${formatCount(dayCount, 'day')}`,
   formatWorkouts: (workoutCount: number, strengthCount: number): string =>
     `${formatCount(workoutCount, 'workout')}${strengthCount > 0 ? `, ${strengthCount} strength` : ''}`,
   formatActiveTime: (duration: string, dayCount: number): string =>
     `${duration} on ${formatCount(dayCount, 'day')}`,
   noSymptoms: 'No symptoms logged',
+  formatCheckins: (dayCount: number): string => dayCount === 0 ? 'No check-ins' : `Checked in on ${formatCount(dayCount, 'day')}`,
   formatSymptom: (name: string, dayCount: number): string =>
     `${name} on ${formatCount(dayCount, 'day')}`,
   formatDayOffsets(dayOffsets: readonly number[]): string {
@@ -46,6 +48,8 @@ export const weeklyReviewText = {
     title: 'A win this week',
     prompt: 'Add something that went well',
     label: 'Your win',
+    placeholder: 'For example, took the stairs every day',
     saved: 'Win saved',
+    removed: 'Win removed',
   },
 };

@@ -10,7 +10,7 @@ import { DoseCycleLink } from './doseCycle/DoseCycleLink';
 import { LinkCard } from './LinkCard';
 import { MilestoneCard } from './MilestoneCard';
 import { StrengthChangesCard } from './StrengthChangesCard';
-import { WeeklyCards } from './WeeklyCards';
+import { hasWeeklyTracker, WeeklyCards } from './WeeklyCards';
 
 /** The cards under the timeline. They render, and read their own records, only after the chart. */
 export function ProgressDetails(): ReactElement | null {
@@ -22,10 +22,11 @@ export function ProgressDetails(): ReactElement | null {
   const weights = enabledFeatures.includes('weight')
     ? filterReadingsByKind(readings, 'weight')
     : [];
+  const hasReviewFigures = hasWeeklyTracker(enabledFeatures) || enabledFeatures.includes('weight') || enabledFeatures.includes('wellbeing');
   return (
     <>
       <MilestoneCard weights={weights} />
-      {enabledFeatures.length > 0 && (
+      {hasReviewFigures && (
         <LinkCard title={weeklyReviewText.listTitle} icon={CalendarDays} href="/weeks" />
       )}
       {listAvailableSections(enabledFeatures).length > 0 && (

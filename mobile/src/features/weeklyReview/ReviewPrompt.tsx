@@ -1,3 +1,4 @@
+import type { EntityName, Tracker } from '@cairnwell/core/entities';
 import { summarizeActivity } from '@cairnwell/core/progress';
 import { addDays } from '@cairnwell/core/time';
 import { formatWeightChange } from '@cairnwell/core/units';
@@ -5,7 +6,7 @@ import { summarizeWeekWeight, type ReviewWeek } from '@cairnwell/core/weeklyRevi
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { useProfile, useRecords, useToday } from '@/data';
+import { useIsTrackerEnabled, useProfile, useRecords, useToday } from '@/data';
 import { createThemedStyles, MenuRow, spaces, SurfaceCard } from '@/design';
 import { joinDetails } from '@/i18n/common';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
@@ -15,7 +16,12 @@ import { useWeekNumbers, useWeeksFrom } from './useReviewWeeks';
 /** Launch has already read this far back, so the prompt never arrives late and moves the cards. */
 const LOOKBACK_DAY_COUNT = 31;
 
-/** Renders `children` if anything was eaten, drunk or felt in `week`. */
+function useHasEntries(tracker: Tracker, entity: EntityName, week: ReviewWeek): boolean {
+  const isEnabled = useIsTrackerEnabled(tracker);
+  return useRecords(entity, week).records.length > 0 && isEnabled;
+}
+
+/** Renders `children` if `week` has an entry of an enabled daily tracker. */
 function EntryGate({
   week,
   children,
@@ -24,12 +30,13 @@ function EntryGate({
   children: ReactElement;
 }): ReactElement | null {
   const results = [
-    useRecords('waterEntry', week),
-    useRecords('foodEntry', week),
-    useRecords('symptomEntry', week),
-    useRecords('wellbeingCheckin', week),
+    useHasEntries('water', 'waterEntry', week),
+    useHasEntries('food', 'foodEntry', week),
+    useHasEntries('movement', 'dailySteps', week),
+    useHasEntries('wellbeing', 'symptomEntry', week),
+    useHasEntries('wellbeing', 'wellbeingCheckin', week),
   ];
-  return results.some(({ records }) => records.length > 0) ? children : null;
+  return results.includes(true) ? children : null;
 }
 
 function WeekPrompt({
@@ -44,16 +51,13 @@ function WeekPrompt({
   const { weightUnit, discreetMode, hideTotalChange, enabledFeatures } = useProfile();
   const getWeekNumber = useWeekNumbers();
   const readings = useRecords('weightReading', { startDate: previousWeek.startDate }).records;
-  const weight = summarizeWeekWeight(readings, [...new Set([previousWeek, week])], weightUnit);
-  const workoutCount = summarizeActivity(
-    useRecords('workout', { startDate: previousWeek.startDate }).records,
-    week,
-  ).entryCount;
-  const isChangeShown = enabledFeatures.includes('weight') && !discreetMode && !hideTotalChange;
+  const weight = enabledFeatures.includes('weight') ? summarizeWeekWeight(readings, [...new Set([previousWeek, week])], weightUnit) : undefined;
+  const workouts = useRecords('workout', { startDate: previousWeek.startDate }).records;
+  const workoutCount = enabledFeatures.includes('movement') ? summarizeActivity(workouts, week).entryCount : 0;
+  const isChangeShown = !discreetMode && !hideTotalChange;
   const details = joinDetails(
     isChangeShown && weight?.change && formatWeightChange(weight.change.changeKg, weightUnit),
-    enabledFeatures.includes('movement') &&
-      workoutCount > 0 &&
+    workoutCount > 0 &&
       text.formatWorkouts(workoutCount, 0),
   );
   const card = (

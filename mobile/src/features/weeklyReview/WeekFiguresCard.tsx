@@ -44,7 +44,7 @@ function useSymptomRows(week: ReviewWeek): RowText[] {
     listDaySymptoms(checkins.records, entries.records),
     isDoseWeek ? week.startDate : undefined,
   );
-  if (symptoms.length === 0) return [{ title: text.noSymptoms, subtitle: '' }];
+  if (symptoms.length === 0) return [{ title: text.noSymptoms, subtitle: text.formatCheckins(checkins.records.length) }];
   return symptoms.map((symptom) => ({
     title: text.formatSymptom(formatSymptomName(symptom, customSymptoms), symptom.dayCount),
     subtitle: joinDetails(
@@ -73,8 +73,9 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
         title: progressText.weekly.titles[name],
         subtitle: describeSummary(summary, figure, formatValue),
       };
-    const previousValue = previousWeek ? metric.summarizeRange(previousWeek)[figure] : null;
-    const comparison = previousValue !== null && text.formatPrevious(formatValue(previousValue));
+    const previous = previousWeek && metric.summarizeRange(previousWeek);
+    const previousValue = previous?.[figure] ?? null;
+    const comparison = previous && previousValue !== null && text.formatPrevious(formatValue(previousValue), previous.isPartial);
     if (name === 'activity') {
       const { workoutCount, strengthCount } = calculateWorkoutTotals(
         mergeOverlappingWorkouts(workouts).filter((workout) =>
@@ -109,9 +110,9 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
       {metrics.map((metric) => (
         <MetricRow key={metric.name} metric={metric} week={week} {...describeMetric(metric)} />
       ))}
-      {symptomRows.map((row) => (
+      {symptomRows.map((row, index) => (
         <MenuRow
-          key={row.title}
+          key={index}
           {...row}
           titleVariant="label"
           icon={isStacked ? undefined : Activity}

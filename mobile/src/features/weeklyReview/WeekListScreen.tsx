@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { useToday } from '@/data';
-import { LoadingIndicator, MenuRow, ScreenLayout, StatusMessage, VirtualList } from '@/design';
+import { LoadingIndicator, ScreenLayout, StatusMessage, VirtualList } from '@/design';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
-import { formatWeekDates } from './formatWeekDates';
 import { useAllWeeks, useWeekNumbers } from './useReviewWeeks';
+import { WeekRow } from './WeekRow';
 
 export function NoWeeksMessage({ isLoading }: { isLoading: boolean }): ReactElement {
   if (isLoading) return <LoadingIndicator />;
@@ -13,7 +11,6 @@ export function NoWeeksMessage({ isLoading }: { isLoading: boolean }): ReactElem
 }
 
 export function WeekListScreen(): ReactElement {
-  const today = useToday();
   const weeks = useAllWeeks();
   const getWeekNumber = useWeekNumbers();
   return (
@@ -22,18 +19,7 @@ export function WeekListScreen(): ReactElement {
         items={[...(weeks ?? [])].reverse()}
         getKey={({ startDate }) => startDate}
         emptyContent={<NoWeeksMessage isLoading={!weeks} />}
-        renderItem={(week) => {
-          const weekNumber = getWeekNumber(week);
-          return (
-            <MenuRow
-              title={formatWeekDates(week, today)}
-              subtitle={weekNumber === null ? undefined : text.formatTitle(weekNumber)}
-              onPress={() =>
-                router.navigate({ pathname: '/weeks/review', params: { date: week.startDate } })
-              }
-            />
-          );
-        }}
+        renderItem={(week) => <WeekRow week={week} weekNumber={getWeekNumber(week)} />}
       />
     </ScreenLayout>
   );

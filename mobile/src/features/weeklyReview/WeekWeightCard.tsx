@@ -35,7 +35,8 @@ function WeightFigures({
     change &&
     text.formatChange(
       formatWeightChange(change.changeKg, weightUnit),
-      comparedNumber ? text.formatWeekNumber(comparedNumber) : formatWeekDates(change.week, today),
+      // A short week can share its number with the next one.
+      comparedNumber && comparedNumber !== getWeekNumber(week) ? text.formatWeekNumber(comparedNumber) : formatWeekDates(change.week, today),
     );
   const points = averages.map((average) => ({
     timestamp: Date.parse(average.week.endDate),

@@ -1,17 +1,19 @@
 import { deriveRecordId, type WeeklyNote } from '@cairnwell/core/entities';
+import { createMergedNoteSchema } from '@cairnwell/core/forms';
 import { isDateInRange } from '@cairnwell/core/progress';
 import { addDays } from '@cairnwell/core/time';
 import type { ReviewWeek } from '@cairnwell/core/weeklyReview';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { editRecord, useRecords } from '@/data';
-import { MenuRow, RowGroup, TextField, Typography } from '@/design';
+import { FormTextField, MenuRow, RowGroup, Typography } from '@/design';
 import { FormSheet, useSaveChanges } from '@/features/common';
 import { joinLabelParts } from '@/i18n/common';
 import { weeklyReviewText } from '@/i18n/weeklyReview';
 
 const text = weeklyReviewText.win;
-/** Leaves room in the stored text for the wins of several devices, which a merge joins. */
-const MAX_WIN_LENGTH = 400;
 
 type Note = Omit<WeeklyNote, 'updatedAt'>;
 
@@ -22,26 +24,26 @@ function WinSheet({
   note: Note;
   onClose: () => void;
 }): ReactElement {
-  const [value, setValue] = useState(fields.text ?? '');
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ win: createMergedNoteSchema(fields.text) })),
+    defaultValues: { win: fields.text ?? '' },
+  });
   const saveChanges = useSaveChanges({ onSaved: onClose });
-  const saveWin = (): Promise<boolean> =>
-    saveChanges([editRecord('weeklyNote', id, fields, { text: value.trim() || null })], {
-      message: text.saved,
-    });
+  const submitForm = handleSubmit(({ win }) =>
+    win === fields.text
+      ? onClose()
+      : saveChanges([editRecord('weeklyNote', id, fields, { text: win })], {
+          message: win === null ? text.removed : text.saved,
+        }),
+  );
   return (
     <FormSheet
       title={text.title}
-      hasUnsavedInput={value !== (fields.text ?? '')}
-      onSubmit={saveWin}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
       onClose={onClose}
     >
-      <TextField
-        label={text.label}
-        value={value}
-        onChangeText={setValue}
-        maxLength={Math.max(MAX_WIN_LENGTH, fields.text?.length ?? 0)}
-        multiline
-      />
+      <FormTextField control={control} name="win" label={text.label} placeholder={text.placeholder} autoFocus multiline />
     </FormSheet>
   );
 }

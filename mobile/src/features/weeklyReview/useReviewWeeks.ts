@@ -1,4 +1,4 @@
-import { getRecordDate, type DoseEntry, type EntityName } from '@cairnwell/core/entities';
+import { getRecordDate, type DoseEntry, type EntityName, type Tracker } from '@cairnwell/core/entities';
 import { calculateTreatmentWeek } from '@cairnwell/core/progress';
 import { addDays, type LocalDate } from '@cairnwell/core/time';
 import { listReviewWeeks, type ReviewWeek } from '@cairnwell/core/weeklyReview';
@@ -7,15 +7,16 @@ import { useIsTrackerEnabled, useNearestRecords, useProfile, useRecords, useToda
 const acceptRecord = (): boolean => true;
 const isTaken = ({ status }: DoseEntry): boolean => status === 'taken';
 
-/** Returns the date of the oldest record, `today` if there is none, and undefined while loading. */
-function useFirstDate(entity: EntityName): LocalDate | undefined {
+/** Returns the date of the oldest record, `today` if none is shown, and undefined while loading. */
+function useFirstDate(tracker: Tracker, entity: EntityName): LocalDate | undefined {
   const today = useToday();
+  const isEnabled = useIsTrackerEnabled(tracker);
   const {
     records: [record],
     isLoading,
   } = useNearestRecords(entity, null, acceptRecord);
   if (isLoading) return undefined;
-  return record ? getRecordDate(entity, record) : today;
+  return record && isEnabled ? getRecordDate(entity, record) : today;
 }
 
 /** Returns the ended weeks from `firstDate` on, oldest first, or undefined while loading. */
@@ -30,13 +31,14 @@ export function useWeeksFrom(firstDate: LocalDate | undefined): ReviewWeek[] | u
 
 export function useAllWeeks(): ReviewWeek[] | undefined {
   const firstDates = [
-    useFirstDate('doseEntry'),
-    useFirstDate('weightReading'),
-    useFirstDate('waterEntry'),
-    useFirstDate('foodEntry'),
-    useFirstDate('workout'),
-    useFirstDate('wellbeingCheckin'),
-    useFirstDate('symptomEntry'),
+    useFirstDate('medication', 'doseEntry'),
+    useFirstDate('weight', 'weightReading'),
+    useFirstDate('water', 'waterEntry'),
+    useFirstDate('food', 'foodEntry'),
+    useFirstDate('movement', 'workout'),
+    useFirstDate('movement', 'dailySteps'),
+    useFirstDate('wellbeing', 'wellbeingCheckin'),
+    useFirstDate('wellbeing', 'symptomEntry'),
   ];
   return useWeeksFrom(firstDates.includes(undefined) ? undefined : firstDates.sort()[0]);
 }
