@@ -11,6 +11,11 @@ export const WEEKLY_REVIEW_GROUPS: readonly ScreenGroup[] = [
     { name: 'week-win', steps: [/^A win this week/] },
     { name: 'week-progress', path: '/progress', steps: [(page) => page.getByRole('radiogroup', { name: 'Fibre' }).scrollIntoViewIfNeeded()] },
   ] },
+  { name: 'weight-and-water', account: { ...DEMO_ACCOUNT, profile: { enabledFeatures: ['weight', 'water'] } }, states: [
+    { name: 'two-trackers-home', expectedText: 'Your week is ready' },
+    { name: 'two-trackers-progress', path: '/progress', expectedText: 'Week by week' },
+    { name: 'two-trackers-week', path: '/weeks/review', expectedText: 'Weekly average' },
+  ] },
   { name: 'weekly-review-empty', account: NEW_ACCOUNT, states: [
     { name: 'weeks-empty', path: '/weeks', expectedText: 'No weeks yet' },
   ] },

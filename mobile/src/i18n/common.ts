@@ -68,3 +68,8 @@ export function joinDetails(...parts: OptionalText[]): string {
 export function joinLabelParts(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Keeps "25 g", "7 workouts" and "3 h 57 min" on one line each. */
+export function preventFigureBreaks(text: string): string {
+  return text.replaceAll(/(\d) (?=[a-z])/g, '$1\u00A0').replaceAll(/(\u00A0(?:h|st)) (?=\d)/g, '$1\u00A0');
+}

@@ -17,6 +17,7 @@ export const weeklyReviewText = {
   emptyMessage: 'Your first review appears when a week with entries has ended.',
   weight: {
     title: 'Average weight',
+    legend: 'Weekly average',
     none: 'No weigh-ins this week',
     formatAverage: (weight: string): string => `${weight} on average`,
     formatChange: (change: string, week: string): string => `${change} on ${week}`,

@@ -52,7 +52,7 @@ export function ColumnChart({
     isStacked && index > 0 ? '' : formatNumber(value, 1),
   );
   return (
-    <View style={styles.chart}>
+    <View style={isStacked ? styles.stackedChart : styles.chart}>
       <ColumnScale labels={scaleLabels} height={PLOT_HEIGHT} />
       <View
         role="radiogroup"
@@ -97,6 +97,7 @@ export function ColumnChart({
 
 const styles = StyleSheet.create({
   chart: { marginTop: spaces.xl },
+  stackedChart: { marginTop: spaces.xxl },
   columns: { flexDirection: 'row' },
   besideScale: { marginLeft: SCALE_WIDTH },
   // The negative margin keeps six columns 44 pt wide on a 320 pt screen.

@@ -40,6 +40,8 @@ export interface ValueAxisFormat {
 export interface ChartSeries {
   points: readonly ChartPoint[];
   trend: readonly TimedValue[];
+  /** The legend's name for `trend`. Defaults to "Trend". */
+  trendLabel?: string;
   /** For readings of two figures, both of which are in `points`. */
   secondaryTrend?: readonly TimedValue[];
   goal?: { value: number; label: string };

@@ -28,11 +28,11 @@ export function listMarkPaths(geometry: ChartGeometry): [MarkName, string][] {
 }
 
 export function listLegendEntries(
-  { series: { goal, targetRange } }: ChartData,
+  { series: { goal, targetRange, trendLabel = chartText.trend } }: ChartData,
   geometry: ChartGeometry,
 ): LegendEntry[] {
   const entries: LegendEntry[] = [];
-  if (geometry.trendPath) entries.push({ mark: 'trend', label: chartText.trend });
+  if (geometry.trendPath) entries.push({ mark: 'trend', label: trendLabel });
   if (goal && geometry.goalY !== null) entries.push({ mark: 'goal', label: goal.label });
   if (targetRange && geometry.targetRangePath)
     entries.push({ mark: 'targetRange', label: targetRange.label });

@@ -6,6 +6,7 @@ import { useToday } from '@/data';
 import { MenuRow, spaces, trackerIcons, useIsStackedLayout } from '@/design';
 import { ColumnPreview, SelectableColumns } from '@/design/charts';
 import { createMetricColumn, type DailyMetric } from '@/features/progress';
+import { preventFigureBreaks } from '@/i18n/common';
 
 interface MetricRowProps {
   metric: DailyMetric;
@@ -37,9 +38,9 @@ export function MetricRow({ metric, week, title, subtitle }: MetricRowProps): Re
       <MenuRow
         icon={isStacked ? undefined : trackerIcons[tracker]}
         color={tracker}
-        title={title}
+        title={preventFigureBreaks(title)}
         titleVariant="label"
-        subtitle={subtitle}
+        subtitle={preventFigureBreaks(subtitle)}
         trailing={
           hasValues && !isStacked ? <ColumnPreview columns={columns} color={tracker} /> : undefined
         }

@@ -7,8 +7,8 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useIsTrackerEnabled, useProfile, useRecords, useToday } from '@/data';
-import { createThemedStyles, MenuRow, spaces, SurfaceCard } from '@/design';
-import { joinDetails } from '@/i18n/common';
+import { createThemedStyles, MenuRow, spaces, SurfaceCard, useIsStackedLayout } from '@/design';
+import { joinDetails, preventFigureBreaks } from '@/i18n/common';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatWeekDates } from './formatWeekDates';
 import { useWeekNumbers, useWeeksFrom } from './useReviewWeeks';
@@ -47,6 +47,7 @@ function WeekPrompt({
   previousWeek?: ReviewWeek;
 }): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const today = useToday();
   const { weightUnit, discreetMode, hideTotalChange, enabledFeatures } = useProfile();
   const getWeekNumber = useWeekNumbers();
@@ -63,10 +64,10 @@ function WeekPrompt({
   const card = (
     <SurfaceCard style={styles.card}>
       <MenuRow
-        icon={CalendarDays}
+        icon={isStacked ? undefined : CalendarDays}
         title={text.formatReady(discreetMode ? null : getWeekNumber(week))}
         titleVariant="label"
-        subtitle={details || formatWeekDates(week, today)}
+        subtitle={preventFigureBreaks(details) || formatWeekDates(week, today)}
         onPress={() => router.navigate('/weeks/review')}
       />
     </SurfaceCard>

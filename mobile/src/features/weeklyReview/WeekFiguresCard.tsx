@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { useProfile, useRecords } from '@/data';
 import { LoadingIndicator, MenuRow, RowGroup, useIsStackedLayout } from '@/design';
 import { describeSummary, useDailyMetrics, type DailyMetric } from '@/features/progress';
-import { joinDetails } from '@/i18n/common';
+import { joinDetails, preventFigureBreaks } from '@/i18n/common';
 import { progressText } from '@/i18n/progress';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatSymptomName, severityNames } from '@/i18n/wellbeing';
@@ -113,7 +113,8 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
       {symptomRows.map((row, index) => (
         <MenuRow
           key={index}
-          {...row}
+          title={preventFigureBreaks(row.title)}
+          subtitle={row.subtitle}
           titleVariant="label"
           icon={isStacked ? undefined : Activity}
           color="wellbeing"

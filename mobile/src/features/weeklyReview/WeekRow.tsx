@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useProfile, useRecords, useToday } from '@/data';
 import { MenuRow, Typography } from '@/design';
-import { joinDetails, joinLabelParts } from '@/i18n/common';
+import { joinDetails, joinLabelParts, preventFigureBreaks } from '@/i18n/common';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatWeekDates } from './formatWeekDates';
 
@@ -29,7 +29,7 @@ export function WeekRow({ week, weekNumber }: WeekRowProps): ReactElement {
     <MenuRow
       title={title}
       titleVariant="label"
-      subtitle={subtitle}
+      subtitle={preventFigureBreaks(subtitle)}
       accessibilityLabel={joinLabelParts(title, subtitle, win)}
       onPress={() => router.navigate({ pathname: '/weeks/review', params: { date: week.startDate } })}
     >

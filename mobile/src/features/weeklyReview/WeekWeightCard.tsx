@@ -50,6 +50,7 @@ function WeightFigures({
     ...createMeasurementSeries('weight', [], profile, today),
     points,
     trend: points,
+    trendLabel: text.legend,
   };
   const weeklyChange = formatWeightChange(rate?.kgPerWeek ?? 0, weightUnit);
   return (

@@ -12,7 +12,7 @@ import {
   useAppTheme,
   useIsStackedLayout,
 } from '@/design';
-import { joinDetails, joinLabelParts } from '@/i18n/common';
+import { joinDetails, joinLabelParts, preventFigureBreaks } from '@/i18n/common';
 import type { DatedEntry } from './useDiaryEntries';
 
 export function DiaryRow({ entry }: { entry: DatedEntry }): ReactElement {
@@ -21,7 +21,7 @@ export function DiaryRow({ entry }: { entry: DatedEntry }): ReactElement {
   const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
   const timeText = time && toLocalTime(time.timestamp, time.utcOffsetMinutes);
-  const caption = joinDetails(isStacked && timeText, details);
+  const caption = preventFigureBreaks(joinDetails(isStacked && timeText, details));
   return (
     <PressTarget
       label={joinLabelParts(timeText, title, details)}
