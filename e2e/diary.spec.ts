@@ -110,6 +110,22 @@ test.describe('diary', { tag: '@diary' }, () => {
     await expect(getOption(page, 'Hiccups')).toBeHidden();
   });
 
+  test('two offline phones that add the same symptom share it', async ({ page, openApp, openSecondBrowser }) => {
+    const account = await openApp();
+    const devices = [page, await openSecondBrowser(account)];
+    for (const device of devices) {
+      await goOffline(device);
+      for (const name of ['Add symptom', 'Add your own']) await pressButton(device, name);
+      await getField(device, 'Name').fill('Hiccups');
+      for (const name of ['Save', 'Save as mild']) await pressButton(device, name);
+    }
+    for (const device of devices) await goOnline(device);
+    await expect.poll(() => account.listRecords('symptomEntry')).toHaveLength(2);
+    await expect.poll(() => account.listRecords('customSymptom')).toHaveLength(1);
+    const entries = await account.listRecords('symptomEntry');
+    expect(new Set(entries.map(({ customSymptomId }) => customSymptomId)).size).toBe(1);
+  });
+
   test('two phones that each give one answer keep both', async ({
     page,
     openApp,

@@ -1,9 +1,9 @@
-import type { CustomSymptom } from '@cairnwell/core/entities';
+import { deriveRecordId, type CustomSymptom } from '@cairnwell/core/entities';
 import { createSymptomNameSchema } from '@cairnwell/core/wellbeing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { createRecord, patchRecord, useRecords } from '@/data';
+import { insertRecord, patchRecord, useRecords } from '@/data';
 import { ActionButton, FormTextField } from '@/design';
 import { FormSheet, useSaveChanges } from '@/features/common';
 import { symptomText } from '@/i18n/symptoms';
@@ -24,8 +24,9 @@ export function CustomSymptomSheet({
 }: CustomSymptomSheetProps): ReactElement {
   const text = symptomText.custom;
   const { system } = useServices();
-  // Compared by name, because two offline devices can each add the same one.
-  const otherSymptoms = useRecords('customSymptom').records.filter(
+  const symptoms = useRecords('customSymptom').records;
+  // Compared by name, because renaming on two offline devices can give two the same one.
+  const otherSymptoms = symptoms.filter(
     ({ name }) => name.toLowerCase() !== symptom?.name.toLowerCase(),
   );
   // Adding the name of a retired symptom restores it, so that its entries stay together.
@@ -40,13 +41,19 @@ export function CustomSymptomSheet({
   });
   const saveAndClose = useSaveChanges({ onSaved: onClose });
 
+  /** Derived from `name`, so that two offline devices add one symptom. A renamed one keeps its id. */
+  function createSymptomId(name: string): string {
+    const id = deriveRecordId('customSymptom', name.toLowerCase());
+    return symptoms.some((other) => other.id === id) ? system.createId() : id;
+  }
+
   const submitForm = handleSubmit(async ({ name }) => {
     const storedSymptom =
       symptom ?? otherSymptoms.find((other) => other.name.toLowerCase() === name.toLowerCase());
-    const id = storedSymptom?.id ?? system.createId();
+    const id = storedSymptom?.id ?? createSymptomId(name);
     const change = storedSymptom
       ? patchRecord('customSymptom', id, symptom ? { name } : { isRetired: false })
-      : createRecord('customSymptom', { name }, id);
+      : insertRecord('customSymptom', id, { name });
     if (await saveAndClose([change], { message: symptom && symptomText.formatSaved(name) }))
       onSaved?.(id);
   });
