@@ -110,7 +110,11 @@ test.describe('diary', { tag: '@diary' }, () => {
     await expect(getOption(page, 'Hiccups')).toBeHidden();
   });
 
-  test('two offline phones that add the same symptom share it', async ({ page, openApp, openSecondBrowser }) => {
+  test('two offline phones that add the same symptom share it', async ({
+    page,
+    openApp,
+    openSecondBrowser,
+  }) => {
     const account = await openApp();
     const devices = [page, await openSecondBrowser(account)];
     for (const device of devices) {

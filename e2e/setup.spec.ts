@@ -86,7 +86,8 @@ test.describe('setup', { tag: '@weekly-review' }, () => {
     await chooseOptions(page, 'Mounjaro', '5 mg');
     await skipSetupSteps(page, 1);
     await pressButton(page, 'Complete it');
-    await expect(page.getByRole('alert')).toContainText('Choose a date.');
+    // Beside the field, and in a toast.
+    await expect(page.getByText('Choose the date of your dose.')).toHaveCount(2);
     await chooseOptions(page, 'Thursday');
     await skipSetupSteps(page, 1);
     await getField(page, 'Starting weight, stones').fill('16');

@@ -60,11 +60,22 @@ test.describe('total change', { tag: '@weekly-review' }, () => {
     await expect(page.getByText('1 week in range')).toBeVisible();
   });
 
-  test('after a regain, Home never counts stones from a part of the history', async ({ page, openApp }) => {
-    const weightsByDate = { '2026-01-05': 100, '2026-06-01': 88, '2026-12-01': 94, '2027-02-10': 96, '2027-03-01': 97 };
+  test('after a regain, Home never counts stones from a part of the history', async ({
+    page,
+    openApp,
+  }) => {
+    const weightsByDate = {
+      '2026-01-05': 100,
+      '2026-06-01': 88,
+      '2026-12-01': 94,
+      '2027-02-10': 96,
+      '2027-03-01': 97,
+    };
     await openApp({
       profile: { weightUnit: 'kg', goalWeightKg: 70 },
-      records: { weightReading: Object.entries(weightsByDate).map(([date, kg]) => createReading(date, kg)) },
+      records: {
+        weightReading: Object.entries(weightsByDate).map(([date, kg]) => createReading(date, kg)),
+      },
     });
     const details = new Set<string>();
     await page.exposeFunction('recordDetail', (detail: string) => details.add(detail));
@@ -76,10 +87,17 @@ test.describe('total change', { tag: '@weekly-review' }, () => {
     await expect.poll(() => [...details]).toEqual(['12 kg to your third milestone']);
   });
 
-  test('weeks in range count from the start of maintenance, over a year ago', async ({ page, openApp }) => {
+  test('weeks in range count from the start of maintenance, over a year ago', async ({
+    page,
+    openApp,
+  }) => {
     await openApp({
       profile: { maintenanceRange: { minKg: 70, maxKg: 74, startDate: '2025-06-02' } },
-      records: { weightReading: ['2025-06-03', '2025-09-01', '2027-02-01'].map((date) => createReading(date, 72)) },
+      records: {
+        weightReading: ['2025-06-03', '2025-09-01', '2027-02-01'].map((date) =>
+          createReading(date, 72),
+        ),
+      },
     });
     await expect(page.getByText('3 weeks in range')).toBeVisible();
     await expect(page.getByText('Of 3 weeks with a weigh-in since 2 June 2025')).toBeVisible();

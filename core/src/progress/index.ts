@@ -6,7 +6,12 @@ export {
   type DayGroup,
   type DoseCycle,
 } from './doseCycle';
-export { calculateMilestones, findNewMilestone, type Milestones, type NewMilestone } from './milestones';
+export {
+  calculateMilestones,
+  findNewMilestone,
+  type Milestones,
+  type NewMilestone,
+} from './milestones';
 export { listStrengthChanges } from './strengthChanges';
 export {
   summarizeActivity,

@@ -43,7 +43,7 @@ export function createSetupAnswers(today: LocalDate): SetupAnswers {
 
 export function createTreatmentSchema(): z.ZodType<Prescription & { doseDate: LocalDate }> {
   return createPrescriptionSchema().extend({
-    doseDate: z.string('Choose a date.').pipe(localDateSchema),
+    doseDate: z.string('Choose the date of your dose.').pipe(localDateSchema),
   });
 }
 

@@ -16,7 +16,10 @@ function hasIncompleteAnswer({ answers, details }: SetupDraft, step: QuestionSte
 }
 
 /** Returns those of `steps` that hold input which `buildSetupRecords` would omit. */
-export function listIncompleteSteps(draft: SetupDraft, steps: readonly SetupStep[]): QuestionStep[] {
+export function listIncompleteSteps(
+  draft: SetupDraft,
+  steps: readonly SetupStep[],
+): QuestionStep[] {
   return steps
     .filter((step) => step !== 'features')
     .filter((step) => hasIncompleteAnswer(draft, step));

@@ -45,7 +45,9 @@ export function listDaySymptoms(
 
 /** Lists the built-in symptoms. The one about injections needs the medication tracker. */
 export function listBuiltInSymptoms(trackers: readonly Tracker[]): SymptomReference['symptom'][] {
-  return SYMPTOMS.filter((symptom) => symptom !== 'injectionSiteReaction' || trackers.includes('medication'));
+  return SYMPTOMS.filter(
+    (symptom) => symptom !== 'injectionSiteReaction' || trackers.includes('medication'),
+  );
 }
 
 /** Lists the symptoms to offer: the most recently logged first, then the user's own, then the rest. */

@@ -71,5 +71,7 @@ export function joinLabelParts(...parts: OptionalText[]): string {
 
 /** Keeps "25 g", "7 workouts" and "3 h 57 min" on one line each. */
 export function preventFigureBreaks(text: string): string {
-  return text.replaceAll(/(\d) (?=[a-z])/g, '$1\u00A0').replaceAll(/(\u00A0(?:h|st)) (?=\d)/g, '$1\u00A0');
+  return text
+    .replaceAll(/(\d) (?=[a-z])/g, '$1\u00A0')
+    .replaceAll(/(\u00A0(?:h|st)) (?=\d)/g, '$1\u00A0');
 }

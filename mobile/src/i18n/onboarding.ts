@@ -67,11 +67,13 @@ export const onboardingText = {
     steps: {
       medication: {
         title: 'Leave out your medicine?',
-        message: 'To save it we need its strength and the date of a dose. You can also add it later.',
+        message:
+          'To save it we need its strength and the date of a dose. You can also add it later.',
       },
       weight: {
         title: 'Leave out this weight?',
-        message: 'A weight that’s unfinished, or a starting weight without its date, can’t be saved.',
+        message:
+          'A weight that’s unfinished, or a starting weight without its date, can’t be saved.',
       },
       details: {
         title: 'Leave out this answer?',

@@ -29,14 +29,16 @@ export const weeklyReviewText = {
     formatNoChange: (weekCount: number): string => `No change over the last ${weekCount} weeks`,
   },
   nutrients: { protein: 'protein', fibre: 'fibre' },
-  formatPrevious: (amount: string, isLowerBound: boolean): string => `was ${isLowerBound ? 'at least ' : ''}${amount}`,
+  formatPrevious: (amount: string, isLowerBound: boolean): string =>
+    `was ${isLowerBound ? 'at least ' : ''}${amount}`,
   formatGoalDays: (dayCount: number): string => `goal on ${formatCount(dayCount, 'day')}`,
   formatWorkouts: (workoutCount: number, strengthCount: number): string =>
     `${formatCount(workoutCount, 'workout')}${strengthCount > 0 ? `, ${strengthCount} strength` : ''}`,
   formatActiveTime: (duration: string, dayCount: number): string =>
     `${duration} on ${formatCount(dayCount, 'day')}`,
   noSymptoms: 'No symptoms logged',
-  formatCheckins: (dayCount: number): string => dayCount === 0 ? 'No check-ins' : `Checked in on ${formatCount(dayCount, 'day')}`,
+  formatCheckins: (dayCount: number): string =>
+    dayCount === 0 ? 'No check-ins' : `Checked in on ${formatCount(dayCount, 'day')}`,
   formatSymptom: (name: string, dayCount: number): string =>
     `${name} on ${formatCount(dayCount, 'day')}`,
   formatDayOffsets(dayOffsets: readonly number[]): string {

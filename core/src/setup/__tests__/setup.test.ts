@@ -4,7 +4,13 @@ import { createProfileDetailsInput } from '../../profile';
 import { calculateTreatmentWeek } from '../../progress';
 import { toTimestamp } from '../../time';
 import { createWeightInput } from '../../units';
-import { buildSetupRecords, createSetupAnswers, createSetupStepSchema, listIncompleteSteps, listSetupSteps } from '..';
+import {
+  buildSetupRecords,
+  createSetupAnswers,
+  createSetupStepSchema,
+  listIncompleteSteps,
+  listSetupSteps,
+} from '..';
 
 const TODAY = '2027-03-08';
 const ANSWERS = {
@@ -74,7 +80,10 @@ test('logs no dose before treatment has started', () => {
 });
 
 test('the date of a starting weight does not start the weeks of a treatment that is still planned', () => {
-  const { plans, doses, profile, weights } = buildRecords({ hasStarted: false, doseDate: '2027-03-11' });
+  const { plans, doses, profile, weights } = buildRecords({
+    hasStarted: false,
+    doseDate: '2027-03-11',
+  });
   expect(calculateTreatmentWeek({ plans, doses, ...profile }, '2027-03-11')).toBe(1);
   expect(weights).toHaveLength(2);
 });

@@ -22,7 +22,10 @@ export function ProgressDetails(): ReactElement | null {
   const weights = enabledFeatures.includes('weight')
     ? filterReadingsByKind(readings, 'weight')
     : [];
-  const hasReviewFigures = hasWeeklyTracker(enabledFeatures) || enabledFeatures.includes('weight') || enabledFeatures.includes('wellbeing');
+  const hasReviewFigures =
+    hasWeeklyTracker(enabledFeatures) ||
+    enabledFeatures.includes('weight') ||
+    enabledFeatures.includes('wellbeing');
   return (
     <>
       <MilestoneCard weights={weights} />

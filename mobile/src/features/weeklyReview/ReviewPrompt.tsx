@@ -52,14 +52,17 @@ function WeekPrompt({
   const { weightUnit, discreetMode, hideTotalChange, enabledFeatures } = useProfile();
   const getWeekNumber = useWeekNumbers();
   const readings = useRecords('weightReading', { startDate: previousWeek.startDate }).records;
-  const weight = enabledFeatures.includes('weight') ? summarizeWeekWeight(readings, [...new Set([previousWeek, week])], weightUnit) : undefined;
+  const weight = enabledFeatures.includes('weight')
+    ? summarizeWeekWeight(readings, [...new Set([previousWeek, week])], weightUnit)
+    : undefined;
   const workouts = useRecords('workout', { startDate: previousWeek.startDate }).records;
-  const workoutCount = enabledFeatures.includes('movement') ? summarizeActivity(workouts, week).entryCount : 0;
+  const workoutCount = enabledFeatures.includes('movement')
+    ? summarizeActivity(workouts, week).entryCount
+    : 0;
   const isChangeShown = !discreetMode && !hideTotalChange;
   const details = joinDetails(
     isChangeShown && weight?.change && formatWeightChange(weight.change.changeKg, weightUnit),
-    workoutCount > 0 &&
-      text.formatWorkouts(workoutCount, 0),
+    workoutCount > 0 && text.formatWorkouts(workoutCount, 0),
   );
   const card = (
     <SurfaceCard style={styles.card}>

@@ -44,7 +44,8 @@ function useSymptomRows(week: ReviewWeek): RowText[] {
     listDaySymptoms(checkins.records, entries.records),
     isDoseWeek ? week.startDate : undefined,
   );
-  if (symptoms.length === 0) return [{ title: text.noSymptoms, subtitle: text.formatCheckins(checkins.records.length) }];
+  if (symptoms.length === 0)
+    return [{ title: text.noSymptoms, subtitle: text.formatCheckins(checkins.records.length) }];
   return symptoms.map((symptom) => ({
     title: text.formatSymptom(formatSymptomName(symptom, customSymptoms), symptom.dayCount),
     subtitle: joinDetails(
@@ -75,7 +76,10 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
       };
     const previous = previousWeek && metric.summarizeRange(previousWeek);
     const previousValue = previous?.[figure] ?? null;
-    const comparison = previous && previousValue !== null && text.formatPrevious(formatValue(previousValue), previous.isPartial);
+    const comparison =
+      previous &&
+      previousValue !== null &&
+      text.formatPrevious(formatValue(previousValue), previous.isPartial);
     if (name === 'activity') {
       const { workoutCount, strengthCount } = calculateWorkoutTotals(
         mergeOverlappingWorkouts(workouts).filter((workout) =>

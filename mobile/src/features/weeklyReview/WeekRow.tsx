@@ -19,8 +19,13 @@ export function WeekRow({ week, weekNumber }: WeekRowProps): ReactElement {
   const title = formatWeekDates(week, useToday());
   const { weightUnit, enabledFeatures } = useProfile();
   const { records: readings, isLoading } = useRecords('weightReading', week);
-  const weight = enabledFeatures.includes('weight') && !isLoading && summarizeWeekWeight(readings, [week], weightUnit);
-  const win = useRecords('weeklyNote').records.find((note) => note.text && isDateInRange(note.date, week))?.text;
+  const weight =
+    enabledFeatures.includes('weight') &&
+    !isLoading &&
+    summarizeWeekWeight(readings, [week], weightUnit);
+  const win = useRecords('weeklyNote').records.find(
+    (note) => note.text && isDateInRange(note.date, week),
+  )?.text;
   const subtitle = joinDetails(
     weekNumber !== null && text.formatTitle(weekNumber),
     weight && text.weight.formatAverage(formatBodyWeight(weight.averageKg, weightUnit)),
@@ -31,7 +36,9 @@ export function WeekRow({ week, weekNumber }: WeekRowProps): ReactElement {
       titleVariant="label"
       subtitle={preventFigureBreaks(subtitle)}
       accessibilityLabel={joinLabelParts(title, subtitle, win)}
-      onPress={() => router.navigate({ pathname: '/weeks/review', params: { date: week.startDate } })}
+      onPress={() =>
+        router.navigate({ pathname: '/weeks/review', params: { date: week.startDate } })
+      }
     >
       {win ? (
         <Typography variant="caption" color="accent" numberOfLines={2}>

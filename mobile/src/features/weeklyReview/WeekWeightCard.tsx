@@ -36,7 +36,9 @@ function WeightFigures({
     text.formatChange(
       formatWeightChange(change.changeKg, weightUnit),
       // A short week can share its number with the next one.
-      comparedNumber && comparedNumber !== getWeekNumber(week) ? text.formatWeekNumber(comparedNumber) : formatWeekDates(change.week, today),
+      comparedNumber && comparedNumber !== getWeekNumber(week)
+        ? text.formatWeekNumber(comparedNumber)
+        : formatWeekDates(change.week, today),
     );
   const points = averages.map((average) => ({
     timestamp: Date.parse(average.week.endDate),

@@ -43,7 +43,14 @@ function WinSheet({
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <FormTextField control={control} name="win" label={text.label} placeholder={text.placeholder} autoFocus multiline />
+      <FormTextField
+        control={control}
+        name="win"
+        label={text.label}
+        placeholder={text.placeholder}
+        autoFocus
+        multiline
+      />
     </FormSheet>
   );
 }

@@ -1,4 +1,9 @@
-import { getRecordDate, type DoseEntry, type EntityName, type Tracker } from '@cairnwell/core/entities';
+import {
+  getRecordDate,
+  type DoseEntry,
+  type EntityName,
+  type Tracker,
+} from '@cairnwell/core/entities';
 import { calculateTreatmentWeek } from '@cairnwell/core/progress';
 import { addDays, type LocalDate } from '@cairnwell/core/time';
 import { listReviewWeeks, type ReviewWeek } from '@cairnwell/core/weeklyReview';

@@ -38,7 +38,8 @@ export function SetupStepLayout({
   /** If the user stays to correct an answer, submitting marks the fields that need it. */
   async function leaveStep(openTarget: () => Promise<boolean>): Promise<void> {
     const { draft } = flow;
-    if (!(await openTarget()) && listIncompleteSteps(draft, [draft.step]).length > 0) await onSubmit();
+    if (!(await openTarget()) && listIncompleteSteps(draft, [draft.step]).length > 0)
+      await onSubmit();
   }
 
   return (
@@ -63,7 +64,11 @@ export function SetupStepLayout({
     >
       {children}
       {!isLastStep && (
-        <ActionButton label={text.importHistory} variant="plain" onPress={() => leaveStep(flow.openImport)} />
+        <ActionButton
+          label={text.importHistory}
+          variant="plain"
+          onPress={() => leaveStep(flow.openImport)}
+        />
       )}
     </StepLayout>
   );

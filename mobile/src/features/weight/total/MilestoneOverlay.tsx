@@ -1,6 +1,10 @@
 import type { WeightReading } from '@cairnwell/core/entities';
 import { getReadingDate } from '@cairnwell/core/measurements';
-import { findNewMilestone, summarizeTotalChange, type NewMilestone } from '@cairnwell/core/progress';
+import {
+  findNewMilestone,
+  summarizeTotalChange,
+  type NewMilestone,
+} from '@cairnwell/core/progress';
 import { formatDayAndMonth } from '@cairnwell/core/time';
 import { formatWeightChange } from '@cairnwell/core/units';
 import { router } from 'expo-router';

@@ -31,5 +31,9 @@ export function useProgressReadings(): ProgressReadings {
     return latest.records.length === 0 ? [] : [...earlierReadings, ...latest.records];
   }, [start.records, latest.records]);
   const isLoading = start.isLoading || latest.isLoading;
-  return { readings, isLoading, isComplete: !isLoading && readings.length === latest.records.length };
+  return {
+    readings,
+    isLoading,
+    isComplete: !isLoading && readings.length === latest.records.length,
+  };
 }

@@ -52,7 +52,9 @@ export function useSymptomForm(entry: SymptomEntry | undefined): SymptomFormStat
         ],
         {
           message: symptomText.formatSaved(
-            discreetMode ? symptomText.name : formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
+            discreetMode
+              ? symptomText.name
+              : formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
           ),
         },
       ),
