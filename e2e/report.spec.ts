@@ -81,7 +81,9 @@ test('200 daily tablets are all listed, on A4 pages', async ({ page, openApp }) 
   await openApp({
     path: '/summary',
     records: {
-      medicationPlan: [{ ...WEEKLY_PLAN, ...medicine, form: 'tablet', intervalDays: 1 }],
+      medicationPlan: [
+        { ...WEEKLY_PLAN, ...medicine, form: 'tablet', intervalDays: 1, startDate: '2026-08-21' },
+      ],
       doseEntry: Array.from({ length: 200 }, (_, index) =>
         buildDose(`${addDays('2027-03-08', -index)}T09:00`, medicine),
       ),
