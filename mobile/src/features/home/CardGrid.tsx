@@ -1,15 +1,19 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/data';
 import { spaces, useIsStackedLayout } from '@/design';
 import type { TrackerDefinition } from '@/features/common';
 import { ReviewPrompt } from '@/features/weeklyReview';
 
+/** No phone shows more cards without scrolling, so the others render after the first frame. */
+const INITIAL_CARD_COUNT = 4;
+
 export function CardGrid({ cards }: { cards: readonly TrackerDefinition[] }): ReactElement {
   const isStacked = useIsStackedLayout();
   const { simpleHome } = useProfile();
   const promptIndex = cards[0]?.tracker === 'medication' ? 1 : 0;
-  const cells = cards.map(({ tracker, cardWidth, Card }) => (
+  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
+  const cells = cards.slice(0, cardCount).map(({ tracker, cardWidth, Card }) => (
     <View key={tracker} style={styles[isStacked ? 'full' : cardWidth]}>
       <Card />
     </View>
