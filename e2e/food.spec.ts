@@ -228,7 +228,7 @@ test.describe('basket draft', () => {
     await addBanana(page, account);
     await page.goto('/profile');
     await getButton(page, 'Sign out').click();
-    await getButton(page.getByRole('dialog'), 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out anyway').click();
     await expect(getButton(page, 'Create account')).toBeVisible();
     expect(await readStoredDraft(page, account, 'basketDraft')).toBe('');
   });

@@ -7,7 +7,7 @@ test(
     await openApp();
     await goOffline(page);
     await page.getByRole('tab', { name: 'Ask' }).click();
-    await page.getByRole('button', { name: 'Help', exact: true }).click();
+    await page.getByRole('button', { name: 'Urgent help', exact: true }).click();
     await expect(page.getByRole('heading', { name: 'In an emergency' })).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,3 +1,4 @@
+export { ChecklistRow } from './cards/ChecklistRow';
 export { NoTrackersCard } from './cards/NoTrackersCard';
 export { SimpleTrackerCard } from './cards/SimpleTrackerCard';
 export { TrackerCard } from './cards/TrackerCard';

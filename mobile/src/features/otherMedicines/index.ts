@@ -4,4 +4,3 @@ export { MedicineDoseScreen } from './dose/MedicineDoseScreen';
 export { MedicineDayScreen } from './MedicineDayScreen';
 export { otherMedicinesTracker } from './otherMedicinesTracker';
 export { MedicineScheduleScreen } from './schedule/MedicineScheduleScreen';
-export { ChecklistRow } from './checklist/ChecklistRow';

@@ -1,8 +1,7 @@
 import type { ReviewQuestion } from '@cairnwell/core/entities';
 import type { ReactElement } from 'react';
 import { patchRecord } from '@/data';
-import { useSaveChanges } from '@/features/common';
-import { ChecklistRow } from '@/features/otherMedicines';
+import { ChecklistRow, useSaveChanges } from '@/features/common';
 import { appointmentText } from '@/i18n/appointments';
 
 const text = appointmentText.question;

@@ -19,11 +19,10 @@ import {
   useToday,
 } from '@/data';
 import { Typography } from '@/design';
-import { useSaveChanges } from '@/features/common';
+import { ChecklistRow, useSaveChanges } from '@/features/common';
 import { joinDetails } from '@/i18n/common';
 import { otherMedicinesText as text } from '@/i18n/otherMedicines';
 import { describeOutcome, getMedicineAlias } from '../descriptions';
-import { ChecklistRow } from './ChecklistRow';
 import type { Checklist } from './useChecklist';
 
 interface DoseChecklistProps {
