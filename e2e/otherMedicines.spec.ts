@@ -11,6 +11,7 @@ import {
   type AccountOptions,
 } from './support';
 import { getField, pressButton } from './support/accountSteps';
+import { shareSummary } from './support/progress';
 
 const METFORMIN_ACCOUNT: AccountOptions = {
   hasAllTrackers: true,
@@ -155,6 +156,13 @@ test.describe('other medicines', { tag: '@other-medicines' }, () => {
     const preview = page.getByRole('group', { name: 'Preview' });
     await expect(preview).toContainText('Levothyroxine 75 mcg');
     await expect(preview.getByRole('img', { name: /^Blood pressure chart. 8 rea/ })).toBeVisible();
+    const documentPage = await shareSummary(page);
+    await expect(documentPage.getByRole('cell', { name: 'Levothyroxine 75 mcg' })).toBeVisible();
+    const factWidthRatios = await documentPage
+      .locator('dl > div')
+      .evaluateAll((facts) => facts.map((fact) => fact.clientWidth / document.body.clientWidth));
+    expect(factWidthRatios.length).toBeGreaterThan(12);
+    expect(Math.min(...factWidthRatios)).toBeGreaterThan(0.2);
     await page.getByRole('checkbox', { name: 'Other medicines' }).click();
     await expect(preview).not.toContainText('Levothyroxine');
   });

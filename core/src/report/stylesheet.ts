@@ -21,8 +21,8 @@ h2 { margin: 16pt 0 6pt; font-size: 13pt; color: #0f766e; break-after: avoid; }
 .subtitle { margin: 2pt 0 4pt; font-size: 11pt; }
 .notice, dt, .detail { font-size: 9pt; color: #526663; }
 .unbroken, tr { break-inside: avoid; }
-dl { display: flex; gap: 12pt; margin-bottom: 8pt; }
-dl div { flex: 1; padding-left: 8pt; border-left: 2pt solid #dfe8e6; }
+dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(21%, 1fr)); gap: 8pt 12pt; margin-bottom: 8pt; }
+dl div { padding-left: 8pt; border-left: 2pt solid #dfe8e6; }
 .value { font-size: 13pt; font-weight: 700; }
 svg { display: block; width: 100%; height: auto; margin: 8pt 0; }
 table { break-before: avoid; width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9.5pt; }
