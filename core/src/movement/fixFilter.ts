@@ -63,7 +63,11 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
     if (lastPoint) {
       if (timestamp <= lastPoint[2]) continue;
       const gapM = calculateDistanceM(lastPoint, point);
-      const isReachable = isSpeedPlausible(type, lastPoint, point);
+      // Time spent standing at `lastPoint` was not available for travel.
+      const travelSec = (timestamp - (lastPositionAt ?? lastPoint[2])) / SECOND_MS;
+      const isReachable =
+        isSpeedPlausible(type, lastPoint, point) &&
+        gapM <= MAX_CONTINUOUS_DISPLACEMENT_M + MAX_SPEEDS_M_PER_SEC[type] * travelSec;
       const isDoubtfulJump =
         gapM > MAX_CONTINUOUS_DISPLACEMENT_M && fix.accuracyM > SATELLITE_ACCURACY_M;
       if (!isReachable || isDoubtfulJump) {

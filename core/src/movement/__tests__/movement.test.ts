@@ -116,6 +116,11 @@ describe('recording', () => {
     ['1.5 km away, long before the next fix', [createFix(900, 2340, 40)]],
     ['repeated', [createFix(1190, 2340, 40), createFix(1200, 2390, 40)]],
     ['reported as accurate', [createFix(1200, 2340, 5)]],
+    [
+      'repeated for five minutes',
+      Array.from({ length: 31 }, (_, index) => createFix(900 + index * 10, 2340, 40)),
+    ],
+    ['accurate, just after a good fix', [createFix(899, 840), createFix(900, 2340, 5)]],
     ['140 m away', [createFix(1200, 980, 40)]],
   ])('drops an outlier after standing still: %s', (_, outliers) => {
     const goodFixes = Array.from({ length: 300 }, (_, index) => createFix(1201 + index, 840));
