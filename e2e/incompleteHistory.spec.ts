@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createPack } from '../core/src/medication/__tests__/fixtures';
 import { createAccount, expect, resumeApp, test } from './support';
 import { failSecondPage, restoreChangeFeed } from './support/firstPull';
 import { buildDose, fillPickerField, getNextDoseCard, WEEKLY_PLAN } from './support/medication';
@@ -56,6 +57,28 @@ test(
     await expectWaterProgress(page, '250 of 2,000 ml');
     await expect.poll(() => listReminders(page, 'dose')).toContain('2027-03-15T09:00');
     await expect.poll(() => readWidgetSnapshot(page)).toMatchObject({ weight: { latestKg: 86.6 } });
+  },
+);
+
+test(
+  'a dose logged during the first pull comes from a pen that arrives later',
+  { tag: '@record-safety' },
+  async ({ page }) => {
+    const account = await createAccount({ records: { medicationPlan: [WEEKLY_PLAN] } });
+    const pack = createPack({ id: crypto.randomUUID(), doseMg: 7.5, openedDate: '2027-03-07' });
+    await account.putRecords({ supplyPack: [pack] });
+    const listPackIds = async () =>
+      (await account.listRecords('doseEntry')).map(({ packId }) => packId);
+    await failSecondPage(page, 2);
+    await launchSession(page, account);
+    await page.getByRole('button', { name: 'Log something now' }).click();
+    await page.getByRole('button', { name: 'Log dose' }).click();
+    await page.getByRole('button', { name: 'Save dose' }).click();
+    await expect.poll(listPackIds).toEqual([null]);
+
+    await restoreChangeFeed(page);
+    await resumeApp(page);
+    await expect.poll(listPackIds).toEqual([pack.id]);
   },
 );
 

@@ -2,6 +2,7 @@ export { medicationTracker } from './medicationTracker';
 export { describePlanHistory } from './describeTreatment';
 export { DoseEntryScreen } from './dose/DoseEntryScreen';
 export { InjectionSiteThumbnail } from './dose/InjectionSiteThumbnail';
+export { provisionalDosesTask } from './dose/provisionalDoses';
 export { MedicationOverviewScreen } from './overview/MedicationOverviewScreen';
 export { PlanEditorScreen } from './plan/PlanEditorScreen';
 export { PlanHistoryScreen } from './plan/PlanHistoryScreen';

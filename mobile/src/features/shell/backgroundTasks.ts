@@ -2,6 +2,7 @@ import { sharedFilesTask } from '@/features/account';
 import type { BackgroundTask } from '@/features/common';
 import { companionTask } from '@/features/companion';
 import { healthTask } from '@/features/health';
+import { provisionalDosesTask } from '@/features/medication';
 import { recordingTask } from '@/features/movement';
 import { lockOfferTask } from '@/features/privacy';
 import { accountDetailsTask } from '@/features/profile';
@@ -15,6 +16,7 @@ import { syncTask } from './syncTask';
 export function listBackgroundTasks(): readonly BackgroundTask[] {
   return [
     syncTask,
+    provisionalDosesTask,
     reminderTask,
     backgroundRefreshTask,
     healthTask,

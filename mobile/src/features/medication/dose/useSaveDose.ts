@@ -27,6 +27,7 @@ import { confirmStrength } from '../confirmStrength';
 import { formatDueTime } from '../describeSchedule';
 import { formatDoseTime } from '../formatDoseTime';
 import { toPlanChanges } from '../planChanges';
+import { markDoseProvisional } from './provisionalDoses';
 
 const text = medicationText.dose;
 
@@ -105,6 +106,7 @@ export function useSaveDose(
       [...toPlanChanges(planWrites), ...packChanges, createRecord('doseEntry', fields, doseId)],
       {
         message: schedule ? text.formatSaved(outcome, formatDueTime(schedule, today)) : outcome,
+        ...(!isHistoryComplete && markDoseProvisional(store, doseId)),
       },
     );
   }
