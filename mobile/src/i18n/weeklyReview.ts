@@ -30,7 +30,7 @@ export const weeklyReviewText = {
   },
   nutrients: { protein: 'protein', fibre: 'fibre' },
   formatPrevious: (amount: string, isLowerBound: boolean): string =>
-    `was ${isLowerBound ? 'at least ' : ''}${amount}`,
+    `was\u00A0${isLowerBound ? 'at least ' : ''}${amount}`,
   formatGoalDays: (dayCount: number): string => `goal on ${formatCount(dayCount, 'day')}`,
   formatWorkouts: (workoutCount: number, strengthCount: number): string =>
     `${formatCount(workoutCount, 'workout')}${strengthCount > 0 ? `, ${strengthCount} strength` : ''}`,
