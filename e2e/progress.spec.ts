@@ -19,7 +19,7 @@ test('a new user is told what to log, and sees a drink on returning to the tab',
 }) => {
   await openApp({ path: '/progress' });
   await expect(page.getByText('Your progress starts here')).toBeVisible();
-  await expect(page.getByText('Nothing in the last 6 weeks')).toHaveCount(5);
+  await expect(page.getByText('Nothing in the last 6 weeks')).toHaveCount(3);
   await expect(getMilestones(page)).toBeHidden();
   await expect(getDoseCycleLink(page)).toBeHidden();
 

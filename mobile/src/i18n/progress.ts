@@ -35,7 +35,8 @@ export const progressText = {
     formatLoggedDays: (count: number): string => `${formatCount(count, 'day')} logged`,
     notLogged: 'Nothing logged',
     unknown: 'Unknown',
+    unknownNutrient: 'Not given for the foods that you’ve logged.',
     formatEmpty: (weekCount: number): string =>
-      `Nothing in the last ${weekCount} weeks. Log an entry to start this chart.`,
+      `Nothing in the last ${weekCount} weeks. Log an entry to start a chart.`,
   },
 };

@@ -36,10 +36,10 @@ export function WeeklyCard({ metric, weeks }: WeeklyCardProps): ReactElement {
         color={tracker}
         onPress={() => router.navigate(`/${tracker}`)}
       />
-      {columns.some(({ figure }) => figure !== text.notLogged) ? (
+      {columns.some(({ value }) => value !== null) ? (
         <SelectableColumns label={title} columns={columns} color={tracker} />
       ) : (
-        <Typography variant="caption">{text.formatEmpty(weeks.length)}</Typography>
+        <Typography variant="caption">{text.unknownNutrient}</Typography>
       )}
     </SurfaceCard>
   );

@@ -1,9 +1,12 @@
 import type { Tracker } from '@cairnwell/core/entities';
 import { addDays, getWeekStart } from '@cairnwell/core/time';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data';
-import { SectionTitle } from '@/design';
+import { MenuRow, RowGroup, SectionTitle, trackerIcons } from '@/design';
+import { trackerNames } from '@/i18n/common';
 import { progressText } from '@/i18n/progress';
+import { partitionMetrics } from './metricColumns';
 import { useDailyMetrics } from './useDailyMetrics';
 import { WeeklyCard } from './WeeklyCard';
 
@@ -23,12 +26,26 @@ export function WeeklyCards(): ReactElement | null {
     startDate: addDays(startDate, 7 * index),
     endDate: addDays(startDate, 7 * index + 6),
   }));
+  const { loggedMetrics, emptyTrackers } = partitionMetrics(metrics, { startDate, endDate: today });
   return (
     <>
       <SectionTitle>{progressText.weekly.title}</SectionTitle>
-      {metrics.map((metric) => (
+      {loggedMetrics.map((metric) => (
         <WeeklyCard key={metric.name} metric={metric} weeks={weeks} />
       ))}
+      <RowGroup>
+        {emptyTrackers.map((tracker) => (
+          <MenuRow
+            key={tracker}
+            title={trackerNames[tracker]}
+            titleVariant="label"
+            subtitle={progressText.weekly.formatEmpty(WEEK_COUNT)}
+            icon={trackerIcons[tracker]}
+            color={tracker}
+            onPress={() => router.navigate(`/${tracker}`)}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

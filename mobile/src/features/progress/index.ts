@@ -1,4 +1,4 @@
 export { DoseCycleScreen } from './doseCycle/DoseCycleScreen';
 export { ProgressOverviewScreen } from './ProgressOverviewScreen';
-export { createMetricColumn, describeSummary } from './metricColumns';
+export { createMetricColumn, describeSummary, partitionMetrics } from './metricColumns';
 export { useDailyMetrics, type DailyMetric } from './useDailyMetrics';

@@ -19,6 +19,18 @@ export function describeSummary(
   return summary.isPartial ? text.formatLowerBound(amount) : amount;
 }
 
+/** Returns the metrics with an entry in `range`, and each tracker that has none, once. */
+export function partitionMetrics(
+  metrics: readonly DailyMetric[],
+  range: SummaryRange,
+): { loggedMetrics: DailyMetric[]; emptyTrackers: DailyMetric['tracker'][] } {
+  const loggedMetrics = metrics.filter((metric) => metric.summarizeRange(range).days.length > 0);
+  const emptyTrackers = [...new Set(metrics.map(({ tracker }) => tracker))].filter(
+    (tracker) => !loggedMetrics.some((metric) => metric.tracker === tracker),
+  );
+  return { loggedMetrics, emptyTrackers };
+}
+
 /** Returns the column of one day or one week, with the goal that applied at its end. */
 export function createMetricColumn(
   metric: DailyMetric,

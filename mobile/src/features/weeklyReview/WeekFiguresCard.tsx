@@ -12,9 +12,14 @@ import { getDoseDate } from '@cairnwell/core/medication';
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
 import { useProfile, useRecords } from '@/data';
-import { LoadingIndicator, MenuRow, RowGroup, useIsStackedLayout } from '@/design';
-import { describeSummary, useDailyMetrics, type DailyMetric } from '@/features/progress';
-import { joinDetails, preventFigureBreaks } from '@/i18n/common';
+import { LoadingIndicator, MenuRow, RowGroup, trackerIcons, useIsStackedLayout } from '@/design';
+import {
+  describeSummary,
+  partitionMetrics,
+  useDailyMetrics,
+  type DailyMetric,
+} from '@/features/progress';
+import { joinDetails, preventFigureBreaks, trackerNames } from '@/i18n/common';
 import { progressText } from '@/i18n/progress';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatSymptomName, severityNames } from '@/i18n/wellbeing';
@@ -65,6 +70,7 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
   }).records;
   const symptomRows = useSymptomRows(week);
   if (!metrics) return <LoadingIndicator />;
+  const { loggedMetrics, emptyTrackers } = partitionMetrics(metrics, week);
 
   function describeMetric({ name, figure, formatValue, ...metric }: DailyMetric): RowText {
     const summary = metric.summarizeRange(week);
@@ -95,14 +101,14 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
       };
     }
     const suffix = name === 'protein' || name === 'fibre' ? ` ${text.nutrients[name]}` : '';
-    const goalDays =
-      name === 'fluids' &&
-      text.formatGoalDays(
-        summary.days.filter(
-          ({ date, value }) =>
-            calculateRemainingMl(value ?? 0, metric.findGoal(date) ?? 0, volumeUnit) === 0,
-        ).length,
-      );
+    const goalDayCount =
+      name === 'fluids'
+        ? summary.days.filter(
+            ({ date, value }) =>
+              calculateRemainingMl(value ?? 0, metric.findGoal(date) ?? 0, volumeUnit) === 0,
+          ).length
+        : 0;
+    const goalDays = goalDayCount > 0 && text.formatGoalDays(goalDayCount);
     return {
       title: describeSummary(summary, figure, (value) => formatValue(value) + suffix),
       subtitle: joinDetails(progressText.weekly.formatLoggedDays(dayCount), goalDays, comparison),
@@ -111,7 +117,7 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
 
   return (
     <RowGroup>
-      {metrics.map((metric) => (
+      {loggedMetrics.map((metric) => (
         <MetricRow key={metric.name} metric={metric} week={week} {...describeMetric(metric)} />
       ))}
       {symptomRows.map((row, index) => (
@@ -122,6 +128,16 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
           titleVariant="label"
           icon={isStacked ? undefined : Activity}
           color="wellbeing"
+        />
+      ))}
+      {emptyTrackers.map((tracker) => (
+        <MenuRow
+          key={tracker}
+          title={trackerNames[tracker]}
+          subtitle={progressText.weekly.notLogged}
+          titleVariant="label"
+          icon={isStacked ? undefined : trackerIcons[tracker]}
+          color={tracker}
         />
       ))}
     </RowGroup>
