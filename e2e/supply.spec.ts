@@ -89,7 +89,7 @@ test('a use-by date before the next dose shows a notice until the pen is replace
 
   await pressButton(page, /^Stock/);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 3000 });
-  await pressButton(page, 'Stop tracking supply');
+  await pressButton(page, 'Stop tracking stock');
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Track your pen/ })).toBeVisible();
 });

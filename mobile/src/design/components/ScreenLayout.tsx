@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
 import { navigateBack } from '../navigateBack';
 import { dismissEarlierToast } from '../overlays/toast';
-import { ToastOutlet } from '../overlays/ToastOutlet';
+import { TOAST_CLEARANCE, ToastOutlet } from '../overlays/ToastOutlet';
 import { createThemedStyles, useAppTheme } from '../theme';
 import { spaces } from '../tokens';
 import { ScreenHeader } from './ScreenHeader';
@@ -80,7 +80,7 @@ export function ScreenLayout({
       <View style={styles.body}>
         {isScrollable ? (
           <FormScrollView
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isTab && styles.tabContent]}
             refreshControl={
               onRefresh && (
                 <RefreshControl
@@ -120,6 +120,8 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     paddingTop: spaces.xs,
     paddingBottom: spaces.xl,
   },
+  // Constant, so that nothing moves under a finger when a toast closes.
+  tabContent: { paddingBottom: TOAST_CLEARANCE },
   footer: {
     gap: spaces.sm,
     paddingHorizontal: spaces.lg,

@@ -10,6 +10,9 @@ import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
 import { dismissToast, useToastStore } from './toast';
 
+/** The space that a one-line toast covers at the bottom of a screen, with a gap above it. */
+export const TOAST_CLEARANCE = spaces.lg + MIN_TARGET_SIZE + 2 * spaces.xs + spaces.sm;
+
 /** The mounted `OverlayToastOutlet` elements, with the topmost last. */
 const useOutletStore = create<{ outletIds: readonly string[] }>(() => ({ outletIds: [] }));
 

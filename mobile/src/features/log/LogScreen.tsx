@@ -1,8 +1,9 @@
+import { findCurrentPlan } from '@cairnwell/core/medication';
 import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { StorePausedContext, useProfile, useToday } from '@/data';
+import { StorePausedContext, useProfile, useRecords, useToday } from '@/data';
 import { ActionButton, ScreenLayout } from '@/design';
 import { HistoryGate, NoTrackersCard } from '@/features/common';
 import { joinLabelParts } from '@/i18n/common';
@@ -17,7 +18,8 @@ export function LogScreen(): ReactElement {
   const isFocused = useIsFocused();
   // The links are usually below the fold, so they render after the first frame.
   const hasPainted = useDeferredValue(true, false);
-  const logs = listTrackerLogs(useProfile());
+  const plan = findCurrentPlan(useRecords('medicationPlan').records, today);
+  const logs = listTrackerLogs(useProfile(), plan?.form);
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
   // A selection lapses when the date rolls over, so that new entries go to the new day.
   const date = selection.selectedOn === today ? selection.date : today;

@@ -1,7 +1,8 @@
-import type { Profile, Tracker } from '@cairnwell/core/entities';
+import type { MedicineForm, Profile, Tracker } from '@cairnwell/core/entities';
 import type { LucideIcon } from 'lucide-react-native';
 import { discreetDoseIcon } from '@/design';
 import type { TrackerLog } from '@/features/common';
+import { medicineFormIcons } from '@/features/medication';
 import { listEnabledTrackers } from '@/features/trackers';
 
 export interface EnabledLog extends TrackerLog {
@@ -28,10 +29,22 @@ function applyDiscreetMode(log: EnabledLog): EnabledLog {
   };
 }
 
-export function listTrackerLogs({ enabledFeatures, discreetMode }: Profile): EnabledLog[] {
-  const logs = listEnabledTrackers(enabledFeatures).map(({ tracker, getLog }) => ({
-    tracker,
-    ...getLog(),
-  }));
+function applyMedicineForm(log: EnabledLog, medicineForm: MedicineForm): EnabledLog {
+  if (log.tracker !== 'medication') return log;
+  const icon = medicineFormIcons[medicineForm];
+  return {
+    ...log,
+    tiles: log.tiles.map((tile) => ({ ...tile, icon })),
+    links: log.links.map((link) => ({ ...link, icon })),
+  };
+}
+
+export function listTrackerLogs(
+  { enabledFeatures, discreetMode }: Profile,
+  medicineForm: MedicineForm = 'injection',
+): EnabledLog[] {
+  const logs = listEnabledTrackers(enabledFeatures).map(({ tracker, getLog }) =>
+    applyMedicineForm({ tracker, ...getLog() }, medicineForm),
+  );
   return discreetMode ? logs.map(applyDiscreetMode) : logs;
 }

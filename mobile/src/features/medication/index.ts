@@ -15,3 +15,4 @@ export { formatPackName } from './supply/describePack';
 export { confirmStrength } from './confirmStrength';
 export { MedicineField } from './MedicineField';
 export { StrengthField } from './StrengthField';
+export { medicineFormIcons } from './medicineFormIcons';

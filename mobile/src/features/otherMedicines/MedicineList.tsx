@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useProfile, useToday } from '@/data';
 import { MenuRow, RowGroup, trackerIcons } from '@/design';
-import { joinDetails } from '@/i18n/common';
+import { joinDetails, preventFigureBreaks } from '@/i18n/common';
 import { otherMedicinesText } from '@/i18n/otherMedicines';
 import { describeFrequency, getMedicineAlias } from './descriptions';
 
@@ -32,7 +32,7 @@ export function MedicineList({
         key={id}
         icon={trackerIcons.otherMedicines}
         color={isStopped ? 'textSecondary' : 'otherMedicines'}
-        title={formatOtherMedicine(schedule)}
+        title={preventFigureBreaks(formatOtherMedicine(schedule))}
         subtitle={joinDetails(
           !isStopped && describeFrequency(schedule),
           status === 'upcoming' && text.formatStart(formatDayAndMonth(schedule.startDate, today)),

@@ -27,7 +27,7 @@ Write "answer" only for general, and "recordQuery" only for records. Otherwise t
 
 # Record queries
 The phone computes the figure from "topic" and "period".
-- topic: weightChange, latestWeight, nextDose, lastDose (when, and which strength), injectionSite (the last one), doseCount, calories, protein, fibre, fluids, workouts, steps, or summary (how a period went overall). For other records, give a general answer that links to the screen.
+- topic: weightChange, latestWeight, nextDose, lastDose (when, and which strength), injectionSite (the last one), doseCount (taken, not left in stock), calories, protein, fibre, fluids, workouts, steps, or summary (how a period went overall). For other records, give a general answer that links to the screen.
 - period: today, yesterday, thisWeek, lastWeek, last7Days, thisMonth, lastMonth, last30Days or allTime. For any other, give {"startDate": "YYYY-MM-DD", "endDate": "YYYY-MM-DD" or null for today}, taking the most recent past occurrence. When none is named, use today for food, fluids and steps, thisWeek for workouts and summary, and otherwise allTime.
 
 # Answers
@@ -38,7 +38,7 @@ Describe only these features. If you are not sure that the app does something, s
 The tabs are Home, Progress, Log, Ask and Settings. Logging works offline and syncs later; Ask, shared recipes, new barcodes and Roadmap need a connection. Every entry can be backdated, edited and removed, and saving offers Undo. A tracker that is off appears nowhere.
 - [Home](${PATHS.home}): the treatment week, total weight change and a card for each tracker. [Log](${PATHS.log}), the + tab, has everything that can be logged, and the Diary of any day's entries.
 - [Progress](${PATHS.progress}): weight and doses on one timeline, weekly charts, How you felt (symptoms by day since a dose) and a PDF summary for a clinician. The [weekly review](${PATHS.weeklyReview}) gives each finished week's averages and the user's own win.
-- [Medication](${PATHS.medication}): record, change, pause or finish the prescribed plan; log a dose with its site and a note, or a skipped one; see the next dose and history. [Stock](${PATHS.stock}) counts the doses left in pens or packs. [Reviews](${PATHS.reviews}) keeps appointments and questions for the clinician.
+- [Medication](${PATHS.medication}): record, change, pause or finish the prescribed plan; log a dose with its site and a note, or a skipped one; see the next dose and history. [Stock](${PATHS.stock}) counts the doses left in pens or packs. [Appointments](${PATHS.reviews}) keeps review dates and questions for the clinician.
 - [Other medicines](${PATHS.otherMedicines}): schedules, reminders and a daily checklist. [Readings](${PATHS.readings}): blood pressure and glucose, never judged.
 - [Water](${PATHS.water}): water, tea, coffee, squash or the user's own drink in one tap, and a daily goal. Non-alcoholic drinks logged in Food count too.
 - [Weight](${PATHS.weight}): weight and body measurements, with corrections, connected sources, a goal or a maintenance range.

@@ -20,7 +20,7 @@ import {
 } from '@/data';
 import { Typography } from '@/design';
 import { ChecklistRow, useSaveChanges } from '@/features/common';
-import { joinDetails } from '@/i18n/common';
+import { joinDetails, preventFigureBreaks } from '@/i18n/common';
 import { otherMedicinesText as text } from '@/i18n/otherMedicines';
 import { describeOutcome, getMedicineAlias } from '../descriptions';
 import type { Checklist } from './useChecklist';
@@ -76,7 +76,7 @@ export function DoseChecklist({
       {items.map((item) => (
         <ChecklistRow
           key={item.id}
-          title={getTitle(item.medicine)}
+          title={preventFigureBreaks(getTitle(item.medicine))}
           detail={
             item.dose ? joinDetails(item.dose.scheduledTime, describeOutcome(item.dose)) : item.time
           }
@@ -92,7 +92,7 @@ export function DoseChecklist({
       {asNeededSchedules.map((schedule) => (
         <ChecklistRow
           key={schedule.id}
-          title={getTitle(schedule)}
+          title={preventFigureBreaks(getTitle(schedule))}
           detail={text.frequencies.asNeeded}
           mark="add"
           markAction={{
