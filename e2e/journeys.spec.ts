@@ -7,9 +7,11 @@ import {
   skipSetupSteps,
   submitAge,
 } from './support/accountSteps';
-import { getNextDoseCard } from './support/medication';
+import { createFoodEntry } from './support/food';
+import { buildDose, getNextDoseCard, WEEKLY_PLAN, WEEKLY_PLAN_RECORDS } from './support/medication';
 import { listReminders } from './support/reminders';
 import { addQuickDrink, expectWaterProgress } from './support/water';
+import { createReading } from './support/weight';
 
 /** Signs up on Monday 1 March 2027, and stops at the optional details. */
 async function signUp(page: Page, disabledTrackers: string[]): Promise<void> {
@@ -157,4 +159,69 @@ test('a user with medication off sees no dose on any tab or when starting an imp
   await pressButton(page, /^Import history/);
   await expect(page.getByText('Add past records')).toBeVisible();
   await expect(page.locator('#root')).not.toContainText(/dose|medicine|medication/i);
+});
+
+test('a switcher sees the same history and percentage as the summary, then finishes', async ({
+  page,
+  openApp,
+}) => {
+  const importedFields = { doseMg: 5, planId: null, source: 'import' } as const;
+  await openApp({
+    path: '/progress',
+    records: {
+      medicationPlan: [WEEKLY_PLAN],
+      doseEntry: [
+        buildDose('2027-01-18T12:00', importedFields),
+        buildDose('2027-01-25T12:00', importedFields),
+        buildDose('2027-03-01T09:00'),
+      ],
+      // 16 st 4 lb and 16 st, whose rounded kilograms differ by 1.7%.
+      weightReading: [createReading('2027-03-01', 103.419), createReading('2027-03-07', 101.6046)],
+    },
+  });
+  await expect(page.getByText('1.8% since 1 March')).toBeVisible();
+  await pressButton(page, 'Summary for your clinician');
+  const preview = page.getByRole('group', { name: 'Preview' });
+  await expect(preview).toContainText('Total change1.8 kg down4 lb down · 1.8%');
+  await expect(preview).toContainText('18 Jan 2027 to 25 Jan 2027Mounjaro 5 mg');
+  await page.goto('/medication');
+  await pressButton(page, /^Plan history/);
+  await expect(page.getByText('18 January to 25 January from your logged doses')).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Pause or finish');
+  await page.getByRole('radio', { name: 'Finish' }).click();
+  await pressButton(page, 'Finish treatment');
+  await pressButton(page, /^Choose a maintenance range/);
+  await expect(getField(page, 'Lower weight, stones')).toBeVisible();
+});
+
+test('with Food off, the diary lists a drink that was logged as food', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/log',
+    profile: { enabledFeatures: ['water'] },
+    records: {
+      foodEntry: [{ ...createFoodEntry('Milk', 'breakfast', '2027-03-07T08:00'), fluidMl: 200 }],
+    },
+  });
+  await page.getByLabel(/^Sunday 7 March/).click();
+  await pressButton(page, /Milk.*200 ml/);
+  await expect(page.getByText('1,800 ml to go')).toBeVisible();
+});
+
+test('the last button on Home can be reached while a toast shows', async ({ page, openApp }) => {
+  await openApp({ records: WEEKLY_PLAN_RECORDS });
+  await addQuickDrink(page);
+  const toast = page.getByRole('status').filter({ hasText: 'Added 250 ml' });
+  const toastTop = (await toast.boundingBox())?.y ?? 0;
+  const buttonBottom = await page
+    .getByRole('button', { name: 'Add symptom' })
+    .evaluate((button) => {
+      button.scrollIntoView();
+      return button.getBoundingClientRect().bottom;
+    });
+  expect(buttonBottom).toBeLessThan(toastTop);
 });

@@ -6,8 +6,11 @@ import { formatCount } from './common';
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
 const STEP_NAMES: Record<WeightUnit, string> = { kg: '5 kg', stLb: 'stone' };
-/** Beside kilograms, "stone" would read as the unit. */
-const MILESTONE_NAMES: Record<WeightUnit, string> = { kg: 'milestone', stLb: 'stone' };
+
+/** Beside kilograms or a `remaining` of "1 stone", "stone" would read as the unit. */
+function getMilestoneName(remaining: string, unit: WeightUnit): string {
+  return unit === 'kg' || remaining.endsWith('stone') ? 'milestone' : 'stone';
+}
 
 export const milestoneText = {
   title: 'Milestones',
@@ -15,14 +18,14 @@ export const milestoneText = {
   hidden: 'Total and milestones hidden. Find them again in Weight.',
   setupTitle: 'Build your cairn',
   formatSetupMessage: (unit: WeightUnit): string =>
-    `Each ${STEP_NAMES[unit]} towards your goal adds a stone.`,
+    `Each ${STEP_NAMES[unit]} towards your goal makes it taller.`,
   setupAction: 'Add height and goal',
   formatStones: (count: number): string =>
     count === 0
       ? 'Your cairn starts here'
       : `${COUNT_WORDS[count - 1] ?? count} ${count === 1 ? 'stone' : 'stones'} on your cairn`,
   formatNextStone: (remaining: string, count: number, unit: WeightUnit): string =>
-    `${remaining} to your ${ORDINAL_WORDS[count] ?? 'next'} ${MILESTONE_NAMES[unit]}`,
+    `${remaining} to your ${ORDINAL_WORDS[count] ?? 'next'} ${getMilestoneName(remaining, unit)}`,
   formatGoalDistance: (remaining: string): string => `${remaining} to your goal`,
   goalReached: 'You reached your goal',
   formatMaintenance: (goal: string): string => `Now it’s about keeping steady around ${goal}`,
@@ -49,6 +52,7 @@ export const totalText = {
 export const maintenanceText = {
   title: 'Maintenance range',
   choose: 'Choose a maintenance range',
+  chooseHint: 'Count your weeks at a steady weight',
   introduction:
     'Choose the range you’d like to stay in. It’s drawn on your chart, and Home counts the weeks whose average weight is inside it.',
   restartNotice: 'Changing the range starts the count again from today.',

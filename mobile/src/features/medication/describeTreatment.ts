@@ -1,7 +1,9 @@
-import type { DoseEntry, MedicationPlan } from '@cairnwell/core/entities';
+import type { DoseEntry, MedicationPlan, MedicineForm } from '@cairnwell/core/entities';
+import { listStrengthPeriods } from '@cairnwell/core/measurements';
 import {
   formatMedicine,
   getDoseDate,
+  getDoseForm,
   listPlanPeriods,
   listTreatmentBreaks,
   type TreatmentBreak,
@@ -23,8 +25,10 @@ export interface PlanHistoryItem {
   /** "1 March to 28 March". */
   dates: string;
   detail?: string;
-  /** Absent for a break. */
+  /** Absent for a break, and for a strength that only doses record. */
   plan?: MedicationPlan;
+  /** Absent for a break. */
+  form?: MedicineForm;
   isFinish?: boolean;
 }
 
@@ -39,11 +43,17 @@ export function describeStop({ reason, startDate }: TreatmentBreak, today: Local
     : text.stopHeadlines[reason ?? 'stopped'];
 }
 
+interface PlanHistoryOptions {
+  /** In ascending time order. Those before the first plan, such as imported ones, add their strengths. */
+  doses?: readonly DoseEntry[];
+  formatDate?: (date: LocalDate, today: LocalDate) => string;
+}
+
 /** Lists periods and breaks, oldest first. */
 export function describePlanHistory(
   plans: readonly MedicationPlan[],
   today: LocalDate,
-  formatDate: (date: LocalDate, today: LocalDate) => string = formatDayAndMonth,
+  { doses = [], formatDate = formatDayAndMonth }: PlanHistoryOptions = {},
 ): PlanHistoryItem[] {
   const formatDates = ({ startDate, endDate }: Omit<TreatmentBreak, 'reason'>): string =>
     text.history.formatDates(formatDate(startDate, today), endDate && formatDate(endDate, today));
@@ -56,6 +66,7 @@ export function describePlanHistory(
       plan.splitFromPlanId && text.history.inferred,
     ),
     plan,
+    form: plan.form,
   }));
   const breaks = listTreatmentBreaks(plans).map(({ reason, startDate, endDate }) => ({
     startDate,
@@ -66,7 +77,23 @@ export function describePlanHistory(
       : undefined,
     isFinish: reason === 'finished',
   }));
-  return [...periods, ...breaks].sort((first, second) =>
+  const [firstPeriod] = periods;
+  const earlierDoses = doses.filter(
+    (dose) =>
+      dose.status === 'taken' && (!firstPeriod || getDoseDate(dose) < firstPeriod.startDate),
+  );
+  const earlierStrengths = listStrengthPeriods(earlierDoses, []).map(({ firstDose, doseCount }) => {
+    const startDate = getDoseDate(firstDose);
+    const lastDose = earlierDoses[earlierDoses.indexOf(firstDose) + doseCount - 1] ?? firstDose;
+    return {
+      startDate,
+      title: formatMedicine(firstDose),
+      dates: formatDates({ startDate, endDate: getDoseDate(lastDose) }),
+      detail: text.history.inferred,
+      form: getDoseForm(firstDose, plans),
+    };
+  });
+  return [...earlierStrengths, ...periods, ...breaks].sort((first, second) =>
     countDaysBetween(second.startDate, first.startDate),
   );
 }

@@ -13,7 +13,7 @@ import {
   MenuRow,
   RowGroup,
 } from '@/design';
-import { FutureEntryRows } from '@/features/common';
+import { FutureEntryRows, useEntryDay } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
 import { waterText } from '@/i18n/water';
 import { DayTotalCard } from './DayTotalCard';
@@ -25,7 +25,8 @@ import { WaterWeekCard } from './WaterWeekCard';
 
 function WaterDay({ today }: { today: LocalDate }): ReactElement {
   const { waterGoalMl, volumeUnit } = useProfile();
-  const [date, setDate] = useState(today);
+  const initialDate = useEntryDay().earlierDate ?? today;
+  const [date, setDate] = useState(initialDate);
   const { records, isLoading } = useDrinks({ startDate: date, endDate: date });
   const earlierDate = date < today ? date : undefined;
   return (

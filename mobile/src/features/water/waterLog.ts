@@ -1,5 +1,6 @@
 import { toLocalDate } from '@cairnwell/core/time';
 import { formatDrinkVolume } from '@cairnwell/core/units';
+import { listDrinks } from '@cairnwell/core/water';
 import { trackerIcons } from '@/design';
 import type { TrackerLog } from '@/features/common';
 import { trackerNames } from '@/i18n/common';
@@ -16,14 +17,21 @@ export const waterLog: TrackerLog = {
     },
   ],
   links: [{ title: trackerNames.water, icon, href: '/water' }],
-  entities: ['waterEntry'],
-  listEntries: (getRecords, { volumeUnit }) =>
-    getRecords('waterEntry').map(({ id, name, ml, at, utcOffsetMinutes }) => ({
+  entities: ['waterEntry', 'foodEntry'],
+  // A drink logged as food counts towards the day's total, so it needs a row while Food is off.
+  listEntries: (getRecords, { volumeUnit, enabledFeatures }) =>
+    listDrinks(
+      getRecords('waterEntry'),
+      enabledFeatures.includes('food') ? [] : getRecords('foodEntry'),
+    ).map(({ id, name, ml, at, utcOffsetMinutes, foodEntry }) => ({
       id,
       time: { timestamp: at, utcOffsetMinutes },
       icon,
       title: name ?? trackerNames.water,
       details: formatDrinkVolume(ml, volumeUnit),
-      href: { pathname: '/water/entry', params: { id, date: toLocalDate(at, utcOffsetMinutes) } },
+      href: {
+        pathname: foodEntry ? '/water' : '/water/entry',
+        params: { id, date: toLocalDate(at, utcOffsetMinutes) },
+      },
     })),
 };

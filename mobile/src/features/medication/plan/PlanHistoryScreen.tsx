@@ -12,28 +12,30 @@ import { NoPlanMessage } from '../NoPlanMessage';
 
 const text = treatmentText.history;
 
-function getIcon({ plan, isFinish }: Pick<PlanHistoryItem, 'plan' | 'isFinish'>): LucideIcon {
-  if (plan) return medicineFormIcons[plan.form];
+function getIcon({ form, isFinish }: Pick<PlanHistoryItem, 'form' | 'isFinish'>): LucideIcon {
+  if (form) return medicineFormIcons[form];
   return isFinish ? Flag : Pause;
 }
 
 export function PlanHistoryScreen(): ReactElement {
   const isStacked = useIsStackedLayout();
-  const items = describePlanHistory(useRecords('medicationPlan').records, useToday()).reverse();
+  const plans = useRecords('medicationPlan').records;
+  const doses = useRecords('doseEntry').records;
+  const items = describePlanHistory(plans, useToday(), { doses }).reverse();
   return (
     <ScreenLayout title={text.title} isScrollable={false}>
       <VirtualList
         items={items}
-        getKey={({ startDate }) => startDate}
-        header={items.length > 0 && <Typography variant="caption">{text.hint}</Typography>}
+        getKey={({ startDate, title }) => `${startDate} ${title}`}
+        header={plans.length > 0 && <Typography variant="caption">{text.hint}</Typography>}
         emptyContent={<NoPlanMessage />}
-        renderItem={({ title, dates, detail, plan, isFinish }) => (
+        renderItem={({ title, dates, detail, plan, form, isFinish }) => (
           <MenuRow
             title={title}
             titleVariant="label"
             subtitle={detail ? `${dates}\n${detail}` : dates}
-            icon={isStacked ? undefined : getIcon({ plan, isFinish })}
-            color={plan ? 'medication' : 'textSecondary'}
+            icon={isStacked ? undefined : getIcon({ form, isFinish })}
+            color={form ? 'medication' : 'textSecondary'}
             onPress={
               plan &&
               (() => router.navigate({ pathname: '/medication/plan', params: { id: plan.id } }))

@@ -10,7 +10,7 @@ import {
   isSameMedicine,
   listUnloggedDoses,
 } from '@cairnwell/core/medication';
-import { addDays, toLocalTime, type LocalDate } from '@cairnwell/core/time';
+import { toLocalTime } from '@cairnwell/core/time';
 import { describePlanHistory } from '@/features/medication';
 import { describeDoses, listDosesInRange } from '@/features/timeline';
 import { joinDetails } from '@/i18n/common';
@@ -51,37 +51,14 @@ function describePlan(plan: MedicationPlan, sources: ReportSources): string {
   return joinDetails(routine, describePlanStart(plan, sources));
 }
 
-/** Imported doses can show strengths from before the first plan. */
-function describeEarlierStrengths(
-  takenDoses: readonly DoseEntry[],
-  firstPlanDate: LocalDate,
-): ReturnType<typeof describePlanHistory> {
-  const { formatDates, inferred } = treatmentText.history;
-  const doses = takenDoses.filter((dose) => getDoseDate(dose) < firstPlanDate);
-  return listStrengthPeriods(doses, []).map(({ firstDose, doseCount }) => {
-    const startDate = getDoseDate(firstDose);
-    const endDate = getDoseDate(doses[doses.indexOf(firstDose) + doseCount - 1] ?? firstDose);
-    return {
-      startDate,
-      title: formatMedicine(firstDose),
-      dates: formatDates(formatReportDate(startDate), formatReportDate(endDate)),
-      detail: inferred,
-    };
-  });
-}
-
 /** Covers the whole treatment, whatever the period. */
 export function createPlanSection(sources: ReportSources, maxRowCount = Infinity): SummarySection {
   const { plans, doses, today } = sources;
   const text = reportText.plan;
   const plan = findCurrentPlan(plans, today);
-  const takenDoses = doses.filter(({ status }) => status === 'taken');
-  const lastDose = takenDoses.at(-1);
-  const planHistory = describePlanHistory(plans, today, formatReportDate);
-  const history = [
-    ...describeEarlierStrengths(takenDoses, planHistory[0]?.startDate ?? addDays(today, 1)),
-    ...planHistory,
-  ];
+  const lastDose = doses.findLast(({ status }) => status === 'taken');
+  const history = describePlanHistory(plans, today, { doses, formatDate: formatReportDate });
+  const lastPlanItem = plans.length > 0 ? history.at(-1) : undefined;
   const [start] = history;
   const rows = history
     .slice(-maxRowCount)
@@ -94,8 +71,8 @@ export function createPlanSection(sources: ReportSources, maxRowCount = Infinity
         : []),
       {
         label: text.current,
-        value: plan ? formatMedicine(plan) : (planHistory.at(-1)?.title ?? text.none),
-        detail: plan ? describePlan(plan, sources) : planHistory.at(-1)?.dates,
+        value: plan ? formatMedicine(plan) : (lastPlanItem?.title ?? text.none),
+        detail: plan ? describePlan(plan, sources) : lastPlanItem?.dates,
       },
       {
         label: text.lastDose,

@@ -10,13 +10,13 @@ import { createChangeFact, createReadingFact } from './weightSection';
 /** The figures that do not depend on the period. Returns no section when none is known. */
 export function createOverviewSections({ profile, allWeights }: ReportSources): SummarySection[] {
   const text = reportText.overview;
-  const { heightCm, progressStartDate } = profile;
+  const { heightCm, progressStartDate, weightUnit } = profile;
   const first = findStartingWeight(allWeights, progressStartDate);
   const latest = allWeights.at(-1);
   const facts: ReportFact[] = [];
   if (first) facts.push(createReadingFact(text.startingWeight, first));
   if (first && latest && first !== latest)
-    facts.push(createChangeFact(text.totalChange, first, latest));
+    facts.push(createChangeFact(text.totalChange, first, latest, weightUnit));
   if (heightCm)
     facts.push({
       label: text.height,

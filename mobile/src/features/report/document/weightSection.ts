@@ -30,17 +30,18 @@ function getChangeKg(first: WeightReading, reading: WeightReading, unit: WeightU
   return calculateDisplayedChangeKg(getReadingValue(first), getReadingValue(reading), unit);
 }
 
+/** The percentage is of the change in `weightUnit`, so that it equals the one in Progress. */
 export function createChangeFact(
   label: string,
   first: WeightReading,
   latest: WeightReading,
+  weightUnit: WeightUnit,
 ): ReportFact {
-  const changeKg = getChangeKg(first, latest, 'kg');
   const stones = formatWeightChange(getChangeKg(first, latest, 'stLb'), 'stLb');
   return {
     label,
-    value: formatWeightChange(changeKg, 'kg'),
-    detail: `${stones} · ${formatChangePercentage(changeKg, first)}`,
+    value: formatWeightChange(getChangeKg(first, latest, 'kg'), 'kg'),
+    detail: `${stones} · ${formatChangePercentage(getChangeKg(first, latest, weightUnit), first)}`,
   };
 }
 
@@ -80,7 +81,7 @@ export function createWeightSection(sources: ReportSources): SummarySection {
     facts: [
       createReadingFact(text.first, first),
       latestFact,
-      createChangeFact(text.change, first, latest),
+      createChangeFact(text.change, first, latest, sources.profile.weightUnit),
     ],
     // Without `startDate` the axis begins at the first entry, so a short history fills the width.
     chart: chart && { ...chart, data: { ...chart.data, startDate: undefined } },
