@@ -21,7 +21,6 @@ import {
   medicineFormNames,
 } from '@/i18n/medication';
 import { reportText } from '@/i18n/report';
-import { treatmentText } from '@/i18n/treatment';
 import { formatReportDate, type ReportSources, type SummarySection } from './sources';
 
 function formatDoseDateTime(dose: DoseEntry): string {
