@@ -5,7 +5,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Pill from 'lucide-react-native/icons/pill';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Scale from 'lucide-react-native/icons/scale';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -18,7 +18,7 @@ export const trackerIcons: Record<Tracker, LucideIcon> = {
   food: Utensils,
   movement: Footprints,
   wellbeing: Heart,
-  otherMedicines: Pill,
+  otherMedicines: PillBottle,
   readings: HeartPulse,
 };
 

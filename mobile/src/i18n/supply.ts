@@ -18,8 +18,10 @@ export const supplyText = {
   formatOpened: (date: string, isOpen: boolean): string =>
     `${isOpen ? 'Opened' : 'Counting from'} ${date}`,
   formatUseBy: (date: string): string => `Use by ${date}`,
-  formatRunOut: (form: MedicineForm, date: string): string =>
-    `Next ${PACK_NAMES[form]} needed for ${date}`,
+  formatRunOut: (form: MedicineForm, date: string, hasSpares: boolean): string =>
+    hasSpares
+      ? `Counting spares, another ${PACK_NAMES[form]} is needed for ${date}`
+      : `Next ${PACK_NAMES[form]} needed for ${date}`,
   formatReorderReminder: (date: string): string => `Reorder reminder on ${date}`,
   reorderDue: 'Time to reorder, if you haven’t already.',
   formatDiscreetUseByNotice: (date: string): string =>
