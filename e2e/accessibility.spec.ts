@@ -27,9 +27,15 @@ async function auditScreen(page: Page, name: string, options: axe.RunOptions) {
       ...runOptions,
       resultTypes: ['violations'],
       preload: false,
+      elementRef: true,
     });
+    // axe omits the lines of a row that the screen's edge clips, so its whole text is compared.
+    const hasTextInName = ({ element }: axe.NodeResult) =>
+      element?.ariaLabel?.replaceAll(/\W/g, '').includes(element.innerText.replaceAll(/\W/g, ''));
     return results?.violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      nodes
+        .filter((node) => id !== 'label-content-name-mismatch' || !hasTextInName(node))
+        .map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
     );
   }, options);
   expect.soft(violations, name).toEqual([]);

@@ -46,6 +46,7 @@ test('the typed demo login shows steps, and the panel controls the fakes', async
     .getByRole('button', { name: /something planned/ })
     .first()
     .click();
+  await pressButton(page.getByRole('group', { name: 'Delivered notification' }), 'Open');
   await expect(page).toHaveURL(/\/medication\/dose/);
 });
 

@@ -16,7 +16,7 @@ import {
 // prettier-ignore
 export const FAILURE_GROUPS: readonly ScreenGroup[] = [
   { name: 'failures', account: DEMO_ACCOUNT, states: [
-    { name: 'crash', path: '/medication/plan', steps: [injectPickerFailure, /^Start date/], expectedText: 'Go to Home' },
+    { name: 'crash', path: '/medication/plan', steps: [injectPickerFailure, /^Dose time/], expectedText: 'Go to Home' },
     { name: 'crash-tab', steps: ['Go to Home', (page) => page.waitForURL('/'), restartApp, setReadFailure(true), openTab('Progress')], expectedText: 'Cairnwell couldn’t show this screen' },
     { name: 'storage-failure', steps: [restartApp], expectedText: 'Cairnwell couldn’t open your records' },
   ] },

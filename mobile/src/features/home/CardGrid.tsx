@@ -5,7 +5,7 @@ import { spaces, useIsStackedLayout } from '@/design';
 import type { TrackerDefinition } from '@/features/common';
 import { ReviewPrompt } from '@/features/weeklyReview';
 
-/** No phone shows more cards without scrolling, so the others render after the first frame. */
+/** Later cards are at most partly on screen, so they render after the first frame. */
 const INITIAL_CARD_COUNT = 4;
 
 export function CardGrid({ cards }: { cards: readonly TrackerDefinition[] }): ReactElement {
