@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { compareByCreation, type Appointment, type ReviewQuestion } from '../entities';
 import { countDaysBetween, type LocalDate } from '../time';
 
@@ -8,10 +9,10 @@ export function listUpcomingAppointments(
   appointments: readonly Appointment[],
   today: LocalDate,
 ): Appointment[] {
-  const getSortKey = ({ date, time }: Appointment): string => `${date}${time ?? ''}`;
-  return appointments
-    .filter(({ date }) => date >= today)
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+  return sortBy(
+    appointments.filter(({ date }) => date >= today),
+    ['date', ({ time }) => time ?? ''],
+  );
 }
 
 /** Returns the next appointment once it is in its last week. */

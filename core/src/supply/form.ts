@@ -7,6 +7,7 @@ import {
 } from '../entities';
 import { allowBlank, createOptionalTextSchema, createTypedNumberSchema } from '../forms';
 import { createStrengthSchema } from '../medication';
+import { formatNumber } from '../numbers';
 import type { LocalDate } from '../time';
 import { findTemplatePack } from './packChanges';
 import { findNewestPack, isSupplyTracked, PACK_STATUSES, type PackStatus } from './packs';
@@ -34,7 +35,7 @@ export interface PackFormValues extends Pick<
 
 /** Returns "£149.99" or "£150". */
 export function formatPrice(pricePence: number): string {
-  const pounds = Math.floor(pricePence / 100).toLocaleString('en-GB');
+  const pounds = formatNumber(Math.floor(pricePence / 100));
   const pence = pricePence % 100;
   return pence === 0 ? `£${pounds}` : `£${pounds}.${String(pence).padStart(2, '0')}`;
 }

@@ -1,5 +1,6 @@
 import { listOpenQuestions, listUpcomingAppointments } from '@cairnwell/core/appointments';
 import type { Appointment, ReviewQuestion } from '@cairnwell/core/entities';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
@@ -26,9 +27,10 @@ export function ReviewsScreen(): ReactElement {
   const questions = useRecords('reviewQuestion').records;
   const [sheet, setSheet] = useState<OpenSheet>();
   const upcomingAppointments = listUpcomingAppointments(appointments, today);
-  const pastAppointments = appointments
-    .filter(({ date }) => date < today)
-    .sort((first, second) => second.date.localeCompare(first.date));
+  const pastAppointments = sortBy(
+    appointments.filter(({ date }) => date < today),
+    ['date'],
+  ).reverse();
   const closeSheet = (): void => setSheet(undefined);
   return (
     <ScreenLayout
