@@ -5,10 +5,12 @@ import { expect, test } from './support';
 import { pressButton } from './support/accountSteps';
 import { addQuickDrink, expectServerDrinks, expectWaterProgress } from './support/water';
 
-async function refuseNextDrinkForQuota(page: Page): Promise<void> {
+const BATCH_URL = '**/water-entries/batch';
+
+async function refuseDrinksForQuota(page: Page): Promise<void> {
   const error = { code: QUOTA_EXCEEDED_CODE, message: 'Your account is full.' };
   const json = { schemaVersion: RECORD_SCHEMA_VERSION, results: [{ stored: null, error }] };
-  await page.route('**/water-entries/batch', (route) => route.fulfill({ json }), { times: 1 });
+  await page.route(BATCH_URL, (route) => route.fulfill({ json }));
 }
 
 test(
@@ -16,13 +18,15 @@ test(
   { tag: '@record-safety' },
   async ({ page, openApp }) => {
     const account = await openApp();
-    await refuseNextDrinkForQuota(page);
+    await refuseDrinksForQuota(page);
     await addQuickDrink(page);
     await page.evaluate(() => window.cairnwellRouter.navigate('/sync'));
     await expect(page.getByText('Your account is full')).toBeVisible();
     await page.goto('/');
     await expectWaterProgress(page, '250 of 2,000 ml');
     await page.goto('/sync');
+    await expect(page.getByText('Your account is full')).toBeVisible();
+    await page.unroute(BATCH_URL);
     await pressButton(page, 'Try again');
     await expectServerDrinks(account, [250]);
     await expect(page.getByText('Your account is full')).toHaveCount(0);

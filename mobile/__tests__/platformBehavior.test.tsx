@@ -42,6 +42,8 @@ test('iOS presents no modal for two nested sheets and a dialog', async () => {
 
 test('only the topmost sheet draws a toast, and the screen draws it after the last closes', async () => {
   const useSheetCount = create(() => 1);
+  // A nested Modal has its own window, but in the test's tree it descends from the covered one.
+  const queryOptions = { includeHiddenElements: true };
   await renderRouter({
     index: function SheetScreen() {
       const sheetCount = useSheetCount();
@@ -59,12 +61,12 @@ test('only the topmost sheet draws a toast, and the screen draws it after the la
     },
   });
   await act(() => showToast({ message: 'Saved' }));
-  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
   await act(() => useSheetCount.setState(2));
-  expect(screen.getAllByText('Saved')).toHaveLength(1);
-  expect(within(screen.getByTestId('nested')).getAllByText('Saved')).toHaveLength(1);
+  expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
+  expect(within(screen.getByTestId('nested')).getAllByText('Saved', queryOptions)).toHaveLength(1);
   await act(() => useSheetCount.setState(0));
-  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
   await act(dismissToast);
 });
 
