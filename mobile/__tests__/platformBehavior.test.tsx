@@ -64,7 +64,9 @@ test('only the topmost sheet draws a toast, and the screen draws it after the la
   expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
   await act(() => useSheetCount.setState(2));
   expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
-  expect(within(screen.getByTestId('nested')).getAllByText('Saved', queryOptions)).toHaveLength(1);
+  expect(
+    within(screen.getByTestId('nested', queryOptions)).getAllByText('Saved', queryOptions),
+  ).toHaveLength(1);
   await act(() => useSheetCount.setState(0));
   expect(screen.getAllByText('Saved', queryOptions)).toHaveLength(1);
   await act(dismissToast);
