@@ -6,7 +6,9 @@ import type { Food, FoodGroup } from './types';
 const MAX_QUALIFIED_FOOD_COUNT = 2;
 
 /** Nouns that people append to a name which already implies them. */
-const redundantTerms = extractTerms('coffee cereal biscuit crisps curry sauce noodles butter');
+const redundantTerms = extractTerms(
+  'coffee cereal biscuit crisps curry sauce noodles butter cheese nuts cake chocolate',
+);
 
 const GROUP_TERMS: Partial<Record<FoodGroup, string>> = {
   fruit: 'fruit',

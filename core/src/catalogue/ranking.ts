@@ -34,7 +34,7 @@ const NEGATING_TERMS = ['no', 'without', 'low', 'reduced'];
 const descriptorTerms = new Set(
   extractTerms(`${DESCRIPTORS.filter((text) => !text.includes(' ')).join(' ')} slice piece fillet
     chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion bar ring gluten free
-    flake strip cube bite half pack carton sachet spoon teaspoon tablespoon handful some reduced low no without`),
+    floret segment spear stalk flake strip cube bite half pack carton sachet spoon teaspoon tablespoon handful some reduced low no without`),
 );
 
 /** A head noun that decides the food whatever precedes it: "summer fruits squash" is a squash. */

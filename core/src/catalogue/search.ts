@@ -17,6 +17,8 @@ const MAX_CORRECTION_COST = 2;
 /** A shorter unknown word is as often another word as a typo: "deal" is not "dal". */
 const MIN_RELIABLE_CORRECTION_LENGTH = 6;
 const MEAT_FREE_TERMS = ['vegetarian', 'vegan', 'quorn'];
+/** Head nouns whose foods differ too much for one to stand for another. */
+const broadHeadTerms = extractTerms('sauce paste patty');
 
 function isIndexedPrefix(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => !index.labelsByTerm.atPrefix(term).keys().next().done);
@@ -70,6 +72,9 @@ function createRelevanceTest(
     );
     const hasHeadTerm = sharedTerms.includes(headTerm);
     if (hasHeadTerm && sharedTerms.length > 1) return true;
+    if (broadHeadTerms.includes(headTerm)) return false;
+    // A fruit before another noun is its flavour: "lemon puff" is not a lemon.
+    if (!hasHeadTerm && food.group === 'fruit') return false;
     // One ingredient does not stand for a dish of several.
     if (!hasHeadTerm && sharedTerms.length * 2 < contentTerms.length) return false;
     // An alias can depend on its descriptor: an "iced finger" is not any finger.

@@ -47,6 +47,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   cola: 'coke, coca cola',
   'couple of': 'pair of',
   dal: `${SPELLINGS.dal}, doll`,
+  decaf: 'decaff, caffeine free',
   dry: 'uncooked',
   'fat free':
     '0%, 0% fat, zero fat, no fat, non fat, nonfat, zero percent, nought percent, zero percent fat',
@@ -56,6 +57,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   leek: 'leak',
   light: 'low fat, reduced fat, half fat, lower fat, lighter, lightest, lite, low calorie, low cal',
   meat: 'meet',
+  mince: 'mince meat, minced meat',
   mousse: 'moose',
   mussels: 'muscles',
   pear: 'pair',

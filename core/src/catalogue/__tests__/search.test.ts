@@ -39,6 +39,9 @@ describe('searchCatalogue', () => {
     ['the head noun', 'raspberry muffin', 'Blueberry muffin'],
     ['a redundant head noun', 'mocha coffee', 'Mocha'],
     ['a redundant head noun after a brand', 'weetabix cereal', 'Weetabix'],
+    ['a redundant head noun after a variety', 'gouda cheese', 'Gouda'],
+    ['a synonym that is also a compound', 'pork mince meat', 'Pork mince'],
+    ['a form of a fruit', 'grapefruit segments', 'Grapefruit'],
     ['a flavour of the same group', 'toffee biscuit', 'Sweet biscuit'],
     ['a dish of an unlisted vegetable', 'parsnip curry', 'Vegetable curry'],
     ['a dish of an unlisted fish', 'haddock curry', 'Fish curry'],
@@ -70,6 +73,15 @@ describe('searchCatalogue', () => {
       expect(foods.filter(({ group }) => group === 'meat' || group === 'fish')).toEqual([]);
     },
   );
+
+  it.each(['cherry bonbons', 'lemon puff'])('offers no fruit for the flavour in "%s"', (query) => {
+    const foods = searchCatalogue(query, { limit: 20 });
+    expect(foods.filter(({ group }) => group === 'fruit')).toEqual([]);
+  });
+
+  it('offers no other sauce for an unlisted one', () => {
+    expect(searchCatalogue('gribiche sauce', { limit: 5 })).toEqual([]);
+  });
 
   it('finds custom foods', () => {
     const ownFoods = ['Mum’s granola', '寿司', 'Thé vert'].map((name) =>

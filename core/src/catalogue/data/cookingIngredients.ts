@@ -58,4 +58,7 @@ export const listCookingIngredients = (): FoodRow[] => [
   ['buttermilk', 'Buttermilk', null, [40, 3.5, 0, 5, 0.6], 1, [], { tablespoon: 15, pot: 284 }],
   ['dried-skimmed-milk', 'Dried skimmed milk', '12-521', [348, 36.1, 0, 52.9, 0.6], 1, ['milk powder', 'powdered milk'], { teaspoon: 3, tablespoon: 8 }],
   ['cream-substitute', 'Cream substitute', '12-342', [345, 2.6, 0.2, 3.6, 35.7], 1, ['elmlea'], { tablespoon: 15, portion: 30 }],
+  ['rice-flour', 'Rice flour', '11-021', [366, 6.4, 2, 80.1, 0.8], 1, [], { tablespoon: 15, cup: 150 }],
+  ['rye-flour', 'Rye flour', '11-897', [319, 7.3, 14.1, 73.5, 1.6], 1, [], { tablespoon: 15, cup: 120 }],
+  ['chilli-paste', 'Chilli paste', null, [115, 2, 4, 12, 6], 1, ['chipotle paste'], { teaspoon: 5, tablespoon: 15 }],
 ];

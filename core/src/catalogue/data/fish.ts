@@ -14,7 +14,7 @@ export const listFish = (): FoodRow[] => [
   ['tuna-in-oil', 'Tuna in oil', '16-417', [159, 25.4, 0, 0, 6.4], 2, [], { tin: 110, tablespoon: 25 }],
   ['tuna-steak', 'Tuna steak', '16-400', [136, 32.3, 0, 0, 0.8], 3, ['fresh tuna'], { steak: 120 }],
   ['tuna-mayonnaise', 'Tuna mayonnaise', null, [190, 17.5, 0, 1, 13], 4, ['tuna and sweetcorn', 'tuna sweetcorn', 'tuna crunch'], { portion: 90, tablespoon: 35, tin: 140 }],
-  ['cod-baked', 'Cod, baked', '16-373', [100, 23.9, 0, 0, 0.5], 4, ['cod', 'cod fillet', 'white fish', 'fish', 'cod loin', 'whiting'], { fillet: 120 }],
+  ['cod-baked', 'Cod, baked', '16-373', [100, 23.9, 0, 0, 0.5], 4, ['cod', 'cod fillet', 'white fish', 'fish', 'cod loin'], { fillet: 120 }],
   ['battered-cod', 'Battered cod', '16-368', [240, 16.8, 0.5, 10.7, 14.7], 4, ['battered fish', 'cod in batter', 'chip shop fish', 'fried fish'], { fillet: 180 }],
   ['breaded-cod', 'Breaded cod', '16-370', [204, 13.7, 1.9, 19.8, 8.3], 3, ['breaded fish'], { fillet: 125 }],
   ['fish-in-parsley-sauce', 'Fish in parsley sauce', null, [80, 10, 0.2, 3.5, 2.8], 1, ['cod in parsley sauce', 'cod in butter sauce'], { portion: 150 }],
@@ -56,7 +56,7 @@ export const listFish = (): FoodRow[] => [
   ['tempura-prawns', 'Tempura prawns', null, [245, 11, 1, 22, 12.5], 1, ['breaded prawns'], { prawn: 18 }, 5],
   ['prawn-cocktail', 'Prawn cocktail', null, [190, 8, 0.3, 4, 16], 2, [], { portion: 120 }],
   ['scampi', 'Scampi', '16-409', [232, 11.6, 1.5, 24.3, 10.5], 3, [], { portion: 140, piece: 17 }],
-  ['calamari', 'Calamari', '16-404', [288, 8.5, 1.9, 25.9, 17.5], 2, ['squid', 'salt and pepper squid'], { portion: 120, ring: 15 }],
+  ['calamari', 'Calamari', '16-404', [288, 8.5, 1.9, 25.9, 17.5], 2, ['squid', 'salt and pepper squid', 'cuttlefish'], { portion: 120, ring: 15 }],
   ['crab', 'Crab', '16-441', [115, 19.7, 0, 0, 4.1], 2, ['crab meat', 'dressed crab'], { portion: 85 }],
   ['seafood-sticks', 'Seafood sticks', '16-415', [102, 7.3, 0, 14.9, 1.9], 2, ['crab sticks', 'surimi'], { stick: 16 }, 4],
   ['lobster', 'Lobster', '16-332', [103, 22.1, 0, 0, 1.6], 1, [], { portion: 125 }],
@@ -77,4 +77,5 @@ export const listFish = (): FoodRow[] => [
   ['crayfish', 'Crayfish', '16-235', [67, 14.9, 0, 0, 0.8], 1, ['crayfish tails'], { portion: 80 }],
   ['hoki', 'Hoki', '16-079', [121, 24.1, 0, 0, 2.7], 1, [], { fillet: 120 }],
   ['turbot', 'Turbot', '16-156', [122, 22.7, 0, 0, 3.5], 1, [], { fillet: 120 }],
+  ['whiting', 'Whiting', '16-160', [92, 20.9, 0, 0, 0.9], 1, [], { fillet: 120 }],
 ];
