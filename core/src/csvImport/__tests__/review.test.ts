@@ -19,6 +19,10 @@ describe('free text', () => {
     '5mg,week off',
     '5mg,pen failed',
     '5mg,forgot as usual and did it at night',
+    '5mg,took it Friday',
+    '5mg,Thurs',
+    '5mg,did it yesterday',
+    '5mg,a day late',
     '5mg,only took half',
     '5mg,really 2.5',
     '5mg,switched to Wegovy',
@@ -39,6 +43,11 @@ describe('free text', () => {
 
   test.each(['felt fine', 'a bit sick at breakfast', 'stung'])('"%s" needs no review', (note) => {
     expect(listReasons('Date,Dose,Notes', [`2026-03-01,5mg,${note}`])).toBe('-');
+  });
+
+  test('a day needs review in any notes column, but not in a schedule column', () => {
+    const lines = ['2026-03-01,5,Every Sunday,stung,', '2026-03-08,5,Every Sunday,,took it Friday'];
+    expect(listReasons('Date,Dose,Frequency,Jab notes,Day notes', lines)).toBe('- note');
   });
 
   test('a skip needs review only when its note says that it was taken', () => {

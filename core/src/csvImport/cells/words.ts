@@ -4,8 +4,11 @@ const SKIPPED_PATTERN =
   /^(skip(ped)?|miss(ed)?|dismissed|forgot(ten)?|omitted|refused|declined|rejected|(with)?held|paused|cancell?ed|(not|didn.?t)[ _-]?(taken?|done|given|inject(ed)?))( dose)?$/i;
 const TAKEN_PATTERN =
   /^(taken?|took|done|given|injected|administered|completed?|confirmed|(taken[ _-])?(late|early|on[ _-]time))$/i;
-const MISSED_DOSE_PATTERN =
+/** Matches a word for a dose that was missed, partial or only planned. */
+export const MISSED_DOSE_PATTERN =
   /[✗✘❌✖]|\b(miss|skip|forg[eo]t|paus|stop|omit|cancel|postpon|delay|fail|leak|jam|misfir|wast|order|fault|expir|froze|shortage|unavail|wait|hospital)|\b((with)?held|hold|off|break|ran out|empty|broken?|(left|lost) (\w+ )?(pen|it)|too (\w+ to|ill|sick|unwell|poorly)|out of|half|partial|double|extra|instead|due|planned|(not|n.?t|no|never) (tak\w+|inject\w*|had|jab|dose|shot))\b|n.t (take|inject|have|do)/i;
+export const DAY_REFERENCE_PATTERN =
+  /\b((mon|tues?|wed(nes|s)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|yesterday|tomorrow|weekend|(next|last|following|previous) (day|morning|evening|night)|(days?|night) (later?|early|earlier|before|after))\b/i;
 const NEGATION_OR_NUMBER_PATTERN =
   /[\d½¼¾]|n['’]t\b|\b(no|not|non?e|nothing|never|neither|without|unable|cannot|(did|could|was|have|had|do|wo|ca)nt|one|two|three|twice|quarter)\b/i;
 
@@ -33,13 +36,8 @@ export function parseInjectionSite(cell: string): InjectionSiteId | null {
   return INJECTION_SITE_IDS.find((id) => id === `${area}${side?.join()}`) ?? null;
 }
 
-/** True when `text` has a word for a dose that was missed, partial or only planned. */
-export function hasMissedDoseWord(text: string): boolean {
-  return MISSED_DOSE_PATTERN.test(text);
-}
-
 /** True when `note` might contradict a dose with `status`. It never decides what happened. */
 export function isDoubtfulNote(note: string, status: DoseEntry['status']): boolean {
   if (status === 'skipped') return /\b(took|injected|jabbed|(did|had) it)\b/i.test(note);
-  return hasMissedDoseWord(note) || NEGATION_OR_NUMBER_PATTERN.test(note);
+  return MISSED_DOSE_PATTERN.test(note) || NEGATION_OR_NUMBER_PATTERN.test(note);
 }

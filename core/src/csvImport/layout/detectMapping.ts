@@ -1,12 +1,13 @@
 import { findIngredient } from '../cells/dose';
 import { parseBoolean, parseInjectionSite, parseStatusWord } from '../cells/words';
-import type { ColumnMapping, CsvSection } from '../types';
+import type { ColumnMapping, CsvLine, CsvSection } from '../types';
 import { hasHeader, hasSamples, listColumns, listUnmappedColumns, type Column } from './columns';
 import { detectDateColumns, detectTimeColumns, isDateColumn } from './detectTimeColumns';
-import { detectValueColumns } from './detectValueColumns';
+import { detectValueColumns, hasDigit, isBinaryDigit } from './detectValueColumns';
 import { isSynonym, type Concept } from './synonyms';
 
 const isMark = (cell: string): boolean => parseBoolean(cell) !== undefined || /^x$/i.test(cell);
+const isTextMark = (cell: string): boolean => isMark(cell) && !hasDigit(cell);
 
 /** False when `label` has a word that may name another subject, as in "Exercise done?". */
 export function isStatusLabel(label: string): boolean {
@@ -14,10 +15,10 @@ export function isStatusLabel(label: string): boolean {
 }
 
 /** True for marks that may be the status, under a header that does not say what they mean. */
-function isUnexplainedMarkColumn(column: Column): boolean {
+function isUnexplainedMarkColumn(column: Column, doseLines: CsvLine[]): boolean {
   if (hasHeader(column, 'otherQuestion', 'symptom', 'otherMeasurement', 'notes')) return false;
-  const isBinary = [...new Set(column.samples)].sort().join() === '0,1';
-  return isBinary || hasSamples(column, (cell) => isMark(cell) && !/\d/.test(cell));
+  if (!column.samples.every(isBinaryDigit)) return hasSamples(column, isTextMark);
+  return new Set(doseLines.map(({ cells }) => Number(cells[column.index]) === 1)).size > 1;
 }
 
 function isStatusColumn(column: Column): boolean {
@@ -25,30 +26,24 @@ function isStatusColumn(column: Column): boolean {
   if (hasTaken && hasSamples(column, parseStatusWord))
     return !hasHeader(column, 'notes', 'remarks');
   if (!isStatusLabel(column.label)) return false;
-  return hasHeader(column, 'status', 'skipped')
-    ? hasSamples(column, (cell) => isMark(cell) || !/\d/.test(cell))
-    : hasSamples(column, (cell) => isMark(cell) && !/\d/.test(cell));
+  if (!hasHeader(column, 'status', 'skipped')) return hasSamples(column, isTextMark);
+  return hasSamples(column, (cell) => isMark(cell) || !hasDigit(cell));
 }
 
-function detectDoseDetails(columns: Column[], value?: Column, unit?: Column): ColumnMapping {
+function detectDoseDetails(columns: Column[], unitCells: readonly string[] = []): ColumnMapping {
   const notes = columns.filter((column) => hasHeader(column, 'notes'));
   const prose = columns.filter((item) => !hasHeader(item, 'symptom') && !hasSamples(item, isMark));
   const remarks = prose.find((column) => hasHeader(column, 'remarks'));
+  const isTablet = (text: string): boolean => isSynonym(text, 'tablet');
   const isTabletCount = (column: Column): boolean =>
     hasHeader(column, 'count') &&
     hasSamples(column, (cell) => /^\d(\D|$)/.test(cell)) &&
-    [column.label, ...column.samples, ...(unit?.samples ?? [])].some((text) =>
-      isSynonym(text, 'tablet'),
-    );
+    [column.label, ...column.samples, ...unitCells].some(isTablet);
   const isSite = (column: Column): boolean =>
-    !notes.includes(column) &&
-    (hasHeader(column, 'site') || hasSamples(column, parseInjectionSite));
-  // A report may put a dose's status where a measurement has its value.
-  const status = (value ? [...columns, value] : columns).find(isStatusColumn);
+    hasHeader(column, 'site') || hasSamples(column, parseInjectionSite);
   return {
-    status: (status ?? columns.find(isUnexplainedMarkColumn))?.index,
     tabletCount: columns.find(isTabletCount)?.index,
-    site: columns.find(isSite)?.index,
+    site: columns.find((column) => isSite(column) && !notes.includes(column))?.index,
     notes: (notes.find((column) => hasHeader(column, 'doseEvent')) ?? notes[0] ?? remarks)?.index,
   };
 }
@@ -66,14 +61,18 @@ export function detectMapping(section: CsvSection): ColumnMapping {
   Object.assign(mapping, detectTimeColumns(listUnused(), mapping, section.lines));
   for (const role of ['deleted', 'person', 'waist'] as const)
     mapping[role] = listByHeader(role)[0]?.index;
-  if ((mapping.dose ?? mapping.drugName ?? mapping.type) !== undefined) {
-    const [value, unit] = [columns[mapping.value ?? -1], columns[mapping.unit ?? -1]];
-    Object.assign(mapping, detectDoseDetails(listUnused(), value, unit));
+  const doseIndex = mapping.dose ?? mapping.drugName ?? mapping.type;
+  if (doseIndex !== undefined) {
+    const doseLines = section.lines.filter(({ cells }) => cells[doseIndex]);
+    const marks = listUnused().find((column) => isUnexplainedMarkColumn(column, doseLines));
+    // A report may put a dose's status where a measurement has its value.
+    const candidates = listUnused().concat(columns[mapping.value ?? -1] ?? []);
+    Object.assign(mapping, detectDoseDetails(listUnused(), columns[mapping.unit ?? -1]?.samples));
+    mapping.status = (candidates.find(isStatusColumn) ?? marks)?.index;
   }
   const nonPersonPattern = mapping.drugName === undefined ? /product|item/ : /product|item|nick/;
-  mapping.person ??= listByHeader('name').find(
-    (column) => !nonPersonPattern.test(column.label) && !/\d/.test(column.samples.join()),
-  )?.index;
+  const names = listByHeader('name').filter(({ samples }) => !samples.some(hasDigit));
+  mapping.person ??= names.find(({ label }) => !nonPersonPattern.test(label))?.index;
   // A bare "Fat" is body fat beside other figures of a scale, and otherwise a nutrient.
   const isScale = columns.some(({ label }) => /bmi|muscle/.test(label));
   const bareFat = columns.filter(({ label }) => isScale && label === 'fat');

@@ -33,9 +33,8 @@ export function detectDateColumns(columns: Column[], mapping: ColumnMapping): Co
   const candidates = columns.filter(isDateColumn);
   const date = greatest(candidates, scoreDateColumn);
   if (!date) {
-    const day = columns.find(
-      ({ label, samples }) => /\bda(te|y)\b/.test(label) && /\d/.test(samples.join()),
-    );
+    const numeric = columns.filter(({ samples }) => /\d/.test(samples.join()));
+    const day = numeric.find(({ label }) => /\bda(te|y)\b/.test(label));
     const month = columns.find((column) => hasHeader(column, 'month'))?.index;
     const year = columns.find((column) => hasHeader(column, 'year'))?.index;
     return { date: day?.index, month: day && hasSamples(day, Number) ? month : undefined, year };

@@ -7,7 +7,8 @@ import { hasHeader, hasSamples, isCounter, listUnmappedColumns, type Column } fr
 import { findPoundsColumn, findWeightColumn, isUnlabelledWeight } from './detectWeightColumns';
 import { classifyEntryType, isSynonym, isUnrelatedLabel } from './synonyms';
 
-const hasDigit = (cell: string): boolean => /\d/.test(cell);
+export const isBinaryDigit = (cell: string): boolean => /^[01](\.0)?$/.test(cell);
+export const hasDigit = (cell: string): boolean => /\d/.test(cell);
 const hasMilligrams = (cell: string): boolean => parseDoseAmount(cell)?.unit === 'mg';
 const hasMedicine = (cell: string): boolean => listKnownMedicines(cell).length > 0;
 const isUnitName = (cell: string): boolean =>
@@ -97,10 +98,15 @@ export function detectValueColumns(columns: Column[], lines: readonly CsvLine[])
   }
   const weight = columns.find(({ index }) => index === mapping.weight);
   if (!weight && mapping.dose === undefined) mapping.value ??= listUnused().find(isValue)?.index;
-  const hasOtherAmounts = weight && (mapping.dose ?? mapping.value) !== undefined;
-  if (hasOtherAmounts && !weightUnit?.samples.some(findDoseUnit))
+  const amountRole = mapping.dose === undefined ? 'value' : 'dose';
+  const amount = columns.find(({ index }) => index === mapping[amountRole]);
+  // A 1 under "Injected", or beside "Wegovy 0.5 mg", is a status and not an amount.
+  const isBinary = amount?.samples.every(isBinaryDigit) && amount.samples.some(Number);
+  const isFlag = amount && isBinary && !findDoseUnit(amount.label) && units.length === 0;
+  const isMgInName = drugName?.samples.every(hasMilligrams) === true;
+  if (isFlag && (isMgInName || hasHeader(amount, 'doseMark'))) mapping[amountRole] = undefined;
+  if (weight && amount && !weightUnit?.samples.some(findDoseUnit))
     mapping.weightUnit = weightUnit?.index;
-  const rankedUnits = weightUnit ? [weightUnit, ...units] : units;
-  mapping.unit = listUnmappedColumns(rankedUnits, mapping)[0]?.index;
+  mapping.unit = listUnmappedColumns([weightUnit ?? [], units].flat(), mapping)[0]?.index;
   return { ...mapping, pounds: weight && findPoundsColumn(listUnused(), weight)?.index };
 }

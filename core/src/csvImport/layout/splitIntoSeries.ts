@@ -15,11 +15,9 @@ export function splitIntoSeries(table: CsvTable): CsvTable[] {
     mapping: { ...mapping, weight: column.index, pounds: findPoundsColumn(columns, column)?.index },
   });
   const personColumns = uniqBy(columns.filter(isQualifiedWeightColumn), getQualifier);
-  if (personColumns[1] && personColumns.some(({ index }) => index === table.mapping.weight)) {
-    return personColumns
-      .slice(0, MAX_SERIES_COUNT)
-      .map((column) => ({ ...mapWeight(table.mapping, column), person: column.header }));
-  }
+  const people = personColumns.slice(0, MAX_SERIES_COUNT);
+  if (people[1] && personColumns.some(({ index }) => index === table.mapping.weight))
+    return people.map((column) => ({ ...mapWeight(table.mapping, column), person: column.header }));
   const { date, month, year, person, deleted, time, doseTime, status, site, notes } = table.mapping;
   const lineMapping = { date, month, year, person, deleted };
   const doseMapping = { ...lineMapping, time, doseTime, status, site, notes };

@@ -66,6 +66,7 @@ const SYNONYMS = {
     DATE_OR_TIME,
   ],
   doseEvent: [/dose|jab|shot|inject|medic/],
+  doseMark: [/ja[bg]|shot|inject/, /dos|amount|strength/],
   nutrient: [/sodium|cholesterol|potassium|calcium|magnesium|zinc|iron|caffeine|vitamin|\bdl\b/],
   doseDay: [/(dose|jab|shot|injection) (to)?day/],
   /** An event that names a medicine and a strength, and is no dose. */

@@ -48,18 +48,18 @@ export function createCorrectionFormSchema(
   const pastDate = z.string('Choose a date.').refine(isPast, 'Choose an earlier date.');
   const { drugName } = doseEntrySchema.shape;
   const doseMg = createTypedNumberSchema(doseEntrySchema.shape.doseMg, 'Enter the dose in mg.');
-  const status = z.enum(DOSE_STATUSES).nullable().pipe(z.enum(DOSE_STATUSES, 'Choose one.'));
+  const nullableStatus = z.enum(DOSE_STATUSES).nullable();
+  const status = nullableStatus.pipe(z.enum(DOSE_STATUSES, 'Choose one.'));
   const date = z.string().nullable().pipe(pastDate);
   const fields = z.object({
     date,
-    status: z.enum(DOSE_STATUSES).nullable(),
+    status: nullableStatus,
     drugName: z.string(),
     doseMg: z.string(),
   });
+  const dateOnly = fields.transform((values) => ({ date: values.date }));
   return z.intersection(
-    source.type === 'dose'
-      ? fields.extend({ drugName, doseMg, status })
-      : fields.transform((values) => ({ date: values.date })),
+    source.type === 'dose' ? fields.extend({ drugName, doseMg, status }) : dateOnly,
     source.type === 'dose' || source.type === 'symptom'
       ? z.custom<MeasurementFormValues>().transform(() => ({}))
       : createMeasurementFormSchema(source.type, weightUnit, getNow),

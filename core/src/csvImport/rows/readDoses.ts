@@ -6,7 +6,7 @@ import { parseWrittenDate } from '../cells/date';
 import * as doseCell from '../cells/dose';
 import * as words from '../cells/words';
 import { findPreambleDrugName } from '../layout/preamble';
-import { normalizeLabel } from '../layout/synonyms';
+import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
 import { getCell, getHeader, isSplitNumber, joinCells } from './context';
 import type { RequestOption, ValueResult } from './context';
@@ -82,10 +82,12 @@ export function createDoseReader(
       const header = headers[index] ?? '';
       const names = index === mapping.notes ? listMedicines(cell) : [];
       if (names.some((name) => !isSameMedicine(name, dose.drugName))) return true;
-      const isPartOfPen = isPenStrength && /clicks|units (drawn|injected)/i.test(header);
+      const isNote = index === mapping.notes || isSynonym(header.toLowerCase(), 'notes');
+      if (isNote && words.DAY_REFERENCE_PATTERN.test(cell)) return true;
+      if (isPenStrength && /clicks|units (drawn|injected)/i.test(header)) return true;
       const isProse = !mappedIndices.includes(index) && /[a-z] .*[a-z]/i.test(cell);
       if (isProse && !parseWrittenDate(cell) && words.isDoubtfulNote(cell, 'taken')) return true;
-      return isPartOfPen || words.hasMissedDoseWord(cell) || /skip|\bmiss|not tak/i.test(header);
+      return words.MISSED_DOSE_PATTERN.test(cell) || /skip|\bmiss|not tak/i.test(header);
     });
   }
 

@@ -20,9 +20,8 @@ export function proposeStatuses(table: CsvTable, doseLines: readonly CsvLine[]):
   const cells = [...new Set(doseLines.map((line) => getCell(table, line, 'status').toLowerCase()))];
   // A column that marks only the skips leaves the taken doses blank.
   const hasOnlySkips = cells.every((cell) => !cell || proposeMeaning(cell) === 'skipped');
-  return new Map(
-    cells.map((cell) => [cell, !cell && hasOnlySkips ? 'taken' : proposeMeaning(cell)]),
-  );
+  const blankMeaning = hasOnlySkips ? 'taken' : undefined;
+  return new Map(cells.map((cell) => [cell, cell ? proposeMeaning(cell) : blankMeaning]));
 }
 
 /** Without a status column, a dose that has a scheduled time and no actual one is skipped. */

@@ -15,10 +15,9 @@ export function getDayNumber({ timestamp, utcOffsetMinutes }: RowTime): number {
 export function createRowTime(date: LocalDate, clockTime?: ClockTime, isUtc = false): RowTime {
   if (!clockTime) return { ...createEntryTime(toTimestamp(date, '12:00')), hasTime: false };
   const offsetMinutes = clockTime.utcOffsetMinutes ?? (isUtc ? 0 : null);
-  const timestamp =
-    offsetMinutes === null
-      ? toTimestamp(date, clockTime.time)
-      : Date.parse(`${date}T${clockTime.time}:00Z`) - offsetMinutes * MINUTE_MS;
+  if (offsetMinutes === null)
+    return { ...createEntryTime(toTimestamp(date, clockTime.time)), hasTime: true };
+  const timestamp = Date.parse(`${date}T${clockTime.time}:00Z`) - offsetMinutes * MINUTE_MS;
   // Exports write UTC wherever the user was, so only a non-zero offset states a location.
   const utcOffsetMinutes = offsetMinutes || createEntryTime(timestamp).utcOffsetMinutes;
   return { timestamp, utcOffsetMinutes, hasTime: true };
