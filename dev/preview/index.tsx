@@ -4,10 +4,10 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createAppRoot } from '@/createAppRoot';
+import { drawPhoneCutouts, PHONE_INSETS, readBrowserInsets } from '../phoneShape';
 import { createPreviewServices } from './createPreviewServices';
 import { FramedPreview } from './panel/FramedPreview';
 import { PanelToggle } from './panel/PanelToggle';
-import { drawPhoneCutouts, PHONE_INSETS, readBrowserInsets } from './phoneShape';
 
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { drawPhoneCutouts, PHONE_INSETS } from '../../dev/preview/phoneShape';
+import { drawPhoneCutouts, PHONE_INSETS } from '../../dev/phoneShape';
 
 /** Gives `page` a phone's `env(safe-area-inset-*)`, notch and home indicator. Call it before loading. */
 export async function emulateNotch(page: Page): Promise<void> {

@@ -19,6 +19,7 @@ const SOURCE_PATHS = [
   'dev/demoHealthData.ts',
   'dev/demoProducts.ts',
   'dev/fakes',
+  'dev/phoneShape.ts',
   'dev/preview',
 ];
 const IGNORED_NAME_PATTERN = /^(\..*|__tests__|dist|node_modules|expo-env\.d\.ts|.*\.tsbuildinfo)$/;
