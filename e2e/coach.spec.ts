@@ -30,9 +30,14 @@ test(
     await expect(page.getByText('AI coach, not medical advice')).toBeVisible();
     await expect(getInput(page)).toBeHidden();
     await expect(page.getByText('Your messages go to Example AI Ltd')).toBeVisible();
+    // The consent is still in the outbox when the question is sent.
+    let releaseSync: (() => void) | undefined;
+    const syncBarrier = new Promise<void>((resolve) => (releaseSync = resolve));
+    await page.route('**/profiles/batch', (route) => syncBarrier.then(() => route.continue()));
     await getButton(page, 'Agree and start').click();
 
     await sendQuestion(page, 'Should I double my dose?');
+    releaseSync?.();
     const expectedReply = /I can’t advise on doses.*ask your clinician or pharmacist/;
     await expect(page.getByRole('article')).toHaveText([expectedReply]);
     await expect(getInput(page)).toHaveValue('');

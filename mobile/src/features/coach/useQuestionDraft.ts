@@ -2,7 +2,7 @@ import { postCoachMessageEndpoint, type CoachExchange } from '@cairnwell/core/co
 import { toLocalDate } from '@cairnwell/core/time';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { hasErrorCode, useActiveSession, type ActiveSession } from '@/data';
+import { hasErrorCode, selectUnsyncedCount, useActiveSession, type ActiveSession } from '@/data';
 import { useDraftStorage, useOnlineSubmit } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { useServices } from '@/services';
@@ -28,16 +28,21 @@ export interface QuestionDraft {
   failure: { error: unknown; retryQuestion: () => Promise<void> } | null;
 }
 
+/** Short, because the question may be an emergency. */
+const MAX_SYNC_WAIT_MS = 3000;
+
 async function postQuestion(
-  { api, syncEngine }: ActiveSession,
+  { api, store, syncEngine }: ActiveSession,
   question: Question,
 ): Promise<CoachExchange> {
   const body = { ...question, today: toLocalDate(Date.now()) };
+  // Consent can still be in the outbox, and the server stores no exchange without it.
+  if (selectUnsyncedCount(store.state.getState()) > 0)
+    await syncEngine.waitForSync(MAX_SYNC_WAIT_MS);
   try {
     return await api.sendRequest(postCoachMessageEndpoint, { body });
   } catch (error) {
     if (!hasErrorCode(error, 'coach_consent_required')) throw error;
-    // Consent is part of the profile, so it can still be in the outbox.
     await syncEngine.requestSync();
     return api.sendRequest(postCoachMessageEndpoint, { body });
   }
