@@ -14,6 +14,7 @@ import { readStoredValue } from './support/device';
 import { getNextDoseCard } from './support/medication';
 import { openSession } from './support/session';
 import { startTapCounter } from './support/taps';
+import { typeKeys } from './support/keyboard';
 
 const MAX_SETUP_TAP_COUNT = 12;
 
@@ -41,9 +42,9 @@ test.describe('setup', { tag: '@weekly-review' }, () => {
       await chooseOptions(page, 'Mounjaro', '7.5 mg', 'Thursday');
       await pressButton(page, 'Continue');
       await expect(getField(page, 'Weight today, stones')).toBeFocused();
-      await page.keyboard.type('1313', { delay: 50 });
+      await typeKeys(page, '1313');
       await getField(page, 'Starting weight, stones').click();
-      await page.keyboard.type('1612', { delay: 50 });
+      await typeKeys(page, '1612');
       await pressButton(page, /^Start date/);
       await choosePickerValue(page, '2026-09-10');
       await pressButton(page, 'Continue');

@@ -2,13 +2,14 @@ import type { Page } from '@playwright/test';
 import { choosePickerValue, expect, test } from './support';
 import { getField, pressButton } from './support/accountSteps';
 import { readStoredValue } from './support/device';
+import { typeKeys } from './support/keyboard';
 import { createReading } from './support/weight';
 
 async function logWeight(page: Page, text: string) {
   await pressButton(page, 'Add weight');
   await expect(getField(page, 'Weight')).toBeFocused();
   await expect(getField(page, 'Weight')).toHaveJSProperty('selectionStart', 0);
-  await page.keyboard.type(text);
+  await typeKeys(page, text);
   await pressButton(page, 'Save weight');
 }
 
