@@ -3,6 +3,7 @@ import { expect, goOffline, test } from './support';
 import { getField, pressButton, submitLogin } from './support/accountSteps';
 import { leaveApp, setAppVisibility, setDeviceSecurity } from './support/appLock';
 import { getNextDoseCard, WEEKLY_PLAN_RECORDS as records } from './support/medication';
+import { tapReminder } from './support/reminders';
 import { scanCode } from './support/scanner';
 
 const tag = '@privacy';
@@ -72,10 +73,7 @@ test(
     });
     await page.goto('/medication');
     await expect(page.getByText(/Mounjaro/).first()).toBeAttached();
-    await page.evaluate(() => {
-      const { notifications } = window.cairnwellPreview;
-      notifications.tapNotification(notifications.state.getState().pending[0]!.id);
-    });
+    await tapReminder(page, 'dose');
     await page.waitForURL(/medication\/dose/);
     await expectOnlyLockScreen(page);
     expect(await page.evaluate(() => sessionStorage.hasShownRecord)).toBeUndefined();
