@@ -29,7 +29,7 @@ test(
         '4 doses taken. 1 skipped.',
         '<b>Away</b> & ill',
         'Nausea3 daysLast on 2 Mar 2027',
-        /24 Feb 2027Headache\W*Not rated/,
+        '24 Feb 2027Nausea · Headache',
       ])
         await expect(content).toContainText(expectedText);
       await expect(content).not.toContainText('Argued with Jo');

@@ -9,7 +9,16 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** The only path by which a document's text reaches the markup. Absent `text` renders nothing. */
+/** Repeats `text` at the foot of each page, so that a loose sheet names its patient. */
+function renderFooterRule(text: string): string {
+  const content = text.replace(
+    /\W/gu,
+    (character) => `\\${character.codePointAt(0)?.toString(16)} `,
+  );
+  return `@page { @bottom-left { content: '${content}'; } }`;
+}
+
+/** The only path by which a document's text reaches an element. Absent `text` renders nothing. */
 function renderText(tagName: string, text: string | undefined, className?: string): string {
   if (text === undefined) return '';
   return `<${tagName}${className ? ` class="${className}"` : ''}>${escapeHtml(text)}</${tagName}>`;
@@ -62,7 +71,7 @@ export function renderReportHtml<Chart>(
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 ${renderText('title', title)}
-<style>${REPORT_STYLESHEET}</style>
+<style>${REPORT_STYLESHEET}${renderFooterRule(subtitle)}</style>
 </head>
 <body>
 <header>

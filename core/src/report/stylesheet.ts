@@ -7,11 +7,9 @@ export const REPORT_STYLESHEET = `
 @page {
   size: A4;
   margin: ${REPORT_PAGE.margin}pt;
-  @bottom-right {
-    content: counter(page) ' / ' counter(pages);
-    font: 8.5pt ${FONT_FAMILY};
-    color: #526663;
-  }
+  font: 8.5pt ${FONT_FAMILY};
+  color: #526663;
+  @bottom-right { content: counter(page) ' / ' counter(pages); white-space: nowrap; }
 }
 * { box-sizing: border-box; margin: 0; }
 body { font: 10pt/1.35 ${FONT_FAMILY}; color: #10211f; overflow-wrap: anywhere; }
@@ -25,7 +23,7 @@ dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(21%, 1fr)); g
 dl div { padding-left: 8pt; border-left: 2pt solid #dfe8e6; }
 .value { font-size: 13pt; font-weight: 700; }
 svg { display: block; width: 100%; height: auto; margin: 8pt 0; }
-table { break-before: avoid; width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9.5pt; }
+table { break-before: avoid; width: 100%; border-spacing: 0; table-layout: fixed; font-size: 9.5pt; }
 tbody tr:first-child, tbody tr:last-child { break-before: avoid; }
 thead { display: table-header-group; break-inside: avoid; break-after: avoid; }
 th, td { padding: 2pt 8pt 2pt 0; text-align: left; vertical-align: top; }

@@ -103,6 +103,8 @@ export const wellbeingText = {
   noCheckin: 'no check-in',
   formatRecentTitle: (dayCount: number): string => `Last ${dayCount} days`,
   recentHint: 'Mood above, energy below. Tap a day to fill it in or change it.',
+  formatScaleEnds: (lowestName: string, highestName: string): string =>
+    `1 is ${lowestName.toLowerCase()}, 5 is ${highestName.toLowerCase()}`,
   formatRatingLabel: (name: string, rating: number): string => `${name}, ${rating} of 5`,
   empty: {
     title: 'No check-ins yet',
@@ -118,9 +120,9 @@ export const wellbeingReportText = {
   formatAverage: (average: string): string => `${average} out of 5`,
   formatBasis: (checkinCount: number, highestName: string): string =>
     `${formatCount(checkinCount, 'check-in')}; 5 is ${highestName.toLowerCase()}`,
-  symptom: 'Symptom',
-  severity: 'Own rating',
-  notRated: 'Not rated',
+  symptoms: 'Symptoms (own rating, if given)',
+  formatSymptom: (name: string, ratings: readonly string[]): string =>
+    ratings.length === 0 ? name : `${name} (${ratings.join(', ').toLowerCase()})`,
   none: 'No symptoms logged in this period.',
   empty: 'No check-ins or symptoms recorded in this period.',
   notesTitle: 'Check-in and symptom notes',

@@ -19,6 +19,13 @@ it('escapes the text of every field', () => {
   expect(html.match(/&#60;\/title&#62;&#60;img src=&#34;x&#34;&#62;&#38;/g)).toHaveLength(12);
 });
 
+it('repeats the subtitle in the page footer, as an escaped CSS string', () => {
+  const subtitle = "Siân O'Neill</style>";
+  expect(renderReportHtml({ title: '', subtitle, notice: '', sections: [] }, String)).toContain(
+    String.raw`@bottom-left { content: 'Si\e2 n\20 O\27 Neill\3c \2f style\3e '; }`,
+  );
+});
+
 it('offers only the sections of enabled trackers', () => {
   expect(listAvailableSections(['water', 'wellbeing', 'weight'])).toEqual([
     'weight',

@@ -8,7 +8,8 @@ import {
   countSymptomDays,
   listDaySymptoms,
 } from '@cairnwell/core/wellbeing';
-import { formatCount } from '@/i18n/common';
+import { groups } from 'd3-array';
+import { formatCount, joinDetails } from '@/i18n/common';
 import { reportSectionNames, reportText } from '@/i18n/report';
 import {
   formatRating,
@@ -45,14 +46,19 @@ export function createSymptomsSection({
   ];
   if (daySymptoms.length === 0) return { title, facts, message: text.none };
   const columns = [
-    { title: reportText.date, widthPercent: 30 },
-    { title: text.symptom, widthPercent: 36 },
-    { title: text.severity, widthPercent: 34 },
+    { title: reportText.date, widthPercent: 22 },
+    { title: text.symptoms, widthPercent: 78 },
   ];
-  const rows = daySymptoms.map((day) => [
-    formatReportDate(day.date),
-    formatSymptomName(day, customSymptoms),
-    day.severities.map((severity) => severityNames[severity]).join(', ') || text.notRated,
+  const rows = groups(daySymptoms, ({ date }) => date).map(([date, symptoms]) => [
+    formatReportDate(date),
+    joinDetails(
+      ...symptoms.map((symptom) =>
+        text.formatSymptom(
+          formatSymptomName(symptom, customSymptoms),
+          symptom.severities.map((severity) => severityNames[severity]),
+        ),
+      ),
+    ),
   ]);
   return { title, facts, table: { columns, rows: rows.reverse() } };
 }
