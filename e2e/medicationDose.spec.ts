@@ -118,6 +118,8 @@ test('doses from two devices are both kept and flagged', async ({ page, openApp 
   await expect(page.getByText('Your last two doses are logged close together.')).toBeVisible();
   await page.getByRole('heading', { name: 'Dose log' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('button', { name: 'Close to another dose' })).toHaveCount(2);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Two doses are logged close together. Check them')).toBeVisible();
 });
 
 test('a dose logged in London keeps its date and time in Dubai', async ({

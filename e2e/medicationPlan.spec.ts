@@ -43,7 +43,7 @@ test('logging without a plan leads through setting up a daily tablet', async ({
   await expect(page.getByRole('button', { name: 'Save dose' })).toBeVisible();
   await expect(page.getByRole('radiogroup', { name: 'Injection site' })).toBeHidden();
   await page.getByRole('button', { name: 'Save dose' }).click();
-  await expect(getNextDoseCard(page)).toContainText('next Tuesday 9 March, 07:00');
+  await expect(getNextDoseCard(page)).toContainText('next dose tomorrow, 07:00');
 });
 
 test('invalid values are explained and an unlisted strength is confirmed', async ({

@@ -23,7 +23,8 @@ test(
   async ({ page, openApp }) => {
     await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/medication' });
     await pressButton(page, /^Track your pen/);
-    await fillPickerField(page, 'Opened', '2027-03-01');
+    await expect(page.getByText('Was your dose on 1 March from this pen?')).toBeVisible();
+    await pressButton(page, 'Yes, count it');
     await page.getByRole('radio', { name: '10 days' }).click();
     await pressButton(page, 'Save pen');
     const card = page.getByRole('group', { name: 'Your pen' });

@@ -17,7 +17,7 @@ export function isPastUseBy(pack: SupplyPack, date: LocalDate): boolean {
 
 /** A pack of unknown strength suits any. */
 export function isPackSuitable(
-  pack: SupplyPack,
+  pack: Pick<SupplyPack, 'drugName' | 'doseMg'>,
   { drugName, doseMg }: Pick<DoseEntry, 'drugName' | 'doseMg'>,
 ): boolean {
   return (pack.doseMg ?? doseMg) === doseMg && isSameMedicine(pack.drugName, drugName);

@@ -11,6 +11,8 @@ export interface Shortfall {
   plan: MedicationPlan;
   /** Null when the user wants no reminder. */
   reorderDate: LocalDate | null;
+  /** Whether an unopened pack covers any dose before `date`. */
+  usesSpares: boolean;
 }
 
 export function getReorderLeadDays(packs: readonly SupplyPack[]): number | null {
@@ -30,6 +32,7 @@ export function findShortfall(
   // A dose that is more than an interval late will not be taken.
   const earliestTime = toTimestamp(addDays(today, 1 - schedule.plan.intervalDays));
   const doseCount = sumBy(items, ({ remainingCount }) => remainingCount) + 1;
+  let usesSpares = false;
   for (const { plan, date } of listUpcomingDoses(schedule, earliestTime - 1, doseCount)) {
     const item = items.find(
       ({ pack, remainingCount }) =>
@@ -39,9 +42,11 @@ export function findShortfall(
     );
     if (!item) {
       const leadDays = getReorderLeadDays(stock.map(({ pack }) => pack));
-      return { date, plan, reorderDate: leadDays === null ? null : addDays(date, -leadDays) };
+      const reorderDate = leadDays === null ? null : addDays(date, -leadDays);
+      return { date, plan, reorderDate, usesSpares };
     }
     item.remainingCount -= 1;
+    usesSpares ||= item.status === 'unopened';
   }
   return undefined;
 }

@@ -8,6 +8,7 @@ export {
   type PackSettings,
 } from './form';
 export {
+  findEarlierDoseDate,
   findTemplatePack,
   getNextCreationTime,
   listUnassignedDoses,

@@ -10,6 +10,7 @@ import { countDaysBetween, type LocalDate, type Timestamp } from '../time';
 import { findNewestPack, type StockItem } from './packs';
 
 type PackFields = EntityFields<'supplyPack'>;
+type PackContents = Pick<SupplyPack, 'drugName' | 'doseMg' | 'doseCount' | 'openedDate'>;
 
 export type PackWrite = { entity: 'supplyPack'; id: string } & (
   { type: 'create'; fields: PackFields } | { type: 'patch'; fields: Partial<PackFields> }
@@ -76,7 +77,7 @@ export function openPack(
 }
 
 /** Returns the doses that a newly recorded `pack` takes: those since its opening that name none. */
-export function listUnassignedDoses(pack: SupplyPack, doses: readonly DoseEntry[]): DoseEntry[] {
+export function listUnassignedDoses(pack: PackContents, doses: readonly DoseEntry[]): DoseEntry[] {
   const { openedDate } = pack;
   return doses
     .filter(
@@ -88,4 +89,26 @@ export function listUnassignedDoses(pack: SupplyPack, doses: readonly DoseEntry[
         isPackSuitable(pack, dose),
     )
     .slice(0, pack.doseCount);
+}
+
+/**
+ * Returns the date of the last dose before `openedDate`, if that dose may also have come from a
+ * pack that is being recorded: it is recent, has the pack's strength and names no other pack, and
+ * counting it leaves the pack open.
+ */
+export function findEarlierDoseDate(
+  pack: PackContents & { openedDate: LocalDate },
+  doses: readonly DoseEntry[],
+  intervalDays: number,
+): LocalDate | undefined {
+  const dose = doses.findLast(
+    (candidate) => candidate.status === 'taken' && getDoseDate(candidate) < pack.openedDate,
+  );
+  if (!dose) return undefined;
+  const openedDate = getDoseDate(dose);
+  const packDoses = listUnassignedDoses({ ...pack, openedDate }, doses);
+  const isRecent = countDaysBetween(openedDate, pack.openedDate) <= 2 * intervalDays;
+  return isRecent && packDoses.includes(dose) && packDoses.length < pack.doseCount
+    ? openedDate
+    : undefined;
 }

@@ -19,7 +19,7 @@ export const PLAN_HISTORY_GROUPS: readonly ScreenGroup[] = [
     { name: 'summary-provider', path: '/summary', steps: [chooseOption('Changing provider')] },
     { name: 'home-dose-taken', path: '/', steps: ['Log dose', 'Save dose'], expectedText: 'Taken today' },
     { name: 'plan-stop', path: '/medication', steps: ['Pause or finish'] },
-    { name: 'medication-pausing', steps: ['Pause treatment', waitForSheetToClose], expectedText: 'Cancel this' },
+    { name: 'medication-pausing', steps: ['Pause treatment', waitForSheetToClose], expectedText: 'Keep my plan going' },
     { name: 'medication-paused', steps: [(page) => page.clock.setSystemTime('2027-03-13T09:00'), resumeApp], expectedText: 'Finish treatment' },
   ] },
 ];

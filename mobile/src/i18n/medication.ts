@@ -43,6 +43,8 @@ export const medicationText = {
       time ? `Taken today, ${time}` : 'Taken today',
     // The no-break spaces keep the day, month and time on one line.
     formatNext: (dateTime: string): string => `next ${dateTime.replace(/(?<=[\d,]) /g, '\u00A0')}`,
+    formatNextTomorrow: (time: string): string => `next dose tomorrow,\u00A0${time}`,
+    doubleDoseNote: 'Two doses are logged close together. Check them in your dose log.',
     due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',
@@ -101,7 +103,7 @@ export const medicationText = {
     formatRoutine: (form: string, interval: string, time: string): string =>
       `${form} · ${interval} at ${time}`,
     formatStart: (date: string, hasStarted: boolean, hasReminder: boolean): string =>
-      `${hasStarted ? 'Started' : 'Starts'} ${date} · Reminders ${hasReminder ? 'on' : 'off'}`,
+      `${hasStarted ? 'Since' : 'Starts'} ${date} · Reminders ${hasReminder ? 'on' : 'off'}`,
   },
   dose: {
     editTitle: 'Edit dose',

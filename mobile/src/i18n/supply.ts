@@ -17,7 +17,8 @@ export const supplyText = {
   formatUsed: (usedCount: number, doseCount: number): string => `${usedCount} of ${doseCount} used`,
   formatOpened: (date: string, isOpen: boolean): string =>
     `${isOpen ? 'Opened' : 'Counting from'} ${date}`,
-  formatUseBy: (date: string): string => `Use by ${date}`,
+  formatUseBy: (date: string, isPast: boolean): string =>
+    isPast ? `Past its use-by date, ${date}` : `Use by ${date}`,
   formatRunOut: (form: MedicineForm, date: string, hasSpares: boolean): string =>
     hasSpares
       ? `Counting spares, another ${PACK_NAMES[form]} is needed for ${date}`
@@ -66,7 +67,7 @@ export const supplyText = {
     ),
   status: 'Status',
   statuses: { open: 'Open', unopened: 'Unopened', finished: 'Finished' },
-  spareCount: 'How many?',
+  formatSpareCountLabel: (form: MedicineForm): string => `How many ${PACK_NAMES[form]}s?`,
   purchase: 'From the box and receipt (optional)',
   expiryDate: 'Expiry date',
   pharmacy: 'Pharmacy',
@@ -79,6 +80,9 @@ export const supplyText = {
   } satisfies Record<MedicineForm, string>,
   openedDate: 'Opened',
   openedDateHint: 'Doses logged on or after this date are counted.',
+  formatEarlierDose: (form: MedicineForm, date: string): string =>
+    `Was your dose on ${date} from this ${PACK_NAMES[form]}?`,
+  countEarlierDose: 'Yes, count it',
   useByDate: 'Use by',
   useByDateHint: 'Optional. The leaflet says how long it keeps once opened.',
   reorder: 'Remind me to reorder',

@@ -13,7 +13,7 @@ export const treatmentText = {
   formatLastDoseDate: (date: string): string => `Last dose: ${date}`,
   formatPlannedStop: (isPause: boolean, date: string): string =>
     `${isPause ? 'Pausing' : 'Finishing'} on ${date}`,
-  cancelStop: 'Cancel this',
+  cancelStop: 'Keep my plan going',
   stopCancelled: 'Your plan carries on',
   formatLastDose: (medicine: string, date: string): string => `Last dose: ${medicine}, ${date}`,
   stop: {

@@ -4,6 +4,7 @@ import {
   calculateSpend,
   createPackFormSchema,
   createPackFormValues,
+  findEarlierDoseDate,
   findOpenItem,
   findShortfall,
   formatPrice,
@@ -175,4 +176,25 @@ it.each([
   [{ useByDate: '2027-02-28' }, 'This is before the opened date. Check both dates.'],
 ])('explains invalid values %j', (overrides, expectedMessage) => {
   expect(parseForm(overrides).error?.issues).toMatchObject([{ message: expectedMessage }]);
+});
+
+it.each([
+  ['of the planned strength', {}, true],
+  ['of another strength', { doseMg: 7.5 }, false],
+  ['that expires before it is needed', { expiryDate: '2027-03-20' }, false],
+])('reports whether a spare %s is counted', (_, overrides, expected) => {
+  const packs = [PACK, createSpare(overrides)];
+  expect(getShortfall(packs, createWeeklyDoses(1), '2027-03-02').usesSpares).toBe(expected);
+});
+
+it.each([
+  ['the last dose', { openedDate: '2027-03-24' }, {}, '2027-03-22'],
+  ['a third dose', { openedDate: '2027-03-15' }, {}, '2027-03-08'],
+  ['no dose that would empty the pack', { openedDate: '2027-03-08' }, {}, undefined],
+  ['no dose over two intervals old', { openedDate: '2027-04-06' }, {}, undefined],
+  ['no dose of another strength', { openedDate: '2027-03-24', doseMg: 15 }, {}, undefined],
+  ['no dose of another pack', { openedDate: '2027-03-24' }, { packId: 'other' }, undefined],
+])('offers a new pack %s', (_, packOverrides, doseOverrides, expected) => {
+  const doses = createWeeklyDoses(4).map((dose) => ({ ...dose, packId: null, ...doseOverrides }));
+  expect(findEarlierDoseDate({ ...PACK, ...packOverrides }, doses, 7)).toBe(expected);
 });

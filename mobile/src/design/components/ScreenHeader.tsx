@@ -8,11 +8,17 @@ interface ScreenHeaderProps {
   title: string;
   onBack: (() => unknown) | null;
   trailing?: ReactNode;
+  iconButton?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  onBack,
+  trailing,
+  iconButton,
+}: ScreenHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !iconButton && styles.wrappingHeader]}>
       <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
         {onBack && <BackButton onPress={onBack} />}
         <Typography role="heading" variant={onBack ? 'title' : 'display'}>
@@ -20,6 +26,7 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
         </Typography>
       </View>
       {trailing}
+      {iconButton}
     </View>
   );
 }
@@ -27,7 +34,6 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spaces.sm,
@@ -35,6 +41,7 @@ const styles = StyleSheet.create({
     paddingTop: spaces.md,
     paddingBottom: spaces.sm,
   },
+  wrappingHeader: { flexWrap: 'wrap' },
   titleRow: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -16,7 +16,10 @@ interface ScreenLayoutProps {
   title?: string;
   /** Defaults to going back, except on a tab. Null hides the Back button. */
   onBack?: (() => unknown) | null;
+  /** Moves below the title when both do not fit. */
   headerTrailing?: ReactNode;
+  /** An `IconButton`, which stays beside the title. */
+  headerIconButton?: ReactNode;
   /** A tab screen: the tab bar, not this screen, clears the home indicator. */
   isTab?: boolean;
   /** Fills the status bar area with the `header` colour. */
@@ -49,6 +52,7 @@ export function ScreenLayout({
   title,
   onBack,
   headerTrailing,
+  headerIconButton,
   isTab = false,
   hasColoredHeader = false,
   isScrollable = true,
@@ -75,12 +79,13 @@ export function ScreenLayout({
           title={title}
           onBack={onBack === undefined ? defaultOnBack : onBack}
           trailing={headerTrailing}
+          iconButton={headerIconButton}
         />
       ) : null}
       <View style={styles.body}>
         {isScrollable ? (
           <FormScrollView
-            contentContainerStyle={[styles.content, isTab && styles.tabContent]}
+            contentContainerStyle={styles.content}
             refreshControl={
               onRefresh && (
                 <RefreshControl
@@ -118,10 +123,8 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     gap: spaces.md,
     paddingHorizontal: spaces.lg,
     paddingTop: spaces.xs,
-    paddingBottom: spaces.xl,
+    paddingBottom: TOAST_CLEARANCE,
   },
-  // Constant, so that nothing moves under a finger when a toast closes.
-  tabContent: { paddingBottom: TOAST_CLEARANCE },
   footer: {
     gap: spaces.sm,
     paddingHorizontal: spaces.lg,

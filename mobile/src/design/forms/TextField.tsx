@@ -25,6 +25,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Outlines one part of a field whose error is shown by the enclosing `FieldFrame`. */
   isInvalid?: boolean;
   icon?: LucideIcon;
+  /** A unit that is written before its number, such as "£". */
+  prefix?: string;
   unit?: string;
   trailing?: ReactNode;
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -37,6 +39,7 @@ export function TextField({
   error,
   isInvalid,
   icon: Icon,
+  prefix,
   unit,
   trailing,
   onFocus,
@@ -62,9 +65,14 @@ export function TextField({
         ]}
       >
         {Icon && <Icon size={20} color={colors.textSecondary} />}
+        {prefix ? (
+          <Typography color="textSecondary" style={styles.unit}>
+            {prefix}
+          </Typography>
+        ) : null}
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint ?? unit}
+          accessibilityHint={error ?? hint ?? unit ?? prefix}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           keyboardAppearance={name === 'dark' ? 'dark' : 'light'}

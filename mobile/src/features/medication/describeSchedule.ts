@@ -41,6 +41,13 @@ export function formatDueTime({ dueAt }: DoseSchedule, today: LocalDate): string
   return `${formatFullDate(toLocalDate(dueAt), today)}, ${toLocalTime(dueAt)}`;
 }
 
+/** Follows a dose taken today. "next Tuesday" would read as a week away on a daily plan. */
+export function describeNextDose(schedule: DoseSchedule, today: LocalDate): string {
+  return countDaysBetween(today, toLocalDate(schedule.dueAt)) === 1
+    ? text.formatNextTomorrow(toLocalTime(schedule.dueAt))
+    : text.formatNext(formatDueTime(schedule, today));
+}
+
 export function describeSchedule(schedule: DoseSchedule, now: Timestamp): ScheduleDescription {
   const { plan, dueAt, skippedDate } = schedule;
   const status = getScheduleStatus(schedule, now);

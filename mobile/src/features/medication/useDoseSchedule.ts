@@ -1,6 +1,7 @@
 import type { DoseEntry } from '@cairnwell/core/entities';
 import {
   calculateSchedule,
+  findDoubleDoseIds,
   hasScheduleHistory,
   type DoseSchedule,
 } from '@cairnwell/core/medication';
@@ -11,6 +12,8 @@ interface DoseScheduleState {
   schedule: DoseSchedule | undefined;
   /** The latest recent dose that was taken in treatment, of whichever medicine. */
   lastDose: DoseEntry | undefined;
+  /** Whether `lastDose` is within half an interval of the dose before it. */
+  isLastDoseDouble: boolean;
   isLoading: boolean;
 }
 
@@ -24,8 +27,9 @@ export function useDoseSchedule(): DoseScheduleState {
     hasScheduleHistory(plans, doses, today),
   );
   const schedule = isLoading ? undefined : calculateSchedule(plans, records, today);
-  const lastDose = records.findLast(
+  const takenDoses = records.filter(
     (dose) => dose === schedule?.lastTakenDose || (dose.status === 'taken' && dose.planId !== null),
   );
-  return { schedule, lastDose, isLoading };
+  const isLastDoseDouble = findDoubleDoseIds(plans, takenDoses.slice(-2)).size > 0;
+  return { schedule, lastDose: takenDoses.at(-1), isLastDoseDouble, isLoading };
 }

@@ -14,7 +14,7 @@ import { discreetDoseIcon, type LabelledAction } from '@/design';
 import { commonText, joinDetails } from '@/i18n/common';
 import { medicationText } from '@/i18n/medication';
 import { treatmentText } from '@/i18n/treatment';
-import { describeSchedule, formatDueTime } from './describeSchedule';
+import { describeNextDose, describeSchedule } from './describeSchedule';
 import { describeLastDose, describeStop } from './describeTreatment';
 import {
   checkDoseAction,
@@ -37,12 +37,13 @@ interface NextDoseSummary {
   discreetDetail?: string;
   icon?: LucideIcon;
   isTakenToday?: true;
+  isLastDoseDouble?: boolean;
   /** Absent when there is nothing to do. */
   action?: LabelledAction;
 }
 
 export function useNextDoseSummary(): NextDoseSummary {
-  const { schedule, lastDose, isLoading } = useDoseSchedule();
+  const { schedule, lastDose, isLastDoseDouble, isLoading } = useDoseSchedule();
   const plans = useRecords('medicationPlan').records;
   const now = useNow();
   const today = toLocalDate(now);
@@ -54,20 +55,22 @@ export function useNextDoseSummary(): NextDoseSummary {
       note: text.checkStartNote,
       action: createCheckStartAction(schedule.plan.id),
     };
-  const prompts = { ...(hasFutureDose && { note: text.futureDoseNote }), ...startCheck };
+  const prompts = {
+    isLastDoseDouble,
+    ...(hasFutureDose && { note: text.futureDoseNote }),
+    ...startCheck,
+  };
   const lastBreak = listTreatmentBreaks(plans).at(-1);
   const stopHeadline = lastBreak && describeStop(lastBreak, today);
   const lastIcon = lastDose && medicineFormIcons[getDoseForm(lastDose, plans)];
   if (lastDose && getDoseDate(lastDose) === today && (schedule || lastBreak)) {
     const time = lastDose.hasTime ? toLocalTime(lastDose.takenAt, lastDose.utcOffsetMinutes) : null;
+    const nextDetail = schedule ? describeNextDose(schedule, today) : stopHeadline;
     return {
       title: text.doseTitle,
       headline: text.formatTakenToday(time),
-      detail: joinDetails(
-        formatMedicine(lastDose),
-        schedule ? text.formatNext(formatDueTime(schedule, today)) : stopHeadline,
-      ),
-      discreetDetail: schedule ? text.formatNext(formatDueTime(schedule, today)) : stopHeadline,
+      detail: joinDetails(formatMedicine(lastDose), nextDetail),
+      discreetDetail: nextDetail,
       icon: lastIcon,
       isTakenToday: true,
       ...prompts,
@@ -104,9 +107,13 @@ export function useNextDoseSummary(): NextDoseSummary {
   return { title: text.title, headline: title, detail: summary, action: setUpPlanAction };
 }
 
-/** The summary for Home, which follows discreet mode. */
+/** The summary for Home, which has no dose log to flag a double dose, and follows discreet mode. */
 export function useHomeDoseSummary(): NextDoseSummary {
-  const summary = useNextDoseSummary();
+  const { isLastDoseDouble, ...baseSummary } = useNextDoseSummary();
+  const summary = {
+    ...baseSummary,
+    note: baseSummary.note ?? (isLastDoseDouble ? text.doubleDoseNote : undefined),
+  };
   if (!useProfile().discreetMode) return summary;
   const detail = summary.discreetDetail && upperFirst(summary.discreetDetail);
   return { ...summary, detail, icon: discreetDoseIcon };

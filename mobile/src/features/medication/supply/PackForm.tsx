@@ -20,6 +20,7 @@ import { NotificationAccessNotice } from '@/features/reminders';
 import { supplyText as text } from '@/i18n/supply';
 import { MedicineField } from '../MedicineField';
 import { StrengthField } from '../StrengthField';
+import { EarlierDoseNotice } from './EarlierDoseNotice';
 import { usePackForm } from './usePackForm';
 
 const REORDER_LEAD_DAYS = [null, 3, 7, 10, 14, 21];
@@ -42,7 +43,7 @@ export function PackForm({
   return (
     <ScreenLayout
       title={removePack ? text.formatEdit(plan.form) : text.formatAdd(plan.form)}
-      headerTrailing={
+      headerIconButton={
         removePack && (
           <IconButton label={text.remove} icon={Trash} color="error" onPress={removePack} />
         )
@@ -69,9 +70,9 @@ export function PackForm({
           inputMode="numeric"
         />
         {status === 'unopened' && !removePack && (
-          <FieldFrame label={text.spareCount}>
+          <FieldFrame label={text.formatSpareCountLabel(plan.form)}>
             <OptionGroup
-              label={text.spareCount}
+              label={text.formatSpareCountLabel(plan.form)}
               appearance="segments"
               value={spareCount}
               onChange={setSpareCount}
@@ -88,6 +89,7 @@ export function PackForm({
             today={today}
           />
         )}
+        {status === 'open' && !removePack && <EarlierDoseNotice control={control} plan={plan} />}
         {status !== 'unopened' && (
           <FormDateField
             control={control}
@@ -119,7 +121,7 @@ export function PackForm({
           control={control}
           name="price"
           label={text.formatPriceLabel(plan.form)}
-          unit="£"
+          prefix="£"
           inputMode="decimal"
         />
         <FormDateField

@@ -41,7 +41,6 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
   const isReorderPending = reorderDate && reorderDate > today;
   const formatDate = (date: LocalDate): string => formatDayAndMonth(date, today);
   const hasOtherStock = !item && stock.some(({ status }) => status !== 'finished');
-  const hasSpares = stock.some(({ status }) => status === 'unopened');
   // The dose form asks which pack a dose came from, but the watch cannot.
   const unassignedDose =
     lastTakenDose?.source === 'watch' && !lastTakenDose.packId && !item && lastTakenDose;
@@ -68,7 +67,11 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
       {shortfall && shortfall.date >= today && (
         <View>
           <Typography>
-            {text.formatRunOut(shortfall.plan.form, formatDate(shortfall.date), hasSpares)}
+            {text.formatRunOut(
+              shortfall.plan.form,
+              formatDate(shortfall.date),
+              shortfall.usesSpares,
+            )}
           </Typography>
           <Typography variant="caption">
             {joinDetails(

@@ -16,7 +16,7 @@ export function formatPackDates(
 ): string {
   return joinDetails(
     openedDate && text.formatOpened(formatDayAndMonth(openedDate, today), openedDate <= today),
-    useByDate && text.formatUseBy(formatDayAndMonth(useByDate, today)),
+    useByDate && text.formatUseBy(formatDayAndMonth(useByDate, today), useByDate < today),
     expiryDate && text.formatExpiry(formatDayAndMonth(expiryDate, today), expiryDate < today),
   );
 }
