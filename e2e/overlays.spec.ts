@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { getField, pressButton } from './support/accountSteps';
+import { WEEKLY_PLAN_RECORDS } from './support/medication';
 import { emulateNotch } from './support/notch';
 
 async function dragSheetDown(page: Page) {
@@ -54,4 +55,31 @@ test('controls stay clear of the notch and the home indicator', async ({ page, o
   await expect.poll(async () => (await backButton.boundingBox())?.y).toBeGreaterThanOrEqual(47);
   const saveBox = await page.getByRole('button', { name: 'Save weight' }).boundingBox();
   expect(saveBox!.y + saveBox!.height).toBeLessThanOrEqual(810);
+});
+
+test('the last row of a list scrolls clear of a toast', async ({ page, openApp }) => {
+  await openApp({ records: WEEKLY_PLAN_RECORDS, path: '/medication' });
+  for (const name of ['Log dose', 'Save dose']) await pressButton(page, name);
+  await expect(page.getByRole('heading', { name: 'Medication' })).toBeVisible();
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Dose logged' }).boundingBox();
+  const lastRow = page.getByRole('button', { name: /^Monday 1 March/ });
+  await page.getByRole('heading', { name: 'Dose log' }).scrollIntoViewIfNeeded();
+  const getRowBottom = () =>
+    lastRow.evaluate((row) => {
+      row.scrollIntoView();
+      return row.getBoundingClientRect().bottom;
+    });
+  await expect.poll(getRowBottom).toBeLessThan(toastBox!.y);
+});
+
+test('a toast closes when it is tapped, and when a sheet opens', async ({ page, openApp }) => {
+  await openApp({ path: '/water', profile: { textSize: 4 } });
+  const message = page.getByRole('status').getByText('Added 250 ml');
+  for (const target of [message, page.getByRole('button', { name: 'Your own drink' })]) {
+    await pressButton(page, 'Add 250 ml');
+    await expect(message).toBeVisible();
+    await target.click();
+    // Shorter than the toast's own duration.
+    await expect(message).toBeHidden({ timeout: 3_000 });
+  }
 });

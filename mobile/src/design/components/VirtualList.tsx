@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { TOAST_CLEARANCE } from '../overlays/ToastOutlet';
 import { createThemedStyles } from '../theme';
 import { radii, spaces } from '../tokens';
 import { Divider } from './Divider';
@@ -75,7 +76,11 @@ export function VirtualList<Item>({
 const useStyles = createThemedStyles(({ name, colors, borderWidth }) => {
   const edgeWidth = name === 'light' ? 0 : borderWidth;
   return {
-    content: { paddingHorizontal: spaces.lg, paddingTop: spaces.xs, paddingBottom: spaces.xl },
+    content: {
+      paddingHorizontal: spaces.lg,
+      paddingTop: spaces.xs,
+      paddingBottom: TOAST_CLEARANCE,
+    },
     header: { gap: spaces.md, paddingBottom: spaces.md },
     footer: { gap: spaces.md, paddingTop: spaces.md },
     card: { paddingBottom: spaces.md },

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/i18n/common';
@@ -11,6 +11,7 @@ import { createThemedStyles, useIsStackedLayout } from '../theme';
 import { spaces } from '../tokens';
 import { DraggableSheet } from './DraggableSheet';
 import { OverlayHost } from './OverlayHost';
+import { dismissEarlierToast } from './toast';
 import { OverlayToastOutlet } from './ToastOutlet';
 
 /** The header does not scroll, and a title can be a 120-character food or recipe name. */
@@ -29,6 +30,7 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
   const insets = useSafeAreaInsets();
   const isStacked = useIsStackedLayout();
   const [sheetHeight, setSheetHeight] = useState(0);
+  useEffect(dismissEarlierToast, []);
   return (
     <OverlayHost label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView

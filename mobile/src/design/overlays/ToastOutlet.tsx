@@ -1,17 +1,22 @@
 import X from 'lucide-react-native/icons/x';
 import { useId, useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { create } from 'zustand';
 import { commonText } from '@/i18n/common';
 import { IconButton } from '../components/IconButton';
 import { PressTarget } from '../components/PressTarget';
 import { Typography } from '../components/Typography';
+import { createPressHandler } from '../taps/doubleTap';
 import { createThemedStyles, useIsStackedLayout } from '../theme';
-import { MIN_TARGET_SIZE, radii, spaces } from '../tokens';
+import { MIN_TARGET_SIZE, radii, spaces, textVariants } from '../tokens';
 import { dismissToast, useToastStore } from './toast';
 
-/** The space that a one-line toast covers at the bottom of a screen, with a gap above it. */
-export const TOAST_CLEARANCE = spaces.lg + MIN_TARGET_SIZE + 2 * spaces.xs + spaces.sm;
+/**
+ * The bottom padding of scrolling content: a two-line toast and a gap above it. It is constant, so
+ * that nothing moves under a finger when a toast closes.
+ */
+export const TOAST_CLEARANCE =
+  spaces.lg + 2 * (textVariants.body.lineHeight + spaces.sm + spaces.xs) + spaces.xs;
 
 /** The mounted `OverlayToastOutlet` elements, with the topmost last. */
 const useOutletStore = create<{ outletIds: readonly string[] }>(() => ({ outletIds: [] }));
@@ -52,9 +57,15 @@ function ToastView(): ReactElement | null {
 
   return (
     <View role="status" style={[styles.toast, isStacked ? styles.top : styles.bottom]}>
-      <Typography color="onInverseSurface" style={styles.message}>
-        {message}
-      </Typography>
+      {/* A tap aimed at a covered control uncovers it. Screen readers use the Dismiss button. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={createPressHandler(dismissToast)}
+        style={[styles.message, (!isStacked || !action) && styles.inlineMessage]}
+      >
+        <Typography color="onInverseSurface">{message}</Typography>
+      </Pressable>
       <View style={styles.actions}>
         {action && (
           <PressTarget label={action.label} onPress={handleAction} style={styles.action}>
@@ -90,7 +101,8 @@ const useStyles = createThemedStyles(({ colors, textScale }) => ({
   },
   top: { top: spaces.xs },
   bottom: { bottom: spaces.lg },
-  message: { flexGrow: 1, flexBasis: 140 * textScale, paddingVertical: spaces.sm },
+  message: { flexGrow: 1, maxWidth: '100%', paddingVertical: spaces.sm },
+  inlineMessage: { flexBasis: 140 * textScale },
   actions: { flexDirection: 'row' },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spaces.md },
 }));

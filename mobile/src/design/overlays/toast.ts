@@ -25,7 +25,7 @@ export function recordPress(): void {
   hasPressFollowedToast = true;
 }
 
-/** A toast follows the navigation of its own action, but not onto a screen that is opened later. */
+/** A toast follows the navigation of its own action, but not onto a later screen or sheet. */
 export function dismissEarlierToast(): void {
   if (hasPressFollowedToast) dismissToast();
 }
