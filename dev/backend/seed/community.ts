@@ -32,11 +32,11 @@ const MEMBER_RECIPES: readonly RecipeDefinition[] = [
 
 // prettier-ignore
 const IDEAS: readonly [title: string, body: string, status: RoadmapStatus, voteCount: number][] = [
-  ['Scan a barcode to log food', 'Most of my lunches come in a packet. Scanning it would be quicker than typing the label.', 'planned', 46],
+  ['Scan a barcode to log food', 'Most of my lunches come in a packet. Scanning it would be quicker than typing the label.', 'shipped', 46],
   ['Private progress photos', 'The scales don’t always move when my clothes fit better. I’d like to compare two photos.', 'suggested', 38],
   ['A shopping list from recipes', 'Pick three or four recipes for the week and get one list to take to the shop.', 'inProgress', 27],
   ['Count the doses left in a pen', 'So that I know when to order the next one.', 'shipped', 21],
-  ['Cairnwell in Welsh', 'My mam would use it every day if it spoke her language.', 'suggested', 12],
+  ['Cairnwell in Welsh', 'My mam would use it every day if it spoke her language.', 'planned', 12],
   ['Forecast when I’ll reach my goal', 'A date on the chart would give me something to aim for.', 'declined', 5],
 ];
 

@@ -67,7 +67,7 @@ export const accountText = {
     coachWithdrawn: 'The coach is off',
     permissionsTitle: 'Phone permissions',
     permissionsMessage:
-      'Your phone’s settings control notifications, the microphone, location and health data.',
+      'Your phone’s settings control notifications, the camera, the microphone, location and health data.',
   },
   withdrawal: {
     message:

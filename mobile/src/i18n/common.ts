@@ -75,3 +75,10 @@ export function preventFigureBreaks(text: string): string {
     .replaceAll(/(\d) (?=[a-z])/g, '$1\u00A0')
     .replaceAll(/(\u00A0(?:h|st)) (?=\d)/g, '$1\u00A0');
 }
+
+/** Also keeps "8 March" on one line, and a "·" off the start of a line. */
+export function preventPhraseBreaks(text: string): string {
+  return preventFigureBreaks(text)
+    .replaceAll(/(\d) (?=Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)/g, '$1\u00A0')
+    .replaceAll(' · ', '\u00A0· ');
+}

@@ -6,7 +6,7 @@ export const doseCycleText = {
   formatBasis: (loggedDayCount: number, doseCount: number, windowDayCount: number): string =>
     `From ${formatCount(loggedDayCount, 'day')} of entries after ${formatCount(doseCount, 'dose')} in the last ${windowDayCount} days. It shows what you logged, not what caused it.`,
   groupingChoice: 'Show by',
-  groupings: { days: 'Day after dose', weeks: 'Week', strengths: 'Strength' },
+  groupings: { days: 'Days since dose', weeks: 'Week', strengths: 'Strength' },
   symptoms: 'Symptoms',
   symptomChoice: 'Symptom',
   noSymptoms: 'You logged no symptoms on these days.',

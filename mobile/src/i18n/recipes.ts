@@ -77,7 +77,8 @@ export const recipesText = {
     title: 'Recipe name',
     servingCount: 'Servings',
     cookedWeight: 'Cooked weight',
-    yieldHint: 'Give either, or both. To log by the gram, weigh the whole dish once it’s cooked.',
+    yieldHint:
+      'Give servings, a weight or both. To log by the gram, weigh the whole dish once it’s cooked.',
     textIngredients: 'Other ingredients',
     textIngredientsHint:
       'One on each line, such as “a pinch of salt”. These aren’t counted in the figures.',

@@ -12,7 +12,7 @@ export interface OptionGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null | undefined;
   onChange: (value: Value) => unknown;
-  /** `segments` suits two to four short labels, and turns into chips when they would not fit. */
+  /** `segments` suits two to four short labels, and wraps inside its track in a stacked layout. */
   appearance?: 'chips' | 'segments';
 }
 
@@ -25,7 +25,8 @@ export function OptionGroup<Value>({
   appearance = 'chips',
 }: OptionGroupProps<Value>): ReactElement {
   const styles = useStyles();
-  if (useIsStackedLayout() || appearance === 'chips') {
+  const isStacked = useIsStackedLayout();
+  if (appearance === 'chips') {
     return (
       <WrapRow role="radiogroup" aria-label={label}>
         {options.map((option) => (
@@ -42,7 +43,11 @@ export function OptionGroup<Value>({
   }
   const isDense = options.length > 3;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isStacked && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -54,7 +59,8 @@ export function OptionGroup<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isDense ? styles.fitted : styles.equal,
+              isDense || isStacked ? styles.fitted : styles.equal,
+              isStacked && !isDense && styles.padded,
               isSelected && styles.selected,
             ]}
           >
@@ -81,7 +87,9 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: radii.card },
   segment: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spaces.xs,
@@ -89,5 +97,6 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   },
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
+  padded: { paddingHorizontal: spaces.md },
   selected: { backgroundColor: colors.accent },
 }));

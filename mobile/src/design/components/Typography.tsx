@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { preventPhraseBreaks } from '@/i18n/common';
 import type { ColorName } from '../palettes';
-import { createThemedStyles, getFontStyle } from '../theme';
+import { createThemedStyles, getFontStyle, useAppTheme } from '../theme';
 import type { TextVariant } from '../tokens';
 
 interface TypographyProps extends TextProps {
@@ -16,11 +17,14 @@ export function Typography({
   color,
   isCentered,
   style,
+  children,
   ...textProps
 }: TypographyProps): ReactElement {
   const styles = useStyles();
   const colorStyles = useColorStyles();
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
+  // Enlarged text wraps every few words. The two largest variants have no room for a whole phrase.
+  const keepsPhrases = useAppTheme().textScale > 1 && variant !== 'figure' && variant !== 'display';
   return (
     <Text
       {...textProps}
@@ -31,7 +35,9 @@ export function Typography({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {keepsPhrases && typeof children === 'string' ? preventPhraseBreaks(children) : children}
+    </Text>
   );
 }
 

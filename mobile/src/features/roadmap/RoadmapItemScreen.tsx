@@ -32,7 +32,7 @@ export function RoadmapItemScreen(): ReactElement {
   return (
     <ScreenLayout
       title={text.title}
-      headerTrailing={item && <PostOptionsButton postKind="roadmapItem" post={item} />}
+      headerIconButton={item && <PostOptionsButton postKind="roadmapItem" post={item} />}
     >
       <PostStatus query={query} />
       {item && (

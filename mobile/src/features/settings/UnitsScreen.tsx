@@ -53,19 +53,21 @@ export function UnitsScreen(): ReactElement {
           {text.formatExample(formatDrinkVolume(EXAMPLE_VOLUME_ML, profile.volumeUnit))}
         </Typography>
       </SurfaceCard>
-      <SurfaceCard>
-        <CardHeader title={text.distance} icon={trackerIcons.movement} color="movement" />
-        <OptionGroup
-          label={text.distance}
-          appearance="segments"
-          options={DISTANCE_UNITS.map((value) => ({ value, label: unitSummaries[value] }))}
-          value={getDistanceUnit(profile)}
-          onChange={(distanceUnit) => updateProfile({ distanceUnit })}
-        />
-        <Typography variant="caption">
-          {text.formatExample(formatDistance(EXAMPLE_DISTANCE_M, getDistanceUnit(profile)))}
-        </Typography>
-      </SurfaceCard>
+      {profile.enabledFeatures.includes('movement') && (
+        <SurfaceCard>
+          <CardHeader title={text.distance} icon={trackerIcons.movement} color="movement" />
+          <OptionGroup
+            label={text.distance}
+            appearance="segments"
+            options={DISTANCE_UNITS.map((value) => ({ value, label: unitSummaries[value] }))}
+            value={getDistanceUnit(profile)}
+            onChange={(distanceUnit) => updateProfile({ distanceUnit })}
+          />
+          <Typography variant="caption">
+            {text.formatExample(formatDistance(EXAMPLE_DISTANCE_M, getDistanceUnit(profile)))}
+          </Typography>
+        </SurfaceCard>
+      )}
       <NoticeBanner message={text.note} />
     </ScreenLayout>
   );

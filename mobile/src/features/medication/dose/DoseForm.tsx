@@ -82,7 +82,7 @@ export function DoseForm({ subject }: { subject: DoseSubject }): ReactElement {
   return (
     <ScreenLayout
       title={subject.dose ? text.editTitle : text.titles[status]}
-      headerTrailing={
+      headerIconButton={
         subject.dose && (
           <IconButton label={text.remove} icon={Trash} color="error" onPress={removeDose} />
         )

@@ -61,7 +61,7 @@ export function PlanForm({ planId, doses }: PlanFormProps): ReactElement {
   return (
     <ScreenLayout
       title={planId ? text.correctionTitle : text.title}
-      headerTrailing={
+      headerIconButton={
         openedPeriod && (
           <IconButton
             label={text.remove}

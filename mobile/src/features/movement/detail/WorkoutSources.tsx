@@ -6,6 +6,8 @@ import {
 } from '@cairnwell/core/movement';
 import { formatRelativeDateTime } from '@cairnwell/core/time';
 import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 import { patchRecord, useToday } from '@/data';
@@ -48,6 +50,8 @@ export function WorkoutSources({ workout }: { workout: MergedWorkout }): ReactEl
       {records.map((record) => (
         <MenuRow
           key={record.id}
+          icon={Smartphone}
+          color="movement"
           title={text.formatSource(record)}
           subtitle={
             isMerged
@@ -60,6 +64,8 @@ export function WorkoutSources({ workout }: { workout: MergedWorkout }): ReactEl
       ))}
       {original && (
         <MenuRow
+          icon={Pencil}
+          color="movement"
           title={movementText.edited}
           subtitle={text.formatOriginal(describeValues(original))}
         />

@@ -46,7 +46,8 @@ export function WorkoutStatistics({ workout }: { workout: Workout }): ReactEleme
           )}
         <Statistic
           label={movementText.duration}
-          value={formatStopwatch(durationSec)}
+          // Without a distance beside it, "20:00" reads as a time of day.
+          value={showsDistance ? formatStopwatch(durationSec) : formatDuration(durationSec)}
           detail={
             pausedSec > 0 ? movementText.detail.formatPaused(formatDuration(pausedSec)) : null
           }

@@ -81,7 +81,7 @@ export function ActiveRecordingView({ recording }: { recording: Recording }): Re
     <ScreenLayout
       title={workoutNames[type]}
       footer={footer}
-      headerTrailing={
+      headerIconButton={
         isPaused && (
           <IconButton
             label={recordingText.discardWorkout}

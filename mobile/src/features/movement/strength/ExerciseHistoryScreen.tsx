@@ -34,7 +34,7 @@ export function ExerciseHistoryScreen(): ReactElement {
     <ScreenLayout
       title={(customExercise ?? sessions.at(-1))?.name ?? strengthText.exercises}
       isScrollable={false}
-      headerTrailing={retireButton}
+      headerIconButton={retireButton}
     >
       <VirtualList
         items={[...sessions].reverse()}

@@ -27,6 +27,7 @@ import {
   trackerIcons,
   Typography,
 } from '@/design';
+import { ChipScroller } from '@/features/common';
 import { HelpLinks } from '@/features/wellbeing';
 import { doseCycleText as text } from '@/i18n/doseCycle';
 import { formatSymptomName, scaleNames } from '@/i18n/wellbeing';
@@ -52,13 +53,16 @@ function SymptomBars({ groups }: BarsProps): ReactElement {
   const key = getSymptomKey(total);
   return (
     <>
-      <OptionGroup
+      <ChipScroller
         label={text.symptomChoice}
-        options={counts.map((count) => ({
-          value: getSymptomKey(count),
-          label: `${formatSymptomName(count, customSymptoms)} · ${count.dayCount}`,
-        }))}
-        value={key}
+        values={counts.map(getSymptomKey)}
+        names={Object.fromEntries(
+          counts.map((count) => [
+            getSymptomKey(count),
+            `${formatSymptomName(count, customSymptoms)} · ${count.dayCount}`,
+          ]),
+        )}
+        selectedValue={key}
         onChange={setChosenKey}
       />
       <DayBars

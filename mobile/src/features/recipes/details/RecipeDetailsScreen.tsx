@@ -31,7 +31,7 @@ export function RecipeDetailsScreen(): ReactElement {
   return (
     <ScreenLayout
       title={text.title}
-      headerTrailing={
+      headerIconButton={
         recipe && <PostOptionsButton postKind="recipe" post={recipe} editAction={editAction} />
       }
       footer={recipe && <ActionButton label={text.logAsFood} onPress={() => setIsLogging(true)} />}

@@ -27,7 +27,7 @@ function PrivateRecipeDetails({ recipe }: { recipe: PrivateRecipe }): ReactEleme
   return (
     <ScreenLayout
       title={text.title}
-      headerTrailing={
+      headerIconButton={
         <IconButton
           label={text.edit}
           icon={Pencil}

@@ -23,7 +23,7 @@ interface RatingFieldProps {
   hint?: string;
 }
 
-/** Five options in one row. Where their names would not fit, the chosen name is shown below. */
+/** Five options in one row. Where their names would not fit, the hint names the ends or the choice. */
 export function RatingField({ control, scale, hint }: RatingFieldProps): ReactElement {
   const styles = useStyles();
   const { system } = useServices();
@@ -39,10 +39,17 @@ export function RatingField({ control, scale, hint }: RatingFieldProps): ReactEl
     onChange(rating === value ? null : rating);
   }
 
+  const scaleHint =
+    value === null
+      ? wellbeingText.formatScaleEnds(
+          formatRating(scale, 1),
+          formatRating(scale, CHECKIN_RATINGS.length),
+        )
+      : formatRating(scale, value);
   return (
     <FieldFrame
       label={scaleNames[scale]}
-      hint={joinDetails(isStacked && value !== null && formatRating(scale, value), hint)}
+      hint={joinDetails(isStacked && scaleHint, hint)}
       error={error?.message}
     >
       <View role="radiogroup" aria-label={scaleNames[scale]} style={styles.options}>

@@ -65,7 +65,7 @@ export function SymptomForm({ entry }: { entry?: SymptomEntry }): ReactElement {
   return (
     <ScreenLayout
       title={entry ? text.editTitle : text.add}
-      headerTrailing={
+      headerIconButton={
         entry && (
           <IconButton
             label={text.remove}
