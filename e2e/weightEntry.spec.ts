@@ -65,6 +65,7 @@ test('the ruler, its buttons and the typed field share one value', async ({ page
   await page.getByRole('button', { name: 'Increase' }).click();
   await expect(weightField).toHaveValue('120');
 
+  await expect(ruler).toContainText('120');
   const box = (await ruler.boundingBox())!;
   await page.mouse.move(box.x + 40, box.y + 20);
   await page.mouse.down();

@@ -20,7 +20,7 @@ const FLING_DURATION_MS = 480;
 const SNAP_DURATION_MS = 120;
 const MAX_ANIMATED_TICK_COUNT = 10;
 
-interface RulerMotionOptions {
+export interface RulerMotionOptions {
   /** The controlled position, in ticks. It is fractional for a value between two ticks. */
   index: number;
   minIndex: number;
