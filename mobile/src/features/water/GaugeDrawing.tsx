@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { Animated, Easing, StyleSheet } from 'react-native';
-import Svg, { Circle, Path, type PathProps } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, Path, type PathProps } from 'react-native-svg';
 import { isMotionReduced, useAppTheme } from '@/design';
 
 // Lengths are in a 100 by 100 view box whose origin is its centre.
@@ -8,9 +8,8 @@ const RING_WIDTH = 8;
 const RING_RADIUS = 50 - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const LIQUID_RADIUS = 38.5;
+const WAVE_HEIGHT = 2.5;
 const DURATION_MS = 320;
-/** The liquid's outline is interpolated between its outlines at these fractions. */
-const KEYFRAME_FRACTIONS = Array.from({ length: 41 }, (_, index) => index / 40);
 
 /** Drops `collapsable`, which `Animated` adds and a browser's SVG element rejects. */
 function GaugePath({
@@ -28,23 +27,17 @@ function buildCirclePath(radius: number): string {
   return `M 0 ${-radius} ${arc} ${radius} ${arc} ${-radius}`;
 }
 
-/** Returns the inner circle filled to `fraction` of its height, with a wave as its top edge. */
+/** Returns a block with a wave as its top edge, which covers `fraction` of the inner circle. */
 function buildLiquidPath(fraction: number): string {
-  const surfaceY = LIQUID_RADIUS * (1 - 2 * fraction);
-  const halfWidth = Math.sqrt(Math.max(LIQUID_RADIUS ** 2 - surfaceY ** 2, 0));
-  const arc = `A ${LIQUID_RADIUS} ${LIQUID_RADIUS} 0 0 1`;
-  return [
-    `M ${-halfWidth} ${surfaceY}`,
-    `Q ${-halfWidth / 2} ${surfaceY - halfWidth ** 2 / 300} 0 ${surfaceY}`,
-    `T ${halfWidth} ${surfaceY}`,
-    `${arc} 0 ${LIQUID_RADIUS}`,
-    `${arc} ${-halfWidth} ${surfaceY}`,
-  ].join(' ');
+  const surfaceY = (LIQUID_RADIUS + WAVE_HEIGHT) * (1 - 2 * fraction);
+  const wave = `q ${LIQUID_RADIUS / 2} ${-2 * WAVE_HEIGHT} ${LIQUID_RADIUS} 0 t ${LIQUID_RADIUS} 0`;
+  return `M ${-LIQUID_RADIUS} ${surfaceY} ${wave} V 50 H ${-LIQUID_RADIUS} Z`;
 }
 
 /** `fraction` is 0 to 1. The level eases to it after each change. */
 export function GaugeDrawing({ fraction }: { fraction: number }): ReactElement {
   const { colors } = useAppTheme();
+  const clipId = useId();
   const [level] = useState(() => new Animated.Value(fraction));
   const targetFraction = useRef(fraction);
 
@@ -68,11 +61,14 @@ export function GaugeDrawing({ fraction }: { fraction: number }): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <Circle r={RING_RADIUS} fill="none" stroke={colors.track} strokeWidth={RING_WIDTH} />
+      <Defs>
+        <ClipPath id={clipId}>
+          <Circle r={LIQUID_RADIUS} />
+        </ClipPath>
+      </Defs>
       <AnimatedPath
-        d={level.interpolate({
-          inputRange: KEYFRAME_FRACTIONS,
-          outputRange: KEYFRAME_FRACTIONS.map(buildLiquidPath),
-        })}
+        d={level.interpolate({ inputRange: [0, 1], outputRange: [0, 1].map(buildLiquidPath) })}
+        clipPath={`url(#${clipId})`}
         fill={colors.water}
         fillOpacity={0.15}
       />
