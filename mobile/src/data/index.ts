@@ -17,6 +17,7 @@ export { useGoalOnDate } from './hooks/useGoalOnDate';
 export { useNearestRecords } from './hooks/useNearestRecords';
 export { useRecordGetter, type RecordGetter } from './hooks/useRecordGetter';
 export {
+  useAreEntitiesLoaded,
   useDayRecords,
   useDeviceValue,
   useFutureRecords,

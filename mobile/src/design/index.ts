@@ -59,3 +59,4 @@ export {
 export { fontFamilies, MIN_TARGET_SIZE, radii, spaces } from './tokens';
 export { discreetDoseIcon, trackerIcons } from './trackerIcons';
 export { useAnnouncement } from './useAnnouncement';
+export { useHasBeenFocused } from './useHasBeenFocused';

@@ -8,6 +8,7 @@ import {
 import type { LocalDate } from '@cairnwell/core/time';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { selectIsHistoryComplete } from '../store/historyState';
 import { StoreClosedError } from '../store/localStore';
 import {
   buildReadResult,
@@ -159,6 +160,15 @@ export function useRecord<Name extends EntityName>(
     [partitions, id],
   );
   return { record, isLoading: isLoading && !record };
+}
+
+/** Returns whether the whole history of `entities` is in memory. It loads nothing. */
+export function useAreEntitiesLoaded(entities: readonly EntityName[]): boolean {
+  return useStoreState(
+    (state) =>
+      selectIsHistoryComplete(state) &&
+      entities.every((entity) => listNextOlderKeys(state, entity).length === 0),
+  );
 }
 
 export function useProfile(): Profile {

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StorePausedContext, useProfile, useRecords, useToday } from '@/data';
-import { ActionButton, ScreenLayout } from '@/design';
+import { ActionButton, ScreenLayout, useHasBeenFocused } from '@/design';
 import { HistoryGate, NoTrackersCard } from '@/features/common';
 import { joinLabelParts } from '@/i18n/common';
 import { logText } from '@/i18n/log';
@@ -17,7 +17,7 @@ export function LogScreen(): ReactElement {
   const today = useToday();
   const isFocused = useIsFocused();
   // The links are usually below the fold, so they render after the first frame.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useDeferredValue(useHasBeenFocused(), false);
   const plan = findCurrentPlan(useRecords('medicationPlan').records, today);
   const logs = listTrackerLogs(useProfile(), plan?.form);
   const [selection, setSelection] = useState({ date: today, selectedOn: today });

@@ -1,6 +1,7 @@
 import { filterReadingsByKind } from '@cairnwell/core/measurements';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useProfile, useRecords } from '@/data';
+import { useHasBeenFocused } from '@/design';
 import { MilestoneCard } from './MilestoneCard';
 import { ProgressLinks } from './ProgressLinks';
 import { StrengthChangesCard } from './StrengthChangesCard';
@@ -11,7 +12,10 @@ export function ProgressDetails(): ReactElement | null {
   const { enabledFeatures } = useProfile();
   const { records: readings, isLoading: areReadingsLoading } = useRecords('weightReading');
   const { records: doses, isLoading: areDosesLoading } = useRecords('doseEntry');
-  const isChartShown = useDeferredValue(!areReadingsLoading && !areDosesLoading, false);
+  const isChartShown = useDeferredValue(
+    useHasBeenFocused() && !areReadingsLoading && !areDosesLoading,
+    false,
+  );
   if (!isChartShown) return null;
   const weights = enabledFeatures.includes('weight')
     ? filterReadingsByKind(readings, 'weight')
