@@ -3,11 +3,13 @@ import { TEST_PASSWORD } from '../dev/testPasswords';
 import {
   createAccount,
   expect,
+  extendTimeouts,
   goOffline,
   goOnline,
   readEmailedCode,
   resumeApp,
   test,
+  waitForBackgroundWork,
   type TestAccount,
 } from './support';
 import { getField, pressButton, submitAge, submitLogin } from './support/accountSteps';
@@ -49,9 +51,11 @@ test('sign-in keeps the form when offline and after a 15 s timeout', async ({ pa
   await expect(page.getByRole('alert')).toContainText('You’re offline');
 
   await goOnline(page);
-  await page.route('**/auth/login', () => undefined, { times: 1 });
+  let isRequestHeld = false;
+  await page.route('**/auth/login', () => (isRequestHeld = true), { times: 1 });
   await getField(page, 'Password').press('Enter');
   await expect(page.getByRole('button', { name: 'Sign in' })).toHaveAttribute('aria-busy', 'true');
+  await expect.poll(() => isRequestHeld).toBe(true);
   await page.clock.fastForward(15_000);
   await expect(page.getByRole('alert')).toContainText('That took too long');
   await expect(getField(page, 'Password')).toHaveValue(account.password);
@@ -98,11 +102,13 @@ test('signing out warns about an unsynced entry, then erases the device', async 
   await goOnline(page);
   await submitLogin(page, account);
   await expect(page.getByRole('heading', { name: /Sam/ })).toBeVisible();
+  await waitForBackgroundWork(page);
   expect(await listDrinks(account)).toEqual([]);
 });
 
 test('signing out sends queued entries first', async ({ page, openApp }) => {
   const account = await openApp();
+  await extendTimeouts(page);
   let releasePush = () => {};
   const pushGate = new Promise<void>((resolve) => (releasePush = resolve));
   await page.route('**/batch', (route) => pushGate.then(() => route.continue()));
@@ -135,6 +141,7 @@ test('another user who signs in after expiry receives none of the outbox', async
   await expect(page).not.toHaveURL('/sign-in-again');
   await page.goto('/');
   await expect(page.getByRole('heading', { name: /Alex/ })).toBeVisible();
+  await waitForBackgroundWork(page);
   expect(await listDrinks(otherAccount)).toEqual([]);
 });
 

@@ -30,6 +30,8 @@ test(
     for (const remaining of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
       await codeField.pressSequentially(wrongCode);
       await expect(page.getByRole('alert')).toContainText(`${remaining} left`);
+      await expect(codeField).toHaveValue('');
+      await expect(codeField).toBeEditable();
     }
     await codeField.pressSequentially(wrongCode);
     await expect(page.getByRole('alert')).toHaveText(

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, test } from './support';
+import { expect, goOffline, test, waitForBackgroundWork } from './support';
 import { getField, pressButton, submitLogin } from './support/accountSteps';
 import { leaveApp, setAppVisibility, setDeviceSecurity } from './support/appLock';
 import { getNextDoseCard, WEEKLY_PLAN_RECORDS as records } from './support/medication';
@@ -169,6 +169,7 @@ test(
       }),
     );
     await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(2);
+    await waitForBackgroundWork(page);
     await page.clock.fastForward('00:20');
     await unlockApp(page);
     await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();

@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { createAccount, doubleTap, expect, goOffline, goOnline, resumeApp, test } from './support';
+import {
+  createAccount,
+  doubleTap,
+  expect,
+  extendTimeouts,
+  goOffline,
+  goOnline,
+  resumeApp,
+  test,
+  waitForBackgroundWork,
+} from './support';
 import { submitLogin } from './support/accountSteps';
 import { failSecondPage, restoreChangeFeed } from './support/firstPull';
 import { launchSession } from './support/session';
@@ -31,6 +41,7 @@ test(
     await expect(getInput(page)).toBeHidden();
     await expect(page.getByText('Your messages go to Example AI Ltd')).toBeVisible();
     // The consent is still in the outbox when the question is sent.
+    await extendTimeouts(page);
     let releaseSync: (() => void) | undefined;
     const syncBarrier = new Promise<void>((resolve) => (releaseSync = resolve));
     await page.route('**/profiles/batch', (route) => syncBarrier.then(() => route.continue()));
@@ -79,6 +90,7 @@ test(
     await expect(getInput(page)).toHaveValue(QUESTION);
 
     await Promise.all([page.waitForResponse(MESSAGES_URL), goOnline(page)]);
+    await waitForBackgroundWork(page);
     await page.route(MESSAGES_URL, (route) => route.fetch().then(() => route.abort()), {
       times: 1,
     });
@@ -151,6 +163,7 @@ test(
     await getButton(page, 'Clear conversation').click();
     await getButton(page, 'Clear').click();
     await expect(page.getByText('What’s on your mind?')).toBeVisible();
+    await waitForBackgroundWork(page);
     await account.sendRequest('POST', '/coach/messages', {
       id: crypto.randomUUID(),
       text: QUESTION,

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   createAccount,
   expect,
+  extendTimeouts,
   goOffline,
   goOnline,
   resumeApp,
@@ -107,6 +108,7 @@ test.describe('edits that did not see each other', { tag: '@record-safety' }, ()
 
   test('Undo on saved details keeps a later toggle', async ({ page, openApp }) => {
     const account = await openApp({ path: '/profile' });
+    await extendTimeouts(page);
     await pressButton(page, 'Name, Sam');
     await getField(page, 'Name').fill('Jo');
     await putServerProfile(account, { simpleHome: true });

@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { doubleTap, expect, goOffline, goOnline, resumeApp, test } from './support';
+import {
+  doubleTap,
+  expect,
+  goOffline,
+  goOnline,
+  resumeApp,
+  test,
+  waitForBackgroundWork,
+} from './support';
 import { getField, pressButton } from './support/accountSteps';
 import { createFoodEntry, expectServerFoods, getButton, getSearchField } from './support/food';
 import { getDemoBarcode, scanCode } from './support/scanner';
@@ -62,6 +70,7 @@ test(
     await pressButton(page, 'Back');
     await expect(getButton(page, /^Your shared copy/)).toBeVisible();
 
+    await waitForBackgroundWork(page);
     const secondPage = await openSecondBrowser(account);
     await goOffline(secondPage);
     await pressButton(secondPage, 'Speak a meal');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support';
+import { expect, test, waitForBackgroundWork } from './support';
 import { pressButton } from './support/accountSteps';
 import { openWidePreview } from './support/companion';
 
@@ -22,6 +22,7 @@ async function openTab(page: Page, name: string) {
 }
 
 async function expectDiscreetScreen(page: Page) {
+  await waitForBackgroundWork(page);
   expect.soft(await readScreen(page)).not.toMatch(SENSITIVE_PATTERN);
   await expect.soft(page.locator(SYRINGE_SELECTOR)).toHaveCount(0);
 }
@@ -70,7 +71,10 @@ test(
     const { watch, widgets } = await openWidePreview(page);
     await expect(widgets).toContainText('Hidden');
     expect.soft(await widgets.ariaSnapshot()).not.toMatch(SENSITIVE_PATTERN);
-    expect.soft(await watch.ariaSnapshot()).not.toMatch(SENSITIVE_PATTERN);
+    await expect
+      .configure({ soft: true })
+      .poll(() => watch.ariaSnapshot())
+      .not.toMatch(SENSITIVE_PATTERN);
     await expect(page.locator(SYRINGE_SELECTOR)).toHaveCount(0);
   },
 );

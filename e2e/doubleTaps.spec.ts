@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { doubleTap, expect, test } from './support';
+import { doubleTap, expect, test, waitForBackgroundWork } from './support';
 import { completeRegistration, getField, pressButton } from './support/accountSteps';
 import { createFoodEntry, getButton, getSearchField } from './support/food';
 import { chooseImportFile } from './support/import';
@@ -25,6 +25,7 @@ for (const intervalMs of [40, 300]) {
         await pressButton(page, 'Log dose');
         await doubleTap(getButton(page, 'Save dose'), { intervalMs, position: { x: 275, y: 20 } });
         await expect(page.getByText('Dose logged')).toBeVisible();
+        await waitForBackgroundWork(page);
         await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(2);
       },
     );
@@ -38,6 +39,7 @@ for (const intervalMs of [40, 300]) {
       await pressButton(page, /^Past imports/);
       await doubleTap(getButton(page, /^Undo import/), { intervalMs });
       await expect(getButton(page.getByRole('dialog'), /^Remove/)).toBeVisible();
+      await waitForBackgroundWork(page);
       expect(await account.listRecords('weightReading')).toHaveLength(2);
     });
 
@@ -50,6 +52,7 @@ for (const intervalMs of [40, 300]) {
       await doubleTap(getButton(page, 'Undo last 330 ml'), { intervalMs });
       await expectWaterProgress(page, '400 of 2,000 ml');
       await doubleTap(getQuickDrinkButton(page), { intervalMs });
+      await waitForBackgroundWork(page);
       await expectServerDrinks(account, [400, 250]);
     });
 
@@ -110,6 +113,7 @@ test.describe('the double-tap rule', { tag: '@record-safety' }, () => {
     const account = await openApp();
     await getQuickDrinkButton(page).dblclick();
     await page.keyboard.press('Enter');
+    await waitForBackgroundWork(page);
     await expectServerDrinks(account, [250, 250]);
   });
 });

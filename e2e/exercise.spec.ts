@@ -36,6 +36,7 @@ test(
     await getTextbox(page, 'Find or name one').fill('Wall press');
     await page.getByRole('button', { name: 'Add “Wall press”' }).click();
     await getTextbox(page, 'Reps, Wall press, set 1').fill('12');
+    await expect(page.getByRole('checkbox')).toHaveCount(3);
     for (const checkbox of await page.getByRole('checkbox').all()) await doubleTap(checkbox);
 
     await page.clock.fastForward('20:00');

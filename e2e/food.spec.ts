@@ -8,6 +8,7 @@ import {
   getSearchField,
   readStoredDraft,
 } from './support/food';
+import { dismissToast } from './support/toast';
 
 const YESTERDAY_DINNER = [
   createFoodEntry('Nan’s stew', 'dinner', '2027-03-07T18:00'),
@@ -96,7 +97,7 @@ test('a quick add joins an earlier day, and its blank fibre is unknown', async (
     { kcal: 650, fibreG: null, at: Date.parse('2027-03-07T18:30Z') },
   ]);
 
-  await getButton(page, 'Dismiss').click();
+  await dismissToast(page);
   await getButton(page, 'Daily goals').click();
   await page.getByRole('textbox', { name: 'Calories' }).fill('1,600');
   await page.getByRole('textbox', { name: 'Protein' }).fill('');
@@ -135,10 +136,10 @@ test('a food from a pack label is kept in a saved meal and logged again', async 
     { name: 'Zorblat', kcal: 210, meal: 'lunch' },
     { name: 'Zorblat', kcal: 210, meal: 'snack' },
   ]);
-  expect(await account.listRecords('customFood')).toMatchObject([
-    { name: 'Zorblat', proteinPer100g: null },
-  ]);
-  expect(await account.listRecords('savedMeal')).toMatchObject([{ name: 'Desk lunch' }]);
+  await expect
+    .poll(() => account.listRecords('customFood'))
+    .toMatchObject([{ name: 'Zorblat', proteinPer100g: null }]);
+  await expect.poll(() => account.listRecords('savedMeal')).toMatchObject([{ name: 'Desk lunch' }]);
 });
 
 test.describe('basket draft', () => {

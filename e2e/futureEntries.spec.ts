@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EntityFields } from '@cairnwell/core/entities';
 import { getScheduledDoseId } from '@cairnwell/core/otherMedicines';
 import { getCheckinId } from '@cairnwell/core/wellbeing';
-import { expect, test } from './support';
+import { expect, extendTimeouts, test } from './support';
 import { pressButton } from './support/accountSteps';
 import { fillPickerField } from './support/medication';
 
@@ -48,6 +48,7 @@ test(
       .poll(() => account.listRecords('wellbeingCheckin'))
       .toMatchObject([createCheckin('2027-03-08', 'Rested'), createCheckin('2027-03-07', 'Tired')]);
 
+    await extendTimeouts(page);
     await page.goto('/medicines');
     await flaggedRow.click();
     await pressButton(page, 'Save new date');

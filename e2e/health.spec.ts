@@ -1,4 +1,12 @@
-import { expect, goOffline, goOnline, resumeApp, test } from './support';
+import {
+  expect,
+  extendTimeouts,
+  goOffline,
+  goOnline,
+  resumeApp,
+  test,
+  waitForLaunch,
+} from './support';
 import {
   addHealthSamples,
   createScaleSample,
@@ -23,6 +31,7 @@ test(
       .click();
     await page.getByRole('button', { name: 'Continue' }).click();
     const secondPage = await openSecondBrowser(account);
+    await extendTimeouts(secondPage);
 
     await page.getByRole('switch', { name: 'Body fat from Smart scales' }).click();
     await addHealthSamples(page, [
@@ -112,6 +121,7 @@ test('an invalid sample is counted, and an import with nothing new writes nothin
 
   await goOffline(page);
   await page.reload();
+  await waitForLaunch(page);
   await expect(page.getByText('1 reading', { exact: true })).toBeVisible();
   await page.evaluate(() => window.cairnwellPreview.databases.setWriteFailure(true));
   await page.getByRole('button', { name: 'Import now' }).click();

@@ -1,4 +1,4 @@
-import { expect, goOffline, test } from './support';
+import { expect, goOffline, test, waitForLaunch } from './support';
 
 test(
   'opens offline from Ask and Settings, with each service one tap away',
@@ -48,6 +48,7 @@ test('with medication off, Help and export name no medicine, and the export keep
   await expect(page.locator('#root')).not.toContainText(medicationPattern);
 
   await page.goto('/profile/export');
+  await waitForLaunch(page);
   await expect(page.getByText(/^Your weights, .* even from a tracker that is off/)).toBeVisible();
   await expect(page.locator('#root')).not.toContainText(medicationPattern);
   await page.getByRole('button', { name: 'Export as CSV' }).click();

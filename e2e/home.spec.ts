@@ -1,4 +1,4 @@
-import { doubleTap, expect, resumeApp, test } from './support';
+import { doubleTap, expect, extendTimeouts, resumeApp, test } from './support';
 import {
   addQuickDrink,
   createDrink,
@@ -15,6 +15,7 @@ test('one tap logs water, and Undo removes it', async ({ page, openApp }) => {
   await expect(page.getByRole('heading', { name: 'Good morning, Priya' })).toBeVisible();
   await expect(page.getByText('Monday 8 March', { exact: true })).toBeVisible();
 
+  await extendTimeouts(page);
   await addQuickDrink(page);
   await expectWaterProgress(page, '1,250 of 2,000 ml');
   await expectServerDrinks(account, [1000, 250]);

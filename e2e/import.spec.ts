@@ -71,9 +71,9 @@ test(
 
     await expect(page.getByRole('group', { name: 'history.csv' })).toContainText('Undone');
     await expect.poll(() => account.listRecords('weightReading')).toMatchObject(EXISTING_READINGS);
-    expect(await account.listRecords('importBatch')).toMatchObject([
-      { status: 'undone', rowsImported: 8, rowsSkipped: 2 },
-    ]);
+    await expect
+      .poll(() => account.listRecords('importBatch'))
+      .toMatchObject([{ status: 'undone', rowsImported: 8, rowsSkipped: 2 }]);
     await page.goto('/progress');
     await expect(page.getByRole('img', { name: 'Weight chart, 2 readings' })).toBeVisible();
 
@@ -124,7 +124,7 @@ test('an offline import survives a failed save and a restart, then syncs', async
   expect(await account.listRecords('weightReading')).toEqual([]);
   await goOnline(page);
   await expect.poll(() => account.listRecords('weightReading')).toHaveLength(9);
-  expect(await account.listRecords('importBatch')).toHaveLength(1);
+  await expect.poll(() => account.listRecords('importBatch')).toHaveLength(1);
 });
 
 test('asks what the file does not say, and lists problems by line', async ({ page, openApp }) => {
@@ -175,7 +175,9 @@ test('the user chooses the person, the medicines and another column', async ({ p
   await page.getByRole('button', { name: 'Review rows' }).click();
   await page.getByRole('button', { name: 'Import 2 entries' }).click();
   await expect.poll(() => account.listRecords('weightReading')).toMatchObject([{ value: 90 }]);
-  expect(await account.listRecords('doseEntry')).toMatchObject([{ drugName: 'Wegovy', doseMg: 1 }]);
+  await expect
+    .poll(() => account.listRecords('doseEntry'))
+    .toMatchObject([{ drugName: 'Wegovy', doseMg: 1 }]);
 });
 
 test('a file that cannot be imported gets a message that says what to do', async ({
@@ -191,7 +193,6 @@ test('a file that cannot be imported gets a message that says what to do', async
     ['export.zip', 'PK\x03\x04\0\0', /zip file.*choose the CSV file inside/],
     ['weights.xlsx', 'PK\x03\x04\0\0', /spreadsheet file.*save a copy as CSV/],
   ] as const) {
-    await page.clock.runFor(200);
     await chooseImportFile(page, fileName, text);
     await expect(page.getByRole('alert')).toContainText(expected);
   }

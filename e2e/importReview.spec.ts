@@ -54,9 +54,9 @@ test(
         { doseMg: 5, status: 'skipped', note: 'missed - pen late' },
         { doseMg: 7.5, status: 'taken' },
       ]);
-    expect(await account.listRecords('weightReading')).toMatchObject([
-      { value: expect.closeTo(99.34) },
-    ]);
+    await expect
+      .poll(() => account.listRecords('weightReading'))
+      .toMatchObject([{ value: expect.closeTo(99.34) }]);
   },
 );
 

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { createPack } from '../core/src/medication/__tests__/fixtures';
-import { createAccount, expect, resumeApp, test } from './support';
+import { createAccount, expect, resumeApp, test, waitForBackgroundWork } from './support';
 import { failSecondPage, restoreChangeFeed } from './support/firstPull';
 import { buildDose, fillPickerField, getNextDoseCard, WEEKLY_PLAN } from './support/medication';
 import { listReminders } from './support/reminders';
 import { launchSession } from './support/session';
+import { dismissToast } from './support/toast';
 import { expectServerDrinks, expectWaterProgress } from './support/water';
 import { createReading } from './support/weight';
 
@@ -45,6 +46,7 @@ test(
     await expectServerDrinks(account, [250]);
     await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(3);
     await page.clock.runFor(2000);
+    await waitForBackgroundWork(page);
     expect(await listReminders(page)).toEqual([]);
     expect(await readWidgetSnapshot(page)).toBeNull();
 
@@ -71,6 +73,7 @@ test(
       (await account.listRecords('doseEntry')).map(({ packId }) => packId);
     await failSecondPage(page, 2);
     await launchSession(page, account);
+    await expect(page.getByText('2 records so far')).toBeVisible();
     await page.getByRole('button', { name: 'Log something now' }).click();
     await page.getByRole('button', { name: 'Log dose' }).click();
     await page.getByRole('button', { name: 'Save dose' }).click();
@@ -121,7 +124,7 @@ test(
     await page.getByRole('button', { name: /^70 kg.*Dated in the future/ }).click();
     await page.getByRole('button', { name: 'Remove' }).click();
     await expect.poll(() => account.listRecords('weightReading')).toHaveLength(2);
-    await page.getByRole('button', { name: 'Dismiss' }).click();
+    await dismissToast(page);
 
     // It is 11:00, an hour before the noon at which the date-only reading is stored.
     await page.getByRole('button', { name: /^88 kg/ }).click();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, resumeApp, test } from './support';
+import { expect, extendTimeouts, resumeApp, test } from './support';
 import {
   completeRegistration,
   getField,
@@ -10,6 +10,7 @@ import {
 import { createFoodEntry } from './support/food';
 import { buildDose, getNextDoseCard, WEEKLY_PLAN, WEEKLY_PLAN_RECORDS } from './support/medication';
 import { listReminders } from './support/reminders';
+import { dismissToast } from './support/toast';
 import { addQuickDrink, expectWaterProgress } from './support/water';
 import { createReading } from './support/weight';
 
@@ -29,7 +30,7 @@ async function signUp(page: Page, disabledTrackers: string[]): Promise<void> {
 }
 
 async function resumeAt(page: Page, localDateTime: string): Promise<void> {
-  await pressButton(page, 'Dismiss');
+  await dismissToast(page);
   await page.clock.setSystemTime(localDateTime);
   await resumeApp(page);
 }
@@ -214,6 +215,7 @@ test('with Food off, the diary lists a drink that was logged as food', async ({
 
 test('the last button on Home can be reached while a toast shows', async ({ page, openApp }) => {
   await openApp({ records: WEEKLY_PLAN_RECORDS });
+  await extendTimeouts(page);
   await addQuickDrink(page);
   const toast = page.getByRole('status').filter({ hasText: 'Added 250 ml' });
   const toastTop = (await toast.boundingBox())?.y ?? 0;

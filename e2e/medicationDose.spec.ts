@@ -1,4 +1,4 @@
-import { expect, goOffline, goOnline, resumeApp, test } from './support';
+import { expect, goOffline, goOnline, resumeApp, test, waitForBackgroundWork } from './support';
 import {
   buildDose,
   fillPickerField,
@@ -71,6 +71,7 @@ test('an invalid strength and a future time are refused', async ({ page, openApp
     'Choose a time that is not in the future.',
     'Enter a number above 0 and no more than 100.',
   ]);
+  await waitForBackgroundWork(page);
   expect(await account.listRecords('doseEntry')).toHaveLength(1);
 });
 

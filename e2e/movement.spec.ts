@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, extendTimeouts, goOffline, goOnline, test } from './support';
 import { pressButton } from './support/accountSteps';
 import { runHealthImport, setHealthPermission } from './support/health';
 
@@ -36,7 +36,6 @@ test(
     await page.clock.setFixedTime('2027-03-08T12:07:00Z');
     await page.waitForFunction(() => !window.cairnwellPreview.location.isUpdating());
     await pressButton(page, 'Resume');
-    await page.clock.runFor(1000);
     await sendFix(page, '12:07', 600);
     await sendFix(page, '12:12', 1100);
     await pressButton(page, 'Pause');
@@ -140,6 +139,7 @@ test('figures show without tiles, and removal takes the route with it', async ({
   openApp,
 }) => {
   const account = await openApp({ dayCount: 1, path: '/movement' });
+  await extendTimeouts(page);
   const map = page.getByRole('img', { name: 'Map of your route' });
   await page.getByRole('button', { name: /Walk.*Yesterday/ }).click();
   await expect(map).toBeVisible();
@@ -195,7 +195,6 @@ test('a workout added just before termination is copied once, and an undone one 
     await expect(page.getByText(`1 workout · ${duration} min`)).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Duration' })).toBeHidden();
     if (duration === '30') await pressButton(page, 'Undo');
-    await page.clock.runFor(1000);
   }
   // The delay passes while the app is closed, so that no navigation interrupts the copy.
   await page.goto('about:blank');

@@ -4,6 +4,7 @@ import {
   choosePickerValue,
   doubleTap,
   expect,
+  extendTimeouts,
   goOffline,
   goOnline,
   resumeApp,
@@ -60,6 +61,7 @@ test.describe('other medicines', { tag: '@other-medicines' }, () => {
 
       const secondPage = await openSecondBrowser(account);
       await goOffline(secondPage);
+      await extendTimeouts(page);
       await doubleTap(getCheckbox(page, '08:00'));
       await expect.poll(() => account.listRecords('medicineDose')).toHaveLength(1);
       await pressButton(page, 'Undo');

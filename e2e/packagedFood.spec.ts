@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { UNKNOWN_BARCODE } from '../dev/demoProducts';
-import { API_URL, doubleTap, expect, goOffline, goOnline, test } from './support';
+import {
+  API_URL,
+  doubleTap,
+  expect,
+  goOffline,
+  goOnline,
+  test,
+  waitForBackgroundWork,
+} from './support';
 import { getField } from './support/accountSteps';
 import { expectServerFoods, getButton, getSearchField } from './support/food';
 import { getDemoBarcode, scanCode, showBarcodeImage } from './support/scanner';
@@ -62,22 +70,20 @@ test.describe('packaged foods', { tag: '@packaged-food' }, () => {
     openApp,
   }) => {
     const account = await openApp({ path: '/food' });
-    await showBarcodeImage(page, YOGHURT_BARCODE);
     await openScanner(page);
+    await scanCode(page, YOGHURT_BARCODE, 0);
+    await expect(getHeading(page, YOGHURT_NAME)).toBeVisible();
+    await scanCode(page, YOGHURT_BARCODE, 1000);
     await getButton(page, 'Add and scan another').click();
     await expect(getButton(page, 'Undo')).toBeVisible();
-    await page.clock.runFor(1000);
+    await scanCode(page, YOGHURT_BARCODE, 2000);
+    await waitForBackgroundWork(page);
     await expect(getHeading(page, YOGHURT_NAME)).toBeHidden();
-    await page.evaluate(() =>
-      window.cairnwellPreview.barcodeScanner.state.setState({ source: { type: 'empty' } }),
-    );
-
-    await scanCode(page, GRANOLA_BARCODE);
+    await scanCode(page, GRANOLA_BARCODE, 3000);
     await getButton(page, 'Add and scan another').click();
     await expect(page.getByText('Added Honey and almond granola to lunch')).toBeVisible();
     await getButton(page, 'Undo').click();
-    await page.clock.runFor(2000);
-    await scanCode(page, `https://example.test/01/0${GRANOLA_BARCODE}`);
+    await scanCode(page, `https://example.test/01/0${GRANOLA_BARCODE}`, 5000);
     await page.getByRole('radio', { name: 'Grams' }).click();
     await expect(getField(page, 'Amount')).toHaveValue('45');
     await getField(page, 'Amount').fill('50');
@@ -121,9 +127,9 @@ test.describe('packaged foods', { tag: '@packaged-food' }, () => {
     await getButton(page, 'Save').click();
     await getButton(page, 'Add to lunch').click();
     await expectServerFoods(account, [{ name: 'Lemonade', grams: 330, kcal: 139 }]);
-    expect(await account.listRecords('customFood')).toMatchObject([
-      { barcode: UNKNOWN_BARCODE, isDrink: true },
-    ]);
+    await expect
+      .poll(() => account.listRecords('customFood'))
+      .toMatchObject([{ barcode: UNKNOWN_BARCODE, isDrink: true }]);
   });
 
   test('a failed lookup is retried, and a corrected label wins for its barcode', async ({
@@ -148,7 +154,7 @@ test.describe('packaged foods', { tag: '@packaged-food' }, () => {
     await expect(page.getByText('Your figures')).toBeVisible();
     await getButton(page, 'Add to lunch').click();
     await expectServerFoods(account, [{ kcal: 130 }, { kcal: 130 }]);
-    expect(await account.listRecords('customFood')).toMatchObject([{ origin: 'user' }]);
+    await expect.poll(() => account.listRecords('customFood')).toMatchObject([{ origin: 'user' }]);
   });
 
   test('a late lookup does not replace a label that is being typed', async ({ page, openApp }) => {

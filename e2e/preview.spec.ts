@@ -7,7 +7,8 @@ import { pressButton } from './support/accountSteps';
 test.describe.configure({ mode: 'default' });
 
 async function openWidePreview(page: Page): Promise<Locator> {
-  await createAccount({ ...DEMO_ACCOUNT, dayCount: 7, now: Date.now() });
+  const { now } = await createAccount({ ...DEMO_ACCOUNT, dayCount: 7 });
+  await page.clock.install({ time: now });
   await page.setViewportSize({ width: 1200, height: 900 });
   await page.goto('/');
   return page.getByTitle('Cairnwell').contentFrame().locator('body');

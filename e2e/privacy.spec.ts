@@ -111,9 +111,11 @@ test('a screen that crashes is reported and offers a way Home', async ({ page, o
   });
   await pressButton(page, /^Start date/);
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
-  expect(
-    await page.evaluate(() => window.cairnwellPreview.crashReporter.reportedErrors.map(String)),
-  ).toEqual(['Error: simulated picker failure']);
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.cairnwellPreview.crashReporter.reportedErrors.map(String)),
+    )
+    .toEqual(['Error: simulated picker failure']);
   await pressButton(page, 'Go to Home');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

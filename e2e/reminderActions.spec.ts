@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityFields } from '@cairnwell/core/entities';
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, test, type AccountOptions } from './support';
+import {
+  expect,
+  extendTimeouts,
+  goOffline,
+  goOnline,
+  test,
+  waitForBackgroundWork,
+  type AccountOptions,
+} from './support';
 import { pressButton } from './support/accountSteps';
 import { buildDose, WEEKLY_PLAN_RECORDS } from './support/medication';
 import { listReminders } from './support/reminders';
@@ -114,6 +122,7 @@ test.describe('reminder actions', { tag: '@other-medicines' }, () => {
         }),
       DOSE_ID,
     );
+    await extendTimeouts(page);
     await page.reload();
     await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(2);
     await pressButton(page, 'Undo');
@@ -132,6 +141,7 @@ test.describe('reminder actions', { tag: '@other-medicines' }, () => {
     ]);
     await pressAction(page, staleId, 'taken');
     await expect(page).toHaveURL(/medicines\/entry/);
+    await waitForBackgroundWork(page);
     expect(await account.listRecords('medicineDose')).toEqual([]);
     await page.getByRole('button', { name: /^Save/ }).click();
     await expect

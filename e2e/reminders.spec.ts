@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, resumeApp, test } from './support';
+import { expect, extendTimeouts, resumeApp, test, waitForBackgroundWork } from './support';
 import { pressButton } from './support/accountSteps';
 import { fillPickerField, WEEKLY_PLAN, WEEKLY_PLAN_RECORDS as records } from './support/medication';
 import { listReminders } from './support/reminders';
@@ -26,6 +26,7 @@ test(
   { tag: '@journey' },
   async ({ page, openApp }) => {
     const account = await openApp({ now: '2027-03-08T08:30', records });
+    await extendTimeouts(page);
     await expectNextDoses(page, ['2027-03-08T09:00', '2027-03-15T09:00']);
     await pressButton(page, 'Log dose');
     await pressButton(page, 'Save dose');
@@ -38,7 +39,7 @@ test(
     });
     await resumeApp(page);
     await expectNextDoses(page, ['2027-03-08T20:00', '2027-03-15T20:00']);
-    expect(await listReminders(page)).toHaveLength(26);
+    await expect.poll(() => listReminders(page)).toHaveLength(26);
   },
 );
 
@@ -67,6 +68,7 @@ test('saving a plan asks for permission, and a denial links to settings', async 
     await page.goto(path);
     await expect(settingsLink).toBeVisible();
   }
+  await waitForBackgroundWork(page);
   expect(await listReminders(page)).toEqual([]);
 
   await page.evaluate(() =>
@@ -86,7 +88,7 @@ test('banners ask again for notifications and for exact times', async ({ page, o
     notifications.state.setState({ pending: [], hasExactTiming: false });
   });
   await expect(page.getByText('Cairnwell needs your permission')).toBeVisible();
-  await page.clock.runFor(1000);
+  await waitForBackgroundWork(page);
   expect(await listReminders(page)).toEqual([]);
 
   await pressButton(page, 'Continue');

@@ -68,7 +68,6 @@ test('with medication off the PDF has no treatment, and a failure can be retried
   await page.getByRole('button', { name: 'Share PDF' }).click();
   await expect(page.getByText('Couldn’t make the PDF.')).toBeVisible();
   await page.evaluate(() => window.cairnwellPreview.pdf.setFailure(false));
-  await page.clock.fastForward(1000);
   const documentPage = await shareSummary(page);
   await expect(documentPage.locator('section')).toHaveText([
     /^\s*Overall\s+Height[^B]*$/,

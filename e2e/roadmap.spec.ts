@@ -1,7 +1,17 @@
-import { createAccount, expect, goOffline, resumeApp, test } from './support';
+import {
+  createAccount,
+  expect,
+  goOffline,
+  resumeApp,
+  test,
+  waitForBackgroundWork,
+} from './support';
 import { getField, pressButton } from './support/accountSteps';
 import { queryDatabase } from './support/database';
 import { choosePostOption, createUniqueTitle, getPostCard, sharePost } from './support/posts';
+
+// Concurrent tests add ideas above this one's, and the list renders only the rows near the viewport.
+test.use({ viewport: { width: 390, height: 2400 } });
 
 test('suggests an idea from a kept draft, then withdraws it', async ({ page, openApp }) => {
   const title = createUniqueTitle('Barcodes');
@@ -45,6 +55,7 @@ test('votes, follows and reads a status update', { tag: '@journey' }, async ({ p
     .toMatchObject({ voteCount: 2, isFollowing: true });
   await pressButton(page, 'Back');
 
+  await waitForBackgroundWork(page);
   await queryDatabase("update roadmap_items set status = 'planned' where id = $1", [id]);
   await resumeApp(page);
   await expect(page.getByRole('tab', { name: 'Settings, 1 update' })).toBeVisible();
@@ -58,6 +69,7 @@ test('votes, follows and reads a status update', { tag: '@journey' }, async ({ p
   await page.getByRole('radio', { name: 'Planned' }).click();
   await expect(getPostCard(page, title)).toHaveAccessibleName(new RegExp(`^Planned, ${title},`));
 
+  await waitForBackgroundWork(page);
   await goOffline(page);
   await voteToggle.click();
   await expect(page.getByText(/^You’re offline, or/)).toBeVisible();
@@ -111,6 +123,7 @@ test('hides one anonymous idea, and drops one that a moderator has just hidden',
   await expect(getPostCard(page, otherIdea.title)).toBeVisible();
   await expect(getPostCard(page, title)).toBeHidden();
 
+  await waitForBackgroundWork(page);
   await queryDatabase('update roadmap_items set hidden = true where id = $1', [otherIdea.id]);
   await page.getByRole('checkbox', { name: `Vote for ${otherIdea.title}` }).click();
   await expect(page.getByText(/^This is no longer available/)).toBeVisible();

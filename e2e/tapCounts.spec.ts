@@ -53,6 +53,8 @@ test(
         await expect(getSearchField(page)).toBeFocused();
         await expect(page.getByText('under the Open Government Licence v3.0')).toBeVisible();
         for (const name of ['Weetabix', 'Banana', 'Apple']) {
+          await expect(getSearchField(page)).toHaveValue('');
+          await expect(getSearchField(page)).toBeFocused();
           await page.keyboard.type(name.slice(0, 5));
           await pressButtons(`Add ${name}`);
         }

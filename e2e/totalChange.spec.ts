@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { choosePickerValue, expect, test } from './support';
+import { choosePickerValue, expect, test, waitForLaunch } from './support';
 import { getField, pressButton } from './support/accountSteps';
 import { readStoredValue } from './support/device';
 import { typeKeys } from './support/keyboard';
@@ -85,6 +85,7 @@ test.describe('total change', { tag: '@weekly-review' }, () => {
       if (detail) recordDetail(detail.replace(/\\s/g, ' '));
     }).observe(document, { subtree: true, childList: true, characterData: true })`);
     await page.reload();
+    await waitForLaunch(page);
     await expect.poll(() => [...details]).toEqual(['12 kg to your third milestone']);
   });
 

@@ -78,9 +78,11 @@ test(
     await expect.poll(() => account.listRecords('workoutRoute')).toHaveLength(1);
     const [route] = await account.listRecords('workoutRoute');
     expect(route.points).toHaveLength(120);
-    expect(await account.listRecords('workout')).toMatchObject([
-      { id: route.id, type: 'walk', pausedSec: 120, savedToHealth: true, source: 'watch' },
-    ]);
+    await expect
+      .poll(() => account.listRecords('workout'))
+      .toMatchObject([
+        { id: route.id, type: 'walk', pausedSec: 120, savedToHealth: true, source: 'watch' },
+      ]);
     const healthState = await app
       .locator('body')
       .evaluate(() => window.cairnwellPreview.healthStore.state.getState());

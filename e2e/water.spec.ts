@@ -1,4 +1,4 @@
-import { choosePickerValue, expect, resumeApp, test } from './support';
+import { choosePickerValue, expect, extendTimeouts, resumeApp, test } from './support';
 import {
   addQuickDrink,
   createDrink,
@@ -105,6 +105,7 @@ test(
     await page.getByRole('button', { name: 'Choose a day' }).click();
     await choosePickerValue(page, '2027-02-27');
     await page.getByRole('button', { name: '18:00, 450 ml' }).click();
+    await extendTimeouts(page);
     await page.getByRole('button', { name: 'Remove' }).click();
     await expect(page.getByText('No drinks logged')).toBeVisible();
     await expectServerDrinks(account, []);

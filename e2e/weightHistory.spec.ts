@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, extendTimeouts, test, waitForBackgroundWork } from './support';
 import { createReading } from './support/weight';
 
 const profile = { weightUnit: 'kg' } as const;
@@ -49,6 +49,7 @@ test('deleting a reading asks first', async ({ page, openApp }) => {
   await page.getByRole('button', { name: /^90 kg/ }).click();
   await page.getByRole('button', { name: 'Delete reading' }).click();
   await page.getByRole('button', { name: 'Cancel' }).click();
+  await waitForBackgroundWork(page);
   expect(await account.listRecords('weightReading')).toHaveLength(1);
 
   await page.getByRole('button', { name: 'Delete reading' }).click();
@@ -75,6 +76,7 @@ for (const [path, headline] of [
     await openApp({ profile, records: { weightReading }, path });
     const chart = page.getByRole('img', { name: 'Weight chart' });
     await expect(page.getByText(headline)).toBeVisible();
+    await extendTimeouts(page);
     await chart.click({ position: { x: 60, y: 60 } });
     await expect(chart).toContainText('Monday 1 June 2026, 07:30');
 

@@ -4,6 +4,7 @@ import { API_URL, createAccount, createEmailAddress, readEmailedCode } from '../
 import { getField, pressButton } from '../support/accountSteps';
 import { readStoredDraft } from '../support/food';
 import { chooseImportFile } from '../support/import';
+import { waitForLaunch } from '../support/pendingWork';
 import { sharePost } from '../support/posts';
 import type { Step } from './screenState';
 
@@ -60,7 +61,7 @@ export function injectPickerFailure(page: Page): Promise<void> {
 /** Relaunches on the current path, with only the launch documents in memory. */
 export async function restartApp(page: Page): Promise<void> {
   await page.reload();
-  await page.getByRole('heading').first().waitFor();
+  await waitForLaunch(page);
 }
 
 export function waitForStoredDraft(

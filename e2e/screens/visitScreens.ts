@@ -2,6 +2,8 @@ import type { EntityFields } from '@cairnwell/core/entities';
 import type { Page } from '@playwright/test';
 import { expect, test as appTest, type TestAccount } from '../support';
 import { pressButton } from '../support/accountSteps';
+import { waitForBackgroundWork } from '../support/pendingWork';
+import { dismissToast } from '../support/toast';
 import { waitUntilIdle } from '../support/waitUntilIdle';
 import type { ScreenGroup, ScreenState } from './screenState';
 
@@ -34,9 +36,7 @@ export async function visitColorSchemes(
 /** Closes every screen above `rootPath`, with its unsaved input and its toast. */
 export async function returnToRoot(page: Page, rootPath: string): Promise<void> {
   const discardButton = page.getByRole('dialog').getByLabel('Discard', { exact: true });
-  await page
-    .getByLabel('Dismiss', { exact: true })
-    .evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
+  await dismissToast(page);
   // Tabs are siblings, so there is nothing to dismiss between them.
   const method = (await page.getByRole('tablist').isVisible()) ? 'navigate' : 'dismissTo';
   await page.evaluate(([name, path]) => window.cairnwellRouter[name](path), [
@@ -44,7 +44,8 @@ export async function returnToRoot(page: Page, rootPath: string): Promise<void> 
     rootPath,
   ] as const);
   await expect(async () => {
-    if (await discardButton.isVisible()) await discardButton.click();
+    // One step, because the dialog can close between a check and a click.
+    await discardButton.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
     expect(await page.evaluate(() => location.pathname)).toBe(rootPath);
   }).toPass({ intervals: [50], timeout: 10_000 });
 }
@@ -68,6 +69,7 @@ async function openState(
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
     0,
   );
+  await waitForBackgroundWork(page);
   await waitUntilIdle(page);
 }
 

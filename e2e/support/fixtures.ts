@@ -13,7 +13,7 @@ import {
   type TestAccount,
 } from './accounts';
 import { PREVIEW_URL } from './environment';
-import { installRenderBarrier } from './pendingRenders';
+import { installWorkBarrier, waitForLaunch } from './pendingWork';
 import { openSession } from './session';
 import { installTapSpacing } from './taps';
 
@@ -25,7 +25,7 @@ const TEST_INDUCED_PATTERN = /^(Error: simulated |Blocked script execution in 'a
 interface AppFixtures {
   /** Uncaught errors, and console errors and warnings, of every page. Any that remain fail the test. */
   pageErrors: Error[];
-  /** Signs `page` in to a new account, waits for its first pull and opens `path`. */
+  /** Signs `page` in to a new account, opens `path` after its first pull, and waits for the launch. */
   openApp: (options?: AccountOptions & { path?: string }) => Promise<TestAccount>;
   /** Opens another device with its own storage: on Home for `account`, otherwise blank. */
   openSecondBrowser: (account?: TestAccount, options?: BrowserContextOptions) => Promise<Page>;
@@ -53,7 +53,7 @@ async function preparePage(page: Page, pageErrors: Error[]): Promise<void> {
   // Playwright can take a sliding sheet for stable, because `page.clock` supplies its frames.
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await installTapSpacing(page);
-  await installRenderBarrier(page);
+  await installWorkBarrier(page);
   await context.addInitScript(() => {
     const stylesheet = new CSSStyleSheet();
     // The panel's toggle is not part of the app, so screenshots and audits omit it.
@@ -83,6 +83,7 @@ export const test = baseTest.extend<AppFixtures>({
       const account = await createAccount(accountOptions);
       await openSession(page, account);
       if (path && path !== '/') await page.goto(path);
+      await waitForLaunch(page);
       return account;
     }),
 
@@ -95,6 +96,7 @@ export const test = baseTest.extend<AppFixtures>({
       await preparePage(page, pageErrors);
       if (account) {
         await openSession(page, { ...account, credentials: await requestCredentials(account) });
+        await waitForLaunch(page);
       }
       return page;
     });

@@ -3,6 +3,7 @@ import type { ExerciseSample, HealthSample, MeasurementSample } from '@cairnwell
 import { MINUTE_MS, toTimestamp } from '@cairnwell/core/time';
 import { expect, type Page } from '@playwright/test';
 import { FITNESS_SOURCE, SCALE_SOURCE } from '../../dev/demoHealthData';
+import { waitForLaunch } from './pendingWork';
 
 const SAMPLE_DATE = '2027-03-08';
 
@@ -48,8 +49,7 @@ export function setHealthPermission(page: Page, status: 'granted' | 'denied'): P
 /** Opens Connected sources and waits for one whole import. */
 export async function runHealthImport(page: Page): Promise<void> {
   await page.goto('/sources');
-  await expect(async () => {
-    await page.getByRole('button', { name: 'Import now' }).click();
-    await expect(page.getByText('Everything is up to date')).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  await waitForLaunch(page);
+  await page.getByRole('button', { name: 'Import now' }).click();
+  await expect(page.getByText('Everything is up to date')).toBeVisible();
 }

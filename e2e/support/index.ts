@@ -9,4 +9,5 @@ export { choosePickerValue, goOffline, goOnline, resumeApp } from './device';
 export { API_URL } from './environment';
 export { test } from './fixtures';
 export { listEmails, readEmailedCode } from './inbox';
+export { extendTimeouts, waitForBackgroundWork, waitForLaunch } from './pendingWork';
 export { doubleTap } from './taps';

@@ -12,13 +12,20 @@ export function getDemoBarcode(namePart: string): string {
   return product.barcode;
 }
 
-/** Waits for the scanner, then delivers `text` as if it had been decoded. */
-export function scanCode(page: Page, text: string): Promise<void> {
-  return expect
-    .poll(() =>
-      page.evaluate((code) => window.cairnwellPreview.barcodeScanner.emitCode(code), text),
-    )
-    .toBe(true);
+function emitCode([text, frameTimeMs]: readonly [string, number | undefined]): boolean {
+  const { now } = performance;
+  if (frameTimeMs !== undefined) performance.now = () => frameTimeMs;
+  const isDelivered = window.cairnwellPreview.barcodeScanner.emitCode(text);
+  performance.now = now;
+  return isDelivered;
+}
+
+/**
+ * Waits for the scanner, then delivers `text` as if it had been decoded. `frameTimeMs` sets the
+ * monotonic time of the frame, so that the machine's speed cannot lengthen the gap between two.
+ */
+export function scanCode(page: Page, text: string, frameTimeMs?: number): Promise<void> {
+  return expect.poll(() => page.evaluate(emitCode, [text, frameTimeMs] as const)).toBe(true);
 }
 
 /** Points the camera at an EAN-13 image, which the preview has to decode. */

@@ -48,8 +48,10 @@ test('a widget link opens its tracker above Home, and every route renders', asyn
   expect(taskNames.includes('RNWidgetBackgroundTask')).toBe(Platform.OS === 'android');
   expect(await screen.findByRole('heading', { name: 'Water' })).toBeVisible();
   await waitFor(() => expect(device.widgets.get('WeightWidget')).toMatch(/\d+\sst/));
-  const watchDrinks = device.watchSnapshots.flatMap((json) => JSON.parse(json).water.drinks);
-  expect(watchDrinks.some(({ id }) => id === WATCH_EVENT_ID)).toBe(Platform.OS === 'ios');
+  await waitFor(() => {
+    const watchDrinks = device.watchSnapshots.flatMap((json) => JSON.parse(json).water.drinks);
+    expect(watchDrinks.some(({ id }) => id === WATCH_EVENT_ID)).toBe(Platform.OS === 'ios');
+  });
   await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect(
     await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Home' }),

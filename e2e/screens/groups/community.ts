@@ -18,7 +18,7 @@ export const COMMUNITY_GROUPS: readonly ScreenGroup[] = [
     { name: 'recipes', path: '/recipes' },
     { name: 'recipe', steps: [fillField('Search recipes', 'pistach'), /^Mango and pistachio/] },
     { name: 'recipe-serving', steps: ['Log as food'] },
-    { name: 'recipes-no-results', path: '/recipes', steps: [fillField('Search recipes', 'Zorblat')], expectedText: 'No recipes found' },
+    { name: 'recipes-no-results', path: '/recipes', steps: [fillField('Search recipes', 'Xylophone')], expectedText: 'No recipes found' },
     { name: 'recipe-missing', path: '/recipes/00000000-0000-4000-8000-000000000000', expectedText: 'no longer available' },
     { name: 'recipe-editor', path: '/recipes/editor' },
     { name: 'idea-editor', path: '/roadmap/suggest', steps: [shareIdea] },

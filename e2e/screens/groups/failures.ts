@@ -1,4 +1,5 @@
 import { goOffline, goOnline, resumeApp } from '../../support';
+import { dismissToast } from '../../support/toast';
 import { DEMO_ACCOUNT, NEW_ACCOUNT } from '../accounts';
 import type { ScreenGroup } from '../screenState';
 import {
@@ -25,7 +26,7 @@ export const FAILURE_GROUPS: readonly ScreenGroup[] = [
     { name: 'weight-invalid', path: '/weight/entry', steps: [fillField('Weight, stones', '99'), 'Save weight'] },
     { name: 'speak-denied', path: '/', steps: [setPermission('microphone', 'denied'), 'Speak a meal'], expectedText: 'Microphone access is off' },
     { name: 'save-failed', path: '/', steps: [setWriteFailure(true), /250 ml/], expectedText: 'Couldn’t save that' },
-    { name: 'home-offline', steps: [setWriteFailure(false), 'Dismiss', goOffline, /250 ml/], expectedText: '1 entry waiting' },
+    { name: 'home-offline', steps: [setWriteFailure(false), dismissToast, goOffline, /250 ml/], expectedText: '1 entry waiting' },
     { name: 'sync-offline', path: '/sync' },
     { name: 'recipes-offline', path: '/recipes', expectedText: 'Try again' },
     { name: 'roadmap-offline', path: '/roadmap', expectedText: 'Try again' },

@@ -1,5 +1,5 @@
 import { UNKNOWN_BARCODE } from '../../../dev/demoProducts';
-import { API_URL, goOffline } from '../../support';
+import { goOffline } from '../../support';
 import { getDemoBarcode, scanCode } from '../../support/scanner';
 import { NEW_ACCOUNT } from '../accounts';
 import type { ScreenGroup, Step } from '../screenState';
@@ -9,8 +9,17 @@ function scanBarcode(barcode: string): Step {
   return (page) => scanCode(page, barcode);
 }
 
+/** Unlike a request that a route holds, this one neither times out nor counts as pending work. */
 const suspendNextLookup: Step = (page) =>
-  page.route(`${API_URL}/products/*`, () => {}, { times: 1 });
+  page.evaluate(() => {
+    const { network } = window.cairnwellPreview;
+    const { fetch: sendRequest } = network;
+    network.fetch = (url, init) => {
+      if (!url.includes('/products/')) return sendRequest(url, init);
+      network.fetch = sendRequest;
+      return new Promise(() => undefined);
+    };
+  });
 const injectCameraFailure: Step = (page) =>
   page.evaluate(() =>
     window.cairnwellPreview.barcodeScanner.state.setState({ source: { type: 'failure' } }),

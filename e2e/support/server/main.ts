@@ -29,7 +29,8 @@ async function handleSeedRequest(request: IncomingMessage): Promise<string> {
   return JSON.stringify(await seedAccount(backend.databaseUrl, options));
 }
 
-createServer((request, response) => {
+// A long seed blocks the event loop, and an idle timeout would then close a socket with a request.
+createServer({ keepAliveTimeout: 0 }, (request, response) => {
   if (request.url !== SEED_PATH) return serveStaticFile(request, response);
   handleSeedRequest(request).then(
     (body) => response.end(body),
