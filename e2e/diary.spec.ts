@@ -44,7 +44,7 @@ test.describe('diary', { tag: '@diary' }, () => {
       await expect(page.getByText('Choose a symptom first.').first()).toBeVisible();
       await page.goto('/summary');
       await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
-        '8 Mar 2027Burping · Severe',
+        '8 Mar 2027Burping (severe)',
       );
     },
   );
