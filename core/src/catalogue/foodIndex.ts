@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { listFoods } from './foods';
-import { listTerms, replaceSynonyms, splitTokens } from './tokens';
+import { isSynonymStart, listTerms, replaceSynonyms, splitTokens } from './tokens';
 import type { Food } from './types';
 import { BREAD_ROLL_NAMES, STOP_WORDS } from './vocabulary';
 
@@ -15,8 +15,9 @@ export interface FoodLabel {
 }
 
 export interface FoodIndex {
-  /** A radix tree, which serves exact, prefix and edit-distance lookups. */
-  labelsByTerm: SearchableMap<FoodLabel[]>;
+  labelsByTerm: Map<string, FoodLabel[]>;
+  /** `labelsByTerm` as radix trees, for prefix and edit-distance lookups. Most typos keep the initial. */
+  treesByInitial: Map<string, SearchableMap<FoodLabel[]>>;
   /** Keyed by all terms of a label, joined with spaces. */
   foodsByPhrase: Map<string, Food>;
 }
@@ -24,7 +25,15 @@ export interface FoodIndex {
 const FOODS_PER_SLICE = 50;
 
 function createIndex(): FoodIndex {
-  return { labelsByTerm: new SearchableMap(), foodsByPhrase: new Map() };
+  return { labelsByTerm: new Map(), treesByInitial: new Map(), foodsByPhrase: new Map() };
+}
+
+function addTerm({ labelsByTerm, treesByInitial }: FoodIndex, term: string): FoodLabel[] {
+  const labels: FoodLabel[] = [];
+  const tree = treesByInitial.get(term.charAt(0)) ?? new SearchableMap<FoodLabel[]>();
+  treesByInitial.set(term.charAt(0), tree.set(term, labels));
+  labelsByTerm.set(term, labels);
+  return labels;
 }
 
 function addLabel(
@@ -40,7 +49,7 @@ function addLabel(
     index.foodsByPhrase.set(phrase, food);
   const terms = [...new Set(allTerms)].filter((term) => !STOP_WORDS.has(term));
   const label = { food, terms, ...kind };
-  for (const term of terms) index.labelsByTerm.fetch(term, () => []).push(label);
+  for (const term of terms) (index.labelsByTerm.get(term) ?? addTerm(index, term)).push(label);
 }
 
 function listRegionalNames({ name, group, aliases }: Food): string[] {
@@ -59,7 +68,8 @@ function addFood(index: FoodIndex, food: Food): void {
       isName: text === food.name,
       isDistinctAlias: writtenTerms.some((term) => !nameTerms.includes(term)),
     };
-    addLabel(index, food, listTerms(replaceSynonyms(tokens)), kind);
+    if (tokens.some(isSynonymStart))
+      addLabel(index, food, listTerms(replaceSynonyms(tokens)), kind);
     // A partly typed synonym is not replaced, so it has to match the wording as written.
     addLabel(index, food, writtenTerms, kind);
   }
@@ -94,6 +104,21 @@ export function getFoodIndexes(ownFoods: readonly Food[] = []): FoodIndex[] {
     ownIndexes.set(ownFoods, ownIndex);
   }
   return [ownIndex, catalogueIndex];
+}
+
+/** Returns each indexed term that starts with `prefix`, and its labels. */
+export function listCompletions(
+  prefix: string,
+  indexes: readonly FoodIndex[],
+): [term: string, labels: FoodLabel[]][] {
+  return indexes.flatMap(({ treesByInitial }) => [
+    ...(treesByInitial.get(prefix.charAt(0))?.atPrefix(prefix) ?? []),
+  ]);
+}
+
+/** True when each of `terms` is, or starts, a term of `label`. */
+export function hasEveryTerm(label: FoodLabel, terms: readonly string[]): boolean {
+  return terms.every((term) => label.terms.some((labelTerm) => labelTerm.startsWith(term)));
 }
 
 /** Returns the food that has exactly `terms` as its name or as an alias. */

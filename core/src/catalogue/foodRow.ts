@@ -20,13 +20,15 @@ export type FoodRow = readonly [
   defaultCount?: number,
 ];
 
+export type FoodFlags = Pick<Food, 'isFluid' | 'isCombination'>;
+
 function pluralizeLabel(label: string): string {
   if (/(s|x|ch|sh|ato)$/.test(label)) return `${label}es`;
   if (/[^aeiou]y$/.test(label)) return `${label.slice(0, -1)}ies`;
   return /[al]f$/.test(label) ? `${label.slice(0, -1)}ves` : `${label}s`;
 }
 
-export function decodeFoodRow(row: FoodRow, group: FoodGroup): Food {
+export function decodeFoodRow(row: FoodRow, group: FoodGroup, flags?: FoodFlags): Food {
   const [id, name, cofidCode, nutrients, commonness, aliases, gramsByLabel, count = 1] = row;
   const [kcalPer100g, proteinPer100g, fibrePer100g, carbohydratePer100g, fatPer100g] = nutrients;
   const portions = Object.entries(gramsByLabel).map(([label, grams]): Portion => ({
@@ -52,5 +54,6 @@ export function decodeFoodRow(row: FoodRow, group: FoodGroup): Food {
     cofidCode: cofidCode ?? undefined,
     isEstimate: cofidCode === null,
     isDrink: group === 'drinks',
+    ...flags,
   };
 }

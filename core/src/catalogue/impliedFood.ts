@@ -1,49 +1,137 @@
-import { findFoodByTerms, type FoodIndex } from './foodIndex';
+import { findFoodByTerms, hasEveryTerm, type FoodIndex, type FoodLabel } from './foodIndex';
+import { findFoodById } from './foods';
+import { listContentTerms, type FoodQuery } from './query';
 import { extractTerms } from './tokens';
 import type { Food, FoodGroup } from './types';
+import { MEAT_FREE_TERMS, STOP_WORDS } from './vocabulary';
 
 /** A term that qualifies more foods than this is a flavour: "toffee", but not "hobnob". */
-const MAX_QUALIFIED_FOOD_COUNT = 2;
+const MAX_QUALIFIED_FOOD_COUNT = 3;
 
-/** Nouns that people append to a name which already implies them. */
-const redundantTerms = extractTerms(
-  'coffee cereal biscuit crisps curry sauce noodles butter cheese nuts cake chocolate',
-);
+function mapTerms<Value>(entries: [text: string, value: Value][]): Map<string, Value> {
+  return new Map(
+    entries.flatMap(([text, value]) => extractTerms(text).map((term) => [term, value] as const)),
+  );
+}
+
+/** Nouns that people add to a name which already implies them, with the group of such names. */
+const groupsByKindTerm = mapTerms<FoodGroup>([
+  ['coffee water drink soda lager beer wine', 'drinks'],
+  ['cereal noodles bread pasta crackers', 'breadsAndGrains'],
+  ['biscuit crisps cake chocolate sweets lolly', 'sweetsAndSnacks'],
+  ['butter margarine spread cheese', 'dairy'],
+  ['curry soup burger', 'takeawaysAndWorldDishes'],
+  ['sauce dip', 'saucesAndSpreads'],
+  ['nuts', 'pulsesAndNuts'],
+  ['fish', 'fish'],
+  ['meat', 'meat'],
+  ['fruit', 'fruit'],
+]);
+
+const broaderDishNames = mapTerms([
+  ['roll bap cob barm bun baguette sub bagel ciabatta pitta wrap panini toastie', 'sandwich'],
+  ['korma masala madras balti bhuna jalfrezi vindaloo dhansak dopiaza karahi pasanda', 'curry'],
+  ['spaghetti penne fusilli linguine tagliatelle pappardelle rigatoni orzo', 'pasta'],
+  ['stew hotpot tagine', 'casserole'],
+  ['broth chowder', 'soup'],
+  ['loaf bloomer toast', 'bread'],
+  ['sponge gateau traybake', 'cake'],
+]);
 
 const GROUP_TERMS: Partial<Record<FoodGroup, string>> = {
   fruit: 'fruit',
   vegetables: 'vegetable',
   fish: 'fish',
+  meat: 'meat',
 };
+
+const SUGAR_FREE_TERMS = ['diet', 'zero', 'free', 'light'];
+const MAX_DIET_DRINK_KCAL_PER_100G = 5;
+
+function isSugaryFizzyDrink({ isFluid, kcalPer100g, portions }: Food): boolean {
+  return !!isFluid && kcalPer100g > MAX_DIET_DRINK_KCAL_PER_100G && portions[0]?.label === 'can';
+}
 
 function isFlavourTerm(term: string, indexes: readonly FoodIndex[]): boolean {
   const qualifiedFoods = indexes
     .flatMap(({ labelsByTerm }) => labelsByTerm.get(term) ?? [])
-    .filter(({ terms }) => terms.at(-1) !== term)
+    .filter(({ terms, food }) => terms.at(-1) !== term && !food.isCombination)
     .map(({ food }) => food);
   return new Set(qualifiedFoods).size > MAX_QUALIFIED_FOOD_COUNT;
 }
 
-/**
- * Reads `terms` as a food followed by a head noun. Returns that food if the noun gives its kind
- * ("latte coffee") or a drink's flavour ("squash lemon"), or else the dish of its group: "beetroot
- * curry" is a vegetable curry.
- */
-export function findImpliedFood(
+/** Returns the food that `terms` name before or after its kind: "latte coffee", "crisps, Quavers". */
+function findNamedVariety(
   terms: readonly string[],
   indexes: readonly FoodIndex[],
 ): Food | undefined {
-  const [firstTerm = ''] = terms;
-  const headTerm = terms.at(-1) ?? '';
-  const food = findFoodByTerms(terms.slice(0, -1), indexes);
-  if (!food?.group) return undefined;
-  const groupTerm = GROUP_TERMS[food.group];
-  if (groupTerm) return findFoodByTerms([groupTerm, headTerm], indexes);
-  const headGroup = findFoodByTerms([headTerm], indexes)?.group;
-  if (food.isDrink && headGroup === 'fruit') return food;
-  const isHeadRedundant =
-    redundantTerms.includes(headTerm) &&
-    headGroup === food.group &&
-    (terms.length > 2 || !isFlavourTerm(firstTerm, indexes));
-  return isHeadRedundant ? food : undefined;
+  for (const kindTerm of [terms.at(-1), terms[0]]) {
+    const group = groupsByKindTerm.get(kindTerm ?? '');
+    const nameTerms = terms.filter((term) => term !== kindTerm);
+    const food = group && findFoodByTerms(nameTerms, indexes);
+    if (!food || food.group !== group) continue;
+    const isFlavour =
+      group === 'sweetsAndSnacks' &&
+      nameTerms.length === 1 &&
+      nameTerms.some((term) => isFlavourTerm(term, indexes));
+    if (!isFlavour) return food;
+  }
+  return undefined;
+}
+
+/** Returns the term for the group of the food that `terms` name, or that each of them names. */
+function findGroupTerm(
+  terms: readonly string[],
+  indexes: readonly FoodIndex[],
+): string | undefined {
+  if (terms.some((term) => MEAT_FREE_TERMS.includes(term))) return GROUP_TERMS.vegetables;
+  const food = findFoodByTerms(terms, indexes);
+  const [group, ...otherGroups] = new Set(
+    terms.map((term) => (food ?? findFoodByTerms([term], indexes))?.group),
+  );
+  return group && otherGroups.length === 0 ? GROUP_TERMS[group] : undefined;
+}
+
+/**
+ * Generalises an unlisted dish, first by its head noun ("prawn balti" is a prawn curry), then by
+ * the group of `modifierTerms` ("beetroot curry" is a vegetable curry).
+ */
+function findNearestDish(
+  modifierTerms: readonly string[],
+  headTerm: string,
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  if (modifierTerms.length === 0) return undefined;
+  const groupTerm = findGroupTerm(modifierTerms, indexes);
+  const singleTerms = groupTerm ? [...modifierTerms, groupTerm] : modifierTerms;
+  const dishTerms = [headTerm, ...extractTerms(broaderDishNames.get(headTerm) ?? '')];
+  return [modifierTerms, ...singleTerms.map((term) => [term])]
+    .flatMap((name) => dishTerms.map((dishTerm) => findFoodByTerms([...name, dishTerm], indexes)))
+    .find(Boolean);
+}
+
+/** Returns a food that answers `query` better than `bestLabel`, although it shares no more words. */
+export function findImpliedFood(
+  { terms, mainTerms, headTerm }: FoodQuery,
+  bestLabel: FoodLabel | undefined,
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  const isMatched = (term: string): boolean => !!bestLabel && hasEveryTerm(bestLabel, [term]);
+  if (
+    bestLabel &&
+    isSugaryFizzyDrink(bestLabel.food) &&
+    terms.some((term) => SUGAR_FREE_TERMS.includes(term) && !isMatched(term))
+  )
+    return findFoodById('diet-fizzy-drink');
+  const dietTerms = terms.filter((term) => MEAT_FREE_TERMS.includes(term));
+  const otherTerms = terms.filter((term) => term !== headTerm && !STOP_WORDS.has(term));
+  if (isMatched(headTerm) && (dietTerms.length > 0 ? dietTerms : otherTerms).some(isMatched))
+    return undefined;
+  if (dietTerms.length > 0)
+    return findNearestDish([...dietTerms, ...MEAT_FREE_TERMS], headTerm, indexes);
+  return (
+    findNamedVariety(terms, indexes) ??
+    findNamedVariety(listContentTerms(terms), indexes) ??
+    findNearestDish(mainTerms.slice(0, -1), headTerm, indexes)
+  );
 }

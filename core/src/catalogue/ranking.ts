@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { FoodIndex, FoodLabel } from './foodIndex';
-import { extractTerms } from './tokens';
+import { listCompletions, type FoodIndex, type FoodLabel } from './foodIndex';
+import { isCategoryTerm, isDescriptorTerm, type FoodQuery } from './query';
+import { isIndexedTerm, MIN_WORD_LENGTH } from './spelling';
 import type { Food, FoodHistory } from './types';
-import { DESCRIPTORS, STOP_WORDS } from './vocabulary';
+import { MEAT_FREE_TERMS, STOP_WORDS } from './vocabulary';
 
 export interface RankedFood {
   label: FoodLabel;
@@ -12,90 +13,101 @@ export interface RankedFood {
   matchedTermCount: number;
 }
 
+interface WeightedTerm {
+  term: string;
+  weight: number;
+  /** A finished word, which seldom stands for a much longer one: "red" for "reduced". */
+  isComplete: boolean;
+}
+
 const SCORE_WEIGHTS = {
   query: 14,
   label: 3,
+  everyTerm: 1,
   exactLabel: 1.5,
   phraseTerm: 1,
   wordOrder: 2.5,
   commonness: 0.55,
   name: 0.4,
   firstTerm: 0.3,
+  untypedTerm: -2,
 };
-const TERM_WEIGHTS = { descriptor: 0.35, modifier: 1, head: 1.5, category: 3 };
+const TERM_WEIGHTS = { descriptor: 0.35, modifier: 1, meat: 1.3, head: 1.5, category: 3 };
 const PREFIX_MATCH_QUALITY = 0.88;
+const COMPLETE_WORD_PREFIX_QUALITY = 0.4;
+/** As in "tin" and "tinned". */
+const MAX_SUFFIX_LENGTH = 3;
 const ALIAS_PREFIX_PENALTY = 0.25;
-/** Anything shorter is nearly always the start of a longer word. */
-const MIN_WORD_LENGTH = 3;
 const MAX_HISTORY_SCORE = 6;
 const CUSTOM_FOOD_SCORE = 4.5;
-const NEGATING_TERMS = ['no', 'without', 'low', 'reduced'];
+/** Descriptors that name a different product, so they weigh as much as a modifier. */
+const DIET_TERMS = [...MEAT_FREE_TERMS, 'diet', 'zero'];
 
-const descriptorTerms = new Set(
-  extractTerms(`${DESCRIPTORS.filter((text) => !text.includes(' ')).join(' ')} slice piece fillet
-    chunk pot tin can bag packet bowl glass cup mug bottle pint small medium large mini portion bar ring gluten free
-    floret segment spear stalk flake strip cube bite half pack carton sachet spoon teaspoon tablespoon handful some reduced low no without`),
-);
-
-/** A head noun that decides the food whatever precedes it: "summer fruits squash" is a squash. */
-const categoryTerms = extractTerms(`squash cordial juice smoothie milkshake tea crisps soup
-  yoghurt pizza cake biscuit cookie granola cereal muesli jam gravy dressing sandwich wrap burger pasty`);
-
-/** Returns the terms that can name a food: not the sugar of "sugar free" or "no sugar", nor a number. */
-export function listContentTerms(terms: readonly string[]): string[] {
-  return terms.filter(
-    (term, index) =>
-      !descriptorTerms.has(term) &&
-      !STOP_WORDS.has(term) &&
-      !/^\d/.test(term) &&
-      terms[index + 1] !== 'free' &&
-      !NEGATING_TERMS.includes(terms[index - 1] ?? ''),
-  );
+function getTermWeight(term: string, { mainTerms, meatTerms, headTerm }: FoodQuery): number {
+  if (term === headTerm)
+    return mainTerms.length > 1 && isCategoryTerm(term) ? TERM_WEIGHTS.category : TERM_WEIGHTS.head;
+  if (meatTerms.includes(term)) return TERM_WEIGHTS.meat;
+  const isModifier = mainTerms.includes(term) || DIET_TERMS.includes(term);
+  return isModifier ? TERM_WEIGHTS.modifier : TERM_WEIGHTS.descriptor;
 }
 
-/** An English food name ends in its head noun: a raspberry muffin is a muffin. */
-export function findHeadTerm(terms: readonly string[]): string | undefined {
-  const prepositionIndex = terms.findIndex(
-    (term, index) =>
-      ['with', 'on', 'in'].includes(term) || (term === 'and' && index === terms.length - 2),
-  );
-  return listContentTerms(prepositionIndex > 0 ? terms.slice(0, prepositionIndex) : terms).at(-1);
+function assignTermWeights(query: FoodQuery, indexes: readonly FoodIndex[]): WeightedTerm[] {
+  const lastTerm = query.terms.at(-1);
+  return [...new Set(query.terms)]
+    .filter((term) => !STOP_WORDS.has(term) || term === lastTerm)
+    .map((term) => ({
+      term,
+      weight: getTermWeight(term, query),
+      isComplete: term !== lastTerm && isIndexedTerm(term, indexes),
+    }));
 }
 
-function assignTermWeights(terms: readonly string[]): { term: string; weight: number }[] {
-  const contentTerms = listContentTerms(terms);
-  const headTerm = findHeadTerm(terms);
-  return [...new Set(terms)]
-    .filter((term) => !STOP_WORDS.has(term) || term === terms.at(-1))
-    .map((term) => {
-      if (!contentTerms.includes(term)) return { term, weight: TERM_WEIGHTS.descriptor };
-      if (term !== headTerm) return { term, weight: TERM_WEIGHTS.modifier };
-      const isCategory =
-        contentTerms.length > 1 && term === terms.at(-1) && categoryTerms.includes(term);
-      return { term, weight: isCategory ? TERM_WEIGHTS.category : TERM_WEIGHTS.head };
-    });
+/** Counts the nouns of `label` that no typed term starts: the pie of "chicken pie" for "chicken". */
+function countUntypedTerms(label: FoodLabel, terms: readonly string[]): number {
+  return label.terms.filter(
+    (labelTerm) =>
+      !isDescriptorTerm(labelTerm) && !terms.some((term) => labelTerm.startsWith(term)),
+  ).length;
 }
 
-function findMatchQualities(
-  term: string,
+function calculateMatchQuality(
+  label: FoodLabel,
+  { term, isComplete }: WeightedTerm,
+  labelTerm: string,
+): number {
+  if (term.length >= MIN_WORD_LENGTH && label.terms.includes(term)) return 1;
+  if (isComplete && labelTerm.length > term.length + MAX_SUFFIX_LENGTH)
+    return COMPLETE_WORD_PREFIX_QUALITY;
+  // The list shows names, so a distinct alias ranks low until most of it is typed.
+  const untypedShare = label.isDistinctAlias ? 1 - term.length / labelTerm.length : 0;
+  return PREFIX_MATCH_QUALITY - ALIAS_PREFIX_PENALTY * untypedShare;
+}
+
+/** Returns each label that `term` matches, and the label's term that it starts. */
+function findLabelTerms(
+  { term, weight }: WeightedTerm,
+  earlierMatches: ReadonlyMap<FoodLabel, RankedFood>,
   indexes: readonly FoodIndex[],
-  isPrefixCandidate: (label: FoodLabel) => boolean,
-): Map<FoodLabel, number> {
-  const qualities = new Map<FoodLabel, number>();
-  for (const { labelsByTerm } of indexes) {
-    for (const [indexedTerm, labels] of labelsByTerm.atPrefix(term)) {
-      // The list shows names, so a distinct alias ranks low until most of it is typed.
-      const aliasQuality =
-        PREFIX_MATCH_QUALITY - ALIAS_PREFIX_PENALTY * (1 - term.length / indexedTerm.length);
-      for (const label of labels) {
-        if (isPrefixCandidate(label))
-          qualities.set(label, label.isDistinctAlias ? aliasQuality : PREFIX_MATCH_QUALITY);
-      }
-    }
-    if (term.length >= MIN_WORD_LENGTH)
-      for (const label of labelsByTerm.get(term) ?? []) qualities.set(label, 1);
+): Map<FoodLabel, string> {
+  const labelTerms = new Map<FoodLabel, string>();
+  // One letter matches a quarter of all labels, so it only narrows earlier matches or starts a name.
+  if (term.length === 1 && earlierMatches.size > 0) {
+    earlierMatches.forEach((_, label) => {
+      const labelTerm = label.terms.find((candidate) => candidate[0] === term);
+      if (labelTerm) labelTerms.set(label, labelTerm);
+    });
+    return labelTerms;
   }
-  return qualities;
+  for (const [labelTerm, labels] of listCompletions(term, indexes)) {
+    const isExact = labelTerm === term;
+    // A category noun has no suffix: "crisps" is not the start of "crispy".
+    if (weight === TERM_WEIGHTS.category && !isExact) continue;
+    for (const label of labels) {
+      if (term.length > 1 || (label.terms[0] === labelTerm && (isExact || !label.isDistinctAlias)))
+        labelTerms.set(label, labelTerm);
+    }
+  }
+  return labelTerms;
 }
 
 function scoreHistory(food: Food, usageCounts: FoodHistory['usageCounts']): number {
@@ -106,26 +118,19 @@ function scoreHistory(food: Food, usageCounts: FoodHistory['usageCounts']): numb
   );
 }
 
-/** Ranks each food that matches any of `terms`, whole or as a prefix, by its best relevant label. */
+/** Ranks each food that matches any term of `query`, whole or as a prefix, by its best relevant label. */
 export function rankFoods(
-  terms: readonly string[],
+  query: FoodQuery,
   indexes: readonly FoodIndex[],
   usageCounts?: FoodHistory['usageCounts'],
   isRelevant: (label: FoodLabel) => boolean = () => true,
 ): RankedFood[] {
-  const weightedTerms = assignTermWeights(terms);
+  const { terms } = query;
+  const weightedTerms = assignTermWeights(query, indexes);
   const totalWeight = sumBy(weightedTerms, ({ weight }) => weight);
   const matches = new Map<FoodLabel, RankedFood>();
-  for (const { term, weight } of weightedTerms) {
-    const isPrefixCandidate = (label: FoodLabel): boolean => {
-      // A category noun is a complete word: "crisps" is not the start of "crispy".
-      if (term.length > 1) return weight !== TERM_WEIGHTS.category;
-      // One letter matches a quarter of all labels, so it only starts a name or narrows earlier matches.
-      return matches.size > 0
-        ? matches.has(label)
-        : label.terms[0]?.[0] === term && (!label.isDistinctAlias || label.terms[0] === term);
-    };
-    findMatchQualities(term, indexes, isPrefixCandidate).forEach((quality, label) => {
+  for (const weightedTerm of weightedTerms) {
+    findLabelTerms(weightedTerm, matches, indexes).forEach((labelTerm, label) => {
       const match = matches.get(label) ?? {
         label,
         score: 0,
@@ -133,7 +138,8 @@ export function rankFoods(
         matchedTermCount: 0,
       };
       if (match.matchedTermCount === label.terms.length) return;
-      match.queryCoverage += (quality * weight) / totalWeight;
+      const quality = calculateMatchQuality(label, weightedTerm, labelTerm);
+      match.queryCoverage += (quality * weightedTerm.weight) / totalWeight;
       match.matchedTermCount += 1;
       matches.set(label, match);
     });
@@ -143,7 +149,7 @@ export function rankFoods(
   const bestMatches = new Map<Food, RankedFood>();
   matches.forEach((match, { food, isName, terms: labelTerms }) => {
     const hasEveryTerm = match.matchedTermCount === weightedTerms.length;
-    if (!hasEveryTerm && !isRelevant(match.label)) return;
+    if (weightedTerms.length > 1 && !isRelevant(match.label)) return;
     const isExactLabel = hasEveryTerm && labelTerms.every((term) => terms.includes(term));
     match.score =
       SCORE_WEIGHTS.query * match.queryCoverage +
@@ -155,7 +161,9 @@ export function rankFoods(
         ? SCORE_WEIGHTS.phraseTerm * (labelTerms.length - 1)
         : 0) +
       (labelTerms[0]?.startsWith(firstTerm) ? SCORE_WEIGHTS.firstTerm : 0) +
-      (hasEveryTerm ? scoreHistory(food, usageCounts) : 0);
+      (hasEveryTerm
+        ? SCORE_WEIGHTS.everyTerm + scoreHistory(food, usageCounts)
+        : SCORE_WEIGHTS.untypedTerm * countUntypedTerms(match.label, terms));
     // Word order separates "chocolate milk" from "milk chocolate".
     if (isExactLabel && labelTerms.length > 1 && labelTerms[0] === firstTerm)
       match.score += SCORE_WEIGHTS.wordOrder;

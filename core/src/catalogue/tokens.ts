@@ -19,7 +19,7 @@ const TOKEN_PATTERN = new RegExp(
 const MAX_SYNONYM_WORD_COUNT = 3;
 
 function stemWord(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3 || !/[sey]$/.test(word)) return word;
   return word
     .replace(/(lea|loa|hal)ves$/, '$1f')
     .replace(/(..o|sh|ss|x)es$/, '$1')
@@ -61,6 +61,10 @@ const synonymFirstTerms = new Set(
   Array.from(replacementsBySynonym.keys(), (synonym) => stemWord(synonym.replace(/ .*/, ''))),
 );
 
+export function isSynonymStart({ term }: Token): boolean {
+  return synonymFirstTerms.has(term);
+}
+
 function findReplacement(words: string): string | undefined {
   const replacement = replacementsBySynonym.get(words);
   if (replacement) return replacement;
@@ -70,6 +74,13 @@ function findReplacement(words: string): string | undefined {
   return singular && `${singular}s`;
 }
 
+/** Returns the catalogue's terms for a partly typed synonym: "yogu". */
+export function completeSynonym(prefix: string): string[] | undefined {
+  for (const [synonym, replacement] of replacementsBySynonym)
+    if (synonym.startsWith(prefix) && !synonym.includes(' ')) return extractTerms(replacement);
+  return undefined;
+}
+
 /** Replaces each synonym, longest first. The new tokens keep the source offsets. */
 export function replaceSynonyms(tokens: readonly Token[]): Token[] {
   let nextIndex = 0;
@@ -77,7 +88,7 @@ export function replaceSynonyms(tokens: readonly Token[]): Token[] {
     if (index < nextIndex) return [];
     // A final "n" is the start of a word being typed, and not "and".
     const isFinalLetter = token.word.length === 1 && index === tokens.length - 1;
-    if (isFinalLetter || !synonymFirstTerms.has(token.term)) return [token];
+    if (isFinalLetter || !isSynonymStart(token)) return [token];
     for (let wordCount = MAX_SYNONYM_WORD_COUNT; wordCount > 0; wordCount--) {
       const span = tokens.slice(index, index + wordCount);
       const replacement = findReplacement(joinWords(span));

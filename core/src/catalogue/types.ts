@@ -54,6 +54,8 @@ export interface Food {
   isDrink: boolean;
   /** A non-alcoholic drink, whose volume counts towards the day's fluids. */
   isFluid?: boolean;
+  /** Two or more foods served together, each of which a speaker may give its own amount. */
+  isCombination?: boolean;
   /** For a recipe. Each logged item keeps it, because the recipe may be out of reach later. */
   servingGrams?: number;
   /** For a saved meal, the items that `defaultSelection` is logged as. */

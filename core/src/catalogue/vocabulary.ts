@@ -7,6 +7,8 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
   splitList('a, an, and, in, of, on, the, with'),
 );
 
+export const MEAT_FREE_TERMS = ['vegetarian', 'vegan', 'quorn'];
+
 /** Other accepted spellings of one word, by the catalogue's spelling. */
 const SPELLINGS: Readonly<Record<string, string>> = {
   barbecue: 'bbq, barbeque, barbecued',
@@ -22,7 +24,7 @@ const SPELLINGS: Readonly<Record<string, string>> = {
   mayonnaise: 'mayo',
   omelette: 'omelet',
   pitta: 'pita',
-  soya: 'soy',
+  soya: 'soy, soja',
   yoghurt: 'yogurt, yog, yoghourt',
 };
 
@@ -39,7 +41,9 @@ export function listSpellings(word: string): string[] {
 /** Spellings, abbreviations, regional words and homophones, by the catalogue's wording. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
   ...SPELLINGS,
+  aloo: 'alo, alu',
   and: 'n',
+  barm: 'barm cake',
   biscuit: 'biccy, bickie, bikkie',
   breaded: 'in breadcrumbs, breadcrumbed',
   cereal: 'serial',
@@ -47,15 +51,17 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   cola: 'coke, coca cola',
   'couple of': 'pair of',
   dal: `${SPELLINGS.dal}, doll`,
-  decaf: 'decaff, caffeine free',
+  decaf: 'decaff, de caf, de caff, decaffeinated, de caffeinated, caffeine free',
   dry: 'uncooked',
   'fat free':
     '0%, 0% fat, zero fat, no fat, non fat, nonfat, zero percent, nought percent, zero percent fat',
   '5%': 'five percent, 5% fat, five percent fat',
   flour: 'flower',
+  'gluten free': 'wheat free',
   homemade: 'home made, home cooked',
   leek: 'leak',
   light: 'low fat, reduced fat, half fat, lower fat, lighter, lightest, lite, low calorie, low cal',
+  mcdonalds: 'mc donalds, mac donalds, macdonalds',
   meat: 'meet',
   mince: 'mince meat, minced meat',
   mousse: 'moose',
@@ -70,12 +76,13 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   roll: 'role',
   sandwich: 'sarnie, butty, sanger, sarny',
   sauce: 'source',
-  soya: 'soy',
   steak: 'stake',
   'stir fry': 'stir fried, stirfry',
   'sugar free': 'no added sugar, zero sugar, sugarless',
+  tea: 'teabag, tea bag',
   tinned: 'canned',
-  vegetable: 'veg, veggies',
+  tortellini: 'tortelloni',
+  vegetable: 'veg, veggies, veges',
   vegetarian: 'veggie, meat free, meatless',
   vegan: 'plant based',
   weetabix: 'wheat a bix, wheat a bics, weet a bix',
@@ -84,7 +91,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 };
 
 /** Regional names of a bread roll. "Sausage roll" is a different food, so they are not synonyms. */
-export const BREAD_ROLL_NAMES = ['bap', 'cob', 'barm', 'barm cake', 'batch', 'breadcake'];
+export const BREAD_ROLL_NAMES = ['bap', 'cob', 'barm', 'batch', 'breadcake'];
 
 /** Cuisines and restaurants, which after an article stand for a meal: "a Chinese". */
 export const OUTLETS = splitList(`
@@ -98,7 +105,9 @@ export const PRODUCT_BRANDS = splitList(`
   baxters, batchelors, princes, tilda, uncle bens, dolmio, ginsters, mr kipling, foxs, jacobs, nairns, nestle,
   nescafe, kenco, twinings, tetley, tropicana, robinsons, yeo valley, danone, fage, onken, hellmanns, lindt,
   slimming world, weight watchers, knorr, schwartz, colmans, sharwoods, pataks, old el paso, blue dragon, napolina,
-  jordans, dorset, schweppes, thorntons, burtons, crawfords, goodfellas, chicago town, bernard matthews, kallo
+  jordans, dorset, schweppes, thorntons, burtons, crawfords, goodfellas, chicago town, bernard matthews, kallo,
+  gousto, hello fresh, higgidy, homepride, loyd grossman, bonne maman, mcdougalls, amoy, rowse, meridian, graze,
+  pilgrims choice, grahams, lindahls, brennans, genius, schar, oetker, rowntrees, maynards, bassetts, vitabiotics
 `);
 
 const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
@@ -107,7 +116,7 @@ const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
   diced, grated, shredded, melted, smoked, raw, fresh, frozen, dried, dry, tinned, canned, cold, hot, warm,
   iced, plain, homemade, leftover, organic, free range, lean, skinless, boneless, ripe, peeled, drained,
   light, fat free, full fat, sugar free, gluten free, dairy free, alcohol free, diet, zero, skinny, decaf,
-  decaffeinated, unsweetened, salted, unsalted, sweet, spicy, spiced, mild, mature, strong, weak, creamy,
+  unsweetened, salted, unsalted, sweet, spicy, spiced, mild, mature, strong, weak, creamy,
   crispy, crunchy, chunky, smooth, soft, hard, mixed, baby, wild, red, green, white, black, brown, yellow,
   dark, vanilla, caramel, flavoured, flavour, style, vegetarian, vegan, instant, takeaway,
   ready made, shop bought, original, classic, buttered, seasoned, marinated, stuffed, sauteed, braised,
@@ -115,7 +124,7 @@ const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
   rare, well done, runny, chilled, diluted, squeezed, freshly, seedless, salty, savoury, cheesy, herby,
   natural, wholemeal, seeded, milky, fizzy, unsmoked, streaky, trimmed, extra lean, thinly, lightly, own brand,
   moroccan, cajun, high, no bake, bottled,
-  tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, m and s,
+  tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, ocado, spar, costco, m and s,
   marks and spencer, marks and spencers
 `);
 

@@ -43,12 +43,9 @@ function findCombinedFood(
 ): Food | undefined {
   if (!main.food || !addition.food) return undefined;
   // "A latte with oat milk".
-  if (main.food.isDrink && isMilk(addition.food) && addition.link === 'with') {
-    return findFoodByTerms(
-      listTerms([...addition.nameTokens, ...main.nameTokens.slice(-1)]),
-      indexes,
-    );
-  }
+  const drinkTerms = listTerms([...addition.nameTokens, ...main.nameTokens.slice(-1)]);
+  if (main.food.isDrink && isMilk(addition.food) && addition.link === 'with')
+    return findFoodByTerms(drinkTerms, indexes);
   // "A ham sandwich on brown bread", "a burger in a bun".
   const includesBread =
     ['sandwich', 'toastie', 'burger'].includes(getDefaultLabel(main.food)) &&

@@ -1,18 +1,12 @@
 import { findFoodById, type Food, type FoodGroup } from '../catalogue';
+import { isInGroups } from '../catalogue/foodGroups';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import { extractTerms, listTerms } from '../catalogue/tokens';
 import { getHeadTerm, isUnquantified, type Clause } from './clauses';
 import { isPlural } from './segments';
 
-const SAVOURY_GROUPS: FoodGroup[] = [
-  'vegetables',
-  'pulsesAndNuts',
-  'meat',
-  'fish',
-  'dairy',
-  'saucesAndSpreads',
-];
 const MEAT_FREE_GROUPS: FoodGroup[] = ['vegetables', 'pulsesAndNuts', 'dairy'];
+const SAVOURY_GROUPS: FoodGroup[] = [...MEAT_FREE_GROUPS, 'meat', 'fish', 'saucesAndSpreads'];
 const SWEET_GROUPS: FoodGroup[] = ['fruit', 'pulsesAndNuts', 'sweetsAndSnacks', 'saucesAndSpreads'];
 const DISH_FLAVOURS: [dishNames: string, flavourGroups: FoodGroup[]][] = [
   [
@@ -96,10 +90,8 @@ function isSideDish({ food, nameTokens }: Clause): boolean {
 }
 
 function isFlavourOf(flavour: Clause, dish: Clause): boolean {
-  const groups = flavourGroupsByDish.get(getHeadTerm(dish));
   return (
-    !!flavour.food?.group &&
-    !!groups?.includes(flavour.food.group) &&
+    isInGroups(flavour.food, flavourGroupsByDish.get(getHeadTerm(dish)) ?? []) &&
     !isPlural(flavour.nameTokens) &&
     !listTerms(dish.nameTokens).includes(getHeadTerm(flavour)) &&
     !(dish.nameTokens.length > 1 && isSideDish(flavour)) &&
@@ -120,7 +112,7 @@ function isFlavourList(first: Clause, second: Clause, indexes: readonly FoodInde
   if (first.food?.group !== 'vegetables') return !!second.hasFlavour;
   // A vegetable before a meat dish is served beside it: "broccoli and cottage pie".
   const nextFlavour = findFoodByTerms(listTerms(second.nameTokens.slice(0, -1)), indexes);
-  return dishTerm === 'soup' || MEAT_FREE_GROUPS.some((group) => group === nextFlavour?.group);
+  return dishTerm === 'soup' || isInGroups(nextFlavour, MEAT_FREE_GROUPS);
 }
 
 /** Returns one clause if `first` and `second` name a single food. */
@@ -212,9 +204,7 @@ function separateCarriers(clauses: readonly Clause[]): void {
     if (followsFilling) distributeCarrierCount(clause, clauses.slice(0, index));
     const next = clauses[index + 1];
     const precedesFilling =
-      next?.link === 'with' &&
-      !!next.food?.group &&
-      [...SAVOURY_GROUPS, 'eggs'].includes(next.food.group);
+      next?.link === 'with' && isInGroups(next.food, [...SAVOURY_GROUPS, 'eggs']);
     if (getHeadTerm(clause) === 'sandwich' && (followsFilling || precedesFilling)) {
       clause.food = findFoodById('sandwich-bread-buttered');
       clause.quantity = { count: clause.quantity.count, measure: { labels: [] } };

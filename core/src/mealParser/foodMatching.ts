@@ -1,7 +1,8 @@
 import type { Food, FoodHistory } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { parseFoodQuery } from '../catalogue/query';
 import { rankFoods, type RankedFood } from '../catalogue/ranking';
-import { correctSpelling, isIndexedTerm } from '../catalogue/spelling';
+import { isIndexedTerm, listCorrections } from '../catalogue/spelling';
 import { extractTerms, listTerms } from '../catalogue/tokens';
 import { STOP_WORDS } from '../catalogue/vocabulary';
 import type { Clause } from './clauses';
@@ -104,7 +105,8 @@ export function matchFood(
   usageCounts: UsageCounts,
 ): Food | undefined {
   const terms = listNameTerms(clause);
-  const ranking = rankFoods(terms, indexes);
+  const query = parseFoodQuery(terms, indexes);
+  const ranking = rankFoods(query, indexes).filter(({ label }) => !label.food.isCombination);
   if (!clause.food) return findPartlyNamedFood(clause, terms, ranking);
   const impliedForm = findImpliedForm(clause.food, clause, indexes);
   if (impliedForm) return impliedForm;
@@ -125,11 +127,11 @@ export function listAlternatives(
   const spokenTerms = listNameTerms(clause).map((term) =>
     isIndexedTerm(term, indexes)
       ? term
-      : (correctSpelling(term, MAX_SUGGESTION_COST, indexes) ?? term),
+      : (listCorrections(term, MAX_SUGGESTION_COST, indexes)[0]?.term ?? term),
   );
   // An alias such as "cuppa" shares no word with related foods, but the food's name does.
   const rankedFoods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
-    rankFoods(terms, indexes, usageCounts)
+    rankFoods(parseFoodQuery(terms, indexes), indexes, usageCounts)
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ label }) => label.food),
   );

@@ -1,13 +1,9 @@
 import type { FoodGroup } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
+import { DISH_GROUPS, isInGroups } from '../catalogue/foodGroups';
 import { extractTerms, joinWords, listTerms } from '../catalogue/tokens';
 import { getHeadTerm, type Clause } from './clauses';
 
-const DISH_GROUPS: FoodGroup[] = [
-  'homeDishes',
-  'soupsSaladsAndSandwiches',
-  'takeawaysAndWorldDishes',
-];
 const NON_COMPONENT_GROUPS: FoodGroup[] = ['drinks', 'sweetsAndSnacks'];
 /** Introduces all of a dish, unlike "made with", which may name only what was unusual. */
 const ITEMISATION_PATTERN =
@@ -22,10 +18,6 @@ const TRIMMING_TERMS = extractTerms('blankets pudding stuffing haggis');
 const NEXT_COURSE_PATTERN = /\b(then|later|for|after|afterwards|followed|lunch|dinner)\b/i;
 const MIN_PLATE_COMPONENT_COUNT = 3;
 
-function isInGroups({ food }: Clause, groups: readonly FoodGroup[]): boolean {
-  return !!food?.group && groups.includes(food.group);
-}
-
 /** Returns the clauses after `dishIndex`, up to a drink, a sweet or the next course. */
 function listComponents(
   clauses: readonly Clause[],
@@ -35,7 +27,7 @@ function listComponents(
   const endIndex = clauses.findIndex(
     (clause, index) =>
       index > dishIndex &&
-      (isInGroups(clause, NON_COMPONENT_GROUPS) ||
+      (isInGroups(clause.food, NON_COMPONENT_GROUPS) ||
         NEXT_COURSE_PATTERN.test(transcript.slice(clauses[index - 1]?.end, clause.start))),
   );
   return clauses.slice(dishIndex + 1, endIndex < 0 ? undefined : endIndex);
@@ -52,14 +44,14 @@ function isItemised(clauses: readonly Clause[], dishIndex: number, transcript: s
     return !isSideDish && CURRY_TERMS.includes(getHeadTerm(first));
   }
 
-  const isDish = /(smoothie|salad)$/.test(dishName) || isInGroups(dish, DISH_GROUPS);
+  const isDish = /(smoothie|salad)$/.test(dishName) || isInGroups(dish.food, DISH_GROUPS);
   if (ITEMISATION_PATTERN.test(first.textBefore)) {
     const isBaseOmitted =
       BASE_DISH_TERMS.includes(getHeadTerm(dish)) &&
-      !components.some((clause) => isInGroups(clause, ['breadsAndGrains']));
+      !components.some((clause) => isInGroups(clause.food, ['breadsAndGrains']));
     return isDish && !isBaseOmitted && clauses.length > dishIndex + 2;
   }
-  if (dishName === 'smoothie') return first.link === 'with' && isInGroups(first, ['fruit']);
+  if (dishName === 'smoothie') return first.link === 'with' && isInGroups(first.food, ['fruit']);
 
   if (dishName === 'salad')
     return components.some((clause) => LEAF_TERMS.includes(getHeadTerm(clause)));
@@ -68,7 +60,8 @@ function isItemised(clauses: readonly Clause[], dishIndex: number, transcript: s
     dish.food.defaultSelection.portion.label === 'plate' &&
     components.length >= MIN_PLATE_COMPONENT_COUNT + Number(first.link === 'with') &&
     components.some(
-      (clause) => isInGroups(clause, ['meat']) && !TRIMMING_TERMS.includes(getHeadTerm(clause)),
+      (clause) =>
+        isInGroups(clause.food, ['meat']) && !TRIMMING_TERMS.includes(getHeadTerm(clause)),
     )
   );
 }
@@ -85,7 +78,9 @@ function mergeVarieties(clauses: readonly Clause[], indexes: readonly FoodIndex[
       ITEMISATION_PATTERN.test(clause.textBefore);
     const nameTokens = [...clause.nameTokens, ...(dish?.nameTokens ?? [])];
     const food =
-      isVariety && isInGroups(dish, DISH_GROUPS) && findFoodByTerms(listTerms(nameTokens), indexes);
+      isVariety &&
+      isInGroups(dish.food, DISH_GROUPS) &&
+      findFoodByTerms(listTerms(nameTokens), indexes);
     if (dish && food) result.splice(-1, 1, { ...dish, food, nameTokens, end: clause.end });
     else result.push(clause);
   }

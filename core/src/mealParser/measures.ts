@@ -59,7 +59,7 @@ const HOUSEHOLD_MEASURES: readonly HouseholdMeasure[] = [
   ['chunk, cube, lump, square', 'chunk, cube, square, piece'],
   ['fillet', 'fillet, breast, steak'],
   ...splitList(
-    'ball, bar, block, bunch, clove, finger, floret, head, leaf, row, spear, stick, strip, segment, tube, nest, triangle',
+    'ball, bar, block, bunch, capsule, clove, finger, floret, head, leaf, row, spear, stick, strip, segment, tube, nest, triangle',
   ).map((name): HouseholdMeasure => [name, name]),
 ];
 

@@ -1,9 +1,10 @@
-import type { Food } from '../catalogue';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import type { Food, Portion } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import {
-  correctSpelling,
   isIndexedTerm,
   joinCompounds,
+  listCorrections,
   splitCompound,
 } from '../catalogue/spelling';
 import {
@@ -14,6 +15,7 @@ import {
   splitTokens,
   type Token,
 } from '../catalogue/tokens';
+import { STOP_WORDS } from '../catalogue/vocabulary';
 import { maskClockTimes } from './clockTimes';
 import {
   HESITATIONS,
@@ -46,6 +48,7 @@ const VERBS_WITH_PREPOSITION = [
   'myself',
 ];
 const FILLED_DISH_TERMS = extractTerms('sandwich toastie panini pizza omelette');
+const VARIETY_TERMS = extractTerms('cheese bean seed grain spice berry fruit nut meat vegetable');
 const grammarWords = new Set(
   [...KEYWORDS.keys(), ...MEASURES.keys(), 'point'].flatMap((words) => words.split(' ')),
 );
@@ -63,8 +66,8 @@ function correctToken(token: Token, indexes: readonly FoodIndex[]): Token[] {
     isIndexedTerm(term, indexes) ||
     readNumber([word]);
   if (isKnown || word.length < 5) return [token];
-  const correction = correctSpelling(term, term.length >= 6 ? 1 : 0.5, indexes);
-  if (correction) return [{ ...token, term: correction }];
+  const [correction] = listCorrections(term, term.length >= 6 ? 1 : 0.5, indexes);
+  if (correction) return [{ ...token, term: correction.term }];
   const parts = splitCompound(token, indexes);
   return parts && findFoodByTerms(listTerms(parts), indexes) ? parts : [token];
 }
@@ -109,6 +112,31 @@ function classifyTokens(tokens: Token[], indexes: readonly FoodIndex[]): Segment
   return tokens.length === 1 ? { kind: 'unknown', tokens } : undefined;
 }
 
+/**
+ * True when a dish is read as its parts, since the amount is that of the first: "two eggs on toast",
+ * "40 g of porridge with milk". A measure that only the dish has keeps it whole: "a can of rum and cola".
+ */
+function isSplitDish(
+  segment: Segment,
+  tokensBefore: Token[],
+  indexes: readonly FoodIndex[],
+): boolean {
+  if (segment.kind !== 'food') return false;
+  const { food, tokens } = segment;
+  const measure = MEASURES.get(
+    listTerms(tokensBefore)
+      .filter((term) => term !== 'of')
+      .pop() ?? '',
+  );
+  const firstTerms = takeWhile(listTerms(tokens), (term) => !/^(made|with|on|and)$/.test(term));
+  const isMeasured = (portion?: Portion): boolean =>
+    !!measure?.labels.includes(portion?.label ?? '');
+  const firstPortion = findFoodByTerms(firstTerms, indexes)?.defaultSelection.portion;
+  if (food.isCombination) return isMeasured(firstPortion) || !food.portions.some(isMeasured);
+  const isWeighed = !!measure?.isExact || !!measure?.labels.includes('tin');
+  return isWeighed && food.group === 'breadsAndGrains' && / (with|on) /.test(joinWords(tokens));
+}
+
 interface SegmentPath {
   score: number;
   segment: Segment;
@@ -123,9 +151,10 @@ function findBestSegments(tokens: readonly Token[], indexes: readonly FoodIndex[
   const paths = new Map<number, SegmentPath>();
   for (let start = tokens.length - 1; start >= 0; start--) {
     const maxLength = Math.min(MAX_SEGMENT_TOKEN_COUNT, tokens.length - start);
+    const tokensBefore = tokens.slice(Math.max(start - 2, 0), start);
     for (let length = 1; length <= maxLength; length++) {
       const segment = classifyTokens(tokens.slice(start, start + length), indexes);
-      if (!segment) continue;
+      if (!segment || isSplitDish(segment, tokensBefore, indexes)) continue;
       const next = paths.get(start + length);
       const score = (segment.kind === 'unknown' ? 0 : length ** 2) + (next?.score ?? 0);
       if (score > (paths.get(start)?.score ?? -1)) paths.set(start, { score, segment, next });
@@ -173,27 +202,19 @@ function restoreUnspecifiedFood(
     : { kind: 'unknown', tokens: segment.tokens };
 }
 
-/** In "40 g of porridge with milk" the weight is that of the first ingredient, so the dish splits. */
-function splitWeighedDishes(
+/** Reads the number of "four cheese pasta" as part of the name, but not of "four cheese scones". */
+function restoreVarietyCount(
+  segment: Segment,
+  index: number,
   segments: readonly Segment[],
-  indexes: readonly FoodIndex[],
-): Segment[] {
-  return segments.flatMap((segment, index) => {
-    const { tokens } = segment;
-    const splitIndex = tokens.findIndex(({ word }) => ['made', 'with', 'on'].includes(word));
-    const previous = segments[index - (segments[index - 1]?.kind === 'of' ? 2 : 1)];
-    const isWeighed =
-      previous?.kind === 'measure' &&
-      (previous.measure.isExact || previous.measure.labels.includes('tin'));
-    return segment.kind === 'food' &&
-      segment.food.group === 'breadsAndGrains' &&
-      splitIndex > 0 &&
-      isWeighed
-      ? [tokens.slice(0, splitIndex), tokens.slice(splitIndex)].flatMap((part) =>
-          findBestSegments(part, indexes),
-        )
-      : [segment];
-  });
+): Segment {
+  if (segment.kind !== 'number' || segment.value < 3 || segment.value > 7) return segment;
+  const nouns = takeWhile(segments.slice(index + 1), ({ kind }) => kind === 'food');
+  const [first, ...tokens] = nouns.flatMap((noun) => noun.tokens);
+  const isCompound =
+    VARIETY_TERMS.includes(first?.term ?? '') && !STOP_WORDS.has(tokens[0]?.word ?? 'a');
+  const isCount = isPlural(tokens) && segments[index - 1]?.kind !== 'number';
+  return isCompound && !isCount ? { kind: 'descriptor', tokens: segment.tokens } : segment;
 }
 
 export function segmentTranscript(transcript: string, indexes: readonly FoodIndex[]): Segment[] {
@@ -203,8 +224,6 @@ export function segmentTranscript(transcript: string, indexes: readonly FoodInde
     // A stutter repeats a word; a repeated number can be a name ("50 50 bread").
     .filter(({ word }, index, allTokens) => word !== allTokens[index - 1]?.word || /\d/.test(word))
     .flatMap((token) => correctToken(token, indexes));
-  return splitWeighedDishes(
-    findBestSegments(tokens, indexes).map(restoreNumber).map(restoreUnspecifiedFood),
-    indexes,
-  );
+  const segments = findBestSegments(tokens, indexes).map(restoreNumber).map(restoreVarietyCount);
+  return segments.map(restoreUnspecifiedFood);
 }

@@ -18,7 +18,7 @@ describe('catalogue data', () => {
   it('loads every row of every data file under its own id', () => {
     const dataModules = Object.values(import.meta.glob('../data/*.ts', { eager: true }));
     const rows = dataModules.flatMap(Object.values).flatMap((listRows) => listRows());
-    expect(rows.length).toBeGreaterThan(1400);
+    expect(rows.length).toBeGreaterThan(2400);
     expect(foods).toHaveLength(rows.length);
   });
 

@@ -36,7 +36,7 @@ describe('searchCatalogue', () => {
     ['a herb', 'rosemary', 'Rosemary'],
     ['a cooking ingredient', 'stock cube', 'Stock cube'],
     ['a dish on toast', 'beans on toast', 'Beans on toast'],
-    ['the head noun', 'raspberry muffin', 'Blueberry muffin'],
+    ['the head noun', 'cherry muffin', 'Muffin'],
     ['a redundant head noun', 'mocha coffee', 'Mocha'],
     ['a redundant head noun after a brand', 'weetabix cereal', 'Weetabix'],
     ['a redundant head noun after a variety', 'gouda cheese', 'Gouda'],
@@ -48,6 +48,27 @@ describe('searchCatalogue', () => {
     ['an unlisted fruit flavour', 'plum yoghurt', 'Fruit yoghurt'],
     ['a flavour after a drink', 'lucozade orange', 'Lucozade'],
     ['a sugar claim with a brand', 'sugar free coke', 'Diet cola'],
+    ['an unlisted diet drink', 'diet lilt', 'Diet fizzy drink'],
+    ['a multiplier', 'plums x3', 'Plum'],
+    ['a weight', '150g boiled quinoa', 'Quinoa'],
+    ['an accompaniment', 'muesli with whole milk', 'Muesli'],
+    ['an accompaniment without a conjunction', 'baguette honey', 'Baguette'],
+    ['a list of foods', 'omelette and new potatoes', 'Omelette'],
+    ['a list of flavours', 'leek and mushroom risotto', 'Mushroom risotto'],
+    ['a meat in its sauce', 'chicken in gravy', 'Chicken breast, grilled'],
+    ['an omitted ingredient', 'coffee no milk', 'Black coffee'],
+    ['an omitted addition', 'coffee without sugar', 'Coffee with milk'],
+    ['a kind before its variety', 'crisps, skips', 'Skips'],
+    ['an unlisted style of curry', 'prawn balti', 'Prawn curry'],
+    ['an unlisted filled bread', 'turkey baguette', 'Turkey sandwich'],
+    ['an unlisted meat-free dish', 'vegan bolognese', 'Vegetarian bolognese'],
+    ['a typo that starts another word', 'frid egg', 'Fried egg'],
+    ['a typo in each word', 'chickn balty', 'Chicken balti'],
+    ['a typo in a prefix', 'asparig', 'Asparagus'],
+    ['sweets as a noun', 'watermelon sweets', 'Jelly sweets'],
+    ['a supplement', 'vit d', 'Vitamin D'],
+    ['a combination', 'poached egg on toast', 'Poached eggs on toast'],
+    ['a spirit with a mixer', 'vodka and diet coke', 'Vodka and diet cola'],
   ])('handles %s', (_, query, expected) => {
     expect(findFirstName(query)).toBe(expected);
   });
@@ -77,6 +98,11 @@ describe('searchCatalogue', () => {
   it.each(['cherry bonbons', 'lemon puff'])('offers no fruit for the flavour in "%s"', (query) => {
     const foods = searchCatalogue(query, { limit: 20 });
     expect(foods.filter(({ group }) => group === 'fruit')).toEqual([]);
+  });
+
+  it('offers no plain base for an unlisted meat dish', () => {
+    const foods = searchCatalogue('venison noodles', { limit: 20 });
+    expect(foods.map(({ name }) => name)).toEqual(['Venison']);
   });
 
   it('offers no other sauce for an unlisted one', () => {

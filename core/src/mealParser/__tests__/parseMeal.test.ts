@@ -42,11 +42,24 @@ describe('parseMeal', () => {
       'porridge-oats: 40 g; semi-skimmed-milk: 200 ml; banana: 1 banana',
     ],
     ['toast 200ml milk', 'white-toast: 1 slice; semi-skimmed-milk: 200 ml'],
-    ['a sandwich at half twelve', 'ham-sandwich: 1 sandwich'],
+    ['a sandwich at half twelve', 'sandwich-average-filling: 1 sandwich'],
     ['at ten past eight two eggs', 'boiled-egg: 2 eggs'],
     ['a pear at seven thirty', 'pear: 1 pear'],
     ['quarter to one a pear', 'pear: 1 pear'],
     ['at 8 40g oats', 'porridge-oats: 40 g'],
+    ['a pear around 11ish', 'pear: 1 pear'],
+    ['around 11ish coffee', 'coffee-with-milk: 1 mug'],
+    ['a pear around 11', 'pear: 1 pear'],
+    ['a latte before 9', 'latte: 1 cup'],
+    ['about 10ish almonds', 'almonds: 10 almonds'],
+    ['an after eight', 'after-eight-mint: 1 mint'],
+    ['two slices of four cheese pizza', 'four-cheese-pizza: 2 slices'],
+    ['five bean soup', 'bean-soup: 1 bowl'],
+    ['three cheese scones', 'cheese-scone: 3 scones'],
+    ['three poached eggs on toast', 'poached-egg: 3 eggs; white-toast: 2 slices'],
+    ['two slices of avocado on toast', 'avocado-on-toast: 2 slices'],
+    ['a double rum and coke', 'rum: 1 double; cola: 150 ml'],
+    ['a can of rum and coke', 'rum-and-cola: 1 can'],
     ['lasagne but I only ate half', 'lasagne: ½ portion'],
     ['half a tin of beans on toast', 'baked-beans: ½ tin; white-toast: 2 slices'],
     ['a three egg omelette', 'omelette: 3 eggs'],
@@ -102,7 +115,7 @@ describe('parseMeal', () => {
       'christmas-dinner pigs-in-blankets stuffing peas gravy',
     ],
     ['a salad with feta and then spinach', 'green-salad feta spinach'],
-    ['curry, chicken jalfrezi on the side', 'chicken-curry chicken-jalfrezi'],
+    ['curry, chicken jalfrezi on the side', 'curry-average chicken-jalfrezi'],
     ['a salad with lettuce and feta', 'lettuce feta'],
     ['a curry, chicken jalfrezi', 'chicken-jalfrezi'],
     ['a roast dinner with peas, carrots and gravy', 'roast-dinner peas carrots gravy'],
@@ -166,10 +179,12 @@ describe('parseMeal', () => {
     },
   );
 
-  it('matches every alias to its food', () => {
+  it('matches every alias to its food, or to the parts of a combination', () => {
     const mismatchedAliases = listFoods().flatMap((food) =>
       food.aliases.filter((alias) =>
-        parseMeal(alias).phrases.some(({ match }) => match?.food !== food),
+        parseMeal(alias).phrases.some(({ match }) =>
+          food.isCombination ? !match : match?.food !== food,
+        ),
       ),
     );
     expect(mismatchedAliases).toEqual([]);
