@@ -41,7 +41,7 @@ test.describe('diary', { tag: '@diary' }, () => {
       await pressButton(page, 'Log symptom');
       await expect(getSymptomChoices(page).first()).toHaveText('Burping');
       await pressButton(page, 'Save as mild');
-      await expect(page.getByText('Choose a symptom first.').first()).toBeVisible();
+      await expect(page.getByText('Choose a symptom first.')).toBeInViewport();
       await page.goto('/summary');
       await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
         '8 Mar 2027Burping (severe)',

@@ -121,3 +121,13 @@ test('editing and stopping a plan leave logged doses unchanged', async ({ page, 
     .poll(() => account.listRecords('medicationPlan'))
     .toMatchObject([{ doseMg: 7.5, active: false, endDate: '2027-03-07' }]);
 });
+
+test('a refused save scrolls to a date field that is out of view', async ({ page, openApp }) => {
+  await openApp({ records, path: '/medication/plan', profile: { textSize: 4 } });
+  for (const name of ['Ozempic', '1 mg'])
+    await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('button', { name: 'Save plan' }).click();
+  await expect(page.getByText('Choose the date that your prescriber gave you.')).toBeInViewport({
+    ratio: 1,
+  });
+});

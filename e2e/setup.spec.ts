@@ -87,8 +87,7 @@ test.describe('setup', { tag: '@weekly-review' }, () => {
     await chooseOptions(page, 'Mounjaro', '5 mg');
     await skipSetupSteps(page, 1);
     await pressButton(page, 'Complete it');
-    // Beside the field, and in a toast.
-    await expect(page.getByText('Choose the date of your dose.')).toHaveCount(2);
+    await expect(page.getByText('Choose the date of your dose.')).toBeInViewport();
     await chooseOptions(page, 'Thursday');
     await skipSetupSteps(page, 1);
     await getField(page, 'Starting weight, stones').fill('16');

@@ -27,7 +27,7 @@ export { Tag } from './components/Tag';
 export { Typography } from './components/Typography';
 export { VirtualList } from './components/VirtualList';
 export { loadFonts } from './fonts';
-export { FieldFrame, type FormFieldProps } from './forms/FieldFrame';
+export { FieldFrame, type FieldRef, type FormFieldProps } from './forms/FieldFrame';
 export { FormEntryTimeField } from './forms/FormEntryTimeField';
 export { FormOptionField } from './forms/FormOptionField';
 export { FormTextField } from './forms/FormTextField';

@@ -1,4 +1,4 @@
-import { formatCount } from './common';
+import { formatCount, preventPhraseBreaks } from './common';
 
 const MIN_WEEK_COUNT = 2;
 
@@ -15,7 +15,8 @@ export const treatmentText = {
     `${isPause ? 'Pausing' : 'Finishing'} on ${date}`,
   cancelStop: 'Keep my plan going',
   stopCancelled: 'Your plan carries on',
-  formatLastDose: (medicine: string, date: string): string => `Last dose: ${medicine}, ${date}`,
+  formatLastDose: (medicine: string, date: string): string =>
+    `Last dose: ${medicine}, ${preventPhraseBreaks(date)}`,
   stop: {
     title: 'Pause or finish',
     date: 'From',

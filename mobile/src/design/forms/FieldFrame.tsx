@@ -1,10 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  use,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type HostInstance } from 'react-native';
 import { Typography } from '../components/Typography';
 import { createThemedStyles } from '../theme';
 import { radii, spaces } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
+import { RevealFieldContext } from './FormScrollView';
 
 /** Connects a field to the form value at `name`, which must have type `Value`. */
 export interface FormFieldProps<Values extends FieldValues, Output, Value> {
@@ -12,19 +20,27 @@ export interface FormFieldProps<Values extends FieldValues, Output, Value> {
   name: FieldPathByValue<Values, Value>;
 }
 
+/** The `field.ref` of `useController`. A refused submit calls `focus` on its first invalid field. */
+export type FieldRef = Ref<{ focus(): void }>;
+
 interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;
+  /** For a field without a text input, which scrolls into view instead of taking focus. */
+  ref?: FieldRef;
   children: ReactNode;
 }
 
 /** A field's label, with its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({ label, hint, error, ref, children }: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
+  const frameRef = useRef<HostInstance>(null);
+  const revealField = use(RevealFieldContext);
+  useImperativeHandle(ref, () => ({ focus: () => revealField?.(frameRef.current) }));
   useAnnouncement(error);
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} style={styles.frame}>
       {label ? <Typography variant="label">{label}</Typography> : null}
       {children}
       {error ? (

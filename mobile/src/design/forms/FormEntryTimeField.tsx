@@ -33,12 +33,15 @@ export function FormEntryTimeField<Values extends FieldValues, Output>({
   today: LocalDate;
   isDateOnly?: boolean;
 }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const entryTime: EntryTime | null = field.value;
   const date = entryTime ? toLocalDate(entryTime.timestamp, entryTime.utcOffsetMinutes) : today;
   const time = entryTime ? toLocalTime(entryTime.timestamp, entryTime.utcOffsetMinutes) : null;
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <AdaptiveRow>
         <DatePickerField
           label={commonText.date}

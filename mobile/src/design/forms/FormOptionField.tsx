@@ -16,9 +16,12 @@ export function FormOptionField<Values extends FieldValues, Output, Value>({
   hint,
   ...groupProps
 }: FormOptionFieldProps<Values, Output, Value>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame label={groupProps.label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={groupProps.label} hint={hint} error={fieldState.error?.message}>
       <OptionGroup {...groupProps} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

@@ -7,6 +7,11 @@ const FIELD_MARGIN = 32;
 /** Holds the field that has focus inside the nearest `FormScrollView`. */
 export const FocusedFieldContext = createContext<RefObject<HostInstance | null>>({ current: null });
 
+/** Scrolls the nearest `FormScrollView` just far enough to show a field. */
+export const RevealFieldContext = createContext<((field: HostInstance | null) => void) | null>(
+  null,
+);
+
 /**
  * Keeps the focused field visible when the keyboard shortens this view, as Android does itself.
  * react-native-keyboard-controller would do this too, but its root provider evaluates Reanimated
@@ -19,14 +24,15 @@ export function FormScrollView({
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const focusedFieldRef = useRef<HostInstance>(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(Infinity);
 
-  function revealFocusedField(viewportHeight: number): void {
-    if (Platform.OS !== 'ios' || !focusedFieldRef.current) return;
+  function revealField(field: HostInstance | null): void {
     const contentView = scrollViewRef.current?.getInnerViewRef();
     if (!contentView) return;
-    focusedFieldRef.current.measureLayout(contentView, (_left, top, _width, height) => {
-      const offset = Math.min(top, top + height + FIELD_MARGIN - viewportHeight);
-      if (offset > scrollOffset.current) scrollViewRef.current?.scrollTo({ y: offset });
+    field?.measureLayout(contentView, (_left, top, _width, height) => {
+      const minOffset = top + height + FIELD_MARGIN - viewportHeight.current;
+      const offset = Math.min(top, Math.max(minOffset, scrollOffset.current));
+      if (offset !== scrollOffset.current) scrollViewRef.current?.scrollTo({ y: offset });
     });
   }
 
@@ -41,9 +47,15 @@ export function FormScrollView({
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        const isShortened = nativeEvent.layout.height < viewportHeight.current;
+        viewportHeight.current = nativeEvent.layout.height;
+        if (Platform.OS === 'ios' && isShortened) revealField(focusedFieldRef.current);
+      }}
     >
-      <FocusedFieldContext value={focusedFieldRef}>{children}</FocusedFieldContext>
+      <FocusedFieldContext value={focusedFieldRef}>
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </FocusedFieldContext>
     </ScrollView>
   );
 }

@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { commonText } from '@/i18n/common';
 import { Typography } from '../components/Typography';
 import { useAppTheme } from '../theme';
-import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { FieldFrame, useFieldStyles, type FieldRef } from './FieldFrame';
 import { PickerTarget, type PickerProps } from './PickerTarget';
 
 /** A date without a clock change, on which every time of day exists once. */
@@ -24,12 +24,14 @@ interface FieldText {
   label: string;
   hint?: string;
   error?: string;
+  ref?: FieldRef;
 }
 
 function PickerField({
   hint,
   error: fieldError,
   onChange,
+  ref,
   ...pickerProps
 }: PickerProps & FieldText): ReactElement {
   const styles = useFieldStyles();
@@ -44,7 +46,7 @@ function PickerField({
   }
 
   return (
-    <FieldFrame label={pickerProps.label} hint={hint} error={error}>
+    <FieldFrame ref={ref} label={pickerProps.label} hint={hint} error={error}>
       <PickerTarget
         {...pickerProps}
         onChange={handleChange}

@@ -49,7 +49,7 @@ export function ReportPreview({
     <SurfaceCard role="group" aria-label={reportText.preview}>
       <View style={styles.header}>
         <Typography variant="title">{title}</Typography>
-        <Typography>{subtitle}</Typography>
+        <Typography variant="captionStrong">{subtitle}</Typography>
         <Typography variant="caption">{notice}</Typography>
       </View>
       {sections.map((section) => (

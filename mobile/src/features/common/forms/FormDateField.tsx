@@ -19,7 +19,10 @@ export function FormDateField<Values extends FieldValues, Output>({
   isClearable,
   ...pickerProps
 }: FormFieldProps<Values, Output, LocalDate | null> & DateFieldOptions): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   function changeDate(date: LocalDate): void {
     field.onChange(date);
@@ -30,6 +33,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   return (
     <>
       <DatePickerField
+        ref={ref}
         {...pickerProps}
         value={field.value}
         error={fieldState.error?.message}

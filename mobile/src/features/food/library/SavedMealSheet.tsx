@@ -26,7 +26,7 @@ export function SavedMealSheet({
     defaultValues: { name, items },
   });
   const {
-    field: { value: editedItems, onChange: setEditedItems },
+    field: { ref, value: editedItems, onChange: setEditedItems },
     fieldState,
   } = useController({ control, name: 'items' });
 
@@ -55,7 +55,11 @@ export function SavedMealSheet({
         label={foodText.name}
         placeholder={foodText.library.namePlaceholder}
       />
-      <FieldFrame label={formatItemsSummary(editedItems)} error={fieldState.error?.message}>
+      <FieldFrame
+        ref={ref}
+        label={formatItemsSummary(editedItems)}
+        error={fieldState.error?.message}
+      >
         <MealItemList items={editedItems} onChange={setEditedItems} />
       </FieldFrame>
     </FormSheet>

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProfile, useRecords, useToday } from '@/data';
 import { MenuRow, RowGroup, spaces } from '@/design';
 import { appointmentText as text } from '@/i18n/appointments';
-import { joinDetails } from '@/i18n/common';
+import { joinDetails, preventPhraseBreaks } from '@/i18n/common';
 import { formatAppointmentTime } from './describeAppointment';
 
 export function ReviewRow({
@@ -37,7 +37,7 @@ export function ReviewRow({
         icon={CalendarClock}
         color="medication"
         title={appointment ? text.next : text.title}
-        subtitle={details || text.hint}
+        subtitle={preventPhraseBreaks(details) || text.hint}
         onPress={() => router.navigate('/medication/reviews')}
       />
     </RowGroup>

@@ -8,7 +8,7 @@ import { formatInterval, medicationText, medicineFormNames } from '@/i18n/medica
 import { onboardingText } from '@/i18n/onboarding';
 import { DoseDateFields } from './DoseDateFields';
 import { SetupStepLayout } from './SetupStepLayout';
-import { showDateError, useAnswersForm } from './useAnswersForm';
+import { useAnswersForm } from './useAnswersForm';
 import type { SetupFlow } from './useSetupFlow';
 
 const text = onboardingText.medication;
@@ -36,7 +36,7 @@ export function MedicationStep({ flow }: { flow: SetupFlow }): ReactElement {
       flow={flow}
       title={text.title}
       introduction={text.introduction}
-      onSubmit={form.handleSubmit(flow.openNextStep, showDateError)}
+      onSubmit={form.handleSubmit(flow.openNextStep)}
     >
       <SurfaceCard>
         <MedicineField control={control} name="drugName" onChangeText={applyMedicineDefaults} />

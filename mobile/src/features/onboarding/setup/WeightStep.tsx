@@ -7,7 +7,7 @@ import { FormDateField, FormWeightField } from '@/features/common';
 import { onboardingText } from '@/i18n/onboarding';
 import { bodyUnitOptions, profileText } from '@/i18n/profile';
 import { SetupStepLayout } from './SetupStepLayout';
-import { showDateError, useAnswersForm } from './useAnswersForm';
+import { useAnswersForm } from './useAnswersForm';
 import type { SetupFlow } from './useSetupFlow';
 
 const text = onboardingText.weight;
@@ -31,7 +31,7 @@ export function WeightStep({ flow }: { flow: SetupFlow }): ReactElement {
       flow={flow}
       title={text.title}
       introduction={text.introduction}
-      onSubmit={form.handleSubmit(flow.openNextStep, showDateError)}
+      onSubmit={form.handleSubmit(flow.openNextStep)}
     >
       <SurfaceCard>
         <OptionGroup

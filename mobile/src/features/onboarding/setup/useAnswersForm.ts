@@ -1,8 +1,7 @@
 import { createSetupStepSchema, type SetupAnswers } from '@cairnwell/core/setup';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
-import { useForm, type FieldErrors, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { showToast } from '@/design';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { SetupFlow } from './useSetupFlow';
 
 export function useValuesListener<Values extends FieldValues>(
@@ -31,14 +30,4 @@ export function useAnswersForm(
   });
   useValuesListener(form, (answers) => updateDraft({ answers }));
   return form;
-}
-
-/** A date field may have scrolled out of view, and cannot take focus as a text field does. */
-export function showDateError({
-  doseDate,
-  progressStartDate,
-  ...textErrors
-}: FieldErrors<SetupAnswers>): void {
-  const message = doseDate?.message ?? progressStartDate?.message;
-  if (message && Object.keys(textErrors).length === 0) showToast({ message });
 }

@@ -12,13 +12,16 @@ import type { ScheduleFormControl } from './useScheduleForm';
 const text = otherMedicinesText.form;
 
 export function DoseTimesField({ control }: { control: ScheduleFormControl }): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'times' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'times' });
   const times = field.value;
   const nextTime = suggestDoseTime(times);
   const replaceTime = (index: number, replacement: string[]): void =>
     field.onChange([...times.slice(0, index), ...replacement, ...times.slice(index + 1)]);
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <View style={styles.list}>
         {times.map((time, index) => (
           <View key={index} style={styles.row}>

@@ -26,9 +26,12 @@ interface FieldProps {
 }
 
 function WeekdaysField({ control }: FieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'weekdays' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'weekdays' });
   return (
-    <FieldFrame label={text.weekdays} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={text.weekdays} error={fieldState.error?.message}>
       <WrapRow role="group" aria-label={text.weekdays}>
         {ISO_WEEKDAYS.map((weekday) => (
           <Chip
@@ -47,7 +50,10 @@ function WeekdaysField({ control }: FieldProps): ReactElement {
 function IntervalFields({ control }: FieldProps): ReactElement {
   const today = useToday();
   const startDate = useWatch({ control, name: 'startDate' });
-  const { field, fieldState } = useController({ control, name: 'anchorDate' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'anchorDate' });
   return (
     <>
       <FormTextField
@@ -58,6 +64,7 @@ function IntervalFields({ control }: FieldProps): ReactElement {
         inputMode="numeric"
       />
       <DatePickerField
+        ref={ref}
         label={text.anchorDate}
         hint={text.anchorDateHint}
         error={fieldState.error?.message}

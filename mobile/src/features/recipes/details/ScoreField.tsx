@@ -26,13 +26,14 @@ export function ScoreField({ control, name }: ScoreFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
   const isStars = name === 'stars';
   const difficultyHint = value ? formatDifficulty(value) : text.difficultyHint;
   return (
     <FieldFrame
+      ref={ref}
       label={text[name]}
       hint={isStars ? undefined : difficultyHint}
       error={fieldState.error?.message}

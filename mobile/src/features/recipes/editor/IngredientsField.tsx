@@ -3,7 +3,7 @@ import type { MealItem } from '@cairnwell/core/entities';
 import { buildSuggestedItem } from '@cairnwell/core/food';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, BottomSheet, FieldFrame } from '@/design';
+import { ActionButton, BottomSheet, FieldFrame, type FieldRef } from '@/design';
 import { MealItemList, FoodSearchList } from '@/features/food';
 import { recipesText } from '@/i18n/recipes';
 
@@ -12,6 +12,7 @@ const STAPLE_FOOD_IDS = ['egg-raw', 'chicken-breast-raw', 'onion', 'tinned-tomat
 interface IngredientsFieldProps {
   items: readonly MealItem[];
   error?: string;
+  ref: FieldRef;
   onChange: (items: MealItem[]) => void;
 }
 
@@ -24,12 +25,17 @@ function listSuggestions(items: readonly MealItem[]): MealItem[] {
   ];
 }
 
-export function IngredientsField({ items, error, onChange }: IngredientsFieldProps): ReactElement {
+export function IngredientsField({
+  items,
+  error,
+  ref,
+  onChange,
+}: IngredientsFieldProps): ReactElement {
   const text = recipesText.form;
   const [isSearching, setIsSearching] = useState(false);
   const closeSheet = (): void => setIsSearching(false);
   return (
-    <FieldFrame label={recipesText.details.ingredients} error={error}>
+    <FieldFrame ref={ref} label={recipesText.details.ingredients} error={error}>
       {items.length > 0 && <MealItemList items={items} onChange={onChange} />}
       <ActionButton
         label={text.addIngredients}

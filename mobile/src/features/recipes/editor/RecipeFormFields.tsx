@@ -24,7 +24,7 @@ export function RecipeFormFields<Output>({
 }: RecipeFormFieldsProps<Output>): ReactElement {
   const text = recipesText.form;
   const {
-    field: { value: ingredients, onChange: setIngredients },
+    field: { ref, value: ingredients, onChange: setIngredients },
     fieldState,
   } = useController({ control, name: 'ingredients' });
   const [servingCount, cookedGrams] = useWatch({ control, name: ['servingCount', 'cookedGrams'] });
@@ -56,6 +56,7 @@ export function RecipeFormFields<Output>({
           </AdaptiveRow>
         </FieldFrame>
         <IngredientsField
+          ref={ref}
           items={ingredients}
           error={fieldState.error?.message}
           onChange={setIngredients}

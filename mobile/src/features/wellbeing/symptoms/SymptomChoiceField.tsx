@@ -38,7 +38,7 @@ export function SymptomChoiceField({
   storedChoice,
 }: SymptomChoiceFieldProps): ReactElement {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'choice' });
   const customSymptoms = useRecords('customSymptom').records;
@@ -47,7 +47,7 @@ export function SymptomChoiceField({
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
-      <FieldFrame label={symptomText.choice} error={error?.message}>
+      <FieldFrame ref={ref} label={symptomText.choice} error={error?.message}>
         <WrapRow role="radiogroup" aria-label={symptomText.choice}>
           {uniqBy(storedChoice ? [storedChoice, ...choices] : choices, getSymptomKey).map(
             (choice) => (

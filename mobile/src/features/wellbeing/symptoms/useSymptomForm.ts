@@ -4,7 +4,6 @@ import { createSymptomFormSchema, type SymptomFormValues } from '@cairnwell/core
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { createRecord, deleteRecord, patchRecord, useProfile, useRecords } from '@/data';
-import { showToast } from '@/design';
 import { useDiscardGuard, useEntryDay, useSaveChanges } from '@/features/common';
 import { symptomText } from '@/i18n/symptoms';
 import { formatSymptomName } from '@/i18n/wellbeing';
@@ -42,27 +41,21 @@ export function useSymptomForm(entry: SymptomEntry | undefined): SymptomFormStat
   });
   const closeForm = useDiscardGuard(formState.isDirty);
   const saveAndClose = useSaveChanges({ onSaved: closeForm });
-  const submitForm = handleSubmit(
-    (fields) =>
-      saveAndClose(
-        [
-          entry
-            ? patchRecord('symptomEntry', entry.id, fields)
-            : createRecord('symptomEntry', fields),
-        ],
-        {
-          message: symptomText.formatSaved(
-            discreetMode
-              ? symptomText.name
-              : formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
-          ),
-        },
-      ),
-    // These fields may have scrolled out of view, and cannot take focus as a text field does.
-    ({ choice, entryTime }) => {
-      const message = choice?.message ?? entryTime?.message;
-      if (message) showToast({ message });
-    },
+  const submitForm = handleSubmit((fields) =>
+    saveAndClose(
+      [
+        entry
+          ? patchRecord('symptomEntry', entry.id, fields)
+          : createRecord('symptomEntry', fields),
+      ],
+      {
+        message: symptomText.formatSaved(
+          discreetMode
+            ? symptomText.name
+            : formatSymptomName({ customSymptomId: null, ...fields }, customSymptoms),
+        ),
+      },
+    ),
   );
   return {
     control,
