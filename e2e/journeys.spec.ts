@@ -110,7 +110,7 @@ test('a daily-tablet user without the weight tracker skips a day', async ({ page
   await pressButton(page, 'Skip for now');
   await createPlan(page, 'Rybelsus', '4 mg');
   await logDose(page);
-  await expect(getNextDoseCard(page)).toContainText('next Tuesday 2 March, 09:00');
+  await expect(getNextDoseCard(page)).toContainText('next dose tomorrow, 09:00');
   await expect.poll(() => listReminders(page, 'dose')).toHaveLength(42);
 
   await resumeAt(page, '2027-03-03T08:00');
