@@ -42,6 +42,8 @@ export function openDatabase(
 ): Database {
   const pool = new Pool({
     ...buildConnectionOptions(databaseUrl, poolSize, timeouts?.statementMs),
+    // Queries that are issued together on one connection share a round trip, and run in order.
+    pipeline: true,
     // A connection pooler may refuse these as start-up parameters. The pool awaits this hook.
     onConnect:
       timeouts &&
@@ -74,5 +76,19 @@ export async function runOnConnection<Result>(
     return await task(drizzle(client, DRIZZLE_OPTIONS));
   } finally {
     client.release();
+  }
+}
+
+/** Sends the queries that `issueQueries` starts in one system call, and awaits them all. */
+export function runPipeline<Queries extends readonly unknown[] | []>(
+  client: PoolClient,
+  issueQueries: () => Queries,
+): ReturnType<typeof Promise.all<Queries>> {
+  const { stream } = client.connection;
+  stream.cork();
+  try {
+    return Promise.all(issueQueries());
+  } finally {
+    stream.uncork();
   }
 }

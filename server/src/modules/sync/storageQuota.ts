@@ -1,7 +1,6 @@
 import type { ErrorDetail } from '@cairnwell/core/api';
 import { ENTITY_NAMES } from '@cairnwell/core/entities';
 import { QUOTA_EXCEEDED_CODE, type RecordVersion, type WriteResult } from '@cairnwell/core/sync';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { getEntityTableName, listStoredFields } from './entitySql';
 import type { WriteScope } from './writeQueries';
 
@@ -27,12 +26,15 @@ interface MergedWrites {
 
 interface QuotaState {
   quotaBytes: number;
-  storedByteCount: number | null;
+  storedByteCount: number;
   storedVersions: readonly RecordVersion[];
 }
 
-/** Reads every row of the user, but no out-of-line value such as a route's points. */
-async function measureStoredBytes({ client, userId }: WriteScope): Promise<number> {
+/**
+ * Returns the first `storedByteCount` of an account that has none. It reads every row of the user,
+ * but no out-of-line value such as a route's points.
+ */
+export async function measureStoredBytes({ client, userId }: WriteScope): Promise<number> {
   const sizeQueries = ENTITY_NAMES.map((entity) => {
     const sizes = listStoredFields(entity).map(
       ({ column }) => `coalesce(pg_column_size(${column}), 0)`,
@@ -48,38 +50,32 @@ async function measureStoredBytes({ client, userId }: WriteScope): Promise<numbe
   return Number(rows[0]?.total ?? 0);
 }
 
-function estimateBytes(version: RecordVersion | undefined): number {
-  if (!version) return 0;
-  return ROW_OVERHEAD_BYTES + (version.record ? Buffer.byteLength(JSON.stringify(version)) : 0);
+/** Returns the bytes that deleting `version` frees. */
+export function countRecordBytes(version: RecordVersion): number {
+  return version.record ? Buffer.byteLength(JSON.stringify(version)) : 0;
+}
+
+function calculateGrowth(stored: RecordVersion | null, change: RecordVersion): number {
+  return countRecordBytes(change) + (stored ? -countRecordBytes(stored) : ROW_OVERHEAD_BYTES);
 }
 
 /**
- * Refuses the changes that do not fit, and returns the user's next `storedByteCount`. That count
- * only grows, and is measured again when it reaches `quotaBytes`. A deletion is never refused, but
- * a full account stores no tombstone for an id that it does not hold.
+ * Refuses the changes that do not fit, and returns the user's next `storedByteCount`. A deletion is
+ * never refused, but a full account stores no tombstone for an id that it does not hold.
  */
-export async function applyStorageQuota(
-  scope: WriteScope,
+export function applyStorageQuota(
   { results, changes }: MergedWrites,
   { quotaBytes, storedByteCount, storedVersions }: QuotaState,
-): Promise<MergedWrites & { storedByteCount: number | null }> {
+): MergedWrites & { storedByteCount: number } {
   const storedById = new Map(storedVersions.map((version) => [version.id, version]));
-  const estimateGrowth = (change: RecordVersion): number =>
-    Math.max(0, estimateBytes(change) - estimateBytes(storedById.get(change.id)));
-  const totalGrowth = sumBy(changes, estimateGrowth);
-  if (totalGrowth === 0) return { results, changes, storedByteCount };
-  let byteCount =
-    storedByteCount === null || storedByteCount + totalGrowth > quotaBytes
-      ? await measureStoredBytes(scope)
-      : storedByteCount;
-
+  let byteCount = storedByteCount;
   const acceptedChanges: RecordVersion[] = [];
   const refusalsById = new Map<string | undefined, WriteResult>();
   for (const change of changes) {
     const stored = storedById.get(change.id) ?? null;
-    const growth = estimateGrowth(change);
+    const growth = calculateGrowth(stored, change);
     const limitBytes = stored?.record ? quotaBytes * EDIT_QUOTA_FACTOR : quotaBytes;
-    if (growth === 0 || byteCount + growth <= limitBytes) {
+    if (growth <= 0 || byteCount + growth <= limitBytes) {
       acceptedChanges.push(change);
       byteCount += growth;
     } else if (change.record) {

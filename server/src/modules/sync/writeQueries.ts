@@ -76,23 +76,23 @@ export async function readWriteSnapshot(
   return rows[0].snapshot;
 }
 
-const IMPORT_TOMBSTONES_STATEMENT: Statement = {
-  name: 'list_import_tombstones',
+const IMPORTED_VERSIONS_STATEMENT: Statement = {
+  name: 'list_imported_versions',
   text: IMPORTABLE_ENTITY_NAMES.map(
     (entity) => `
-      select ${buildVersionExpression(`'${entity}'`)} as version from ${getEntityTableName(entity)}
+      select ${buildRecordVersionExpression(entity)} as version from ${getEntityTableName(entity)}
       where user_id = $1 and import_batch_id = any($2::uuid[])`,
   ).join(' union all '),
 };
 
-/** Returns the tombstones that would delete every record of `importBatchIds`. */
-export async function listImportTombstones(
+/** Returns every record of `importBatchIds`. */
+export async function listImportedVersions(
   { client, userId }: WriteScope,
   importBatchIds: readonly string[],
 ): Promise<RecordVersion[]> {
   if (importBatchIds.length === 0) return [];
   const { rows } = await client.query<{ version: RecordVersion }>({
-    ...IMPORT_TOMBSTONES_STATEMENT,
+    ...IMPORTED_VERSIONS_STATEMENT,
     values: [userId, importBatchIds],
   });
   return rows.map((row) => row.version);

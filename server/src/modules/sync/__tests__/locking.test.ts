@@ -23,3 +23,15 @@ it('keeps a tombstone that commits while the insert waits for the row lock', asy
   expect(await pendingResults).toEqual([{ stored: tombstone }]);
   expect((await user.pullChanges()).changes).toEqual([tombstone]);
 });
+
+it('acknowledges nothing when the upsert fails, and releases the row lock', async () => {
+  const user = await server.createActiveUser();
+  await server.queryRows('alter table water_entries add check (ml <> 1234)');
+  const record = createSampleRecord(entity, { ml: 1234 });
+  const path = `/water-entries/${record.id}`;
+  expect(await user.sendRequest('PUT', path, record)).toMatchObject({ status: 500 });
+  expect((await user.pullChanges()).changes).toEqual([]);
+  expect(await user.sendRequest('PUT', path, { ...record, ml: 250 })).toMatchObject({
+    status: 200,
+  });
+});

@@ -90,7 +90,7 @@ describe('last write wins', () => {
       'waterEntry',
       Array.from({ length: 500 }, () => createDrink()),
     );
-    const statements = querySpy.mock.calls.map(([{ name, text }]) => name ?? text);
+    const statements = querySpy.mock.calls.map(([query]) => query.name ?? query);
     expect(statements.slice(statements.indexOf('begin'))).toEqual([
       'begin',
       'lock_user_revision',
