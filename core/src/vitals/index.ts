@@ -8,4 +8,3 @@ export {
   type VitalEntry,
   type VitalSummary,
 } from './readings';
-export { hasSensorReadings } from './sensorReadings';

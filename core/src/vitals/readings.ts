@@ -2,6 +2,7 @@ import { max, mean, min } from 'd3-array';
 import { pick } from 'es-toolkit/object/pick';
 import type { EntityFields, VitalReading } from '../entities';
 import type { VitalValues } from './display';
+import { listAveragedReadings } from './sensorReadings';
 
 /** From glucose's molar mass, 180.156 g/mol. */
 const GLUCOSE_MG_PER_DL_PER_MMOL_PER_L = 18.0156;
@@ -42,6 +43,8 @@ export function correctVital(
 export interface VitalSummary extends Record<'lowest' | 'highest', VitalValues> {
   /** Null for HbA1c, each result of which already covers months. */
   average: VitalValues | null;
+  /** The number of readings in `average`. */
+  averagedCount: number;
   count: number;
   latest: VitalReading;
 }
@@ -50,17 +53,21 @@ export interface VitalSummary extends Record<'lowest' | 'highest', VitalValues> 
 export function summarizeVitals(readings: readonly VitalReading[]): VitalSummary | undefined {
   const latest = readings.at(-1);
   if (!latest) return undefined;
-  const values = readings.map(({ value }) => value);
-  const diastolicValues = readings.flatMap(({ diastolicMmHg }) => diastolicMmHg ?? []);
-  const aggregateValues = (reduceValues: (items: number[]) => number | undefined): VitalValues => ({
-    value: reduceValues(values) ?? latest.value,
-    diastolicMmHg: reduceValues(diastolicValues) ?? null,
+  const averagedReadings = listAveragedReadings(readings);
+  const aggregateValues = (
+    members: readonly VitalReading[],
+    reduceValues: (items: number[]) => number | undefined,
+  ): VitalValues => ({
+    value: reduceValues(members.map(({ value }) => value)) ?? latest.value,
+    diastolicMmHg:
+      reduceValues(members.flatMap(({ diastolicMmHg }) => diastolicMmHg ?? [])) ?? null,
   });
   return {
     count: readings.length,
     latest,
-    average: latest.kind === 'hba1c' ? null : aggregateValues(mean),
-    lowest: aggregateValues((items) => min(items)),
-    highest: aggregateValues((items) => max(items)),
+    average: latest.kind === 'hba1c' ? null : aggregateValues(averagedReadings, mean),
+    averagedCount: averagedReadings.length,
+    lowest: aggregateValues(readings, (items) => min(items)),
+    highest: aggregateValues(readings, (items) => max(items)),
   };
 }

@@ -24,8 +24,6 @@ export const readingsText = {
   lastReading: 'Last reading',
   noReadings: 'None yet',
   cardHint: 'Blood pressure, glucose and HbA1c, in one place.',
-  sensorNote:
-    'Frequent sensor readings are reduced to each hour’s lowest and highest, so the sensor’s own average may differ.',
   empty: {
     bloodPressure: {
       title: 'No blood pressure yet',

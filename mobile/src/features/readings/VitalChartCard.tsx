@@ -1,11 +1,6 @@
 import { getRangeStartDate, type ChartRange } from '@cairnwell/core/measurements';
 import { formatRelativeDateTime } from '@cairnwell/core/time';
-import {
-  formatVital,
-  hasSensorReadings,
-  summarizeVitals,
-  type VitalKind,
-} from '@cairnwell/core/vitals';
+import { formatVital, summarizeVitals, type VitalKind } from '@cairnwell/core/vitals';
 import type { ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import { SurfaceCard, Typography } from '@/design';
@@ -31,7 +26,7 @@ export function VitalChartCard({ kind, range }: VitalChartCardProps): ReactEleme
       </SurfaceCard>
     );
   }
-  const { latest, count, average } = summary;
+  const { latest, count, average, averagedCount } = summary;
   return (
     <SurfaceCard>
       <ChartHeadline
@@ -44,11 +39,8 @@ export function VitalChartCard({ kind, range }: VitalChartCardProps): ReactEleme
       />
       {count > 1 && average && (
         <Typography variant="caption">
-          {readingsText.formatAverage(count)}: {formatVital(kind, average)}
+          {readingsText.formatAverage(averagedCount)}: {formatVital(kind, average)}
         </Typography>
-      )}
-      {hasSensorReadings(readings) && (
-        <Typography variant="caption">{readingsText.sensorNote}</Typography>
       )}
     </SurfaceCard>
   );

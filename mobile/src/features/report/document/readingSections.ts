@@ -1,6 +1,6 @@
 import { VITAL_KINDS, type VitalReading } from '@cairnwell/core/entities';
 import { toLocalDate, toLocalTime, type LocalDate } from '@cairnwell/core/time';
-import { formatVital, hasSensorReadings, summarizeVitals } from '@cairnwell/core/vitals';
+import { formatVital, summarizeVitals } from '@cairnwell/core/vitals';
 import { createVitalChart, describeVitalContext, describeVitalRange } from '@/features/readings';
 import { readingsText, vitalNames } from '@/i18n/readings';
 import { reportSectionNames, reportText } from '@/i18n/report';
@@ -19,7 +19,7 @@ function formatTime({ measuredAt, utcOffsetMinutes }: VitalReading): string {
 function createKindSections(readings: readonly VitalReading[], today: LocalDate): SummarySection[] {
   const summary = summarizeVitals(readings);
   if (!summary) return [];
-  const { latest, count, average } = summary;
+  const { latest, count, average, averagedCount } = summary;
   const { kind } = latest;
   const title = vitalNames[kind];
   const facts = [
@@ -28,7 +28,7 @@ function createKindSections(readings: readonly VitalReading[], today: LocalDate)
   if (count === 1) return [{ title, facts }];
   if (average) {
     facts.push({
-      label: readingsText.formatAverage(count),
+      label: readingsText.formatAverage(averagedCount),
       value: formatVital(kind, average),
       detail: text.formatRange(describeVitalRange(summary)),
     });
@@ -47,8 +47,7 @@ function createKindSections(readings: readonly VitalReading[], today: LocalDate)
   };
   const chart =
     count >= MIN_CHART_READING_COUNT ? createVitalChart(readings, summary, today) : undefined;
-  const message = hasSensorReadings(readings) ? readingsText.sensorNote : undefined;
-  return [{ title, facts, message, chart, table }];
+  return [{ title, facts, chart, table }];
 }
 
 export function createReadingSections({ vitals, today }: ReportSources): SummarySection[] {
