@@ -40,7 +40,7 @@ export function listStrengthPeriods(
     return (
       dose.doseMg === nextDose.doseMg &&
       !isUnrecordedBreak(date, getDoseDate(nextDose), intervalDays) &&
-      (dose.drugName === nextDose.drugName || isSameMedicine(dose.drugName, nextDose.drugName))
+      isSameMedicine(dose.drugName, nextDose.drugName)
     );
   }
 

@@ -1,3 +1,4 @@
+import { group, range } from 'd3-array';
 import type { DoseEntry, MedicationPlan } from '../entities';
 import {
   addDays,
@@ -31,22 +32,21 @@ export function listCountedDoses(
   doses: readonly DoseEntry[],
 ): DoseEntry[] {
   const periods = listPlanPeriods(plans);
-  const entries = doses.map((dose) => ({ dose, date: getCountedDate(dose) }));
-  return entries
-    .filter(({ dose, date }, index) => {
-      if (dose.status !== 'skipped') return true;
-      const intervalDays = findPeriodOnDate(periods, date)?.plan.intervalDays;
-      const marginDayCount = getMarginDayCount(intervalDays);
-      const [startDate, endDate] = [addDays(date, -marginDayCount), addDays(date, marginDayCount)];
-      return !entries.some(
-        (other, otherIndex) =>
-          (other.dose.status === 'skipped'
-            ? other.date === date && otherIndex > index
-            : other.date >= startDate && other.date <= endDate) &&
-          isSameMedicine(other.dose.drugName, dose.drugName),
+  const dosesByDate = group(doses, getCountedDate);
+  return doses.filter((dose) => {
+    if (dose.status !== 'skipped') return true;
+    const date = getCountedDate(dose);
+    const marginDayCount = getMarginDayCount(findPeriodOnDate(periods, date)?.plan.intervalDays);
+    const listMedicineDoses = (dayOffset: number): DoseEntry[] =>
+      (dosesByDate.get(addDays(date, dayOffset)) ?? []).filter(({ drugName }) =>
+        isSameMedicine(drugName, dose.drugName),
       );
-    })
-    .map(({ dose }) => dose);
+    const nearbyDoses = range(-marginDayCount, marginDayCount + 1).flatMap(listMedicineDoses);
+    return (
+      nearbyDoses.every(({ status }) => status === 'skipped') &&
+      listMedicineDoses(0).at(-1) === dose
+    );
+  });
 }
 
 /**

@@ -92,6 +92,7 @@ function findBrandIngredient(normalizedName: string): string | undefined {
  * relation is not transitive and cannot serve as a grouping key.
  */
 export function isSameMedicine(firstDrugName: string, secondDrugName: string): boolean {
+  if (firstDrugName === secondDrugName) return true;
   const firstName = normalizeMedicineName(firstDrugName);
   const secondName = normalizeMedicineName(secondDrugName);
   return (

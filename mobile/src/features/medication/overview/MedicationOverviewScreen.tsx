@@ -6,7 +6,7 @@ import {
   listCountedDoses,
   listTreatmentBreaks,
 } from '@cairnwell/core/medication';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useRecords, useToday } from '@/data';
 import {
   ActionButton,
@@ -37,7 +37,9 @@ const text = medicationText.log;
 export function MedicationOverviewScreen(): ReactElement {
   const today = useToday();
   const plans = useRecords('medicationPlan').records;
-  const { records: doses, isLoading } = useRecords('doseEntry');
+  const { records, isLoading } = useRecords('doseEntry');
+  // The chart and the dose rows grow with history, so they render after the cards above them.
+  const doses = useDeferredValue(true, false) ? records : [];
   const plan = findCurrentPlan(plans, today);
   const lastBreak = listTreatmentBreaks(plans).at(-1);
   const hasPlan = plan !== undefined || lastBreak !== undefined;
@@ -89,7 +91,7 @@ export function MedicationOverviewScreen(): ReactElement {
         header={header}
         footer={isLoading && <LoadingIndicator />}
         emptyContent={
-          plan && !isLoading ? (
+          plan && !isLoading && records.length === 0 ? (
             <SurfaceCard>
               <StatusMessage
                 icon={medicineFormIcons[plan.form]}
