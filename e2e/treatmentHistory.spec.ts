@@ -136,6 +136,30 @@ test.describe('treatment history', { tag: '@treatment-history' }, () => {
     await expect(page.getByRole('heading', { name: 'Questions you’ve asked' })).toBeVisible();
   });
 
+  test('undoing an appointment’s removal returns its questions to it', async ({
+    page,
+    openApp,
+  }) => {
+    const id = crypto.randomUUID();
+    const account = await openApp({
+      records: {
+        appointment: [{ id, date: '2027-04-16', clinician: 'Dr Shah', createdAt: 1 }],
+        reviewQuestion: [{ text: 'Can I travel with it?', appointmentId: id, createdAt: 1 }],
+      },
+      path: '/medication/reviews',
+    });
+    await pressButton(page, /Dr Shah/);
+    await pressButton(page, 'Remove');
+    await pressButton(page, 'Undo');
+    await expect
+      .poll(() => account.listRecords('appointment'))
+      .toMatchObject([{ id: expect.not.stringContaining(id) }]);
+    const [appointment] = await account.listRecords('appointment');
+    await expect
+      .poll(() => account.listRecords('reviewQuestion'))
+      .toMatchObject([{ appointmentId: appointment?.id }]);
+  });
+
   test('the summary for a new provider fits one page after two years', async ({
     page,
     openApp,

@@ -6,7 +6,14 @@ import { MAX_NAME_LENGTH, type Appointment } from '@cairnwell/core/entities';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { createRecord, deleteRecord, patchRecord, useActiveSession, useToday } from '@/data';
+import {
+  createRecord,
+  deleteRecord,
+  patchRecord,
+  useActiveSession,
+  useRecords,
+  useToday,
+} from '@/data';
 import { FormOptionField, FormTextField, TimePickerField } from '@/design';
 import { FormDateField, FormSheet, useSaveChanges } from '@/features/common';
 import { appointmentText as text } from '@/i18n/appointments';
@@ -29,6 +36,7 @@ interface AppointmentSheetProps {
 export function AppointmentSheet({ appointment, onClose }: AppointmentSheetProps): ReactElement {
   const today = useToday();
   const { getNow } = useActiveSession().store.options;
+  const questions = useRecords('reviewQuestion').records;
   const saveChanges = useSaveChanges({ onSaved: onClose });
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createAppointmentFormSchema()),
@@ -47,16 +55,23 @@ export function AppointmentSheet({ appointment, onClose }: AppointmentSheetProps
       { message: text.saved },
     ),
   );
+
+  // Undo restores the appointment under a new id, and relinks only the records of the same commit.
+  function removeAppointment(id: string): Promise<boolean> {
+    const questionChanges = questions
+      .filter(({ appointmentId }) => appointmentId === id)
+      .map((question) => patchRecord('reviewQuestion', question.id, { appointmentId: null }));
+    return saveChanges([deleteRecord('appointment', id), ...questionChanges], {
+      message: text.removed,
+    });
+  }
+
   return (
     <FormSheet
       title={appointment ? text.edit : text.add}
       hasUnsavedInput={formState.isDirty}
       onSubmit={submitForm}
-      onRemove={
-        appointment &&
-        (() =>
-          saveChanges([deleteRecord('appointment', appointment.id)], { message: text.removed }))
-      }
+      onRemove={appointment && (() => removeAppointment(appointment.id))}
       onClose={onClose}
     >
       <FormDateField control={control} name="date" label={text.date} today={today} />
