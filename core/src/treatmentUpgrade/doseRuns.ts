@@ -1,5 +1,6 @@
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 import { median } from 'es-toolkit/math/median';
-import { INTERVAL_DAYS_RANGE, type DoseEntry } from '../entities';
+import { INTERVAL_DAYS_RANGE, type DoseEntry, type MedicationPlan } from '../entities';
 import { getCountedDate, isUnrecordedBreak } from '../medication';
 import { countDaysBetween, type LocalDate } from '../time';
 
@@ -9,7 +10,7 @@ const MIN_INTERVAL_WITH_TOLERANCE = 5;
 
 /** Consecutive doses at one strength and interval. */
 export interface DoseRun {
-  firstDoseId: string;
+  doses: [DoseEntry, ...DoseEntry[]];
   doseMg: number;
   intervalDays: number;
   firstDate: LocalDate;
@@ -41,18 +42,42 @@ function inferIntervals(dates: readonly LocalDate[], lastIntervalDays: number): 
   return intervals;
 }
 
-/** `doses` are the taken and skipped doses of one plan, oldest first. */
-export function listDoseRuns(doses: readonly DoseEntry[], lastIntervalDays: number): DoseRun[] {
-  const intervals = inferIntervals(doses.map(getCountedDate), lastIntervalDays);
+function isTaken({ status }: DoseEntry): boolean {
+  return status === 'taken';
+}
+
+/** A skip shows which plan held only if it was planned after a taken dose, and before the next. */
+function omitInconclusiveSkips(doses: readonly DoseEntry[]): DoseEntry[] {
+  return doses.filter((dose, index) => {
+    if (isTaken(dose)) return true;
+    const date = getCountedDate(dose);
+    const previousDose = doses.slice(0, index).findLast(isTaken);
+    const nextDose = doses.slice(index).find(isTaken);
+    return (
+      previousDose !== undefined &&
+      getCountedDate(previousDose) < date &&
+      (!nextDose || date < getCountedDate(nextDose))
+    );
+  });
+}
+
+/** `planDoses` are the taken and skipped doses of `plan`, oldest first. */
+export function listDoseRuns(plan: MedicationPlan, planDoses: readonly DoseEntry[]): DoseRun[] {
+  const doses = omitInconclusiveSkips(planDoses);
+  // The schedule applied `plan.intervalDays` from the last taken dose, so later skips have it too.
+  const dates = doses.slice(0, doses.findLastIndex(isTaken) + 1).map(getCountedDate);
+  const intervals = inferIntervals(dates, plan.intervalDays);
   const runs: DoseRun[] = [];
   doses.forEach((dose, index) => {
-    const { id, doseMg } = dose;
+    const { doseMg } = dose;
     const date = getCountedDate(dose);
-    const intervalDays = intervals[index] ?? lastIntervalDays;
+    const intervalDays = intervals[index] ?? plan.intervalDays;
     const run = runs.at(-1);
-    if (run?.doseMg === doseMg && run.intervalDays === intervalDays && !isBreakUntil(run, date))
+    if (run?.doseMg === doseMg && run.intervalDays === intervalDays && !isBreakUntil(run, date)) {
+      run.doses.push(dose);
       run.lastDate = date;
-    else runs.push({ firstDoseId: id, doseMg, intervalDays, firstDate: date, lastDate: date });
+    } else runs.push({ doses: [dose], doseMg, intervalDays, firstDate: date, lastDate: date });
   });
-  return runs;
+  // A strength that was replaced before any dose of it was taken is not the one in force.
+  return dropRightWhile(runs, (run) => run.doseMg !== plan.doseMg && !run.doses.some(isTaken));
 }

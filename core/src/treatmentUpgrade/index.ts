@@ -1,1 +1,2 @@
+export { listDependentVersions, listMissingPlanVersions } from './deviceCorrections';
 export { upgradeTreatmentRecords } from './upgradeRecords';

@@ -8,7 +8,7 @@ import {
 import { getDoseDate, isSameMedicine, type TreatmentRecords } from '../medication';
 import type { RecordVersion } from '../sync';
 import { addDays, countDaysBetween, type LocalDate } from '../time';
-import { upgradePlans } from './upgradePlans';
+import { isInferredPeriod, upgradePlans } from './upgradePlans';
 
 const MAX_EARLY_SKIP_DAY_COUNT = 3;
 
@@ -42,13 +42,14 @@ function assignPlannedDates(
   doses: readonly DoseEntry[],
 ): DoseEntry[] {
   let previous: { date: LocalDate; planId: string | null; skipDate?: LocalDate } | undefined;
+  let lastTaken: typeof previous;
   return doses.map((dose) => {
     const date = getDoseDate(dose);
     const plan =
       plans.find(({ id }) => id === dose.planId) ??
       plans.findLast(({ drugName }) => isSameMedicine(drugName, dose.drugName));
     if (dose.status !== 'skipped') {
-      if (plan) previous = { date, planId: dose.planId };
+      if (plan) previous = lastTaken = { date, planId: dose.planId };
       return dose;
     }
     if (!plan) return { ...dose, plannedDate: date };
@@ -56,6 +57,9 @@ function assignPlannedDates(
       return { ...dose, plannedDate: previous.date };
 
     const { intervalDays, startDate } = plan;
+    // Another plan's skip counted only from this plan's `startDate`.
+    if (previous?.planId !== plan.id && (previous?.skipDate ?? '') < startDate)
+      previous = lastTaken;
     const nextDate = previous ? addDays(previous.date, intervalDays) : startDate;
     const dueDate = previous?.planId !== plan.id && nextDate < startDate ? startDate : nextDate;
     const lateDayCount = countDaysBetween(dueDate, date);
@@ -117,15 +121,12 @@ function upgradePacks(
   });
 }
 
-/**
- * Converts one user's records from schema version 1, in which a plan was edited in place, a skip
- * named no planned dose and a dose named no pack. Returns the new and the changed records.
- *
- * Invariants: the result depends on `records` alone, so the server and a device agree. A changed
- * record keeps its `updatedAt` and a new one has 0, so any write by the user outranks it.
- */
-export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersion[] {
-  const plans = [...records.plans].sort(compareByCreation);
+/** Like `upgradeTreatmentRecords`, but also returns the unchanged records. */
+export function convertRecords(records: TreatmentRecords): RecordVersion[] {
+  // A device can have pulled the server's inferred periods before its own upgrade.
+  const plans = records.plans
+    .filter((plan) => !isInferredPeriod(plan, records))
+    .sort(compareByCreation);
   const packs = [...records.packs].sort(compareByCreation);
   const sortedDoses = [...records.doses].sort(
     (first, second) => first.takenAt - second.takenAt || compareByCreation(first, second),
@@ -135,16 +136,25 @@ export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersio
     assignPlannedDates(plans, unlinkBackdatedDoses(plans, sortedDoses)),
   );
   const results = [
-    { entity: 'medicationPlan', stored: plans, upgraded: upgradePlans(plans, doses) },
-    { entity: 'doseEntry', stored: sortedDoses, upgraded: doses },
-    { entity: 'supplyPack', stored: packs, upgraded: upgradePacks(packs, doses, plans.at(-1)) },
+    { entity: 'medicationPlan', upgraded: upgradePlans(plans, doses) },
+    { entity: 'doseEntry', upgraded: doses },
+    { entity: 'supplyPack', upgraded: upgradePacks(packs, doses, plans.at(-1)) },
   ] as const;
-  return results.flatMap(({ entity, stored, upgraded }) => {
-    const storedById = new Map(stored.map((record) => [record.id, record]));
-    return upgraded.flatMap((record) =>
-      isEqual(record, storedById.get(record.id))
-        ? []
-        : { entity, id: record.id, updatedAt: record.updatedAt, record },
-    );
-  });
+  return results.flatMap(({ entity, upgraded }) =>
+    upgraded.map((record) => ({ entity, id: record.id, updatedAt: record.updatedAt, record })),
+  );
+}
+
+/**
+ * Converts one user's records from schema version 1, in which a plan was edited in place, a skip
+ * named no planned dose and a dose named no pack. Returns the new and the changed records.
+ *
+ * Invariants: the result depends on `records` alone, so the server and a device agree. A changed
+ * record keeps its `updatedAt` and a new one has 0, so any write by the user outranks it.
+ */
+export function upgradeTreatmentRecords(records: TreatmentRecords): RecordVersion[] {
+  const storedById = new Map(
+    [...records.plans, ...records.doses, ...records.packs].map((record) => [record.id, record]),
+  );
+  return convertRecords(records).filter(({ id, record }) => !isEqual(record, storedById.get(id)));
 }

@@ -4,7 +4,6 @@ import {
   calculateSchedule,
   findCurrentPlan,
   findDoubleDoseIds,
-  listPlanPeriods,
   listTreatmentBreaks,
 } from '../../medication';
 import {
@@ -13,38 +12,7 @@ import {
   createPlan,
   createSkip,
 } from '../../medication/__tests__/fixtures';
-import { addDays, toLocalDate } from '../../time';
-
-function createDoses(firstDate, count, overrides = {}, intervalDays = 7) {
-  return Array.from({ length: count }, (_, index) =>
-    createDose(`${addDays(firstDate, intervalDays * index)}T09:0${9 - index}`, overrides),
-  );
-}
-
-function applyUpgrade(plans, doses, packs = []) {
-  const versions = upgradeTreatmentRecords({ plans, doses, packs });
-  const mergeRecords = (entity, records) => [
-    ...new Map(
-      [
-        ...records,
-        ...versions.filter((version) => version.entity === entity).map(({ record }) => record),
-      ].map((record) => [record.id, record]),
-    ).values(),
-  ];
-  return {
-    plans: mergeRecords('medicationPlan', plans),
-    doses: mergeRecords('doseEntry', doses),
-    packs: mergeRecords('supplyPack', packs),
-  };
-}
-
-const describePeriods = ({ plans }) =>
-  listPlanPeriods(plans).map(
-    ({ plan, startDate, endDate }) =>
-      `${plan.drugName} ${plan.doseMg}/${plan.intervalDays} ${startDate} ${endDate}`,
-  );
-const getDueDate = ({ plans, doses }, today) =>
-  toLocalDate(calculateSchedule(plans, doses, today).dueAt);
+import { applyUpgrade, createDoses, describePeriods, getDueDate } from './support';
 
 const titrationDoses = [
   ...createDoses('2027-03-01', 4, { doseMg: 2.5 }),

@@ -2,12 +2,17 @@ import { expect } from 'vitest';
 import { createApiClient } from '../api/apiClient';
 import { commitChanges } from '../store/commitChanges';
 import { readRecords } from '../store/queries';
+import { getOutboxKey } from '../store/storageKeys';
 import { synchronizeStore } from '../sync/synchronizeStore';
 import { createDevice, createInjectingFetch } from './support';
 
+function createNetwork(server) {
+  return { apiUrl: 'https://api.cairnwell.test', fetch: createInjectingFetch(server.app) };
+}
+
 export async function createClient(server, token: string) {
   const device = await createDevice();
-  const network = { apiUrl: 'https://api.cairnwell.test', fetch: createInjectingFetch(server.app) };
+  const network = createNetwork(server);
   const api = createApiClient({ network, token });
   const syncStore = (store = device.store) => synchronizeStore(store, api);
   await syncStore();
@@ -17,6 +22,30 @@ export async function createClient(server, token: string) {
     syncStore,
     saveChanges: (...changes) => commitChanges(device.store, changes),
   };
+}
+
+/** Opens a store of schema version 1. Each of `queuedRecords` is `[entity, record]`. */
+export async function openUpgradedClient(
+  server,
+  token: string,
+  recordsByPartition,
+  queuedRecords = [],
+) {
+  const { database, openStore } = await createDevice();
+  const documents = [
+    ['schemaVersion', [{ value: 1 }]],
+    ...Object.entries(recordsByPartition).map(([name, records]) => [`records/${name}`, records]),
+    ...queuedRecords.map(([entity, record], index) => [
+      getOutboxKey(index + 1),
+      [{ entity, id: record.id, updatedAt: record.updatedAt, record }],
+    ]),
+  ];
+  await database.setMany(
+    Object.fromEntries(documents.map(([key, items]) => [key, JSON.stringify(items)])),
+  );
+  const store = await openStore();
+  const api = createApiClient({ network: createNetwork(server), token });
+  return { store, syncStore: () => synchronizeStore(store, api) };
 }
 
 export async function createClientPair(server) {

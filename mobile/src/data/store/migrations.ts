@@ -1,14 +1,20 @@
 import { RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
 import { rewindCursor } from './cursor';
+import { stampQueuedWrites } from './stampQueuedWrites';
 import { RECORD_SCHEMA_VERSION_KEY, SCHEMA_VERSION_KEY } from './storageKeys';
 import type { Transaction } from './transaction';
 import { upgradeTreatment } from './upgradeTreatment';
+
+async function upgradeFromVersion1(transaction: Transaction): Promise<void> {
+  await stampQueuedWrites(transaction);
+  await upgradeTreatment(transaction);
+}
 
 /**
  * The entry at index `n` upgrades a database, outbox included, from version `n + 1` to `n + 2`.
  * A new entity, enum value or field with a default needs no entry.
  */
-const MIGRATIONS: readonly ((transaction: Transaction) => Promise<void>)[] = [upgradeTreatment];
+const MIGRATIONS: readonly ((transaction: Transaction) => Promise<void>)[] = [upgradeFromVersion1];
 
 const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

@@ -60,7 +60,7 @@ function buildFields(
   }
 }
 
-function getInheritedStamps(current: RecordVersion | undefined): FieldStamps {
+export function getInheritedStamps(current: RecordVersion | undefined): FieldStamps {
   if (!current) return {};
   return current.record ? getFieldStamps(current) : { deletedAt: current.updatedAt };
 }

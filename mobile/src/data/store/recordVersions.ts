@@ -101,6 +101,16 @@ export async function listVersions(
   ];
 }
 
+/** Returns every record of `entity`, as screens read it. */
+export async function listRecords<Name extends EntityName>(
+  transaction: Transaction,
+  entity: Name,
+): Promise<EntityRecord<Name>[]> {
+  const keys = transaction.listKeys(getRecordPrefix(entity));
+  await transaction.loadDocuments(keys);
+  return keys.flatMap((key) => transaction.getItems<EntityRecord<Name>>(key));
+}
+
 function sortRecords<Name extends EntityName>(entity: Name, records: EntityRecord<Name>[]): void {
   const { getTimestamp } = entityRegistry[entity];
   if (getTimestamp) records.sort((left, right) => getTimestamp(left) - getTimestamp(right));

@@ -12,6 +12,7 @@ export const SCHEMA_VERSION_KEY = 'schemaVersion';
 export const RECORD_SCHEMA_VERSION_KEY = 'recordSchemaVersion';
 export const CURSOR_KEY = 'cursor';
 export const REJECTED_WRITES_KEY = 'rejectedWrites';
+export const PROVISIONAL_PLANS_KEY = 'provisionalPlans';
 export const OUTBOX_PREFIX = 'outbox/';
 export const DEVICE_VALUE_PREFIX = 'device/';
 export const UNDONE_ROWS_PREFIX = 'undoneRows/';

@@ -1,47 +1,37 @@
-import type { EntityName, EntityRecord } from '@cairnwell/core/entities';
 import type { RecordVersion } from '@cairnwell/core/sync';
-import { upgradeTreatmentRecords } from '@cairnwell/core/treatmentUpgrade';
+import { listDependentVersions, upgradeTreatmentRecords } from '@cairnwell/core/treatmentUpgrade';
 import { group } from 'd3-array';
 import { enqueueWrites, listPendingWrites } from './outbox';
-import { writeVersions } from './recordVersions';
-import { getRecordPrefix, OUTBOX_PREFIX } from './storageKeys';
+import { listRecords, writeVersions } from './recordVersions';
+import { OUTBOX_PREFIX, PROVISIONAL_PLANS_KEY } from './storageKeys';
 import type { Transaction } from './transaction';
-
-async function listRecords<Name extends EntityName>(
-  transaction: Transaction,
-  entity: Name,
-): Promise<EntityRecord<Name>[]> {
-  const keys = transaction.listKeys(getRecordPrefix(entity));
-  await transaction.loadDocuments(keys);
-  return keys.flatMap((key) => transaction.getItems<EntityRecord<Name>>(key));
-}
-
-function getSplitFromPlanId({ record }: RecordVersion): string | null {
-  return record && 'splitFromPlanId' in record ? record.splitFromPlanId : null;
-}
 
 /**
  * Converts the treatment records and their queued writes as the server converts its own, so that
- * they work offline until the next pull brings the server's result. Past periods come from the
- * server, unless a queued edit of their plan means that it could not infer them.
+ * they work offline until the next pull brings the server's result. What the server cannot infer
+ * without the queued writes is queued after them.
  */
 export async function upgradeTreatment(transaction: Transaction): Promise<void> {
   const queuedIds = new Set(listPendingWrites(transaction).map(({ id }) => id));
-  const versions = upgradeTreatmentRecords({
+  const records = {
     plans: await listRecords(transaction, 'medicationPlan'),
     doses: await listRecords(transaction, 'doseEntry'),
     packs: await listRecords(transaction, 'supplyPack'),
-  }).filter((version) => {
-    const planId = getSplitFromPlanId(version);
-    return planId === null || queuedIds.has(planId);
-  });
+  };
+  const dependentVersions = listDependentVersions(records, queuedIds);
+  const versionsById = new Map(
+    [...upgradeTreatmentRecords(records), ...dependentVersions].map((version) => [
+      version.id,
+      version,
+    ]),
+  );
+  const versions = [...versionsById.values()];
   for (const [entity, entityVersions] of group(versions, (version) => version.entity)) {
     // No record changes its partition, so none needs to be removed from one.
     const updates = entityVersions.map((next) => ({ previous: undefined, next }));
     await writeVersions(transaction, entity, updates);
   }
 
-  const versionsById = new Map(versions.map((version) => [version.id, version]));
   for (const key of transaction.listKeys(OUTBOX_PREFIX)) {
     const writes = transaction.getItems<RecordVersion>(key).map((write) => {
       const version = versionsById.get(write.id);
@@ -49,5 +39,9 @@ export async function upgradeTreatment(transaction: Transaction): Promise<void> 
     });
     transaction.setItems(key, writes);
   }
-  enqueueWrites(transaction, versions.filter(getSplitFromPlanId));
+  enqueueWrites(transaction, dependentVersions);
+  transaction.setItems(
+    PROVISIONAL_PLANS_KEY,
+    versions.flatMap(({ entity, record }) => (entity === 'medicationPlan' && record) || []),
+  );
 }

@@ -5,6 +5,7 @@ import type { LocalStore } from '../store/localStore';
 import { adoptVersions } from './adoptVersions';
 import { SYNC_REQUEST_OPTIONS } from './requestOptions';
 import { assertServerIsCurrent } from './serverVersion';
+import { settleProvisionalPlans } from './settleProvisionalPlans';
 
 /** Reads the change feed to its end. Each page is stored atomically with its cursor. */
 export async function pullChanges(store: LocalStore, api: ApiClient): Promise<void> {
@@ -22,6 +23,7 @@ export async function pullChanges(store: LocalStore, api: ApiClient): Promise<vo
       const position = getPullPosition(transaction);
       // The cursor was rewound while this page was in flight, so the feed restarts from there.
       if (position.cursor !== cursor) return true;
+      await settleProvisionalPlans(transaction, versions, page.hasMore);
       const isLastChangedPage = !page.hasMore && page.cursor !== cursor;
       const hasCompletedPull = position.hasCompletedPull || !page.hasMore;
       const recordCount = versions.filter(({ record }) => record).length;
