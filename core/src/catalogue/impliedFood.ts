@@ -125,12 +125,13 @@ export function findImpliedFood(
     return findFoodById('diet-fizzy-drink');
   const dietTerms = terms.filter((term) => MEAT_FREE_TERMS.includes(term));
   const otherTerms = terms.filter((term) => term !== headTerm && !STOP_WORDS.has(term));
+  const variety = ![headTerm, ...otherTerms].every(isMatched) && findNamedVariety(terms, indexes);
+  if (variety) return variety;
   if (isMatched(headTerm) && (dietTerms.length > 0 ? dietTerms : otherTerms).some(isMatched))
     return undefined;
   if (dietTerms.length > 0)
     return findNearestDish([...dietTerms, ...MEAT_FREE_TERMS], headTerm, indexes);
   return (
-    findNamedVariety(terms, indexes) ??
     findNamedVariety(listContentTerms(terms), indexes) ??
     findNearestDish(mainTerms.slice(0, -1), headTerm, indexes)
   );

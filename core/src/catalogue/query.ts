@@ -31,7 +31,7 @@ const descriptorTerms = new Set(
     small medium large big mini jumbo regular extra size bitesize half quarter some few my
     one two three four five six gluten free reduced low no chewable kids childrens womens mens
     kfc nandos subway ate stick medley selection mix multipack recipe finest british pitted minted
-    au at for`),
+    au at for based made stonebaked premium luxury`),
 );
 
 /** A head noun that decides the food whatever precedes it: "summer fruits squash" is a squash. */

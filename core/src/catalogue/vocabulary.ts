@@ -41,6 +41,7 @@ export function listSpellings(word: string): string[] {
 /** Spellings, abbreviations, regional words and homophones, by the catalogue's wording. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
   ...SPELLINGS,
+  '1%': '1% fat',
   aloo: 'alo, alu',
   and: 'n',
   barm: 'barm cake',
@@ -66,6 +67,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   mince: 'mince meat, minced meat',
   mousse: 'moose',
   mussels: 'muscles',
+  oat: 'oaty',
   pear: 'pair',
   piece: 'peace',
   potato: 'spud, tattie, tater, potatoe',

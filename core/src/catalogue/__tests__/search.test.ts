@@ -49,6 +49,7 @@ describe('searchCatalogue', () => {
     ['a flavour after a drink', 'lucozade orange', 'Lucozade'],
     ['a sugar claim with a brand', 'sugar free coke', 'Diet cola'],
     ['an unlisted diet drink', 'diet lilt', 'Diet fizzy drink'],
+    ['a redundant head noun that ends another name', 'flat white coffee', 'Flat white'],
     ['a multiplier', 'plums x3', 'Plum'],
     ['a weight', '150g boiled quinoa', 'Quinoa'],
     ['an accompaniment', 'muesli with whole milk', 'Muesli'],

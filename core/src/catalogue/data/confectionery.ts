@@ -111,4 +111,5 @@ export const listConfectionery = (): FoodRow[] => [
   ['bonbons', 'Bonbons', null, [396, 0.5, 0, 85, 6], 1, ['toffee bonbons'], { sweet: 5 }, 4],
   ['chocolate-eclair-sweets', 'Chocolate eclair sweets', '17-646', [387, 2.1, 0, 62.9, 15.9], 1, ['eclair sweets'], { sweet: 8 }, 3],
   ['chocolate-nougat-bar', 'Chocolate nougat bar', '17-669', [444, 3.8, 1, 76.6, 15.7], 1, [], { bar: 22 }],
+  ['yoghurt-coated-nuts', 'Yoghurt-coated nuts', null, [553, 11, 2.5, 45, 36], 1, ['yoghurt peanuts'], { handful: 30 }],
 ];

@@ -78,4 +78,5 @@ export const listCookingIngredients = (): FoodRow[] => [
   ['garam-masala', 'Garam masala', '13-829', [379, 15.6, null, 45.2, 15.1], 1, [], { teaspoon: 2 }],
   ['ginger-paste', 'Ginger paste', null, [49, 1, 2, 8, 1], 1, ['ginger puree', 'ginger and garlic paste'], { teaspoon: 5 }],
   ['ice-cream-wafer', 'Ice cream wafer', '11-800', [368, 10.5, 3.4, 79.7, 3], 1, ['waffle cone', 'wafer cone'], { wafer: 8 }],
+  ['ground-cloves', 'Ground cloves', null, [337, 6, 34, 32, 13], 1, [], { teaspoon: 2 }],
 ];

@@ -3,8 +3,8 @@ import type { FoodRow } from '../foodRow';
 // prettier-ignore
 export const listDairy = (): FoodRow[] => [
   ['cheddar-cheese', 'Cheddar cheese', '12-346', [416, 25.4, 0, 0.1, 34.9], 5, ['cheese', 'cheddar', 'mature cheddar', 'grated cheese', 'mild cheddar', 'hard cheese', 'cathedral city cheddar'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
-  ['cheddar-reduced-fat', 'Cheddar, reduced fat', '12-548', [314, 27.9, 0, 0.8, 22.1], 3, ['light cheese', 'light cheddar cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
-  ['red-leicester', 'Red Leicester', '12-485', [403, 25, 0, 0.1, 33.6], 3, ['red leicester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['cheddar-reduced-fat', 'Cheddar, reduced fat', '12-548', [314, 27.9, 0, 0.8, 22.1], 3, ['light cheese', 'light cheddar cheese', 'light hard cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['red-leicester', 'Red Leicester', '12-485', [403, 25, 0, 0.1, 33.6], 3, ['red leicester cheese', 'leicester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['double-gloucester', 'Double Gloucester', '12-487', [413, 24.4, 0, 0.1, 35], 1, ['double gloucester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['wensleydale', 'Wensleydale', '12-489', [381, 23.7, 0, 0.1, 31.8], 2, ['wensleydale cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['cheshire-cheese', 'Cheshire cheese', '12-486', [380, 23.4, 0, 0.1, 31.8], 1, [], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
@@ -54,7 +54,7 @@ export const listDairy = (): FoodRow[] => [
   ['soya-yoghurt', 'Soya yoghurt', '12-609', [72, 3.3, 1, 11, 2], 2, ['alpro yoghurt', 'vegan yoghurt', 'dairy free yoghurt', 'fruit soya yoghurt'], { pot: 125, tablespoon: 40, bowl: 170 }],
   ['coconut-yoghurt', 'Coconut yoghurt', null, [140, 1.3, 0.5, 7, 12], 2, [], { pot: 125, tablespoon: 40, bowl: 170 }],
   ['fromage-frais', 'Fromage frais', '12-528', [49, 7.7, 0, 4.6, 0.1], 2, [], { portion: 100, tablespoon: 35, pot: 100 }],
-  ['fruit-fromage-frais', 'Fruit fromage frais', '12-534', [99, 5.8, 0.2, 13.2, 2.9], 2, ['petits filous', 'frube', 'yoghurt tube', 'yoghurt pouch'], { pot: 50 }],
+  ['fruit-fromage-frais', 'Fruit fromage frais', '12-534', [99, 5.8, 0.2, 13.2, 2.9], 2, ['petits filous', 'frube', 'yoghurt tube', 'yoghurt pouch', 'petits filous fromage frais'], { pot: 50 }],
   ['single-cream', 'Single cream', '12-332', [193, 3.3, 0, 2.2, 19.1], 3, ['cream', 'pouring cream'], { portion: 30, tablespoon: 15, splash: 20 }],
   ['double-cream', 'Double cream', '12-334', [496, 1.6, 0, 1.7, 53.7], 3, [], { portion: 30, tablespoon: 15, splash: 20 }],
   ['whipped-cream', 'Whipped cream', '12-333', [381, 2, 0, 2.7, 40.3], 2, ['whipping cream'], { portion: 30, tablespoon: 12 }],

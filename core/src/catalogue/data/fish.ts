@@ -56,7 +56,7 @@ export const listFish = (): FoodRow[] => [
   ['tempura-prawns', 'Tempura prawns', null, [245, 11, 1, 22, 12.5], 1, ['breaded prawns'], { prawn: 18 }, 5],
   ['prawn-cocktail', 'Prawn cocktail', null, [190, 8, 0.3, 4, 16], 2, [], { portion: 120 }],
   ['scampi', 'Scampi', '16-409', [232, 11.6, 1.5, 24.3, 10.5], 3, [], { portion: 140, piece: 17 }],
-  ['calamari', 'Calamari', '16-404', [288, 8.5, 1.9, 25.9, 17.5], 2, ['salt and pepper squid'], { portion: 120, ring: 15 }],
+  ['calamari', 'Calamari', '16-404', [288, 8.5, 1.9, 25.9, 17.5], 2, ['salt and pepper squid', 'squid rings', 'battered squid'], { portion: 120, ring: 15 }],
   ['crab', 'Crab', '16-441', [115, 19.7, 0, 0, 4.1], 2, ['crab meat', 'dressed crab'], { portion: 85 }],
   ['seafood-sticks', 'Seafood sticks', '16-415', [102, 7.3, 0, 14.9, 1.9], 2, ['crab sticks', 'surimi', 'fish sticks'], { stick: 16 }, 4],
   ['lobster', 'Lobster', '16-332', [103, 22.1, 0, 0, 1.6], 1, [], { portion: 125 }],

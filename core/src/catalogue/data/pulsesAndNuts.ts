@@ -40,7 +40,7 @@ export const listPulsesAndNuts = (): FoodRow[] => [
   ['vegetarian-bacon', 'Vegetarian bacon', null, [190, 20, 4, 6, 9], 1, ['vegan bacon', 'facon'], { rasher: 15 }, 3],
   ['vegetarian-meatballs', 'Vegetarian meatballs', null, [170, 15, 4.5, 7, 8], 1, ['vegan meatballs', 'quorn meatballs'], { portion: 100, meatball: 17 }],
   ['vegetarian-ham', 'Vegetarian ham', null, [120, 16, 5.5, 5, 2.5], 1, ['vegan ham', 'quorn ham'], { slice: 13 }, 2],
-  ['mung-beans', 'Mung beans', '13-664', [100, 8.6, 6.1, 15.8, 0.7], 1, [], { portion: 120, tablespoon: 30 }],
+  ['mung-beans', 'Mung beans', '13-664', [100, 8.6, 6.1, 15.8, 0.7], 1, ['green gram'], { portion: 120, tablespoon: 30 }],
   ['nut-roast', 'Nut roast', '15-643', [335, 13.2, 4, 18.8, 23.5], 2, ['nut loaf'], { slice: 130 }],
   ['almonds', 'Almonds', '14-896', [554, 21.2, 12.5, 5.3, 49.9], 5, ['almond nuts'], { handful: 28, tablespoon: 10, bag: 50, almond: 1.2 }],
   ['flaked-almonds', 'Flaked almonds', '14-870', [612, 21.1, 7.4, 6.9, 55.8], 2, ['ground almonds'], { tablespoon: 10, teaspoon: 4, handful: 20 }],

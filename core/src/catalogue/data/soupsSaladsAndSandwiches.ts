@@ -42,7 +42,7 @@ export const listSoupsSaladsAndSandwiches = (): FoodRow[] => [
   ['halloumi-salad', 'Halloumi salad', null, [125, 7.5, 1.2, 3.3, 9], 2, [], { bowl: 260 }],
   ['caprese-salad', 'Caprese salad', null, [165, 9, 0.7, 2, 13.5], 1, ['tomato and mozzarella salad', 'tricolore salad'], { portion: 180 }],
   ['bean-salad', 'Bean salad', null, [115, 5.8, 5.5, 13, 3.5], 2, ['three bean salad'], { portion: 150, tablespoon: 40, bowl: 220 }],
-  ['pasta-salad', 'Pasta salad', '15-872', [150, 3.7, 1.4, 17.5, 7.9], 3, [], { portion: 200, tablespoon: 35, pot: 280 }],
+  ['pasta-salad', 'Pasta salad', '15-872', [150, 3.7, 1.4, 17.5, 7.9], 3, ['vegetable pasta salad'], { portion: 200, tablespoon: 35, pot: 280 }],
   ['chicken-pasta-salad', 'Chicken pasta salad', null, [165, 9, 1.4, 17, 6.5], 2, [], { pot: 300 }],
   ['potato-salad', 'Potato salad', '15-654', [158, 1.5, 1.2, 12.3, 11.8], 3, [], { portion: 100, tablespoon: 45 }],
   ['rice-salad', 'Rice salad', '15-649', [168, 3.1, 0.8, 24.5, 7], 1, [], { portion: 150, tablespoon: 40, bowl: 220 }],
