@@ -115,7 +115,9 @@ test.describe('total change', { tag: '@weekly-review' }, () => {
       records: { weightReading: [createReading('2027-03-08', 80)] },
     });
     await expect(page.getByRole('group', { name: 'Weight' })).toContainText('Last loggedToday');
-    await expect(page.locator('#root')).not.toContainText(/\d (st|lb|stone)\b|· Week \d/);
+    await expect(page.locator('#root')).not.toContainText(/\d (st|lb|stone)\b|· Week \d/, {
+      useInnerText: true,
+    });
     await expect(page.getByRole('dialog')).toBeHidden();
   });
 
