@@ -121,6 +121,8 @@ test('a pack of daily tablets needs its dose count', async ({ page, openApp }) =
   await expect(page.getByRole('group', { name: 'Your pack' })).toContainText(
     'Next pack needed for 7 April',
   );
+  for (const name of ['Edit pack', 'Clear “Use by”']) await pressButton(page, name);
+  await expect(page.getByRole('button', { name: 'Use by, Choose' })).toBeVisible();
 });
 
 test('two years of history end on dose 3 of 4', async ({ page, openApp }) => {

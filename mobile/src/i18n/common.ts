@@ -17,7 +17,7 @@ export const commonText = {
   date: 'Date',
   time: 'Time',
   now: 'Now',
-  formatClearDate: (label: string): string => `Clear “${label}”`,
+  formatClearField: (label: string): string => `Clear “${label}”`,
   choose: 'Choose',
   previousDay: 'Previous day',
   nextDay: 'Next day',

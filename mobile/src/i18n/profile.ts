@@ -31,7 +31,7 @@ export const trackerDescriptions: Record<Tracker, string> = {
   weight: 'Weigh-ins and measurements',
   water: 'Drinks and a daily goal',
   food: 'Meals, calories and protein',
-  movement: 'Walks, runs and rides',
+  movement: 'Walks, workouts and steps',
   wellbeing: 'Mood, energy and symptoms',
   otherMedicines: 'A daily checklist of anything else you take',
   readings: 'Blood pressure, glucose and HbA1c',

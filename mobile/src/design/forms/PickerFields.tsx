@@ -9,9 +9,11 @@ import {
 } from '@cairnwell/core/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonText } from '@/i18n/common';
+import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
 import { useAppTheme } from '../theme';
 import { FieldFrame, useFieldStyles, type FieldRef } from './FieldFrame';
@@ -20,20 +22,23 @@ import { PickerTarget, type PickerProps } from './PickerTarget';
 /** A date without a clock change, on which every time of day exists once. */
 const TIME_PICKER_DATE = '2020-01-15';
 
-interface FieldText {
+interface FieldOptions {
   label: string;
   hint?: string;
   error?: string;
   ref?: FieldRef;
+  /** Adds a button that empties an optional value. */
+  onClear?: () => void;
 }
 
 function PickerField({
   hint,
   error: fieldError,
   onChange,
+  onClear,
   ref,
   ...pickerProps
-}: PickerProps & FieldText): ReactElement {
+}: PickerProps & FieldOptions): ReactElement {
   const styles = useFieldStyles();
   const { colors } = useAppTheme();
   const Icon = pickerProps.mode === 'date' ? Calendar : Clock;
@@ -47,22 +52,32 @@ function PickerField({
 
   return (
     <FieldFrame ref={ref} label={pickerProps.label} hint={hint} error={error}>
-      <PickerTarget
-        {...pickerProps}
-        onChange={handleChange}
-        onError={setPickerError}
-        style={[styles.box, Boolean(error) && styles.invalidBox]}
-      >
-        <View>
-          <Icon size={18} color={colors.textSecondary} />
-        </View>
-        <Typography>{pickerProps.valueText}</Typography>
-      </PickerTarget>
+      <View style={layoutStyles.row}>
+        <PickerTarget
+          {...pickerProps}
+          onChange={handleChange}
+          onError={setPickerError}
+          style={[styles.box, layoutStyles.target, Boolean(error) && styles.invalidBox]}
+        >
+          <View>
+            <Icon size={18} color={colors.textSecondary} />
+          </View>
+          <Typography>{pickerProps.valueText}</Typography>
+        </PickerTarget>
+        {onClear && (
+          <IconButton
+            label={commonText.formatClearField(pickerProps.label)}
+            icon={X}
+            color="textSecondary"
+            onPress={onClear}
+          />
+        )}
+      </View>
     </FieldFrame>
   );
 }
 
-interface DatePickerFieldProps extends FieldText {
+interface DatePickerFieldProps extends FieldOptions {
   value: LocalDate | null;
   today: LocalDate;
   maximumDate?: LocalDate;
@@ -86,7 +101,7 @@ export function DatePickerField({
   );
 }
 
-interface TimePickerFieldProps extends FieldText {
+interface TimePickerFieldProps extends FieldOptions {
   value: LocalTime | null;
   /** Shown for a null `value`. Defaults to "Now". */
   placeholder?: string;
@@ -109,3 +124,8 @@ export function TimePickerField({
     />
   );
 }
+
+const layoutStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: { flex: 1 },
+});

@@ -1,8 +1,7 @@
 import type { LocalDate } from '@cairnwell/core/time';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ActionButton, DatePickerField, type FormFieldProps } from '@/design';
-import { commonText } from '@/i18n/common';
+import { DatePickerField, type FormFieldProps } from '@/design';
 
 interface DateFieldOptions {
   label: string;
@@ -31,22 +30,13 @@ export function FormDateField<Values extends FieldValues, Output>({
   }
 
   return (
-    <>
-      <DatePickerField
-        ref={ref}
-        {...pickerProps}
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={changeDate}
-      />
-      {isClearable && field.value !== null && (
-        <ActionButton
-          label={commonText.formatClearDate(pickerProps.label)}
-          variant="plain"
-          size="compact"
-          onPress={() => field.onChange(null)}
-        />
-      )}
-    </>
+    <DatePickerField
+      ref={ref}
+      {...pickerProps}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={changeDate}
+      onClear={isClearable && field.value !== null ? () => field.onChange(null) : undefined}
+    />
   );
 }

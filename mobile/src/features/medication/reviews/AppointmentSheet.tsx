@@ -80,6 +80,7 @@ export function AppointmentSheet({ appointment, onClose }: AppointmentSheetProps
         placeholder={text.noTime}
         value={time.value}
         onChange={time.onChange}
+        onClear={time.value ? () => time.onChange(null) : undefined}
       />
       <FormTextField
         control={control}
