@@ -120,7 +120,9 @@ test('doses from two devices are both kept and flagged', async ({ page, openApp 
   await page.getByRole('heading', { name: 'Dose log' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('button', { name: 'Close to another dose' })).toHaveCount(2);
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByText('Two doses are logged close together. Check them')).toBeVisible();
+  await expect(
+    page.getByText('Your two latest doses are logged close together. Check them'),
+  ).toBeVisible();
 });
 
 test('a dose logged in London keeps its date and time in Dubai', async ({

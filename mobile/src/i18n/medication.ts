@@ -44,7 +44,7 @@ export const medicationText = {
     // The no-break spaces keep the day, month and time on one line.
     formatNext: (dateTime: string): string => `next ${dateTime.replace(/(?<=[\d,]) /g, '\u00A0')}`,
     formatNextTomorrow: (time: string): string => `next dose tomorrow,\u00A0${time}`,
-    doubleDoseNote: 'Two doses are logged close together. Check them in your dose log.',
+    doubleDoseNote: 'Your two latest doses are logged close together. Check them in your dose log.',
     due: 'due, not logged',
     overdue: 'Overdue',
     skipped: 'Dose skipped',
