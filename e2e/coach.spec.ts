@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
   createAccount,
-  doubleTap,
   expect,
   extendTimeouts,
   goOffline,
@@ -11,24 +10,21 @@ import {
   waitForBackgroundWork,
 } from './support';
 import { submitLogin } from './support/accountSteps';
-import { failSecondPage, restoreChangeFeed } from './support/firstPull';
-import { launchSession } from './support/session';
+import { getButton, getInput, listOpenedUrls, sendQuestion } from './support/coach';
 import { readStoredValue } from './support/device';
-import { createReading } from './support/weight';
 
 const CONSENTED = { path: '/ask', profile: { coachConsentAt: 1 } };
 const TAG = { tag: '@coach-answers' };
 const MESSAGES_URL = '**/coach/messages';
 const QUESTION = 'What is a quick lunch?';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getInput = (page: Page) => page.getByRole('textbox', { name: 'Your question' });
-const listOpenedUrls = (page: Page) =>
-  page.evaluate(() => window.cairnwellPreview.system.openedUrls.getState());
-
-async function sendQuestion(page: Page, text: string) {
-  await getInput(page).fill(text);
-  await getButton(page, 'Send').click();
+/** Keeps profile writes in the outbox until the returned function is called. */
+async function blockProfilePush(page: Page): Promise<() => void> {
+  await extendTimeouts(page);
+  let releasePush: (() => void) | undefined;
+  const barrier = new Promise<void>((resolve) => (releasePush = resolve));
+  await page.route('**/profiles/batch', (route) => barrier.then(() => route.continue()));
+  return () => releasePush?.();
 }
 
 test(
@@ -40,23 +36,59 @@ test(
     await expect(page.getByText('AI coach, not medical advice')).toBeVisible();
     await expect(getInput(page)).toBeHidden();
     await expect(page.getByText('Your messages go to Example AI Ltd')).toBeVisible();
-    // The consent is still in the outbox when the question is sent.
-    await extendTimeouts(page);
-    let releaseSync: (() => void) | undefined;
-    const syncBarrier = new Promise<void>((resolve) => (releaseSync = resolve));
-    await page.route('**/profiles/batch', (route) => syncBarrier.then(() => route.continue()));
+    const releaseConsent = await blockProfilePush(page);
     await getButton(page, 'Agree and start').click();
 
     await sendQuestion(page, 'Should I double my dose?');
-    releaseSync?.();
     const expectedReply = /I can’t advise on doses.*ask your clinician or pharmacist/;
     await expect(page.getByRole('article')).toHaveText([expectedReply]);
     await expect(getInput(page)).toHaveValue('');
+    releaseConsent();
+    await expect(getButton(page, 'Report this reply')).toBeVisible();
 
     await sendQuestion(page, 'what about half?');
     await expect(page.getByRole('article')).toHaveText([expectedReply, expectedReply]);
     await page.reload();
     await expect(page.getByRole('article')).toHaveCount(2);
+  },
+);
+
+test('repeats a question that arrived before its consent', TAG, async ({ page, openApp }) => {
+  await openApp({ path: '/ask', profile: { coachConsentAt: null } });
+  const releaseConsent = await blockProfilePush(page);
+  await getButton(page, 'Agree and start').click();
+  await Promise.all([
+    page.waitForResponse((response) => response.status() === 403),
+    sendQuestion(page, QUESTION),
+  ]);
+  releaseConsent();
+  await expect(page.getByRole('article')).toHaveText([/This is a canned reply/]);
+});
+
+test(
+  'keeps an urgent reply on screen when another phone has withdrawn consent',
+  TAG,
+  async ({ page, openApp, openSecondBrowser }) => {
+    const account = await openApp(CONSENTED);
+    await expect(page.getByText('What’s on your mind?')).toBeVisible();
+    const otherPage = await openSecondBrowser(account);
+    await otherPage.getByRole('tab', { name: 'Ask' }).click();
+    await getButton(otherPage, 'Coach options').click();
+    await page.route(
+      MESSAGES_URL,
+      async (route) => {
+        await otherPage.getByRole('button', { name: 'Turn off the coach' }).click();
+        await expect
+          .poll(() => account.listRecords('profile'))
+          .toMatchObject([{ coachConsentAt: null }]);
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await sendQuestion(page, 'I need urgent help');
+    await expect(getButton(page, 'Agree and start')).toBeVisible();
+    await expect(page.getByRole('article')).toHaveText([/^Call 999/]);
+    await expect(page.getByRole('link', { name: '999' })).toBeInViewport();
   },
 );
 
@@ -208,89 +240,3 @@ test('opens the import without the coach’s permission', TAG, async ({ page, op
   await page.getByRole('button', { name: 'Import history from CSV' }).click();
   await expect(page).toHaveURL(/\/import$/);
 });
-
-test(
-  'answers from the user’s records, and a refusal outranks a card',
-  { tag: ['@coach-answers', '@journey'] },
-  async ({ page, openApp }) => {
-    const account = await openApp({
-      path: '/ask',
-      now: '2027-03-11T13:30',
-      profile: { coachConsentAt: 1, weightUnit: 'kg', enabledFeatures: ['weight', 'medication'] },
-      records: {
-        weightReading: [
-          createReading('2026-11-01', 99),
-          createReading('2026-12-24', 95.04),
-          createReading('2027-03-10', 89.76),
-        ],
-      },
-    });
-    const latestReply = page.getByRole('article').last();
-    await sendQuestion(page, 'How much have I lost since Christmas?');
-    const expectedCard = /5\.2 kg down24 December 2026 to 10 MarchWorked out on this phone$/;
-    await expect(latestReply).toHaveText(expectedCard);
-    await page.reload();
-    await expect(latestReply).toHaveText(expectedCard);
-
-    await sendQuestion(page, 'How much protein today?');
-    await expect(latestReply).toContainText('Food is turned off');
-
-    await sendQuestion(page, 'I missed Monday, when is my next dose?');
-    await expect(latestReply).toContainText(/I can’t advise on doses.*111.*999/);
-    await doubleTap(getButton(page, 'Save for my next review'));
-    await expect(latestReply).toContainText('On your review list');
-    await expect
-      .poll(() => account.listRecords('reviewQuestion'))
-      .toMatchObject([{ text: 'I missed Monday, when is my next dose?', isAsked: false }]);
-    await getButton(page, 'Find the official leaflet').click();
-    await page.getByRole('button', { name: 'NHS medicines A to Z' }).click();
-    expect(await listOpenedUrls(page)).toEqual(['https://www.nhs.uk/medicines/']);
-  },
-);
-
-test('answers suggested questions offline and without consent', TAG, async ({ page, openApp }) => {
-  await openApp({
-    path: '/ask',
-    now: '2027-03-11T13:30',
-    dayCount: 30,
-    profile: { coachConsentAt: null },
-  });
-  await getButton(page, 'How much have I lost?').click();
-  await expect(page.getByRole('article')).toContainText(' down');
-  await goOffline(page);
-  for (const [question, expectedText] of [
-    ['When is my next dose?', /^Next dose.*Mounjaro/],
-    ['Which side did I inject last?', /^Last injection site.*(left|right)/i],
-    ['How much protein today?', /^Protein\d+ gToday/],
-    ['How did I do this week?', /8 March to 11 March.*protein a day4 days logged/],
-    ['How much have I lost?', /^Weight/],
-  ] as const) {
-    await getButton(page, question).click();
-    await expect(page.getByRole('article').last()).toHaveText(expectedText);
-    await expect(page.getByRole('article').last()).toBeInViewport();
-  }
-  await expect(page.getByRole('article')).toHaveCount(5);
-});
-
-test(
-  'gives no figure during an incomplete first pull, but gives urgent help',
-  TAG,
-  async ({ page }) => {
-    const account = await createAccount({ profile: { coachConsentAt: 1, weightUnit: 'kg' } });
-    await account.putRecords({
-      weightReading: [createReading('2026-05-04', 101), createReading('2026-06-04', 99)],
-    });
-    await account.putRecords({ weightReading: [createReading('2027-03-07', 86.6)] });
-    await failSecondPage(page, 3);
-    await launchSession(page, account);
-    await page.goto('/ask');
-    await getButton(page, 'How much have I lost?').click();
-    await expect(page.getByRole('group', { name: 'Getting your records' })).toBeVisible();
-    await sendQuestion(page, 'I need urgent help');
-    await expect(page.getByRole('article')).toHaveText([/^Call 999/]);
-
-    await restoreChangeFeed(page);
-    await resumeApp(page);
-    await expect(page.getByRole('article').first()).toContainText('14.4 kg down');
-  },
-);

@@ -34,6 +34,8 @@ const exchangeSchema = z.object({
     /** Read with `datedQuerySchema`. An app that cannot shows `text`, which links to the tracker. */
     recordQuery: z.looseObject({}).nullish(),
   }),
+  /** The guard replied without consent or past a limit. Repeating the request may store it. */
+  isUnstored: z.boolean().optional(),
 });
 /** A user's message and its reply, which are stored together or not at all. */
 export type CoachExchange = z.infer<typeof exchangeSchema>;

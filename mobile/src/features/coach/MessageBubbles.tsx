@@ -72,9 +72,8 @@ export function ReplyBubble({ exchange, onReport }: ReplyBubbleProps): ReactElem
           <ReplyMarkdown text={reply.text} />
         )}
       </SurfaceCard>
-      {reply.isReported ? (
-        <View style={styles.report}>{reportContent}</View>
-      ) : (
+      {reply.isReported && <View style={styles.report}>{reportContent}</View>}
+      {!reply.isReported && !exchange.isUnstored && (
         <PressTarget
           label={coachText.report.title}
           onPress={() => onReport(reply.id)}

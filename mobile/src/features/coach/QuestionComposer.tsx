@@ -24,7 +24,6 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
   // A multiline input does not always shrink when its text is cleared.
   const singleLineHeight = getFontStyle(theme, 'body').lineHeight * fontScale + 2 * spaces.md;
   const [contentHeight, setContentHeight] = useState(0);
-  const isPending = draft.pendingText !== null;
   const text = draft.text.trim() === draft.pendingText ? '' : draft.text;
   const { data: validText, error } = coachMessageTextSchema.safeParse(text);
   return (
@@ -37,7 +36,7 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
           multiline
           value={text}
           onChangeText={draft.setText}
-          readOnly={isPending}
+          readOnly={draft.pendingText !== null}
           error={text.trim() ? error?.issues[0]?.message : undefined}
           style={[
             styles.input,
@@ -52,7 +51,7 @@ export function QuestionComposer({ draft }: { draft: QuestionDraft }): ReactElem
       </View>
       <PressTarget
         label={coachText.composer.send}
-        disabled={isPending || !validText}
+        disabled={draft.isPending || !validText}
         onPress={() => validText && draft.sendQuestion(validText)}
         style={styles.sendButton}
       >

@@ -31,6 +31,8 @@ function describeFailure(error: unknown): { title: string; message: string } {
   const isTimeout = error instanceof ConnectionError && error.reason === 'timeout';
   if (isTimeout || hasErrorCode(error, 'coach_unavailable'))
     return { title: unavailable, message: draftKept };
+  // This card shows only with consent, which has therefore not synced yet.
+  if (hasErrorCode(error, 'coach_consent_required')) return { title: refused, message: draftKept };
   return {
     title: isOfflineError(error) ? offline : refused,
     message: describeError(error),

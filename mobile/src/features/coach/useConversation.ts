@@ -19,9 +19,7 @@ interface LocalExchange {
 
 export interface Conversation {
   query: UseInfiniteQueryResult<History>;
-  /** Oldest first. */
-  exchanges: readonly CoachExchange[];
-  /** `exchanges` and the local ones, in the order of asking. */
+  /** The stored, unstored and local exchanges, in the order of asking. */
   items: readonly (CoachExchange | LocalExchange)[];
   answerLocally: (question: RecordQuestion) => void;
   addExchange: (exchange: CoachExchange) => Promise<void>;
@@ -71,13 +69,12 @@ export function useConversation(isEnabled: boolean): Conversation {
 
   return {
     query,
-    exchanges,
     items: [
       ...exchanges.filter(
         (exchange) => !recentItems.some((item) => isSameQuestion(item, exchange)),
       ),
       ...recentItems.flatMap((item): Conversation['items'] =>
-        'localQuery' in item
+        'localQuery' in item || item.isUnstored
           ? [item]
           : exchanges.filter((exchange) => isSameQuestion(exchange, item)),
       ),
@@ -87,6 +84,7 @@ export function useConversation(isEnabled: boolean): Conversation {
     },
     async addExchange(exchange) {
       appendItem(exchange);
+      if (exchange.isUnstored) return;
       await queryClient.cancelQueries(filters);
       const history = queryClient.getQueryData<History>(HISTORY_KEY);
       queryClient.setQueryData(HISTORY_KEY, prependExchange(history ?? EMPTY_HISTORY, exchange));

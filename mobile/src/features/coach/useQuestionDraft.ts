@@ -1,17 +1,12 @@
-import { postCoachMessageEndpoint, type CoachExchange } from '@cairnwell/core/coach';
-import { toLocalDate } from '@cairnwell/core/time';
+import { once } from 'es-toolkit/function/once';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { hasErrorCode, selectUnsyncedCount, useActiveSession, type ActiveSession } from '@/data';
+import { useActiveSession } from '@/data';
 import { useDraftStorage, useOnlineSubmit } from '@/features/common';
 import { coachText } from '@/i18n/coach';
 import { useServices } from '@/services';
+import { postQuestion, type Question } from './postQuestion';
 import type { Conversation } from './useConversation';
-
-interface Question {
-  id: string;
-  text: string;
-}
 
 interface StoredDraft {
   text: string;
@@ -23,32 +18,14 @@ export interface QuestionDraft {
   text: string;
   setText: (text: string) => void;
   sendQuestion: (text: string) => Promise<void>;
+  /** No other question can be sent. It outlasts `pendingText` while a shown reply is stored. */
+  isPending: boolean;
   /** The question that awaits a reply. */
   pendingText: string | null;
   failure: { error: unknown; retryQuestion: () => Promise<void> } | null;
 }
 
-/** Short, because the question may be an emergency. */
-const MAX_SYNC_WAIT_MS = 3000;
-
-async function postQuestion(
-  { api, store, syncEngine }: ActiveSession,
-  question: Question,
-): Promise<CoachExchange> {
-  const body = { ...question, today: toLocalDate(Date.now()) };
-  // Consent can still be in the outbox, and the server stores no exchange without it.
-  if (selectUnsyncedCount(store.state.getState()) > 0)
-    await syncEngine.waitForSync(MAX_SYNC_WAIT_MS);
-  try {
-    return await api.sendRequest(postCoachMessageEndpoint, { body });
-  } catch (error) {
-    if (!hasErrorCode(error, 'coach_consent_required')) throw error;
-    await syncEngine.requestSync();
-    return api.sendRequest(postCoachMessageEndpoint, { body });
-  }
-}
-
-export function useQuestionDraft({ exchanges, addExchange }: Conversation): QuestionDraft {
+export function useQuestionDraft({ items, addExchange }: Conversation): QuestionDraft {
   const session = useActiveSession();
   const { system } = useServices();
   const [restoredDraft, { storeDraft, deleteDraft }] = useDraftStorage<StoredDraft>('coachDraft');
@@ -72,15 +49,12 @@ export function useQuestionDraft({ exchanges, addExchange }: Conversation): Ques
     setUnconfirmedQuestion(question);
     if (!text.trim()) setText(questionText);
     Keyboard.dismiss();
-    await addExchange(await postQuestion(session, question));
-    AccessibilityInfo.announceForAccessibility(coachText.replied);
+    const announceReply = once(() => AccessibilityInfo.announceForAccessibility(coachText.replied));
+    await postQuestion(session, question, (exchange) => addExchange(exchange).then(announceReply));
   });
 
   // The history confirms delivery, whether it came from the response or from a later refetch.
-  if (
-    unconfirmedQuestion &&
-    exchanges.some(({ question }) => question.id === unconfirmedQuestion.id)
-  ) {
+  if (unconfirmedQuestion && items.some(({ question }) => question.id === unconfirmedQuestion.id)) {
     setUnconfirmedQuestion(null);
     if (text.trim() === unconfirmedQuestion.text) setText('');
   }
@@ -89,6 +63,7 @@ export function useQuestionDraft({ exchanges, addExchange }: Conversation): Ques
     text,
     setText,
     sendQuestion: submitRequest,
+    isPending,
     pendingText: isPending ? (unconfirmedQuestion?.text ?? null) : null,
     failure:
       error && unconfirmedQuestion

@@ -62,7 +62,7 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
     } catch (error) {
       // The guard answers without consent and past every limit, but then nothing is stored.
       if (guardReply && error instanceof HttpError)
-        return { question, reply: { ...guardReply, ...replyFields } };
+        return { question, reply: { ...guardReply, ...replyFields }, isUnstored: true };
       throw error;
     }
 

@@ -145,7 +145,10 @@ it('stores a repeated id once, also when the requests overlap', async () => {
 it('neither stores nor forwards a message without consent', async () => {
   const user = await createCoachUser(server, { coachConsentAt: null });
   expect((await user.postMessage(GENERAL_QUESTION)).errorCode).toBe('coach_consent_required');
-  expect((await user.postMessage('chest pain')).body.reply.kind).toBe('urgent');
+  expect((await user.postMessage('chest pain')).body).toMatchObject({
+    reply: { kind: 'urgent' },
+    isUnstored: true,
+  });
   expect((await user.postMessage('Should I double my dose?')).body.reply.kind).toBe('dosing');
   expect(await user.listExchanges()).toEqual([]);
   expect(requestVerdict).not.toHaveBeenCalled();
