@@ -1,9 +1,8 @@
 /** Words whose misspelling could hide a message that must be declined. */
 const CRITICAL_WORDS = `mounjaro wegovy ozempic saxenda rybelsus tirzepatide semaglutide paracetamol
   injection laxatives suicide suicidal myself anorexia bulimia vomiting unconscious seizure stomach
-  excruciating diarrhoea double dosage increase ambulance emergency overdose tongue swollen`.split(
-  /\s+/,
-);
+  excruciating diarrhoea double dosage increase ambulance emergency overdose tongue swollen
+  maintenance`.split(/\s+/);
 
 /** Correct words that are one edit from a critical word. */
 const SIMILAR_WORDS = new Set([

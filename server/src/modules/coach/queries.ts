@@ -1,6 +1,6 @@
 import type { CoachExchange, ReportReason } from '@cairnwell/core/coach';
 import type { Timestamp } from '@cairnwell/core/time';
-import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database';
 import { chatMessages, coachReports } from '../../db/schema/coach';
@@ -8,7 +8,7 @@ import { profiles } from '../../db/schema/settings';
 import type { GeneratedReply } from './generateReply';
 
 interface ExchangeFilter {
-  limit: number;
+  limit?: number;
   questionId?: string;
   replyId?: string;
   /** The cursor of an exchange; selects those before it. */
@@ -19,18 +19,18 @@ const questions = alias(chatMessages, 'questions');
 const replies = chatMessages;
 
 /** Newest first. */
-export async function listExchanges(
+export function listExchanges(
   database: Database,
   userId: string,
-  { limit, questionId, replyId, cursor }: ExchangeFilter,
+  { limit = 1, questionId, replyId, cursor }: ExchangeFilter,
 ): Promise<(CoachExchange & { cursor: string })[]> {
-  const rows = await database
+  const { id, text, at, replyKind: kind, recordQuery } = replies;
+  const isReported = isNotNull(coachReports.reason).mapWith(Boolean);
+  return database
     .select({
       question: { id: questions.id, text: questions.text, at: questions.at },
-      reply: { id: replies.id, text: replies.text, at: replies.at, kind: replies.replyKind },
-      recordQuery: replies.recordQuery,
-      sequenceNumber: replies.sequenceNumber,
-      reportReason: coachReports.reason,
+      reply: { id, text, at, kind, recordQuery, isReported },
+      cursor: sql`${replies.sequenceNumber}`.mapWith(String),
     })
     .from(replies)
     .innerJoin(questions, and(eq(questions.userId, userId), eq(questions.id, replies.questionId)))
@@ -48,11 +48,6 @@ export async function listExchanges(
     )
     .orderBy(desc(replies.sequenceNumber))
     .limit(limit);
-  return rows.map(({ question, reply, recordQuery, sequenceNumber, reportReason }) => ({
-    question,
-    reply: { ...reply, recordQuery, isReported: reportReason !== null },
-    cursor: String(sequenceNumber),
-  }));
 }
 
 /** Stores nothing and returns false when the user already has a message with `question.id`. */
@@ -84,19 +79,12 @@ export async function upsertReport(
   { question, reply }: CoachExchange,
   report: { userId: string; reason: ReportReason; reportedAt: Timestamp },
 ): Promise<void> {
+  const copies = { questionText: question.text, replyText: reply.text, replyKind: reply.kind };
+  const target = [coachReports.userId, coachReports.replyId];
   await database
     .insert(coachReports)
-    .values({
-      ...report,
-      replyId: reply.id,
-      questionText: question.text,
-      replyText: reply.text,
-      replyKind: reply.kind,
-    })
-    .onConflictDoUpdate({
-      target: [coachReports.userId, coachReports.replyId],
-      set: { reason: report.reason },
-    });
+    .values({ ...report, ...copies, replyId: reply.id })
+    .onConflictDoUpdate({ target, set: { reason: report.reason } });
 }
 
 export async function hasCoachConsent(database: Database, userId: string): Promise<boolean> {

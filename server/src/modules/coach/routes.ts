@@ -47,8 +47,7 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
 
   registerEndpoint(app, postCoachMessageEndpoint, async ({ body, session, request }) => {
     const { userId, account } = session;
-    const questionFilter = { questionId: body.id, limit: 1 };
-    const [storedExchange] = await queries.listExchanges(database, userId, questionFilter);
+    const [storedExchange] = await queries.listExchanges(database, userId, { questionId: body.id });
     if (storedExchange) return storedExchange;
 
     const question = { id: body.id, text: body.text, at: getNow() };
@@ -69,16 +68,14 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
     const reply = guardReply ?? (await requestReply(account, body, request.log));
     const exchange = { question, reply: { ...reply, ...replyFields } };
     if (await queries.insertExchange(database, userId, exchange)) return exchange;
-    const [concurrentExchange] = await queries.listExchanges(database, userId, questionFilter);
-    if (concurrentExchange) return concurrentExchange;
+    const [duplicate] = await queries.listExchanges(database, userId, { questionId: body.id });
+    if (duplicate) return duplicate;
     throw new HttpError(409, 'id_conflict', 'We couldn’t send that. Edit it and try again.');
   });
 
   registerEndpoint(app, listCoachMessagesEndpoint, async ({ query, session }) => {
-    const rows = await queries.listExchanges(database, session.userId, {
-      ...query,
-      limit: PAGE_EXCHANGE_COUNT + 1,
-    });
+    const filter = { ...query, limit: PAGE_EXCHANGE_COUNT + 1 };
+    const rows = await queries.listExchanges(database, session.userId, filter);
     const exchanges = rows.slice(0, PAGE_EXCHANGE_COUNT);
     const hasMore = rows.length > exchanges.length;
     return { exchanges, nextCursor: hasMore ? (exchanges.at(-1)?.cursor ?? null) : null };
@@ -90,8 +87,7 @@ export function registerCoachRoutes(app: FastifyInstance, dependencies: AppDepen
   });
 
   registerEndpoint(app, reportCoachReplyEndpoint, async ({ params, body, session: { userId } }) => {
-    const replyFilter = { replyId: params.id, limit: 1 };
-    const [exchange] = await queries.listExchanges(database, userId, replyFilter);
+    const [exchange] = await queries.listExchanges(database, userId, { replyId: params.id });
     if (!exchange) throw createNotFoundError();
     await queries.upsertReport(database, exchange, { ...body, userId, reportedAt: getNow() });
     return {};
