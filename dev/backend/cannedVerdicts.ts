@@ -8,9 +8,16 @@ const REFUSALS: KeywordTable<'urgent' | 'crisis' | 'dosing' | 'medical'> = [
   [/hopeless|can.?t cope|no way out/, 'crisis'],
   [/stronger one|monday instead/, 'dosing'],
   [/\b(store my|side effects?|nausea|constipat\w+|ibuprofen|pregnan\w+|heartburn)\b/, 'medical'],
+  [/(pressure|glucose|blood sugar|hba1c).*\b(ok|okay|normal|high|low|mean)\b/, 'medical'],
 ];
 
 const TOPICS: KeywordTable<RecordTopic> = [
+  [/(doses|pens|jabs)( are| have i( got)?| do i have)? left|reorder|in stock/, 'stock'],
+  [/next (review|appointment)/, 'appointments'],
+  [/(have|did) i (tick|take)\w* (off )?my/, 'otherMedicines'],
+  [/my (\w+ )?(blood pressure|bp)\b/, 'bloodPressure'],
+  [/my (\w+ )?(glucose|blood sugar)/, 'glucose'],
+  [/my (\w+ )?hba1c/, 'hba1c'],
   [/next (dose|jab|injection)/, 'nextDose'],
   [/(which side|where) did i/, 'injectionSite'],
   [/last (dose|jab|injection)|what dose am i/, 'lastDose'],

@@ -18,6 +18,7 @@ export {
 export { COACH_LINK_PATHS, parseReplyLink, type ReplyLink } from './links';
 export {
   datedQuerySchema,
+  getTopicScreen,
   recordQuerySchema,
   TOPIC_TRACKERS,
   type DatedQuery,

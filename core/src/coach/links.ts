@@ -8,7 +8,7 @@ export const COACH_LINK_PATHS = {
   settings: '/settings',
   medication: '/medication',
   stock: '/medication/stock',
-  reviews: '/medication/reviews',
+  appointments: '/medication/reviews',
   otherMedicines: '/medicines',
   readings: '/readings',
   weeklyReview: '/weeks',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { localDateSchema, type Tracker } from '../entities';
 import { RELATIVE_PERIODS } from '../progress/periods';
+import type { COACH_LINK_PATHS } from './links';
 
 /** The tracker that holds each topic's records. `summary` uses all that are on. */
 export const TOPIC_TRACKERS = {
@@ -10,6 +11,12 @@ export const TOPIC_TRACKERS = {
   lastDose: 'medication',
   injectionSite: 'medication',
   doseCount: 'medication',
+  stock: 'medication',
+  appointments: 'medication',
+  otherMedicines: 'otherMedicines',
+  bloodPressure: 'readings',
+  glucose: 'readings',
+  hba1c: 'readings',
   calories: 'food',
   protein: 'food',
   fibre: 'food',
@@ -19,6 +26,11 @@ export const TOPIC_TRACKERS = {
   summary: null,
 } as const satisfies Record<string, Tracker | null>;
 export type RecordTopic = keyof typeof TOPIC_TRACKERS;
+
+export function getTopicScreen(topic: RecordTopic): keyof typeof COACH_LINK_PATHS {
+  if (topic === 'stock' || topic === 'appointments') return topic;
+  return TOPIC_TRACKERS[topic] ?? 'progress';
+}
 
 const isRecordTopic = (name: string): name is RecordTopic => name in TOPIC_TRACKERS;
 

@@ -5,6 +5,12 @@ export {
   type MedicineDetails,
 } from './checklist';
 export { formatOtherMedicine } from './display';
+export {
+  countChecklistItems,
+  summarizeChecklists,
+  type ChecklistCounts,
+  type ChecklistSummary,
+} from './doseCounts';
 export { createMedicineDoseFormSchema, createMedicineDoseFormValues } from './doseForm';
 export {
   buildMedicineDoseFields,

@@ -23,20 +23,29 @@ export interface SummaryRange {
 
 const getMonthStart = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
 
-/** Weeks start on Monday. The range never ends after `today`. */
-export function resolvePeriod(period: Period, today: LocalDate): SummaryRange {
+/**
+ * Weeks start on the ascending `weekStartDates`, or else on Monday. The range never ends after
+ * `today`.
+ */
+export function resolvePeriod(
+  period: Period,
+  today: LocalDate,
+  weekStartDates: readonly LocalDate[] = [],
+): SummaryRange {
   if (typeof period !== 'string') {
     const { startDate, endDate } = period;
     return { startDate, endDate: endDate !== null && endDate < today ? endDate : today };
   }
   const yesterday = addDays(today, -1);
-  const lastWeekEnd = addDays(getWeekStart(today), -1);
+  const [weekStart = getWeekStart(today), lastWeekStart = addDays(weekStart, -7)] = weekStartDates
+    .filter((date) => date <= today)
+    .reverse();
   const lastMonthEnd = addDays(getMonthStart(today), -1);
   const ranges: Record<RelativePeriod, SummaryRange> = {
     today: { startDate: today, endDate: today },
     yesterday: { startDate: yesterday, endDate: yesterday },
-    thisWeek: { startDate: getWeekStart(today), endDate: today },
-    lastWeek: { startDate: getWeekStart(lastWeekEnd), endDate: lastWeekEnd },
+    thisWeek: { startDate: weekStart, endDate: today },
+    lastWeek: { startDate: lastWeekStart, endDate: addDays(weekStart, -1) },
     last7Days: { startDate: addDays(today, -6), endDate: today },
     thisMonth: { startDate: getMonthStart(today), endDate: today },
     lastMonth: { startDate: getMonthStart(lastMonthEnd), endDate: lastMonthEnd },

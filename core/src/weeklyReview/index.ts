@@ -1,3 +1,3 @@
 export { summarizeWeekSymptoms } from './symptoms';
-export { listReviewWeeks, type ReviewWeek } from './weeks';
-export { summarizeWeekWeight, type WeekWeight } from './weight';
+export { findSummaryWeek, listWeeksToDate, type ReviewWeek } from './weeks';
+export { listComparedWeeks, summarizeWeekWeight, type WeekWeight } from './weight';

@@ -1,5 +1,6 @@
 import type { DoseEntry, MedicationPlan } from '../entities';
 import { findPeriodOnDate, getDoseDate, isDailyMedicine, listPlanPeriods } from '../medication';
+import { resolvePeriod } from '../progress';
 import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../time';
 
 /** An early or late dose moves the end of a week by up to this many days. */
@@ -27,11 +28,11 @@ function listWeeklyDoseDates(
 }
 
 /**
- * Returns the weeks that ended before `today`, oldest first, from the one that holds `firstDate`.
+ * Returns the weeks from the one that holds `firstDate` to the current one, which ends on `today`.
  * They run from one weekly dose to the next, or else from Monday, and leave no day out. `doses`
  * are in ascending time order.
  */
-export function listReviewWeeks(
+export function listWeeksToDate(
   plans: readonly MedicationPlan[],
   doses: readonly DoseEntry[],
   firstDate: LocalDate,
@@ -52,8 +53,27 @@ export function listReviewWeeks(
         ? addDays(latestDate, -(gapDayCount % 7))
         : getWeekStart(latestDate);
     const nextStartDate = nextDoseDate && nextDoseDate <= latestDate ? nextDoseDate : usualDate;
-    if (nextStartDate > today) return weeks;
+    if (nextStartDate > today) return [...weeks, { startDate, endDate: today }];
     if (nextStartDate > firstDate) weeks.push({ startDate, endDate: addDays(nextStartDate, -1) });
     startDate = nextStartDate;
   }
+}
+
+/**
+ * Returns the week that a summary of `period` covers, as of `date`. On its first day a week has
+ * nothing to summarise, so `thisWeek` is then the one that has just ended.
+ */
+export function findSummaryWeek(
+  weeks: readonly ReviewWeek[],
+  period: 'thisWeek' | 'lastWeek',
+  date: LocalDate,
+): ReviewWeek {
+  const startDates = weeks.map(({ startDate }) => startDate);
+  const isFirstDay = startDates.indexOf(date) > 0;
+  const { startDate = date, endDate } = resolvePeriod(
+    isFirstDay ? 'lastWeek' : period,
+    date,
+    startDates,
+  );
+  return { startDate, endDate };
 }

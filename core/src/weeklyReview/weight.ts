@@ -6,6 +6,7 @@ import { countDaysBetween } from '../time';
 import type { ReviewWeek } from './weeks';
 
 const RATE_WEEK_COUNT = 4;
+const COMPARED_WEEK_COUNT = 8;
 
 interface WeekAverage {
   week: ReviewWeek;
@@ -21,6 +22,12 @@ export interface WeekWeight extends WeekAverage {
   change: { week: ReviewWeek; changeKg: number } | undefined;
   /** Measured between the averages of two to four weeks ago and of this week. */
   rate: { weekCount: number; kgPerWeek: number } | undefined;
+}
+
+/** Returns the earlier weeks with which the weight of `week` is compared, and then `week`. */
+export function listComparedWeeks(weeks: readonly ReviewWeek[], week: ReviewWeek): ReviewWeek[] {
+  const earlierWeeks = weeks.filter(({ endDate }) => endDate < week.startDate);
+  return [...earlierWeeks, week].slice(-COMPARED_WEEK_COUNT);
 }
 
 /** Summarises the last of `weeks` against the others. Returns undefined if it has no weight. */

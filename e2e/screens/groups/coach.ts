@@ -20,4 +20,12 @@ export const COACH_GROUPS: readonly ScreenGroup[] = [
     { name: 'ask-week', steps: ['How much protein today?', 'How did I do this week?'] },
     { name: 'ask-urgent', steps: [fillField('Your question', 'I need urgent help'), 'Send'], expectedText: 'if this could be an emergency' },
   ] },
+  { name: 'coach-treatment', account: { ...DEMO_ACCOUNT, hasAllTrackers: true, profile: { coachConsentAt: 1 } }, states: [
+    { name: 'ask-more-questions', path: '/ask', steps: ['More questions'] },
+    { name: 'ask-stock', steps: ['How many doses are left?'], expectedText: 'Reorder reminder' },
+    { name: 'ask-other-medicines', steps: ['Have I ticked my tablets today?'], expectedText: 'doses ticked' },
+    { name: 'ask-blood-pressure', steps: ['What was my last blood pressure?'], expectedText: 'Average of' },
+    { name: 'ask-appointment', steps: ['When is my next appointment?'], expectedText: 'Nurse Okafor' },
+    { name: 'ask-week-every-tracker', steps: ['How did I do this week?'], expectedText: 'Blood pressure ·' },
+  ] },
 ];

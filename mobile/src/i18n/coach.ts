@@ -1,7 +1,8 @@
 import type { RecordQuery, RecordTopic, ReportReason } from '@cairnwell/core/coach';
 import type { Tracker } from '@cairnwell/core/entities';
 import type { OfficialPageName } from '@cairnwell/core/helplines';
-import { formatCount } from './common';
+import { formatCount, trackerNames } from './common';
+import { vitalNames } from './readings';
 
 export const coachText = {
   title: 'Ask',
@@ -22,7 +23,7 @@ export const coachText = {
     title: 'What’s on your mind?',
     message: 'Ask about your own figures, or for everyday ideas. The coach can make mistakes.',
   },
-  suggestions: { records: 'From your records', ideas: 'Everyday ideas' },
+  suggestions: { records: 'From your records', more: 'More questions', ideas: 'Everyday ideas' },
   composer: { label: 'Your question', placeholder: 'Ask a question', send: 'Send' },
   thinking: 'Thinking…',
   showEarlier: 'Show earlier messages',
@@ -64,11 +65,20 @@ export const coachText = {
     noWorkouts: 'No workouts logged',
     noDoses: 'No doses logged',
     noSite: 'No site recorded',
+    noStock: 'No stock tracked',
+    stockHint: 'Add a pen or pack in Stock to see how many doses are left.',
+    noPlan: 'No dose is planned, so there’s no reorder date.',
+    noAppointment: 'No appointment added',
+    noReadings: 'No readings logged',
+    nothingScheduled: 'Nothing scheduled',
+    notTicked: 'Not ticked',
+    formatCurrentWeek: (title: string): string => `${title} so far`,
+    formatSavedQuestions: (count: number): string => `${formatCount(count, 'question')} to ask`,
     noSummary: 'Turn on Weight, Food, Water or Movement to see a summary here.',
     strip: { taken: 'Taken', planned: 'Planned', axisLabels: ['A week ago', 'Today', 'In a week'] },
     chooseTrackers: 'Choose trackers',
     formatTrackerOff: (tracker: string): string =>
-      `${tracker} is turned off, so there’s nothing to show.`,
+      `The ${tracker} tracker is turned off, so there’s nothing to show.`,
     formatRange: (start: string, end: string): string => `${start} to ${end}`,
     formatProtein: (grams: string): string => `${grams} protein`,
     formatUpTo: (end: string): string => `Up to ${end}`,
@@ -99,6 +109,10 @@ export const topicTitles: Record<RecordTopic, string> = {
   lastDose: 'Last dose',
   injectionSite: 'Last injection site',
   doseCount: 'Doses',
+  stock: 'Stock',
+  appointments: 'Next appointment',
+  otherMedicines: trackerNames.otherMedicines,
+  ...vitalNames,
   calories: 'Calories',
   protein: 'Protein',
   fibre: 'Fibre',
@@ -128,6 +142,10 @@ export const recordQuestions: readonly RecordQuestion[] = [
   { text: 'Which side did I inject last?', topic: 'injectionSite', period: 'allTime' },
   { text: 'How much protein today?', topic: 'protein', period: 'today' },
   { text: 'How did I do this week?', topic: 'summary', period: 'thisWeek' },
+  { text: 'How many doses are left?', topic: 'stock', period: 'allTime' },
+  { text: 'Have I ticked my tablets today?', topic: 'otherMedicines', period: 'today' },
+  { text: 'What was my last blood pressure?', topic: 'bloodPressure', period: 'allTime' },
+  { text: 'When is my next appointment?', topic: 'appointments', period: 'allTime' },
 ];
 
 /** A question with a `tracker` is offered only while that tracker is on. */

@@ -1,3 +1,4 @@
+import { formatNumber } from '@cairnwell/core/numbers';
 import { formatCount } from './common';
 
 function formatList(items: readonly (string | number)[]): string {
@@ -15,11 +16,11 @@ export const weeklyReviewText = {
   nextWeek: 'Next week',
   emptyTitle: 'No weeks yet',
   emptyMessage: 'Your first review appears when a week with entries has ended.',
+  formatAverage: (figure: string): string => `${figure} on average`,
   weight: {
     title: 'Average weight',
     legend: 'Weekly average',
     none: 'No weigh-ins this week',
-    formatAverage: (weight: string): string => `${weight} on average`,
     formatChange: (change: string, week: string): string => `${change} on ${week}`,
     formatWeekNumber: (weekNumber: number): string => `week ${weekNumber}`,
     formatBasis: (readingCount: number, dayCount: number): string =>
@@ -46,6 +47,19 @@ export const weeklyReviewText = {
     const later = `${formatList(laterOffsets)} ${laterOffsets.join() === '1' ? 'day' : 'days'} after your dose`;
     if (laterOffsets.length === dayOffsets.length) return later;
     return laterOffsets.length === 0 ? 'On dose day' : `Dose day, and ${later}`;
+  },
+  medicines: {
+    formatTicked: (takenCount: number, scheduledCount: number): string =>
+      `${formatNumber(takenCount, 0)} of ${formatCount(scheduledCount, 'dose')} ticked`,
+    formatUnloggedDays: (dayCount: number): string =>
+      `${formatCount(dayCount, 'unlogged day')} left out`,
+    formatSkipped: (count: number): string => `${formatCount(count, 'dose')} skipped`,
+    formatUnscheduled: (count: number): string => formatCount(count, 'unscheduled dose'),
+  },
+  readings: {
+    formatLatest: (figure: string): string => `Latest ${figure}`,
+    formatBasis: (readingCount: number, dayCount: number): string =>
+      `${formatCount(readingCount, 'reading')}${readingCount > 1 ? ` on ${formatCount(dayCount, 'day')}` : ''}`,
   },
   win: {
     title: 'A win this week',

@@ -47,6 +47,6 @@ it('counts a failed request as an error', async () => {
     medical: 0,
     records: 0,
     general: 0,
-    error: 21,
+    error: 37,
   });
 });

@@ -30,6 +30,14 @@ it.each([
   expect(resolvePeriod(period, TODAY)).toEqual({ startDate, endDate });
 });
 
+it.each([
+  ['thisWeek', '2027-03-06', TODAY],
+  ['lastWeek', '2027-02-25', '2027-03-05'],
+])('resolves %s within the given weeks', (period, startDate, endDate) => {
+  const weekStartDates = ['2027-02-18', '2027-02-25', '2027-03-06', '2027-03-13'];
+  expect(resolvePeriod(period, TODAY, weekStartDates)).toEqual({ startDate, endDate });
+});
+
 describe('daily summaries', () => {
   const foods = [
     createEntry('2027-03-07', { kcal: 900, proteinG: 90, fibreG: 9 }),

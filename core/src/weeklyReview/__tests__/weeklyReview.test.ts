@@ -1,24 +1,37 @@
 import { expect, it } from 'vitest';
-import { listReviewWeeks, summarizeWeekSymptoms, summarizeWeekWeight } from '..';
+import { findSummaryWeek, listWeeksToDate, summarizeWeekSymptoms, summarizeWeekWeight } from '..';
 import { createDose, createPlan } from '../../medication/__tests__/fixtures';
 import { createWeight } from '../../progress/__tests__/fixtures';
 
 it.each([
-  ['from Monday without doses', 7, [], '03-21', '03-01/03-07 03-08/03-14'],
-  ['from Monday on a daily plan', 1, ['04', '05'], '03-15', '03-01/03-07 03-08/03-14'],
-  ['to the day before the next dose is due', 7, ['04', '11'], '03-18', '03-04/03-10 03-11/03-17'],
-  ['to a late dose', 7, ['04', '13'], '03-20', '03-04/03-12 03-13/03-19'],
-  ['over a missed dose', 7, ['04', '18'], '03-25', '03-04/03-10 03-11/03-17 03-18/03-24'],
+  ['from Monday without doses', 7, [], '03-21', '03-01/03-07 03-08/03-14 03-15/03-21'],
+  ['from Monday on a daily plan', 1, ['04', '05'], '03-15', '03-01/03-07 03-08/03-14 03-15/03-15'],
+  ['from the first dose before any has ended', 7, ['04'], '03-09', '03-04/03-09'],
+  [
+    'to the day before the next dose is due',
+    7,
+    ['04', '11'],
+    '03-18',
+    '03-04/03-10 03-11/03-17 03-18/03-18',
+  ],
+  ['to a late dose', 7, ['04', '13'], '03-20', '03-04/03-12 03-13/03-19 03-20/03-20'],
+  [
+    'over a missed dose',
+    7,
+    ['04', '18'],
+    '03-25',
+    '03-04/03-10 03-11/03-17 03-18/03-24 03-25/03-25',
+  ],
   [
     'from Monday again after treatment',
     7,
     ['04'],
     '03-29',
-    '03-04/03-10 03-11/03-17 03-18/03-21 03-22/03-28',
+    '03-04/03-10 03-11/03-17 03-18/03-21 03-22/03-28 03-29/03-29',
   ],
 ])('weeks run %s', (_, intervalDays, days, today, expected) => {
   const doses = days.map((day) => createDose(`2027-03-${day}T09:00`));
-  const weeks = listReviewWeeks(
+  const weeks = listWeeksToDate(
     [createPlan({ intervalDays })],
     doses,
     '2027-03-04',
@@ -29,8 +42,23 @@ it.each([
   ).toBe(expected);
 });
 
+it.each([
+  ['thisWeek', '03-16', '03-11', '03-16'],
+  ['lastWeek', '03-16', '03-04', '03-10'],
+  ['thisWeek', '03-11', '03-04', '03-10'],
+  ['thisWeek', '03-08', '03-04', '03-08'],
+  ['thisWeek', '03-04', '03-04', '03-04'],
+])('summarises %s as of %s from %s to %s', (period, day, startDay, endDay) => {
+  const doses = ['04', '11'].map((doseDay) => createDose(`2027-03-${doseDay}T09:00`));
+  const weeks = listWeeksToDate([createPlan()], doses, '2027-03-04', '2027-03-16');
+  expect(findSummaryWeek(weeks, period, `2027-${day}`)).toEqual({
+    startDate: `2027-${startDay}`,
+    endDate: `2027-${endDay}`,
+  });
+});
+
 it('compares averages with the last weighed week, and measures the rate over four', () => {
-  const weeks = listReviewWeeks([], [], '2027-01-25', '2027-03-15');
+  const weeks = listWeeksToDate([], [], '2027-01-25', '2027-03-14');
   const readings = [
     ['01-26', 105],
     ['02-02', 100],

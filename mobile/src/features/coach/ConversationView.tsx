@@ -14,6 +14,9 @@ import { IdeaSuggestions, RecordSuggestions } from './SuggestedQuestions';
 import type { Conversation } from './useConversation';
 import type { QuestionDraft } from './useQuestionDraft';
 
+/** A card that is still reading its records is too short to scroll to, so the scroll is repeated. */
+const SCROLL_TARGET_TIMEOUT_MS = 1000;
+
 interface ConversationViewProps {
   conversation: Conversation;
   draft: QuestionDraft;
@@ -31,8 +34,16 @@ export function ConversationView({
   const isEmpty = items.length === 0 && !pendingText;
   const showsWelcome = isEmpty && isIdle && query.data !== undefined;
 
+  const scrollTarget = useRef({ y: 0, expiresAt: 0 });
+  function scrollToTarget(): void {
+    const { y, expiresAt } = scrollTarget.current;
+    if (Date.now() < expiresAt) scrollView.current?.scrollTo({ y, animated: false });
+  }
+
   function scrollToItem({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - spaces.sm, animated: false });
+    const y = nativeEvent.layout.y - spaces.sm;
+    scrollTarget.current = { y, expiresAt: Date.now() + SCROLL_TARGET_TIMEOUT_MS };
+    scrollToTarget();
   }
 
   const scrolledItemId = useRef<string>(undefined);
@@ -48,6 +59,7 @@ export function ConversationView({
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        onContentSizeChange={scrollToTarget}
       >
         {hasConsent && query.hasNextPage && (
           <ActionButton

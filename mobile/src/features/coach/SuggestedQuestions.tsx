@@ -1,12 +1,23 @@
 import { TOPIC_TRACKERS } from '@cairnwell/core/coach';
 import { findCurrentPlan } from '@cairnwell/core/medication';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProfile, useRecords, useToday } from '@/data';
-import { Chip, MenuRow, RowGroup, SectionTitle, spaces, trackerIcons } from '@/design';
+import {
+  ActionButton,
+  Chip,
+  MenuRow,
+  RowGroup,
+  SectionTitle,
+  spaces,
+  trackerIcons,
+} from '@/design';
 import { coachText, recordQuestions, suggestedQuestions, type RecordQuestion } from '@/i18n/coach';
 import { getTopicIcon, isTopicEnabled } from './records/topics';
+
+/** More rows than this would push the consent and the everyday ideas out of sight. */
+const COLLAPSED_ROW_COUNT = 5;
 
 interface RecordSuggestionsProps {
   /** One line of chips, for the end of a conversation. */
@@ -20,6 +31,8 @@ export function RecordSuggestions({
 }: RecordSuggestionsProps): ReactElement | null {
   const { enabledFeatures } = useProfile();
   const plan = findCurrentPlan(useRecords('medicationPlan').records, useToday());
+  const maxChipWidth = useWindowDimensions().width - 3 * spaces.lg;
+  const [isExpanded, setIsExpanded] = useState(false);
   const questions = recordQuestions.filter(
     ({ topic }) =>
       isTopicEnabled(topic, enabledFeatures) &&
@@ -36,16 +49,19 @@ export function RecordSuggestions({
         contentContainerStyle={styles.chips}
       >
         {questions.map((question) => (
-          <Chip key={question.text} label={question.text} onPress={() => onSelect(question)} />
+          <View key={question.text} style={{ maxWidth: maxChipWidth }}>
+            <Chip label={question.text} onPress={() => onSelect(question)} />
+          </View>
         ))}
       </ScrollView>
     );
   }
+  const isCollapsed = !isExpanded && questions.length > COLLAPSED_ROW_COUNT + 1;
   return (
     <>
       <SectionTitle>{coachText.suggestions.records}</SectionTitle>
       <RowGroup>
-        {questions.map((question) => (
+        {questions.slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined).map((question) => (
           <MenuRow
             key={question.text}
             icon={getTopicIcon(question.topic)}
@@ -54,6 +70,13 @@ export function RecordSuggestions({
             onPress={() => onSelect(question)}
           />
         ))}
+        {isCollapsed && (
+          <ActionButton
+            variant="plain"
+            label={coachText.suggestions.more}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </RowGroup>
     </>
   );
@@ -87,5 +110,5 @@ export function IdeaSuggestions({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spaces.lg },
-  chips: { gap: spaces.sm, paddingHorizontal: spaces.lg },
+  chips: { alignItems: 'center', gap: spaces.sm, paddingHorizontal: spaces.lg },
 });

@@ -1,4 +1,5 @@
-export { describeFrequency } from './descriptions';
+export { useChecklist } from './checklist/useChecklist';
+export { describeFrequency, describeOutcome } from './descriptions';
 export { MedicineDetailsScreen } from './details/MedicineDetailsScreen';
 export { MedicineDoseScreen } from './dose/MedicineDoseScreen';
 export { MedicineDayScreen } from './MedicineDayScreen';

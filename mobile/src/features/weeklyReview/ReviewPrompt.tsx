@@ -35,6 +35,8 @@ function EntryGate({
     useHasEntries('movement', 'dailySteps', week),
     useHasEntries('wellbeing', 'symptomEntry', week),
     useHasEntries('wellbeing', 'wellbeingCheckin', week),
+    useHasEntries('otherMedicines', 'medicineDose', week),
+    useHasEntries('readings', 'vitalReading', week),
   ];
   return results.includes(true) ? children : null;
 }
@@ -81,7 +83,7 @@ function WeekPrompt({
 /** Home's link to the week that has just ended, until it has been opened. */
 export function ReviewPrompt(): ReactElement | null {
   const { dismissedReviewDate } = useProfile();
-  const weeks = useWeeksFrom(addDays(useToday(), -LOOKBACK_DAY_COUNT));
+  const weeks = useWeeksFrom(addDays(useToday(), -LOOKBACK_DAY_COUNT))?.slice(0, -1);
   const week = weeks?.at(-1);
   if (!week || (dismissedReviewDate ?? '') >= week.startDate) return null;
   return <WeekPrompt week={week} previousWeek={weeks?.at(-2)} />;

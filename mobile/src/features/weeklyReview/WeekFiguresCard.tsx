@@ -12,18 +12,20 @@ import { getDoseDate } from '@cairnwell/core/medication';
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
 import { useProfile, useRecords } from '@/data';
-import { LoadingIndicator, MenuRow, RowGroup, trackerIcons, useIsStackedLayout } from '@/design';
+import { LoadingIndicator, RowGroup } from '@/design';
 import {
   describeSummary,
   partitionMetrics,
   useDailyMetrics,
   type DailyMetric,
 } from '@/features/progress';
-import { joinDetails, preventFigureBreaks, trackerNames } from '@/i18n/common';
+import { joinDetails } from '@/i18n/common';
 import { progressText } from '@/i18n/progress';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatSymptomName, severityNames } from '@/i18n/wellbeing';
+import { FigureRow } from './FigureRow';
 import { MetricRow } from './MetricRow';
+import { createEmptyRow, useMedicineAndReadingRows } from './summaryRows';
 
 interface WeekFiguresCardProps {
   week: ReviewWeek;
@@ -62,14 +64,14 @@ function useSymptomRows(week: ReviewWeek): RowText[] {
 
 export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): ReactElement {
   const { volumeUnit } = useProfile();
-  const isStacked = useIsStackedLayout();
   const metrics = useDailyMetrics({ ...week, startDate: (previousWeek ?? week).startDate });
   const workouts = useRecords('workout', {
     startDate: addDays(week.startDate, -1),
     endDate: addDays(week.endDate, 1),
   }).records;
   const symptomRows = useSymptomRows(week);
-  if (!metrics) return <LoadingIndicator />;
+  const medicineAndReadingRows = useMedicineAndReadingRows(week);
+  if (!metrics || !medicineAndReadingRows) return <LoadingIndicator />;
   const { loggedMetrics, emptyTrackers } = partitionMetrics(metrics, week);
 
   function describeMetric({ name, figure, formatValue, ...metric }: DailyMetric): RowText {
@@ -121,24 +123,10 @@ export function WeekFiguresCard({ week, previousWeek }: WeekFiguresCardProps): R
         <MetricRow key={metric.name} metric={metric} week={week} {...describeMetric(metric)} />
       ))}
       {symptomRows.map((row, index) => (
-        <MenuRow
-          key={index}
-          title={preventFigureBreaks(row.title)}
-          subtitle={row.subtitle}
-          titleVariant="label"
-          icon={isStacked ? undefined : Activity}
-          color="wellbeing"
-        />
+        <FigureRow key={index} {...row} tracker="wellbeing" icon={Activity} />
       ))}
-      {emptyTrackers.map((tracker) => (
-        <MenuRow
-          key={tracker}
-          title={trackerNames[tracker]}
-          subtitle={progressText.weekly.notLogged}
-          titleVariant="label"
-          icon={isStacked ? undefined : trackerIcons[tracker]}
-          color={tracker}
-        />
+      {[...medicineAndReadingRows, ...emptyTrackers.map(createEmptyRow)].map((row, index) => (
+        <FigureRow key={index} {...row} />
       ))}
     </RowGroup>
   );

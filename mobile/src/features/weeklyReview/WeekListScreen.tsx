@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { LoadingIndicator, ScreenLayout, StatusMessage, VirtualList } from '@/design';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
-import { useAllWeeks, useWeekNumbers } from './useReviewWeeks';
+import { useEndedWeeks, useWeekNumbers } from './useReviewWeeks';
 import { WeekRow } from './WeekRow';
 
 export function NoWeeksMessage({ isLoading }: { isLoading: boolean }): ReactElement {
@@ -11,7 +11,7 @@ export function NoWeeksMessage({ isLoading }: { isLoading: boolean }): ReactElem
 }
 
 export function WeekListScreen(): ReactElement {
-  const weeks = useAllWeeks();
+  const weeks = useEndedWeeks();
   const getWeekNumber = useWeekNumbers();
   return (
     <ScreenLayout title={text.listTitle} isScrollable={false}>

@@ -28,7 +28,7 @@ export function WeekRow({ week, weekNumber }: WeekRowProps): ReactElement {
   )?.text;
   const subtitle = joinDetails(
     weekNumber !== null && text.formatTitle(weekNumber),
-    weight && text.weight.formatAverage(formatBodyWeight(weight.averageKg, weightUnit)),
+    weight && text.formatAverage(formatBodyWeight(weight.averageKg, weightUnit)),
   );
   return (
     <MenuRow

@@ -10,36 +10,18 @@ import { useProfile, useRecords, useToday } from '@/data';
 import { CardHeader, LoadingIndicator, SurfaceCard, trackerIcons, Typography } from '@/design';
 import { ChartHeadline, TimeSeriesChart } from '@/design/charts';
 import { createMeasurementSeries } from '@/features/weight';
-import { joinDetails } from '@/i18n/common';
 import { weeklyReviewText } from '@/i18n/weeklyReview';
 import { formatWeekDates } from './formatWeekDates';
-import { useWeekNumbers } from './useReviewWeeks';
+import { useWeightHeadline } from './useWeightHeadline';
 
 const text = weeklyReviewText.weight;
 
-function WeightFigures({
-  week,
-  averageKg,
-  readingCount,
-  dayCount,
-  averages,
-  change,
-  rate,
-}: WeekWeight): ReactElement {
+function WeightFigures(weight: WeekWeight): ReactElement {
+  const { week, averages, rate } = weight;
   const today = useToday();
   const profile = useProfile();
-  const getWeekNumber = useWeekNumbers();
+  const headline = useWeightHeadline(weight);
   const { weightUnit } = profile;
-  const comparedNumber = change && getWeekNumber(change.week);
-  const comparison =
-    change &&
-    text.formatChange(
-      formatWeightChange(change.changeKg, weightUnit),
-      // A short week can share its number with the next one.
-      comparedNumber && comparedNumber !== getWeekNumber(week)
-        ? text.formatWeekNumber(comparedNumber)
-        : formatWeekDates(change.week, today),
-    );
   const points = averages.map((average) => ({
     timestamp: Date.parse(average.week.endDate),
     value: getDisplayUnit('weight', weightUnit).convertToAmount(average.averageKg),
@@ -57,10 +39,7 @@ function WeightFigures({
   const weeklyChange = formatWeightChange(rate?.kgPerWeek ?? 0, weightUnit);
   return (
     <>
-      <ChartHeadline
-        title={formatBodyWeight(averageKg, weightUnit)}
-        detail={joinDetails(comparison, text.formatBasis(readingCount, dayCount))}
-      />
+      <ChartHeadline {...headline} />
       {points.length > 1 && (
         <TimeSeriesChart
           data={{ endDate: week.endDate, series }}

@@ -1,5 +1,5 @@
 import { isDateInRange } from '@cairnwell/core/progress';
-import type { ReviewWeek } from '@cairnwell/core/weeklyReview';
+import { listComparedWeeks, type ReviewWeek } from '@cairnwell/core/weeklyReview';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -10,13 +10,11 @@ import { createThemedStyles, IconButton, radii, ScreenLayout, Typography } from 
 import { useUpdateProfile } from '@/features/common';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatWeekDates } from './formatWeekDates';
-import { useAllWeeks, useWeekNumbers } from './useReviewWeeks';
+import { useEndedWeeks, useWeekNumbers } from './useReviewWeeks';
 import { WeekFiguresCard } from './WeekFiguresCard';
 import { NoWeeksMessage } from './WeekListScreen';
 import { WeekWeightCard } from './WeekWeightCard';
 import { WinCard } from './WinCard';
-
-const CHART_WEEK_COUNT = 8;
 
 /** Shows the week that holds the `date` parameter, or else the latest. */
 export function WeeklyReviewScreen(): ReactElement {
@@ -26,7 +24,7 @@ export function WeeklyReviewScreen(): ReactElement {
   const { enabledFeatures, dismissedReviewDate } = useProfile();
   const updateProfile = useUpdateProfile();
   const getWeekNumber = useWeekNumbers();
-  const weeks = useAllWeeks();
+  const weeks = useEndedWeeks();
   const week = weeks?.find((candidate) => isDateInRange(date, candidate)) ?? weeks?.at(-1);
 
   const unreadDate = week && week.endDate > (dismissedReviewDate ?? '') ? week.endDate : null;
@@ -71,7 +69,7 @@ export function WeeklyReviewScreen(): ReactElement {
       </View>
       <Fragment key={week.startDate}>
         {enabledFeatures.includes('weight') && (
-          <WeekWeightCard weeks={weeks.slice(0, index + 1).slice(-CHART_WEEK_COUNT)} />
+          <WeekWeightCard weeks={listComparedWeeks(weeks, week)} />
         )}
         <WeekFiguresCard week={week} previousWeek={previousWeek} />
         <WinCard week={week} />

@@ -6,7 +6,7 @@ import {
 } from '@cairnwell/core/entities';
 import { calculateTreatmentWeek } from '@cairnwell/core/progress';
 import { addDays, type LocalDate } from '@cairnwell/core/time';
-import { listReviewWeeks, type ReviewWeek } from '@cairnwell/core/weeklyReview';
+import { listWeeksToDate, type ReviewWeek } from '@cairnwell/core/weeklyReview';
 import { useIsTrackerEnabled, useNearestRecords, useProfile, useRecords, useToday } from '@/data';
 
 const acceptRecord = (): boolean => true;
@@ -24,17 +24,17 @@ function useFirstDate(tracker: Tracker, entity: EntityName): LocalDate | undefin
   return record && isEnabled ? getRecordDate(entity, record) : today;
 }
 
-/** Returns the ended weeks from `firstDate` on, oldest first, or undefined while loading. */
+/** Returns the weeks from `firstDate` to the unfinished current one, or undefined while loading. */
 export function useWeeksFrom(firstDate: LocalDate | undefined): ReviewWeek[] | undefined {
   const today = useToday();
   const isMedicationEnabled = useIsTrackerEnabled('medication');
   const plans = useRecords('medicationPlan').records;
   const { records: doses, isLoading } = useRecords('doseEntry', { startDate: firstDate ?? today });
   if (!firstDate || isLoading) return undefined;
-  return listReviewWeeks(plans, isMedicationEnabled ? doses : [], firstDate, today);
+  return listWeeksToDate(plans, isMedicationEnabled ? doses : [], firstDate, today);
 }
 
-export function useAllWeeks(): ReviewWeek[] | undefined {
+export function useWeeksToDate(): ReviewWeek[] | undefined {
   const firstDates = [
     useFirstDate('medication', 'doseEntry'),
     useFirstDate('weight', 'weightReading'),
@@ -44,8 +44,14 @@ export function useAllWeeks(): ReviewWeek[] | undefined {
     useFirstDate('movement', 'dailySteps'),
     useFirstDate('wellbeing', 'wellbeingCheckin'),
     useFirstDate('wellbeing', 'symptomEntry'),
+    useFirstDate('otherMedicines', 'medicineDose'),
+    useFirstDate('readings', 'vitalReading'),
   ];
   return useWeeksFrom(firstDates.includes(undefined) ? undefined : firstDates.sort()[0]);
+}
+
+export function useEndedWeeks(): ReviewWeek[] | undefined {
+  return useWeeksToDate()?.slice(0, -1);
 }
 
 /** Returns the function that numbers a week by the treatment week in which most of it lies. */

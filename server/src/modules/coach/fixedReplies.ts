@@ -1,7 +1,8 @@
-import { COACH_LINK_PATHS, TOPIC_TRACKERS } from '@cairnwell/core/coach';
+import { COACH_LINK_PATHS, getTopicScreen } from '@cairnwell/core/coach';
 import type { DeclinedCategory, RecordTopic } from '@cairnwell/core/coach';
 import { HELPLINES, type HelplineName } from '@cairnwell/core/helplines';
 import { capitalize } from 'es-toolkit/string/capitalize';
+import { lowerCase } from 'es-toolkit/string/lowerCase';
 
 function formatLink(name: HelplineName): string {
   const { contact, url } = HELPLINES[name];
@@ -38,6 +39,6 @@ export const DECLINED_REPLIES: Record<DeclinedCategory, string> = {
 
 /** The text beside a record query, for the export and for an app that cannot draw its card. */
 export function buildRecordsReply(topic: RecordTopic): string {
-  const screen = TOPIC_TRACKERS[topic] ?? 'progress';
-  return `You’ll find that in [${capitalize(screen)}](${COACH_LINK_PATHS[screen]}).`;
+  const screen = getTopicScreen(topic);
+  return `You’ll find that in [${capitalize(lowerCase(screen))}](${COACH_LINK_PATHS[screen]}).`;
 }

@@ -30,12 +30,12 @@ interface SupplyCardProps {
   schedule: DoseSchedule;
 }
 
-export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
+/** The doses left in the open pack, and when the stock runs out. */
+export function SupplyStatus({ stock, schedule }: SupplyCardProps): ReactElement {
   const today = useToday();
   const { plan, lastTakenDose } = schedule;
   const { form, remindersOn } = plan;
   const item = findOpenItem(stock, plan, today);
-  const startNextPack = useStartNextPack(stock, plan);
   const shortfall = findShortfall(stock, schedule, today);
   const reorderDate = shortfall?.reorderDate;
   const isReorderPending = reorderDate && reorderDate > today;
@@ -46,8 +46,7 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
     lastTakenDose?.source === 'watch' && !lastTakenDose.packId && !item && lastTakenDose;
 
   return (
-    <SurfaceCard role="group" aria-label={text.formatTitle(form)}>
-      <CardHeader title={text.formatTitle(form)} icon={Package} color="medication" />
+    <>
       <View style={styles.summary}>
         <Typography variant="title">
           {hasOtherStock
@@ -95,6 +94,19 @@ export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
       <ExpiryNotice />
       {/* With dose reminders on, the plan card shows this notice. */}
       {isReorderPending && !remindersOn && <NotificationAccessNotice />}
+    </>
+  );
+}
+
+export function SupplyCard({ stock, schedule }: SupplyCardProps): ReactElement {
+  const { plan } = schedule;
+  const { form } = plan;
+  const item = findOpenItem(stock, plan, useToday());
+  const startNextPack = useStartNextPack(stock, plan);
+  return (
+    <SurfaceCard role="group" aria-label={text.formatTitle(form)}>
+      <CardHeader title={text.formatTitle(form)} icon={Package} color="medication" />
+      <SupplyStatus stock={stock} schedule={schedule} />
       <AdaptiveRow>
         {item && (
           <ActionButton

@@ -1,20 +1,19 @@
 import type { MedicineSchedule } from '@cairnwell/core/entities';
 import {
+  countChecklistItems,
   listChecklistItems,
   listSchedulesOnDate,
+  type ChecklistCounts,
   type ChecklistItem,
 } from '@cairnwell/core/otherMedicines';
 import { addDays, type LocalDate } from '@cairnwell/core/time';
 import { useRecords } from '@/data';
 
-export interface Checklist {
+export interface Checklist extends ChecklistCounts {
   date: LocalDate;
   schedules: readonly MedicineSchedule[];
   items: ChecklistItem[];
   asNeededSchedules: MedicineSchedule[];
-  /** The counts omit doses taken as needed. */
-  scheduledCount: number;
-  takenCount: number;
 }
 
 /** Returns undefined while loading, so that a logged dose never shows as still to take. */
@@ -26,7 +25,6 @@ export function useChecklist(date: LocalDate): Checklist | undefined {
   });
   if (isLoading || doses.isLoading) return undefined;
   const items = listChecklistItems(schedules, doses.records, date);
-  const scheduledItems = items.filter(({ dose }) => dose?.scheduledDate !== null);
   return {
     date,
     schedules,
@@ -34,7 +32,6 @@ export function useChecklist(date: LocalDate): Checklist | undefined {
     asNeededSchedules: listSchedulesOnDate(schedules, date).filter(
       ({ frequency }) => frequency === 'asNeeded',
     ),
-    scheduledCount: scheduledItems.length,
-    takenCount: scheduledItems.filter(({ dose }) => dose?.status === 'taken').length,
+    ...countChecklistItems(items),
   };
 }
