@@ -13,6 +13,7 @@ export const COACH_GROUPS: readonly ScreenGroup[] = [
     { name: 'ask-leaflets', steps: ['Find the official leaflet'] },
     { name: 'ask-options', steps: ['Close', waitForSheetToClose, 'Coach options'] },
     { name: 'ask-offline', steps: ['Close', goOffline, fillField('Your question', 'What is a quick lunch?'), 'Send'], expectedText: 'Try again' },
+    { name: 'ask-empty-cards', steps: ['How many doses are left?', 'When is my next appointment?', 'How did I do this week?'], expectedText: 'Your week so far' },
   ] },
   { name: 'coach-records', account: { ...DEMO_ACCOUNT, profile: { coachConsentAt: 1 } }, states: [
     { name: 'ask-weight', path: '/ask', steps: [fillField('Your question', 'How much have I lost since Christmas?'), 'Send'], expectedText: 'Worked out on this phone' },

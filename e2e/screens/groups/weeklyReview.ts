@@ -17,7 +17,7 @@ export const WEEKLY_REVIEW_GROUPS: readonly ScreenGroup[] = [
     { name: 'two-trackers-week', path: '/weeks/review', expectedText: 'Weekly average' },
   ] },
   { name: 'weekly-review-readings', account: { ...DEMO_ACCOUNT, hasAllTrackers: true }, states: [
-    { name: 'week-medicines-and-readings', path: '/weeks/review', steps: [(page) => page.getByText(/^Other medicines ·/).scrollIntoViewIfNeeded()] },
+    { name: 'week-medicines-and-readings', path: '/weeks/review', steps: [(page) => page.getByText('Other medicines ·').scrollIntoViewIfNeeded()] },
   ] },
   { name: 'weekly-review-empty', account: NEW_ACCOUNT, states: [
     { name: 'weeks-empty', path: '/weeks', expectedText: 'No weeks yet' },
