@@ -38,7 +38,7 @@ test(
       },
     });
     await goOffline(page);
-    await pressButton(page, 'Your week 2 is ready, 0.6 kg down');
+    await pressButton(page, 'Your week is ready, 0.6 kg down');
     for (const text of [
       '4–10 March',
       '0.6 kg down on week 1 · from 2 weigh-ins',
@@ -81,3 +81,71 @@ test('a tracker that is off adds no week', { tag: '@weekly-review' }, async ({ p
   await page.goto('/weeks');
   await expect(page.getByText('No weeks yet')).toBeVisible();
 });
+
+test(
+  'a new starter gets a first review after a week, not on day two',
+  { tag: '@weekly-review' },
+  async ({ page, openApp }) => {
+    await openApp({
+      now: '2027-03-09T18:00',
+      profile: { weightUnit: 'kg' },
+      records: {
+        medicationPlan: [{ ...WEEKLY_PLAN, startDate: '2027-03-09' }],
+        doseEntry: [buildDose('2027-03-09T09:00')],
+        weightReading: [
+          { ...createReading('2027-02-20', 91), hasTime: false },
+          createReading('2027-03-08', 90),
+          createReading('2027-03-09', 89.6),
+        ],
+      },
+    });
+    await expect(page.getByText('Tuesday 9 March · Week 1')).toBeVisible();
+    await expect(page.getByText('is ready')).toBeHidden();
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await pressButton(page, 'Weekly reviews');
+    await expect(page.getByText('No weeks yet')).toBeVisible();
+
+    await page.clock.setSystemTime('2027-03-16T08:00');
+    await resumeApp(page);
+    await expect(page.getByRole('button', { name: /March/ })).toHaveAccessibleName(
+      '9–15 March, Week 1 · 89.6 kg on average',
+    );
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await expect(
+      page.getByRole('button', { name: 'Your week is ready, 9–15 March' }),
+    ).toBeVisible();
+  },
+);
+
+test(
+  'Progress lists the reviews of a user who keeps only readings',
+  { tag: '@weekly-review' },
+  async ({ page, openApp }) => {
+    await openApp({ profile: { enabledFeatures: ['readings'] }, path: '/progress' });
+    await pressButton(page, 'Weekly reviews');
+    await expect(page.getByText('No weeks yet')).toBeVisible();
+  },
+);
+
+test(
+  'weeks from Monday have no number on a daily plan that began on a Friday',
+  { tag: '@weekly-review' },
+  async ({ page, openApp }) => {
+    await openApp({
+      now: '2027-03-12T08:00',
+      records: {
+        medicationPlan: [{ ...WEEKLY_PLAN, intervalDays: 1, startDate: '2027-01-08' }],
+        doseEntry: [buildDose('2027-01-08T09:00'), buildDose('2027-03-11T09:00')],
+        weightReading: [createReading('2027-03-02', 90)],
+      },
+    });
+    await expect(page.getByText('Friday 12 March · Week 10')).toBeVisible();
+    await pressButton(page, 'Your week is ready, 1–7 March');
+    await expect(page.getByRole('heading', { name: 'Your week', exact: true })).toBeVisible();
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Ask' }).click();
+    await pressButton(page, 'How did I do this week?');
+    await expect(page.getByRole('article')).toContainText('Your week so far8 March to 12 March');
+  },
+);

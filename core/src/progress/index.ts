@@ -28,7 +28,7 @@ export {
 } from './weightChange';
 export { summarizeMaintenance, type MaintenanceRange } from './maintenance';
 export { findStartingWeight, summarizeTotalChange } from './totalChange';
-export { calculateTreatmentWeek } from './treatmentWeek';
+export { calculateTreatmentWeek, calculateWeekNumber } from './treatmentWeek';
 export {
   hasWeightSummaryHistory,
   isNearSummaryStart,

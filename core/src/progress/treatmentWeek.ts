@@ -33,3 +33,18 @@ export function calculateTreatmentWeek(history: TreatmentHistory, date: LocalDat
       : findPlanOnDate(history.plans, date) !== undefined;
   return isInTreatment ? Math.floor(countDaysBetween(startDate, date) / 7) + 1 : null;
 }
+
+/**
+ * Returns the treatment week in which `week` ends, if they share their first or last day. Otherwise
+ * it returns null, because any number would contradict `calculateTreatmentWeek` on some days.
+ */
+export function calculateWeekNumber(
+  history: TreatmentHistory,
+  { startDate, endDate }: Record<'startDate' | 'endDate', LocalDate>,
+): number | null {
+  const treatmentStartDate = findTreatmentStartDate(history);
+  if (!treatmentStartDate) return null;
+  const endDayIndex = countDaysBetween(treatmentStartDate, endDate) % 7;
+  const isAligned = endDayIndex === 6 || endDayIndex === countDaysBetween(startDate, endDate);
+  return isAligned ? calculateTreatmentWeek(history, endDate) : null;
+}

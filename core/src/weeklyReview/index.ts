@@ -1,3 +1,3 @@
 export { summarizeWeekSymptoms } from './symptoms';
-export { findSummaryWeek, listWeeksToDate, type ReviewWeek } from './weeks';
+export { findSummaryWeek, isRecordingEntry, listWeeksToDate, type ReviewWeek } from './weeks';
 export { listComparedWeeks, summarizeWeekWeight, type WeekWeight } from './weight';

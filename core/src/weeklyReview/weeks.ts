@@ -1,4 +1,5 @@
-import type { DoseEntry, MedicationPlan } from '../entities';
+import { min } from 'd3-array';
+import type { DoseEntry, EntityName, EntityRecord, MedicationPlan } from '../entities';
 import { findPeriodOnDate, getDoseDate, isDailyMedicine, listPlanPeriods } from '../medication';
 import { resolvePeriod } from '../progress';
 import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../time';
@@ -27,10 +28,15 @@ function listWeeklyDoseDates(
   });
 }
 
+/** False for setup's starting weight and last dose, which predate the user's recording. */
+export function isRecordingEntry(record: EntityRecord<EntityName>): boolean {
+  return !('hasTime' in record) || record.hasTime || record.importBatchId !== null;
+}
+
 /**
- * Returns the weeks from the one that holds `firstDate` to the current one, which ends on `today`.
- * They run from one weekly dose to the next, or else from Monday, and leave no day out. `doses`
- * are in ascending time order.
+ * Returns the ended weeks that lie mostly on or after `firstDate`, and then the current one, which
+ * ends on `today`. They run from one weekly dose to the next, or else from Monday, whatever
+ * `firstDate` is. `doses` are in ascending time order.
  */
 export function listWeeksToDate(
   plans: readonly MedicationPlan[],
@@ -40,7 +46,8 @@ export function listWeeksToDate(
 ): ReviewWeek[] {
   const doseDates = listWeeklyDoseDates(plans, doses);
   const weeks: ReviewWeek[] = [];
-  let startDate = doseDates.includes(firstDate) ? firstDate : getWeekStart(firstDate);
+  // A full week of lead lets the first dose start a week.
+  let startDate = addDays(getWeekStart(min([firstDate, ...doseDates]) ?? firstDate), -7);
   let doseIndex = 0;
   for (;;) {
     const earliestDate = addDays(startDate, 7 - MAX_SHIFT_DAY_COUNT);
@@ -54,7 +61,9 @@ export function listWeeksToDate(
         : getWeekStart(latestDate);
     const nextStartDate = nextDoseDate && nextDoseDate <= latestDate ? nextDoseDate : usualDate;
     if (nextStartDate > today) return [...weeks, { startDate, endDate: today }];
-    if (nextStartDate > firstDate) weeks.push({ startDate, endDate: addDays(nextStartDate, -1) });
+    const dayCount = Math.max(7, countDaysBetween(startDate, nextStartDate));
+    if (countDaysBetween(firstDate, nextStartDate) > dayCount / 2)
+      weeks.push({ startDate, endDate: addDays(nextStartDate, -1) });
     startDate = nextStartDate;
   }
 }

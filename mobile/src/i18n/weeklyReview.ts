@@ -10,12 +10,12 @@ export const weeklyReviewText = {
   listTitle: 'Weekly reviews',
   formatTitle: (weekNumber: number | null): string =>
     weekNumber === null ? 'Your week' : `Week ${weekNumber}`,
-  formatReady: (weekNumber: number | null): string =>
-    weekNumber === null ? 'Your week is ready' : `Your week ${weekNumber} is ready`,
+  // It has no number, because Home's header above it shows the current week's.
+  ready: 'Your week is ready',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   emptyTitle: 'No weeks yet',
-  emptyMessage: 'Your first review appears when a week with entries has ended.',
+  emptyMessage: 'Your first review appears after about a week of entries.',
   formatAverage: (figure: string): string => `${figure} on average`,
   weight: {
     title: 'Average weight',

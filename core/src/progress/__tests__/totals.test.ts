@@ -1,7 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { calculateBmi, listChartReadings } from '../../measurements';
 import { createDose, createPlan } from '../../medication/__tests__/fixtures';
-import { calculateTreatmentWeek, summarizeMaintenance, summarizeTotalChange } from '..';
+import {
+  calculateTreatmentWeek,
+  calculateWeekNumber,
+  summarizeMaintenance,
+  summarizeTotalChange,
+} from '..';
 import { createWeight } from './fixtures';
 
 describe('summarizeTotalChange', () => {
@@ -97,4 +102,21 @@ test('derives BMI from each weight, and keeps a stored one on a date without a w
     [33, 30.7],
     [33, 32],
   ]);
+});
+
+test.each([
+  ['a treatment week', '03-12', '03-18', 2],
+  ['an unfinished week', '03-12', '03-14', 2],
+  ['a week that a late dose ended', '03-12', '03-20', null],
+  ['the shorter week after it', '03-21', '03-25', 3],
+  ['a week from Monday', '03-08', '03-14', null],
+])('calculateWeekNumber of %s, %s to %s, is %s after a Friday start', (_, start, end, expected) => {
+  const history = {
+    plans: [createPlan({ startDate: '2027-03-05' })],
+    doses: [],
+    progressStartDate: null,
+  };
+  expect(calculateWeekNumber(history, { startDate: `2027-${start}`, endDate: `2027-${end}` })).toBe(
+    expected,
+  );
 });

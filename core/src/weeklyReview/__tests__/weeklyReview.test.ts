@@ -43,6 +43,21 @@ it.each([
 });
 
 it.each([
+  ['the day before the first dose', '08', ['09'], '03-09'],
+  ['three days before the first dose', '09', ['12'], '03-12'],
+  ['the day before the next dose', '08', ['02', '09'], '03-09'],
+  ['three days after a dose', '05', ['02', '09'], '03-02'],
+  ['a Friday', '05', [], '03-08'],
+])(
+  'starts with a mostly recorded week when the first entry is on %s',
+  (_, firstDay, days, expected) => {
+    const doses = days.map((day) => createDose(`2027-03-${day}T09:00`));
+    const [week] = listWeeksToDate([createPlan()], doses, `2027-03-${firstDay}`, '2027-03-20');
+    expect(week?.startDate).toBe(`2027-${expected}`);
+  },
+);
+
+it.each([
   ['thisWeek', '03-16', '03-11', '03-16'],
   ['lastWeek', '03-16', '03-04', '03-10'],
   ['thisWeek', '03-11', '03-04', '03-10'],

@@ -1,7 +1,7 @@
 import type { EntityName, EntityRecord } from '@cairnwell/core/entities';
 import type { LocalDate } from '@cairnwell/core/time';
 import { useMemo } from 'react';
-import { buildReadResult, listPartitionKeys } from '../store/queries';
+import { buildReadResult, listPartitionKeys, type RecordQuery } from '../store/queries';
 import { getMonthKey } from '../store/storageKeys';
 import { getItems, type StoreState } from '../store/storeState';
 import { useCompleteHistory } from './useCompleteHistory';
@@ -13,8 +13,9 @@ function listNearestKeys<Name extends EntityName>(
   entity: Name,
   date: LocalDate | null,
   isMatch: (record: EntityRecord<Name>) => boolean,
+  query: RecordQuery | undefined,
 ): readonly string[] {
-  const keys = listPartitionKeys(state, entity);
+  const keys = listPartitionKeys(state, entity, query);
   const dateKey = date ? getMonthKey(entity, Date.parse(date)) : '';
   const isBoundary = (key: string): boolean =>
     !state.documents.has(key) || getItems<EntityRecord<Name>>(state.documents, key).some(isMatch);
@@ -25,16 +26,18 @@ function listNearestKeys<Name extends EntityName>(
 
 /**
  * Reads only the months that can hold the matching record nearest to `date`, or the first one when
- * `date` is null. Entries dated in the future are included.
+ * `date` is null. `query` limits the months that are searched. Entries dated in the future are
+ * included.
  */
 export function useNearestRecords<Name extends EntityName>(
   entity: Name,
   date: LocalDate | null,
   isMatch: (record: EntityRecord<Name>) => boolean,
+  query?: RecordQuery,
 ): RecordsResult<Name> {
   useCompleteHistory();
   const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) =>
-    listNearestKeys(state, entity, date, isMatch),
+    listNearestKeys(state, entity, date, isMatch, query),
   );
   const records = useMemo(
     () =>

@@ -9,15 +9,11 @@ import { doseCycleText } from '@/i18n/doseCycle';
 import { reportText } from '@/i18n/report';
 import { weeklyReviewText } from '@/i18n/weeklyReview';
 import { useDoseCycle } from './doseCycle/useDoseCycle';
-import { hasWeeklyTracker } from './WeeklyCards';
 
 export function ProgressLinks(): ReactElement {
   const { enabledFeatures } = useProfile();
   const { cycle } = useDoseCycle();
-  const hasReviewFigures =
-    hasWeeklyTracker(enabledFeatures) ||
-    enabledFeatures.includes('weight') ||
-    enabledFeatures.includes('wellbeing');
+  const hasReviewFigures = enabledFeatures.some((tracker) => tracker !== 'medication');
   return (
     <RowGroup>
       {hasReviewFigures && (

@@ -11,7 +11,7 @@ import { createThemedStyles, MenuRow, spaces, SurfaceCard, useIsStackedLayout } 
 import { joinDetails, preventFigureBreaks } from '@/i18n/common';
 import { weeklyReviewText as text } from '@/i18n/weeklyReview';
 import { formatWeekDates } from './formatWeekDates';
-import { useWeekNumbers, useWeeksFrom } from './useReviewWeeks';
+import { useEndedWeeks } from './useReviewWeeks';
 
 /** Launch has already read this far back, so the prompt never arrives late and moves the cards. */
 const LOOKBACK_DAY_COUNT = 31;
@@ -52,7 +52,6 @@ function WeekPrompt({
   const isStacked = useIsStackedLayout();
   const today = useToday();
   const { weightUnit, discreetMode, hideTotalChange, enabledFeatures } = useProfile();
-  const getWeekNumber = useWeekNumbers();
   const readings = useRecords('weightReading', { startDate: previousWeek.startDate }).records;
   const weight = enabledFeatures.includes('weight')
     ? summarizeWeekWeight(readings, [...new Set([previousWeek, week])], weightUnit)
@@ -70,7 +69,7 @@ function WeekPrompt({
     <SurfaceCard style={styles.card}>
       <MenuRow
         icon={isStacked ? undefined : CalendarDays}
-        title={text.formatReady(discreetMode ? null : getWeekNumber(week))}
+        title={text.ready}
         titleVariant="label"
         subtitle={preventFigureBreaks(details) || formatWeekDates(week, today)}
         onPress={() => router.navigate('/weeks/review')}
@@ -83,7 +82,7 @@ function WeekPrompt({
 /** Home's link to the week that has just ended, until it has been opened. */
 export function ReviewPrompt(): ReactElement | null {
   const { dismissedReviewDate } = useProfile();
-  const weeks = useWeeksFrom(addDays(useToday(), -LOOKBACK_DAY_COUNT))?.slice(0, -1);
+  const weeks = useEndedWeeks(addDays(useToday(), -LOOKBACK_DAY_COUNT));
   const week = weeks?.at(-1);
   if (!week || (dismissedReviewDate ?? '') >= week.startDate) return null;
   return <WeekPrompt week={week} previousWeek={weeks?.at(-2)} />;
