@@ -197,3 +197,35 @@ test('a file that cannot be imported gets a message that says what to do', async
     await expect(page.getByRole('alert')).toContainText(expected);
   }
 });
+
+test('a tracker that is off shows only for a file that has its entries', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    profile: { ...profile, enabledFeatures: ['weight'] },
+    path: '/import',
+  });
+  await chooseImportFile(page, 'scales.csv', TEN_WEIGHTS);
+  await page.getByRole('button', { name: 'More kinds of column' }).click();
+  await expect(page.getByRole('button', { name: /^Waist: / })).toBeVisible();
+  await expect(page.getByRole('button', { name: /dose|medicine|injection|symptom/i })).toHaveCount(
+    0,
+  );
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseImportFile(
+    page,
+    'log.csv',
+    'Date,Weight (kg),Dose (mg),Medication\n2026-02-01,101.6,2.5,Mounjaro',
+  );
+  const notice = page.getByText('The Medication tracker is turned off');
+  await expect(notice).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Dose: / })).toBeVisible();
+  await page.getByRole('button', { name: 'Review rows' }).click();
+  const importButton = page.getByRole('button', { name: 'Import 2 entries' });
+  await expect(importButton).toBeVisible();
+  await expect(notice).toBeVisible();
+  await importButton.click();
+  await expect.poll(() => account.listRecords('doseEntry')).toHaveLength(1);
+});

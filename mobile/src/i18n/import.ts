@@ -30,6 +30,8 @@ export const importText = {
       resultMessage: 'Each one shows in your charts while its tracker is turned on.',
     },
   },
+  formatTrackerOff: (tracker: string): string =>
+    `The ${tracker} tracker is turned off. This file’s entries for it are still imported, and show when you turn it on.`,
   formatStep: (stepNumber: number): string => `Step ${stepNumber} of 3`,
   pick: {
     title: 'Bring your history with you',
@@ -60,7 +62,7 @@ export const importText = {
     continue: 'Review rows',
     missingRole: {
       date: 'Choose the column that holds the date.',
-      value: 'Choose the column that holds your weights or doses.',
+      value: 'Choose the column that holds the figures to import.',
     },
     unanswered: 'Answer each question to carry on.',
   },
@@ -128,7 +130,7 @@ export const importText = {
 export const columnRoleNames: Record<ColumnRole, string> = {
   date: 'Date',
   time: 'Time',
-  type: 'Type (dose or weight)',
+  type: 'Type of entry',
   value: 'Value',
   unit: 'Unit',
   weight: 'Weight',

@@ -5,10 +5,13 @@ import {
   type ColumnRole,
   type CsvTable,
 } from '@cairnwell/core/csvImport';
+import type { Tracker } from '@cairnwell/core/entities';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useProfile } from '@/data';
 import { ActionButton, MenuRow, RowGroup, Typography } from '@/design';
 import { joinLabelParts } from '@/i18n/common';
 import { columnRoleNames, importText } from '@/i18n/import';
+import { ROLE_TRACKERS } from '../importTrackers';
 import { ColumnSheet } from './ColumnSheet';
 import { formatColumnName, formatSamples } from './formatColumn';
 import { SymptomColumnsRow } from './SymptomColumnsRow';
@@ -16,6 +19,8 @@ import { SymptomColumnsRow } from './SymptomColumnsRow';
 interface ColumnRoleListProps {
   title: string;
   table: CsvTable;
+  /** The trackers that the file has entries for. */
+  rowTrackers: readonly Tracker[];
   onChange: (mapping: ColumnMapping) => void;
 }
 
@@ -26,15 +31,35 @@ function listMainRoles(mapping: ColumnMapping): ColumnRole[] {
     : ['date', 'type', 'value', 'unit', 'drugName'];
 }
 
-export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps): ReactElement {
+export function ColumnRoleList({
+  title,
+  table,
+  rowTrackers,
+  onChange,
+}: ColumnRoleListProps): ReactElement {
   const { mapping } = table;
+  const { enabledFeatures } = useProfile();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [hasSymptoms] = useState(Boolean(mapping.symptoms?.length));
+  const [initialMapping] = useState(mapping);
   const [editedRole, setEditedRole] = useState<ColumnRole | null>(null);
   const columns = useMemo(() => listColumns(table), [table]);
-  const roles = COLUMN_ROLES.filter(
-    (role) => isExpanded || mapping[role] !== undefined || listMainRoles(mapping).includes(role),
-  );
+  const hasSymptoms = Boolean(initialMapping.symptoms?.length);
+  const hasData = (role: ColumnRole): boolean =>
+    columns.some(
+      ({ index, samples }) =>
+        samples.length > 0 && [initialMapping[role], mapping[role]].includes(index),
+    );
+  // A tracker that is off shows only if the file has data for it, which must stay correctable.
+  const trackers = [
+    ...enabledFeatures,
+    ...rowTrackers,
+    ...COLUMN_ROLES.filter(hasData).map((role) => ROLE_TRACKERS[role]),
+  ];
+  const roles = COLUMN_ROLES.filter((role) => {
+    const tracker = ROLE_TRACKERS[role];
+    if (tracker && !trackers.includes(tracker)) return false;
+    return isExpanded || mapping[role] !== undefined || listMainRoles(mapping).includes(role);
+  });
 
   return (
     <>
@@ -64,7 +89,7 @@ export function ColumnRoleList({ title, table, onChange }: ColumnRoleListProps):
             </MenuRow>
           );
         })}
-        {(isExpanded || hasSymptoms) && (
+        {(hasSymptoms || (isExpanded && trackers.includes('wellbeing'))) && (
           <SymptomColumnsRow
             columns={columns}
             mapping={mapping}

@@ -3,7 +3,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActionButton, CardHeader, NoticeBanner, ScreenLayout, Typography } from '@/design';
 import { importText } from '@/i18n/import';
+import { DisabledTrackersNotice } from '../DisabledTrackersNotice';
 import { listDrugNames, listUnansweredOptions, type ImportDraft } from '../importDraft';
+import { listRowTrackers } from '../importTrackers';
 import { StepCounter } from '../StepCounter';
 import { ColumnRoleList } from './ColumnRoleList';
 import { formatUnmappedColumns } from './formatColumn';
@@ -94,12 +96,13 @@ export function MappingStep({
         excludedDrugNames={draft.excludedDrugNames}
         onChange={(excludedDrugNames) => onChange({ ...draft, excludedDrugNames })}
       />
+      <DisabledTrackersNotice rows={result.rows} />
       {tables.map((table, index) => (
         <ColumnRoleList
           key={index}
           title={tables.length > 1 ? text.formatTableTitle(index + 1) : text.columns}
           table={table}
-
+          rowTrackers={listRowTrackers([...result.rows, ...result.errors])}
           onChange={(mapping) => changeMapping(index, mapping)}
         />
       ))}

@@ -10,6 +10,7 @@ import {
   VirtualList,
 } from '@/design';
 import { importReviewText as text } from '@/i18n/importReview';
+import { DisabledTrackersNotice } from '../DisabledTrackersNotice';
 import { StepCounter } from '../StepCounter';
 import { CorrectionSheet } from './CorrectionSheet';
 import { correctRow, selectRows, type ReviewDecisions } from './reviewDecisions';
@@ -75,6 +76,7 @@ export function ReviewStep({
         review={review}
         onAcceptAll={() => onChangeDecisions(selectRows(decisions, review.undecidedKeys, true))}
       />
+      <DisabledTrackersNotice rows={result.rows} />
       {filters.length > 2 && (
         <OptionGroup
           label={text.filterLabel}
