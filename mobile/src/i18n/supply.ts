@@ -19,8 +19,8 @@ export const supplyText = {
     `${isOpen ? 'Opened' : 'Counting from'} ${date}`,
   formatUseBy: (date: string, isPast: boolean): string =>
     isPast ? `Past its use-by date, ${date}` : `Use by ${date}`,
-  formatRunOut: (form: MedicineForm, date: string, hasSpares: boolean): string =>
-    hasSpares
+  formatRunOut: (form: MedicineForm, date: string, usesSpares: boolean): string =>
+    usesSpares
       ? `Counting spares, another ${PACK_NAMES[form]} is needed for ${date}`
       : `Next ${PACK_NAMES[form]} needed for ${date}`,
   formatReorderReminder: (date: string): string => `Reorder reminder on ${date}`,

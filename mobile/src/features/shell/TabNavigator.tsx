@@ -10,7 +10,7 @@ import { TabBar } from './TabBar';
 /** The router shows only the routes that are declared here. */
 export function TabNavigator(): ReactElement {
   // Progress and Log are preloaded after Home has painted and the timeline's records are in memory.
-  const lazy = !useDeferredValue(useAreEntitiesLoaded(['weightReading', 'doseEntry']), false);
+  const isLazy = !useDeferredValue(useAreEntitiesLoaded(['weightReading', 'doseEntry']), false);
   return (
     <Tabs
       // One boundary per tab keeps the tab bar, and so Help and export, reachable after a crash.
@@ -27,8 +27,8 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="index" />
-      <Tabs.Screen name="progress" options={{ lazy }} />
-      <Tabs.Screen name="log" options={{ lazy }} />
+      <Tabs.Screen name="progress" options={{ lazy: isLazy }} />
+      <Tabs.Screen name="log" options={{ lazy: isLazy }} />
       <Tabs.Screen name="ask" />
       <Tabs.Screen name="settings" />
     </Tabs>

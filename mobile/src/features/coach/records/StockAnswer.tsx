@@ -17,9 +17,9 @@ const text = coachText.records;
 
 export function StockAnswer(): ReactElement {
   const today = useToday();
-  const { schedule } = useDoseSchedule();
+  const { schedule, isLoading: isScheduleLoading } = useDoseSchedule();
   const { packs, stock, isLoading } = useStock();
-  if (isLoading) return <LoadingIndicator />;
+  if (isLoading || isScheduleLoading) return <LoadingIndicator />;
   if (!isSupplyTracked(packs)) return <FigureText title={text.noStock} detail={text.stockHint} />;
   if (!schedule) {
     return (

@@ -1,4 +1,5 @@
 import type { MedicationPlan } from '@cairnwell/core/entities';
+import { parseTypedNumber } from '@cairnwell/core/numbers';
 import {
   findEarlierDoseDate,
   type PackFormValues,
@@ -28,7 +29,7 @@ export function EarlierDoseNotice({ control, plan }: EarlierDoseNoticeProps): Re
   if (!openedDate) return null;
   const pack = {
     drugName,
-    doseMg: Number(doseMg) || null,
+    doseMg: parseTypedNumber(doseMg),
     doseCount: Number(doseCount),
     openedDate,
   };
