@@ -1,8 +1,22 @@
-import SearchableMap from 'minisearch/SearchableMap';
 import { listFoods } from './foods';
-import { isSynonymStart, listTerms, replaceSynonyms, splitTokens } from './tokens';
+import {
+  isSynonymStart,
+  listJoinedForms,
+  listTerms,
+  replaceSynonyms,
+  splitTokens,
+  type Token,
+} from './tokens';
 import type { Food } from './types';
-import { BREAD_ROLL_NAMES, STOP_WORDS } from './vocabulary';
+import { getLetterMask } from './typoCost';
+import {
+  BREAD_ROLL_NAMES,
+  DESCRIPTORS,
+  NON_FOOD_WORDS,
+  splitList,
+  STOP_WORDS,
+  SYNONYMS,
+} from './vocabulary';
 
 /** One name or alias of a food. */
 export interface FoodLabel {
@@ -14,26 +28,74 @@ export interface FoodLabel {
   isDistinctAlias: boolean;
 }
 
+/** A word or a whole label that a typo can stand for. */
+interface Spelling {
+  /** Without spaces. */
+  text: string;
+  letterMask: number;
+  tokens: readonly Token[];
+  /** Added to the cost of a typo, since a word that resembles a rare one is often another word. */
+  rarityCost: number;
+}
+
+type TermEntry = [term: string, labels: FoodLabel[]];
+
 export interface FoodIndex {
   labelsByTerm: Map<string, FoodLabel[]>;
-  /** `labelsByTerm` as radix trees, for prefix and edit-distance lookups. Most typos keep the initial. */
-  treesByInitial: Map<string, SearchableMap<FoodLabel[]>>;
+  /** The entries of `labelsByTerm`, for prefix lookups. */
+  entriesByInitial: Map<string, TermEntry[]>;
   /** Keyed by all terms of a label, joined with spaces. */
   foodsByPhrase: Map<string, Food>;
+  spellingsByText: Map<string, Spelling>;
+  /** Keyed by `listBucketKeys`. */
+  spellingBuckets: Map<number, Spelling[]>;
 }
 
 const FOODS_PER_SLICE = 50;
+const RARITY_COSTS = { commonnessStep: 0.05, distinctAlias: 0.15, partialLabel: 0.4 };
 
 function createIndex(): FoodIndex {
-  return { labelsByTerm: new Map(), treesByInitial: new Map(), foodsByPhrase: new Map() };
+  return {
+    labelsByTerm: new Map(),
+    entriesByInitial: new Map(),
+    foodsByPhrase: new Map(),
+    spellingsByText: new Map(),
+    spellingBuckets: new Map(),
+  };
 }
 
-function addTerm({ labelsByTerm, treesByInitial }: FoodIndex, term: string): FoodLabel[] {
+function addToBucket<Key, Item>(buckets: Map<Key, Item[]>, key: Key, item: Item): void {
+  if (!buckets.get(key)?.push(item)) buckets.set(key, [item]);
+}
+
+function addTerm({ labelsByTerm, entriesByInitial }: FoodIndex, term: string): FoodLabel[] {
   const labels: FoodLabel[] = [];
-  const tree = treesByInitial.get(term.charAt(0)) ?? new SearchableMap<FoodLabel[]>();
-  treesByInitial.set(term.charAt(0), tree.set(term, labels));
+  addToBucket(entriesByInitial, term.charAt(0), [term, labels]);
   labelsByTerm.set(term, labels);
   return labels;
+}
+
+/** Keys a text's length with its first letter and with its last, since a typo spares one of them. */
+export function listBucketKeys(text: string, length = text.length): number[] {
+  return [(length << 16) + text.charCodeAt(0), -(length << 16) - text.charCodeAt(text.length - 1)];
+}
+
+/** Adds the phrase `tokens` and each of its words. Of those spelt alike, the commonest stays. */
+function addSpelling(index: FoodIndex, tokens: readonly Token[], rarityCost: number): void {
+  const { spellingsByText, spellingBuckets } = index;
+  for (const text of listJoinedForms(tokens)) {
+    const knownSpelling = spellingsByText.get(text);
+    if (!knownSpelling) {
+      const spelling = { text, letterMask: getLetterMask(text), tokens, rarityCost };
+      spellingsByText.set(text, spelling);
+      for (const key of listBucketKeys(text)) addToBucket(spellingBuckets, key, spelling);
+    } else if (rarityCost < knownSpelling.rarityCost)
+      Object.assign(knownSpelling, { tokens, rarityCost });
+  }
+  const wordCost = rarityCost + RARITY_COSTS.partialLabel;
+  for (const token of tokens)
+    if (wordCost < (spellingsByText.get(token.word)?.rarityCost ?? Infinity))
+      addSpelling(index, [token], wordCost);
 }
 
 function addLabel(
@@ -72,6 +134,10 @@ function addFood(index: FoodIndex, food: Food): void {
       addLabel(index, food, listTerms(replaceSynonyms(tokens)), kind);
     // A partly typed synonym is not replaced, so it has to match the wording as written.
     addLabel(index, food, writtenTerms, kind);
+    const rarityCost =
+      RARITY_COSTS.commonnessStep * (5 - food.commonness) +
+      (kind.isDistinctAlias ? RARITY_COSTS.distinctAlias : 0);
+    addSpelling(index, tokens, rarityCost);
   }
 }
 
@@ -86,6 +152,13 @@ let unindexedFoods: Food[] | undefined;
 export function warmFoodIndex(): boolean {
   if (!unindexedFoods) {
     unindexedFoods = listFoods();
+    for (const text of [
+      ...STOP_WORDS,
+      ...NON_FOOD_WORDS,
+      ...DESCRIPTORS,
+      ...Object.values(SYNONYMS).flatMap(splitList),
+    ])
+      addSpelling(catalogueIndex, splitTokens(text), RARITY_COSTS.distinctAlias);
     return false;
   }
   for (const food of unindexedFoods.splice(0, FOODS_PER_SLICE)) addFood(catalogueIndex, food);
@@ -107,13 +180,13 @@ export function getFoodIndexes(ownFoods: readonly Food[] = []): FoodIndex[] {
 }
 
 /** Returns each indexed term that starts with `prefix`, and its labels. */
-export function listCompletions(
-  prefix: string,
-  indexes: readonly FoodIndex[],
-): [term: string, labels: FoodLabel[]][] {
-  return indexes.flatMap(({ treesByInitial }) => [
-    ...(treesByInitial.get(prefix.charAt(0))?.atPrefix(prefix) ?? []),
-  ]);
+export function listCompletions(prefix: string, indexes: readonly FoodIndex[]): TermEntry[] {
+  return indexes.flatMap(
+    (index) =>
+      index.entriesByInitial
+        .get(prefix.charAt(0))
+        ?.filter((entry) => entry[0].startsWith(prefix)) ?? [],
+  );
 }
 
 /** True when each of `terms` is, or starts, a term of `label`. */

@@ -1,3 +1,4 @@
+import { isInGroups } from './foodGroups';
 import { findFoodByTerms, hasEveryTerm, type FoodIndex, type FoodLabel } from './foodIndex';
 import { findFoodById } from './foods';
 import { listContentTerms, type FoodQuery } from './query';
@@ -16,9 +17,9 @@ function mapTerms<Value>(entries: [text: string, value: Value][]): Map<string, V
 
 /** Nouns that people add to a name which already implies them, with the group of such names. */
 const groupsByKindTerm = mapTerms<FoodGroup>([
-  ['coffee water drink soda lager beer wine', 'drinks'],
-  ['cereal noodles bread pasta crackers', 'breadsAndGrains'],
-  ['biscuit crisps cake chocolate sweets lolly', 'sweetsAndSnacks'],
+  ['coffee water juice drink soda lager beer wine', 'drinks'],
+  ['breakfast cereal noodles bread pasta crackers', 'breadsAndGrains'],
+  ['biscuit crisps cake chocolate sweets lolly bar snack dessert pudding', 'sweetsAndSnacks'],
   ['butter margarine spread cheese', 'dairy'],
   ['curry soup burger', 'takeawaysAndWorldDishes'],
   ['sauce dip', 'saucesAndSpreads'],
@@ -26,11 +27,13 @@ const groupsByKindTerm = mapTerms<FoodGroup>([
   ['fish', 'fish'],
   ['meat', 'meat'],
   ['fruit', 'fruit'],
+  ['vegetable', 'vegetables'],
 ]);
 
 const broaderDishNames = mapTerms([
   ['roll bap cob barm bun baguette sub bagel ciabatta pitta wrap panini toastie', 'sandwich'],
   ['korma masala madras balti bhuna jalfrezi vindaloo dhansak dopiaza karahi pasanda', 'curry'],
+  ['pathia chasni ceylon naga handi achari makhani rezala chettinad', 'curry'],
   ['spaghetti penne fusilli linguine tagliatelle pappardelle rigatoni orzo', 'pasta'],
   ['stew hotpot tagine', 'casserole'],
   ['broth chowder', 'soup'],
@@ -45,6 +48,10 @@ const GROUP_TERMS: Partial<Record<FoodGroup, string>> = {
   meat: 'meat',
 };
 
+const commonFlavourTerms = extractTerms(
+  'almond caramel cheese chilli chocolate garlic hazelnut honey mint salt toffee',
+);
+
 const SUGAR_FREE_TERMS = ['diet', 'zero', 'free', 'light'];
 const MAX_DIET_DRINK_KCAL_PER_100G = 5;
 
@@ -52,7 +59,11 @@ function isSugaryFizzyDrink({ isFluid, kcalPer100g, portions }: Food): boolean {
   return !!isFluid && kcalPer100g > MAX_DIET_DRINK_KCAL_PER_100G && portions[0]?.label === 'can';
 }
 
-function isFlavourTerm(term: string, indexes: readonly FoodIndex[]): boolean {
+function isFlavour(
+  [term = '', nextTerm]: readonly string[],
+  indexes: readonly FoodIndex[],
+): boolean {
+  if (nextTerm) return false;
   const qualifiedFoods = indexes
     .flatMap(({ labelsByTerm }) => labelsByTerm.get(term) ?? [])
     .filter(({ terms, food }) => terms.at(-1) !== term && !food.isCombination)
@@ -65,18 +76,32 @@ function findNamedVariety(
   terms: readonly string[],
   indexes: readonly FoodIndex[],
 ): Food | undefined {
-  for (const kindTerm of [terms.at(-1), terms[0]]) {
-    const group = groupsByKindTerm.get(kindTerm ?? '');
-    const nameTerms = terms.filter((term) => term !== kindTerm);
-    const food = group && findFoodByTerms(nameTerms, indexes);
-    if (!food || food.group !== group) continue;
-    const isFlavour =
-      group === 'sweetsAndSnacks' &&
-      nameTerms.length === 1 &&
-      nameTerms.some((term) => isFlavourTerm(term, indexes));
-    if (!isFlavour) return food;
+  for (const nameTerms of [terms.slice(0, -1), terms.slice(0, -2), terms.slice(1)]) {
+    const food = findFoodByTerms(nameTerms, indexes);
+    const group = food?.group;
+    if (
+      !food ||
+      terms.some((term) => !nameTerms.includes(term) && groupsByKindTerm.get(term) !== group)
+    )
+      continue;
+    if (group !== 'sweetsAndSnacks' || !isFlavour(nameTerms, indexes)) return food;
   }
   return undefined;
+}
+
+/** Returns the product that `terms` name before its flavour: "Magnum almond". */
+function findFlavouredProduct(
+  { terms, headTerm }: FoodQuery,
+  isMatched: (term: string) => boolean,
+  indexes: readonly FoodIndex[],
+): Food | undefined {
+  const isFruit = findFoodByTerms([headTerm], indexes)?.group === 'fruit';
+  if (!isFruit && !commonFlavourTerms.includes(headTerm)) return undefined;
+  return [terms, listContentTerms(terms)]
+    .flatMap((name) => name.map((_, index) => name.slice(0, -1 - index)))
+    .filter((name) => !name.some(isMatched) && !isFlavour(name, indexes))
+    .map((name) => findFoodByTerms(name, indexes))
+    .find((food) => isInGroups(food, ['sweetsAndSnacks', 'dairy', 'drinks']));
 }
 
 /** Returns the term for the group of the food that `terms` name, or that each of them names. */
@@ -112,10 +137,11 @@ function findNearestDish(
 
 /** Returns a food that answers `query` better than `bestLabel`, although it shares no more words. */
 export function findImpliedFood(
-  { terms, mainTerms, headTerm }: FoodQuery,
+  query: FoodQuery,
   bestLabel: FoodLabel | undefined,
   indexes: readonly FoodIndex[],
 ): Food | undefined {
+  const { terms, mainTerms, headTerm } = query;
   const isMatched = (term: string): boolean => !!bestLabel && hasEveryTerm(bestLabel, [term]);
   if (
     bestLabel &&
@@ -125,14 +151,16 @@ export function findImpliedFood(
     return findFoodById('diet-fizzy-drink');
   const dietTerms = terms.filter((term) => MEAT_FREE_TERMS.includes(term));
   const otherTerms = terms.filter((term) => term !== headTerm && !STOP_WORDS.has(term));
-  const variety = ![headTerm, ...otherTerms].every(isMatched) && findNamedVariety(terms, indexes);
+  if ([headTerm, ...otherTerms].every((term) => bestLabel?.terms.includes(term))) return undefined;
+  const isMeatFree = dietTerms.length > 0;
+  const nameTerms = isMeatFree || mainTerms.every(isMatched) ? [] : listContentTerms(terms);
+  const variety =
+    findNamedVariety(terms, indexes) ??
+    findNamedVariety(nameTerms, indexes) ??
+    findFlavouredProduct(query, isMatched, indexes);
   if (variety) return variety;
-  if (isMatched(headTerm) && (dietTerms.length > 0 ? dietTerms : otherTerms).some(isMatched))
+  if (isMatched(headTerm) && (isMeatFree ? dietTerms : otherTerms).some(isMatched))
     return undefined;
-  if (dietTerms.length > 0)
-    return findNearestDish([...dietTerms, ...MEAT_FREE_TERMS], headTerm, indexes);
-  return (
-    findNamedVariety(listContentTerms(terms), indexes) ??
-    findNearestDish(mainTerms.slice(0, -1), headTerm, indexes)
-  );
+  const modifierTerms = isMeatFree ? [...dietTerms, ...MEAT_FREE_TERMS] : mainTerms.slice(0, -1);
+  return findNearestDish(modifierTerms, headTerm, indexes);
 }

@@ -1,6 +1,6 @@
 import { DISH_GROUPS, isInGroups, MEAT_GROUPS } from './foodGroups';
 import { findFoodByTerms, type FoodIndex } from './foodIndex';
-import { extractTerms } from './tokens';
+import { extractTerms, listTerms, splitTokens } from './tokens';
 import type { FoodGroup } from './types';
 import { DESCRIPTORS, STOP_WORDS } from './vocabulary';
 
@@ -18,7 +18,7 @@ export interface FoodQuery {
 
 /** The noun after one of these is a nutrient or an omission: "low fat", "no sugar". */
 export const CLAIM_TERMS = ['no', 'without', 'low', 'reduced', 'full'];
-const PREPOSITIONS = ['with', 'without', 'on', 'in', 'from', 'or'];
+const PREPOSITIONS = ['with', 'without', 'on', 'in', 'from', 'for', 'or'];
 const CONJUNCTIONS = ['and', ','];
 /** Beside a number only, since each is also the start of a word. */
 const UNIT_TERMS = extractTerms('x g gram kg ml l cl litre oz lb inch mg iu');
@@ -31,7 +31,16 @@ const descriptorTerms = new Set(
     small medium large big mini jumbo regular extra size bitesize half quarter some few my
     one two three four five six gluten free reduced low no chewable kids childrens womens mens
     kfc nandos subway ate stick medley selection mix multipack recipe finest british pitted minted
-    au at for based made stonebaked premium luxury`),
+    au at based made stonebaked premium luxury thin thick little tiny giant normal standard
+    traditional healthy value cheap basic assorted individual supermarket restaurant lunch dinner`),
+);
+
+/** Neighbouring terms of the longer descriptors: "burger king", "m and", "and s". */
+const descriptorPairs = new Set(
+  [...DESCRIPTORS, 'ready meal', 'fun size'].flatMap((text) => {
+    const terms = text.includes(' ') ? listTerms(splitTokens(text)) : [];
+    return terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
+  }),
 );
 
 /** A head noun that decides the food whatever precedes it: "summer fruits squash" is a squash. */
@@ -78,6 +87,11 @@ export function listContentTerms(terms: readonly string[]): string[] {
     if (term === 'sweet') return nextTerm === undefined || isNumeric(nextTerm);
     if (isDescriptorTerm(term) || term === ',' || isNumeric(term)) return false;
     if (UNIT_TERMS.includes(term) && (isNumeric(previousTerm) || isNumeric(nextTerm))) return false;
+    if (
+      descriptorPairs.has(`${previousTerm} ${term}`) ||
+      descriptorPairs.has(`${term} ${nextTerm}`)
+    )
+      return false;
     return nextTerm !== 'free' && !CLAIM_TERMS.includes(previousTerm);
   });
 }

@@ -1,83 +1,98 @@
 import { MAX_NAME_LENGTH } from '../entities/constants';
-import { listCompletions, type FoodIndex, type FoodLabel } from './foodIndex';
-import { isDescriptorTerm, listContentTerms } from './query';
+import { findFoodByTerms, hasEveryTerm, listCompletions, type FoodIndex } from './foodIndex';
+import { isDescriptorTerm } from './query';
 import {
   completeBySound,
+  findCorrection,
   isIndexedTerm,
   joinCompounds,
-  listCorrections,
-  MIN_WORD_LENGTH,
   splitCompound,
 } from './spelling';
-import {
-  completeSynonym,
-  extractTerms,
-  listTerms,
-  replaceSynonyms,
-  splitTokens,
-  type Token,
-} from './tokens';
+import { completeSynonym, listTerms, replaceSynonyms, splitTokens, type Token } from './tokens';
+import { STOP_WORDS } from './vocabulary';
 
-const CORRECTION_COST_PER_LETTER = 0.29;
-const MAX_CORRECTION_COST = 2;
-const CONTEXT_COST_DISCOUNT = 1;
-/** A shorter unknown word is as often another word as a typo: "deal" is not "dal". */
-const MIN_RELIABLE_CORRECTION_LENGTH = 6;
-/** A shorter prefix is an unfinished word, whatever its context. */
-const MIN_CORRECTABLE_PREFIX_LENGTH = 4;
+/**
+ * A correction may cost more for a longer unknown word and for known letters that confirm it, and
+ * less beside another unknown word, which suggests another language.
+ */
+const COST_LIMITS = {
+  base: 0.5,
+  perLetter: 0.13,
+  perKnownLetter: 0.18,
+  context: 0.9,
+  unknownWord: 0.55,
+};
+const MAX_COST = 2.3;
+/** Allows one edit. */
+const MAX_KNOWN_WORDS_COST = 1.05;
+const MAX_SPAN_LENGTH = 4;
 /** Brackets and a spaced dash introduce a food's details, as "with" does. */
 const DETAILS_PATTERN = /\(| - ?(?=\D)/g;
 
-function isInContext(labels: readonly FoodLabel[], contextTerms: readonly string[]): boolean {
-  return labels.some(({ terms }) => contextTerms.some((term) => terms.includes(term)));
+interface QueryToken extends Token {
+  /** Undefined when the token neither is nor starts a known word. */
+  knownTerms?: string[];
 }
 
-/** Prefers a correction that shares a label with one of `contextTerms`: "chocolate darl". */
-function correctToken(
-  { term, word }: Token,
-  maxCost: number,
-  contextTerms: readonly string[],
-  indexes: readonly FoodIndex[],
-): string | undefined {
-  const corrections = listCorrections(term, maxCost, indexes);
-  const maxContextCost = (corrections[0]?.cost ?? 0) + CONTEXT_COST_DISCOUNT;
-  const contextCorrection = corrections
-    .filter((correction) => !contextTerms.includes(correction.term))
-    .find(({ cost, labels }) => cost <= maxContextCost && isInContext(labels, contextTerms));
-  const isTypo = contextTerms.length === 0 || word.length >= MIN_RELIABLE_CORRECTION_LENGTH;
-  return contextCorrection?.term ?? (isTypo ? corrections[0]?.term : undefined);
+function classifyToken(token: Token, indexes: readonly FoodIndex[]): QueryToken {
+  const { term, word } = token;
+  if (isDescriptorTerm(term) || isIndexedTerm(term, indexes) || !/^[a-z]/.test(word))
+    return { ...token, knownTerms: [term] };
+  // A prefix is not stemmed: "cury" does not start "curiously".
+  const knownTerms = listCompletions(word, indexes).length > 0 ? [word] : completeSynonym(word);
+  return { ...token, knownTerms };
 }
 
-function resolveToken(
-  token: Token,
-  contextTerms: readonly string[],
+/** True when a label has all of `span`, or when each word is a food: "pear soup" is not pea soup. */
+function isPlausible(span: readonly QueryToken[], indexes: readonly FoodIndex[]): boolean {
+  const terms = listTerms(span).filter((term) => !STOP_WORDS.has(term));
+  return (
+    terms.length < 2 ||
+    terms.every((term) => findFoodByTerms([term], indexes)) ||
+    listCompletions(terms[0] ?? '', indexes).some(([, labels]) =>
+      labels.some((label) => hasEveryTerm(label, terms)),
+    )
+  );
+}
+
+function getCostLimit(span: readonly QueryToken[], allTokens: readonly QueryToken[]): number {
+  const { base, perLetter, perKnownLetter, context, unknownWord } = COST_LIMITS;
+  let [limit, knownLimit] = [base, 0];
+  for (const token of allTokens) {
+    if (!span.includes(token)) limit -= token.knownTerms ? 0 : unknownWord;
+    else if (token.knownTerms) knownLimit += perKnownLetter * token.word.length;
+    else limit += perLetter * token.term.length;
+  }
+  return Math.min(limit + Math.min(knownLimit, context), MAX_COST);
+}
+
+/** Corrects the span of `tokens` that is furthest within its cost limit, then those on each side. */
+function correctTokens(
+  tokens: readonly QueryToken[],
+  allTokens: readonly QueryToken[],
   indexes: readonly FoodIndex[],
 ): string[] {
-  const { term, word } = token;
-  if (term.length < MIN_WORD_LENGTH || isDescriptorTerm(term) || isIndexedTerm(term, indexes))
-    return [term];
-  const isContextFree = contextTerms.length === 0 || term.length < MIN_CORRECTABLE_PREFIX_LENGTH;
-  const isPrefix = listCompletions(term, indexes).some(
-    ([, labels]) => isContextFree || isInContext(labels, contextTerms),
-  );
-  if (isPrefix) return [term];
-  const prefix = [term, word].find((text) => listCompletions(text, indexes).length > 0);
-  if (prefix) {
-    // A typo can start an unrelated word: "frid rice".
-    const correction = listCorrections(term, 1, indexes).find(({ labels }) =>
-      isInContext(labels, contextTerms),
+  let best: { start: number; end: number; margin: number; tokens: readonly Token[] } | undefined;
+  for (let start = 0; start < tokens.length; start++)
+    for (let end = Math.min(tokens.length, start + MAX_SPAN_LENGTH); end > start; end--) {
+      const span = tokens.slice(start, end);
+      // A typo that makes another word shows only against the whole query: "red ice".
+      const isKnown = span.every((token) => token.knownTerms);
+      if (isKnown && (span.length < allTokens.length || isPlausible(span, indexes))) continue;
+      const costLimit = isKnown ? MAX_KNOWN_WORDS_COST : getCostLimit(span, allTokens);
+      const correction = findCorrection(span, costLimit - (best?.margin ?? 0), indexes);
+      if (correction) best = { ...correction, start, end, margin: costLimit - correction.cost };
+    }
+  if (!best)
+    return tokens.flatMap(
+      ({ knownTerms, word, term }) =>
+        knownTerms ?? splitCompound(word, indexes) ?? completeBySound(word, indexes) ?? term,
     );
-    return [correction?.term ?? prefix];
-  }
-  const synonymTerms = completeSynonym(word);
-  if (synonymTerms) return synonymTerms;
-  const parts = splitCompound(token, indexes);
-  const maxCost = parts
-    ? 1
-    : Math.min(MAX_CORRECTION_COST, term.length * CORRECTION_COST_PER_LETTER);
-  const correctedTerm = correctToken(token, maxCost, contextTerms, indexes);
-  if (correctedTerm) return extractTerms(correctedTerm);
-  return parts ? listTerms(replaceSynonyms(parts)) : [completeBySound(term, indexes) ?? term];
+  return [
+    ...correctTokens(tokens.slice(0, best.start), allTokens, indexes),
+    ...listTerms(replaceSynonyms(best.tokens)),
+    ...correctTokens(tokens.slice(best.end), allTokens, indexes),
+  ];
 }
 
 /** Returns the terms of `text` after resolving synonyms, compounds and typos. Punctuation is ",". */
@@ -85,9 +100,8 @@ export function resolveQueryTerms(text: string, indexes: readonly FoodIndex[]): 
   const typedTokens = splitTokens(
     text.slice(0, MAX_NAME_LENGTH).replace(DETAILS_PATTERN, ' with '),
   );
-  const tokens = joinCompounds(replaceSynonyms(typedTokens), indexes);
-  return tokens.reduce<string[]>((terms, token, index) => {
-    const otherTerms = listContentTerms([...terms, ...listTerms(tokens.slice(index + 1))]);
-    return [...terms, ...resolveToken(token, otherTerms, indexes)];
-  }, []);
+  const tokens = joinCompounds(replaceSynonyms(typedTokens), indexes).map((token) =>
+    classifyToken(token, indexes),
+  );
+  return correctTokens(tokens, tokens, indexes);
 }

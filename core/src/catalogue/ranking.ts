@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { listCompletions, type FoodIndex, type FoodLabel } from './foodIndex';
 import { isCategoryTerm, isDescriptorTerm, type FoodQuery } from './query';
-import { isIndexedTerm, MIN_WORD_LENGTH } from './spelling';
+import { MIN_WORD_LENGTH } from './spelling';
 import type { Food, FoodHistory } from './types';
-import { MEAT_FREE_TERMS, STOP_WORDS } from './vocabulary';
+import { STOP_WORDS } from './vocabulary';
 
 export interface RankedFood {
   label: FoodLabel;
@@ -11,13 +11,6 @@ export interface RankedFood {
   /** Weighted share of the query that `label` matches, from 0 to 1. */
   queryCoverage: number;
   matchedTermCount: number;
-}
-
-interface WeightedTerm {
-  term: string;
-  weight: number;
-  /** A finished word, which seldom stands for a much longer one: "red" for "reduced". */
-  isComplete: boolean;
 }
 
 const SCORE_WEIGHTS = {
@@ -34,32 +27,15 @@ const SCORE_WEIGHTS = {
 };
 const TERM_WEIGHTS = { descriptor: 0.35, modifier: 1, meat: 1.3, head: 1.5, category: 3 };
 const PREFIX_MATCH_QUALITY = 0.88;
-const COMPLETE_WORD_PREFIX_QUALITY = 0.4;
-/** As in "tin" and "tinned". */
-const MAX_SUFFIX_LENGTH = 3;
 const ALIAS_PREFIX_PENALTY = 0.25;
 const MAX_HISTORY_SCORE = 6;
 const CUSTOM_FOOD_SCORE = 4.5;
-/** Descriptors that name a different product, so they weigh as much as a modifier. */
-const DIET_TERMS = [...MEAT_FREE_TERMS, 'diet', 'zero'];
 
 function getTermWeight(term: string, { mainTerms, meatTerms, headTerm }: FoodQuery): number {
   if (term === headTerm)
     return mainTerms.length > 1 && isCategoryTerm(term) ? TERM_WEIGHTS.category : TERM_WEIGHTS.head;
   if (meatTerms.includes(term)) return TERM_WEIGHTS.meat;
-  const isModifier = mainTerms.includes(term) || DIET_TERMS.includes(term);
-  return isModifier ? TERM_WEIGHTS.modifier : TERM_WEIGHTS.descriptor;
-}
-
-function assignTermWeights(query: FoodQuery, indexes: readonly FoodIndex[]): WeightedTerm[] {
-  const lastTerm = query.terms.at(-1);
-  return [...new Set(query.terms)]
-    .filter((term) => !STOP_WORDS.has(term) || term === lastTerm)
-    .map((term) => ({
-      term,
-      weight: getTermWeight(term, query),
-      isComplete: term !== lastTerm && isIndexedTerm(term, indexes),
-    }));
+  return mainTerms.includes(term) ? TERM_WEIGHTS.modifier : TERM_WEIGHTS.descriptor;
 }
 
 /** Counts the nouns of `label` that no typed term starts: the pie of "chicken pie" for "chicken". */
@@ -70,14 +46,8 @@ function countUntypedTerms(label: FoodLabel, terms: readonly string[]): number {
   ).length;
 }
 
-function calculateMatchQuality(
-  label: FoodLabel,
-  { term, isComplete }: WeightedTerm,
-  labelTerm: string,
-): number {
+function calculateMatchQuality(label: FoodLabel, term: string, labelTerm: string): number {
   if (term.length >= MIN_WORD_LENGTH && label.terms.includes(term)) return 1;
-  if (isComplete && labelTerm.length > term.length + MAX_SUFFIX_LENGTH)
-    return COMPLETE_WORD_PREFIX_QUALITY;
   // The list shows names, so a distinct alias ranks low until most of it is typed.
   const untypedShare = label.isDistinctAlias ? 1 - term.length / labelTerm.length : 0;
   return PREFIX_MATCH_QUALITY - ALIAS_PREFIX_PENALTY * untypedShare;
@@ -85,7 +55,8 @@ function calculateMatchQuality(
 
 /** Returns each label that `term` matches, and the label's term that it starts. */
 function findLabelTerms(
-  { term, weight }: WeightedTerm,
+  term: string,
+  weight: number,
   earlierMatches: ReadonlyMap<FoodLabel, RankedFood>,
   indexes: readonly FoodIndex[],
 ): Map<FoodLabel, string> {
@@ -126,11 +97,14 @@ export function rankFoods(
   isRelevant: (label: FoodLabel) => boolean = () => true,
 ): RankedFood[] {
   const { terms } = query;
-  const weightedTerms = assignTermWeights(query, indexes);
-  const totalWeight = sumBy(weightedTerms, ({ weight }) => weight);
+  const typedTerms = [...new Set(terms)].filter(
+    (term) => !STOP_WORDS.has(term) || term === terms.at(-1),
+  );
+  const totalWeight = sumBy(typedTerms, (term) => getTermWeight(term, query));
   const matches = new Map<FoodLabel, RankedFood>();
-  for (const weightedTerm of weightedTerms) {
-    findLabelTerms(weightedTerm, matches, indexes).forEach((labelTerm, label) => {
+  for (const term of typedTerms) {
+    const weight = getTermWeight(term, query);
+    findLabelTerms(term, weight, matches, indexes).forEach((labelTerm, label) => {
       const match = matches.get(label) ?? {
         label,
         score: 0,
@@ -138,18 +112,18 @@ export function rankFoods(
         matchedTermCount: 0,
       };
       if (match.matchedTermCount === label.terms.length) return;
-      const quality = calculateMatchQuality(label, weightedTerm, labelTerm);
-      match.queryCoverage += (quality * weightedTerm.weight) / totalWeight;
+      const quality = calculateMatchQuality(label, term, labelTerm);
+      match.queryCoverage += (quality * weight) / totalWeight;
       match.matchedTermCount += 1;
       matches.set(label, match);
     });
   }
 
-  const firstTerm = weightedTerms[0]?.term ?? '';
+  const firstTerm = typedTerms[0] ?? '';
   const bestMatches = new Map<Food, RankedFood>();
   matches.forEach((match, { food, isName, terms: labelTerms }) => {
-    const hasEveryTerm = match.matchedTermCount === weightedTerms.length;
-    if (weightedTerms.length > 1 && !isRelevant(match.label)) return;
+    const hasEveryTerm = match.matchedTermCount === typedTerms.length;
+    if (typedTerms.length > 1 && !isRelevant(match.label)) return;
     const isExactLabel = hasEveryTerm && labelTerms.every((term) => terms.includes(term));
     match.score =
       SCORE_WEIGHTS.query * match.queryCoverage +

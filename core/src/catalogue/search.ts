@@ -75,7 +75,8 @@ function createRelevanceTest(
     } else if (isInGroups(food, flavourGroups) || sharedTerms.length * 2 < mainTerms.length) {
       return false;
     }
-    return !broadHeadTerms.includes(headTerm) && labelTerms.every((term) => terms.includes(term));
+    const isTooBroad = labelTerms.length === 1 && broadHeadTerms.includes(headTerm);
+    return !isTooBroad && labelTerms.every((term) => terms.includes(term));
   };
 }
 

@@ -1,68 +1,55 @@
-import { listCompletions, type FoodIndex, type FoodLabel } from './foodIndex';
-import { createToken, type Token } from './tokens';
-import { STOP_WORDS } from './vocabulary';
+import { listBucketKeys, listCompletions, type FoodIndex } from './foodIndex';
+import { createToken, extractTerms, listJoinedForms, type Token } from './tokens';
+import { calculateTypoCost, getLetterMask } from './typoCost';
 
 /** Anything shorter is nearly always the start of a longer word. */
 export const MIN_WORD_LENGTH = 3;
-const MIN_PHONETIC_PREFIX_LENGTH = 4;
+const LENGTH_DIFFERENCES = [0, 1, -1, 2, -2];
+const MIN_MISSPELT_PREFIX_LENGTH = 6;
+const MAX_PREFIX_COST = 0.6;
 
 export function isIndexedTerm(term: string, indexes: readonly FoodIndex[]): boolean {
   return indexes.some((index) => index.labelsByTerm.has(term));
 }
 
-/** Reduces a term to its consonant sounds, which most misspellings preserve. */
-function getPhoneticKey(term: string): string {
-  return term
-    .replace(/ph/g, 'f')
-    .replace(/c(?=[ei])|z/g, 's')
-    .replace(/[cq]/g, 'k')
-    .replace(/(?!^)[aeiouyhw]/g, '')
-    .replace(/(.)\1+/g, '$1');
+/** Rules out most candidates far sooner than their edit distance would. */
+function differInFourLetters(letterMask: number, otherMask: number): boolean {
+  let difference = letterMask ^ otherMask;
+  difference &= difference - 1;
+  difference &= difference - 1;
+  return (difference & (difference - 1)) !== 0;
 }
 
-function isTransposition(term: string, candidate: string): boolean {
-  const index = [...term].findIndex((letter, letterIndex) => letter !== candidate[letterIndex]);
-  const swappedLetters = term.charAt(index + 1) + term.charAt(index);
-  return candidate === term.slice(0, index) + swappedLetters + term.slice(index + 2);
-}
-
-function calculateCorrectionCost(term: string, candidate: string, editDistance: number): number {
-  const cost = editDistance === 2 && isTransposition(term, candidate) ? 1 : editDistance;
-  if (getPhoneticKey(term) === getPhoneticKey(candidate)) return cost / 2;
-  return term[0] === candidate[0] ? cost : cost + 0.7;
-}
-
-/**
- * Returns the indexed terms within `maxCost` of `term`, nearest first. An edit costs 1, or half of
- * that when both terms sound alike.
- */
-export function listCorrections(
-  term: string,
+/** Returns the word or whole label nearest to `tokens`, ignoring spaces, if it costs under `maxCost`. */
+export function findCorrection(
+  tokens: readonly Token[],
   maxCost: number,
   indexes: readonly FoodIndex[],
-): { term: string; labels: FoodLabel[]; cost: number }[] {
-  if (term.length < MIN_WORD_LENGTH || /\d/.test(term)) return [];
-  const maxDistance = term.length >= 7 && maxCost > 1 ? 3 : 2;
-  return indexes
-    .flatMap(({ treesByInitial }) => [...treesByInitial])
-    .flatMap(([initial, tree]) => [...tree.fuzzyGet(term, initial === term[0] ? maxDistance : 1)])
-    .map(([candidate, [labels, editDistance]]) => ({
-      term: candidate,
-      labels,
-      cost: calculateCorrectionCost(term, candidate, editDistance),
-    }))
-    .filter(({ cost }) => cost <= maxCost)
-    .sort(
-      (first, second) => first.cost - second.cost || second.labels.length - first.labels.length,
-    );
+): { tokens: readonly Token[]; cost: number } | undefined {
+  let correction: ReturnType<typeof findCorrection>;
+  for (const text of listJoinedForms(tokens)) {
+    const mask = getLetterMask(text);
+    const keys = LENGTH_DIFFERENCES.flatMap((step) => listBucketKeys(text, text.length + step));
+    for (const { spellingBuckets } of indexes)
+      for (const key of keys)
+        for (const spelling of spellingBuckets.get(key) ?? []) {
+          if (differInFourLetters(mask, spelling.letterMask)) continue;
+          const maxTypoCost = (correction?.cost ?? maxCost) - spelling.rarityCost;
+          const typoCost = calculateTypoCost(text, spelling.text, maxTypoCost);
+          if (typoCost < maxTypoCost)
+            correction = { tokens: spelling.tokens, cost: typoCost + spelling.rarityCost };
+        }
+  }
+  return correction;
 }
 
 /** Returns the indexed term that a misspelt `prefix` starts: "vegtab". */
 export function completeBySound(prefix: string, indexes: readonly FoodIndex[]): string | undefined {
-  const key = getPhoneticKey(prefix);
-  if (key.length < MIN_PHONETIC_PREFIX_LENGTH) return undefined;
+  if (prefix.length < MIN_MISSPELT_PREFIX_LENGTH) return undefined;
   return listCompletions(prefix.slice(0, MIN_WORD_LENGTH), indexes).find(([term]) =>
-    getPhoneticKey(term).startsWith(key),
+    LENGTH_DIFFERENCES.map((difference) => term.slice(0, prefix.length + difference)).some(
+      (target) => calculateTypoCost(prefix, target, MAX_PREFIX_COST) < MAX_PREFIX_COST,
+    ),
   )?.[0];
 }
 
@@ -81,17 +68,12 @@ export function joinCompounds(tokens: readonly Token[], indexes: readonly FoodIn
   return result;
 }
 
-/** Splits a token that the index spells as two words: "icecream". */
-export function splitCompound(
-  { word, start, end }: Token,
-  indexes: readonly FoodIndex[],
-): Token[] | undefined {
+/** Returns the terms of a `word` that is two known words: "carrotcurry". */
+export function splitCompound(word: string, indexes: readonly FoodIndex[]): string[] | undefined {
   for (let offset = word.length - MIN_WORD_LENGTH; offset >= MIN_WORD_LENGTH; offset--) {
-    const parts = [word.slice(0, offset), word.slice(offset)].map((part) =>
-      createToken(part, start, end),
-    );
-    if (parts.every(({ term }) => isIndexedTerm(term, indexes) || STOP_WORDS.has(term)))
-      return parts;
+    const parts = [word.slice(0, offset), word.slice(offset)];
+    if (parts.every((part) => indexes.some((index) => index.spellingsByText.has(part))))
+      return extractTerms(parts.join(' '));
   }
   return undefined;
 }

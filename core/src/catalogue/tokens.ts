@@ -52,6 +52,13 @@ export function joinWords(tokens: readonly Token[]): string {
   return tokens.map((token) => token.word).join(' ');
 }
 
+/** Returns `tokens` without spaces, as written and as stems. */
+export function listJoinedForms(tokens: readonly Token[]): string[] {
+  const text = tokens.reduce((letters, { word }) => letters + word, '');
+  const stem = tokens.reduce((letters, { term }) => letters + term, '');
+  return text === stem ? [text] : [text, stem];
+}
+
 const replacementsBySynonym = new Map(
   Object.entries(SYNONYMS).flatMap(([replacement, list]) =>
     splitList(list).map((synonym) => [synonym, replacement] as const),

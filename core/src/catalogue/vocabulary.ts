@@ -50,6 +50,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   cereal: 'serial',
   chocolate: 'choc, choco, choccy',
   cola: 'coke, coca cola',
+  coop: 'co op',
   'couple of': 'pair of',
   dal: `${SPELLINGS.dal}, doll`,
   decaf: 'decaff, de caf, de caff, decaffeinated, de caffeinated, caffeine free',
@@ -62,6 +63,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   homemade: 'home made, home cooked',
   leek: 'leak',
   light: 'low fat, reduced fat, half fat, lower fat, lighter, lightest, lite, low calorie, low cal',
+  marks: 'm and s, marks and spencer, marks and spencers',
   mcdonalds: 'mc donalds, mac donalds, macdonalds',
   meat: 'meet',
   mince: 'mince meat, minced meat',
@@ -78,6 +80,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   roll: 'role',
   sandwich: 'sarnie, butty, sanger, sarny',
   sauce: 'source',
+  sevenup: '7 up, seven up',
   steak: 'stake',
   'stir fry': 'stir fried, stirfry',
   'sugar free': 'no added sugar, zero sugar, sugarless',
@@ -91,6 +94,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   wholemeal: 'wholewheat, whole wheat, wholegrain, whole grain, whole meal',
   wrap: 'rap',
 };
+
+/** Words of a food diary that name no food, and are not typos of one: "deal" is not "dal". */
+export const NON_FOOD_WORDS = splitList('deal, main, work, none, other, more, same, fun, ready');
 
 /** Regional names of a bread roll. "Sausage roll" is a different food, so they are not synonyms. */
 export const BREAD_ROLL_NAMES = ['bap', 'cob', 'barm', 'batch', 'breadcake'];
@@ -126,8 +132,8 @@ const PREPARATIONS_VARIETIES_AND_SHOPS = splitList(`
   rare, well done, runny, chilled, diluted, squeezed, freshly, seedless, salty, savoury, cheesy, herby,
   natural, wholemeal, seeded, milky, fizzy, unsmoked, streaky, trimmed, extra lean, thinly, lightly, own brand,
   moroccan, cajun, high, no bake, bottled,
-  tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, co op, iceland, ocado, spar, costco, m and s,
-  marks and spencer, marks and spencers
+  tesco, tescos, sainsburys, asda, aldi, lidl, morrisons, waitrose, coop, iceland, ocado, spar, costco, marks, farmfoods,
+  taste the difference, extra special, specially selected, irresistible, deluxe, essential, harvest morn, stamford street
 `);
 
 /** Words that qualify a food and cannot identify one. */

@@ -1,15 +1,14 @@
 import type { Food, FoodHistory } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
 import { parseFoodQuery } from '../catalogue/query';
+import { resolveQueryTerms } from '../catalogue/queryTerms';
 import { rankFoods, type RankedFood } from '../catalogue/ranking';
-import { isIndexedTerm, listCorrections } from '../catalogue/spelling';
 import { extractTerms, listTerms } from '../catalogue/tokens';
 import { STOP_WORDS } from '../catalogue/vocabulary';
 import type { Clause } from './clauses';
 
 const MAX_ALTERNATIVE_COUNT = 5;
 const MAX_CANDIDATE_COUNT = 12;
-const MAX_SUGGESTION_COST = 2;
 /** A stated weight under this share of a cooked portion was weighed before cooking. */
 const MAX_DRY_WEIGHT_RATIO = 0.25;
 /** Entries needed before a variety counts as the user's usual one. */
@@ -124,11 +123,7 @@ export function listAlternatives(
   indexes: readonly FoodIndex[],
   usageCounts: UsageCounts,
 ): Food[] {
-  const spokenTerms = listNameTerms(clause).map((term) =>
-    isIndexedTerm(term, indexes)
-      ? term
-      : (listCorrections(term, MAX_SUGGESTION_COST, indexes)[0]?.term ?? term),
-  );
+  const spokenTerms = listNameTerms(clause).flatMap((term) => resolveQueryTerms(term, indexes));
   // An alias such as "cuppa" shares no word with related foods, but the food's name does.
   const rankedFoods = [spokenTerms, extractTerms(clause.food?.name ?? '')].flatMap((terms) =>
     rankFoods(parseFoodQuery(terms, indexes), indexes, usageCounts)

@@ -1,12 +1,7 @@
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { Food, Portion } from '../catalogue';
 import { findFoodByTerms, type FoodIndex } from '../catalogue/foodIndex';
-import {
-  isIndexedTerm,
-  joinCompounds,
-  listCorrections,
-  splitCompound,
-} from '../catalogue/spelling';
+import { isIndexedTerm, joinCompounds, findCorrection } from '../catalogue/spelling';
 import {
   extractTerms,
   joinWords,
@@ -36,6 +31,8 @@ export type Segment = { tokens: Token[]; isContent?: boolean } & (
   | { kind: KeywordKind | 'unknown' }
 );
 
+const TYPO_COST_PER_LETTER = 0.14;
+const MAX_TYPO_COST = 1.5;
 const MAX_SEGMENT_TOKEN_COUNT = 10;
 const VERBS_WITH_PREPOSITION = [
   'went',
@@ -66,10 +63,9 @@ function correctToken(token: Token, indexes: readonly FoodIndex[]): Token[] {
     isIndexedTerm(term, indexes) ||
     readNumber([word]);
   if (isKnown || word.length < 5) return [token];
-  const [correction] = listCorrections(term, term.length >= 6 ? 1 : 0.5, indexes);
-  if (correction) return [{ ...token, term: correction.term }];
-  const parts = splitCompound(token, indexes);
-  return parts && findFoodByTerms(listTerms(parts), indexes) ? parts : [token];
+  const maxCost = Math.min(MAX_TYPO_COST, word.length * TYPO_COST_PER_LETTER);
+  const parts = findCorrection([token], maxCost, indexes)?.tokens ?? [token];
+  return replaceSynonyms(parts).map((part) => ({ ...part, start: token.start, end: token.end }));
 }
 
 /** Finds "ham and cheese toastie" from "cheese and ham toastie" or "ham cheese toastie". */

@@ -59,6 +59,12 @@ describe('catalogue data', () => {
       food.isEstimate && !food.isDrink && !food.id.startsWith('sugar-free');
     expect(listIds((food) => isComparable(food) && isInconsistent(food))).toEqual([]);
   });
+
+  it('counts no drink with energy from alcohol towards fluids', () => {
+    const getAlcoholKcal = (food) =>
+      food.kcalPer100g - 4 * (food.proteinPer100g + food.carbohydratePer100g) - 9 * food.fatPer100g;
+    expect(listIds((food) => food.isFluid && getAlcoholKcal(food) > 6)).toEqual([]);
+  });
 });
 
 describe('portions', () => {
@@ -71,6 +77,14 @@ describe('portions', () => {
       kcal: 139,
       proteinG: 1.9,
       isEstimate: false,
+    });
+  });
+
+  it('logs a supplement as a count with no energy', () => {
+    const food = findFoodById('vitamin-d');
+    expect(buildMealItem(food, { portion: food.portions[0], count: 2 })).toMatchObject({
+      portionLabel: '2 tablets',
+      kcal: 0,
     });
   });
 

@@ -66,6 +66,20 @@ describe('searchCatalogue', () => {
     ['a typo that starts another word', 'frid egg', 'Fried egg'],
     ['a typo in each word', 'chickn balty', 'Chicken balti'],
     ['a typo in a prefix', 'asparig', 'Asparagus'],
+    ['a typo in a short word', 'green tes', 'Green tea'],
+    ['a missing initial', 'lamb urry', 'Lamb curry'],
+    ['a typo that makes another word', 'brown ice', 'Brown rice'],
+    ['a misplaced space', 'tomat osoup', 'Tomato soup'],
+    ['a letter for a space', 'peanutbbutter', 'Peanut butter'],
+    ['a spelling by sound', 'sosages', 'Pork sausages'],
+    ['a typo in a synonym', 'yogrut', 'Natural yoghurt'],
+    ['joined words that are no label', 'parsnipcurry', 'Vegetable curry'],
+    ['a shop of several words', 'M&S crisps.', 'Crisps'],
+    ['a range of several words', 'Aldi specially selected pear', 'Pear'],
+    ['a kind of two words', 'twix chocolate bar', 'Twix'],
+    ['a kind that starts another food', 'salmon fish', 'Salmon fillet'],
+    ['a flavour after a product', 'mini magnum almond', 'Magnum'],
+    ['a flavour after a brand', 'walkers cheese and onion', 'Crisps'],
     ['sweets as a noun', 'watermelon sweets', 'Jelly sweets'],
     ['a supplement', 'vit d', 'Vitamin D'],
     ['a combination', 'poached egg on toast', 'Poached eggs on toast'],
@@ -80,6 +94,32 @@ describe('searchCatalogue', () => {
         .map((food) => food.name)
         .filter((name) => findFirstName(name) !== name),
     ).toEqual([]);
+  });
+
+  it('keeps the first result of a common name for 95% of its omissions and transpositions', () => {
+    const names = listFoods()
+      .filter((food) => food.commonness === 5 && /^[\w ]{6,}$/.test(food.name))
+      .map((food) => food.name);
+    const outcomes = names.flatMap((name) =>
+      Array.from(name.slice(1), (letter, index) => [
+        name.slice(0, index) + name.slice(index + 1),
+        name.slice(0, index) + letter + name[index] + name.slice(index + 2),
+      ])
+        .flat()
+        .map((typo) => findFirstName(typo) === name),
+    );
+    expect(outcomes.filter(Boolean).length / outcomes.length).toBeGreaterThan(0.95);
+  });
+
+  it.each(['prime', 'champion', 'remains', 'sketches'])(
+    'does not correct the unlisted "%s" to another food',
+    (query) => {
+      expect(searchCatalogue(query, { limit: 5 })).toEqual([]);
+    },
+  );
+
+  it('does not correct a word that names a food beside another', () => {
+    expect(findFirstName('pear soup')).not.toBe(findFirstName('pea soup'));
   });
 
   it('ranks a logged food first, but only where it matches the whole query', () => {

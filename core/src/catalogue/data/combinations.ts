@@ -61,6 +61,12 @@ export const listPlatedMeals = (): FoodRow[] => [
   ['cheesy-mash', 'Cheesy mash', null, [140, 4.8, 1.2, 14, 7.7], 1, ['cheesy mashed potato'], { portion: 205 }],
   ['chicken-nuggets-and-chips', 'Chicken nuggets and chips', null, [215, 7.5, 3, 29.3, 8.4], 1, [], { plate: 260 }],
   ['fish-fingers-and-chips', 'Fish fingers and chips', null, [201, 7, 3, 30.7, 6.4], 1, [], { plate: 244 }],
+  ['happy-meal', 'Happy Meal', null, [266, 9, 2.5, 28, 12.5], 1, [], { meal: 160 }],
+  ['continental-breakfast', 'Continental breakfast', null, [328, 9, 2, 36, 16], 1, [], { plate: 180 }],
+  ['afternoon-tea', 'Afternoon tea', null, [333, 6, 1.8, 38, 17], 1, [], { portion: 350 }],
+  ['buffet-food-average', 'Buffet food, average', null, [295, 9.5, 1.8, 25, 17], 1, [], { plate: 250 }],
+  ['cheese-board', 'Cheese board', null, [394, 19, 1, 16, 28], 1, [], { portion: 120 }],
+  ['chips-and-curry-sauce', 'Chips and curry sauce', null, [186, 2.9, 2.6, 26, 7.3], 1, [], { portion: 350 }],
 ];
 
 // prettier-ignore
@@ -80,6 +86,7 @@ export const listHotDrinksWithAdditions = (): FoodRow[] => [
   ['coffee-with-cream', 'Coffee with cream', '17-155', [14, 0.4, 0, 0.3, 1.2], 1, [], { mug: 260, cup: 200 }],
   ['decaf-coffee-with-milk', 'Decaf coffee with milk', '17-157', [7, 0.6, 0, 0.7, 0.2], 3, ['decaf coffee', 'instant decaf coffee'], { mug: 260, cup: 200 }],
   ['decaf-tea-with-milk', 'Decaf tea with milk', '17-169', [7, 0.5, 0, 0.7, 0.2], 3, ['decaf tea'], { mug: 260, cup: 200, pot: 500 }],
+  ['tea-with-honey', 'Tea with honey', null, [10, 0.1, 0, 2.5, 0], 1, ['honey tea'], { mug: 260 }],
 ];
 
 // prettier-ignore

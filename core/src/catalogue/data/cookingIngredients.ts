@@ -60,7 +60,7 @@ export const listCookingIngredients = (): FoodRow[] => [
   ['cream-substitute', 'Cream substitute', '12-342', [345, 2.6, 0.2, 3.6, 35.7], 1, ['elmlea'], { tablespoon: 15, portion: 30 }],
   ['rice-flour', 'Rice flour', '11-021', [366, 6.4, 2, 80.1, 0.8], 1, [], { tablespoon: 15, cup: 150 }],
   ['rye-flour', 'Rye flour', '11-897', [319, 7.3, 14.1, 73.5, 1.6], 1, [], { tablespoon: 15, cup: 120 }],
-  ['chilli-paste', 'Chilli paste', null, [115, 2, 4, 12, 6], 1, ['chipotle paste'], { teaspoon: 5, tablespoon: 15 }],
+  ['chilli-paste', 'Chilli paste', null, [115, 2, 4, 12, 6], 1, ['chipotle paste', 'sambal'], { teaspoon: 5, tablespoon: 15 }],
   ['almond-flour', 'Almond flour', '14-870', [612, 21.1, 7.4, 6.9, 55.8], 1, [], { tablespoon: 10 }],
   ['coconut-flour', 'Coconut flour', null, [354, 18, 38, 20, 14], 1, [], { tablespoon: 8 }],
   ['gluten-free-flour', 'Gluten-free flour', null, [352, 5, 1.5, 80, 1], 1, [], { tablespoon: 15 }],
@@ -79,4 +79,5 @@ export const listCookingIngredients = (): FoodRow[] => [
   ['ginger-paste', 'Ginger paste', null, [49, 1, 2, 8, 1], 1, ['ginger puree', 'ginger and garlic paste'], { teaspoon: 5 }],
   ['ice-cream-wafer', 'Ice cream wafer', '11-800', [368, 10.5, 3.4, 79.7, 3], 1, ['waffle cone', 'wafer cone'], { wafer: 8 }],
   ['ground-cloves', 'Ground cloves', null, [337, 6, 34, 32, 13], 1, [], { teaspoon: 2 }],
+  ['mirin', 'Mirin', null, [221, 0.2, 0, 55, 0], 1, [], { tablespoon: 15 }],
 ];

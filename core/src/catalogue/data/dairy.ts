@@ -3,7 +3,7 @@ import type { FoodRow } from '../foodRow';
 // prettier-ignore
 export const listDairy = (): FoodRow[] => [
   ['cheddar-cheese', 'Cheddar cheese', '12-346', [416, 25.4, 0, 0.1, 34.9], 5, ['cheese', 'cheddar', 'mature cheddar', 'grated cheese', 'mild cheddar', 'hard cheese', 'cathedral city cheddar'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
-  ['cheddar-reduced-fat', 'Cheddar, reduced fat', '12-548', [314, 27.9, 0, 0.8, 22.1], 3, ['light cheese', 'light cheddar cheese', 'light hard cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
+  ['cheddar-reduced-fat', 'Cheddar, reduced fat', '12-548', [314, 27.9, 0, 0.8, 22.1], 3, ['light cheese', 'light cheddar cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['red-leicester', 'Red Leicester', '12-485', [403, 25, 0, 0.1, 33.6], 3, ['red leicester cheese', 'leicester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['double-gloucester', 'Double Gloucester', '12-487', [413, 24.4, 0, 0.1, 35], 1, ['double gloucester cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
   ['wensleydale', 'Wensleydale', '12-489', [381, 23.7, 0, 0.1, 31.8], 2, ['wensleydale cheese'], { portion: 30, slice: 20, piece: 30, handful: 30, tablespoon: 10, cube: 10 }],
@@ -65,7 +65,7 @@ export const listDairy = (): FoodRow[] => [
   ['creme-fraiche-half-fat', 'Crème fraîche, half fat', '12-336', [162, 2.7, 0, 4.4, 15], 2, [], { portion: 30, tablespoon: 20 }],
   ['butter', 'Butter', '17-685', [744, 0.6, 0, 0.6, 82.2], 5, ['salted butter', 'real butter', 'kerrygold', 'country life'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['unsalted-butter', 'Unsalted butter', '17-661', [744, 0.6, 0, 0.6, 82.2], 2, [], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
-  ['spreadable-butter', 'Spreadable butter', '17-655', [715, 0.4, 0, 0.5, 79.1], 3, ['lurpak', 'anchor spreadable', 'butter spread', 'spreadable'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
+  ['spreadable-butter', 'Spreadable butter', '17-655', [715, 0.4, 0, 0.5, 79.1], 3, ['lurpak', 'anchor spreadable', 'butter spread', 'spreadable', 'norpak', 'danpak'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['spreadable-butter-light', 'Spreadable butter, light', '17-656', [547, 0.5, 0, 0.8, 60.2], 2, ['light butter', 'lurpak light', 'reduced butter'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['margarine', 'Margarine', '12-503', [533, 0, 0, 0, 59.2], 3, ['marg', 'marge', 'spread', 'flora', 'sunflower spread', 'vegetable spread'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],
   ['low-fat-spread', 'Low-fat spread', '12-499', [339, 0, 0, 1.8, 36.9], 3, ['flora light', 'benecol spread', 'proactiv', 'flora proactiv', 'light margarine', 'benecol light'], { portion: 10, teaspoon: 5, tablespoon: 14, knob: 10 }],

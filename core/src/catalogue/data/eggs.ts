@@ -11,7 +11,7 @@ export const listEggs = (): FoodRow[] => [
   ['egg-white', 'Egg white', '12-941', [52, 13, 0, 0, 0], 2, [], { white: 33 }],
   ['egg-yolk', 'Egg yolk', '12-942', [360, 16.7, 0, 0, 32.6], 1, [], { yolk: 18 }],
   ['duck-egg', 'Duck egg', '12-920', [163, 14.3, 0, 0, 11.8], 1, [], { egg: 70 }],
-  ['omelette', 'Omelette', '12-946', [191, 10.9, 0, 0, 16.4], 4, ['plain omelette', 'omelet', 'plain egg omelette'], { omelette: 120, egg: 60 }],
+  ['omelette', 'Omelette', '12-946', [191, 10.9, 0, 0, 16.4], 4, ['plain omelette', 'omelet'], { omelette: 120, egg: 60 }],
   ['egg-white-omelette', 'Egg white omelette', null, [70, 12, 0, 0, 2.5], 1, [], { omelette: 130 }],
   ['cheese-omelette', 'Cheese omelette', '12-947', [268, 15.9, 0, 0, 22.7], 4, [], { omelette: 150, egg: 75 }],
   ['ham-and-cheese-omelette', 'Ham and cheese omelette', null, [225, 17, 0, 0.4, 17.3], 3, [], { omelette: 175, egg: 85 }],

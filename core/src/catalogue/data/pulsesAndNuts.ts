@@ -39,7 +39,7 @@ export const listPulsesAndNuts = (): FoodRow[] => [
   ['bean-burger', 'Bean burger', '15-667', [202, 6.2, 4.8, 21.7, 10.7], 2, ['spicy bean burger'], { burger: 110 }],
   ['vegetarian-bacon', 'Vegetarian bacon', null, [190, 20, 4, 6, 9], 1, ['vegan bacon', 'facon'], { rasher: 15 }, 3],
   ['vegetarian-meatballs', 'Vegetarian meatballs', null, [170, 15, 4.5, 7, 8], 1, ['vegan meatballs', 'quorn meatballs'], { portion: 100, meatball: 17 }],
-  ['vegetarian-ham', 'Vegetarian ham', null, [120, 16, 5.5, 5, 2.5], 1, ['vegan ham', 'quorn ham'], { slice: 13 }, 2],
+  ['vegetarian-ham', 'Vegetarian ham', null, [120, 16, 5.5, 5, 2.5], 1, ['vegan ham', 'quorn ham', 'vegetarian slices'], { slice: 13 }, 2],
   ['mung-beans', 'Mung beans', '13-664', [100, 8.6, 6.1, 15.8, 0.7], 1, ['green gram'], { portion: 120, tablespoon: 30 }],
   ['nut-roast', 'Nut roast', '15-643', [335, 13.2, 4, 18.8, 23.5], 2, ['nut loaf'], { slice: 130 }],
   ['almonds', 'Almonds', '14-896', [554, 21.2, 12.5, 5.3, 49.9], 5, ['almond nuts'], { handful: 28, tablespoon: 10, bag: 50, almond: 1.2 }],
@@ -92,4 +92,7 @@ export const listPulsesAndNuts = (): FoodRow[] => [
   ['vegan-fish-fingers', 'Vegan fish fingers', null, [216, 8, 3, 22, 10], 1, ['fishless fingers', 'vegan fish'], { finger: 25 }, 3],
   ['borlotti-beans', 'Borlotti beans', null, [97, 7, 6, 13, 0.6], 1, [], { portion: 120, tin: 240, tablespoon: 35, handful: 50 }],
   ['pease-pudding', 'Pease pudding', null, [97, 6.5, 3, 15, 0.5], 1, [], { portion: 110 }],
+  ['tiger-nuts', 'Tiger nuts', '14-848', [403, 4.3, 11.7, 45.7, 23.8], 1, [], { handful: 30 }],
+  ['roasted-corn', 'Roasted corn', null, [444, 8, 7, 68, 14], 1, ['corn nuts', 'toasted corn'], { handful: 30 }],
+  ['pulled-jackfruit', 'Pulled jackfruit', null, [80, 1.3, 4.5, 13, 1.5], 1, ['barbecue jackfruit'], { portion: 150 }],
 ];

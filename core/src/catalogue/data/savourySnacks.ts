@@ -8,7 +8,7 @@ export const listSavourySnacks = (): FoodRow[] => [
   ['vegetable-crisps', 'Vegetable crisps', null, [500, 5, 12, 40, 34], 1, ['vegetable chips'], { bag: 40, handful: 15 }],
   ['pringles', 'Pringles', '17-642', [519, 4.3, 2.9, 57.4, 31.8], 3, [], { portion: 30, crisp: 2, tube: 185, handful: 20 }],
   ['tortilla-chips', 'Tortilla chips', '17-644', [504, 7.2, 5.9, 60.8, 27.4], 3, ['tortilla crisps'], { portion: 30, bag: 40, handful: 20, chip: 2.5 }],
-  ['corn-snacks', 'Corn snacks', '17-645', [526, 6, 1.3, 60.8, 30.4], 3, ['space raiders', 'maize snacks'], { bag: 18 }],
+  ['corn-snacks', 'Corn snacks', '17-645', [526, 6, 1.3, 60.8, 30.4], 3, ['space raiders', 'maize snacks', 'bugles', 'ringos', 'transform a snack'], { bag: 18 }],
   ['hula-hoops', 'Hula Hoops', '17-643', [480, 3.6, 2.6, 70.5, 22.4], 2, ['potato rings', 'potato snacks'], { bag: 24 }],
   ['mini-cheddars', 'Mini Cheddars', '11-821', [494, 10.5, 4.5, 53.2, 28.1], 2, [], { bag: 23 }],
   ['snack-crackers', 'Snack crackers', null, [490, 7.5, 2.5, 63, 23], 2, ['tuc', 'tuc crackers', 'cheese savouries'], { portion: 25, cracker: 4 }],
@@ -44,4 +44,6 @@ export const listSavourySnacks = (): FoodRow[] => [
   ['sweet-and-salty-popcorn', 'Sweet and salty popcorn', null, [478, 6, 8, 60, 22], 2, [], { bag: 30, bowl: 30 }],
   ['cheddars-biscuits', 'Cheddars biscuits', '11-821', [494, 10.5, 4.5, 53.2, 28.1], 1, ['cheddar crackers', 'cheese thins', 'cheese flavoured crackers'], { biscuit: 4 }, 4],
   ['sev', 'Sev', '17-836', [478, 18.8, 8.4, 47.1, 25.1], 1, ['gathia', 'murukku', 'chakli'], { handful: 30 }],
+  ['veggie-straws', 'Veggie straws', null, [492, 3.5, 3, 64, 24], 1, [], { bag: 20 }],
+  ['chin-chin', 'Chin chin', null, [480, 7.5, 2, 62, 22], 1, [], { handful: 30 }],
 ];
