@@ -8,7 +8,7 @@ import {
   type Token,
 } from './tokens';
 import type { Food } from './types';
-import { getLetterMask } from './typoCost';
+import { getConsonantMask } from './typoCost';
 import {
   BREAD_ROLL_NAMES,
   DESCRIPTORS,
@@ -32,7 +32,7 @@ export interface FoodLabel {
 interface Spelling {
   /** Without spaces. */
   text: string;
-  letterMask: number;
+  consonantMask: number;
   tokens: readonly Token[];
   /** Added to the cost of a typo, since a word that resembles a rare one is often another word. */
   rarityCost: number;
@@ -86,7 +86,7 @@ function addSpelling(index: FoodIndex, tokens: readonly Token[], rarityCost: num
   for (const text of listJoinedForms(tokens)) {
     const knownSpelling = spellingsByText.get(text);
     if (!knownSpelling) {
-      const spelling = { text, letterMask: getLetterMask(text), tokens, rarityCost };
+      const spelling = { text, consonantMask: getConsonantMask(text), tokens, rarityCost };
       spellingsByText.set(text, spelling);
       for (const key of listBucketKeys(text)) addToBucket(spellingBuckets, key, spelling);
     } else if (rarityCost < knownSpelling.rarityCost)

@@ -24,6 +24,7 @@ const groupsByKindTerm = mapTerms<FoodGroup>([
   ['curry soup burger', 'takeawaysAndWorldDishes'],
   ['sauce dip', 'saucesAndSpreads'],
   ['nuts', 'pulsesAndNuts'],
+  ['egg', 'eggs'],
   ['fish', 'fish'],
   ['meat', 'meat'],
   ['fruit', 'fruit'],
@@ -97,8 +98,10 @@ function findFlavouredProduct(
 ): Food | undefined {
   const isFruit = findFoodByTerms([headTerm], indexes)?.group === 'fruit';
   if (!isFruit && !commonFlavourTerms.includes(headTerm)) return undefined;
+  if (terms.filter(isMatched).length > 1) return undefined;
   return [terms, listContentTerms(terms)]
     .flatMap((name) => name.map((_, index) => name.slice(0, -1 - index)))
+    .filter((name) => listContentTerms(name).length > 0)
     .filter((name) => !name.some(isMatched) && !isFlavour(name, indexes))
     .map((name) => findFoodByTerms(name, indexes))
     .find((food) => isInGroups(food, ['sweetsAndSnacks', 'dairy', 'drinks']));
@@ -151,9 +154,17 @@ export function findImpliedFood(
     return findFoodById('diet-fizzy-drink');
   const dietTerms = terms.filter((term) => MEAT_FREE_TERMS.includes(term));
   const otherTerms = terms.filter((term) => term !== headTerm && !STOP_WORDS.has(term));
-  if ([headTerm, ...otherTerms].every((term) => bestLabel?.terms.includes(term))) return undefined;
+  if ([headTerm, ...otherTerms].every((term) => bestLabel?.terms.includes(term)))
+    return bestLabel?.terms.every((term) => terms.includes(term))
+      ? undefined
+      : findNamedVariety(terms, indexes);
   const isMeatFree = dietTerms.length > 0;
-  const nameTerms = isMeatFree || mainTerms.every(isMatched) ? [] : listContentTerms(terms);
+  const contentTerms = listContentTerms(terms);
+  const isDescriptorMatched = otherTerms.some(
+    (term) => !contentTerms.includes(term) && isMatched(term),
+  );
+  const nameTerms =
+    isMeatFree || isDescriptorMatched || mainTerms.every(isMatched) ? [] : contentTerms;
   const variety =
     findNamedVariety(terms, indexes) ??
     findNamedVariety(nameTerms, indexes) ??

@@ -20,8 +20,6 @@ export interface FoodQuery {
 export const CLAIM_TERMS = ['no', 'without', 'low', 'reduced', 'full'];
 const PREPOSITIONS = ['with', 'without', 'on', 'in', 'from', 'for', 'or'];
 const CONJUNCTIONS = ['and', ','];
-/** Beside a number only, since each is also the start of a word. */
-const UNIT_TERMS = extractTerms('x g gram kg ml l cl litre oz lb inch mg iu');
 
 const descriptorTerms = new Set(
   extractTerms(`${DESCRIPTORS.filter((text) => !text.includes(' ')).join(' ')} ${PREPOSITIONS.join(' ')}
@@ -86,7 +84,6 @@ export function listContentTerms(terms: readonly string[]): string[] {
     // The stem of "sweets" is also an adjective.
     if (term === 'sweet') return nextTerm === undefined || isNumeric(nextTerm);
     if (isDescriptorTerm(term) || term === ',' || isNumeric(term)) return false;
-    if (UNIT_TERMS.includes(term) && (isNumeric(previousTerm) || isNumeric(nextTerm))) return false;
     if (
       descriptorPairs.has(`${previousTerm} ${term}`) ||
       descriptorPairs.has(`${term} ${nextTerm}`)

@@ -16,8 +16,8 @@ import { STOP_WORDS } from './vocabulary';
  * less beside another unknown word, which suggests another language.
  */
 const COST_LIMITS = {
-  base: 0.5,
-  perLetter: 0.13,
+  base: 0.4,
+  perLetter: 0.15,
   perKnownLetter: 0.18,
   context: 0.9,
   unknownWord: 0.55,
@@ -28,6 +28,8 @@ const MAX_KNOWN_WORDS_COST = 1.05;
 const MAX_SPAN_LENGTH = 4;
 /** Brackets and a spaced dash introduce a food's details, as "with" does. */
 const DETAILS_PATTERN = /\(| - ?(?=\D)/g;
+/** The unit of an amount would otherwise start a word: "200g grapes" are not green grapes. */
+const UNIT_PATTERN = /(\d) ?(?:x|g|grams?|kg|ml|l|cl|litres?|oz|lb|inch|mg|iu)\b|\bx ?(?=\d)/gi;
 
 interface QueryToken extends Token {
   /** Undefined when the token neither is nor starts a known word. */
@@ -98,7 +100,7 @@ function correctTokens(
 /** Returns the terms of `text` after resolving synonyms, compounds and typos. Punctuation is ",". */
 export function resolveQueryTerms(text: string, indexes: readonly FoodIndex[]): string[] {
   const typedTokens = splitTokens(
-    text.slice(0, MAX_NAME_LENGTH).replace(DETAILS_PATTERN, ' with '),
+    text.slice(0, MAX_NAME_LENGTH).replace(DETAILS_PATTERN, ' with ').replace(UNIT_PATTERN, '$1'),
   );
   const tokens = joinCompounds(replaceSynonyms(typedTokens), indexes).map((token) =>
     classifyToken(token, indexes),

@@ -1,6 +1,6 @@
 import { listBucketKeys, listCompletions, type FoodIndex } from './foodIndex';
 import { createToken, extractTerms, listJoinedForms, type Token } from './tokens';
-import { calculateTypoCost, getLetterMask } from './typoCost';
+import { calculateTypoCost, getConsonantMask } from './typoCost';
 
 /** Anything shorter is nearly always the start of a longer word. */
 export const MIN_WORD_LENGTH = 3;
@@ -13,9 +13,8 @@ export function isIndexedTerm(term: string, indexes: readonly FoodIndex[]): bool
 }
 
 /** Rules out most candidates far sooner than their edit distance would. */
-function differInFourLetters(letterMask: number, otherMask: number): boolean {
-  let difference = letterMask ^ otherMask;
-  difference &= difference - 1;
+function differInThreeConsonants(consonantMask: number, otherMask: number): boolean {
+  let difference = consonantMask ^ otherMask;
   difference &= difference - 1;
   return (difference & (difference - 1)) !== 0;
 }
@@ -28,12 +27,12 @@ export function findCorrection(
 ): { tokens: readonly Token[]; cost: number } | undefined {
   let correction: ReturnType<typeof findCorrection>;
   for (const text of listJoinedForms(tokens)) {
-    const mask = getLetterMask(text);
+    const mask = getConsonantMask(text);
     const keys = LENGTH_DIFFERENCES.flatMap((step) => listBucketKeys(text, text.length + step));
     for (const { spellingBuckets } of indexes)
       for (const key of keys)
         for (const spelling of spellingBuckets.get(key) ?? []) {
-          if (differInFourLetters(mask, spelling.letterMask)) continue;
+          if (differInThreeConsonants(mask, spelling.consonantMask)) continue;
           const maxTypoCost = (correction?.cost ?? maxCost) - spelling.rarityCost;
           const typoCost = calculateTypoCost(text, spelling.text, maxTypoCost);
           if (typoCost < maxTypoCost)

@@ -6,6 +6,7 @@ const KEYBOARD = 'qwertyuiop asdfghjkl  zxcvbnm';
 /** Between neighbouring keys, as offsets in `KEYBOARD`. */
 const KEY_DISTANCES = [1, 10, 11];
 const SIMILAR_SOUNDS_PATTERN = /[aeiouy]{2}|[ckq]{2}|[csz]{2}|[gj]{2}|[mn]{2}/;
+const VOWEL_MASK = [...'aeiouy'].reduce((mask, vowel) => mask | (1 << vowel.charCodeAt(0)), 0);
 
 function areKeysAdjacent(letter: string, otherLetter = letter): boolean {
   return KEY_DISTANCES.includes(Math.abs(KEYBOARD.indexOf(letter) - KEYBOARD.indexOf(otherLetter)));
@@ -53,9 +54,9 @@ export function calculateTypoCost(text: string, target: string, maxCost: number)
   return minCost;
 }
 
-/** Returns a bit for each distinct letter of `text`. */
-export function getLetterMask(text: string): number {
+/** Returns a bit for each distinct consonant of `text`. */
+export function getConsonantMask(text: string): number {
   let mask = 0;
   for (let index = 0; index < text.length; index++) mask |= 1 << text.charCodeAt(index);
-  return mask;
+  return mask & ~VOWEL_MASK;
 }

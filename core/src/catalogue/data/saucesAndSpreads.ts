@@ -117,7 +117,7 @@ export const listSaucesAndSpreads = (): FoodRow[] => [
   ['fruit-coulis', 'Fruit coulis', null, [81, 0.7, 2, 18, 0.2], 1, ['coulis'], { tablespoon: 15 }],
   ['brandy-sauce', 'Brandy sauce', '17-841', [146, 4, 0.3, 18.6, 6.7], 1, [], { portion: 60 }],
   ['ketchup-reduced-sugar', 'Ketchup, reduced sugar', null, [61, 1.5, 0.8, 13, 0.1], 1, ['sugar free ketchup', 'light ketchup'], { tablespoon: 15 }],
-  ['garlic-mayonnaise', 'Garlic mayonnaise', '17-654', [686, 1.1, 0, 2.4, 74.8], 2, ['aioli'], { tablespoon: 15, teaspoon: 5, sachet: 11 }],
+  ['garlic-mayonnaise', 'Garlic mayonnaise', '17-654', [686, 1.1, 0, 2.4, 74.8], 2, ['aioli', 'garlic aioli'], { tablespoon: 15, teaspoon: 5, sachet: 11 }],
   ['vegan-mayonnaise', 'Vegan mayonnaise', null, [579, 0.3, 0, 5, 62], 1, [], { tablespoon: 15, teaspoon: 5 }],
   ['spicy-mayonnaise', 'Spicy mayonnaise', null, [363, 0.8, 0.4, 11, 35], 1, ['perinaise', 'sriracha mayonnaise', 'chipotle mayonnaise', 'peri peri mayonnaise', 'chipotle sauce'], { tablespoon: 15 }],
   ['burger-sauce', 'Burger sauce', null, [372, 1, 0.3, 13, 35], 1, ['big mac sauce'], { tablespoon: 15 }],
