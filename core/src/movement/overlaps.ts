@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Workout, WorkoutKind } from '../entities';
 
 /** Of the shorter workout. */
@@ -23,16 +24,29 @@ function getSpanMs({ start, end }: Workout): number {
   return end - start;
 }
 
+function areTypesCompatible(first: WorkoutKind, second: WorkoutKind): boolean {
+  const types = [first, second];
+  return (
+    first === second ||
+    types.includes('other') ||
+    RELATED_TYPE_GROUPS.some((group) => types.every((type) => group.includes(type)))
+  );
+}
+
+/** An edit changes only the primary record, so its original type must still match the others. */
+function listTypes({ type, original }: Workout): WorkoutKind[] {
+  return original ? [type, original.type] : [type];
+}
+
 /** Whether two sources appear to describe one workout. It ignores `isSeparate`. */
 export function areWorkoutsOverlapping(first: Workout, second: Workout): boolean {
   const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start);
-  const types = [first.type, second.type];
   return (
     first.source !== second.source &&
     overlapMs >= MIN_OVERLAP_RATIO * Math.min(getSpanMs(first), getSpanMs(second)) &&
-    (first.type === second.type ||
-      types.includes('other') ||
-      RELATED_TYPE_GROUPS.some((group) => types.every((type) => group.includes(type))))
+    listTypes(first).some((type) =>
+      listTypes(second).some((other) => areTypesCompatible(type, other)),
+    )
   );
 }
 
@@ -62,18 +76,19 @@ function findTypeRecord(records: MergedWorkout['records']): Workout {
 function combineRecords(records: MergedWorkout['records']): MergedWorkout {
   const [primary] = records;
   if (records.length === 1) return { ...primary, records };
+  const isPartial = (record: Workout): boolean =>
+    record.isDistancePartial || getSpanMs(record) < FULL_COVERAGE_RATIO * getSpanMs(primary);
   const measured = primary.original
     ? primary
-    : (records.find(({ distanceM, isDistancePartial }) => distanceM && !isDistancePartial) ??
-      primary);
+    : (records.find((record) => record.distanceM && !isPartial(record)) ??
+      maxBy(records, ({ distanceM }) => distanceM ?? 0));
   const { type, activityName } = findTypeRecord(records);
   return {
     ...primary,
     type,
     activityName,
     distanceM: measured.distanceM,
-    isDistancePartial:
-      measured.isDistancePartial || getSpanMs(measured) < FULL_COVERAGE_RATIO * getSpanMs(primary),
+    isDistancePartial: isPartial(measured),
     exercises: records.flatMap(({ exercises }) => exercises),
     records,
   };

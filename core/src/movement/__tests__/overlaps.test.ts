@@ -65,6 +65,15 @@ it.each([
     [['band0', 'app0']],
   ],
   [
+    'a record whose type was corrected',
+    [
+      ['garmin', 0, 30, { type: 'ride', original: { type: 'walk' } }],
+      ['strava', 0, 30],
+      ['band', 2, 28, { type: 'ride' }],
+    ],
+    [['garmin0', 'strava0', 'band2']],
+  ],
+  [
     'one source',
     [
       ['app', 0, 30],
@@ -116,6 +125,23 @@ it('takes a complete distance, the type and the sets from any record', () => {
     { id: 'app0', distanceM: 2500, isDistancePartial: false },
     { id: 'band90', type: 'strength', exercises },
     { id: 'band200', distanceM: 800, isDistancePartial: true },
+  ]);
+});
+
+it('takes the greatest distance when no record has a complete one', () => {
+  expect(
+    mergeOverlappingWorkouts([
+      createWorkout('app', 0, 60, { distanceM: 3900, isDistancePartial: true }),
+      createWorkout('band', 5, 15, { distanceM: 800 }),
+      createWorkout('app', 100, 130, { distanceM: 1000, isDistancePartial: true }),
+      createWorkout('band', 100, 160),
+      createWorkout('app', 200, 260),
+      createWorkout('band', 205, 215),
+    ]),
+  ).toMatchObject([
+    { id: 'app0', distanceM: 3900, isDistancePartial: true },
+    { id: 'band100', distanceM: 1000, isDistancePartial: true },
+    { id: 'app200', distanceM: null, isDistancePartial: false },
   ]);
 });
 
