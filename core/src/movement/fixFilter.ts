@@ -2,7 +2,11 @@ import type { RecordedWorkoutKind, TrackPoint } from '../entities';
 import { roundTo } from '../numbers';
 import { SECOND_MS, type Timestamp } from '../time';
 import type { Recording } from './recording';
-import { calculateDistanceM, MAX_CONTINUOUS_DISPLACEMENT_M } from './route';
+import {
+  calculateDistanceM,
+  calculateRouteDistanceM,
+  MAX_CONTINUOUS_DISPLACEMENT_M,
+} from './route';
 import { listActiveIntervals } from './workouts';
 
 export const MAX_FIX_ACCURACY_M = 50;
@@ -30,9 +34,20 @@ function isSpeedPlausible(type: RecordedWorkoutKind, from: TrackPoint, to: Track
 }
 
 /**
+ * Returns how many final `points` describe one position: all those since a jump if they have stayed
+ * together, and otherwise the last alone.
+ */
+function countFinalPositionPoints(points: readonly TrackPoint[], lastPoint: TrackPoint): number {
+  const isJump = (from?: TrackPoint, to?: TrackPoint): boolean =>
+    Boolean(from && to && calculateDistanceM(from, to) > MAX_CONTINUOUS_DISPLACEMENT_M);
+  const startIndex = points.findLastIndex((point) => isJump(point, lastPoint)) + 1;
+  return isJump(points[startIndex - 1], points[startIndex]) ? points.length - startIndex : 1;
+}
+
+/**
  * Drops inaccurate, stale, paused and stationary fixes. A fix that is too fast or too far from the
  * last point needs confirmation by the next fixes. It then extends the route if it was reachable in
- * the time, and otherwise replaces the last point if that point is the outlier.
+ * the time, and otherwise replaces the last position if that position is the outlier.
  */
 export function appendFixes(recording: Recording, fixes: readonly LocationFix[]): Recording {
   const { type } = recording;
@@ -55,10 +70,8 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
       roundTo(fix.longitude, COORDINATE_DIGIT_COUNT),
       timestamp,
     ];
-    const [lastPoint, earlierPoint] = points
-      .slice(-2)
-      .filter(([, , pointTimestamp]) => pointTimestamp >= interval.start)
-      .reverse();
+    const isInInterval = (other: TrackPoint): boolean => other[2] >= interval.start;
+    const lastPoint = points.slice(-1).find(isInInterval);
     let predecessor = lastPoint;
     if (lastPoint) {
       if (timestamp <= lastPoint[2]) continue;
@@ -78,9 +91,12 @@ export function appendFixes(recording: Recording, fixes: readonly LocationFix[])
         if (conflictingPoints.length < MIN_CONFLICTING_POINT_COUNT) continue;
       }
       if (!isReachable) {
+        const intervalPoints = points.filter(isInInterval);
+        const outlierCount = countFinalPositionPoints(intervalPoints, lastPoint);
+        const earlierPoint = intervalPoints.at(-outlierCount - 1);
         if (earlierPoint && calculateDistanceM(earlierPoint, point) > gapM / 2) continue;
-        points.pop();
-        if (earlierPoint) distanceM -= calculateDistanceM(earlierPoint, lastPoint);
+        points.splice(-outlierCount);
+        distanceM -= calculateRouteDistanceM(intervalPoints.slice(-outlierCount - 1));
         predecessor = earlierPoint;
       }
     }

@@ -64,11 +64,20 @@ export function pauseRecording(recording: Recording, now: Timestamp): Recording 
   return { ...recording, pausedAt: getRecordingEnd(recording, now) };
 }
 
+/** Repeats the last point at `lastPositionAt`, so that time spent standing is no loss of signal. */
+function listTrackedPoints({ points, lastPositionAt = 0 }: Recording): readonly TrackPoint[] {
+  const lastPoint = points.at(-1);
+  return lastPoint && lastPositionAt > lastPoint[2]
+    ? [...points, [lastPoint[0], lastPoint[1], lastPositionAt]]
+    : points;
+}
+
 export function resumeRecording(recording: Recording, now: Timestamp): Recording {
   const { pausedAt, pauses } = recording;
   if (pausedAt === null) return recording;
   return {
     ...recording,
+    points: listTrackedPoints(recording),
     pauses: [...pauses, { start: pausedAt, end: Math.max(now, pausedAt) }],
     pausedAt: null,
     lastFixAt: null,
@@ -92,13 +101,11 @@ export function cancelInterruption(recording: Recording, now: Timestamp): Record
 }
 
 export function isRecordingPartial(recording: Recording, now: Timestamp): boolean {
-  const { points, lastPositionAt } = recording;
-  const lastPoint = points.at(-1);
-  if (!lastPoint) return false;
+  if (recording.points.length === 0) return false;
   return isRoutePartial({
     ...recording,
     end: getRecordingEnd(recording, now),
-    route: [...points, [lastPoint[0], lastPoint[1], lastPositionAt ?? lastPoint[2]]],
+    route: listTrackedPoints(recording),
   });
 }
 

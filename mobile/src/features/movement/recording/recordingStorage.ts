@@ -47,19 +47,21 @@ export async function readRecording(storage: Storage): Promise<OwnedRecording | 
   return { ownerId, recording: { ...fields, points } };
 }
 
-/** `storedPointCount` is the number of points on disk, or null before the first write. */
+/** `storedPoints` are the points on disk, or null before the first write. */
 export async function writeRecording(
   storage: Storage,
   { ownerId, recording }: OwnedRecording,
-  storedPointCount: number | null,
+  storedPoints: readonly TrackPoint[] | null,
 ): Promise<void> {
-  if (storedPointCount === null)
+  if (storedPoints === null)
     await storage.openDatabase(INDEX_DATABASE_NAME).setMany({ [OWNER_KEY]: ownerId });
   const { points, ...fields } = recording;
   const header: RecordingHeader = { ...fields, pointCount: points.length };
   const entries: Record<string, string> = { [HEADER_KEY]: JSON.stringify(header) };
-  // `appendFixes` may have replaced the last stored point.
-  const firstChunkIndex = storedPointCount ? Math.floor((storedPointCount - 1) / CHUNK_SIZE) : 0;
+  // `appendFixes` may have replaced the last stored points. The others keep their identity.
+  const unchangedCount =
+    (storedPoints ?? []).findLastIndex((point, index) => point === points[index]) + 1;
+  const firstChunkIndex = Math.floor(unchangedCount / CHUNK_SIZE);
   chunk(points.slice(firstChunkIndex * CHUNK_SIZE), CHUNK_SIZE).forEach((chunkPoints, index) => {
     entries[getChunkKey(firstChunkIndex + index)] = JSON.stringify(chunkPoints);
   });

@@ -38,7 +38,7 @@ export class WorkoutRecorder {
     isLocationDenied: false,
   }));
   private readonly enqueueTask = pLimit(1);
-  private storedPointCount: number | null = null;
+  private storedPoints: Recording['points'] | null = null;
 
   constructor(private readonly services: RecorderServices) {}
 
@@ -96,7 +96,7 @@ export class WorkoutRecorder {
   clearWorkout(): Promise<void> {
     return this.runExclusively(async () => {
       await eraseRecording(this.services);
-      this.storedPointCount = null;
+      this.storedPoints = null;
       this.state.setState({ active: null });
       await this.services.location.stopUpdates();
     });
@@ -133,7 +133,7 @@ export class WorkoutRecorder {
   private async loadRecording(): Promise<void> {
     const stored = await readRecording(this.services);
     if (!stored) return;
-    this.storedPointCount = stored.recording.points.length;
+    this.storedPoints = stored.recording.points;
     this.state.setState({
       active: { ...stored, recording: recoverRecording(stored.recording, Date.now()) },
     });
@@ -141,8 +141,8 @@ export class WorkoutRecorder {
 
   private async storeRecording(active: OwnedRecording): Promise<void> {
     this.state.setState({ active });
-    await writeRecording(this.services, active, this.storedPointCount);
-    this.storedPointCount = active.recording.points.length;
+    await writeRecording(this.services, active, this.storedPoints);
+    this.storedPoints = active.recording.points;
   }
 
   private async reconcileUpdates(): Promise<void> {
