@@ -24,6 +24,7 @@ export {
   type DoseNotification,
   type ReminderTopic,
 } from './reminderId';
+export { updateReminderZone, type ReminderZone } from './reminderZone';
 export { calculateReorderReminderDate } from './reorder';
 export { calculateReminders, isObsoleteReminder } from './schedule';
 export {

@@ -5,6 +5,7 @@ import {
   resolveTakenDose,
   resolveTakenMedicines,
   SNOOZE_MINUTES,
+  updateReminderZone,
   type DoseNotification,
 } from '@cairnwell/core/reminders';
 import { SECOND_MS, toLocalDate, type Timestamp } from '@cairnwell/core/time';
@@ -28,7 +29,12 @@ import { saveChanges } from '@/features/common';
 import { receiveWatchEntries } from '@/features/companion';
 import { notificationText, remindersText as text } from '@/i18n/reminders';
 import type { AppServices, ReminderResponse } from '@/services';
-import { getSnoozes, readOtherMedicines, SNOOZES_KEY } from './readReminderSources';
+import {
+  getReminderZone,
+  getSnoozes,
+  readOtherMedicines,
+  SNOOZES_KEY,
+} from './readReminderSources';
 import { findReminderRoute } from './reminderRoutes';
 
 /** Android reports a press to the task, and again to the next launch, even after an Undo. */
@@ -60,6 +66,9 @@ async function buildTakenChanges(
   if (!selectIsHistoryComplete(store.state.getState())) return null;
   await receiveOtherEntries(session, services);
   if (notification.topic === 'medicine') {
+    // After travel, `dueAt` can be the local time of a medicine that the notification did not cover.
+    if (notification.triggerAt <= updateReminderZone(getReminderZone(store), now).changedAt)
+      return null;
     const medicines = await readOtherMedicines(store, toLocalDate(notification.dueAt));
     const { needsReview, records } = resolveTakenMedicines(notification, medicines, now);
     return needsReview

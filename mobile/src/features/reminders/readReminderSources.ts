@@ -6,6 +6,7 @@ import {
   type HabitSetting,
   type OtherMedicineRecords,
   type ReminderSources,
+  type ReminderZone,
   type Snooze,
 } from '@cairnwell/core/reminders';
 import { getStockStartDate } from '@cairnwell/core/supply';
@@ -19,6 +20,11 @@ import {
 } from '@/data';
 
 export const SNOOZES_KEY = 'reminderSnoozes';
+export const ZONE_KEY = 'reminderZone';
+
+export function getReminderZone(store: LocalStore): ReminderZone | undefined {
+  return selectDeviceValue<ReminderZone>(store.state.getState(), ZONE_KEY);
+}
 
 export function getSnoozes(store: LocalStore): Snooze[] {
   return selectDeviceValue<Snooze[]>(store.state.getState(), SNOOZES_KEY) ?? [];

@@ -2,13 +2,14 @@ import {
   calculateReminders,
   isAwaitingDelivery,
   parseDoseNotificationId,
+  updateReminderZone,
 } from '@cairnwell/core/reminders';
 import pLimit from 'p-limit';
-import type { LocalStore } from '@/data';
+import { commitChanges, type LocalStore } from '@/data';
 import type { AppServices } from '@/services';
 import { reconcileDelivered, shouldDismiss } from './deliveredReminders';
 import { describeReminder } from './describeReminder';
-import { readReminderSources } from './readReminderSources';
+import { getReminderZone, readReminderSources, ZONE_KEY } from './readReminderSources';
 import { reconcileNotifications } from './reconcileNotifications';
 
 /** Shared by all sessions, so that a renewal in progress cannot outlast a sign-out. */
@@ -29,6 +30,7 @@ export function renewReminders(
     if (isStopped()) return { needsPermission: false };
     const now = store.options.getNow();
     const reminders = calculateReminders(sources, now);
+    const zone = updateReminderZone(getReminderZone(store), now);
     await reconcileNotifications(
       notifications,
       reminders.map(({ id, trigger, ...subject }) => ({
@@ -44,6 +46,8 @@ export function renewReminders(
         !shouldDismiss(pending, sources, now),
     );
     await reconcileDelivered(notifications, sources, now);
+    if (zone !== getReminderZone(store) && reminders.some(({ topic }) => topic === 'medicine'))
+      await commitChanges(store, [], { deviceValues: { [ZONE_KEY]: zone } });
     return { needsPermission: status === 'undetermined' && reminders.length > 0 };
   });
 }

@@ -1,8 +1,17 @@
 import { DEFAULT_PROFILE, RECORD_SCHEMA_VERSION } from '@cairnwell/core/entities';
 import { listChangesEndpoint } from '@cairnwell/core/sync';
-import { commitChanges, deleteRecord, readRecords, SessionManager } from '@/data';
+import { setTimeZoneOverride } from '@cairnwell/core/time';
+import {
+  commitChanges,
+  createRecord,
+  deleteRecord,
+  patchRecord,
+  readRecords,
+  SessionManager,
+} from '@/data';
 import { writeCredentials } from '@/data/session/credentialStorage';
 import { ACCOUNT_ID, PLAN } from '../../../../../core/src/companion/__tests__/fixtures';
+import { createSchedule } from '../../../../../core/src/otherMedicines/__tests__/fixtures';
 import { createContractFetch } from '../../../../../dev/fakes/contractFetch';
 import { createMemoryServices } from '../../../../../dev/fakes/createMemoryServices';
 import { backgroundRefreshTask, runInBackground } from '../backgroundRuns';
@@ -69,7 +78,10 @@ beforeEach(() =>
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   }),
 );
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  setTimeZoneOverride(() => undefined);
+});
 
 test('concurrent runs share one store, and a repeated Taken stores one dose', async () => {
   const { services, launchProcess } = await createOfflinePhone();
@@ -90,6 +102,39 @@ test('concurrent runs share one store, and a repeated Taken stores one dose', as
   await nextProcess.runTask(TAKEN);
   expect(await nextProcess.readDoses()).toEqual([]);
   expect(services.notifications.state.getState().delivered).toEqual([]);
+});
+
+test('Taken logs no medicine from a reminder that was scheduled in another time zone', async () => {
+  const { services, launchProcess } = await createOfflinePhone();
+  const { runTask, getStore } = launchProcess();
+  const buildScheduleChange = (name: string, time: string) =>
+    createRecord(
+      'medicineSchedule',
+      createSchedule({ medicineId: services.system.createId(), name, times: [time] }),
+    );
+  async function answerMedicineReminder(dueTime: string) {
+    const id = `medicine-${Date.parse(dueTime)}`;
+    jest.setSystemTime(Date.parse(dueTime) + 60_000);
+    await runTask({ ...TAKEN, id, deliveryId: id });
+    return readRecords(getStore(), 'medicineDose');
+  }
+  await runTask();
+  await commitChanges(getStore(), [
+    patchRecord('profile', DEFAULT_PROFILE.id, { enabledFeatures: ['otherMedicines'] }),
+    buildScheduleChange('Levothyroxine', '07:00'),
+    buildScheduleChange('Metformin', '08:00'),
+  ]);
+  await runTask();
+
+  // 07:00 in London is 08:00 in Paris.
+  setTimeZoneOverride(() => () => 60);
+  expect(await answerMedicineReminder('2027-03-09T07:00Z')).toEqual([]);
+  expect(services.notifications.state.getState().delivered).toMatchObject([
+    { body: 'That isn’t saved yet. Tap to check the details.' },
+  ]);
+  expect(await answerMedicineReminder('2027-03-10T06:00Z')).toMatchObject([
+    { name: 'Levothyroxine' },
+  ]);
 });
 
 test('a refresh renews reminders offline', async () => {
