@@ -1,7 +1,7 @@
 import type { EntityFields, Workout, WorkoutKind } from '../entities';
 import type { WorkoutFormOutput } from './form';
 import type { MergedWorkout } from './overlaps';
-import { getWorkoutDurationSec } from './workouts';
+import { getWorkoutDurationSec } from './duration';
 
 const MIN_DURATION_SEC = 60;
 const MAX_DURATION_SEC = 8 * 3600;

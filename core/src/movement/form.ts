@@ -15,7 +15,7 @@ import {
 import { roundTo } from '../numbers';
 import { MINUTE_MS, SECOND_MS, type EntryTime, type Timestamp } from '../time';
 import { METRES_PER_UNIT, type DistanceUnit } from './display';
-import { getWorkoutDurationSec } from './workouts';
+import { getWorkoutDurationSec } from './duration';
 
 const DURATION_MINUTES_RANGE = { min: 1, max: 1440 };
 const DISTANCE_RANGE = { min: 0.01, max: 1000 };

@@ -1,3 +1,4 @@
+export { getWorkoutDurationSec } from './duration';
 export { createWorkoutCorrection, findWorkoutAnomaly, type WorkoutFigures } from './corrections';
 export {
   formatDistance,
@@ -28,7 +29,6 @@ export {
   calculateWorkoutTotals,
   createWorkoutFields,
   getWorkoutDate,
-  getWorkoutDurationSec,
   groupWorkoutsByWeek,
   isDistanceActivity,
   listActiveIntervals,

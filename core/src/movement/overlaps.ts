@@ -1,9 +1,11 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Workout, WorkoutKind } from '../entities';
+import { SECOND_MS } from '../time';
+import { getWorkoutDurationSec } from './duration';
 
 /** Of the shorter workout. */
 const MIN_OVERLAP_RATIO = 0.5;
-/** A record with this share of another's span covers the same workout. */
+/** A record with this share of another's duration covers the same workout. */
 const FULL_COVERAGE_RATIO = 0.8;
 /** Sources disagree about the type within each group. `other` matches every type. */
 const RELATED_TYPE_GROUPS: readonly (readonly WorkoutKind[])[] = [
@@ -20,8 +22,12 @@ export interface MergedWorkout extends Workout {
   records: [Workout, ...Workout[]];
 }
 
-function getSpanMs({ start, end }: Workout): number {
-  return end - start;
+/** Pause times are not stored, so one pause is assumed: activity lies within a duration of each end. */
+function isWithinPause(workout: Workout, pausedWorkout: Workout): boolean {
+  const durationMs = getWorkoutDurationSec(pausedWorkout) * SECOND_MS;
+  return (
+    workout.start > pausedWorkout.start + durationMs && workout.end < pausedWorkout.end - durationMs
+  );
 }
 
 function areTypesCompatible(first: WorkoutKind, second: WorkoutKind): boolean {
@@ -43,7 +49,9 @@ export function areWorkoutsOverlapping(first: Workout, second: Workout): boolean
   const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start);
   return (
     first.source !== second.source &&
-    overlapMs >= MIN_OVERLAP_RATIO * Math.min(getSpanMs(first), getSpanMs(second)) &&
+    overlapMs >= MIN_OVERLAP_RATIO * Math.min(first.end - first.start, second.end - second.start) &&
+    !isWithinPause(first, second) &&
+    !isWithinPause(second, first) &&
     listTypes(first).some((type) =>
       listTypes(second).some((other) => areTypesCompatible(type, other)),
     )
@@ -52,11 +60,11 @@ export function areWorkoutsOverlapping(first: Workout, second: Workout): boolean
 
 /** An edited record comes first, then the longest. This app's own wins if it is nearly as long. */
 function comparePriority(first: Workout, second: Workout): number {
-  const getWeightedSpanMs = (workout: Workout): number =>
-    getSpanMs(workout) * (workout.externalId === null ? 1 : FULL_COVERAGE_RATIO);
+  const getWeightedDurationSec = (workout: Workout): number =>
+    getWorkoutDurationSec(workout) * (workout.externalId === null ? 1 : FULL_COVERAGE_RATIO);
   return (
     Number(Boolean(second.original)) - Number(Boolean(first.original)) ||
-    getWeightedSpanMs(second) - getWeightedSpanMs(first) ||
+    getWeightedDurationSec(second) - getWeightedDurationSec(first) ||
     (first.id < second.id ? -1 : 1)
   );
 }
@@ -77,7 +85,8 @@ function combineRecords(records: MergedWorkout['records']): MergedWorkout {
   const [primary] = records;
   if (records.length === 1) return { ...primary, records };
   const isPartial = (record: Workout): boolean =>
-    record.isDistancePartial || getSpanMs(record) < FULL_COVERAGE_RATIO * getSpanMs(primary);
+    record.isDistancePartial ||
+    getWorkoutDurationSec(record) < FULL_COVERAGE_RATIO * getWorkoutDurationSec(primary);
   const measured = primary.original
     ? primary
     : (records.find((record) => record.distanceM && !isPartial(record)) ??

@@ -3,7 +3,8 @@ import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { getUtcOffsetMinutes, MINUTE_MS, type Timestamp } from '../time';
 import { isRoutePartial } from './coverage';
 import { downsampleRoute } from './route';
-import { getWorkoutDurationSec, sumPausedSec } from './workouts';
+import { getWorkoutDurationSec } from './duration';
+import { sumPausedSec } from './workouts';
 
 /** A longer gap in fixes and heartbeats before a relaunch means that the process was not running. */
 const MAX_UPDATE_GAP_MS = 5 * MINUTE_MS;

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import type { EntityFields, TrackPoint, Workout, WorkoutKind } from '../entities';
 import type { CompletedWorkout, TimeInterval } from '../health/samples';
 import { addDays, getWeekStart, SECOND_MS, toLocalDate, type LocalDate } from '../time';
+import { getWorkoutDurationSec } from './duration';
 import { mergeOverlappingWorkouts, type MergedWorkout } from './overlaps';
 
 export interface WorkoutTotals {
@@ -17,15 +18,6 @@ export interface WorkoutWeek {
   weekStart: LocalDate;
   /** Newest first. */
   workouts: MergedWorkout[];
-}
-
-/** Excludes pauses. */
-export function getWorkoutDurationSec({
-  start,
-  end,
-  pausedSec,
-}: Pick<Workout, 'start' | 'end' | 'pausedSec'>): number {
-  return Math.floor((end - start) / SECOND_MS) - pausedSec;
 }
 
 export function isDistanceActivity(type: WorkoutKind): boolean {

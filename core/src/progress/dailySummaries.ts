@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { getRecordDate, type EntityName, type EntityRecord, type VolumeUnit } from '../entities';
 import { isSnackDrink, sumKcal, sumNutrient } from '../food/totals';
 import { mergeOverlappingWorkouts } from '../movement/overlaps';
-import { getWorkoutDurationSec } from '../movement/workouts';
+import { getWorkoutDurationSec } from '../movement/duration';
 import type { LocalDate } from '../time';
 import type { Drink } from '../water/drinks';
 import { sumWaterMl } from '../water/totals';

@@ -31,6 +31,22 @@ it.each([
     [['app1', 'band0']],
   ],
   [
+    'a run during a long pause',
+    [
+      ['app', 0, 600, { pausedSec: 34_200 }],
+      ['band', 300, 330, { type: 'run' }],
+    ],
+    [['app0'], ['band300']],
+  ],
+  [
+    'ours paused for most of it',
+    [
+      ['app', 0, 40, { pausedSec: 1800 }],
+      ['band', 0, 40],
+    ],
+    [['band0', 'app0']],
+  ],
+  [
     'three sources',
     [
       ['strava', 0, 30],
