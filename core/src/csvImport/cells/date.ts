@@ -65,9 +65,8 @@ export function parseWrittenDate(cell: string): DateParts | null {
   return parts && Object.assign(parts, { clockTime: parseTime(timeMatch[1]) });
 }
 
-function separateCompactDate(text: string): string {
-  return text.replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
-}
+const separateCompactDate = (text: string): string =>
+  text.replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
 
 /** Also accepts a bare number: YYYYMMDD, a spreadsheet serial, or Unix seconds or milliseconds. */
 export function parseDate(cell: string): DateParts | null {

@@ -3,11 +3,6 @@ import { parseTypedNumber } from '../../numbers';
 
 export type DoseUnit = 'mg' | 'mcg' | 'unknown';
 
-interface DoseAmount {
-  amount: number;
-  unit: DoseUnit | undefined;
-}
-
 /** Joins the cells of several doses that share a line. */
 export const DOSE_SEPARATOR = '|';
 
@@ -34,13 +29,13 @@ export function parseDoseUnit(text: string): DoseUnit | undefined {
 }
 
 /** Reads "5", "5 mg" or "Mounjaro 5mg". Null unless the cell states exactly one plain amount. */
-export function parseDoseAmount(cell: string): DoseAmount | null {
+export function parseDoseAmount(cell: string): { amount: number; unit?: DoseUnit } | null {
   const text = cell.replace(CONCENTRATION_PATTERN, '');
   const strengths = [...text.matchAll(STRENGTH_PATTERN)];
   const match = strengths[0] ?? /^([\d.,]+) ?([a-z ]*)(?:\([^()]*\))?$/i.exec(text);
   if (!match || strengths.length > 1) return null;
   const prefix = text.slice(0, match.index);
-  const isModified = /^[-−] ?$|\d ?([-–/+.,]|to|or) ?$/i.test(prefix);
+  const isModified = /^[-−] ?$|\d ?([-–/+.,]|to|or) ?$|\d[^\w (]$/i.test(prefix);
   if (isModified || /\d ?[x×]( |\d|$)|(\bx|×) ?\d|\b(half|double)\b|½/i.test(text)) return null;
   const amount = parseTypedNumber(match[1] ?? '');
   return amount === null ? null : { amount, unit: parseDoseUnit(match[2]?.trim() ?? '') };
@@ -69,10 +64,10 @@ export function cleanDrugName(cell: string): string {
 
 /** Splits the words of a dose cell into the medicine, if any, and free text. */
 export function splitDoseWords(cell: string): { drugName?: string; hasFreeText: boolean } {
-  const words = cleanDrugName(cell);
+  const words = /^[\d.,]+$/.test(cell) ? '' : cleanDrugName(cell);
   const otherWords = words.replace(PRODUCT_WORD_PATTERN, '').trim();
   const knownNames = listKnownMedicines(cell);
   const isName = /^\D/.test(cell) && /^(?!.*ed$)[A-Z][\w-]+$/.test(otherWords);
   const rest = knownNames.reduce((text, name) => text.replace(name, ''), otherWords);
-  return { drugName: isName ? words : knownNames[0], hasFreeText: !isName && /[a-z?]/i.test(rest) };
+  return { drugName: isName ? words : knownNames[0], hasFreeText: !isName && /[\w?]/.test(rest) };
 }

@@ -11,9 +11,7 @@ const MAX_OFFSET_MINUTES = 14 * 60;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.]?[0-5]\d(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?|hrs?)? ?(z|utc|gmt|bst)? ?(?:([+-])(\d{1,2}):?([0-5]\d)?)?$/;
 
-export function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
+export const padNumber = (value: number): string => String(value).padStart(2, '0');
 
 /** Converts a spreadsheet time, which is a fraction of a day. */
 export function convertDayFraction(fraction: number): ClockTime {
@@ -27,8 +25,7 @@ export function parseTime(cell: string): ClockTime | null {
   const text = cell.toLowerCase().replace('midnight', '12am');
   if (/^0\.\d{3,}$/.test(text)) return convertDayFraction(Number(text));
   const match = TIME_PATTERN.exec(text.replace(/^(noon|midday)$/, '12pm'));
-  if (!match) return null;
-  const [, hourText, minuteText, meridiem, zone, sign, offsetHours, offsetMinutes] = match;
+  const [, hourText, minuteText, meridiem, zone, sign, offsetHours, offsetMinutes] = match ?? [];
   if (!minuteText && !meridiem) return null;
 
   const statedHour = Number(hourText);

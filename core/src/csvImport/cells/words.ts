@@ -9,8 +9,9 @@ export const MISSED_DOSE_PATTERN =
   /[✗✘❌✖]|\b(miss|skip|forg[eo]t|paus|stop|omit|cancel|postpon|delay|fail|leak|jam|misfir|wast|order|fault|expir|froze|shortage|unavail|wait|hospital)|\b((with)?held|hold|off|break|ran out|empty|broken?|(left|lost) (\w+ )?(pen|it)|too (\w+ to|ill|sick|unwell|poorly)|out of|half|partial|double|extra|instead|due|planned|(not|n.?t|no|never) (tak\w+|inject\w*|had|jab|dose|shot))\b|n.t (take|inject|have|do)/i;
 export const DAY_REFERENCE_PATTERN =
   /\b((mon|tues?|wed(nes|s)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|yesterday|tomorrow|weekend|(next|last|following|previous) (day|morning|evening|night)|(days?|night) (later?|early|earlier|before|after))\b/i;
+/** U+FFFD, a byte that was not UTF-8, may have been a fraction or the apostrophe of a negation. */
 const NEGATION_OR_NUMBER_PATTERN =
-  /[\d½¼¾]|n['’]t\b|\b(no|not|non?e|nothing|never|neither|without|unable|cannot|(did|could|was|have|had|do|wo|ca)nt|one|two|three|twice|quarter)\b/i;
+  /[\d½¼¾\uFFFD]|n['’]t\b|\b(no|not|non?e|nothing|never|neither|without|unable|cannot|(did|could|was|have|had|do|wo|ca)nt|one|two|three|twice|quarter)\b/i;
 
 /** Reads a cell that is one status word. A longer cell is free text, which the user maps. */
 export function parseStatusWord(cell: string): DoseEntry['status'] | undefined {

@@ -11,6 +11,7 @@ const PLAIN_QUALIFIER_PATTERN =
 
 const isBodyWeightUnit = (unit: string | undefined): boolean => /^(kg|lb|st)/.test(unit ?? '');
 const isWholeStones = (cell: string): boolean => /^[1-3]?\d([.,]0+)?( ?st[a-z]*)?$/i.test(cell);
+const isWeightText = (cell: string): boolean => /^\d.*(st|lb|kg)/i.test(cell);
 const hasUnitInHeader = ({ label }: Column): boolean => isBodyWeightUnit(findWeightUnit(label));
 const hasUnitInCells = (column: Column): boolean =>
   hasSamples(column, (cell) => isBodyWeightUnit(parseWeightCell(cell)?.unit));
@@ -53,7 +54,8 @@ export function findWeightColumn(columns: Column[]): Column | undefined {
     greatest(candidates, scoreWeightColumn) ??
     related.find(hasUnitInCells) ??
     related.find(hasUnitInHeader) ??
-    numeric.find((column) => hasHeader(column, 'dailyWeight'))
+    numeric.find((column) => hasHeader(column, 'dailyWeight')) ??
+    columns.find((item) => hasHeader(item, 'weight') && hasSamples(item, isWeightText))
   );
 }
 
@@ -75,6 +77,6 @@ export function findPoundsColumn(columns: Column[], stones: Column): Column | un
     (findWeightUnit(stones.label) ?? 'st').startsWith('st') &&
     (column.label === '' || findWeightUnit(column.label) === 'lb') &&
     hasSamples(stones, isWholeStones) &&
-    hasSamples(column, (cell) => parseFloat(cell) < POUNDS_PER_STONE);
+    hasSamples(column, (cell) => parseFloat(cell.replace(/^[½¼¾]/, '0')) < POUNDS_PER_STONE);
   return isPair ? column : undefined;
 }

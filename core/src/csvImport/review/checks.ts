@@ -123,11 +123,9 @@ function findIsolatedDates(rows: readonly ImportRow[]): ImportRow[] {
 
 /** Groups doses by ingredient, and other entries by type. */
 function groupIntoSeries<Item extends Entry>(entries: readonly Item[]): Item[][] {
-  const getIngredient = memoize((name: string) =>
-    findIngredient(listKnownMedicines(name)[0] ?? ''),
-  );
+  const getGeneric = memoize((name: string) => findIngredient(listKnownMedicines(name)[0] ?? ''));
   const getKey = (entry: Entry): string =>
-    entry.type === 'dose' ? (getIngredient(entry.drugName) ?? entry.drugName) : entry.type;
+    entry.type === 'dose' ? (getGeneric(entry.drugName) ?? entry.drugName) : entry.type;
   return [...group(entries, (entry) => getKey(entry).toLowerCase()).values()];
 }
 

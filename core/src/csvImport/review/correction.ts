@@ -51,12 +51,8 @@ export function createCorrectionFormSchema(
   const nullableStatus = z.enum(DOSE_STATUSES).nullable();
   const status = nullableStatus.pipe(z.enum(DOSE_STATUSES, 'Choose one.'));
   const date = z.string().nullable().pipe(pastDate);
-  const fields = z.object({
-    date,
-    status: nullableStatus,
-    drugName: z.string(),
-    doseMg: z.string(),
-  });
+  const textFields = { drugName: z.string(), doseMg: z.string() };
+  const fields = z.object({ date, status: nullableStatus, ...textFields });
   const dateOnly = fields.transform((values) => ({ date: values.date }));
   return z.intersection(
     source.type === 'dose' ? fields.extend({ drugName, doseMg, status }) : dateOnly,

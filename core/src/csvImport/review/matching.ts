@@ -57,13 +57,11 @@ export function listStoredEntries(
 /** Returns a function to call on each row in file order. It hashes by day, and value or medicine. */
 export function createRowMatcher(storedEntries: readonly Entry[]): (row: Entry) => RowMatch {
   const [storedBuckets, fileBuckets]: [Buckets, Buckets] = [new Map(), new Map()];
-  const getMedicine = memoize(
-    (name: string) => findIngredient(name) ?? name.replace(/[®™\s]/g, ''),
-  );
+  const getDrugKey = memoize((name: string) => findIngredient(name) ?? name.replace(/[®™\s]/g, ''));
   function getKey(entry: Entry): string | number {
     const day = getDayNumber(entry);
     if ('value' in entry) return day * BUCKETS_PER_DAY + Math.floor(entry.value / VALUE_TOLERANCE);
-    return `${day} ${entry.type === 'dose' && getMedicine(entry.drugName.toLowerCase())}`;
+    return `${day} ${entry.type === 'dose' && getDrugKey(entry.drugName.toLowerCase())}`;
   }
   const addEntry = (buckets: Buckets, entry: Entry): unknown =>
     buckets.get(getKey(entry))?.push(entry) ?? buckets.set(getKey(entry), [entry]);

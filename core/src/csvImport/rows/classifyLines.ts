@@ -2,10 +2,11 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { parseDate } from '../cells/date';
 import { findDoseUnit } from '../cells/dose';
 import { findWeightUnit } from '../cells/weight';
-import { parseBoolean } from '../cells/words';
+import { parseBoolean, parseInjectionSite } from '../cells/words';
 import { classifyEntryType, isSynonym, normalizeLabel, type EntryType } from '../layout/synonyms';
 import type { CsvLine, CsvTable } from '../types';
 import { getCell, getHeader, isZero, joinCells } from './context';
+import { proposeStatuses } from './readStatus';
 
 const VALUE_ROLES = ['value', 'weight', 'pounds', 'dose', 'drugName', 'bodyFat', 'waist'] as const;
 
@@ -29,6 +30,7 @@ function isIgnored(table: CsvTable, line: CsvLine, dateCell: string): boolean {
 export function classifyLines(table: CsvTable, dateCells: readonly string[]): ClassifiedLine[] {
   const { mapping, lines } = table;
   const classifyCell = memoize(classifyEntryType);
+  const statuses = proposeStatuses(table, lines);
   const zeroDoseCount = lines.filter((line) => isZero(getCell(table, line, 'dose'))).length;
 
   function getEntryType(line: CsvLine, dateCell: string): EntryType {
@@ -48,8 +50,12 @@ export function classifyLines(table: CsvTable, dateCells: readonly string[]): Cl
     if (isZero(dose) && zeroDoseCount * 2 > lines.length) return false;
     // Beside a weight column, a name that is filled down without an amount records no dose.
     const isWide = mapping.dose !== undefined && mapping.weight !== undefined;
-    const isNameEnough = !isWide || getCell(table, line, 'status') || /\d/.test(name);
-    return Boolean(dose || getCell(table, line, 'value') || (name && isNameEnough));
+    const status = getCell(table, line, 'status').toLowerCase();
+    const isNameEnough = !isWide || status || /\d/.test(name);
+    if (dose || getCell(table, line, 'value') || (name && isNameEnough)) return true;
+    // A site or a tick records a dose, so its missing amount is reported.
+    const isTaken = status !== '' && statuses.get(status) === 'taken';
+    return isTaken || parseInjectionSite(getCell(table, line, 'site')) !== null;
   }
 
   return lines.map((line, index) => {

@@ -19,14 +19,10 @@ export function getHeader({ headers, mapping }: CsvTable, role: ColumnRole): str
   return headers[mapping[role] ?? headers.length] ?? '';
 }
 
-export function joinCells(...cells: string[]): string {
-  return cells.filter(Boolean).join(' ');
-}
+export const joinCells = (...cells: string[]): string => cells.filter(Boolean).join(' ');
 
 /** True for the zero that a scale or a formula writes where there is no reading. */
-export function isZero(text: string): boolean {
-  return /^0[^1-9]*$/.test(text);
-}
+export const isZero = (text: string): boolean => /^0[^1-9]*$/.test(text);
 
 /** True when an unquoted decimal comma has split the number in `role` across two cells. */
 export function isSplitNumber(table: CsvTable, line: CsvLine, role: ColumnRole): boolean {

@@ -15,6 +15,8 @@ function parseYearlessDate(cell: string): number | undefined {
 
 /** When no date has a year, asks for the first and changes year wherever the months wrap round. */
 function completeYears(cells: string[], requestOption: RequestOption): string[] {
+  // Excel saves a month as "Jan-26", which has a year and no day.
+  if (cells.every((cell) => /^([a-z]+-2\d|\D*)$/i.test(cell))) return cells;
   const example = cells.some(parseDate) ? undefined : cells.find(parseYearlessDate);
   let year = Number(example && requestOption('firstYear', example));
   if (!year) return cells;

@@ -10,12 +10,14 @@ import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, DoseValue, RowProblem } from '../types';
 import { getCell, getHeader, isSplitNumber, joinCells } from './context';
 import type { RequestOption, ValueResult } from './context';
-import { readStatus, type StatusMeanings } from './readStatus';
+import { listUncertainStatusIndices, readStatus, type StatusMeanings } from './readStatus';
 
 const INVALID_DOSE: RowProblem = { field: 'dose', code: 'invalid_value' };
 const MAX_DOSES_PER_LINE = 4;
 const MICROGRAMS_PER_MG = 1000;
 const SINGLE_ITEM_PATTERN = /^1([.,]0+)?( ?(pen|inj|shot|dose|tab|pill|cap|count|x)\D*)?$/i;
+/** A weight or a duration, which says nothing about a dose. */
+const QUANTITY_PATTERN = /[\d.½¼¾]{1,8} ?(st|stones?|lbs?|pounds|kg|h|hrs?|hours?|m|mins?)\b/gi;
 
 /** Returns a line for each of the doses that `line` joins with `DOSE_SEPARATOR`. */
 export function splitJoinedDoses(table: CsvTable, line: CsvLine): CsvLine[] {
@@ -37,6 +39,7 @@ export function createDoseReader(
 ): (line: CsvLine) => ValueResult {
   const { mapping, headers } = table;
   const mappedIndices = Object.values(mapping).flat();
+  const uncertainIndices = listUncertainStatusIndices(table);
   const parseAmount = memoize(doseCell.parseDoseAmount);
   const splitWords = memoize(doseCell.splitDoseWords);
   const cleanName = memoize(doseCell.cleanDrugName);
@@ -75,6 +78,8 @@ export function createDoseReader(
   function hasDoubtfulText(line: CsvLine, role: ColumnRole, dose: DoseValue): boolean {
     if (words.isDoubtfulNote(dose.note ?? '', dose.status)) return true;
     if (dose.status === 'skipped') return false;
+    const nameText = dose.drugName.replace(/[\d.]{1,8} ?m[gl]\b|glp.?1/gi, '');
+    if (listMedicines(nameText)[0] && words.isDoubtfulNote(nameText, 'taken')) return true;
     if (role !== 'drugName' && splitWords(getCell(table, line, role)).hasFreeText) return true;
     const isPenStrength = role === 'drugName' || /pen|vial|strength/i.test(getHeader(table, role));
     return line.cells.some((cell, index) => {
@@ -85,8 +90,9 @@ export function createDoseReader(
       const isNote = index === mapping.notes || isSynonym(header.toLowerCase(), 'notes');
       if (isNote && words.DAY_REFERENCE_PATTERN.test(cell)) return true;
       if (isPenStrength && /clicks|units (drawn|injected)/i.test(header)) return true;
-      const isProse = !mappedIndices.includes(index) && /[a-z] .*[a-z]/i.test(cell);
-      if (isProse && !parseWrittenDate(cell) && words.isDoubtfulNote(cell, 'taken')) return true;
+      const text = mappedIndices.includes(index) ? '' : cell.replace(QUANTITY_PATTERN, '');
+      const isProse = /[a-z] .*[a-z]/i.test(text) && !parseWrittenDate(cell);
+      if (isProse && words.isDoubtfulNote(text, 'taken')) return true;
       return words.MISSED_DOSE_PATTERN.test(cell) || /skip|\bmiss|not tak/i.test(header);
     });
   }
@@ -116,7 +122,8 @@ export function createDoseReader(
     if (!drugName) return null;
     if (!parseName(drugName).success) return { field: 'drugName', code: 'invalid_value' };
     const dose = { type: 'dose', status: status ?? 'taken', drugName, doseMg, ...details } as const;
-    if (!status) return { ...dose, cellReason: 'status' };
+    const isUncertain = uncertainIndices.some((index) => !line.cells[index]);
+    if (!status || isUncertain) return { ...dose, cellReason: 'status' };
     return hasDoubtfulText(line, role, dose) ? { ...dose, cellReason: 'note' } : dose;
   };
 }

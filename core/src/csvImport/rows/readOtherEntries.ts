@@ -3,7 +3,7 @@ import { parseTypedNumber, roundTo } from '../../numbers';
 import { convertInchesToCm } from '../../units';
 import { convertWeightCell, findWeightUnit } from '../cells/weight';
 import { parseBoolean } from '../cells/words';
-import type { CsvLine, CsvTable, SymptomValue } from '../types';
+import type { CsvLine, CsvTable } from '../types';
 import type { ClassifiedLine } from './classifyLines';
 import { getCell, getHeader, isZero, type RequestOption, type ValueResult } from './context';
 
@@ -47,7 +47,7 @@ export function readMeasurement(
 }
 
 /** A rating is kept as the note and gives no severity, since each app has its own scale. */
-export function readSymptom(table: CsvTable, line: CsvLine, index: number): SymptomValue | null {
+export function readSymptom(table: CsvTable, line: CsvLine, index: number): ValueResult {
   const [header, cell] = [table.headers[index] ?? '', line.cells[index]];
   const name = header.replace(/ ?\(.*|\?$/, '');
   const isAbsent = /^(absent|not at all|not present|0 ?\/ ?\d+)$/i.test(cell ?? '');
@@ -59,5 +59,7 @@ export function readSymptom(table: CsvTable, line: CsvLine, index: number): Symp
   const symptom = SYMPTOMS.find(isNamed) ?? 'other';
   const severity = SYMPTOM_SEVERITIES.find((item) => item === cell.toLowerCase()) ?? null;
   const isMark = severity !== null || (!/\d/.test(cell) && parseBoolean(cell));
-  return { type: 'symptom', symptom, name, severity, note: isMark ? null : `${header}: ${cell}` };
+  const note = isMark ? null : `${header}: ${cell}`;
+  const cellReason = /\b(no|not|none|nothing|fine|gone)\b|n\Wt\b/i.test(cell) ? 'note' : undefined;
+  return { type: 'symptom', symptom, name, severity, note, cellReason };
 }

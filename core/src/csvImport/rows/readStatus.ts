@@ -4,14 +4,15 @@ import { isSynonym, normalizeLabel } from '../layout/synonyms';
 import type { ColumnRole, CsvLine, CsvTable, StatusMeaning } from '../types';
 import { getCell, getHeader } from './context';
 
+type Meaning = StatusMeaning | undefined;
 /** The meaning of each distinct lower-case status cell; undefined where the user must give it. */
-export type StatusMeanings = Map<string, StatusMeaning | undefined>;
+export type StatusMeanings = Map<string, Meaning>;
 
 /** Proposes a meaning for each status cell of `doseLines` that can have only one. */
 export function proposeStatuses(table: CsvTable, doseLines: readonly CsvLine[]): StatusMeanings {
   if (table.mapping.status === undefined) return new Map();
   const label = normalizeLabel(getHeader(table, 'status'));
-  function proposeMeaning(cell: string): StatusMeaning | undefined {
+  function proposeMeaning(cell: string): Meaning {
     const flag = parseBoolean(cell);
     if (flag === undefined || !isStatusLabel(label)) return parseStatusWord(cell);
     if (flag !== isSynonym(label, 'skipped')) return 'taken';
@@ -24,12 +25,16 @@ export function proposeStatuses(table: CsvTable, doseLines: readonly CsvLine[]):
   return new Map(cells.map((cell) => [cell, cell ? proposeMeaning(cell) : blankMeaning]));
 }
 
+/** Returns the status columns with a "TBC" or a "?", which is how Excel saves a tick outside UTF-8. */
+export function listUncertainStatusIndices({ headers, lines }: CsvTable): number[] {
+  return headers.map(normalizeLabel).flatMap((label, index) => {
+    if (!isStatusLabel(label) || !isSynonym(label, 'status')) return [];
+    return lines.some((line) => /^ *(\?|tb[cd])/i.test(line.sourceCells[index] ?? '')) ? index : [];
+  });
+}
+
 /** Without a status column, a dose that has a scheduled time and no actual one is skipped. */
-export function readStatus(
-  table: CsvTable,
-  line: CsvLine,
-  meanings: StatusMeanings,
-): StatusMeaning | undefined {
+export function readStatus(table: CsvTable, line: CsvLine, meanings: StatusMeanings): Meaning {
   const { status, scheduledDate, scheduledTime } = table.mapping;
   if (status !== undefined) return meanings.get(getCell(table, line, 'status').toLowerCase());
   const isBlank = (role: ColumnRole): boolean =>

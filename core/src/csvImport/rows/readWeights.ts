@@ -1,12 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { MEASUREMENT_RANGES } from '../../entities';
 import { POUNDS_PER_STONE } from '../../units';
-import {
-  convertWeightCell,
-  findWeightUnit,
-  parseWeightCell,
-  parseWeightUnit,
-} from '../cells/weight';
+import * as weightCell from '../cells/weight';
 import { findPreambleWeightUnit } from '../layout/preamble';
 import { normalizeLabel } from '../layout/synonyms';
 import type { CsvTable } from '../types';
@@ -24,8 +19,8 @@ export function readWeights(
   lines: readonly ClassifiedLine[],
   requestOption: RequestOption,
 ): (ValueResult | undefined)[] {
-  const findLabelUnit = memoize((text: string) => findWeightUnit(normalizeLabel(text)));
-  const parseUnitCell = memoize(parseWeightUnit);
+  const findLabelUnit = memoize((text: string) => weightCell.findWeightUnit(normalizeLabel(text)));
+  const parseUnitCell = memoize(weightCell.parseWeightUnit);
   const preambleUnit = findPreambleWeightUnit(table.preamble);
   const weights = lines.map((line) => {
     const [weight, pounds] = [getCell(table, line, 'weight'), getCell(table, line, 'pounds')];
@@ -34,7 +29,7 @@ export function readWeights(
     if (line.type === 'unrelated' || isZero(text + pounds || '0')) return null;
     if (role === 'weight' && table.mapping.pounds !== undefined)
       text = joinCells(text.replace(/^(\d+)([.,]0+)?$/, '$1 st') || '?', pounds);
-    const cell = isSplitNumber(table, line, role) ? null : parseWeightCell(text);
+    const cell = isSplitNumber(table, line, role) ? null : weightCell.parseWeightCell(text);
     // Beside a dose, the general unit column may describe the dose.
     const parseUnit =
       role === 'weight' && table.mapping.dose !== undefined ? findLabelUnit : parseUnitCell;
@@ -64,7 +59,7 @@ export function readWeights(
     const unit = !statedUnit || isAmbiguous ? requestOption('weightUnit', text) : statedUnit;
     if (!unit) return null;
     if (unit === 'unknown') return { field: 'weight', code: 'unknown_unit' };
-    const value = convertWeightCell(cell, unit);
+    const value = weightCell.convertWeightCell(cell, unit);
     if (value === null) return { field: 'weight', code: 'invalid_value' };
     const { min, max } = MEASUREMENT_RANGES.weight;
     if (value < min || value > max) return { field: 'weight', code: 'weight_out_of_range' };
