@@ -169,3 +169,33 @@ test(
     await expect.poll(() => account.listRecords('doseEntry')).toMatchObject([{ status: 'taken' }]);
   },
 );
+
+test(
+  'explains a file that is not UTF-8, and holds back its damaged rows',
+  { tag },
+  async ({ page, openApp }) => {
+    await openApp({ profile, path: '/import' });
+    const text = 'Date,Jab,Weight,Notes\n2026-03-01,Mounjaro 5mg,15st 3½lb,½ dose';
+    await chooseImportFile(page, 'excel.csv', text, 'latin1');
+    await expect(page.getByText(/Some characters .* CSV UTF-8/)).toBeVisible();
+    await pressButton(page, 'Review rows');
+    await expect(page.getByText('0 new · 0 skipped · 1 to check · 1 problem')).toBeVisible();
+  },
+);
+
+test(
+  'the correction of a missing amount starts with the answered medicine',
+  { tag },
+  async ({ page, openApp }) => {
+    await openApp({ profile, path: '/import' });
+    const text = 'Date,Dose,Site\n2026-03-01,5mg,Left thigh\n2026-03-08,,Right thigh';
+    await chooseImportFile(page, 'sites.csv', text);
+    await page.getByRole('textbox', { name: 'Medicine name' }).fill('Mounjaro');
+    await pressButton(page, 'Review rows');
+    await pressButton(page, 'Correct the dose on line 3');
+    await page.getByRole('textbox', { name: 'Dose' }).fill('7.5');
+    await chooseAnswer(page, 'Taken or skipped', 'Taken');
+    await pressButton(page, 'Use this');
+    await expect(page.getByRole('switch', { name: /^Mounjaro 7\.5\smg/ })).toBeChecked();
+  },
+);

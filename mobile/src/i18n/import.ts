@@ -57,6 +57,8 @@ export const importText = {
     symptoms: 'Symptoms',
     symptomsHint: 'Choose each column that is named after one symptom.',
     tooManyEntries: `These columns hold more than ${formatNumber(MAX_IMPORT_ENTRY_COUNT)} entries. Import fewer columns, or split the file.`,
+    undecoded:
+      'Some characters in this file can’t be read, such as ½, £ or an apostrophe. To keep them, save it again: in Excel, choose Save As, then CSV UTF-8.',
     notUsed: 'No column chosen',
     showAll: 'More kinds of column',
     continue: 'Review rows',

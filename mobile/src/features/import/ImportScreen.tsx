@@ -37,6 +37,7 @@ function DraftSteps({ draft, onChange, onImported }: DraftStepsProps): ReactElem
       fileName={fileName}
       document={document}
       result={filteredResult}
+      defaultDrugName={draft.options.drugName ?? ''}
       decisions={decisions}
       onChangeDecisions={setDecisions}
       onBack={() => setIsReviewing(false)}

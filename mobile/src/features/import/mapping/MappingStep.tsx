@@ -29,13 +29,18 @@ export function MappingStep({
   onContinue,
 }: MappingStepProps): ReactElement {
   const text = importText.mapping;
-  const { tables } = draft.document;
+  const { lines, tables } = draft.document;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const unansweredOptions = listUnansweredOptions(result, draft.options);
   // One part of several may be left unmapped on purpose.
   const missingRoles = tables.map(({ mapping }) => findMissingRole(mapping));
   const missingRole = missingRoles.includes(null) ? null : missingRoles[0];
   const unmappedText = useMemo(() => formatUnmappedColumns(tables), [tables]);
+  // The decoder writes U+FFFD for each byte that is not UTF-8.
+  const hasUndecodedText = useMemo(
+    () => lines.some(({ cells }) => cells.some((cell) => cell.includes('\uFFFD'))),
+    [lines],
+  );
   const errorMessage =
     (missingRole && text.missingRole[missingRole]) ||
     (unansweredOptions.length > 0 && text.unanswered) ||
@@ -66,6 +71,7 @@ export function MappingStep({
       }
     >
       <CardHeader icon={FileSpreadsheet} title={draft.fileName} />
+      {hasUndecodedText && <NoticeBanner message={text.undecoded} />}
       {[...result.questions].map(
         ([name, example]) =>
           name !== 'statuses' && (

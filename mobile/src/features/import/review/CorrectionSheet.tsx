@@ -22,11 +22,17 @@ import { formatSource } from './formatRow';
 
 interface CorrectionSheetProps {
   source: ImportRow | RowError;
+  /** The user's answer for a file that names no medicine. */
+  defaultDrugName: string;
   onSubmit: (correction: RowCorrection) => void;
   onClose: () => void;
 }
 
-function createFormValues(source: ImportRow | RowError, unit: WeightUnit): CorrectionFormValues {
+function createFormValues(
+  source: ImportRow | RowError,
+  unit: WeightUnit,
+  defaultDrugName: string,
+): CorrectionFormValues {
   const { time, value } = 'code' in source ? source : { time: source, value: source };
   const dose = value?.type === 'dose' ? value : undefined;
   const measurement = value?.type === 'dose' || value?.type === 'symptom' ? undefined : value;
@@ -34,19 +40,24 @@ function createFormValues(source: ImportRow | RowError, unit: WeightUnit): Corre
     ...createMeasurementInput(measurement?.type ?? 'weight', measurement?.value ?? null, unit),
     entryTime: null,
     date: time ? toLocalDate(time.timestamp, time.utcOffsetMinutes) : null,
-    drugName: dose?.drugName ?? listKnownMedicines(source.sourceCells.join())[0] ?? '',
+    drugName: dose?.drugName ?? listKnownMedicines(source.sourceCells.join())[0] ?? defaultDrugName,
     doseMg: dose ? String(dose.doseMg) : '',
     status: dose?.status ?? null,
   };
 }
 
-export function CorrectionSheet({ source, onSubmit, onClose }: CorrectionSheetProps): ReactElement {
+export function CorrectionSheet({
+  source,
+  defaultDrugName,
+  onSubmit,
+  onClose,
+}: CorrectionSheetProps): ReactElement {
   const text = importReviewText.correction;
   const { type } = source;
   const { weightUnit } = useProfile();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createCorrectionFormSchema(source, weightUnit, Date.now)),
-    defaultValues: createFormValues(source, weightUnit),
+    defaultValues: createFormValues(source, weightUnit, defaultDrugName),
   });
   const { isDirty, dirtyFields } = formState;
 

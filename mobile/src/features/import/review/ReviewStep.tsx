@@ -23,6 +23,7 @@ interface ReviewStepProps {
   fileName: string;
   document: CsvDocument;
   result: ReadResult;
+  defaultDrugName: string;
   decisions: ReviewDecisions;
   onChangeDecisions: (decisions: ReviewDecisions) => void;
   onBack: () => void;
@@ -33,6 +34,7 @@ export function ReviewStep({
   fileName,
   document,
   result,
+  defaultDrugName,
   decisions,
   onChangeDecisions,
   onBack,
@@ -120,6 +122,7 @@ export function ReviewStep({
       )}
       {editedSource && (
         <CorrectionSheet
+          defaultDrugName={defaultDrugName}
           source={editedSource}
           onSubmit={(correction) => {
             onChangeDecisions(correctRow(decisions, editedSource.key, correction));
