@@ -199,4 +199,31 @@ test.describe('packaged foods', { tag: '@packaged-food' }, () => {
       .poll(async () => (await account.listRecords('foodEntry')).map(({ kcal }) => kcal).sort())
       .toEqual([125, 312]);
   });
+
+  test('a query typed while a branded result is being stored is kept', async ({
+    page,
+    openApp,
+  }) => {
+    const account = await openApp({ path: '/food/search' });
+    await getSearchField(page).fill('cheddar');
+    const searchInput = await getSearchField(page).evaluateHandle(
+      (input: HTMLInputElement) => input,
+    );
+    // Both events occur in one task, which React can render but a database write cannot complete in.
+    await getButton(page, 'Add Mature cheddar').evaluate(async (button: HTMLElement, input) => {
+      button.click();
+      await Promise.resolve();
+      input.setRangeText('larkfield soup', 0, input.value.length);
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+    }, searchInput);
+    await expect.poll(() => account.listRecords('customFood')).toHaveLength(1);
+    await expect(getSearchField(page)).toHaveValue('larkfield soup');
+
+    await getButton(page, 'Add Red lentil and carrot soup').click();
+    await getButton(page, 'Save to lunch').click();
+    await expect
+      .poll(async () => (await account.listRecords('foodEntry')).map(({ kcal }) => kcal).sort())
+      .toEqual([125, 156]);
+    await expect.poll(() => account.listRecords('customFood')).toHaveLength(2);
+  });
 });

@@ -27,7 +27,7 @@ interface ProductResultsProps {
   /** The local results on screen, which are not repeated. */
   localItems: readonly MealItem[];
   adjustPortion: (suggestion: MealItem) => MealItem;
-  /** Receives an item whose food has been stored in the account. */
+  /** Receives an item that refers to the account's copy of the product. */
   onAdd: (item: MealItem) => void;
   /** Shown once it is known that there is no product to list. */
   emptyMessage: ReactNode;
@@ -43,7 +43,7 @@ export function ProductResults({
   emptyMessage,
 }: ProductResultsProps): ReactElement {
   const { system } = useServices();
-  const saveChanges = useSaveChanges({ once: true });
+  const saveChanges = useSaveChanges();
   const [openFood, setOpenFood] = useState<PackagedFood | null>(null);
   const settledQuery = useDebouncedValue(query, '');
   const { data, isError, refetch } = useEndpointQuery(
@@ -59,9 +59,11 @@ export function ProductResults({
     return adjustPortion(buildSuggestedItem(food, history.latestEntries.get(food.id)));
   }
 
-  async function addFood(food: PackagedFood): Promise<void> {
+  function addFood(food: PackagedFood): void {
     const newId = system.createId();
-    if (await saveChanges(listCopyChanges(food, newId))) onAdd(buildItem(food, newId));
+    // Not awaited: a late `onAdd` would overwrite newer input. The item holds its own nutrients.
+    void saveChanges(listCopyChanges(food, newId));
+    onAdd(buildItem(food, newId));
   }
 
   const rows = (data?.items ?? [])
