@@ -79,16 +79,20 @@ function listNameTerms(clause: Clause): string[] {
   return listTerms(clause.nameTokens).filter((term) => !STOP_WORDS.has(term));
 }
 
-/** Finds the form that the quantity implies: "slices of turkey", "a tin of salmon", "40 g of porridge". */
+/** Finds the form that the quantity implies: "half a chicken", "a tin of salmon", "40 g of porridge". */
 function findImpliedForm(
   food: Food,
   clause: Clause,
   indexes: readonly FoodIndex[],
 ): Food | undefined {
   const terms = listNameTerms(clause);
-  const { measure, grams } = clause.quantity;
-  if (measure?.labels[0] === 'slice' && food.group === 'meat')
-    return findFoodByTerms([...terms, 'slice'], indexes);
+  const { measure, grams, count = 1, hasArticle } = clause.quantity;
+  if (food.group === 'meat' && count < 1 && hasArticle && !measure && !grams)
+    return findFoodByTerms(['whole', ...terms], indexes);
+  if (measure?.labels[0] === 'slice' && food.group === 'meat') {
+    const slicedFood = findFoodByTerms([...terms, 'slice'], indexes);
+    return slicedFood?.group === 'meat' ? slicedFood : undefined;
+  }
   if (measure?.labels.includes('tin')) return findFoodByTerms(['tinned', ...terms], indexes);
   const isDryWeight =
     food.group === 'breadsAndGrains' &&

@@ -62,8 +62,9 @@ export function readQuantity(segments: readonly Segment[]): Quantity {
         quantity.isRepeat = true;
         break;
       case 'of':
-        // The article in "a bit of baguette" does not count baguettes.
-        if (quantity.size && !quantity.measure) quantity.hasArticle = false;
+        // The article in "a bit of baguette" or "a third of the rice" does not count the food.
+        if (!quantity.measure && (quantity.size || (quantity.count ?? 1) < 1))
+          quantity.hasArticle = false;
         delete quantity.isVolume;
         break;
       case 'small':

@@ -60,6 +60,14 @@ function findInvertedName(
   return findFoodByTerms(listTerms([...clause.nameTokens, ...previous.nameTokens]), indexes);
 }
 
+/** Expands the correction in "a ham sandwich, sorry, cheese" to "cheese sandwich". */
+function completeName(clause: Clause, previous: Clause, indexes: readonly FoodIndex[]): Clause {
+  const hasQuantity = isQuantityStated(clause.quantity) || clause.quantity.hasArticle;
+  const nameTokens = [...clause.nameTokens, ...previous.nameTokens.slice(1).slice(-1)];
+  const food = clause.food && findFoodByTerms(listTerms(nameTokens), indexes);
+  return food && !hasQuantity ? { ...clause, food, nameTokens } : clause;
+}
+
 /** Finds the rice of "curry and rice, but only half the rice". */
 function findPartlyEatenClause(
   clause: Clause,
@@ -117,7 +125,7 @@ export function applyRevisions(
     if (link === 'deletion') {
       result.pop();
     } else if (previous && isCorrecting) {
-      applyCorrection(result, previous, clause);
+      applyCorrection(result, previous, completeName(clause, previous, indexes));
     } else if (isNegated) {
       const retracted = findRetractedClause(clause, result);
       result = result.filter((other) => other !== retracted);
