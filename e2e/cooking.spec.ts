@@ -154,6 +154,9 @@ test(
     await pressButton(page, 'Lunch: Same as yesterday');
     await page.clock.fastForward('01:00');
     await pressButton(page, 'Add to dinner');
+    await getSearchField(page).fill('desk');
+    await waitForBackgroundWork(page);
+    await expect(page.getByText('No foods found')).toBeHidden();
     await pressButton(page, /^Desk lunch/);
     await page.getByRole('radio', { name: 'Half' }).click();
     await pressButton(page, 'Add');

@@ -1,4 +1,6 @@
-import type { FoodEntry, MealItem, Meal } from '../entities';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import type { CustomFood, FoodEntry, MealItem, Meal } from '../entities';
+import { findCustomFood } from '../products';
 import { toMealItem } from './meals';
 
 /** The `foodRef` of every quick add, which refers to no food. */
@@ -24,13 +26,21 @@ export function summarizeFoodUsage(entries: readonly FoodEntry[]): FoodUsage {
 
 /**
  * Returns each food once, with its last portion: those eaten at `meal` and then the others, newest
- * first. `entries` must be in ascending time order.
+ * first. `customFoods` with one barcode are one food. `entries` must be in ascending time order.
  */
-export function listRecentItems(entries: readonly FoodEntry[], meal?: Meal): MealItem[] {
+export function listRecentItems(
+  entries: readonly FoodEntry[],
+  customFoods: readonly CustomFood[],
+  meal?: Meal,
+): MealItem[] {
   const { latestEntries } = summarizeFoodUsage(entries);
   const newestFirst = entries.filter((entry) => entry.foodRef !== QUICK_ADD_FOOD_REF).reverse();
   const rankedEntries = [...newestFirst.filter((entry) => entry.meal === meal), ...newestFirst];
-  return [...new Set(rankedEntries.map((entry) => latestEntries.get(entry.foodRef) ?? entry))].map(
-    toMealItem,
+  const recentEntries = new Set(
+    rankedEntries.map((entry) => latestEntries.get(entry.foodRef) ?? entry),
   );
+  return uniqBy(
+    [...recentEntries],
+    ({ foodRef }) => findCustomFood(customFoods, foodRef)?.id ?? foodRef,
+  ).map(toMealItem);
 }

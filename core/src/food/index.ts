@@ -49,6 +49,7 @@ export {
 } from './portionEditing';
 export { listPortionPresets, type PortionPreset } from './portionPresets';
 export { rebuildItems, toSavedMealFood } from './savedMealFood';
+export { searchSavedMeals } from './savedMealSearch';
 export { findSpokenTarget } from './spokenTarget';
 export {
   isSnackDrink,

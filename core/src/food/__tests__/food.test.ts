@@ -13,6 +13,7 @@ import {
   listRepeatableEntries,
   resolveFood,
   restoreSelection,
+  searchSavedMeals,
   stepCount,
   subtractItems,
   sumNutrient,
@@ -100,8 +101,36 @@ it('lists the recent foods of a meal first, each with its last portion and witho
     createItem(1, { foodRef: 'quick-add', meal: 'breakfast' }),
   ];
   expect(
-    listRecentItems(entries, 'breakfast').map(({ foodRef, grams }) => `${foodRef} ${grams}`),
+    listRecentItems(entries, [], 'breakfast').map(({ foodRef, grams }) => `${foodRef} ${grams}`),
   ).toEqual(['toast 80', 'rice 40', 'soup 40']);
+});
+
+it('lists a product once when two phones have each stored its barcode', () => {
+  const customFoods = [
+    { id: 'own', barcode: '9520000000028', origin: 'user', updatedAt: 1 },
+    { id: 'copy', barcode: '9520000000028', origin: 'openFoodFacts', updatedAt: 2 },
+  ];
+  const entries = ['own', 'toast', 'copy'].map((foodRef) => createItem(1, { foodRef }));
+  expect(listRecentItems(entries, customFoods).map(({ foodRef }) => foodRef)).toEqual([
+    'copy',
+    'toast',
+  ]);
+});
+
+it.each([
+  ['', ['Sam’s lunch', 'Everyday yogurt & berries', 'Café order']],
+  ["sam's", ['Sam’s lunch']],
+  ['sams lunch', ['Sam’s lunch']],
+  ['lunch sam', ['Sam’s lunch']],
+  ['every yogu', ['Everyday yogurt & berries']],
+  ['yoghurt and berry', ['Everyday yogurt & berries']],
+  ['cafe', ['Café order']],
+  ['cafe lunch', []],
+])('finds saved meals by query=%j', (query, expectedNames) => {
+  const savedMeals = ['Sam’s lunch', 'Everyday yogurt & berries', 'Café order'].map((name) => ({
+    name,
+  }));
+  expect(searchSavedMeals(savedMeals, query).map(({ name }) => name)).toEqual(expectedNames);
 });
 
 describe('portions', () => {

@@ -1,6 +1,6 @@
 import { toFood } from '@cairnwell/core/catalogue';
 import { MAX_NAME_LENGTH, type MealItem, type Meal } from '@cairnwell/core/entities';
-import { buildSuggestedItem } from '@cairnwell/core/food';
+import { buildSuggestedItem, searchSavedMeals } from '@cairnwell/core/food';
 import { findCustomFood } from '@cairnwell/core/products';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
@@ -11,6 +11,7 @@ import { commonText } from '@/i18n/common';
 import { foodText } from '@/i18n/food';
 import { formatSuggestionDetails } from '../formatting';
 import { CustomFoodSheet } from '../library/CustomFoodSheet';
+import { useSavedMeals } from '../library/useSavedMeals';
 import type { MealItemListProps } from '../portion/MealItemList';
 import { MealItemSheet } from '../portion/MealItemSheet';
 import { QuickAddSheet } from '../portion/QuickAddSheet';
@@ -59,6 +60,8 @@ export function FoodSearchList({
   const [editedItem, setEditedItem] = useState<MealItem | null>(null);
   const [openForm, setOpenForm] = useState<ManualEntryForm | null>(null);
   const query = inputText.trim();
+  const savedMeals = searchSavedMeals(useSavedMeals(), query);
+  const areSavedMealsOffered = !isWeightRequired && (query !== '' || !initialSuggestions);
   // One more than is shown tells whether there are more.
   const suggestions = useMemo(
     () =>
@@ -92,7 +95,8 @@ export function FoodSearchList({
   const addItem = (item: MealItem): void => changeItems([...items, item]);
   const isEditedItemAdded = editedItem !== null && items.includes(editedItem);
   const text = foodText.search;
-  const emptyMessage = suggestions.length === 0 && (
+  const hasResults = suggestions.length > 0 || (areSavedMealsOffered && savedMeals.length > 0);
+  const emptyMessage = !hasResults && (
     <StatusMessage icon={Search} color="food" {...(query ? text.noResults : text.firstUse)} />
   );
   const localItems = suggestions.slice(0, rowLimit);
@@ -121,8 +125,8 @@ export function FoodSearchList({
           />
         )}
       </View>
-      {!isWeightRequired && (query !== '' || !initialSuggestions) && (
-        <SavedMealRows query={query} items={items} onChange={changeItems} />
+      {areSavedMealsOffered && (
+        <SavedMealRows savedMeals={savedMeals} items={items} onChange={changeItems} />
       )}
       <RowGroup title={query ? text.results : (initialSuggestions?.title ?? text.recent)}>
         {localItems.map((suggestion, index) => {

@@ -1,24 +1,18 @@
 import type { MealItem, SavedMeal } from '@cairnwell/core/entities';
 import { subtractItems } from '@cairnwell/core/food';
-import { deburr } from 'es-toolkit/string/deburr';
 import { useState, type ReactElement } from 'react';
 import { RowGroup } from '@/design';
 import { foodText } from '@/i18n/food';
 import { formatItemsSummary } from '../formatting';
-import { useSavedMeals } from '../library/useSavedMeals';
 import type { MealItemListProps } from '../portion/MealItemList';
 import { SavedMealPortionSheet } from './SavedMealPortionSheet';
 import { SuggestionRow } from './SuggestionRow';
 
-/** The saved meals whose names contain `query`. */
 export function SavedMealRows({
-  query,
+  savedMeals,
   items,
   onChange,
-}: MealItemListProps & { query: string }): ReactElement {
-  const savedMeals = useSavedMeals().filter(({ name }) =>
-    deburr(name).toLowerCase().includes(deburr(query).toLowerCase()),
-  );
+}: MealItemListProps & { savedMeals: readonly SavedMeal[] }): ReactElement {
   // By saved meal id, because two meals can hold the same foods.
   const [addedItemsById, setAddedItemsById] = useState<Partial<Record<string, MealItem[]>>>({});
   const [openMeal, setOpenMeal] = useState<SavedMeal | null>(null);

@@ -19,5 +19,6 @@ export function listRecentSuggestions(
   history: RecentFoodHistory,
   limit: number,
 ): MealItem[] {
-  return rebuildItems(listRecentItems(history.entries, meal).slice(0, limit), history);
+  const items = listRecentItems(history.entries, history.customFoods, meal);
+  return rebuildItems(items.slice(0, limit), history);
 }
