@@ -33,7 +33,7 @@ function getInsertionCost(text: string, index: number): number {
 /** Returns the weighted Damerau-Levenshtein distance of two texts, or `maxCost` if that is less. */
 export function calculateTypoCost(text: string, target: string, maxCost: number): number {
   let minCost = maxCost;
-  const align = (textIndex: number, targetIndex: number, cost: number): void => {
+  const alignSuffixes = (textIndex: number, targetIndex: number, cost: number): void => {
     if (cost >= minCost) return;
     while (textIndex < text.length && text[textIndex] === target[targetIndex]) {
       textIndex++;
@@ -44,13 +44,18 @@ export function calculateTypoCost(text: string, target: string, maxCost: number)
     if (!letter && !targetLetter) minCost = cost;
     if (cost + EDIT_COSTS.doubling >= minCost) return;
     if (letter && targetLetter)
-      align(textIndex + 1, targetIndex + 1, cost + getSubstitutionCost(letter, targetLetter));
+      alignSuffixes(
+        textIndex + 1,
+        targetIndex + 1,
+        cost + getSubstitutionCost(letter, targetLetter),
+      );
     if (letter === target[targetIndex + 1] && targetLetter === text[textIndex + 1])
-      align(textIndex + 2, targetIndex + 2, cost + EDIT_COSTS.swap);
-    if (targetLetter) align(textIndex, targetIndex + 1, cost + getGapCost(target, targetIndex));
-    if (letter) align(textIndex + 1, targetIndex, cost + getInsertionCost(text, textIndex));
+      alignSuffixes(textIndex + 2, targetIndex + 2, cost + EDIT_COSTS.swap);
+    if (targetLetter)
+      alignSuffixes(textIndex, targetIndex + 1, cost + getGapCost(target, targetIndex));
+    if (letter) alignSuffixes(textIndex + 1, targetIndex, cost + getInsertionCost(text, textIndex));
   };
-  align(0, 0, text[0] === target[0] ? 0 : INITIAL_COST);
+  alignSuffixes(0, 0, text[0] === target[0] ? 0 : INITIAL_COST);
   return minCost;
 }
 

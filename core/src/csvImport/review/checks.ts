@@ -123,9 +123,9 @@ function findIsolatedDates(rows: readonly ImportRow[]): ImportRow[] {
 
 /** Groups doses by ingredient, and other entries by type. */
 function groupIntoSeries<Item extends Entry>(entries: readonly Item[]): Item[][] {
-  const getGeneric = memoize((name: string) => findIngredient(listKnownMedicines(name)[0] ?? ''));
+  const getDrugKey = memoize((name: string) => findIngredient(listKnownMedicines(name)[0] ?? ''));
   const getKey = (entry: Entry): string =>
-    entry.type === 'dose' ? (getGeneric(entry.drugName) ?? entry.drugName) : entry.type;
+    entry.type === 'dose' ? (getDrugKey(entry.drugName) ?? entry.drugName) : entry.type;
   return [...group(entries, (entry) => getKey(entry).toLowerCase()).values()];
 }
 
