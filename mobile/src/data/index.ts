@@ -14,7 +14,7 @@ export { subscribeToClock, useNow, useToday } from './hooks/useClock';
 export { PartialHistoryContext, useIsHistoryComplete } from './hooks/useCompleteHistory';
 export { useDrinks } from './hooks/useDrinks';
 export { useGoalOnDate } from './hooks/useGoalOnDate';
-export { useNearestRecords } from './hooks/useNearestRecords';
+export { useFirstRecordDate, useNearestRecords } from './hooks/useNearestRecords';
 export { useRecordGetter, type RecordGetter } from './hooks/useRecordGetter';
 export {
   useAreEntitiesLoaded,

@@ -1,8 +1,9 @@
-import type { EntityName, EntityRecord } from '@cairnwell/core/entities';
+import { getRecordDate, type EntityName, type EntityRecord } from '@cairnwell/core/entities';
 import type { LocalDate } from '@cairnwell/core/time';
+import { min } from 'd3-array';
 import { useMemo } from 'react';
 import { buildReadResult, listPartitionKeys, type RecordQuery } from '../store/queries';
-import { getMonthKey } from '../store/storageKeys';
+import { getMonthKey, getRecordKeyEntity } from '../store/storageKeys';
 import { getItems, type StoreState } from '../store/storeState';
 import { useCompleteHistory } from './useCompleteHistory';
 import { usePartitions, type RecordsResult } from './useRecords';
@@ -13,7 +14,7 @@ function listNearestKeys<Name extends EntityName>(
   entity: Name,
   date: LocalDate | null,
   isMatch: (record: EntityRecord<Name>) => boolean,
-  query: RecordQuery | undefined,
+  query?: RecordQuery,
 ): readonly string[] {
   const keys = listPartitionKeys(state, entity, query);
   const dateKey = date ? getMonthKey(entity, Date.parse(date)) : '';
@@ -26,18 +27,16 @@ function listNearestKeys<Name extends EntityName>(
 
 /**
  * Reads only the months that can hold the matching record nearest to `date`, or the first one when
- * `date` is null. `query` limits the months that are searched. Entries dated in the future are
- * included.
+ * `date` is null. Entries dated in the future are included.
  */
 export function useNearestRecords<Name extends EntityName>(
   entity: Name,
   date: LocalDate | null,
   isMatch: (record: EntityRecord<Name>) => boolean,
-  query?: RecordQuery,
 ): RecordsResult<Name> {
   useCompleteHistory();
   const { partitions, isLoading } = usePartitions<EntityRecord<Name>>((state) =>
-    listNearestKeys(state, entity, date, isMatch, query),
+    listNearestKeys(state, entity, date, isMatch),
   );
   const records = useMemo(
     () =>
@@ -49,4 +48,22 @@ export function useNearestRecords<Name extends EntityName>(
     [entity, partitions],
   );
   return { records, isLoading };
+}
+
+/** Returns the date of the oldest matching record of `entities` in the months of `query`. */
+export function useFirstRecordDate(
+  entities: readonly EntityName[],
+  isMatch: (record: EntityRecord<EntityName>) => boolean,
+  query: RecordQuery,
+): { date: LocalDate | undefined; isLoading: boolean } {
+  useCompleteHistory();
+  const { keys, partitions, isLoading } = usePartitions<EntityRecord<EntityName>>((state) =>
+    entities.flatMap((entity) => listNearestKeys(state, entity, null, isMatch, query)),
+  );
+  const dates = keys.flatMap((key, index) => {
+    const entity = getRecordKeyEntity(key);
+    const record = partitions[index]?.find(isMatch);
+    return entity && record ? getRecordDate(entity, record) : [];
+  });
+  return { date: min(dates), isLoading };
 }

@@ -1,29 +1,21 @@
-import {
-  getRecordDate,
-  type DoseEntry,
-  type EntityName,
-  type Tracker,
-} from '@cairnwell/core/entities';
+import type { DoseEntry, EntityName, Tracker } from '@cairnwell/core/entities';
 import { calculateWeekNumber } from '@cairnwell/core/progress';
 import type { LocalDate } from '@cairnwell/core/time';
 import { isRecordingEntry, listWeeksToDate, type ReviewWeek } from '@cairnwell/core/weeklyReview';
-import { useIsTrackerEnabled, useNearestRecords, useProfile, useRecords, useToday } from '@/data';
+import { useFirstRecordDate, useNearestRecords, useProfile, useRecords, useToday } from '@/data';
+
+const REVIEWED_ENTITIES: Record<Tracker, readonly EntityName[]> = {
+  medication: ['doseEntry'],
+  weight: ['weightReading'],
+  water: ['waterEntry'],
+  food: ['foodEntry'],
+  movement: ['workout', 'dailySteps'],
+  wellbeing: ['wellbeingCheckin', 'symptomEntry'],
+  otherMedicines: ['medicineDose'],
+  readings: ['vitalReading'],
+};
 
 const isTaken = ({ status }: DoseEntry): boolean => status === 'taken';
-
-/** Returns the date of the oldest record, `today` if none is shown, and undefined while loading. */
-function useFirstDate(
-  tracker: Tracker,
-  entity: EntityName,
-  startDate?: LocalDate,
-): LocalDate | undefined {
-  const today = useToday();
-  const isEnabled = useIsTrackerEnabled(tracker);
-  const { records, isLoading } = useNearestRecords(entity, null, isRecordingEntry, { startDate });
-  if (isLoading) return undefined;
-  const record = records.find(isRecordingEntry);
-  return record && isEnabled ? getRecordDate(entity, record) : today;
-}
 
 /**
  * Returns the recorded weeks and the unfinished current one, or undefined while loading. With
@@ -31,24 +23,18 @@ function useFirstDate(
  */
 export function useWeeksToDate(startDate?: LocalDate): ReviewWeek[] | undefined {
   const today = useToday();
-  const isMedicationEnabled = useIsTrackerEnabled('medication');
+  const { enabledFeatures } = useProfile();
   const plans = useRecords('medicationPlan').records;
   const { records: doses, isLoading } = useRecords('doseEntry', { startDate });
-  const firstDates = [
-    useFirstDate('medication', 'doseEntry', startDate),
-    useFirstDate('weight', 'weightReading', startDate),
-    useFirstDate('water', 'waterEntry', startDate),
-    useFirstDate('food', 'foodEntry', startDate),
-    useFirstDate('movement', 'workout', startDate),
-    useFirstDate('movement', 'dailySteps', startDate),
-    useFirstDate('wellbeing', 'wellbeingCheckin', startDate),
-    useFirstDate('wellbeing', 'symptomEntry', startDate),
-    useFirstDate('otherMedicines', 'medicineDose', startDate),
-    useFirstDate('readings', 'vitalReading', startDate),
-  ];
-  if (isLoading || firstDates.includes(undefined)) return undefined;
-  const [firstDate = today] = firstDates.sort();
-  return listWeeksToDate(plans, isMedicationEnabled ? doses : [], firstDate, today);
+  const firstRecord = useFirstRecordDate(
+    enabledFeatures.flatMap((tracker) => REVIEWED_ENTITIES[tracker]),
+    isRecordingEntry,
+    { startDate },
+  );
+  if (isLoading || firstRecord.isLoading) return undefined;
+  const shownDoses = enabledFeatures.includes('medication') ? doses : [];
+  const firstDate = firstRecord.date && firstRecord.date < today ? firstRecord.date : today;
+  return listWeeksToDate(plans, shownDoses, firstDate, today);
 }
 
 export function useEndedWeeks(startDate?: LocalDate): ReviewWeek[] | undefined {
