@@ -30,6 +30,7 @@ export { SubmitButton } from './online/SubmitButton';
 export { useDebouncedValue } from './online/useDebouncedValue';
 export { useOnlineSubmit } from './online/useOnlineSubmit';
 export { useRecoveryAction } from './online/useRecoveryAction';
+export { FocusedStoreScope } from './records/FocusedStoreScope';
 export { RecordLoader } from './records/RecordLoader';
 export { saveChanges, useSaveChanges } from './records/useSaveChanges';
 export { useUpdateProfile } from './records/useUpdateProfile';

@@ -1,11 +1,10 @@
 import { findCurrentPlan } from '@cairnwell/core/medication';
 import { formatCompactDate, type LocalDate } from '@cairnwell/core/time';
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { StorePausedContext, useProfile, useRecords, useToday } from '@/data';
-import { ActionButton, ScreenLayout, useHasBeenFocused } from '@/design';
-import { HistoryGate, NoTrackersCard } from '@/features/common';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useProfile, useRecords, useToday } from '@/data';
+import { ActionButton, ScreenLayout } from '@/design';
+import { FocusedStoreScope, HistoryGate, NoTrackersCard } from '@/features/common';
 import { joinLabelParts } from '@/i18n/common';
 import { logText } from '@/i18n/log';
 import { Diary } from './diary/Diary';
@@ -13,13 +12,11 @@ import { LogTiles } from './LogTiles';
 import { TrackerLinks } from './TrackerLinks';
 import { listTrackerLogs } from './trackerLogs';
 
-export function LogScreen(): ReactElement {
+function LogContent(): ReactElement {
   const today = useToday();
-  const isFocused = useIsFocused();
-  // The links are usually below the fold, so they render after the first frame.
-  const hasPainted = useDeferredValue(useHasBeenFocused(), false);
-  const plan = findCurrentPlan(useRecords('medicationPlan').records, today);
-  const logs = listTrackerLogs(useProfile(), plan?.form);
+  const profile = useProfile();
+  const medicineForm = findCurrentPlan(useRecords('medicationPlan').records, today)?.form;
+  const logs = useMemo(() => listTrackerLogs(profile, medicineForm), [profile, medicineForm]);
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
   // A selection lapses when the date rolls over, so that new entries go to the new day.
   const date = selection.selectedOn === today ? selection.date : today;
@@ -52,12 +49,17 @@ export function LogScreen(): ReactElement {
     >
       <LogTiles logs={logs} date={date} today={today} />
       <HistoryGate>
-        {/* A hidden diary does no work when an entry is logged elsewhere. */}
-        <StorePausedContext value={!isFocused}>
-          <Diary logs={logs} date={date} today={today} onSelectDate={selectDate} />
-        </StorePausedContext>
+        <Diary logs={logs} date={date} today={today} onSelectDate={selectDate} />
       </HistoryGate>
-      {hasPainted && <TrackerLinks logs={logs} />}
+      <TrackerLinks logs={logs} />
     </ScreenLayout>
+  );
+}
+
+export function LogScreen(): ReactElement {
+  return (
+    <FocusedStoreScope>
+      <LogContent />
+    </FocusedStoreScope>
   );
 }

@@ -1,9 +1,8 @@
 import type { ChartRange } from '@cairnwell/core/measurements';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StorePausedContext } from '@/data';
 import { ScreenLayout } from '@/design';
 import { RangeSelector } from '@/design/charts';
+import { FocusedStoreScope } from '@/features/common';
 import { useTimelineContent, WeightTimelineCard } from '@/features/timeline';
 import { progressText } from '@/i18n/progress';
 import { ProgressDetails } from './ProgressDetails';
@@ -21,15 +20,13 @@ function TimelineSection(): ReactElement {
   );
 }
 
-/** The tab stays mounted, so it ignores the store while another screen has the focus. */
 export function ProgressOverviewScreen(): ReactElement {
-  const isFocused = useIsFocused();
   return (
-    <StorePausedContext value={!isFocused}>
+    <FocusedStoreScope>
       <ScreenLayout title={progressText.title} isTab>
         <TimelineSection />
         <ProgressDetails />
       </ScreenLayout>
-    </StorePausedContext>
+    </FocusedStoreScope>
   );
 }
